@@ -1,0 +1,49 @@
+// Imports run one way: shell, features, then world, journal and ui, then platform, then core.
+const app = (folders) => `^app/src/(${folders})/`;
+const deviceLibraries =
+  'node_modules/(expo-(?!image/|linear-gradient/|status-bar/|font/)|@react-native-async-storage|@react-native-community|axios/|idb/)';
+const rule = (name, from, to) => ({ name, severity: 'error', from, to });
+
+module.exports = {
+  forbidden: [
+    rule('no-circles', {}, { circular: true }),
+    rule('resolvable', {}, { couldNotResolve: true }),
+    rule(
+      'core-is-pure',
+      { path: '^core/' },
+      { pathNot: '^core/|node_modules/(zod|luxon|unicode-segmenter|@noble/hashes)/' },
+    ),
+    rule('server-uses-core-alone', { path: '^server/' }, { path: '^app/' }),
+    rule('app-never-uses-server', { path: '^app/' }, { path: '^server/' }),
+    rule(
+      'platform-is-lowest',
+      { path: app('platform') },
+      { path: '^app/src/', pathNot: app('platform') },
+    ),
+    rule(
+      'shared-layers-know-no-feature',
+      { path: app('world|journal|ui|strings') },
+      { path: '^app/src/', pathNot: app('world|journal|ui|strings|platform') },
+    ),
+    rule(
+      'nothing-uses-the-shell',
+      { path: '^app/src/', pathNot: app('shell') },
+      { path: app('shell') },
+    ),
+    rule(
+      'only-platform-touches-the-device',
+      { path: '^app/src/', pathNot: app('platform') },
+      { path: deviceLibraries },
+    ),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsPreCompilationDeps: true,
+    tsConfig: { fileName: 'tsconfig.json' },
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'node', 'default', 'types'],
+      mainFields: ['module', 'main', 'types'],
+    },
+  },
+};

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { idSchema } from '../records';
+
+export const accountSchema = z.object({
+  id: idSchema,
+  contact: z.string(),
+  displayName: z.string().max(LIMITS.name),
+  createdAt: z.iso.datetime(),
+  trialEndsAt: z.iso.datetime(),
+  plan: z.enum(['trial', 'active', 'lapsed']),
+  musicSubscriber: z.boolean(),
+  backupOn: z.boolean(),
+  aiConsent: z.boolean(),
+  friendCode: z.string().length(8),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+/** The body of `PATCH /account`. */
+export const accountChangeSchema = accountSchema
+  .pick({ displayName: true, backupOn: true, aiConsent: true })
+  .partial();
+export type AccountChange = z.infer<typeof accountChangeSchema>;
+
+/** The answer to `POST /auth/verify`. */
+export const signedInSchema = z.object({ token: z.string(), account: accountSchema });

@@ -1,0 +1,46 @@
+// A day is a calendar date, `YYYY-MM-DD`, with no time zone: travel and clock changes move nothing.
+import { z } from 'zod';
+
+export type Day = string;
+/** `YYYY-MM`. */
+export type Month = string;
+
+export const FIRST_YEAR = 1000;
+export const LAST_YEAR = 9999;
+const DAY_MS = 86_400_000;
+const HOUR_MS = 3_600_000;
+
+export const daySchema = z.iso.date().refine((day) => yearOf(day) >= FIRST_YEAR);
+export const yearSchema = z.int().min(FIRST_YEAR).max(LAST_YEAR);
+
+export const yearOf = (day: Day | Month): number => Number(day.slice(0, 4));
+export const monthOf = (day: Day): Month => day.slice(0, 7);
+/** 1 for January. */
+export const monthNumberOf = (day: Day | Month): number => Number(day.slice(5, 7));
+export const dayOfMonth = (day: Day): number => Number(day.slice(8));
+
+export function toDay(year: number, month: number, day: number): Day {
+  return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+}
+
+/** The day that the device's calendar shows at this instant. */
+export function localDay(instant: Date): Day {
+  return toDay(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
+}
+
+/** The instant at which the device's clock shows this day and time. */
+export function localInstant(day: Day, hour = 0, minute = 0): Date {
+  return new Date(yearOf(day), monthNumberOf(day) - 1, dayOfMonth(day), hour, minute);
+}
+
+/** Days since 1970-01-01, for arithmetic. */
+export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
+export const dayFromNumber = (number: number): Day =>
+  new Date(number * DAY_MS).toISOString().slice(0, 10);
+export const addDays = (day: Day, count: number): Day => dayFromNumber(dayNumber(day) + count);
+
+/** A capture begun before midnight and saved within the hour belongs to the day it began. */
+export function captureDay(began: { day: Day; at: number }, savedAt: Date): Day {
+  const elapsed = savedAt.getTime() - began.at;
+  return elapsed >= 0 && elapsed <= HOUR_MS ? began.day : localDay(savedAt);
+}

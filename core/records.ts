@@ -1,0 +1,142 @@
+// Everything that a journal stores and backs up. docs/formats.md describes the same shapes.
+import { z } from 'zod';
+import { daySchema, yearSchema } from './days';
+import { LIMITS } from './limits';
+import { catLookSchema, dogLookSchema, hatSchema, lookSchema, placeSchema } from './looks';
+
+/** Safe as a file name, a URL segment and a secure-store key. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,79}$/);
+/** Begins with the month that the memory was first dated in, which names its file for good. */
+export const memoryIdSchema = idSchema.regex(/^\d{4}-\d{2}-./);
+const instantSchema = z.iso.datetime();
+
+export const mediaRefSchema = z.object({
+  id: idSchema,
+  /** `library` is only referenced. The app keeps a file of its own for the other two. */
+  source: z.enum(['library', 'recorded', 'copied']),
+  type: z.enum(['photo', 'video', 'audio']),
+  mimeType: z.string().regex(/^(image|video|audio)\/[\w.+-]{1,60}$/),
+  /** The library's id for the asset, which means something only on `installId`. */
+  localId: z.string().max(500).nullable(),
+  installId: idSchema.nullable(),
+  cloudKey: idSchema.nullable(),
+  durationSec: z.number().nonnegative().nullable(),
+});
+
+export const capsuleSchema = z.object({
+  openAt: daySchema,
+  sealedAt: instantSchema,
+  /** Base64 of the AES-GCM nonce, ciphertext and tag of the title and letter. */
+  ciphertext: z.base64().max(LIMITS.body * 10),
+  plaintextBytes: z.int().nonnegative(),
+  /** The key and date, wrapped by the server. Null until the first connection. */
+  wrappedKey: z.string().max(500).nullable(),
+});
+
+export const memorySchema = z
+  .object({
+    id: memoryIdSchema,
+    kind: z.enum(['text', 'video', 'voice', 'capsule']),
+    date: daySchema,
+    /** The local day it was made on. It never changes, and counts for the streak if it is `date`. */
+    createdOn: daySchema,
+    title: z.string().max(LIMITS.title),
+    body: z.string().max(LIMITS.body),
+    /** Null where speech has not been transcribed. */
+    transcript: z.string().max(LIMITS.body).nullable(),
+    mediaRefs: z.array(mediaRefSchema).max(LIMITS.mediaPerMemory),
+    songId: idSchema.nullable(),
+    capsule: capsuleSchema.nullable(),
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+  })
+  .refine(
+    ({ kind, capsule, title, body, transcript }) =>
+      kind === 'capsule' ? capsule !== null && !title && !body && !transcript : capsule === null,
+    'A capsule holds ciphertext and no readable text',
+  );
+
+/** A capsule's text once this device has opened it. It is never backed up. */
+export const letterSchema = z.object({
+  title: z.string().max(LIMITS.title),
+  body: z.string().max(LIMITS.body),
+});
+
+export const avatarSchema = z.object({
+  id: z.literal('avatar'),
+  look: lookSchema,
+  /** A hat carries on into later years until another, or `none`, is chosen. */
+  hatsByYear: z.record(z.string().regex(/^\d{4}$/), hatSchema),
+});
+
+export const residenceSchema = z.object({
+  id: idSchema,
+  place: placeSchema,
+  startYear: yearSchema,
+  endYear: yearSchema.nullable(),
+});
+
+export const homesSchema = z.object({
+  id: z.literal('homes'),
+  currentPlace: placeSchema,
+  residences: z.array(residenceSchema).max(LIMITS.residences),
+});
+
+export const HUMAN_KINDS = ['partner', 'family', 'friend', 'coworker'] as const;
+const personBase = z.object({
+  id: idSchema,
+  name: z.string().min(1).max(LIMITS.name),
+  startDate: daySchema,
+  endDate: daySchema.nullable(),
+  ended: z.boolean(),
+});
+export const personSchema = z.discriminatedUnion('kind', [
+  personBase.extend({ kind: z.enum(HUMAN_KINDS), look: lookSchema }),
+  personBase.extend({ kind: z.literal('dog'), look: dogLookSchema }),
+  personBase.extend({ kind: z.literal('cat'), look: catLookSchema }),
+]);
+
+/** Ids of the memories that a text drew on. Deleting any of them erases the text. */
+const sourceIdsSchema = z.array(memoryIdSchema).max(1000);
+/** Begins with the year, which names its file. */
+const yearlyIdSchema = idSchema.regex(/^\d{4}-./);
+
+export const summarySchema = z.object({
+  id: yearlyIdSchema,
+  year: yearSchema,
+  text: z.string().max(LIMITS.chatMessage),
+  generatedAt: instantSchema,
+  sourceHash: z.string().max(128),
+  sourceIds: sourceIdsSchema,
+});
+
+export const chatMessageSchema = z.object({
+  id: yearlyIdSchema,
+  year: yearSchema,
+  role: z.enum(['user', 'past']),
+  text: z.string().max(LIMITS.chatMessage),
+  createdAt: instantSchema,
+  sourceIds: sourceIdsSchema,
+});
+
+export const RECORD_SCHEMAS = {
+  memory: memorySchema,
+  avatar: avatarSchema,
+  homes: homesSchema,
+  person: personSchema,
+  summary: summarySchema,
+  chat: chatMessageSchema,
+};
+
+export type RecordType = keyof typeof RECORD_SCHEMAS;
+export type RecordOf<T extends RecordType> = z.infer<(typeof RECORD_SCHEMAS)[T]>;
+export type MediaRef = z.infer<typeof mediaRefSchema>;
+export type Capsule = z.infer<typeof capsuleSchema>;
+export type Letter = z.infer<typeof letterSchema>;
+export type Residence = z.infer<typeof residenceSchema>;
+export type Memory = RecordOf<'memory'>;
+export type Avatar = RecordOf<'avatar'>;
+export type Homes = RecordOf<'homes'>;
+export type Person = RecordOf<'person'>;
+export type Summary = RecordOf<'summary'>;
+export type ChatMessage = RecordOf<'chat'>;

@@ -1,0 +1,29 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'art/', 'test-results/'] },
+  expo,
+  {
+    // tsc and dependency-cruiser already follow imports, and do it far faster.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['{core,app,server,scripts}/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['**/*.{js,mjs}', 'tests/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);

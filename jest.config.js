@@ -1,0 +1,32 @@
+const aliases = {
+  '^@core/(.*)$': '<rootDir>/core/$1',
+  '^@server/(.*)$': '<rootDir>/server/src/$1',
+  '^@/(.*)$': '<rootDir>/app/src/$1',
+};
+const esmPackages = 'jose|@noble|mediabunny';
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/tests/{core,server,world}/**/*.test.ts'],
+      moduleNameMapper: aliases,
+      transform: { '\\.m?[jt]s$': '<rootDir>/tests/transform.js' },
+      transformIgnorePatterns: [`/node_modules/(?!${esmPackages})`],
+    },
+    {
+      displayName: 'phone',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/tests/app/**/*.test.{ts,tsx}'],
+      moduleNameMapper: aliases,
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['<rootDir>/tests/fakes/setup.ts'],
+      transform: { '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transformIgnorePatterns: [
+        `/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|${esmPackages})`,
+      ],
+    },
+  ],
+};
