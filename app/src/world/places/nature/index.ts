@@ -1,0 +1,3 @@
+import { lakeCabin } from './lakeCabin';
+
+export const NATURE_PLACES = { lakeCabin };

@@ -1,0 +1,226 @@
+import { between, type Random } from '@core/random';
+import type { Pixels } from '../../pixels/Pixels';
+import type { Layer, Mover, Place } from '../place';
+import { flipbook, stand } from '../terrain/drawing';
+import { flowers, GRASS, lawn, STONE, trail, verge } from '../terrain/ground';
+import { boulder, rolling } from '../terrain/land';
+import { lanternPost, lightPool } from '../terrain/lights';
+import { mountainRange, type MountainTones } from '../terrain/mountains';
+import { fireflies, shimmer, smoke } from '../terrain/movers';
+import { BARK, bush, leafyTree, pine, pineLine } from '../terrain/trees';
+import { glints, reflect, water } from '../terrain/water';
+import { aFrame, housePalette, logCabin, SMALL_A_FRAME, SMALL_CABIN, TIMBER } from './cabins';
+
+const FAR_RANGE: MountainTones = {
+  rock: [0xb5c9ec, 0xb5c9ec, 0xa3b8e3, 0xa3b8e3],
+  snow: [0xf0f7ff, 0xf0f7ff, 0xd0dff7, 0xd0dff7],
+};
+const NEAR_RANGE: MountainTones = {
+  rock: [0xa3aed8, 0x8b98cb, 0x7a88c0, 0x6876b0],
+  snow: [0xffffff, 0xe2eafa, 0xcbd8f5, 0xb3c3ec],
+};
+const LAKE = [0x86d2ee, 0x5cbbe8, 0x45a5de, 0x3890d0];
+const ISLAND_PINES = { light: 0x62a877, base: 0x3f8a6c, shade: 0x2e6d64, deep: 0x255a5c };
+const MAPLE = { light: 0xffd465, base: 0xf5a03c, shade: 0xd66b35, deep: 0x9c4436 };
+
+const CANOE = `
+  RR..................Rr
+  QRRLLLLkLLLLLLkLLLRRrQ
+  .QrrrrrrrrrrrrrrrrrrQ.
+  ..QqqqqqqqqqqqqqqqqQ..`;
+
+const WOODPILE = `
+  ...kLLkLLk...
+  ...kLbkLbk...
+  .kLLkLLkLLk..
+  .kLbkLbkLbk..
+  kLLkLLkLLkLLk
+  kLbkLbkLbkLbk`;
+
+const SAILBOAT = `
+  .....kr....|.....krr...
+  .....k.....|.....k.....
+  ....wkw....|....wkw....
+  ....wkww...|....wkww...
+  ...wwkww...|...wwkww...
+  ...wwkrrr..|...wwkrrr..
+  ..wwwkwww..|..wwwkwww..
+  .wwwwkwwww.|.wwwwkwwww.
+  .....kg....|.....kG....
+  rrrrrrrrrrr|rrrrrrrrrrr
+  wwqqqqqqqw.|.wqqqqqqqww`;
+
+const sailboat = (x: number, y: number): Mover => ({
+  x,
+  y,
+  frameMs: 500,
+  drift: 2,
+  frames: (night) => flipbook(SAILBOAT, housePalette(night)),
+});
+
+function reeds(tile: Pixels, random: Random, x: number, foot: number): void {
+  for (let stem = 0; stem < 5; stem++) {
+    const height = between(random, 5, 10);
+    tile.rect(x + stem * 2, foot - height, 1, height + 1, stem % 2 ? GRASS.shade : GRASS.deep);
+    if (height > 6) tile.rect(x + stem * 2, foot - height, 1, 3, BARK.base);
+  }
+}
+
+function jetty(tile: Pixels, x: number, deck: number, width: number, legs: number): void {
+  for (let post = 1; post < width; post += 9) {
+    tile
+      .rect(x + post, deck - 2, 2, legs + 3, TIMBER.deep)
+      .rect(x + post, deck - 2, 2, 1, TIMBER.light);
+  }
+  tile.rect(x, deck, width, 1, TIMBER.light).rect(x, deck + 1, width, 1, TIMBER.shade);
+}
+
+const stage: Layer[] = [
+  {
+    speed: 0.125,
+    paint: (tile, night, random) => {
+      mountainRange(
+        tile,
+        random,
+        [
+          [8, 43, 1.4, 6],
+          [96, 39, 1.3, 8],
+          [150, 44, 1.5, 5],
+          [226, 40, 1.3, 7],
+        ],
+        68,
+        FAR_RANGE,
+      );
+      mountainRange(
+        tile,
+        random,
+        [
+          [122, 44, 1.3, 5],
+          [76, 40, 1.2, 7],
+          [50, 29, 1.15, 13],
+          [208, 42, 1.4, 6],
+          [180, 33, 1.2, 11],
+        ],
+        68,
+        NEAR_RANGE,
+      );
+      pineLine(tile, random, rolling(random, 63, 3, 3), 68, [3, 6], 0x5b93a3);
+      water(tile, random, [68, 94], LAKE);
+      reflect(tile, 68, 20, LAKE[1]!, 2);
+      glints(tile, random, night, 34, [70, 90]);
+    },
+    movers: [shimmer(20, 72, 12)],
+  },
+  {
+    speed: 0.25,
+    paint: (tile, _night, random) => {
+      for (const [x, reach] of [
+        [4, 30],
+        [128, 20],
+      ] as const) {
+        for (let offset = 4 - reach; offset < reach - 2; offset += between(random, 4, 6)) {
+          pine(
+            tile,
+            x + offset,
+            71,
+            between(random, 15, 21) - Math.round((Math.abs(offset) * 9) / reach),
+            ISLAND_PINES,
+          );
+        }
+        tile.oval(x, 71, reach, 1, 0x6fb06c).rect(x - reach, 72, reach * 2, 1, 0xc9c6a8);
+      }
+      reflect(tile, 73, 9, LAKE[2]!, 2);
+    },
+    movers: [sailboat(40, 65)],
+  },
+  {
+    speed: 1,
+    paint: (tile, night, random) => {
+      const palette = housePalette(night);
+      jetty(tile, 160, 85, 76, 7);
+      aFrame(tile, night, 212, 85);
+      stand(tile, 150, 90, CANOE, palette);
+      lawn(tile, random, [92, 120]);
+      trail(tile, random, [101, 114]);
+      pine(tile, 126, 94, 58);
+      pine(tile, 112, 93, 44);
+      logCabin(tile, night, 56, 96);
+      stand(tile, 117, 96, WOODPILE, palette);
+      pine(tile, 139, 96, 30);
+      leafyTree(tile, random, 250, 95, 42, MAPLE);
+      for (const x of [18, 44, 180]) reeds(tile, random, x, 92);
+      for (const [x, size] of [
+        [33, 4],
+        [39, 2],
+        [196, 3],
+      ] as const)
+        boulder(tile, x, 94, size, STONE);
+      for (const x of [54, 234]) bush(tile, random, x, 96, 7);
+      verge(tile, random, 4);
+      flowers(tile, random, 9, [96, 98]);
+      flowers(tile, random, 10, [116, 118]);
+      lanternPost(tile, night, 164, 97, 30);
+      if (!night) return;
+      lightPool(tile, 80, 97, 32, 13);
+      lightPool(tile, 212, 92, 22, 9);
+    },
+    movers: [smoke(102, 52, 20), fireflies(6, 74, 24)],
+  },
+];
+
+const strip: Layer[] = [
+  {
+    speed: 0.125,
+    paint: (tile, _night, random) =>
+      mountainRange(
+        tile,
+        random,
+        [
+          [20, 17, 1.5, 3],
+          [66, 16, 1.4, 3],
+          [44, 12, 1.3, 6],
+          [128, 15, 1.4, 4],
+          [196, 17, 1.5, 3],
+          [172, 13, 1.3, 5],
+          [232, 16, 1.6, 3],
+        ],
+        28,
+        NEAR_RANGE,
+      ),
+  },
+  {
+    speed: 0.25,
+    paint: (tile, night, random) => {
+      pineLine(tile, random, rolling(random, 26, 1.5, 4), 28, [2, 5], 0x3f8580, 0x58a088);
+      water(tile, random, [28, 38], LAKE.slice(1));
+      reflect(tile, 28, 2, LAKE[2]!);
+      glints(tile, random, night, 22, [30, 35]);
+    },
+    movers: [sailboat(120, 22), shimmer(10, 30, 5)],
+  },
+  {
+    speed: 1,
+    paint: (tile, night, random) => {
+      const palette = housePalette(night);
+      jetty(tile, 152, 33, 38, 3);
+      stand(tile, 174, 33, SMALL_A_FRAME, palette);
+      lawn(tile, random, [36, 44]);
+      trail(tile, random, [39, 43]);
+      for (const [x, height] of [
+        [34, 17],
+        [64, 22],
+        [72, 15],
+        [222, 20],
+        [230, 14],
+      ] as const)
+        pine(tile, x, 37, height);
+      stand(tile, 39, 37, SMALL_CABIN, palette);
+      leafyTree(tile, random, 198, 37, 15, MAPLE);
+      for (const x of [6, 106]) boulder(tile, x, 37, 2, STONE);
+      if (night) for (const x of [50, 180]) lightPool(tile, x, 39, 14, 4);
+    },
+    movers: [smoke(55, 25, 10), fireflies(78, 27, 11)],
+  },
+];
+
+export const lakeCabin: Place = { stage, strip, previewX: 14 };

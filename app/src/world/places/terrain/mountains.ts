@@ -1,0 +1,63 @@
+import { between, type Random } from '@core/random';
+import type { Colour } from '../../pixels/colour';
+import type { Pixels } from '../../pixels/Pixels';
+
+/** Each runs from the sunlit face to the deepest shade. */
+export interface MountainTones {
+  rock: readonly [Colour, Colour, Colour, Colour];
+  snow: readonly [Colour, Colour, Colour, Colour];
+}
+
+/** `snow` is how many rows below the summit stay white. */
+export type Peak = readonly [x: number, top: number, slope: number, snow: number];
+
+/** How far a line that leaves a summit has strayed at each row, in straight stretches. */
+function crag(random: Random, rows: number, pace: (stretch: number) => number): number[] {
+  const offsets = [0];
+  for (let stretch = 0; offsets.length < rows; stretch++) {
+    const step = pace(stretch);
+    for (let left = between(random, 2, 5); left > 0; left--) offsets.push(offsets.at(-1)! + step);
+  }
+  return offsets.map(Math.round);
+}
+
+/** A peak lit from the left, with a zigzag spine, gullies on both faces and a ragged snow line. */
+export function mountain(
+  tile: Pixels,
+  random: Random,
+  [x, top, slope, snow]: Peak,
+  foot: number,
+  tones: MountainTones,
+): void {
+  const rows = foot - top;
+  const flank = (stretch: number): number =>
+    slope * (stretch % 2 ? 1 + random() : 0.5 + random() / 2);
+  const [left, right] = [crag(random, rows, flank), crag(random, rows, flank)];
+  const spine = crag(random, rows, (stretch) =>
+    stretch % 2 ? 0.6 + random() : -0.4 - random() / 2,
+  );
+  const snowLine = crag(random, 48, (stretch) => (stretch % 2 ? 1.1 : -1.1));
+  const gullies = crag(random, rows, (stretch) => (stretch % 2 ? 0.8 : -0.6));
+  for (let row = 0; row < rows; row++) {
+    for (let column = -left[row]!; column <= right[row]!; column++) {
+      const fromSpine = column - spine[row]!;
+      // Gullies fan out from the summit and widen as they fall.
+      const fan = (Math.abs(column - gullies[row]!) / ((row + 3) * slope)) * 2.7 + 0.3;
+      const inGully = row > 3 && fan % 1 < Math.min(0.36, row / 50);
+      const tone = fromSpine <= 0 ? (inGully ? 1 : 0) : inGully ? 2 : 3;
+      const edge = snow + snowLine[(column + 480) % 48]! * Math.min(0.7, snow / 14);
+      const white = row < edge + (inGully ? snow / 4 : 0);
+      tile.dot(x + column, top + row, (white ? tones.snow : tones.rock)[tone]);
+    }
+  }
+}
+
+export function mountainRange(
+  tile: Pixels,
+  random: Random,
+  peaks: readonly Peak[],
+  foot: number,
+  tones: MountainTones,
+): void {
+  for (const peak of peaks) mountain(tile, random, peak, foot, tones);
+}

@@ -1,0 +1,116 @@
+// Small living things that suit many places.
+import { between, seededRandom } from '@core/random';
+import { glow, type Colour } from '../../pixels/colour';
+import type { Mover } from '../place';
+import { flipbook, paintFrames } from './drawing';
+
+/** Puffs that climb `rise` rows from a chimney whose mouth is at `x`, `y`. */
+export function smoke(x: number, y: number, rise: number): Mover {
+  const puffs = Math.max(2, Math.round(rise / 6));
+  return {
+    x: x - 4,
+    y: y - rise - 3,
+    frameMs: 260,
+    frames: (night) =>
+      paintFrames(6, 18, rise + 3, (frame, step) => {
+        const [light, shade] = night ? [glow(0x7d86b3), glow(0x565f92)] : [0xffffff, 0xd3dcec];
+        for (let puff = 0; puff < puffs; puff++) {
+          const age = (puff + step / 6) / puffs;
+          const size = Math.round(Math.sin(age ** 1.4 * Math.PI) * Math.min(2.2, rise / 9) + 0.4);
+          const left = 4 + Math.round(age * age * rise * 0.4 + Math.sin(age * 7));
+          const top = rise + 2 - Math.round(age * rise);
+          frame.oval(left, top, size, size, shade);
+          if (size > 0) frame.oval(left - 1, top - 1, size - 1, size - 1, light);
+        }
+      }),
+  };
+}
+
+/** A swarm 40 wide that is out only at night. */
+export function fireflies(x: number, y: number, height: number): Mover {
+  return {
+    x,
+    y,
+    frameMs: 320,
+    frames: (night) =>
+      paintFrames(night ? 6 : 0, 40, height, (frame, step) => {
+        const random = seededRandom(x);
+        for (let fly = 0; fly < height / 3; fly++) {
+          const phase = (step + fly) % 6;
+          const left = between(random, 3, 36) + [0, 1, 2, 2, 1, 0][phase]!;
+          const top = between(random, 2, height - 2) - [0, 0, 1, 1, 1, 0][phase]!;
+          if (phase === 2) {
+            frame
+              .rect(left - 1, top, 3, 1, glow(0x7d9a3c))
+              .rect(left, top - 1, 1, 3, glow(0x7d9a3c));
+          }
+          if (phase < 5) frame.dot(left, top, glow(phase % 4 ? 0xf4ff9a : 0x9db84a));
+        }
+      }),
+  };
+}
+
+const FLOCK = `
+  k...k..........|...............|...............|...............
+  .k.k...........|kk.kk..........|...............|kk.kk..........
+  ..k............|..k............|.kkk......k...k|..k............
+  ..........kk.kk|...............|k...k......k.k.|..........kk.kk
+  ............k..|...........kkk.|............k..|............k..
+  ...............|..........k...k|...............|...............`;
+
+/** Two birds crossing by day. */
+export function birds(x: number, y: number, colour: Colour): Mover {
+  return {
+    x,
+    y,
+    frameMs: 200,
+    drift: 5,
+    frames: (night) => (night ? [] : flipbook(FLOCK, { k: colour })),
+  };
+}
+
+/** Light that comes and goes on a patch of water 60 wide. */
+export function shimmer(x: number, y: number, height: number): Mover {
+  return {
+    x,
+    y,
+    frameMs: 380,
+    frames: (night) =>
+      paintFrames(4, 60, height, (frame, step) => {
+        const random = seededRandom(x + y);
+        for (let ripple = 0; ripple < height + 2; ripple++) {
+          const length = [1, 3, 5, 0][(step + ripple) % 4]!;
+          const left = between(random, 3, 56) - (length >> 1);
+          frame.rect(
+            left,
+            between(random, 0, height - 1),
+            length,
+            1,
+            night ? glow(0xc9d9fa) : 0xffffff,
+          );
+        }
+      }),
+  };
+}
+
+const FLAMES = `
+  ...r...|....r..|..r....
+  ...rr..|.r.....|..rr.r.
+  ..ror..|...rr..|..ror..
+  .rooor.|..roor.|.roor..
+  .royor.|.royor.|.royyr.
+  roywyor|roywyor|roywyor
+  .oywyo.|.oywyo.|.oywyo.
+  bBbbbBb|bBbbbBb|bBbbbBb`;
+
+export function campfire(x: number, foot: number): Mover {
+  const palette = {
+    r: glow(0xe8502e),
+    o: glow(0xff9433),
+    y: glow(0xffd84d),
+    w: glow(0xfff7cf),
+    b: glow(0x5a3528),
+    B: glow(0x8a5a3a),
+  };
+  return { x: x - 3, y: foot - 7, frameMs: 150, frames: () => flipbook(FLAMES, palette) };
+}

@@ -1,0 +1,47 @@
+import { between, type Random } from '@core/random';
+import { CLEAR, glow, mix, type Colour } from '../../pixels/colour';
+import type { Pixels } from '../../pixels/Pixels';
+import { bands, scatter, streaks, type Span } from './land';
+
+/** Open water, with `depths` running from the far edge to the near one. */
+export function water(tile: Pixels, random: Random, rows: Span, depths: readonly Colour[]): void {
+  bands(tile, random, rows, depths);
+  streaks(tile, random, (rows[1] - rows[0]) * 2, [rows[0] + 1, rows[1] - 1], [3, 9], depths);
+}
+
+/** Mirrors what stands above the `shore` row into the water below, broken up by ripples. */
+export function reflect(
+  tile: Pixels,
+  shore: number,
+  depth: number,
+  tint: Colour,
+  squash = 1,
+): void {
+  const tinted = new Map<Colour, Colour>();
+  for (let row = 0; row < depth; row++) {
+    if (row > depth / 3 && row % 3 === 2) continue;
+    const sway = [0, 1, 0, -1][row % 4]!;
+    for (let x = 0; x < tile.width; x++) {
+      const colour = tile.at(x + sway, shore - 1 - Math.floor(row * squash));
+      if (colour === CLEAR) continue;
+      if (!tinted.has(colour)) tinted.set(colour, mix(colour, tint, 0.5));
+      tile.dot(x, shore + row, tinted.get(colour)!);
+    }
+  }
+}
+
+/** Sunlight or moonlight caught on ripples. */
+export function glints(
+  tile: Pixels,
+  random: Random,
+  night: boolean,
+  count: number,
+  rows: Span,
+): void {
+  const [bright, soft] = night ? [glow(0xb9cdf5), glow(0x4f6fb8)] : [0xf0fcff, 0xa8e0f5];
+  scatter(random, count, rows, (x, y) => {
+    const length = between(random, 3, 8);
+    tile.rect(x, y, length, 1, soft);
+    if (random() < 0.45) tile.rect(x + 1, y, length >> 1, 1, bright);
+  });
+}
