@@ -1,0 +1,3 @@
+import { city } from './city/city';
+
+export const TOWN_PLACES = { city };

@@ -1,0 +1,117 @@
+// Paving and the things that stand on it.
+import { between, type Random } from '@core/random';
+import { mix, type Colour } from '../../pixels/colour';
+import type { Pixels } from '../../pixels/Pixels';
+import { LAMP, LAMP_CORE, lightPool } from '../terrain/lights';
+import { AMBER, streetlit } from './lighting';
+
+export const IRON = 0x2c3350;
+export const IRON_LIGHT = 0x566285;
+
+interface Paving {
+  top: number;
+  /** The height of each course of slabs, from far to near. */
+  courses: readonly number[];
+  /** Must divide the tile's width. */
+  slab: 8 | 16 | 32;
+  colour: Colour;
+}
+
+export function paving(tile: Pixels, random: Random, { top, courses, slab, colour }: Paving): void {
+  const joint = mix(colour, 0x50486e, 0.16);
+  const worn = mix(colour, 0xfff6dc, 0.2);
+  let y = top;
+  courses.forEach((height, course) => {
+    tile.rect(0, y, tile.width, height, colour).rect(0, y + height - 1, tile.width, 1, joint);
+    for (let x = (course % 2) * (slab / 2); x < tile.width; x += slab) {
+      if (between(random, 0, 3) === 0) tile.rect(x, y, slab, height - 1, worn);
+      tile.rect(x, y, 1, height, joint);
+    }
+    y += height;
+  });
+}
+
+const LANTERN = [
+  '...k...',
+  '..kik..',
+  '.kiikk.',
+  'kkkkkkk',
+  '.kgwgk.',
+  '.kwwgk.',
+  '.kgwak.',
+  '..kkk..',
+];
+const SMALL_LANTERN = ['.k.', 'kkk', 'gwg', 'gwg', '.k.'];
+
+/** At night it lights the ground, so paint that first. */
+export function lampPost(
+  tile: Pixels,
+  night: boolean,
+  x: number,
+  foot: number,
+  height: number,
+): void {
+  const top = foot - height;
+  const glass = night
+    ? { g: LAMP, w: LAMP_CORE, a: AMBER }
+    : { g: 0xcfe9f2, w: 0xfffbea, a: 0xcfe9f2 };
+  const palette = { k: IRON, i: IRON_LIGHT, ...glass };
+  if (night)
+    lightPool(
+      tile,
+      x,
+      foot + Math.round(height / 8),
+      Math.round(height * 0.55) + 3,
+      Math.round(height / 5),
+    );
+  tile.rect(x, top, 1, height, IRON);
+  if (height < 24) {
+    tile.stamp(x - 1, top, SMALL_LANTERN, palette).rect(x - 1, foot - 1, 3, 1, IRON);
+    return;
+  }
+  tile.stamp(x - 3, top, LANTERN, palette).rect(x - 2, top + 10, 5, 1, IRON);
+  tile.stamp(
+    x - 2,
+    foot - 7,
+    ['.ikk.', '..k..', '.ikk.', '.ikk.', '.ikk.', '.ikk.', 'iikkk'],
+    palette,
+  );
+}
+
+const BENCH = [
+  '.llllllllllllllllll.',
+  '.wwwwwwwwwwwwwwwwww.',
+  '..k..............k..',
+  '.llllllllllllllllll.',
+  'kwwwwwwwwwwwwwwwwwwk',
+  'k.k..............k.k',
+  'llllllllllllllllllll',
+  'wwwwwwwwwwwwwwwwwwww',
+  '.k................k.',
+  'kk................kk',
+];
+
+export function bench(tile: Pixels, x: number, foot: number): void {
+  tile.stamp(x, foot - BENCH.length, BENCH, { l: 0xd99a56, w: 0x9a5c38, k: IRON });
+}
+
+/** Striped cloth that widens toward a scalloped hem. */
+export function awning(
+  tile: Pixels,
+  night: boolean,
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  colour: Colour,
+): void {
+  const shown = (day: Colour): Colour => (night ? streetlit(day) : day);
+  const stripe = height > 3 ? 3 : 2;
+  for (let column = 0; column < width; column++) {
+    const cloth = Math.floor(column / stripe) % 2 ? 0xfff4e0 : colour;
+    const start = column === 0 || column === width - 1 ? 1 : 0;
+    tile.rect(x + column, y + start, 1, height - 1 - start, shown(cloth));
+    if (column % stripe !== 2)
+      tile.dot(x + column, y + height - 1, shown(mix(cloth, 0x2a2a66, 0.26)));
+  }
+}
