@@ -24,3 +24,8 @@ export type AccountChange = z.infer<typeof accountChangeSchema>;
 
 /** The answer to `POST /auth/verify`. */
 export const signedInSchema = z.object({ token: z.string(), account: accountSchema });
+
+/** The body of `POST /auth/request`. */
+export const codeRequestSchema = z.object({ contact: z.string().max(320) });
+/** The body of `POST /auth/verify`. */
+export const codeAnswerSchema = codeRequestSchema.extend({ code: z.string().max(40) });

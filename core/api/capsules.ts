@@ -1,0 +1,8 @@
+import { z } from 'zod';
+import { daySchema } from '../days';
+
+/** The body of `POST /capsules/wrap`, and the answer to `POST /capsules/unwrap`. */
+export const capsuleKeySchema = z.object({ key: z.base64().min(24).max(88), openAt: daySchema });
+
+/** The answer to `POST /capsules/wrap`, and the body of `POST /capsules/unwrap`. */
+export const wrappedKeySchema = z.object({ wrappedKey: z.string().max(500) });

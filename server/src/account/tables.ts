@@ -1,0 +1,38 @@
+import { required, type Migrations } from '../db/migrate';
+
+export interface AccountRow {
+  id: string;
+  contact: string;
+  displayName: string;
+  friendCode: string;
+  createdAt: number;
+  trialEndsAt: number;
+  paidUntil: number | null;
+  musicSubscriber: number;
+  backupOn: number;
+  aiConsent: number;
+  /** The last revision given to one of the account's records. */
+  lastRev: number;
+}
+
+export interface AccountTables {
+  accounts: AccountRow;
+}
+
+export const accountMigrations: Migrations = {
+  'account-1': (schema) =>
+    schema
+      .createTable('accounts')
+      .addColumn('id', 'text', (column) => column.primaryKey())
+      .addColumn('contact', 'text', (column) => column.notNull().unique())
+      .addColumn('displayName', 'text', required)
+      .addColumn('friendCode', 'text', (column) => column.notNull().unique())
+      .addColumn('createdAt', 'bigint', required)
+      .addColumn('trialEndsAt', 'bigint', required)
+      .addColumn('paidUntil', 'bigint')
+      .addColumn('musicSubscriber', 'integer', required)
+      .addColumn('backupOn', 'integer', required)
+      .addColumn('aiConsent', 'integer', required)
+      .addColumn('lastRev', 'bigint', required)
+      .execute(),
+};

@@ -1,0 +1,4 @@
+import type { Context } from '../context';
+import type { Api } from '../http/Api';
+
+export function backupRoutes(_api: Api, _context: Context): void {}

@@ -1,0 +1,5 @@
+import type { Migrations } from '../db/migrate';
+
+export type BackupTables = Record<never, never>;
+
+export const backupMigrations: Migrations = {};
