@@ -1,0 +1,66 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import type { Pixels } from '../pixels/Pixels';
+import { useScene } from './Scene';
+import { slicesOf } from './slices';
+
+/** Browsers would otherwise blend the edges of paths at some zoom levels. Phones ignore it. */
+const CRISP = { shapeRendering: 'crispEdges' };
+
+interface PictureProps {
+  /** Keep the same object between renders: a new one is traced again. */
+  pixels: Pixels;
+  scale: number;
+}
+
+/** A still drawing that takes its place in ordinary layout. */
+export const Picture = memo(function Picture({ pixels, scale }: PictureProps): ReactElement {
+  return (
+    <View
+      aria-hidden
+      style={[styles.picture, { width: pixels.width * scale, height: pixels.height * scale }]}>
+      {slicesOf(pixels).map(({ x, y, width, height, paths }) => (
+        // A phone's Svg cuts its own size down to whole points, so a View gives it the size.
+        <View
+          key={x}
+          style={[
+            styles.placed,
+            { left: x * scale, top: y * scale, width: width * scale, height: height * scale },
+          ]}>
+          <Svg
+            width="100%"
+            height="100%"
+            viewBox={`${x} ${y} ${width} ${height}`}
+            preserveAspectRatio="none"
+            {...CRISP}>
+            {paths.map(({ fill, outline }, index) => (
+              <Path key={index} fill={fill} d={outline} />
+            ))}
+          </Svg>
+        </View>
+      ))}
+    </View>
+  );
+});
+
+interface PropProps {
+  pixels: Pixels;
+  x?: number;
+  y?: number;
+}
+
+/** A still drawing in a scene, with its top left corner at `x`, `y`. */
+export function Prop({ pixels, x = 0, y = 0 }: PropProps): ReactElement {
+  const { scale } = useScene();
+  return (
+    <View style={[styles.placed, { left: x * scale, top: y * scale }]}>
+      <Picture pixels={pixels} scale={scale} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { pointerEvents: 'none', direction: 'ltr' },
+  placed: { position: 'absolute', pointerEvents: 'none' },
+});

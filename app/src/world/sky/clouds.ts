@@ -1,0 +1,35 @@
+import { between, type Random } from '@core/random';
+import { CLEAR } from '../pixels/colour';
+import { Pixels } from '../pixels/Pixels';
+import type { SkyPalette } from './palettes';
+
+/** A heap of puffs on a flat belly, tallest a little off centre. */
+export function drawCloud(
+  width: number,
+  height: number,
+  { top, body, belly }: SkyPalette['cloud'],
+  random: Random,
+): Pixels {
+  const cloud = new Pixels(width, height);
+  const peak = 0.36 + random() * 0.24;
+  const puff = (share: number, rise: number): void => {
+    const radiusY = Math.max(1, Math.round((height - 2) * rise * 0.55));
+    const radiusX = Math.max(2, Math.round(width * (0.09 + rise * 0.08)));
+    const x = Math.min(Math.max(Math.round(width * share), radiusX), width - 1 - radiusX);
+    const y = Math.round((height - 2) * (1 - rise)) + radiusY;
+    cloud.oval(x, y, radiusX, radiusY, body);
+    cloud.oval(x - 1, y - 1, radiusX - 1, radiusY - 1, top);
+  };
+  puff(peak, 1);
+  puff(peak + 0.22, 0.66 + random() * 0.12);
+  puff(peak - 0.2, 0.56 + random() * 0.12);
+  puff(0.88, 0.36);
+  puff(0.1, 0.3);
+
+  cloud.rect(1, height - 2, width - 2, 1, body).rect(0, height - 1, width, 1, CLEAR);
+  cloud.rect(3, height - 1, width - 6, 1, belly);
+  for (let x = 2; x < width - 6; x += between(random, 7, 11)) {
+    cloud.rect(x, height - 2, between(random, 3, 5), 1, belly);
+  }
+  return cloud;
+}
