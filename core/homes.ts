@@ -11,3 +11,80 @@ export function residenceIn(homes: Pick<Homes, 'residences'>, year: number): Res
 export function placeIn(homes: Omit<Homes, 'id'>, year: number): PlaceId {
   return residenceIn(homes, year)?.place ?? homes.currentPlace;
 }
+
+/** Two homes that share a year, and the smallest change that keeps every year housed. */
+export interface Overlap {
+  first: Residence;
+  second: Residence;
+  /** The first year that they share. */
+  year: number;
+  fix: { action: 'end' | 'split' | 'start' | 'remove'; home: Residence };
+}
+
+export function findOverlap(residences: Residence[], thisYear: number): Overlap | undefined {
+  const ordered = [...residences].sort(
+    (a, b) => a.startYear - b.startYear || Math.sign(lastYearOf(a) - lastYearOf(b)) || 0,
+  );
+  const index = ordered.findIndex(
+    (home, at) => at > 0 && home.startYear <= lastYearOf(ordered[at - 1]!),
+  );
+  if (index < 0) return undefined;
+
+  const [first, second] = [ordered[index - 1]!, ordered[index]!];
+  const lead = (first.endYear ?? thisYear) - (second.endYear ?? thisYear);
+  const pair = { first, second, year: second.startYear };
+  if (first.startYear < second.startYear) {
+    return { ...pair, fix: { action: lead > 0 ? 'split' : 'end', home: first } };
+  }
+  return {
+    ...pair,
+    fix: lead < 0 ? { action: 'start', home: second } : { action: 'remove', home: first },
+  };
+}
+
+/** What takes the place of the home that an overlap's fix names. */
+export function fixedHomes({ first, second, fix }: Overlap, newId: () => string): Residence[] {
+  const ended = { ...first, endYear: second.startYear - 1 };
+  switch (fix.action) {
+    case 'end':
+      return [ended];
+    case 'split':
+      return [ended, { ...first, id: newId(), startYear: lastYearOf(second) + 1 }];
+    case 'start':
+      return [{ ...second, startYear: lastYearOf(first) + 1 }];
+    case 'remove':
+      return [];
+  }
+}
+
+/** A move to `place` in `thisYear`. Every year from `firstYear` until then keeps its place. */
+export function afterMove(
+  homes: Homes,
+  place: PlaceId,
+  { firstYear, thisYear }: { firstYear: number; thisYear: number },
+  newId: () => string,
+): Homes {
+  const residences = homes.residences.flatMap((home) => {
+    if (home.place === place || lastYearOf(home) < thisYear) return home;
+    return home.startYear < thisYear ? { ...home, endYear: thisYear - 1 } : [];
+  });
+  let gap: Residence | undefined;
+  for (let year = firstYear; year < thisYear; year++) {
+    if (residenceIn(homes, year)) gap = undefined;
+    else if (gap) gap.endYear = year;
+    else {
+      gap = { id: newId(), place: homes.currentPlace, startYear: year, endYear: year };
+      residences.push(gap);
+    }
+  }
+  residences.sort((a, b) => a.startYear - b.startYear);
+  return { ...homes, currentPlace: place, residences };
+}
+
+/** The current place was wrong all along, and so was a home there that has not ended. */
+export function afterCorrection(homes: Homes, place: PlaceId): Homes {
+  const residences = homes.residences.map((home) =>
+    home.endYear === null && home.place === homes.currentPlace ? { ...home, place } : home,
+  );
+  return { ...homes, currentPlace: place, residences };
+}
