@@ -47,3 +47,36 @@ export function lanternPost(
   const palette = { k: 0x3f2a2c, ...glass(night) };
   tile.stamp(x + 3, top + 2, ['..k..', '.kkk.', 'kgGgk', 'kgGgk', 'kgggk', '.kkk.'], palette);
 }
+
+/** For night only: moonlight along the top of every shape above row `bottom`. */
+export function moonRim(tile: Pixels, bottom: number, colour: Colour = 0x5468a8): void {
+  const { cells, width } = tile;
+  for (let offset = width; offset < bottom * width; offset++) {
+    const below = cells[offset + width]!;
+    // CLEAR has the glow bit too, so this passes over empty cells as well as lamps.
+    if (isGlowing(cells[offset]!) || below === CLEAR) continue;
+    if (cells[offset - width] === CLEAR) cells[offset] = glow(colour);
+  }
+}
+
+const BULBS = [0xffd36b, 0xff7d6b, 0x8ff0d0];
+
+/** A sagging string of coloured bulbs, from left to right. */
+export function stringLights(
+  tile: Pixels,
+  night: boolean,
+  x1: number,
+  y1: number,
+  x2: number,
+  y2: number,
+): void {
+  const length = x2 - x1;
+  for (let step = 0; step <= length; step++) {
+    const share = step / length;
+    const y = Math.round(y1 + (y2 - y1) * share + (Math.sin(share * Math.PI) * length) / 8);
+    tile.dot(x1 + step, y, 0x3f2a2c);
+    if (step % 4 !== 2) continue;
+    const bulb = BULBS[(step >> 2) % BULBS.length]!;
+    tile.rect(x1 + step, y + 1, 1, 2, night ? glow(bulb) : bulb);
+  }
+}

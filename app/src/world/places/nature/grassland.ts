@@ -1,0 +1,271 @@
+import { between, type Random } from '@core/random';
+import type { Ramp } from '../../pixels/colour';
+import type { Palette, Pixels } from '../../pixels/Pixels';
+import type { Layer, Place } from '../place';
+import { stand } from '../terrain/drawing';
+import { lawn, trail, tuft, verge } from '../terrain/ground';
+import { along, bands, boulder, hills, rolling, scatter, streaks } from '../terrain/land';
+import { glass, lanternPost, lightPool, moonRim, stringLights } from '../terrain/lights';
+import { mountain, type MountainTones } from '../terrain/mountains';
+import { fireflies } from '../terrain/movers';
+import { BARK } from '../terrain/trees';
+import { elephants, giraffe, smallGiraffe, zebra } from './savannaAnimals';
+
+const DRY_GRASS: Ramp = { light: 0xf2dc78, base: 0xd9c056, shade: 0xb0a044, deep: 0x7c7e3c };
+const RED_EARTH: Ramp = { light: 0xe8a872, base: 0xd48e5c, shade: 0xb9734c, deep: 0x8a5a3a };
+const CANOPY: Ramp = { light: 0xaccb58, base: 0x74a344, shade: 0x4a7c42, deep: 0x2f563e };
+const FAR_CANOPY: Ramp = { light: 0xa4bd84, base: 0x87a67c, shade: 0x739478, deep: 0x739478 };
+const KOPJE: Ramp = { light: 0xe3cdb4, base: 0xbfa596, shade: 0x95808a, deep: 0x75667a };
+const VOLCANO: MountainTones = {
+  rock: [0xa9b6de, 0x9ba9d6, 0x93a1d1, 0x8795c8],
+  snow: [0xffffff, 0xeef3fc, 0xdbe4f8, 0xcbd8f5],
+};
+
+const campPalette = (night: boolean): Palette => ({
+  L: 0xfff0cc,
+  b: 0xe6cf9f,
+  s: 0xb8a07c,
+  k: BARK.deep,
+  r: 0xc8503c,
+  o: BARK.base,
+  ...glass(night),
+  ...(night ? {} : { g: BARK.shade, G: BARK.deep }),
+});
+
+const TENT = `
+  .............krrr..................
+  .............krr...................
+  .............k.....................
+  .............kLLLLLLLLLLLLLLk......
+  ............LLbbbbbbbbbbbbbbbs.....
+  ...........LLsLbbbbbsbbbbbsbbbs....
+  ..........LLsssLbbbbbsbbbbbsbbbs...
+  .........LLsbkbsLbbbbbsbbbbbsbbbs..
+  .......LLLsbbgbbsLLbbbbsbbbbbsbbbs.
+  .....LLLssbbgGgbbssLLbbbsbbbbbsbbbs
+  ...LLLssbbbLgGgLbbbssLLbbbbbbbbbbbs
+  ..rrLrrbbbLggGggLbbbbrrLrrLrrLrrLrr
+  ..k.sbbbbbLgGGGgLbbbbbskssssssssss.
+  ..k.sbbbbLggGGGggLbbbbskssggsssggs.
+  ..k.sbbbLgggGGGgggLbbbskssggsssggs.
+  ..k.sbbrrgggGGGgggrrbbskssssssssss.
+  ..k.sbbbLgggggggggLbbbskssssssssss.
+  ..k.sbbbLgggggggggLbbbskssssssssss.
+  ooooooooooooooooooooooooooooooooooo
+  .kk........kkkkk......kk........kk.`;
+
+const SMALL_TENT = `
+  .....kr........
+  .....LLLLLLL...
+  ....LgLbbbbbs..
+  ...LbgbLbbbbbs.
+  ..LbgGgbLbbbbbs
+  .rrbgGgbrrrrrrr
+  ..bgGGGgbsssss.
+  ..bgggggbsssss.`;
+
+/** A thin, flat shelf of leaves. */
+function shelf(
+  tile: Pixels,
+  random: Random,
+  x: number,
+  y: number,
+  reach: number,
+  tones: Ramp,
+): void {
+  const depth = Math.max(1, Math.round(reach / 7));
+  tile.oval(x, y + 1, reach, depth - 1, tones.deep).oval(x, y, reach, depth - 1, tones.shade);
+  for (let offset = reach - depth * 2; offset >= depth - reach; offset -= between(random, 3, 5)) {
+    const top = y - Math.round((1 - (offset / reach) ** 2) * depth) + between(random, 0, 1);
+    tile.oval(x + offset, top, depth + 2, depth >> 1, tones.base);
+    tile.rect(
+      x + offset - depth - 1,
+      top - (depth >> 1) - (depth > 1 ? 1 : 0),
+      depth * 2,
+      depth > 2 ? 2 : 1,
+      tones.light,
+    );
+  }
+}
+
+function acacia(
+  tile: Pixels,
+  random: Random,
+  x: number,
+  foot: number,
+  height: number,
+  tones: Ramp,
+): void {
+  const girth = Math.ceil(height / 14);
+  const fork = foot - Math.round(height * 0.42);
+  const [shade, lit] = tones === CANOPY ? [BARK.shade, BARK.base] : [tones.deep, tones.deep];
+  const scaled = (share: number): number => Math.round(height * share);
+  for (let strand = 0; strand < girth; strand++) {
+    tile.line(x + strand - 1, foot, x + strand + 1, fork, strand || girth < 2 ? shade : lit);
+    for (const [lean, rise] of [
+      [-0.36, 0.76],
+      [-0.08, 0.92],
+      [0.22, 0.9],
+      [0.42, 0.7],
+    ] as const) {
+      if (strand <= girth / 3)
+        tile.line(
+          x + strand + (lean > 0 ? girth - 1 : 1),
+          fork + 1,
+          x + strand + scaled(lean),
+          foot - scaled(rise),
+          shade,
+        );
+    }
+  }
+  if (height > 14) {
+    shelf(tile, random, x + scaled(0.42), foot - scaled(0.72), scaled(0.24), tones);
+    shelf(tile, random, x - scaled(0.38), foot - scaled(0.78), scaled(0.26), tones);
+  }
+  shelf(tile, random, x + 1, foot - scaled(0.92), scaled(height > 14 ? 0.5 : 0.7), tones);
+}
+
+function baobab(tile: Pixels, random: Random, x: number, foot: number, height: number): void {
+  const [trunk, girth] = [Math.round(height * 0.68), height / 7];
+  for (const [lean, rise] of [
+    [-0.36, 0.8],
+    [0.38, 0.82],
+    [-0.18, 0.95],
+    [0.14, 0.98],
+  ] as const) {
+    const [tipX, tipY] = [x + Math.round(height * lean), foot - Math.round(height * rise)];
+    for (let strand = 0; strand < girth / 2; strand++) {
+      tile.line(
+        x + Math.round(lean * girth * 1.5) + strand - 1,
+        foot - trunk + 2,
+        tipX + (strand >> 1),
+        tipY,
+        strand ? BARK.base : BARK.light,
+      );
+    }
+    shelf(tile, random, tipX, tipY, Math.round(height / 5), CANOPY);
+  }
+  for (let row = 0; row < trunk; row++) {
+    const reach = Math.round(girth * (1.1 - (row / trunk) ** 2 * 0.4)) + Math.max(0, 2 - row);
+    tile
+      .rect(x - reach, foot - row, reach * 2 + 1, 1, BARK.shade)
+      .rect(x - reach, foot - row, Math.round(reach * 1.6), 1, BARK.base);
+    tile.rect(x - reach + 1, foot - row, Math.round(reach * 0.6) + ((row >> 2) & 1), 1, BARK.light);
+    if (row % 9 < 5) tile.dot(x + (Math.floor(row / 9) % 2 ? -1 : 2), foot - row, BARK.shade);
+  }
+}
+
+function volcano(tile: Pixels, random: Random, x: number, top: number, foot: number): void {
+  const size = foot - top;
+  for (const share of [0.2, -0.2, 0])
+    mountain(
+      tile,
+      random,
+      [x + Math.round(size * share), top + Math.abs(share * 5), 1.9, size / 4],
+      foot,
+      VOLCANO,
+    );
+}
+
+const stage: Layer[] = [
+  {
+    speed: 0.125,
+    paint: (tile, night, random) => {
+      hills(tile, rolling(random, 60, 4, 3), 68, 0xbccbe6, 0xb0c0e2);
+      volcano(tile, random, 84, 36, 68);
+      volcano(tile, random, 214, 46, 68);
+      bands(tile, random, [66, 78], [0xc5cfa8, 0xdbd99a]);
+      if (night) moonRim(tile, 66, 0x7488c8);
+    },
+  },
+  {
+    speed: 0.25,
+    paint: (tile, _night, random) => {
+      hills(tile, rolling(random, 71, 1.5, 2), 84, 0xefe39a, 0xe3d484);
+      along(random, [22, 46], (x) =>
+        acacia(tile, random, x, between(random, 71, 73), between(random, 7, 11), FAR_CANOPY),
+      );
+      streaks(tile, random, 40, [72, 78], [4, 12], [0xcfc678, 0xefe39a]);
+    },
+    movers: [elephants(52, 75)],
+  },
+  {
+    speed: 0.5,
+    paint: (tile, night, random) => {
+      hills(tile, rolling(random, 79, 2, 3), 94, DRY_GRASS.light, 0xc9c460);
+      streaks(tile, random, 50, [81, 92], [4, 12], [DRY_GRASS.base, DRY_GRASS.light]);
+      tile
+        .oval(128, 85, 27, 3, RED_EARTH.light)
+        .oval(128, 85, 24, 2, 0x62b8dc)
+        .rect(114, 84, 12, 1, 0xc4ecfa)
+        .rect(131, 86, 8, 1, 0xc4ecfa);
+      for (const [x, foot, size] of [
+        [238, 76, 9],
+        [228, 82, 8],
+        [246, 82, 7],
+        [237, 83, 4],
+      ] as const)
+        boulder(tile, x, foot, size, KOPJE);
+      scatter(random, 30, [82, 91], (x, y) => tuft(tile, x, y, 3, DRY_GRASS.shade));
+      if (night) moonRim(tile, 82);
+    },
+    movers: [zebra(108, 84)],
+  },
+  {
+    speed: 1,
+    paint: (tile, night, random) => {
+      along(random, [3, 8], (x) => tuft(tile, x, 93, between(random, 3, 7), DRY_GRASS.shade));
+      lawn(tile, random, [93, 120], DRY_GRASS);
+      trail(tile, random, [101, 114], RED_EARTH);
+      acacia(tile, random, 38, 96, 52, CANOPY);
+      baobab(tile, random, 172, 96, 52);
+      stand(tile, 192, 96, TENT, campPalette(night));
+      along(random, [6, 18], (x) => tuft(tile, x, 98, between(random, 4, 6), DRY_GRASS.light));
+      verge(tile, random, 6, DRY_GRASS);
+      if (night) moonRim(tile, 80);
+      lanternPost(tile, night, 8, 97, 26);
+      if (night) lightPool(tile, 196, 96, 32, 12);
+      stringLights(tile, night, 178, 64, 205, 76);
+    },
+    movers: [giraffe(70, 96), fireflies(104, 72, 24)],
+  },
+];
+
+const strip: Layer[] = [
+  {
+    speed: 0.125,
+    paint: (tile, night, random) => {
+      hills(tile, rolling(random, 26, 2, 4), 32, 0xbccbe6, 0xb0c0e2);
+      for (const x of [70, 200]) volcano(tile, random, x, 14 + (x >> 6), 32);
+      if (night) moonRim(tile, 30, 0x7488c8);
+    },
+  },
+  {
+    speed: 0.25,
+    paint: (tile, _night, random) => {
+      hills(tile, rolling(random, 30, 1, 3), 38, 0xefe39a, 0xe3d484);
+      along(random, [26, 50], (x) =>
+        acacia(tile, random, x, 31, between(random, 5, 7), FAR_CANOPY),
+      );
+    },
+    movers: [elephants(100, 34)],
+  },
+  {
+    speed: 1,
+    paint: (tile, night, random) => {
+      along(random, [5, 12], (x) => tuft(tile, x, 36, between(random, 2, 4), DRY_GRASS.shade));
+      lawn(tile, random, [36, 44], DRY_GRASS);
+      trail(tile, random, [39, 43], RED_EARTH);
+      acacia(tile, random, 30, 37, 22, CANOPY);
+      acacia(tile, random, 226, 37, 17, CANOPY);
+      baobab(tile, random, 156, 37, 21);
+      stand(tile, 165, 37, SMALL_TENT, campPalette(night));
+      if (!night) return;
+      moonRim(tile, 30);
+      lightPool(tile, 170, 38, 15, 5);
+    },
+    movers: [smallGiraffe(46, 37), fireflies(70, 26, 11)],
+  },
+];
+
+export const grassland: Place = { stage, strip, previewX: 2 };
