@@ -1,6 +1,17 @@
 import { beach } from './beach';
+import { countryside } from './countryside';
 import { desert } from './desert';
+import { forest } from './forest';
 import { grassland } from './grassland';
 import { lakeCabin } from './lakeCabin';
+import { snowyPeaks } from './snowyPeaks';
 
-export const NATURE_PLACES = { lakeCabin, desert, grassland, beach };
+export const NATURE_PLACES = {
+  lakeCabin,
+  desert,
+  grassland,
+  beach,
+  snowyPeaks,
+  forest,
+  countryside,
+};

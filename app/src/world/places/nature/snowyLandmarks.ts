@@ -1,0 +1,207 @@
+import { glow, type Ramp } from '../../pixels/colour';
+import type { Palette, Pixels } from '../../pixels/Pixels';
+import { stand } from '../terrain/drawing';
+import { glass } from '../terrain/lights';
+import { chimney, gable, housePalette, logWall, SHUTTERED_WINDOW, TIMBER } from './cabins';
+
+export const SNOW: Ramp = { light: 0xffffff, base: 0xe8f1fc, shade: 0xc4d6f2, deep: 0x9db4e0 };
+
+export const snowPalette = (night: boolean): Palette => ({
+  ...housePalette(night),
+  W: SNOW.light,
+  n: SNOW.base,
+  m: SNOW.shade,
+  M: SNOW.deep,
+  t: 0xd9553f,
+  p: SNOW.light,
+  v: SNOW.shade,
+  o: 0xff9433,
+  K: 0x2e3350,
+  B: 0x3a7fd0,
+  e: night ? glow(0xffd36b) : 0x2e3350,
+});
+
+const ARCHED_DOOR = `
+  ..kkkkk..
+  .kssssbk.
+  ksskkksbk
+  kskGggkbk
+  kskgggkbk
+  ksskkksbk
+  ksbsbsbbk
+  ksbsbsLbk
+  ksbsbsbbk
+  ksbsbsbbk
+  ksbsbsbbk`;
+
+/** A broad gable under deep snow, centred on `x`. Its chimney opens 16 right and 46 up. */
+export function chalet(tile: Pixels, night: boolean, x: number, foot: number): void {
+  const palette = snowPalette(night);
+  const { g, G } = glass(night);
+  chimney(tile, x + 13, foot - 45, 14);
+  tile.rect(x + 12, foot - 46, 8, 2, SNOW.light);
+  tile.rect(x - 23, foot - 14, 47, 15, 0xfff3dc).rect(x + 20, foot - 14, 4, 15, SNOW.shade);
+  logWall(tile, x - 23, foot - 26, 47, 12);
+  gable(tile, x, foot - 41, 16, 2, TIMBER);
+  for (let column = -32; column <= 32; column++) {
+    const top = foot - 44 + (Math.max(2, Math.abs(column)) >> 1);
+    const depth = 4 + (Math.abs(column) % 9 < 3 ? 1 : 0);
+    tile
+      .rect(x + column, top, 1, depth, column > 0 ? SNOW.base : SNOW.light)
+      .dot(x + column, top + depth - 1, SNOW.shade);
+    if (Math.abs(column) > 23 && column % 3 === 0)
+      tile.rect(x + column, top + depth, 1, 3 + (column & 1) * 2, SNOW.shade);
+  }
+  for (const left of [-15, -3, 9]) {
+    const top = foot - (left === -3 ? 31 : 27);
+    tile
+      .rect(x + left, top, 7, foot - 19 - top, TIMBER.deep)
+      .rect(x + left + 1, top + 1, 5, foot - 21 - top, g);
+    tile
+      .rect(x + left + 1, top + 1, 2, 2, G)
+      .rect(x + left + 3, top, 1, foot - 19 - top, TIMBER.deep);
+  }
+  tile.rect(x - 25, foot - 19, 51, 5, TIMBER.deep).rect(x - 25, foot - 20, 51, 1, SNOW.light);
+  for (let rail = -24; rail < 25; rail += 3) tile.rect(x + rail, foot - 18, 2, 3, TIMBER.light);
+  tile.rect(x - 23, foot - 14, 47, 1, SNOW.deep);
+  stand(tile, x - 20, foot - 4, SHUTTERED_WINDOW, palette);
+  stand(tile, x + 7, foot - 4, SHUTTERED_WINDOW, palette);
+  stand(tile, x - 4, foot - 1, ARCHED_DOOR, palette);
+  for (const side of [-17, 17]) tile.oval(x + side, foot + 1, 11, 2, SNOW.light);
+}
+
+export const CHAPEL = `
+  .......o..................
+  ......ooo.................
+  .......o..................
+  .......W..................
+  ......Wrq.................
+  ......Wrq.................
+  ......Rrq.................
+  .....WRrqq................
+  .....WRrqq................
+  ....WWRrqqq...............
+  ....WRrrqqq...............
+  ...WWRrrqqqq..............
+  ..WWRrrrqqqqm.............
+  ..QQQQQQQQQQQ.............
+  ...SwwwwwwSS..............
+  ...SwwkkkwSS..............
+  ...SwkgGgkSS..............
+  ...SwkgkgkSS..............
+  ...SwkkkkkSS..............
+  ...SwwwwwwSS..............
+  ...STTTTTTTTWWWWWWWWWW....
+  ...SwwwwwwSSWWWWWWWWWWn...
+  ...SwwwkwwSSWWWWWWWWWWnn..
+  ...SwwkgkwSSnnWWWnnWWWnnn.
+  ...SwwkgkwSSmmnnmmmmnnmmmm
+  ...SwwkkkwSSQQmmQQQQmmQQQm
+  ...SwwwwwwSSSSSSSSSSSSSS.m
+  ...SwwwwwwSSwwkwwwwwkwwS..
+  ...SwwkkkwSSwkGkwwwkGkwS..
+  ...SwkbbskSSwkgkwwwkgkwS..
+  ...SwkbbskSSwkgkwwwkgkwS..
+  ...SwkbbskSSwkkkwwwkkkwS..
+  ...TSkbbskTTSSSSSSSSSSST..
+  .WWWWkbbskWWWWnWWWWWWWWWW.`;
+
+export const SNOWMAN = `
+  .....KKKK......
+  .....KKKK......
+  .....rrrr......
+  ...KKKKKKKK....
+  ....MWWWnm.....
+  ...MWKWKWnm....
+  ..oooWWWWnm....
+  ...MWWWWnnm..k.
+  k...rrrrrq...kk
+  .k.MWWWrqnm.k..
+  ..kWWKWrqnnk...
+  ..MWWWWrWnnm...
+  ...MWKWWnnm....
+  ..MWWWWWWnnm...
+  .MWWWKWWWnnmm..
+  .MWWWWWWnnnmm..
+  .MnWWWWnnnmmM..
+  ..MmmmmmmmmM...`;
+
+export const SKIS = `
+  r.r...B.B
+  r.r...B.B
+  r.r...B.B
+  w.w...o.o
+  r.r...B.B
+  rsrsssBsB
+  K.K.s.K.K
+  r.r.s.B.B
+  r.r.s.B.B
+  r.r.s.B.B
+  r.r.s.B.B
+  mmmmmmmmm`;
+
+export const SLED = `
+  .k...........
+  k..rrrrrrrrr.
+  k...q.....q..
+  .kkkkkkkkkkkk`;
+
+export const HAMLET = `
+  ...WW......WWW..
+  .WWWWnn..WWWWnn.
+  WWssssnnWWsssssn
+  .seses...sesses.
+  .sssss...ssssss.`;
+
+export const SMALL_CHALET = `
+  ..............ST.....
+  ........WWWnn.ST.....
+  .....WWWWWknnnnn.....
+  ..WWWWWkkkbkkknnnnn..
+  WWWWkkkbbbgbbbkkknnnn
+  mm.kbbGgbbgbbGgbbk.mm
+  ...kbbggbbbbbggbbk...
+  ..kkLkLkLkLkLkLkLkk..
+  ...wwwwwwwwwwwwwwS...
+  ...wtGgtwkskwtGgtS...
+  ...wtggtwkskwtggtS...
+  ...wwwwwwkskwwwwwS...`;
+
+export const SMALL_SNOWMAN = `
+  ..KK..
+  .KKKK.
+  oWKnM.
+  .rrrq.
+  MWWrnM
+  MWWWnM
+  .MmmM.`;
+
+export const GONDOLA = `
+  ...KKKKK...|...KKKKK...
+  .....K.....|.....K.....
+  .....K.....|.....K.....
+  ..WWWWWWW..|..WWWWWWW..
+  .rrrrrrrrq.|.rrrrrrrrq.
+  rGGgrGGgrgq|rgGGrgGGrgq
+  rGggrGggrgq|rgGgrgGgrgq
+  rgggrgggrgq|rgggrgggrgq
+  rrrrrrrrrqq|rrrrrrrrrqq
+  rwwwwwwwwSq|rwwwwwwwwSq
+  .qqqqqqqqq.|.qqqqqqqqq.`;
+
+export const SMALL_GONDOLA = `
+  ..KKK..|..KKK..
+  ...K...|...K...
+  .rrrrq.|.rrrrq.
+  rGgrGgq|rgGrgGq
+  rrrrrrq|rrrrrrq
+  .qqqqq.|.qqqqq.`;
+
+export const SKIER = `
+  ......oo..|..........
+  ......Lk..|.......oo.
+  ....BBB...|....BBBLk.
+  ..K.BBBB..|KKK.BBBB..
+  WK..KK....|.W..KK....
+  .W...K...r|W.W..KK..r
+  Wmrrrrrrr.|mWrrrrrrr.`;
