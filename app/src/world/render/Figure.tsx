@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import type { Hat, Look } from '@core/looks';
+import type { Hat, Look, PetLook } from '@core/looks';
 import { drawPerson } from '../figures/drawPerson';
+import { drawPet } from '../figures/drawPet';
+import { PET_POSES, type PetPose } from '../figures/petPoses';
 import { PERSON_POSES, type PersonPose, type PoseTiming } from '../figures/poses';
 import { lamplit } from '../pixels/light';
 import type { Pixels } from '../pixels/Pixels';
@@ -70,6 +72,22 @@ export function PersonFigure({
       identity={[look, hat, pose]}
       timing={PERSON_POSES[pose]}
       draw={(frame) => drawPerson(look, hat, pose, frame)}
+      {...placement}
+    />
+  );
+}
+
+interface PetProps extends Placement {
+  look: PetLook;
+  pose: PetPose;
+}
+
+export function PetFigure({ look, pose, ...placement }: PetProps): ReactElement {
+  return (
+    <Figure
+      identity={[look, pose]}
+      timing={PET_POSES[pose]}
+      draw={(frame) => drawPet(look, pose, frame)}
       {...placement}
     />
   );

@@ -31,7 +31,7 @@ const TALL = { land: 54, radius: 8, cloudWidth: 36, cloudHeight: 12 };
 /** Shares of the width, from the highest cloud down. A still sky leaves the noon sun clear. */
 const CLOUD_STARTS = [0.36, 0.02, 0.5, 1, 0.2, 0.7, 0.05, 0.9];
 
-function paintBands(sky: Pixels, bands: Colour[], horizon: number): void {
+export function paintBands(sky: Pixels, bands: Colour[], horizon: number): void {
   const bandHeight = horizon / bands.length;
   // The share of the next colour in the rows just above each edge: one pixel in four, or in two.
   const dither = bandHeight > 7 ? [4, 2, 2] : [2];

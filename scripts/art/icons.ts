@@ -1,0 +1,61 @@
+import { join } from 'node:path';
+import { STARTING_LOOK } from '@core/looks';
+import { seededRandom } from '@core/random';
+import { drawPerson } from '@/world/figures/drawPerson';
+import type { PersonPose } from '@/world/figures/poses';
+import { CLEAR } from '@/world/pixels/colour';
+import { Pixels } from '@/world/pixels/Pixels';
+import { DIRT, GRASS } from '@/world/places/terrain/ground';
+import { drawSignpost } from '@/world/props/signpost';
+import { drawCloud } from '@/world/sky/clouds';
+import { drawSun } from '@/world/sky/discs';
+import { SKY_PALETTES } from '@/world/sky/palettes';
+import { paintBands } from '@/world/sky/planSky';
+import { writePng } from './sheet';
+
+/** Android masks an adaptive icon down to the middle two thirds of its picture. */
+const FULL = 64;
+const SHOWN = 44;
+const MARGIN = (FULL - SHOWN) / 2;
+const GROUND = 43;
+
+const drawWalker = (pose: PersonPose): Pixels =>
+  drawPerson({ ...STARTING_LOOK, outfitColour: 'yellow' }, 'beanie', pose, 0);
+
+function drawEmblem(): Pixels {
+  const { bands, disc, cloud } = SKY_PALETTES.day;
+  const emblem = new Pixels(FULL, FULL);
+  paintBands(emblem, bands.slice(0, -1), GROUND + 4);
+  drawSun(emblem, { x: 44, y: 18, radius: 4 }, disc);
+  return emblem
+    .draw(1, 13, drawCloud(20, 7, cloud, seededRandom(3)))
+    .oval(52, GROUND + 2, 24, 7, GRASS.shade)
+    .oval(8, GROUND + 2, 20, 5, GRASS.shade)
+    .rect(0, GROUND, FULL, FULL, GRASS.base)
+    .rect(0, GROUND, FULL, 1, GRASS.light)
+    .rect(0, GROUND + 3, FULL, 5, DIRT.base)
+    .rect(0, GROUND + 3, FULL, 1, DIRT.shade)
+    .draw(36, GROUND - 18, drawSignpost('text'))
+    .draw(9, GROUND - 33, drawWalker('wave'));
+}
+
+function rounded(picture: Pixels): Pixels {
+  const last = picture.width - 1;
+  [6, 4, 3, 2, 1, 1].forEach((cut, row) => {
+    for (const y of [row, last - row]) {
+      picture.rect(0, y, cut, 1, CLEAR).rect(last + 1 - cut, y, cut, 1, CLEAR);
+    }
+  });
+  return picture;
+}
+
+export function writeIcons(folder: string): void {
+  const emblem = drawEmblem();
+  const middle = (): Pixels => emblem.crop(MARGIN, MARGIN, SHOWN, SHOWN);
+  writePng(join(folder, 'adaptive-icon.png'), emblem, 16);
+  writePng(join(folder, 'icon.png'), middle(), 24);
+  // Android cuts its splash picture to a circle, which the clear margin keeps off the art.
+  const splash = new Pixels(FULL, FULL).draw(MARGIN, MARGIN, rounded(middle()));
+  writePng(join(folder, 'splash.png'), splash, 16);
+  writePng(join(folder, 'favicon.png'), drawWalker('idle').crop(4, 3, 24, 24), 2);
+}
