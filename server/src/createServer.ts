@@ -13,6 +13,7 @@ import type { Context } from './context';
 import { openDatabase } from './db/openDatabase';
 import type { Api } from './http/Api';
 import { errorHandler } from './http/errors';
+import { refuseSprawl } from './http/refuseSprawl';
 import { serveWebApp } from './http/webApp';
 import { MediaStore } from './media/MediaStore';
 import { loadKeys } from './secret';
@@ -56,6 +57,8 @@ export async function createServer(
     connectionTimeout: SILENT_CONNECTION_MS,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     forceCloseConnections: true,
+    schemaErrorFormatter: ([first], part) =>
+      new Error(`${part}${first?.instancePath}: ${first?.message}`),
     frameworkErrors: errorHandler(context),
   });
   server.setValidatorCompiler(validatorCompiler);
@@ -80,6 +83,7 @@ async function serveApi(api: Api, context: Context): Promise<void> {
     if (request.routeOptions.config.public) return;
     request.account = await authenticate(context, request.headers.authorization);
   });
+  api.addHook('preValidation', async ({ body }) => refuseSprawl(body));
   await api.register(rateLimit, {
     max: REQUESTS_A_MINUTE,
     timeWindow: '1 minute',

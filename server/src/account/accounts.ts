@@ -41,6 +41,7 @@ export async function findOrCreateAccount(
         backupOn: 1,
         aiConsent: 0,
         lastRev: 0,
+        backupSize: 0,
       })
       .onConflict((conflict) => conflict.doNothing())
       .execute();

@@ -13,6 +13,8 @@ export interface AccountRow {
   aiConsent: number;
   /** The last revision given to one of the account's records. */
   lastRev: number;
+  /** The total `size` of its records. */
+  backupSize: number;
 }
 
 export interface AccountTables {
@@ -34,5 +36,6 @@ export const accountMigrations: Migrations = {
       .addColumn('backupOn', 'integer', required)
       .addColumn('aiConsent', 'integer', required)
       .addColumn('lastRev', 'bigint', required)
+      .addColumn('backupSize', 'bigint', required)
       .execute(),
 };

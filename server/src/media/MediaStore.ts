@@ -15,7 +15,7 @@ const fileName = (name: string): string =>
   name.replace(/[^a-z0-9-]/g, (letter) => `_${letter.charCodeAt(0).toString(16)}_`);
 
 export const tooLarge = (): Refusal => new Refusal(413, 'too-large', 'This file is too large.');
-export const noSuchMedia = (): Refusal => new Refusal(404, 'not-found', 'There is no such file.');
+const noSuchMedia = (): Refusal => new Refusal(404, 'not-found', 'There is no such file.');
 
 export class MediaStore {
   private readonly incoming: string;

@@ -1,0 +1,18 @@
+import type { Context } from '../context';
+import { backupFolder } from './media';
+import { withBackupLocked } from './rows';
+
+/** Removes the cloud copy, and turns backup off so that no device fills it again unasked. */
+export async function deleteBackup({ db, media }: Context, accountId: string): Promise<void> {
+  await withBackupLocked(db, accountId, async (tx) => {
+    for (const table of ['records', 'recordLinks', 'backupMedia', 'backupRuns'] as const) {
+      await tx.deleteFrom(table).where('accountId', '=', accountId).execute();
+    }
+    await tx
+      .updateTable('accounts')
+      .set({ backupOn: 0, backupSize: 0 })
+      .where('id', '=', accountId)
+      .execute();
+  });
+  await media.removeFolder(backupFolder(accountId));
+}
