@@ -7,7 +7,7 @@ import { GRASS, tuft } from '../terrain/ground';
 import { boulder, fillBelow, rolling, scatter, streaks, type Span } from '../terrain/land';
 import { LAMP, LAMP_CORE, lightPool, moonRim, stringLights } from '../terrain/lights';
 import { birds } from '../terrain/movers';
-import { glints, water } from '../terrain/water';
+import { glints, moonRoad, water } from '../terrain/water';
 import {
   beachPalette,
   FOAM_AT_NIGHT,
@@ -136,8 +136,9 @@ const stage: Layer[] = [
         .oval(176, 60, 26, 3, 0x9fc6e4);
       water(tile, random, [60, 84], SEA);
       glints(tile, random, night, 44, [61, 78]);
+      if (night) for (const x of [50, 178]) moonRoad(tile, random, x, [60, 80]);
     },
-    movers: [birds(40, 40, 0xffffff)],
+    movers: [birds(48, 42, 0xffffff)],
   },
   {
     speed: 0.25,
@@ -174,12 +175,16 @@ const stage: Layer[] = [
         stand(tile, 163 + hut * 20, 96, HUT, { ...palette, ...paint }),
       );
       scatter(random, 10, [118, 119], (x, y) => tuft(tile, x, y, 5, 0x9fb85c));
-      scatter(random, 5, [113, 116], (x, y) => tile.stamp(x, y, ['.r.', 'rrr', 'r.r'], palette));
+      scatter(random, 3, [114, 116], (x, y) =>
+        tile.stamp(x, y, ['..r..', 'rrrrr', '.rrr.', '.r.r.'], palette),
+      );
       scatter(random, 9, [99, 117], (x, y) => tile.stamp(x, y, ['ww', 'SS'], palette));
       if (night) {
         moonRim(tile, 74, 0x3f7890);
-        lightPool(tile, 191, 98, 40, 11);
-        lightPool(tile, 113, 99, 22, 7);
+        lightPool(tile, 191, 99, 40, 8);
+        lightPool(tile, 191, 82, 34, 12);
+        lightPool(tile, 113, 100, 22, 6);
+        lightPool(tile, 111, 76, 13, 9);
       }
       stringLights(tile, night, 147, 64, 228, 66);
     },

@@ -154,7 +154,7 @@ export function logCabin(tile: Pixels, night: boolean, x: number, foot: number):
         tile.dot(x + 18 + gap, y, RED_ROOF.shade);
     tile.dot(x + 18 + width, y, RED_ROOF.deep);
   }
-  tile.rect(x + 34, eaves, 24, 2, TIMBER.deep);
+  tile.rect(x + 3, eaves, 55, 1, TIMBER.shade).rect(x + 34, eaves, 24, 2, TIMBER.deep);
   chimney(tile, x + 43, foot - 44, 14);
   gable(tile, x + 18, eaves - 19, 20, 1, RED_ROOF);
   stand(tile, x + 15, eaves - 3, ATTIC_WINDOW, palette);

@@ -5,7 +5,7 @@ import type { Layer, Mover, Place } from '../place';
 import { flipbook, stand } from '../terrain/drawing';
 import { flowers, GRASS, lawn, trail, verge } from '../terrain/ground';
 import { along, hills, rolling, scatter, type Contour } from '../terrain/land';
-import { lightPool, moonRim } from '../terrain/lights';
+import { lightPool, moonRim, stringLights } from '../terrain/lights';
 import { smoke } from '../terrain/movers';
 import { leafyTree } from '../terrain/trees';
 import {
@@ -60,7 +60,7 @@ function patchwork(
   for (let x = 0; x < tile.width; x++) {
     const top = contour(x);
     for (let y = top; y < bottom; y++) {
-      const across = x + (y - top) * slant + tile.width + slant * 45 + tile.width;
+      const across = x + (y - top) * slant + tile.width;
       const crop = crops[Math.floor(across / FIELD_WIDTH) % crops.length]!;
       tile.dot(x, y, across % FIELD_WIDTH < 3 ? hedge : crop[(y - top) % 2]!);
     }
@@ -134,7 +134,7 @@ const stage: Layer[] = [
       scatter(random, 9, [85, 88], (x, y) => stand(tile, x, y, SHEEP, farmPalette(night)));
       if (night) moonRim(tile, 86, 0x4a6c9c);
     },
-    movers: [sails(44, 51, 19), tractor(130, 83)],
+    movers: [sails(44, 51, 19), tractor(150, 80)],
   },
   {
     speed: 1,
@@ -146,22 +146,26 @@ const stage: Layer[] = [
       barn(tile, night, 96, 96);
       appleTree(tile, random, 234, 95, 40);
       stand(tile, 186, 96, COTTAGE, palette);
-      stand(tile, 166, 92, SCARECROW, palette);
+      stand(tile, 54, 93, SCARECROW, palette);
       for (const [x, foot] of [
         [132, 97],
         [142, 97],
         [137, 91],
       ] as const)
         stand(tile, x, foot, HAY_BALE, palette);
-      for (let x = 156; x < 186; x += 7)
-        stand(tile, x, 96 + (x % 2) * 2 + (x > 160 && x < 176 ? 2 : -1), SUNFLOWER, palette);
+      for (let x = 156; x < 186; x += 7) stand(tile, x, 95 + (x % 2) * 3, SUNFLOWER, palette);
       fence(tile, -16, 65, 97, 8);
       verge(tile, random, 4);
       flowers(tile, random, 12, [116, 118], [0xcc4440, 0xfffaf0]);
+
+      if (night) moonRim(tile, 78);
+      stringLights(tile, night, 131, 64, 194, 72);
       if (!night) return;
-      moonRim(tile, 78);
-      lightPool(tile, 96, 99, 28, 9);
-      lightPool(tile, 204, 99, 24, 8);
+      lightPool(tile, 96, 101, 28, 7);
+      lightPool(tile, 96, 86, 25, 13);
+      lightPool(tile, 96, 70, 10, 8);
+      lightPool(tile, 204, 101, 24, 6);
+      lightPool(tile, 204, 89, 19, 8);
     },
     movers: [
       smoke(213, 70, 18),

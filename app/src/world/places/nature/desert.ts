@@ -62,7 +62,7 @@ const stage: Layer[] = [
     speed: 0.25,
     paint: (tile, night, random) => {
       for (const rock of BUTTES) butte(tile, random, rock, 73, RED_ROCK);
-      arch(tile, 112, 72, 17, RED_ROCK);
+      arch(tile, 120, 72, 17, RED_ROCK);
       bands(tile, random, [72, 86], [0xeeab78, 0xf2bc84]);
       scatter(random, 22, [73, 78], (x, y) =>
         tile.rect(x, y, 3, 1, 0xa89a70).dot(x + 1, y - 1, 0xa89a70),
@@ -77,7 +77,7 @@ const stage: Layer[] = [
       hills(tile, rolling(random, 86, 3, 4), 94, SAND.light, SAND.base);
       streaks(tile, random, 30, [84, 91], [4, 9], [SAND.shade]);
       for (const [x, foot] of [
-        [8, 83],
+        [52, 83],
         [92, 85],
         [140, 82],
         [204, 84],
@@ -96,7 +96,7 @@ const stage: Layer[] = [
       trail(tile, random, [101, 114], TRACK);
       adobe(tile, night, 72, 96);
       stand(tile, 186, 96, CAMPER, palette);
-      saguaro(tile, 22, 96, 46);
+      saguaro(tile, 12, 96, 46);
       saguaro(tile, 160, 96, 40);
       saguaro(tile, 240, 95, 27);
       for (const [x, size] of [
@@ -108,7 +108,7 @@ const stage: Layer[] = [
         boulder(tile, x, 96, size, RED_ROCK);
       for (const x of [60, 126]) stand(tile, x, 97, PRICKLY_PEAR, palette);
       for (const [x, foot] of [
-        [4, 98],
+        [26, 98],
         [228, 98],
         [100, 120],
         [190, 120],
@@ -118,8 +118,10 @@ const stage: Layer[] = [
       scatter(random, 12, [118, 119], (x, y) => tuft(tile, x, y, 3, SAND.deep));
       if (night) {
         moonRim(tile, 90);
-        lightPool(tile, 95, 96, 32, 12);
-        lightPool(tile, 184, 97, 28, 12);
+        lightPool(tile, 95, 101, 30, 6);
+        lightPool(tile, 95, 86, 27, 12);
+        lightPool(tile, 85, 68, 12, 9);
+        lightPool(tile, 178, 95, 30, 13);
       }
       stringLights(tile, night, 167, 62, 205, 75);
     },
@@ -170,4 +172,4 @@ const strip: Layer[] = [
   },
 ];
 
-export const desert: Place = { stage, strip, previewX: 2 };
+export const desert: Place = { stage, strip, previewX: 0 };

@@ -169,7 +169,7 @@ export function adobe(tile: Pixels, night: boolean, x: number, foot: number): vo
     for (let beam = 3; beam < width - 6; beam += 6)
       tile.stamp(left + beam, top + 3, ['kk', 'kks', '.sss'], palette);
   }
-  stand(tile, x + 12, foot - 24, ADOBE_WINDOW, palette);
+  stand(tile, x + 9, foot - 24, ADOBE_WINDOW, palette);
   stand(tile, x + 4, foot - 6, ADOBE_WINDOW, palette);
   stand(tile, x + 17, foot - 1, ADOBE_DOOR, palette);
   stand(tile, x + 34, foot - 6, ADOBE_WINDOW, palette);
@@ -179,8 +179,7 @@ export function adobe(tile: Pixels, night: boolean, x: number, foot: number): vo
   ] as const)
     tile.stamp(x + left, foot - up, ['ss.sss', '.sss'], palette);
   for (let rung = 0; rung < 20; rung++) {
-    const left = x + 36 - (rung >> 2);
-    tile.stamp(left, foot - 23 - rung, [rung % 3 === 1 ? 'kkkkk' : 'k...k'], palette);
+    tile.stamp(x + 23, foot - 23 - rung, [rung % 3 === 1 ? 'kkkkk' : 'k...k'], palette);
   }
 }
 

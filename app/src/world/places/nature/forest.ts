@@ -5,7 +5,7 @@ import type { Layer, Mover, Place } from '../place';
 import { flipbook, paintFrames, stand } from '../terrain/drawing';
 import { flowers, lawn, trail, verge } from '../terrain/ground';
 import { along, bands, boulder, fillBelow, rolling, type Span } from '../terrain/land';
-import { lightPool, moonRim } from '../terrain/lights';
+import { hangLantern, lightPool, moonRim } from '../terrain/lights';
 import { fireflies } from '../terrain/movers';
 import { bush, foliage, pine, pineLine } from '../terrain/trees';
 import {
@@ -73,6 +73,7 @@ const waterfall = (x: number, top: number, width: number, height: number): Mover
 /** A mossy cliff with a pool at its foot. The water falls from its middle. */
 function cliff(tile: Pixels, random: Random, x: number, [top, foot]: Span): void {
   const size = Math.max(3, Math.round((foot - top) / 6));
+  foliage(tile, random, x, top - 1, size * 3, size + 1, DEEP_WOOD);
   tile.rect(x - size * 2, top, size * 4, foot - top, CRAG.deep);
   for (let y = top + size - 1; y <= foot; y += size) {
     for (const side of [-1, 1]) {
@@ -107,8 +108,8 @@ const stage: Layer[] = [
   {
     speed: 0.125,
     paint: (tile, night, random) => {
-      pineLine(tile, random, rolling(random, 49, 5, 2), 66, [4, 8], 0x9ccbd0);
-      pineLine(tile, random, rolling(random, 57, 4, 3), 70, [6, 11], 0x74b0b0);
+      pineLine(tile, random, rolling(random, 49, 5, 2), 66, [4, 8], 0x84c0d4);
+      pineLine(tile, random, rolling(random, 57, 4, 3), 70, [6, 11], 0x66a8b0);
       if (night) moonRim(tile, 56);
     },
   },
@@ -136,7 +137,7 @@ const stage: Layer[] = [
       ] as const)
         pine(tile, x, 89, height, DEEP_WOOD);
       cliff(tile, random, 84, [52, 86]);
-      for (const x of [70, 98]) bush(tile, random, x, 55, 8, DEEP_WOOD);
+      for (const x of [68, 100]) bush(tile, random, x, 58, 7, DEEP_WOOD);
       for (const x of [24, 146, 200, 240]) bush(tile, random, x, 90, 8, DEEP_WOOD);
       if (night) moonRim(tile, 60, 0x3f6890);
     },
@@ -167,14 +168,22 @@ const stage: Layer[] = [
         stand(tile, x, 120, FERN, palette);
         stand(tile, x + 20, 119, SMALL_TOADSTOOL, palette);
       });
+      if (night) moonRim(tile, 60, 0x4a7c94);
+      for (const [x, y] of [
+        [7, 57],
+        [54, 58],
+        [180, 64],
+        [212, 63],
+      ] as const)
+        hangLantern(tile, night, x, y);
       if (!night) return;
-      moonRim(tile, 60, 0x4a7c94);
-      lightPool(tile, 32, 99, 24, 8);
+      lightPool(tile, 30, 73, 17, 12);
+      for (const x of [32, 196]) lightPool(tile, x, 102, 26, 7);
     },
     movers: [
       creature(STAG, 100, 76, [0, 0, 0, 1, 1, 1, 1]),
       creature(OWL, 193, 68, [0, 0, 2, 0, 3]),
-      fireflies(150, 64, 32),
+      fireflies(128, 60, 36),
     ],
   },
 ];
@@ -183,7 +192,7 @@ const strip: Layer[] = [
   {
     speed: 0.125,
     paint: (tile, night, random) => {
-      pineLine(tile, random, rolling(random, 22, 2, 3), 30, [3, 6], 0x8cc0c4);
+      pineLine(tile, random, rolling(random, 22, 2, 3), 30, [3, 6], 0x74b4c4);
       if (night) moonRim(tile, 24);
     },
   },

@@ -1,14 +1,15 @@
 import { between, type Random } from '@core/random';
+import { glow } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import type { Layer, Mover, Place } from '../place';
 import { flipbook, stand } from '../terrain/drawing';
 import { flowers, GRASS, lawn, STONE, trail, verge } from '../terrain/ground';
 import { boulder, rolling } from '../terrain/land';
-import { lanternPost, lightPool } from '../terrain/lights';
-import { mountainRange, type MountainTones } from '../terrain/mountains';
+import { LAMP, lanternPost, lightPool, moonRim, stringLights } from '../terrain/lights';
+import { MOONLIT_SNOW, mountainRange, type MountainTones, type Peak } from '../terrain/mountains';
 import { fireflies, shimmer, smoke } from '../terrain/movers';
 import { BARK, bush, leafyTree, pine, pineLine } from '../terrain/trees';
-import { glints, reflect, water } from '../terrain/water';
+import { glints, moonRoad, reflect, water } from '../terrain/water';
 import { aFrame, housePalette, logCabin, SMALL_A_FRAME, SMALL_CABIN, TIMBER } from './cabins';
 
 const FAR_RANGE: MountainTones = {
@@ -19,6 +20,7 @@ const NEAR_RANGE: MountainTones = {
   rock: [0xa3aed8, 0x8b98cb, 0x7a88c0, 0x6876b0],
   snow: [0xffffff, 0xe2eafa, 0xcbd8f5, 0xb3c3ec],
 };
+const MOONLIT_RANGE: MountainTones = { ...NEAR_RANGE, snow: MOONLIT_SNOW };
 const LAKE = [0x86d2ee, 0x5cbbe8, 0x45a5de, 0x3890d0];
 const ISLAND_PINES = { light: 0x62a877, base: 0x3f8a6c, shade: 0x2e6d64, deep: 0x255a5c };
 const MAPLE = { light: 0xffd465, base: 0xf5a03c, shade: 0xd66b35, deep: 0x9c4436 };
@@ -75,63 +77,66 @@ function jetty(tile: Pixels, x: number, deck: number, width: number, legs: numbe
   tile.rect(x, deck, width, 1, TIMBER.light).rect(x, deck + 1, width, 1, TIMBER.shade);
 }
 
+const FAR_PEAKS: Peak[] = [
+  [8, 38, 1.4, 6],
+  [96, 36, 1.3, 8],
+  [150, 39, 1.5, 5],
+  [226, 36, 1.3, 7],
+];
+const NEAR_PEAKS: Peak[] = [
+  [122, 40, 1.3, 5],
+  [76, 37, 1.2, 7],
+  [48, 27, 1.15, 13],
+  [208, 38, 1.4, 6],
+  [180, 30, 1.2, 11],
+];
+
+/** Windows on the far shore, and their lights in the water. */
+function shoreLights(tile: Pixels, shore: number, spots: number[]): void {
+  for (const x of spots) {
+    tile.rect(x, shore - 2, 2, 1, LAMP);
+    tile.rect(x - 1, shore + 1, 3, 1, glow(0xa08a68)).rect(x, shore + 3, 2, 1, glow(0xa08a68));
+  }
+}
+
 const stage: Layer[] = [
   {
     speed: 0.125,
     paint: (tile, night, random) => {
-      mountainRange(
-        tile,
-        random,
-        [
-          [8, 43, 1.4, 6],
-          [96, 39, 1.3, 8],
-          [150, 44, 1.5, 5],
-          [226, 40, 1.3, 7],
-        ],
-        68,
-        FAR_RANGE,
-      );
-      mountainRange(
-        tile,
-        random,
-        [
-          [122, 44, 1.3, 5],
-          [76, 40, 1.2, 7],
-          [50, 29, 1.15, 13],
-          [208, 42, 1.4, 6],
-          [180, 33, 1.2, 11],
-        ],
-        68,
-        NEAR_RANGE,
-      );
-      pineLine(tile, random, rolling(random, 63, 3, 3), 68, [3, 6], 0x5b93a3);
-      water(tile, random, [68, 94], LAKE);
-      reflect(tile, 68, 20, LAKE[1]!, 2);
-      glints(tile, random, night, 34, [70, 90]);
+      mountainRange(tile, random, FAR_PEAKS, 61, FAR_RANGE);
+      mountainRange(tile, random, NEAR_PEAKS, 61, night ? MOONLIT_RANGE : NEAR_RANGE);
+      pineLine(tile, random, rolling(random, 56, 2.5, 3), 61, [3, 6], 0x6a9fb4);
+      pineLine(tile, random, rolling(random, 60, 1, 5), 61, [2, 5], 0x4a878c, 0x62a494);
+      water(tile, random, [61, 94], LAKE);
+      reflect(tile, 61, 3, LAKE[1]!);
+      glints(tile, random, night, 44, [65, 90]);
+      if (!night) return;
+      for (const x of [44, 172]) moonRoad(tile, random, x, [62, 90]);
+      shoreLights(tile, 61, [26, 62, 104, 110, 156, 196, 238]);
     },
-    movers: [shimmer(20, 72, 12)],
+    movers: [shimmer(14, 65, 16)],
   },
   {
     speed: 0.25,
     paint: (tile, _night, random) => {
       for (const [x, reach] of [
-        [4, 30],
-        [128, 20],
+        [0, 24],
+        [128, 17],
       ] as const) {
         for (let offset = 4 - reach; offset < reach - 2; offset += between(random, 4, 6)) {
           pine(
             tile,
             x + offset,
-            71,
+            66,
             between(random, 15, 21) - Math.round((Math.abs(offset) * 9) / reach),
             ISLAND_PINES,
           );
         }
-        tile.oval(x, 71, reach, 1, 0x6fb06c).rect(x - reach, 72, reach * 2, 1, 0xc9c6a8);
+        tile.oval(x, 66, reach, 1, 0x6fb06c).rect(x - reach, 67, reach * 2, 1, 0xc9c6a8);
       }
-      reflect(tile, 73, 9, LAKE[2]!, 2);
+      reflect(tile, 68, 9, LAKE[2]!, 2);
     },
-    movers: [sailboat(40, 65)],
+    movers: [sailboat(30, 61)],
   },
   {
     speed: 1,
@@ -159,10 +164,16 @@ const stage: Layer[] = [
       verge(tile, random, 4);
       flowers(tile, random, 9, [96, 98]);
       flowers(tile, random, 10, [116, 118]);
-      lanternPost(tile, night, 164, 97, 30);
-      if (!night) return;
-      lightPool(tile, 80, 97, 32, 13);
-      lightPool(tile, 212, 92, 22, 9);
+      if (night) moonRim(tile, 80);
+      lanternPost(tile, night, 164, 97, 32);
+      if (night) {
+        lightPool(tile, 82, 102, 30, 7);
+        lightPool(tile, 80, 85, 25, 12);
+        lightPool(tile, 101, 85, 15, 11);
+        lightPool(tile, 74, 70, 11, 8);
+        lightPool(tile, 212, 75, 16, 17);
+      }
+      stringLights(tile, night, 171, 66, 202, 64);
     },
     movers: [smoke(102, 52, 20), fireflies(6, 74, 24)],
   },
@@ -171,7 +182,7 @@ const stage: Layer[] = [
 const strip: Layer[] = [
   {
     speed: 0.125,
-    paint: (tile, _night, random) =>
+    paint: (tile, night, random) =>
       mountainRange(
         tile,
         random,
@@ -185,7 +196,7 @@ const strip: Layer[] = [
           [232, 16, 1.6, 3],
         ],
         28,
-        NEAR_RANGE,
+        night ? MOONLIT_RANGE : NEAR_RANGE,
       ),
   },
   {
@@ -195,6 +206,7 @@ const strip: Layer[] = [
       water(tile, random, [28, 38], LAKE.slice(1));
       reflect(tile, 28, 2, LAKE[2]!);
       glints(tile, random, night, 22, [30, 35]);
+      if (night) shoreLights(tile, 28, [18, 92, 98, 140, 210]);
     },
     movers: [sailboat(120, 22), shimmer(10, 30, 5)],
   },
@@ -217,7 +229,10 @@ const strip: Layer[] = [
       stand(tile, 39, 37, SMALL_CABIN, palette);
       leafyTree(tile, random, 198, 37, 15, MAPLE);
       for (const x of [6, 106]) boulder(tile, x, 37, 2, STONE);
-      if (night) for (const x of [50, 180]) lightPool(tile, x, 39, 14, 4);
+      if (!night) return;
+      moonRim(tile, 32);
+      lightPool(tile, 50, 37, 15, 6);
+      lightPool(tile, 180, 30, 9, 6);
     },
     movers: [smoke(55, 25, 10), fireflies(78, 27, 11)],
   },

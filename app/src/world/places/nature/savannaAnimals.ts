@@ -1,3 +1,4 @@
+import { glow } from '../../pixels/colour';
 import type { Mover } from '../place';
 import { flipbook, paintFrames, sprite, stand } from '../terrain/drawing';
 
@@ -8,6 +9,16 @@ const GIRAFFE_COAT = {
   m: 0x7a4028,
   k: 0x3f2a2c,
   c: 0xfff0cc,
+};
+
+/** The same coat beside a lantern. */
+const LAMPLIT_COAT = {
+  y: glow(0xa88458),
+  o: glow(0x64402e),
+  s: glow(0x7d5c48),
+  m: glow(0x40282a),
+  k: glow(0x221a26),
+  c: glow(0xc0a484),
 };
 
 const GIRAFFE_HEAD = `
@@ -62,10 +73,11 @@ export const giraffe = (x: number, foot: number): Mover => ({
   x,
   y: foot - 42,
   frameMs: 420,
-  frames: () => {
-    const heads = flipbook(GIRAFFE_HEAD, GIRAFFE_COAT);
+  frames: (night) => {
+    const coat = night ? LAMPLIT_COAT : GIRAFFE_COAT;
+    const heads = flipbook(GIRAFFE_HEAD, coat);
     return paintFrames(6, 26, 43, (frame, step) => {
-      stand(frame, 0, 42, GIRAFFE_BODY, GIRAFFE_COAT);
+      stand(frame, 0, 42, GIRAFFE_BODY, coat);
       frame.draw(0, 0, heads[step === 5 ? 2 : step % 2]!);
     });
   },
@@ -93,7 +105,7 @@ export const smallGiraffe = (x: number, foot: number): Mover => ({
   x,
   y: foot - 15,
   frameMs: 900,
-  frames: () => flipbook(SMALL_GIRAFFE, GIRAFFE_COAT),
+  frames: (night) => flipbook(SMALL_GIRAFFE, night ? LAMPLIT_COAT : GIRAFFE_COAT),
 });
 
 const HIDE = { L: 0xbdb8c4, b: 0x9793a8, s: 0x726e8c, k: 0x4a4664, w: 0xfffaf0 };

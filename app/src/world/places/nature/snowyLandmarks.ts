@@ -70,6 +70,32 @@ export function chalet(tile: Pixels, night: boolean, x: number, foot: number): v
   for (const side of [-17, 17]) tile.oval(x + side, foot + 1, 11, 2, SNOW.light);
 }
 
+/** A dome of snow blocks. At night the lamp inside shines through the joints. */
+export function igloo(tile: Pixels, night: boolean, x: number, foot: number, radius: number): void {
+  const joint = night ? glow(0xdcb47c) : SNOW.deep;
+  const course = radius > 10 ? 4 : 3;
+  for (let row = 0; row <= radius; row++) {
+    const reach = Math.round(radius * Math.sqrt(1 - (row / (radius + 0.6)) ** 2));
+    const stagger = (Math.floor(row / course) % 2) * course;
+    for (let column = -reach; column <= reach; column++) {
+      const onJoint =
+        row % course === course - 1 || (column + radius + stagger) % (course * 2) === 0;
+      const block = column < reach / 3 ? SNOW.light : SNOW.shade;
+      const onEdge = Math.abs(column) === reach || row === radius;
+      tile.dot(x + column, foot - row, onEdge ? SNOW.deep : onJoint ? joint : block);
+    }
+  }
+  const door = radius >> 2;
+  for (const [size, colour] of [
+    [door + 1, SNOW.base],
+    [door, night ? glow(0xffd36b) : 0x4a5478],
+  ] as const) {
+    tile
+      .oval(x - 2, foot - door - 1, size, size, colour)
+      .rect(x - 2 - size, foot - door - 1, size * 2 + 1, door + 2, colour);
+  }
+}
+
 export const CHAPEL = `
   .......o..................
   ......ooo.................

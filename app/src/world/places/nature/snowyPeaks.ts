@@ -6,7 +6,7 @@ import { flipbook, paintFrames, stand } from '../terrain/drawing';
 import { trail } from '../terrain/ground';
 import { along, boulder, hills, rolling, streaks } from '../terrain/land';
 import { lanternPost, lightPool, moonRim, stringLights } from '../terrain/lights';
-import { mountainRange, type MountainTones } from '../terrain/mountains';
+import { MOONLIT_SNOW, mountainRange, type MountainTones } from '../terrain/mountains';
 import { smoke } from '../terrain/movers';
 import { pine, pineLine } from '../terrain/trees';
 import {
@@ -14,6 +14,7 @@ import {
   CHAPEL,
   GONDOLA,
   HAMLET,
+  igloo,
   SKIER,
   SKIS,
   SLED,
@@ -30,13 +31,12 @@ const FAR_RANGE: MountainTones = {
   snow: [0xe8f1fc, 0xe8f1fc, 0xc4d6f2, 0xc4d6f2],
 };
 const SUNLIT: MountainTones = {
-  rock: [0x8c9bc4, 0xdbe6f8, 0x9db4e0, 0x5a6a9e],
-  snow: [0xffffff, 0xc9d6ee, 0x7f92c6, 0xa9bfe8],
+  rock: [0xdbe6f8, 0x9aa8ce, 0x6c7cb0, 0x8fa5d8],
+  snow: [0xffffff, 0xc9d6ee, 0x8799cc, 0xa9bfe8],
 };
-/** Snow gives back far more moonlight than anything else does. */
 const MOONLIT: MountainTones = {
-  rock: [0x8c9bc4, glow(0x7489c6), 0x9db4e0, 0x5a6a9e],
-  snow: [glow(0xa9bdee), glow(0x7489c6), 0x7f92c6, glow(0x52659f)],
+  rock: [MOONLIT_SNOW[1], 0xdbe6f8, 0x6c7cb0, 0x8fa5d8],
+  snow: MOONLIT_SNOW,
 };
 const SPRUCE = { light: 0x3f8a7c, base: 0x2c6b6c, shade: 0x22505e, deep: 0x1b3a4a };
 const PACKED_SNOW = { light: SNOW.base, base: 0xd6e4f8, shade: SNOW.shade, deep: SNOW.deep };
@@ -88,7 +88,7 @@ function cableway(tile: Pixels, cable: number, foot: number, pylons: number[]): 
 }
 
 function spruce(tile: Pixels, night: boolean, x: number, foot: number, height: number): void {
-  pine(tile, x, foot, height, SPRUCE, [night ? glow(0x7489c6) : SNOW.light, SNOW.shade]);
+  pine(tile, x, foot, height, SPRUCE, [night ? MOONLIT_SNOW[1] : SNOW.light, SNOW.shade]);
 }
 
 const stage: Layer[] = [
@@ -127,7 +127,7 @@ const stage: Layer[] = [
     speed: 0.25,
     paint: (tile, night, random) => {
       pineLine(tile, random, rolling(random, 74, 3, 4), 82, [3, 7], 0x56789e, 0x7d9cbc);
-      cableway(tile, 50, 76, [8, 136]);
+      cableway(tile, 50, 76, [22, 150]);
       hills(tile, rolling(random, 75, 3, 3), 90, SNOW.base, SNOW.shade);
       if (night) moonRim(tile, 48, RIM);
       for (const [x, foot] of [
@@ -138,7 +138,7 @@ const stage: Layer[] = [
       ] as const)
         stand(tile, x, foot, HAMLET, snowPalette(night));
     },
-    movers: [travelling(GONDOLA, 26, 50, 4), travelling(GONDOLA, 154, 50, 4)],
+    movers: [travelling(GONDOLA, 34, 50, 4), travelling(GONDOLA, 162, 50, 4)],
   },
   {
     speed: 0.5,
@@ -146,6 +146,7 @@ const stage: Layer[] = [
       const slope = rolling(random, 81, 2, 3);
       hills(tile, slope, 96, SNOW.light, SNOW.base);
       streaks(tile, random, 26, [85, 92], [5, 14], [SNOW.shade]);
+      stand(tile, 176, 80, CHAPEL, snowPalette(night));
       if (night) moonRim(tile, 86, RIM);
       along(random, [16, 44], (x) => spruce(tile, night, x, slope(x) + 2, between(random, 10, 15)));
     },
@@ -169,7 +170,7 @@ const stage: Layer[] = [
         spruce(tile, night, x, 96, height);
       }
       chalet(tile, night, 92, 96);
-      stand(tile, 186, 96, CHAPEL, palette);
+      igloo(tile, night, 198, 96, 17);
       stand(tile, 28, 98, SNOWMAN, palette);
       stand(tile, 56, 97, SKIS, palette);
       stand(tile, 152, 98, SLED, palette);
@@ -182,7 +183,11 @@ const stage: Layer[] = [
         boulder(tile, x, foot, size, SNOWY_ROCK);
       if (night) moonRim(tile, 96, RIM);
       lanternPost(tile, night, 170, 97, 28);
-      if (night) lightPool(tile, 92, 99, 32, 9);
+      if (night) {
+        lightPool(tile, 92, 100, 32, 7);
+        lightPool(tile, 92, 71, 22, 11);
+        lightPool(tile, 196, 99, 16, 4);
+      }
       for (const x of [67, 92]) stringLights(tile, night, x, 77, x + 25, 77);
     },
     movers: [smoke(108, 50, 18), flurry(150, 36, 64)],
@@ -244,7 +249,7 @@ const strip: Layer[] = [
       ] as const)
         spruce(tile, night, x, 37, height);
       stand(tile, 90, 37, SMALL_CHALET, palette);
-      stand(tile, 200, 37, SMALL_CHALET, palette);
+      igloo(tile, night, 210, 37, 8);
       stand(tile, 58, 38, SMALL_SNOWMAN, palette);
       if (!night) return;
       moonRim(tile, 39, RIM);

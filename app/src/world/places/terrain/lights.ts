@@ -8,8 +8,10 @@ export const LAMP_CORE = glow(0xfff4c2);
 export const glass = (night: boolean): { g: Colour; G: Colour } =>
   night ? { g: LAMP, G: LAMP_CORE } : { g: 0x7fc4e8, G: 0xd9f3ff };
 
-// Lit pixels share one short ramp, dark to bright, because each colour costs a path to draw.
-const LAMPLIGHT = [0x2e2438, 0x45384a, 0x5f4c4c, 0x7d6054, 0xa3774f, 0xc9965a, 0xe8b872].map(glow);
+// Lit pixels share two short ramps, dark to bright, because each colour costs a path to draw.
+const LAMPLIGHT = [0x3a2630, 0x5c3a36, 0x7d5240, 0xa06e4a, 0xc08f5c, 0xdcb47c].map(glow);
+const HALF_LIGHT = [0x3a2630, 0x4a3c46, 0x5c5050, 0x74605f, 0x857078].map(glow);
+const LIT_RED = [0x5c2a38, 0x8f3a3c].map(glow);
 
 /** For night only: warms what is already painted within an oval, keeping its texture. */
 export function lightPool(
@@ -21,13 +23,23 @@ export function lightPool(
 ): void {
   for (let row = -radiusY; row <= radiusY; row++) {
     for (let column = -radiusX; column <= radiusX; column++) {
-      const distance = (column / radiusX) ** 2 + (row / radiusY) ** 2 + (row & 1) * 0.1;
+      // Dashes two pixels long feather each ring into the next.
+      const feather = ((column >> 1) + row) & 1 ? 0.1 : 0;
+      const distance = Math.sqrt((column / radiusX) ** 2 + (row / radiusY) ** 2) + feather;
       const colour = tile.at(x + column, y + row);
-      if (distance >= 1 || colour === CLEAR || isGlowing(colour)) continue;
+      if (distance >= 1.02 || colour === CLEAR || isGlowing(colour)) continue;
       const [red, green, blue] = channels(colour);
-      const brightness = (red * 0.45 + green * 0.45 + blue * 0.1) / 256;
-      const strength = distance < 0.2 ? 7 : distance < 0.52 ? 5.7 : 4.3;
-      tile.dot(x + column, y + row, LAMPLIGHT[Math.floor(brightness * strength)]!);
+      const brightness = (red * 0.45 + green * 0.35 + blue * 0.2) / 256;
+      const tones = distance < 0.7 ? LAMPLIGHT : HALF_LIGHT;
+      const levels = distance < 0.4 ? 6 : 4.9;
+      const level = Math.floor(brightness * levels);
+      // Red paint would turn brown on the amber ramps.
+      const isRed = red > 150 && red > green * 2.2;
+      tile.dot(
+        x + column,
+        y + row,
+        isRed ? LIT_RED[level > 1 && distance < 0.7 ? 1 : 0]! : tones[level]!,
+      );
     }
   }
 }
@@ -79,4 +91,11 @@ export function stringLights(
     const bulb = BULBS[(step >> 2) % BULBS.length]!;
     tile.rect(x1 + step, y + 1, 1, 2, night ? glow(bulb) : bulb);
   }
+}
+
+/** A paper lantern on a cord tied at `x`, `y`. */
+export function hangLantern(tile: Pixels, night: boolean, x: number, y: number): void {
+  const palette = { k: 0x3f2a2c, ...(night ? glass(true) : { g: 0xffb04a, G: 0xffd98a }) };
+  tile.rect(x, y, 1, 4, palette.k);
+  tile.stamp(x - 2, y + 4, ['.kkk.', 'gGGgg', 'gGGgg', 'ggggg', '.ggg.', '.kkk.'], palette);
 }

@@ -1,5 +1,5 @@
 import { between, type Random } from '@core/random';
-import type { Colour } from '../../pixels/colour';
+import { glow, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 
 /** Each runs from the sunlit face to the deepest shade. */
@@ -7,6 +7,14 @@ export interface MountainTones {
   rock: readonly [Colour, Colour, Colour, Colour];
   snow: readonly [Colour, Colour, Colour, Colour];
 }
+
+/** Snow gives back far more moonlight than anything else does. */
+export const MOONLIT_SNOW = [
+  glow(0xa9bdee),
+  glow(0x7489c6),
+  glow(0x44558f),
+  glow(0x5a6dab),
+] as const;
 
 /** `snow` is how many rows below the summit stay white. */
 export type Peak = readonly [x: number, top: number, slope: number, snow: number];
@@ -41,9 +49,10 @@ export function mountain(
   for (let row = 0; row < rows; row++) {
     for (let column = -left[row]!; column <= right[row]!; column++) {
       const fromSpine = column - spine[row]!;
-      // Gullies fan out from the summit and widen as they fall.
+      // Gullies fan out from the summit and widen as they fall, each ending in a wedge.
       const fan = (Math.abs(column - gullies[row]!) / ((row + 3) * slope)) * 2.7 + 0.3;
-      const inGully = row > 3 && fan % 1 < Math.min(0.36, row / 50);
+      const fall = (row + Math.floor(fan) * 7 + (fromSpine > 0 ? 5 : 0)) % 17;
+      const inGully = row > 3 && fan % 1 < Math.min(0.5, fall / 26, (17 - fall) / 8);
       const tone = fromSpine <= 0 ? (inGully ? 1 : 0) : inGully ? 2 : 3;
       const edge = snow + snowLine[(column + 480) % 48]! * Math.min(0.7, snow / 14);
       const white = row < edge + (inGully ? snow / 4 : 0);

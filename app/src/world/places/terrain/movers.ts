@@ -6,21 +6,21 @@ import { flipbook, paintFrames } from './drawing';
 
 /** Puffs that climb `rise` rows from a chimney whose mouth is at `x`, `y`. */
 export function smoke(x: number, y: number, rise: number): Mover {
-  const puffs = Math.max(2, Math.round(rise / 6));
+  const puffs = Math.max(3, Math.round(rise / 4));
   return {
     x: x - 4,
     y: y - rise - 3,
-    frameMs: 260,
+    frameMs: 220,
     frames: (night) =>
-      paintFrames(6, 18, rise + 3, (frame, step) => {
-        const [light, shade] = night ? [glow(0x7d86b3), glow(0x565f92)] : [0xffffff, 0xd3dcec];
-        for (let puff = 0; puff < puffs; puff++) {
+      paintFrames(6, 20, rise + 3, (frame, step) => {
+        const [light, shade] = night ? [glow(0x6f78a8), glow(0x4f588c)] : [0xf4f6fb, 0xc3cde0];
+        for (let puff = puffs - 1; puff >= 0; puff--) {
           const age = (puff + step / 6) / puffs;
-          const size = Math.round(Math.sin(age ** 1.4 * Math.PI) * Math.min(2.2, rise / 9) + 0.4);
-          const left = 4 + Math.round(age * age * rise * 0.4 + Math.sin(age * 7));
+          const size = Math.round(Math.sin(age ** 1.2 * Math.PI) * Math.min(1.7, rise / 10) + 0.2);
+          const left = 4 + Math.round(age * age * rise * 0.55 + Math.sin(age * 9) * 1.4);
           const top = rise + 2 - Math.round(age * rise);
-          frame.oval(left, top, size, size, shade);
-          if (size > 0) frame.oval(left - 1, top - 1, size - 1, size - 1, light);
+          frame.oval(left, top, size + (age > 0.3 ? 1 : 0), size, shade);
+          if (size > 0) frame.oval(left - 1, top - 1, size, size - 1, light);
         }
       }),
   };

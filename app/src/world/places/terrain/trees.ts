@@ -22,23 +22,31 @@ export function pine(
   const tier = Math.max(3, Math.round(height / 7));
   tile.rect(x - (girth >> 1), foot - trunk - 2, girth, trunk + 3, BARK.shade);
   for (let end = crown; end > 1; end -= tier) {
-    const rows = Math.min(end, tier + 3);
-    const widest = end * 0.25 + 1;
-    for (let row = 0; row <= rows; row++) {
-      const share = Math.min(1, (row + 1) / rows);
-      const reach = Math.round(widest * (rows === end ? share - 0.2 : share * 0.8 + 0.2));
-      const y = foot - height + end - rows + row;
-      for (let column = -reach; column <= reach; column++) {
-        const notch = (Math.abs(column) + end) % 3;
-        if (row === rows && notch === 0) continue;
-        const side = column / (reach + 1) + (notch - 1) * 0.12;
-        let colour = side < -0.35 ? tones.light : side < 0.3 ? tones.base : tones.shade;
-        if (row === rows) colour = side < -0.1 ? tones.shade : tones.deep;
-        else if (snow && row < rows - notch / 2 - 1) colour = snow[side < 0.25 ? 0 : 1];
+    const rows = Math.min(end, Math.round(tier * 1.7));
+    const reach = Math.round(end * 0.27 + 1);
+    const hem = foot - height + end;
+    for (let column = -reach; column <= reach; column++) {
+      const out = Math.abs(column) / (reach + 0.5);
+      // The hem hangs in points, deeper on a tall tree.
+      const point =
+        tier > 4 ? Math.abs(((reach - Math.abs(column) + 2) % 4) - 2) : (reach + column) % 2;
+      const bottom = hem - point;
+      const top = Math.min(bottom, hem - Math.round(rows * (1 - out ** 0.85)));
+      for (let y = top; y <= bottom; y++) {
+        const side = column / Math.max(1, (reach * (y - hem + rows)) / rows) + (point - 1) * 0.16;
+        let colour = side < -0.3 ? tones.light : side < 0.35 ? tones.base : tones.shade;
+        if (snow && y < hem - (tier > 4 ? 2 + (point >> 1) : 1)) colour = snow[side < 0.25 ? 0 : 1];
+        else if (snow) colour = side < 0 ? tones.base : tones.shade;
         tile.dot(x + column, y, colour);
-        if (row === rows && end < crown && Math.abs(column) < reach - 1) {
-          tile.dot(x + column, y + 1, tones.deep);
-        }
+      }
+      if (end < crown && out < 0.72) {
+        tile.rect(
+          x + column,
+          bottom + 1,
+          1,
+          tier > 4 && out < 0.55 ? 2 : 1,
+          column < -reach / 4 ? tones.shade : tones.deep,
+        );
       }
     }
   }
@@ -55,15 +63,30 @@ export function pineLine(
   light: Colour = base,
 ): void {
   fillBelow(tile, contour, bottom, base);
-  along(random, [3, 3 + (heights[1] >> 2)], (x) => {
+  along(random, [3, 4 + (heights[1] >> 2)], (x) => {
     const height = between(random, ...heights);
     const top = contour(x) - height;
     for (let row = 0; row < height + 2 && top + row < bottom; row++) {
-      const reach = Math.floor(row * 0.3 + (row % 3) * 0.35);
+      const reach = Math.floor(row * 0.36 + 0.3) - (row > 5 && row % 3 === 0 ? 1 : 0);
       tile.rect(x - reach, top + row, reach * 2 + 1, 1, base);
       if (row < height) tile.rect(x - reach, top + row, reach, 1, light);
     }
   });
+}
+
+/** A round clump whose lower edge hangs in points, like leaves. */
+function clump(
+  tile: Pixels,
+  x: number,
+  y: number,
+  radiusX: number,
+  radiusY: number,
+  colour: Colour,
+): void {
+  tile.oval(x, y, radiusX, radiusY, colour);
+  if (radiusX < 3) return;
+  tile.dot(x - 2, y + radiusY + (radiusX > 3 ? 1 : 0), colour).dot(x + 1, y + radiusY + 1, colour);
+  tile.dot(x + radiusX + 1, y + 1, colour).dot(x - radiusX - 1, y + 1, colour);
 }
 
 /** A mass of leaves built from lit clumps, centred on `x`, `y`. */
@@ -76,19 +99,24 @@ export function foliage(
   radiusY: number,
   tones: Ramp = LEAVES,
 ): void {
-  const size = Math.max(2, Math.min(5, Math.round(radiusY / 2.6)));
+  const size = Math.max(2, Math.min(4, Math.round(radiusY / 2.6)));
   const order = [tones.deep, tones.shade, tones.base, tones.light];
-  tile.oval(x, y, radiusX - 1, radiusY - 1, tones.deep);
-  for (let down = radiusY - size; down >= size - radiusY - 1; down -= size) {
-    const reach = Math.round((radiusX - size) * Math.sqrt(1 - (down / (radiusY + 1)) ** 2));
-    for (let across = reach; across >= -reach - 1; across -= size + between(random, 1, 2)) {
-      const sun = -down / radiusY - (across / radiusX) * 0.6 + random() * 0.4;
-      const level = sun > 0.3 ? 2 : sun > -0.45 ? 1 : 0;
-      const [left, top] = [x + across, y + down + between(random, -1, 1)];
-      tile.oval(left, top, size + 1, size, order[Math.max(0, level - 1)]!);
-      tile.oval(left, top - 1, size, size - 1, order[level]!);
-      tile.oval(left - 1, top - (size >> 1) - 1, size - 1, size >> 1, order[level + 1]!);
-    }
+  const count = Math.ceil((radiusX * radiusY) / (size * size * 0.95)) + 1;
+  const start = random() * 7;
+  // A sunflower spiral spreads the clumps evenly without lining them up.
+  const spots = Array.from({ length: count }, (_, index) => {
+    const [out, turn] = [Math.sqrt((index + 0.6) / count), start + index * 2.4];
+    return [Math.cos(turn) * out, Math.sin(turn) * out] as const;
+  }).sort((a, b) => b[1] - a[1]);
+  tile.oval(x, y + 1, radiusX - 2, Math.max(1, radiusY - 2), tones.shade);
+  for (const [across, down] of spots) {
+    const sun = -down - across * 0.55 + random() * 0.3;
+    const level = sun > 0.15 ? 2 : sun > -0.6 ? 1 : 0;
+    const left = x + Math.round(across * (radiusX - size + 1));
+    const top = y + Math.round(down * (radiusY - size + 1));
+    clump(tile, left, top, size + 1, size, order[Math.max(0, level - 1)]!);
+    clump(tile, left - 1, top - 1, size, size - 1, order[level]!);
+    clump(tile, left - 1, top - (size >> 1) - 1, size - 1, (size - 1) >> 1, order[level + 1]!);
   }
 }
 
