@@ -17,6 +17,7 @@ import {
   palm,
   PARASOL,
   SANDCASTLE,
+  SMALL_HUT,
   SMALL_LIGHTHOUSE,
   SMALL_PARASOL,
   SMALL_TOWER,
@@ -221,11 +222,16 @@ const strip: Layer[] = [
         [226, 18, 3],
       ] as const)
         palm(tile, x, 38, height, lean);
-      for (const x of [38, 200]) stand(tile, x, 38, SMALL_PARASOL, palette);
+      for (const x of [38, 60, 208]) stand(tile, x, 38, SMALL_PARASOL, palette);
       stand(tile, 116, 38, SMALL_TOWER, palette);
-      if (!night) return;
-      moonRim(tile, 28, 0x3f7890);
-      lightPool(tile, 121, 40, 14, 3);
+      HUT_PAINTS.forEach((paint, hut) =>
+        stand(tile, 172 + hut * 9, 38, SMALL_HUT, { ...palette, ...paint }),
+      );
+      if (night) {
+        moonRim(tile, 28, 0x3f7890);
+        for (const x of [121, 184]) lightPool(tile, x, 40, 16, 3);
+      }
+      stringLights(tile, night, 229, 25, 280, 24);
     },
   },
 ];

@@ -241,3 +241,13 @@ export const HUT = `
   .cwccwdddddwccwd.
   OOOOOOOOOOOOOOOOO
   .ok..ooooooo..ok.`;
+
+export const SMALL_HUT = `
+  ...w...
+  .wwdmm.
+  wdcccdm
+  .ccGcd.
+  .cwwwd.
+  .cwgwd.
+  .cwdwd.
+  ooooooo`;

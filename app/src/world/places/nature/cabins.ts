@@ -5,7 +5,7 @@ import { STONE } from '../terrain/ground';
 import { glass } from '../terrain/lights';
 
 export const TIMBER: Ramp = { light: 0xe3a862, base: 0xbd7c43, shade: 0x8a5236, deep: 0x4d2c2b };
-export const RED_ROOF: Ramp = { light: 0xf58a62, base: 0xd9553f, shade: 0xa83a3c, deep: 0x6b2635 };
+const RED_ROOF: Ramp = { light: 0xf58a62, base: 0xd9553f, shade: 0xa83a3c, deep: 0x6b2635 };
 
 export const housePalette = (night: boolean, roof: Ramp = RED_ROOF): Palette => ({
   L: TIMBER.light,
@@ -36,7 +36,7 @@ export const SHUTTERED_WINDOW = `
   ..vkvkkvkkv..
   ...sssssss...`;
 
-export const DOOR = `
+const DOOR = `
   .kkkkkkk.
   kkrrrrrkk
   krkkkkkqk

@@ -302,18 +302,22 @@ export const sails = (x: number, hub: number, length: number): Mover => ({
       const middle = length + 1;
       for (let sail = 0; sail < 4; sail++) {
         const turn = (sail + (step + 3) / 6) * (Math.PI / 2);
-        const spot = (out: number, aside: number): [number, number] => [
-          middle + Math.round(Math.cos(turn) * out - Math.sin(turn) * aside),
-          middle + Math.round(Math.sin(turn) * out + Math.cos(turn) * aside),
-        ];
-        const breadth = length / 4;
-        for (let out = length * 0.28; out <= length; out += 0.5) {
-          frame.line(...spot(out, 0), ...spot(out, breadth), WHITEWASH.light);
+        const [cos, sin] = [Math.cos(turn), Math.sin(turn)];
+        for (let y = -middle; y <= middle; y++) {
+          for (let x = -middle; x <= middle; x++) {
+            const [out, aside] = [x * cos + y * sin, y * cos - x * sin];
+            if (out < length * 0.26 || out > length || aside < 0 || aside > length / 4) continue;
+            const slat = length > 12 && Math.floor(out / 2.5) % 2 === 0;
+            frame.dot(middle + x, middle + y, slat ? 0xe6cf9f : WHITEWASH.light);
+          }
         }
-        for (let out = length; out > length * 0.25 && length > 12; out -= 4) {
-          frame.line(...spot(out, 0), ...spot(out, breadth), STRAW.shade);
-        }
-        frame.line(middle, middle, ...spot(length, 0), BARK.shade);
+        frame.line(
+          middle,
+          middle,
+          middle + Math.round(cos * length),
+          middle + Math.round(sin * length),
+          BARK.shade,
+        );
       }
       frame.oval(middle, middle, length >> 4, length >> 4, BARK.deep);
     }),

@@ -1,6 +1,6 @@
 import { between, type Random } from '@core/random';
 import { mix, type Ramp } from '../../pixels/colour';
-import type { Palette, Pixels } from '../../pixels/Pixels';
+import type { Pixels } from '../../pixels/Pixels';
 import type { Layer, Place } from '../place';
 import { stand } from '../terrain/drawing';
 import { lawn, trail, tuft, verge } from '../terrain/ground';
@@ -15,13 +15,12 @@ import {
 } from '../terrain/lights';
 import { MOONLIT_SNOW, mountain, type MountainTones } from '../terrain/mountains';
 import { fireflies } from '../terrain/movers';
-import { BARK } from '../terrain/trees';
 import { elephants, giraffe, smallGiraffe, zebra } from './savannaAnimals';
+import { acacia, baobab, campPalette, CANOPY, SMALL_TENT, TENT } from './savannaLandmarks';
 
 const DRY_GRASS: Ramp = { light: 0xf2dc78, base: 0xd9c056, shade: 0xb0a044, deep: 0x7c7e3c };
 const NIGHT_GRASS: Ramp = { light: 0xb4dca0, base: 0x8fbc84, shade: 0x649470, deep: 0x40685c };
 const RED_EARTH: Ramp = { light: 0xe8a872, base: 0xd48e5c, shade: 0xb9734c, deep: 0x8a5a3a };
-const CANOPY: Ramp = { light: 0xaccb58, base: 0x74a344, shade: 0x4a7c42, deep: 0x2f563e };
 const FAR_CANOPY: Ramp = { light: 0xa4bd84, base: 0x87a67c, shade: 0x739478, deep: 0x739478 };
 const KOPJE: Ramp = { light: 0xe3cdb4, base: 0xbfa596, shade: 0x95808a, deep: 0x75667a };
 const VOLCANO: MountainTones = {
@@ -34,144 +33,6 @@ const MOONLIT_VOLCANO: MountainTones = { ...VOLCANO, snow: MOONLIT_SNOW };
 /** Straw turns a dull grey under the moon, so night starts from a bluer green. */
 function silver(tile: Pixels): void {
   tile.cells.set(tile.recoloured((colour) => mix(colour, 0x3fb0c8, 0.4)).cells);
-}
-
-const campPalette = (night: boolean): Palette => ({
-  L: 0xfff0cc,
-  b: 0xe6cf9f,
-  s: 0xb8a07c,
-  k: BARK.deep,
-  r: 0xc8503c,
-  o: BARK.base,
-  ...glass(night),
-  ...(night ? {} : { g: BARK.shade, G: BARK.deep }),
-});
-
-const TENT = `
-  .............krrr..................
-  .............krr...................
-  .............k.....................
-  .............kLLLLLLLLLLLLLLk......
-  ............LLbbbbbbbbbbbbbbbs.....
-  ...........LLsLbbbbbsbbbbbsbbbs....
-  ..........LLsssLbbbbbsbbbbbsbbbs...
-  .........LLsbkbsLbbbbbsbbbbbsbbbs..
-  .......LLLsbbgbbsLLbbbbsbbbbbsbbbs.
-  .....LLLssbbgGgbbssLLbbbsbbbbbsbbbs
-  ...LLLssbbbLgGgLbbbssLLbbbbbbbbbbbs
-  ..rrLrrbbbLggGggLbbbbrrLrrLrrLrrLrr
-  ..k.sbbbbbLgGGGgLbbbbbskssssssssss.
-  ..k.sbbbbLggGGGggLbbbbskssggsssggs.
-  ..k.sbbbLgggGGGgggLbbbskssggsssggs.
-  ..k.sbbrrgggGGGgggrrbbskssssssssss.
-  ..k.sbbbLgggggggggLbbbskssssssssss.
-  ..k.sbbbLgggggggggLbbbskssssssssss.
-  ooooooooooooooooooooooooooooooooooo
-  .kk........kkkkk......kk........kk.`;
-
-const SMALL_TENT = `
-  .....kr........
-  .....LLLLLLL...
-  ....LgLbbbbbs..
-  ...LbgbLbbbbbs.
-  ..LbgGgbLbbbbbs
-  .rrbgGgbrrrrrrr
-  ..bgGGGgbsssss.
-  ..bgggggbsssss.`;
-
-/** A thin, flat shelf of leaves. */
-function shelf(
-  tile: Pixels,
-  random: Random,
-  x: number,
-  y: number,
-  reach: number,
-  tones: Ramp,
-): void {
-  const depth = Math.max(reach > 8 ? 2 : 1, Math.round(reach / 7));
-  tile.oval(x, y + 1, reach, depth - 1, tones.deep).oval(x, y, reach, depth - 1, tones.shade);
-  for (let offset = reach - depth * 2; offset >= depth - reach; offset -= between(random, 3, 5)) {
-    const top = y - Math.round((1 - (offset / reach) ** 2) * depth) + between(random, 0, 1);
-    tile.oval(x + offset, top, depth + 2, depth >> 1, tones.base);
-    if (depth > 2)
-      tile
-        .rect(x + offset - 1, top + depth - 1, 3, 1, tones.base)
-        .dot(x + offset, y + depth + 1, tones.deep);
-    tile.rect(
-      x + offset - depth - 1,
-      top - (depth >> 1) - (depth > 1 ? 1 : 0),
-      depth * 2,
-      depth > 2 ? 2 : 1,
-      tones.light,
-    );
-  }
-}
-
-function acacia(
-  tile: Pixels,
-  random: Random,
-  x: number,
-  foot: number,
-  height: number,
-  tones: Ramp,
-): void {
-  const girth = Math.ceil(height / 14);
-  const fork = foot - Math.round(height * 0.42);
-  const [shade, lit] = tones === CANOPY ? [BARK.shade, BARK.base] : [tones.deep, tones.deep];
-  const scaled = (share: number): number => Math.round(height * share);
-  for (let strand = 0; strand < girth; strand++) {
-    tile.line(x + strand - 1, foot, x + strand + 1, fork, strand || girth < 2 ? shade : lit);
-    for (const [lean, rise] of [
-      [-0.36, 0.76],
-      [-0.08, 0.92],
-      [0.22, 0.9],
-      [0.42, 0.7],
-    ] as const) {
-      if (strand <= girth / 3)
-        tile.line(
-          x + strand + (lean > 0 ? girth - 1 : 1),
-          fork + 1,
-          x + strand + scaled(lean),
-          foot - scaled(rise),
-          shade,
-        );
-    }
-  }
-  if (height > 14) {
-    shelf(tile, random, x + scaled(0.42), foot - scaled(0.72), scaled(0.24), tones);
-    shelf(tile, random, x - scaled(0.38), foot - scaled(0.78), scaled(0.26), tones);
-  }
-  shelf(tile, random, x + 1, foot - scaled(0.92), scaled(height > 14 ? 0.5 : 0.7), tones);
-}
-
-function baobab(tile: Pixels, random: Random, x: number, foot: number, height: number): void {
-  const [trunk, girth] = [Math.round(height * 0.68), height / 7];
-  for (const [lean, rise] of [
-    [-0.36, 0.8],
-    [0.38, 0.82],
-    [-0.18, 0.95],
-    [0.14, 0.98],
-  ] as const) {
-    const [tipX, tipY] = [x + Math.round(height * lean), foot - Math.round(height * rise)];
-    for (let strand = 0; strand < girth / 2; strand++) {
-      tile.line(
-        x + Math.round(lean * girth * 1.5) + strand - 1,
-        foot - trunk + 2,
-        tipX + (strand >> 1),
-        tipY,
-        strand ? BARK.base : BARK.light,
-      );
-    }
-    shelf(tile, random, tipX, tipY, Math.round(height / 5), CANOPY);
-  }
-  for (let row = 0; row < trunk; row++) {
-    const reach = Math.round(girth * (1.1 - (row / trunk) ** 2 * 0.4)) + Math.max(0, 2 - row);
-    tile
-      .rect(x - reach, foot - row, reach * 2 + 1, 1, BARK.shade)
-      .rect(x - reach, foot - row, Math.round(reach * 1.6), 1, BARK.base);
-    tile.rect(x - reach + 1, foot - row, Math.round(reach * 0.6) + ((row >> 2) & 1), 1, BARK.light);
-    if (row % 9 < 5) tile.dot(x + (Math.floor(row / 9) % 2 ? -1 : 2), foot - row, BARK.shade);
-  }
 }
 
 function volcano(
@@ -285,6 +146,7 @@ const strip: Layer[] = [
       along(random, [26, 50], (x) =>
         acacia(tile, random, x, 31, between(random, 5, 7), FAR_CANOPY),
       );
+      if (night) silver(tile);
     },
     movers: [elephants(100, 34)],
   },

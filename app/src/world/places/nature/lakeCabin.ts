@@ -21,6 +21,7 @@ const NEAR_RANGE: MountainTones = {
   snow: [0xffffff, 0xe2eafa, 0xcbd8f5, 0xb3c3ec],
 };
 const MOONLIT_RANGE: MountainTones = { ...NEAR_RANGE, snow: MOONLIT_SNOW };
+const WILDFLOWERS = [0xfff3dc, 0xff8fab];
 const LAKE = [0x86d2ee, 0x5cbbe8, 0x45a5de, 0x3890d0];
 const ISLAND_PINES = { light: 0x62a877, base: 0x3f8a6c, shade: 0x2e6d64, deep: 0x255a5c };
 const MAPLE = { light: 0xffd465, base: 0xf5a03c, shade: 0xd66b35, deep: 0x9c4436 };
@@ -151,7 +152,7 @@ const stage: Layer[] = [
       pine(tile, 112, 93, 44);
       logCabin(tile, night, 56, 96);
       stand(tile, 117, 96, WOODPILE, palette);
-      pine(tile, 139, 96, 30);
+
       leafyTree(tile, random, 250, 95, 42, MAPLE);
       for (const x of [18, 44, 180]) reeds(tile, random, x, 92);
       for (const [x, size] of [
@@ -160,10 +161,10 @@ const stage: Layer[] = [
         [196, 3],
       ] as const)
         boulder(tile, x, 94, size, STONE);
-      for (const x of [54, 234]) bush(tile, random, x, 96, 7);
+      for (const x of [54, 234]) bush(tile, random, x, 96, 7, GRASS);
       verge(tile, random, 4);
-      flowers(tile, random, 9, [96, 98]);
-      flowers(tile, random, 10, [116, 118]);
+      flowers(tile, random, 7, [96, 98], WILDFLOWERS);
+      flowers(tile, random, 8, [116, 118], WILDFLOWERS);
       if (night) moonRim(tile, 80);
       lanternPost(tile, night, 164, 97, 32);
       if (night) {

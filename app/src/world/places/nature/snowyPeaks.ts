@@ -1,8 +1,8 @@
-import { between, seededRandom } from '@core/random';
+import { between } from '@core/random';
 import { glow } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import type { Layer, Mover, Place } from '../place';
-import { flipbook, paintFrames, stand } from '../terrain/drawing';
+import { flipbook, stand } from '../terrain/drawing';
 import { trail } from '../terrain/ground';
 import { along, boulder, hills, rolling, streaks } from '../terrain/land';
 import { lanternPost, lightPool, moonRim, stringLights } from '../terrain/lights';
@@ -50,27 +50,6 @@ const travelling = (drawing: string, x: number, y: number, drift: number): Mover
   drift,
   frameMs: 600,
   frames: (night) => flipbook(drawing, snowPalette(night)),
-});
-
-/** Flakes in a column 30 wide. Each falls to where the next began, so the loop has no jump. */
-const flurry = (x: number, y: number, height: number): Mover => ({
-  x,
-  y,
-  frameMs: 240,
-  drift: -4,
-  frames: (night) =>
-    paintFrames(8, 30, height, (frame, step) => {
-      const random = seededRandom(x);
-      for (let lane = 2; lane < 28; lane += 8) {
-        for (let top = between(random, -16, 0) + step * 2; top < height; top += 16) {
-          frame.dot(
-            lane + Math.round(Math.sin(top / 6 + lane) * 2),
-            top,
-            night ? glow(0xb9cdf5) : SNOW.light,
-          );
-        }
-      }
-    }),
 });
 
 function cableway(tile: Pixels, cable: number, foot: number, pylons: number[]): void {
@@ -190,7 +169,7 @@ const stage: Layer[] = [
       }
       for (const x of [67, 92]) stringLights(tile, night, x, 77, x + 25, 77);
     },
-    movers: [smoke(108, 50, 18), flurry(150, 36, 64)],
+    movers: [smoke(108, 50, 18)],
   },
 ];
 
