@@ -12,7 +12,7 @@ export const CATS: Record<(typeof CAT_SHAPES)[number], PetShape> = {
       .fffFFff
       gfffFFfff
       gffofffof
-      gflefffel
+      gflifffil
       gffbbpbbf
       .ggbbBbb
       ..rrry
@@ -98,14 +98,15 @@ export const CATS: Record<(typeof CAT_SHAPES)[number], PetShape> = {
   fluffy: {
     head: petPart(
       14,
-      4,
+      3,
       `
-      ..f.....f
-      ..fpFFFpf
+      ..f......f
+      ..fp....pf
+      ..fppFFFpf
       .gffFFFfff
       .gffffffff
       gfffofffoff
-      .gflefffel
+      .gflifffil
       gffbbbpbbbf
       .gbbbbBbbb
       .BbbbbbbbbB
@@ -206,7 +207,7 @@ export const CATS: Record<(typeof CAT_SHAPES)[number], PetShape> = {
       Gpp..ppG
       .GfFFffG
       .ffoffof
-      .gleffel
+      .gliffil
       ..gfGpG
       ...gGG
       ..rry

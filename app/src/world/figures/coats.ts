@@ -17,7 +17,7 @@ export const COAT_ART: Record<PetLook['coat'], Coat> = {
   golden: { fur: tones(0xffd07a, 0xeea646, 0xc97d38, 0xa85c2c), pale: CREAM },
   chocolate: { fur: tones(0xae7750, 0x875234, 0x683c2c, 0x4c2a24), pale: [0xdca46c, 0xb47c54] },
   black: {
-    fur: tones(0x625e7c, 0x3e3b52, 0x2e2b40, 0x24202f),
+    fur: tones(0x6c6886, 0x48445e, 0x353148, 0x282436),
     pale: [0x77738e, 0x57536c],
     eye: 0xf2c14a,
   },

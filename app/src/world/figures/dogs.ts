@@ -8,11 +8,11 @@ export const DOGS: Record<(typeof DOG_SHAPES)[number], PetShape> = {
       2,
       `
       ...fFFFf
-      .GGfFFFffG
-      GGGffoffoG
-      GGGfleffel
-      GGGfffbbbnn
-      GGGffbbbbnn
+      .GGfFFFff
+      GGGffoffof
+      GGGfleflef
+      GGGffffbbbn
+      GGGffbbbbbb
       .GGgfbBBBb
       ..rrgbtt
       ...rrry
@@ -95,15 +95,15 @@ export const DOGS: Record<(typeof DOG_SHAPES)[number], PetShape> = {
   },
   dachshund: {
     head: petPart(
-      16,
+      15,
       6,
       `
-      ..fFFf
-      .GGFFFfG
-      GGGfofof
-      GGGlefefff
-      GGGffbbbbn
-      GGGfbbbbb
+      ..fFFFf
+      .GGFFFff
+      GGGfoffof
+      GGGleflefF
+      GGGfffbbbbn
+      GGGfbbbbbB
       GGGgbtt
       .GGrry
     `,
@@ -181,15 +181,15 @@ export const DOGS: Record<(typeof DOG_SHAPES)[number], PetShape> = {
       14,
       2,
       `
-      ..f.....f
-      ..fp...fp
-      .gfpfFFfp
-      .gffFFFFff
-      .gfffoffof
-      gfffleffel
-      gfbbbbbbnnb
-      .gbbbbBBbb
-      ..Bbbbttb
+      ..f....f
+      ..fp..fp
+      .gfpfFfp
+      .gffFFFff
+      .gffoffof
+      gffleflef
+      gfbbffbbbbn
+      .gbbbbbbbbB
+      ..BbbbBtt
     `,
     ),
     trunk: petPart(

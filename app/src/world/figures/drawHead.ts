@@ -15,8 +15,9 @@ import { HAIR_ART } from './hair';
 import type { HatArt } from './hats';
 import { PERSON_FRAME } from './poses';
 import type { Point, Sprite } from './sprite';
-import { SKIN_TONES } from './tones';
+import { brightnessOf, SKIN_TONES } from './tones';
 
+const DARK_SKIN = 120;
 const SKULL_COLUMNS = { first: 4, last: 17 };
 
 /** Hair is gone above a hat's brim, and swells back to its full width below it. */
@@ -43,7 +44,7 @@ export function drawHead(
   const head = new Pixels(PERSON_FRAME.width, PERSON_FRAME.height);
   const add = ({ top, rows }: Sprite, colours: Palette = palette): Pixels =>
     head.stamp(x, y + top, rows, colours);
-  const { front, height } = HAIR_ART[look.hair];
+  const { front, underHat, height } = HAIR_ART[look.hair];
   const brim = typeof hat?.fit === 'number' ? hat.fit : undefined;
   const fitted = (art: Sprite): Sprite => (brim === undefined ? art : tuckedUnder(art, brim));
 
@@ -51,14 +52,19 @@ export function drawHead(
   if (look.extras.includes('freckles')) add(FRECKLES);
   if (look.extras.includes('beard')) add(BEARD);
   if (front) add(fitted(front));
+  if (underHat && brim !== undefined) add(underHat);
   if (hat)
     add({ ...hat.art, top: hat.art.top - (hat.fit === 'perches' ? height : 0) }, hat.colours);
   shadeBrow(head, look, x, y);
-  add(FACES[face]);
+  // Laughing eyes are too wide for a pair of lenses.
+  add(FACES[face === 'laugh' && look.glasses !== 'none' ? 'glad' : face]);
   if (look.extras.includes('earrings')) add(EARRINGS);
   if (look.extras.includes('sunglasses')) add(SUNGLASSES.art, SUNGLASSES.colours);
-  else if (look.glasses !== 'none')
-    add(GLASSES_ART[look.glasses].art, GLASSES_ART[look.glasses].colours);
+  else if (look.glasses !== 'none') {
+    const { art, onLight, onDark } = GLASSES_ART[look.glasses];
+    const skin = SKIN_TONES[look.skin];
+    add(art, { f: brightnessOf(skin.base) < DARK_SKIN ? onDark : onLight, Z: skin.deep });
+  }
   return head;
 }
 

@@ -6,11 +6,19 @@ import { HAIR_ART } from './hair';
 import { HAT_ART } from './hats';
 import { outlined, overlay } from './ink';
 import { addHand, addShoe, drawLimb } from './limbs';
-import { BACKPACK, HOOD, OUTFIT_ART, SCARF, type Material } from './outfits';
+import { BACKPACK, BACKPACK_STRAP, HOOD, OUTFIT_ART, SCARF, type Material } from './outfits';
 import { PERSON_FRAME, type PersonPose } from './poses';
 import type { Point, Sprite } from './sprite';
 import { STANCES, type Stance } from './stances';
-import { CLOTH_TONES, HAIR_TONES, lettered, SKIN_TONES, TRIM } from './tones';
+import {
+  CLOTH_TONES,
+  DENIM,
+  hairTonesOf,
+  HEADSCARF_TONES,
+  lettered,
+  SKIN_TONES,
+  TRIM,
+} from './tones';
 
 const CENTRE = PERSON_FRAME.width / 2;
 const LAST_ROW = PERSON_FRAME.height - 2;
@@ -23,21 +31,25 @@ const GIRTH: Record<Look['body'], number> = { slim: -1, medium: 0, broad: 1 };
 
 type Side = 'near' | 'far';
 
-const clothOf = (look: Look, material: Material): Ramp =>
-  material === 'chosen' ? CLOTH_TONES[look.outfitColour] : material;
+function clothOf({ outfitColour }: Look, material: Material): Ramp {
+  if (material === 'chosen') return CLOTH_TONES[outfitColour];
+  if (material === 'contrast') return outfitColour === 'white' ? DENIM : CLOTH_TONES.white;
+  return material;
+}
 
 const seenFrom = (side: Side, material: Ramp): Ramp =>
   side === 'near'
     ? material
-    : { ...material, light: material.base, base: mix(material.base, material.shade, 0.6) };
+    : { ...material, light: material.base, base: mix(material.base, material.shade, 0.8) };
 
 function paletteOf(look: Look): Palette {
   const skin = SKIN_TONES[look.skin];
-  const hair = HAIR_TONES[look.hairColour];
+  const hair = hairTonesOf(look);
   return {
     ...TRIM,
     ...lettered('SszZ', skin),
     ...lettered('HhdD', hair),
+    ...lettered('OoiI', HEADSCARF_TONES[look.hairColour]),
     ...lettered('CckK', CLOTH_TONES[look.outfitColour]),
     ...lettered('PpqQ', clothOf(look, OUTFIT_ART[look.outfit].trousers)),
     b: skin.blush,
@@ -77,13 +89,15 @@ function drawArm(look: Look, { arms, lean = 0, dip = 0 }: Stance, side: Side): P
     thickness: 2,
     materialAt: (share, y) => {
       if (share >= sleeveLength) return skin;
-      return sleeveStripes && (y - dip) % 2 === 0 ? CLOTH_TONES.white : clothOf(look, sleeves);
+      return sleeveStripes && (y - dip) % 2 === 0
+        ? clothOf(look, 'contrast')
+        : clothOf(look, sleeves);
     },
   });
   return addHand(arm, wrist, hand, skin);
 }
 
-function drawLeg(look: Look, { legs, lean = 0, dip = 0 }: Stance, side: Side): Pixels {
+function drawLeg(look: Look, { legs, lean = 0, dip = 0, seated }: Stance, side: Side): Pixels {
   const { trousers, trouserLength, shoes, boots } = OUTFIT_ART[look.outfit];
   const leg = legs[side === 'near' ? 0 : 1];
   const [kneeX, kneeY, footX, footY, foot] = leg;
@@ -97,6 +111,8 @@ function drawLeg(look: Look, { legs, lean = 0, dip = 0 }: Stance, side: Side): P
     thickness: trouserLength === 0 ? 2 : 3,
     materialAt: (share) => {
       if (boots && share > 0.7) return seenFrom(side, shoes);
+      if (seated && trouserLength === 0 && share < 0.6)
+        return seenFrom(side, clothOf(look, 'chosen'));
       const covered = trouserLength === 1 || share < trouserLength;
       return seenFrom(side, covered ? clothOf(look, trousers) : SKIN_TONES[look.skin]);
     },
@@ -107,7 +123,7 @@ function drawLeg(look: Look, { legs, lean = 0, dip = 0 }: Stance, side: Side): P
 /** One frame of a person facing right. Frames past the pose's last wrap round. */
 export function drawPerson(look: Look, hat: Hat, pose: PersonPose, frame: number): Pixels {
   const stance = STANCES[pose][frame % STANCES[pose].length]!;
-  const { lean = 0, dip = 0, headLean = 0, headDip = 0, face = 'calm' } = stance;
+  const { lean = 0, dip = 0, headLean = 0, headDip = 0, face = 'calm', seated } = stance;
   const outfit = OUTFIT_ART[look.outfit];
   const girth = GIRTH[look.body];
   const palette = paletteOf(look);
@@ -115,6 +131,7 @@ export function drawPerson(look: Look, hat: Hat, pose: PersonPose, frame: number
   const torsoTop = TORSO_TOP + dip;
   const behindTorso = CENTRE - 9 - girth + lean;
   const warm = ['red', 'orange', 'yellow', 'pink'].includes(look.outfitColour);
+  const canvas = { ...TRIM, ...lettered('AanN', warm ? CLOTH_TONES.green : CLOTH_TONES.orange) };
 
   const figure = new Pixels(PERSON_FRAME.width, PERSON_FRAME.height);
   const add = ({ top, rows }: Sprite, [x, y]: Point, colours: Palette = palette): void => {
@@ -127,17 +144,22 @@ export function drawPerson(look: Look, hat: Hat, pose: PersonPose, frame: number
 
   const { back } = HAIR_ART[look.hair];
   if (back) add(back, head);
-  if (look.extras.includes('backpack')) {
-    add(BACKPACK, [behindTorso - 2, torsoTop], {
-      ...TRIM,
-      ...lettered('AanN', warm ? CLOTH_TONES.green : CLOTH_TONES.orange),
-    });
-  }
+  if (look.extras.includes('backpack')) add(BACKPACK, [behindTorso - 2, torsoTop], canvas);
   if (outfit.hood) add(HOOD, [behindTorso + 1, torsoTop]);
   if (!stance.farArmInFront) figure.draw(0, 0, drawArm(look, stance, 'far'));
   figure.draw(0, 0, drawLeg(look, stance, 'far'));
-  overlay(figure, drawLeg(look, stance, 'near'));
-  wear(outfit.torso);
+  if (!seated) overlay(figure, drawLeg(look, stance, 'near'));
+  const contrast = clothOf(look, 'contrast');
+  const skin = SKIN_TONES[look.skin];
+  wear(outfit.torso, {
+    ...palette,
+    w: contrast.light,
+    v: contrast.shade,
+    s: skin.shade,
+    z: skin.deep,
+  });
+  if (seated) overlay(figure, drawLeg(look, stance, 'near'));
+  if (look.extras.includes('backpack')) wear(BACKPACK_STRAP, canvas);
   if (look.extras.includes('scarf'))
     wear(SCARF, { ...TRIM, ...lettered('AanN', warm ? CLOTH_TONES.blue : CLOTH_TONES.red) });
   figure.draw(0, 0, drawHead(look, hat === 'none' ? undefined : HAT_ART[hat], face, head, palette));

@@ -55,6 +55,7 @@ const GAITS: Record<Exclude<PetPose, 'sit' | 'sleep'>, Gait[]> = {
 
 function paletteOf({ fur, pale, eye = TRIM.e! }: Coat, pose: PetPose): Palette {
   const asleep = pose === 'sleep';
+  const lid = eye === TRIM.e ? eye : pale[0];
   return {
     ...TRIM,
     ...lettered('FfgG', fur),
@@ -63,7 +64,7 @@ function paletteOf({ fur, pale, eye = TRIM.e! }: Coat, pose: PetPose): Palette {
     n: TRIM.e!,
     p: 0xf294a0,
     t: asleep || pose === 'walk' ? pale[1] : 0xf0687c,
-    ...(asleep ? { o: fur.base, l: TRIM.e! } : { o: eye, e: eye, l: fur.base }),
+    ...(asleep ? { o: fur.base, i: lid, e: lid, l: lid } : { o: eye, i: eye, l: fur.base }),
   };
 }
 

@@ -1,7 +1,7 @@
 // Everything on the head shares one grid: the skull fills columns 4 to 17 and rows 0 to 11.
 // S s z Z skin from light to deep, b blush, m lips, M open mouth, t tongue, H h d D hair, and TRIM.
 import type { Look } from '@core/looks';
-import type { Palette } from '../pixels/Pixels';
+import type { Colour } from '../pixels/colour';
 import { sprite, type Sprite } from './sprite';
 
 export const SKULL = sprite(
@@ -11,11 +11,11 @@ export const SKULL = sprite(
   .....sssssSSSSSss
   ....zsssssssSSssss
   ....zsssssssssssss
-  ....zsssssssssssss
+  ....zssssxxsssxxss
   ....zsssssssssssss
   ....zzzsssssssssss
-  ....zszsssssssssss
-  ....zszsbbsssSssbs
+  ....zsZsssssSsssss
+  ....zszsbbssSSssbs
   .....zzsssssssssss
   ......zssssssssss
   .......zzsssssss
@@ -29,7 +29,7 @@ export const FACES = {
     .........we...we
     .........we...we
     .
-    ...........m..m
+    ...........Z..Z
     ............mm
   `,
   ),
@@ -38,7 +38,7 @@ export const FACES = {
     `
     .........ee...ee
     .
-    ...........m..m
+    ...........Z..Z
     ............mm
   `,
   ),
@@ -48,18 +48,18 @@ export const FACES = {
     .........we...we
     .........we...we
     .
-    ...........MwwM
-    ............tt
+    ...........MMMM
+    ............tM
   `,
   ),
   laugh: sprite(
     6,
     `
-    .........e.....e
-    ........e.e...e.e
+    .........ee...ee
+    ........e..e.e..e
     .
-    ...........MwwM
-    ............tt
+    ...........MMMM
+    ............tM
   `,
   ),
   bite: sprite(
@@ -79,8 +79,8 @@ export type Face = keyof typeof FACES;
 export const FRECKLES = sprite(
   8,
   `
-  ........Z.Z...Z.Z
-  .......Z.Z......sZ
+  ........Z.Z..Z..Z
+  .........Z.......Z
 `,
 );
 
@@ -90,8 +90,8 @@ export const BEARD = sprite(
   .......d
   .......d
   .......dh..hhhh..h
-  ......ddhhh....hhh
-  ......ddhhhh..hhHh
+  ......ddhhhsssshhh
+  ......ddhhhhsshhHh
   .......ddhhhhhHhh
   .........ddhhhhd
   ...........ddd
@@ -102,7 +102,7 @@ export const EARRINGS = sprite(
   9,
   `
   .....y............y
-  ....y.y...........u
+  .....y............u
   .....u
 `,
 );
@@ -120,12 +120,14 @@ export const SUNGLASSES = {
   ),
 };
 
+/** f the frame, in whichever colour stands out from the skin. */
 export const GLASSES_ART: Record<
   Exclude<Look['glasses'], 'none'>,
-  { art: Sprite; colours: Palette }
+  { art: Sprite; onLight: Colour; onDark: Colour }
 > = {
   round: {
-    colours: { f: 0xc98a1e },
+    onLight: 0x8f4e1c,
+    onDark: 0xf0c050,
     art: sprite(
       5,
       `
@@ -137,7 +139,8 @@ export const GLASSES_ART: Record<
     ),
   },
   square: {
-    colours: { f: 0x2b3a6e },
+    onLight: 0x3a56a0,
+    onDark: 0x7fb0f0,
     art: sprite(
       5,
       `
@@ -149,7 +152,8 @@ export const GLASSES_ART: Record<
     ),
   },
   catEye: {
-    colours: { f: 0xd42a5c },
+    onLight: 0xb81e50,
+    onDark: 0xff7a9c,
     art: sprite(
       4,
       `
@@ -162,14 +166,15 @@ export const GLASSES_ART: Record<
     ),
   },
   halfRim: {
-    colours: { f: 0x4a2418, l: 0xd5e6f2 },
+    onLight: 0x3c3448,
+    onDark: 0xc4cad8,
     art: sprite(
       5,
       `
-    .......fffff.fffff
-    ......f.f..lfl..f
-    ........l..l.l..l
-    .........ll...ll
+    ........ffff.fffff
+    ......fff..fff..f
+    ...........Z.Z
+    .........ZZ...ZZ
   `,
     ),
   },

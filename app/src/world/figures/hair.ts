@@ -1,4 +1,5 @@
-// On the head's grid. H h d D hair from light to deep, x stubble, c k the outfit's colour, and TRIM.
+// On the head's grid. H h d D hair from light to deep, x stubble, O o i I a headscarf's cloth,
+// c k the outfit's colour, and TRIM.
 import type { Look } from '@core/looks';
 import { sprite, type Sprite } from './sprite';
 
@@ -6,6 +7,8 @@ interface HairArt {
   front?: Sprite;
   /** Hangs behind the shoulders. */
   back?: Sprite;
+  /** Hair that is worn high moves down here to make room for a hat. */
+  underHat?: Sprite;
   /** Rows of hair on top of the skull, which lift a hat that perches. */
   height: number;
 }
@@ -189,6 +192,16 @@ export const HAIR_ART: Record<Look['hair'], HairArt> = {
   },
   bun: {
     height: 1,
+    underHat: sprite(
+      5,
+      `
+      ..hhh
+      .hHHhc
+      .hHhhk
+      .dhhd
+      ..dd
+    `,
+    ),
     front: sprite(
       -5,
       `
@@ -251,6 +264,17 @@ export const HAIR_ART: Record<Look['hair'], HairArt> = {
   },
   puffs: {
     height: 1,
+    underHat: sprite(
+      4,
+      `
+      ..hh..............hh
+      .hHhh.............hHh
+      hhhHhc............hhHh
+      dHhhdk............dhhh
+      ddhdd.............ddhd
+      .ddd..............ddd
+    `,
+    ),
     front: sprite(
       -5,
       `
@@ -275,59 +299,61 @@ export const HAIR_ART: Record<Look['hair'], HairArt> = {
       -1,
       `
     .......hhhhhhhh
-    .....hhHdhHHdhHhh
-    ....hhHdhHhhdhhHhh
-    ...dhhdhhhhd.dhhhhh
-    ...dhdhhhdd...ddhhh
+    .....hhHHHhhdHHhh
+    ....hhHhhhhhdhhHhh
+    ...dhhhhhhhd.dhhhhh
+    ...dhhhhhdd...ddhhh
     ...ddhhdd........dh
     ...dhhd...........h
     ...hHd............h
-    ..dhd.............Hh
-    ..hHh.............hd
-    ...dd.............d
-    ..hHh............hHh
-    ..dhh............dhh
-    ...dd.............d
-    ..hHh............hHh
-    ..dhh............dhh
-    ...y..............y
-    ..hhh............hh
-    ..d.d
+    ..dDd.............d
+    .hHh..............hH
+    .dhhd.............dhh
+    ..DD..............DD
+    .hHh..............hHh
+    .dhh..............dhh
+    ..DD..............DD
+    .hHh..............hHh
+    .dhh..............dhh
+    ..cc..............cc
+    .hHh..............hHh
+    .d.d..............d.d
   `,
     ),
   },
   locs: {
     height: 2,
     front: sprite(
-      -3,
+      -2,
       `
-    .......hh.hh
-    .....hhdHhdHh.hh
-    ....hHhdhhdhhdHhh
-    ..hhdhdHhdhHdhdhHhh
-    .hHhdHhhdHhdHhdHdhHh
-    .hhdHhdHdhhdhh.hh.hh
-    hHdHhdhh.hh.y..hd.dHh
-    hhdhhdHh..........dhh
-    hd.Hhdhh..........d.h
-    h.dhhdy...........h.y
-    y.Hhdh............H
-    h.hhdH............hh
-    ..hd.h............hh
-    ..y.hh............y
-    ..h.Hh............h
-    ....y
-    ....h
+    ........hh.hh
+    ......hhDHhDHhh
+    ....hhHhDHhDhHDhh
+    ...hHhDhHhDHDhHDHh
+    ..hHhDhHhDHhDhHDhHh
+    ..HhDhHhDhHh.hHh.Hh
+    .hHDhHhDhH....hH.hHh
+    .HhDHhDh..........Hh
+    .HhDHhDh..........Hh
+    .HhDHhD...........Hh
+    .HhDHhD...........yu
+    .yuDHhD...........Hh
+    .HhDHh............Hh
+    .Hh.yu............Hh
+    .Hh.Hh............hd
+    .hd.Hh
+    ....hd
   `,
     ),
     back: sprite(
-      9,
+      10,
       `
     ...DDDD
-    ...DDDDD
-    ...dDDDD
-    ...dDDDD
-    ...d.DD
+    ...DDDDD.........D
+    ...DdDDD.........D
+    ...DdDD..........d
+    ...Dd.d
+    ....d
   `,
     ),
   },
@@ -337,24 +363,24 @@ export const HAIR_ART: Record<Look['hair'], HairArt> = {
     front: sprite(
       -1,
       `
-    .......hhhhhhhh
-    .....hhhHHHHHhhhh
-    ....hhHHhhhhhhhhhh
-    ...dhHhhhhwwwwwwhhh
-    ...dhhhhHwvvvvvvwhh
-    ...dhhhHw........vh
-    ...dhhhH..........h
-    ...dhhhH..........h
-    ...ddhhH..........h
-    ...ddhhH..........h
-    ...dddhhH........hh
-    ....dddhhH......Hhh
-    .....ddhhhHH..HHhh
-    ....dhdddhhhHHhhd
-    ...dhhhhddhhhhhdh
-    ...dhd..hhhddddh
-    ...yy.....hhhhy
-    ...........yyy
+    .......oooooooo
+    .....oooooOOOOooo
+    ....ooooOOooooOOoo
+    ...ioooOoooiiiiiioo
+    ...iooOooiiyuyuyuio
+    ...iooOoi.........i
+    ...ioOoi..........i
+    ...ioOoi..........i
+    ...ioOoi..........i
+    ...iiOoi..........i
+    ....ioOoi........io
+    ....iioOoi......io
+    ...iIiioOooi..iioo
+    ..iooIiioOOooooii
+    ..iooi.IiiooOOooi
+    .iooOi...iiooooi
+    .iooi......iiiy
+    .yuy
   `,
     ),
   },

@@ -206,16 +206,17 @@ export const HAT_ART: Record<Exclude<Hat, 'none'>, HatArt> = {
   flowers: hat(
     'circles',
     CLOTH_TONES.green,
-    { p: 0xff8fbc, l: 0xb99cff },
+    { p: 0xff6fa8, l: 0xa98cff },
     sprite(
-      -1,
+      -2,
       `
-    .........w...p
-    .....p..wyw.pyp..w
-    ....pypaAwanApaawyw
-    ..lanpn.n....n.A.w
-    .lyl
-    ..l
+    ..........ww
+    ......pp.wyyw.pp
+    .....pyypwyywpyyp.w
+    ...llpyypaww.pyypwyw
+    ..lyylppnAa.nAppa.w
+    ..lyyln
+    ...ll
   `,
     ),
   ),

@@ -25,7 +25,7 @@ const HANDS: Record<Hand, Sprite> = {
   open: sprite(
     -2,
     `
-    ..sSs
+    ..SSs
     ..sSs
     .sssz
     ..zz
@@ -34,11 +34,11 @@ const HANDS: Record<Hand, Sprite> = {
   peace: sprite(
     -3,
     `
-    .S..S
-    .s..s
+    .S.S
+    .s.s
+    .s.s
+    .sssz
     ..ss
-    .ssss
-    ..zz
   `,
   ),
   sandwich: sprite(

@@ -1,11 +1,12 @@
 // A torso is ten columns wide and eight rows tall; a hem may hang lower.
-// C c k K the chosen colour from light to deep, P p q Q the trousers, s z skin, and TRIM.
+// C c k K the chosen colour from light to deep, P p q Q the trousers, s z the neck,
+// w v a cloth that contrasts with the chosen one, and TRIM.
 import type { Look } from '@core/looks';
 import type { Ramp } from '../pixels/colour';
 import { sprite, type Sprite } from './sprite';
 import { CLOTH_TONES, DENIM, KHAKI, LEATHER } from './tones';
 
-export type Material = Ramp | 'chosen';
+export type Material = Ramp | 'chosen' | 'contrast';
 
 export interface OutfitArt {
   torso: Sprite;
@@ -40,8 +41,8 @@ export const OUTFIT_ART: Record<Look['outfit'], OutfitArt> = {
     .kcczssCc.
     kcccCssCCc
     kccccCCccc
-    kccccwwccc
-    kccccwwccc
+    kccccccCCc
+    kcccccckkc
     kkcccccccc
     qppppppppp
     qppppqpppq
@@ -161,7 +162,7 @@ export const OUTFIT_ART: Record<Look['outfit'], OutfitArt> = {
   },
   skirt: {
     ...CASUAL,
-    sleeves: WHITE,
+    sleeves: 'contrast',
     sleeveLength: 0.5,
     trouserLength: 0,
     shoes: LEATHER,
@@ -183,7 +184,7 @@ export const OUTFIT_ART: Record<Look['outfit'], OutfitArt> = {
   },
   overalls: {
     ...CASUAL,
-    sleeves: WHITE,
+    sleeves: 'contrast',
     sleeveLength: 0.5,
     trousers: 'chosen',
     shoes: LEATHER,
@@ -244,7 +245,7 @@ export const OUTFIT_ART: Record<Look['outfit'], OutfitArt> = {
   },
   tunic: {
     ...CASUAL,
-    trousers: WHITE,
+    trousers: 'contrast',
     shoes: LEATHER,
     torso: sprite(
       0,
@@ -264,7 +265,7 @@ export const OUTFIT_ART: Record<Look['outfit'], OutfitArt> = {
   },
 };
 
-/** These three are placed from the torso's back edge, four columns in. */
+/** Lies on the back, as the pack does. */
 export const HOOD = sprite(
   -2,
   `
@@ -289,15 +290,26 @@ export const BACKPACK = sprite(
 `,
 );
 
-/** A a n N the wool. Drawn over the torso and as wide. */
+export const BACKPACK_STRAP = sprite(
+  0,
+  `
+  .aa.......
+  ..a
+  ..a
+  ..y
+  .nn
+`,
+);
+
+/** A a n N the wool. Centred on the torso. */
 export const SCARF = sprite(
   0,
   `
-  naawaAwAAw
-  nnavaavaav
-  ......nAa
-  ......www
-  ......naa
-  ......n.a
+  nnaaaAAAAAAa
+  .nnnaaaaannn
+  .......Aa
+  .......aa
+  .......yy
+  .......nn
 `,
 );

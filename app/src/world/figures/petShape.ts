@@ -1,6 +1,6 @@
 // Pets are drawn in the frame's own pixels, with the paws on row 18.
 // F f g fur from light to shade, G ears, b B the pale fur, n nose, p pink, t tongue, r y the collar.
-// An eye is o above e; l is fur that becomes a lid in sleep.
+// An eye is o above e (a dog's) or i (a cat's); l is fur that becomes a lid in sleep.
 import { sprite, type Point, type Sprite } from './sprite';
 
 export interface PetPart extends Sprite {

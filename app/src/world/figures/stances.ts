@@ -31,6 +31,7 @@ export interface Stance {
   headLean?: number;
   headDip?: number;
   farArmInFront?: boolean;
+  seated?: boolean;
 }
 
 const NEAR_DOWN: Arm = [9, 27, 9, 30];
@@ -51,8 +52,8 @@ const CROUCHED: Stance['legs'] = [
   [19, 35, 17, 37],
 ];
 const SEATED: Stance['legs'] = [
-  [16, 37, 20, 37, 'toeUp'],
-  [20, 36, 24, 37, 'toeUp'],
+  [16, 37, 19, 37, 'toeUp'],
+  [20, 35, 24, 37, 'toeUp'],
 ];
 
 const shifted = ([kneeX, kneeY, footX, footY, foot]: Leg, by: number): Leg => [
@@ -65,18 +66,18 @@ const shifted = ([kneeX, kneeY, footX, footY, foot]: Leg, by: number): Leg => [
 
 /** The far leg repeats the near leg's cycle half a turn later. */
 function legsAt(cycle: readonly Leg[], frame: number): Stance['legs'] {
-  return [cycle[frame]!, shifted(cycle[(frame + cycle.length / 2) % cycle.length]!, 2)];
+  return [cycle[frame]!, shifted(cycle[(frame + cycle.length / 2) % cycle.length]!, 1)];
 }
 
 const WALK_LEG: Leg[] = [
-  [15, 34, 17, 37],
-  [15, 34, 15, 37],
-  [13, 34, 13, 37],
-  [12, 34, 11, 37],
-  [11, 34, 9, 37],
-  [12, 34, 10, 35, 'toeDown'],
-  [14, 33, 13, 35],
-  [16, 33, 16, 36],
+  [16, 34, 18, 37],
+  [15, 34, 16, 37],
+  [14, 34, 14, 37],
+  [13, 34, 12, 37],
+  [12, 34, 10, 37],
+  [13, 34, 10, 35, 'toeDown'],
+  [15, 33, 13, 35],
+  [17, 33, 17, 36],
 ];
 const WALK_ARMS: Stance['arms'][] = [
   [
@@ -146,13 +147,13 @@ const RUN = RUN_LEG.map((_, frame): Stance => ({
 
 const KICKS: Partial<Record<number, Leg>> = {
   5: [15, 34, 16, 35],
-  6: [18, 32, 22, 33, 'toeUp'],
+  6: [19, 33, 23, 34, 'toeUp'],
   7: [17, 33, 21, 35, 'toeUp'],
 };
 const CONGA = WALK.map(({ legs, dip }, frame): Stance => ({
   arms: [
-    [16, 27, 24, 27],
-    [23, 25, 27, 25],
+    [14, 27, 21, 27],
+    [23, 25, 26, 25],
   ],
   legs: [KICKS[frame] ?? legs[0], legs[1]],
   dip,
@@ -164,11 +165,13 @@ const STILL: Stance = { arms: ARMS_DOWN, legs: STANDING };
 const EXHALED: Stance = { ...STILL, dip: 1 };
 const SITTING: Stance = {
   arms: [
-    [8, 27, 7, 30],
-    [21, 27, 22, 28],
+    [8, 28, 7, 31],
+    [21, 27, 23, 27],
   ],
   legs: SEATED,
-  dip: 7,
+  dip: 6,
+  lean: -2,
+  seated: true,
 };
 
 const waving = (handX: number, handY: number): Stance => ({
@@ -331,13 +334,13 @@ export const STANCES: Record<PersonPose, readonly Stance[]> = {
   ],
   smile: [
     {
-      arms: [NEAR_ON_HIP, [24, 26, 26, 22, 'peace']],
+      arms: [NEAR_ON_HIP, [24, 26, 27, 22, 'peace']],
       legs: STANDING,
       face: 'glad',
       farArmInFront: true,
     },
     {
-      arms: [NEAR_ON_HIP, [24, 26, 26, 21, 'peace']],
+      arms: [NEAR_ON_HIP, [24, 26, 27, 21, 'peace']],
       legs: STANDING,
       face: 'laugh',
       farArmInFront: true,

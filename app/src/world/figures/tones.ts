@@ -1,5 +1,5 @@
 import type { Look } from '@core/looks';
-import { ramp, type Colour, type Ramp } from '../pixels/colour';
+import { channels, mix, ramp, type Colour, type Ramp } from '../pixels/colour';
 import type { Palette } from '../pixels/Pixels';
 
 export const tones = (light: Colour, base: Colour, shade: Colour, deep: Colour): Ramp => ({
@@ -18,11 +18,11 @@ export const SKIN_TONES: Record<Look['skin'], Ramp & { blush: Colour; lips: Colo
   olive: { ...tones(0xdcb57e, 0xc79a64, 0xa6784e, 0x7e563c), blush: 0xce7f5c, lips: 0x8a3a34 },
   bronze: { ...tones(0xce9560, 0xb67a4a, 0x955c3a, 0x70412e), blush: 0xc16648, lips: 0x742a2a },
   chestnut: { ...tones(0xb67a50, 0x9b613c, 0x7d4830, 0x5c3226), blush: 0xad5440, lips: 0x5a1e22 },
-  cocoa: { ...tones(0x9a6446, 0x7f4d34, 0x65392a, 0x492820), blush: 0x96483a, lips: 0x42141c },
-  ebony: { ...tones(0x7e5440, 0x633e2e, 0x4e2e26, 0x38201e), blush: 0x7c3e36, lips: 0xc47468 },
+  cocoa: { ...tones(0xa66e4c, 0x885438, 0x6c3f2d, 0x4e2a22), blush: 0x96483a, lips: 0x42141c },
+  ebony: { ...tones(0x8e6048, 0x704633, 0x583428, 0x3e231e), blush: 0x84483a, lips: 0x2e1016 },
 };
 
-export const HAIR_TONES: Record<Look['hairColour'], Ramp> = {
+const HAIR_TONES: Record<Look['hairColour'], Ramp> = {
   black: tones(0x575070, 0x302b40, 0x231f32, 0x171424),
   darkBrown: tones(0x7d5540, 0x55362a, 0x3e2624, 0x2a191c),
   brown: tones(0xb47f4e, 0x8a5632, 0x693e2a, 0x482822),
@@ -48,9 +48,37 @@ export const CLOTH_TONES: Record<Look['outfitColour'], Ramp> = {
   charcoal: tones(0x6c7084, 0x4a4d60, 0x383a4e, 0x262738),
 };
 
+/** A headscarf in a hair colour would pass for hair, so each choice stands for a dye. */
+export const HEADSCARF_TONES: Record<Look['hairColour'], Ramp> = {
+  black: tones(0x5c5a78, 0x3a384e, 0x2a283c, 0x1c1a2a),
+  darkBrown: ramp(0x34488c),
+  brown: ramp(0x4f8a56),
+  auburn: ramp(0x9e2c54),
+  ginger: ramp(0x8f68cc),
+  blond: ramp(0x2aa6a0),
+  grey: ramp(0x9aa8c8),
+  white: CLOTH_TONES.white,
+  pink: HAIR_TONES.pink,
+  blue: HAIR_TONES.blue,
+};
+
 export const DENIM = tones(0x6584c0, 0x4560a0, 0x354a84, 0x263362);
 export const KHAKI = tones(0xe2c694, 0xc4a370, 0x9e7f5c, 0x6e5644);
 export const LEATHER = tones(0xb07a48, 0x84522f, 0x633a28, 0x44261e);
+
+export function brightnessOf(colour: Colour): number {
+  const [red, green, blue] = channels(colour);
+  return 0.3 * red + 0.55 * green + 0.15 * blue;
+}
+
+/** Hair about as bright as the skin goes a tone darker, or the two would run together. */
+export function hairTonesOf({ hairColour, skin }: Look): Ramp {
+  const hair = HAIR_TONES[hairColour];
+  const gap = brightnessOf(SKIN_TONES[skin].base) - brightnessOf(hair.base);
+  if (gap < -8 || gap > 28 || ['pink', 'blue', 'grey', 'white', 'blond'].includes(hairColour))
+    return hair;
+  return tones(hair.base, hair.shade, hair.deep, mix(hair.deep, 0x171424, 0.5));
+}
 
 /** Four letters for a material's light, base, shade and deep tones. */
 export function lettered(letters: string, { light, base, shade, deep }: Ramp): Palette {
