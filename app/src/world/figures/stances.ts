@@ -287,8 +287,8 @@ export const STANCES: Record<PersonPose, readonly Stance[]> = {
   highFive: [
     withFarArm([24, 26, 25, 22, 'open'], { dip: 1 }),
     withFarArm([25, 23, 26, 17, 'open'], { lean: -1, face: 'glad' }),
-    withFarArm([25, 22, 28, 17, 'open'], { lean: 1, dip: -1, face: 'laugh' }),
-    withFarArm([25, 23, 28, 18, 'open'], { lean: 1, face: 'laugh' }),
+    withFarArm([25, 22, 27, 17, 'open'], { lean: 1, dip: -1, face: 'laugh' }),
+    withFarArm([25, 23, 27, 18, 'open'], { lean: 1, face: 'laugh' }),
   ],
   throw: [
     {
