@@ -5,14 +5,7 @@ import type { Layer, Place } from '../place';
 import { stand } from '../terrain/drawing';
 import { lawn, trail, tuft, verge } from '../terrain/ground';
 import { along, bands, boulder, hills, rolling, scatter, streaks } from '../terrain/land';
-import {
-  glass,
-  hangLantern,
-  lanternPost,
-  lightPool,
-  moonRim,
-  stringLights,
-} from '../terrain/lights';
+import { hangLantern, lanternPost, lightPool, moonRim, stringLights } from '../terrain/lights';
 import { MOONLIT_SNOW, mountain, type MountainTones } from '../terrain/mountains';
 import { fireflies } from '../terrain/movers';
 import { elephants, giraffe, smallGiraffe, zebra } from './savannaAnimals';
