@@ -44,7 +44,8 @@ export function hills(
 
 /** Calls `place` all along the tile, a random `gap` apart. */
 export function along(random: Random, gap: Span, place: (x: number) => void): void {
-  for (let x = 0; x < TILE_WIDTH; x += between(random, ...gap)) place(x);
+  // Rows of different things start at different columns, or they would line up into a seam.
+  for (let x = 0; x < TILE_WIDTH; x += between(random, ...gap)) place(x + gap[1]);
 }
 
 /** Calls `place` at `count` random spots between two rows. */
