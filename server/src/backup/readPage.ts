@@ -12,10 +12,10 @@ export function readPage(db: Db, accountId: string, after: number, mark?: string
   const snapshot = db.transaction().setIsolationLevel('repeatable read');
   return snapshot.execute(async (tx) => {
     await requireKnownMark(tx, accountId, mark);
-    const above = (rev: number) =>
-      tx.selectFrom('records').where('accountId', '=', accountId).where('rev', '>', rev);
+    const records = tx.selectFrom('records').where('accountId', '=', accountId);
 
-    const sizes = await above(after)
+    const sizes = await records
+      .where('rev', '>', after)
       .select(['rev', 'size'])
       .orderBy('rev')
       .limit(PAGE_RECORDS)
@@ -25,12 +25,14 @@ export function readPage(db: Db, accountId: string, after: number, mark?: string
 
     let total = 0;
     const last = sizes.find(({ size }) => (total += size) > PAGE_SIZE) ?? sizes.at(-1)!;
-    const rows = await above(after)
+    const rows = await records
+      .where('rev', '>', after)
       .select(['key', 'rev', 'data'])
       .where('rev', '<=', last.rev)
       .orderBy('rev')
       .execute();
-    const { remaining } = await above(last.rev)
+    const { remaining } = await records
+      .where('rev', '>', last.rev)
       .select(({ fn }) => fn.countAll<number>().as('remaining'))
       .executeTakeFirstOrThrow();
     const revisions = rows.map((row) => ({ rev: row.rev, record: recordIn(row) }));

@@ -1,3 +1,4 @@
+import type { CreateTableBuilder } from 'kysely';
 import { ownedByAccount, required, type Migrations } from '../db/migrate';
 
 export interface RecordRow {
@@ -31,7 +32,7 @@ export interface BackupTables {
 
 export const backupMigrations: Migrations = {
   'backup-1': async (schema) => {
-    const table = (name: keyof BackupTables) =>
+    const table = (name: keyof BackupTables): CreateTableBuilder<string, string> =>
       schema.createTable(name).addColumn('accountId', 'text', ownedByAccount);
     const index = (name: keyof BackupTables, column: string): Promise<void> =>
       schema.createIndex(`${name}_${column}`).on(name).columns(['accountId', column]).execute();
