@@ -158,7 +158,7 @@ export function drawPerson(look: Look, hat: Hat, pose: PersonPose, frame: number
     s: skin.shade,
     z: skin.deep,
   });
-  if (seated) overlay(figure, drawLeg(look, stance, 'near'));
+  if (seated) figure.draw(0, 0, drawLeg(look, stance, 'near'));
   if (look.extras.includes('backpack')) wear(BACKPACK_STRAP, canvas);
   if (look.extras.includes('scarf'))
     wear(SCARF, { ...TRIM, ...lettered('AanN', warm ? CLOTH_TONES.blue : CLOTH_TONES.red) });

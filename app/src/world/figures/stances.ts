@@ -52,7 +52,7 @@ const CROUCHED: Stance['legs'] = [
   [19, 35, 17, 37],
 ];
 const SEATED: Stance['legs'] = [
-  [16, 37, 19, 37, 'toeUp'],
+  [16, 36, 19, 37, 'toeUp'],
   [20, 35, 24, 37, 'toeUp'],
 ];
 
