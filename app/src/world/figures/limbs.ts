@@ -1,109 +1,23 @@
-import type { Ramp } from '../pixels/colour';
-import { Pixels, type Palette } from '../pixels/Pixels';
+import type { Look } from '@core/looks';
+import { mix, type Ramp } from '../pixels/colour';
+import { Pixels } from '../pixels/Pixels';
+import { HANDS, PROPS, SHOES } from './handsAndShoes';
+import { OUTFIT_ART } from './outfits';
 import { PERSON_FRAME } from './poses';
-import { sprite, type Point, type Sprite } from './sprite';
-import type { Hand, Leg } from './stances';
-import { lettered, LEATHER, TRIM } from './tones';
+import type { Point } from './sprite';
+import type { Stance } from './stances';
+import { lettered, SKIN_TONES } from './tones';
+import { clothOf, GIRTH } from './wardrobe';
 
-const PROPS: Palette = {
-  ...TRIM,
-  ...lettered('LlnN', LEATHER),
-  g: 0x66bf4a,
-  B: 0xf7dc9c,
-  i: 0x8f97ad,
-};
+const SHOULDER_ROW = 25;
+const HIP_ROW = 31;
 
-/** The wrist is in column 2. */
-const HANDS: Record<Hand, Sprite> = {
-  fist: sprite(
-    0,
-    `
-    ..ss
-    ..zs
-  `,
-  ),
-  open: sprite(
-    -2,
-    `
-    ..SSs
-    ..sSs
-    .sssz
-    ..zz
-  `,
-  ),
-  peace: sprite(
-    -3,
-    `
-    .S.S
-    .s.s
-    .s.s
-    .sssz
-    ..ss
-  `,
-  ),
-  sandwich: sprite(
-    -3,
-    `
-    .BBBBL
-    grgrgg
-    .BBBBL
-    ..ss
-    ..zs
-  `,
-  ),
-  malletUp: sprite(
-    -7,
-    `
-    .vwvvv
-    .ivvvi
-    .iiiii
-    ...L
-    ...L
-    ...L
-    ...l
-    ..ss
-    ..zs
-  `,
-  ),
-  malletDown: sprite(
-    -2,
-    `
-    .......vwv
-    .......vvi
-    ..sslLLvvi
-    ..zs...vvi
-    .......iii
-  `,
-  ),
-};
+type Side = 'near' | 'far';
 
-/** The ankle is in columns 0 to 2. */
-const SHOES = {
-  flat: sprite(
-    0,
-    `
-    aaA
-    naaA
-  `,
-  ),
-  toeUp: sprite(
-    -2,
-    `
-    ..A
-    .Aa
-    .aa
-    .nn
-  `,
-  ),
-  toeDown: sprite(
-    0,
-    `
-    aa
-    naA
-    na
-  `,
-  ),
-};
+const seenFrom = (side: Side, material: Ramp): Ramp =>
+  side === 'near'
+    ? material
+    : { ...material, light: material.base, base: mix(material.base, material.shade, 0.8) };
 
 function pointsAlong(joints: readonly Point[]): Point[] {
   const points = [joints[0]!];
@@ -121,14 +35,14 @@ function pointsAlong(joints: readonly Point[]): Point[] {
   return points;
 }
 
-export interface LimbStyle {
+interface LimbStyle {
   thickness: number;
   /** What covers the limb at a share of its length, in the given row of the frame. */
   materialAt: (share: number, y: number) => Ramp;
 }
 
 /** A limb through its joints, shaded along its back and underside. */
-export function drawLimb(joints: readonly Point[], { thickness, materialAt }: LimbStyle): Pixels {
+function drawLimb(joints: readonly Point[], { thickness, materialAt }: LimbStyle): Pixels {
   const limb = new Pixels(PERSON_FRAME.width, PERSON_FRAME.height);
   const points = pointsAlong(joints);
   points.forEach(([x, y], step) => {
@@ -139,12 +53,53 @@ export function drawLimb(joints: readonly Point[], { thickness, materialAt }: Li
   return limb;
 }
 
-export function addHand(arm: Pixels, [x, y]: Point, hand: Hand, skin: Ramp): Pixels {
+export function drawArm(look: Look, { arms, lean = 0, dip = 0 }: Stance, side: Side): Pixels {
+  const { sleeves, sleeveLength, sleeveStripes } = OUTFIT_ART[look.outfit];
+  const [elbowX, elbowY, handX, handY, hand = 'fist'] = arms[side === 'near' ? 0 : 1];
+  const girth = GIRTH[look.body] * (side === 'near' ? -1 : 1);
+  // A raised arm must clear the head, which is the same size on every body.
+  const reach = lean + (handY <= SHOULDER_ROW || hand !== 'fist' ? 0 : girth);
+  const wrist: Point = [handX + reach, handY + dip];
+  const shoulder: Point = [(side === 'near' ? 10 : 20) + girth + lean, SHOULDER_ROW + dip];
+  const skin = SKIN_TONES[look.skin];
+  const arm = drawLimb([shoulder, [elbowX + reach, elbowY + dip], wrist], {
+    thickness: 2,
+    materialAt: (share, y) => {
+      if (share >= sleeveLength) return skin;
+      return sleeveStripes && (y - dip) % 2 === 0
+        ? clothOf(look, 'contrast')
+        : clothOf(look, sleeves);
+    },
+  });
   const { top, rows } = HANDS[hand];
-  return arm.stamp(x - 2, y + top, rows, { ...PROPS, ...lettered('SszZ', skin) });
+  const x = wrist[0] - 2;
+  const y = wrist[1] + top;
+  return arm.stamp(x, y, rows, PROPS).stamp(x, y, rows, lettered('SszZ', skin));
 }
 
-export function addShoe(leg: Pixels, [, , x, y, foot]: Leg, leather: Ramp): Pixels {
+export function drawLeg(
+  look: Look,
+  { legs, lean = 0, dip = 0, seated }: Stance,
+  side: Side,
+): Pixels {
+  const { trousers, trouserLength, shoes, boots } = OUTFIT_ART[look.outfit];
+  const [kneeX, kneeY, footX, footY, foot] = legs[side === 'near' ? 0 : 1];
+  const girth = GIRTH[look.body];
+  const hip: Point = [
+    (side === 'near' ? 13 - Math.max(girth, 0) : 17 + Math.min(girth, 0)) + lean,
+    HIP_ROW + dip,
+  ];
+  const ankle: Point = [footX, foot ? footY : footY - 1];
+  const limb = drawLimb([hip, [kneeX, kneeY], ankle], {
+    thickness: trouserLength === 0 ? 2 : 3,
+    materialAt: (share) => {
+      if (boots && share > 0.7) return seenFrom(side, shoes);
+      if (seated && trouserLength === 0 && share < 0.6)
+        return seenFrom(side, clothOf(look, 'chosen'));
+      const covered = trouserLength === 1 || share < trouserLength;
+      return seenFrom(side, covered ? clothOf(look, trousers) : SKIN_TONES[look.skin]);
+    },
+  });
   const { top, rows } = SHOES[foot ?? 'flat'];
-  return leg.stamp(x, y + top, rows, lettered('AanN', leather));
+  return limb.stamp(footX, footY + top, rows, lettered('AanN', seenFrom(side, shoes)));
 }
