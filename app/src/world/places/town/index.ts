@@ -1,3 +1,6 @@
+import { bridge } from './bridge/bridge';
 import { city } from './city/city';
+import { office } from './office/office';
+import { sportsField } from './sportsField/sportsField';
 
-export const TOWN_PLACES = { city };
+export const TOWN_PLACES = { city, bridge, office, sportsField };

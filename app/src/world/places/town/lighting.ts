@@ -1,6 +1,7 @@
 // How lamps, windows and floodlights change a town after dark.
 import type { Random } from '@core/random';
 import { channels, glow, isGlowing, rgb, type Colour } from '../../pixels/colour';
+import type { Pixels } from '../../pixels/Pixels';
 import { LAMP } from '../terrain/lights';
 
 export const AMBER = glow(0xf0a04b);
@@ -25,4 +26,22 @@ export function paneColour(day: Colour, night: boolean, random: Random, share = 
   const roll = random();
   if (!night || roll > share) return day;
   return roll < share * 0.35 ? AMBER : LAMP;
+}
+
+/** A surface in a room with its lamps on. */
+export function roomlit(colour: Colour): Colour {
+  if (isGlowing(colour)) return colour;
+  const [red, green, blue] = channels(colour);
+  return glow(rgb(10 + red * 0.76, 6 + green * 0.62, 22 + blue * 0.52));
+}
+
+export type Light = (colour: Colour) => Colour;
+
+/** By night, `picture` is seen under `light` and not under the moon. */
+export const under = (light: Light, night: boolean, picture: Pixels): Pixels =>
+  night ? picture.recoloured(light) : picture;
+
+/** Puts all that is painted so far under `light`. */
+export function relight(tile: Pixels, light: Light): void {
+  tile.cells.set(tile.recoloured(light).cells);
 }

@@ -1,0 +1,160 @@
+import { between, pickOne, type Random } from '@core/random';
+import { glow } from '../../../pixels/colour';
+import type { Pixels } from '../../../pixels/Pixels';
+import type { Mover, Place } from '../../place';
+import { sprite, stand } from '../../terrain/drawing';
+import { along, hills, rolling } from '../../terrain/land';
+import { LAMP } from '../../terrain/lights';
+import { birds } from '../../terrain/movers';
+import { glints, water } from '../../terrain/water';
+import { streetlit, under } from '../lighting';
+import { hazyTowers } from '../skyline';
+import { IRON, IRON_LIGHT, lampPost, paving } from '../street';
+import {
+  CARS,
+  FERRY,
+  GULL,
+  harbourColours,
+  LIFEBUOY,
+  LIGHTHOUSE,
+  SMALL_CARS,
+  SMALL_FERRY,
+  SPYGLASS,
+  YACHT,
+} from './harbour';
+import { suspensionBridge } from './span';
+
+const BAY = [0x7cc8e8, 0x52b0de, 0x3a98d0, 0x2c80be];
+const PLANKS = 0xd2a878;
+
+function paintFarShore(
+  tile: Pixels,
+  night: boolean,
+  random: Random,
+  shore: number,
+  rise: number,
+): void {
+  hills(tile, rolling(random, shore - rise, rise * 0.4, 2), shore, 0xb4d2e0, 0x96bad8);
+  hazyTowers(tile, night, random, {
+    base: shore,
+    heights: [rise >> 1, rise + 3],
+    widths: [6, 8],
+    colour: 0xc8daf2,
+    from: 70,
+    to: 126,
+  });
+  const headland = rolling(random, shore - rise * 0.3, rise * 0.25, 3);
+  hills(tile, headland, shore, 0x9ccca4, 0x74b09c);
+  along(random, [4, 11], (x) => {
+    const y = between(random, Math.min(shore - 2, headland(x) + 1), shore - 2);
+    if (night) tile.dot(x, y + 1, LAMP);
+    else
+      tile.rect(x, y, 3, 1, pickOne(random, [0xd88c80, 0x8090b8])).rect(x, y + 1, 3, 1, 0xf6f0e4);
+  });
+}
+
+function paintBay(
+  tile: Pixels,
+  night: boolean,
+  random: Random,
+  shore: number,
+  bottom: number,
+): void {
+  water(tile, random, [shore, bottom], BAY);
+  glints(tile, random, night, bottom - shore + 8, [shore + 1, bottom - 1]);
+  if (!night) return;
+  along(random, [7, 18], (x) => {
+    const depth = between(random, 2, (bottom - shore) >> 1);
+    for (let row = 0; row < depth; row += 2) {
+      tile.rect(
+        x - (row % 4 ? 1 : 0),
+        shore + row,
+        between(random, 2, 3),
+        1,
+        glow(row < 4 ? 0xd8a860 : 0x8a7468),
+      );
+    }
+  });
+}
+
+function paintQuay(tile: Pixels, night: boolean, random: Random): void {
+  paving(tile, random, { top: 96, courses: [3, 3, 3, 4, 4, 4], slab: 32, colour: PLANKS });
+  tile
+    .rect(0, 95, tile.width, 1, 0x8a6248)
+    .rect(0, 117, tile.width, 3, 0x8a6248)
+    .rect(0, 117, tile.width, 1, 0xecc898);
+  tile.rect(0, 87, tile.width, 1, 0xfffcf2).rect(0, 91, tile.width, 1, 0xc4cfe4);
+  for (let x = 0; x < tile.width; x += 16) {
+    tile
+      .rect(x, 86, 1, 10, 0xfffcf2)
+      .rect(x + 1, 86, 1, 10, 0xc4cfe4)
+      .rect(x + 6, 119, 2, 1, IRON);
+  }
+  const colours = harbourColours(night);
+  for (const x of [21, 149]) stand(tile, x, 94, LIFEBUOY, colours);
+  stand(tile, 196, 97, SPYGLASS, colours);
+  if (!night) for (const x of [77, 237]) stand(tile, x, 85, GULL, colours);
+  for (const x of [8, 120, 180]) lampPost(tile, night, x, 97, 27);
+}
+
+function underway(x: number, y: number, drawing: string, drift: number): Mover {
+  return {
+    x,
+    y,
+    drift,
+    frameMs: 1000,
+    frames: (night) => {
+      const craft = under(streetlit, night, sprite(drawing, harbourColours(night)));
+      return [drift < 0 ? craft.mirrored() : craft];
+    },
+  };
+}
+
+export const bridge: Place = {
+  previewX: 0,
+  stage: [
+    {
+      speed: 0.125,
+      paint: (tile, night, random) => paintFarShore(tile, night, random, 68, 22),
+      movers: [birds(96, 32, 0xffffff)],
+    },
+    {
+      speed: 0.25,
+      paint: (tile, night, random) => {
+        paintBay(tile, night, random, 68, 96);
+        stand(tile, 208, 74, LIGHTHOUSE, harbourColours(night));
+      },
+      movers: [underway(140, 66, YACHT, -2), underway(78, 66, FERRY, 6)],
+    },
+    {
+      speed: 0.5,
+      paint: (tile, night) =>
+        suspensionBridge(tile, night, { x: 56, top: 17, deck: 56, waterline: 82, leg: 4 }),
+      movers: [underway(70, 51, CARS, 14)],
+    },
+    { speed: 1, paint: paintQuay },
+  ],
+  strip: [
+    { speed: 0.125, paint: (tile, night, random) => paintFarShore(tile, night, random, 29, 9) },
+    {
+      speed: 0.25,
+      paint: (tile, night, random) => paintBay(tile, night, random, 29, 39),
+      movers: [underway(90, 29, SMALL_FERRY, 5)],
+    },
+    {
+      speed: 0.5,
+      paint: (tile, night) =>
+        suspensionBridge(tile, night, { x: 36, top: 7, deck: 24, waterline: 35, leg: 2 }),
+      movers: [underway(110, 22, SMALL_CARS, 10)],
+    },
+    {
+      speed: 1,
+      paint: (tile, night, random) => {
+        paving(tile, random, { top: 39, courses: [2, 3], slab: 32, colour: PLANKS });
+        tile.rect(0, 36, tile.width, 1, 0xfffcf2).rect(0, 38, tile.width, 1, IRON_LIGHT);
+        for (let x = 0; x < tile.width; x += 8) tile.rect(x, 36, 1, 3, 0xfffcf2);
+        for (const x of [12, 140]) lampPost(tile, night, x, 40, 13);
+      },
+    },
+  ],
+};

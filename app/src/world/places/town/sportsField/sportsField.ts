@@ -1,0 +1,215 @@
+import type { Random } from '@core/random';
+import { channels, glow, isGlowing, rgb, type Colour } from '../../../pixels/colour';
+import type { Pixels } from '../../../pixels/Pixels';
+import type { Mover, Place } from '../../place';
+import { paintFrames, sprite, stand } from '../../terrain/drawing';
+import { hills, rolling, streaks } from '../../terrain/land';
+import { LAMP } from '../../terrain/lights';
+import { flag } from '../flag';
+import { relight, streetlit, under } from '../lighting';
+import { IRON } from '../street';
+import { treeLine } from '../greenery';
+import {
+  AWAY,
+  CHALK,
+  floodlight,
+  goal,
+  GOLD,
+  grandstand,
+  hoardings,
+  HOME,
+  scoreboard,
+  smallScoreboard,
+  STEEL,
+  terrace,
+  ticker,
+} from './stadium';
+
+const TURF = [0x6cc04e, 0x54aa48] as const;
+const TRACK = 0xd2644c;
+const LANE = 0xf2c4ac;
+const KIT = { W: CHALK, s: STEEL, k: IRON, b: HOME, r: AWAY, y: GOLD, o: 0xff9433, L: LAMP };
+
+const BLIMP = `
+  bb......WWWWWWWWWW.....
+  bbb..WWWWWWWWWWWWWWWW..
+  .bbWWWWWWWWWWWWWWWWWWW.
+  ssbbbbbbLbLLbLbLLbbbbbb
+  .bbssWWWWWWWWWWWWWWWss.
+  bbb..ssssssssssssssss..
+  bb......ssssssssss.....
+  ...........kLkLk.......`;
+
+const HURDLE = `
+  WWkkWWkkWWkkWW
+  WWkkWWkkWWkkWW
+  s............s
+  s............s
+  s............s
+  s............s
+  s............s
+  sss........sss`;
+
+const CONE = `
+  ..o..
+  ..o..
+  .WWs.
+  .oor.
+  ooorr`;
+
+const PODIUM = `
+  ........yyyyy........
+  .......y.yyo.y.......
+  ........yyyoo........
+  ..........y..........
+  .........yyo.........
+  .......WWWWWWs.......
+  .......WWWbWWs.......
+  WWWWWWWWWbbWWs.......
+  WWWWWWsWWWbWWsWWWWWWs
+  WWssWWsWWWbWWsWWooWWs
+  WWssWWsWWbbbWsWWooWWs
+  WWWWWWsWWWWWWsWWWWWWs`;
+
+/** Under the stadium's cold white lamps. */
+function matchLit(colour: Colour): Colour {
+  if (isGlowing(colour)) return colour;
+  const [red, green, blue] = channels(colour);
+  return glow(rgb(4 + red * 0.66, 10 + green * 0.72, 30 + blue * 0.74));
+}
+
+function paintPitch(tile: Pixels, top: number, bottom: number): void {
+  for (let y = top; y < bottom; y++) {
+    for (let stripe = 0; stripe < 16; stripe++)
+      tile.rect(stripe * 16 - (y - top), y, 16, 1, TURF[stripe % 2]!);
+  }
+}
+
+function paintGround(tile: Pixels, night: boolean, random: Random): void {
+  grandstand(tile, night, random, { x: 4, foot: 72, width: 99, tiers: 4, seat: 2 });
+  terrace(tile, random, { x: 176, foot: 72, width: 64, tiers: 3, seat: 2 });
+  scoreboard(tile, 118, 38, 74);
+  paintPitch(tile, 77, 97);
+  hoardings(tile, 72, 4);
+  tile
+    .rect(0, 85, tile.width, 1, CHALK)
+    .line(110, 85, 103, 92, CHALK)
+    .line(164, 85, 171, 92, CHALK)
+    .rect(103, 92, 69, 1, CHALK);
+  goal(tile, 117, 86, 40, 19);
+  tile
+    .rect(245, 60, 2, 25, GOLD)
+    .rect(235, 58, 22, 2, GOLD)
+    .rect(235, 36, 1, 22, GOLD)
+    .rect(256, 36, 1, 22, GOLD)
+    .rect(244, 78, 4, 8, HOME);
+  if (night) relight(tile, matchLit);
+}
+
+function paintTrack(tile: Pixels, night: boolean, random: Random): void {
+  tile.rect(0, 96, tile.width, 21, TRACK).rect(0, 117, tile.width, 3, TURF[1]);
+  streaks(tile, random, 50, [97, 115], [2, 6], [0xdc7458, 0xc45848]);
+  for (const y of [100, 105, 110]) tile.rect(0, y, tile.width, 1, LANE);
+  tile.rect(0, 95, tile.width, 1, CHALK).rect(0, 116, tile.width, 1, CHALK);
+  for (let row = 0; row < 20; row += 2) {
+    for (let square = 0; square < 3; square++)
+      tile.rect(226 + square * 2, 96 + row, 2, 2, (row / 2 + square) % 2 ? CHALK : IRON);
+  }
+  for (const x of [10, 30]) stand(tile, x, 96, HURDLE, KIT);
+  for (const x of [66, 76, 86, 240]) stand(tile, x, 94, CONE, KIT);
+  stand(tile, 190, 94, PODIUM, KIT);
+  if (night) relight(tile, matchLit);
+}
+
+function paintSmallGround(tile: Pixels, night: boolean, random: Random): void {
+  for (const x of [8, 140])
+    grandstand(tile, night, random, { x, foot: 30, width: 60, tiers: 3, seat: 1 });
+  smallScoreboard(tile, 92, 14, 31);
+  paintPitch(tile, 32, 39);
+  hoardings(tile, 30, 2);
+  for (const x of [112, 220]) goal(tile, x, 37, 19, 10);
+  if (night) relight(tile, matchLit);
+}
+
+function bouncingBall(x: number, foot: number, height: number, rows: string[]): Mover {
+  const size = rows.length;
+  return {
+    x,
+    y: foot - height - size,
+    frameMs: 100,
+    drift: 9,
+    frames: (night) =>
+      paintFrames(8, size, height + size, (frame, step) => {
+        const top = Math.round(height * (step / 4 - 1) ** 2);
+        frame.stamp(0, top, step % 4 < 2 ? rows : [...rows].reverse(), KIT);
+      }).map((frame) => under(matchLit, night, frame)),
+  };
+}
+
+export const sportsField: Place = {
+  previewX: 42,
+  stage: [
+    {
+      speed: 0.125,
+      paint: (tile, _night, random) =>
+        hills(tile, rolling(random, 54, 6, 2), 74, 0xb4d6dc, 0x98c0d4),
+      movers: [
+        {
+          x: 136,
+          y: 21,
+          frameMs: 1000,
+          drift: 3,
+          frames: (night) => [under(streetlit, night, sprite(BLIMP, KIT))],
+        },
+      ],
+    },
+    {
+      speed: 0.25,
+      paint: (tile, night, random) => {
+        for (const x of [30, 110, 196]) floodlight(tile, night, x, 26, 70, 2);
+        treeLine(tile, random, 65, 6);
+      },
+    },
+    {
+      speed: 0.5,
+      paint: paintGround,
+      movers: [
+        flag(53, 32, 9, AWAY),
+        ticker(123, 57, 28),
+        bouncingBall(90, 92, 14, ['.WkW.', 'WWWWk', 'kWkWs', 'WWWss', '.ksk.']),
+      ],
+    },
+    { speed: 1, paint: paintTrack },
+  ],
+  strip: [
+    {
+      speed: 0.25,
+      paint: (tile, night, random) => {
+        for (const x of [80, 132, 212, 254]) floodlight(tile, night, x, 8, 30, 1);
+        treeLine(tile, random, 27, 4);
+      },
+    },
+    {
+      speed: 0.5,
+      paint: paintSmallGround,
+      movers: [
+        flag(38, 11, 5, AWAY),
+        flag(170, 11, 5, GOLD),
+        ticker(95, 22, 11),
+        bouncingBall(84, 37, 6, ['WW', 'Wk']),
+      ],
+    },
+    {
+      speed: 1,
+      paint: (tile, night) => {
+        tile
+          .rect(0, 38, tile.width, 6, TRACK)
+          .rect(0, 38, tile.width, 1, CHALK)
+          .rect(0, 41, tile.width, 1, LANE);
+        for (let x = 20; x < tile.width; x += 64)
+          tile.rect(x, 39, 1, 5, LANE).stamp(x + 30, 35, ['.o.', '.W.', 'oor'], KIT);
+        if (night) relight(tile, matchLit);
+      },
+    },
+  ],
+};

@@ -1,0 +1,179 @@
+import { pickOne, type Random } from '@core/random';
+import { glow, type Colour } from '../../../pixels/colour';
+import type { Pixels } from '../../../pixels/Pixels';
+import type { Mover } from '../../place';
+import { paintFrames, rowsOf } from '../../terrain/drawing';
+import { LAMP } from '../../terrain/lights';
+import { BEACON } from '../lighting';
+import { IRON, IRON_LIGHT } from '../street';
+
+export const CHALK = 0xfffcf2;
+export const HOME = 0x2f6fd0;
+export const AWAY = 0xe4503c;
+export const GOLD = 0xffcd3c;
+export const STEEL = 0xaab6d0;
+const NAVY = 0x28427e;
+const SKINS = [0xf6cfa8, 0xcf9464, 0x8a5638];
+const SHIRTS = [HOME, HOME, GOLD, GOLD, CHALK, AWAY];
+
+interface Stand {
+  x: number;
+  foot: number;
+  width: number;
+  tiers: number;
+  /** The width of one spectator. */
+  seat: 1 | 2;
+}
+
+/** Returns the row of its top. */
+export function terrace(
+  tile: Pixels,
+  random: Random,
+  { x, foot, width, tiers, seat }: Stand,
+): number {
+  const rise = seat * 2 + 1;
+  const aisle = seat === 2 ? 33 : 20;
+  for (let tier = 0; tier < tiers; tier++) {
+    const y = foot - (tier + 1) * rise;
+    tile.rect(x, y, width, rise, NAVY).rect(x, y + rise - 1, width, 1, STEEL);
+    for (let column = 2 + (tier % 2); column < width - 3; column += seat + 1) {
+      if (column % aisle >= aisle - 3 || random() < 0.16) continue;
+      tile.rect(x + column, y, seat, seat, pickOne(random, SKINS));
+      tile.rect(x + column, y + seat, seat, seat, pickOne(random, SHIRTS));
+    }
+    for (let column = aisle - 2; column < width - 6; column += aisle)
+      tile.rect(x + column, y, seat + 1, rise - 1, IRON_LIGHT);
+  }
+  const top = foot - tiers * rise;
+  tile.rect(x, top, 1, foot - top, CHALK).rect(x + width - 1, top, 1, foot - top, STEEL);
+  return top;
+}
+
+/** A terrace under a roof of striped tents, each with a flagpole. */
+export function grandstand(tile: Pixels, night: boolean, random: Random, stand: Stand): void {
+  const { x, width, seat } = stand;
+  const eaves = terrace(tile, random, stand) - seat * 2;
+  const bay = width / 3;
+  tile.rect(x, eaves, width, seat * 2, IRON);
+  for (let left = x; left < x + width; left += bay) {
+    const middle = left + (bay >> 1);
+    for (let row = 0; row < seat * 4; row++) {
+      const reach = Math.round((bay / 2 + 1) * ((row + 1) / (seat * 4)) ** 1.6);
+      const y = eaves - seat * 4 + row;
+      tile.rect(middle - reach, y, reach + 1, 1, CHALK).rect(middle + 1, y, reach, 1, STEEL);
+      tile.rect(middle - (reach >> 2), y, (reach >> 2) * 2 + 1, 1, HOME);
+    }
+    tile.rect(middle, eaves - seat * 8, 1, seat * 4, STEEL);
+    tile.rect(left, eaves, 1, stand.foot - eaves, CHALK);
+    if (night)
+      for (const share of [0.25, 0.7])
+        tile.rect(left + bay * share, eaves + seat + 1, seat + 1, 1, LAMP);
+  }
+  for (let column = -2; column < width + 2; column++) {
+    tile.rect(
+      x + column,
+      eaves,
+      1,
+      column % 3 === 0 ? seat - 1 || 1 : seat,
+      Math.floor(column / 3) % 2 ? GOLD : HOME,
+    );
+  }
+}
+
+export function floodlight(
+  tile: Pixels,
+  night: boolean,
+  x: number,
+  top: number,
+  foot: number,
+  bulb: 1 | 2,
+): void {
+  const [width, height] = [(bulb + 1) * 4 + 1, (bulb + 1) * 2 + 1];
+  const left = x - (width >> 1);
+  if (night) {
+    const middle = top + (height >> 1);
+    tile
+      .oval(x, middle, bulb * 6 + 1, bulb * 4 + 1, glow(0x343c80))
+      .oval(x, middle, bulb * 4 + 2, bulb * 3, glow(0x5c6cb0));
+  }
+  tile
+    .rect(x, top, 1, foot - top, STEEL)
+    .rect(x + 1, top + 1, bulb - 1, foot - top - 1, IRON_LIGHT);
+  tile.rect(left, top, width, height, night ? glow(0xa8c0f0) : IRON_LIGHT);
+  for (let lamp = 0; lamp < 8; lamp++) {
+    tile.rect(
+      left + 1 + (lamp % 4) * (bulb + 1),
+      top + 1 + (lamp >> 2) * (bulb + 1),
+      bulb,
+      bulb,
+      glow(0xffffff),
+    );
+  }
+}
+
+export function goal(tile: Pixels, x: number, foot: number, width: number, height: number): void {
+  const top = foot - height;
+  for (let column = 3; column < width - 1; column += 3)
+    tile.rect(x + column, top, 1, height - 2, STEEL);
+  for (let row = 3; row < height - 1; row += 3) tile.rect(x, top + row, width, 1, STEEL);
+  const post = height > 10 ? 2 : 1;
+  tile
+    .rect(x, top, width, post, CHALK)
+    .rect(x, top, post, height, CHALK)
+    .rect(x + width - post, top, post, height, CHALK);
+}
+
+export function hoardings(tile: Pixels, y: number, height: number): void {
+  const colours: Colour[] = [HOME, CHALK, AWAY, GOLD];
+  for (let board = 0; board < 16; board++) {
+    tile.rect(board * 16, y, 16, height, colours[board % 4]!);
+    if (height < 4) continue;
+    const mark = board % 2 ? ['.m..mmm.mm', 'mmm.mm.mmm'] : ['mm.mm.mm..', '.mm.mm.mm.'];
+    tile.stamp(board * 16 + 3, y + 1, mark, { m: board % 2 ? NAVY : CHALK });
+  }
+  tile.rect(0, y + height, tile.width, 1, NAVY);
+}
+
+const SCORE = rowsOf(`
+  nnn......n.
+  ..n..c..nn.
+  nnn......n.
+  n....c...n.
+  nnn.....nnn`);
+
+/** 38 by 24, on two legs. */
+export function scoreboard(tile: Pixels, x: number, top: number, foot: number): void {
+  for (const leg of [6, 30]) tile.rect(x + leg, top, 2, foot - top, IRON_LIGHT);
+  tile.oval(x + 19, top, 6, 5, HOME).oval(x + 19, top - 1, 3, 3, CHALK);
+  tile.stamp(x + 16, top - 4, ['...k...', '', 'k..k..k', '..kkk..', '...k...', '.k...k.'], {
+    k: IRON,
+  });
+  tile
+    .rect(x, top + 3, 38, 21, HOME)
+    .rect(x, top + 3, 38, 1, GOLD)
+    .rect(x + 2, top + 5, 34, 17, IRON);
+  SCORE.forEach((row, y) =>
+    [...row].forEach((letter, column) => {
+      if (letter !== '.')
+        tile.rect(x + 8 + column * 2, top + 7 + y * 2, 2, 2, letter === 'n' ? LAMP : BEACON);
+    }),
+  );
+}
+
+export function smallScoreboard(tile: Pixels, x: number, top: number, foot: number): void {
+  for (const leg of [3, 13]) tile.rect(x + leg, top, 1, foot - top, IRON_LIGHT);
+  tile
+    .rect(x, top, 17, 11, HOME)
+    .rect(x + 1, top + 1, 15, 9, IRON)
+    .stamp(x + 3, top + 2, SCORE, { n: LAMP, c: BEACON });
+}
+
+/** The lights that run along the foot of a scoreboard. */
+export function ticker(x: number, y: number, width: number): Mover {
+  const frames = (): Pixels[] =>
+    paintFrames(4, width, 1, (frame, step) => {
+      for (let column = -step; column < width; column += 4)
+        frame.rect(column, 0, 2, 1, glow(0x6cf0a0));
+    });
+  return { x, y, frameMs: 200, frames };
+}
