@@ -1,0 +1,249 @@
+import { between, pickOne, type Random } from '@core/random';
+import { glow } from '../../../pixels/colour';
+import type { Pixels } from '../../../pixels/Pixels';
+import type { Mover, Place } from '../../place';
+import { flipbook, paintFrames, stand } from '../../terrain/drawing';
+import { flowers, GRASS, lawn } from '../../terrain/ground';
+import { along, hills, rolling } from '../../terrain/land';
+import { LAMP } from '../../terrain/lights';
+import { fireflies, smoke } from '../../terrain/movers';
+import { bush, leafyTree } from '../../terrain/trees';
+import { treeLine } from '../greenery';
+import { gable } from '../masonry';
+import { IRON, lampPost, paving } from '../street';
+import {
+  gabledHouse,
+  HOUSE_FOOT,
+  porchHouse,
+  smallHouse,
+  treeHouse,
+  TRIM,
+  TRIM_SHADE,
+  turretHouse,
+} from './houses';
+
+const PAVEMENT = 0xdcd4c8;
+const PROPS = {
+  W: TRIM,
+  s: TRIM_SHADE,
+  k: IRON,
+  r: 0xe4503c,
+  R: 0xa83440,
+  b: 0x3f84d8,
+  B: 0x2c5ca8,
+  y: 0xffcd3c,
+  p: 0xff8fab,
+  d: 0x8a5a3a,
+};
+
+const WATER_TOWER = `
+  ......s......
+  ...lllllss...
+  .lllllllssss.
+  llllllllsssss
+  rrrrrrrrrrrrr
+  llllllllsssss
+  .lllllllssss.
+  ..sslllssss..
+  ..s...s...s..
+  ..s...s...s..
+  ..sssssssss..
+  ..ss..s..ss..
+  .s..s.s.s..s.
+  .s...sss...s.
+  .sssssssssss.
+  .s....s....s.
+  s.....s.....s
+  s.....s.....s
+  s.....s.....s`;
+
+const MAILBOX = `
+  ......rr.
+  ......rr.
+  .bbbbbkB.
+  bbbbbbkBB
+  bWWbbbBBB
+  BBBBBBBBB
+  ....dd...
+  ....dd...
+  ....dd...
+  ....dd...
+  ....dd...
+  ....dd...
+  ....dd...`;
+
+const WAGON = `
+  .....yyy.......k
+  ....yybyy.....k.
+  rrrrrrrrrrrr.k..
+  rrWWWWWWWrrRk...
+  RRRRRRRRRRRR....
+  .kWk....kWk.....
+  .kkk....kkk.....`;
+
+const KITE = `
+  .......r...|........r..
+  ......rry..|.......rry.
+  .....rrryy.|......rrryy
+  .....bbbWW.|......bbbWW
+  ......bbW..|.......bbW.
+  ......bW...|.......bW..
+  ......W....|......W....
+  .....W.....|......W....
+  ...pW......|.....pW....
+  ..W........|....W......
+  .yW........|..yW.......
+  W..........|.W.........`;
+
+function paintHillside(
+  tile: Pixels,
+  night: boolean,
+  random: Random,
+  y: number,
+  size: number,
+): void {
+  const ridge = rolling(random, y, size * 1.5, 2);
+  if (size > 2)
+    stand(tile, 66, ridge(72) + 1, WATER_TOWER, {
+      l: 0xe4f0f8,
+      s: 0xa4bcdc,
+      r: night ? glow(0xc85a6a) : 0xe0a0a4,
+    });
+  hills(tile, ridge, y + size * 7, 0xb8dcbc, 0x98c8b4);
+  along(random, [size * 3, size * 5], (x) => {
+    const top = ridge(x) + between(random, 1, size * 2);
+    tile.oval(x + size * 2 + 1, top + 1, size >> 1, size >> 1, 0x7cb4a4);
+    tile.rect(x, top, size + 2, size - 1, 0xf2ecdc);
+    gable(
+      tile,
+      { x: x - 1, top: top - size + 1, width: size + 4, height: size - 1 },
+      pickOne(random, [0xd0948c, 0x8c9cc0]),
+      [],
+    );
+    tile.rect(x + 2, top + (size >> 2), size >> 1, 1, night ? LAMP : 0x8c9cc0);
+  });
+}
+
+function paintGardens(tile: Pixels, night: boolean, random: Random): void {
+  lawn(tile, random, [HOUSE_FOOT - 2, 97]);
+  leafyTree(tile, random, 246, 86, 30);
+  leafyTree(tile, random, 164, 87, 50);
+  gabledHouse(tile, night, 6);
+  porchHouse(tile, night, 84);
+  turretHouse(tile, night, 190);
+  treeHouse(tile, night, 156, 54);
+  for (const x of [4, 35, 79, 143, 192, 226]) bush(tile, random, x, HOUSE_FOOT + 2, 5);
+  flowers(tile, random, 12, [87, 90]);
+}
+
+function picketFence(tile: Pixels, from: number, to: number, foot: number, height: number): void {
+  const picket = height > 5 ? 2 : 1;
+  for (const y of picket > 1 ? [foot - 2, foot - height + 3] : [foot - 2])
+    tile.rect(from, y, to - from, 1, TRIM_SHADE);
+  for (let x = from; x <= to; x += picket * 2)
+    tile.rect(x, foot - height + 1, picket, height - 1, TRIM).dot(x, foot - height, TRIM);
+}
+
+const HOPSCOTCH = [
+  [0, 2],
+  [7, 2],
+  [14, 0],
+  [14, 4],
+  [21, 2],
+  [28, 0],
+  [28, 4],
+] as const;
+
+function paintPavement(tile: Pixels, night: boolean, random: Random): void {
+  lawn(tile, random, [94, 118]);
+  paving(tile, random, { top: 98, courses: [7, 8], slab: 32, colour: PAVEMENT });
+  tile.rect(0, 117, tile.width, 1, TRIM_SHADE).rect(0, 118, tile.width, 2, 0x5c607c);
+  HOPSCOTCH.forEach(([across, down], square) => {
+    const [x, y] = [70 + across - down, 103 + down];
+    tile
+      .rect(x, y, 8, 5, [0xf0a0b8, 0x94bce8, 0xf0cc70][square % 3]!)
+      .rect(x + 1, y + 1, 6, 3, PAVEMENT);
+  });
+  for (const [from, to] of [
+    [-36, 8],
+    [76, 104],
+    [124, 148],
+  ] as const)
+    picketFence(tile, from, to, 96, 9);
+  for (let x = 180; x < 200; x += 7) bush(tile, random, x, 96, 6);
+  flowers(tile, random, 10, [114, 115]);
+  stand(tile, 28, 96, MAILBOX, PROPS);
+  stand(tile, 206, 96, MAILBOX, { ...PROPS, b: PROPS.r, B: PROPS.R, r: PROPS.y });
+  stand(tile, 52, 96, WAGON, PROPS);
+  for (const x of [80, 180]) lampPost(tile, night, x, 97, 30);
+}
+
+function sprinkler(x: number, foot: number, height: number): Mover {
+  const width = height * 2 + 1;
+  const frames = (night: boolean): Pixels[] =>
+    paintFrames(night ? 0 : 8, width, height + 1, (frame, step) => {
+      const lean = Math.sin((step * Math.PI) / 4) * 0.5;
+      for (const jet of [-0.45, 0, 0.45]) {
+        for (let drop = 1 + (step % 2); drop < height + 2; drop += 2) {
+          const flight = drop / height;
+          frame.dot(
+            height + (lean + jet) * drop * 0.9,
+            height - height * (1 - (flight * 1.3 - 1) ** 2),
+            drop % 3 ? 0xffffff : 0xa8e0f5,
+          );
+        }
+      }
+      frame.rect(height - 1, height, 3, 1, PROPS.y);
+    });
+  return { x: x - height, y: foot - height, frameMs: 170, frames };
+}
+
+const kite: Mover = {
+  x: 62,
+  y: 30,
+  frameMs: 450,
+  frames: (night) => (night ? [] : flipbook(KITE, PROPS)),
+};
+
+export const neighborhood: Place = {
+  previewX: 8,
+  stage: [
+    { speed: 0.125, paint: (tile, night, random) => paintHillside(tile, night, random, 55, 4) },
+    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 72, 6), movers: [kite] },
+    { speed: 0.5, paint: paintGardens, movers: [smoke(95, 41, 14), fireflies(144, 62, 26)] },
+    { speed: 1, paint: paintPavement, movers: [sprinkler(164, 95, 14)] },
+  ],
+  strip: [
+    {
+      speed: 0.25,
+      paint: (tile, night, random) => {
+        paintHillside(tile, night, random, 22, 2);
+        treeLine(tile, random, 32, 3);
+      },
+    },
+    {
+      speed: 0.5,
+      paint: (tile, night, random) => {
+        tile.rect(0, 35, tile.width, 4, GRASS.base);
+        [4, 46, 88, 132, 172, 216].forEach((x, number) => {
+          leafyTree(tile, random, x + 34, 35, 14 + (number % 3) * 3);
+          smallHouse(tile, night, x, 36, number);
+        });
+      },
+      movers: [smoke(53, 25, 9), smoke(186, 22, 9)],
+    },
+    {
+      speed: 1,
+      paint: (tile, night, random) => {
+        paving(tile, random, { top: 40, courses: [4], slab: 16, colour: PAVEMENT });
+        tile.rect(0, 38, tile.width, 2, GRASS.shade);
+        for (const x of [24, 110, 196]) {
+          picketFence(tile, x, x + 22, 39, 4);
+          tile.stamp(x + 28, 33, ['..r', 'bbb', 'BBB', '.d.', '.d.', '.d.', '.d.'], PROPS);
+          lampPost(tile, night, x + 50, 40, 14);
+        }
+      },
+      movers: [sprinkler(94, 39, 7)],
+    },
+  ],
+};
