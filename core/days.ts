@@ -44,3 +44,10 @@ export function captureDay(began: { day: Day; at: number }, savedAt: Date): Day 
   const elapsed = savedAt.getTime() - began.at;
   return elapsed >= 0 && elapsed <= HOUR_MS ? began.day : localDay(savedAt);
 }
+
+/** Reads a date typed year first, with any separator. Null if it is not a real date. */
+export function readTypedDay(text: string): Day | null {
+  const parts = /^(\d{4})(?:[-/. ]+(\d\d?)[-/. ]+(\d\d?)|(\d\d)(\d\d))$/.exec(text.trim());
+  const [year, month, day] = parts?.slice(1).filter(Boolean).map(Number) ?? [];
+  return (parts && daySchema.safeParse(toDay(year!, month!, day!)).data) ?? null;
+}

@@ -1,0 +1,131 @@
+import { fileOf, readableMemories, valuesOf, type Entry } from '@core/entries';
+import { filesHolding, type JournalIndex, type Period } from '@core/journalIndex';
+import { compareMemories } from '@core/memories';
+import { RECORD_SCHEMAS, type Memory, type RecordOf, type RecordType } from '@core/records';
+import { openFolder } from '@/platform/files';
+import type { Folder } from '@/platform/folder';
+import { newId } from '@/platform/ids';
+import { RecordFiles } from './RecordFiles';
+import { loadIndex, saveIndex } from './savedIndex';
+
+const INDEX_SAVE_DELAY_MS = 300;
+
+/** The same record with a new value, queued for backup. Null deletes it. */
+export function revised<T extends RecordType>(
+  type: T,
+  id: string,
+  value: RecordOf<T> | null,
+  before: Entry | undefined,
+): Entry {
+  const checked = value && RECORD_SCHEMAS[type].parse(value);
+  const letter = checked ? before?.letter : undefined;
+  return { rev: 0, ...before, type, id, value: checked, change: newId(), letter };
+}
+
+/** One person's journal on this device. A write resolves only once it is stored. */
+export class Journal {
+  readonly files: RecordFiles;
+  /** Copies of the files that were found damaged. */
+  readonly damaged: Folder;
+  private readonly listeners = new Set<() => void>();
+  private readonly stopWatching: () => void;
+  private indexTimer: ReturnType<typeof setTimeout> | undefined;
+  private batches = 0;
+
+  private constructor(
+    readonly id: string,
+    index: JournalIndex,
+  ) {
+    const records = this.folder('records');
+    this.damaged = this.folder('damaged');
+    this.files = new RecordFiles(records, this.damaged, index, () => this.announce());
+    this.stopWatching = records.watch(() => void this.files.refresh());
+  }
+
+  static async open(id: string): Promise<Journal> {
+    const journal = new Journal(id, await loadIndex(id));
+    await journal.files.refresh();
+    return journal;
+  }
+
+  close(): void {
+    this.stopWatching();
+    this.listeners.clear();
+    clearTimeout(this.indexTimer);
+  }
+
+  /** A folder for what belongs to this journal but is not backed up, such as drafts. */
+  folder(name: string): Folder {
+    return openFolder(`journals/${this.id}/${name}`);
+  }
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Tells subscribers once at the end, however many files `work` writes. */
+  async batch<T>(work: () => Promise<T>): Promise<T> {
+    this.batches++;
+    try {
+      return await work();
+    } finally {
+      this.batches--;
+      this.announce();
+    }
+  }
+
+  async entry<T extends RecordType>(type: T, id: string): Promise<Entry<T> | undefined> {
+    const entries = await this.files.entries(fileOf(type, id));
+    return entries.find((entry): entry is Entry<T> => entry.type === type && entry.id === id);
+  }
+
+  /** The records of one type that share a file with `idPrefix`: all people, or a year's chat. */
+  async all<T extends RecordType>(type: T, idPrefix = ''): Promise<RecordOf<T>[]> {
+    return valuesOf(await this.files.entries(fileOf(type, idPrefix)), type);
+  }
+
+  async memory(id: string): Promise<Memory | null> {
+    const entry = await this.entry('memory', id);
+    return (entry && readableMemories([entry])[0]) ?? null;
+  }
+
+  /** Oldest first, sealed capsules included. */
+  async memoriesIn(period: Period): Promise<Memory[]> {
+    const files = filesHolding(this.files.index, period);
+    const entries = await Promise.all(files.map((file) => this.files.entries(file)));
+    return entries
+      .flatMap((inFile) => readableMemories(inFile))
+      .filter((memory) => memory.date.startsWith(period))
+      .sort(compareMemories);
+  }
+
+  put<T extends RecordType>(type: T, value: RecordOf<T>): Promise<void> {
+    return this.update(type, value.id, () => value);
+  }
+
+  /** `change` sees the stored value under the lock. Returning that same value writes nothing. */
+  async update<T extends RecordType>(
+    type: T,
+    id: string,
+    change: (current: RecordOf<T> | null) => RecordOf<T> | null,
+  ): Promise<void> {
+    await this.files.edit(fileOf(type, id), (entries) => {
+      const before = entries.get(id);
+      const current = (before?.value ?? null) as RecordOf<T> | null;
+      const next = change(current);
+      return next === current ? [] : [revised(type, id, next, before)];
+    });
+  }
+
+  remove(type: RecordType, id: string): Promise<void> {
+    return this.update(type, id, () => null);
+  }
+
+  private announce(): void {
+    if (this.batches > 0) return;
+    clearTimeout(this.indexTimer);
+    this.indexTimer = setTimeout(() => void saveIndex(this.id, this.files.index), INDEX_SAVE_DELAY_MS);
+    for (const listener of this.listeners) listener();
+  }
+}

@@ -1,0 +1,102 @@
+// Reads and writes a journal's files, and keeps the index true to them.
+import { isEntry, type Entry } from '@core/entries';
+import { digestFile, type FileDigest, type JournalIndex } from '@core/journalIndex';
+import { decodeLines, encodeLines } from '@core/lineFile';
+import type { Folder } from '@/platform/folder';
+
+/** Enough for a chapter and its two neighbours, so that memory stays flat in any journal. */
+const CACHED_FILES = 48;
+
+interface Loaded {
+  stamp: string;
+  entries: readonly Entry[];
+  /** Set where the file is damaged, and `entries` is what could be saved from it. */
+  damagedText?: string;
+}
+
+export class RecordFiles {
+  private readonly cache = new Map<string, Loaded>();
+
+  constructor(
+    private readonly folder: Folder,
+    private readonly damaged: Folder,
+    public index: JournalIndex,
+    private readonly onChange: () => void,
+  ) {}
+
+  /** Brings the index in line with the files, reading only those that it does not match. */
+  refresh(): Promise<void> {
+    return this.folder.exclusively(async () => {
+      const stamps = await this.folder.list();
+      const index: Record<string, FileDigest> = {};
+      let changed = stamps.size !== Object.keys(this.index).length;
+      for (const [file, stamp] of [...stamps]) {
+        const known = this.index[file];
+        if (known?.stamp === stamp) {
+          index[file] = known;
+        } else {
+          const loaded = await this.loadRepairing(file, stamp);
+          index[file] = digestFile(loaded.entries, loaded.stamp);
+          changed = true;
+        }
+      }
+      if (!changed) return;
+      this.index = index;
+      this.onChange();
+    });
+  }
+
+  async entries(file: string): Promise<readonly Entry[]> {
+    const loaded = await this.load(file, this.index[file]?.stamp);
+    return loaded.damagedText === undefined ? loaded.entries : this.edit(file, () => []);
+  }
+
+  /** Stores the entries that `change` returns in place of their namesakes, in one atomic write. */
+  edit(
+    file: string,
+    change: (current: ReadonlyMap<string, Entry>) => readonly Entry[],
+  ): Promise<readonly Entry[]> {
+    return this.folder.exclusively(async () => {
+      let loaded = await this.loadRepairing(file, (await this.folder.list()).get(file));
+      const byId = new Map(loaded.entries.map((entry) => [entry.id, entry]));
+      const changed = change(byId);
+      for (const entry of changed) byId.set(entry.id, entry);
+      if (changed.length > 0) loaded = await this.replace(file, loaded, [...byId.values()]);
+      if (loaded.stamp && loaded.stamp !== this.index[file]?.stamp) {
+        this.index = { ...this.index, [file]: digestFile(loaded.entries, loaded.stamp) };
+        this.onChange();
+      }
+      return loaded.entries;
+    });
+  }
+
+  private async load(file: string, stamp: string | undefined): Promise<Loaded> {
+    const cached = this.cache.get(file);
+    if (cached && cached.stamp === stamp) return this.remember(file, cached);
+    const stored = stamp ? await this.folder.read(file) : null;
+    if (!stored) return { stamp: '', entries: [] };
+    const { values, intact } = decodeLines(stored.text);
+    if (!intact) return { stamp: stored.stamp, entries: values.filter(isEntry), damagedText: stored.text };
+    return this.remember(file, { stamp: stored.stamp, entries: values as Entry[] });
+  }
+
+  private async loadRepairing(file: string, stamp: string | undefined): Promise<Loaded> {
+    const loaded = await this.load(file, stamp);
+    if (loaded.damagedText === undefined) return loaded;
+    // With no room for the copy, the file stays as it is and can still be read.
+    return this.replace(file, loaded, loaded.entries).catch(() => loaded);
+  }
+
+  private async replace(file: string, old: Loaded, entries: readonly Entry[]): Promise<Loaded> {
+    if (old.damagedText !== undefined) await this.damaged.write(`${file}-${old.stamp}`, old.damagedText);
+    const stamp = await this.folder.write(file, encodeLines(entries));
+    return this.remember(file, { stamp, entries });
+  }
+
+  private remember(file: string, loaded: Loaded): Loaded {
+    this.cache.delete(file);
+    this.cache.set(file, loaded);
+    if (this.cache.size > CACHED_FILES) this.cache.delete(this.cache.keys().next().value!);
+    return loaded;
+  }
+}

@@ -1,0 +1,30 @@
+// Choices that belong to this device rather than to the account.
+import { z } from 'zod';
+import { create } from 'zustand';
+import { newId } from '@/platform/ids';
+import { smallValues } from '@/platform/smallValues';
+
+const KEY = 'preferences';
+
+const preferencesSchema = z.object({
+  /** Tells this installation from any other, where the same library id may be another photo. */
+  installId: z.string().catch(newId),
+  tourSeen: z.boolean().catch(false),
+  reminderOn: z.boolean().catch(true),
+  /** `HH:mm` on the local clock. */
+  reminderTime: z.iso.time({ precision: -1 }).catch('20:00'),
+});
+type Preferences = z.infer<typeof preferencesSchema>;
+
+export const usePreferences = create<Preferences>(() => preferencesSchema.parse({}));
+
+export function setPreferences(change: Partial<Preferences>): Promise<void> {
+  usePreferences.setState(change);
+  return smallValues.set(KEY, JSON.stringify(usePreferences.getState()));
+}
+
+export async function loadPreferences(): Promise<void> {
+  const stored = await smallValues.get(KEY);
+  if (stored) usePreferences.setState(preferencesSchema.parse(JSON.parse(stored)));
+  else await setPreferences({});
+}

@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { fileOf } from '@core/entries';
+import { versionOf, type Period } from '@core/journalIndex';
+import type { Memory } from '@core/records';
+import type { Journal } from './Journal';
+import { useJournal } from './store';
+
+/**
+ * Reads from the journal, and again whenever `version` changes. The result is undefined until the
+ * first read of `subject` is done. A failed read goes to the screen's error boundary.
+ */
+export function useRead<T>(subject: string, version: string | undefined, read: (journal: Journal) => Promise<T>): T | undefined {
+  const journal = useJournal((state) => state.journal);
+  const [result, setResult] = useState<{ subject: string; value: T } | { error: unknown }>();
+  const readLatest = useEffectEvent(read);
+  useEffect(() => {
+    if (!journal) return;
+    let wanted = true;
+    readLatest(journal).then(
+      (value) => wanted && setResult({ subject, value }),
+      (error: unknown) => wanted && setResult({ error }),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [journal, subject, version]);
+  if (result && 'error' in result) throw result.error;
+  return result?.subject === subject ? result.value : undefined;
+}
+
+/** Oldest first, sealed capsules included. */
+export function useMemoriesIn(period: Period): Memory[] | undefined {
+  const index = useJournal((state) => state.index);
+  const version = useMemo(() => versionOf(index, period), [index, period]);
+  return useRead(period, version, (journal) => journal.memoriesIn(period));
+}
+
+/** Null where there is no such memory. */
+export function useMemory(id: string): Memory | null | undefined {
+  const version = useJournal((state) => state.index[fileOf('memory', id)]?.stamp);
+  return useRead(id, version, (journal) => journal.memory(id));
+}

@@ -1,0 +1,26 @@
+import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import type { StampedText } from './folder';
+
+interface Stores extends DBSchema {
+  files: { key: string; value: StampedText };
+  /** One listing per folder, so that a launch lists ten years with a single read. */
+  listings: { key: string; value: Map<string, string> };
+  media: { key: string; value: Blob };
+}
+
+let database: Promise<IDBPDatabase<Stores>> | undefined;
+
+export function browserDatabase(): Promise<IDBPDatabase<Stores>> {
+  database ??= openDB<Stores>('pixel-journal', 1, {
+    upgrade(created) {
+      created.createObjectStore('files');
+      created.createObjectStore('listings');
+      created.createObjectStore('media');
+      void navigator.storage?.persist();
+    },
+    terminated() {
+      database = undefined;
+    },
+  });
+  return database;
+}

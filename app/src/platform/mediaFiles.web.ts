@@ -1,0 +1,52 @@
+import { browserDatabase } from './browserDatabase';
+
+const objectUrls = new Map<string, string>();
+
+function forgetUrl(path: string): void {
+  URL.revokeObjectURL(objectUrls.get(path) ?? '');
+  objectUrls.delete(path);
+}
+
+async function store(path: string, blob: Blob): Promise<void> {
+  const writing = (await browserDatabase()).transaction('media', 'readwrite', { durability: 'strict' });
+  await Promise.all([writing.done, writing.store.put(blob, path)]);
+  objectUrls.delete(path);
+}
+
+export async function keepMediaFile(path: string, sourceUri: string): Promise<void> {
+  await store(path, await (await fetch(sourceUri)).blob());
+}
+
+export async function writeMediaFile(
+  path: string,
+  mimeType: string,
+  chunks: AsyncIterable<Uint8Array>,
+): Promise<void> {
+  // Blobs live outside the page's heap, and the browser spills them to disk.
+  const parts: Blob[] = [];
+  for await (const chunk of chunks) parts.push(new Blob([chunk as Uint8Array<ArrayBuffer>]));
+  await store(path, new Blob(parts, { type: mimeType }));
+}
+
+export async function mediaFileUri(path: string): Promise<string | null> {
+  if (!objectUrls.has(path)) {
+    const blob = await (await browserDatabase()).get('media', path);
+    if (!blob) return null;
+    if (!objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(blob));
+  }
+  return objectUrls.get(path)!;
+}
+
+export async function removeMediaFile(path: string): Promise<void> {
+  await (await browserDatabase()).delete('media', path);
+  forgetUrl(path);
+}
+
+export async function* readChunks(uri: string): AsyncGenerator<Uint8Array> {
+  const reader = (await fetch(uri)).body!.getReader();
+  try {
+    for (let next = await reader.read(); !next.done; next = await reader.read()) yield next.value;
+  } finally {
+    await reader.cancel();
+  }
+}

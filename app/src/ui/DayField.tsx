@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DatePickerModal } from 'react-native-paper-dates';
+import { localDay, localInstant, readTypedDay, yearOf, type Day } from '@core/days';
+import { useToday } from '@/platform/clock';
+import { t } from '@/strings';
+import { Field } from './Field';
+import { IconAction } from './IconAction';
+import { PICKER_LOCALE } from './pickerLocale';
+
+interface Props {
+  label: string;
+  /** The text as typed, so that a draft keeps it. `readTypedDay` turns it into a day. */
+  value: string;
+  onChange: (text: string) => void;
+  error?: string | null;
+  earliest?: Day;
+  latest?: Day;
+}
+
+const YEARS_EITHER_WAY = 110;
+/** Noon exists on every day, whereas a clock change can skip midnight. */
+const noonOf = (day: Day): Date => localInstant(day, 12);
+
+/** A date that can be typed or picked from a calendar. */
+export function DayField({ label, value, onChange, error, earliest, latest }: Props): ReactElement {
+  const [picking, setPicking] = useState(false);
+  const today = useToday();
+  const day = readTypedDay(value) ?? earliest ?? today;
+  return (
+    <View style={styles.row}>
+      <Field label={label} value={value} error={error} placeholder={t('common.dayFormat')} keyboardType="numbers-and-punctuation" autoCorrect={false} containerStyle={styles.field} onChangeText={onChange} />
+      <IconAction icon="calendar" label={t('common.openCalendar')} style={styles.button} onPress={() => setPicking(true)} />
+      {picking && (
+        <DatePickerModal
+          visible
+          mode="single"
+          locale={PICKER_LOCALE}
+          label={label}
+          saveLabel={t('common.ok')}
+          inputEnabled={false}
+          date={noonOf(day)}
+          startYear={Math.min(yearOf(day), yearOf(earliest ?? today) - (earliest ? 0 : YEARS_EITHER_WAY))}
+          endYear={Math.max(yearOf(day), yearOf(latest ?? today) + (latest ? 0 : YEARS_EITHER_WAY))}
+          validRange={{ startDate: earliest ? localInstant(earliest) : undefined, endDate: latest ? localInstant(latest, 23, 59) : undefined }}
+          onDismiss={() => setPicking(false)}
+          onConfirm={({ date }) => {
+            setPicking(false);
+            if (date) onChange(localDay(date));
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
+  field: { flex: 1 },
+  button: { marginTop: 6 },
+});

@@ -1,0 +1,31 @@
+import { Component, type ReactNode } from 'react';
+import { t } from '@/strings';
+import { Button } from './Button';
+import { describeError } from './describeError';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+
+interface State {
+  caught: { error: unknown } | null;
+}
+
+/** Keeps one screen's failure from taking the rest of the app with it. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
+  override state: State = { caught: null };
+
+  static getDerivedStateFromError(error: unknown): State {
+    return { caught: { error } };
+  }
+
+  override render(): ReactNode {
+    const { caught } = this.state;
+    if (!caught) return this.props.children;
+    return (
+      <Screen title={t('common.appName')} scroll>
+        <EmptyState title={t('common.screenFailed')} message={describeError(caught.error)}>
+          <Button mode="contained" onPress={() => this.setState({ caught: null })}>{t('common.tryAgain')}</Button>
+        </EmptyState>
+      </Screen>
+    );
+  }
+}

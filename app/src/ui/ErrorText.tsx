@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native-paper';
+import { useAppTheme } from './theme';
+
+export function ErrorText({ children }: { children?: string | null }): ReactElement | null {
+  const { colors } = useAppTheme();
+  if (!children) return null;
+  return (
+    <Text role="alert" variant="bodyMedium" style={{ color: colors.error }}>
+      {children}
+    </Text>
+  );
+}

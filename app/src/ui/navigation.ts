@@ -1,0 +1,55 @@
+import { createNavigationContainerRef, StackActions, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native';
+
+export type LifeSection = 'life' | 'people' | 'chat';
+export type CaptureMode = 'speak' | 'film' | 'type';
+
+export type TabRoutes = {
+  Home: undefined;
+  Life: { section: LifeSection; year?: number };
+  Settings: undefined;
+};
+
+export type Routes = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Daily: { mode?: CaptureMode } | undefined;
+  Memory: { id: string };
+  /** Edits memory `id`, or writes a new one, on `date` if given. */
+  Write: { id?: string; date?: string } | undefined;
+  Capsule: undefined;
+  Search: undefined;
+  Inbox: undefined;
+  SharedMemory: { id: string };
+  Achievements: undefined;
+  Avatar: undefined;
+  Places: undefined;
+  Person: { id?: string } | undefined;
+  Play: undefined;
+  Plan: undefined;
+  SignIn: undefined;
+};
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: RouteProp<Routes, Name>;
+}
+
+type Destination = { [Name in keyof Routes]: undefined extends Routes[Name] ? [Name, Routes[Name]?] : [Name, Routes[Name]] }[keyof Routes];
+
+export const navigator = createNavigationContainerRef<Routes>();
+
+export function goTo(...[name, params]: Destination): void {
+  navigator.dispatch({ type: 'NAVIGATE', payload: { name, params, pop: name === 'Tabs' } });
+}
+
+/** Goes on so that Back skips the present screen. */
+export function replaceWith(...[name, params]: Destination): void {
+  navigator.dispatch(StackActions.replace(name, params));
+}
+
+export function goBack(): void {
+  if (navigator.canGoBack()) navigator.goBack();
+}
+
+export function goToLife(section: LifeSection, year?: number): void {
+  goTo('Tabs', { screen: 'Life', params: { section, year } });
+}

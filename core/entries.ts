@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { idSchema, letterSchema, RECORD_SCHEMAS, type Letter, type Memory, type RecordOf, type RecordType } from './records';
+
+/** A record as the device stores it, with what backup needs to know. */
+export interface Entry<T extends RecordType = RecordType> {
+  type: T;
+  id: string;
+  /** Null marks a deletion. */
+  value: RecordOf<T> | null;
+  /** The server revision that this version is based on; 0 if the server has never had it. */
+  rev: number;
+  /** Names a change that is waiting for backup. Null when the server has this version. */
+  change: string | null;
+  /** A capsule's text, once this device has opened it. */
+  letter?: Letter;
+}
+
+const envelopeSchema = z.looseObject({
+  type: z.enum(Object.keys(RECORD_SCHEMAS) as RecordType[]),
+  id: idSchema,
+  value: z.unknown(),
+  rev: z.int().nonnegative(),
+  change: z.string().nullable(),
+  letter: letterSchema.optional(),
+});
+
+export function isEntry(candidate: unknown): candidate is Entry {
+  const { data } = envelopeSchema.safeParse(candidate);
+  if (!data) return false;
+  return data.value === null || RECORD_SCHEMAS[data.type].safeParse(data.value).data?.id === data.id;
+}
+
+/** A record never changes file, so that every save is one atomic write. */
+export function fileOf(type: RecordType, id: string): string {
+  if (type === 'memory') return `month-${id.slice(0, 7)}`;
+  if (type === 'chat') return `chat-${id.slice(0, 4)}`;
+  return type === 'summary' ? 'summaries' : 'profile';
+}
+
+export function valuesOf<T extends RecordType>(entries: Iterable<Entry>, type: T): RecordOf<T>[] {
+  const values: RecordOf<T>[] = [];
+  for (const entry of entries) {
+    if (entry.type === type && entry.value) values.push(entry.value as RecordOf<T>);
+  }
+  return values;
+}
+
+/** Memories as a reader sees them: an opened capsule has its letter filled in. */
+export function readableMemories(entries: Iterable<Entry>): Memory[] {
+  const memories: Memory[] = [];
+  for (const { type, value, letter } of entries) {
+    if (type === 'memory' && value) memories.push((letter ? { ...value, ...letter } : value) as Memory);
+  }
+  return memories;
+}

@@ -1,0 +1,87 @@
+// What the app knows of a journal without reading it. It holds no text and is rebuilt from the files.
+import { dayOfMonth, monthOf, type Day, type Month } from './days';
+import { readableMemories, type Entry } from './entries';
+import { isSealed } from './memories';
+import type { Memory } from './records';
+
+/** Bit 0 is the first of the month. */
+export type DayBits = number;
+export type Milestone = Memory['kind'] | 'photo' | 'song';
+
+export interface MonthDigest {
+  /** Memories that can be read, which leaves out sealed capsules. */
+  count: number;
+  /** Days with a memory that was made on that day. */
+  captured: DayBits;
+  /** Days with a memory that was made on another day, by that day. */
+  backdated: Record<Day, DayBits>;
+}
+
+export interface WaitingCapsule {
+  id: string;
+  openAt: Day;
+  sealed: boolean;
+  wrapped: boolean;
+}
+
+export interface FileDigest {
+  stamp: string;
+  /** Records that are waiting for backup. */
+  pending: number;
+  months: Record<Month, MonthDigest>;
+  /** The day on which the first memory of each sort was made. */
+  firsts: Partial<Record<Milestone, Day>>;
+  /** Capsules that are still sealed, or whose key the server has not wrapped yet. */
+  capsules: WaitingCapsule[];
+}
+
+/** By file name. */
+export type JournalIndex = Readonly<Record<string, FileDigest>>;
+
+function milestonesOf(memory: Memory): Milestone[] {
+  const milestones: Milestone[] = [memory.kind];
+  if (memory.mediaRefs.some((ref) => ref.type === 'photo')) milestones.push('photo');
+  if (memory.songId) milestones.push('song');
+  return milestones;
+}
+
+export function digestFile(entries: readonly Entry[], stamp: string): FileDigest {
+  const pending = entries.filter((entry) => entry.change !== null).length;
+  const digest: FileDigest = { stamp, pending, months: {}, firsts: {}, capsules: [] };
+  for (const memory of readableMemories(entries)) {
+    const { id, date, createdOn, capsule } = memory;
+    const month = (digest.months[monthOf(date)] ??= { count: 0, captured: 0, backdated: {} });
+    const sealed = isSealed(memory);
+    const bit = 1 << (dayOfMonth(date) - 1);
+    if (!sealed) month.count++;
+    if (capsule) {
+      const wrapped = capsule.wrappedKey !== null;
+      if (sealed || !wrapped) digest.capsules.push({ id, openAt: capsule.openAt, sealed, wrapped });
+    } else if (createdOn === date) {
+      month.captured |= bit;
+    } else {
+      month.backdated[createdOn] = (month.backdated[createdOn] ?? 0) | bit;
+    }
+    for (const milestone of milestonesOf(memory)) {
+      const first = digest.firsts[milestone];
+      if (!first || createdOn < first) digest.firsts[milestone] = createdOn;
+    }
+  }
+  return digest;
+}
+
+/** A year (`2024`), a month (`2024-03`) or a day. The empty string is the whole journal. */
+export type Period = string;
+
+export function filesHolding(index: JournalIndex, period: Period): string[] {
+  const months = period.slice(0, 7);
+  return Object.keys(index).filter((file) => {
+    for (const month in index[file]!.months) if (month.startsWith(months)) return true;
+    return false;
+  });
+}
+
+/** Changes whenever a memory of that period does. */
+export function versionOf(index: JournalIndex, period: Period): string {
+  return filesHolding(index, period).map((file) => `${file}@${index[file]!.stamp}`).join();
+}
