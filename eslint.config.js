@@ -26,4 +26,5 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  { files: ['tests/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);

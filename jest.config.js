@@ -3,7 +3,7 @@ const aliases = {
   '^@server/(.*)$': '<rootDir>/server/src/$1',
   '^@/(.*)$': '<rootDir>/app/src/$1',
 };
-const esmPackages = 'jose|@noble|mediabunny';
+const esmPackages = 'jose|@noble|mediabunny|cookie/|color';
 
 module.exports = {
   testTimeout: 60_000,
@@ -11,7 +11,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/tests/{core,server,world}/**/*.test.ts'],
+      testMatch: ['<rootDir>/tests/{core,server,world,sync}/**/*.test.ts'],
       moduleNameMapper: aliases,
       transform: { '\\.m?[jt]s$': '<rootDir>/tests/transform.js' },
       transformIgnorePatterns: [`/node_modules/(?!${esmPackages})`],

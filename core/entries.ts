@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { idSchema, letterSchema, RECORD_SCHEMAS, type Letter, type Memory, type RecordOf, type RecordType } from './records';
+import {
+  idSchema,
+  letterSchema,
+  RECORD_SCHEMAS,
+  type Letter,
+  type Memory,
+  type RecordOf,
+  type RecordType,
+} from './records';
 
 /** A record as the device stores it, with what backup needs to know. */
 export interface Entry<T extends RecordType = RecordType> {
@@ -27,7 +35,9 @@ const envelopeSchema = z.looseObject({
 export function isEntry(candidate: unknown): candidate is Entry {
   const { data } = envelopeSchema.safeParse(candidate);
   if (!data) return false;
-  return data.value === null || RECORD_SCHEMAS[data.type].safeParse(data.value).data?.id === data.id;
+  return (
+    data.value === null || RECORD_SCHEMAS[data.type].safeParse(data.value).data?.id === data.id
+  );
 }
 
 /** A record never changes file, so that every save is one atomic write. */
@@ -49,7 +59,8 @@ export function valuesOf<T extends RecordType>(entries: Iterable<Entry>, type: T
 export function readableMemories(entries: Iterable<Entry>): Memory[] {
   const memories: Memory[] = [];
   for (const { type, value, letter } of entries) {
-    if (type === 'memory' && value) memories.push((letter ? { ...value, ...letter } : value) as Memory);
+    if (type === 'memory' && value)
+      memories.push((letter ? { ...value, ...letter } : value) as Memory);
   }
   return memories;
 }

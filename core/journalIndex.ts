@@ -83,5 +83,7 @@ export function filesHolding(index: JournalIndex, period: Period): string[] {
 
 /** Changes whenever a memory of that period does. */
 export function versionOf(index: JournalIndex, period: Period): string {
-  return filesHolding(index, period).map((file) => `${file}@${index[file]!.stamp}`).join();
+  return filesHolding(index, period)
+    .map((file) => `${file}@${index[file]!.stamp}`)
+    .join();
 }

@@ -15,7 +15,9 @@ export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b
 
 /** Oldest first. */
 export function compareMemories(a: Memory, b: Memory): number {
-  return compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
+  return (
+    compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id)
+  );
 }
 
 export type MemoryFields = Pick<Memory, 'id' | 'kind' | 'date' | 'createdOn'> & Partial<Memory>;

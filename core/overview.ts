@@ -13,7 +13,8 @@ export interface Overview {
 
 function combine(a: MonthDigest, b: MonthDigest): MonthDigest {
   const backdated = { ...a.backdated };
-  for (const [day, bits] of Object.entries(b.backdated)) backdated[day] = (backdated[day] ?? 0) | bits;
+  for (const [day, bits] of Object.entries(b.backdated))
+    backdated[day] = (backdated[day] ?? 0) | bits;
   return { count: a.count + b.count, captured: a.captured | b.captured, backdated };
 }
 
@@ -33,7 +34,12 @@ export function overviewOf(index: JournalIndex): Overview {
       if (day < (firsts[milestone] ?? '~')) firsts[milestone] = day;
     }
   }
-  return { months: new Map([...months].sort(([a], [b]) => compareText(a, b))), firsts, capsules, pending };
+  return {
+    months: new Map([...months].sort(([a], [b]) => compareText(a, b))),
+    firsts,
+    capsules,
+    pending,
+  };
 }
 
 /** Days with any memory other than a capsule. */
@@ -41,7 +47,8 @@ export function writtenDays({ captured, backdated }: MonthDigest): DayBits {
   return Object.values(backdated).reduce((all, bits) => all | bits, captured);
 }
 
-export const hasDay = (bits: DayBits, dayOfMonth: number): boolean => ((bits >> (dayOfMonth - 1)) & 1) === 1;
+export const hasDay = (bits: DayBits, dayOfMonth: number): boolean =>
+  ((bits >> (dayOfMonth - 1)) & 1) === 1;
 
 export function daysIn(month: Month, bits: DayBits): Day[] {
   const days: Day[] = [];

@@ -17,7 +17,9 @@ export function isCaptured({ months }: Overview, day: Day): boolean {
 /** A streak is alive while yesterday counts. */
 export function currentStreak(overview: Overview, today: Day): number {
   // After a flight west, a day that is already captured can still be tomorrow.
-  const last = [1, 0, -1].map((offset) => addDays(today, offset)).find((day) => isCaptured(overview, day));
+  const last = [1, 0, -1]
+    .map((offset) => addDays(today, offset))
+    .find((day) => isCaptured(overview, day));
   if (!last) return 0;
   let first = last;
   for (let before = addDays(first, -1); isCaptured(overview, before); before = addDays(first, -1)) {

@@ -125,7 +125,10 @@ export class Journal {
   private announce(): void {
     if (this.batches > 0) return;
     clearTimeout(this.indexTimer);
-    this.indexTimer = setTimeout(() => void saveIndex(this.id, this.files.index), INDEX_SAVE_DELAY_MS);
+    this.indexTimer = setTimeout(
+      () => void saveIndex(this.id, this.files.index),
+      INDEX_SAVE_DELAY_MS,
+    );
     for (const listener of this.listeners) listener();
   }
 }

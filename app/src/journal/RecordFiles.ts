@@ -76,7 +76,8 @@ export class RecordFiles {
     const stored = stamp ? await this.folder.read(file) : null;
     if (!stored) return { stamp: '', entries: [] };
     const { values, intact } = decodeLines(stored.text);
-    if (!intact) return { stamp: stored.stamp, entries: values.filter(isEntry), damagedText: stored.text };
+    if (!intact)
+      return { stamp: stored.stamp, entries: values.filter(isEntry), damagedText: stored.text };
     return this.remember(file, { stamp: stored.stamp, entries: values as Entry[] });
   }
 
@@ -88,7 +89,8 @@ export class RecordFiles {
   }
 
   private async replace(file: string, old: Loaded, entries: readonly Entry[]): Promise<Loaded> {
-    if (old.damagedText !== undefined) await this.damaged.write(`${file}-${old.stamp}`, old.damagedText);
+    if (old.damagedText !== undefined)
+      await this.damaged.write(`${file}_${old.stamp}`, old.damagedText);
     const stamp = await this.folder.write(file, encodeLines(entries));
     return this.remember(file, { stamp, entries });
   }

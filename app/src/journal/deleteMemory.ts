@@ -4,7 +4,10 @@ import { revised, type Journal } from './Journal';
 import { mediaPath } from './mediaPaths';
 
 /** Erases the summaries and chat replies that drew on any of these memories. */
-export async function eraseDerivedText(journal: Journal, memoryIds: ReadonlySet<string>): Promise<void> {
+export async function eraseDerivedText(
+  journal: Journal,
+  memoryIds: ReadonlySet<string>,
+): Promise<void> {
   for (const file of Object.keys(journal.files.index)) {
     const type = file === 'summaries' ? 'summary' : file.startsWith('chat-') ? 'chat' : null;
     if (!type) continue;

@@ -38,7 +38,8 @@ export function useDraft<T>(name: string, schema: ZodType<T>): Draft<T> {
   useEffect(() => {
     let wanted = true;
     const show = (value: T | undefined): void => {
-      if (wanted) setHeld((typed) => (typed?.name === name ? typed : { name, value: value ?? null }));
+      if (wanted)
+        setHeld((typed) => (typed?.name === name ? typed : { name, value: value ?? null }));
     };
     readDraft(name, schema).then(show, () => show(undefined));
     return () => {

@@ -10,6 +10,8 @@ const preferencesSchema = z.object({
   /** Tells this installation from any other, where the same library id may be another photo. */
   installId: z.string().catch(newId),
   tourSeen: z.boolean().catch(false),
+  /** The damaged files that the user has been told about. */
+  damageSeen: z.array(z.string()).catch([]),
   reminderOn: z.boolean().catch(true),
   /** `HH:mm` on the local clock. */
   reminderTime: z.iso.time({ precision: -1 }).catch('20:00'),

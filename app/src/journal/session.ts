@@ -58,7 +58,10 @@ export function requestCode(contact: string): Promise<void> {
 }
 
 export async function signIn(contact: string, code: string): Promise<void> {
-  const { token, account } = await callServer('POST', '/auth/verify', { body: { contact, code }, answer: signedInSchema });
+  const { token, account } = await callServer('POST', '/auth/verify', {
+    body: { contact, code },
+    answer: signedInSchema,
+  });
   // One account's journal must never be open beside another account's token.
   if (useSession.getState().account?.id !== account.id) await forgetSession();
   await secrets.set(TOKEN_KEY, token);
@@ -87,5 +90,7 @@ export async function refreshAccount(): Promise<void> {
 }
 
 export async function changeAccount(change: AccountChange): Promise<void> {
-  await rememberAccount(await callServer('PATCH', '/account', { body: change, answer: accountSchema }));
+  await rememberAccount(
+    await callServer('PATCH', '/account', { body: change, answer: accountSchema }),
+  );
 }

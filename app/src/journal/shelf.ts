@@ -5,7 +5,9 @@ import { openFolder } from '@/platform/files';
 import { readValue, writeValue } from './sideFiles';
 
 const FILE = 'shelf';
-const shelfSchema = z.array(z.object({ journalId: z.string(), accountId: z.string(), contact: z.string() }));
+const shelfSchema = z.array(
+  z.object({ journalId: z.string(), accountId: z.string(), contact: z.string() }),
+);
 
 async function readShelf(): Promise<z.infer<typeof shelfSchema>> {
   return (await readValue(openFolder('device'), FILE, shelfSchema)) ?? [];
@@ -23,7 +25,9 @@ export async function findJournal(account: Account): Promise<{ own?: string; ear
 export function shelveJournal(journalId: string, { id, contact }: Account): Promise<void> {
   const device = openFolder('device');
   return device.exclusively(async () => {
-    const others = (await readShelf()).filter((other) => other.journalId !== journalId && other.accountId !== id);
+    const others = (await readShelf()).filter(
+      (other) => other.journalId !== journalId && other.accountId !== id,
+    );
     await writeValue(device, FILE, [...others, { journalId, accountId: id, contact }]);
   });
 }

@@ -3,7 +3,11 @@ import type { ZodType } from 'zod';
 import { decodeLines, encodeLines } from '@core/lineFile';
 import type { Folder } from '@/platform/folder';
 
-export async function readValue<T>(folder: Folder, name: string, schema: ZodType<T>): Promise<T | undefined> {
+export async function readValue<T>(
+  folder: Folder,
+  name: string,
+  schema: ZodType<T>,
+): Promise<T | undefined> {
   const stored = await folder.read(name);
   return stored ? schema.safeParse(decodeLines(stored.text).values.at(-1)).data : undefined;
 }

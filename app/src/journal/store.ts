@@ -56,7 +56,12 @@ async function publish(journal: Journal, isWanted: () => boolean): Promise<void>
   const profile = await journal.files.entries('profile');
   if (!isWanted()) return;
   const { index } = journal.files;
-  useJournal.setState((state) => ({ journal, index, overview: overviewOf(index), ...profileOf(profile, state) }));
+  useJournal.setState((state) => ({
+    journal,
+    index,
+    overview: overviewOf(index),
+    ...profileOf(profile, state),
+  }));
   const damaged = [...(await journal.damaged.list()).keys()];
   if (isWanted()) useJournal.setState((state) => ({ damaged: unlessSame(state.damaged, damaged) }));
 }

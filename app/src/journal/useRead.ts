@@ -9,7 +9,11 @@ import { useJournal } from './store';
  * Reads from the journal, and again whenever `version` changes. The result is undefined until the
  * first read of `subject` is done. A failed read goes to the screen's error boundary.
  */
-export function useRead<T>(subject: string, version: string | undefined, read: (journal: Journal) => Promise<T>): T | undefined {
+export function useRead<T>(
+  subject: string,
+  version: string | undefined,
+  read: (journal: Journal) => Promise<T>,
+): T | undefined {
   const journal = useJournal((state) => state.journal);
   const [result, setResult] = useState<{ subject: string; value: T } | { error: unknown }>();
   const readLatest = useEffectEvent(read);

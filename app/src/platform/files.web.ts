@@ -8,7 +8,9 @@ function createFolder(path: string): Folder {
 
   async function replace(name: string, file: StampedText | null): Promise<void> {
     const database = await browserDatabase();
-    const writing = database.transaction(['files', 'listings'], 'readwrite', { durability: 'strict' });
+    const writing = database.transaction(['files', 'listings'], 'readwrite', {
+      durability: 'strict',
+    });
     const files = writing.objectStore('files');
     const listings = writing.objectStore('listings');
     const relist = async (): Promise<void> => {

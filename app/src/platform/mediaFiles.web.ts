@@ -8,7 +8,9 @@ function forgetUrl(path: string): void {
 }
 
 async function store(path: string, blob: Blob): Promise<void> {
-  const writing = (await browserDatabase()).transaction('media', 'readwrite', { durability: 'strict' });
+  const writing = (await browserDatabase()).transaction('media', 'readwrite', {
+    durability: 'strict',
+  });
   await Promise.all([writing.done, writing.store.put(blob, path)]);
   objectUrls.delete(path);
 }

@@ -4,7 +4,12 @@ import { Button as PaperButton, type ButtonProps } from 'react-native-paper';
 import { haptics } from '@/platform/haptics';
 
 /** Paper's button at a thumb's height. A main one, `contained`, also gives a haptic. */
-export function Button({ onPress, contentStyle, style, ...rest }: Omit<ButtonProps, 'children'> & { children: string }): ReactElement {
+export function Button({
+  onPress,
+  contentStyle,
+  style,
+  ...rest
+}: Omit<ButtonProps, 'children'> & { children: string }): ReactElement {
   return (
     <PaperButton
       accessibilityLabel={rest.children}

@@ -29,8 +29,22 @@ export function DayField({ label, value, onChange, error, earliest, latest }: Pr
   const day = readTypedDay(value) ?? earliest ?? today;
   return (
     <View style={styles.row}>
-      <Field label={label} value={value} error={error} placeholder={t('common.dayFormat')} keyboardType="numbers-and-punctuation" autoCorrect={false} containerStyle={styles.field} onChangeText={onChange} />
-      <IconAction icon="calendar" label={t('common.openCalendar')} style={styles.button} onPress={() => setPicking(true)} />
+      <Field
+        label={label}
+        value={value}
+        error={error}
+        placeholder={t('common.dayFormat')}
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        containerStyle={styles.field}
+        onChangeText={onChange}
+      />
+      <IconAction
+        icon="calendar"
+        label={t('common.openCalendar')}
+        style={styles.button}
+        onPress={() => setPicking(true)}
+      />
       {picking && (
         <DatePickerModal
           visible
@@ -40,9 +54,15 @@ export function DayField({ label, value, onChange, error, earliest, latest }: Pr
           saveLabel={t('common.ok')}
           inputEnabled={false}
           date={noonOf(day)}
-          startYear={Math.min(yearOf(day), yearOf(earliest ?? today) - (earliest ? 0 : YEARS_EITHER_WAY))}
+          startYear={Math.min(
+            yearOf(day),
+            yearOf(earliest ?? today) - (earliest ? 0 : YEARS_EITHER_WAY),
+          )}
           endYear={Math.max(yearOf(day), yearOf(latest ?? today) + (latest ? 0 : YEARS_EITHER_WAY))}
-          validRange={{ startDate: earliest ? localInstant(earliest) : undefined, endDate: latest ? localInstant(latest, 23, 59) : undefined }}
+          validRange={{
+            startDate: earliest ? localInstant(earliest) : undefined,
+            endDate: latest ? localInstant(latest, 23, 59) : undefined,
+          }}
           onDismiss={() => setPicking(false)}
           onConfirm={({ date }) => {
             setPicking(false);

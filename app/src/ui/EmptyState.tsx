@@ -13,7 +13,9 @@ interface Props {
 export function EmptyState({ title, message, children }: Props): ReactElement {
   return (
     <View style={styles.state}>
-      <PixelText role="heading" aria-level={2} size={26} style={styles.centred}>{title}</PixelText>
+      <PixelText role="heading" aria-level={2} size={26} style={styles.centred}>
+        {title}
+      </PixelText>
       <Hint style={styles.centred}>{message}</Hint>
       {children}
     </View>

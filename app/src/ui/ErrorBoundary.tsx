@@ -23,7 +23,9 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
     return (
       <Screen title={t('common.appName')} scroll>
         <EmptyState title={t('common.screenFailed')} message={describeError(caught.error)}>
-          <Button mode="contained" onPress={() => this.setState({ caught: null })}>{t('common.tryAgain')}</Button>
+          <Button mode="contained" onPress={() => this.setState({ caught: null })}>
+            {t('common.tryAgain')}
+          </Button>
         </EmptyState>
       </Screen>
     );

@@ -5,5 +5,7 @@ import { useAppTheme } from './theme';
 /** Secondary text. */
 export function Hint({ style, ...rest }: ComponentProps<typeof Text>): ReactElement {
   const { colors } = useAppTheme();
-  return <Text variant="bodyMedium" style={[{ color: colors.onSurfaceVariant }, style]} {...rest} />;
+  return (
+    <Text variant="bodyMedium" style={[{ color: colors.onSurfaceVariant }, style]} {...rest} />
+  );
 }

@@ -6,7 +6,9 @@ type Props = Omit<ComponentProps<typeof IconButton>, 'accessibilityLabel'> & { l
 
 /** An icon button with a name and a target large enough for a thumb. */
 export function IconAction({ label, style, ...rest }: Props): ReactElement {
-  return <IconButton accessibilityLabel={label} style={[styles.button, style as object]} {...rest} />;
+  return (
+    <IconButton accessibilityLabel={label} style={[styles.button, style as object]} {...rest} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -44,19 +44,35 @@ export const MemoryCard = memo(function MemoryCard({ memory, onOpen }: Props): R
     return (
       <PillCard pill={t('common.capsule')} tint="amberTint" testID="memory-card" onPress={open}>
         <View style={styles.sealed}>
-          <View aria-hidden><Icon source="lock" size={18} /></View>
-          <Text variant="bodyLarge" style={styles.sealedText}>{t('common.sealedUntil', { date: formatDay(memory.capsule!.openAt) })}</Text>
+          <Icon source="lock" size={18} />
+          <Text variant="bodyLarge" style={styles.sealedText}>
+            {t('common.sealedUntil', { date: formatDay(memory.capsule!.openAt) })}
+          </Text>
         </View>
       </PillCard>
     );
   }
   const contents = describeContents(memory);
-  const words = memory.body ? excerpt(memory.body, EXCERPT_LENGTH) : memory.transcript && t('common.quoted', { text: excerpt(memory.transcript, EXCERPT_LENGTH) });
+  const words = memory.body
+    ? excerpt(memory.body, EXCERPT_LENGTH)
+    : memory.transcript && t('common.quoted', { text: excerpt(memory.transcript, EXCERPT_LENGTH) });
   return (
-    <PillCard pill={formatRecentDay(memory.date, today)} tint={memory.capsule ? 'amberTint' : undefined} testID="memory-card" onPress={open}>
+    <PillCard
+      pill={formatRecentDay(memory.date, today)}
+      tint={memory.capsule ? 'amberTint' : undefined}
+      testID="memory-card"
+      onPress={open}>
       {contents ? <Hint>{contents}</Hint> : null}
-      {memory.title ? <Text variant="titleMedium" numberOfLines={2}>{memory.title}</Text> : null}
-      {words ? <Text variant="bodyLarge" numberOfLines={4}>{words}</Text> : null}
+      {memory.title ? (
+        <Text variant="titleMedium" numberOfLines={2}>
+          {memory.title}
+        </Text>
+      ) : null}
+      {words ? (
+        <Text variant="bodyLarge" numberOfLines={4}>
+          {words}
+        </Text>
+      ) : null}
     </PillCard>
   );
 });

@@ -13,11 +13,20 @@ const clearNotice = (): void => useMessages.setState({ notice: null });
 /** The one host for every confirmation, error and snackbar. */
 export function MessageHost(): ReactElement {
   const { colors } = useAppTheme();
-  const { questions: [question], notice } = useMessages();
+  const {
+    questions: [question],
+    notice,
+  } = useMessages();
   return (
     <>
       {notice && (
-        <Snackbar key={notice.text} visible action={notice.action} duration={notice.action ? NOTICE_WITH_ACTION_MS : NOTICE_MS} wrapperStyle={styles.snackbar} onDismiss={clearNotice}>
+        <Snackbar
+          key={notice.text}
+          visible
+          action={notice.action}
+          duration={notice.action ? NOTICE_WITH_ACTION_MS : NOTICE_MS}
+          wrapperStyle={styles.snackbar}
+          onDismiss={clearNotice}>
           {notice.text}
         </Snackbar>
       )}
@@ -26,7 +35,10 @@ export function MessageHost(): ReactElement {
           title={question.title}
           onDismiss={() => question.settle(null)}
           actions={question.choices.map(({ label, answer, destructive }) => (
-            <Button key={label} textColor={destructive ? colors.error : undefined} onPress={() => question.settle(answer)}>
+            <Button
+              key={label}
+              textColor={destructive ? colors.error : undefined}
+              onPress={() => question.settle(answer)}>
               {label}
             </Button>
           ))}>

@@ -18,13 +18,17 @@ export function Notice({ icon, text, actions = [] }: Props): ReactElement {
   return (
     <View role="status" style={[styles.notice, { backgroundColor: colors.amberTint }]}>
       <View style={styles.message}>
-        <View aria-hidden><Icon source={icon} size={20} color={colors.secondary} /></View>
-        <Text variant="bodyMedium" style={styles.text}>{text}</Text>
+        <Icon source={icon} size={20} color={colors.secondary} />
+        <Text variant="bodyMedium" style={styles.text}>
+          {text}
+        </Text>
       </View>
       {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map(({ label, onPress }) => (
-            <Button key={label} textColor={colors.secondary} onPress={onPress}>{label}</Button>
+            <Button key={label} textColor={colors.secondary} onPress={onPress}>
+              {label}
+            </Button>
           ))}
         </View>
       )}
@@ -41,5 +45,11 @@ const styles = StyleSheet.create({
   notice: { borderRadius: 12 },
   message: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12 },
   text: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', marginTop: -8, paddingHorizontal: 4 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginTop: -8,
+    paddingHorizontal: 4,
+  },
 });

@@ -16,22 +16,53 @@ export function PillCard({ pill, tint, onPress, testID, children }: Props): Reac
   const { colors } = useAppTheme();
   const content = (
     <>
-      <Text variant="labelLarge" style={[styles.pill, { color: colors.onPrimaryContainer, backgroundColor: colors.primaryContainer, borderColor: colors.primary }]}>
+      <Text
+        variant="labelLarge"
+        style={[
+          styles.pill,
+          {
+            color: colors.onPrimaryContainer,
+            backgroundColor: colors.primaryContainer,
+            borderColor: colors.primary,
+          },
+        ]}>
         {pill}
       </Text>
-      <View style={[styles.card, { backgroundColor: tint ? colors[tint] : colors.elevation.level1 }]}>{children}</View>
+      <View
+        style={[styles.card, { backgroundColor: tint ? colors[tint] : colors.elevation.level1 }]}>
+        {children}
+      </View>
     </>
   );
   if (!onPress) return <View testID={testID}>{content}</View>;
   return (
-    <Pressable role="button" testID={testID} style={({ pressed }) => pressed && styles.pressed} onPress={onPress}>
+    <Pressable
+      role="button"
+      testID={testID}
+      style={({ pressed }) => pressed && styles.pressed}
+      onPress={onPress}>
       {content}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: { alignSelf: 'center', zIndex: 1, marginBottom: -11, paddingHorizontal: 10, borderWidth: 1, borderRadius: 10, overflow: 'hidden', textAlign: 'center' },
-  card: { padding: 16, paddingTop: 20, gap: 4, borderRadius: 18, boxShadow: '0 1px 2px rgba(0, 0, 0, 0.2)' },
+  pill: {
+    alignSelf: 'center',
+    zIndex: 1,
+    marginBottom: -11,
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderRadius: 10,
+    overflow: 'hidden',
+    textAlign: 'center',
+  },
+  card: {
+    padding: 16,
+    paddingTop: 20,
+    gap: 4,
+    borderRadius: 18,
+    boxShadow: '0 1px 2px rgba(0, 0, 0, 0.2)',
+  },
   pressed: { opacity: 0.7 },
 });

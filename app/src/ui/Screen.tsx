@@ -30,16 +30,37 @@ function ActivityLine(): ReactElement | null {
   );
 }
 
-export function Screen({ title, leave = 'back', onLeave = goBack, actions, scroll = false, children }: Props): ReactElement {
+export function Screen({
+  title,
+  leave = 'back',
+  onLeave = goBack,
+  actions,
+  scroll = false,
+  children,
+}: Props): ReactElement {
   const { colors } = useAppTheme();
   const { top } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
-      <View style={[styles.bar, { paddingTop: top, minHeight: 60 + top, backgroundColor: colors.elevation.level2 }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}>
+      <View
+        style={[
+          styles.bar,
+          { paddingTop: top, minHeight: 60 + top, backgroundColor: colors.elevation.level2 },
+        ]}>
         {leave !== 'none' && (
-          <IconAction icon={leave === 'back' ? 'arrow-left' : 'close'} label={t(`common.${leave}`)} onPress={onLeave} />
+          <IconAction
+            icon={leave === 'back' ? 'arrow-left' : 'close'}
+            label={t(`common.${leave}`)}
+            onPress={onLeave}
+          />
         )}
-        <PixelText role="heading" numberOfLines={2} size={30} style={[styles.fill, leave === 'none' && styles.firstTitle]}>
+        <PixelText
+          role="heading"
+          numberOfLines={2}
+          size={30}
+          style={[styles.fill, leave === 'none' && styles.firstTitle]}>
           {title}
         </PixelText>
         {actions}

@@ -17,11 +17,21 @@ interface Props {
 }
 
 /** A flat row: title, description, and a switch or an icon. */
-export function SettingRow({ title, description, testID, icon, on, onPress, destructive }: Props): ReactElement {
+export function SettingRow({
+  title,
+  description,
+  testID,
+  icon,
+  on,
+  onPress,
+  destructive,
+}: Props): ReactElement {
   const { colors } = useAppTheme();
   const words = (
     <View style={styles.words}>
-      <Text variant="bodyLarge" style={destructive && { color: colors.error }}>{title}</Text>
+      <Text variant="bodyLarge" style={destructive && { color: colors.error }}>
+        {title}
+      </Text>
       {description ? <Hint testID={testID}>{description}</Hint> : null}
     </View>
   );
@@ -38,12 +48,17 @@ export function SettingRow({ title, description, testID, icon, on, onPress, dest
   const content = (
     <>
       {words}
-      {icon && <View aria-hidden><Icon source={icon} size={24} color={colors.onSurfaceVariant} /></View>}
+      {icon && <Icon source={icon} size={24} color={colors.onSurfaceVariant} />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Pressable role="button" aria-label={title} accessibilityHint={description} style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.surfaceVariant }]} onPress={onPress}>
+    <Pressable
+      role="button"
+      aria-label={title}
+      accessibilityHint={description}
+      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.surfaceVariant }]}
+      onPress={onPress}>
       {content}
     </Pressable>
   );
@@ -52,14 +67,25 @@ export function SettingRow({ title, description, testID, icon, on, onPress, dest
 export function SectionHeading({ children }: { children: string }): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <Text role="heading" aria-level={2} variant="titleSmall" style={[styles.heading, { color: colors.primary }]}>
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="titleSmall"
+      style={[styles.heading, { color: colors.primary }]}>
       {children}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 16, minHeight: 56, paddingHorizontal: 16, paddingVertical: 8 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    minHeight: 56,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
   words: { flex: 1 },
   heading: { paddingHorizontal: 16, paddingTop: 20, paddingBottom: 4 },
 });

@@ -18,10 +18,25 @@ export function Sheet({ title, onDismiss, actions, scroll = true, children }: Pr
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.centre, { backgroundColor: colors.backdrop }]}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.centre, { backgroundColor: colors.backdrop }]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
-        <View style={[styles.dialog, { marginTop: top + 16, marginBottom: bottom + 16, backgroundColor: colors.elevation.level3 }]}>
+        <View
+          style={[
+            styles.dialog,
+            {
+              marginTop: top + 16,
+              marginBottom: bottom + 16,
+              backgroundColor: colors.elevation.level3,
+            },
+          ]}>
           <Text role="heading" variant="titleLarge" style={styles.title}>
             {title}
           </Text>
@@ -41,8 +56,20 @@ export function Sheet({ title, onDismiss, actions, scroll = true, children }: Pr
 
 const styles = StyleSheet.create({
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 20 },
-  dialog: { width: '100%', maxWidth: COLUMN_WIDTH - 60, flexShrink: 1, borderRadius: 28, overflow: 'hidden' },
+  dialog: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH - 60,
+    flexShrink: 1,
+    borderRadius: 28,
+    overflow: 'hidden',
+  },
   title: { padding: 24, paddingBottom: 12 },
   content: { paddingHorizontal: 24, gap: 12 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4, padding: 16 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 4,
+    padding: 16,
+  },
 });

@@ -1,6 +1,12 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Tabs, TabScreen, TabsProvider, useTabIndex, useTabNavigation } from 'react-native-paper-tabs';
+import {
+  Tabs,
+  TabScreen,
+  TabsProvider,
+  useTabIndex,
+  useTabNavigation,
+} from 'react-native-paper-tabs';
 import { useAppTheme } from './theme';
 
 interface Props<Key extends string> {
@@ -22,13 +28,27 @@ function FollowSelection({ index }: { index: number }): null {
   return null;
 }
 
-export function TopTabs<Key extends string>({ tabs, selected, onSelect, scrollable, children }: Props<Key>): ReactElement {
+export function TopTabs<Key extends string>({
+  tabs,
+  selected,
+  onSelect,
+  scrollable,
+  children,
+}: Props<Key>): ReactElement {
   const { colors, fonts } = useAppTheme();
   const index = tabs.findIndex(({ key }) => key === selected);
   return (
-    <TabsProvider defaultIndex={index} onChangeIndex={(next) => next !== index && onSelect(tabs[next]!.key)}>
+    <TabsProvider
+      defaultIndex={index}
+      onChangeIndex={(next) => next !== index && onSelect(tabs[next]!.key)}>
       <FollowSelection index={index} />
-      <Tabs disableSwipe uppercase={false} showLeadingSpace={false} mode={scrollable ? 'scrollable' : 'fixed'} style={{ backgroundColor: colors.elevation.level2 }} tabLabelStyle={fonts.titleSmall}>
+      <Tabs
+        disableSwipe
+        uppercase={false}
+        showLeadingSpace={false}
+        mode={scrollable ? 'scrollable' : 'fixed'}
+        style={{ backgroundColor: colors.elevation.level2 }}
+        tabLabelStyle={fonts.titleSmall}>
         {tabs.map(({ key, label }) => (
           <TabScreen key={key} label={label}>
             <View style={styles.page}>{key === selected && children}</View>

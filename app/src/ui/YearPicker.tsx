@@ -44,7 +44,10 @@ export function YearPicker({ years, selected, onSelect }: Props): ReactElement {
           role="button"
           aria-current={year === selected}
           accessibilityState={{ selected: year === selected }}
-          style={({ pressed }) => [styles.year, (pressed || year === selected) && { backgroundColor: colors.primaryContainer }]}
+          style={({ pressed }) => [
+            styles.year,
+            (pressed || year === selected) && { backgroundColor: colors.primaryContainer },
+          ]}
           onPress={() => onSelect(year)}>
           <PixelText size={24}>{year}</PixelText>
         </Pressable>
@@ -56,5 +59,11 @@ export function YearPicker({ years, selected, onSelect }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   years: { flexGrow: 1, justifyContent: 'center', paddingVertical: 4 },
-  year: { width: YEAR_WIDTH, height: 44, borderRadius: 12, alignItems: 'center', justifyContent: 'center' },
+  year: {
+    width: YEAR_WIDTH,
+    height: 44,
+    borderRadius: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -14,7 +14,8 @@ export const formatShortDay = (day: Day): string => format(day, 'LLL d');
 export const formatLongDay = (day: Day): string => format(day, 'cccc, LLLL d, yyyy');
 export const formatWeekday = (day: Day): string => format(day, 'cccc');
 /** `month` is 1 for January. */
-export const formatMonthName = (month: number): string => format(`2000-${String(month).padStart(2, '0')}-01`, 'LLLL');
+export const formatMonthName = (month: number): string =>
+  format(`2000-${String(month).padStart(2, '0')}-01`, 'LLLL');
 
 export function formatRecentDay(day: Day, today: Day): string {
   if (day === today) return t('common.today');

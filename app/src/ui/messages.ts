@@ -33,7 +33,9 @@ export function ask<const Answer>(question: Question<Answer>): Promise<Answer | 
     const waiting = {
       ...question,
       settle(answer: unknown): void {
-        useMessages.setState(({ questions }) => ({ questions: questions.filter((other) => other !== waiting) }));
+        useMessages.setState(({ questions }) => ({
+          questions: questions.filter((other) => other !== waiting),
+        }));
         resolve(answer as Answer | null);
       },
     };
@@ -41,7 +43,16 @@ export function ask<const Answer>(question: Question<Answer>): Promise<Answer | 
   });
 }
 
-export async function confirm({ action, destructive, ...text }: { title: string; message?: string; action: string; destructive?: boolean }): Promise<boolean> {
+export async function confirm({
+  action,
+  destructive,
+  ...text
+}: {
+  title: string;
+  message?: string;
+  action: string;
+  destructive?: boolean;
+}): Promise<boolean> {
   const choices = [
     { label: t('common.cancel'), answer: false },
     { label: action, answer: true, destructive },

@@ -1,4 +1,9 @@
-import { createNavigationContainerRef, StackActions, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  StackActions,
+  type NavigatorScreenParams,
+  type RouteProp,
+} from '@react-navigation/native';
 
 export type LifeSection = 'life' | 'people' | 'chat';
 export type CaptureMode = 'speak' | 'film' | 'type';
@@ -33,7 +38,11 @@ export interface ScreenProps<Name extends keyof Routes> {
   route: RouteProp<Routes, Name>;
 }
 
-type Destination = { [Name in keyof Routes]: undefined extends Routes[Name] ? [Name, Routes[Name]?] : [Name, Routes[Name]] }[keyof Routes];
+type Destination = {
+  [Name in keyof Routes]: undefined extends Routes[Name]
+    ? [Name, Routes[Name]?]
+    : [Name, Routes[Name]];
+}[keyof Routes];
 
 export const navigator = createNavigationContainerRef<Routes>();
 

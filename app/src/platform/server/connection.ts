@@ -14,7 +14,11 @@ export const useConnection = create<Connection>(() => ({ online: true, token: nu
 /** Follows the device's network until the returned function is called. */
 export function watchNetwork(): () => void {
   // Left alone, netinfo polls a Google host on iOS.
-  NetInfo.configure({ reachabilityUrl: `${SERVER_URL}/health`, shouldFetchWiFiSSID: false, reachabilityTest: async (response) => response.status === 204 });
+  NetInfo.configure({
+    reachabilityUrl: `${SERVER_URL}/health`,
+    shouldFetchWiFiSSID: false,
+    reachabilityTest: async (response) => response.status === 204,
+  });
   return NetInfo.addEventListener(({ isConnected }) => {
     if (isConnected !== null) useConnection.setState({ online: isConnected });
   });

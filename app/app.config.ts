@@ -1,0 +1,49 @@
+import type { ExpoConfig } from 'expo/config';
+
+// Of several plugins that set one permission's reason, the first wins, so all get the same words.
+const cameraPermission = 'Film a 20-second memory of your day.';
+const microphonePermission = 'Record your voice for spoken and filmed memories.';
+const photosPermission =
+  'Show the photos and videos that you attach to memories, on the day they were taken.';
+const speechRecognitionPermission = 'Turn what you say into text, on this phone only.';
+
+const config: ExpoConfig = {
+  name: 'Pixel Journal Diary',
+  slug: 'pixel-journal-diary',
+  scheme: 'pixeljournal',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'app.pixeljournal.diary' },
+  android: {
+    package: 'app.pixeljournal.diary',
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0076ab' },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: '#f9fcff',
+        dark: { backgroundColor: '#10161f' },
+      },
+    ],
+    ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    [
+      'expo-audio',
+      { microphonePermission, enableBackgroundPlayback: false, enableBackgroundRecording: false },
+    ],
+    ['expo-speech-recognition', { microphonePermission, speechRecognitionPermission }],
+    ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
+    [
+      'expo-media-library',
+      { photosPermission, savePhotosPermission: false, granularPermissions: ['photo', 'video'] },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+  ],
+};
+
+export default config;

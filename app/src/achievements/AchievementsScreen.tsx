@@ -1,0 +1,3 @@
+export function AchievementsScreen(): null {
+  return null;
+}

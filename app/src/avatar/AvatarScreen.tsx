@@ -1,0 +1,3 @@
+export function AvatarScreen(_: { onboarding?: boolean }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BackupRunner(): null {
+  return null;
+}

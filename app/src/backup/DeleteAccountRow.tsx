@@ -1,0 +1,3 @@
+export function DeleteAccountRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CapsuleRunner(): null {
+  return null;
+}

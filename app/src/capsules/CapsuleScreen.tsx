@@ -1,0 +1,3 @@
+export function CapsuleScreen(): null {
+  return null;
+}

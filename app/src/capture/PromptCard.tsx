@@ -1,0 +1,3 @@
+export function PromptCard(): null {
+  return null;
+}

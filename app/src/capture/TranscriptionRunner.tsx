@@ -1,0 +1,3 @@
+export function TranscriptionRunner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AiSharingRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ChatPane(_: { year?: number }): null {
+  return null;
+}

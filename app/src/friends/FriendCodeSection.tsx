@@ -1,0 +1,3 @@
+export function FriendCodeSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FriendsButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FriendsRunner(): null {
+  return null;
+}

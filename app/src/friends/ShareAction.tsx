@@ -1,0 +1,3 @@
+export function ShareAction(_: { memoryId: string }): null {
+  return null;
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { setPreferences, usePreferences } from '@/journal/preferences';
+import { useJournal } from '@/journal/store';
+import { useConnection } from '@/platform/server/connection';
+import { t } from '@/strings';
+import { notifyError } from '@/ui/messages';
+import { goTo } from '@/ui/navigation';
+import { Notice, OfflineNotice } from '@/ui/Notice';
+
+/** What the user should know, though none of it stops them from writing. */
+export function HomeNotices(): ReactElement {
+  const sessionEnded = useConnection((connection) => connection.token === null);
+  const damaged = useJournal((state) => state.damaged);
+  const damageSeen = usePreferences((preferences) => preferences.damageSeen);
+  const unseen = damaged.filter((name) => !damageSeen.includes(name));
+  const dismissDamage = (): void =>
+    void setPreferences({ damageSeen: [...damageSeen, ...unseen] }).catch(notifyError);
+  return (
+    <>
+      <OfflineNotice />
+      {sessionEnded && (
+        <Notice
+          icon="account-alert-outline"
+          text={t('home.sessionEnded')}
+          actions={[{ label: t('home.signInAgain'), onPress: () => goTo('SignIn') }]}
+        />
+      )}
+      {unseen.length > 0 && (
+        <Notice
+          icon="file-alert-outline"
+          text={t('home.damaged', {
+            count: unseen.length,
+            files: unseen.map((name) => name.split('_')[0]).join(', '),
+          })}
+          actions={[{ label: t('common.ok'), onPress: dismissDamage }]}
+        />
+      )}
+    </>
+  );
+}

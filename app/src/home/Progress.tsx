@@ -1,0 +1,87 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { countMemoryDays, currentStreak, rankFor } from '@core/streaks';
+import { useJournal } from '@/journal/store';
+import { useToday } from '@/platform/clock';
+import { t } from '@/strings';
+import { goTo } from '@/ui/navigation';
+import { useAppTheme } from '@/ui/theme';
+
+const TICK_UP = {
+  animationName: css.keyframes({
+    '0%': { transform: [{ scale: 1 }] },
+    '55%': { transform: [{ scale: 1.22 }] },
+    '100%': { transform: [{ scale: 1 }] },
+  }),
+  animationDuration: 600,
+  animationDelay: 250,
+};
+
+function Chip({
+  icon,
+  colour,
+  label,
+  testID,
+}: {
+  icon: string;
+  colour: string;
+  label: string;
+  testID?: string;
+}): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint={t('home.achievementsHint')}
+      style={({ pressed }) => [
+        styles.chip,
+        { backgroundColor: colors.amberTint },
+        pressed && styles.pressed,
+      ]}
+      onPress={() => goTo('Achievements')}>
+      <Icon source={icon} size={20} color={colour} />
+      <Text variant="titleSmall" testID={testID}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** The streak and the rank. */
+export function Progress(): ReactElement {
+  const { colors } = useAppTheme();
+  const today = useToday();
+  const overview = useJournal((state) => state.overview);
+  const streak = useMemo(() => currentStreak(overview, today), [overview, today]);
+  const rank = useMemo(() => rankFor(countMemoryDays(overview)), [overview]);
+  const [atLaunch] = useState(streak);
+  const ticks = !useReducedMotion() && streak > 0 && streak !== atLaunch;
+  return (
+    <View style={styles.row}>
+      <Animated.View key={streak} style={ticks && TICK_UP}>
+        <Chip
+          icon="fire"
+          colour={colors.flame}
+          label={t('home.streak', { days: streak })}
+          testID="streak"
+        />
+      </Animated.View>
+      <Chip icon="compass" colour={colors.secondary} label={t(`common.ranks.${rank.id}`)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 44,
+    paddingHorizontal: 14,
+    borderRadius: 12,
+  },
+  pressed: { opacity: 0.7 },
+});

@@ -1,0 +1,3 @@
+export function ChaptersPane(_: { year?: number }): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ScreenProps } from '@/ui/navigation';
+
+export function MemoryScreen(_: ScreenProps<'Memory'>): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ScreenProps } from '@/ui/navigation';
+
+export function WriteScreen(_: ScreenProps<'Write'>): null {
+  return null;
+}

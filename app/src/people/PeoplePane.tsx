@@ -1,0 +1,3 @@
+export function PeoplePane(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PermissionRows(): null {
+  return null;
+}

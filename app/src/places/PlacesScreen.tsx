@@ -1,0 +1,3 @@
+export function PlacesScreen(_: { onboarding?: boolean }): null {
+  return null;
+}

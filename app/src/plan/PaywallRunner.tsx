@@ -1,0 +1,3 @@
+export function PaywallRunner(): null {
+  return null;
+}

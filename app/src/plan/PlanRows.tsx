@@ -1,0 +1,3 @@
+export function PlanRows(): null {
+  return null;
+}

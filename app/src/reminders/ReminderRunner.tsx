@@ -1,0 +1,3 @@
+export function ReminderRunner(): null {
+  return null;
+}

@@ -1,0 +1,17 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { coveredScreenProps } from '@/platform/coveredScreen';
+import { ErrorBoundary } from '@/ui/ErrorBoundary';
+
+/** Wraps every screen and tab. */
+export function ScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  const focused = useIsFocused();
+  return (
+    <View style={styles.fill} {...(!focused && coveredScreenProps)}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,34 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { Routes } from '@/ui/navigation';
+
+export const links: LinkingOptions<Routes> = {
+  prefixes: ['pixeljournal://'],
+  config: {
+    // A link to any screen has the tabs beneath it, so Back always leads somewhere.
+    initialRouteName: 'Tabs',
+    screens: {
+      Welcome: 'welcome',
+      Tabs: {
+        screens: {
+          Home: '',
+          Life: { path: ':section(life|people|chat)/:year(\\d{4})?', parse: { year: Number } },
+          Settings: 'settings',
+        },
+      },
+      Daily: 'daily',
+      Memory: 'memory/:id',
+      Write: 'write',
+      Capsule: 'capsule',
+      Search: 'search',
+      Inbox: 'inbox',
+      SharedMemory: 'inbox/:id',
+      Achievements: 'achievements',
+      Avatar: 'avatar',
+      Places: 'places',
+      Person: 'person',
+      Play: 'play',
+      Plan: 'plan',
+      SignIn: 'sign-in',
+    },
+  },
+};

@@ -1,0 +1,6 @@
+export function SongField(_: {
+  songId: string | null;
+  onChange: (songId: string | null) => void;
+}): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SongPlayer(_: { songId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export async function exportJournal(): Promise<boolean> {
+  return false;
+}

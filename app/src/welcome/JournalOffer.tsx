@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { chooseJournal, useSession } from '@/journal/session';
+import { t } from '@/strings';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { ErrorText } from '@/ui/ErrorText';
+import { Screen } from '@/ui/Screen';
+import { useAction } from '@/ui/useAction';
+
+/** For a contact that returns under a new account, after a deletion or a server reset. */
+export function JournalOffer(): ReactElement | null {
+  const { account, offeredJournalId } = useSession();
+  const choose = useAction(chooseJournal);
+  if (!account || !offeredJournalId) return null;
+  return (
+    <Screen title={t('welcome.offer.title')} leave="none" scroll>
+      <EmptyState
+        title={t('welcome.offer.heading')}
+        message={t('welcome.offer.message', { contact: account.contact })}>
+        <Button mode="contained" onPress={() => choose.run(account, offeredJournalId)}>
+          {t('welcome.offer.keep')}
+        </Button>
+        <Button onPress={() => choose.run(account, account.id)}>{t('welcome.offer.fresh')}</Button>
+        <ErrorText>{choose.error}</ErrorText>
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function WalkStrip(): null {
+  return null;
+}
