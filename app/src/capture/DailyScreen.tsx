@@ -1,5 +1,7 @@
-import type { ScreenProps } from '@/ui/navigation';
+import type { ReactElement } from 'react';
+import { useDraftsLoaded } from './captureDrafts';
+import { TypeMode } from './TypeMode';
 
-export function DailyScreen(_: ScreenProps<'Daily'>): null {
-  return null;
+export function DailyScreen(): ReactElement | null {
+  return useDraftsLoaded() ? <TypeMode /> : null;
 }

@@ -1,0 +1,50 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { t } from '@/strings';
+import { goTo, type CaptureMode } from '@/ui/navigation';
+import { useAppTheme } from '@/ui/theme';
+import { MODE_ICONS, MODES } from './modes';
+
+/** Paper's segmented buttons are lower than a thumb needs, and slow Type's opening. */
+export const ModeSwitch = memo(function ModeSwitch({
+  current,
+}: {
+  current: CaptureMode;
+}): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View role="tablist" style={[styles.row, { borderColor: colors.outline }]}>
+      {MODES.map((mode) => (
+        <Pressable
+          key={mode}
+          role="tab"
+          aria-label={t(`capture.modes.${mode}`)}
+          aria-selected={mode === current}
+          style={({ pressed }) => [
+            styles.segment,
+            pressed && { backgroundColor: colors.surfaceVariant },
+            mode === current && { backgroundColor: colors.secondaryContainer },
+          ]}
+          onPress={() => goTo('Daily', { mode })}>
+          <Icon source={MODE_ICONS[mode]} size={18} color={colors.onSurface} />
+          <Text variant="labelLarge">{t(`capture.modes.${mode}`)}</Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', borderWidth: 1, borderRadius: 23, overflow: 'hidden' },
+  segment: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+    minHeight: 44,
+  },
+});

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { captureDay } from '@core/days';
+import { limitEdit, type LimitedEdit } from '@core/limitEdit';
+import { LIMITS } from '@core/limits';
+import { countGraphemes } from '@core/text';
+import { t } from '@/strings';
+import { Hint } from '@/ui/Hint';
+import { useAppTheme } from '@/ui/theme';
+import { blankDraft, setCaptureDraft, useCaptureDrafts, type CaptureDraft } from './captureDrafts';
+import { DailyFrame } from './DailyFrame';
+import { useSave } from './useSave';
+
+const LIMIT = LIMITS.dailyGraphemes;
+
+/** A draft that is taken up again begins anew, unless it still counts for an earlier day. */
+function resumeDraft(): CaptureDraft {
+  const blank = blankDraft();
+  const kept = useCaptureDrafts.getState().type;
+  if (!kept) return blank;
+  const countsForEarlier = captureDay(kept.began, new Date()) !== blank.began.day;
+  return countsForEarlier ? kept : { ...kept, began: blank.began };
+}
+
+export function TypeMode(): ReactElement {
+  const { colors, fonts } = useAppTheme();
+  const [draft] = useState(resumeDraft);
+  const [{ text, caret }, setEdit] = useState<LimitedEdit>({
+    text: draft.words ?? '',
+    caret: draft.words?.length ?? null,
+  });
+  const { save, error, isSaved } = useSave('type', async () => ({ ...draft, words: text }));
+  const used = countGraphemes(text);
+
+  function change(typed: string): void {
+    if (isSaved()) return;
+    const edit = limitEdit(text, typed, LIMIT);
+    setEdit(edit);
+    void setCaptureDraft('type', edit.text.trim() ? { ...draft, words: edit.text } : null);
+  }
+
+  return (
+    <DailyFrame mode="type" canSave={text.trim() !== ''} onSave={save} error={error}>
+      <View style={styles.writing}>
+        <TextInput
+          autoFocus
+          multiline
+          aria-label={t('capture.words')}
+          placeholder={t('capture.placeholder')}
+          placeholderTextColor={colors.onSurfaceVariant}
+          value={text}
+          selection={caret === null ? undefined : { start: caret, end: caret }}
+          style={[
+            fonts.bodyLarge,
+            styles.input,
+            {
+              color: colors.onSurface,
+              backgroundColor: colors.elevation.level1,
+              borderColor: colors.primary,
+            },
+          ]}
+          onChangeText={change}
+          onSelectionChange={() => caret !== null && setEdit((edit) => ({ ...edit, caret: null }))}
+        />
+        <View style={styles.footer}>
+          <Hint
+            aria-label={t('capture.counterLabel', { used, limit: LIMIT })}
+            style={[styles.counter, used >= LIMIT && { color: colors.secondary }]}>
+            {t('capture.counter', { used, limit: LIMIT })}
+          </Hint>
+        </View>
+        {used >= LIMIT && <Hint role="status">{t('capture.full')}</Hint>}
+      </View>
+    </DailyFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  writing: { flexGrow: 1, gap: 4 },
+  input: {
+    flexGrow: 1,
+    minHeight: 104,
+    maxHeight: 240,
+    padding: 14,
+    paddingTop: 14,
+    borderWidth: 2,
+    borderRadius: 18,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    verticalAlign: 'top',
+  },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  counter: { paddingLeft: 8, fontVariant: ['tabular-nums'] },
+});
