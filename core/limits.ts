@@ -9,4 +9,8 @@ export const LIMITS = {
   mediaPerMemory: 100,
   mediaBytes: 2 * 1024 ** 3,
   residences: 200,
+  importBytes: 512 * 1024 ** 2,
+  importLineBytes: 4 * 1024 ** 2,
+  importLines: 500_000,
+  archiveEntries: 200_000,
 } as const;

@@ -1,16 +1,10 @@
 // The journal's file format: a header line, then one JSON value a line, so that damage costs
 // only the lines that it touches.
+import { checksumOf } from './checksum';
 
 export const FORMAT_VERSION = 1;
 
 export class NewerFormatError extends Error {}
-
-/** FNV-1a over UTF-16 units, seeded with the version so that damage cannot pass for a newer one. */
-function checksumOf(format: number, body: string): number {
-  let hash = 0x811c9dc5 ^ format;
-  for (let at = 0; at < body.length; at++) hash = Math.imul(hash ^ body.charCodeAt(at), 0x01000193);
-  return hash >>> 0;
-}
 
 function parseLine(line: string): unknown {
   try {
@@ -22,7 +16,7 @@ function parseLine(line: string): unknown {
 
 export function encodeLines(values: readonly unknown[]): string {
   const body = values.map((value) => `${JSON.stringify(value)}\n`).join('');
-  const header = { format: FORMAT_VERSION, checksum: checksumOf(FORMAT_VERSION, body) };
+  const header = { format: FORMAT_VERSION, checksum: checksumOf(body, FORMAT_VERSION) };
   return `${JSON.stringify(header)}\n${body}`;
 }
 
@@ -31,7 +25,8 @@ export function decodeLines(text: string): { values: unknown[]; intact: boolean 
   const bodyStart = text.indexOf('\n') + 1;
   const body = text.slice(bodyStart);
   const { format, checksum } = Object(parseLine(text.slice(0, bodyStart)));
-  const intact = Number.isInteger(format) && checksum === checksumOf(format, body);
+  // The version seeds the checksum, so that damage cannot pass for a newer format.
+  const intact = Number.isInteger(format) && checksum === checksumOf(body, format);
   if (intact && format > FORMAT_VERSION) throw new NewerFormatError(`Format ${format}`);
   const lines = (intact ? body : text).split('\n').filter(Boolean);
   return { values: lines.map(parseLine).filter((value) => value !== undefined), intact };

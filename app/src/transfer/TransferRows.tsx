@@ -1,3 +1,33 @@
-export function TransferRows(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { t } from '@/strings';
+import { SettingRow } from '@/ui/SettingRow';
+import { exportJournal } from './exportJournal';
+import { importJournal } from './importJournal';
+import { useTransfers } from './progress';
+
+export function TransferRows(): ReactElement {
+  const transfers = useTransfers();
+  const describe = (direction: 'import' | 'export'): string => {
+    const state = transfers[direction];
+    if (typeof state === 'number')
+      return t(`transfer.${direction}Progress`, { percent: Math.round(state * 100) });
+    return state ?? t(`transfer.${direction}Hint`);
+  };
+  return (
+    <View aria-live="polite">
+      <SettingRow
+        title={t('transfer.export')}
+        description={describe('export')}
+        icon="export-variant"
+        onPress={exportJournal}
+      />
+      <SettingRow
+        title={t('transfer.import')}
+        description={describe('import')}
+        icon="import"
+        onPress={importJournal}
+      />
+    </View>
+  );
 }
