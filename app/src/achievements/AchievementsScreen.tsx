@@ -1,3 +1,67 @@
-export function AchievementsScreen(): null {
-  return null;
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { achievementsOf } from '@core/achievements';
+import type { Day } from '@core/days';
+import { countMemoryDays, currentStreak } from '@core/streaks';
+import { useJournal } from '@/journal/store';
+import { useToday } from '@/platform/clock';
+import { t } from '@/strings';
+import { formatDay } from '@/ui/dates';
+import { Hint } from '@/ui/Hint';
+import { PixelText } from '@/ui/PixelText';
+import { Screen } from '@/ui/Screen';
+import { SectionHeading, SettingRow } from '@/ui/SettingRow';
+import { StreakCalendar } from './StreakCalendar';
+
+const earned = (day: Day): string => t('achievements.earned', { date: formatDay(day) });
+
+export function AchievementsScreen(): ReactElement {
+  const today = useToday();
+  const overview = useJournal((state) => state.overview);
+  const { bestStreak, ranks, badges } = useMemo(() => achievementsOf(overview), [overview]);
+  const written = countMemoryDays(overview);
+  const figures = { current: currentStreak(overview, today), best: bestStreak, written };
+  return (
+    <Screen title={t('achievements.title')}>
+      <ScrollView tabIndex={0}>
+        <View style={styles.figures}>
+          {(['current', 'best', 'written'] as const).map((name) => (
+            <View key={name} accessible testID={`figure-${name}`} style={styles.figure}>
+              <PixelText size={44}>{figures[name]}</PixelText>
+              <Hint style={styles.centred}>{t(`achievements.${name}`)}</Hint>
+            </View>
+          ))}
+        </View>
+        <StreakCalendar overview={overview} today={today} />
+        <SectionHeading>{t('achievements.ranks')}</SectionHeading>
+        {ranks.map(({ id, days, earnedOn }) => (
+          <SettingRow
+            key={id}
+            title={t(`common.ranks.${id}`)}
+            description={
+              days === 0
+                ? t('achievements.rankFirst')
+                : `${t('achievements.rankDays', { count: days })} · ${earnedOn ? earned(earnedOn) : t('achievements.toGo', { count: days - written })}`
+            }
+            icon={written >= days ? 'check-circle' : 'circle-outline'}
+          />
+        ))}
+        <SectionHeading>{t('achievements.badges')}</SectionHeading>
+        {badges.map(({ id, earnedOn }) => (
+          <SettingRow
+            key={id}
+            title={t(`achievements.badge.${id}.name`)}
+            description={`${t(`achievements.badge.${id}.how`)} · ${earnedOn ? earned(earnedOn) : t('achievements.notYet')}`}
+            icon={earnedOn ? 'medal' : 'lock-outline'}
+          />
+        ))}
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', padding: 16, gap: 8 },
+  figure: { flexGrow: 1, alignItems: 'center' },
+  centred: { textAlign: 'center' },
+});

@@ -21,6 +21,7 @@ import permissions from './permissions.json';
 import welcome from './welcome.json';
 import home from './home.json';
 import settings from './settings.json';
+import summary from './summary.json';
 
 const en = {
   common,
@@ -45,6 +46,7 @@ const en = {
   welcome,
   home,
   settings,
+  summary,
 };
 
 declare module 'i18next' {
