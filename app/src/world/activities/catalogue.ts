@@ -1,0 +1,54 @@
+import { ACTIVITY_NAMES, type ActivityName, type Role } from '../chapter/plan';
+import { congaLine, danceParty, theWave } from './celebrations';
+import { highFives, tag } from './games';
+import { groupPhoto, picnic } from './gatherings';
+import { movingDay } from './movingDay';
+import { butterflies, campfireNap, fetchBall } from './petPlay';
+import type { Script, Troupe } from './Troupe';
+
+/** Who has to be there besides the avatar. */
+export type Need = 'nobody' | 'anyone' | 'person' | 'twoPeople' | 'pet';
+
+export const ACTIVITIES: Record<ActivityName, { needs: Need; script: Script }> = {
+  picnic: { needs: 'nobody', script: picnic },
+  danceParty: { needs: 'anyone', script: danceParty },
+  groupPhoto: { needs: 'anyone', script: groupPhoto },
+  highFives: { needs: 'person', script: highFives },
+  theWave: { needs: 'twoPeople', script: theWave },
+  congaLine: { needs: 'twoPeople', script: congaLine },
+  tag: { needs: 'person', script: tag },
+  fetch: { needs: 'pet', script: fetchBall },
+  butterflies: { needs: 'pet', script: butterflies },
+  campfireNap: { needs: 'pet', script: campfireNap },
+};
+
+/** Visits every activity once, in an order that mixes the pets' with the people's. */
+const MIXING_STRIDE = 7;
+
+export function canDo(activity: ActivityName, company: readonly Role[]): boolean {
+  const people = company.filter(({ species }) => species === 'human').length;
+  return {
+    nobody: true,
+    anyone: company.length > 0,
+    person: people >= 1,
+    twoPeople: people >= 2,
+    pet: company.length > people,
+  }[ACTIVITIES[activity].needs];
+}
+
+/** One that suits the company and has not been done this year, if any is left. */
+export function chooseActivity(
+  company: readonly Role[],
+  year: number,
+  done: readonly ActivityName[],
+): ActivityName | undefined {
+  const open = ACTIVITY_NAMES.map(
+    (_, index) => ACTIVITY_NAMES[(index * MIXING_STRIDE) % ACTIVITY_NAMES.length]!,
+  ).filter((activity) => canDo(activity, company) && !done.includes(activity));
+  return open[year % open.length];
+}
+
+export function perform(activity: ActivityName | 'movingDay', troupe: Troupe): number {
+  troupe.ready();
+  return (activity === 'movingDay' ? movingDay : ACTIVITIES[activity].script)(troupe);
+}

@@ -1,0 +1,107 @@
+// Signs that float over the figures. They give their own light, so night leaves them bright.
+import { between, seededRandom } from '@core/random';
+import { outlined } from '../figures/ink';
+import { glow } from '../pixels/colour';
+import { Pixels } from '../pixels/Pixels';
+import { paintFrames, rowsOf, sprite } from '../places/terrain/drawing';
+import { FESTIVE, stillProp, type PropArt } from './propArt';
+
+const WHITE = glow(0xffffff);
+
+/** Two signs that climb and sway, one after the other. */
+function rising(name: string, drawings: string[], colours: number[]): PropArt {
+  const steps = 8;
+  const paint = (): Pixels[] =>
+    paintFrames(steps, 22, 24, (frame, step) => {
+      drawings.forEach((drawing, index) => {
+        const age = (step + (index * steps) / 2) % steps;
+        const x = 2 + index * 9 + [0, 1, 2, 1][age % 4]!;
+        frame.stamp(x, 16 - age * 2, rowsOf(drawing), { a: glow(colours[index]!), w: WHITE });
+      });
+    }).map(outlined);
+  return { name, frameMs: 180, paint };
+}
+
+const HEART = '.aa.aa. awaaaaa aaaaaaa .aaaaa. ..aaa.. ...a...';
+export const HEARTS = rising('hearts', [HEART, HEART], [0xff5d7a, 0xff8fb0]);
+
+export const NOTES = rising(
+  'notes',
+  [
+    '..aa. ..aaa ..a.a ..a.. aaa.. aaa.. aa...',
+    '.aaaaaa .aaaaaa .a....a .a....a .a....a aa...aa aa...aa',
+  ],
+  [0xffd23f, 0x6fe3ff],
+);
+
+const SLEEP_SIGNS = [
+  { x: 1, y: 15, drawing: 'wwww ..w. .w.. wwww' },
+  { x: 5, y: 8, drawing: 'wwwww ...w. ..w.. .w... wwwww' },
+  { x: 11, y: 1, drawing: 'wwwwww ....w. ...w.. ..w... .w.... wwwwww' },
+];
+
+export const SNORES: PropArt = {
+  name: 'snores',
+  frameMs: 500,
+  paint: () =>
+    paintFrames(4, 18, 20, (frame, step) => {
+      for (const { x, y, drawing } of SLEEP_SIGNS.slice(0, step + 1)) {
+        frame.stamp(x, y, rowsOf(drawing), { w: WHITE });
+      }
+    }).map(outlined),
+};
+
+export const BURST: PropArt = {
+  name: 'burst',
+  frameMs: 100,
+  paint: () =>
+    paintFrames(4, 23, 23, (frame, step) => {
+      for (let ray = 0; ray < 8; ray++) {
+        const angle = (ray * Math.PI) / 4;
+        const at = (radius: number): [number, number] => [
+          11 + Math.round(Math.cos(angle) * radius),
+          11 + Math.round(Math.sin(angle) * radius),
+        ];
+        frame.line(...at(3 + step * 2), ...at(Math.min(10, 6 + step * 2)), glow(0xffe14d));
+      }
+      if (step === 0) frame.oval(11, 11, 2, 2, WHITE);
+    }).map(outlined),
+};
+
+const POINTER = `
+  ...........
+  ..rrrrrrr..
+  ..rrrwrrr..
+  ..rrrwrrr..
+  ..rrrwrrr..
+  ..rrrrrrr..
+  .rrrrwrrrr.
+  ..rrrrrrr..
+  ...rrrrr...
+  ....rrr....
+  .....r.....
+  ...........`;
+
+export const CHASER_MARK = stillProp('chaser', () =>
+  outlined(sprite(POINTER, { r: glow(0xf0384a), w: WHITE })),
+);
+
+export const CONFETTI: PropArt = {
+  name: 'confetti',
+  frameMs: 160,
+  paint: () =>
+    paintFrames(6, 120, 36, (frame, step) => {
+      const random = seededRandom(7);
+      for (let piece = 0; piece < 14; piece++) {
+        const [x, y] = [piece * 8 + between(random, 1, 6), between(random, 0, 17)];
+        const turned = (step + piece) % 2;
+        for (const fall of [0, 18]) {
+          const top = (y + fall + step * 3) % 36;
+          frame.rect(x + turned, top, 2 - turned, 1 + turned, glow(FESTIVE[piece % 5]!));
+        }
+      }
+    }),
+};
+
+/** Covers the widest and tallest stage. */
+export const FLASH = stillProp('flash', () => new Pixels(200, 360).rect(0, 0, 200, 360, WHITE));

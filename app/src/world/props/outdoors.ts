@@ -1,0 +1,104 @@
+import { outlined } from '../figures/ink';
+import { CLEAR, glow, mix } from '../pixels/colour';
+import { Pixels } from '../pixels/Pixels';
+import { flipbook, paintFrames, rowsOf, sprite } from '../places/terrain/drawing';
+import { FESTIVE, INK, stillProp, type PropArt } from './propArt';
+
+export const BALL = stillProp('ball', () =>
+  outlined(
+    sprite('....... ..rrr.. .rwrrr. .rrrrr. .rrrrd. ..rdd.. .......', {
+      r: glow(0xf0384a),
+      w: glow(0xffffff),
+      d: glow(0xb02040),
+    }),
+  ),
+);
+
+const WINGS = `
+  .............|.............
+  .aaa.....aaa.|....a...a....
+  .awaa.k.aawa.|...aaakaaa...
+  .aaaaakaaaaa.|...awakawa...
+  ..aaaakaaaa..|....aakaa....
+  ...bbbkbbb...|.....bkb.....
+  ..bbb.k.bbb..|....bbkbb....
+  ..bb.....bb..|.............
+  .............|.............`;
+
+export const BUTTERFLIES: PropArt[] = [0xffa53a, 0x5cc8ff, 0xff7fc0].map((colour, index) => ({
+  name: `butterfly ${index}`,
+  frameMs: 150 + index * 20,
+  paint: () =>
+    flipbook(WINGS, {
+      a: glow(colour),
+      b: glow(mix(colour, 0xffffff, 0.45)),
+      w: glow(0xffffff),
+      k: INK,
+    }).map(outlined),
+}));
+
+const FLOWER = rowsOf('.ppp. ppypp .ppp. ..g.. g.g.. .gg.g ..gg. ..g.. ..g..');
+
+export const FLOWERS = stillProp('flowers', () => {
+  const bed = new Pixels(30, 10);
+  [1, 4, 2, 5].forEach((top, index) => {
+    const petals = [0xffffff, FESTIVE[0]!, FESTIVE[4]!, FESTIVE[0]!][index]!;
+    bed.stamp(1 + index * 7, top, FLOWER, { p: petals, y: 0xffd23f, g: 0x4fae4a });
+  });
+  return outlined(bed);
+});
+
+const FLAMES = `
+  ......r......|....r........|........r....
+  ......rr.....|.......r.....|.....r.......
+  ..r..rrr.....|......rr..r..|.....rr......
+  .....rorr....|.....rrrr....|....rrrr..r..
+  ....rroor.r..|..r.rroor....|....rorrr....
+  ...rrooorrr..|..rrrooorr...|...rrooorr...
+  ...rooyoorr..|..rrooyoorr..|..rrooyoorr..
+  ..rroyyyoorr.|.rrooyyyoor..|..rooyyyoorr.
+  ..rooywyyoor.|.rooyywyyorr.|.rroyywyyoor.
+  ..royywwyyor.|.royywwwyyor.|.rooywwwyyor.
+  ...oywwwwyo..|..oyywwwyyo..|..ooywwwyoo..`;
+const HEARTH = rowsOf(`
+  ...BBbb.......bbBB...
+  ..sBbbbbbb.bbbbbbBs..
+  .sSs.ddbbbbbbbdd.sSs.
+  .sssSSsddsSSsddSSsss.
+  ....sss..ssss..ss....`);
+
+export const CAMPFIRE: PropArt = {
+  name: 'campfire',
+  frameMs: 140,
+  paint: () => {
+    const heat = { r: glow(0xe8502e), o: glow(0xff9433), y: glow(0xffd84d), w: glow(0xfff7cf) };
+    const flames = flipbook(FLAMES, heat);
+    const wood = { B: 0xe0b070, b: 0x8a5a3a, d: 0x5a3528, s: 0x7d8298, S: 0xb9bfd0 };
+    return paintFrames(flames.length, 21, 16, (frame, step) => {
+      frame.draw(0, 9, outlined(new Pixels(21, 7).stamp(0, 1, HEARTH, wood)));
+      frame.draw(4, 1, flames[step]!);
+    });
+  },
+};
+
+export const FIRELIGHT = stillProp('firelight', () => {
+  const pool = new Pixels(65, 17).oval(32, 8, 32, 8, glow(0xc9803f));
+  pool.cells.forEach((_, offset) => {
+    if (offset % 2) pool.cells[offset] = CLEAR;
+  });
+  return pool.oval(32, 8, 22, 5, glow(0xc9803f)).oval(32, 8, 14, 3, glow(0xeaa552));
+});
+
+export const TENT = stillProp('tent', () => {
+  const [width, height, peak] = [45, 28, 22];
+  const tent = new Pixels(width, height);
+  for (let y = 3; y < height - 1; y++) {
+    const reach = Math.round((y - 3) * 0.9);
+    tent.rect(peak - reach, y, reach + 1, 1, 0x4fb8a0).rect(peak + 1, y, reach, 1, 0x2f8a80);
+    const door = Math.round((y - 11) * 0.4);
+    if (door < 0) continue;
+    tent.rect(peak - door - 1, y, door * 2 + 3, 1, 0xbdf0d8);
+    tent.rect(peak - door, y, door * 2 + 1, 1, 0x22384a);
+  }
+  return outlined(tent.rect(peak, 1, 1, 2, 0xc98a45));
+});

@@ -1,0 +1,15 @@
+import type { Pixels } from '../pixels/Pixels';
+
+/** Painted only when it is shown. Frames are equal-sized, in day colours, and play in a loop. */
+export interface PropArt {
+  name: string;
+  frameMs: number;
+  paint: () => Pixels[];
+}
+
+export function stillProp(name: string, paint: () => Pixels): PropArt {
+  return { name, frameMs: 1000, paint: () => [paint()] };
+}
+
+export const INK = 0x2b2140;
+export const FESTIVE = [0xff5d8f, 0xffd23f, 0x3fd0f0, 0x7be05a, 0xb583ff];
