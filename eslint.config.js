@@ -25,6 +25,7 @@ module.exports = defineConfig([
     files: ['**/*.{js,mjs}', 'tests/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
+  { files: ['app/public/sw.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['tests/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);

@@ -11,7 +11,8 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
-import { ROOT, run } from './run.mjs';
+import { finishWeb } from './finishWeb.mjs';
+import { ROOT, run, TO_STDERR } from './run.mjs';
 
 const DIST = join(ROOT, 'dist');
 
@@ -48,6 +49,7 @@ await buildIfStale('server', ['server'], (folder) =>
     platform: 'node',
     format: 'esm',
     packages: 'external',
+    banner: { js: '#!/usr/bin/env node' },
   }),
 );
 
@@ -60,6 +62,7 @@ await buildIfStale(
     'app/index.ts',
     'app/app.config.ts',
     'app/metro.config.js',
+    'scripts/finishWeb.mjs',
   ],
   (folder) => {
     run('expo', ['export', '--platform', 'web', '--output-dir', folder], {

@@ -1,4 +1,5 @@
 import { valuesOf } from '@core/entries';
+import type { Memory } from '@core/records';
 import { removeMediaFile } from '@/platform/mediaFiles';
 import { revised, type Journal } from './Journal';
 import { mediaPath } from './mediaPaths';
@@ -19,15 +20,20 @@ export async function eraseDerivedText(
   }
 }
 
+/** Removes the files of a memory that is gone. */
+export async function removeOwnMedia(journal: Journal, memory: Memory): Promise<void> {
+  // The two halves of an edit conflict share their files.
+  const kept = (await journal.memoriesIn(memory.date)).flatMap((other) => other.mediaRefs);
+  for (const ref of memory.mediaRefs) {
+    if (!kept.some((other) => other.id === ref.id)) await removeMediaFile(mediaPath(journal, ref));
+  }
+}
+
 export async function deleteMemory(journal: Journal, id: string): Promise<void> {
   const memory = await journal.memory(id);
   if (!memory) return;
   // In this order, an interruption leaves a memory to delete again and never a stray quotation.
   await eraseDerivedText(journal, new Set([id]));
   await journal.remove('memory', id);
-  // The two halves of an edit conflict share their files.
-  const kept = (await journal.memoriesIn(memory.date)).flatMap((other) => other.mediaRefs);
-  for (const ref of memory.mediaRefs) {
-    if (!kept.some((other) => other.id === ref.id)) await removeMediaFile(mediaPath(journal, ref));
-  }
+  await removeOwnMedia(journal, memory);
 }

@@ -3,6 +3,7 @@ import iconFont from '@react-native-vector-icons/material-design-icons/fonts/Mat
 import { loadAsync } from 'expo-font';
 import { loadPreferences } from '@/journal/preferences';
 import { resumeSession } from '@/journal/session';
+import { keepAppOffline } from '@/platform/offlineApp';
 import { PIXEL_FONT } from '@/ui/theme';
 
 /** Everything that the first screen needs. None of it waits for a server. */
@@ -13,4 +14,5 @@ export async function launch(): Promise<void> {
     MaterialDesignIcons: iconFont,
   }).catch(() => undefined);
   await Promise.all([fonts, loadPreferences(), resumeSession()]);
+  keepAppOffline();
 }

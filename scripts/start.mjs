@@ -1,0 +1,2 @@
+await import('./setup.mjs');
+await import('../dist/server/main.mjs');

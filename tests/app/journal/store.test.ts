@@ -1,0 +1,101 @@
+import { checksumOf } from '@core/checksum';
+import { overviewOf } from '@core/overview';
+import { installBrowserStorage } from '../../fakes/browserStorage';
+import { bodiesIn, disk, forgetIndex, launch, memoryOn } from './launch';
+
+describe.each(['phone', 'browser'])('the journal on %s storage', (platform) => {
+  const opened = [];
+  const open = async (id?) => (opened.push(await launch(platform, id)), opened.at(-1));
+  beforeEach(async () => {
+    disk.reset();
+    installBrowserStorage();
+    await forgetIndex();
+  });
+  afterEach(() => opened.splice(0).forEach((journal) => journal.close()));
+
+  test('has what was saved after a relaunch, in date order', async () => {
+    const journal = await open();
+    await journal.put('memory', memoryOn('2025-01-01', 'later'));
+    await journal.put('memory', memoryOn('2024-12-31', 'earlier'));
+    const again = await open();
+    expect(await bodiesIn(again)).toEqual(['earlier', 'later']);
+    expect(await bodiesIn(again, '2025')).toEqual(['later']);
+  });
+
+  test('keeps accounts apart', async () => {
+    await (await open('one')).put('memory', memoryOn('2024-03-01', 'mine'));
+    expect(await bodiesIn(await open('one2'))).toEqual([]);
+  });
+
+  test('finds a memory under its new date once that is edited', async () => {
+    const journal = await open();
+    await journal.put('memory', memoryOn('2024-03-01', 'moved'));
+    await journal.update('memory', '2024-03-moved', (memory) => ({
+      ...memory,
+      date: '2019-07-04',
+    }));
+    expect(await bodiesIn(journal, '2024')).toEqual([]);
+    expect(await bodiesIn(await open(), '2019-07')).toEqual(['moved']);
+  });
+
+  test('leaves a marker without content for a deletion, queued for backup', async () => {
+    const journal = await open();
+    await journal.put('memory', memoryOn('2024-03-01', 'a', { body: 'a secret' }));
+    await journal.remove('memory', '2024-03-a');
+    expect((await journal.folder('records').read('month-2024-03')).text).not.toContain('secret');
+    expect(await journal.entry('memory', '2024-03-a')).toMatchObject({ value: null });
+    expect(overviewOf(journal.files.index).pending).toBe(1);
+  });
+
+  test('loses none of many simultaneous writes', async () => {
+    const journal = await open();
+    const names = Array.from({ length: 20 }, (_, at) => `m${at + 10}`);
+    await Promise.all(names.map((name) => journal.put('memory', memoryOn('2024-03-01', name))));
+    expect(await bodiesIn(await open())).toEqual(names);
+  });
+
+  test('refuses a record that is not valid, and stores nothing', async () => {
+    const journal = await open();
+    await expect(
+      journal.put('memory', memoryOn('2024-03-01', 'a', { date: '2024-02-30' })),
+    ).rejects.toThrow();
+    expect(journal.files.index).toEqual({});
+  });
+
+  test('sets a damaged file aside and keeps what is readable in it', async () => {
+    const journal = await open();
+    for (const name of ['a', 'b', 'c']) await journal.put('memory', memoryOn('2024-03-01', name));
+    const records = journal.folder('records');
+    const damaged = (await records.read('month-2024-03')).text.replace('"body":"b"', '"bo\0');
+    await records.write('month-2024-03', damaged);
+
+    const again = await open();
+    expect(await bodiesIn(again)).toEqual(['a', 'c']);
+    const [name] = (await again.damaged.list()).keys();
+    expect((await again.damaged.read(name)).text).toBe(damaged);
+  });
+
+  test('refuses a file of a newer format, and leaves it alone', async () => {
+    const records = (await open()).folder('records');
+    const newer = `${JSON.stringify({ format: 2, checksum: checksumOf('{}\n', 2) })}\n{}\n`;
+    await records.write('month-2024-03', newer);
+    opened.splice(0).forEach((journal) => journal.close());
+    await expect(open()).rejects.toThrow('Format 2');
+    expect((await records.read('month-2024-03')).text).toBe(newer);
+  });
+
+  if (platform === 'browser') {
+    test('loses nothing with two tabs open, and each sees what the other wrote', async () => {
+      const tabs = [await open(), await open()];
+      await Promise.all(
+        ['a', 'b', 'c', 'd'].map((name, at) =>
+          tabs[at % 2].put('memory', memoryOn('2024-03-01', name)),
+        ),
+      );
+      await tabs[0].put('memory', memoryOn('2024-04-01', 'e'));
+      while (!tabs[1].files.index['month-2024-04'])
+        await new Promise((resolve) => setTimeout(resolve, 5));
+      for (const tab of tabs) expect(await bodiesIn(tab)).toEqual(['a', 'b', 'c', 'd', 'e']);
+    });
+  }
+});

@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+import { addDays, captureDay, dayNumber, localDay, localInstant, readTypedDay } from '@core/days';
+import { checkPerson } from '@core/people';
+
+test.each([
+  ['2024-03-09', '2024-03-09'],
+  [' 2024/3/9 ', '2024-03-09'],
+  ['20240309', '2024-03-09'],
+  ['2024-02-29', '2024-02-29'],
+  ['2023-02-29', null],
+  ['2024-13-01', null],
+  ['01/02/2024', null],
+  ['0999-01-01', null],
+  ['', null],
+])('reads the typed date %j as %j', (text, day) => expect(readTypedDay(text)).toBe(day));
+
+test('day arithmetic and the local calendar agree on every day', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -20_000, max: 40_000 }), (offset) => {
+      const day = addDays('2000-01-01', offset);
+      expect(dayNumber(day) - dayNumber('2000-01-01')).toBe(offset);
+      expect(localDay(localInstant(day, 12))).toBe(day);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('a capture begun before midnight keeps its day for an hour', () => {
+  const began = { day: '2024-12-31', at: localInstant('2024-12-31', 23, 50).getTime() };
+  expect(captureDay(began, localInstant('2025-01-01', 0, 40))).toBe('2024-12-31');
+  expect(captureDay(began, localInstant('2025-01-01', 0, 51))).toBe('2025-01-01');
+});
+
+describe("a person's dates", () => {
+  const check = (start, end?) =>
+    checkPerson({ name: ' Ada ', start, ended: end !== undefined, end: end ?? '' }, '2024-06-15');
+
+  test('may be a year or a month, and then cover all of it', () => {
+    expect(check('2018', '2020')).toEqual({
+      name: 'Ada',
+      startDate: '2018-01-01',
+      endDate: '2020-12-31',
+    });
+    expect(check('2020-2', '2020-02')).toMatchObject({
+      startDate: '2020-02-01',
+      endDate: '2020-02-29',
+    });
+    expect(check('2020', '2024')).toMatchObject({ endDate: '2024-06-15' });
+  });
+
+  test('are refused with the cause', () => {
+    expect(check('2020-02-30')).toEqual({ faults: { start: 'badDay' } });
+    expect(check('2025')).toEqual({ faults: { start: 'future' } });
+    expect(check('2020', '2019')).toEqual({ faults: { end: 'beforeStart' } });
+    expect(check('2020', '')).toEqual({ faults: { end: 'badDay' } });
+  });
+});
