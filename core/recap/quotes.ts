@@ -78,7 +78,7 @@ export function characteristicLines(memories: Memory[], elsewhere: Memory[]): st
   const weightOf = (word: string): number => {
     const count = here.get(word) ?? 1;
     const shareElsewhere = ((there.get(word) ?? 0) + 0.5) / (background.length + 10);
-    const surprise = Math.max(0.1, Math.log(1 + count / sample.length / shareElsewhere));
+    const surprise = Math.max(0.05, Math.log(count / sample.length / shareElsewhere));
     return Math.log(1 + count) * surprise;
   };
   const scoreOf = ({ text, keywords, opens }: Line, used: Set<string>): number => {
