@@ -1,3 +1,105 @@
-export function AvatarScreen(_: { onboarding?: boolean }): null {
-  return null;
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { yearOf } from '@core/days';
+import { hatIn } from '@core/hats';
+import { placeIn } from '@core/homes';
+import { STARTING_PLACE } from '@core/looks';
+import { useJournal } from '@/journal/store';
+import { useToday } from '@/platform/clock';
+import { t } from '@/strings';
+import { Button } from '@/ui/Button';
+import { ErrorText } from '@/ui/ErrorText';
+import { confirm } from '@/ui/messages';
+import { goBack } from '@/ui/navigation';
+import { Screen } from '@/ui/Screen';
+import { TopTabs } from '@/ui/TopTabs';
+import { useAction } from '@/ui/useAction';
+import { randomLook } from '@/world/figures/randomLook';
+import { ChoicePage } from './ChoicePage';
+import { HatChoices } from './HatChoices';
+import { LOOK_TABS, PartChoices, type LookTab } from './PartChoices';
+import { useAvatarDraft } from './useAvatarDraft';
+import { WalkingPreview } from './WalkingPreview';
+
+const TABS = [...LOOK_TABS, 'hat' as const].map((key) => ({ key, label: t(`avatar.tabs.${key}`) }));
+
+export function AvatarScreen({ onboarding = false }: { onboarding?: boolean }): ReactElement {
+  const thisYear = yearOf(useToday());
+  const homes = useJournal((state) => state.homes);
+  const { avatar, changed, setLook, setHat, store } = useAvatarDraft();
+  const [tab, setTab] = useState<LookTab | 'hat'>('body');
+  const [hatYear, setHatYear] = useState(thisYear);
+  const year = tab === 'hat' ? hatYear : thisYear;
+  const hat = hatIn(avatar, year);
+
+  const navigation = useNavigation();
+  const saved = useRef(false);
+  const save = useAction(async () => {
+    await store();
+    saved.current = true;
+    if (!onboarding) goBack();
+  });
+  usePreventRemove(changed && !onboarding, async ({ data }) => {
+    const question = {
+      title: t('avatar.discardTitle'),
+      action: t('avatar.discard'),
+      destructive: true,
+    };
+    if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+
+  return (
+    <Screen
+      title={t('avatar.title')}
+      leave={onboarding ? 'none' : 'back'}
+      actions={
+        <Button mode="contained" onPress={() => save.run()}>
+          {t('common.save')}
+        </Button>
+      }>
+      {save.error && (
+        <View style={styles.error}>
+          <ErrorText>{save.error}</ErrorText>
+        </View>
+      )}
+      <View style={styles.preview}>
+        <WalkingPreview
+          look={avatar.look}
+          hat={tab === 'hair' ? 'none' : hat}
+          place={homes ? placeIn(homes, year) : STARTING_PLACE}
+        />
+        <Button
+          mode="elevated"
+          icon="dice-5-outline"
+          compact
+          style={styles.shuffle}
+          onPress={() => setLook(randomLook(Math.random))}>
+          {t('avatar.shuffle')}
+        </Button>
+      </View>
+      <TopTabs scrollable tabs={TABS} selected={tab} onSelect={setTab}>
+        <ChoicePage>
+          {tab === 'hat' ? (
+            <HatChoices
+              look={avatar.look}
+              hat={hat}
+              year={year}
+              thisYear={thisYear}
+              onYear={setHatYear}
+              onChoose={(chosen) => setHat(year, chosen)}
+            />
+          ) : (
+            <PartChoices tab={tab} look={avatar.look} onChange={setLook} />
+          )}
+        </ChoicePage>
+      </TopTabs>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  error: { padding: 16 },
+  preview: { overflow: 'hidden' },
+  shuffle: { position: 'absolute', right: 8, bottom: 8, paddingHorizontal: 4 },
+});

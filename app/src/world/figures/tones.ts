@@ -22,7 +22,7 @@ export const SKIN_TONES: Record<Look['skin'], Ramp & { blush: Colour; lips: Colo
   ebony: { ...tones(0x8e6048, 0x704633, 0x583428, 0x3e231e), blush: 0x84483a, lips: 0x2e1016 },
 };
 
-const HAIR_TONES: Record<Look['hairColour'], Ramp> = {
+export const HAIR_TONES: Record<Look['hairColour'], Ramp> = {
   black: tones(0x575070, 0x302b40, 0x231f32, 0x171424),
   darkBrown: tones(0x7d5540, 0x55362a, 0x3e2624, 0x2a191c),
   brown: tones(0xb47f4e, 0x8a5632, 0x693e2a, 0x482822),

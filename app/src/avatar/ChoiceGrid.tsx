@@ -1,0 +1,89 @@
+import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { t } from '@/strings';
+import { COLUMN_WIDTH, useAppTheme } from '@/ui/theme';
+import type { Pixels } from '@/world/pixels/Pixels';
+import { scaleToFit } from '@/world/render/scale';
+import { ChoiceTile, TILE_BORDER } from './ChoiceTile';
+
+export const PAGE_PADDING = 16;
+const GAP = 6;
+
+interface Props<Id extends string> {
+  title: string;
+  ids: readonly Id[];
+  /** A list makes the choices checkboxes. */
+  chosen: Id | readonly Id[];
+  nameOf: (id: Id) => string;
+  pictureOf: (id: Id) => Pixels;
+  onChoose: (id: Id) => void;
+  columns: number;
+  /** The most points that an art pixel may take. */
+  largestScale?: number;
+  captioned?: boolean;
+}
+
+export function ChoiceGrid<Id extends string>({
+  title,
+  ids,
+  chosen,
+  nameOf,
+  pictureOf,
+  onChoose,
+  columns,
+  largestScale = 3,
+  captioned = false,
+}: Props<Id>): ReactElement {
+  const { textScale } = useAppTheme();
+  const screen = useWindowDimensions();
+  const [measured, setMeasured] = useState<number>();
+  const width = measured ?? Math.min(screen.width, COLUMN_WIDTH) - PAGE_PADDING * 2;
+  const across = captioned && textScale * screen.fontScale > 1.3 ? columns - 1 : columns;
+  const tileWidth = Math.floor((width - GAP * (across - 1)) / across);
+
+  // One lasting callback, so that a choice renders only the tiles that it changes.
+  const latest = useRef(onChoose);
+  useLayoutEffect(() => {
+    latest.current = onChoose;
+  });
+  const choose = useCallback((id: string) => latest.current(id as Id), []);
+
+  const single = typeof chosen === 'string';
+  return (
+    <View style={styles.section}>
+      <Text variant="titleSmall">
+        {single && !captioned ? t('avatar.chosen', { part: title, choice: nameOf(chosen) }) : title}
+      </Text>
+      <View
+        role={single ? 'radiogroup' : 'group'}
+        aria-label={title}
+        style={styles.grid}
+        onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || undefined)}>
+        {ids.map((id) => {
+          const pixels = pictureOf(id);
+          const room = Math.min(tileWidth - TILE_BORDER * 2, pixels.width * largestScale);
+          return (
+            <ChoiceTile
+              key={id}
+              id={id}
+              role={single ? 'radio' : 'checkbox'}
+              name={nameOf(id)}
+              captioned={captioned}
+              checked={single ? id === chosen : chosen.includes(id)}
+              pixels={pixels}
+              scale={scaleToFit(room, pixels.width)}
+              width={tileWidth}
+              onChoose={choose}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 10 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+});
