@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import type { Hat, Look, PlaceId } from '@core/looks';
+import { skyAt } from '@core/sky';
+import { useClock } from '@/platform/clock';
 import { t } from '@/strings';
 import { COLUMN_WIDTH } from '@/ui/theme';
 import { PERSON_POSES } from '@/world/figures/poses';
@@ -13,7 +15,6 @@ import { Scene } from '@/world/render/Scene';
 import { Scenery } from '@/world/render/Scenery';
 import { useSceneClock } from '@/world/render/useSceneClock';
 import { Sky } from '@/world/sky/Sky';
-import { useSky } from '@/world/sky/useSky';
 
 const SHARE_OF_SCREEN = 0.27;
 const CAMERA = endlessWalk((PERSON_POSES.walk.pixelsPerFrame * 1000) / PERSON_POSES.walk.frameMs);
@@ -27,7 +28,7 @@ interface Props {
 export function WalkingPreview({ look, hat, place }: Props): ReactElement {
   const screen = useWindowDimensions();
   const { clock } = useSceneClock(useIsFocused());
-  const sky = useSky();
+  const sky = skyAt(useClock((time) => time.now));
   const scale = scaleToFit(screen.height * SHARE_OF_SCREEN, STRIP.height);
   const width = Math.ceil(Math.min(screen.width, COLUMN_WIDTH) / scale);
   return (
