@@ -9,6 +9,8 @@ import { ChoiceTile, TILE_BORDER } from './ChoiceTile';
 
 export const PAGE_PADDING = 16;
 const GAP = 6;
+const NARROWEST_TILE = 52;
+const NARROWEST_CAPTION = 76;
 
 interface Props<Id extends string> {
   title: string;
@@ -18,6 +20,7 @@ interface Props<Id extends string> {
   nameOf: (id: Id) => string;
   pictureOf: (id: Id) => Pixels;
   onChoose: (id: Id) => void;
+  /** Fewer are used where this many would be too narrow. */
   columns: number;
   /** The most points that an art pixel may take. */
   largestScale?: number;
@@ -39,7 +42,8 @@ export function ChoiceGrid<Id extends string>({
   const screen = useWindowDimensions();
   const [measured, setMeasured] = useState<number>();
   const width = measured ?? Math.min(screen.width, COLUMN_WIDTH) - PAGE_PADDING * 2;
-  const across = captioned && textScale * screen.fontScale > 1.3 ? columns - 1 : columns;
+  const narrowest = captioned ? NARROWEST_CAPTION * textScale * screen.fontScale : NARROWEST_TILE;
+  const across = Math.max(1, Math.min(columns, Math.floor((width + GAP) / (narrowest + GAP))));
   const tileWidth = Math.floor((width - GAP * (across - 1)) / across);
 
   // One lasting callback, so that a choice renders only the tiles that it changes.

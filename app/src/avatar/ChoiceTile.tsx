@@ -30,7 +30,11 @@ export const ChoiceTile = memo(function ChoiceTile({
   width,
   onChoose,
 }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
+  // Dark hair and skin would vanish on a dark tile, so tiles are light in either scheme.
+  const [plain, lit, ink] = dark
+    ? [colors.outline, colors.primary, colors.background]
+    : [colors.surfaceVariant, colors.primaryContainer, colors.onSurface];
   // A browser presses only buttons with the space bar. Phones ignore this prop.
   const spaceBar = {
     onKeyDown(event: { key: string; preventDefault: () => void }): void {
@@ -51,12 +55,12 @@ export const ChoiceTile = memo(function ChoiceTile({
         {
           width,
           borderColor: checked ? colors.primary : 'transparent',
-          backgroundColor: checked || pressed ? colors.primaryContainer : colors.surfaceVariant,
+          backgroundColor: checked || pressed ? lit : plain,
         },
       ]}>
       <Picture pixels={pixels} scale={scale} />
       {captioned && (
-        <Text variant="labelMedium" style={styles.caption}>
+        <Text variant="labelMedium" style={[styles.caption, { color: ink }]}>
           {name}
         </Text>
       )}
