@@ -1,0 +1,43 @@
+import { create } from 'zustand';
+import { localInstant, type Day } from '@core/days';
+
+export interface LocalNotification {
+  /** Stable: a later one with the same id takes its place. */
+  id: string;
+  title: string;
+  body: string;
+  /** The screen that a tap opens. */
+  route: { name: string; params?: Record<string, string> };
+}
+
+export interface ScheduledNotification extends LocalNotification {
+  day: Day;
+  /** `HH:mm` on the local clock. */
+  time: string;
+}
+
+export interface Notifier {
+  /** False where they are shown inside the app, which needs no permission. */
+  needsPermission: boolean;
+  /** Makes these the group's only waiting notifications. Those in the past are left out. */
+  schedule(group: string, notifications: ScheduledNotification[]): Promise<void>;
+  show(notification: LocalNotification): Promise<void>;
+  /** Returns a function that stops it. */
+  onTap(listener: (route: LocalNotification['route']) => void): () => void;
+}
+
+export function dueAt({ day, time }: Pick<ScheduledNotification, 'day' | 'time'>): Date {
+  return localInstant(day, Number(time.slice(0, 2)), Number(time.slice(3)));
+}
+
+/** Those that the system cannot show, oldest first. The app shows them itself. */
+export const useInAppNotifications = create<LocalNotification[]>(() => []);
+
+export function dismissInApp(id: string): void {
+  useInAppNotifications.setState((shown) => shown.filter((other) => other.id !== id), true);
+}
+
+export function showInApp(notification: LocalNotification): void {
+  dismissInApp(notification.id);
+  useInAppNotifications.setState((shown) => [...shown, notification], true);
+}

@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { closeStream, recordStream } from './browserRecorder';
+import type { CameraProps } from './types';
+
+export function Camera({ ref, facing, onReady, onError }: CameraProps): ReactElement {
+  const video = useRef<HTMLVideoElement>(null);
+  const fail = useEffectEvent(onError);
+  useEffect(() => {
+    let wanted = true;
+    const opening = navigator.mediaDevices.getUserMedia({
+      audio: true,
+      video: { facingMode: facing === 'front' ? 'user' : 'environment' },
+    });
+    opening.then(
+      (stream) => wanted && (video.current!.srcObject = stream),
+      (error: unknown) => wanted && fail(error),
+    );
+    return () => {
+      wanted = false;
+      opening.then(closeStream, () => undefined);
+    };
+  }, [facing]);
+  useImperativeHandle(ref, () => ({
+    record: (_maxSeconds, onSoFar) =>
+      recordStream(video.current!.srcObject as MediaStream, onSoFar),
+  }));
+  return (
+    <video
+      ref={video}
+      aria-hidden
+      autoPlay
+      muted
+      playsInline
+      style={{
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        objectFit: 'cover',
+        transform: facing === 'front' ? 'scaleX(-1)' : undefined,
+      }}
+      onPlaying={onReady}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function releaseTake(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
