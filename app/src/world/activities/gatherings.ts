@@ -53,7 +53,10 @@ export function groupPhoto(troupe: Troupe): number {
   const setUpAt = troupe.time;
   const spacing = people.length > 4 ? 12 : 15;
   troupe.send(people, crowd(people.length, spacing, SITTERS_X));
-  troupe.send(pets, row(pets.length, 26, LANES.middle + 2, SITTERS_X + (people.length > 1 ? 0 : 12)));
+  troupe.send(
+    pets,
+    row(pets.length, 26, LANES.middle + 2, SITTERS_X + (people.length > 1 ? 0 : 12)),
+  );
   for (const performer of troupe.everyone) performer.face('right');
   const start = troupe.ready();
   const shotAt = start + COUNTDOWN.length * COUNT_MS;
@@ -70,6 +73,12 @@ export function groupPhoto(troupe: Troupe): number {
   const frame = snapshotFrame(Math.max(56, people.length * spacing + 22));
   troupe.set(TRIPOD, [setUpAt, end + 300], [48, LANES.front]);
   troupe.move(frame, [shotAt, end], [{ at: shotAt, x: middle + SITTERS_X, y: 119 }]);
-  troupe.move(FLASH, [shotAt - 150, shotAt + 250], [{ at: 0, x: middle, y: 120 }], DEPTH.air + 1, 150);
+  troupe.move(
+    FLASH,
+    [shotAt - 150, shotAt + 250],
+    [{ at: 0, x: middle, y: 120 }],
+    DEPTH.air + 1,
+    150,
+  );
   return shotAt + 900;
 }

@@ -14,8 +14,7 @@ export type Facing = 'left' | 'right';
 export type Pose = PersonPose | PetPose;
 
 export type Role = { id: string; name: string | null } & (
-  | { species: 'human'; look: Look; hat: Hat }
-  | { species: 'dog' | 'cat'; look: PetLook }
+  { species: 'human'; look: Look; hat: Hat } | { species: 'dog' | 'cat'; look: PetLook }
 );
 
 /** One pose, held or moved evenly. `x` is the figure's middle and `y` the row that it stands on. */

@@ -50,7 +50,10 @@ function travel(performer: Performer, ms: number, [x, y]: [number, number]): voi
   const gained = Math.trunc(Math.min(ms, ahead / gain) * gain + Math.sign(gain) / 100);
   performer.face('right');
   performer.play(ahead > 0 ? 'run' : performer.restingPose, gained / gain, performer.x + gained);
-  performer.play('walk', end - performer.time, performer.x, y).go(x, y).face('right');
+  performer
+    .play('walk', end - performer.time, performer.x, y)
+    .go(x, y)
+    .face('right');
 }
 
 function leave(performer: Performer, groundMs: number): void {

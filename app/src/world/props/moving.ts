@@ -23,7 +23,9 @@ const HOUSE = rowsOf(`
   ..yccyyykkyy..
   ..yyyyyykkyy..
   ..yyyyyykkyy..`);
-const ARROW = rowsOf('......o... ......oo.. ooooooooo. oooooooooo ooooooooo. ......oo.. ......o...');
+const ARROW = rowsOf(
+  '......o... ......oo.. ooooooooo. oooooooooo ooooooooo. ......oo.. ......o...',
+);
 
 /** Tall enough to hide everyone who has climbed in. */
 export const VAN: PropArt = {

@@ -1,0 +1,31 @@
+import { wordsOf } from '@core/memories';
+import type { Memory } from '@core/records';
+import { excerpt } from '@core/text';
+import { t } from '@/strings';
+import { formatShortDay } from '@/ui/dates';
+import type { Signpost } from '@/world/chapter/plan';
+
+const FIRST_WORDS = 70;
+
+/** "Mar 4", or "Mar 4 – Mar 9 · 6 memories". */
+export function signpostHeading({ memories }: Signpost): string {
+  const [from, to] = [memories[0]!, memories.at(-1)!].map(({ date }) => formatShortDay(date));
+  const days = from === to ? from! : t('life.days', { from, to });
+  if (memories.length === 1) return days;
+  return t('life.group', { days, memories: t('common.memories', { count: memories.length }) });
+}
+
+function contentsOf({ mediaRefs }: Memory): string {
+  const [first] = mediaRefs;
+  if (!first) return t('common.song');
+  if (first.type !== 'photo') return t(first.type === 'audio' ? 'common.voice' : 'common.video');
+  return t('common.photos', { count: mediaRefs.filter(({ type }) => type === 'photo').length });
+}
+
+export function signpostWords({ memories }: Signpost): string {
+  const memory = memories[0]!;
+  return excerpt(memory.title || wordsOf(memory), FIRST_WORDS) || contentsOf(memory);
+}
+
+export const signpostLabel = (signpost: Signpost): string =>
+  t('life.signpost', { heading: signpostHeading(signpost), words: signpostWords(signpost) });

@@ -1,0 +1,83 @@
+import { useMemo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { PixelText } from '@/ui/PixelText';
+import { useAppTheme } from '@/ui/theme';
+import type { Signpost, Walk } from '@/world/chapter/plan';
+import { readingsOf } from '@/world/chapter/readings';
+import { STAGE } from '@/world/places/place';
+import { useScene } from '@/world/render/Scene';
+import { signpostHeading, signpostWords } from '../signpostWords';
+import { SIGNPOST_TOP } from './Signposts';
+import { useMoment } from './useMoment';
+
+const WIDTH = 216;
+const EDGE = 8;
+/** Art pixels between the signpost and the bubble, which clears the tallest hat. */
+const RISE = 9;
+const TAIL = [14, 8];
+
+interface Props {
+  walk: Walk;
+  onOpen: (signpost: Signpost) => void;
+}
+
+/** The date and first words of the signpost that the avatar is at. */
+export function Caption({ walk, onOpen }: Props): ReactElement | null {
+  const { colors } = useAppTheme();
+  const { clock, width, scale } = useScene();
+  const readings = useMemo(() => readingsOf(walk), [walk]);
+  const moments = useMemo(() => readings.flatMap(({ from, to }) => [from, to]), [readings]);
+  const time = useMoment(clock, moments);
+  const signpost = readings.find(({ from, to }) => from <= time && time < to)?.signpost;
+  if (!signpost) return null;
+
+  const postX = walk.signpostX * scale;
+  const left = Math.min(postX - WIDTH / 2, width * scale - WIDTH - EDGE);
+  const paper = { backgroundColor: colors.onScene, borderColor: colors.sceneInk };
+  return (
+    <View style={[styles.caption, { left, bottom: (STAGE.height - SIGNPOST_TOP + RISE) * scale }]}>
+      <Pressable
+        role="button"
+        tabIndex={-1}
+        testID="signpost-caption"
+        style={({ pressed }) => [styles.bubble, paper, pressed && styles.pressed]}
+        onPress={() => onOpen(signpost)}>
+        <PixelText size={18} numberOfLines={1} style={{ color: colors.sceneInk }}>
+          {signpostHeading(signpost)}
+        </PixelText>
+        <Text
+          variant="bodyMedium"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={{ color: colors.sceneInk }}>
+          {signpostWords(signpost)}
+        </Text>
+      </Pressable>
+      {TAIL.map((across, step) => (
+        <View
+          key={across}
+          style={[
+            styles.tail,
+            paper,
+            { width: across, left: postX - left - across / 2, bottom: -4 * (step + 1) },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { position: 'absolute', width: WIDTH, alignItems: 'center', pointerEvents: 'box-none' },
+  bubble: {
+    minWidth: 110,
+    minHeight: 44,
+    paddingHorizontal: 9,
+    paddingVertical: 4,
+    borderWidth: 2,
+    borderRadius: 6,
+  },
+  tail: { position: 'absolute', height: 6, borderWidth: 2, borderTopWidth: 0 },
+  pressed: { opacity: 0.8 },
+});

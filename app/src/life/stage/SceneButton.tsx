@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { useAppTheme } from '@/ui/theme';
+
+interface Props {
+  icon: string;
+  label: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** An icon button that lies over the scene, and hides less of it than its target covers. */
+export function SceneButton({ icon, label, disabled, onPress }: Props): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, (pressed || disabled) && styles.faded]}
+      onPress={onPress}>
+      <View style={[styles.face, { backgroundColor: colors.sceneShade }]}>
+        <Icon source={icon} size={22} color={colors.onScene} />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { width: 44, height: 44, padding: 4 },
+  face: { flex: 1, borderRadius: 18, alignItems: 'center', justifyContent: 'center' },
+  faded: { opacity: 0.45 },
+});
