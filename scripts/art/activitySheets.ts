@@ -18,7 +18,7 @@ import { drawSky } from '@/world/sky/planSky';
 import { contactSheet, writePng } from './sheet';
 
 const FRAMES = 6;
-const CROPPED_SKY = 36;
+const CROPPED_SKY = 30;
 
 interface Cutout {
   picture: Pixels;
@@ -48,7 +48,7 @@ function cueAt({ art, from, keys, depth }: Cue, time: number): Cutout[] {
 }
 
 function sampleCompany(people: number, pets: number): Role[] {
-  const random = seededRandom(11);
+  const random = seededRandom(5);
   const friends = Array.from({ length: people }, (_, index): Role => {
     return { id: `${index}`, name: null, species: 'human', look: randomLook(random), hat: 'none' };
   });

@@ -1,4 +1,4 @@
-import { lastToFinish, type Performer } from '../chapter/Performer';
+import { lastToFinish, WINGS, type Performer } from '../chapter/Performer';
 import type { Cue, Span } from '../chapter/plan';
 import type { PropArt } from '../props/propArt';
 import type { Key } from '../render/timeline';
@@ -45,6 +45,12 @@ export class Troupe {
         const [x, y] = taken[index]!;
         return performer.go(this.middle + x, y).faceTowards(this.middle);
       });
+  }
+
+  /** Clears the stage of all but `count` people, who are returned with the avatar first. */
+  keep(count: number): Performer[] {
+    for (const person of this.people.slice(count)) person.go(WINGS, person.y, 'run');
+    return this.people.slice(0, count);
   }
 
   /** Waits for the last to be ready, and returns that moment. */

@@ -12,7 +12,7 @@ import {
 import { crowd, DEPTH, LANES, row, SIDELINES, type Troupe } from './Troupe';
 
 const BAR_MS = 1600;
-const BALL = { down: 62, dropMs: 900 };
+const BALL = { down: 72, dropMs: 900 };
 
 export function danceParty(troupe: Troupe): number {
   const { people, pets, middle } = troupe;
@@ -47,12 +47,12 @@ export function danceParty(troupe: Troupe): number {
 }
 
 const SEAT_Y = 107;
-const WAVE = { passes: 3, stepMs: 220, upMs: 660, restMs: 350 };
+const WAVE = { passes: 3, stepMs: 280, upMs: 560, restMs: 400 };
 
 export function theWave(troupe: Troupe): number {
   const { people, pets } = troupe;
   const setUpAt = troupe.time;
-  const spacing = people.length > 4 ? 20 : 24;
+  const spacing = people.length > 4 ? 19 : 24;
   const fans = troupe.send(people, row(people.length, spacing, SEAT_Y));
   troupe.send(pets, SIDELINES);
   const start = troupe.time + 700;
@@ -79,7 +79,7 @@ export function theWave(troupe: Troupe): number {
   return start + passMs + WAVE.upMs / 2 + Math.floor(fans.length / 2) * WAVE.stepMs;
 }
 
-const CONGA_SPACING = 16;
+const CONGA_SPACING = 17;
 const CONGA_PARADE = 48;
 
 export function congaLine(troupe: Troupe): number {

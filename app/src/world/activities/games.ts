@@ -1,19 +1,20 @@
 import type { Performer } from '../chapter/Performer';
 import type { Key } from '../render/timeline';
 import { BURST, CHASER_MARK } from '../props/effects';
-import { crowd, LANES, SIDELINES, type Mark, type Troupe } from './Troupe';
+import { LANES, row, SIDELINES, type Mark, type Troupe } from './Troupe';
 
 /** Two figures this far apart meet palm to palm. */
 const REACH = 30;
 const FIVE = { ms: 1000, slapMs: 500, height: 25 };
-const FEWEST_FIVES = 3;
+const FIVES = 3;
 
 function queueMark(place: number): Mark {
-  return place === 0 ? [REACH / 2, LANES.middle] : [24 + place * 10, LANES.back - (place % 2) * 3];
+  return place === 0 ? [REACH / 2, LANES.middle] : [22 + place * 16, LANES.back - 3];
 }
 
 export function highFives(troupe: Troupe): number {
-  const { avatar, people, pets, middle } = troupe;
+  const { avatar, pets, middle } = troupe;
+  const people = troupe.keep(FIVES + 1);
   avatar.go(middle - REACH / 2, LANES.middle).face('right');
   const others = people.slice(1);
   const queue = troupe.send(
@@ -27,7 +28,7 @@ export function highFives(troupe: Troupe): number {
   queue.forEach((friend, place) => {
     friend.until(avatar.time - 600).go(middle + REACH / 2, LANES.middle, 'run');
     const isLast = place === queue.length - 1;
-    const times = isLast ? Math.max(1, FEWEST_FIVES - place) : 1;
+    const times = isLast ? FIVES - place : 1;
     for (let time = 0; time < times; time++) {
       const from = Math.max(avatar.time, friend.time);
       for (const one of [avatar, friend.face('left')]) one.until(from).play('highFive', FIVE.ms);
@@ -35,18 +36,18 @@ export function highFives(troupe: Troupe): number {
     }
     if (isLast) return;
     avatar.play('cheer', 600);
-    const behindX = middle - 34 - (queue.length - 2 - place) * 9;
-    friend.go(behindX, LANES.back - (place % 2) * 3, 'run').face('right');
+    const behindX = middle - 38 - (queue.length - 2 - place) * 16;
+    friend.go(behindX, LANES.back - 3, 'run').face('right');
   });
   for (const at of slaps) {
-    troupe.flash(BURST, [at, at + 400], middle, LANES.middle - FIVE.height + 6);
+    troupe.flash(BURST, [at, at + 400], middle, LANES.middle - FIVE.height + 9);
   }
   const end = troupe.time + 1200;
   for (const person of people) person.until(end, 'cheer');
   return slaps[0]! + 150;
 }
 
-const TAG = { rounds: 3, touch: 17, markHeight: 36, edge: 50 };
+const TAG = { players: 4, rounds: 3, touch: 17, markHeight: 36, edge: 50 };
 
 /** The keys that keep a prop over a performer's head from a moment on. */
 function overhead({ clips }: Performer, from: number): Key[] {
@@ -59,14 +60,15 @@ function overhead({ clips }: Performer, from: number): Key[] {
 }
 
 export function tag(troupe: Troupe): number {
-  const { people, pets, middle } = troupe;
+  const { pets, middle } = troupe;
+  const people = troupe.keep(TAG.players);
   let [chaser, runner] = people as [Performer, Performer];
   const others = people.slice(2);
   chaser.go(middle - TAG.edge, LANES.middle + 2).face('right');
-  runner.go(middle - 14, LANES.middle + 2).face('left');
+  runner.go(middle - 20, LANES.middle + 2).face('left');
   troupe.send(
     others,
-    crowd(others.length, 15, 4).map(([x, y]) => [x, y - 6]),
+    row(others.length, 44, LANES.back - 5, others.length > 1 ? -8 : 18),
   );
   troupe.send(pets, SIDELINES);
   const start = troupe.ready();
@@ -76,7 +78,7 @@ export function tag(troupe: Troupe): number {
     const from = chaser.time;
     const cornerX = middle + direction * TAG.edge;
     runner.go(cornerX, runner.y, 'run').faceTowards(middle);
-    chaser.until(from + (round === 0 ? 200 : 900), round === 0 ? 'idle' : 'cheer');
+    chaser.until(from + (round === 0 ? 100 : 900), round === 0 ? 'idle' : 'cheer');
     chaser.go(cornerX - direction * TAG.touch, chaser.y, 'run');
     const caughtAt = chaser.time;
     chaser.play('conga', 250);
@@ -92,5 +94,5 @@ export function tag(troupe: Troupe): number {
   }
   const end = troupe.time + 900;
   for (const person of people) person.until(end, 'cheer');
-  return start + 1000;
+  return start + 700;
 }

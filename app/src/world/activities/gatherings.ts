@@ -46,12 +46,12 @@ export function picnic(troupe: Troupe): number {
 
 const COUNT_MS = 700;
 const PRINT_MS = 2800;
-const SITTERS_X = -14;
+const SITTERS_X = -12;
 
 export function groupPhoto(troupe: Troupe): number {
   const { people, pets, middle } = troupe;
   const setUpAt = troupe.time;
-  const spacing = people.length > 4 ? 12 : 15;
+  const spacing = people.length > 4 ? 13 : 18;
   troupe.send(people, crowd(people.length, spacing, SITTERS_X));
   troupe.send(
     pets,
@@ -64,14 +64,14 @@ export function groupPhoto(troupe: Troupe): number {
 
   COUNTDOWN.forEach((digit, index) => {
     const from = start + index * COUNT_MS;
-    troupe.flash(digit, [from, from + COUNT_MS - 100], middle + 48, 80);
+    troupe.flash(digit, [from, from + COUNT_MS - 100], middle + 50, 80);
   });
   people.forEach((person, index) => {
     person.until(shotAt - COUNT_MS).until(end, index % 3 === 1 ? 'cheer' : 'smile');
   });
 
-  const frame = snapshotFrame(Math.max(56, people.length * spacing + 22));
-  troupe.set(TRIPOD, [setUpAt, end + 300], [48, LANES.front]);
+  const frame = snapshotFrame(Math.max(56, people.length * spacing + 20));
+  troupe.set(TRIPOD, [setUpAt, end + 300], [50, LANES.front]);
   troupe.move(frame, [shotAt, end], [{ at: shotAt, x: middle + SITTERS_X, y: 119 }]);
   troupe.move(
     FLASH,

@@ -6,9 +6,9 @@ const VAN_Y = LANES.front + 3;
 const DRIVE_MS = 1400;
 const TOSS_MS = 500;
 const STACK: Mark[] = [
-  [-24, 107],
-  [-18, 117],
-  [-30, 117],
+  [-18, 108],
+  [-18, 118],
+  [-30, 118],
 ];
 
 /** A van pulls up, the boxes go in, everyone climbs aboard, and it drives away. */

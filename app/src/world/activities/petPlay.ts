@@ -1,28 +1,19 @@
-import type { Performer } from '../chapter/Performer';
 import { HEARTS, SNORES } from '../props/effects';
 import { BALL, BUTTERFLIES, CAMPFIRE, FIRELIGHT, FLOWERS, TENT } from '../props/outdoors';
 import type { Key } from '../render/timeline';
-import { arc, crowd, DEPTH, LANES, type Mark, type Troupe } from './Troupe';
+import { arc, DEPTH, LANES, type Mark, type Troupe } from './Troupe';
 
 const THROW = { ms: 700, letGoMs: 350, flightMs: 1100, bounceMs: 400 };
 const THROWS = [50, 42];
 const MOUTH = { x: 12, y: -8 };
 
-/** Onlookers stand well back, behind the play. */
-function lookOn(troupe: Troupe, people: Performer[], centre: number): void {
-  troupe.send(
-    people,
-    crowd(people.length, 14, centre).map(([x, y]) => [x, y - 6]),
-  );
-}
-
 export function fetchBall(troupe: Troupe): number {
-  const { avatar, people, pets, middle } = troupe;
+  const { avatar, pets, middle } = troupe;
   const fetcher = pets.find(({ role }) => role.species === 'dog') ?? pets[0]!;
-  const homeX = middle - 22;
+  const homeX = middle - 18;
   avatar.go(middle - 48, LANES.middle + 2).face('right');
   fetcher.go(homeX, LANES.front).face('left');
-  lookOn(troupe, people.slice(1), 8);
+  troupe.send(troupe.keep(2).slice(1), [[-32, LANES.back - 5]]);
   troupe.send(
     pets.filter((pet) => pet !== fetcher),
     [[52, LANES.back - 2]],
@@ -48,7 +39,7 @@ export function fetchBall(troupe: Troupe): number {
     const flight: Key[] = [
       { at: from, x: avatar.x - 12, y: avatar.y - 20 },
       { at: letGoAt, x: avatar.x - 12, y: avatar.y - 20 },
-      ...arc([letGoAt, landAt], [avatar.x + 11, avatar.y - 17], bounce, 36),
+      ...arc([letGoAt, landAt], [avatar.x + 11, avatar.y - 17], bounce, 44),
       ...arc([landAt, restAt], bounce, [ballX, groundY], 8),
       { at: pickedAt, x: ballX, y: groundY },
       { at: pickedAt, x: ballX - 2 * MOUTH.x, y: groundY + MOUTH.y },
@@ -57,17 +48,19 @@ export function fetchBall(troupe: Troupe): number {
     troupe.move(BALL, [from, backAt + 400], flight);
     troupe.flash(HEARTS, [backAt, backAt + 800], homeX - 4, groundY - 20);
   }
-  return start + THROW.letGoMs + 750;
+  return start + THROW.letGoMs + 650;
 }
 
-const CHASE = [26, 44, 6, -8, 30];
+const CHASE = [24, 46, 14, 2, 36];
 const POUNCE = { crouchMs: 400, leapMs: 400, height: 12, distance: 10 };
 
 export function butterflies(troupe: Troupe): number {
-  const { people, pets, middle } = troupe;
+  const { pets, middle } = troupe;
   const setUpAt = troupe.time;
-  lookOn(troupe, people, -52 + (people.length - 1) * 7);
-  for (const person of people) person.face('right');
+  troupe.send(troupe.keep(2), [
+    [-50, LANES.back],
+    [-33, LANES.back - 4],
+  ]);
   troupe.send(pets, [
     [-8, LANES.front + 1],
     [-30, LANES.middle + 1],
@@ -79,7 +72,7 @@ export function butterflies(troupe: Troupe): number {
     const flight: Key[] = [{ at: setUpAt, x: pet.x + 30, y: pet.y - 34 }];
     pet.face('right').until(start + 400 + index * 500);
     for (const spot of CHASE) {
-      const x = middle + spot - index * 24;
+      const x = middle + spot - index * 22;
       const direction = Math.sign(x - pet.x);
       pet.go(x - direction * POUNCE.distance, pet.y, 'run').faceTowards(x);
       const crouchAt = pet.time;

@@ -9,6 +9,8 @@ export const paceOf = (gait: Gait): number =>
 
 /** Poses that may begin on any frame, so that a crowd need not move in step. */
 const UNTIMED: readonly Pose[] = ['walk', 'run', 'idle', 'sit', 'sleep', 'wave', 'cheer'];
+/** Just out of sight, on the left. */
+export const WINGS = -18;
 const FARTHEST_STROLL = 14;
 
 /** Writes one figure's part, a move at a time. */

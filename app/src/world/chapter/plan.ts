@@ -76,6 +76,8 @@ export interface Halt {
   company: Role[];
   signpost?: Signpost;
   activity?: ActivityName | 'movingDay';
+  /** The ground covered on the way there, where the planner is not to choose. */
+  leg?: number;
   /** How long the party stands there. */
   stayMs: number;
 }

@@ -2,7 +2,7 @@
 import { dayNumber } from '@core/days';
 import { perform } from '../activities/catalogue';
 import { LANES, Troupe } from '../activities/Troupe';
-import { lastToFinish, paceOf, Performer } from './Performer';
+import { lastToFinish, paceOf, Performer, WINGS } from './Performer';
 import type { Cue, Halt, Role, Stop, Walk } from './plan';
 
 export interface Route {
@@ -18,7 +18,6 @@ export interface Route {
 
 const WALK = paceOf('walk');
 const RUN = paceOf('run');
-const WINGS = -18;
 const WALK_IN = 40;
 const WALK_ON_MS = 2500;
 const TO_SIGNPOST = 21;
@@ -75,6 +74,7 @@ function legsOf({ halts, width }: Route, signpostX: number): number[] {
   const first = halts.findIndex(({ signpost }) => signpost);
   const last = halts.findLastIndex(({ signpost }) => signpost);
   return halts.map((halt, index) => {
+    if (halt.leg !== undefined) return halt.leg;
     const before = halts[index - 1];
     // The first signpost is in view from the start, and so is the last one at the end.
     if (!before || index <= first || (halt.activity && index > last)) return 0;

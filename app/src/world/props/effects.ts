@@ -62,10 +62,12 @@ export const BURST: PropArt = {
           11 + Math.round(Math.cos(angle) * radius),
           11 + Math.round(Math.sin(angle) * radius),
         ];
-        frame.line(...at(3 + step * 2), ...at(Math.min(10, 6 + step * 2)), glow(0xffe14d));
+        for (let radius = 3 + step * 2; radius <= Math.min(10, 8 + step); radius++) {
+          frame.rect(...at(radius), 2, 2, glow(ray % 2 ? 0xffe14d : 0xffffff));
+        }
       }
-      if (step === 0) frame.oval(11, 11, 2, 2, WHITE);
-    }).map(outlined),
+      frame.oval(11, 11, Math.max(0, 3 - step), Math.max(0, 3 - step), WHITE);
+    }),
 };
 
 const POINTER = `

@@ -6,10 +6,10 @@ import { FESTIVE, INK, stillProp, type PropArt } from './propArt';
 
 export const BALL = stillProp('ball', () =>
   outlined(
-    sprite('....... ..rrr.. .rwrrr. .rrrrr. .rrrrd. ..rdd.. .......', {
-      r: glow(0xf0384a),
+    sprite('........ ..rrrr.. .rwrrrr. .rrwrrr. .rrwrrd. .rwrrdd. ..rddd.. ........', {
+      r: glow(0xd8f03c),
       w: glow(0xffffff),
-      d: glow(0xb02040),
+      d: glow(0x8fb02a),
     }),
   ),
 );

@@ -1,0 +1,105 @@
+// Play my life: the years in order, each cut down to a few slides.
+import { castIn } from '@core/chapters';
+import { monthNumberOf, yearOf } from '@core/days';
+import { placeIn } from '@core/homes';
+import type { PlaceId } from '@core/looks';
+import { isSealed, wordsOf } from '@core/memories';
+import type { Homes, Memory } from '@core/records';
+import { chooseActivity } from '../activities/catalogue';
+import { Turns } from './company';
+import type { Year } from './itinerary';
+import type { Halt } from './plan';
+import { signpostFor } from './signposts';
+
+/** One year, or a run of empty years in one place. */
+export interface Episode {
+  firstYear: number;
+  year: number;
+  place: PlaceId;
+  /** Where the next episode is, if that is somewhere else. */
+  movesTo?: PlaceId;
+}
+
+export interface Slide extends Halt {
+  card: 'title' | 'memory' | 'activity' | 'summary' | 'moving' | 'today';
+}
+
+const HIGHLIGHTS = 3;
+const STAY_MS = { title: 1200, summary: 5500, leastMemory: 1500, mostMemory: 6000, perLetter: 25 };
+const LEG = 32;
+/** About as much as a card shows. */
+export const CARD_LETTERS = 220;
+
+export function episodesOf(
+  years: readonly number[],
+  writtenYears: ReadonlySet<number>,
+  homes: Omit<Homes, 'id'>,
+  thisYear: number,
+): Episode[] {
+  const episodes: Episode[] = [];
+  for (const year of years.filter((candidate) => candidate <= thisYear)) {
+    const place = placeIn(homes, year);
+    const last = episodes.at(-1);
+    const isEmpty = year < thisYear && !writtenYears.has(year);
+    if (last?.place === place && last.year === year - 1 && isEmpty && !writtenYears.has(last.year)) {
+      last.year = year;
+      continue;
+    }
+    if (last && last.place !== place) last.movesTo = place;
+    episodes.push({ firstYear: year, year, place });
+  }
+  return episodes;
+}
+
+/** Favours a picture, a title, and words that fill a card without being cut. */
+function appealOf(memory: Memory): number {
+  const { length } = wordsOf(memory);
+  const hasPhoto = memory.mediaRefs.some(({ type }) => type === 'photo');
+  const fit = length > CARD_LETTERS ? 0.5 : Math.min(1, length / 100);
+  return (hasPhoto ? 2 : 0) + (memory.title ? 0.4 : 0) + fit;
+}
+
+/** The best of the year's beginning, middle and end. */
+function highlightsOf(memories: readonly Memory[]): Memory[] {
+  const count = Math.min(HIGHLIGHTS, memories.length);
+  const edge = (part: number): number => Math.floor((part * memories.length) / count);
+  return Array.from({ length: count }, (_, part) =>
+    memories
+      .slice(edge(part), edge(part + 1))
+      .reduce((best, memory) => (appealOf(memory) > appealOf(best) ? memory : best)),
+  );
+}
+
+export function slidesOf({ year, today, people, memories }: Year, moves: boolean): Slide[] {
+  const isThisYear = year === yearOf(today);
+  const lastMonth = isThisYear ? monthNumberOf(today) : 12;
+  const highlights = highlightsOf(memories.filter((memory) => !isSealed(memory) && memory.date <= today));
+  const turns = new Turns();
+  const slides: Slide[] = [];
+  const add = (card: Slide['card'], month: number, rest: Partial<Halt>, from = month): void => {
+    const company = turns.next(castIn(people, year, from, month), slides.length % 2 === 0);
+    slides.push({ card, month, company, stayMs: 0, ...rest });
+  };
+
+  // The title brings on everyone who was there before the first memory.
+  add('title', highlights[0] ? monthNumberOf(highlights[0].date) : lastMonth, { stayMs: STAY_MS.title }, 1);
+  for (const memory of highlights) {
+    const readingMs = STAY_MS.leastMemory + wordsOf(memory).length * STAY_MS.perLetter;
+    add('memory', monthNumberOf(memory.date), {
+      signpost: signpostFor([memory]),
+      stayMs: Math.min(STAY_MS.mostMemory, readingMs),
+      leg: slides.length === 1 ? LEG + 16 : LEG + 8,
+    });
+  }
+  if (highlights.length > 0) {
+    // The activity and the summary look back on the year, with all who shared it.
+    const company = turns.next(castIn(people, year, 1, lastMonth), true);
+    const activity = chooseActivity(company, year, []);
+    const closing = { month: lastMonth, company, leg: LEG };
+    slides.push({ ...closing, card: 'activity', activity, stayMs: 0, leg: 2 * LEG });
+    slides.push({ ...closing, card: 'summary', stayMs: STAY_MS.summary });
+  }
+  if (moves) add('moving', 12, { activity: 'movingDay', leg: LEG / 2 });
+  if (isThisYear) add('today', lastMonth, { leg: LEG });
+  return slides;
+}
