@@ -15,7 +15,7 @@ export function signpostHeading({ memories }: Signpost): string {
   return t('life.group', { days, memories: t('common.memories', { count: memories.length }) });
 }
 
-function contentsOf({ mediaRefs }: Memory): string {
+export function contentsOf({ mediaRefs }: Memory): string {
   const [first] = mediaRefs;
   if (!first) return t('common.song');
   if (first.type !== 'photo') return t(first.type === 'audio' ? 'common.voice' : 'common.video');

@@ -67,7 +67,12 @@ export function EpisodeView(props: Props): ReactElement {
         )}
       </Stage>
       <View style={[styles.overlay, { top: top + 8, bottom: WALK_HEIGHT * size.scale }]}>
-        <Scene width={size.width - 8} height={2} scale={size.scale} clock={clock} style={styles.progress}>
+        <Scene
+          width={size.width - 8}
+          height={2}
+          scale={size.scale}
+          clock={clock}
+          style={styles.progress}>
           <Progress {...position} endAt={walk.endAt} label={yearsOf(episode)} />
         </Scene>
         <View style={styles.controls}>
@@ -81,7 +86,12 @@ export function EpisodeView(props: Props): ReactElement {
             label={t(paused ? 'play.resume' : 'play.pause')}
             onPress={() => onPause(!paused)}
           />
-          <SceneButton icon="skip-next" label={t('play.next')} disabled={isOver} onPress={() => skip(1)} />
+          <SceneButton
+            icon="skip-next"
+            label={t('play.next')}
+            disabled={isOver}
+            onPress={() => skip(1)}
+          />
         </View>
         <View aria-live="polite" style={styles.cards}>
           {memories && (
@@ -105,7 +115,12 @@ export function EpisodeView(props: Props): ReactElement {
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', left: 0, right: 0 },
   progress: { alignSelf: 'center' },
-  controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8, paddingVertical: 4 },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+  },
   year: { flex: 1, alignItems: 'flex-start', paddingLeft: 4 },
   cards: { flex: 1 },
 });

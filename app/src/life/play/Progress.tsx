@@ -25,7 +25,8 @@ export function Progress({ index, count, endAt, label }: Props): ReactElement {
     { at: 0, x: edge(index) - width },
     { at: endAt, x: edge(index + 1) - width },
   ];
-  const notches = count > MOST_NOTCHES ? [] : Array.from({ length: count - 1 }, (_, at) => edge(at + 1));
+  const notches =
+    count > MOST_NOTCHES ? [] : Array.from({ length: count - 1 }, (_, at) => edge(at + 1));
   return (
     <View
       accessible
@@ -37,10 +38,15 @@ export function Progress({ index, count, endAt, label }: Props): ReactElement {
       aria-valuetext={label}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.sceneShade }]}>
       <Track keys={keys}>
-        <View style={{ width: width * scale, height: height * scale, backgroundColor: colors.onScene }} />
+        <View
+          style={{ width: width * scale, height: height * scale, backgroundColor: colors.onScene }}
+        />
       </Track>
       {notches.map((x) => (
-        <View key={x} style={[styles.notch, { left: x * scale, backgroundColor: colors.outline }]} />
+        <View
+          key={x}
+          style={[styles.notch, { left: x * scale, backgroundColor: colors.outline }]}
+        />
       ))}
     </View>
   );

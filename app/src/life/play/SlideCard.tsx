@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
 import { useJournal } from '@/journal/store';
@@ -15,7 +15,7 @@ import { SceneTitle } from '../stage/SceneTitle';
 import type { ChapterSummary } from '../summary/useChapterSummary';
 import { MemorySlide } from './MemorySlide';
 
-const RISE: CSSStyle = {
+const RISE: CSSStyle<ViewStyle> = {
   animationName: { from: { opacity: 0, transform: [{ translateY: 16 }] } },
   animationDuration: 450,
   animationTimingFunction: 'ease-out',
@@ -83,21 +83,34 @@ function Content({ slide, episode, summary, onReplay }: Props): ReactNode {
   const { firstYear, year, place, movesTo = place } = episode;
   switch (slide.card) {
     case 'title':
-      return <Plate title={yearsOf(episode)} size={firstYear === year ? 96 : 52} lines={[summary?.facts]} />;
+      return (
+        <Plate
+          title={yearsOf(episode)}
+          size={firstYear === year ? 96 : 52}
+          lines={[summary?.facts]}
+        />
+      );
     case 'memory':
       return <MemorySlide memory={slide.signpost!.memories[0]!} />;
     case 'activity':
       return (
-        slide.activity !== 'movingDay' && <SceneTitle size={36}>{t(`life.activity.${slide.activity!}`)}</SceneTitle>
+        slide.activity !== 'movingDay' && (
+          <SceneTitle size={36}>{t(`life.activity.${slide.activity!}`)}</SceneTitle>
+        )
       );
     case 'summary':
-      return <Plate title={t('play.summary', { year })} lines={[summary?.text, summary?.byAi && t('life.byAi')]} />;
+      return (
+        <Plate
+          title={t('play.summary', { year })}
+          lines={[summary?.text, summary?.byAi && t('life.byAi')]}
+        />
+      );
     case 'moving':
       return (
         <Plate
           title={t('play.movingDay')}
           size={48}
-          lines={[t('play.move', { from: t(`places.names.${place}`), to: t(`places.names.${movesTo}`) })]}
+          lines={[t('play.move', { at: t(`summary.at.${movesTo}`) })]}
         />
       );
     case 'today':
@@ -110,7 +123,9 @@ export function SlideCard(props: Props): ReactElement {
   const reducedMotion = useReducedMotion();
   return (
     <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.sky}>
-      <Animated.View testID={`slide-${props.slide.card}`} style={[styles.card, !reducedMotion && RISE]}>
+      <Animated.View
+        testID={`slide-${props.slide.card}`}
+        style={[styles.card, !reducedMotion && RISE]}>
         <Content {...props} />
       </Animated.View>
       <View style={styles.below} />

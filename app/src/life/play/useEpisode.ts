@@ -39,7 +39,14 @@ interface Playback {
   skip: (direction: 1 | -1) => void;
 }
 
-export function useEpisode({ episode, showing, avatar, width, playing, onLeave }: Setting): Playback {
+export function useEpisode({
+  episode,
+  showing,
+  avatar,
+  width,
+  playing,
+  onLeave,
+}: Setting): Playback {
   const { year, place, movesTo } = episode;
   const isSlideShow = useReducedMotion();
   const foreground = useClock((state) => state.foreground);

@@ -66,10 +66,7 @@ export function tag(troupe: Troupe): number {
   const others = people.slice(2);
   chaser.go(middle - TAG.edge, LANES.middle + 2).face('right');
   runner.go(middle - 20, LANES.middle + 2).face('left');
-  troupe.send(
-    others,
-    row(others.length, 44, LANES.back - 5, others.length > 1 ? -8 : 18),
-  );
+  troupe.send(others, row(others.length, 44, LANES.back - 5, others.length > 1 ? -8 : 18));
   troupe.send(pets, SIDELINES);
   const start = troupe.ready();
 

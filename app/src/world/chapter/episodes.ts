@@ -41,7 +41,12 @@ export function episodesOf(
     const place = placeIn(homes, year);
     const last = episodes.at(-1);
     const isEmpty = year < thisYear && !writtenYears.has(year);
-    if (last?.place === place && last.year === year - 1 && isEmpty && !writtenYears.has(last.year)) {
+    if (
+      last?.place === place &&
+      last.year === year - 1 &&
+      isEmpty &&
+      !writtenYears.has(last.year)
+    ) {
       last.year = year;
       continue;
     }
@@ -73,7 +78,9 @@ function highlightsOf(memories: readonly Memory[]): Memory[] {
 export function slidesOf({ year, today, people, memories }: Year, moves: boolean): Slide[] {
   const isThisYear = year === yearOf(today);
   const lastMonth = isThisYear ? monthNumberOf(today) : 12;
-  const highlights = highlightsOf(memories.filter((memory) => !isSealed(memory) && memory.date <= today));
+  const highlights = highlightsOf(
+    memories.filter((memory) => !isSealed(memory) && memory.date <= today),
+  );
   const turns = new Turns();
   const slides: Slide[] = [];
   const add = (card: Slide['card'], month: number, rest: Partial<Halt>, from = month): void => {
@@ -82,7 +89,12 @@ export function slidesOf({ year, today, people, memories }: Year, moves: boolean
   };
 
   // The title brings on everyone who was there before the first memory.
-  add('title', highlights[0] ? monthNumberOf(highlights[0].date) : lastMonth, { stayMs: STAY_MS.title }, 1);
+  add(
+    'title',
+    highlights[0] ? monthNumberOf(highlights[0].date) : lastMonth,
+    { stayMs: STAY_MS.title },
+    1,
+  );
   for (const memory of highlights) {
     const readingMs = STAY_MS.leastMemory + wordsOf(memory).length * STAY_MS.perLetter;
     add('memory', monthNumberOf(memory.date), {
