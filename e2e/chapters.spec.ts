@@ -1,11 +1,25 @@
-import { button, byId, dialog, expect, importEntries, openTab, signUp, test, text, typeMemory } from './support/app';
+import {
+  button,
+  byId,
+  dialog,
+  expect,
+  importEntries,
+  openTab,
+  signUp,
+  test,
+  text,
+  typeMemory,
+} from './support/app';
 import { importLife } from './support/life';
 
 const chapter = (page, year) => byId(page, `chapter-${year}`);
 const slide = (page, card) => byId(page, `slide-${card}`);
 const month = (page) => page.getByRole('slider', { name: 'Month' }).first();
 
-test('a typed memory is a signpost after a reload, and a tap opens it', async ({ page, server }) => {
+test('a typed memory is a signpost after a reload, and a tap opens it', async ({
+  page,
+  server,
+}) => {
   await signUp(page, server);
   await typeMemory(page, 'The first snow on the far ridge.');
   await page.reload();
@@ -20,7 +34,12 @@ test('a typed memory is a signpost after a reload, and a tap opens it', async ({
 
 test('acceptance 5: each year is in the place lived in then', async ({ page, server }) => {
   await signUp(page, server);
-  await importLife(page, { homes: [['beach', 2019, 2021], ['city', 2022]] });
+  await importLife(page, {
+    homes: [
+      ['beach', 2019, 2021],
+      ['city', 2022],
+    ],
+  });
   await page.goto('/life/2020');
   await expect(chapter(page, 2020).getByTestId('stage-beach')).toBeAttached();
   await expect(byId(page, 'chapter-summary')).toContainText('Beach');
@@ -35,7 +54,10 @@ test('acceptance 5: each year is in the place lived in then', async ({ page, ser
   await expect(chapter(page, 2024)).toBeInViewport({ ratio: 0.99 });
 });
 
-test('acceptance 6: someone who has gone stays in the years they shared', async ({ page, server }) => {
+test('acceptance 6: someone who has gone stays in the years they shared', async ({
+  page,
+  server,
+}) => {
   await signUp(page, server);
   await importLife(page, { people: [['Marguerite', 'friend', '2018-03-01', '2020-09-01']] });
   await page.goto('/life/2019');
@@ -53,10 +75,18 @@ test('acceptance 6: someone who has gone stays in the years they shared', async 
   await expect(chapter(page, 2022).getByTestId('walker')).toHaveCount(1);
 });
 
-test('in a full year a signpost opens its list, and Back returns to the same spot', async ({ page, server }) => {
+test('in a full year a signpost opens its list, and Back returns to the same spot', async ({
+  page,
+  server,
+}) => {
   await signUp(page, server);
-  const days = Array.from({ length: 365 }, (_, day) => new Date(Date.UTC(2021, 0, day + 1)).toISOString().slice(0, 10));
-  await importEntries(page, days.map((date) => ({ date, body: `Written on ${date}` })));
+  const days = Array.from({ length: 365 }, (_, day) =>
+    new Date(Date.UTC(2021, 0, day + 1)).toISOString().slice(0, 10),
+  );
+  await importEntries(
+    page,
+    days.map((date) => ({ date, body: `Written on ${date}` })),
+  );
   await page.goto('/life/2021');
   await expect(byId(page, 'signpost-caption')).toContainText('Jan 1');
   await button(page, 'Pause the walk').click();
@@ -74,7 +104,12 @@ test('in a full year a signpost opens its list, and Back returns to the same spo
 
 async function twoHomes(page, server) {
   await signUp(page, server);
-  await importLife(page, { homes: [['beach', 2021, 2021], ['city', 2022]] });
+  await importLife(page, {
+    homes: [
+      ['beach', 2021, 2021],
+      ['city', 2022],
+    ],
+  });
   await importEntries(page, [{ date: '2021-06-12', body: 'First swim, both of us cold.' }]);
   await page.goto('/life/2021');
 }
@@ -94,7 +129,10 @@ test('Play my life walks through the years and ends at today', async ({ page, se
   await expect(chapter(page, 2021)).toBeVisible();
 });
 
-test('with reduced motion a chapter is a still, and Play my life a slide show', async ({ page, server }) => {
+test('with reduced motion a chapter is a still, and Play my life a slide show', async ({
+  page,
+  server,
+}) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await twoHomes(page, server);
   await expect(month(page)).toHaveAttribute('aria-valuetext', 'June, 1 memory');

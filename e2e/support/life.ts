@@ -4,7 +4,10 @@ import { seededRandom } from '@core/random';
 import { randomLook } from '@/world/figures/randomLook';
 import { button, expect, text } from './app';
 
-const PETS = { dog: { shape: 'retriever', coat: 'golden' }, cat: { shape: 'fluffy', coat: 'grey' } };
+const PETS = {
+  dog: { shape: 'retriever', coat: 'golden' },
+  cat: { shape: 'fluffy', coat: 'grey' },
+};
 
 /** `people` are [name, kind, startDate, endDate?] and `homes` [place, startYear, endYear?]. Call it before adding memories. */
 export async function importLife(page, { people = [], homes = [] }) {

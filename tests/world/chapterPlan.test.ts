@@ -45,17 +45,27 @@ const people = fc
 const memories = fc
   .constantFrom(2, 10, 400)
   .chain((maxLength) =>
-    fc.array(fc.tuple(fc.nat(364), fc.nat(9).map((roll) => roll === 9)), { maxLength, size: 'max' }),
+    fc.array(
+      fc.tuple(
+        fc.nat(364),
+        fc.nat(9).map((roll) => roll === 9),
+      ),
+      { maxLength, size: 'max' },
+    ),
   )
   .map((all) => all.map(memoryOf).sort(compareMemories));
 const stories = fc.record({
   year: fc.constant(YEAR),
   today: fc.constant('2027-01-06'),
-  people: fc.oneof(people, people.map((all) => all.slice(0, 3))),
+  people: fc.oneof(
+    people,
+    people.map((all) => all.slice(0, 3)),
+  ),
   memories,
 });
 
-const walkOf = (halts, width = 130) => planWalk({ avatar, halts, width, startX: 40, ending: 'walkOn' });
+const walkOf = (halts, width = 130) =>
+  planWalk({ avatar, halts, width, startX: 40, ending: 'walkOn' });
 const ids = (all) => all.map(({ id }) => id);
 const signposted = (halts) => halts.flatMap(({ signpost }) => signpost?.memories ?? []);
 
@@ -126,7 +136,9 @@ describe('a chapter', () => {
       const walk = walkOf(itineraryOf(story));
       expect(slidingClips(walk)).toEqual([]);
       for (const { stillAt, company } of walk.stops) {
-        const shown = walk.actors.flatMap((actor) => clipsDuring(actor, [stillAt, stillAt]).map(() => actor.role));
+        const shown = walk.actors.flatMap((actor) =>
+          clipsDuring(actor, [stillAt, stillAt]).map(() => actor.role),
+        );
         expect(ids(shown).sort()).toEqual(ids([avatar, ...company]).sort());
       }
     });
@@ -152,7 +164,10 @@ describe.each(ACTIVITY_NAMES)('%s', (activity) => {
     for (let humans = 0; humans <= ROOM.people; humans++) {
       for (let pets = 0; pets <= ROOM.pets; pets++) {
         const cast = [...Array(humans).fill('friend'), ...Array(pets).fill('cat')];
-        const company = new Turns().next(cast.map((kind, at) => personOf([kind, 0, null], at)), false);
+        const company = new Turns().next(
+          cast.map((kind, at) => personOf([kind, 0, null], at)),
+          false,
+        );
         if (!canDo(activity, company)) continue;
         const walk = walkOf([{ month: 1, company, activity, stayMs: 0 }]);
         const { stillAt, to } = walk.stops[0];
@@ -165,7 +180,10 @@ describe.each(ACTIVITY_NAMES)('%s', (activity) => {
 });
 
 it('allows no conga alone and no fetch without a pet', () => {
-  const friends = new Turns().next([0, 1].map((at) => personOf(['friend', 0, null], at)), false);
+  const friends = new Turns().next(
+    [0, 1].map((at) => personOf(['friend', 0, null], at)),
+    false,
+  );
   expect(ACTIVITY_NAMES.filter((activity) => canDo(activity, []))).toEqual(['picnic']);
   expect(ACTIVITY_NAMES.filter((activity) => !canDo(activity, friends))).toEqual([
     'fetch',
@@ -176,14 +194,22 @@ it('allows no conga alone and no fetch without a pet', () => {
 
 describe('Play my life', () => {
   it('covers every year once, in its place, and moves whenever the place changes', () => {
-    const lives = fc.array(fc.tuple(fc.constantFrom(...PLACES.slice(0, 2)), fc.boolean()), { minLength: 1 });
+    const lives = fc.array(fc.tuple(fc.constantFrom(...PLACES.slice(0, 2)), fc.boolean()), {
+      minLength: 1,
+    });
     check(lives, (life) => {
       const years = life.map((_, at) => 2000 + at);
-      const residences = life.map(([place], at) => ({ place, startYear: years[at], endYear: years[at] }));
+      const residences = life.map(([place], at) => ({
+        place,
+        startYear: years[at],
+        endYear: years[at],
+      }));
       const homes = { currentPlace: 'city', residences };
       const written = new Set(years.filter((_, at) => life[at][1]));
       const episodes = episodesOf([...years, 2100], written, homes, years.at(-1));
-      const spans = episodes.map(({ firstYear, year }) => years.filter((y) => firstYear <= y && y <= year));
+      const spans = episodes.map(({ firstYear, year }) =>
+        years.filter((y) => firstYear <= y && y <= year),
+      );
       expect(spans.flat()).toEqual(years);
       episodes.forEach(({ place, movesTo }, at) => {
         expect(spans[at].every((year) => placeIn(homes, year) === place)).toBe(true);

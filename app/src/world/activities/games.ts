@@ -47,7 +47,7 @@ export function highFives(troupe: Troupe): number {
   return slaps[0]! + 150;
 }
 
-const TAG = { players: 4, rounds: 3, touch: 17, markHeight: 36, edge: 50 };
+const TAG = { players: 4, rounds: 3, touch: 16, lunge: 4, markHeight: 36, edge: 50 };
 
 /** The keys that keep a prop over a performer's head from a moment on. */
 function overhead({ clips }: Performer, from: number): Key[] {
@@ -76,9 +76,9 @@ export function tag(troupe: Troupe): number {
     const cornerX = middle + direction * TAG.edge;
     runner.go(cornerX, runner.y, 'run').faceTowards(middle);
     chaser.until(from + (round === 0 ? 100 : 900), round === 0 ? 'idle' : 'cheer');
-    chaser.go(cornerX - direction * TAG.touch, chaser.y, 'run');
-    const caughtAt = chaser.time;
-    chaser.play('conga', 250);
+    chaser.go(cornerX - direction * (TAG.touch + TAG.lunge), chaser.y, 'run');
+    // The conga's arms reach forward, which makes the touch.
+    const caughtAt = chaser.go(cornerX - direction * TAG.touch, chaser.y, 'conga').time;
     runner.until(caughtAt).leap('cheer', 250, 4);
     troupe.move(CHASER_MARK, [from, caughtAt], overhead(chaser, from));
     troupe.flash(BURST, [caughtAt, caughtAt + 400], cornerX - direction * 7, chaser.y - 8);
