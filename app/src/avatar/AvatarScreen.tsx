@@ -1,8 +1,7 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { yearOf } from '@core/days';
-import { hatIn } from '@core/hats';
 import { placeIn } from '@core/homes';
 import { STARTING_PLACE } from '@core/looks';
 import { useJournal } from '@/journal/store';
@@ -17,36 +16,44 @@ import { TopTabs } from '@/ui/TopTabs';
 import { useAction } from '@/ui/useAction';
 import { randomLook } from '@/world/figures/randomLook';
 import { ChoicePage } from './ChoicePage';
+import { createDraft, saveDraft, useDraftAvatar, useHasChanges, type Draft } from './draft';
 import { HatChoices } from './HatChoices';
 import { LOOK_TABS, PartChoices, type LookTab } from './PartChoices';
-import { useAvatarDraft } from './useAvatarDraft';
 import { WalkingPreview } from './WalkingPreview';
 
 const TABS = [...LOOK_TABS, 'hat' as const].map((key) => ({ key, label: t(`avatar.tabs.${key}`) }));
 
-export function AvatarScreen({ onboarding = false }: { onboarding?: boolean }): ReactElement {
-  const thisYear = yearOf(useToday());
-  const homes = useJournal((state) => state.homes);
-  const { avatar, changed, setLook, setHat, store } = useAvatarDraft();
-  const [tab, setTab] = useState<LookTab | 'hat'>('body');
-  const [hatYear, setHatYear] = useState(thisYear);
-  const year = tab === 'hat' ? hatYear : thisYear;
-  const hat = hatIn(avatar, year);
+function DraftPart({ draft, tab }: { draft: Draft; tab: LookTab }): ReactElement {
+  const { look } = useDraftAvatar(draft);
+  return <PartChoices tab={tab} look={look} onChange={(next) => draft.setState({ look: next })} />;
+}
 
+function AskBeforeDiscarding({ draft, saved }: { draft: Draft; saved: RefObject<boolean> }): null {
   const navigation = useNavigation();
-  const saved = useRef(false);
-  const save = useAction(async () => {
-    await store();
-    saved.current = true;
-    if (!onboarding) goBack();
-  });
-  usePreventRemove(changed && !onboarding, async ({ data }) => {
+  usePreventRemove(useHasChanges(draft), async ({ data }) => {
     const question = {
       title: t('avatar.discardTitle'),
       action: t('avatar.discard'),
       destructive: true,
     };
     if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+  return null;
+}
+
+export function AvatarScreen({ onboarding = false }: { onboarding?: boolean }): ReactElement {
+  const thisYear = yearOf(useToday());
+  const homes = useJournal((state) => state.homes);
+  const [draft] = useState(createDraft);
+  const [tab, setTab] = useState<LookTab | 'hat'>('body');
+  const [hatYear, setHatYear] = useState(thisYear);
+  const year = tab === 'hat' ? hatYear : thisYear;
+
+  const saved = useRef(false);
+  const save = useAction(async () => {
+    await saveDraft(draft);
+    saved.current = true;
+    if (!onboarding) goBack();
   });
 
   return (
@@ -58,6 +65,7 @@ export function AvatarScreen({ onboarding = false }: { onboarding?: boolean }): 
           {t('common.save')}
         </Button>
       }>
+      {!onboarding && <AskBeforeDiscarding draft={draft} saved={saved} />}
       {save.error && (
         <View style={styles.error}>
           <ErrorText>{save.error}</ErrorText>
@@ -65,8 +73,9 @@ export function AvatarScreen({ onboarding = false }: { onboarding?: boolean }): 
       )}
       <View style={styles.preview}>
         <WalkingPreview
-          look={avatar.look}
-          hat={tab === 'hair' ? 'none' : hat}
+          draft={draft}
+          year={year}
+          hatless={tab === 'hair'}
           place={homes ? placeIn(homes, year) : STARTING_PLACE}
         />
         <Button
@@ -74,23 +83,16 @@ export function AvatarScreen({ onboarding = false }: { onboarding?: boolean }): 
           icon="dice-5-outline"
           compact
           style={styles.shuffle}
-          onPress={() => setLook(randomLook(Math.random))}>
+          onPress={() => draft.setState({ look: randomLook(Math.random) })}>
           {t('avatar.shuffle')}
         </Button>
       </View>
       <TopTabs scrollable tabs={TABS} selected={tab} onSelect={setTab}>
         <ChoicePage>
           {tab === 'hat' ? (
-            <HatChoices
-              look={avatar.look}
-              hat={hat}
-              year={year}
-              thisYear={thisYear}
-              onYear={setHatYear}
-              onChoose={(chosen) => setHat(year, chosen)}
-            />
+            <HatChoices draft={draft} year={year} thisYear={thisYear} onYear={setHatYear} />
           ) : (
-            <PartChoices tab={tab} look={avatar.look} onChange={setLook} />
+            <DraftPart draft={draft} tab={tab} />
           )}
         </ChoicePage>
       </TopTabs>

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
-import type { Hat, Look, PlaceId } from '@core/looks';
+import { hatIn } from '@core/hats';
+import type { PlaceId } from '@core/looks';
 import { skyAt } from '@core/sky';
 import { useClock } from '@/platform/clock';
 import { t } from '@/strings';
@@ -15,20 +16,25 @@ import { Scene } from '@/world/render/Scene';
 import { Scenery } from '@/world/render/Scenery';
 import { useSceneClock } from '@/world/render/useSceneClock';
 import { Sky } from '@/world/sky/Sky';
+import { useDraftAvatar, type Draft } from './draft';
 
 const SHARE_OF_SCREEN = 0.27;
 const CAMERA = endlessWalk((PERSON_POSES.walk.pixelsPerFrame * 1000) / PERSON_POSES.walk.frameMs);
 
 interface Props {
-  look: Look;
-  hat: Hat;
+  draft: Draft;
+  year: number;
+  hatless: boolean;
   place: PlaceId;
 }
 
-export function WalkingPreview({ look, hat, place }: Props): ReactElement {
+export function WalkingPreview({ draft, year, hatless, place }: Props): ReactElement {
+  const { look, hatsByYear } = useDraftAvatar(draft);
+  const hat = hatless ? 'none' : hatIn({ hatsByYear }, year);
   const screen = useWindowDimensions();
   const { clock } = useSceneClock(useIsFocused());
-  const sky = skyAt(useClock((time) => time.now));
+  const now = useClock((time) => time.now);
+  const sky = useMemo(() => skyAt(now), [now]);
   const scale = scaleToFit(screen.height * SHARE_OF_SCREEN, STRIP.height);
   const width = Math.ceil(Math.min(screen.width, COLUMN_WIDTH) / scale);
   return (

@@ -1,4 +1,4 @@
-import type { Look } from '@core/looks';
+import type { Hat, Look } from '@core/looks';
 import { CLEAR } from '../pixels/colour';
 import { Pixels, type Palette } from '../pixels/Pixels';
 import {
@@ -12,11 +12,13 @@ import {
   type Face,
 } from './faces';
 import { HAIR_ART } from './hair';
-import type { HatArt } from './hats';
-import { PERSON_FRAME } from './poses';
-import type { Point, Sprite } from './sprite';
+import { HAT_ART, type HatArt } from './hats';
+import type { Sprite } from './sprite';
 import { brightnessOf, SKIN_TONES } from './tones';
+import { wardrobeOf } from './wardrobe';
 
+/** The head's grid, with room for the tallest hat and the longest hair. */
+export const HEAD = { width: 22, height: 29, skullTop: 10 };
 const DARK_SKIN = 120;
 const SKULL_COLUMNS = { first: 4, last: 17 };
 
@@ -33,17 +35,11 @@ function tuckedUnder({ top, rows }: Sprite, brim: number): Sprite {
   };
 }
 
-/** The head alone in a person's frame, with the corner of the head's grid at `[x, y]`. */
-export function drawHead(
-  look: Look,
-  hat: HatArt | undefined,
-  face: Face,
-  [x, y]: Point,
-  palette: Palette,
-): Pixels {
-  const head = new Pixels(PERSON_FRAME.width, PERSON_FRAME.height);
+function paintHead(look: Look, hat: HatArt | undefined, face: Face): Pixels {
+  const { palette } = wardrobeOf(look);
+  const head = new Pixels(HEAD.width, HEAD.height);
   const add = ({ top, rows }: Sprite, colours: Palette = palette): Pixels =>
-    head.stamp(x, y + top, rows, colours);
+    head.stamp(0, HEAD.skullTop + top, rows, colours);
   const { front, underHat, height } = HAIR_ART[look.hair];
   const brim = typeof hat?.fit === 'number' ? hat.fit : undefined;
   const fitted = (art: Sprite): Sprite => (brim === undefined ? art : tuckedUnder(art, brim));
@@ -55,7 +51,7 @@ export function drawHead(
   if (underHat && brim !== undefined) add(underHat);
   if (hat)
     add({ ...hat.art, top: hat.art.top - (hat.fit === 'perches' ? height : 0) }, hat.colours);
-  shadeBrow(head, look, x, y);
+  shadeBrow(head, look);
   // Laughing eyes are too wide for a pair of lenses.
   add(FACES[face === 'laugh' && look.glasses !== 'none' ? 'glad' : face]);
   if (look.extras.includes('earrings')) add(EARRINGS);
@@ -69,12 +65,23 @@ export function drawHead(
 }
 
 /** Whatever hangs over the forehead casts a shadow on it. */
-function shadeBrow(head: Pixels, look: Look, left: number, top: number): void {
+function shadeBrow(head: Pixels, look: Look): void {
   const { light, base, shade } = SKIN_TONES[look.skin];
-  for (let y = top + 5; y > top; y--) {
-    for (let x = left + SKULL_COLUMNS.first; x <= left + SKULL_COLUMNS.last; x++) {
+  for (let y = HEAD.skullTop + 5; y > HEAD.skullTop; y--) {
+    for (let x = SKULL_COLUMNS.first; x <= SKULL_COLUMNS.last; x++) {
       const lit = head.at(x, y) === base || head.at(x, y) === light;
       if (lit && ![CLEAR, light, base, shade].includes(head.at(x, y - 1))) head.dot(x, y, shade);
     }
   }
+}
+
+const heads = new WeakMap<Look, Map<string, Pixels>>();
+
+/** Shared by every frame that shows this face, so it must not be drawn on. */
+export function drawHead(look: Look, hat: Hat, face: Face): Pixels {
+  const known = heads.get(look) ?? new Map<string, Pixels>();
+  const key = `${hat} ${face}`;
+  const head = known.get(key) ?? paintHead(look, hat === 'none' ? undefined : HAT_ART[hat], face);
+  heads.set(look, known.set(key, head));
+  return head;
 }

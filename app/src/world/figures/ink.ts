@@ -1,6 +1,6 @@
 // The dark lines of a figure, each tinted by the colour that it borders.
 import { CLEAR, mix, type Colour } from '../pixels/colour';
-import type { Pixels } from '../pixels/Pixels';
+import { Pixels } from '../pixels/Pixels';
 
 const INK = 0x1a1024;
 
@@ -38,7 +38,8 @@ export function overlay(figure: Pixels, part: Pixels): void {
 }
 
 export function outlined(figure: Pixels): Pixels {
-  const result = figure.crop(0, 0, figure.width, figure.height);
+  const result = new Pixels(figure.width, figure.height);
+  result.cells.set(figure.cells);
   for (let offset = 0; offset < figure.cells.length; offset++) {
     if (figure.cells[offset] !== CLEAR) continue;
     const neighbour = neighbourOf(figure, offset);
