@@ -5,9 +5,6 @@ import { LookPicker } from '@/avatar/LookPicker';
 import { PetLookPicker } from '@/avatar/PetLookPicker';
 import { buildTheme } from '@/ui/theme';
 
-// It logs a stack trace about an icon library that these tabs never use.
-jest.mock('react-native-paper-tabs/src/MaterialCommunityIcon', () => () => null);
-
 const show = (picker: React.ReactElement) =>
   render(<PaperProvider theme={buildTheme(false, 1)}>{picker}</PaperProvider>);
 

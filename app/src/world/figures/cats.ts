@@ -12,7 +12,7 @@ export const CATS: Record<(typeof CAT_SHAPES)[number], PetShape> = {
       .fffFFff
       gfffFFfff
       gffofffof
-      gflifffil
+      gflifflif
       gffbbpbbf
       .ggbbBbb
       ..rrry
@@ -61,8 +61,8 @@ export const CATS: Record<(typeof CAT_SHAPES)[number], PetShape> = {
     ],
     legs: { hind: 8, fore: 15, top: 15, thickness: 2 },
     seated: {
-      head: [-4, -1],
-      tail: [2, 6],
+      head: [-3, -1],
+      tail: [1, 6],
       body: petPart(
         10,
         11,
@@ -106,7 +106,7 @@ export const CATS: Record<(typeof CAT_SHAPES)[number], PetShape> = {
       .gffFFFfff
       .gffffffff
       gfffofffoff
-      .gflifffil
+      .gflifflif
       gffbbbpbbbf
       .gbbbbBbbb
       .BbbbbbbbbB
@@ -207,9 +207,9 @@ export const CATS: Record<(typeof CAT_SHAPES)[number], PetShape> = {
       Gpp..ppG
       .GfFFffG
       .ffoffof
-      .gliffil
-      ..gfGpG
-      ...gGG
+      .gliflif
+      ..gfbpbg
+      ...gbbg
       ..rry
     `,
     ),
