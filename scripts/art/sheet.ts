@@ -26,7 +26,7 @@ export function contactSheet(rows: Pixels[][], paper: Colour = 0xd6dde8): Pixels
   return sheet;
 }
 
-export function writePng(path: string, picture: Pixels, scale: number): void {
+export function encodePng(picture: Pixels, scale: number): Buffer {
   const png = new PNG({ width: picture.width * scale, height: picture.height * scale });
   for (let y = 0; y < png.height; y++) {
     for (let x = 0; x < png.width; x++) {
@@ -34,6 +34,10 @@ export function writePng(path: string, picture: Pixels, scale: number): void {
       if (colour !== CLEAR) png.data.set([...channels(colour), 255], (y * png.width + x) * 4);
     }
   }
+  return PNG.sync.write(png);
+}
+
+export function writePng(path: string, picture: Pixels, scale: number): void {
   mkdirSync(dirname(path), { recursive: true });
-  writeFileSync(path, PNG.sync.write(png));
+  writeFileSync(path, encodePng(picture, scale));
 }

@@ -1,0 +1,38 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Look, PetLook } from '@core/looks';
+import { useAppTheme } from '@/ui/theme';
+import { drawPerson } from '@/world/figures/drawPerson';
+import { drawPet } from '@/world/figures/drawPet';
+import { Picture } from '@/world/render/Picture';
+import { nearestScale } from '@/world/render/scale';
+
+/** In art pixels: a figure without a hat, with a little air around it. */
+const SIDE = 36;
+
+export function Portrait({ look, points }: { look: Look | PetLook; points: number }): ReactElement {
+  const { colors } = useAppTheme();
+  const pixels = useMemo(
+    () => ('coat' in look ? drawPet(look, 'sit', 0) : drawPerson(look, 'none', 'idle', 0)),
+    [look],
+  );
+  const scale = nearestScale(points);
+  return (
+    <View
+      style={[
+        styles.frame,
+        {
+          width: SIDE * scale,
+          height: SIDE * scale,
+          paddingBottom: scale,
+          backgroundColor: colors.primaryContainer,
+        },
+      ]}>
+      <Picture pixels={pixels} scale={scale} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'flex-end', borderRadius: 14, overflow: 'hidden' },
+});
