@@ -69,12 +69,16 @@ export async function typeMemory(page, words) {
   await expect(byId(page, 'streak')).toBeVisible();
 }
 
-/** Imports `{ date, body, title? }` objects, and leaves the page on Settings. */
-export async function importEntries(page, entries) {
+export async function importFile(page, name, buffer) {
   await page.goto(new URL('/settings', page.url()).href);
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Import journal').click();
-  const buffer = Buffer.from(entries.map((entry) => JSON.stringify(entry)).join('\n'));
-  await (await chooser).setFiles({ name: 'journal.jsonl', mimeType: 'application/jsonl', buffer });
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
+
+/** Imports `{ date, body, title? }` objects, and leaves the page on Settings. */
+export async function importEntries(page, entries) {
+  const lines = entries.map((entry) => JSON.stringify(entry));
+  await importFile(page, 'journal.jsonl', Buffer.from(lines.join('\n')));
   await expect(text(page, /Imported [\d,]+/).first()).toBeVisible({ timeout: 120_000 });
 }

@@ -5,9 +5,11 @@ import { LIMITS } from '@core/limits';
 import { memoryIdFor } from '@core/memories';
 import { useDraft } from '@/journal/drafts';
 import { currentJournal } from '@/journal/store';
+import { askFor } from '@/permissions/usePermission';
 import { useToday } from '@/platform/clock';
 import { haptics } from '@/platform/haptics';
 import { newId } from '@/platform/ids';
+import { notifications } from '@/platform/notifications';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { formatDay } from '@/ui/dates';
@@ -71,6 +73,7 @@ export function CapsuleScreen(): ReactElement {
     await draft.erase();
     haptics.success();
     goBack();
+    if (notifications.needsPermission) await askFor('notifications');
   });
 
   return (
