@@ -1,13 +1,13 @@
 // Earlier homes as they are being typed, and what stands in the way of saving them.
-import type { PlaceId } from '@core/looks';
-import type { Residence } from '@core/records';
+import { z } from 'zod';
+import { placeSchema } from '@core/looks';
+import { idSchema, type Residence } from '@core/records';
 
-export interface HomeDraft {
-  id: string;
-  place: PlaceId;
-  start: string;
-  end: string;
-}
+const homeDraftSchema = z.object({ id: idSchema, place: placeSchema, start: z.string(), end: z.string() });
+export const placesDraftSchema = z.object({ currentPlace: placeSchema, homes: z.array(homeDraftSchema) });
+
+export type HomeDraft = z.infer<typeof homeDraftSchema>;
+export type PlacesDraft = z.infer<typeof placesDraftSchema>;
 
 export interface YearRange {
   earliest: number;
@@ -46,4 +46,8 @@ export function readDraft(
   }
   if (endYear !== null && endYear < startYear) return { problems: { end: 'beforeStart' } };
   return { residence: { id, place, startYear, endYear }, problems: {} };
+}
+
+export function withReplaced(homes: HomeDraft[], id: string, replacements: HomeDraft[]): HomeDraft[] {
+  return homes.flatMap((home) => (home.id === id ? replacements : home));
 }

@@ -11,3 +11,9 @@ export function scaleToFit(points: number, artPixels: number): number {
   const ratio = PixelRatio.get();
   return Math.max(1, Math.floor((points * ratio) / artPixels)) / ratio;
 }
+
+/** The smallest scale at which `artPixels` cover `points`. */
+export function scaleToCover(points: number, artPixels: number): number {
+  const ratio = PixelRatio.get();
+  return Math.ceil((points * ratio) / artPixels) / ratio;
+}

@@ -6,6 +6,7 @@ import { useSceneClock } from '../render/useSceneClock';
 import { onPlanting } from './planting';
 
 export interface Planted {
+  id: number;
   kind: SignpostKind;
   /** On the walk's clock. */
   walkedMs: number;
@@ -45,7 +46,7 @@ export function useWalk(sceneClock: Clock): Walk {
   const [pause, setPause] = useState({ gestures: [] as Gesture[], startAt: 0 });
   const [planted, setPlanted] = useState<Planted[]>([]);
   const [gesture] = pause.gestures;
-  const { clock: walkClock } = useSceneClock(!gesture);
+  const { clock: walkClock } = useSceneClock(sceneClock.running && !gesture);
 
   useEffect(() => {
     const [current, ...gestures] = pause.gestures;
@@ -60,7 +61,7 @@ export function useWalk(sceneClock: Clock): Walk {
       onPlanting((kind) => {
         const signpost = { kind, walkedMs: timeOn(walkClock), plantedAt: timeOn(sceneClock) };
         setPause({ gestures: PLANTING, startAt: signpost.plantedAt });
-        setPlanted((earlier) => [...earlier, signpost].slice(-SIGNPOSTS_KEPT));
+        setPlanted((earlier) => [...earlier, { ...signpost, id: (earlier.at(-1)?.id ?? 0) + 1 }].slice(-SIGNPOSTS_KEPT));
       }),
     [walkClock, sceneClock],
   );
