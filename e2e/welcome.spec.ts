@@ -71,7 +71,7 @@ test('signing out hides the journal from the next account and deletes nothing', 
   await enterCode(page, server, 'second@example.com');
   await expect(button(page, 'Shuffle')).toBeVisible();
   await button(page, 'Save').click();
-  await expect(page.getByRole('heading', { name: 'Places', exact: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Where is home?' })).toBeVisible();
   await button(page, 'Save').click();
   await expect(text(page, 'Your story starts today')).toBeVisible();
 

@@ -55,7 +55,7 @@ export async function signUp(page, server) {
   await signIn(page, server, contact);
   await expect(button(page, 'Shuffle')).toBeVisible();
   await button(page, 'Save').click();
-  await expect(page.getByRole('heading', { name: 'Places', exact: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Where is home?' })).toBeVisible();
   await button(page, 'Save').click();
   await expect(byId(page, 'streak')).toBeVisible();
   return contact;
