@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 // Of several plugins that set one permission's reason, the first wins, so all get the same words.
 const cameraPermission = 'Film a 20-second memory of your day.';
@@ -19,6 +20,8 @@ const config: ExpoConfig = {
   android: {
     package: 'app.pixeljournal.diary',
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0076ab' },
+    // Expo's template adds it for development tools.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
@@ -46,4 +49,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Every notification is local, yet their library adds the entitlement for push.
+export default withEntitlementsPlist(config, (entitlements) => {
+  delete entitlements.modResults['aps-environment'];
+  return entitlements;
+});

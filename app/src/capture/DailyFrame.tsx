@@ -15,11 +15,20 @@ interface Props {
   canSave: boolean;
   onSave: () => void;
   error: string | null;
+  /** Holds the mode while it records. */
+  locked?: boolean;
   children: ReactNode;
 }
 
 /** What the three modes share: Save, the switch between them, and the prompt. */
-export function DailyFrame({ mode, canSave, onSave, error, children }: Props): ReactElement {
+export function DailyFrame({
+  mode,
+  canSave,
+  onSave,
+  error,
+  locked = false,
+  children,
+}: Props): ReactElement {
   // Midnight must not swap the question under someone who is answering it.
   const [prompt] = useState(() => promptFor(useClock.getState().today));
   return (
@@ -33,7 +42,7 @@ export function DailyFrame({ mode, canSave, onSave, error, children }: Props): R
         </Button>
       }>
       <ErrorText>{error}</ErrorText>
-      <ModeSwitch current={mode} />
+      <ModeSwitch current={mode} locked={locked} />
       <PixelText role="heading" aria-level={2} style={styles.prompt}>
         {prompt}
       </PixelText>

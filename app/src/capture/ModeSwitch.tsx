@@ -9,8 +9,10 @@ import { MODE_ICONS, MODES } from './modes';
 /** Paper's segmented buttons are lower than a thumb needs, and slow Type's opening. */
 export const ModeSwitch = memo(function ModeSwitch({
   current,
+  locked,
 }: {
   current: CaptureMode;
+  locked: boolean;
 }): ReactElement {
   const { colors } = useAppTheme();
   return (
@@ -20,6 +22,7 @@ export const ModeSwitch = memo(function ModeSwitch({
           key={mode}
           role="tab"
           aria-label={t(`capture.modes.${mode}`)}
+          disabled={locked}
           aria-selected={mode === current}
           style={({ pressed }) => [
             styles.segment,

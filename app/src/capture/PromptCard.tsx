@@ -5,6 +5,7 @@ import { isCaptured } from '@core/streaks';
 import { useJournal } from '@/journal/store';
 import { useToday } from '@/platform/clock';
 import { haptics } from '@/platform/haptics';
+import { ReminderOffer } from '@/reminders/ReminderOffer';
 import { t } from '@/strings';
 import { goTo, type CaptureMode } from '@/ui/navigation';
 import { PixelText } from '@/ui/PixelText';
@@ -12,12 +13,14 @@ import { useAppTheme } from '@/ui/theme';
 import { useCaptureDrafts, useDraftsLoaded } from './captureDrafts';
 import { MODE_ICONS, MODES } from './modes';
 import { promptFor } from './prompts';
+import { speakAtOnce } from './speakAtOnce';
 
 function ModeButton({ mode }: { mode: CaptureMode }): ReactElement {
   const { colors } = useAppTheme();
   const label = t(`capture.modes.${mode}`);
   const open = (): void => {
     haptics.tap();
+    if (mode === 'speak') speakAtOnce();
     goTo('Daily', { mode });
   };
   return (
@@ -74,6 +77,7 @@ export function PromptCard(): ReactElement {
       {loaded && unsaved && (
         <Status icon={MODE_ICONS[unsaved]} text={t(`capture.unsaved.${unsaved}`)} />
       )}
+      {captured && <ReminderOffer />}
     </View>
   );
 }

@@ -4,9 +4,13 @@ import { captureDay } from '@core/days';
 import { limitEdit, type LimitedEdit } from '@core/limitEdit';
 import { LIMITS } from '@core/limits';
 import { countGraphemes } from '@core/text';
+import { handToEditor } from '@/memories/editorDrafts';
 import { t } from '@/strings';
+import { Button } from '@/ui/Button';
 import { Hint } from '@/ui/Hint';
+import { replaceWith } from '@/ui/navigation';
 import { useAppTheme } from '@/ui/theme';
+import { useAction } from '@/ui/useAction';
 import { blankDraft, setCaptureDraft, useCaptureDrafts, type CaptureDraft } from './captureDrafts';
 import { DailyFrame } from './DailyFrame';
 import { useSave } from './useSave';
@@ -32,6 +36,13 @@ export function TypeMode(): ReactElement {
   const { save, error, isSaved } = useSave('type', async () => ({ ...draft, words: text }));
   const used = countGraphemes(text);
 
+  const keepWriting = useAction(async () => {
+    if (isSaved()) return;
+    if (text.trim()) await handToEditor(text, draft.began);
+    await setCaptureDraft('type', null);
+    replaceWith('Write');
+  });
+
   function change(typed: string): void {
     if (isSaved()) return;
     const edit = limitEdit(text, typed, LIMIT);
@@ -40,7 +51,11 @@ export function TypeMode(): ReactElement {
   }
 
   return (
-    <DailyFrame mode="type" canSave={text.trim() !== ''} onSave={save} error={error}>
+    <DailyFrame
+      mode="type"
+      canSave={text.trim() !== ''}
+      onSave={save}
+      error={error ?? keepWriting.error}>
       <View style={styles.writing}>
         <TextInput
           autoFocus
@@ -68,6 +83,9 @@ export function TypeMode(): ReactElement {
             style={[styles.counter, used >= LIMIT && { color: colors.secondary }]}>
             {t('capture.counter', { used, limit: LIMIT })}
           </Hint>
+          <Button icon="text-long" onPress={() => void keepWriting.run()}>
+            {t('capture.keepWriting')}
+          </Button>
         </View>
         {used >= LIMIT && <Hint role="status">{t('capture.full')}</Hint>}
       </View>

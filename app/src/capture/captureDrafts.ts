@@ -7,10 +7,13 @@ import { memoryIdFor } from '@core/memories';
 import { mediaRefSchema, memoryIdSchema } from '@core/records';
 import { keepDraft, readDraft } from '@/journal/drafts';
 import type { Journal } from '@/journal/Journal';
+import { mediaPath } from '@/journal/mediaPaths';
 import { useJournal } from '@/journal/store';
 import { newId } from '@/platform/ids';
+import { keepMediaFile, mediaFileUri } from '@/platform/mediaFiles';
 import type { CaptureMode } from '@/ui/navigation';
 import { MODES } from './modes';
+import { queueTranscription } from './transcription/queue';
 
 const draftSchema = z.object({
   /** The memory that it will become, so that saving it twice makes one. */
@@ -19,6 +22,8 @@ const draftSchema = z.object({
   /** What was typed or said. Null for a recording that is yet to be transcribed. */
   words: z.string().nullable(),
   recording: mediaRefSchema.nullable(),
+  /** Where the recording is until the journal has a file of its own. */
+  cacheUri: z.string().nullable(),
 });
 export type CaptureDraft = z.infer<typeof draftSchema>;
 
@@ -41,6 +46,7 @@ export function blankDraft(): CaptureDraft {
     began: { day, at: now.getTime() },
     words: null,
     recording: null,
+    cacheUri: null,
   };
 }
 
@@ -51,12 +57,24 @@ export function setCaptureDraft(mode: CaptureMode, draft: CaptureDraft | null): 
   return keepDraft(fileName(mode), draft).catch(() => undefined);
 }
 
+export async function eraseSavedDraft(mode: CaptureMode, draft: CaptureDraft): Promise<void> {
+  useCaptureDrafts.setState({ [mode]: null });
+  if (draft.recording && draft.words === null) await queueTranscription(draft.id);
+  await keepDraft(fileName(mode), null);
+}
+
 async function readUnsaved(journal: Journal, mode: CaptureMode): Promise<CaptureDraft | null> {
   const draft = await readDraft(fileName(mode), draftSchema);
-  if (!draft || !(await journal.entry('memory', draft.id))) return draft ?? null;
-  // The app was killed between saving the memory and erasing its draft.
-  await keepDraft(fileName(mode), null);
-  return null;
+  if (!draft) return null;
+  if (await journal.entry('memory', draft.id)) {
+    // The app was killed between saving the memory and erasing its draft.
+    await eraseSavedDraft(mode, draft);
+    return null;
+  }
+  if (!draft.recording || !draft.cacheUri) return draft;
+  const path = mediaPath(journal, draft.recording);
+  if (!(await mediaFileUri(path))) await keepMediaFile(path, draft.cacheUri);
+  return { ...draft, cacheUri: null };
 }
 
 let requested: Journal | null = null;

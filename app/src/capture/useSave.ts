@@ -4,7 +4,7 @@ import { haptics } from '@/platform/haptics';
 import { goTo, type CaptureMode } from '@/ui/navigation';
 import { useAction } from '@/ui/useAction';
 import { plantSignpost } from '@/world/strip/planting';
-import { setCaptureDraft, type CaptureDraft } from './captureDrafts';
+import { eraseSavedDraft, type CaptureDraft } from './captureDrafts';
 import { MODE_KINDS } from './modes';
 import { saveCapture } from './saveCapture';
 
@@ -26,7 +26,8 @@ export function useSave(mode: CaptureMode, finish: () => Promise<CaptureDraft | 
     haptics.success();
     goTo('Tabs', { screen: 'Home' });
     plantSignpost(MODE_KINDS[mode]);
-    void setCaptureDraft(mode, null);
+    // If this fails, the next launch finds the memory and does it again.
+    eraseSavedDraft(mode, draft).catch(() => undefined);
   });
   return { save: () => void run(), error, isSaved: () => saved.current };
 }

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { localInstant, type Day } from '@core/days';
+import type { Day } from '@core/days';
 
 export interface LocalNotification {
   /** Stable: a later one with the same id takes its place. */
@@ -24,10 +24,6 @@ export interface Notifier {
   show(notification: LocalNotification): Promise<void>;
   /** Returns a function that stops it. */
   onTap(listener: (route: LocalNotification['route']) => void): () => void;
-}
-
-export function dueAt({ day, time }: Pick<ScheduledNotification, 'day' | 'time'>): Date {
-  return localInstant(day, Number(time.slice(0, 2)), Number(time.slice(3)));
 }
 
 /** Those that the system cannot show, oldest first. The app shows them itself. */

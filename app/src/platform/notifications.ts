@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import * as Notifications from 'expo-notifications';
 import { dayOfMonth, monthNumberOf, yearOf } from '@core/days';
+import { dueAt } from '@core/reminders';
 import {
-  dueAt,
   showInApp,
   type LocalNotification,
   type Notifier,

@@ -1,8 +1,8 @@
 // A page cannot wake itself, so these appear only while it is open.
 import { localDay } from '@core/days';
+import { dueAt } from '@core/reminders';
 import { useClock } from './clock';
 import {
-  dueAt,
   showInApp,
   type LocalNotification,
   type Notifier,

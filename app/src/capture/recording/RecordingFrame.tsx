@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { t } from '@/strings';
+import { goTo } from '@/ui/navigation';
+import { DailyFrame } from '../DailyFrame';
+import { useSave } from '../useSave';
+import { moveOutOfCache, type RecordingMode } from './recordedDraft';
+import type { Recorder } from './useRecorder';
+
+interface Props {
+  mode: RecordingMode;
+  recorder: Recorder;
+  reviewing: boolean;
+  children: ReactNode;
+}
+
+export const TYPE_INSTEAD = [
+  { label: t('capture.typeInstead'), onPress: (): void => goTo('Daily', { mode: 'type' }) },
+];
+
+/** Save also ends a recording that is still running. */
+export function RecordingFrame({ mode, recorder, reviewing, children }: Props): ReactElement {
+  const { save, error } = useSave(mode, () => recorder.stop().then(() => moveOutOfCache(mode)));
+  return (
+    <DailyFrame
+      mode={mode}
+      canSave={reviewing || recorder.seconds > 0}
+      locked={recorder.phase === 'recording' || recorder.phase === 'finishing'}
+      error={error ?? recorder.error}
+      onSave={save}>
+      {children}
+    </DailyFrame>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { dismissInApp, useInAppNotifications } from '@/platform/notification';
+import { t } from '@/strings';
+import { Hint } from '@/ui/Hint';
+import { IconAction } from '@/ui/IconAction';
+import { useAppTheme } from '@/ui/theme';
+import { openRoute } from './openRoute';
+
+/** A notification that the system cannot show. It takes room of its own, and covers nothing. */
+export function NotificationBanner(): ReactElement | null {
+  const { colors } = useAppTheme();
+  const shown = useInAppNotifications((all) => all[0]);
+  if (!shown) return null;
+  const open = (): void => {
+    dismissInApp(shown.id);
+    openRoute(shown.route);
+  };
+  return (
+    <View
+      role="status"
+      testID="notification"
+      style={[styles.row, { backgroundColor: colors.amberTint }]}>
+      <Pressable
+        role="button"
+        style={({ pressed }) => [styles.row, styles.message, pressed && styles.pressed]}
+        onPress={open}>
+        <Icon source="bell-ring-outline" size={22} color={colors.secondary} />
+        <View style={styles.words}>
+          <Text variant="titleSmall">{shown.title}</Text>
+          <Hint numberOfLines={2}>{shown.body}</Hint>
+        </View>
+      </Pressable>
+      <IconAction
+        icon="close"
+        label={t('reminders.dismiss')}
+        onPress={() => dismissInApp(shown.id)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  message: { flex: 1, gap: 12, paddingLeft: 16, paddingVertical: 8 },
+  words: { flex: 1 },
+  pressed: { opacity: 0.7 },
+});
