@@ -27,11 +27,12 @@ function NextJob({ id }: { id: string }): null {
 
 export function TranscriptionRunner(): ReactElement | null {
   const journal = useJournal((state) => state.journal);
-  const next = useTranscriptions(({ jobs }) => jobs[0]?.id);
+  const next = useTranscriptions(({ jobs }) => jobs[0]);
   useEffect(() => {
     // An unreadable queue costs only the automatic start: each memory still offers "Transcribe".
     if (journal) changeJobs(journal, (jobs) => jobs).catch(() => undefined);
     return () => useTranscriptions.setState({ jobs: [], outcomes: {} });
   }, [journal]);
-  return next ? <NextJob id={next} /> : null;
+  // A job that gains a clip starts again.
+  return next ? <NextJob key={next.added.length} id={next.id} /> : null;
 }

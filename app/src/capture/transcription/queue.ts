@@ -1,13 +1,15 @@
 // Memories whose speech is yet to be transcribed. The list is a file, so a kill forgets none.
 import { z } from 'zod';
 import { create } from 'zustand';
-import { memoryIdSchema } from '@core/records';
+import { idSchema, memoryIdSchema } from '@core/records';
 import type { Journal } from '@/journal/Journal';
 import { readValue, writeValue } from '@/journal/sideFiles';
 import { currentJournal, useJournal } from '@/journal/store';
 
 const FILE = 'queue';
-const jobsSchema = z.array(z.object({ id: memoryIdSchema, attempts: z.int() }));
+const jobsSchema = z.array(
+  z.object({ id: memoryIdSchema, added: z.array(idSchema), attempts: z.int() }),
+);
 export type Job = z.infer<typeof jobsSchema>[number];
 
 export type Outcome = 'running' | 'silent' | 'failed';
@@ -32,9 +34,11 @@ export function changeJobs(journal: Journal, change: (jobs: Job[]) => Job[]): Pr
   });
 }
 
-/** A memory that has a transcript by its turn is left as it is. */
-export function queueTranscription(id: string): Promise<void> {
+/** A memory that has a transcript keeps it, and gains only the words of the clips in `added`. */
+export function queueTranscription(id: string, added: string[] = []): Promise<void> {
   return changeJobs(currentJournal(), (jobs) =>
-    jobs.some((job) => job.id === id) ? jobs : [...jobs, { id, attempts: 0 }],
+    jobs.some((job) => job.id === id)
+      ? jobs.map((job) => (job.id === id ? { ...job, added: [...job.added, ...added] } : job))
+      : [...jobs, { id, added, attempts: 0 }],
   );
 }

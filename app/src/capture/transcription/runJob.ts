@@ -1,9 +1,8 @@
-import { LIMITS } from '@core/limits';
 import type { MediaRef, Memory } from '@core/records';
 import type { Journal } from '@/journal/Journal';
 import { localMediaFile } from '@/journal/localMedia';
 import { transcriber } from '@/platform/recording/transcriber';
-import { changeJobs, setOutcome, type Outcome } from './queue';
+import { changeJobs, setOutcome, type Job, type Outcome } from './queue';
 
 /** A file that crashes the recognizer must not crash every launch. */
 const MOST_ATTEMPTS = 3;
@@ -11,51 +10,50 @@ const MOST_ATTEMPTS = 3;
 export const clipsOf = ({ mediaRefs }: Memory): MediaRef[] =>
   mediaRefs.filter(({ type }) => type !== 'photo');
 
-const clipIds = (memory: Memory): string =>
-  clipsOf(memory)
-    .map(({ id }) => id)
-    .join();
+function waitingClips(memory: Memory | null, added: string[]): MediaRef[] {
+  if (!memory) return [];
+  return clipsOf(memory).filter(({ id }) => memory.transcript === null || added.includes(id));
+}
 
 async function transcribe(
   journal: Journal,
-  id: string,
+  { id, added }: Job,
   signal: AbortSignal,
 ): Promise<Outcome | undefined> {
-  const memory = await journal.memory(id);
-  if (memory?.transcript !== null || clipsOf(memory).length === 0) return undefined;
-  const parts: string[] = [];
-  for (const clip of clipsOf(memory)) {
+  const heard = new Map<string, string>();
+  for (const clip of waitingClips(await journal.memory(id), added)) {
     const { uri } = await localMediaFile(journal, clip);
     if (!uri) return 'failed';
-    parts.push(await transcriber.transcribe(uri, signal));
+    heard.set(clip.id, await transcriber.transcribe(uri, signal));
   }
-  const transcript = parts.filter(Boolean).join('\n\n').slice(0, LIMITS.body);
-  let clipsChanged = false;
   await journal.update('memory', id, (stored) => {
-    // Words that were typed meanwhile stay.
-    if (stored?.transcript !== null) return stored;
-    clipsChanged = clipIds(stored) !== clipIds(memory);
-    if (clipsChanged || !transcript) return stored;
+    // Meanwhile words may have been typed or a clip removed. After a kill, these may be in already.
+    const parts = waitingClips(stored, added)
+      .map((clip) => heard.get(clip.id))
+      .filter((words) => words && !stored?.transcript?.includes(words));
+    if (!stored || parts.length === 0) return stored;
+    const transcript = [stored.transcript, ...parts].filter(Boolean).join('\n\n');
     return { ...stored, transcript, updatedAt: new Date().toISOString() };
   });
-  if (clipsChanged) return transcribe(journal, id, signal);
-  return transcript ? undefined : 'silent';
+  return [...heard.values()].some(Boolean) ? undefined : 'silent';
 }
 
 /** A job that is stopped by `signal` stays in the queue. */
 export async function runJob(journal: Journal, id: string, signal: AbortSignal): Promise<void> {
-  let attempts = 0;
+  let job: Job | undefined;
   const count = (step: number): Promise<void> =>
     changeJobs(journal, (jobs) =>
-      jobs.map((job) => (job.id === id ? { id, attempts: (attempts = job.attempts + step) } : job)),
+      jobs.map((one) => (one.id === id ? (job = { ...one, attempts: one.attempts + step }) : one)),
     );
   await count(1);
+  // Another browser tab has done it.
+  if (!job) return;
   setOutcome(id, 'running');
   const outcome =
-    attempts > MOST_ATTEMPTS
+    job.attempts > MOST_ATTEMPTS
       ? 'failed'
-      : await transcribe(journal, id, signal).catch(() => 'failed' as const);
+      : await transcribe(journal, job, signal).catch(() => 'failed' as const);
   setOutcome(id, signal.aborted ? undefined : outcome);
   if (signal.aborted) await count(-1);
-  else await changeJobs(journal, (jobs) => jobs.filter((job) => job.id !== id));
+  else await changeJobs(journal, (jobs) => jobs.filter((one) => one.id !== id));
 }
