@@ -66,8 +66,8 @@ export function tag(troupe: Troupe): number {
   const others = people.slice(2);
   chaser.go(middle - TAG.edge, LANES.middle + 2).face('right');
   runner.go(middle - 20, LANES.middle + 2).face('left');
-  troupe.send(others, row(others.length, 44, LANES.back - 5, others.length > 1 ? -8 : 18));
-  troupe.send(pets, SIDELINES);
+  troupe.send(others, row(others.length, 26, LANES.back - 5, -8));
+  troupe.send(pets, row(pets.length, 104, LANES.back - 6, pets.length > 1 ? 0 : -34));
   const start = troupe.ready();
 
   for (let round = 0; round < TAG.rounds; round++) {
