@@ -18,7 +18,6 @@ import { ChapterNotes } from './ChapterNotes';
 import { MemoryListSheet } from './MemoryListSheet';
 import { MonthBar } from './MonthBar';
 import { signpostHeading } from './signpostWords';
-import { Caption } from './stage/Caption';
 import { Curtain } from './stage/Curtain';
 import { SceneButton } from './stage/SceneButton';
 import { SceneTitle } from './stage/SceneTitle';
@@ -107,7 +106,6 @@ export const Chapter = memo(function Chapter({
         size={size}
         clock={chapter.clock}
         onOpen={viewed ? open : undefined}>
-        {viewed && <Caption walk={chapter.walk} onOpen={open} />}
         <Curtain {...chapter.curtain} />
       </Stage>
       <View style={styles.header}>

@@ -23,6 +23,7 @@ import { useEpisode } from './useEpisode';
 
 /** Art pixels at the bottom that belong to the walkers. */
 const WALK_HEIGHT = 54;
+const TALL_STAGE = 250;
 
 interface Props {
   episode: Episode;
@@ -100,6 +101,8 @@ export function EpisodeView(props: Props): ReactElement {
               slide={slide}
               episode={episode}
               summary={summary}
+              scale={size.scale}
+              hasHeadroom={size.height >= TALL_STAGE}
               onReplay={() => {
                 onPause(false);
                 onShow(0);

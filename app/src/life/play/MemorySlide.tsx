@@ -16,6 +16,7 @@ import { CARD_LETTERS } from '@/world/chapter/episodes';
 import { contentsOf } from '../signpostWords';
 
 const MOST_PHOTOS = 2;
+const ROOMY_HEIGHT = 700;
 /** Of the window's height. */
 const PHOTO_SHARE = 0.26;
 
@@ -38,6 +39,7 @@ function Snapshot({ photo }: { photo: MediaRef }): ReactElement | null {
 /** A memory in the user's own words, as an instant print. */
 export function MemorySlide({ memory }: { memory: Memory }): ReactElement {
   const { colors } = useAppTheme();
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const ink = { color: colors.sceneInk };
   const photos = memory.mediaRefs.filter(({ type }) => type === 'photo').slice(0, MOST_PHOTOS);
   const words = excerpt(wordsOf(memory), photos.length > 0 ? CARD_LETTERS / 2 : CARD_LETTERS);
@@ -59,7 +61,7 @@ export function MemorySlide({ memory }: { memory: Memory }): ReactElement {
         </Text>
       ) : null}
       {words || !memory.title ? (
-        <Text variant={words.length < 90 ? 'titleLarge' : 'bodyLarge'} style={ink}>
+        <Text variant={photos.length === 0 && isRoomy ? 'titleLarge' : 'bodyLarge'} style={ink}>
           {words ? t('common.quoted', { text: words }) : contentsOf(memory)}
         </Text>
       ) : null}

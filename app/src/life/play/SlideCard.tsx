@@ -11,8 +11,9 @@ import { replaceWith } from '@/ui/navigation';
 import { PixelText } from '@/ui/PixelText';
 import { useAppTheme } from '@/ui/theme';
 import type { Episode, Slide } from '@/world/chapter/episodes';
-import { SceneTitle } from '../stage/SceneTitle';
+import type { ActivityName } from '@/world/chapter/plan';
 import type { ChapterSummary } from '../summary/useChapterSummary';
+import { Balloons } from './Balloons';
 import { MemorySlide } from './MemorySlide';
 
 const RISE: CSSStyle<ViewStyle> = {
@@ -35,7 +36,7 @@ function Plate({ title, size = 36, lines, children }: PlateProps): ReactElement 
   const { colors } = useAppTheme();
   const ink = [styles.centred, { color: colors.onScene }];
   return (
-    <View style={[styles.plate, { backgroundColor: colors.sceneShade }]}>
+    <View style={[styles.plate, { backgroundColor: colors.sceneInk, borderColor: colors.onScene }]}>
       <PixelText role="heading" size={size} style={ink}>
         {title}
       </PixelText>
@@ -76,6 +77,10 @@ interface Props {
   slide: Slide;
   episode: Episode;
   summary: ChapterSummary | undefined;
+  /** Points to an art pixel. */
+  scale: number;
+  /** Whether there is sky to spare above the card. */
+  hasHeadroom: boolean;
   onReplay: () => void;
 }
 
@@ -94,9 +99,11 @@ function Content({ slide, episode, summary, onReplay }: Props): ReactNode {
       return <MemorySlide memory={slide.signpost!.memories[0]!} />;
     case 'activity':
       return (
-        slide.activity !== 'movingDay' && (
-          <SceneTitle size={36}>{t(`life.activity.${slide.activity!}`)}</SceneTitle>
-        )
+        <Plate
+          title={t(`life.activity.${slide.activity as ActivityName}`)}
+          size={44}
+          lines={[slide.company.map(({ name }) => name).join(' · ')]}
+        />
       );
     case 'summary':
       return (
@@ -126,9 +133,9 @@ export function SlideCard(props: Props): ReactElement {
       <Animated.View
         testID={`slide-${props.slide.card}`}
         style={[styles.card, !reducedMotion && RISE]}>
+        {props.hasHeadroom && <Balloons slide={props.slide} scale={props.scale} />}
         <Content {...props} />
       </Animated.View>
-      <View style={styles.below} />
     </ScrollView>
   );
 }
@@ -136,8 +143,14 @@ export function SlideCard(props: Props): ReactElement {
 const styles = StyleSheet.create({
   sky: { flexGrow: 1, paddingHorizontal: 24, paddingVertical: 8, justifyContent: 'center' },
   card: { alignItems: 'center' },
-  below: { flexGrow: 0.3 },
-  plate: { maxWidth: '100%', paddingHorizontal: 24, paddingVertical: 16, gap: 6, borderRadius: 10 },
+  plate: {
+    maxWidth: '100%',
+    paddingHorizontal: 24,
+    paddingVertical: 16,
+    gap: 6,
+    borderWidth: 3,
+    borderRadius: 10,
+  },
   centred: { textAlign: 'center' },
   actions: { alignItems: 'center', gap: 4, marginTop: 8 },
 });

@@ -10,6 +10,7 @@ import { Ground, Scenery } from '@/world/render/Scenery';
 import { Sky } from '@/world/sky/Sky';
 import { useSky } from '@/world/sky/useSky';
 import { ActorView } from './ActorView';
+import { Caption } from './Caption';
 import { CueViews } from './CueViews';
 import { Signposts } from './Signposts';
 import type { StageSize } from './stageSize';
@@ -18,7 +19,7 @@ import { useStretch } from './useMoment';
 interface WorldProps {
   walk: Walk;
   place: PlaceId;
-  /** With it, signposts open and walkers give their names. */
+  /** With it, signposts speak and open, and walkers give their names. */
   onOpen?: (signpost: Signpost) => void;
 }
 
@@ -48,6 +49,7 @@ const World = memo(function World(props: WorldProps): ReactElement {
   return (
     <>
       <Land {...props} />
+      {onOpen && <Caption walk={walk} onOpen={onOpen} />}
       <Boards>
         <CueViews cues={walk.cues} />
         {walk.actors.map((actor, index) => (

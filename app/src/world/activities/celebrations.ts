@@ -3,12 +3,14 @@ import { CONFETTI, NOTES } from '../props/effects';
 import {
   bleacher,
   BUNTING,
+  CORD,
   CREST,
   DANCE_FLOOR,
   MARACAS,
   MIRROR_BALL,
   SPEAKER,
 } from '../props/party';
+import type { Key } from '../render/timeline';
 import { crowd, DEPTH, LANES, row, SIDELINES, type Troupe } from './Troupe';
 
 const BAR_MS = 1600;
@@ -38,11 +40,12 @@ export function danceParty(troupe: Troupe): number {
     troupe.set(SPEAKER, span, [side * 54, 103]);
     troupe.set(NOTES, [start, end], [side * 52, 78], DEPTH.air);
   }
-  const drop = [
-    { at: setUpAt, x: middle, y: BALL.down - 60 },
-    { at: setUpAt + BALL.dropMs, y: BALL.down },
+  const dropTo = (y: number): Key[] => [
+    { at: setUpAt, x: middle, y: y - 60 },
+    { at: setUpAt + BALL.dropMs, y },
   ];
-  troupe.move(MIRROR_BALL, span, drop, DEPTH.air, 300);
+  troupe.move(CORD, span, dropTo(BALL.down - 29), DEPTH.air, 300);
+  troupe.move(MIRROR_BALL, span, dropTo(BALL.down), DEPTH.air, 300);
   return start + 1250;
 }
 

@@ -26,7 +26,7 @@ export interface Slide extends Halt {
 
 const HIGHLIGHTS = 3;
 const STAY_MS = { title: 1200, summary: 5500, leastMemory: 1500, mostMemory: 6000, perLetter: 25 };
-const LEG = 32;
+const LEGS = { shortest: 16, short: 36, long: 52, clearing: 72 };
 /** About as much as a card shows. */
 export const CARD_LETTERS = 220;
 
@@ -81,37 +81,39 @@ export function slidesOf({ year, today, people, memories }: Year, moves: boolean
   const highlights = highlightsOf(
     memories.filter((memory) => !isSealed(memory) && memory.date <= today),
   );
+  const monthOf = ({ date }: Memory): number => monthNumberOf(date);
   const turns = new Turns();
   const slides: Slide[] = [];
-  const add = (card: Slide['card'], month: number, rest: Partial<Halt>, from = month): void => {
-    const company = turns.next(castIn(people, year, from, month), slides.length % 2 === 0);
-    slides.push({ card, month, company, stayMs: 0, ...rest });
+  const add = (card: Slide['card'], month: number, rest: Partial<Halt>): void => {
+    // The title brings on everyone who was there before the first memory.
+    const present = castIn(people, year, card === 'title' ? 1 : month, month);
+    const company = turns.next(present, slides.length % 2 === 0);
+    const activity = card === 'activity' ? chooseActivity(company, year, []) : undefined;
+    slides.push({ card, month, company, activity, stayMs: 0, ...rest });
   };
-
-  // The title brings on everyone who was there before the first memory.
-  add(
-    'title',
-    highlights[0] ? monthNumberOf(highlights[0].date) : lastMonth,
-    { stayMs: STAY_MS.title },
-    1,
-  );
-  for (const memory of highlights) {
+  const addMemory = (memory: Memory): void => {
     const readingMs = STAY_MS.leastMemory + wordsOf(memory).length * STAY_MS.perLetter;
-    add('memory', monthNumberOf(memory.date), {
+    add('memory', monthOf(memory), {
       signpost: signpostFor([memory]),
       stayMs: Math.min(STAY_MS.mostMemory, readingMs),
-      leg: slides.length === 1 ? LEG + 16 : LEG + 8,
+      leg: slides.at(-1)!.card === 'memory' ? LEGS.short : LEGS.long,
     });
+  };
+
+  const [first] = highlights;
+  add('title', first ? monthOf(first) : lastMonth, { stayMs: STAY_MS.title });
+  if (first) {
+    const crowdIn = (month: number): number => castIn(people, year, month, month).length;
+    let liveliest = lastMonth;
+    for (let month = lastMonth; month >= monthOf(first); month--) {
+      if (crowdIn(month) > crowdIn(liveliest)) liveliest = month;
+    }
+    highlights.filter((memory) => monthOf(memory) <= liveliest).forEach(addMemory);
+    add('activity', liveliest, { leg: LEGS.clearing });
+    highlights.filter((memory) => monthOf(memory) > liveliest).forEach(addMemory);
+    add('summary', lastMonth, { stayMs: STAY_MS.summary, leg: LEGS.short });
   }
-  if (highlights.length > 0) {
-    // The activity and the summary look back on the year, with all who shared it.
-    const company = turns.next(castIn(people, year, 1, lastMonth), true);
-    const activity = chooseActivity(company, year, []);
-    const closing = { month: lastMonth, company, leg: LEG };
-    slides.push({ ...closing, card: 'activity', activity, stayMs: 0, leg: 2 * LEG });
-    slides.push({ ...closing, card: 'summary', stayMs: STAY_MS.summary });
-  }
-  if (moves) add('moving', 12, { activity: 'movingDay', leg: LEG / 2 });
-  if (isThisYear) add('today', lastMonth, { leg: LEG });
+  if (moves) add('moving', 12, { activity: 'movingDay', leg: LEGS.shortest });
+  if (isThisYear) add('today', lastMonth, { leg: LEGS.short });
   return slides;
 }

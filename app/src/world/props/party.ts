@@ -23,14 +23,14 @@ export const DANCE_FLOOR: PropArt = {
 };
 
 const FACETS = [0xffffff, 0xb9c6e8, 0x7f8cc0, 0xdfe8ff].map(glow);
-/** Long enough to hang from above a chapter's stage. */
-const CORD = 44;
+/** Long enough to hang from above the tallest stage. */
+export const CORD = stillProp('cord', () => new Pixels(1, 300).rect(0, 0, 1, 300, 0x8a90b0));
 
 export const MIRROR_BALL: PropArt = {
   name: 'mirror ball',
   frameMs: BEAT_MS / 2,
   paint: () =>
-    paintFrames(3, 61, CORD + 30, (frame, step) => {
+    paintFrames(3, 61, 30, (frame, step) => {
       const ball = new Pixels(19, 19).oval(9, 9, 8, 8, 0);
       ball.cells.forEach((colour, offset) => {
         const [x, y] = [(offset % 19) >> 1, Math.floor(offset / 19) >> 1];
@@ -40,10 +40,10 @@ export const MIRROR_BALL: PropArt = {
         const angle = ((ray + step / 3) / 6.7) * Math.PI;
         for (let radius = 12; radius < 29; radius += 4) {
           const [x, y] = [Math.cos(angle) * radius, Math.sin(angle) * radius * 0.7];
-          frame.rect(30 + x, CORD + 9 + y, 2, 2, glow(FESTIVE[ray % FESTIVE.length]!));
+          frame.rect(30 + x, 9 + y, 2, 2, glow(FESTIVE[ray % FESTIVE.length]!));
         }
       }
-      frame.rect(30, 0, 1, CORD, 0x8a90b0).draw(21, CORD, outlined(ball));
+      frame.draw(21, 0, outlined(ball));
     }),
 };
 
