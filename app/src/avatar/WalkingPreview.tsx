@@ -1,10 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { hatIn } from '@core/hats';
 import type { PlaceId } from '@core/looks';
-import { skyAt } from '@core/sky';
-import { useClock } from '@/platform/clock';
 import { t } from '@/strings';
 import { COLUMN_WIDTH } from '@/ui/theme';
 import { PERSON_POSES } from '@/world/figures/poses';
@@ -16,6 +14,7 @@ import { Scene } from '@/world/render/Scene';
 import { Scenery } from '@/world/render/Scenery';
 import { useSceneClock } from '@/world/render/useSceneClock';
 import { Sky } from '@/world/sky/Sky';
+import { useSky } from '@/world/sky/useSky';
 import { useDraftAvatar, type Draft } from './draft';
 
 const SHARE_OF_SCREEN = 0.27;
@@ -33,8 +32,7 @@ export function WalkingPreview({ draft, year, hatless, place }: Props): ReactEle
   const hat = hatless ? 'none' : hatIn({ hatsByYear }, year);
   const screen = useWindowDimensions();
   const { clock } = useSceneClock(useIsFocused());
-  const now = useClock((time) => time.now);
-  const sky = useMemo(() => skyAt(now), [now]);
+  const sky = useSky();
   const scale = scaleToFit(screen.height * SHARE_OF_SCREEN, STRIP.height);
   const width = Math.ceil(Math.min(screen.width, COLUMN_WIDTH) / scale);
   return (

@@ -1,5 +1,6 @@
 // Everything on the head shares one grid: the skull fills columns 4 to 17 and rows 0 to 11.
-// S s z Z skin from light to deep, b blush, m lips, M open mouth, t tongue, H h d D hair, and TRIM.
+// S s z Z skin from light to deep, b blush, m lips, n their corners, M open mouth, t tongue,
+// x brows, H h d D hair, and TRIM.
 import type { Look } from '@core/looks';
 import type { Colour } from '../pixels/colour';
 import { sprite, type Sprite } from './sprite';
@@ -29,7 +30,7 @@ export const FACES = {
     .........we...we
     .........we...we
     .
-    ...........Z..Z
+    ...........n..n
     ............mm
   `,
   ),
@@ -38,7 +39,7 @@ export const FACES = {
     `
     .........ee...ee
     .
-    ...........Z..Z
+    ...........n..n
     ............mm
   `,
   ),

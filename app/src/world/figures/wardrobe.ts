@@ -47,6 +47,7 @@ function paletteOf(look: Look): Palette {
     ...lettered('PpqQ', clothOf(look, OUTFIT_ART[look.outfit].trousers)),
     b: skin.blush,
     m: skin.lips,
+    n: mix(skin.lips, skin.shade, 0.25),
     M: 0x571626,
     t: 0xe2606c,
     x: mix(hair.base, skin.shade, 0.5),
