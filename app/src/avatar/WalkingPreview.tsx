@@ -5,7 +5,6 @@ import { hatIn } from '@core/hats';
 import type { PlaceId } from '@core/looks';
 import { t } from '@/strings';
 import { COLUMN_WIDTH } from '@/ui/theme';
-import { PERSON_POSES } from '@/world/figures/poses';
 import { STRIP } from '@/world/places/place';
 import { endlessWalk } from '@/world/render/camera';
 import { PersonFigure } from '@/world/render/Figure';
@@ -15,10 +14,11 @@ import { Scenery } from '@/world/render/Scenery';
 import { useSceneClock } from '@/world/render/useSceneClock';
 import { Sky } from '@/world/sky/Sky';
 import { useSky } from '@/world/sky/useSky';
+import { WALK_SPEED } from '@/world/strip/useWalk';
 import { useDraftAvatar, type Draft } from './draft';
 
 const SHARE_OF_SCREEN = 0.27;
-const CAMERA = endlessWalk((PERSON_POSES.walk.pixelsPerFrame * 1000) / PERSON_POSES.walk.frameMs);
+const CAMERA = endlessWalk(WALK_SPEED);
 
 interface Props {
   draft: Draft;
