@@ -1,6 +1,7 @@
 // Finds the user's own lines that are most characteristic of a year: those whose words came up
 // again and again in that year, and seldom in the others.
 import { monthOf } from '../days';
+import { keywordsOf } from '../keywords';
 import { wordsOf } from '../memories';
 import type { Memory } from '../records';
 import { excerpt } from '../text';
@@ -11,21 +12,6 @@ const MEMORIES_SAMPLED = 100;
 const CHARACTERS_SAMPLED = 500;
 const SHORTEST_GOOD_LINE = 24;
 const LONGEST_LINE = 110;
-
-const PLAIN_WORDS = new Set(
-  `about after again all also and any are back because been before being but came can come could day did
-  does down each even first for from get going good got had has have her here him his how into its just
-  last like little made make many more most much new next not now off once one only other our out over
-  really said same saw see she some still such than that the their them then there these they thing
-  think this those time today too took two until very was way well went were what when where which while
-  who why will with would yesterday you your`.split(/\s+/),
-);
-
-function keywordsOf(text: string): Set<string> {
-  const words =
-    text.toLowerCase().match(/[^\s\d!-/:-@[-`{-~\u2000-\u206f\u3000-\u303f]{3,}/g) ?? [];
-  return new Set(words.filter((word) => !PLAIN_WORDS.has(word)));
-}
 
 export function spreadOver<T>(items: readonly T[], most: number): T[] {
   const count = Math.min(most, items.length);
@@ -59,14 +45,12 @@ function linesOf(memory: Memory): Line[] {
   const sentences =
     whole.length <= LONGEST_LINE ? [whole] : sentencesOf(whole.slice(0, CHARACTERS_SAMPLED));
   if (whole.length > CHARACTERS_SAMPLED && sentences.length > 1) sentences.pop();
-  return sentences
-    .filter(Boolean)
-    .map((text, at) => ({
-      text,
-      memory,
-      keywords: keywordsOf(text.slice(0, LONGEST_LINE)),
-      opens: at === 0,
-    }));
+  return sentences.filter(Boolean).map((text, at) => ({
+    text,
+    memory,
+    keywords: keywordsOf(text.slice(0, LONGEST_LINE)),
+    opens: at === 0,
+  }));
 }
 
 /** At most two lines, in date order. `elsewhere` is a sample of memories from other years. */

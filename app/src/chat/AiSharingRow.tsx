@@ -1,3 +1,17 @@
-export function AiSharingRow(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { changeAccount, useSession } from '@/journal/session';
+import { t } from '@/strings';
+import { notifyError } from '@/ui/messages';
+import { SettingRow } from '@/ui/SettingRow';
+
+export function AiSharingRow(): ReactElement {
+  const on = useSession((session) => session.account?.aiConsent ?? false);
+  return (
+    <SettingRow
+      title={t('chat.sharing')}
+      description={t('chat.sharingHint')}
+      on={on}
+      onPress={() => changeAccount({ aiConsent: !on }).catch(notifyError)}
+    />
+  );
 }

@@ -1,9 +1,72 @@
+import { useEffect, useMemo } from 'react';
+import { aiStatusSchema } from '@core/api/ai';
+import { sourceHashOf } from '@core/chat/excerpts';
 import type { Memory } from '@core/records';
+import type { Journal } from '@/journal/Journal';
+import { useSession } from '@/journal/session';
+import { currentJournal, useJournal } from '@/journal/store';
+import { useRead } from '@/journal/useRead';
+import { newId } from '@/platform/ids';
+import { callServer } from '@/platform/server/client';
+import { useConnection } from '@/platform/server/connection';
+import { callRelay, eraseIfSourceIsGone } from './relay';
 
+/** A year that is only swiped past is not sent. */
+const VIEWED_AFTER_MS = 600;
+const underWay = new Set<string>();
+
+async function writeSummary(journal: Journal, year: number, sourceHash: string): Promise<void> {
+  // Without a model no summary can come, so the year's words stay here.
+  if (!(await callServer('GET', '/ai', { answer: aiStatusSchema })).model) return;
+  const reply = await callRelay(journal, '/ai/summary', year);
+  if (!reply?.text) return;
+  await journal.batch(async () => {
+    for (const old of await journal.all('summary'))
+      if (old.year === year) await journal.remove('summary', old.id);
+    await journal.put('summary', {
+      ...reply,
+      id: `${year}-${newId()}`,
+      year,
+      sourceHash,
+      generatedAt: new Date().toISOString(),
+    });
+    await eraseIfSourceIsGone(journal, reply.sourceIds);
+  });
+}
+
+/** The year's AI summary while it is current. A stale one is hidden, since it may quote what is gone. */
 export function useAiSummary(
-  _year: number,
-  _memories: Memory[] | undefined,
-  _viewed: boolean,
+  year: number,
+  memories: Memory[] | undefined,
+  viewed: boolean,
 ): string | null {
-  return null;
+  const allowed = useSession(
+    ({ account }) => account !== null && account.aiConsent && account.plan !== 'lapsed',
+  );
+  const online = useConnection((connection) => connection.online);
+  const version = useJournal((state) => state.index.summaries?.stamp);
+  const stored = useRead(String(year), version, async (journal) =>
+    (await journal.all('summary')).filter((summary) => summary.year === year),
+  );
+  const needsHash = allowed || Boolean(stored?.length);
+  const hash = useMemo(
+    () => (needsHash && memories ? sourceHashOf(memories, year) : null),
+    [needsHash, memories, year],
+  );
+  const text = stored?.find(({ sourceHash }) => sourceHash === hash)?.text ?? null;
+  const wanted = viewed && allowed && online && stored !== undefined && text === null;
+
+  useEffect(() => {
+    if (!wanted || hash === null) return;
+    const job = `${year}:${hash}`;
+    const timer = setTimeout(async () => {
+      if (underWay.has(job)) return;
+      underWay.add(job);
+      // The recap stays in its place, and the next viewing tries again.
+      await writeSummary(currentJournal(), year, hash).catch(() => undefined);
+      underWay.delete(job);
+    }, VIEWED_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [wanted, hash, year]);
+  return text;
 }

@@ -12,6 +12,8 @@ const preferencesSchema = z.object({
   tourSeen: z.boolean().catch(false),
   /** The damaged files that the user has been told about. */
   damageSeen: z.array(z.string()).catch([]),
+  /** The account whose lapse has been announced. */
+  paywallShownTo: z.string().nullable().catch(null),
   reminderOn: z.boolean().catch(true),
   /** `HH:mm` on the local clock. */
   reminderTime: z.iso.time({ precision: -1 }).catch('20:00'),

@@ -1,3 +1,23 @@
-export function PlanRows(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useSession } from '@/journal/session';
+import { t } from '@/strings';
+import { goTo } from '@/ui/navigation';
+import { SettingRow } from '@/ui/SettingRow';
+import { describePlan } from './planWords';
+import { restorePurchase } from './restorePurchase';
+
+export function PlanRows(): ReactElement | null {
+  const account = useSession((session) => session.account);
+  if (!account) return null;
+  return (
+    <>
+      <SettingRow
+        title={t('plan.subscription')}
+        description={describePlan(account)}
+        icon="chevron-right"
+        onPress={() => goTo('Plan')}
+      />
+      <SettingRow title={t('plan.restore')} icon="restore" onPress={restorePurchase} />
+    </>
+  );
 }

@@ -1,13 +1,11 @@
 // The operator's command that shows an account, and sets its plan and music flag.
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import type { Account } from '@core/api/account';
 import { normaliseContact } from '../auth/contact';
 import { openDatabase } from '../db/openDatabase';
 import type { Settings } from '../settings';
 import { describeAccount } from './accounts';
-import { aYearAfter } from './plan';
-import type { AccountRow } from './tables';
+import { datesFor } from './plan';
 
 export const ACCOUNT_USAGE = 'account <contact> [--plan trial|active|lapsed] [--music on|off]';
 
@@ -18,12 +16,6 @@ const argumentsSchema = z.object({
     music: z.enum(['on', 'off']).optional(),
   }),
 });
-
-function datesFor(plan: Account['plan'], account: AccountRow, now: number): Partial<AccountRow> {
-  if (plan === 'active') return { paidUntil: Math.max(account.paidUntil ?? 0, aYearAfter(now)) };
-  if (plan === 'trial') return { paidUntil: null, trialEndsAt: aYearAfter(now) };
-  return { paidUntil: null, trialEndsAt: Math.min(account.trialEndsAt, now) };
-}
 
 export async function runAccountCommand(
   args: string[],

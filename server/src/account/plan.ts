@@ -17,3 +17,14 @@ export function requirePlan(account: AccountRow, now: number): void {
     throw new Refusal(402, 'plan-lapsed', 'This needs a yearly plan.');
   }
 }
+
+/** The change that puts an account on this plan from now. */
+export function datesFor(
+  plan: Account['plan'],
+  account: AccountRow,
+  now: number,
+): Partial<AccountRow> {
+  if (plan === 'active') return { paidUntil: Math.max(account.paidUntil ?? 0, aYearAfter(now)) };
+  if (plan === 'trial') return { paidUntil: null, trialEndsAt: aYearAfter(now) };
+  return { paidUntil: null, trialEndsAt: Math.min(account.trialEndsAt, now) };
+}

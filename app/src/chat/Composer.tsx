@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { LIMITS } from '@core/limits';
+import { useDraft } from '@/journal/drafts';
+import { currentJournal } from '@/journal/store';
+import { t } from '@/strings';
+import { Field } from '@/ui/Field';
+import { IconAction } from '@/ui/IconAction';
+import { Notice, OfflineNotice } from '@/ui/Notice';
+import { useAction } from '@/ui/useAction';
+import { askPast } from './askPast';
+
+const draftSchema = z.string();
+
+export function Composer({ year }: { year: number }): ReactElement {
+  const draft = useDraft(`chat-${year}`, draftSchema);
+  const message = draft.value?.trim() ?? '';
+  const tooLong = message.length > LIMITS.chatMessage;
+  const send = useAction(async () => {
+    if (!message || tooLong) return;
+    await askPast(currentJournal(), year, message);
+    await draft.erase();
+  });
+  return (
+    <View style={styles.composer}>
+      {send.error ? (
+        <Notice
+          icon="alert-outline"
+          text={send.error}
+          actions={[{ label: t('common.tryAgain'), onPress: send.run }]}
+        />
+      ) : (
+        <OfflineNotice />
+      )}
+      <View style={styles.row}>
+        <Field
+          dense
+          label={t('chat.message')}
+          value={draft.value ?? ''}
+          error={tooLong ? t('chat.tooLong') : null}
+          readOnly={send.busy}
+          returnKeyType="send"
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          containerStyle={styles.field}
+          onChangeText={draft.set}
+          onSubmitEditing={() => send.run()}
+        />
+        <IconAction
+          icon="send"
+          mode="contained"
+          label={t('chat.send')}
+          loading={send.busy}
+          onPress={() => send.run()}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { paddingHorizontal: 12, paddingBottom: 8, gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  field: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+// No store library is linked, so this is the local Billing. A store build replaces this file with
+// one that hands the store's receipts to `redeem`.
+import { accountSchema, type Account } from '@core/api/account';
+import { billingStatusSchema, type Receipt } from '@core/api/billing';
+import { callServer } from './server/client';
+
+/** The server decides the plan, so each call answers with its word on the account. */
+export interface Billing {
+  status(): Promise<{ account: Account; canBuy: boolean }>;
+  buy(): Promise<Account>;
+  restore(): Promise<Account>;
+}
+
+const readAccount = (): Promise<Account> =>
+  callServer('GET', '/account', { answer: accountSchema });
+const redeem = (receipt: Receipt): Promise<Account> =>
+  callServer('POST', '/billing/receipt', { body: receipt, answer: accountSchema });
+
+export const billing: Billing = {
+  async status() {
+    const [account, { localReceipts }] = await Promise.all([
+      readAccount(),
+      callServer('GET', '/billing', { answer: billingStatusSchema }),
+    ]);
+    return { account, canBuy: localReceipts };
+  },
+  buy: () => redeem({ store: 'local', plan: 'active' }),
+  // The server is the only keeper of local purchases.
+  restore: readAccount,
+};
