@@ -24,8 +24,12 @@ export function paving(tile: Pixels, random: Random, { top, courses, slab, colou
   courses.forEach((height, course) => {
     tile.rect(0, y, tile.width, height, colour).rect(0, y + height - 1, tile.width, 1, joint);
     for (let x = (course % 2) * (slab / 2); x < tile.width; x += slab) {
-      if (between(random, 0, 3) === 0) tile.rect(x, y, slab, height - 1, worn);
-      tile.rect(x, y, 1, height, joint);
+      const isWorn = between(random, 0, 3) === 0;
+      // Joints lean, so that the slabs lie flat and don't read as a wall.
+      for (let row = 0; row < height - 1; row++) {
+        if (isWorn) tile.rect(x - row, y + row, slab, 1, worn);
+        tile.dot(x - row, y + row, joint);
+      }
     }
     y += height;
   });

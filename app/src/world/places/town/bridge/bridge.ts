@@ -34,17 +34,17 @@ function paintFarShore(
   shore: number,
   rise: number,
 ): void {
-  hills(tile, rolling(random, shore - rise, rise * 0.4, 2), shore, 0xb4d2e0, 0x96bad8);
+  hills(tile, rolling(random, shore - rise, rise * 0.35, 2), shore, 0x92c0e6, 0x6ea2dc);
   hazyTowers(tile, night, random, {
     base: shore,
     heights: [rise >> 1, rise + 3],
     widths: [6, 8],
-    colour: 0xc8daf2,
-    from: 70,
-    to: 126,
+    colour: 0xa8c4ee,
+    from: 84,
+    to: 130,
   });
   const headland = rolling(random, shore - rise * 0.3, rise * 0.25, 3);
-  hills(tile, headland, shore, 0x9ccca4, 0x74b09c);
+  hills(tile, headland, shore, 0x8cc898, 0x5ca494);
   along(random, [4, 11], (x) => {
     const y = between(random, Math.min(shore - 2, headland(x) + 1), shore - 2);
     if (night) tile.dot(x, y + 1, LAMP);
@@ -92,9 +92,9 @@ function paintQuay(tile: Pixels, night: boolean, random: Random): void {
   }
   const colours = harbourColours(night);
   for (const x of [21, 149]) stand(tile, x, 94, LIFEBUOY, colours);
-  stand(tile, 196, 97, SPYGLASS, colours);
+  stand(tile, 166, 97, SPYGLASS, colours);
   if (!night) for (const x of [77, 237]) stand(tile, x, 85, GULL, colours);
-  for (const x of [8, 120, 180]) lampPost(tile, night, x, 97, 27);
+  for (const x of [8, 122, 214]) lampPost(tile, night, x, 97, 27);
 }
 
 function underway(x: number, y: number, drawing: string, drift: number): Mover {
@@ -122,15 +122,15 @@ export const bridge: Place = {
       speed: 0.25,
       paint: (tile, night, random) => {
         paintBay(tile, night, random, 68, 96);
-        stand(tile, 208, 74, LIGHTHOUSE, harbourColours(night));
+        tile.draw(208, 64, under(streetlit, night, sprite(LIGHTHOUSE, harbourColours(night))));
       },
-      movers: [underway(140, 66, YACHT, -2), underway(78, 66, FERRY, 6)],
+      movers: [underway(140, 66, YACHT, -2), underway(76, 64, FERRY, 6)],
     },
     {
       speed: 0.5,
       paint: (tile, night) =>
         suspensionBridge(tile, night, { x: 56, top: 17, deck: 56, waterline: 82, leg: 4 }),
-      movers: [underway(70, 51, CARS, 14)],
+      movers: [underway(0, 51, CARS, 14)],
     },
     { speed: 1, paint: paintQuay },
   ],

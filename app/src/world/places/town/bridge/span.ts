@@ -36,7 +36,7 @@ function paintCables(
   };
   for (let column = 0; column < tile.width; column++) {
     const y = cableRow(column);
-    const hanger = column % (leg * 2) === 0;
+    const hanger = column % 8 === 0 && Math.abs((column % SPAN) - SPAN / 2) < SPAN / 2 - leg;
     if (hanger) tile.rect(x + column, y, 1, deck - y, night ? steel.deep : steel.light);
     const fall = Math.max(cableRow(column + 1), cableRow(column + SPAN - 1)) - y;
     tile.rect(x + column, y, 1, Math.max(1, fall), night ? steel.shade : steel.base);
@@ -51,8 +51,9 @@ function paintDeck(tile: Pixels, night: boolean, { deck, leg }: Bridge, steel: R
   tile.rect(0, deck + 1, tile.width, 1, steel.base).rect(0, deck + 6, tile.width, 1, steel.shade);
   for (let x = 0; x < tile.width; x += 8) {
     tile
-      .line(x, deck + 2, x + 3, deck + 5, steel.shade)
-      .line(x + 4, deck + 5, x + 7, deck + 2, steel.deep);
+      .rect(x, deck + 2, 8, 4, steel.deep)
+      .line(x, deck + 2, x + 3, deck + 5, steel.base)
+      .line(x + 4, deck + 5, x + 7, deck + 2, steel.shade);
     if (night && x % 16 === 0) tile.rect(x + 3, deck + 2, 2, 1, LAMP);
   }
 }

@@ -9,19 +9,10 @@ import { LAMP } from '../../terrain/lights';
 import { bush, leafyTree } from '../../terrain/trees';
 import { flag } from '../flag';
 import { FAR_LEAVES, treeLine } from '../greenery';
-import { streetlit, under } from '../lighting';
+import { streetlit, tonesUnder, under } from '../lighting';
 import { bench, IRON, lampPost, paving } from '../street';
-import {
-  brickWing,
-  clockTower,
-  GILT,
-  HALL_FOOT,
-  library,
-  MAROON,
-  smallClockTower,
-  smallHall,
-  smallLibrary,
-} from './halls';
+import { brickWing, clockTower, GILT, HALL_FOOT, library, MAROON } from './halls';
+import { smallClockTower, smallHall, smallLibrary } from './miniatures';
 
 const MAPLE: Ramp = { light: 0xffb84a, base: 0xf07c34, shade: 0xc84c38, deep: 0x86343e };
 const GINKGO: Ramp = { light: 0xffec80, base: 0xf6c43c, shade: 0xd6902e, deep: 0x966036 };
@@ -30,6 +21,7 @@ const FAR_AUTUMN: Ramp[] = [
   { light: 0xf2d898, base: 0xdcb87c, shade: 0xb89878, deep: 0x8c8478 },
   { light: 0xf0b890, base: 0xd89478, shade: 0xb07c78, deep: 0x8c8478 },
 ];
+const TRUNK: Ramp = { light: 0x8a5a3a, base: 0x8a5a3a, shade: 0x633f32, deep: 0x633f32 };
 const FALLEN = [MAPLE.base, MAPLE.shade, GINKGO.base];
 const PATH = 0xd8b49c;
 const PROPS = {
@@ -59,11 +51,11 @@ const BICYCLE = `
 const BANNER = `
   kkkkkkkkk
   .mmmmmmm.
+  .mwwmwwm.
+  .mwwywwm.
+  .mwwywwm.
   .mmmymmm.
-  .myyyyym.
-  .mmyyymm.
-  .mmyyymy.
-  .mmmmmmy.
+  .mmmmmmm.
   .mmmmmmm.
   .yyyyyyy.
   .mmm.mmm.
@@ -104,11 +96,10 @@ function paintQuad(tile: Pixels, night: boolean, random: Random): void {
   brickWing(tile, night, random, 66, 3);
   clockTower(tile, night, 56);
   library(tile, night, 178);
-  for (let row = 0; row < 12; row++)
-    tile.rect(51 - (row >> 1), HALL_FOOT + row, 11 + (row >> 1) * 2, 1, PATH);
-  leafyTree(tile, random, 120, 87, 40, MAPLE);
-  leafyTree(tile, random, 240, 87, 44, GINKGO);
-  for (const x of [24, 38, 76, 90, 142, 214]) bush(tile, random, x, HALL_FOOT + 2, 5);
+
+  leafyTree(tile, random, 120, 87, 40, tonesUnder(streetlit, night, MAPLE), TRUNK);
+  leafyTree(tile, random, 240, 87, 44, tonesUnder(streetlit, night, GINKGO), TRUNK);
+  for (const x of [24, 38, 76, 90, 142, 214]) bush(tile, random, x, HALL_FOOT + 2, 5, GRASS);
 }
 
 function paintWalk(tile: Pixels, night: boolean, random: Random): void {
@@ -123,12 +114,18 @@ function paintWalk(tile: Pixels, night: boolean, random: Random): void {
     scatter(random, 26, rows, (x, y) => tile.rect(x, y, 2, 1, pickOne(random, FALLEN)));
   }
   bench(tile, 76, 97);
-  tile.stamp(80, 90, ['.ttttw', 'mmmmw.', '.yyyyw'], PROPS);
-  stand(tile, 16, 96, BICYCLE, PROPS);
-  stand(tile, 200, 96, BICYCLE, { ...PROPS, t: MAROON });
-  for (const x of [4, 106, 226]) {
+
+  stand(tile, 24, 96, BICYCLE, PROPS);
+  stand(tile, 212, 96, BICYCLE, { ...PROPS, t: MAROON });
+  for (const x of [8, 104, 190]) {
     lampPost(tile, night, x, 97, 36);
-    stand(tile, x + 1, 81, BANNER, night ? { ...PROPS, m: streetlit(MAROON), y: LAMP } : PROPS);
+    stand(
+      tile,
+      x + 1,
+      81,
+      BANNER,
+      night ? { ...PROPS, m: streetlit(MAROON), y: LAMP, w: LAMP } : PROPS,
+    );
   }
 }
 
@@ -141,7 +138,14 @@ function paintSmallQuad(tile: Pixels, night: boolean, random: Random): void {
   smallClockTower(tile, night, 174, 35);
   smallHall(tile, night, random, 204, 35, 7);
   [64, 78, 134, 191, 248].forEach((x, number) =>
-    leafyTree(tile, random, x, 36, 15 + (number % 2) * 3, number % 2 ? GINKGO : MAPLE),
+    leafyTree(
+      tile,
+      random,
+      x,
+      36,
+      15 + (number % 2) * 3,
+      tonesUnder(streetlit, night, number % 2 ? GINKGO : MAPLE),
+    ),
   );
 }
 

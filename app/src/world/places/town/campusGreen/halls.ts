@@ -3,29 +3,19 @@ import { ramp, type Colour, type Ramp } from '../../../pixels/colour';
 import type { Palette, Pixels } from '../../../pixels/Pixels';
 import { rowsOf } from '../../terrain/drawing';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
-import { LEAVES } from '../../terrain/trees';
-import { AMBER, floodlit, paneColour } from '../lighting';
+import { GRASS } from '../../terrain/ground';
+import { AMBER, floodlit, paneColour, tonesUnder } from '../lighting';
 import { dome, gable, roof, wall } from '../masonry';
 import { IRON } from '../street';
 
 export const BRICK = ramp(0xb85844);
 export const SLATE = ramp(0x626e9c);
-const LIMESTONE: Ramp = { light: 0xfffaea, base: 0xeadcc0, shade: 0xbcaea8, deep: 0x7c7490 };
-const COPPER: Ramp = { light: 0xa0e0c0, base: 0x5cb8a0, shade: 0x3a8c8c, deep: 0x2c6874 };
+export const LIMESTONE: Ramp = { light: 0xfffaea, base: 0xeadcc0, shade: 0xbcaea8, deep: 0x7c7490 };
+export const COPPER: Ramp = { light: 0xa0e0c0, base: 0x5cb8a0, shade: 0x3a8c8c, deep: 0x2c6874 };
 export const GILT = 0xffcd3c;
 export const MAROON = 0x96284a;
-const GLASS = 0x40608f;
+export const GLASS = 0x40608f;
 export const HALL_FOOT = 84;
-
-const lit = (tones: Ramp, night: boolean): Ramp =>
-  night
-    ? {
-        light: floodlit(tones.light),
-        base: floodlit(tones.base),
-        shade: floodlit(tones.shade),
-        deep: floodlit(tones.deep),
-      }
-    : tones;
 
 const ARCHED_WINDOW = [
   '..sss..',
@@ -62,7 +52,7 @@ const DOORWAY = rowsOf(`
   ssmmmkmmmss
   ssmmmkmmmss`);
 
-const joinery = (stone: Colour, pane: Colour): Palette => ({
+export const joinery = (stone: Colour, pane: Colour): Palette => ({
   s: stone,
   g: pane,
   k: IRON,
@@ -75,8 +65,8 @@ function ivy(tile: Pixels, random: Random, x: number, height: number): void {
     for (let clump = 0; clump < 3 - (row / height) * 2; clump++) {
       const left = x + Math.round((random() - 0.5) * (11 - (row / height) * 8));
       tile
-        .rect(left, HALL_FOOT - row - 2, 3, 3, LEAVES.deep)
-        .rect(left, HALL_FOOT - row - 2, 2, 2, random() < 0.5 ? LEAVES.base : LEAVES.shade);
+        .rect(left, HALL_FOOT - row - 2, 3, 3, GRASS.deep)
+        .rect(left, HALL_FOOT - row - 2, 2, 2, random() < 0.5 ? GRASS.base : GRASS.shade);
     }
   }
 }
@@ -121,7 +111,11 @@ export function brickWing(
 
 /** Centred on `x`. Its bell is a mover. */
 export function clockTower(tile: Pixels, night: boolean, x: number): void {
-  const [brick, stone, copper] = [lit(BRICK, night), lit(LIMESTONE, night), COPPER];
+  const [brick, stone, copper] = [
+    tonesUnder(floodlit, night, BRICK),
+    tonesUnder(floodlit, night, LIMESTONE),
+    COPPER,
+  ];
   wall(tile, { x: x - 10, top: 37, width: 21, height: HALL_FOOT - 37 }, brick, 'brick');
   for (let y = 39; y < HALL_FOOT; y += 4) {
     const length = y % 8 === 7 ? 3 : 2;
@@ -160,7 +154,7 @@ export function clockTower(tile: Pixels, night: boolean, x: number): void {
 
 /** Centred on `x`, and 81 wide. */
 export function library(tile: Pixels, night: boolean, x: number): void {
-  const stone = lit(LIMESTONE, night);
+  const stone = tonesUnder(floodlit, night, LIMESTONE);
   const pane = night ? LAMP : GLASS;
   dome(tile, x, 42, 15, 13, COPPER);
   tile
@@ -209,98 +203,4 @@ export function library(tile: Pixels, night: boolean, x: number): void {
       .rect(left, 80 + step * 2, width, 1, stone.light)
       .rect(left, 81 + step * 2, width, 1, stone.shade);
   }
-}
-
-const SMALL_TOWER = rowsOf(`
-  ....y....
-  ....c....
-  ....c....
-  ...ccC...
-  ..cccCC..
-  .ccccCCC.
-  ..skkkS..
-  ..skykS..
-  ssssssssS
-  .bbwwwbB.
-  .bwwkwwB.
-  .bwwkkwB.
-  .bwwwwwB.
-  .bbwwwbB.
-  ssssssssS
-  .bbbbbbB.
-  .sbbgbbS.
-  .bbbgbbB.
-  .sbbgbbS.
-  .bbbbbbB.
-  .sbbbbbS.
-  .bbsssbB.
-  .ssgggsS.
-  .bsgggsB.
-  .ssgggsS.
-  .bsgggsB.`);
-
-const SMALL_LIBRARY = rowsOf(`
-  ...............s...............
-  .............ccccC.............
-  ...........ccllccCCC...........
-  ..........ccllcccCCCC..........
-  ..........cllccccCCCC..........
-  .........sssssssssssSS.........
-  ..........sgsgwwwgsgS..........
-  ..........swwwssswwwS..........
-  ........wwwssssssssswww........
-  wwwwwwwwwwwwwwwwwwwwwwwwwwwwwww
-  .sssssSSSSSSSSSSSSSSSSSSSssssS.
-  .sggsSwsdwsdwsdddwsdwsdwsSsggS.
-  .sggsSwsdwsdwsdddwsdwsdwsSsggS.
-  .ssssSwsdwsdwsgggwsdwsdwsSsssS.
-  .sggsSwsdwsdwsgggwsdwsdwsSsggS.
-  .sggsSwsdwsdwsgggwsdwsdwsSsggS.
-  .sssswwwwwwwwwwwwwwwwwwwwwsssS.
-  .sssSSSSSSSSSSSSSSSSSSSSSSSssS.`);
-
-function miniature(night: boolean): Palette {
-  const [brick, stone] = [lit(BRICK, night), lit(LIMESTONE, night)];
-  return {
-    ...joinery(stone.base, night ? LAMP : GLASS),
-    S: stone.shade,
-    d: stone.deep,
-    w: stone.light,
-    b: brick.base,
-    B: brick.shade,
-    l: COPPER.light,
-    c: COPPER.base,
-    C: COPPER.shade,
-  };
-}
-
-export function smallHall(
-  tile: Pixels,
-  night: boolean,
-  random: Random,
-  x: number,
-  foot: number,
-  bays: number,
-): void {
-  const width = bays * 4 + 2;
-  roof(tile, { x: x - 1, top: foot - 14, width: width + 2, height: 4 }, 3, SLATE);
-  wall(tile, { x, top: foot - 10, width, height: 10 }, BRICK, 'plain');
-  for (let bay = 0; bay < bays; bay++) {
-    for (const y of [foot - 8, foot - 4]) {
-      tile
-        .rect(x + 2 + bay * 4, y, 2, 2, paneColour(GLASS, night, random, 0.75))
-        .rect(x + 2 + bay * 4, y + 2, 2, 1, LIMESTONE.base);
-    }
-  }
-}
-
-export function smallClockTower(tile: Pixels, night: boolean, x: number, foot: number): void {
-  tile.stamp(x - 4, foot - SMALL_TOWER.length, SMALL_TOWER, {
-    ...miniature(night),
-    w: night ? LAMP_CORE : LIMESTONE.light,
-  });
-}
-
-export function smallLibrary(tile: Pixels, night: boolean, x: number, foot: number): void {
-  tile.stamp(x - 15, foot - SMALL_LIBRARY.length, SMALL_LIBRARY, miniature(night));
 }

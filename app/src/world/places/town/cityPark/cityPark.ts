@@ -2,25 +2,19 @@ import type { Random } from '@core/random';
 import type { Ramp } from '../../../pixels/colour';
 import { Pixels } from '../../../pixels/Pixels';
 import type { Mover, Place } from '../../place';
-import { flipbook, stand } from '../../terrain/drawing';
+import { flipbook, sprite } from '../../terrain/drawing';
 import { DIRT, GRASS, lawn } from '../../terrain/ground';
 import { scatter, streaks } from '../../terrain/land';
 import { LAMP, LAMP_CORE, lightPool } from '../../terrain/lights';
 import { bush, leafyTree } from '../../terrain/trees';
 import { glints } from '../../terrain/water';
 import { treeLine } from '../greenery';
-import { streetlit, under } from '../lighting';
+import { streetlit, tonesUnder, under } from '../lighting';
 import { hazyTowers, skyscrapers, type Tower } from '../skyline';
 import { awning, bench, IRON, lampPost } from '../street';
 import { bandstand, bigWheel, footbridge, fountain, fountainSpray, WHITE } from './features';
 
 const CHERRY: Ramp = { light: 0xffe6ee, base: 0xffb4cc, shade: 0xe686ae, deep: 0xac5c90 };
-const LIT_CHERRY: Ramp = {
-  light: streetlit(CHERRY.light),
-  base: streetlit(CHERRY.base),
-  shade: streetlit(CHERRY.shade),
-  deep: CHERRY.base,
-};
 const GRAVEL = 0xecdcb8;
 const PROPS = {
   W: WHITE,
@@ -36,9 +30,8 @@ const PROPS = {
 };
 
 const SKYLINE: Tower[] = [
-  { x: 8, top: 38, width: 13, wall: 0x8f9cd0, crown: 'mast' },
-  { x: 26, top: 36, width: 11, wall: 0xe8d0b0, crown: 'spire' },
-  { x: 40, top: 36, width: 11, wall: 0xe8d0b0, crown: 'spire' },
+  { x: 3, top: 38, width: 13, wall: 0x8f9cd0, crown: 'mast' },
+  { x: 45, top: 35, width: 13, wall: 0xe8d0b0, crown: 'spire' },
   { x: 66, top: 34, width: 12, wall: 0x2a7aa8, crown: 'slant' },
   { x: 122, top: 36, width: 14, wall: 0x8f9cd0, crown: 'flat' },
   { x: 146, top: 40, width: 13, wall: 0xe8d0b0, crown: 'dome' },
@@ -91,6 +84,8 @@ const BALLOONS = `
   ......s......|......s......
   ......s......|......s......`;
 
+const cherryTones = (night: boolean): Ramp => tonesUnder(streetlit, night, CHERRY);
+
 function cherryTree(
   tile: Pixels,
   night: boolean,
@@ -99,7 +94,7 @@ function cherryTree(
   foot: number,
   height: number,
 ): void {
-  leafyTree(tile, random, x, foot, height, night ? LIT_CHERRY : CHERRY);
+  leafyTree(tile, random, x, foot, height, cherryTones(night));
 }
 
 function wheelLegs(tile: Pixels, x: number, y: number, length: number): void {
@@ -130,20 +125,17 @@ function pond(
 function paintGardens(tile: Pixels, night: boolean, random: Random): void {
   lawn(tile, random, [76, 98]);
   pond(tile, night, random, 152, 83, 40, 7);
-  footbridge(tile, 152, 80, 25);
+  footbridge(tile, night, 152, 80, 25);
   if (night) lightPool(tile, 30, 88, 32, 7);
   bandstand(tile, night, 30, 86, 5);
-  cherryTree(tile, night, random, 116, 82, 34);
+  cherryTree(tile, night, random, 120, 82, 30);
   cherryTree(tile, night, random, 200, 86, 42);
-  leafyTree(tile, random, 240, 83, 36);
+  leafyTree(tile, random, 240, 83, 36, GRASS);
   for (const x of [4, 57, 127, 180])
-    bush(tile, random, x, x < 100 ? 87 : 82, 6, x % 2 ? undefined : CHERRY);
-  scatter(
-    random,
-    40,
-    [86, 92],
-    (x, y) => tile.at(x, y) === GRASS.base && tile.rect(x, y, 2, 1, CHERRY.light),
-  );
+    bush(tile, random, x, x < 100 ? 87 : 82, 6, x % 2 ? GRASS : cherryTones(night));
+  scatter(random, 40, [86, 92], (x, y) => {
+    if (!night && tile.at(x, y) === GRASS.base) tile.rect(x, y, 2, 1, CHERRY.light);
+  });
 }
 
 function tulips(tile: Pixels, from: number, to: number, foot: number): void {
@@ -164,16 +156,14 @@ function paintPath(tile: Pixels, night: boolean, random: Random): void {
     .oval(80, 97, 28, 4, GRAVEL);
   streaks(tile, random, 60, [99, 113], [1, 4], [DIRT.base, 0xf8eed4, CHERRY.base]);
   for (let x = 0; x < tile.width; x += 8)
-    tile.stamp(x, 115, ['..kkkk..', '.k....k.', 'k......k', 'k......k', 'k......k'], {
-      k: GRASS.deep,
-    });
+    tile.stamp(x, 115, ['..kkkk..', '.k....k.', 'k......k', 'k......k', 'k......k'], { k: IRON });
   tulips(tile, 0, 48, 96);
   tulips(tile, 112, 140, 96);
   tulips(tile, 178, 206, 96);
   for (const x of [124, 244]) lampPost(tile, night, x, 97, 32);
   fountain(tile, night, 80, 97, 5);
   bench(tile, 150, 97);
-  stand(tile, 212, 96, CART, PROPS);
+  tile.draw(212, 84, under(streetlit, night, sprite(CART, PROPS)));
   for (let tier = 0; tier < 3; tier++)
     awning(tile, night, 218 - tier * 3, 78 + tier * 2, 7 + tier * 6, 3, PROPS.r);
   if (night) tile.stamp(213, 85, ['a..b.......b..a'], { a: LAMP, b: LAMP_CORE });
@@ -229,26 +219,27 @@ export const cityPark: Place = {
       paint: (tile, night, random) => {
         tile.rect(0, 33, tile.width, 6, GRASS.base).rect(0, 33, tile.width, 1, GRASS.light);
         pond(tile, night, random, 160, 36, 20, 2);
-        footbridge(tile, 160, 35, 12);
+        footbridge(tile, night, 160, 35, 12);
         for (const x of [24, 214]) bandstand(tile, night, x, 36, 2);
-        for (const x of [46, 136, 188, 244])
+        for (const x of [46, 136, 188, 236])
           cherryTree(tile, night, random, x, 35, 16 + (x % 3) * 2);
         leafyTree(tile, random, 2, 35, 18);
       },
     },
     {
       speed: 1,
-      paint: (tile, night) => {
+      paint: (tile, night, random) => {
         tile
           .rect(0, 38, tile.width, 1, GRASS.shade)
           .rect(0, 39, tile.width, 5, GRAVEL)
           .rect(0, 39, tile.width, 1, DIRT.base);
+        streaks(tile, random, 30, [41, 43], [1, 3], [DIRT.base, CHERRY.base]);
         for (let x = 0; x < tile.width; x += 2)
           if (x % 64 > 40) tile.dot(x, 37 - ((x >> 1) % 2), x % 128 > 64 ? PROPS.y : PROPS.r);
         for (const x of [60, 186]) lampPost(tile, night, x, 40, 14);
-        for (const x of [90, 230]) fountain(tile, night, x, 40, 2);
+        for (const x of [90, 244]) fountain(tile, night, x, 40, 2);
       },
-      movers: [fountainSpray(90, 40, 2), fountainSpray(230, 40, 2)],
+      movers: [fountainSpray(90, 40, 2), fountainSpray(244, 40, 2)],
     },
   ],
 };

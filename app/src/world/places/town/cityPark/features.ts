@@ -65,7 +65,13 @@ export function bandstand(
   if (size > 2) tile.oval(x, eaves + 6, 1, 1, night ? LAMP_CORE : GOLD);
 }
 
-export function footbridge(tile: Pixels, x: number, waterline: number, reach: number): void {
+export function footbridge(
+  tile: Pixels,
+  night: boolean,
+  x: number,
+  waterline: number,
+  reach: number,
+): void {
   const rise = reach * 0.5;
   for (let column = -reach; column <= reach; column++) {
     const top = waterline - Math.round(rise * (1 - 0.6 * (column / reach) ** 2));
@@ -77,6 +83,11 @@ export function footbridge(tile: Pixels, x: number, waterline: number, reach: nu
       tile.rect(x + column, waterline - opening - 1, 1, 2, column % 3 ? STONE.shade : STONE.deep);
     else if (column % 5 > 1 || column % 5 < -1)
       tile.dot(x + column, waterline - 2 - (Math.abs(column) % 10 > 4 ? 2 : 0), STONE.base);
+    if (night && column % 4 === 0) {
+      tile.dot(x + column, top - (reach < 15 ? 1 : 4), LAMP);
+      if (Math.abs(column) < reach * 0.7)
+        tile.rect(x + column, waterline + (top % 3) + 1, 2, 1, AMBER);
+    }
     if (reach < 15) continue;
     tile.dot(x + column, top + 1, STONE.base).dot(x + column, top - 3, WHITE);
     if (column % 2 === 0) tile.rect(x + column, top - 2, 1, 2, STONE.light);

@@ -1,19 +1,19 @@
-import { ramp, type Colour, type Ramp } from '../../../pixels/colour';
+import { ramp, type Colour } from '../../../pixels/colour';
 import type { Palette, Pixels } from '../../../pixels/Pixels';
 import { rowsOf } from '../../terrain/drawing';
-import { glass, LAMP, LAMP_CORE, lightPool } from '../../terrain/lights';
-import { AMBER } from '../lighting';
+import { glass, LAMP, LAMP_CORE } from '../../terrain/lights';
+import { AMBER, floodlit } from '../lighting';
 import { gable, roof, wall } from '../masonry';
 
 export const TRIM = 0xfffcf2;
 export const TRIM_SHADE = 0xc4c8dc;
 export const HOUSE_FOOT = 85;
-const BLUE = ramp(0x78b4dc);
-const BUTTER = ramp(0xf6d474);
-const ROSE = ramp(0xee9c98);
-const TILES = ramp(0xcc5840);
-const SHINGLES = ramp(0x5c6490);
-const GREEN_DOOR = 0x2f8a78;
+export const BLUE = ramp(0x4c88b8);
+export const BUTTER = ramp(0xf4cc64);
+export const ROSE = ramp(0xee9c98);
+export const TILES = ramp(0xcc5840);
+export const SHINGLES = ramp(0x5c6490);
+export const GREEN_DOOR = 0x2f8a78;
 
 const WINDOW = rowsOf(`
   ..WWWWWWWWW..
@@ -73,10 +73,11 @@ function frontDoor(tile: Pixels, night: boolean, x: number, paint: Colour): void
       HOUSE_FOOT + row,
       9 + (row >> 2) * 2,
       1,
-      row % 3 === 2 ? TRIM_SHADE : 0xe6dfdc,
+      row % 3 === 2 ? TRIM_SHADE : night && row < 5 ? floodlit(TRIM) : TRIM,
     );
-  if (night) lightPool(tile, x + 9, HOUSE_FOOT - 6, 11, 11);
-  tile.stamp(x, HOUSE_FOOT - DOOR.length, DOOR, fittings(night, paint));
+
+  const porchLight = night && { W: floodlit(TRIM), s: floodlit(paint) };
+  tile.stamp(x, HOUSE_FOOT - DOOR.length, DOOR, { ...fittings(night, paint), ...porchLight });
 }
 
 /** Two storeys, gable to the street, with a garage: 70 wide. */
@@ -186,60 +187,5 @@ export function treeHouse(tile: Pixels, night: boolean, x: number, top: number):
     l: BUTTER.base,
     w: BUTTER.shade,
     d: TILES.deep,
-  });
-}
-
-const SMALL_HOUSES = [
-  `
-  .........R..................
-  .......RRrRR.cc.............
-  .....RRrrWrrRRc.............
-  ...RRrrWWbWWrrRR............
-  .RRrrWWbbgbbWWrrRR..........
-  RrrWWbbbbbbbbbWWrrR.........
-  ..lllllllllllllBB...........
-  ..bbGggbbbbGggbBB...........
-  ..llgggllllggglBBrrrrrrrr...
-  ..bbWWWbbbbWWWbBBrrrrrrrrr..
-  ..lllllllllllllBBRRRRRRRRRR.
-  ..bbdddbbbbGggbBBbbbbbbbbB..
-  ..lldddllllggglBBbWWWWWWWB..
-  ..bbdddbbbbWWWbBBbSSSSSSSB..
-  ..lldddllllllllBBbWWWWWWWB..`,
-  `
-  ......cc................
-  ....rrccrrrrrrrrrrrr....
-  ...rrrrrrrrWWrrrrrrRR...
-  ..rrrrrrrrWggWrrrrrRRR..
-  .rrrrrrrrrWggWrrrrrrRRR.
-  RRRRRRRRRRRRRRRRRRRRRRRR
-  .WBBBBBBWBBBBBBWBBBBBBW.
-  .WbGgggbWbdddbbWbGgggbW.
-  .WlgggglWldddllWlgggglW.
-  .WWWWWWWWbdddbbWWWWWWWW.
-  .WlWlWlWWldddllWlWlWlWW.`,
-].map(rowsOf);
-
-export function smallHouse(
-  tile: Pixels,
-  night: boolean,
-  x: number,
-  foot: number,
-  number: number,
-): void {
-  const rows = SMALL_HOUSES[number % 2]!;
-  const boards: Ramp = [BLUE, BUTTER, ROSE][number % 3]!;
-  const top = boards === BUTTER ? TILES : SHINGLES;
-  tile.stamp(x, foot - rows.length, rows, {
-    ...glass(night),
-    W: TRIM,
-    S: TRIM_SHADE,
-    l: boards.light,
-    b: boards.base,
-    B: boards.shade,
-    r: top.base,
-    R: top.deep,
-    c: TILES.shade,
-    d: boards === BLUE ? TILES.base : GREEN_DOOR,
   });
 }

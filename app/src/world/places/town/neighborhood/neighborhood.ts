@@ -5,7 +5,7 @@ import type { Mover, Place } from '../../place';
 import { flipbook, paintFrames, stand } from '../../terrain/drawing';
 import { flowers, GRASS, lawn } from '../../terrain/ground';
 import { along, hills, rolling } from '../../terrain/land';
-import { LAMP } from '../../terrain/lights';
+import { LAMP, moonRim, stringLights } from '../../terrain/lights';
 import { fireflies, smoke } from '../../terrain/movers';
 import { bush, leafyTree } from '../../terrain/trees';
 import { treeLine } from '../greenery';
@@ -15,12 +15,12 @@ import {
   gabledHouse,
   HOUSE_FOOT,
   porchHouse,
-  smallHouse,
   treeHouse,
   TRIM,
   TRIM_SHADE,
   turretHouse,
 } from './houses';
+import { smallHouse } from './miniatures';
 
 const PAVEMENT = 0xdcd4c8;
 const PROPS = {
@@ -126,14 +126,18 @@ function paintHillside(
 
 function paintGardens(tile: Pixels, night: boolean, random: Random): void {
   lawn(tile, random, [HOUSE_FOOT - 2, 97]);
-  leafyTree(tile, random, 246, 86, 30);
-  leafyTree(tile, random, 164, 87, 50);
+  leafyTree(tile, random, 246, 86, 30, GRASS);
+  leafyTree(tile, random, 164, 87, 50, GRASS);
   gabledHouse(tile, night, 6);
   porchHouse(tile, night, 84);
   turretHouse(tile, night, 190);
   treeHouse(tile, night, 156, 54);
-  for (const x of [4, 35, 79, 143, 192, 226]) bush(tile, random, x, HOUSE_FOOT + 2, 5);
-  flowers(tile, random, 12, [87, 90]);
+  for (const x of [4, 35, 79, 143, 192, 226]) bush(tile, random, x, HOUSE_FOOT + 2, 5, GRASS);
+  if (night) {
+    stringLights(tile, night, 140, 60, 157, 57);
+    stringLights(tile, night, 172, 57, 190, 58);
+    moonRim(tile, 70);
+  }
 }
 
 function picketFence(tile: Pixels, from: number, to: number, foot: number, height: number): void {
@@ -146,12 +150,12 @@ function picketFence(tile: Pixels, from: number, to: number, foot: number, heigh
 
 const HOPSCOTCH = [
   [0, 2],
-  [7, 2],
-  [14, 0],
-  [14, 4],
-  [21, 2],
-  [28, 0],
-  [28, 4],
+  [8, 2],
+  [16, 0],
+  [16, 5],
+  [24, 2],
+  [32, 0],
+  [32, 5],
 ] as const;
 
 function paintPavement(tile: Pixels, night: boolean, random: Random): void {
@@ -159,7 +163,7 @@ function paintPavement(tile: Pixels, night: boolean, random: Random): void {
   paving(tile, random, { top: 98, courses: [7, 8], slab: 32, colour: PAVEMENT });
   tile.rect(0, 117, tile.width, 1, TRIM_SHADE).rect(0, 118, tile.width, 2, 0x5c607c);
   HOPSCOTCH.forEach(([across, down], square) => {
-    const [x, y] = [70 + across - down, 103 + down];
+    const [x, y] = [104 + across, 101 + down];
     tile
       .rect(x, y, 8, 5, [0xf0a0b8, 0x94bce8, 0xf0cc70][square % 3]!)
       .rect(x + 1, y + 1, 6, 3, PAVEMENT);
@@ -170,11 +174,11 @@ function paintPavement(tile: Pixels, night: boolean, random: Random): void {
     [124, 148],
   ] as const)
     picketFence(tile, from, to, 96, 9);
-  for (let x = 180; x < 200; x += 7) bush(tile, random, x, 96, 6);
-  flowers(tile, random, 10, [114, 115]);
+  for (let x = 180; x < 200; x += 7) bush(tile, random, x, 96, 6, GRASS);
+  flowers(tile, random, 10, [114, 115], [TRIM, PROPS.y, PROPS.p]);
   stand(tile, 28, 96, MAILBOX, PROPS);
   stand(tile, 206, 96, MAILBOX, { ...PROPS, b: PROPS.r, B: PROPS.R, r: PROPS.y });
-  stand(tile, 52, 96, WAGON, PROPS);
+  stand(tile, 156, 96, WAGON, PROPS);
   for (const x of [80, 180]) lampPost(tile, night, x, 97, 30);
 }
 
@@ -184,12 +188,13 @@ function sprinkler(x: number, foot: number, height: number): Mover {
     paintFrames(night ? 0 : 8, width, height + 1, (frame, step) => {
       const lean = Math.sin((step * Math.PI) / 4) * 0.5;
       for (const jet of [-0.45, 0, 0.45]) {
-        for (let drop = 1 + (step % 2); drop < height + 2; drop += 2) {
+        for (let drop = 1; drop < height + 3; drop++) {
+          if (drop > height / 2 && (drop + 8 - step) % 4 === 0) continue;
           const flight = drop / height;
           frame.dot(
-            height + (lean + jet) * drop * 0.9,
+            height + (lean + jet) * drop * 0.85,
             height - height * (1 - (flight * 1.3 - 1) ** 2),
-            drop % 3 ? 0xffffff : 0xa8e0f5,
+            drop % 3 ? 0xd9f3ff : 0x7fd0f5,
           );
         }
       }
@@ -199,8 +204,8 @@ function sprinkler(x: number, foot: number, height: number): Mover {
 }
 
 const kite: Mover = {
-  x: 62,
-  y: 30,
+  x: 112,
+  y: 25,
   frameMs: 450,
   frames: (night) => (night ? [] : flipbook(KITE, PROPS)),
 };
@@ -211,7 +216,7 @@ export const neighborhood: Place = {
     { speed: 0.125, paint: (tile, night, random) => paintHillside(tile, night, random, 55, 4) },
     { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 72, 6), movers: [kite] },
     { speed: 0.5, paint: paintGardens, movers: [smoke(95, 41, 14), fireflies(144, 62, 26)] },
-    { speed: 1, paint: paintPavement, movers: [sprinkler(164, 95, 14)] },
+    { speed: 1, paint: paintPavement, movers: [sprinkler(62, 95, 14)] },
   ],
   strip: [
     {

@@ -3,10 +3,10 @@ import { glow } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Layer, Mover, Place } from '../../place';
 import { flipbook, paintFrames, rowsOf, stand } from '../../terrain/drawing';
-import { LAMP, LAMP_CORE } from '../../terrain/lights';
-import { relight, roomlit, under } from '../lighting';
+import { LAMP, LAMP_CORE, lightPool } from '../../terrain/lights';
+import { downlight, floodlit, relight, roomlit, under } from '../lighting';
 import { hazyTowers, skyscrapers, type Tower } from '../skyline';
-import { paving } from '../street';
+
 import {
   CHAIR,
   COPIER,
@@ -33,7 +33,7 @@ import {
   windowBank,
 } from './walls';
 
-const CARPET = 0x8496b8;
+const CARPET = [0x8c9ec0, 0x8092b6] as const;
 const CARPET_SHADE = 0x687aa2;
 const PANELS = 0x5aa8a0;
 const DUCT = [glow(0x7a7c9e), glow(0x5e5f82), glow(0x4a4a6c)] as const;
@@ -72,7 +72,7 @@ function paintWall(tile: Pixels, night: boolean, random: Random): void {
   for (let x = 9; x < tile.width; x += 32) tile.rect(x, 2, 2, 7, DUCT[2]);
   windowBank(tile, { x: 2, top: 14, height: 56, paneWidth: 24, blinds: [0, 0, 7] });
   windowBank(tile, { x: 130, top: 14, height: 56, paneWidth: 24, blinds: [11, 0, 3] });
-  wallClock(tile, 104, 26, 6);
+  wallClock(tile, 104, 27, 6);
   planningBoard(tile, 84, 38);
   for (const y of [34, 47, 60]) shelfOfFiles(tile, random, 215, y, y === 34 ? 22 : 34, 7);
   tile.stamp(
@@ -86,24 +86,39 @@ function paintWall(tile: Pixels, night: boolean, random: Random): void {
   stand(tile, 84, 92, COPIER, OFFICE);
   stand(tile, 114, 92, WATER_COOLER, OFFICE);
   for (const x of [8, 190]) stand(tile, x, 69, SMALL_PALM, OFFICE);
-  if (night) tile.rect(86, 36, 36, 1, LAMP_CORE);
+  if (night) downlight(tile, 104, 15, 56, 22);
+  tile.rect(104, 10, 1, 3, OFFICE.k).rect(102, 13, 5, 2, OFFICE.k).rect(103, 15, 3, 1, LAMP_CORE);
 }
 
-function paintDesks(tile: Pixels, night: boolean, random: Random): void {
-  paving(tile, random, { top: 94, courses: [5, 6, 7, 8], slab: 32, colour: CARPET });
+function carpet(tile: Pixels, top: number, depth: number): void {
+  for (let row = 0; top + row < tile.height; row++) {
+    const course = Math.floor(row / depth);
+    for (let square = 0; square < 16; square++) {
+      tile.rect(square * 16 - row, top + row, 16, 1, CARPET[(square + course) % 2]!);
+    }
+  }
+}
+
+function paintDesks(tile: Pixels, night: boolean): void {
+  carpet(tile, 94, 7);
+  const shade = {
+    ...OFFICE,
+    L: LAMP_CORE,
+    ...(night && { y: floodlit(OFFICE.y), w: floodlit(OFFICE.w) }),
+  };
+  const desk = night ? { ...OFFICE, y: LAMP, l: LAMP, w: floodlit(OFFICE.w) } : OFFICE;
   for (const x of [16, 136, 182]) {
-    if (night)
-      tile.oval(x + 21, 103, 27, 6, glow(0x8a7478)).oval(x + 21, 102, 18, 4, glow(0xae8c78));
+    if (night) lightPool(tile, x + 21, 102, 29, 8);
     tile.rect(x + 1, 95, 42, 2, CARPET_SHADE);
-    stand(tile, x, 95, DESK, night ? { ...OFFICE, y: LAMP } : OFFICE);
+    stand(tile, x, 95, DESK, desk);
     stand(tile, x + 14, 97, CHAIR, x === 136 ? { ...OFFICE, r: OFFICE.y, R: OFFICE.w } : OFFICE);
     tile.rect(x + 21, 0, 1, 36, OFFICE.k);
-    tile.stamp(x + 16, 36, rowsOf(PENDANT), { ...OFFICE, L: LAMP_CORE });
+    tile.stamp(x + 16, 36, rowsOf(PENDANT), shade);
   }
   for (const x of [62, 236]) stand(tile, x, 96, PALM, OFFICE);
 }
 
-function paintSmallWall(tile: Pixels, _night: boolean, random: Random): void {
+function paintSmallWall(tile: Pixels, night: boolean, random: Random): void {
   tile.rect(0, 0, tile.width, 1, CEILING).rect(0, 1, tile.width, 30, PLASTER.base);
   tile.rect(0, 30, tile.width, 7, PANELS).rect(0, 37, tile.width, 1, OFFICE.W);
   for (const x of [2, 130]) {
@@ -124,13 +139,14 @@ function paintSmallWall(tile: Pixels, _night: boolean, random: Random): void {
   brickwork(tile, random, 228, 1, 25, 36);
   for (const y of [12, 20]) shelfOfFiles(tile, random, 231, y, 19, 4);
   filingCabinet(tile, 235, 38, 2);
+  if (night) downlight(tile, 112, 2, 27, 13);
 }
 
-function paintSmallDesks(tile: Pixels, night: boolean, random: Random): void {
-  paving(tile, random, { top: 38, courses: [6], slab: 32, colour: CARPET });
+function paintSmallDesks(tile: Pixels, night: boolean): void {
+  carpet(tile, 38, 3);
   for (const x of [8, 50, 136, 160, 204]) {
-    if (night) tile.oval(x + 10, 41, 13, 2, glow(0xae8c78));
-    stand(tile, x, 38, SMALL_DESK, night ? { ...OFFICE, y: LAMP } : OFFICE);
+    if (night) lightPool(tile, x + 10, 40, 15, 4);
+    stand(tile, x, 38, SMALL_DESK, night ? { ...OFFICE, y: LAMP, l: LAMP } : OFFICE);
   }
   for (const x of [18, 146, 214])
     tile

@@ -6,7 +6,7 @@ import { OFFICE } from './furniture';
 
 // Dark enough to look the same at any hour, so the scene always meets the screen above it.
 export const CEILING = glow(0x3b3a58);
-export const PLASTER = ramp(0xf2e2c4);
+export const PLASTER = ramp(0xecd6ae);
 const BRICK = ramp(0xc4705a);
 const {
   k: dark,

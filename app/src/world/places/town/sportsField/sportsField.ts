@@ -4,6 +4,7 @@ import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover, Place } from '../../place';
 import { paintFrames, sprite, stand } from '../../terrain/drawing';
 import { hills, rolling, streaks } from '../../terrain/land';
+import { verge } from '../../terrain/ground';
 import { LAMP } from '../../terrain/lights';
 import { flag } from '../flag';
 import { relight, streetlit, under } from '../lighting';
@@ -75,7 +76,7 @@ const PODIUM = `
 function matchLit(colour: Colour): Colour {
   if (isGlowing(colour)) return colour;
   const [red, green, blue] = channels(colour);
-  return glow(rgb(4 + red * 0.66, 10 + green * 0.72, 30 + blue * 0.74));
+  return glow(rgb(2 + red * 0.76, 8 + green * 0.8, 26 + blue * 0.78));
 }
 
 function paintPitch(tile: Pixels, top: number, bottom: number): void {
@@ -87,7 +88,8 @@ function paintPitch(tile: Pixels, top: number, bottom: number): void {
 
 function paintGround(tile: Pixels, night: boolean, random: Random): void {
   grandstand(tile, night, random, { x: 4, foot: 72, width: 99, tiers: 4, seat: 2 });
-  terrace(tile, random, { x: 176, foot: 72, width: 64, tiers: 3, seat: 2 });
+  terrace(tile, random, { x: 168, foot: 72, width: 64, tiers: 3, seat: 2 });
+  if (night) relight(tile, streetlit);
   scoreboard(tile, 118, 38, 74);
   paintPitch(tile, 77, 97);
   hoardings(tile, 72, 4);
@@ -98,11 +100,11 @@ function paintGround(tile: Pixels, night: boolean, random: Random): void {
     .rect(103, 92, 69, 1, CHALK);
   goal(tile, 117, 86, 40, 19);
   tile
-    .rect(245, 60, 2, 25, GOLD)
-    .rect(235, 58, 22, 2, GOLD)
-    .rect(235, 36, 1, 22, GOLD)
-    .rect(256, 36, 1, 22, GOLD)
-    .rect(244, 78, 4, 8, HOME);
+    .rect(243, 60, 2, 25, GOLD)
+    .rect(233, 58, 22, 2, GOLD)
+    .rect(233, 36, 1, 22, GOLD)
+    .rect(254, 36, 1, 22, GOLD)
+    .rect(242, 78, 4, 8, HOME);
   if (night) relight(tile, matchLit);
 }
 
@@ -115,6 +117,7 @@ function paintTrack(tile: Pixels, night: boolean, random: Random): void {
     for (let square = 0; square < 3; square++)
       tile.rect(226 + square * 2, 96 + row, 2, 2, (row / 2 + square) % 2 ? CHALK : IRON);
   }
+  verge(tile, random, 2);
   for (const x of [10, 30]) stand(tile, x, 96, HURDLE, KIT);
   for (const x of [66, 76, 86, 240]) stand(tile, x, 94, CONE, KIT);
   stand(tile, 190, 94, PODIUM, KIT);
@@ -152,7 +155,7 @@ export const sportsField: Place = {
     {
       speed: 0.125,
       paint: (tile, _night, random) =>
-        hills(tile, rolling(random, 54, 6, 2), 74, 0xb4d6dc, 0x98c0d4),
+        hills(tile, rolling(random, 54, 6, 2), 74, 0xa8d4dc, 0x80b4d8),
       movers: [
         {
           x: 136,
@@ -185,7 +188,7 @@ export const sportsField: Place = {
     {
       speed: 0.25,
       paint: (tile, night, random) => {
-        for (const x of [80, 132, 212, 254]) floodlight(tile, night, x, 8, 30, 1);
+        for (const x of [2, 80, 128, 212]) floodlight(tile, night, x, 8, 30, 1);
         treeLine(tile, random, 27, 4);
       },
     },
@@ -207,7 +210,7 @@ export const sportsField: Place = {
           .rect(0, 38, tile.width, 1, CHALK)
           .rect(0, 41, tile.width, 1, LANE);
         for (let x = 20; x < tile.width; x += 64)
-          tile.rect(x, 39, 1, 5, LANE).stamp(x + 30, 35, ['.o.', '.W.', 'oor'], KIT);
+          tile.stamp(x + 30, 35, ['.o.', '.W.', 'oor'], KIT);
         if (night) relight(tile, matchLit);
       },
     },

@@ -13,8 +13,10 @@ export const AWAY = 0xe4503c;
 export const GOLD = 0xffcd3c;
 export const STEEL = 0xaab6d0;
 const NAVY = 0x28427e;
+const NET_SHADOW = 0x347a54;
 const SKINS = [0xf6cfa8, 0xcf9464, 0x8a5638];
-const SHIRTS = [HOME, HOME, GOLD, GOLD, CHALK, AWAY];
+const HAIR = [IRON, IRON, 0x8a5638];
+const SHIRTS = [0x5ca8f0, AWAY, GOLD, GOLD, CHALK, AWAY];
 
 interface Stand {
   x: number;
@@ -33,16 +35,17 @@ export function terrace(
 ): number {
   const rise = seat * 2 + 1;
   const aisle = seat === 2 ? 33 : 20;
-  for (let tier = 0; tier < tiers; tier++) {
+  for (let tier = tiers - 1; tier >= 0; tier--) {
     const y = foot - (tier + 1) * rise;
-    tile.rect(x, y, width, rise, NAVY).rect(x, y + rise - 1, width, 1, STEEL);
-    for (let column = 2 + (tier % 2); column < width - 3; column += seat + 1) {
+    tile.rect(x, y, width, rise, IRON_LIGHT).rect(x, y + rise - 1, width, 1, STEEL);
+    for (let column = 2 + (tier % 2); column < width - 3; column += seat * 2) {
       if (column % aisle >= aisle - 3 || random() < 0.16) continue;
       tile.rect(x + column, y, seat, seat, pickOne(random, SKINS));
-      tile.rect(x + column, y + seat, seat, seat, pickOne(random, SHIRTS));
+      tile.rect(x + column - seat + 1, y + seat, seat * 2 - 1, seat, pickOne(random, SHIRTS));
+      if (seat > 1) tile.rect(x + column, y - 1, seat, 1, pickOne(random, HAIR));
     }
     for (let column = aisle - 2; column < width - 6; column += aisle)
-      tile.rect(x + column, y, seat + 1, rise - 1, IRON_LIGHT);
+      tile.rect(x + column, y, seat + 1, rise - 1, STEEL);
   }
   const top = foot - tiers * rise;
   tile.rect(x, top, 1, foot - top, CHALK).rect(x + width - 1, top, 1, foot - top, STEEL);
@@ -63,7 +66,9 @@ export function grandstand(tile: Pixels, night: boolean, random: Random, stand: 
       tile.rect(middle - reach, y, reach + 1, 1, CHALK).rect(middle + 1, y, reach, 1, STEEL);
       tile.rect(middle - (reach >> 2), y, (reach >> 2) * 2 + 1, 1, HOME);
     }
-    tile.rect(middle, eaves - seat * 8, 1, seat * 4, STEEL);
+    tile.rect(middle, eaves - seat * 8, 1, seat * 4, IRON_LIGHT);
+    for (let row = 0; row <= seat && left !== x + bay; row++)
+      tile.rect(middle + 1, eaves - seat * 8 + row, (row + 1) * 2, 1, GOLD);
     tile.rect(left, eaves, 1, stand.foot - eaves, CHALK);
     if (night)
       for (const share of [0.25, 0.7])
@@ -113,6 +118,7 @@ export function floodlight(
 
 export function goal(tile: Pixels, x: number, foot: number, width: number, height: number): void {
   const top = foot - height;
+  tile.rect(x, top, width, height - 2, NET_SHADOW);
   for (let column = 3; column < width - 1; column += 3)
     tile.rect(x + column, top, 1, height - 2, STEEL);
   for (let row = 3; row < height - 1; row += 3) tile.rect(x, top + row, width, 1, STEEL);
@@ -143,7 +149,7 @@ const SCORE = rowsOf(`
 
 /** 38 by 24, on two legs. */
 export function scoreboard(tile: Pixels, x: number, top: number, foot: number): void {
-  for (const leg of [6, 30]) tile.rect(x + leg, top, 2, foot - top, IRON_LIGHT);
+  for (const leg of [6, 30]) tile.rect(x + leg, top + 4, 2, foot - top - 4, IRON_LIGHT);
   tile.oval(x + 19, top, 6, 5, HOME).oval(x + 19, top - 1, 3, 3, CHALK);
   tile.stamp(x + 16, top - 4, ['...k...', '', 'k..k..k', '..kkk..', '...k...', '.k...k.'], {
     k: IRON,
