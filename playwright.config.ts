@@ -10,6 +10,7 @@ export default defineConfig({
   use: { ...PHONE, launchOptions, actionTimeout: 20_000 },
   projects: [
     { name: 'e2e', testDir: 'e2e', fullyParallel: true },
+    { name: 'install', testDir: 'e2e', testMatch: '*.check.ts' },
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 20 * 60_000, workers: 1 },
   ],
 });

@@ -8,10 +8,10 @@ import { expect } from '@playwright/test';
 const MAIN = join(__dirname, '../../dist/server/main.mjs');
 
 /** The built server, on a free loopback port with an empty data folder. */
-export async function startServer(settings = {}) {
+export async function startServer(settings = {}, program = MAIN) {
   const dataDir = mkdtempSync(join(tmpdir(), 'pixel-journal-'));
   const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, ...settings };
-  const child = spawn(process.execPath, [MAIN], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn(process.execPath, [program], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(child, 'exit');
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));

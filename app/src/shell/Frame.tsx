@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useJournal } from '@/journal/store';
+import { NotificationBanner } from '@/reminders/NotificationBanner';
 import { t } from '@/strings';
 import { MessageHost } from '@/ui/MessageHost';
 import { navigator } from '@/ui/navigation';
@@ -48,6 +49,7 @@ export function Frame(): ReactElement {
         </NavigationContainer>
         <MessageHost />
       </View>
+      <NotificationBanner />
       {/* Play my life is its own walk, down to the bottom edge. */}
       {route !== 'Play' && (
         <View style={{ paddingBottom: bottom, backgroundColor: colors.elevation.level2 }}>

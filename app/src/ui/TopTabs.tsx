@@ -48,7 +48,8 @@ export function TopTabs<Key extends string>({
         showLeadingSpace={false}
         mode={scrollable ? 'scrollable' : 'fixed'}
         style={{ backgroundColor: colors.elevation.level2 }}
-        tabLabelStyle={fonts.titleSmall}>
+        // The library dims unselected labels below a readable contrast.
+        tabLabelStyle={{ ...fonts.titleSmall, opacity: 1 }}>
         {tabs.map(({ key, label }) => (
           <TabScreen key={key} label={label}>
             <View style={styles.page}>{key === selected && children}</View>
