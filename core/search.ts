@@ -1,0 +1,136 @@
+// Search is a scan of folded text: quicker to start than any index, and it matches inside words.
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
+import { wordsOf } from './memories';
+import type { Memory } from './records';
+
+export const MAX_QUERY_LENGTH = 200;
+const BEFORE_MATCH = 40;
+const EXCERPT_LENGTH = 130;
+
+/** Letters that Unicode does not take apart, and quotes, by what they are typed as. */
+const TYPED_AS = {
+  "'": '‘’‚‛‹›′ʻʼ`',
+  '"': '“”„‟«»',
+  '-': '‐',
+  ss: 'ß',
+  ae: 'æ',
+  oe: 'œ',
+  o: 'ø',
+  l: 'ł',
+  d: 'đð',
+  h: 'ħ',
+  i: 'ı',
+  σ: 'ς',
+};
+const PLAIN = new Map(
+  Object.entries(TYPED_AS).flatMap(([plain, forms]) => [...forms].map((form) => [form, plain])),
+);
+/** Accents, Hebrew and Arabic vowel points, and invisible marks. Other scripts' marks are letters. */
+const IGNORED =
+  '\\u0300-\\u036f\\u05b0-\\u05bc\\u05c1\\u05c2\\u064b-\\u0652\\u00ad\\u200b\\ufe0e\\ufe0f';
+const REPLACED = new RegExp(`[${IGNORED}${[...PLAIN.keys()].join('')}]`, 'g');
+const NEEDS_MORE_THAN_LOWER_CASE = /[`\u0080-\uffff]/;
+
+/** The same for any case, accents or style of quotes. */
+export function fold(text: string): string {
+  if (!NEEDS_MORE_THAN_LOWER_CASE.test(text)) return text.toLowerCase();
+  return text
+    .replaceAll('´', "'")
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(REPLACED, (character) => PLAIN.get(character) ?? '')
+    .normalize('NFC');
+}
+
+/** Longest first, since a long word rules most memories out soonest. */
+export function termsOf(query: string): string[] {
+  const words = fold(query)
+    .split(/[\s"]+/)
+    .filter(Boolean);
+  return [...new Set(words)].sort((a, b) => b.length - a.length);
+}
+
+export interface Searchable {
+  memory: Memory;
+  folded: string;
+}
+
+export function searchable(memory: Memory): Searchable {
+  const { title } = memory;
+  return { memory, folded: fold(title ? `${title}\n${wordsOf(memory)}` : wordsOf(memory)) };
+}
+
+type Searcher = (terms: readonly string[]) => readonly Searchable[];
+
+/** Finds the items that hold every term. As a query grows, only its earlier results are scanned. */
+export function searcherOf(items: readonly Searchable[]): Searcher {
+  const earlier: { terms: readonly string[]; found: readonly Searchable[] }[] = [];
+  return (terms) => {
+    const isImplied = (old: string): boolean => terms.some((term) => term.includes(old));
+    while (earlier.at(-1)?.terms.every(isImplied) === false) earlier.pop();
+    const last = earlier.at(-1) ?? { terms: [] as readonly string[], found: items };
+    const unchecked = terms.filter((term) => !last.terms.includes(term));
+    if (unchecked.length === 0) return last.found;
+    const found = last.found.filter(({ folded }) =>
+      unchecked.every((term) => folded.includes(term)),
+    );
+    earlier.push({ terms, found });
+    return found;
+  };
+}
+
+export interface Span {
+  text: string;
+  marked: boolean;
+}
+
+/** The whole text in runs, with every match marked. No run ends inside a character. */
+export function highlight(text: string, terms: readonly string[]): Span[] {
+  const characters = Array.from(graphemeSegments(text), ({ segment }) => segment);
+  const folds = characters.map(fold);
+  const folded = folds.join('');
+  const marks = new Uint8Array(folded.length);
+  for (const term of terms) {
+    for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + 1)) {
+      marks.fill(1, at, at + term.length);
+    }
+  }
+  const spans: Span[] = [];
+  let at = 0;
+  characters.forEach((character, index) => {
+    let marked = false;
+    for (const end = at + folds[index]!.length; at < end; at++) marked ||= marks[at] === 1;
+    const last = spans.at(-1);
+    if (last?.marked === marked) last.text += character;
+    else spans.push({ text: character, marked });
+  });
+  return spans;
+}
+
+/** Where in `text` a place in its folded form lies. Folding changes lengths, so this bisects. */
+function unfoldedOffset(text: string, foldedOffset: number): number {
+  let [low, high] = [0, text.length];
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if (fold(text.slice(0, middle)).length <= foldedOffset) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** One line of the text around the first of `terms` that it holds, else its start. */
+export function excerptAround(text: string, terms: readonly string[]): string {
+  const folded = fold(text);
+  const term = terms.find((one) => folded.includes(one)) ?? '';
+  const start = folded.indexOf(term);
+  const from = unfoldedOffset(text, start);
+  const to = from + unfoldedOffset(text.slice(from, from + term.length * 4), term.length);
+  const first = Math.max(0, from - BEFORE_MATCH);
+  const last = Math.max(first + EXCERPT_LENGTH, to);
+  // Part of a word is dropped at a cut; in a script without spaces, only part of a character.
+  let before = text.slice(first, from);
+  let after = text.slice(to, last);
+  if (first > 0) before = `…${before.replace(/^\S*\s+|^[\udc00-\udfff]/, '')}`;
+  if (last < text.length) after = `${after.replace(/\s+\S*$|[\ud800-\udbff]$/, '')}…`;
+  return (before + text.slice(from, to) + after).replace(/\s+/g, ' ').trim();
+}
