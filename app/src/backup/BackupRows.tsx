@@ -1,3 +1,82 @@
-export function BackupRows(): null {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { deleteCloudCopy, turnOffAndDownload } from '@/journal/backup/cloudCopy';
+import { syncNow, useBackup } from '@/journal/backup/runBackups';
+import { changeAccount, useSession } from '@/journal/session';
+import { currentJournal, useJournal } from '@/journal/store';
+import { useConnection } from '@/platform/server/connection';
+import { t } from '@/strings';
+import { ask, confirm, notify, notifyError } from '@/ui/messages';
+import { SettingRow } from '@/ui/SettingRow';
+import { useAction } from '@/ui/useAction';
+import { describeBackup } from './describeBackup';
+import { useDownloadFirst } from './useDownloadFirst';
+
+export function BackupRows(): ReactElement | null {
+  const account = useSession((session) => session.account);
+  const pending = useJournal((state) => state.overview.pending);
+  const online = useConnection((connection) => connection.online);
+  const backup = useBackup();
+  const download = useDownloadFirst();
+  const action = useAction((work: () => Promise<void>) => work().catch(notifyError));
+
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused) syncNow();
+  }, [focused]);
+
+  async function removeCopy(): Promise<void> {
+    const journal = currentJournal();
+    if (!(await download.run((onProgress) => turnOffAndDownload(journal, onProgress)))) return;
+    await deleteCloudCopy(journal);
+    notify(t('backup.copyDeleted'));
+  }
+
+  async function toggle(): Promise<void> {
+    if (!account?.backupOn) return changeAccount({ backupOn: true });
+    const answer = await ask({
+      title: t('backup.turnOff.title'),
+      message: t('backup.turnOff.message'),
+      choices: [
+        { label: t('common.cancel'), answer: null },
+        { label: t('backup.turnOff.keep'), answer: 'keep' },
+        { label: t('backup.deleteCopy.action'), answer: 'delete', destructive: true },
+      ],
+    });
+    if (answer === 'keep') await changeAccount({ backupOn: false });
+    if (answer === 'delete') await removeCopy();
+  }
+
+  async function offerToRemoveCopy(): Promise<void> {
+    const question = {
+      title: t('backup.deleteCopy.title'),
+      message: t('backup.deleteCopy.message'),
+      action: t('common.delete'),
+      destructive: true,
+    };
+    if (await confirm(question)) await removeCopy();
+  }
+
+  if (!account) return null;
+  return (
+    <>
+      <SettingRow
+        title={t('backup.title')}
+        description={describeBackup({ account, backup, pending, online })}
+        testID="backup-status"
+        on={account.backupOn}
+        onPress={() => action.run(toggle)}
+      />
+      {!account.backupOn && backup.hasCloudCopy && (
+        <SettingRow
+          title={t('backup.deleteCopy.action')}
+          description={t('backup.deleteCopy.description')}
+          icon="cloud-remove-outline"
+          destructive
+          onPress={() => action.run(offerToRemoveCopy)}
+        />
+      )}
+      {download.dialog}
+    </>
+  );
 }

@@ -1,3 +1,62 @@
-export function DeleteAccountRow(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { deleteAccount, downloadEverything } from '@/journal/backup/cloudCopy';
+import { currentJournal } from '@/journal/store';
+import { failedWith } from '@/platform/server/failure';
+import { t } from '@/strings';
+import { exportJournal } from '@/transfer/exportJournal';
+import { describeError } from '@/ui/describeError';
+import { ask, confirm, notify, notifyError } from '@/ui/messages';
+import { SettingRow } from '@/ui/SettingRow';
+import { useAction } from '@/ui/useAction';
+import { useDownloadFirst } from './useDownloadFirst';
+
+export function DeleteAccountRow(): ReactElement {
+  const download = useDownloadFirst();
+
+  /** The last question, or null if the user has backed out. A full device must not bar the way. */
+  async function fetchCloudCopy(): Promise<string | null> {
+    try {
+      const whole = await download.run((onProgress) =>
+        downloadEverything(currentJournal(), onProgress),
+      );
+      return whole ? t('backup.deleteAccount.final') : null;
+    } catch (error) {
+      if (failedWith(error, 'offline') || failedWith(error, 'signedOut')) throw error;
+      return t('backup.deleteAccount.finalWithLoss', { reason: describeError(error) });
+    }
+  }
+
+  async function offerDeletion(): Promise<void> {
+    const answer = await ask({
+      title: t('backup.deleteAccount.title'),
+      message: t('backup.deleteAccount.message'),
+      choices: [
+        { label: t('common.cancel'), answer: null },
+        { label: t('backup.deleteAccount.exportFirst'), answer: 'export' },
+        { label: t('backup.deleteAccount.withoutExport'), answer: 'delete', destructive: true },
+      ],
+    });
+    if (!answer) return;
+    const message = await fetchCloudCopy();
+    if (!message || (answer === 'export' && !(await exportJournal()))) return;
+    const title = t('backup.deleteAccount.finalTitle');
+    const action = t('backup.deleteAccount.action');
+    if (!(await confirm({ title, message, action, destructive: true }))) return;
+    await deleteAccount();
+    notify(t('backup.deleteAccount.done'));
+  }
+
+  const { run } = useAction(() => offerDeletion().catch(notifyError));
+  return (
+    <>
+      <SettingRow
+        title={t('backup.deleteAccount.action')}
+        description={t('backup.deleteAccount.description')}
+        icon="account-remove-outline"
+        destructive
+        onPress={() => run()}
+      />
+      {download.dialog}
+    </>
+  );
 }

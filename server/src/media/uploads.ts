@@ -1,3 +1,4 @@
+import { LIMITS } from '@core/limits';
 import type { Api } from '../http/Api';
 
 /** Routes declared in `declare` leave their body unread, whatever its type: stream `request.raw`. */
@@ -5,9 +6,11 @@ export function withStreamedBodies(api: Api, declare: (uploads: Api) => void): v
   api.register(async (uploads: Api) => {
     uploads.removeAllContentTypeParsers();
     uploads.addContentTypeParser('*', (_request, _body, done) => done(null));
-    // Otherwise the rest of a refused upload would be read to its end.
-    uploads.addHook('onError', async (_request, reply) => {
-      reply.header('connection', 'close');
+    // A client reads a refusal only once it has sent the rest, so that is read and thrown away,
+    // unless there may be no end to it.
+    uploads.addHook('onError', async ({ account, headers, raw }, reply) => {
+      if (account && Number(headers['content-length']) <= LIMITS.mediaBytes) raw.resume();
+      else reply.header('connection', 'close');
     });
     declare(uploads);
   });

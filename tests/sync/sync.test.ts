@@ -1,0 +1,115 @@
+import { STARTING_LOOK } from '@core/looks';
+import { sampleAvatar, sampleCapsule, sampleMemory, sampleReply } from '../server/sampleRecords';
+import { startTestServer } from '../server/testServer';
+import { dropped, newPhone } from './devices';
+
+const memory = sampleMemory({ body: 'First.' });
+let server, user, phone, tablet;
+
+beforeEach(async () => {
+  server = await startTestServer();
+  user = await server.signIn();
+  [phone, tablet] = [await newPhone(user), await newPhone(user)];
+  await phone.journal.put('memory', memory);
+  await syncInTurn(phone, tablet);
+});
+afterEach(() => server.stop());
+
+async function syncInTurn(...devices) {
+  for (const device of devices) await device.sync();
+}
+const inCloud = async () => String((await user.call('GET', '/backup')).bytes);
+
+test('a stale phone takes nothing away, and two offline edits keep both texts', async () => {
+  for (const body of ['A', 'B', 'C']) await phone.journal.put('memory', sampleMemory({ body }));
+  await phone.edit(memory.id, { body: 'From the phone.' });
+  await tablet.edit(memory.id, { body: 'From the tablet.' });
+  await syncInTurn(phone, tablet, phone);
+  for (const device of [phone, tablet]) {
+    expect(await device.bodies()).toEqual(['A', 'B', 'C', 'From the phone.\n\nFrom the tablet.']);
+  }
+});
+
+test('a deletion stays, and takes along the replies that another device made from it', async () => {
+  await tablet.journal.put('chat', sampleReply([memory.id]));
+  await tablet.edit(memory.id, { body: 'Stale.' });
+  await phone.journal.remove('memory', memory.id);
+  await syncInTurn(phone, tablet, phone);
+  for (const device of [phone, tablet]) {
+    expect((await device.entries()).map(({ value }) => value)).toEqual([null, null]);
+  }
+});
+
+test('an edit after a lost answer and a relaunch does not conflict with itself', async () => {
+  phone.network = (deliver) => deliver().then(dropped);
+  for (const body of ['Second.', 'Third.']) {
+    await phone.edit(memory.id, { body });
+    await expect(phone.sync()).rejects.toMatchObject({ kind: 'offline' });
+    await phone.relaunch();
+  }
+  await phone.edit(memory.id, { body: 'Fourth.' });
+  phone.network = (deliver) => deliver();
+  await syncInTurn(phone, tablet);
+  expect(await tablet.bodies()).toEqual(['Fourth.']);
+});
+
+test('an edit made while its memory is being sent is sent next', async () => {
+  await phone.edit(memory.id, { body: 'Second.' });
+  phone.network = async (deliver, method) => {
+    if (method === 'PUT') await phone.edit(memory.id, { body: 'Third.' });
+    return deliver();
+  };
+  await phone.sync();
+  expect([await phone.bodies(), await phone.waiting()]).toEqual([['Third.'], 1]);
+  phone.network = (deliver) => deliver();
+  await syncInTurn(phone, tablet);
+  expect(await tablet.bodies()).toEqual(['Third.']);
+});
+
+test('one new memory is all that travels, in either direction', async () => {
+  await phone.journal.put('memory', sampleMemory({ body: 'New.' }));
+  const send = jest.spyOn(phone.server, 'send');
+  const pageAfter = jest.spyOn(phone.server, 'pageAfter');
+  await phone.sync();
+  expect(send.mock.calls.flatMap(([changes]) => changes)).toHaveLength(1);
+  expect((await pageAfter.mock.results[0].value).revisions).toEqual([]);
+});
+
+test("an opened capsule's letter is never sent, and outlasts a change from elsewhere", async () => {
+  const capsule = sampleCapsule();
+  const letter = { title: '', body: 'Dear me' };
+  await phone.journal.put('memory', capsule);
+  await phone.journal.files.edit('month-2026-03', (entries) => [
+    { ...entries.get(capsule.id), letter },
+  ]);
+  await syncInTurn(phone, tablet);
+  await tablet.journal.put('memory', sampleCapsule('wrapped'));
+  await syncInTurn(tablet, phone);
+
+  expect(await inCloud()).not.toContain('Dear me');
+  expect(await phone.journal.memory(capsule.id)).toEqual({
+    ...sampleCapsule('wrapped'),
+    ...letter,
+  });
+});
+
+test("a new phone's avatar gives way to the real one", async () => {
+  const real = sampleAvatar({ hair: 'bun' });
+  await phone.journal.put('avatar', real);
+  await tablet.journal.put('avatar', sampleAvatar(STARTING_LOOK));
+  await syncInTurn(phone, tablet, phone);
+  expect([await phone.values('avatar'), await tablet.values('avatar')]).toEqual([[real], [real]]);
+});
+
+test('with a lapsed plan, deletions go and the rest waits for the plan', async () => {
+  await user.setPlan('lapsed');
+  await phone.journal.put('memory', sampleMemory({ body: 'While lapsed.' }));
+  await phone.sync('deletions');
+  await phone.journal.remove('memory', memory.id);
+  await phone.sync('deletions');
+  expect(await inCloud()).not.toMatch(/First|While lapsed/);
+
+  await user.setPlan('active');
+  await syncInTurn(phone, tablet);
+  expect(await tablet.bodies()).toEqual(['While lapsed.']);
+});
