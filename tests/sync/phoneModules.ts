@@ -4,3 +4,10 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('@/platform/smallValues', () => ({
   smallValues: { get: async () => null, set: async () => {} },
 }));
+
+/** The phone's photo library: the file behind each asset id. */
+export const library = new Map();
+jest.mock('@/platform/mediaLibrary', () => ({
+  assetState: async (id) => (library.has(id) ? 'present' : 'missing'),
+  assetFileUri: async (id) => library.get(id),
+}));

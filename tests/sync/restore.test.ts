@@ -1,9 +1,10 @@
-import './phoneModules';
+import { library } from './phoneModules';
 import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 import { readPosition } from '@/journal/backup/position';
 import { fetchCloudOnlyMedia } from '@/journal/backup/syncMedia';
 import { revised } from '@/journal/Journal';
+import { usePreferences } from '@/journal/preferences';
 import { disk } from '../fakes/fileSystem';
 import { sampleAvatar, sampleMemory, samplePhoto } from '../server/sampleRecords';
 import { startTestServer } from '../server/testServer';
@@ -80,6 +81,19 @@ test('1,200 photos reach a new phone, though the connection drops on the way up 
   for (const ref of photos) expect(await next.fileText(ref)).toBe(ref.id);
   expect(urls).toHaveLength(photos.length + 2);
 }, 180_000);
+
+test('a photo that stays in the library is backed up, for phones where its id means nothing', async () => {
+  const { installId } = usePreferences.getState();
+  const referenced = { ...samplePhoto(), source: 'library', localId: 'asset', installId };
+  disk.files.set('file:///library/asset', Buffer.from('from the library'));
+  library.set('asset', 'file:///library/asset');
+  await phone.journal.put('memory', sampleMemory({ mediaRefs: [referenced] }));
+  await phone.sync();
+  expect(await phone.fileText(referenced)).toBeNull();
+
+  usePreferences.setState({ installId: 'another' });
+  expect(await (await restoredPhone()).fileText(referenced)).toBe('from the library');
+});
 
 test('a file that this device lacks is reported, and holds up no other', async () => {
   const [lost, kept] = [samplePhoto(), samplePhoto()];

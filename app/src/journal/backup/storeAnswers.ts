@@ -2,8 +2,7 @@
 import type { BackupRecord } from '@core/api/backup';
 import { fileOf, type Entry } from '@core/entries';
 import type { MediaRef, Memory } from '@core/records';
-import { eraseDerivedText } from '../deleteMemory';
-import { removeOwnMedia } from './ownMedia';
+import { eraseDerivedText, removeOwnMedia } from '../deleteMemory';
 import type { Journal } from '../Journal';
 
 export interface Answer {

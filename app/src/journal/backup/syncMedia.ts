@@ -4,7 +4,7 @@ import { valuesOf } from '@core/entries';
 import type { MediaRef } from '@core/records';
 import { failedWith, ServerFailure } from '@/platform/server/failure';
 import type { Journal } from '../Journal';
-import { localMediaUri } from './ownMedia';
+import { localMediaFile } from '../localMedia';
 import type { BackupServer } from './backupServer';
 import type { Progress } from './receiveChanges';
 
@@ -19,6 +19,12 @@ export interface MediaLeft {
   /** Files that the server has no room for. */
   refused: number;
 }
+
+const readableUri = (journal: Journal, ref: MediaRef): Promise<string | undefined> =>
+  localMediaFile(journal, ref).then(
+    ({ uri }) => uri,
+    () => undefined,
+  );
 
 /** Stops at the first failure, but only once the work under way has ended. */
 async function eachFewAtOnce<T>(items: T[], work: (item: T) => Promise<void>): Promise<void> {
@@ -50,7 +56,7 @@ export async function sendMedia(
     const ref = (await journal.memory(memoryId))?.mediaRefs.find(
       (one) => cloudKeyOf(one) === cloudKey,
     );
-    const uri = ref && (await localMediaUri(journal, ref).catch(() => null));
+    const uri = ref && (await readableUri(journal, ref));
     if (!ref || !uri) return 'elsewhere';
     onUpload(filesLeft);
     try {
@@ -96,7 +102,7 @@ export async function fetchCloudOnlyMedia(
   }
   let done = 0;
   await eachFewAtOnce([...refs.values()], async (ref) => {
-    if (!(await localMediaUri(journal, ref).catch(() => null))) await fetchIfThere(server, ref);
+    if (!(await readableUri(journal, ref))) await fetchIfThere(server, ref);
     onProgress(++done, refs.size);
   });
 }
