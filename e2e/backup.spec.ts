@@ -46,7 +46,7 @@ test('a new phone gets the journal back, and a failed restore is not taken for a
   const phone = await anotherPhone({ timezoneId: 'America/Los_Angeles' });
   await phone.route('**/backup?*', (route) => route.abort());
   await signIn(phone, server, contact);
-  await expect(text(phone, "We couldn't get your backup yet")).toBeVisible();
+  await expect(text(phone, 'Backup not reached yet')).toBeVisible();
   await expect(button(phone, 'Save')).toHaveCount(0);
 
   await phone.unrouteAll();

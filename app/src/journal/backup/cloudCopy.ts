@@ -14,11 +14,14 @@ import { syncRecords } from './syncRecords';
  * nothing about whether the account is new.
  */
 export async function restore(journal: Journal, onProgress: Progress): Promise<void> {
-  if ((await readPosition(journal))?.restored) return;
-  // As one batch, so that the app does not open on half a journal.
-  await journal.batch(() =>
-    syncRecords(journal, backupServerFor(journal), 'deletions', onProgress),
-  );
+  const server = backupServerFor(journal);
+  try {
+    // As one batch, so that the app does not open on half a journal.
+    await journal.batch(() => syncRecords(journal, server, 'deletions', onProgress));
+  } catch (error) {
+    // Someone who is known to be new can finish setting up offline.
+    if (!(await readPosition(journal))?.restored) throw error;
+  }
 }
 
 /** Afterwards the cloud holds nothing that this device lacks. */
