@@ -1,6 +1,6 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { sampleMemory, samplePhoto, saving } from './sampleRecords';
+import { deleting, sampleMemory, samplePhoto, saving } from './sampleRecords';
 import { DAY, startTestServer } from './testServer';
 
 const contact = 'ada@example.com';
@@ -65,4 +65,20 @@ test('deleting the account leaves no row and no file', async () => {
   }
   expect(readdirSync(join(settings.DATA_DIR, 'media'), { recursive: true })).toEqual(['.incoming']);
   expect((await server.signIn(contact)).account.id).not.toBe(user.account.id);
+});
+
+test("deleted words are in none of the data folder's files", async () => {
+  const { DATA_DIR } = server.context.settings;
+  const onDisk = (words) =>
+    readdirSync(DATA_DIR, { withFileTypes: true }).some(
+      (entry) => entry.isFile() && readFileSync(join(DATA_DIR, entry.name)).includes(words),
+    );
+  const memory = sampleMemory({ body: 'A regretted sentence' });
+  await user.call('PUT', '/backup/memories', { changes: [saving(memory)] });
+  expect(onDisk(memory.body)).toBe(!process.env.TEST_DATABASE_URL);
+
+  await user.call('PUT', '/backup/memories', { changes: [deleting(memory)] });
+  expect(onDisk(memory.body)).toBe(false);
+  await user.call('DELETE', '/account');
+  expect(onDisk(contact)).toBe(false);
 });

@@ -1,12 +1,15 @@
 import { accountChangeSchema } from '@core/api/account';
 import type { Context } from '../context';
+import { eraseTraces } from '../db/eraseTraces';
 import type { Api } from '../http/Api';
 import { describeAccount } from './accounts';
 
 const asFlag = (value: boolean | undefined): number | undefined =>
   value === undefined ? undefined : Number(value);
 
-export function accountRoutes(api: Api, { db, now, beforeAccountDeletion }: Context): void {
+export function accountRoutes(api: Api, context: Context): void {
+  const { db, now, beforeAccountDeletion } = context;
+
   api.get('/account', async ({ account }) => describeAccount(account, now()));
 
   api.patch('/account', { schema: { body: accountChangeSchema } }, async ({ account, body }) => {
@@ -29,6 +32,7 @@ export function accountRoutes(api: Api, { db, now, beforeAccountDeletion }: Cont
     for (const cleanUp of beforeAccountDeletion) await cleanUp(account.id);
     await db.deleteFrom('signInCodes').where('contact', '=', account.contact).execute();
     await db.deleteFrom('accounts').where('id', '=', account.id).execute();
+    await eraseTraces(context);
     return reply.code(204).send();
   });
 }

@@ -1,9 +1,11 @@
 import type { Context } from '../context';
+import { eraseTraces } from '../db/eraseTraces';
 import { backupFolder } from './media';
 import { withBackupLocked } from './rows';
 
 /** Removes the cloud copy, and turns backup off so that no device fills it again unasked. */
-export async function deleteBackup({ db, media }: Context, accountId: string): Promise<void> {
+export async function deleteBackup(context: Context, accountId: string): Promise<void> {
+  const { db, media } = context;
   await withBackupLocked(db, accountId, async (tx) => {
     for (const table of ['records', 'recordLinks', 'backupMedia', 'backupRuns'] as const) {
       await tx.deleteFrom(table).where('accountId', '=', accountId).execute();
@@ -15,4 +17,5 @@ export async function deleteBackup({ db, media }: Context, accountId: string): P
       .execute();
   });
   await media.removeFolder(backupFolder(accountId));
+  await eraseTraces(context);
 }

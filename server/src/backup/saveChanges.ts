@@ -2,6 +2,7 @@
 import { keyOf, type Change, type Receipts } from '@core/api/backup';
 import type { AccountRow } from '../account/tables';
 import type { Context } from '../context';
+import { eraseTraces } from '../db/eraseTraces';
 import type { Db } from '../db/schema';
 import { backupFull, requireUploadsAllowed } from './guards';
 import { extendRun, latestMark, requireKnownMark } from './history';
@@ -61,9 +62,9 @@ export async function saveChanges(
   });
 
   // A repeated deletion finishes a removal that a kill cut short.
-  if (releasedMedia || changes.some(({ record }) => record.data === null)) {
-    await removeUnusedMedia(context, accountId);
-  }
+  const deletes = changes.some(({ record }) => record.data === null);
+  if (releasedMedia || deletes) await removeUnusedMedia(context, accountId);
+  if (deletes) await eraseTraces(context);
   return answer;
 }
 

@@ -7,6 +7,8 @@ import type { Settings } from '../settings';
 import { migrate } from './migrate';
 import { MIGRATIONS, type Db, type Tables } from './schema';
 
+const CACHED_STATEMENTS = 200;
+
 export async function openDatabase({ DATA_DIR, DATABASE_URL }: Settings): Promise<Db> {
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
   const dialect = DATABASE_URL ? postgres(DATABASE_URL) : sqlite(join(DATA_DIR, 'journal.db'));
@@ -28,7 +30,15 @@ function sqlite(file: string): Dialect {
   // Deleted text is overwritten, not left in free pages.
   database.pragma('secure_delete = ON');
   database.pragma('foreign_keys = ON');
-  return new SqliteDialect({ database });
+
+  // Kysely prepares every query anew, which costs more than running most of them.
+  const statements = new Map<string, Sqlite.Statement>();
+  function prepare(query: string): Sqlite.Statement {
+    if (statements.size >= CACHED_STATEMENTS) statements.clear();
+    if (!statements.has(query)) statements.set(query, database.prepare(query));
+    return statements.get(query)!;
+  }
+  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
 }
 
 function postgres(connectionString: string): Dialect {
