@@ -2,6 +2,8 @@ import { describeBackup } from '@/backup/describeBackup';
 import { useBackup } from '@/journal/backup/runBackups';
 import { ServerFailure } from '@/platform/server/failure';
 
+jest.mock('expo-media-library', () => ({}));
+
 const status = ({ account, backup, ...rest } = {}) =>
   describeBackup({
     account: { backupOn: true, plan: 'trial', ...account },

@@ -6,6 +6,8 @@ import { useConnection } from '@/platform/server/connection';
 import { disk, File } from '../fakes/fileSystem';
 import { samplePhoto } from '../server/sampleRecords';
 
+jest.mock('expo-media-library', () => ({}));
+
 const photo = samplePhoto('photo');
 const filesOnDisk = () => [...disk.files.keys()];
 
