@@ -1,4 +1,6 @@
+import { TextReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import { addDays } from '@core/days';
+import { sampleMemory, samplePhoto } from '../tests/server/sampleRecords';
 import {
   button,
   byId,
@@ -12,6 +14,7 @@ import {
   test,
   text,
 } from './support/app';
+import { everythingStored } from './support/stored';
 
 const ENTRIES = [
   { date: '2024-12-31', body: 'Fireworks from the roof.' },
@@ -111,4 +114,43 @@ test('deleting the account offers an export, and the journal can be taken up aga
   await expectEntries(page);
   await openTab(page, 'Settings');
   await expect(status(page)).toHaveText(/^Backed up/);
+});
+
+test('media that is only in the cloud is downloaded before the cloud copy is deleted', async ({
+  page,
+  server,
+  anotherPhone,
+}) => {
+  const PICTURE = 'the bytes of a picture';
+  const zip = new ZipWriter(new Uint8ArrayWriter(), { level: 0 });
+  const memory = sampleMemory({ mediaRefs: [samplePhoto('photo')] });
+  await zip.add('journal.json', new TextReader('{"app":"pixel-journal-diary","format":1}'));
+  await zip.add('memories/2026-03.jsonl', new TextReader(JSON.stringify(memory)));
+  await zip.add('media/photo.png', new TextReader(PICTURE));
+  const buffer = Buffer.from(await zip.close());
+
+  const contact = await signUp(page, server);
+  await openTab(page, 'Settings');
+  const [chooser, uploaded] = [
+    page.waitForEvent('filechooser'),
+    page.waitForResponse('**/backup/media/*'),
+  ];
+  await button(page, 'Import journal').click();
+  await (await chooser).setFiles({ name: 'journal.zip', mimeType: 'application/zip', buffer });
+  expect((await uploaded).status()).toBe(204);
+
+  const phone = await anotherPhone();
+  await phone.route('**/backup/media/*', (route) => route.abort());
+  await signIn(phone, server, contact);
+  await openTab(phone, 'Settings');
+  await backupSwitch(phone).click();
+  await button(dialog(phone), 'Delete cloud copy').click();
+  await expect(text(phone, /^The cloud copy wasn't deleted/)).toBeVisible();
+  await expect(status(phone)).toHaveText(/^Off. The cloud copy remains/);
+
+  await phone.unrouteAll();
+  await button(phone, 'Delete cloud copy').click();
+  await button(dialog(phone), 'Delete').click();
+  await expect(status(phone)).toHaveText('Off. Your journal is only on this device.');
+  expect(await everythingStored(phone)).toContain(PICTURE);
 });

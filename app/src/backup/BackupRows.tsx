@@ -6,6 +6,7 @@ import { changeAccount, useSession } from '@/journal/session';
 import { currentJournal, useJournal } from '@/journal/store';
 import { useConnection } from '@/platform/server/connection';
 import { t } from '@/strings';
+import { describeError } from '@/ui/describeError';
 import { ask, confirm, notify, notifyError } from '@/ui/messages';
 import { SettingRow } from '@/ui/SettingRow';
 import { useAction } from '@/ui/useAction';
@@ -27,9 +28,13 @@ export function BackupRows(): ReactElement | null {
 
   async function removeCopy(): Promise<void> {
     const journal = currentJournal();
-    if (!(await download.run((onProgress) => turnOffAndDownload(journal, onProgress)))) return;
-    await deleteCloudCopy(journal);
-    notify(t('backup.copyDeleted'));
+    try {
+      if (!(await download.run((onProgress) => turnOffAndDownload(journal, onProgress)))) return;
+      await deleteCloudCopy(journal);
+      notify(t('backup.copyDeleted'));
+    } catch (error) {
+      notify(t('backup.copyNotDeleted', { reason: describeError(error) }));
+    }
   }
 
   async function toggle(): Promise<void> {
