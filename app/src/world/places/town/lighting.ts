@@ -32,7 +32,7 @@ export function paneColour(day: Colour, night: boolean, random: Random, share = 
 export function roomlit(colour: Colour): Colour {
   if (isGlowing(colour)) return colour;
   const [red, green, blue] = channels(colour);
-  return glow(rgb(14 + red * 0.48, 12 + green * 0.42, 36 + blue * 0.42));
+  return glow(rgb(14 + red * 0.58, 12 + green * 0.5, 32 + blue * 0.46));
 }
 
 export type Light = (colour: Colour) => Colour;

@@ -45,7 +45,7 @@ const TOWERS: Tower[] = [
 
 const SMALL_TOWERS: Tower[] = TOWERS.map((tower) => ({
   ...tower,
-  top: Math.round(tower.top * 0.4) + (tower.crown === 'spire' ? 5 : 3),
+  top: Math.round(tower.top * 0.5) - (tower.crown === 'spire' ? 3 : 6),
   width: tower.width > 16 ? 9 : 7,
 }));
 
@@ -143,7 +143,7 @@ function paintSmallStreet(tile: Pixels, night: boolean, random: Random): void {
 }
 
 export const city: Place = {
-  previewX: 14,
+  previewX: 20,
   stage: [
     {
       speed: 0.125,
@@ -165,8 +165,8 @@ export const city: Place = {
       paint: paintStreet,
       movers: [
         { x: 68, y: 65, frames: marqueeBulbs, frameMs: 220 },
-        { x: 12, y: 72, frames: tram, frameMs: 1000, drift: -14 },
-        { x: 150, y: 85, frames: taxi, frameMs: 1000, drift: 26 },
+        { x: 96, y: 72, frames: tram, frameMs: 1000, drift: -14 },
+        { x: 30, y: 85, frames: taxi, frameMs: 1000, drift: 26 },
       ],
     },
     {

@@ -136,6 +136,8 @@ function paintGardens(tile: Pixels, night: boolean, random: Random): void {
   if (night) {
     stringLights(tile, night, 140, 60, 157, 57);
     stringLights(tile, night, 172, 57, 190, 58);
+    stringLights(tile, night, 6, 54, 27, 54);
+    stringLights(tile, night, 27, 54, 48, 54);
     moonRim(tile, 70);
   }
 }
@@ -179,7 +181,7 @@ function paintPavement(tile: Pixels, night: boolean, random: Random): void {
   stand(tile, 28, 96, MAILBOX, PROPS);
   stand(tile, 206, 96, MAILBOX, { ...PROPS, b: PROPS.r, B: PROPS.R, r: PROPS.y });
   stand(tile, 156, 96, WAGON, PROPS);
-  for (const x of [80, 180]) lampPost(tile, night, x, 97, 30);
+  for (const x of [14, 92, 180]) lampPost(tile, night, x, 97, 30);
 }
 
 function sprinkler(x: number, foot: number, height: number): Mover {
@@ -211,7 +213,7 @@ const kite: Mover = {
 };
 
 export const neighborhood: Place = {
-  previewX: 8,
+  previewX: 6,
   stage: [
     { speed: 0.125, paint: (tile, night, random) => paintHillside(tile, night, random, 55, 4) },
     { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 72, 6), movers: [kite] },

@@ -3,7 +3,7 @@ import { glow } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Layer, Mover, Place } from '../../place';
 import { flipbook, paintFrames, rowsOf, stand } from '../../terrain/drawing';
-import { LAMP, LAMP_CORE, lightPool } from '../../terrain/lights';
+import { LAMP, LAMP_CORE, lightPool, stringLights } from '../../terrain/lights';
 import { downlight, floodlit, relight, roomlit, under } from '../lighting';
 import { hazyTowers, skyscrapers, type Tower } from '../skyline';
 
@@ -70,8 +70,8 @@ function paintWall(tile: Pixels, night: boolean, random: Random): void {
     .rect(0, 4, tile.width, 1, DUCT[0])
     .rect(0, 7, tile.width, 1, DUCT[2]);
   for (let x = 9; x < tile.width; x += 32) tile.rect(x, 2, 2, 7, DUCT[2]);
-  windowBank(tile, { x: 2, top: 14, height: 56, paneWidth: 24, blinds: [0, 0, 7] });
-  windowBank(tile, { x: 130, top: 14, height: 56, paneWidth: 24, blinds: [11, 0, 3] });
+  windowBank(tile, { x: 2, top: 14, height: 56, paneWidth: 24, blinds: [0, 5, 0] });
+  windowBank(tile, { x: 130, top: 14, height: 56, paneWidth: 24, blinds: [9, 0, 0] });
   wallClock(tile, 104, 27, 6);
   planningBoard(tile, 84, 38);
   for (const y of [34, 47, 60]) shelfOfFiles(tile, random, 215, y, y === 34 ? 22 : 34, 7);
@@ -86,7 +86,11 @@ function paintWall(tile: Pixels, night: boolean, random: Random): void {
   stand(tile, 84, 92, COPIER, OFFICE);
   stand(tile, 114, 92, WATER_COOLER, OFFICE);
   for (const x of [8, 190]) stand(tile, x, 69, SMALL_PALM, OFFICE);
-  if (night) downlight(tile, 104, 15, 56, 22);
+  if (night) {
+    downlight(tile, 104, 15, 56, 22);
+    for (const x of [2, 27, 52, 130, 155, 180]) stringLights(tile, night, x, 29, x + 25, 29);
+    for (const y of [36, 49, 62]) tile.rect(216, y, y === 36 ? 20 : 32, 1, LAMP);
+  }
   tile.rect(104, 10, 1, 3, OFFICE.k).rect(102, 13, 5, 2, OFFICE.k).rect(103, 15, 3, 1, LAMP_CORE);
 }
 
@@ -112,8 +116,8 @@ function paintDesks(tile: Pixels, night: boolean): void {
     tile.rect(x + 1, 95, 42, 2, CARPET_SHADE);
     stand(tile, x, 95, DESK, desk);
     stand(tile, x + 14, 97, CHAIR, x === 136 ? { ...OFFICE, r: OFFICE.y, R: OFFICE.w } : OFFICE);
-    tile.rect(x + 21, 0, 1, 36, OFFICE.k);
-    tile.stamp(x + 16, 36, rowsOf(PENDANT), shade);
+    tile.rect(x + 21, 0, 1, 42, OFFICE.k);
+    tile.stamp(x + 16, 42, rowsOf(PENDANT), shade);
   }
   for (const x of [62, 236]) stand(tile, x, 96, PALM, OFFICE);
 }
@@ -127,7 +131,7 @@ function paintSmallWall(tile: Pixels, night: boolean, random: Random): void {
       top: 2,
       height: 25,
       paneWidth: 22,
-      blinds: x === 2 ? [0, 3, 0, 0] : [5, 0, 0, 0],
+      blinds: x === 2 ? [0, 3, 0, 0] : [0, 0, 0, 5],
     });
   }
   wallClock(tile, 112, 7, 3);
@@ -148,7 +152,7 @@ function paintSmallDesks(tile: Pixels, night: boolean): void {
     if (night) lightPool(tile, x + 10, 40, 15, 4);
     stand(tile, x, 38, SMALL_DESK, night ? { ...OFFICE, y: LAMP, l: LAMP } : OFFICE);
   }
-  for (const x of [18, 146, 214])
+  for (const x of [18, 170, 214])
     tile
       .rect(x, 0, 1, 10, OFFICE.k)
       .stamp(x - 2, 10, ['.yyw.', 'yyyww', '.LLL.'], { ...OFFICE, L: LAMP_CORE });
@@ -195,7 +199,7 @@ const coolerBubble: Mover = {
 
 export const office: Place = {
   ceiling: CEILING,
-  previewX: 0,
+  previewX: 80,
   stage: [
     {
       speed: 0.125,
@@ -234,7 +238,7 @@ export const office: Place = {
     {
       speed: 1,
       paint: indoors(paintSmallDesks),
-      movers: [fan(54, 1, SMALL_FAN), fan(176, 1, SMALL_FAN), liveChart(56, 29, 6, 2)],
+      movers: [fan(54, 1, SMALL_FAN), fan(186, 1, SMALL_FAN), liveChart(56, 29, 6, 2)],
     },
   ],
 };
