@@ -1,5 +1,100 @@
-import type { ScreenProps } from '@/ui/navigation';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { isSealed } from '@core/memories';
+import type { Memory } from '@core/records';
+import { ShareAction } from '@/friends/ShareAction';
+import { deleteMemory } from '@/journal/deleteMemory';
+import { currentJournal } from '@/journal/store';
+import { t } from '@/strings';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { IconAction } from '@/ui/IconAction';
+import { confirm, notify, notifyError } from '@/ui/messages';
+import { goBack, goTo, type Routes, type ScreenProps } from '@/ui/navigation';
+import { Screen } from '@/ui/Screen';
+import { useAction } from '@/ui/useAction';
+import { discardEditOf } from './editorDrafts';
+import { Pager } from './Pager';
+import { useNeighbourhood } from './useNeighbourhood';
 
-export function MemoryScreen(_: ScreenProps<'Memory'>): null {
-  return null;
+function confirmDeletion(memory: Memory): Promise<boolean> {
+  return confirm({
+    title: t(memory.capsule ? 'memories.delete.capsuleTitle' : 'memories.delete.title'),
+    message: t(isSealed(memory) ? 'memories.delete.sealedMessage' : 'memories.delete.message'),
+    action: t('common.delete'),
+    destructive: true,
+  });
 }
+
+export function MemoryScreen({ route }: ScreenProps<'Memory'>): ReactElement {
+  const navigation = useNavigation<NavigationProp<Routes, 'Memory'>>();
+  const pages = useNeighbourhood(route.params.id);
+  const [deleted, setDeleted] = useState(false);
+  const turnTo = (id: string): void => navigation.setParams({ id });
+  const deletion = useAction(async (memory: Memory) => {
+    if (!(await confirmDeletion(memory))) return;
+    try {
+      await deleteMemory(currentJournal(), memory.id);
+      await discardEditOf(memory.id);
+    } catch (error) {
+      return notifyError(error);
+    }
+    setDeleted(true);
+    goBack();
+    notify(t('memories.delete.done'));
+  });
+
+  if (!pages) {
+    const gone = pages === null && !deletion.busy && !deleted;
+    return (
+      <Screen title={t('memories.memory')}>
+        {gone && <EmptyState title={t('memories.goneTitle')} message={t('memories.goneMessage')} />}
+      </Screen>
+    );
+  }
+  const { earlier, memory, later } = pages;
+  return (
+    <Screen
+      title={t(memory.capsule ? 'common.capsule' : 'memories.memory')}
+      actions={
+        <View style={styles.actions}>
+          {!memory.capsule && (
+            <>
+              <ShareAction memoryId={memory.id} />
+              <IconAction
+                icon="pencil-outline"
+                label={t('common.edit')}
+                onPress={() => goTo('Write', { id: memory.id })}
+              />
+            </>
+          )}
+          <IconAction
+            icon="trash-can-outline"
+            label={t('common.delete')}
+            onPress={() => void deletion.run(memory)}
+          />
+        </View>
+      }>
+      <Pager pages={pages} onTurn={turnTo} />
+      <View style={styles.turns}>
+        <Button icon="chevron-left" disabled={!earlier} onPress={() => turnTo(earlier!.id)}>
+          {t('memories.earlier')}
+        </Button>
+        <Button
+          icon="chevron-right"
+          disabled={!later}
+          contentStyle={styles.iconLast}
+          onPress={() => turnTo(later!.id)}>
+          {t('memories.later')}
+        </Button>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+  turns: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: 8 },
+  iconLast: { flexDirection: 'row-reverse' },
+});

@@ -1,5 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { readTypedDay } from '@core/days';
+import { useRead } from '@/journal/useRead';
+import { t } from '@/strings';
+import { EmptyState } from '@/ui/EmptyState';
 import type { ScreenProps } from '@/ui/navigation';
+import { Screen } from '@/ui/Screen';
+import { openEdit, openNew } from './editorDrafts';
+import { EditorForm } from './EditorForm';
 
-export function WriteScreen(_: ScreenProps<'Write'>): null {
-  return null;
+export function WriteScreen({ route }: ScreenProps<'Write'>): ReactElement {
+  const { id, date = '' } = route.params ?? {};
+  const [discards, setDiscards] = useState(0);
+  const opened = useRead(`${id} ${date} ${discards}`, undefined, () =>
+    id ? openEdit(id) : openNew(readTypedDay(date)),
+  );
+  if (opened)
+    return (
+      <EditorForm
+        key={opened.draft.unique}
+        opened={opened}
+        onDiscarded={() => setDiscards(discards + 1)}
+      />
+    );
+  return (
+    <Screen title={t(id ? 'memories.editing' : 'memories.writing')}>
+      {opened === null && (
+        <EmptyState title={t('memories.noEditTitle')} message={t('memories.noEditMessage')} />
+      )}
+    </Screen>
+  );
 }

@@ -1,3 +1,68 @@
-export function SearchScreen(): null {
-  return null;
+import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { MAX_QUERY_LENGTH } from '@core/search';
+import { t } from '@/strings';
+import { IconAction } from '@/ui/IconAction';
+import { Screen } from '@/ui/Screen';
+import { useAppTheme } from '@/ui/theme';
+import { Results } from './Results';
+import { YearFilter } from './YearFilter';
+
+const ClearButton = memo(function ClearButton({ onPress }: { onPress: () => void }): ReactElement {
+  return <IconAction icon="close" label={t('search.clear')} onPress={onPress} />;
+});
+
+/** Holds the query below the app bar, so that a keystroke draws nothing but the field and results. */
+function Search(): ReactElement {
+  const { colors, fonts } = useAppTheme();
+  const input = useRef<TextInput>(null);
+  const [query, setQuery] = useState('');
+  const [year, setYear] = useState<number | null>(null);
+  const clear = useCallback(() => {
+    setQuery('');
+    input.current?.focus();
+  }, []);
+  return (
+    <>
+      <View style={[styles.box, { backgroundColor: colors.surfaceVariant }]}>
+        <TextInput
+          ref={input}
+          autoFocus
+          aria-label={t('search.label')}
+          placeholder={t('search.label')}
+          placeholderTextColor={colors.onSurfaceVariant}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          maxLength={MAX_QUERY_LENGTH}
+          value={query}
+          style={[styles.input, { color: colors.onSurface, fontSize: fonts.bodyLarge.fontSize }]}
+          onChangeText={setQuery}
+        />
+        {query ? <ClearButton onPress={clear} /> : null}
+      </View>
+      <YearFilter year={year} onChange={setYear} />
+      <Results query={query} year={year} />
+    </>
+  );
 }
+
+export function SearchScreen(): ReactElement {
+  return (
+    <Screen title={t('search.title')}>
+      <Search />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    margin: 16,
+    marginTop: 12,
+    marginBottom: 4,
+    borderRadius: 24,
+  },
+  input: { flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: 20, borderRadius: 24 },
+});

@@ -1,0 +1,56 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { MediaRef } from '@core/records';
+import { t } from '@/strings';
+import { IconAction } from '@/ui/IconAction';
+import { MediaTile } from '@/ui/media/MediaTile';
+import { useAppTheme } from '@/ui/theme';
+import { locateOwnMedia } from './locateOwnMedia';
+
+interface Props {
+  refs: readonly MediaRef[];
+  onChange: (fields: { mediaRefs: MediaRef[] }) => void;
+}
+
+export const Attachments = memo(function Attachments({ refs, onChange }: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const firstVideo = refs.find(({ type }) => type === 'video');
+  return (
+    <View style={styles.grid}>
+      {refs.map((ref, at) => {
+        const remove = {
+          icon: 'close',
+          label: t(`memories.remove.${ref.type}`, { number: at + 1 }),
+          onPress: () => onChange({ mediaRefs: refs.filter((other) => other !== ref) }),
+        };
+        const tile = (
+          <MediaTile item={ref} locate={locateOwnMedia} load={ref === firstVideo ? 'now' : 'tap'} />
+        );
+        return ref.type === 'audio' ? (
+          <View key={ref.id} style={styles.row}>
+            <View style={styles.fill}>{tile}</View>
+            <IconAction {...remove} />
+          </View>
+        ) : (
+          <View key={ref.id} style={styles.cell}>
+            {tile}
+            <IconAction
+              {...remove}
+              iconColor={colors.onScene}
+              containerColor={colors.sceneShade}
+              style={styles.remove}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center', padding: 4 },
+  cell: { width: '50%', padding: 4 },
+  fill: { flex: 1 },
+  remove: { position: 'absolute', top: 8, right: 8, width: 44, height: 44 },
+});

@@ -1,0 +1,124 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import type { MediaRef } from '@core/records';
+import { VideoRecorder } from '@/capture/VideoRecorder';
+import { queueTranscription } from '@/capture/transcription/queue';
+import { currentJournal } from '@/journal/store';
+import { useToday } from '@/platform/clock';
+import { haptics } from '@/platform/haptics';
+import { SongField } from '@/songs/SongField';
+import { t } from '@/strings';
+import { Button } from '@/ui/Button';
+import { ErrorText } from '@/ui/ErrorText';
+import { confirm, notify, notifyError } from '@/ui/messages';
+import { goBack } from '@/ui/navigation';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { useAction } from '@/ui/useAction';
+import { isChanged, type Opened } from './editorDrafts';
+import { errorsIn } from './form';
+import { MediaSection } from './MediaSection';
+import { saveDraft } from './saveDraft';
+import { showSaved } from './showSaved';
+import { TextFields } from './TextFields';
+import { useEditor } from './useEditor';
+import { useLibrary } from './useLibrary';
+
+interface Props {
+  opened: Opened;
+  /** Opens the editor afresh. */
+  onDiscarded: () => void;
+}
+
+export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
+  const today = useToday();
+  const editor = useEditor(opened.draft);
+  const library = useLibrary(editor, goBack);
+  const scroller = useRef<ScrollView>(null);
+  const [checked, setChecked] = useState(false);
+  const [filming, setFilming] = useState(false);
+  const { memoryId, base, form } = editor.draft;
+
+  const saving = useAction(async (thenShare: boolean) => {
+    const draft = editor.latest();
+    if (editor.isClosed()) return;
+    setChecked(true);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+    if (Object.keys(errorsIn(draft.form, base, today)).length > 0) return;
+    const id = memoryId && !isChanged(draft) ? memoryId : await saveDraft(currentJournal(), draft);
+    // A draft that cannot be erased only saves the same memory again.
+    await editor.close().catch(() => undefined);
+    const gained = draft.form.mediaRefs.filter(
+      (ref) => ref.type === 'video' && !base.mediaRefs.some((old) => old.id === ref.id),
+    );
+    if (gained.length > 0) await queueTranscription(id).catch(notifyError);
+    haptics.success();
+    Keyboard.dismiss();
+    showSaved(id, thenShare);
+    notify(t('memories.saved'));
+  });
+
+  async function discard(): Promise<void> {
+    const sure = await confirm({
+      title: t('memories.draft.discardTitle'),
+      message: t(memoryId ? 'memories.draft.discardEdit' : 'memories.draft.discardNew'),
+      action: t('memories.draft.discard'),
+      destructive: true,
+    });
+    if (sure) await editor.close().then(onDiscarded, notifyError);
+  }
+
+  const leave = useEffectEvent(() => {
+    if (!editor.isClosed() && isChanged(editor.latest())) notify(t('memories.draft.kept'));
+  });
+  useEffect(() => () => leave(), []);
+
+  if (filming) {
+    const keepClip = (ref: MediaRef): void => {
+      editor.adopt(ref);
+      setFilming(false);
+    };
+    return (
+      <Screen title={t('memories.film')} leave="close" scroll onLeave={() => setFilming(false)}>
+        <VideoRecorder onRecorded={keepClip} />
+      </Screen>
+    );
+  }
+  const busy = saving.busy || library.busy;
+  return (
+    <Screen
+      title={t(memoryId ? 'memories.editing' : 'memories.writing')}
+      actions={
+        <Button
+          mode="contained"
+          disabled={library.busy}
+          loading={saving.busy}
+          onPress={() => void saving.run(false)}>
+          {t('common.save')}
+        </Button>
+      }>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.column}>
+        <ErrorText>{saving.error}</ErrorText>
+        {opened.restored && (
+          <Notice
+            icon="history"
+            text={t('memories.draft.restored')}
+            actions={[{ label: t('memories.draft.discard'), onPress: () => void discard() }]}
+          />
+        )}
+        <TextFields editor={editor} errors={checked ? errorsIn(form, base, today) : {}} />
+        {library.dateNote && <Notice icon="calendar" text={library.dateNote} />}
+        <MediaSection editor={editor} library={library} onFilm={() => setFilming(true)} />
+        <SongField songId={form.songId} onChange={(songId) => editor.change({ songId })} />
+        <Button icon="share-variant-outline" disabled={busy} onPress={() => void saving.run(true)}>
+          {t('memories.saveAndShare')}
+        </Button>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ column: { padding: 16, gap: 16 } });

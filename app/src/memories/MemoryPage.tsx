@@ -1,0 +1,72 @@
+import { memo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { isSealed } from '@core/memories';
+import type { Memory } from '@core/records';
+import { TranscriptStatus } from '@/capture/transcription/TranscriptStatus';
+import { SongPlayer } from '@/songs/SongPlayer';
+import { t } from '@/strings';
+import { formatDay } from '@/ui/dates';
+import { Hint } from '@/ui/Hint';
+import { MemoryContent } from '@/ui/media/MemoryContent';
+import { useAppTheme } from '@/ui/theme';
+import { locateOwnMedia } from './locateOwnMedia';
+
+/** A browser would otherwise take a sideways drag on scrolling content for itself. */
+const SCROLLS_UP_AND_DOWN = { touchAction: 'pan-y' } as ViewStyle;
+
+function Sealed({ until }: { until: string }): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.sealed, { backgroundColor: colors.amberTint }]}>
+      <Icon source="lock" size={40} color={colors.secondary} />
+      <Text variant="titleLarge" style={styles.centred}>
+        {t('common.sealedUntil', { date: formatDay(until) })}
+      </Text>
+    </View>
+  );
+}
+
+interface Props {
+  memory: Memory;
+  /** False while it waits beside the page that is being read. */
+  active: boolean;
+}
+
+export const MemoryPage = memo(function MemoryPage({ memory, active }: Props): ReactElement {
+  const { capsule, songId } = memory;
+  return (
+    <ScrollView
+      tabIndex={active ? 0 : -1}
+      style={SCROLLS_UP_AND_DOWN}
+      contentContainerStyle={styles.page}>
+      {capsule && isSealed(memory) ? (
+        <Sealed until={capsule.openAt} />
+      ) : (
+        <MemoryContent
+          memory={memory}
+          media={memory.mediaRefs}
+          locate={locateOwnMedia}
+          active={active}>
+          {capsule && (
+            <Hint>{t('memories.capsuleOpened', { date: formatDay(capsule.openAt) })}</Hint>
+          )}
+          {active && <TranscriptStatus memory={memory} />}
+          {active && songId && <SongPlayer songId={songId} />}
+        </MemoryContent>
+      )}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  page: { padding: 20 },
+  sealed: {
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 48,
+    paddingHorizontal: 16,
+    borderRadius: 18,
+  },
+  centred: { textAlign: 'center' },
+});

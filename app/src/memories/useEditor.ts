@@ -1,0 +1,64 @@
+import { useCallback, useRef, useState } from 'react';
+import type { MediaRef } from '@core/records';
+import { currentJournal } from '@/journal/store';
+import { closeDraft, storeDraft, type EditorDraft } from './editorDrafts';
+import type { Form } from './form';
+import { keepFiles, type Attachment } from './picks';
+
+export interface Editor {
+  draft: EditorDraft;
+  /** For work that began some renders ago. */
+  latest: () => EditorDraft;
+  change: (fields: Partial<Form>) => void;
+  attach: (attachments: readonly Attachment[]) => Promise<void>;
+  /** Attaches a recording whose file the journal already has. */
+  adopt: (ref: MediaRef) => void;
+  /** Erases the draft, and ignores whatever is typed afterwards. */
+  close: () => Promise<void>;
+  isClosed: () => boolean;
+}
+
+/** Stores the draft at every change. */
+export function useEditor(opened: EditorDraft): Editor {
+  const [draft, setDraft] = useState(opened);
+  const latest = useRef(opened);
+  const closed = useRef(false);
+
+  const keep = useCallback(async (next: EditorDraft): Promise<void> => {
+    if (closed.current) return;
+    latest.current = next;
+    setDraft(next);
+    await storeDraft(next);
+  }, []);
+
+  const change = useCallback(
+    (fields: Partial<Form>): void => {
+      const { current } = latest;
+      // The text is still on screen, and Save reports a full disk.
+      keep({ ...current, form: { ...current.form, ...fields } }).catch(() => undefined);
+    },
+    [keep],
+  );
+
+  return {
+    draft,
+    latest: () => latest.current,
+    change,
+    async attach(attachments) {
+      const refs = attachments.map(({ ref }) => ref);
+      // Listed before they are copied, so that a kill in between leaves no stray file.
+      await keep({ ...latest.current, files: [...latest.current.files, ...refs] });
+      await keepFiles(currentJournal(), attachments);
+      change({ mediaRefs: [...latest.current.form.mediaRefs, ...refs] });
+    },
+    adopt(ref) {
+      latest.current = { ...latest.current, files: [...latest.current.files, ref] };
+      change({ mediaRefs: [...latest.current.form.mediaRefs, ref] });
+    },
+    close() {
+      closed.current = true;
+      return closeDraft(latest.current);
+    },
+    isClosed: () => closed.current,
+  };
+}

@@ -1,0 +1,100 @@
+import { useEffect, useState } from 'react';
+import { readTypedDay } from '@core/days';
+import { LIMITS } from '@core/limits';
+import { queueTranscription } from '@/capture/transcription/queue';
+import { currentJournal } from '@/journal/store';
+import { askFor } from '@/permissions/usePermission';
+import { useClock } from '@/platform/clock';
+import { interruptedPicks, pickMedia, type PickedMedia } from '@/platform/mediaPicker';
+import { releasePick } from '@/platform/pickedFile';
+import { t } from '@/strings';
+import { formatDay } from '@/ui/dates';
+import { notify } from '@/ui/messages';
+import { useAction } from '@/ui/useAction';
+import { attachmentOf, refusalOf, saveAsMemory } from './picks';
+import { isBlank, place } from './placement';
+import type { Editor } from './useEditor';
+
+export interface Library {
+  pick: () => void;
+  /** Set where Android closed the app during an earlier pick. */
+  resume: (() => void) | null;
+  busy: boolean;
+  /** What was left out of the last pick, and why. */
+  error: string | null;
+  /** What the last pick did to the date, or asks of it. */
+  dateNote: string | null;
+}
+
+/** `onNothingLeft` runs when a pick became memories of its own and the editor is still blank. */
+export function useLibrary(editor: Editor, onNothingLeft: () => void): Library {
+  const [refusals, setRefusals] = useState<string[]>([]);
+  const [dated, setDated] = useState<{ date: string; note: string }>();
+  const [interrupted, setInterrupted] = useState<PickedMedia[]>([]);
+  useEffect(() => {
+    interruptedPicks().then(
+      (picks) => picks.length > 0 && setInterrupted(picks),
+      () => undefined,
+    );
+  }, []);
+
+  async function add(picks: PickedMedia[]): Promise<void> {
+    const { today } = useClock.getState();
+    const refused = picks.flatMap((pick) => refusalOf(pick) ?? []);
+    setRefusals(refused);
+    const attached = editor.latest().form.mediaRefs;
+    const isNew = ({ libraryId }: PickedMedia): boolean =>
+      !libraryId || !attached.some(({ localId }) => localId === libraryId);
+    const usable = picks.filter((pick) => !refusalOf(pick) && isNew(pick));
+    const placement = usable.length > 0 && (await place(usable, editor.latest(), today));
+    if (!placement) return;
+    const { here, moveTo, undated, elsewhere = new Map<string, PickedMedia[]>() } = placement;
+    const counts = [
+      attached.length + here.length,
+      ...[...elsewhere.values()].map(({ length }) => length),
+    ];
+    if (Math.max(...counts) > LIMITS.mediaPerMemory) {
+      return setRefusals([
+        ...refused,
+        t('memories.errors.tooMany', { limit: LIMITS.mediaPerMemory }),
+      ]);
+    }
+    if (here.length > 0) await editor.attach(here.map(attachmentOf));
+    const { memoryId, form } = editor.latest();
+    if (moveTo) {
+      editor.change({ date: moveTo });
+      setDated({ date: moveTo, note: t('memories.place.moved', { day: formatDay(moveTo) }) });
+    } else if (undated && !memoryId && readTypedDay(form.date) === today) {
+      setDated({ date: form.date, note: t('memories.place.undated') });
+    }
+    let saved = 0;
+    try {
+      for (const [day, ofDay] of elsewhere) {
+        const { id, kind } = await saveAsMemory(currentJournal(), ofDay, day, today);
+        saved++;
+        if (kind === 'video') await queueTranscription(id);
+      }
+    } finally {
+      if (saved > 0) notify(t('memories.place.saved', { count: saved }));
+    }
+    if (refused.length === 0 && isBlank(editor.latest())) onNothingLeft();
+  }
+
+  const { run, busy, error } = useAction(async (given?: PickedMedia[]) => {
+    const picks = given ?? ((await askFor('photos')) ? await pickMedia() : []);
+    if (given) setInterrupted([]);
+    try {
+      await add(picks);
+    } finally {
+      for (const { uri } of picks) releasePick(uri);
+    }
+  });
+
+  return {
+    pick: () => void run(),
+    resume: interrupted.length > 0 ? () => void run(interrupted) : null,
+    busy,
+    error: [...refusals, ...(error ? [error] : [])].join('\n') || null,
+    dateNote: dated?.date === editor.draft.form.date ? dated.note : null,
+  };
+}

@@ -1,0 +1,163 @@
+import { LIMITS } from '@core/limits';
+import { mediaPath } from '@/journal/mediaPaths';
+import { currentJournal } from '@/journal/store';
+import { closeDraft, handToEditor, openEdit, openNew, storeDraft } from '@/memories/editorDrafts';
+import { errorsIn } from '@/memories/form';
+import { readNeighbourhood } from '@/memories/neighbours';
+import { saveDraft } from '@/memories/saveDraft';
+import { keepMediaFile } from '@/platform/mediaFiles';
+import { loadSearchables } from '@/search/searchables';
+import { disk } from '../../fakes/fileSystem';
+import { memoryOn } from '../journal/launch';
+import { allMemories, mediaFiles, withFreshJournal } from './journal';
+
+withFreshJournal();
+
+const ID = '2024-03-walk';
+const typed = (draft, fields) => ({ ...draft, form: { ...draft.form, ...fields } });
+const save = (draft) => saveDraft(currentJournal(), draft);
+const put = (...args) => currentJournal().put('memory', memoryOn(...args));
+const elsewhere = (fields) =>
+  currentJournal().update('memory', ID, (memory) => ({ ...memory, ...fields }));
+
+async function editing(fields = {}) {
+  await put('2024-03-09', 'walk', fields);
+  return (await openEdit(ID)).draft;
+}
+
+async function photo(id) {
+  const ref = {
+    id,
+    source: 'copied',
+    type: 'photo',
+    mimeType: 'image/jpeg',
+    localId: null,
+    installId: null,
+    cloudKey: null,
+    durationSec: null,
+  };
+  disk.files.set('file:///cache/photo', Buffer.from(id));
+  await keepMediaFile(mediaPath(currentJournal(), ref), 'file:///cache/photo');
+  return ref;
+}
+
+test('an edit replaces the text, and a new date keeps the day the memory was made on', async () => {
+  await save(typed(await editing(), { body: ' run ', date: '2023/7/4' }));
+  expect(await allMemories()).toMatchObject([
+    { id: ID, body: 'run', date: '2023-07-04', createdOn: '2024-03-09' },
+  ]);
+});
+
+test('what changed elsewhere during an edit is kept', async () => {
+  const [old, mine, theirs] = [await photo('old'), await photo('mine'), await photo('theirs')];
+  const draft = await editing({ title: 'Draft', mediaRefs: [old] });
+  await elsewhere({
+    body: 'walk in rain',
+    transcript: 'arrived late',
+    date: '2024-03-08',
+    mediaRefs: [old, theirs],
+  });
+  await save(typed(draft, { title: '', body: 'walk with Sam', mediaRefs: [mine] }));
+  expect(await allMemories()).toMatchObject([
+    {
+      title: '',
+      body: 'walk in rain\n\nwalk with Sam',
+      transcript: 'arrived late',
+      date: '2024-03-08',
+      mediaRefs: [theirs, mine],
+    },
+  ]);
+});
+
+test('two texts too long for one memory become two', async () => {
+  const draft = await editing();
+  await elsewhere({ body: 'a'.repeat(LIMITS.body) });
+  await save(typed(draft, { body: 'mine' }));
+  expect((await allMemories()).map(({ body }) => body.slice(0, 4))).toEqual(['aaaa', 'mine']);
+});
+
+test('an edit of a memory deleted elsewhere comes back, and is saved as a new one', async () => {
+  await storeDraft(typed(await editing(), { body: 'more to say' }));
+  await currentJournal().remove('memory', ID);
+  expect(await save((await openNew(null)).draft)).not.toBe(ID);
+  expect(await allMemories()).toMatchObject([{ body: 'more to say' }]);
+});
+
+test('saving a draft again, as after a kill, makes one memory', async () => {
+  const draft = typed((await openNew(null)).draft, { body: 'once ' });
+  await save(draft);
+  await save(draft);
+  expect(await allMemories()).toMatchObject([{ body: 'once' }]);
+});
+
+test('text from Daily 20 opens first, and the earlier draft after it', async () => {
+  await storeDraft(typed((await openNew(null)).draft, { body: 'earlier draft' }));
+  await handToEditor('from Daily 20', { day: '2024-03-09', at: 0 });
+  const handed = await openNew(null);
+  expect(handed).toMatchObject({
+    restored: false,
+    draft: { form: { body: 'from Daily 20', date: '2024-03-09' } },
+  });
+  await closeDraft(handed.draft);
+  expect(await openNew(null)).toMatchObject({
+    restored: true,
+    draft: { form: { body: 'earlier draft' } },
+  });
+});
+
+test('a removed photo’s file goes when the edit is saved, and stays when it is discarded', async () => {
+  const draft = typed(await editing({ mediaRefs: [await photo('old')] }), { mediaRefs: [] });
+  await closeDraft({ ...draft, files: [await photo('abandoned')] });
+  expect(mediaFiles()).toEqual([expect.stringContaining('old.jpg')]);
+  await save(draft);
+  await closeDraft(draft);
+  expect(mediaFiles()).toEqual([]);
+});
+
+test.each([
+  [{ date: '2023-02-29' }, 'date', "isn't a real date"],
+  [{ date: '2024-03-11' }, 'date', "hasn't come yet"],
+  [{ body: ' \n' }, 'body', 'Write something'],
+  [{ title: 'x'.repeat(302) }, 'title', '2 characters over the limit of 300'],
+])('bad input %# is refused beside its field', async (fields, field, message) => {
+  const { form, base } = typed(await editing(), fields);
+  expect(errorsIn(form, base, '2024-03-10')).toEqual({ [field]: expect.stringContaining(message) });
+});
+
+test('neighbours go by date across months and years, wherever a memory is filed', async () => {
+  await put('2019-12-31', 'first');
+  await put('2024-03-09', 'walk');
+  await put('2025-06-01', 'moved', { date: '2024-03-10' });
+  const around = async (id) => {
+    const { earlier, later } = await readNeighbourhood(
+      currentJournal(),
+      ['2019-12', '2024-03'],
+      id,
+    );
+    return [earlier?.body, later?.body];
+  };
+  expect(await around('2019-12-first')).toEqual([undefined, 'walk']);
+  expect(await around(ID)).toEqual(['first', 'moved']);
+  expect(await around('2025-06-moved')).toEqual(['walk', undefined]);
+});
+
+test('search follows edits and deletions, reads only the changed file, and skips sealed capsules', async () => {
+  const capsule = {
+    openAt: '2999-01-01',
+    sealedAt: '2024-03-09T12:00:00.000Z',
+    ciphertext: 'AAAA',
+    plaintextBytes: 1,
+    wrappedKey: null,
+  };
+  await put('2019-12-31', 'first');
+  await put('2024-03-09', 'walk');
+  await put('2024-03-09', 'letter', { kind: 'capsule', body: '', capsule });
+  const texts = async () => (await loadSearchables(currentJournal())).map(({ folded }) => folded);
+  expect(await texts()).toEqual(['walk', 'first']);
+  await elsewhere({ body: 'Run' });
+  const reads = jest.spyOn(currentJournal().files, 'entries');
+  expect(await texts()).toEqual(['run', 'first']);
+  expect(reads).not.toHaveBeenCalledWith('month-2019-12');
+  await currentJournal().remove('memory', ID);
+  expect(await texts()).toEqual(['first']);
+});
