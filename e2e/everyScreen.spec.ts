@@ -96,7 +96,8 @@ test('a memory can be typed, opened and deleted by keyboard alone', async ({ pag
   await page.keyboard.type('No mouse needed.');
   await press(button(page, 'Save'));
   await press(page.getByRole('tab', { name: 'My Life' }));
-  await press(byId(page, 'signpost').first());
+  await press(button(page, 'List memories'));
+  await press(byId(dialog(page), 'memory-card'));
   await press(button(page, 'Delete'));
   await press(button(dialog(page), 'Delete'));
   await press(page.getByRole('tab', { name: 'Home' }));

@@ -67,6 +67,8 @@ await buildIfStale(
   (folder) => {
     run('expo', ['export', '--platform', 'web', '--output-dir', folder], {
       cwd: join(ROOT, 'app'),
+      stdio: TO_STDERR,
     });
+    finishWeb(folder);
   },
 );

@@ -100,11 +100,11 @@ function paintGround(tile: Pixels, night: boolean, random: Random): void {
     .rect(103, 92, 69, 1, CHALK);
   goal(tile, 117, 86, 40, 19);
   tile
-    .rect(245, 60, 2, 25, GOLD)
-    .rect(235, 58, 22, 2, GOLD)
-    .rect(235, 36, 1, 22, GOLD)
-    .rect(256, 36, 1, 22, GOLD)
-    .rect(244, 78, 4, 8, HOME);
+    .rect(243, 60, 2, 25, GOLD)
+    .rect(233, 58, 22, 2, GOLD)
+    .rect(233, 36, 1, 22, GOLD)
+    .rect(254, 36, 1, 22, GOLD)
+    .rect(242, 78, 4, 8, HOME);
   if (night) relight(tile, matchLit);
 }
 
@@ -158,8 +158,8 @@ export const sportsField: Place = {
         hills(tile, rolling(random, 54, 6, 2), 74, 0xa8d4dc, 0x80b4d8),
       movers: [
         {
-          x: 66,
-          y: 19,
+          x: 136,
+          y: 21,
           frameMs: 1000,
           drift: 3,
           frames: (night) => [under(streetlit, night, sprite(BLIMP, KIT))],
