@@ -30,9 +30,8 @@ test('an import reports bad lines, adds nothing twice, and Home scrolls back thr
 
   await openTab(page, 'Home');
   await expect(byId(page, 'memory-card').first()).toContainText('Entry number 60.');
-  await page.mouse.move(195, 400);
   await expect(async () => {
-    await page.mouse.wheel(0, 3000);
+    await byId(page, 'memory-card').last().scrollIntoViewIfNeeded();
     await expect(text(page, 'Entry number 1.')).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [50] });
   await button(page, 'Jump to a year').click();

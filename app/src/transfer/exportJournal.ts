@@ -2,6 +2,7 @@ import { localDay } from '@core/days';
 import { overviewOf } from '@core/overview';
 import type { MediaRef } from '@core/records';
 import { wrapWaitingKeys } from '@/capsules/keys';
+import { fetchCloudMedia } from '@/journal/backup/cloudMedia';
 import { localMediaFile } from '@/journal/localMedia';
 import { currentJournal } from '@/journal/store';
 import { saveDocument } from '@/platform/documents';
@@ -18,7 +19,7 @@ export function exportJournal(): Promise<boolean> {
     await wrapWaitingKeys(journal).catch(() => undefined);
     const { writeArchive } = await import('./archives');
     const findMedia = async (ref: MediaRef): Promise<string | null> =>
-      (await localMediaFile(journal, ref)).uri ?? null;
+      (await localMediaFile(journal, ref)).uri ?? fetchCloudMedia(ref).catch(() => null);
     let missing = 0;
     await saveDocument(
       `pixel-journal-${localDay(new Date())}.zip`,
