@@ -34,7 +34,7 @@ export function boxHead(
 export function boxesIn(bytes: Buffer): Box[] {
   const boxes: Box[] = [];
   // QuickTime may close a list with four zero bytes.
-  for (let rest = bytes; rest.length >= 8; ) {
+  for (let rest = bytes; rest.length >= 8;) {
     const head = boxHead(rest, rest.length);
     if (!head || boxes.length > MOST_CHILDREN) throw cannotClean();
     const whole = rest.subarray(0, head.size);

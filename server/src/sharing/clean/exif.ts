@@ -13,7 +13,10 @@ function orientationIn(tiff: Buffer): number {
   const little = tiff.toString('latin1', 0, 2) === 'II';
   const directory = view.getUint32(4, little);
   if (directory + 2 > tiff.length) return UPRIGHT;
-  const end = Math.min(tiff.length, directory + 2 + view.getUint16(directory, little) * ENTRY_BYTES);
+  const end = Math.min(
+    tiff.length,
+    directory + 2 + view.getUint16(directory, little) * ENTRY_BYTES,
+  );
   for (let at = directory + 2; at + ENTRY_BYTES <= end; at += ENTRY_BYTES) {
     if (view.getUint16(at, little) === ORIENTATION_TAG) return view.getUint16(at + 8, little);
   }

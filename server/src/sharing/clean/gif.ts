@@ -7,7 +7,7 @@ const NEEDED = /^!(\xf9|\xff\x0bNETSCAPE2\.0)/;
 const paletteBytes = (flags: number): number => (flags & 0x80 ? 3 << ((flags & 7) + 1) : 0);
 
 async function endOfBlocks(source: Source, start: number): Promise<number> {
-  for (let at = start; ; ) {
+  for (let at = start; ;) {
     const length = (await source.read(at, 1)).readUInt8();
     at += 1 + length;
     if (length === 0) return at;
@@ -22,7 +22,10 @@ export async function* cleanGif(source: Source): AsyncGenerator<Buffer> {
     if (head[0] === TRAILER) break;
     if (head[0] !== IMAGE && head[0] !== EXTENSION) throw cannotClean();
     const isImage = head[0] === IMAGE;
-    const end = await endOfBlocks(source, at + (isImage ? 11 + paletteBytes(head.readUInt8(9)) : 2));
+    const end = await endOfBlocks(
+      source,
+      at + (isImage ? 11 + paletteBytes(head.readUInt8(9)) : 2),
+    );
     if (isImage || NEEDED.test(head.toString('latin1'))) yield* source.copy(at, end);
     at = end;
   }

@@ -16,7 +16,7 @@ interface TopBox extends Kept {
 /** `start` is where a box's body begins. What follows the last whole box is left out. */
 async function topBoxes(source: Source): Promise<TopBox[]> {
   const boxes: TopBox[] = [];
-  for (let at = 0; boxes.length < MOST_BOXES; ) {
+  for (let at = 0; boxes.length < MOST_BOXES;) {
     const bytes = await source.peek(at, 16);
     const box = boxHead(bytes, source.size - at);
     if (!box) return boxes;

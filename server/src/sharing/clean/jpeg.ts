@@ -33,7 +33,7 @@ function cleanSegment(marker: number, segment: Buffer): Buffer | null {
 /** Also drops what follows the picture: phones put further pictures and videos there. */
 export async function* cleanJpeg(source: Source): AsyncGenerator<Buffer> {
   yield await source.read(0, 2);
-  for (let at = 2; at < source.size; ) {
+  for (let at = 2; at < source.size;) {
     const head = await source.peek(at, 4);
     const marker = head.readUInt8(1);
     if (head[0] !== MARK || marker < 0xc0) throw cannotClean();

@@ -19,7 +19,7 @@ function exifChunk(data: Buffer): Buffer {
 
 export async function* cleanPng(source: Source): AsyncGenerator<Buffer> {
   yield await source.read(0, SIGNATURE_BYTES);
-  for (let at = SIGNATURE_BYTES, type = ''; type !== 'IEND'; ) {
+  for (let at = SIGNATURE_BYTES, type = ''; type !== 'IEND';) {
     const head = await source.read(at, 8);
     const length = head.readUInt32BE();
     type = head.toString('latin1', 4);

@@ -30,7 +30,7 @@ async function cleanChunk(
 
 export async function* cleanRiff(source: Source): AsyncGenerator<Buffer> {
   const parts: Part[] = [await source.read(8, 4)];
-  for (let at = HEADER_BYTES; at + 8 <= source.size; ) {
+  for (let at = HEADER_BYTES; at + 8 <= source.size;) {
     const head = await source.read(at, 8);
     const type = head.toString('latin1', 0, 4);
     // A recorder that streams cannot go back to write the length.

@@ -45,7 +45,9 @@ export function cleanMovie(movie: Buffer): Kept[] {
     const offsets = chunkOffsets(table);
     if (chunks.length + offsets.length > MOST_CHUNKS) throw cannotClean();
     const lengths = isPlayed ? chunkLengths(table, offsets.length) : [];
-    offsets.forEach((start, at) => chunks.push({ start, end: start + (lengths[at] ?? 0), isPlayed }));
+    offsets.forEach((start, at) =>
+      chunks.push({ start, end: start + (lengths[at] ?? 0), isPlayed }),
+    );
     if (!isPlayed) blank(track);
   }
   blankUnneeded('moov', movie);

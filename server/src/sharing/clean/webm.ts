@@ -24,7 +24,7 @@ function* padding(length: number): Generator<Buffer> {
 
 export async function* cleanWebm(source: Source): AsyncGenerator<Buffer> {
   let copied = 0;
-  for (let at = 0; at < source.size; ) {
+  for (let at = 0; at < source.size;) {
     const head = await source.peek(at, 13);
     const idWidth = widthOf(head.readUInt8());
     const lengthWidth = widthOf(head.readUInt8(idWidth));
