@@ -95,8 +95,9 @@ export function locatedMedia(folder) {
       'HEIF with Exif and XMP items': () => withItems(still('a.avif')),
       'GIF with a comment': () => bytes(make('a.gif', scene).subarray(0, -1), '!\xfe\x0b', PLACE, '\0;'),
       'MP4, turned, with XMP and a trailer': () => {
-        make('flat.mp4', film);
-        const turned = make('a.mp4', `-display_rotation 90 -i flat.mp4 -c copy ${tags} -movflags faststart`);
+        const turned = make('a.mp4', `${film} ${tags} -movflags faststart`);
+        const quarterTurn = hex('00000000 00010000 00000000 ffff0000 00000000');
+        quarterTurn.copy(wholeBox(turned, 'tkhd'), 48);
         return bytes(turned, box('uuid', Buffer.alloc(16), XMP), `\0\0\0\x02${PLACE}`);
       },
       'MP4 with a track that logs the position': () => make('b.mp4', `${logged} -c:s mov_text`),
