@@ -34,7 +34,10 @@ test.each([
   ['spaces and a line end', (code) => ` ${code.slice(0, 4)}\u00a0 ${code.slice(4)}\n`],
   ['a dash', (code) => `${code.slice(0, 4)}–${code.slice(4)}`],
   ['invisible marks', (code) => `\u200e${code}\u202c`],
-  ['full width', (code) => code.replace(/./g, (c) => String.fromCharCode(c.charCodeAt(0) + 0xfee0))],
+  [
+    'full width',
+    (code) => code.replace(/./g, (c) => String.fromCharCode(c.charCodeAt(0) + 0xfee0)),
+  ],
 ])('a code is understood with %s', async (_, type) => {
   const { body } = await ana.call('POST', '/friends', { code: type(ben.account.friendCode) });
   expect(body).toEqual({ status: 'pending_out' });
@@ -49,11 +52,14 @@ test('wrong codes are named, and guessing stops after twenty tries', async () =>
   expect((await ask(ben, ana)).status).toBe(200);
 });
 
-test.each(['accept', 'decline', 'remove'])('%s does not tell whether a code exists', async (verb) => {
-  const real = await answer(ana, verb, ben);
-  const madeUp = await ana.call('POST', `/friends/00000000/${verb}`);
-  expect([real.status, real.body]).toEqual([madeUp.status, madeUp.body]);
-});
+test.each(['accept', 'decline', 'remove'])(
+  '%s does not tell whether a code exists',
+  async (verb) => {
+    const real = await answer(ana, verb, ben);
+    const madeUp = await ana.call('POST', `/friends/00000000/${verb}`);
+    expect([real.status, real.body]).toEqual([madeUp.status, madeUp.body]);
+  },
+);
 
 test('two people who ask each other at once become friends', async () => {
   await Promise.all([ask(ana, ben), ask(ben, ana)]);

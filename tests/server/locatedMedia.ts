@@ -8,7 +8,9 @@ export const PLACE = 'SecretPlace';
 const XMP = `<x:xmpmeta><exif:GPSLatitude>${PLACE}</exif:GPSLatitude></x:xmpmeta>`;
 
 const bytes = (...parts) =>
-  Buffer.concat(parts.map((part) => (typeof part === 'string' ? Buffer.from(part, 'latin1') : part)));
+  Buffer.concat(
+    parts.map((part) => (typeof part === 'string' ? Buffer.from(part, 'latin1') : part)),
+  );
 const hex = (text) => Buffer.from(text.replaceAll(' ', ''), 'hex');
 const big = (value, width = 4) => hex(value.toString(16).padStart(width * 2, '0'));
 const little = (value) => big(value).reverse();
@@ -20,10 +22,12 @@ const EXIF = bytes(
   `${PLACE}\0`,
 );
 
-const segment = (marker, ...parts) => bytes(hex(`ff${marker}`), big(bytes(...parts).length + 2, 2), ...parts);
+const segment = (marker, ...parts) =>
+  bytes(hex(`ff${marker}`), big(bytes(...parts).length + 2, 2), ...parts);
 const box = (type, ...parts) => bytes(big(bytes(...parts).length + 8), type, ...parts);
 const pngChunk = (type, data) => bytes(big(data.length), type, data, big(crc32(bytes(type, data))));
-const riffChunk = (type, data) => bytes(type, little(data.length), data, Buffer.alloc(data.length % 2));
+const riffChunk = (type, data) =>
+  bytes(type, little(data.length), data, Buffer.alloc(data.length % 2));
 
 function wholeBox(file, type) {
   const at = file.indexOf(type) - 4;
@@ -32,13 +36,22 @@ function wholeBox(file, type) {
 
 /** An AVIF file's picture, rebuilt with Exif and XMP items. HEIC differs only in its codec. */
 function withItems(plain) {
-  const contents = [wholeBox(plain, 'mdat').subarray(8), bytes(big(6), 'Exif\0\0', EXIF), bytes(XMP)];
+  const contents = [
+    wholeBox(plain, 'mdat').subarray(8),
+    bytes(big(6), 'Exif\0\0', EXIF),
+    bytes(XMP),
+  ];
   const entries = ['av01\0', 'Exif\0', 'mime\0application/rdf+xml\0'].map((type, at) =>
     box('infe', hex('02000000'), big(at + 1, 2), big(0, 2), type),
   );
   const locations = (start) =>
     contents.map((content, at) =>
-      bytes(big(at + 1, 2), hex('0000 0001'), big(start + bytes(...contents.slice(0, at)).length), big(content.length)),
+      bytes(
+        big(at + 1, 2),
+        hex('0000 0001'),
+        big(start + bytes(...contents.slice(0, at)).length),
+        big(content.length),
+      ),
     );
   const head = (start) =>
     bytes(
@@ -90,10 +103,14 @@ export function locatedMedia(folder) {
       'WebP with Exif and XMP': () => {
         const features = riffChunk('VP8X', hex('0c000000 3f0000 2f0000'));
         const picture = still('a.webp').subarray(12);
-        return riffChunk('RIFF', bytes('WEBP', features, picture, riffChunk('EXIF', EXIF), riffChunk('XMP ', bytes(XMP))));
+        return riffChunk(
+          'RIFF',
+          bytes('WEBP', features, picture, riffChunk('EXIF', EXIF), riffChunk('XMP ', bytes(XMP))),
+        );
       },
       'HEIF with Exif and XMP items': () => withItems(still('a.avif')),
-      'GIF with a comment': () => bytes(make('a.gif', scene).subarray(0, -1), '!\xfe\x0b', PLACE, '\0;'),
+      'GIF with a comment': () =>
+        bytes(make('a.gif', scene).subarray(0, -1), '!\xfe\x0b', PLACE, '\0;'),
       'MP4, turned, with XMP and a trailer': () => {
         const turned = make('a.mp4', `${film} ${tags} -movflags faststart`);
         const quarterTurn = hex('00000000 00010000 00000000 ffff0000 00000000');
@@ -101,10 +118,15 @@ export function locatedMedia(folder) {
         return bytes(turned, box('uuid', Buffer.alloc(16), XMP), `\0\0\0\x02${PLACE}`);
       },
       'MP4 with a track that logs the position': () => make('b.mp4', `${logged} -c:s mov_text`),
-      'MP4 in fragments': () => make('c.mp4', `${film} ${tags} -g 3 -movflags frag_keyframe+empty_moov`),
-      'MOV with user data and uncompressed sound': () => make('a.mov', `${film} ${tags} -c:a pcm_s16le`),
+      'MP4 in fragments': () =>
+        make('c.mp4', `${film} ${tags} -g 3 -movflags frag_keyframe+empty_moov`),
+      'MOV with user data and uncompressed sound': () =>
+        make('a.mov', `${film} ${tags} -c:a pcm_s16le`),
       "MOV with Apple's keys": () =>
-        make('b.mov', `${film} -metadata com.apple.quicktime.location.ISO6709=${PLACE} -movflags use_metadata_tags`),
+        make(
+          'b.mov',
+          `${film} -metadata com.apple.quicktime.location.ISO6709=${PLACE} -movflags use_metadata_tags`,
+        ),
       M4A: () => make('a.m4a', `${tone} ${tags}`),
       WAV: () => make('a.wav', `${tone} ${tags}`),
       WebM: () => make('a.webm', `${film} ${tags}`),
@@ -114,7 +136,8 @@ export function locatedMedia(folder) {
       'an empty file': () => Buffer.alloc(0),
       TIFF: () => still('a.tiff'),
       AVI: () => make('a.avi', film),
-      'an MP4 that is cut short': () => make('d.mp4', `${film} -movflags faststart`).subarray(0, -100),
+      'an MP4 that is cut short': () =>
+        make('d.mp4', `${film} -movflags faststart`).subarray(0, -100),
       'WebM with a track that logs the position': () => make('c.webm', logged),
     },
   };

@@ -47,7 +47,8 @@ export const friendsOf = async (user) => (await user.call('GET', '/friends')).bo
 
 /** What the server still holds of a share's content. */
 export async function remainsOf({ context }, id) {
-  const rows = (table) => context.db.selectFrom(table).selectAll().where('shareId', '=', id).execute();
+  const rows = (table) =>
+    context.db.selectFrom(table).selectAll().where('shareId', '=', id).execute();
   const files = readdirSync(join(context.settings.DATA_DIR, 'media'), { recursive: true });
   return [
     ...(await rows('shareSnapshots')),

@@ -1,7 +1,17 @@
 import { PassThrough } from 'node:stream';
 import { LIMITS } from '@core/limits';
 import { deleting } from './sampleRecords';
-import { acceptedShare, answer, befriend, friendsOf, inboxOf, offerTo, PHOTO, PICTURE, remainsOf } from './sampleShares';
+import {
+  acceptedShare,
+  answer,
+  befriend,
+  friendsOf,
+  inboxOf,
+  offerTo,
+  PHOTO,
+  PICTURE,
+  remainsOf,
+} from './sampleShares';
 import { startTestServer } from './testServer';
 
 let server, ana, ben;
@@ -18,7 +28,10 @@ test('a share appears once its files are up, as sender and counts until it is ac
   await ana.call('PATCH', '/account', { backupOn: false });
   const offer = offerTo(ben, { media: [PHOTO, PHOTO], songId: 'sunny-day' });
   const at = `/shares/${offer.id}`;
-  expect((await ana.call('POST', '/shares', offer)).body).toEqual({ state: 'uploading', awaited: [0, 1] });
+  expect((await ana.call('POST', '/shares', offer)).body).toEqual({
+    state: 'uploading',
+    awaited: [0, 1],
+  });
   await ana.call('PUT', `${at}/media/1`, PICTURE);
   expect((await ana.call('POST', '/shares', offer)).body.awaited).toEqual([0]);
   expect(await inboxOf(ben)).toEqual([]);
@@ -33,7 +46,9 @@ test('a share appears once its files are up, as sender and counts until it is ac
       contents: { photos: 2, videos: 0, voices: 0, song: true },
     },
   ]);
-  expect([await status(ben, 'GET', at), await status(ben, 'GET', `${at}/media/0`)]).toEqual([404, 404]);
+  expect([await status(ben, 'GET', at), await status(ben, 'GET', `${at}/media/0`)]).toEqual([
+    404, 404,
+  ]);
 
   await ben.call('POST', `${at}/accept`);
   expect(await status(ben, 'POST', `${at}/accept`)).toBe(204);
@@ -52,7 +67,8 @@ test.each([
   ['removal by the friend', () => answer(ben, 'remove', ana)],
   [
     'a deletion in the backup',
-    ({ memoryId }) => ana.call('PUT', '/backup/memories', { changes: [deleting({ id: memoryId })] }),
+    ({ memoryId }) =>
+      ana.call('PUT', '/backup/memories', { changes: [deleting({ id: memoryId })] }),
   ],
 ])('%s deletes the copy, and no repeated request brings it back', async (_, end) => {
   const offer = await acceptedShare(ana, ben);
@@ -61,7 +77,9 @@ test.each([
 
   expect((await end(offer)).status).toBeLessThan(300);
   expect((await end(offer)).status).toBeLessThan(300);
-  expect([await status(ben, 'GET', at), await status(ben, 'GET', `${at}/media/0`)]).toEqual([404, 404]);
+  expect([await status(ben, 'GET', at), await status(ben, 'GET', `${at}/media/0`)]).toEqual([
+    404, 404,
+  ]);
   expect(await inboxOf(ben)).toEqual([]);
 
   await befriend(ana, ben);
@@ -99,7 +117,9 @@ test('deleting an account removes its friends and its shares both ways', async (
   expect([await friendsOf(ben), await inboxOf(ben)]).toEqual([[], []]);
   for (const { id } of shares) {
     expect(await remainsOf(server, id)).toEqual([]);
-    expect(await server.context.db.selectFrom('shares').selectAll().where('id', '=', id).execute()).toEqual([]);
+    expect(
+      await server.context.db.selectFrom('shares').selectAll().where('id', '=', id).execute(),
+    ).toEqual([]);
   }
 });
 
@@ -124,11 +144,14 @@ test('a capsule, a file that cannot be cleaned and a file past the quota are ref
 
   const offer = offerTo(ben, { media: [PHOTO] });
   await ana.call('POST', '/shares', offer);
-  const upload = async (bytes) => (await ana.call('PUT', `/shares/${offer.id}/media/0`, bytes)).body.error;
+  const upload = async (bytes) =>
+    (await ana.call('PUT', `/shares/${offer.id}/media/0`, bytes)).body.error;
   expect(await upload(Buffer.from('II*\0 a camera raw file'))).toBe('cannot-clean');
   expect(await upload(Buffer.alloc(2 * 1024 ** 2))).toBe('sharing-full');
   expect(await inboxOf(ben)).toEqual([]);
-  expect((await remainsOf(server, offer.id)).filter((left) => String(left).includes('/'))).toEqual([]);
+  expect((await remainsOf(server, offer.id)).filter((left) => String(left).includes('/'))).toEqual(
+    [],
+  );
 });
 
 test('a friend can be sent at most 200 memories that they have not answered', async () => {

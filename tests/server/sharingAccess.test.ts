@@ -37,7 +37,10 @@ test.each(ROUTES)('%s %s', async (method, route, forOutsiders, whose, whenLapsed
   const [owner, friend, otherFriend, stranger, pending, former] = users;
   for (const user of [friend, otherFriend, former]) await befriend(owner, user);
   await ask(pending, owner);
-  const [share, formerShare] = [await acceptedShare(owner, friend), await acceptedShare(owner, former)];
+  const [share, formerShare] = [
+    await acceptedShare(owner, friend),
+    await acceptedShare(owner, former),
+  ];
   await answer(owner, 'remove', former);
 
   const request = ({ id }) => [

@@ -10,11 +10,14 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const search = async (q) => (await user.call('GET', `/songs?q=${encodeURIComponent(q)}`)).body.songs;
+const search = async (q) =>
+  (await user.call('GET', `/songs?q=${encodeURIComponent(q)}`)).body.songs;
 
 /** Seconds and mean loudness in decibels, as ffmpeg hears them. */
 function listenTo(input) {
-  const { stderr } = spawnSync('ffmpeg', ['-i', '-', '-af', 'volumedetect', '-f', 'null', '-'], { input });
+  const { stderr } = spawnSync('ffmpeg', ['-i', '-', '-af', 'volumedetect', '-f', 'null', '-'], {
+    input,
+  });
   const last = (pattern) => Number([...String(stderr).matchAll(pattern)].at(-1)[1]);
   return { seconds: last(/n_samples: (\d+)/g) / 22_050, loudness: last(/mean_volume: (\S+)/g) };
 }
@@ -47,6 +50,8 @@ test.each(TUNES)('$title is well written down, with a melody above its bass', (t
   const pitches = (keep) => notes.filter(keep).map(({ pitch }) => pitch);
   const melody = pitches(({ loudness }) => loudness === 1);
   expect(notes.every(({ pitch }) => Number.isInteger(pitch))).toBe(true);
-  expect(Math.min(...melody)).toBeGreaterThan(Math.max(...pitches((note) => note.instrument === 'bass')));
+  expect(Math.min(...melody)).toBeGreaterThan(
+    Math.max(...pitches((note) => note.instrument === 'bass')),
+  );
   expect(notes.at(-1).start).toBeGreaterThan(20);
 });

@@ -44,7 +44,8 @@ describe.each(Object.keys(cleanable))('%s', (name) => {
     const damage = fc.array(fc.tuple(place, fc.boolean(), fc.nat(255)), { maxLength: 4 });
     const property = fc.asyncProperty(damage, fc.option(place), async (changes, cut) => {
       const damaged = Buffer.from(original);
-      for (const [at, fromEnd, value] of changes) damaged[fromEnd ? damaged.length - 1 - at : at] = value;
+      for (const [at, fromEnd, value] of changes)
+        damaged[fromEnd ? damaged.length - 1 - at : at] = value;
       const outcome = await clean(damaged.subarray(0, cut ?? undefined)).then(
         () => 'cleaned',
         (error) => error.code ?? error,
