@@ -6,6 +6,7 @@ import {
   field,
   importEntries,
   openTab,
+  signIn,
   signUp,
   test,
   text,
@@ -158,4 +159,36 @@ test('one video plays at a time, and none behind another screen', async ({ page,
   await expect.poll(playing).toEqual([false, true]);
   await button(page, 'Edit').click();
   await expect.poll(playing).toEqual([false, false, false]);
+});
+
+test('a recorded video survives a reload, and another phone shows it from the backup', async ({
+  page,
+  context,
+  server,
+  anotherPhone,
+}) => {
+  await context.grantPermissions(['camera', 'microphone']);
+  const contact = await signUp(page, server);
+  await page.goto('/write');
+  await attach(page, [photoFile('pier.jpg')]);
+  await expect(photos(page)).toHaveCount(1);
+  await button(page, 'Record a video').click();
+  await page.getByRole('button', { name: /start/i }).click();
+  await page.waitForTimeout(1500);
+  await page.getByRole('button', { name: /stop/i }).click();
+  await expect(byId(page, 'media-video')).toHaveCount(1);
+  await page.reload();
+  await expect(byId(page, 'media-video')).toHaveCount(1);
+  await button(page, 'Save and share').click();
+  await expect(dialog(page)).toBeVisible();
+  await page.goto('/settings');
+  await expect(byId(page, 'backup-status')).toHaveText(/^Backed up/);
+
+  const other = await anotherPhone();
+  await signIn(other, server, contact);
+  await byId(other, 'memory-card').click();
+  await expect(photos(other)).toHaveJSProperty('naturalWidth', 640);
+  await expect
+    .poll(() => other.locator('video').evaluate((video) => video.videoWidth))
+    .toBeGreaterThan(0);
 });

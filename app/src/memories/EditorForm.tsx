@@ -51,7 +51,8 @@ export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
     const gained = draft.form.mediaRefs.filter(
       (ref) => ref.type === 'video' && !base.mediaRefs.some((old) => old.id === ref.id),
     );
-    if (gained.length > 0) await queueTranscription(id).catch(notifyError);
+    const clipIds = gained.map((ref) => ref.id);
+    if (clipIds.length > 0) await queueTranscription(id, clipIds).catch(notifyError);
     haptics.success();
     Keyboard.dismiss();
     showSaved(id, thenShare);
@@ -75,8 +76,7 @@ export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
 
   if (filming) {
     const keepClip = (ref: MediaRef): void => {
-      editor.adopt(ref);
-      setFilming(false);
+      void editor.adopt(ref).then(() => setFilming(false));
     };
     return (
       <Screen title={t('memories.film')} leave="close" scroll onLeave={() => setFilming(false)}>

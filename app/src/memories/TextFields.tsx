@@ -53,4 +53,4 @@ export function TextFields({ editor: { draft, change }, errors }: Props): ReactE
   );
 }
 
-const styles = StyleSheet.create({ long: { minHeight: 220 }, short: { minHeight: 120 } });
+const styles = StyleSheet.create({ long: { minHeight: 190 }, short: { minHeight: 120 } });

@@ -12,7 +12,7 @@ export interface Editor {
   change: (fields: Partial<Form>) => void;
   attach: (attachments: readonly Attachment[]) => Promise<void>;
   /** Attaches a recording whose file the journal already has. */
-  adopt: (ref: MediaRef) => void;
+  adopt: (ref: MediaRef) => Promise<void>;
   /** Erases the draft, and ignores whatever is typed afterwards. */
   close: () => Promise<void>;
   isClosed: () => boolean;
@@ -52,8 +52,10 @@ export function useEditor(opened: EditorDraft): Editor {
       change({ mediaRefs: [...latest.current.form.mediaRefs, ...refs] });
     },
     adopt(ref) {
-      latest.current = { ...latest.current, files: [...latest.current.files, ref] };
-      change({ mediaRefs: [...latest.current.form.mediaRefs, ref] });
+      const { files, form } = latest.current;
+      const mediaRefs = [...form.mediaRefs, ref];
+      const next = { ...latest.current, files: [...files, ref], form: { ...form, mediaRefs } };
+      return keep(next).catch(() => undefined);
     },
     close() {
       closed.current = true;

@@ -9,7 +9,9 @@ import { Results } from './Results';
 import { YearFilter } from './YearFilter';
 
 const ClearButton = memo(function ClearButton({ onPress }: { onPress: () => void }): ReactElement {
-  return <IconAction icon="close" label={t('search.clear')} onPress={onPress} />;
+  return (
+    <IconAction icon="close" label={t('search.clear')} style={styles.clear} onPress={onPress} />
+  );
 });
 
 /** Holds the query below the app bar, so that a keystroke draws nothing but the field and results. */
@@ -64,5 +66,13 @@ const styles = StyleSheet.create({
     marginBottom: 4,
     borderRadius: 24,
   },
-  input: { flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: 20, borderRadius: 24 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingLeft: 20,
+    paddingRight: 48,
+    borderRadius: 24,
+  },
+  clear: { position: 'absolute', right: 0 },
 });
