@@ -32,6 +32,7 @@ async function seal(page, openAt) {
   await button(page, 'Seal').click();
   await button(dialog(page), 'Seal').click();
   await expect(byId(page, 'memory-card').first()).toContainText('Sealed until');
+  await expect(page).not.toHaveURL(/capsule/);
 }
 
 test('acceptance 3: a sealed capsule shows only its date, and is in no search, chat, file or request', async ({
@@ -55,7 +56,7 @@ test('acceptance 3: a sealed capsule shows only its date, and is in no search, c
   expect(await everythingStored(page)).not.toMatch(SECRET_WORDS);
 
   await page.goto('/search');
-  await page.getByRole('searchbox').fill('marmalade');
+  await field(page, 'Search memories').fill('marmalade');
   await expect(byId(page, 'result-count')).toHaveText(/^(0|No) /);
 
   await page.goto('/chat');

@@ -67,6 +67,7 @@ export async function typeMemory(page, words) {
   await page.getByRole('textbox').fill(words);
   await button(page, 'Save').click();
   await expect(byId(page, 'streak')).toBeVisible();
+  await expect(page).not.toHaveURL(/daily/);
 }
 
 export async function importFile(page, name, buffer) {

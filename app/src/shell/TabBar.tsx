@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BottomNavigation } from 'react-native-paper';
+import { BottomNavigation, TouchableRipple } from 'react-native-paper';
 import { t } from '@/strings';
 import { navigator, type TabRoutes } from '@/ui/navigation';
 
@@ -31,6 +31,10 @@ const Bar = memo(function Bar({ selected }: { selected: TabName }): ReactElement
       keyboardHidesNavigationBar={false}
       safeAreaInsets={NO_INSETS}
       style={styles.bar}
+      // Paper marks the selected tab in a way that browsers never see.
+      renderTouchable={({ key, route, ...props }) => (
+        <TouchableRipple key={key} {...props} aria-selected={route.key === selected}>{props.children}</TouchableRipple>
+      )}
       onTabPress={({ route }) =>
         navigator.dispatch({ type: 'NAVIGATE', payload: { name: route.key, merge: true } })
       }
