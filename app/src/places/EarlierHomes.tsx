@@ -45,8 +45,7 @@ export function EarlierHomes({ homes, range, saveTried, onChange }: Props): Reac
         <Sheet
           title={t('places.choose')}
           onDismiss={stopChoosing}
-          actions={<Button onPress={stopChoosing}>{t('common.cancel')}</Button>}
-        >
+          actions={<Button onPress={stopChoosing}>{t('common.cancel')}</Button>}>
           <PlaceGrid
             label={t('places.choose')}
             chosen={choosingFor === 'new' ? null : choosingFor.place}

@@ -21,24 +21,40 @@ interface Props {
   onRemove: () => void;
 }
 
-export function HomeCard({ home, range, saveTried, onChange, onChoosePlace, onRemove }: Props): ReactElement {
+export function HomeCard({
+  home,
+  range,
+  saveTried,
+  onChange,
+  onChoosePlace,
+  onRemove,
+}: Props): ReactElement {
   const { colors } = useAppTheme();
   const place = t(`places.names.${home.place}`);
   const { problems } = readDraft(home, range);
   return (
-    <View testID="home" role="group" aria-label={place} style={[styles.card, { backgroundColor: colors.elevation.level1 }]}>
+    <View
+      testID="home"
+      role="group"
+      aria-label={place}
+      style={[styles.card, { backgroundColor: colors.elevation.level1 }]}>
       <View style={styles.row}>
         <Pressable
           role="button"
           aria-label={t('places.change', { place })}
           onPress={onChoosePlace}
-          style={({ pressed }) => [styles.place, pressed && styles.pressed]}
-        >
+          style={({ pressed }) => [styles.place, pressed && styles.pressed]}>
           <PlacePreview place={home.place} width={80} />
-          <Text variant="titleMedium" style={styles.name}>{place}</Text>
+          <Text variant="titleMedium" style={styles.name}>
+            {place}
+          </Text>
           <Icon source="menu-down" size={24} />
         </Pressable>
-        <IconAction icon="delete-outline" label={t('places.remove', { place })} onPress={onRemove} />
+        <IconAction
+          icon="delete-outline"
+          label={t('places.remove', { place })}
+          onPress={onRemove}
+        />
       </View>
       <View style={styles.years}>
         {(['start', 'end'] as const).map((field) => {

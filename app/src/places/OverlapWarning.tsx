@@ -5,7 +5,11 @@ import { newId } from '@/platform/ids';
 import { t } from '@/strings';
 import { Notice } from '@/ui/Notice';
 
-function wordsFor({ place, startYear, endYear }: Residence): { place: string; start: number; end: number | null } {
+function wordsFor({ place, startYear, endYear }: Residence): {
+  place: string;
+  start: number;
+  end: number | null;
+} {
   return { place: t(`places.names.${place}`), start: startYear, end: endYear };
 }
 

@@ -22,7 +22,13 @@ interface TileProps {
   onChoose: (place: PlaceId) => void;
 }
 
-const Tile = memo(function Tile({ place, width, painted, chosen, onChoose }: TileProps): ReactElement {
+const Tile = memo(function Tile({
+  place,
+  width,
+  painted,
+  chosen,
+  onChoose,
+}: TileProps): ReactElement {
   const { colors } = useAppTheme();
   const name = t(`places.names.${place}`);
   return (
@@ -35,8 +41,7 @@ const Tile = memo(function Tile({ place, width, painted, chosen, onChoose }: Til
         styles.tile,
         { width, backgroundColor: chosen ? colors.primary : colors.elevation.level2 },
         pressed && styles.pressed,
-      ]}
-    >
+      ]}>
       <PlacePreview place={painted ? place : null} width={width - 2 * BORDER} />
       <Text variant="labelMedium" style={[styles.name, chosen && { color: colors.onPrimary }]}>
         {name}
@@ -77,8 +82,7 @@ export function PlaceGrid({ label, chosen, onChoose }: Props): ReactElement {
       aria-label={label}
       style={styles.grid}
       // A covered screen is measured as empty in a browser.
-      onLayout={({ nativeEvent: { layout } }) => setWidth((known) => layout.width || known)}
-    >
+      onLayout={({ nativeEvent: { layout } }) => setWidth((known) => layout.width || known)}>
       {width > 0 &&
         PLACES.map((place, index) => (
           <Tile
@@ -99,5 +103,12 @@ const styles = StyleSheet.create({
   tile: { padding: BORDER, borderRadius: 12 },
   pressed: { opacity: 0.7 },
   name: { textAlign: 'center', paddingTop: 4, paddingBottom: 2 },
-  tick: { position: 'absolute', top: 0, right: 0, padding: 5, borderTopRightRadius: 12, borderBottomLeftRadius: 12 },
+  tick: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    padding: 5,
+    borderTopRightRadius: 12,
+    borderBottomLeftRadius: 12,
+  },
 });

@@ -16,7 +16,13 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { useAction } from '@/ui/useAction';
 import { EarlierHomes } from './EarlierHomes';
-import { placesDraftSchema, readDraft, toDraft, withReplaced, type PlacesDraft } from './homeDrafts';
+import {
+  placesDraftSchema,
+  readDraft,
+  toDraft,
+  withReplaced,
+  type PlacesDraft,
+} from './homeDrafts';
 import { OverlapWarning } from './OverlapWarning';
 import { PlaceGrid } from './PlaceGrid';
 import { firstYearOfLife, savePlaces } from './savePlaces';
@@ -27,7 +33,9 @@ const EARLIEST_YEAR = 1900;
 function Heading({ title, hint }: { title: string; hint: string }): ReactElement {
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="titleMedium">{title}</Text>
+      <Text role="heading" variant="titleMedium">
+        {title}
+      </Text>
       <Hint>{hint}</Hint>
     </View>
   );
@@ -77,14 +85,16 @@ export function PlacesScreen({ onboarding = false }: { onboarding?: boolean }): 
         <Button mode="contained" onPress={save.run}>
           {t('common.save')}
         </Button>
-      }
-    >
+      }>
       {save.error && (
         <View style={styles.failure}>
           <ErrorText>{save.error}</ErrorText>
         </View>
       )}
-      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.column}>
         {draft.value && !edited && (
           <Notice
             icon="pencil-outline"
@@ -93,9 +103,18 @@ export function PlacesScreen({ onboarding = false }: { onboarding?: boolean }): 
           />
         )}
         <Heading title={t('places.current')} hint={t('places.currentHint')} />
-        <PlaceGrid label={t('places.current')} chosen={currentPlace} onChoose={(place) => edit({ currentPlace: place })} />
+        <PlaceGrid
+          label={t('places.current')}
+          chosen={currentPlace}
+          onChoose={(place) => edit({ currentPlace: place })}
+        />
         <Heading title={t('places.earlier')} hint={t('places.earlierHint')} />
-        <EarlierHomes homes={homes} range={range} saveTried={saveTried} onChange={(changed) => edit({ homes: changed })} />
+        <EarlierHomes
+          homes={homes}
+          range={range}
+          saveTried={saveTried}
+          onChange={(changed) => edit({ homes: changed })}
+        />
         {overlap && (
           <OverlapWarning
             overlap={overlap}
@@ -105,7 +124,10 @@ export function PlacesScreen({ onboarding = false }: { onboarding?: boolean }): 
         {elsewhere && !overlap && elsewhere.place !== saved?.currentPlace && (
           <Notice
             icon="map-marker-outline"
-            text={t('places.elsewhere', { place: t(`places.names.${elsewhere.place}`), current: t(`places.names.${currentPlace}`) })}
+            text={t('places.elsewhere', {
+              place: t(`places.names.${elsewhere.place}`),
+              current: t(`places.names.${currentPlace}`),
+            })}
             actions={[
               {
                 label: t('places.makeCurrent', { place: t(`places.names.${elsewhere.place}`) }),
@@ -115,7 +137,9 @@ export function PlacesScreen({ onboarding = false }: { onboarding?: boolean }): 
           />
         )}
         {saveTried && unfinished && (
-          <ErrorText>{t('places.checkYears', { place: t(`places.names.${unfinished.place}`) })}</ErrorText>
+          <ErrorText>
+            {t('places.checkYears', { place: t(`places.names.${unfinished.place}`) })}
+          </ErrorText>
         )}
       </ScrollView>
     </Screen>

@@ -3,8 +3,16 @@ import { z } from 'zod';
 import { placeSchema } from '@core/looks';
 import { idSchema, type Residence } from '@core/records';
 
-const homeDraftSchema = z.object({ id: idSchema, place: placeSchema, start: z.string(), end: z.string() });
-export const placesDraftSchema = z.object({ currentPlace: placeSchema, homes: z.array(homeDraftSchema) });
+const homeDraftSchema = z.object({
+  id: idSchema,
+  place: placeSchema,
+  start: z.string(),
+  end: z.string(),
+});
+export const placesDraftSchema = z.object({
+  currentPlace: placeSchema,
+  homes: z.array(homeDraftSchema),
+});
 
 export type HomeDraft = z.infer<typeof homeDraftSchema>;
 export type PlacesDraft = z.infer<typeof placesDraftSchema>;
@@ -48,6 +56,10 @@ export function readDraft(
   return { residence: { id, place, startYear, endYear }, problems: {} };
 }
 
-export function withReplaced(homes: HomeDraft[], id: string, replacements: HomeDraft[]): HomeDraft[] {
+export function withReplaced(
+  homes: HomeDraft[],
+  id: string,
+  replacements: HomeDraft[],
+): HomeDraft[] {
   return homes.flatMap((home) => (home.id === id ? replacements : home));
 }

@@ -41,7 +41,11 @@ async function askWhy(homes: Homes, place: PlaceId, thisYear: number): Promise<H
 }
 
 /** Resolves with whether it saved. Leaving a saved place first asks if that was a move. */
-export async function savePlaces(place: PlaceId, residences: Residence[], thisYear: number): Promise<boolean> {
+export async function savePlaces(
+  place: PlaceId,
+  residences: Residence[],
+  thisYear: number,
+): Promise<boolean> {
   const entered: Homes = {
     id: 'homes',
     currentPlace: useJournal.getState().homes?.currentPlace ?? place,

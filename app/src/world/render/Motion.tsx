@@ -1,12 +1,18 @@
 // The only animated view in the world. Reanimated's keyframes run it with no JavaScript per frame.
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import Animated, { steps, type CSSAnimationKeyframes } from 'react-native-reanimated';
-import { renderInstant } from './clock';
+import Animated, {
+  steps,
+  type CSSAnimationKeyframes,
+  type CSSStyle,
+} from 'react-native-reanimated';
+import { forgetsStyleAfterAnimation } from '@/platform/keyframes';
+import { renderInstant, timeOn } from './clock';
 import { useScene } from './Scene';
-import { stretchesOf, valueAt, type Point } from './timeline';
+import { stretchesOf, valueAt, type Point, type Stretch } from './timeline';
 
 type Channel = 'x' | 'y' | 'opacity';
+type Keyframes = CSSAnimationKeyframes<ViewStyle>;
 
 interface MotionProps {
   channel: Channel;
@@ -22,11 +28,25 @@ interface MotionProps {
 }
 
 const ORIGIN: ViewStyle = { position: 'absolute', left: 0, top: 0 };
+/** An animation that is over at once, and so keeps a view at one value. */
+const HOLD = { animationDuration: 1, animationDelay: 0, animationIterationCount: 1 };
 
 function styleFor(channel: Channel, value: number, scale: number): ViewStyle {
   if (channel === 'opacity') return { opacity: value };
   const points = value * scale;
   return { transform: [channel === 'x' ? { translateX: points } : { translateY: points }] };
+}
+
+/** A plain object, unlike css.keyframes(), leaves the stylesheet when its view does. */
+function keyframesFor(script: string, channel: Channel, scale: number): Keyframes {
+  const keyframes: Keyframes = {};
+  for (const stretch of JSON.parse(script) as Stretch[]) {
+    keyframes[stretch.offset] = {
+      ...styleFor(channel, stretch.value, scale),
+      animationTimingFunction: stretch.steps ? steps(stretch.steps) : 'linear',
+    };
+  }
+  return keyframes;
 }
 
 export function Motion({
@@ -38,47 +58,40 @@ export function Motion({
   children,
 }: MotionProps): ReactElement {
   const { scale, clock } = useScene();
+  const time = timeOn(clock) - startAt;
+  const value = valueAt(points, loopMs ? ((time % loopMs) + loopMs) % loopMs : time, step);
   const duration = loopMs ?? points.at(-1)!.at;
+  // A phone shows an animation that starts paused at its beginning, so a stop is never a pause.
   const moves = clock.running && duration > 0 && points.some((p) => p.value !== points[0]!.value);
+
   // Reanimated restarts an animation only when its text changes, so the text is the memo's key.
-  const script = moves ? JSON.stringify(stretchesOf(points, duration, step)) : null;
+  let script: string | null = null;
+  if (moves) script = JSON.stringify(stretchesOf(points, duration, step));
+  else if (forgetsStyleAfterAnimation())
+    script = JSON.stringify(stretchesOf([{ at: 0, value }], HOLD.animationDuration, step));
+  const animation = useMemo(
+    () => script && { keyframes: keyframesFor(script, channel, scale), since: renderInstant() },
+    [script, channel, scale],
+  );
 
-  const animation = useMemo(() => {
-    if (script === null) return null;
-    // A plain object, unlike css.keyframes(), leaves the stylesheet when its view does.
-    const keyframes: CSSAnimationKeyframes<ViewStyle> = {};
-    for (const stretch of JSON.parse(script) as ReturnType<typeof stretchesOf>) {
-      keyframes[stretch.offset] = {
-        ...styleFor(channel, stretch.value, scale),
-        animationTimingFunction: stretch.steps ? steps(stretch.steps) : 'linear',
-      };
-    }
-    return { keyframes, attachedAt: renderInstant() };
-  }, [script, channel, scale]);
+  // A phone draws a frame before a new animation starts. With no backward fill, it shows this.
+  const style: CSSStyle<ViewStyle> = { ...ORIGIN, ...styleFor(channel, value, scale) };
+  if (!animation) return <Animated.View style={style}>{children}</Animated.View>;
 
-  if (!animation || !clock.running) {
-    // A phone shows an animation that starts paused at its beginning, so a stop is a plain style.
-    const time = clock.running ? 0 : clock.at - startAt;
-    const value = valueAt(points, loopMs ? ((time % loopMs) + loopMs) % loopMs : time, step);
-    return (
-      <Animated.View style={[ORIGIN, styleFor(channel, value, scale)]}>{children}</Animated.View>
-    );
-  }
-
-  const delay = clock.origin + startAt - animation.attachedAt;
+  const delay = moves ? clock.origin + startAt - animation.since : 0;
+  const timing = moves && {
+    animationDuration: duration,
+    animationDelay: loopMs ? (delay % loopMs) - loopMs : delay,
+    animationIterationCount: loopMs ? ('infinite' as const) : 1,
+  };
   return (
     <Animated.View
-      style={[
-        ORIGIN,
-        styleFor(channel, points[0]!.value, scale),
-        {
-          animationName: animation.keyframes,
-          animationDuration: duration,
-          animationDelay: loopMs ? (delay % loopMs) - loopMs : delay,
-          animationIterationCount: loopMs ? 'infinite' : 1,
-          animationFillMode: 'both',
-        },
-      ]}>
+      style={{
+        ...style,
+        ...(timing || HOLD),
+        animationName: animation.keyframes,
+        animationFillMode: 'forwards',
+      }}>
       {children}
     </Animated.View>
   );

@@ -50,8 +50,7 @@ export function WalkStrip({ playing = true }: { playing?: boolean }): ReactEleme
       onPress={() => {
         haptics.tap();
         wave();
-      }}
-    >
+      }}>
       <Scene width={width} height={STRIP.height} scale={scale} night={night} clock={clock}>
         <Sky state={sky} testID={night ? 'sky-night' : 'sky-day'} />
         <Scenery place={place} size="strip" camera={CAMERA} cameraClock={walkClock} />

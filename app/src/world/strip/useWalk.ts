@@ -61,7 +61,9 @@ export function useWalk(sceneClock: Clock): Walk {
       onPlanting((kind) => {
         const signpost = { kind, walkedMs: timeOn(walkClock), plantedAt: timeOn(sceneClock) };
         setPause({ gestures: PLANTING, startAt: signpost.plantedAt });
-        setPlanted((earlier) => [...earlier, { ...signpost, id: (earlier.at(-1)?.id ?? 0) + 1 }].slice(-SIGNPOSTS_KEPT));
+        setPlanted((earlier) =>
+          [...earlier, { ...signpost, id: (earlier.at(-1)?.id ?? 0) + 1 }].slice(-SIGNPOSTS_KEPT),
+        );
       }),
     [walkClock, sceneClock],
   );
