@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { currentJournal } from '@/journal/store';
 import { haptics } from '@/platform/haptics';
+import { ignoreSecondTap } from '@/platform/secondTap';
 import { goTo, type CaptureMode } from '@/ui/navigation';
 import { useAction } from '@/ui/useAction';
 import { plantSignpost } from '@/world/strip/planting';
@@ -24,6 +25,7 @@ export function useSave(mode: CaptureMode, finish: () => Promise<CaptureDraft | 
     await saveCapture(currentJournal(), mode, draft);
     saved.current = true;
     haptics.success();
+    ignoreSecondTap();
     goTo('Tabs', { screen: 'Home' });
     plantSignpost(MODE_KINDS[mode]);
     // If this fails, the next launch finds the memory and does it again.

@@ -33,6 +33,7 @@ export function Camera({ ref, facing, onReady, onError }: CameraProps): ReactEle
       playsInline
       style={{
         position: 'absolute',
+        inset: 0,
         width: '100%',
         height: '100%',
         objectFit: 'cover',

@@ -1,0 +1,2 @@
+/** On a phone the screen that slides away still takes the second half of a double tap. */
+export function ignoreSecondTap(): void {}
