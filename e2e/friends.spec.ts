@@ -1,13 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { PNG } from 'pngjs';
 import { button, byId, dialog, expect, field, signIn, signUp, test, text } from './support/app';
-
-const picture = (shade) => {
-  const png = new PNG({ width: 40, height: 30 });
-  png.data.fill(Buffer.of(shade, 150, 255 - shade, 255));
-  return { name: `${shade}.png`, mimeType: 'image/png', buffer: PNG.sync.write(png) };
-};
+import { attach, photoFile } from './support/media';
 
 const row = (within, name) => within.getByRole('group', { name, exact: true });
 
@@ -49,7 +43,7 @@ async function syncUntil(page, testId, count) {
   await expect(async () => {
     await button(page, 'Refresh').click();
     await expect(byId(page, testId)).toHaveCount(count, { timeout: 1000 });
-  }).toPass();
+  }).toPass({ timeout: 20_000 });
 }
 
 /** The names of the received texts and files in the browser's database. */
@@ -79,9 +73,10 @@ test('acceptance 9: a memory with 3 photos and a song is announced, read, and go
   await becomeFriends(ana, ben, server);
 
   await startWriting(ana, 'Kites on the hill');
-  const chooser = ana.waitForEvent('filechooser');
-  await button(ana, 'Photos and videos').click();
-  await (await chooser).setFiles([20, 120, 220].map(picture));
+  await attach(
+    ana,
+    ['a.jpg', 'b.jpg', 'c.jpg'].map((name) => photoFile(name)),
+  );
   await button(ana, 'Add a song').click();
   await field(ana, 'Search songs').fill('sunny');
   await expect(button(ana, 'Attach Low Tide')).toBeHidden();

@@ -45,7 +45,7 @@ export const snapshotOf = (memory: Memory): Snapshot =>
   snapshotSchema.parse({ ...memory, media: memory.mediaRefs });
 
 /** Chosen by the sender, so that a repeated request names the same share. */
-export const shareIdSchema = z.uuid().lowercase();
+export const shareIdSchema = z.string().regex(/^[0-9a-f-]{32,36}$/);
 
 /** The body of `POST /shares`. */
 export const offerSchema = z.object({

@@ -75,6 +75,6 @@ export function FriendCodeSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { padding: 16, gap: 12, borderRadius: 18 },
+  section: { margin: 16, padding: 16, gap: 12, borderRadius: 18 },
   code: { letterSpacing: 3, fontWeight: '700', marginVertical: 4 },
 });

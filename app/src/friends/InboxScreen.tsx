@@ -90,5 +90,5 @@ export function InboxScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { padding: 16, paddingTop: 8, gap: 12 },
-  footer: { marginTop: 8 },
+  footer: { margin: -16, marginTop: -8 },
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LONGEST_SONG_QUERY, type Song } from '@core/api/songs';
 import { idSchema } from '@core/records';
+import { fold } from '@core/search';
 import type { Api } from '../http/Api';
 import { Refusal } from '../http/Refusal';
 import { ARTIST, TUNES } from './catalogue';
@@ -20,12 +21,7 @@ const describe = ({ id, title }: Tune): Song => ({
   fullUrl: `/songs/${id}/full`,
 });
 
-const wordsIn = (text: string): string[] =>
-  text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .match(/[\p{L}\p{N}]+/gu) ?? [];
+const wordsIn = (text: string): string[] => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 function search(query: string): Tune[] {
   const wanted = wordsIn(query);

@@ -77,7 +77,7 @@ export function changeCircle(
   return folder.exclusively(async () => {
     const before = afterEndings((await readValue(folder, FILE, circleSchema)) ?? NOBODY);
     const after = afterEndings({ ...before, ...change(before) });
-    if (!same(before, after)) await writeValue(folder, FILE, after);
+    if (!same(before, after)) await writeValue(folder, FILE, circleSchema.parse(after));
     if (isOpen(journal) && !same(afterEndings(useCircle.getState()), after)) {
       useCircle.setState(after);
     }
