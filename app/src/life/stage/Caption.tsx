@@ -29,7 +29,7 @@ export function Caption({ walk, onOpen }: Props): ReactElement | null {
   const readings = useMemo(() => readingsOf(walk), [walk]);
   const moments = useMemo(() => readings.flatMap(({ from, to }) => [from, to]), [readings]);
   const time = useMoment(clock, moments);
-  const signpost = readings.find(({ from, to }) => from <= time && time < to)?.signpost;
+  const signpost = readings.findLast(({ from, to }) => from <= time && time < to)?.signpost;
   if (!signpost) return null;
 
   const postX = walk.signpostX * scale;

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Cue } from '@/world/chapter/plan';
 import { lamplit } from '@/world/pixels/light';
@@ -7,7 +7,7 @@ import { boundedCache } from '@/world/render/boundedCache';
 import { useScene } from '@/world/render/Scene';
 import { Sprite } from '@/world/render/Sprite';
 import { Track } from '@/world/render/Track';
-import { useMoment } from './useMoment';
+import { useStretch } from './useMoment';
 
 const painted = boundedCache<Pixels[]>(40);
 
@@ -33,15 +33,10 @@ const CueView = memo(function CueView({ cue }: { cue: Cue }): ReactElement {
   );
 });
 
-/** Props that enter together are made ready one after another, before they are due. */
-const readyAt = (cue: Cue, index: number): number => cue.from - 400 - (index % 8) * 150;
-
 export const CueViews = memo(function CueViews({ cues }: { cues: Cue[] }): ReactNode {
-  const moments = useMemo(() => cues.flatMap((cue, at) => [readyAt(cue, at), cue.to]), [cues]);
-  const time = useMoment(useScene().clock, moments);
+  const [from, to] = useStretch(useScene().clock, 0);
   return cues.map(
-    (cue, index) =>
-      readyAt(cue, index) <= time && time < cue.to && <CueView key={index} cue={cue} />,
+    (cue, index) => cue.from <= to && from < cue.to && <CueView key={index} cue={cue} />,
   );
 });
 

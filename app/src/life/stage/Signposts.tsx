@@ -2,6 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useAppTheme } from '@/ui/theme';
 import type { Signpost, Walk } from '@/world/chapter/plan';
+import { APPROACH_MS } from '@/world/chapter/readings';
 import { lamplit } from '@/world/pixels/light';
 import type { Pixels } from '@/world/pixels/Pixels';
 import { drawSignpost, SIGNPOST } from '@/world/props/signpost';
@@ -15,7 +16,7 @@ import { useMoment } from './useMoment';
 export const SIGNPOST_TOP = 79;
 const TARGET = { width: 24, height: 28 };
 /** How often, on the move, the posts in view are looked at again. */
-const GLANCE_MS = 750;
+const GLANCE_MS = 1500;
 const MARGIN = 24;
 
 const drawings = boundedCache<Pixels>(12);
@@ -70,26 +71,31 @@ export function Signposts({
     () =>
       walk.stops.flatMap(({ from, arriveAt }) =>
         Array.from(
-          { length: Math.ceil((arriveAt - from) / GLANCE_MS) },
-          (_, glance) => arriveAt - glance * GLANCE_MS,
+          { length: Math.ceil((arriveAt - APPROACH_MS - from) / GLANCE_MS) },
+          (_, glance) => arriveAt - APPROACH_MS - glance * GLANCE_MS,
         ),
       ),
     [walk],
   );
-  const left = groundXAt(walk.camera, useMoment(clock, moments));
+  const time = useMoment(clock, moments);
+  const left = groundXAt(walk.camera, time);
+  // Some come into view during the approach, before the next look.
+  const right = groundXAt(walk.camera, time + (clock.running ? APPROACH_MS : 0)) + width;
   const near = walk.stops.flatMap(({ signpost, cameraX }) => {
     const x = cameraX + walk.signpostX;
-    const isNear = signpost && x > left - MARGIN && x < left + width + 2 * MARGIN;
+    const isNear = signpost && x > left - MARGIN && x < right + 2 * MARGIN;
     return isNear ? { signpost, x, isPassed: cameraX < left } : [];
   });
   // The one that the avatar is at comes first, and those that the party may hide come last.
   near.sort((a, b) => Number(a.isPassed) - Number(b.isPassed));
+  // The first to answer a tap is always one that can be seen.
+  const isAnySeen = near.some(({ x }) => x > left && x < left + width);
   return near.map(({ signpost, x }) => (
     <Post
       key={signpost.memories[0]!.id}
       signpost={signpost}
       x={x}
-      onOpen={x > left && x < left + width ? onOpen : undefined}
+      onOpen={isAnySeen && x > left && x < right ? onOpen : undefined}
     />
   ));
 }

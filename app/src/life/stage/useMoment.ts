@@ -32,9 +32,9 @@ export function useMoment(clock: Clock, moments: readonly number[]): number {
   return useTime(clock, (time) => Math.min(...moments.filter((moment) => moment > time)));
 }
 
-const STRETCH_MS = 12_000;
+const STRETCH_MS = 20_000;
 const OVERLAP_MS = 1500;
-const TURN_MS = 700;
+const TURN_MS = 400;
 
 /**
  * The stretch of the walk to have ready. Parts of a scene give different turns, so that no two

@@ -7,8 +7,10 @@ export interface Reading {
   to: number;
 }
 
-const APPROACH_MS = 1100;
-const PARTING_MS = 400;
+/** A signpost is read from this long before the party reaches it. */
+export const APPROACH_MS = 1100;
+/** Long enough to last until the next approach, where signposts stand close. */
+const PARTING_MS = 900;
 
 export const stopAt = ({ stops }: Walk, time: number): Stop =>
   stops.findLast(({ from }) => from <= time) ?? stops[0]!;
