@@ -7,12 +7,8 @@ import { expect } from '@playwright/test';
 
 const MAIN = join(__dirname, '../../dist/server/main.mjs');
 
-/** The built server, on a free loopback port with an empty data folder. */
-export async function startServer(settings = {}, program = MAIN) {
-  const dataDir = mkdtempSync(join(tmpdir(), 'pixel-journal-'));
-  const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, ...settings };
-  const child = spawn(process.execPath, [program], { env, stdio: ['ignore', 'pipe', 'inherit'] });
-  const exited = once(child, 'exit');
+/** Waits for a starting server's address. */
+export async function watchOutput(child) {
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
   await expect.poll(() => output, { timeout: 60_000, intervals: [50] }).toContain('Listening on ');
@@ -20,8 +16,6 @@ export async function startServer(settings = {}, program = MAIN) {
 
   return {
     url: /Listening on (\S+)/.exec(output)[1],
-    dataDir,
-    pid: child.pid,
     output: () => output,
     /** The next code that the server prints for a normalised contact. */
     async nextCode(contact) {
@@ -32,6 +26,19 @@ export async function startServer(settings = {}, program = MAIN) {
       taken.set(contact, printed().length);
       return printed().at(-1).slice(0, 6);
     },
+  };
+}
+
+/** The built server, on a free loopback port with an empty data folder. */
+export async function startServer(settings = {}, program = MAIN) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'pixel-journal-'));
+  const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, ...settings };
+  const child = spawn(process.execPath, [program], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const exited = once(child, 'exit');
+  return {
+    ...(await watchOutput(child)),
+    dataDir,
+    pid: child.pid,
     /** The operator's command, such as `setAccount(contact, '--plan', 'lapsed')`. */
     setAccount: (contact, ...flags) =>
       execFileSync(process.execPath, [MAIN, 'account', contact, ...flags], { env }),

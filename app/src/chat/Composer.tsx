@@ -33,34 +33,31 @@ export function Composer({ year }: { year: number }): ReactElement {
       ) : (
         <OfflineNotice />
       )}
-      <View style={styles.row}>
-        <Field
-          dense
-          label={t('chat.message')}
-          value={draft.value ?? ''}
-          error={tooLong ? t('chat.tooLong') : null}
-          readOnly={send.busy}
-          returnKeyType="send"
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          containerStyle={styles.field}
-          onChangeText={draft.set}
-          onSubmitEditing={() => send.run()}
-        />
-        <IconAction
-          icon="send"
-          mode="contained"
-          label={t('chat.send')}
-          loading={send.busy}
-          onPress={() => send.run()}
-        />
-      </View>
+      <Field
+        dense
+        label={t('chat.message')}
+        value={draft.value ?? ''}
+        error={tooLong ? t('chat.tooLong') : null}
+        readOnly={send.busy}
+        returnKeyType="send"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        beside={
+          <IconAction
+            icon="send"
+            mode="contained"
+            label={t('chat.send')}
+            loading={send.busy}
+            onPress={() => send.run()}
+          />
+        }
+        onChangeText={draft.set}
+        onSubmitEditing={() => send.run()}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   composer: { paddingHorizontal: 12, paddingBottom: 8, gap: 6 },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-  field: { flex: 1 },
 });

@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  hint: { marginTop: 4, marginLeft: 16 },
+  hint: { marginTop: 4 },
   fullWidth: { marginHorizontal: -16, marginVertical: -8 },
 });

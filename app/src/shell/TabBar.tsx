@@ -2,6 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomNavigation, TouchableRipple } from 'react-native-paper';
 import { t } from '@/strings';
+import { useBarTheme } from '@/ui/InBar';
 import { navigator, type TabRoutes } from '@/ui/navigation';
 
 type TabName = keyof TabRoutes;
@@ -25,15 +26,20 @@ export const isTab = (route: string | undefined): route is TabName =>
   TABS.some(({ key }) => key === route);
 
 const Bar = memo(function Bar({ selected }: { selected: TabName }): ReactElement {
+  const theme = useBarTheme();
   return (
     <BottomNavigation.Bar
       navigationState={{ index: TABS.findIndex(({ key }) => key === selected), routes: TABS }}
       keyboardHidesNavigationBar={false}
       safeAreaInsets={NO_INSETS}
+      theme={theme}
+      labelMaxFontSizeMultiplier={theme.mostTextGrowth}
       style={styles.bar}
       // Paper marks the selected tab in a way that browsers never see.
       renderTouchable={({ key, route, ...props }) => (
-        <TouchableRipple key={key} {...props} aria-selected={route.key === selected}>{props.children}</TouchableRipple>
+        <TouchableRipple key={key} {...props} aria-selected={route.key === selected}>
+          {props.children}
+        </TouchableRipple>
       )}
       onTabPress={({ route }) =>
         navigator.dispatch({ type: 'NAVIGATE', payload: { name: route.key, merge: true } })

@@ -1,30 +1,91 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button as PaperButton, type ButtonProps } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { haptics } from '@/platform/haptics';
+import { useAppTheme } from './theme';
 
-/** Paper's button at a thumb's height. A main one, `contained`, also gives a haptic. */
+interface Props {
+  /** `contained` is a screen's main action, and also gives a haptic. */
+  mode?: 'text' | 'outlined' | 'elevated' | 'contained-tonal' | 'contained';
+  icon?: string;
+  compact?: boolean;
+  loading?: boolean;
+  disabled?: boolean;
+  textColor?: string;
+  style?: StyleProp<ViewStyle>;
+  contentStyle?: StyleProp<ViewStyle>;
+  onPress: () => void;
+  children: string;
+}
+
+/** A Material button whose label wraps under large text, where Paper's would be cut short. */
 export function Button({
-  onPress,
-  contentStyle,
+  mode = 'text',
+  icon,
+  compact,
+  loading,
+  disabled,
+  textColor,
   style,
-  ...rest
-}: Omit<ButtonProps, 'children'> & { children: string }): ReactElement {
+  contentStyle,
+  onPress,
+  children,
+}: Props): ReactElement {
+  const { colors, mostTextGrowth } = useAppTheme();
+  const [fill, ink] = {
+    text: [undefined, colors.primary],
+    outlined: [undefined, colors.primary],
+    elevated: [colors.elevation.level1, colors.primary],
+    'contained-tonal': [colors.primaryContainer, colors.onPrimaryContainer],
+    contained: [colors.primary, colors.onPrimary],
+  }[mode] as [string | undefined, string];
+  const color = disabled ? colors.onSurfaceDisabled : (textColor ?? ink);
   return (
-    <PaperButton
-      accessibilityLabel={rest.children}
-      style={[styles.button, style]}
-      contentStyle={[styles.content, contentStyle]}
-      onPress={(event) => {
-        if (rest.mode === 'contained') haptics.tap();
-        onPress?.(event);
-      }}
-      {...rest}
-    />
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={children}
+      aria-busy={loading}
+      disabled={disabled}
+      style={[
+        styles.button,
+        { backgroundColor: fill && disabled ? colors.surfaceDisabled : fill },
+        mode === 'outlined' && { borderWidth: 1, borderColor: colors.outline },
+        style,
+      ]}
+      onPress={() => {
+        if (mode === 'contained') haptics.tap();
+        onPress();
+      }}>
+      <View style={[styles.content, (compact || mode === 'text') && styles.compact, contentStyle]}>
+        {loading ? (
+          <ActivityIndicator aria-hidden color={color} />
+        ) : (
+          icon && <Icon source={icon} size={18} color={color} />
+        )}
+        <Text
+          variant="labelLarge"
+          maxFontSizeMultiplier={mostTextGrowth}
+          style={[styles.label, { color }]}>
+          {children}
+        </Text>
+      </View>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
   button: { borderRadius: 22, maxWidth: '100%' },
-  content: { minHeight: 44 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    minWidth: 56,
+    minHeight: 44,
+    paddingHorizontal: 20,
+    paddingVertical: 4,
+  },
+  compact: { paddingHorizontal: 12 },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

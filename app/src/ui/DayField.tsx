@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { DatePickerModal } from 'react-native-paper-dates';
 import { localDay, localInstant, readTypedDay, yearOf, type Day } from '@core/days';
 import { useToday } from '@/platform/clock';
@@ -28,7 +27,7 @@ export function DayField({ label, value, onChange, error, earliest, latest }: Pr
   const today = useToday();
   const day = readTypedDay(value) ?? earliest ?? today;
   return (
-    <View style={styles.row}>
+    <>
       <Field
         label={label}
         value={value}
@@ -36,14 +35,14 @@ export function DayField({ label, value, onChange, error, earliest, latest }: Pr
         placeholder={t('common.dayFormat')}
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
-        containerStyle={styles.field}
+        beside={
+          <IconAction
+            icon="calendar"
+            label={t('common.openCalendar')}
+            onPress={() => setPicking(true)}
+          />
+        }
         onChangeText={onChange}
-      />
-      <IconAction
-        icon="calendar"
-        label={t('common.openCalendar')}
-        style={styles.button}
-        onPress={() => setPicking(true)}
       />
       {picking && (
         <DatePickerModal
@@ -70,12 +69,6 @@ export function DayField({ label, value, onChange, error, earliest, latest }: Pr
           }}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
-  field: { flex: 1 },
-  button: { marginTop: 6 },
-});

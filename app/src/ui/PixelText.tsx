@@ -8,14 +8,16 @@ const MOST_GROWTH = 1.4;
 /** The pixel font, for headings and years only. */
 export function PixelText({
   size = 28,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: TextProps & { size?: number }): ReactElement {
   const { colors, textScale } = useAppTheme();
-  const fontSize = size * Math.min(textScale, MOST_GROWTH);
+  const growth = maxFontSizeMultiplier ?? MOST_GROWTH;
+  const fontSize = size * Math.min(textScale, growth);
   return (
     <Text
-      maxFontSizeMultiplier={MOST_GROWTH}
+      maxFontSizeMultiplier={growth}
       style={[
         { fontFamily: PIXEL_FONT, fontSize, lineHeight: fontSize * 1.05, color: colors.onSurface },
         style,

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/strings';
 import { useActivity } from './activity';
 import { IconAction } from './IconAction';
+import { InBar } from './InBar';
 import { goBack } from './navigation';
 import { PixelText } from './PixelText';
 import { useAppTheme } from './theme';
@@ -60,10 +61,11 @@ export function Screen({
           role="heading"
           numberOfLines={2}
           size={30}
-          style={[styles.fill, leave === 'none' && styles.firstTitle]}>
+          maxFontSizeMultiplier={1}
+          style={[styles.title, leave === 'none' && styles.firstTitle]}>
           {title}
         </PixelText>
-        {actions}
+        <InBar>{actions}</InBar>
         <ActivityLine />
       </View>
       {scroll ? (
@@ -79,7 +81,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 4, paddingRight: 8 },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4, paddingRight: 8 },
+  title: { flex: 1, minWidth: 0 },
   firstTitle: { marginLeft: 12 },
   line: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 2 },
   lineBar: { height: 2 },

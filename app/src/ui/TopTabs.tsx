@@ -7,7 +7,7 @@ import {
   useTabIndex,
   useTabNavigation,
 } from 'react-native-paper-tabs';
-import { useAppTheme } from './theme';
+import { useBarTheme } from './InBar';
 
 interface Props<Key extends string> {
   tabs: readonly { key: Key; label: string }[];
@@ -35,7 +35,7 @@ export function TopTabs<Key extends string>({
   scrollable,
   children,
 }: Props<Key>): ReactElement {
-  const { colors, fonts } = useAppTheme();
+  const { colors, fonts } = useBarTheme();
   const index = tabs.findIndex(({ key }) => key === selected);
   return (
     <TabsProvider

@@ -16,6 +16,8 @@ const LIGHT = {
   // Paper marks whatever is selected with this pair, and selection is blue here.
   secondaryContainer: '#c4e4ff',
   onSecondaryContainer: '#032135',
+  tertiaryContainer: '#c4e4ff',
+  onTertiaryContainer: '#032135',
   background: '#f9fcff',
   onBackground: '#17212b',
   surface: '#f9fcff',
@@ -59,6 +61,8 @@ const DARK: typeof LIGHT = {
   onSecondary: '#432b00',
   secondaryContainer: '#0d4566',
   onSecondaryContainer: '#d0eaff',
+  tertiaryContainer: '#0d4566',
+  onTertiaryContainer: '#d0eaff',
   background: '#10161f',
   onBackground: '#e2e9f1',
   surface: '#10161f',
@@ -85,9 +89,16 @@ const DARK: typeof LIGHT = {
   surround: '#070a10',
 };
 
-export type AppTheme = MD3Theme & { colors: typeof LIGHT; textScale: number };
+export type AppTheme = MD3Theme & {
+  colors: typeof LIGHT;
+  /** What a browser's font size setting multiplies text by. A phone does that itself. */
+  textScale: number;
+  /** The most that a phone may multiply text by, where there is a limit. */
+  mostTextGrowth?: number;
+};
 
-export function buildTheme(dark: boolean, textScale: number): AppTheme {
+export function buildTheme(dark: boolean, wantedScale: number, mostTextGrowth?: number): AppTheme {
+  const textScale = Math.min(wantedScale, mostTextGrowth ?? Infinity);
   const base = dark ? MD3DarkTheme : MD3LightTheme;
   const fonts = Object.entries(base.fonts).map(([variant, font]) => [
     variant,
@@ -95,7 +106,13 @@ export function buildTheme(dark: boolean, textScale: number): AppTheme {
       ? { ...font, fontSize: font.fontSize * textScale, lineHeight: font.lineHeight * textScale }
       : font,
   ]);
-  return { ...base, colors: dark ? DARK : LIGHT, fonts: Object.fromEntries(fonts), textScale };
+  return {
+    ...base,
+    colors: dark ? DARK : LIGHT,
+    fonts: Object.fromEntries(fonts),
+    textScale,
+    mostTextGrowth,
+  };
 }
 
 export const useAppTheme = (): AppTheme => useTheme<AppTheme>();

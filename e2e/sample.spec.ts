@@ -1,0 +1,18 @@
+import { byId, expect, signIn, test, text } from './support/app';
+import { SAMPLE_CONTACT, startSample } from './support/sample';
+
+test('the demo opens a marked sample life with homes, people and pictures', async ({ page }) => {
+  const sample = await startSample();
+  try {
+    await signIn(page, sample, SAMPLE_CONTACT);
+    await expect(byId(page, 'memory-card').first()).toContainText('This is a sample life.');
+    await page.goto(`${sample.url}/life/${new Date().getFullYear() - 3}`);
+    await expect(
+      text(page, 'You left the city for the beach. Biscuit came into your life in June.'),
+    ).toBeVisible();
+    await byId(page, 'signpost').first().click();
+    await expect(byId(page, 'media-photo').locator('img')).toHaveJSProperty('naturalWidth', 780);
+  } finally {
+    await sample.stop();
+  }
+});
