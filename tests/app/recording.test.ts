@@ -1,0 +1,262 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { AppState, Platform } from 'react-native';
+import { loadCaptureDrafts, useCaptureDrafts } from '@/capture/captureDrafts';
+import { draftKeeper, moveOutOfCache } from '@/capture/recording/recordedDraft';
+import { runRecording } from '@/capture/recording/runRecording';
+import { saveCapture } from '@/capture/saveCapture';
+import { changeJobs, queueTranscription, useTranscriptions } from '@/capture/transcription/queue';
+import { runJob } from '@/capture/transcription/runJob';
+import { closeJournal, currentJournal, openJournal } from '@/journal/store';
+import { newId } from '@/platform/ids';
+import { transcriber } from '@/platform/recording/transcriber';
+import { recordVoice } from '@/platform/recording/voice';
+import { disk } from '../fakes/fileSystem';
+import { speech } from '../fakes/speechRecognition';
+
+jest.mock('expo-speech-recognition', () => require('../fakes/speechRecognition'));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-US', languageCode: 'en', languageRegionCode: 'US' }],
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async () => {},
+  deactivateKeepAwake: async () => {},
+}));
+jest.mock('@/platform/mediaLibrary', () => ({}));
+jest.mock('expo-audio', () => ({
+  RecordingPresets: { HIGH_QUALITY: { extension: '.m4a' } },
+  setAudioModeAsync: async () => {},
+  AudioModule: {
+    AudioRecorder: class {
+      prepareToRecordAsync = async () => (this.uri = 'file:///cache/plain.m4a');
+      record = () => (this.isRecording = true);
+      getStatus = () => ({ isRecording: this.isRecording, metering: -30 });
+      stop = async () =>
+        require('../fakes/fileSystem').disk.files.set(this.uri, Buffer.from('aac'));
+      release() {}
+    },
+  },
+}));
+
+const scratch = mkdtempSync(join(tmpdir(), 'clips-'));
+const never = new AbortController().signal;
+const ignore = () => {};
+const listeners = { onLevel: ignore, onWords: ignore, onSoFar: ignore };
+const cached = () => [...disk.files.keys()].filter((uri) => uri.startsWith('file:///cache/'));
+const draftOf = (mode) => useCaptureDrafts.getState()[mode];
+const run = (tool, args, input?) => execFileSync(tool, `-v error ${args}`.split(' '), { input });
+
+/** Two seconds with the picture as track 0, as a phone's camera writes it. */
+function film(name, sound = '-f lavfi -i sine=r=48000 -ac 2 -c:a aac') {
+  const path = join(scratch, name);
+  execFileSync('ffmpeg', [
+    ...`-v error -y -f lavfi -i testsrc=s=64x64 ${sound} -c:v libx264 -preset ultrafast -t 2`.split(
+      / +/,
+    ),
+    path,
+  ]);
+  disk.files.set(`file:///cache/${name}`, readFileSync(path));
+  return `file:///cache/${name}`;
+}
+
+let journalId;
+
+async function relaunch() {
+  await openJournal(journalId);
+  await loadCaptureDrafts(currentJournal());
+}
+
+const hears = (words) =>
+  (speech.onStart = () => {
+    speech.say(words, true);
+    speech.end();
+  });
+
+beforeEach(async () => {
+  disk.reset();
+  speech.reset();
+  journalId = newId();
+  await relaunch();
+});
+afterEach(() => {
+  closeJournal();
+  jest.useRealTimers();
+});
+afterAll(() => rmSync(scratch, { recursive: true }));
+
+describe('recognition', () => {
+  test.each(['clip.mp4', 'clip.mov'])('is given only the sound of %s', async (name) => {
+    const uri = film(name);
+    let given;
+    speech.onStart = ({ audioSource }) => {
+      given = disk.files.get(audioSource.uri);
+      speech.say('First snow.', true);
+      speech.say(' On the ridge.', true);
+      speech.end();
+    };
+    expect(await transcriber.transcribe(uri, never)).toBe('First snow. On the ridge.');
+    expect(speech.started).toMatchObject([
+      { requiresOnDeviceRecognition: true, audioSource: { sampleRate: 48_000, audioChannels: 2 } },
+    ]);
+    const { streams } = JSON.parse(run('ffprobe', '-show_streams -of json -', given));
+    expect(streams).toMatchObject([{ codec_type: 'audio', codec_name: 'aac' }]);
+    const decoded = run('ffmpeg', '-i - -ac 1 -ar 8000 -f u8 -', given);
+    expect(decoded.length / 8000).toBeCloseTo(2, 0);
+    expect(Math.max(...decoded)).toBeGreaterThan(135);
+    expect(cached()).toEqual([uri]);
+  });
+
+  test('is never started for a video without sound, or a damaged one', async () => {
+    expect(await transcriber.transcribe(film('mute.mp4', ''), never)).toBe('');
+    disk.files.set('file:///cache/bad.mp4', Buffer.from('not a video at all'));
+    await expect(transcriber.transcribe('file:///cache/bad.mp4', never)).rejects.toThrow();
+    expect(speech.started).toEqual([]);
+  });
+
+  test.each([
+    [{ onDevice: false }, 'absent'],
+    [{ installedLocales: [] }, 'downloadable'],
+    [{ installedLocales: [], locales: ['de-DE'] }, 'absent'],
+    [{ microphone: false }, 'needsMicrophone'],
+  ])('with %j is %s', async (phone, support) => {
+    Object.assign(speech, phone);
+    expect(await transcriber.support()).toBe(support);
+  });
+
+  test('is absent on Android 12, where it might use the network', async () => {
+    const system = jest.replaceProperty(Platform, 'OS', 'android');
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(32);
+    expect(await transcriber.support()).toBe('absent');
+    system.restore();
+    version.mockRestore();
+  });
+});
+
+describe('speaking', () => {
+  async function speak() {
+    jest.useFakeTimers();
+    const done = runRecording(() => recordVoice(listeners), draftKeeper('speak'), never, ignore);
+    await jest.advanceTimersByTimeAsync(0);
+    return { done };
+  }
+
+  test('stops at 20 s, even where the recognizer sends no last result', async () => {
+    speech.endsOnStop = false;
+    const { done } = await speak();
+    speech.say('We lit', false);
+    speech.say('We lit the fire.', true);
+    speech.say(' The cat', false);
+    await jest.advanceTimersByTimeAsync(19_900);
+    expect(draftOf('speak')).toBeNull();
+    await jest.advanceTimersByTimeAsync(4000);
+    await done;
+    await relaunch();
+    expect(draftOf('speak')).toMatchObject({
+      words: 'We lit the fire. The cat',
+      recording: { type: 'audio', durationSec: 20 },
+    });
+    expect(cached()).toEqual([]);
+  });
+
+  test.each([
+    ['a call', () => speech.end('interrupted')],
+    ['leaving the app', () => AppState.addEventListener.mock.lastCall[1]('background')],
+  ])('keeps what was said before %s', async (_, interrupt) => {
+    const { done } = await speak();
+    speech.say('Half a thought');
+    await jest.advanceTimersByTimeAsync(5000);
+    interrupt();
+    await done;
+    expect(draftOf('speak')).toMatchObject({
+      words: 'Half a thought',
+      recording: { durationSec: 5 },
+    });
+  });
+
+  test.each([
+    ['is absent', { onDevice: false }],
+    ['fails at once', { onStart: () => setTimeout(() => speech.end('service-not-allowed'), 200) }],
+  ])('is still recorded where recognition %s', async (_, phone) => {
+    Object.assign(speech, phone);
+    const { done } = await speak();
+    await jest.advanceTimersByTimeAsync(20_000);
+    await done;
+    expect(draftOf('speak')).toMatchObject({ words: null, recording: { mimeType: 'audio/mp4' } });
+    expect(cached()).toEqual([]);
+  });
+});
+
+describe('a filmed memory', () => {
+  const keepFilm = () =>
+    draftKeeper('film')({ uri: film('take.mp4'), mimeType: 'video/mp4', words: null }, 2, true);
+  const transcriptOf = async (id) => (await currentJournal().memory(id)).transcript;
+  const jobs = () => useTranscriptions.getState().jobs;
+
+  async function saveFilm() {
+    await keepFilm();
+    const draft = draftOf('film');
+    await saveCapture(currentJournal(), 'film', draft);
+    await queueTranscription(draft.id);
+    return draft;
+  }
+
+  test('survives a full disk, and a kill before its draft is erased', async () => {
+    disk.beforeStep = () => {
+      throw new Error('ENOSPC');
+    };
+    await expect(keepFilm()).rejects.toThrow('ENOSPC');
+    disk.beforeStep = ignore;
+    const draft = await moveOutOfCache('film');
+    await saveCapture(currentJournal(), 'film', draft);
+    await saveCapture(currentJournal(), 'film', draft);
+    await relaunch();
+    expect(draftOf('film')).toBeNull();
+    expect(await currentJournal().memoriesIn(draft.began.day)).toHaveLength(1);
+    expect(jobs()).toMatchObject([{ id: draft.id }]);
+    hears('First snow');
+    await runJob(currentJournal(), draft.id, never);
+    expect([await transcriptOf(draft.id), jobs()]).toEqual(['First snow', []]);
+  });
+
+  test('keeps words that were typed while it was being transcribed', async () => {
+    const { id } = await saveFilm();
+    speech.onStart = async () => {
+      await currentJournal().update('memory', id, (memory) => ({ ...memory, transcript: 'Mine' }));
+      hears('Misheard')();
+    };
+    await runJob(currentJournal(), id, never);
+    expect(await transcriptOf(id)).toBe('Mine');
+  });
+
+  test('gains the words of an added clip once', async () => {
+    const { id, recording } = await saveFilm();
+    await currentJournal().update('memory', id, (memory) => ({ ...memory, transcript: 'Mine' }));
+    hears('More');
+    for (let time = 0; time < 2; time++) {
+      await queueTranscription(id, [recording.id]);
+      await runJob(currentJournal(), id, never);
+    }
+    expect(await transcriptOf(id)).toBe('Mine\n\nMore');
+  });
+
+  test('waits its turn when the microphone is wanted', async () => {
+    const { id } = await saveFilm();
+    const stop = new AbortController();
+    speech.onStart = () => {
+      speech.say('Only half');
+      stop.abort();
+    };
+    await runJob(currentJournal(), id, stop.signal);
+    expect([await transcriptOf(id), jobs()]).toMatchObject([null, [{ id, attempts: 0 }]]);
+  });
+
+  test('is given up on after crashing the app three times', async () => {
+    const { id } = await saveFilm();
+    await changeJobs(currentJournal(), ([job]) => [{ ...job, attempts: 3 }]);
+    await runJob(currentJournal(), id, never);
+    expect([speech.started, jobs()]).toEqual([[], []]);
+    expect(useTranscriptions.getState().outcomes[id]).toBe('failed');
+  });
+});
