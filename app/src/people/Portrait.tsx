@@ -8,7 +8,7 @@ import { Picture } from '@/world/render/Picture';
 import { nearestScale } from '@/world/render/scale';
 
 /** In art pixels: a figure without a hat, with a little air around it. */
-const SIDE = 36;
+const SIDE = 38;
 
 export function Portrait({ look, points }: { look: Look | PetLook; points: number }): ReactElement {
   const { colors } = useAppTheme();
