@@ -33,18 +33,18 @@ export function TypeMode(): ReactElement {
     text: draft.words ?? '',
     caret: draft.words?.length ?? null,
   });
-  const { save, error, isSaved } = useSave('type', async () => ({ ...draft, words: text }));
+  const { save, error, isSaving } = useSave('type', async () => ({ ...draft, words: text }));
   const used = countGraphemes(text);
 
   const keepWriting = useAction(async () => {
-    if (isSaved()) return;
+    if (isSaving()) return;
     if (text.trim()) await handToEditor(text, draft.began);
     await setCaptureDraft('type', null);
     replaceWith('Write');
   });
 
   function change(typed: string): void {
-    if (isSaved()) return;
+    if (isSaving()) return;
     const edit = limitEdit(text, typed, LIMIT);
     setEdit(edit);
     void setCaptureDraft('type', edit.text.trim() ? { ...draft, words: edit.text } : null);

@@ -1,7 +1,6 @@
 import { dayNumber, type Day } from '@core/days';
-import { t } from '@/strings';
+import strings from '@/strings/capture.json';
 
-export function promptFor(day: Day): string {
-  const prompts = t('capture.prompts', { returnObjects: true });
-  return prompts.at(dayNumber(day) % prompts.length)!;
-}
+/** Read directly, because `t` would translate the whole list at every call. */
+export const promptFor = (day: Day): string =>
+  strings.prompts.at(dayNumber(day) % strings.prompts.length)!;

@@ -1,35 +1,51 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { currentJournal } from '@/journal/store';
 import { haptics } from '@/platform/haptics';
 import { ignoreSecondTap } from '@/platform/secondTap';
+import { describeError } from '@/ui/describeError';
 import { goTo, type CaptureMode } from '@/ui/navigation';
-import { useAction } from '@/ui/useAction';
 import { plantSignpost } from '@/world/strip/planting';
 import { eraseSavedDraft, type CaptureDraft } from './captureDrafts';
 import { MODE_KINDS } from './modes';
 import { saveCapture } from './saveCapture';
 
+/** The avatar's part waits until Home has drawn the memory. */
+const PLANTING_DELAY_MS = 250;
+
 interface Saving {
   save: () => void;
   error: string | null;
-  /** The screen still takes taps while it slides away. */
-  isSaved: () => boolean;
+  /** Stays true once saved, since the screen still takes taps while it slides away. */
+  isSaving: () => boolean;
 }
 
-/** Saves what `finish` hands over, celebrates, and returns Home. */
+/** Saves what `finish` hands over, celebrates, and returns Home, with no redraw before that. */
 export function useSave(mode: CaptureMode, finish: () => Promise<CaptureDraft | null>): Saving {
-  const saved = useRef(false);
-  const { run, error } = useAction(async () => {
-    const draft = saved.current ? null : await finish();
-    if (!draft) return;
+  const saving = useRef(false);
+  const [error, setError] = useState<string | null>(null);
+
+  async function store(): Promise<void> {
+    const draft = await finish();
+    if (!draft) {
+      saving.current = false;
+      return;
+    }
     await saveCapture(currentJournal(), mode, draft);
-    saved.current = true;
     haptics.success();
     ignoreSecondTap();
     goTo('Tabs', { screen: 'Home' });
-    plantSignpost(MODE_KINDS[mode]);
+    setTimeout(() => plantSignpost(MODE_KINDS[mode]), PLANTING_DELAY_MS);
     // If this fails, the next launch finds the memory and does it again.
     eraseSavedDraft(mode, draft).catch(() => undefined);
-  });
-  return { save: () => void run(), error, isSaved: () => saved.current };
+  }
+
+  function save(): void {
+    if (saving.current) return;
+    saving.current = true;
+    store().catch((failure: unknown) => {
+      saving.current = false;
+      setError(describeError(failure));
+    });
+  }
+  return { save, error, isSaving: () => saving.current };
 }
