@@ -27,7 +27,7 @@ const PLAIN = new Map(
 );
 /** Accents, Hebrew and Arabic vowel points, and invisible marks. Other scripts' marks are letters. */
 const IGNORED =
-  '\\u0300-\\u036f\\u05b0-\\u05bc\\u05c1\\u05c2\\u064b-\\u0652\\u00ad\\u200b\\ufe0e\\ufe0f';
+  '\\u0300-\\u036f\\u05b0-\\u05bc\\u05c1\\u05c2\\u064b-\\u0652\\u00ad\\u200b\\u2060\\ufe0e\\ufe0f';
 const REPLACED = new RegExp(`[${IGNORED}${[...PLAIN.keys()].join('')}]`, 'g');
 const NEEDS_MORE_THAN_LOWER_CASE = /[`\u0080-\uffff]/;
 
@@ -109,10 +109,14 @@ export function highlight(text: string, terms: readonly string[]): Span[] {
 
 /** Where in `text` a place in its folded form lies. Folding changes lengths, so this bisects. */
 function unfoldedOffset(text: string, foldedOffset: number): number {
+  const foldedUpTo = (end: number): number => fold(text.slice(0, end)).length;
+  // Most text keeps its length, or nearly, and then one correction lands on the place.
+  const guess = 2 * foldedOffset - foldedUpTo(foldedOffset);
+  if (text.charCodeAt(guess) < 0x80 && foldedUpTo(guess) === foldedOffset) return guess;
   let [low, high] = [0, text.length];
   while (low < high) {
     const middle = (low + high + 1) >> 1;
-    if (fold(text.slice(0, middle)).length <= foldedOffset) low = middle;
+    if (foldedUpTo(middle) <= foldedOffset) low = middle;
     else high = middle - 1;
   }
   return low;
