@@ -23,7 +23,7 @@ import { useEpisode } from './useEpisode';
 
 /** Art pixels at the bottom that belong to the walkers. */
 const WALK_HEIGHT = 54;
-const TALL_STAGE = 250;
+const TALL_SCREEN = 700;
 
 interface Props {
   episode: Episode;
@@ -102,7 +102,7 @@ export function EpisodeView(props: Props): ReactElement {
               episode={episode}
               summary={summary}
               scale={size.scale}
-              hasHeadroom={size.height >= TALL_STAGE}
+              hasHeadroom={size.height * size.scale >= TALL_SCREEN}
               onReplay={() => {
                 onPause(false);
                 onShow(0);

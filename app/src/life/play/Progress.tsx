@@ -36,7 +36,7 @@ export function Progress({ index, count, endAt, label }: Props): ReactElement {
       aria-valuemax={count}
       aria-valuenow={index + 1}
       aria-valuetext={label}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.sceneShade }]}>
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.outline }]}>
       <Track keys={keys}>
         <View
           style={{ width: width * scale, height: height * scale, backgroundColor: colors.onScene }}
@@ -45,7 +45,7 @@ export function Progress({ index, count, endAt, label }: Props): ReactElement {
       {notches.map((x) => (
         <View
           key={x}
-          style={[styles.notch, { left: x * scale, backgroundColor: colors.outline }]}
+          style={[styles.notch, { left: x * scale, backgroundColor: colors.sceneInk }]}
         />
       ))}
     </View>

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { PixelText } from '@/ui/PixelText';
 import { useAppTheme } from '@/ui/theme';
@@ -13,6 +13,7 @@ import { useMoment } from './useMoment';
 
 const WIDTH = 216;
 const EDGE = 8;
+const MOST_GROWTH = 1.4;
 /** Art pixels between the signpost and the bubble, which clears the tallest hat. */
 const RISE = 9;
 const TAIL = [14, 8];
@@ -24,7 +25,9 @@ interface Props {
 
 /** The date and first words of the signpost that the avatar is at. */
 export function Caption({ walk, onOpen }: Props): ReactElement | null {
-  const { colors } = useAppTheme();
+  const { colors, textScale } = useAppTheme();
+  // The sky has little room, and the list gives the same words at any size.
+  const growth = Math.min(MOST_GROWTH, textScale * useWindowDimensions().fontScale);
   const { clock, width, scale } = useScene();
   const readings = useMemo(() => readingsOf(walk), [walk]);
   const moments = useMemo(() => readings.flatMap(({ from, to }) => [from, to]), [readings]);
@@ -47,10 +50,9 @@ export function Caption({ walk, onOpen }: Props): ReactElement | null {
           {signpostHeading(signpost)}
         </PixelText>
         <Text
-          variant="bodyMedium"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={{ color: colors.sceneInk }}>
+          numberOfLines={growth > 1.1 ? 1 : 2}
+          allowFontScaling={false}
+          style={{ color: colors.sceneInk, fontSize: 14 * growth, lineHeight: 19 * growth }}>
           {signpostWords(signpost)}
         </Text>
       </Pressable>

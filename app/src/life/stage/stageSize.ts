@@ -9,7 +9,7 @@ export interface StageSize {
 }
 
 /** The least that holds the largest company, and the least that shows a caption above it. */
-const SMALLEST = { width: 122, height: 92 };
+const SMALLEST = { width: 122, height: 100 };
 
 /** Fills a box, given in points. */
 export function stageFilling(width: number, height: number): StageSize {
