@@ -4,7 +4,7 @@ import { t } from '@/strings';
 import { PixelText } from '@/ui/PixelText';
 import { useAppTheme } from '@/ui/theme';
 import { clipsDuring, pathOf, showingsOf, type Showing } from '@/world/chapter/excerpts';
-import type { Actor, Clip, Role } from '@/world/chapter/plan';
+import type { Actor, Clip, Role, Span } from '@/world/chapter/plan';
 import type { PetPose } from '@/world/figures/petPoses';
 import type { PersonPose } from '@/world/figures/poses';
 import { PersonFigure, PetFigure } from '@/world/render/Figure';
@@ -16,6 +16,9 @@ import { useMoment, useStretch } from './useMoment';
 const NAME_MS = 3000;
 const TAG_WIDTH = 160;
 const THUMB = 44;
+
+/** Poses overlap by an instant, or a frame that falls on the change could show neither. */
+const overlapping = ([from, to]: Span): Span => [Math.max(0, from - 2), Math.max(0, to - 1)];
 
 const Pose = memo(function Pose({
   role,
@@ -92,7 +95,7 @@ export const ActorView = memo(function ActorView({ actor, turn, named }: Props):
     <AtDepth clips={clips}>
       <Track keys={pathOf(clips)}>
         {showingsOf(actor.role, clips).map(({ key, spans, ...showing }) => (
-          <Track key={key} keys={shownDuring(spans)}>
+          <Track key={key} keys={shownDuring(spans.map(overlapping))}>
             <Pose role={actor.role} {...showing} />
           </Track>
         ))}

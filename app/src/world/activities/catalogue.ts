@@ -7,7 +7,7 @@ import { butterflies, campfireNap, fetchBall } from './petPlay';
 import type { Script, Troupe } from './Troupe';
 
 /** Who has to be there besides the avatar. */
-export type Need = 'nobody' | 'anyone' | 'person' | 'twoPeople' | 'pet';
+type Need = 'nobody' | 'anyone' | 'person' | 'twoPeople' | 'pet';
 
 export const ACTIVITIES: Record<ActivityName, { needs: Need; script: Script }> = {
   picnic: { needs: 'nobody', script: picnic },

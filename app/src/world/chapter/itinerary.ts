@@ -20,7 +20,7 @@ const HALTS_PER_TURN = 5;
 const HALTS_PER_ACTIVITY = 7;
 
 /** December, or in this year the present month, unless a memory is dated later. */
-export function lastMonthOf({ year, today, memories }: Omit<Year, 'people'>): number {
+function lastMonthOf({ year, today, memories }: Year): number {
   if (year !== yearOf(today)) return 12;
   return Math.max(monthNumberOf(today), monthNumberOf(memories.at(-1)?.date ?? today));
 }

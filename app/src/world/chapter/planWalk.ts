@@ -5,7 +5,7 @@ import { LANES, Troupe } from '../activities/Troupe';
 import { lastToFinish, paceOf, Performer, WINGS } from './Performer';
 import type { Cue, Halt, Role, Stop, Walk } from './plan';
 
-export interface Route {
+interface Route {
   avatar: Role;
   halts: readonly Halt[];
   /** Of the stage. */

@@ -1,7 +1,7 @@
 import type { Signpost, Stop, Walk } from './plan';
 
 /** A time during which the party reads a signpost. */
-export interface Reading {
+interface Reading {
   signpost: Signpost;
   from: number;
   to: number;
