@@ -46,9 +46,9 @@ async function syncUntil(page, testId, count) {
   }).toPass({ timeout: 20_000 });
 }
 
-/** The names of the received texts and files in the browser's database. */
-const receivedOn = (page) =>
-  page.evaluate(async () => {
+/** The names of texts and files in the browser's database. */
+const storedOn = (page, namePart) =>
+  page.evaluate(async (part) => {
     const done = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const keys = [];
@@ -61,8 +61,9 @@ const receivedOn = (page) =>
       }
       database.close();
     }
-    return keys.filter((key) => key.includes('/received'));
-  });
+    return keys.filter((key) => key.includes(part));
+  }, namePart);
+const receivedOn = (page) => storedOn(page, '/received');
 
 test('acceptance 9: a memory with 3 photos and a song is announced, read, and gone once revoked', async ({
   page: ana,
@@ -92,8 +93,9 @@ test('acceptance 9: a memory with 3 photos and a song is announced, read, and go
   await expect(ben.getByText('Kites')).toHaveCount(0);
   await button(ben, 'Accept').click();
   await expect.poll(() => receivedOn(ben)).toHaveLength(4);
+  await expect.poll(() => storedOn(ben, 'sunny-day.preview')).toHaveLength(1);
 
-  await ben.route('**/{shares,friends}{,/**}', (route) => route.abort());
+  await ben.route('**/{shares,friends,songs}{,/**}', (route) => route.abort());
   await ben.reload();
   await byId(ben, 'received-share').click();
   await expect(text(ben, 'Kites on the hill')).toBeVisible();

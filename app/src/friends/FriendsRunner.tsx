@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useSession } from '@/journal/session';
 import { useJournal } from '@/journal/store';
 import { useClock } from '@/platform/clock';
@@ -19,6 +19,7 @@ export function FriendsRunner(): null {
   const online = useConnection((connection) => connection.online);
   const token = useConnection((connection) => connection.token);
   const hasPlan = useSession((session) => session.account?.plan !== 'lapsed');
+  const due = useRef<ReturnType<typeof setTimeout> | null>(null);
 
   useEffect(() => {
     if (!journal) return;
@@ -32,9 +33,12 @@ export function FriendsRunner(): null {
   }, [journal]);
 
   useEffect(() => {
-    if (!journal) return;
-    const timer = setTimeout(() => syncQuietly(journal), SYNC_DELAY_MS);
-    return () => clearTimeout(timer);
+    // A sync that is due is never put off, or a flickering connection would starve it.
+    due.current ??= setTimeout(() => {
+      due.current = null;
+      const open = useJournal.getState().journal;
+      if (open) syncQuietly(open);
+    }, SYNC_DELAY_MS);
   }, [journal, index, minute, online, token]);
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import type { Journal } from '@/journal/Journal';
 import { newId } from '@/platform/ids';
 import { changeCircle, type Ending, type Outgoing } from './circle';
 import { exchangeNews, syncQuietly } from './syncFriends';
-import { serverFor } from './whileOpen';
+import { serverFor } from './calls';
 
 export async function requestFriend(journal: Journal, code: string): Promise<Friend['status']> {
   let status: Friend['status'] = 'pending_out';

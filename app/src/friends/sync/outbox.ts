@@ -8,7 +8,7 @@ import { ServerFailure } from '@/platform/server/failure';
 import { uploadMedia } from '@/platform/server/mediaTransfer';
 import { showingActivity } from '@/ui/activity';
 import { changeCircle, changeOutgoing, readCircle, type Outgoing } from './circle';
-import { requireOpen, serverFor } from './whileOpen';
+import { requireOpen, serverFor } from './calls';
 
 /** Refusals that the user is told of. Any other failure is tried again at the next sync. */
 const PROBLEMS: Record<string, Outgoing['problem']> = {

@@ -10,8 +10,9 @@ import type { Folder } from '@/platform/folder';
 import { mediaFileUri, removeMediaFile } from '@/platform/mediaFiles';
 import { failedWith } from '@/platform/server/failure';
 import { downloadMedia } from '@/platform/server/mediaTransfer';
+import { loadSong } from '@/songs/songs';
 import { readCircle, type Circle } from './circle';
-import { requireOpen, serverFor } from './whileOpen';
+import { requireOpen, serverFor, unlessGone } from './calls';
 
 export type ReceivedFile = Snapshot['media'][number] & { id: string; route: string };
 
@@ -89,7 +90,7 @@ export async function locateReceived(
 
 const complete = new Set<string>();
 
-/** Fetches the files of accepted memories, so that they can be read offline. */
+/** Fetches the files and songs of accepted memories, so that they can be read offline. */
 export async function downloadFiles(journal: Journal): Promise<void> {
   for (const { id, state } of (await readCircle(journal)).inbox) {
     const copy = state === 'accepted' && !complete.has(id) && (await readCopy(journal, id));
@@ -97,6 +98,7 @@ export async function downloadFiles(journal: Journal): Promise<void> {
     for (const file of filesOf(id, copy)) {
       if ((await locateReceived(journal, id, file)).problem === 'offline') return;
     }
+    if (copy.songId) await loadSong(journal, copy.songId, false).catch(unlessGone);
     complete.add(id);
   }
 }

@@ -2,15 +2,10 @@
 import { friendListSchema, inboxSchema, sentListSchema } from '@core/api/sharing';
 import { fileOf } from '@core/entries';
 import type { Journal } from '@/journal/Journal';
-import { failedWith } from '@/platform/server/failure';
 import { changeCircle, readCircle } from './circle';
 import { announceShares, uploadFiles } from './outbox';
 import { discardCopiesNotIn, downloadFiles, fetchCopy, lacksCopy } from './received';
-import { serverFor } from './whileOpen';
-
-function unlessGone(error: unknown): void {
-  if (!failedWith(error, 'notFound')) throw error;
-}
+import { serverFor, unlessGone } from './calls';
 
 /** For each share, the stamp of the file in which its memory was last seen alive. */
 const seenAlive = new Map<string, string | undefined>();

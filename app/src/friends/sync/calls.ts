@@ -1,7 +1,7 @@
 import type { Journal } from '@/journal/Journal';
 import { callServer } from '@/platform/server/client';
 import { useConnection } from '@/platform/server/connection';
-import { ServerFailure } from '@/platform/server/failure';
+import { failedWith, ServerFailure } from '@/platform/server/failure';
 import { isOpen } from './circle';
 
 /** Work begun for one journal must never go on under the next account's token. */
@@ -15,3 +15,7 @@ export const serverFor =
     requireOpen(journal);
     return callServer(...call);
   };
+
+export function unlessGone(error: unknown): void {
+  if (!failedWith(error, 'notFound')) throw error;
+}
