@@ -53,6 +53,7 @@ test('the sky turns at 06:00 and 20:00, while the app is open and on return to i
 
 test('the walk goes on unbroken from screen to screen', async ({ page, server }) => {
   await signUp(page, server);
+  await expect(avatar(page)).toBeAttached();
   const walk = await strip(page).evaluateHandle((view) =>
     view.getAnimations({ subtree: true }).at(-1),
   );

@@ -72,18 +72,21 @@ const JUMP_MS = 0.25;
 
 export function stretchesOf(points: readonly Point[], duration: number, step: number): Stretch[] {
   const padded = [
-    { at: Math.min(0, points[0]!.at), value: points[0]!.value },
-    ...points,
+    { at: 0, value: points[0]!.value },
+    // A browser skips a keyframe outside the animation, but a phone throws.
+    ...points.map(({ at, value }) => ({ at: Math.min(Math.max(at, 0), duration), value })),
     { at: duration, value: points.at(-1)!.value },
   ];
   const stretches: Stretch[] = [];
   let index = 0;
   while (index < padded.length) {
     const arriving = padded[index]!;
+    const before = padded[index - 1];
     while (padded[index + 1]?.at === arriving.at) index++;
     const { at, value } = padded[index]!;
-    if (arriving.value !== value && at > 0) {
-      stretches.push({ offset: (at - JUMP_MS) / duration, value: arriving.value, steps: 1 });
+    if (before && arriving.value !== value) {
+      const leaves = Math.max(at - JUMP_MS, (before.at + at) / 2);
+      stretches.push({ offset: leaves / duration, value: arriving.value, steps: 1 });
     }
     const distance = Math.abs((padded[++index]?.value ?? value) - value);
     stretches.push({ offset: at / duration, value, steps: step && Math.max(1, distance / step) });

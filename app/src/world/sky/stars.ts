@@ -23,7 +23,7 @@ export function scatterStars(sheet: Pixels, count: number, random: Random): Pixe
   for (let star = 0; star < count; star++) {
     sheet.dot(
       random() * sheet.width,
-      random() ** 1.4 * sheet.height,
+      1 + random() ** 1.15 * (sheet.height - 1),
       pickOne(random, STAR_COLOURS),
     );
   }
