@@ -1,7 +1,6 @@
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { placeIn } from '@core/homes';
 import type { Avatar, Homes, Memory } from '@core/records';
 import { useJournal } from '@/journal/store';
@@ -19,11 +18,10 @@ import { MemoryListSheet } from './MemoryListSheet';
 import { MonthBar } from './MonthBar';
 import { signpostHeading } from './signpostWords';
 import { Curtain } from './stage/Curtain';
-import { SceneButton } from './stage/SceneButton';
-import { SceneTitle } from './stage/SceneTitle';
 import { Stage } from './stage/Stage';
 import type { StageSize } from './stage/stageSize';
 import { useMoment } from './stage/useMoment';
+import { StageHeader } from './StageHeader';
 import { useChapterWalk, type ChapterWalk } from './useChapterWalk';
 
 const NONE: Memory[] = [];
@@ -66,7 +64,6 @@ export const Chapter = memo(function Chapter({
   viewed,
 }: Props): ReactElement {
   const focused = useIsFocused();
-  const reducedMotion = useReducedMotion();
   const today = useToday();
   const people = useJournal((state) => state.people);
   const memories = useMemoriesIn(String(year));
@@ -96,8 +93,12 @@ export const Chapter = memo(function Chapter({
   }, []);
   const listed = opened instanceof Set ? readable.filter(({ id }) => opened.has(id)) : readable;
 
+  // Keeps a browser's Tab key off a neighbouring page, without restyling its whole stage.
+  const reach = { inert: !viewed } as ViewProps;
+
   return (
     <ScrollView
+      tabIndex={-1}
       testID={viewed ? `chapter-${year}` : undefined}
       showsVerticalScrollIndicator={false}>
       <Stage
@@ -108,45 +109,25 @@ export const Chapter = memo(function Chapter({
         onOpen={viewed ? open : undefined}>
         <Curtain {...chapter.curtain} />
       </Stage>
-      <View style={styles.header}>
-        <SceneTitle size={34}>{year}</SceneTitle>
-        <View style={styles.controls}>
-          {(paused || reducedMotion) && (
-            <>
-              <SceneButton
-                icon="chevron-left"
-                label={t('life.previous')}
-                onPress={() => chapter.step(-1)}
-              />
-              <SceneButton
-                icon="chevron-right"
-                label={t('life.next')}
-                onPress={() => chapter.step(1)}
-              />
-            </>
-          )}
-          <SceneButton
-            icon="party-popper"
-            label={t('life.activities')}
-            onPress={() => setOpened('activities')}
-          />
-          {!reducedMotion && (
-            <SceneButton
-              icon={paused ? 'play' : 'pause'}
-              label={t(paused ? 'life.resume' : 'life.pause')}
-              onPress={() => setPaused(!paused)}
-            />
-          )}
-        </View>
+      <View style={styles.header} {...reach}>
+        <StageHeader
+          year={year}
+          paused={paused}
+          onPause={setPaused}
+          onStep={chapter.step}
+          onActivities={() => setOpened('activities')}
+        />
       </View>
-      <WalkedMonths chapter={chapter} counts={months.map(({ length }) => length)} />
-      <ChapterNotes
-        year={year}
-        memories={memories}
-        readableCount={readable.length}
-        viewed={viewed}
-        onList={listYear}
-      />
+      <View {...reach}>
+        <WalkedMonths chapter={chapter} counts={months.map(({ length }) => length)} />
+        <ChapterNotes
+          year={year}
+          memories={memories}
+          readableCount={readable.length}
+          viewed={viewed}
+          onList={listYear}
+        />
+      </View>
 
       {focused && opened === 'activities' && (
         <ActivitySheet
@@ -180,10 +161,6 @@ const styles = StyleSheet.create({
     top: 4,
     left: 8,
     right: 4,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  controls: { flexDirection: 'row' },
 });

@@ -64,11 +64,7 @@ export function YearPager({ years, selected, width, onSelect, renderYear }: Prop
         const isSelected = year === selected;
         const isDrawn = isSelected || (neighbours.includes(year) && ready.includes(year));
         return (
-          <View
-            key={year}
-            style={[styles.page, { width }]}
-            aria-hidden={!isSelected}
-            {...(!isSelected && INERT)}>
+          <View key={year} style={[styles.page, { width }]} aria-hidden={!isSelected}>
             {isDrawn
               ? renderYear(year)
               : Math.abs(at - index) <= NAMED_PAGES && (
@@ -82,9 +78,6 @@ export function YearPager({ years, selected, width, onSelect, renderYear }: Prop
     </ScrollView>
   );
 }
-
-/** Keeps a browser's Tab key out of a page. Phones ignore it. */
-const INERT = { inert: true };
 
 const styles = StyleSheet.create({
   page: { height: '100%', overflow: 'hidden' },

@@ -7,6 +7,7 @@ import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { formatLongDay } from '@/ui/dates';
+import { InBar } from '@/ui/InBar';
 import { replaceWith } from '@/ui/navigation';
 import { PixelText } from '@/ui/PixelText';
 import { useAppTheme } from '@/ui/theme';
@@ -129,12 +130,14 @@ function Content({ slide, episode, summary, onReplay }: Props): ReactNode {
 export function SlideCard(props: Props): ReactElement {
   const reducedMotion = useReducedMotion();
   return (
-    <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.sky}>
+    <ScrollView contentContainerStyle={styles.sky}>
       <Animated.View
         testID={`slide-${props.slide.card}`}
         style={[styles.card, !reducedMotion && RISE]}>
         {props.hasHeadroom && <Balloons slide={props.slide} scale={props.scale} />}
-        <Content {...props} />
+        <InBar>
+          <Content {...props} />
+        </InBar>
       </Animated.View>
     </ScrollView>
   );
