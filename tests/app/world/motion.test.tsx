@@ -45,9 +45,9 @@ test('a phone accepts every animation of the sky and the places', () => {
   for (const style of moving) expect(keyframesOf(style).length).toBeGreaterThan(1);
 });
 
-test('a phone accepts keys that crowd together or lie outside the loop', () => {
+test('a phone accepts keys that crowd together, are out of order or lie outside the loop', () => {
   const anyTime = fc.constantFrom(-5, 0, 0.1, 0.2, 50, 50.1, 100, 130);
-  const anyKeys = fc.array(anyTime, { minLength: 2 }).map((times) => times.sort((a, b) => a - b));
+  const anyKeys = fc.array(anyTime, { minLength: 2 });
   fc.assert(
     fc.property(anyKeys, (times) => {
       const keys = times.map((at, x) => ({ at, x }));

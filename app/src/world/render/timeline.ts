@@ -70,11 +70,19 @@ export interface Stretch {
 /** Keyframes cannot share an offset, so a jump leaves this long before it lands. */
 const JUMP_MS = 0.25;
 
+/** A keyframe that is out of order or outside its animation would throw. */
+function inOrder(points: readonly Point[], duration: number): Point[] {
+  let latest = 0;
+  return points.map(({ at, value }) => {
+    latest = Math.min(Math.max(at, latest), duration);
+    return { at: latest, value };
+  });
+}
+
 export function stretchesOf(points: readonly Point[], duration: number, step: number): Stretch[] {
   const padded = [
     { at: 0, value: points[0]!.value },
-    // A browser skips a keyframe outside the animation, but a phone throws.
-    ...points.map(({ at, value }) => ({ at: Math.min(Math.max(at, 0), duration), value })),
+    ...inOrder(points, duration),
     { at: duration, value: points.at(-1)!.value },
   ];
   const stretches: Stretch[] = [];
@@ -89,7 +97,11 @@ export function stretchesOf(points: readonly Point[], duration: number, step: nu
       stretches.push({ offset: leaves / duration, value: arriving.value, steps: 1 });
     }
     const distance = Math.abs((padded[++index]?.value ?? value) - value);
-    stretches.push({ offset: at / duration, value, steps: step && Math.max(1, distance / step) });
+    stretches.push({
+      offset: at / duration,
+      value,
+      steps: step && Math.max(1, Math.round(distance / step)),
+    });
   }
   return stretches;
 }
