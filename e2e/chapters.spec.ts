@@ -99,7 +99,7 @@ test('in a full year a signpost opens its list, and Back returns to the same spo
   await expect(page).toHaveURL(/\/memory\/2021-07/);
   await page.goBack();
   await button(dialog(page), 'Close').click();
-  await expect(byId(page, 'signpost-caption')).toContainText('Jul 1 – Jul 7 · 7 memories');
+  await expect(byId(page, 'signpost-caption')).toContainText('Jul 1–7 · 7 memories');
 });
 
 async function twoHomes(page, server) {

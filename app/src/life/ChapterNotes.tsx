@@ -56,7 +56,8 @@ export const ChapterNotes = memo(function ChapterNotes(props: Props): ReactEleme
           testID={viewed ? 'chapter-summary' : undefined}
           style={[styles.card, { backgroundColor: colors.elevation.level1 }]}>
           <Hint>{summary.facts}</Hint>
-          <Text variant="bodyLarge">{summary.text || t('life.emptyYear', { year })}</Text>
+          <Text variant="bodyLarge">{summary.text}</Text>
+          {readableCount === 0 && <Hint>{t('life.emptyYear', { year })}</Hint>}
           {summary.byAi && <Hint variant="bodySmall">{t('life.byAi')}</Hint>}
         </View>
       )}

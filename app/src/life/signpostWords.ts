@@ -1,3 +1,4 @@
+import { dayOfMonth, monthOf } from '@core/days';
 import { wordsOf } from '@core/memories';
 import type { Memory } from '@core/records';
 import { excerpt } from '@core/text';
@@ -7,10 +8,12 @@ import type { Signpost } from '@/world/chapter/plan';
 
 const FIRST_WORDS = 70;
 
-/** "Mar 4", or "Mar 4 – Mar 9 · 6 memories". */
+/** "Mar 4", or "Mar 4–9 · 6 memories". */
 export function signpostHeading({ memories }: Signpost): string {
-  const [from, to] = [memories[0]!, memories.at(-1)!].map(({ date }) => formatShortDay(date));
-  const days = from === to ? from! : t('life.days', { from, to });
+  const [first, last] = [memories[0]!.date, memories.at(-1)!.date];
+  const from = formatShortDay(first);
+  const to = monthOf(first) === monthOf(last) ? dayOfMonth(last) : formatShortDay(last);
+  const days = first === last ? from : t('life.days', { from, to });
   if (memories.length === 1) return days;
   return t('life.group', { days, memories: t('common.memories', { count: memories.length }) });
 }
