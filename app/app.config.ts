@@ -24,6 +24,7 @@ const config: ExpoConfig = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     [
       'expo-splash-screen',

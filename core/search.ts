@@ -29,18 +29,26 @@ const PLAIN = new Map(
 const IGNORED =
   '\\u0300-\\u036f\\u05b0-\\u05bc\\u05c1\\u05c2\\u064b-\\u0652\\u00ad\\u200b\\u2060\\ufe0e\\ufe0f';
 const REPLACED = new RegExp(`[${IGNORED}${[...PLAIN.keys()].join('')}]`, 'g');
-const NEEDS_MORE_THAN_LOWER_CASE = /[`\u0080-\uffff]/;
+const NEEDS_MORE_THAN_LOWER_CASE = /[`\u0080-\uffff]+/g;
+/** Most runs are one curly quote or one accented letter, met again and again. */
+const foldedCharacters = new Map<string, string>();
 
-/** The same for any case, accents or style of quotes. */
-export function fold(text: string): string {
-  if (!NEEDS_MORE_THAN_LOWER_CASE.test(text)) return text.toLowerCase();
-  return text
+function foldRun(run: string): string {
+  const known = foldedCharacters.get(run);
+  if (known !== undefined) return known;
+  const folded = run
     .replaceAll('´', "'")
     .normalize('NFKD')
     .toLowerCase()
     .replace(REPLACED, (character) => PLAIN.get(character) ?? '')
     .normalize('NFC');
+  if (run.length === 1) foldedCharacters.set(run, folded);
+  return folded;
 }
+
+/** The same for any case, accents or style of quotes. */
+export const fold = (text: string): string =>
+  text.replace(NEEDS_MORE_THAN_LOWER_CASE, foldRun).toLowerCase();
 
 /** Longest first, since a long word rules most memories out soonest. */
 export function termsOf(query: string): string[] {

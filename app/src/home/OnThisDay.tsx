@@ -1,6 +1,7 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useShallow } from 'zustand/react/shallow';
 import { dayOfMonth, monthOf, yearOf, type Day } from '@core/days';
 import { versionOf } from '@core/journalIndex';
 import { wordsOf } from '@core/memories';
@@ -32,8 +33,7 @@ function sameDayBefore({ months }: Overview, today: Day): Day[] {
 /** One earlier year at a time, so that Home reads one more file however old the journal is. */
 export function OnThisDay(): ReactElement | null {
   const today = useToday();
-  const overview = useJournal((state) => state.overview);
-  const days = useMemo(() => sameDayBefore(overview, today), [overview, today]);
+  const days = useJournal(useShallow(({ overview }) => sameDayBefore(overview, today)));
   const [turns, setTurns] = useState(0);
   const day = days[turns % days.length];
   const version = useJournal(({ index }) => day && `${day}:${versionOf(index, day)}`);

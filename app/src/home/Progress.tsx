@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
@@ -53,9 +53,8 @@ function Chip({
 export function Progress(): ReactElement {
   const { colors } = useAppTheme();
   const today = useToday();
-  const overview = useJournal((state) => state.overview);
-  const streak = useMemo(() => currentStreak(overview, today), [overview, today]);
-  const rank = useMemo(() => rankFor(countMemoryDays(overview)), [overview]);
+  const streak = useJournal(({ overview }) => currentStreak(overview, today));
+  const rank = useJournal(({ overview }) => rankFor(countMemoryDays(overview)));
   const [atLaunch] = useState(streak);
   const ticks = !useReducedMotion() && streak > 0 && streak !== atLaunch;
   return (

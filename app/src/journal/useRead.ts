@@ -1,9 +1,12 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { fileOf } from '@core/entries';
 import { versionOf, type Period } from '@core/journalIndex';
 import type { Memory } from '@core/records';
 import type { Journal } from './Journal';
 import { useJournal } from './store';
+
+type Result<T> = { subject: string; value: T } | { error: unknown } | undefined;
 
 /**
  * Reads from the journal, and again whenever `version` changes. The result is undefined until the
@@ -15,19 +18,21 @@ export function useRead<T>(
   read: (journal: Journal) => Promise<T>,
 ): T | undefined {
   const journal = useJournal((state) => state.journal);
-  const [result, setResult] = useState<{ subject: string; value: T } | { error: unknown }>();
+  // A store's update is drawn before the next frame, whereas state would show a frame without it.
+  const [results] = useState(() => createStore<Result<T>>(() => undefined));
+  const result = useStore(results);
   const readLatest = useEffectEvent(read);
   useEffect(() => {
     if (!journal) return;
     let wanted = true;
     readLatest(journal).then(
-      (value) => wanted && setResult({ subject, value }),
-      (error: unknown) => wanted && setResult({ error }),
+      (value) => wanted && results.setState({ subject, value }, true),
+      (error: unknown) => wanted && results.setState({ error }, true),
     );
     return () => {
       wanted = false;
     };
-  }, [journal, subject, version]);
+  }, [journal, results, subject, version]);
   if (result && 'error' in result) throw result.error;
   return result?.subject === subject ? result.value : undefined;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,7 +13,9 @@ import { DecorativeIcon } from './DecorativeIcon';
 import { Frame } from './Frame';
 import { launch } from './launch';
 
-const PAPER_SETTINGS = { icon: DecorativeIcon };
+const PAPER_SETTINGS = {
+  icon: (props: ComponentProps<typeof DecorativeIcon>) => <DecorativeIcon {...props} />,
+};
 
 function Launch(): ReactElement | null {
   const [outcome, setOutcome] = useState<'ready' | { error: unknown }>();

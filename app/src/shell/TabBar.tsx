@@ -1,6 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomNavigation, TouchableRipple } from 'react-native-paper';
+import { unseen } from '@/platform/unseen';
 import { t } from '@/strings';
 import { useBarTheme } from '@/ui/InBar';
 import { navigator, type TabRoutes } from '@/ui/navigation';
@@ -48,18 +49,20 @@ const Bar = memo(function Bar({ selected }: { selected: TabName }): ReactElement
   );
 });
 
-/** Hidden rather than unmounted under other screens, so that coming back costs nothing. */
+/** Folded away rather than unmounted under other screens, so that coming back costs nothing. */
 export function TabBar({ current }: { current: TabName | null }): ReactElement {
   const [selected, setSelected] = useState<TabName>('Home');
   if (current && current !== selected) setSelected(current);
   return (
-    <View role="navigation" style={!current && styles.hidden}>
-      <Bar selected={selected} />
+    <View role="navigation" aria-hidden={!current} style={!current && styles.folded}>
+      <View style={!current && unseen}>
+        <Bar selected={selected} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { height: 68, justifyContent: 'center', overflow: 'hidden' },
-  hidden: { display: 'none' },
+  folded: { height: 0, overflow: 'hidden' },
 });
