@@ -16,12 +16,20 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.pixeljournal.diary' },
+  ios: {
+    bundleIdentifier: 'app.pixeljournal.diary',
+    // Plain HTTP reaches only a server on the same network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: 'app.pixeljournal.diary',
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0076ab' },
-    // Expo's template adds it for development tools.
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Expo's template and the libraries add these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { reactCompiler: true },
@@ -44,8 +52,16 @@ const config: ExpoConfig = {
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
     [
       'expo-media-library',
-      { photosPermission, savePhotosPermission: false, granularPermissions: ['photo', 'video'] },
+      {
+        photosPermission,
+        savePhotosPermission: false,
+        granularPermissions: ['photo', 'video'],
+        // With limited access, iOS would ask to choose photos again after every launch.
+        preventAutomaticLimitedAccessAlert: true,
+      },
     ],
+    // The app is in English, and its pagers count from the left.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
   ],
 };

@@ -10,5 +10,5 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 // The library's own mock gives empty digests and no ids.
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => require('./crypto'));
 jest.mock('expo-secure-store', () => require('./secureStore'));

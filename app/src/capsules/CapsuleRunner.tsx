@@ -6,6 +6,11 @@ import { useConnection } from '@/platform/server/connection';
 import { notifyError } from '@/ui/messages';
 import { eraseSealedDraft, scheduleOpenings, tendCapsules } from './tend';
 
+/** Android also unmounts the app when it closes, and then the announcements must stay. */
+function clearIfSignedOut(): void {
+  if (!useJournal.getState().journal) scheduleOpenings([]).catch(notifyError);
+}
+
 export function CapsuleRunner(): null {
   const waiting = useJournal((state) => JSON.stringify(state.overview.capsules));
   const today = useClock((clock) => clock.today);
@@ -26,6 +31,6 @@ export function CapsuleRunner(): null {
     if (foreground) scheduleOpenings(useJournal.getState().overview.capsules).catch(notifyError);
   }, [waiting, foreground, permission]);
 
-  useEffect(() => () => void scheduleOpenings([]).catch(notifyError), []);
+  useEffect(() => clearIfSignedOut, []);
   return null;
 }
