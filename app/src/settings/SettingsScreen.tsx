@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactElement {
   const contact = useSession((session) => session.account?.contact);
   return (
     <Screen title={t('common.tabs.Settings')} leave="none">
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <SectionHeading>{t('settings.you')}</SectionHeading>
         <NameRow />
         <SettingRow
