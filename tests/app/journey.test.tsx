@@ -131,7 +131,7 @@ test('a new user captures a memory, finds it in its chapter, and opens every scr
   await expectScreen('Settings');
   await waitFor(() => expect(screen.getByTestId('backup-status')).toHaveTextContent(/Backed up/));
 
-  const [{ id }] = await currentJournal().memoriesIn('');
+  const [{ id }] = await act(() => currentJournal().memoriesIn(''));
   const plain = 'Write Capsule Search Inbox Achievements Avatar Places Person Play Plan SignIn';
   for (const [route, params] of [
     ...plain.split(' ').map((name) => [name]),
