@@ -33,8 +33,6 @@ export function Frame(): ReactElement {
     }),
     [colors, dark],
   );
-  const screens = useMemo(() => <Screens onboarded={onboarded} />, [onboarded]);
-  const strip = useMemo(() => <WalkStrip />, []);
   return (
     <>
       <View role="main" style={styles.screens}>
@@ -45,15 +43,17 @@ export function Frame(): ReactElement {
           documentTitle={DOCUMENT_TITLE}
           onReady={noteRoute}
           onStateChange={noteRoute}>
-          {screens}
+          <Screens onboarded={onboarded} />
         </NavigationContainer>
         <MessageHost />
       </View>
       <NotificationBanner />
-      {/* Play my life is its own walk, down to the bottom edge. */}
-      {route !== 'Play' && (
+      {/* Play my life is its own walk, and keeps clear of the system's bar alone. */}
+      {route === 'Play' ? (
+        <View style={{ height: bottom, backgroundColor: colors.sceneInk }} />
+      ) : (
         <View style={{ paddingBottom: bottom, backgroundColor: colors.elevation.level2 }}>
-          {strip}
+          <WalkStrip />
           <TabBar current={isTab(route) ? route : null} />
         </View>
       )}

@@ -16,6 +16,7 @@ export function useAlarm(clock: Clock, time: number, ring: () => void): void {
 
 /** The clock's time. The component renders again at the moment that `next` gives for it. */
 function useTime(clock: Clock, next: (time: number) => number): number {
+  'use no memo'; // It reads the time, which the React Compiler would remember.
   const [wakes, wake] = useReducer((count: number) => count + 1, 0);
   const time = timeOn(clock);
   const due = next(time);

@@ -36,6 +36,7 @@ function keyframesFor(stretches: Stretch[], channel: Channel, scale: number): Ke
 }
 
 export function Motion(props: MotionProps): ReactElement {
+  'use no memo'; // It reads the time, which the React Compiler would remember.
   const { channel, loopMs, startAt = 0, children } = props;
   const { scale, clock } = useScene();
   const { value, duration, script: moving } = planMotion(props, clock);

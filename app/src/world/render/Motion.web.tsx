@@ -15,6 +15,7 @@ function styleFor(
 }
 
 export function Motion(props: MotionProps): ReactElement {
+  'use no memo'; // It reads the time, which the React Compiler would remember.
   const { channel, loopMs, startAt = 0, children } = props;
   const { scale, clock } = useScene();
   const { value, duration, script } = planMotion(props, clock);

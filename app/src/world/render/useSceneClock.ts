@@ -8,6 +8,7 @@ export function useSceneClock(
   playing: boolean,
   startAt = 0,
 ): { clock: Clock; seek: (time: number) => void } {
+  'use no memo'; // It reads the time, which the React Compiler would remember.
   const foreground = useClock((device) => device.foreground);
   const reducedMotion = useReducedMotion();
   const running = playing && foreground && !reducedMotion;
