@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { castIn } from '@core/chapters';
 import { yearOf } from '@core/days';
 import { placeIn } from '@core/homes';
@@ -33,12 +33,14 @@ function useOtherYears(year: number): Memory[] | undefined {
 /** A current AI summary if there is one, else the recap made on the device. Undefined while loading. */
 export function useChapterSummary(
   year: number,
-  memories: Memory[] | undefined,
+  latest: Memory[] | undefined,
   viewed: boolean,
 ): ChapterSummary | undefined {
   const homes = useJournal((state) => state.homes);
   const people = useJournal((state) => state.people);
-  const elsewhere = useOtherYears(year);
+  // The stage comes first, and the recap is worked out once that has been drawn.
+  const elsewhere = useDeferredValue(useOtherYears(year), undefined);
+  const memories = useDeferredValue(latest, undefined);
   const aiText = useAiSummary(year, memories, viewed);
   return useMemo(() => {
     if (!homes || !memories || !elsewhere) return undefined;

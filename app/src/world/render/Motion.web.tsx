@@ -1,6 +1,7 @@
 // In a browser Reanimated writes CSS animations. Each change to those restyles the page, and each
 // turn of a loop wakes React's listener. The same keyframes as Web Animations cost neither.
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { asOneEasing } from './easing';
 import { elapsedOn, planMotion, type Channel, type MotionProps } from './motionPlan';
 import { useScene } from './Scene';
 import type { Stretch } from './timeline';
@@ -23,13 +24,15 @@ export function Motion(props: MotionProps): ReactElement {
 
   useLayoutEffect(() => {
     if (script === null) return;
-    const keyframes = (JSON.parse(script) as Stretch[]).map((stretch) => ({
-      ...styleFor(channel, stretch.value, scale),
-      offset: stretch.offset,
-      easing: stretch.steps ? `steps(${stretch.steps})` : 'linear',
-    }));
+    const { from, to, easing } = asOneEasing(JSON.parse(script) as Stretch[]);
+    const keyframes = [styleFor(channel, from, scale), styleFor(channel, to, scale)];
     const iterations = loopMs ? Infinity : 1;
-    const animation = view.current!.animate(keyframes, { duration, iterations, fill: 'both' });
+    const animation = view.current!.animate(keyframes, {
+      duration,
+      iterations,
+      easing,
+      fill: 'both',
+    });
     animation.startTime = Number(document.timeline.currentTime) - elapsedOn(clock, startAt, loopMs);
     return () => animation.cancel();
   }, [script, channel, scale, duration, loopMs, clock, startAt]);

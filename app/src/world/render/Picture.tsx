@@ -1,12 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import type { Pixels } from '../pixels/Pixels';
 import { useScene } from './Scene';
 import { slicesOf } from './slices';
-
-/** Browsers would otherwise blend the edges of paths at some zoom levels. Phones ignore it. */
-const CRISP = { shapeRendering: 'crispEdges' };
+import { SliceView } from './SliceView';
 
 interface PictureProps {
   /** Keep the same object between renders: a new one is traced again. */
@@ -20,25 +17,18 @@ export const Picture = memo(function Picture({ pixels, scale }: PictureProps): R
     <View
       aria-hidden
       style={[styles.picture, { width: pixels.width * scale, height: pixels.height * scale }]}>
-      {slicesOf(pixels).map(({ x, y, width, height, paths }) => (
-        // A phone's Svg cuts its own size down to whole points, so a View gives it the size.
-        <View
-          key={x}
-          style={[
-            styles.placed,
-            { left: x * scale, top: y * scale, width: width * scale, height: height * scale },
-          ]}>
-          <Svg
-            width="100%"
-            height="100%"
-            viewBox={`${x} ${y} ${width} ${height}`}
-            preserveAspectRatio="none"
-            {...CRISP}>
-            {paths.map(({ fill, outline }, index) => (
-              <Path key={index} fill={fill} d={outline} />
-            ))}
-          </Svg>
-        </View>
+      {slicesOf(pixels).map((slice) => (
+        <SliceView
+          key={slice.x}
+          slice={slice}
+          box={{
+            position: 'absolute',
+            left: slice.x * scale,
+            top: slice.y * scale,
+            width: slice.width * scale,
+            height: slice.height * scale,
+          }}
+        />
       ))}
     </View>
   );
