@@ -11,7 +11,7 @@ module.exports = {
     rule(
       'core-is-pure',
       { path: '^core/' },
-      { pathNot: '^core/|node_modules/(zod|luxon|unicode-segmenter|@noble/hashes)/' },
+      { pathNot: '^core/|node_modules/(zod|luxon|unicode-segmenter)/' },
     ),
     rule('server-uses-core-alone', { path: '^server/' }, { path: '^app/' }),
     rule('app-never-uses-server', { path: '^app/' }, { path: '^server/' }),

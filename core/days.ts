@@ -5,8 +5,8 @@ export type Day = string;
 /** `YYYY-MM`. */
 export type Month = string;
 
-export const FIRST_YEAR = 1000;
-export const LAST_YEAR = 9999;
+const FIRST_YEAR = 1000;
+const LAST_YEAR = 9999;
 const DAY_MS = 86_400_000;
 const HOUR_MS = 3_600_000;
 
@@ -35,8 +35,7 @@ export function localInstant(day: Day, hour = 0, minute = 0): Date {
 
 /** Days since 1970-01-01, for arithmetic. */
 export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
-export const dayFromNumber = (number: number): Day =>
-  new Date(number * DAY_MS).toISOString().slice(0, 10);
+const dayFromNumber = (number: number): Day => new Date(number * DAY_MS).toISOString().slice(0, 10);
 export const addDays = (day: Day, count: number): Day => dayFromNumber(dayNumber(day) + count);
 
 /** A capture begun before midnight and saved within the hour belongs to the day it began. */

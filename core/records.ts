@@ -62,7 +62,7 @@ export const letterSchema = z.object({
   body: z.string().max(LIMITS.body),
 });
 
-export const avatarSchema = z.object({
+const avatarSchema = z.object({
   id: z.literal('avatar'),
   look: lookSchema,
   /** A hat carries on into later years until another, or `none`, is chosen. */
@@ -76,7 +76,7 @@ export const residenceSchema = z.object({
   endYear: yearSchema.nullable(),
 });
 
-export const homesSchema = z.object({
+const homesSchema = z.object({
   id: z.literal('homes'),
   currentPlace: placeSchema,
   residences: z.array(residenceSchema).max(LIMITS.residences),
@@ -101,7 +101,7 @@ const sourceIdsSchema = z.array(memoryIdSchema).max(1000);
 /** Begins with the year, which names its file. */
 const yearlyIdSchema = idSchema.regex(/^\d{4}-./);
 
-export const summarySchema = z.object({
+const summarySchema = z.object({
   id: yearlyIdSchema,
   year: yearSchema,
   text: z.string().max(LIMITS.chatMessage),
@@ -110,7 +110,7 @@ export const summarySchema = z.object({
   sourceIds: sourceIdsSchema,
 });
 
-export const chatMessageSchema = z.object({
+const chatMessageSchema = z.object({
   id: yearlyIdSchema,
   year: yearSchema,
   role: z.enum(['user', 'past']),
@@ -138,5 +138,4 @@ export type Memory = RecordOf<'memory'>;
 export type Avatar = RecordOf<'avatar'>;
 export type Homes = RecordOf<'homes'>;
 export type Person = RecordOf<'person'>;
-export type Summary = RecordOf<'summary'>;
 export type ChatMessage = RecordOf<'chat'>;

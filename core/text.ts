@@ -3,7 +3,7 @@ import { graphemeSegments } from 'unicode-segmenter/grapheme';
 export { countGraphemes } from 'unicode-segmenter/grapheme';
 
 /** The first `limit` characters as a person sees them. */
-export function firstGraphemes(text: string, limit: number): string {
+function firstGraphemes(text: string, limit: number): string {
   if (text.length <= limit) return text;
   let count = 0;
   for (const { index } of graphemeSegments(text)) {

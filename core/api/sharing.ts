@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { idSchema, mediaRefSchema, memoryIdSchema, type Memory } from '../records';
 
 /** A code as people type or paste it: any case or width, with spaces, dashes or invisible marks. */
-export const normaliseFriendCode = (typed: string): string =>
+const normaliseFriendCode = (typed: string): string =>
   typed
     .normalize('NFKC')
     .replace(/[\s\-_.\u00ad\u200b-\u2015\u202a-\u202e\u2060-\u2069\u2212]/g, '')

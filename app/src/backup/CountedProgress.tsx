@@ -9,7 +9,7 @@ export interface Count {
   total: number;
 }
 
-/** Without a count, the bar only shows that something is going on. */
+/** Never indeterminate: in a browser, Paper keeps that animation running after the bar is gone. */
 export function CountedProgress({
   label,
   count,
@@ -20,11 +20,7 @@ export function CountedProgress({
   return (
     <View style={styles.progress}>
       <View style={styles.bar}>
-        <ProgressBar
-          aria-label={label}
-          indeterminate={!count}
-          progress={count ? count.done / count.total : 0}
-        />
+        <ProgressBar aria-label={label} progress={count ? count.done / count.total : 0} />
       </View>
       <Hint style={styles.count}>{count ? t('backup.counted', { ...count }) : ' '}</Hint>
     </View>

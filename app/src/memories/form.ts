@@ -21,7 +21,7 @@ export function formOf({ title, body, date, transcript, mediaRefs, songId }: Mem
   return { title, body, date, transcript, mediaRefs, songId };
 }
 
-export function isEmpty({ title, body, transcript, mediaRefs, songId }: Form): boolean {
+function isEmpty({ title, body, transcript, mediaRefs, songId }: Form): boolean {
   return !title.trim() && !body.trim() && !transcript?.trim() && !mediaRefs.length && !songId;
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/strings';
 import { useActivity } from './activity';
@@ -21,14 +20,11 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A still line: Paper's moving one loops for ever if it is removed before it has been measured. */
 function ActivityLine(): ReactElement | null {
+  const { colors } = useAppTheme();
   const busy = useActivity((count) => count > 0);
-  if (!busy) return null;
-  return (
-    <View style={styles.line} aria-hidden>
-      <ProgressBar indeterminate style={styles.lineBar} />
-    </View>
-  );
+  return busy ? <View style={[styles.line, { backgroundColor: colors.primary }]} /> : null;
 }
 
 export function Screen({
@@ -85,6 +81,5 @@ const styles = StyleSheet.create({
   title: { flex: 1, minWidth: 0 },
   firstTitle: { marginLeft: 12 },
   line: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 2 },
-  lineBar: { height: 2 },
   column: { padding: 16, gap: 16, flexGrow: 1 },
 });

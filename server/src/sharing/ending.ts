@@ -11,7 +11,7 @@ export const LIVE = ['uploading', 'offered', 'accepted'] as const;
 
 export const shareFolder = (shareId: string): string => `share-${shareId}`;
 
-export const involving =
+const involving =
   (accountId: string): ShareFilter =>
   (share) =>
     share.or([share('ownerId', '=', accountId), share('toUserId', '=', accountId)]);

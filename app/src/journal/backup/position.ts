@@ -20,7 +20,7 @@ const positionSchema = z.object({
 });
 export type Position = z.infer<typeof positionSchema>;
 
-export const START: Position = { after: 0, unanswered: {}, restored: false, repairs: 0 };
+const START: Position = { after: 0, unanswered: {}, restored: false, repairs: 0 };
 
 export const readPosition = (journal: Journal): Promise<Position | undefined> =>
   readValue(journal.folder(FOLDER), FILE, positionSchema);

@@ -28,13 +28,7 @@ interface PaintedLayer {
 const HEIGHTS = { stage: STAGE.height, strip: STRIP.height };
 const paintedPlaces = boundedCache<PaintedLayer[]>(6);
 
-/** Also worth calling ahead of time, for a place that is about to be shown. */
-export function paintPlace(
-  place: PlaceId,
-  size: Size,
-  night: boolean,
-  width: number,
-): PaintedLayer[] {
+function paintPlace(place: PlaceId, size: Size, night: boolean, width: number): PaintedLayer[] {
   const height = HEIGHTS[size];
   return paintedPlaces([place, size, night, width].join(), () =>
     PLACE_ART[place][size].map((layer) => ({

@@ -33,7 +33,7 @@ export const forestPalette = (night: boolean): Palette => ({
 });
 
 /** A furrowed trunk that flares into roots. */
-export function trunk(
+function trunk(
   tile: Pixels,
   random: Random,
   x: number,

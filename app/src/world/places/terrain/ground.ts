@@ -6,7 +6,7 @@ import { along, bands, rolling, scatter, streaks, type Span } from './land';
 export const GRASS: Ramp = { light: 0xa5d65c, base: 0x74bb4c, shade: 0x4f9c48, deep: 0x337a48 };
 export const DIRT: Ramp = { light: 0xf3d9a0, base: 0xe2bf84, shade: 0xcba26c, deep: 0xa67f58 };
 export const STONE: Ramp = { light: 0xd4d3d2, base: 0xa5a8b5, shade: 0x7c8099, deep: 0x555876 };
-export const BLOSSOMS = [0xfffbea, 0xffd94a, 0xff8fab, 0xb79bf5];
+const BLOSSOMS = [0xfffbea, 0xffd94a, 0xff8fab, 0xb79bf5];
 
 export function tuft(tile: Pixels, x: number, foot: number, height: number, colour: Colour): void {
   tile.rect(x, foot - height + 1, 1, height, colour);

@@ -3,8 +3,8 @@ import type { Colour, Ramp } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import { along, fillBelow, type Contour, type Span } from './land';
 
-export const NEEDLES: Ramp = { light: 0x6db35a, base: 0x3a8a50, shade: 0x246548, deep: 0x17463f };
-export const LEAVES: Ramp = { light: 0xb0dc62, base: 0x6cb84a, shade: 0x40904a, deep: 0x286648 };
+const NEEDLES: Ramp = { light: 0x6db35a, base: 0x3a8a50, shade: 0x246548, deep: 0x17463f };
+const LEAVES: Ramp = { light: 0xb0dc62, base: 0x6cb84a, shade: 0x40904a, deep: 0x286648 };
 export const BARK: Ramp = { light: 0xb9834f, base: 0x8a5a3a, shade: 0x633f32, deep: 0x3f2a2c };
 
 /** A conifer in drooping tiers. `snow` lies on top of each tier, lit and shaded. */

@@ -25,7 +25,7 @@ export interface Block {
   roof?: 'mansard' | 'gable';
 }
 
-export const SHOP_TOP = 73;
+const SHOP_TOP = 73;
 export const STREET_LEVEL = 90;
 
 function shopfront(tile: Pixels, night: boolean, x: number, width: number, cloth: Colour): void {
