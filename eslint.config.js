@@ -25,7 +25,21 @@ module.exports = defineConfig([
     files: ['**/*.{js,mjs}', 'tests/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
+  {
+    files: ['app/src/**/*.tsx', 'app/src/**/use*.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":function :function MemberExpression[computed=false] > TSNonNullExpression.object > :matches(Identifier, MemberExpression[computed=false][property.name!='current'])",
+          message:
+            'The React Compiler reads this while rendering, when it may be missing. Check it instead.',
+        },
+      ],
+    },
+  },
   { files: ['app/public/sw.js'], languageOptions: { globals: globals.serviceworker } },
-  { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   { files: ['tests/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);

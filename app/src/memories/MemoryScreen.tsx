@@ -31,7 +31,8 @@ export function MemoryScreen({ route }: ScreenProps<'Memory'>): ReactElement {
   const navigation = useNavigation<NavigationProp<Routes, 'Memory'>>();
   const pages = useNeighbourhood(route.params.id);
   const [deleted, setDeleted] = useState(false);
-  const turnTo = (id: string): void => navigation.setParams({ id });
+  const show = (id: string): void => navigation.setParams({ id });
+  const turnTo = (page: Memory | undefined): void => page && show(page.id);
   const deletion = useAction(async (memory: Memory) => {
     if (!(await confirmDeletion(memory))) return;
     try {
@@ -76,16 +77,16 @@ export function MemoryScreen({ route }: ScreenProps<'Memory'>): ReactElement {
           />
         </View>
       }>
-      <Pager pages={pages} onTurn={turnTo} />
+      <Pager pages={pages} onTurn={show} />
       <View style={styles.turns}>
-        <Button icon="chevron-left" disabled={!earlier} onPress={() => turnTo(earlier!.id)}>
+        <Button icon="chevron-left" disabled={!earlier} onPress={() => turnTo(earlier)}>
           {t('memories.earlier')}
         </Button>
         <Button
           icon="chevron-right"
           disabled={!later}
           contentStyle={styles.iconLast}
-          onPress={() => turnTo(later!.id)}>
+          onPress={() => turnTo(later)}>
           {t('memories.later')}
         </Button>
       </View>

@@ -50,7 +50,7 @@ function PersonForm({ person }: { person: Person | undefined }): ReactElement {
       );
     } else if (outcome === 'remove') {
       const question = {
-        title: t('people.removeQuestion', { name: person!.name }),
+        title: t('people.removeQuestion', { name: draft.name }),
         message: t('people.removeMessage'),
         action: t('people.removeAction'),
         destructive: true,
