@@ -101,7 +101,6 @@ test('a memory can be typed, opened and deleted by keyboard alone', async ({ pag
   await press(button(page, 'Delete'));
   await press(button(dialog(page), 'Delete'));
   await expect(page).toHaveURL(/life/);
-  await page.keyboard.press('Escape');
   await press(page.getByRole('tab', { name: 'Home' }));
   await expect(text(page, 'Your story starts today')).toBeVisible();
 });

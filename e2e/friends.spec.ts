@@ -78,6 +78,7 @@ test('acceptance 9: a memory with 3 photos and a song is announced, read, and go
     ana,
     ['a.jpg', 'b.jpg', 'c.jpg'].map((name) => photoFile(name)),
   );
+  await expect(byId(ana, 'media-photo')).toHaveCount(3);
   await button(ana, 'Add a song').click();
   await field(ana, 'Search songs').fill('sunny');
   await expect(button(ana, 'Attach Low Tide')).toBeHidden();

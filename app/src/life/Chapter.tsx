@@ -92,6 +92,8 @@ export const Chapter = memo(function Chapter({
     else setOpened(new Set(behind.map(({ id }) => id)));
   }, []);
   const listed = opened instanceof Set ? readable.filter(({ id }) => opened.has(id)) : readable;
+  // The list that one comes back to may have lost its last memory.
+  if (opened && opened !== 'activities' && listed.length === 0) setOpened(undefined);
 
   // Keeps a browser's Tab key off a neighbouring page, without restyling its whole stage.
   const reach = { inert: !viewed } as ViewProps;
@@ -140,10 +142,10 @@ export const Chapter = memo(function Chapter({
           }}
         />
       )}
-      {focused && opened && opened !== 'activities' && (
+      {focused && opened && opened !== 'activities' && listed.length > 0 && (
         <MemoryListSheet
           title={
-            opened === 'year' || listed.length === 0
+            opened === 'year'
               ? t('life.memoriesOf', { year })
               : signpostHeading({ kind: 'group', memories: listed })
           }

@@ -77,10 +77,14 @@ export function PlacesScreen({ onboarding = false }: { onboarding?: boolean }): 
     }
   });
 
+  const title = t(onboarding ? 'places.onboardingTitle' : 'places.title');
+  const leave = onboarding ? 'none' : 'back';
+  // An edit made before the draft is back would replace it.
+  if (draft.value === undefined) return <Screen title={title} leave={leave} />;
   return (
     <Screen
-      title={t(onboarding ? 'places.onboardingTitle' : 'places.title')}
-      leave={onboarding ? 'none' : 'back'}
+      title={title}
+      leave={leave}
       actions={
         <Button mode="contained" onPress={save.run}>
           {t('common.save')}
