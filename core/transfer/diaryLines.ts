@@ -1,4 +1,5 @@
 // Turns the lines of another journal's export, `{ date, body, title? }`, into memories.
+import { DateTime } from 'luxon';
 import { checksumOf } from '../checksum';
 import { localDay, readTypedDay, type Day } from '../days';
 import { LIMITS } from '../limits';
@@ -8,9 +9,20 @@ import type { Memory } from '../records';
 export type DiaryFault =
   'notObject' | 'noDate' | 'badDate' | 'futureDate' | 'noBody' | 'badTitle' | 'textTooLong';
 
+/** With the month spelled out, either order is plain. With numbers alone, only year first is. */
+const SPELLED_DATES = ['d MMMM yyyy', 'd MMM yyyy', 'MMMM d yyyy', 'MMM d yyyy'];
+
 /** The day as it is written: a time or an offset after it moves nothing. */
-const readDate = (date: string): Day | null =>
-  readTypedDay(date.trim().replace(/[T ]\d\d?:\d\d.*$/, ''));
+function readDate(date: string): Day | null {
+  const written = date.trim().replace(/[T ]\d\d?:\d\d.*$/, '');
+  const day = readTypedDay(written);
+  if (day) return day;
+  const words = written.replace(/[\s,.-]+/g, ' ');
+  const spelled = SPELLED_DATES.map((format) =>
+    DateTime.fromFormat(words, format, { zone: 'utc', locale: 'en-US' }),
+  );
+  return readTypedDay(spelled.find(({ isValid }) => isValid)?.toISODate() ?? '');
+}
 
 function fieldsOf(line: object): Record<string, unknown> {
   return Object.fromEntries(
@@ -29,7 +41,8 @@ export function diaryReader(now: Date): (line: unknown) => Memory | DiaryFault {
     const { body } = fields;
     const title = fields.title ?? '';
     if (fields.date === undefined || fields.date === null) return 'noDate';
-    const date = typeof fields.date === 'string' ? readDate(fields.date) : null;
+    const date =
+      typeof fields.date === 'string' && fields.date.length < 100 ? readDate(fields.date) : null;
     if (!date) return 'badDate';
     if (date > today) return 'futureDate';
     if (typeof title !== 'string') return 'badTitle';

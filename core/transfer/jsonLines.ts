@@ -46,7 +46,8 @@ export class JsonLinesReader {
     let text: string | undefined;
     try {
       text = this.decoder.decode(join(parts, length)).trim();
-      return text ? [{ line, value: JSON.parse(text) }] : [];
+      // Lines that were cut from a JSON array keep their commas.
+      return text ? [{ line, value: JSON.parse(text.replace(/,$/, '')) }] : [];
     } catch {
       return [{ line, fault: text === undefined ? 'notUtf8' : 'notJson' }];
     }

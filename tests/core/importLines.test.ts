@@ -26,6 +26,11 @@ test.each([
   ['Windows line ends', `${LINES.join('\r\n')}\r\n`],
   ['blank lines', `\n${LINES.join('\n \n\n')}\n\n`],
   ['a time and offset after the date', LINES.join('\n').replace('03-09', '03-09T23:30:00-08:00')],
+  ['commas after its lines', LINES.join(',\n')],
+  [
+    'months spelled out',
+    LINES.join('\n').replace('2024-03-09', 'March 9, 2024').replace('2024-03-10', '10-Mar-2024'),
+  ],
   ['capitalised names', LINES.join('\n').replaceAll('"date"', '"Date"')],
 ])('a file with %s reads like a clean one', (_, content) => {
   expect(results(content)).toEqual(results(LINES.join('\n')));

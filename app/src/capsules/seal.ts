@@ -31,12 +31,12 @@ export async function sealCapsule(
     sealedAt: now.toISOString(),
     wrappedKey: null,
   };
+  // A capsule that is stored counts as sealed even after a kill, so it is checked first.
+  if ((await decrypt(capsule, key)) !== text)
+    throw new Error('The sealed letter did not read back');
   const today = localDay(now);
   await journal.put(
     'memory',
     buildMemory({ id, kind: 'capsule', date: today, createdOn: today, capsule }, now),
   );
-  const stored = (await journal.memory(id))?.capsule;
-  if (!stored || (await decrypt(stored, key)) !== text)
-    throw new Error('The sealed letter did not read back');
 }

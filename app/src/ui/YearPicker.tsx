@@ -34,7 +34,7 @@ export function YearPicker({ years, selected, onSelect }: Props): ReactElement {
       initialNumToRender={YEARS_DRAWN_AT_FIRST}
       windowSize={5}
       showsHorizontalScrollIndicator={false}
-      style={styles.row}
+      style={[styles.row, { backgroundColor: colors.elevation.level2 }]}
       contentContainerStyle={styles.years}
       getItemLayout={(_, at) => ({ index: at, length: YEAR_WIDTH, offset: at * YEAR_WIDTH })}
       keyExtractor={String}

@@ -46,7 +46,7 @@ export function Caption({ walk, onOpen }: Props): ReactElement | null {
         testID="signpost-caption"
         style={({ pressed }) => [styles.bubble, paper, pressed && styles.pressed]}
         onPress={() => onOpen(signpost)}>
-        <PixelText size={20} numberOfLines={1} style={{ color: colors.sceneInk }}>
+        <PixelText size={24} numberOfLines={1} style={{ color: colors.sceneInk }}>
           {signpostHeading(signpost)}
         </PixelText>
         <Text
