@@ -40,6 +40,9 @@ module.exports = defineConfig([
     },
   },
   { files: ['app/public/sw.js'], languageOptions: { globals: globals.serviceworker } },
-  { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
+  {
+    files: ['e2e/**', 'bench/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+  },
   { files: ['tests/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);
