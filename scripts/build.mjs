@@ -61,6 +61,7 @@ await buildIfStale(
     'app/public',
     'app/index.ts',
     'app/app.config.ts',
+    'app/babel.config.js',
     'app/metro.config.js',
     'scripts/finishWeb.mjs',
   ],
