@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   caption: { position: 'absolute', width: WIDTH, alignItems: 'center', pointerEvents: 'box-none' },
   bubble: {
     minWidth: 110,
+    maxWidth: WIDTH,
     minHeight: 44,
     paddingHorizontal: 9,
     paddingVertical: 4,
