@@ -10,7 +10,7 @@ import { formatDay } from '@/ui/dates';
 import { Hint } from '@/ui/Hint';
 import { PixelText } from '@/ui/PixelText';
 import { Screen } from '@/ui/Screen';
-import { SectionHeading, SettingRow } from '@/ui/SettingRow';
+import { SectionHeading, OptionRow } from '@/ui/OptionRow';
 import { StreakCalendar } from './StreakCalendar';
 
 const earned = (day: Day): string => t('achievements.earned', { date: formatDay(day) });
@@ -35,7 +35,7 @@ export function AchievementsScreen(): ReactElement {
         <StreakCalendar overview={overview} today={today} />
         <SectionHeading>{t('achievements.ranks')}</SectionHeading>
         {ranks.map(({ id, days, earnedOn }) => (
-          <SettingRow
+          <OptionRow
             key={id}
             title={t(`common.ranks.${id}`)}
             description={
@@ -48,7 +48,7 @@ export function AchievementsScreen(): ReactElement {
         ))}
         <SectionHeading>{t('achievements.badges')}</SectionHeading>
         {badges.map(({ id, earnedOn }) => (
-          <SettingRow
+          <OptionRow
             key={id}
             title={t(`achievements.badge.${id}.name`)}
             description={`${t(`achievements.badge.${id}.how`)} · ${earnedOn ? earned(earnedOn) : t('achievements.notYet')}`}

@@ -7,7 +7,7 @@ import { daysIn, hasDay, writtenDays, type Overview } from '@core/overview';
 import { t } from '@/strings';
 import { Hint } from '@/ui/Hint';
 import { IconAction } from '@/ui/IconAction';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 
 export function StreakCalendar({
   overview,
@@ -16,7 +16,7 @@ export function StreakCalendar({
   overview: Overview;
   today: Day;
 }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const [monthsBack, setMonthsBack] = useState(0);
   const first = DateTime.fromISO(monthOf(today), { zone: 'utc', locale: 'en-US' }).minus({
     months: monthsBack,

@@ -2,7 +2,7 @@ import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } fro
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { t } from '@/strings';
-import { COLUMN_WIDTH, useAppTheme } from '@/ui/theme';
+import { COLUMN_WIDTH, useJournalTheme } from '@/ui/theme';
 import type { Pixels } from '@/world/pixels/Pixels';
 import { scaleToFit } from '@/world/render/scale';
 import { ChoiceTile, TILE_BORDER } from './ChoiceTile';
@@ -38,7 +38,7 @@ export function ChoiceGrid<Id extends string>({
   largestScale = 3,
   captioned = false,
 }: Props<Id>): ReactElement {
-  const { textScale } = useAppTheme();
+  const { textScale } = useJournalTheme();
   const screen = useWindowDimensions();
   const [measured, setMeasured] = useState<number>();
   const width = measured ?? Math.min(screen.width, COLUMN_WIDTH) - PAGE_PADDING * 2;

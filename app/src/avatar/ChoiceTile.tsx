@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import type { Pixels } from '@/world/pixels/Pixels';
 import { Picture } from '@/world/render/Picture';
 
@@ -30,7 +30,7 @@ export const ChoiceTile = memo(function ChoiceTile({
   width,
   onChoose,
 }: Props): ReactElement {
-  const { colors, dark } = useAppTheme();
+  const { colors, dark } = useJournalTheme();
   // Dark hair and skin would vanish on a dark tile, so tiles are light in either scheme.
   const [plain, lit, ink] = dark
     ? [colors.outline, colors.primary, colors.background]

@@ -8,7 +8,7 @@ import { useConnection } from '@/platform/server/connection';
 import { t } from '@/strings';
 import { describeError } from '@/ui/describeError';
 import { ask, confirm, notify, notifyError } from '@/ui/messages';
-import { SettingRow } from '@/ui/SettingRow';
+import { OptionRow } from '@/ui/OptionRow';
 import { useAction } from '@/ui/useAction';
 import { describeBackup } from './describeBackup';
 import { useDownloadFirst } from './useDownloadFirst';
@@ -65,7 +65,7 @@ export function BackupRows(): ReactElement | null {
   if (!account) return null;
   return (
     <>
-      <SettingRow
+      <OptionRow
         title={t('backup.title')}
         description={describeBackup({ account, backup, pending, online })}
         testID="backup-status"
@@ -73,7 +73,7 @@ export function BackupRows(): ReactElement | null {
         onPress={() => action.run(toggle)}
       />
       {!account.backupOn && backup.hasCloudCopy && (
-        <SettingRow
+        <OptionRow
           title={t('backup.deleteCopy.action')}
           description={t('backup.deleteCopy.description')}
           icon="cloud-remove-outline"

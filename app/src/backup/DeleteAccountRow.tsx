@@ -6,7 +6,7 @@ import { t } from '@/strings';
 import { exportJournal } from '@/transfer/exportJournal';
 import { describeError } from '@/ui/describeError';
 import { ask, confirm, notify, notifyError } from '@/ui/messages';
-import { SettingRow } from '@/ui/SettingRow';
+import { OptionRow } from '@/ui/OptionRow';
 import { useAction } from '@/ui/useAction';
 import { useDownloadFirst } from './useDownloadFirst';
 
@@ -49,7 +49,7 @@ export function DeleteAccountRow(): ReactElement {
   const { run } = useAction(() => offerDeletion().catch(notifyError));
   return (
     <>
-      <SettingRow
+      <OptionRow
         title={t('backup.deleteAccount.action')}
         description={t('backup.deleteAccount.description')}
         icon="account-remove-outline"

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { t } from '@/strings';
 import { goTo, type CaptureMode } from '@/ui/navigation';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { MODE_ICONS, MODES } from './modes';
 
 /** Paper's segmented buttons are lower than a thumb needs, and slow Type's opening. */
@@ -14,7 +14,7 @@ export const ModeSwitch = memo(function ModeSwitch({
   current: CaptureMode;
   locked: boolean;
 }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   return (
     <View role="tablist" style={[styles.row, { borderColor: colors.outline }]}>
       {MODES.map((mode) => (

@@ -9,14 +9,14 @@ import { ReminderOffer } from '@/reminders/ReminderOffer';
 import { t } from '@/strings';
 import { goTo, type CaptureMode } from '@/ui/navigation';
 import { PixelText } from '@/ui/PixelText';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { useCaptureDrafts, useDraftsLoaded } from './captureDrafts';
 import { MODE_ICONS, MODES } from './modes';
 import { promptFor } from './prompts';
 import { speakAtOnce } from './speakAtOnce';
 
 function ModeButton({ mode }: { mode: CaptureMode }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const label = t(`capture.modes.${mode}`);
   const open = (): void => {
     haptics.tap();
@@ -42,7 +42,7 @@ function ModeButton({ mode }: { mode: CaptureMode }): ReactElement {
 }
 
 function Status({ icon, text }: { icon: string; text: string }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   return (
     <View style={styles.status}>
       <Icon source={icon} size={18} color={colors.onPrimaryContainer} />
@@ -55,7 +55,7 @@ function Status({ icon, text }: { icon: string; text: string }): ReactElement {
 
 /** Today's prompt, and the three ways to answer it. */
 export function PromptCard(): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const today = useToday();
   const captured = useJournal((state) => isCaptured(state.overview, today));
   const loaded = useDraftsLoaded();

@@ -9,7 +9,7 @@ import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { Hint } from '@/ui/Hint';
 import { replaceWith } from '@/ui/navigation';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { useAction } from '@/ui/useAction';
 import { blankDraft, setCaptureDraft, useCaptureDrafts, type CaptureDraft } from './captureDrafts';
 import { DailyFrame } from './DailyFrame';
@@ -27,7 +27,7 @@ function resumeDraft(): CaptureDraft {
 }
 
 export function TypeMode(): ReactElement {
-  const { colors, fonts } = useAppTheme();
+  const { colors, fonts } = useJournalTheme();
   const [draft] = useState(resumeDraft);
   const [{ text, caret }, setEdit] = useState<LimitedEdit>({
     text: draft.words ?? '',

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { changeAccount, useSession } from '@/journal/session';
 import { t } from '@/strings';
 import { notifyError } from '@/ui/messages';
-import { SettingRow } from '@/ui/SettingRow';
+import { OptionRow } from '@/ui/OptionRow';
 
 export function AiSharingRow(): ReactElement {
   const on = useSession((session) => session.account?.aiConsent ?? false);
   return (
-    <SettingRow
+    <OptionRow
       title={t('chat.sharing')}
       description={t('chat.sharingHint')}
       on={on}

@@ -9,13 +9,13 @@ import { useJournal } from '@/journal/store';
 import { useRead } from '@/journal/useRead';
 import { t } from '@/strings';
 import { EmptyState } from '@/ui/EmptyState';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { Picture } from '@/world/render/Picture';
 import { nearestScale } from '@/world/render/scale';
 import { readThread } from './askPast';
 
 function Bubble({ message: { role, text, year } }: { message: ChatMessage }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const avatar = useJournal((state) => state.avatar);
   const mine = role === 'user';
   return (

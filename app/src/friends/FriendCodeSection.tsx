@@ -11,7 +11,7 @@ import { describeError } from '@/ui/describeError';
 import { Field } from '@/ui/Field';
 import { Hint } from '@/ui/Hint';
 import { notify } from '@/ui/messages';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { useAction } from '@/ui/useAction';
 import { requestFriend } from './sync/actions';
 import { useNameFirst } from './useNameFirst';
@@ -24,7 +24,7 @@ function describeRefusal(error: unknown): string {
 }
 
 export function FriendCodeSection(): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const ownCode = useSession((session) => session.account?.friendCode);
   const [typed, setTyped] = useState('');
   const [mistake, setMistake] = useState<string | null>(null);

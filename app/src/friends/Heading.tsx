@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SectionHeading } from '@/ui/SettingRow';
+import { SectionHeading } from '@/ui/OptionRow';
 
 /** A section heading in a list that has its own margins. */
 export function Heading({ children }: { children: string }): ReactElement {

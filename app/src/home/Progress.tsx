@@ -7,7 +7,7 @@ import { useJournal } from '@/journal/store';
 import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { goTo } from '@/ui/navigation';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 
 const TICK_UP = {
   animationName: css.keyframes({
@@ -30,7 +30,7 @@ function Chip({
   label: string;
   testID?: string;
 }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   return (
     <Pressable
       role="button"
@@ -51,7 +51,7 @@ function Chip({
 
 /** The streak and the rank. */
 export function Progress(): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const today = useToday();
   const streak = useJournal(({ overview }) => currentStreak(overview, today));
   const rank = useJournal(({ overview }) => rankFor(countMemoryDays(overview)));

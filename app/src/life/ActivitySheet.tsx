@@ -6,7 +6,7 @@ import { Button } from '@/ui/Button';
 import { Hint } from '@/ui/Hint';
 import { goTo } from '@/ui/navigation';
 import { Sheet } from '@/ui/Sheet';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { ACTIVITIES, canDo } from '@/world/activities/catalogue';
 import { ACTIVITY_NAMES, type ActivityName, type Role } from '@/world/chapter/plan';
 
@@ -30,7 +30,7 @@ interface Props {
 }
 
 export function ActivitySheet({ company, onStart, onDismiss }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const possible = ACTIVITY_NAMES.filter((activity) => canDo(activity, company));
   const others = ACTIVITY_NAMES.filter((activity) => !possible.includes(activity));
   const addSomeone = (): void => {

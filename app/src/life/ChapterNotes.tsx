@@ -10,7 +10,7 @@ import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { Hint } from '@/ui/Hint';
 import { goTo, goToLife } from '@/ui/navigation';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { useChapterSummary } from './summary/useChapterSummary';
 
 function Invitation({ year }: { year: number }): ReactElement {
@@ -46,7 +46,7 @@ interface Props {
 /** What stands under a chapter's stage: its summary, and what to do next. */
 export const ChapterNotes = memo(function ChapterNotes(props: Props): ReactElement | null {
   const { year, memories, readableCount, viewed, onList } = props;
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const summary = useChapterSummary(year, memories, viewed);
   if (!memories) return null;
   return (

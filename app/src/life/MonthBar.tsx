@@ -3,7 +3,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Text } from 'react-native-paper';
 import { t } from '@/strings';
 import { formatMonthName } from '@/ui/dates';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 
 const MONTH_NAMES = Array.from({ length: 12 }, (_, index) => formatMonthName(index + 1));
 const BAR = { least: 3, most: 20 };
@@ -30,7 +30,7 @@ export const MonthBar = memo(function MonthBar({
   onJump,
   onStep,
 }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const [width, setWidth] = useState(1);
   const [touched, setTouched] = useState<number>();
   const most = Math.max(1, ...counts);

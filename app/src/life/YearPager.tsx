@@ -2,7 +2,7 @@ import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { PixelText } from '@/ui/PixelText';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 
 const SETTLE_MS = 120;
 /** Neighbours are made ready one at a time, once the shown year is under way. */
@@ -20,7 +20,7 @@ interface Props {
 
 /** Snaps from year to year. Only the selected one and its neighbours are drawn. */
 export function YearPager({ years, selected, width, onSelect, renderYear }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const focused = useIsFocused();
   const pager = useRef<ScrollView>(null);
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);

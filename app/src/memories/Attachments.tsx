@@ -4,7 +4,7 @@ import type { MediaRef } from '@core/records';
 import { t } from '@/strings';
 import { IconAction } from '@/ui/IconAction';
 import { MediaTile } from '@/ui/media/MediaTile';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { locateOwnMedia } from './locateOwnMedia';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export const Attachments = memo(function Attachments({ refs, onChange }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const firstVideo = refs.find(({ type }) => type === 'video');
   return (
     <View style={styles.grid}>

@@ -9,14 +9,14 @@ import { t } from '@/strings';
 import { formatDay } from '@/ui/dates';
 import { Hint } from '@/ui/Hint';
 import { MemoryContent } from '@/ui/media/MemoryContent';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { locateOwnMedia } from './locateOwnMedia';
 
 /** A browser would otherwise take a sideways drag on scrolling content for itself. */
 const SCROLLS_UP_AND_DOWN = { touchAction: 'pan-y' } as ViewStyle;
 
 function Sealed({ until }: { until: string }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   return (
     <View style={[styles.sealed, { backgroundColor: colors.amberTint }]}>
       <Icon source="lock" size={40} color={colors.secondary} />

@@ -10,8 +10,8 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Hint } from '@/ui/Hint';
 import { goTo } from '@/ui/navigation';
-import { SectionHeading } from '@/ui/SettingRow';
-import { useAppTheme } from '@/ui/theme';
+import { SectionHeading } from '@/ui/OptionRow';
+import { useJournalTheme } from '@/ui/theme';
 import { Portrait } from './Portrait';
 
 function PersonRow({
@@ -19,7 +19,7 @@ function PersonRow({
 }: {
   person: Person;
 }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const facts = { kind: t(`people.kinds.${kind}`), start: yearOf(startDate) };
   return (
     <Pressable

@@ -7,8 +7,8 @@ import { t } from '@/strings';
 import { DayField } from '@/ui/DayField';
 import { Field } from '@/ui/Field';
 import { Hint } from '@/ui/Hint';
-import { SettingRow } from '@/ui/SettingRow';
-import { useAppTheme } from '@/ui/theme';
+import { OptionRow } from '@/ui/OptionRow';
+import { useJournalTheme } from '@/ui/theme';
 import { KINDS, type PersonDraft } from './personDraft';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function PersonDetails({ draft, faults, onChange }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const today = useToday();
   const errorAt = (part: keyof PersonFaults): string | undefined =>
     faults[part] && t(`people.fault.${faults[part]}`);
@@ -61,7 +61,7 @@ export function PersonDetails({ draft, faults, onChange }: Props): ReactElement 
         </Hint>
       </View>
       <View style={styles.fullWidth}>
-        <SettingRow
+        <OptionRow
           title={t('people.ended')}
           description={t('people.endedHint')}
           on={draft.ended}

@@ -14,7 +14,7 @@ import { Hint } from '@/ui/Hint';
 import { ask, confirm } from '@/ui/messages';
 import { goBack, type ScreenProps } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { useAction } from '@/ui/useAction';
 import { PersonDetails } from './PersonDetails';
 import {
@@ -27,7 +27,7 @@ import {
 import { Portrait } from './Portrait';
 
 function PersonForm({ person }: { person: Person | undefined }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const today = useToday();
   const kept = useDraft(`person-${person?.id ?? 'new'}`, personDraftSchema);
   const [untouched] = useState(() => draftOf(person, today));

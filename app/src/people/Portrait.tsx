@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Look, PetLook } from '@core/looks';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { drawPerson } from '@/world/figures/drawPerson';
 import { drawPet } from '@/world/figures/drawPet';
 import { Picture } from '@/world/render/Picture';
@@ -11,7 +11,7 @@ import { nearestScale } from '@/world/render/scale';
 const SIDE = 38;
 
 export function Portrait({ look, points }: { look: Look | PetLook; points: number }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const pixels = useMemo(
     () => ('coat' in look ? drawPet(look, 'sit', 0) : drawPerson(look, 'none', 'idle', 0)),
     [look],

@@ -3,7 +3,7 @@ import type { Permission } from '@/platform/permission';
 import { permissions } from '@/platform/permissions';
 import { t } from '@/strings';
 import { notifyError } from '@/ui/messages';
-import { SettingRow } from '@/ui/SettingRow';
+import { OptionRow } from '@/ui/OptionRow';
 import { fixPermission, usePermission } from './usePermission';
 import { canFixSpeech, fixSpeech, useSpeechSupport } from './useSpeechSupport';
 
@@ -22,7 +22,7 @@ const ICONS = {
 function PermissionRow({ permission }: { permission: Permission }): ReactElement {
   const state = usePermission(permission) ?? 'ask';
   return (
-    <SettingRow
+    <OptionRow
       title={t(`permissions.names.${permission}`)}
       description={`${t(`permissions.uses.${permission}`)} ${t(`permissions.states.${state}`)}`}
       icon={ICONS[state]}
@@ -38,7 +38,7 @@ export function PermissionRows(): ReactElement {
       {permissions.used.map((permission) => (
         <PermissionRow key={permission} permission={permission} />
       ))}
-      <SettingRow
+      <OptionRow
         title={t('permissions.names.speech')}
         description={speech && t(`permissions.speech.${speech}`)}
         icon={speech && ICONS[speech]}

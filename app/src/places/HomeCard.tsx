@@ -5,7 +5,7 @@ import { t } from '@/strings';
 import { Field } from '@/ui/Field';
 import { Hint } from '@/ui/Hint';
 import { IconAction } from '@/ui/IconAction';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { readDraft, type HomeDraft, type YearRange } from './homeDrafts';
 import { PlacePreview } from './PlacePreview';
 
@@ -29,7 +29,7 @@ export function HomeCard({
   onChoosePlace,
   onRemove,
 }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const place = t(`places.names.${home.place}`);
   const { problems } = readDraft(home, range);
   return (

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { PLACES, type PlaceId } from '@core/looks';
 import { t } from '@/strings';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { PlacePreview } from './PlacePreview';
 
 const GAP = 6;
@@ -29,7 +29,7 @@ const Tile = memo(function Tile({
   chosen,
   onChoose,
 }: TileProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const name = t(`places.names.${place}`);
   return (
     <Pressable
@@ -63,7 +63,7 @@ interface Props {
 
 /** All the places, with their previews painted one by one so that it opens at once. */
 export function PlaceGrid({ label, chosen, onChoose }: Props): ReactElement {
-  const textScale = useAppTheme().textScale * useWindowDimensions().fontScale;
+  const textScale = useJournalTheme().textScale * useWindowDimensions().fontScale;
   const [width, setWidth] = useState(0);
   const [painted, setPainted] = useState(0);
   useEffect(() => {

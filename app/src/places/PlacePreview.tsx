@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PlaceId } from '@core/looks';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { Picture } from '@/world/render/Picture';
 import { scaleToCover } from '@/world/render/scale';
 import { PREVIEW, previewOf } from './previews';
@@ -15,7 +15,7 @@ interface Props {
 const SHAPE = 0.72;
 
 export const PlacePreview = memo(function PlacePreview({ place, width }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const scale = scaleToCover(width, PREVIEW.width);
   const height = Math.round(width * SHAPE);
   return (

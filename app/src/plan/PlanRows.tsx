@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useSession } from '@/journal/session';
 import { t } from '@/strings';
 import { goTo } from '@/ui/navigation';
-import { SettingRow } from '@/ui/SettingRow';
+import { OptionRow } from '@/ui/OptionRow';
 import { describePlan } from './planWords';
 import { restorePurchase } from './restorePurchase';
 
@@ -11,13 +11,13 @@ export function PlanRows(): ReactElement | null {
   if (!account) return null;
   return (
     <>
-      <SettingRow
+      <OptionRow
         title={t('plan.subscription')}
         description={describePlan(account)}
         icon="chevron-right"
         onPress={() => goTo('Plan')}
       />
-      <SettingRow title={t('plan.restore')} icon="restore" onPress={restorePurchase} />
+      <OptionRow title={t('plan.restore')} icon="restore" onPress={restorePurchase} />
     </>
   );
 }

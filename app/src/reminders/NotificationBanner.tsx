@@ -5,12 +5,12 @@ import { dismissInApp, useInAppNotifications } from '@/platform/notification';
 import { t } from '@/strings';
 import { Hint } from '@/ui/Hint';
 import { IconAction } from '@/ui/IconAction';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { openRoute } from './openRoute';
 
 /** A notification that the system cannot show. It takes room of its own, and covers nothing. */
 export function NotificationBanner(): ReactElement | null {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const shown = useInAppNotifications((all) => all[0]);
   if (!shown) return null;
   const open = (): void => {

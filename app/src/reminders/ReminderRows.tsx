@@ -6,7 +6,7 @@ import { notifications } from '@/platform/notifications';
 import { t } from '@/strings';
 import { notifyError } from '@/ui/messages';
 import { PICKER_LOCALE } from '@/ui/pickerLocale';
-import { SettingRow } from '@/ui/SettingRow';
+import { OptionRow } from '@/ui/OptionRow';
 import { formatTime, uses24Hours } from './formatTime';
 
 const twoDigits = (number: number): string => String(number).padStart(2, '0');
@@ -31,13 +31,13 @@ export function ReminderRows(): ReactElement {
 
   return (
     <>
-      <SettingRow
+      <OptionRow
         title={t('reminders.title')}
         description={description()}
         on={on}
         onPress={() => void toggle().catch(notifyError)}
       />
-      <SettingRow
+      <OptionRow
         title={t('reminders.time')}
         description={formatTime(reminderTime)}
         icon="clock-outline"

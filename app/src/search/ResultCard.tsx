@@ -6,7 +6,7 @@ import { excerptAround, highlight } from '@core/search';
 import { formatDay } from '@/ui/dates';
 import { goTo } from '@/ui/navigation';
 import { PillCard } from '@/ui/PillCard';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 
 interface Props {
   memory: Memory;
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export const ResultCard = memo(function ResultCard({ memory, terms }: Props): ReactElement {
-  const { colors, fonts } = useAppTheme();
+  const { colors, fonts } = useJournalTheme();
   const ink = { color: colors.onSurface };
   const mark = [
     styles.mark,

@@ -4,7 +4,7 @@ import { MAX_QUERY_LENGTH } from '@core/search';
 import { t } from '@/strings';
 import { IconAction } from '@/ui/IconAction';
 import { Screen } from '@/ui/Screen';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { Results } from './Results';
 import { YearFilter } from './YearFilter';
 
@@ -16,7 +16,7 @@ const ClearButton = memo(function ClearButton({ onPress }: { onPress: () => void
 
 /** Holds the query below the app bar, so that a keystroke draws nothing but the field and results. */
 function Search(): ReactElement {
-  const { colors, fonts } = useAppTheme();
+  const { colors, fonts } = useJournalTheme();
   const input = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
   const [year, setYear] = useState<number | null>(null);

@@ -4,7 +4,7 @@ import { changeAccount, useSession } from '@/journal/session';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
-import { SettingRow } from '@/ui/SettingRow';
+import { OptionRow } from '@/ui/OptionRow';
 import { Sheet } from '@/ui/Sheet';
 import { useAction } from '@/ui/useAction';
 
@@ -18,7 +18,7 @@ export function NameRow(): ReactElement {
   });
   return (
     <>
-      <SettingRow
+      <OptionRow
         title={t('settings.name')}
         description={name || t('settings.noName')}
         icon="pencil-outline"

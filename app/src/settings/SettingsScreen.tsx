@@ -12,7 +12,7 @@ import { TransferRows } from '@/transfer/TransferRows';
 import { confirm, notifyError } from '@/ui/messages';
 import { goTo } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
-import { SectionHeading, SettingRow } from '@/ui/SettingRow';
+import { SectionHeading, OptionRow } from '@/ui/OptionRow';
 import { NameRow } from './NameRow';
 
 async function askToSignOut(): Promise<void> {
@@ -31,13 +31,13 @@ export function SettingsScreen(): ReactElement {
       <ScrollView keyboardShouldPersistTaps="handled">
         <SectionHeading>{t('settings.you')}</SectionHeading>
         <NameRow />
-        <SettingRow
+        <OptionRow
           title={t('settings.avatar')}
           description={t('settings.avatarHint')}
           icon="chevron-right"
           onPress={() => goTo('Avatar')}
         />
-        <SettingRow
+        <OptionRow
           title={t('settings.places')}
           description={t('settings.placesHint')}
           icon="chevron-right"
@@ -52,7 +52,7 @@ export function SettingsScreen(): ReactElement {
         <PermissionRows />
         <SectionHeading>{t('settings.account')}</SectionHeading>
         <PlanRows />
-        <SettingRow
+        <OptionRow
           title={t('settings.signOut')}
           description={contact}
           icon="logout"

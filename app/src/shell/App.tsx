@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { runClock } from '@/platform/clock';
 import { watchNetwork } from '@/platform/server/connection';
 import { textScale } from '@/platform/textScale';
-import { ErrorBoundary } from '@/ui/ErrorBoundary';
+import { FailureGuard } from '@/ui/FailureGuard';
 import { buildTheme, COLUMN_WIDTH } from '@/ui/theme';
 import { DecorativeIcon } from './DecorativeIcon';
 import { Frame } from './Frame';
@@ -40,9 +40,9 @@ export function App(): ReactElement {
         <View style={[styles.column, { backgroundColor: theme.colors.background }]}>
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <StatusBar style="auto" />
-            <ErrorBoundary>
+            <FailureGuard>
               <Launch />
-            </ErrorBoundary>
+            </FailureGuard>
           </PaperProvider>
         </View>
       </SafeAreaProvider>

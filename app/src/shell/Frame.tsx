@@ -8,7 +8,7 @@ import { NotificationBanner } from '@/reminders/NotificationBanner';
 import { t } from '@/strings';
 import { MessageHost } from '@/ui/MessageHost';
 import { navigator } from '@/ui/navigation';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { useIsOnboarded } from '@/welcome/step';
 import { WalkStrip } from '@/world/strip/WalkStrip';
 import { links } from './links';
@@ -19,7 +19,7 @@ import { isTab, TabBar } from './TabBar';
 const DOCUMENT_TITLE = { formatter: (): string => t('common.appName') };
 
 export function Frame(): ReactElement {
-  const { colors, dark } = useAppTheme();
+  const { colors, dark } = useJournalTheme();
   const { bottom } = useSafeAreaInsets();
   const onboarded = useIsOnboarded();
   const journalId = useJournal((state) => state.journal?.id);

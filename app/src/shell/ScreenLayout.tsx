@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { unseen } from '@/platform/unseen';
-import { ErrorBoundary } from '@/ui/ErrorBoundary';
+import { FailureGuard } from '@/ui/FailureGuard';
 
 /** Wraps every screen and tab. */
 export function ScreenLayout({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
   return (
     <View style={[styles.fill, !focused && unseen]}>
-      <ErrorBoundary>{children}</ErrorBoundary>
+      <FailureGuard>{children}</FailureGuard>
     </View>
   );
 }

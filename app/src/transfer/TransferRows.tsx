@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { t } from '@/strings';
-import { SettingRow } from '@/ui/SettingRow';
+import { OptionRow } from '@/ui/OptionRow';
 import { exportJournal } from './exportJournal';
 import { importJournal } from './importJournal';
 import { useTransfers } from './progress';
@@ -16,13 +16,13 @@ export function TransferRows(): ReactElement {
   };
   return (
     <View aria-live="polite">
-      <SettingRow
+      <OptionRow
         title={t('transfer.export')}
         description={describe('export')}
         icon="export-variant"
         onPress={exportJournal}
       />
-      <SettingRow
+      <OptionRow
         title={t('transfer.import')}
         description={describe('import')}
         icon="import"

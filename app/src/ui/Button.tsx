@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { haptics } from '@/platform/haptics';
-import { useAppTheme } from './theme';
+import { useJournalTheme } from './theme';
 
 interface Props {
   /** `contained` is a screen's main action, and also gives a haptic. */
@@ -31,7 +31,7 @@ export function Button({
   onPress,
   children,
 }: Props): ReactElement {
-  const { colors, mostTextGrowth } = useAppTheme();
+  const { colors, mostTextGrowth } = useJournalTheme();
   const [fill, ink] = {
     text: [undefined, colors.primary],
     outlined: [undefined, colors.primary],

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
-import { useAppTheme } from './theme';
+import { useJournalTheme } from './theme';
 
 export function ErrorText({ children }: { children?: string | null }): ReactElement | null {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   if (!children) return null;
   return (
     <Text role="alert" variant="bodyMedium" style={{ color: colors.error }}>

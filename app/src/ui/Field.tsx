@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { ErrorText } from './ErrorText';
 import { Hint } from './Hint';
-import { useAppTheme } from './theme';
+import { useJournalTheme } from './theme';
 
 type Props = Omit<TextInputProps, 'label' | 'error'> & {
   label: string;
@@ -22,7 +22,7 @@ export function Field({
   style,
   ...rest
 }: Props): ReactElement {
-  const { fonts } = useAppTheme();
+  const { fonts } = useJournalTheme();
   return (
     <View style={[styles.field, containerStyle]}>
       <Hint aria-hidden variant="labelLarge">

@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Text } from 'react-native-paper';
-import { useAppTheme } from './theme';
+import { useJournalTheme } from './theme';
 
 /** Secondary text. */
 export function Hint({ style, ...rest }: ComponentProps<typeof Text>): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   return (
     <Text variant="bodyMedium" style={[{ color: colors.onSurfaceVariant }, style]} {...rest} />
   );

@@ -4,7 +4,7 @@ import { Snackbar, Text } from 'react-native-paper';
 import { Button } from './Button';
 import { useMessages } from './messages';
 import { Sheet } from './Sheet';
-import { useAppTheme } from './theme';
+import { useJournalTheme } from './theme';
 
 const NOTICE_MS = 5000;
 const NOTICE_WITH_ACTION_MS = 12_000;
@@ -12,7 +12,7 @@ const clearNotice = (): void => useMessages.setState({ notice: null });
 
 /** The one host for every confirmation, error and snackbar. */
 export function MessageHost(): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const {
     questions: [question],
     notice,

@@ -4,7 +4,7 @@ import { Icon, Text } from 'react-native-paper';
 import { useConnection } from '@/platform/server/connection';
 import { t } from '@/strings';
 import { Button } from './Button';
-import { useAppTheme } from './theme';
+import { useJournalTheme } from './theme';
 
 interface Props {
   icon: string;
@@ -14,7 +14,7 @@ interface Props {
 
 /** An inline banner that says what is the matter and offers a way on. */
 export function Notice({ icon, text, actions = [] }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   return (
     <View role="status" style={[styles.notice, { backgroundColor: colors.amberTint }]}>
       <View style={styles.message}>

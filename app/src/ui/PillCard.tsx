@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useAppTheme } from './theme';
+import { useJournalTheme } from './theme';
 
 interface Props {
   pill: string;
@@ -13,7 +13,7 @@ interface Props {
 
 /** A card with a pill across its top edge. */
 export function PillCard({ pill, tint, onPress, testID, children }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const content = (
     <>
       <Text

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { PIXEL_FONT, useAppTheme } from './theme';
+import { PIXEL_FONT, useJournalTheme } from './theme';
 
 /** Headings are large already, so large text grows them by less. */
 const MOST_GROWTH = 1.4;
@@ -12,7 +12,7 @@ export function PixelText({
   style,
   ...rest
 }: TextProps & { size?: number }): ReactElement {
-  const { colors, textScale } = useAppTheme();
+  const { colors, textScale } = useJournalTheme();
   const growth = maxFontSizeMultiplier ?? MOST_GROWTH;
   const fontSize = size * Math.min(textScale, growth);
   return (

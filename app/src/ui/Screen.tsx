@@ -7,7 +7,7 @@ import { IconAction } from './IconAction';
 import { InBar } from './InBar';
 import { goBack } from './navigation';
 import { PixelText } from './PixelText';
-import { useAppTheme } from './theme';
+import { useJournalTheme } from './theme';
 
 interface Props {
   title: string;
@@ -22,7 +22,7 @@ interface Props {
 
 /** A still line: Paper's moving one loops for ever if it is removed before it has been measured. */
 function ActivityLine(): ReactElement | null {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const busy = useActivity((count) => count > 0);
   return busy ? <View style={[styles.line, { backgroundColor: colors.primary }]} /> : null;
 }
@@ -35,7 +35,7 @@ export function Screen({
   scroll = false,
   children,
 }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const { top } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, useAppTheme } from './theme';
+import { COLUMN_WIDTH, useJournalTheme } from './theme';
 
 interface Props {
   title: string;
@@ -15,7 +15,7 @@ interface Props {
 
 /** A Material dialog in the platform's modal, which holds the keyboard's focus as Paper's does not. */
 export function Sheet({ title, onDismiss, actions, scroll = true, children }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal

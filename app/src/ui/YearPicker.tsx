@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, Pressable, StyleSheet } from 'react-native';
 import { t } from '@/strings';
 import { PixelText } from './PixelText';
-import { useAppTheme } from './theme';
+import { useJournalTheme } from './theme';
 
 const YEAR_WIDTH = 76;
 const YEARS_DRAWN_AT_FIRST = 8;
@@ -15,7 +15,7 @@ interface Props {
 
 /** A row of years that keeps the selected one in view. */
 export function YearPicker({ years, selected, onSelect }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const list = useRef<FlatList<number>>(null);
   const [width, setWidth] = useState(0);
   const index = Math.max(0, years.indexOf(selected));

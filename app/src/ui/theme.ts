@@ -89,7 +89,7 @@ const DARK: typeof LIGHT = {
   surround: '#070a10',
 };
 
-export type AppTheme = MD3Theme & {
+export type JournalTheme = MD3Theme & {
   colors: typeof LIGHT;
   /** What a browser's font size setting multiplies text by. A phone does that itself. */
   textScale: number;
@@ -97,7 +97,11 @@ export type AppTheme = MD3Theme & {
   mostTextGrowth?: number;
 };
 
-export function buildTheme(dark: boolean, wantedScale: number, mostTextGrowth?: number): AppTheme {
+export function buildTheme(
+  dark: boolean,
+  wantedScale: number,
+  mostTextGrowth?: number,
+): JournalTheme {
   const textScale = Math.min(wantedScale, mostTextGrowth ?? Infinity);
   const base = dark ? MD3DarkTheme : MD3LightTheme;
   const fonts = Object.entries(base.fonts).map(([variant, font]) => [
@@ -115,4 +119,4 @@ export function buildTheme(dark: boolean, wantedScale: number, mostTextGrowth?: 
   };
 }
 
-export const useAppTheme = (): AppTheme => useTheme<AppTheme>();
+export const useJournalTheme = (): JournalTheme => useTheme<JournalTheme>();

@@ -9,7 +9,7 @@ import { Hint } from '@/ui/Hint';
 import { notifyError } from '@/ui/messages';
 import { PixelText } from '@/ui/PixelText';
 import { Screen } from '@/ui/Screen';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 
 const CARDS = [
   { id: 'daily', icon: 'timer-outline' },
@@ -22,7 +22,7 @@ const CARDS = [
 const finish = (): void => void setPreferences({ tourSeen: true }).catch(notifyError);
 
 export function Tour(): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const reducedMotion = useReducedMotion();
   const pager = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { LIMITS } from '@core/limits';
 import { t } from '@/strings';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import type { Progress } from './runRecording';
 
 const STEPS = LIMITS.dailySeconds;
@@ -35,7 +35,7 @@ export function Countdown({
   onStart,
   onStop,
 }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const block = Math.round(size / 13.5);
   const radius = (size - block) / 2;
   const button = Math.round(size * 0.63);

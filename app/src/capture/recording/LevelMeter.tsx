@@ -1,6 +1,6 @@
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 
 const BARS = 21;
 const PIXEL = 4;
@@ -12,7 +12,7 @@ export interface LevelMeterHandle {
 
 /** The last two seconds of loudness. Levels come through `ref`, so that only this redraws. */
 export function LevelMeter({ ref }: { ref: Ref<LevelMeterHandle> }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const [levels, setLevels] = useState<number[]>(() => Array(BARS).fill(0));
   useImperativeHandle(ref, () => ({
     add: (level) => setLevels((earlier) => [...earlier.slice(1), level]),

@@ -10,7 +10,7 @@ import type { CameraHandle, Facing } from '@/platform/recording/types';
 import { t } from '@/strings';
 import { IconAction } from '@/ui/IconAction';
 import { Notice } from '@/ui/Notice';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { Countdown, describeProgress } from './Countdown';
 import type { KeepTake } from './recordedDraft';
 import { describeRecordingError, type Recorder } from './useRecorder';
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function Viewfinder({ recorder, makeKeeper, otherWays = [] }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const { ask, refused } = useAccess('camera', 'microphone');
   const camera = useRef<CameraHandle>(null);
   const [facing, setFacing] = useState<Facing>('front');

@@ -6,7 +6,7 @@ import type { Avatar } from '@core/records';
 import { KeepAwake } from '@/platform/keepAwake';
 import { t } from '@/strings';
 import { goBack } from '@/ui/navigation';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import type { Episode } from '@/world/chapter/episodes';
 import { stopAt } from '@/world/chapter/readings';
 import { Scene } from '@/world/render/Scene';
@@ -38,7 +38,7 @@ interface Props {
 
 export function EpisodeView(props: Props): ReactElement {
   const { episode, showing, position, avatar, size, paused, onPause, onShow } = props;
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const { top } = useSafeAreaInsets();
   const playing = useIsFocused() && !paused;
   const { memories, slides, walk, clock, closedAt, skip } = useEpisode({

@@ -11,7 +11,7 @@ import { t } from '@/strings';
 import { formatDay } from '@/ui/dates';
 import { useMediaLocation } from '@/ui/media/useMediaLocation';
 import { PixelText } from '@/ui/PixelText';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { CARD_LETTERS } from '@/world/chapter/episodes';
 import { contentsOf } from '../signpostWords';
 
@@ -38,7 +38,7 @@ function Snapshot({ photo }: { photo: MediaRef }): ReactElement | null {
 
 /** A memory in the user's own words, as an instant print. */
 export function MemorySlide({ memory }: { memory: Memory }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const ink = { color: colors.sceneInk };
   const photos = memory.mediaRefs.filter(({ type }) => type === 'photo').slice(0, MOST_PHOTOS);

@@ -4,14 +4,14 @@ import { StatusBar } from 'expo-status-bar';
 import { yearOf } from '@core/days';
 import { useJournal } from '@/journal/store';
 import { useToday } from '@/platform/clock';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { episodesOf } from '@/world/chapter/episodes';
 import { stageFilling } from '../stage/stageSize';
 import { useChapterYears } from '../useChapterYears';
 import { EpisodeView } from './EpisodeView';
 
 export function PlayScreen(): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const avatar = useJournal((state) => state.avatar);
   const homes = useJournal((state) => state.homes);
   const { months } = useJournal((state) => state.overview);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/strings';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { useScene } from '@/world/render/Scene';
 import { Track } from '@/world/render/Track';
 
@@ -18,7 +18,7 @@ interface Props {
 
 /** Fills its scene from the left as the life goes by. */
 export function Progress({ index, count, endAt, label }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const { width, height, scale } = useScene();
   const edge = (episode: number): number => Math.round((episode * width) / count);
   const keys = [

@@ -10,7 +10,7 @@ import { formatLongDay } from '@/ui/dates';
 import { InBar } from '@/ui/InBar';
 import { replaceWith } from '@/ui/navigation';
 import { PixelText } from '@/ui/PixelText';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import type { Episode, Slide } from '@/world/chapter/episodes';
 import type { ActivityName } from '@/world/chapter/plan';
 import type { ChapterSummary } from '../summary/useChapterSummary';
@@ -34,7 +34,7 @@ interface PlateProps {
 }
 
 function Plate({ title, size = 36, lines, children }: PlateProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const ink = [styles.centred, { color: colors.onScene }];
   return (
     <View style={[styles.plate, { backgroundColor: colors.sceneInk, borderColor: colors.onScene }]}>
@@ -52,7 +52,7 @@ function Plate({ title, size = 36, lines, children }: PlateProps): ReactElement 
 }
 
 function Today({ onReplay }: Pick<Props, 'onReplay'>): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const today = useToday();
   const count = useJournal(({ overview }) =>
     [...overview.months.values()].reduce((sum, month) => sum + month.count, 0),

@@ -2,7 +2,7 @@ import { memo, useEffect, useMemo, useState, type ReactElement, type ReactNode }
 import { Pressable, StyleSheet, View } from 'react-native';
 import { t } from '@/strings';
 import { PixelText } from '@/ui/PixelText';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { clipsDuring, pathOf, showingsOf, type Showing } from '@/world/chapter/excerpts';
 import type { Actor, Clip, Role, Span } from '@/world/chapter/plan';
 import type { PetPose } from '@/world/figures/petPoses';
@@ -34,7 +34,7 @@ const Pose = memo(function Pose({
 
 /** Covers a figure, and shows its name for a while when tapped. */
 function NameTag({ role }: { role: Role }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const { scale } = useScene();
   const [shown, setShown] = useState(false);
   useEffect(() => {

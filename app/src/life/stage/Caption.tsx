@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { PixelText } from '@/ui/PixelText';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import type { Signpost, Walk } from '@/world/chapter/plan';
 import { readingsOf } from '@/world/chapter/readings';
 import { STAGE } from '@/world/places/place';
@@ -25,7 +25,7 @@ interface Props {
 
 /** The date and first words of the signpost that the avatar is at. */
 export function Caption({ walk, onOpen }: Props): ReactElement | null {
-  const { colors, textScale } = useAppTheme();
+  const { colors, textScale } = useJournalTheme();
   // The sky has little room, and the list gives the same words at any size.
   const growth = Math.min(MOST_GROWTH, textScale * useWindowDimensions().fontScale);
   const { clock, width, scale } = useScene();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import { useScene } from '@/world/render/Scene';
 import { Track } from '@/world/render/Track';
 
@@ -13,7 +13,7 @@ interface Props {
 
 /** Fades a walk in at its start and out at its end. */
 export function Curtain({ opens, closedAt }: Props): ReactElement | null {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const { width, height, scale, clock } = useScene();
   if (!clock.running) return null;
   const keys = [

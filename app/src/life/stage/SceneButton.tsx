@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 
 interface Props {
   icon: string;
@@ -12,7 +12,7 @@ interface Props {
 
 /** An icon button that lies over the scene, and hides less of it than its target covers. */
 export function SceneButton({ icon, label, disabled, onPress }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   return (
     <Pressable
       role="button"

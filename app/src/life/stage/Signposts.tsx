@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { useAppTheme } from '@/ui/theme';
+import { useJournalTheme } from '@/ui/theme';
 import type { Signpost, Walk } from '@/world/chapter/plan';
 import { APPROACH_MS } from '@/world/chapter/readings';
 import { lamplit } from '@/world/pixels/light';
@@ -28,7 +28,7 @@ interface PostProps {
 }
 
 const Post = memo(function Post({ signpost, x, onOpen }: PostProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const { night, scale } = useScene();
   const pixels = drawings(`${signpost.kind} ${night}`, () => {
     const drawing = drawSignpost(signpost.kind);

@@ -9,7 +9,7 @@ import { ErrorText } from '../ErrorText';
 import { Hint } from '../Hint';
 import { IconAction } from '../IconAction';
 import { notifyError } from '../messages';
-import { useAppTheme } from '../theme';
+import { useJournalTheme } from '../theme';
 
 interface Props {
   uri: string;
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function AudioPlayer({ uri, label, durationSec, autoPlay = false }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const { playing, failed, position, duration, play, pause } = useAudioPlayback(
     uri,
     useIsFocused(),

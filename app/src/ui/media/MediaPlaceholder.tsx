@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { Hint } from '../Hint';
-import { useAppTheme } from '../theme';
+import { useJournalTheme } from '../theme';
 
 interface Props {
   icon: string;
@@ -12,7 +12,7 @@ interface Props {
 
 /** Fills the place of media that is not showing. */
 export function MediaPlaceholder({ icon, text, onPress }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const style = [styles.placeholder, { backgroundColor: colors.surfaceVariant }];
   const content = (
     <>

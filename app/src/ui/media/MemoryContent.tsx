@@ -5,7 +5,7 @@ import type { Memory } from '@core/records';
 import type { MediaLocation } from '@/journal/localMedia';
 import { t } from '@/strings';
 import { formatLongDay } from '../dates';
-import { useAppTheme } from '../theme';
+import { useJournalTheme } from '../theme';
 import { MediaTile, type MediaItem } from './MediaTile';
 
 interface Props<Item> {
@@ -26,7 +26,7 @@ export function MemoryContent<Item extends MediaItem>({
   active = true,
   children,
 }: Props<Item>): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const photos = media.filter(({ type }) => type === 'photo');
   const clips = media.filter(({ type }) => type !== 'photo');
   const tile = { locate, load: active ? 'now' : 'never' } as const;

@@ -4,12 +4,12 @@ import { Image } from 'expo-image';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/strings';
 import { IconAction } from '../IconAction';
-import { useAppTheme } from '../theme';
+import { useJournalTheme } from '../theme';
 import { MediaPlaceholder } from './MediaPlaceholder';
 
 /** Fills its parent, and opens whole when tapped. */
 export function Photo({ uri }: { uri: string }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const { top } = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
   const [failed, setFailed] = useState(false);

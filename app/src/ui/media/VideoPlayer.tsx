@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { VideoSurface } from '@/platform/VideoSurface';
 import { t } from '@/strings';
-import { useAppTheme } from '../theme';
+import { useJournalTheme } from '../theme';
 import { MediaPlaceholder } from './MediaPlaceholder';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function VideoPlayer({ uri, autoPlay = false, style }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const focused = useIsFocused();
   const [failedUri, setFailedUri] = useState<string>();
   return (

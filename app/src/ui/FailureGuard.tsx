@@ -10,7 +10,7 @@ interface State {
 }
 
 /** Keeps one screen's failure from taking the rest of the app with it. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
+export class FailureGuard extends Component<{ children: ReactNode }, State> {
   override state: State = { caught: null };
 
   static getDerivedStateFromError(error: unknown): State {

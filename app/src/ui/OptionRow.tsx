@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Switch, Text } from 'react-native-paper';
 import { Hint } from './Hint';
-import { useAppTheme } from './theme';
+import { useJournalTheme } from './theme';
 
 interface Props {
   title: string;
@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** A flat row: title, description, and a switch or an icon. */
-export function SettingRow({
+export function OptionRow({
   title,
   description,
   testID,
@@ -26,7 +26,7 @@ export function SettingRow({
   onPress,
   destructive,
 }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   const words = (
     <View style={styles.words}>
       <Text variant="bodyLarge" style={destructive && { color: colors.error }}>
@@ -65,7 +65,7 @@ export function SettingRow({
 }
 
 export function SectionHeading({ children }: { children: string }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useJournalTheme();
   return (
     <Text
       role="heading"
