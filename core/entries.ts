@@ -47,6 +47,20 @@ export function fileOf(type: RecordType, id: string): string {
   return type === 'summary' ? 'summaries' : 'profile';
 }
 
+export function groupByFile<T>(
+  items: readonly T[],
+  recordOf: (item: T) => Pick<Entry, 'type' | 'id'>,
+): Map<string, T[]> {
+  const byFile = new Map<string, T[]>();
+  for (const item of items) {
+    const { type, id } = recordOf(item);
+    const file = fileOf(type, id);
+    if (!byFile.has(file)) byFile.set(file, []);
+    byFile.get(file)!.push(item);
+  }
+  return byFile;
+}
+
 export function valuesOf<T extends RecordType>(entries: Iterable<Entry>, type: T): RecordOf<T>[] {
   const values: RecordOf<T>[] = [];
   for (const entry of entries) {

@@ -6,6 +6,7 @@ import { excerpt } from '@core/text';
 import { currentJournal } from '@/journal/store';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
+import { CardWords } from '@/ui/CardWords';
 import { formatDay } from '@/ui/dates';
 import { Hint } from '@/ui/Hint';
 import { notifyError } from '@/ui/messages';
@@ -53,16 +54,7 @@ export function ReceivedCard({ share: { id, contents }, name }: Props): ReactEle
       testID="received-share"
       onPress={() => goTo('SharedMemory', { id })}>
       <Hint>{t('friends.from', { name })}</Hint>
-      {copy?.title ? (
-        <Text variant="titleMedium" numberOfLines={2}>
-          {copy.title}
-        </Text>
-      ) : null}
-      {words ? (
-        <Text variant="bodyLarge" numberOfLines={4}>
-          {words}
-        </Text>
-      ) : null}
+      <CardWords title={copy?.title} words={words} />
       <Hint>{describeContents(contents)}</Hint>
     </PillCard>
   );

@@ -1,4 +1,4 @@
-import { fileOf, type Entry } from '@core/entries';
+import { groupByFile, type Entry } from '@core/entries';
 import type { Arrival } from '@core/transfer/archiveLayout';
 import { revised, type Journal } from '@/journal/Journal';
 import type { ImportReport } from './importReport';
@@ -13,12 +13,7 @@ export async function addArrivals(
   place: Placement,
   report: ImportReport,
 ): Promise<void> {
-  const byFile = new Map<string, Arrival[]>();
-  for (const arrival of arrivals) {
-    const file = fileOf(arrival.type, arrival.id);
-    if (!byFile.get(file)?.push(arrival)) byFile.set(file, [arrival]);
-  }
-  for (const [file, inFile] of byFile) {
+  for (const [file, inFile] of groupByFile(arrivals, (arrival) => arrival)) {
     let added: Entry[] = [];
     await journal.files.edit(file, (kept) => {
       added = inFile.flatMap((arrival) => {

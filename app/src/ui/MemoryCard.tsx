@@ -6,6 +6,7 @@ import type { Memory } from '@core/records';
 import { excerpt } from '@core/text';
 import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
+import { CardWords } from './CardWords';
 import { formatDay, formatDuration, formatRecentDay } from './dates';
 import { Hint } from './Hint';
 import { goTo } from './navigation';
@@ -63,16 +64,7 @@ export const MemoryCard = memo(function MemoryCard({ memory, onOpen }: Props): R
       testID="memory-card"
       onPress={open}>
       {contents ? <Hint>{contents}</Hint> : null}
-      {memory.title ? (
-        <Text variant="titleMedium" numberOfLines={2}>
-          {memory.title}
-        </Text>
-      ) : null}
-      {words ? (
-        <Text variant="bodyLarge" numberOfLines={4}>
-          {words}
-        </Text>
-      ) : null}
+      <CardWords title={memory.title} words={words} />
     </PillCard>
   );
 });

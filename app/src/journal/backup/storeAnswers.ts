@@ -1,6 +1,6 @@
 // Writes what the server said into the journal's files.
 import type { BackupRecord } from '@core/api/backup';
-import { fileOf, type Entry } from '@core/entries';
+import { groupByFile, type Entry } from '@core/entries';
 import type { MediaRef, Memory } from '@core/records';
 import { eraseDerivedText, removeOwnMedia } from '../deleteMemory';
 import type { Journal } from '../Journal';
@@ -28,17 +28,10 @@ const droppedMedia = (old: Memory, now: Memory): MediaRef[] =>
   old.mediaRefs.filter((ref) => !now.mediaRefs.some(({ id }) => id === ref.id));
 
 export function storeAnswers(journal: Journal, answers: Answer[]): Promise<void> {
-  const byFile = new Map<string, Answer[]>();
-  for (const answer of answers) {
-    const file = fileOf(answer.record.type, answer.record.id);
-    if (!byFile.has(file)) byFile.set(file, []);
-    byFile.get(file)!.push(answer);
-  }
-
   return journal.batch(async () => {
     const deleted: Memory[] = [];
     const trimmed: Memory[] = [];
-    for (const [file, inFile] of byFile) {
+    for (const [file, inFile] of groupByFile(answers, ({ record }) => record)) {
       await journal.files.edit(file, (entries) =>
         inFile.flatMap(({ record, decide }) => {
           const before = entries.get(record.id);
