@@ -4,7 +4,7 @@ import { STARTING_LOOK } from '@core/looks';
 import { buildMemory, memoryIdFor } from '@core/memories';
 import { Journal } from '@/journal/Journal';
 import { mediaPath } from '@/journal/mediaPaths';
-import { mediaFileUri, writeMediaFile } from '@/platform/mediaFiles';
+import { mediaFileUri, writeMediaFile } from '@/platform/storage/mediaFiles';
 import { importArchive } from '@/transfer/importArchive';
 import { ImportReport } from '@/transfer/importReport';
 import { writeArchive } from '@/transfer/writeArchive';

@@ -7,7 +7,7 @@ import { sealCapsule } from '@/capsules/seal';
 import { closeJournal, currentJournal, openJournal } from '@/journal/store';
 import { useClock } from '@/platform/clock';
 import { newId } from '@/platform/ids';
-import { useInAppNotifications } from '@/platform/notification';
+import { useInAppNotifications } from '@/platform/notifications/notification';
 import { disk } from '../fakes/fileSystem';
 import { centre } from '../fakes/notifications';
 

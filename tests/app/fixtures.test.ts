@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Journal } from '@/journal/Journal';
 import { mediaPath } from '@/journal/mediaPaths';
-import { mediaFileUri } from '@/platform/mediaFiles';
+import { mediaFileUri } from '@/platform/storage/mediaFiles';
 import { importArchive } from '@/transfer/importArchive';
 import { ImportReport } from '@/transfer/importReport';
 

@@ -24,7 +24,7 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async () => {},
   deactivateKeepAwake: async () => {},
 }));
-jest.mock('@/platform/mediaLibrary', () => ({}));
+jest.mock('@/platform/library/mediaLibrary', () => ({}));
 jest.mock('expo-audio', () => ({
   RecordingPresets: { HIGH_QUALITY: { extension: '.m4a' } },
   setAudioModeAsync: async () => {},

@@ -6,7 +6,7 @@ import { usePreferences } from '@/journal/preferences';
 import { closeJournal, currentJournal, openJournal } from '@/journal/store';
 import { useClock } from '@/platform/clock';
 import { newId } from '@/platform/ids';
-import { notifications } from '@/platform/notifications';
+import { notifications } from '@/platform/notifications/notifications';
 import { ReminderOffer } from '@/reminders/ReminderOffer';
 import { ReminderRows } from '@/reminders/ReminderRows';
 import { ReminderRunner } from '@/reminders/ReminderRunner';

@@ -7,7 +7,7 @@ import { sendMedia } from '@/journal/backup/syncMedia';
 import { syncRecords } from '@/journal/backup/syncRecords';
 import { Journal } from '@/journal/Journal';
 import { mediaPath } from '@/journal/mediaPaths';
-import { mediaFileUri, writeMediaFile } from '@/platform/mediaFiles';
+import { mediaFileUri, writeMediaFile } from '@/platform/storage/mediaFiles';
 import { ServerFailure } from '@/platform/server/failure';
 import { File } from '../fakes/fileSystem';
 

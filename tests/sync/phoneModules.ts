@@ -1,13 +1,13 @@
 // Import this first: on plain Node, mocks are not hoisted above imports.
 jest.mock('expo-file-system', () => require('../fakes/fileSystem'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('@/platform/smallValues', () => ({
-  smallValues: { get: async () => null, set: async () => {} },
+jest.mock('@/platform/storage/keyValues', () => ({
+  keyValues: { get: async () => null, set: async () => {} },
 }));
 
 /** The phone's photo library: the file behind each asset id. */
 export const library = new Map();
-jest.mock('@/platform/mediaLibrary', () => ({
+jest.mock('@/platform/library/mediaLibrary', () => ({
   assetState: async (id) => (library.has(id) ? 'present' : 'missing'),
   assetFileUri: async (id) => library.get(id),
 }));

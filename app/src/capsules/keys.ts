@@ -4,7 +4,7 @@ import { capsuleKeySchema, wrappedKeySchema } from '@core/api/capsules';
 import type { Capsule } from '@core/records';
 import type { Journal } from '@/journal/Journal';
 import { generateKey } from '@/platform/cipher';
-import { secrets } from '@/platform/secrets';
+import { secrets } from '@/platform/storage/secrets';
 import { callServer } from '@/platform/server/client';
 
 const nameOf = (memoryId: string): string => `capsule-${memoryId}`;

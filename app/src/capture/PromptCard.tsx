@@ -4,7 +4,7 @@ import { Icon, Text } from 'react-native-paper';
 import { isCaptured } from '@core/streaks';
 import { useJournal } from '@/journal/store';
 import { useToday } from '@/platform/clock';
-import { haptics } from '@/platform/haptics';
+import { haptics } from '@/platform/display/haptics';
 import { ReminderOffer } from '@/reminders/ReminderOffer';
 import { t } from '@/strings';
 import { goTo, type CaptureMode } from '@/ui/navigation';

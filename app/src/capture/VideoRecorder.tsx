@@ -3,7 +3,7 @@ import type { MediaRef } from '@core/records';
 import { mediaPath } from '@/journal/mediaPaths';
 import { currentJournal } from '@/journal/store';
 import { newId } from '@/platform/ids';
-import { keepMediaFile } from '@/platform/mediaFiles';
+import { keepMediaFile } from '@/platform/storage/mediaFiles';
 import { releaseTake } from '@/platform/recording/takes';
 import { t } from '@/strings';
 import { Notice } from '@/ui/Notice';

@@ -10,7 +10,7 @@ import type { Journal } from '@/journal/Journal';
 import { mediaPath } from '@/journal/mediaPaths';
 import { useJournal } from '@/journal/store';
 import { newId } from '@/platform/ids';
-import { keepMediaFile, mediaFileUri } from '@/platform/mediaFiles';
+import { keepMediaFile, mediaFileUri } from '@/platform/storage/mediaFiles';
 import type { CaptureMode } from '@/ui/navigation';
 import { MODES } from './modes';
 import { queueTranscription } from './transcription/queue';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { currentJournal } from '@/journal/store';
-import { haptics } from '@/platform/haptics';
-import { ignoreSecondTap } from '@/platform/secondTap';
+import { haptics } from '@/platform/display/haptics';
+import { ignoreSecondTap } from '@/platform/display/secondTap';
 import { describeError } from '@/ui/describeError';
 import { goTo, type CaptureMode } from '@/ui/navigation';
 import { plantSignpost } from '@/world/strip/planting';

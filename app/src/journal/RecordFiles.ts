@@ -2,7 +2,7 @@
 import { isEntry, type Entry } from '@core/entries';
 import { digestFile, type FileDigest, type JournalIndex } from '@core/journalIndex';
 import { decodeLines, encodeLines } from '@core/lineFile';
-import type { Folder } from '@/platform/folder';
+import type { Folder } from '@/platform/storage/folder';
 
 /** Enough for a chapter and its two neighbours, so that memory stays flat in any journal. */
 const CACHED_FILES = 48;

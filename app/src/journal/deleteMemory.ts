@@ -1,6 +1,6 @@
 import { valuesOf } from '@core/entries';
 import type { Memory } from '@core/records';
-import { removeMediaFile } from '@/platform/mediaFiles';
+import { removeMediaFile } from '@/platform/storage/mediaFiles';
 import { revised, type Journal } from './Journal';
 import { mediaPath } from './mediaPaths';
 

@@ -1,7 +1,7 @@
 // Whatever is being typed is kept on the device, and never backed up, searched or sent.
 import { useCallback, useEffect, useState } from 'react';
 import type { ZodType } from 'zod';
-import type { Folder } from '@/platform/folder';
+import type { Folder } from '@/platform/storage/folder';
 import { readValue, writeValue } from './sideFiles';
 import { currentJournal } from './store';
 

@@ -1,7 +1,7 @@
 // Media that is on this device: the app's own file, or an asset in the phone's library.
 import type { MediaRef } from '@core/records';
-import { mediaFileUri } from '@/platform/mediaFiles';
-import { assetFileUri, assetState } from '@/platform/mediaLibrary';
+import { mediaFileUri } from '@/platform/storage/mediaFiles';
+import { assetFileUri, assetState } from '@/platform/library/mediaLibrary';
 import type { Journal } from './Journal';
 import { mediaPath } from './mediaPaths';
 import { usePreferences } from './preferences';

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 import { newId } from '@/platform/ids';
-import { smallValues } from '@/platform/smallValues';
+import { keyValues } from '@/platform/storage/keyValues';
 
 const KEY = 'preferences';
 
@@ -24,11 +24,11 @@ export const usePreferences = create<Preferences>(() => preferencesSchema.parse(
 
 export function setPreferences(change: Partial<Preferences>): Promise<void> {
   usePreferences.setState(change);
-  return smallValues.set(KEY, JSON.stringify(usePreferences.getState()));
+  return keyValues.set(KEY, JSON.stringify(usePreferences.getState()));
 }
 
 export async function loadPreferences(): Promise<void> {
-  const stored = await smallValues.get(KEY);
+  const stored = await keyValues.get(KEY);
   if (stored) usePreferences.setState(preferencesSchema.parse(JSON.parse(stored)));
   else await setPreferences({});
 }

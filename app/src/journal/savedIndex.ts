@@ -1,14 +1,14 @@
 // The saved index only speeds up a launch. Whatever is wrong with it, the files put right.
 import type { JournalIndex } from '@core/journalIndex';
 import { decodeLines, encodeLines } from '@core/lineFile';
-import { smallValues } from '@/platform/smallValues';
+import { keyValues } from '@/platform/storage/keyValues';
 
 /** Change the number whenever a digest changes shape, and every index is rebuilt. */
 const keyOf = (journalId: string): string => `index-1.${journalId}`;
 
 export async function loadIndex(journalId: string): Promise<JournalIndex> {
   try {
-    const { values, intact } = decodeLines((await smallValues.get(keyOf(journalId))) ?? '');
+    const { values, intact } = decodeLines((await keyValues.get(keyOf(journalId))) ?? '');
     return intact ? (values[0] as JournalIndex) : {};
   } catch {
     return {};
@@ -16,5 +16,5 @@ export async function loadIndex(journalId: string): Promise<JournalIndex> {
 }
 
 export function saveIndex(journalId: string, index: JournalIndex): Promise<void> {
-  return smallValues.set(keyOf(journalId), encodeLines([index])).catch(() => undefined);
+  return keyValues.set(keyOf(journalId), encodeLines([index])).catch(() => undefined);
 }

@@ -1,10 +1,10 @@
 // Who is signed in. The journal opens from what the device remembers, with or without a server.
 import { create } from 'zustand';
 import { accountSchema, signedInSchema, type Account, type AccountChange } from '@core/api/account';
-import { secrets } from '@/platform/secrets';
+import { secrets } from '@/platform/storage/secrets';
 import { callServer } from '@/platform/server/client';
 import { useConnection } from '@/platform/server/connection';
-import { smallValues } from '@/platform/smallValues';
+import { keyValues } from '@/platform/storage/keyValues';
 import { findJournal, shelveJournal } from './shelf';
 import { closeJournal, openJournal } from './store';
 
@@ -25,7 +25,7 @@ export async function rememberAccount(account: Account): Promise<void> {
   const text = JSON.stringify(account);
   if (known?.id !== account.id || JSON.stringify(known) === text) return;
   useSession.setState({ account });
-  await smallValues.set(ACCOUNT_KEY, text);
+  await keyValues.set(ACCOUNT_KEY, text);
 }
 
 /** Opens the given journal as the account's own from now on. */
@@ -43,7 +43,7 @@ async function enter(account: Account): Promise<void> {
 }
 
 export async function resumeSession(): Promise<void> {
-  const stored = await smallValues.get(ACCOUNT_KEY);
+  const stored = await keyValues.get(ACCOUNT_KEY);
   // iOS keeps secrets through a reinstall, so a token without an account is never used.
   if (!stored) return;
   const [token] = await Promise.all([
@@ -65,14 +65,14 @@ export async function signIn(contact: string, code: string): Promise<void> {
   // One account's journal must never be open beside another account's token.
   if (useSession.getState().account?.id !== account.id) await forgetSession();
   await secrets.set(TOKEN_KEY, token);
-  await smallValues.set(ACCOUNT_KEY, JSON.stringify(account));
+  await keyValues.set(ACCOUNT_KEY, JSON.stringify(account));
   useConnection.setState({ token });
   await enter(account);
 }
 
 /** Hides the journal and deletes nothing. */
 export async function forgetSession(): Promise<void> {
-  await smallValues.remove(ACCOUNT_KEY);
+  await keyValues.remove(ACCOUNT_KEY);
   useSession.setState({ account: null, offeredJournalId: null });
   useConnection.setState({ token: null });
   closeJournal();

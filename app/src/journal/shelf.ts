@@ -1,7 +1,7 @@
 // Which journal on this device belongs to which account.
 import { z } from 'zod';
 import type { Account } from '@core/api/account';
-import { openFolder } from '@/platform/files';
+import { openFolder } from '@/platform/storage/files';
 import { readValue, writeValue } from './sideFiles';
 
 const FILE = 'shelf';

@@ -1,7 +1,7 @@
 // Single values kept beside the records, such as a draft or the backup's position.
 import type { ZodType } from 'zod';
 import { decodeLines, encodeLines } from '@core/lineFile';
-import type { Folder } from '@/platform/folder';
+import type { Folder } from '@/platform/storage/folder';
 
 export async function readValue<T>(
   folder: Folder,

@@ -5,7 +5,7 @@ import { VideoRecorder } from '@/capture/VideoRecorder';
 import { queueTranscription } from '@/capture/transcription/queue';
 import { currentJournal } from '@/journal/store';
 import { useToday } from '@/platform/clock';
-import { haptics } from '@/platform/haptics';
+import { haptics } from '@/platform/display/haptics';
 import { SongField } from '@/songs/SongField';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';

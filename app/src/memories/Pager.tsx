@@ -10,7 +10,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { unseen } from '@/platform/unseen';
+import { coveredStyle } from '@/platform/display/coveredStyle';
 import { MemoryPage } from './MemoryPage';
 import type { Neighbourhood } from './neighbours';
 
@@ -100,7 +100,7 @@ export function Pager({ pages: { earlier, memory, later }, onTurn }: Props): Rea
               <Sliding key={page.id} place={place + at - 1} position={position} width={width}>
                 <View
                   aria-hidden={page !== memory}
-                  style={[styles.fill, page !== memory && !swiping && unseen]}>
+                  style={[styles.fill, page !== memory && !swiping && coveredStyle]}>
                   <MemoryPage memory={page} active={page === memory} />
                 </View>
               </Sliding>

@@ -7,7 +7,7 @@ import { keepDraft, readDraft } from '@/journal/drafts';
 import { mediaPath } from '@/journal/mediaPaths';
 import { currentJournal } from '@/journal/store';
 import { newId } from '@/platform/ids';
-import { removeMediaFile } from '@/platform/mediaFiles';
+import { removeMediaFile } from '@/platform/storage/mediaFiles';
 import { formOf, formSchema, type Form } from './form';
 
 const NEW = 'write-';

@@ -7,8 +7,8 @@ import type { Journal } from '@/journal/Journal';
 import { mediaPath } from '@/journal/mediaPaths';
 import { usePreferences } from '@/journal/preferences';
 import { newId } from '@/platform/ids';
-import { keepMediaFile, removeMediaFile } from '@/platform/mediaFiles';
-import type { PickedMedia } from '@/platform/mediaPicker';
+import { keepMediaFile, removeMediaFile } from '@/platform/storage/mediaFiles';
+import type { PickedMedia } from '@/platform/library/mediaPicker';
 import { t } from '@/strings';
 import { kindOf } from './saveDraft';
 

@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { openShareDialog } from '@/friends/shareDialog';
-import { ignoreSecondTap } from '@/platform/secondTap';
+import { ignoreSecondTap } from '@/platform/display/secondTap';
 import { navigator, replaceWith } from '@/ui/navigation';
 
 /** Leaves the editor for the memory's viewer: the one beneath if it came from there. */

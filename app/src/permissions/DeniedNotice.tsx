@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Permission } from '@/platform/permission';
+import type { Permission } from '@/platform/permissions/permission';
 import { t } from '@/strings';
 import { notifyError } from '@/ui/messages';
 import { Notice } from '@/ui/Notice';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Permission } from '@/platform/permission';
-import { permissions } from '@/platform/permissions';
+import type { Permission } from '@/platform/permissions/permission';
+import { permissions } from '@/platform/permissions/permissions';
 import { t } from '@/strings';
 import { notifyError } from '@/ui/messages';
 import { OptionRow } from '@/ui/OptionRow';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Permission } from '@/platform/permission';
+import type { Permission } from '@/platform/permissions/permission';
 import { askFor, usePermission } from './usePermission';
 
 interface Access {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useClock } from '@/platform/clock';
-import type { Permission, PermissionState } from '@/platform/permission';
-import { permissions } from '@/platform/permissions';
+import type { Permission, PermissionState } from '@/platform/permissions/permission';
+import { permissions } from '@/platform/permissions/permissions';
 import { t } from '@/strings';
 import { inform } from '@/ui/messages';
 

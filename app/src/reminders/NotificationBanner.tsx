@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { dismissInApp, useInAppNotifications } from '@/platform/notification';
+import { dismissInApp, useInAppNotifications } from '@/platform/notifications/notification';
 import { t } from '@/strings';
 import { Hint } from '@/ui/Hint';
 import { IconAction } from '@/ui/IconAction';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { setPreferences, usePreferences } from '@/journal/preferences';
 import { askFor, usePermission } from '@/permissions/usePermission';
-import { notifications } from '@/platform/notifications';
+import { notifications } from '@/platform/notifications/notifications';
 import { t } from '@/strings';
 import { notifyError } from '@/ui/messages';
 import { Notice } from '@/ui/Notice';

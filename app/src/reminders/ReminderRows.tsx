@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { TimePickerModal } from 'react-native-paper-dates';
 import { setPreferences, usePreferences } from '@/journal/preferences';
 import { fixPermission, usePermission } from '@/permissions/usePermission';
-import { notifications } from '@/platform/notifications';
+import { notifications } from '@/platform/notifications/notifications';
 import { t } from '@/strings';
 import { notifyError } from '@/ui/messages';
 import { PICKER_LOCALE } from '@/ui/pickerLocale';

@@ -1,4 +1,4 @@
-import type { LocalNotification } from '@/platform/notification';
+import type { LocalNotification } from '@/platform/notifications/notification';
 import { navigator } from '@/ui/navigation';
 
 /** Opens the screen that a notification leads to. */

@@ -6,7 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { runClock } from '@/platform/clock';
 import { watchNetwork } from '@/platform/server/connection';
-import { textScale } from '@/platform/textScale';
+import { textScale } from '@/platform/display/textScale';
 import { FailureGuard } from '@/ui/FailureGuard';
 import { buildTheme, COLUMN_WIDTH } from '@/ui/theme';
 import { DecorativeIcon } from './DecorativeIcon';

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomNavigation, TouchableRipple } from 'react-native-paper';
-import { unseen } from '@/platform/unseen';
+import { coveredStyle } from '@/platform/display/coveredStyle';
 import { t } from '@/strings';
 import { useBarTheme } from '@/ui/InBar';
 import { navigator, type TabRoutes } from '@/ui/navigation';
@@ -55,7 +55,7 @@ export function TabBar({ current }: { current: TabName | null }): ReactElement {
   if (current && current !== selected) setSelected(current);
   return (
     <View role="navigation" aria-hidden={!current} style={!current && styles.folded}>
-      <View style={!current && unseen}>
+      <View style={!current && coveredStyle}>
         <Bar selected={selected} />
       </View>
     </View>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
 import { LONGEST_SONG_QUERY, type Song } from '@core/api/songs';
 import { currentJournal } from '@/journal/store';
-import { useAudioPlayback } from '@/platform/useAudioPlayback';
+import { useAudioPlayback } from '@/platform/playback/useAudioPlayback';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/ErrorText';

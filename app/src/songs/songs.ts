@@ -1,7 +1,7 @@
 import { songListSchema, songSchema, type Song, type Songs } from '@core/api/songs';
 import type { Journal } from '@/journal/Journal';
 import { readValue, writeValue } from '@/journal/sideFiles';
-import { mediaFileUri } from '@/platform/mediaFiles';
+import { mediaFileUri } from '@/platform/storage/mediaFiles';
 import { callServer } from '@/platform/server/client';
 import { failedWith } from '@/platform/server/failure';
 import { downloadMedia } from '@/platform/server/mediaTransfer';

@@ -5,7 +5,7 @@ import { wrapWaitingKeys } from '@/capsules/keys';
 import { fetchCloudMedia } from '@/journal/backup/cloudMedia';
 import { localMediaFile } from '@/journal/localMedia';
 import { currentJournal } from '@/journal/store';
-import { saveDocument } from '@/platform/documents';
+import { saveDocument } from '@/platform/documents/documents';
 import { t } from '@/strings';
 import { inform } from '@/ui/messages';
 import { runTransfer } from './progress';

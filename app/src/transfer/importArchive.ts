@@ -8,8 +8,8 @@ import {
 import { placeArrival } from '@core/transfer/placeArrival';
 import type { Journal } from '@/journal/Journal';
 import { mediaFileName, mediaPath } from '@/journal/mediaPaths';
-import type { PickedDocument } from '@/platform/document';
-import { mediaFileUri, writeMediaFile } from '@/platform/mediaFiles';
+import type { PickedDocument } from '@/platform/documents/document';
+import { mediaFileUri, writeMediaFile } from '@/platform/storage/mediaFiles';
 import { t } from '@/strings';
 import { confirm } from '@/ui/messages';
 import { addArrivals } from './addArrivals';

@@ -3,7 +3,7 @@ import type { Arrival } from '@core/transfer/archiveLayout';
 import { diaryReader } from '@core/transfer/diaryLines';
 import { JsonLinesReader } from '@core/transfer/jsonLines';
 import type { Journal } from '@/journal/Journal';
-import type { PickedDocument } from '@/platform/document';
+import type { PickedDocument } from '@/platform/documents/document';
 import { t } from '@/strings';
 import { addArrivals } from './addArrivals';
 import { ImportRefusal, type ImportReport } from './importReport';

@@ -1,7 +1,7 @@
 import { TooManyLinesError } from '@core/transfer/jsonLines';
 import { currentJournal } from '@/journal/store';
-import type { PickedDocument } from '@/platform/document';
-import { pickDocument } from '@/platform/documents';
+import type { PickedDocument } from '@/platform/documents/document';
+import { pickDocument } from '@/platform/documents/documents';
 import { t } from '@/strings';
 import { describeError } from '@/ui/describeError';
 import { inform } from '@/ui/messages';

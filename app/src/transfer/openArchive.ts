@@ -6,7 +6,7 @@ import {
   typeAtPath,
 } from '@core/transfer/archiveLayout';
 import { JsonLinesReader, type JsonLine } from '@core/transfer/jsonLines';
-import type { PickedDocument } from '@/platform/document';
+import type { PickedDocument } from '@/platform/documents/document';
 import { t } from '@/strings';
 import { ImportRefusal } from './importReport';
 import { listZip, type ZipEntry } from './zip';

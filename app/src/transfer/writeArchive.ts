@@ -9,8 +9,8 @@ import {
 } from '@core/transfer/archiveLayout';
 import type { Journal } from '@/journal/Journal';
 import { mediaFileName } from '@/journal/mediaPaths';
-import type { WritePiece } from '@/platform/document';
-import { readChunks } from '@/platform/mediaFiles';
+import type { WritePiece } from '@/platform/documents/document';
+import { readChunks } from '@/platform/storage/mediaFiles';
 import { t } from '@/strings';
 import { writeZip } from './zip';
 

@@ -1,6 +1,6 @@
 // Zip files as streams, with Zip64 where a decade of video needs it.
 import { configure, Reader, ZipReader, ZipWriter, type FileEntry } from '@zip.js/zip.js';
-import type { PickedDocument, WritePiece } from '@/platform/document';
+import type { PickedDocument, WritePiece } from '@/platform/documents/document';
 
 configure({ useWebWorkers: false });
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
-import { haptics } from '@/platform/haptics';
+import { haptics } from '@/platform/display/haptics';
 import { useJournalTheme } from './theme';
 
 interface Props {

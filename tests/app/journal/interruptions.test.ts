@@ -5,12 +5,14 @@ import { disk, forgetIndex, memoryOn } from './launch';
 
 // A relaunch has to list the disk afresh, which is all that a new process changes for `files`.
 const mockFiles = { current: null };
-jest.mock('@/platform/files', () => ({ openFolder: (path) => mockFiles.current.openFolder(path) }));
+jest.mock('@/platform/storage/files', () => ({
+  openFolder: (path) => mockFiles.current.openFolder(path),
+}));
 const fileSystem = require('../../fakes/fileSystem');
 function relaunch() {
   jest.isolateModules(() => {
     jest.doMock('expo-file-system', () => fileSystem);
-    mockFiles.current = jest.requireActual('@/platform/files');
+    mockFiles.current = jest.requireActual('@/platform/storage/files');
   });
   return Journal.open('account');
 }

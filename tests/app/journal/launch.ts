@@ -11,8 +11,10 @@ export function launch(platform = 'phone', id = 'account') {
   jest.isolateModules(() => {
     jest.doMock('expo-file-system', () => fileSystem);
     jest.doMock('@react-native-async-storage/async-storage', () => asyncStorage);
-    jest.doMock('@/platform/files', () =>
-      jest.requireActual(platform === 'phone' ? '@/platform/files' : '@/platform/files.web'),
+    jest.doMock('@/platform/storage/files', () =>
+      jest.requireActual(
+        platform === 'phone' ? '@/platform/storage/files' : '@/platform/storage/files.web',
+      ),
     );
     ({ Journal } = require('@/journal/Journal'));
   });

@@ -5,7 +5,7 @@ import { closeDraft, handToEditor, openEdit, openNew, storeDraft } from '@/memor
 import { errorsIn } from '@/memories/form';
 import { readNeighbourhood } from '@/memories/neighbours';
 import { saveDraft } from '@/memories/saveDraft';
-import { keepMediaFile } from '@/platform/mediaFiles';
+import { keepMediaFile } from '@/platform/storage/mediaFiles';
 import { loadSearchables } from '@/search/searchables';
 import { disk } from '../../fakes/fileSystem';
 import { memoryOn } from '../journal/launch';

@@ -8,7 +8,7 @@ let mockFocused = true;
 const mockPlayers = new Map();
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => mockFocused }));
-jest.mock('@/platform/VideoSurface', () => ({}));
+jest.mock('@/platform/playback/VideoSurface', () => ({}));
 // Like a phone's player, this one stays at the end of its file until it is rewound.
 jest.mock('expo-audio', () => {
   const { create } = require('zustand');

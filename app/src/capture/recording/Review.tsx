@@ -5,7 +5,7 @@ import type { MediaRef } from '@core/records';
 import { mediaPath } from '@/journal/mediaPaths';
 import { currentJournal } from '@/journal/store';
 import { useSpeechSupport } from '@/permissions/useSpeechSupport';
-import { mediaFileUri } from '@/platform/mediaFiles';
+import { mediaFileUri } from '@/platform/storage/mediaFiles';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';

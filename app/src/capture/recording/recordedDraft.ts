@@ -3,7 +3,7 @@ import type { MediaRef } from '@core/records';
 import { mediaPath } from '@/journal/mediaPaths';
 import { currentJournal } from '@/journal/store';
 import { newId } from '@/platform/ids';
-import { keepMediaFile, removeMediaFile } from '@/platform/mediaFiles';
+import { keepMediaFile, removeMediaFile } from '@/platform/storage/mediaFiles';
 import { releaseTake } from '@/platform/recording/takes';
 import type { Take } from '@/platform/recording/types';
 import { blankDraft, setCaptureDraft, useCaptureDrafts, type CaptureDraft } from '../captureDrafts';

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { LIMITS } from '@core/limits';
-import { stopPlayback } from '@/platform/playback';
+import { stopPlayback } from '@/platform/playback/playback';
 import { stayAwake } from '@/platform/recording/awake';
 import { releaseTake } from '@/platform/recording/takes';
 import type { OnSoFar, Recording, Take } from '@/platform/recording/types';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { haptics } from '@/platform/haptics';
+import { haptics } from '@/platform/display/haptics';
 import { t } from '@/strings';
 import { describeError } from '@/ui/describeError';
 import { useOpenRecorders } from './openRecorders';

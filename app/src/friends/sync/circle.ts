@@ -6,7 +6,7 @@ import { mediaRefSchema } from '@core/records';
 import type { Journal } from '@/journal/Journal';
 import { readValue, writeValue } from '@/journal/sideFiles';
 import { useJournal } from '@/journal/store';
-import type { Folder } from '@/platform/folder';
+import type { Folder } from '@/platform/storage/folder';
 
 const FILE = 'circle';
 

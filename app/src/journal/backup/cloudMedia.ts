@@ -1,5 +1,5 @@
 import type { MediaRef } from '@core/records';
-import { mediaFileUri } from '@/platform/mediaFiles';
+import { mediaFileUri } from '@/platform/storage/mediaFiles';
 import { mediaPath } from '../mediaPaths';
 import { currentJournal } from '../store';
 import { backupServerFor } from './backupServer';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Avatar } from '@core/records';
-import { KeepAwake } from '@/platform/keepAwake';
+import { KeepAwake } from '@/platform/display/keepAwake';
 import { t } from '@/strings';
 import { goBack } from '@/ui/navigation';
 import { useJournalTheme } from '@/ui/theme';

@@ -1,7 +1,7 @@
 // Moves files to and from the server in native code, so that a long video never sits in memory.
 import { File, Paths } from 'expo-file-system';
 import { newId } from '../ids';
-import { keepMediaFile } from '../mediaFiles';
+import { keepMediaFile } from '../storage/mediaFiles';
 import { SERVER_URL } from './address';
 import { checkStatus } from './client';
 import { useConnection } from './connection';

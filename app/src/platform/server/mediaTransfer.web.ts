@@ -1,5 +1,5 @@
 // Files travel as blobs, which the browser keeps outside the page's heap.
-import { keepMediaFile } from '../mediaFiles';
+import { keepMediaFile } from '../storage/mediaFiles';
 import { SERVER_URL } from './address';
 import { checkStatus } from './client';
 import { useConnection } from './connection';

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { Text } from 'react-native-paper';
-import { useAudioPlayback } from '@/platform/useAudioPlayback';
+import { useAudioPlayback } from '@/platform/playback/useAudioPlayback';
 import { t } from '@/strings';
 import { formatDuration } from '../dates';
 import { ErrorText } from '../ErrorText';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
-import { VideoSurface } from '@/platform/VideoSurface';
+import { VideoSurface } from '@/platform/playback/VideoSurface';
 import { t } from '@/strings';
 import { useJournalTheme } from '../theme';
 import { MediaPlaceholder } from './MediaPlaceholder';

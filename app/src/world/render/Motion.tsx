@@ -6,7 +6,7 @@ import Animated, {
   type CSSAnimationKeyframes,
   type CSSStyle,
 } from 'react-native-reanimated';
-import { forgetsStyleAfterAnimation } from '@/platform/keyframes';
+import { forgetsStyleAfterAnimation } from '@/platform/display/keyframes';
 import { renderInstant } from './clock';
 import { planMotion, type Channel, type MotionProps } from './motionPlan';
 import { useScene } from './Scene';

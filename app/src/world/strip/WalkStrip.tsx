@@ -5,7 +5,7 @@ import { hatIn } from '@core/hats';
 import { STARTING_LOOK, STARTING_PLACE } from '@core/looks';
 import { useJournal } from '@/journal/store';
 import { useClock } from '@/platform/clock';
-import { haptics } from '@/platform/haptics';
+import { haptics } from '@/platform/display/haptics';
 import { t } from '@/strings';
 import { COLUMN_WIDTH } from '@/ui/theme';
 import { toHex } from '../pixels/colour';

@@ -1,4 +1,4 @@
 import type { ViewStyle } from 'react-native';
 
 /** A phone neither paints nor focuses what is covered or folded away. */
-export const unseen: ViewStyle = {};
+export const coveredStyle: ViewStyle = {};

@@ -1,2 +1,2 @@
 /** Keeps a view's layout and scroll position, while it is not painted or reached by Tab. */
-export const unseen = { visibility: 'hidden' };
+export const coveredStyle = { visibility: 'hidden' };

@@ -3,7 +3,7 @@ import type { PermissionResponse } from 'expo';
 import { Camera } from 'expo-camera';
 import * as Library from 'expo-media-library';
 import * as Notifications from 'expo-notifications';
-import { prepareChannel } from './notificationChannel';
+import { prepareChannel } from '../notifications/notificationChannel';
 import type { Permission, Permissions, PermissionState } from './permission';
 
 type Answer = Pick<PermissionResponse, 'granted' | 'canAskAgain'> & { accessPrivileges?: string };

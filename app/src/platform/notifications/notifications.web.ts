@@ -1,7 +1,7 @@
 // A page cannot wake itself, so these appear only while it is open.
 import { localDay } from '@core/days';
 import { dueAt } from '@core/reminders';
-import { useClock } from './clock';
+import { useClock } from '../clock';
 import {
   showInApp,
   type LocalNotification,
