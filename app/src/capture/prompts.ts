@@ -1,5 +1,5 @@
 import { dayNumber, type Day } from '@core/days';
-import en from '@/strings/en.json';
+import en from '@/strings/en';
 
 /** Read directly, because `t` would translate the whole list at every call. */
 export const promptFor = (day: Day): string =>
