@@ -3,6 +3,7 @@ export const LIMITS = {
   dailyGraphemes: 280,
   dailySeconds: 20,
   name: 80,
+  otherNames: 20,
   title: 300,
   body: 200_000,
   chatMessage: 4_000,

@@ -1,8 +1,11 @@
 // Everything that a journal stores and backs up. docs/formats.md describes the same shapes.
+// An optional field is absent until it is first set, and is cleared with null, false or an empty
+// value. So a client that does not know a field cannot be mistaken for one that cleared it.
 import { z } from 'zod';
 import { daySchema, yearSchema } from './days';
 import { LIMITS } from './limits';
 import { catLookSchema, dogLookSchema, hatSchema, lookSchema, placeSchema } from './looks';
+import { MOTIFS, TONES } from './story/vocabulary';
 
 /** Safe as a file name, a URL segment and a secure-store key. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,79}$/);
@@ -47,6 +50,14 @@ export const memorySchema = z
     mediaRefs: z.array(mediaRefSchema).max(LIMITS.mediaPerMemory),
     songId: idSchema.nullable(),
     capsule: capsuleSchema.nullable(),
+    /** The Daily 20 question that it answers. */
+    question: z.string().max(LIMITS.title).nullish(),
+    starred: z.boolean().optional(),
+    /** Kept in Home and search, and out of everything that tells a year. */
+    leftOut: z.boolean().optional(),
+    /** The user's corrections. Null leaves it to the reader. */
+    motif: z.enum([...MOTIFS, 'none']).nullish(),
+    tone: z.enum(TONES).nullish(),
     createdAt: instantSchema,
     updatedAt: instantSchema,
   })
@@ -62,23 +73,36 @@ export const letterSchema = z.object({
   body: z.string().max(LIMITS.body),
 });
 
+const yearKeySchema = z.string().regex(/^\d{4}$/);
+
 const avatarSchema = z.object({
   id: z.literal('avatar'),
   look: lookSchema,
   /** A hat carries on into later years until another, or `none`, is chosen. */
-  hatsByYear: z.record(z.string().regex(/^\d{4}$/), hatSchema),
+  hatsByYear: z.record(yearKeySchema, hatSchema),
+  birthYear: yearSchema.nullish(),
+  /** Headlines that the user wrote for their chapters. */
+  headlinesByYear: z.record(yearKeySchema, z.string().max(LIMITS.title)).optional(),
 });
+
+/** Null takes it from the time zone. */
+const hemisphereSchema = z.enum(['north', 'south']).nullish();
+const homeNameSchema = z.string().max(LIMITS.name).nullish();
 
 export const residenceSchema = z.object({
   id: idSchema,
   place: placeSchema,
   startYear: yearSchema,
   endYear: yearSchema.nullable(),
+  name: homeNameSchema,
+  hemisphere: hemisphereSchema,
 });
 
 const homesSchema = z.object({
   id: z.literal('homes'),
   currentPlace: placeSchema,
+  currentName: homeNameSchema,
+  currentHemisphere: hemisphereSchema,
   residences: z.array(residenceSchema).max(LIMITS.residences),
 });
 
@@ -89,6 +113,13 @@ const personBase = z.object({
   startDate: daySchema,
   endDate: daySchema.nullable(),
   ended: z.boolean(),
+  birthYear: yearSchema.nullish(),
+  /** What else the journal calls them. */
+  otherNames: z.array(z.string().min(1).max(LIMITS.name)).max(LIMITS.otherNames).optional(),
+  /** Someone who has ended, and is remembered with a star in the night sky. */
+  inMemory: z.boolean().optional(),
+  /** Leaves every memory that names them out of chapters. */
+  leftOut: z.boolean().optional(),
 });
 export const personSchema = z.discriminatedUnion('kind', [
   personBase.extend({ kind: z.enum(HUMAN_KINDS), look: lookSchema }),
