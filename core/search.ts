@@ -7,11 +7,11 @@ export const MAX_QUERY_LENGTH = 200;
 const BEFORE_MATCH = 40;
 const EXCERPT_LENGTH = 130;
 
-/** Letters that Unicode does not take apart, and quotes, by what they are typed as. */
+/** Quotes, letters that Unicode does not take apart, and letters that keyboards differ on. */
 const TYPED_AS = {
-  "'": '‘’‚‛‹›′ʻʼ`',
-  '"': '“”„‟«»',
-  '-': '‐',
+  "'": '‘’‚‛‹›′ʻʼ`׳',
+  '"': '“”„‟«»״',
+  '-': '‐־',
   ss: 'ß',
   ae: 'æ',
   oe: 'œ',
@@ -21,13 +21,34 @@ const TYPED_AS = {
   h: 'ħ',
   i: 'ı',
   σ: 'ς',
+  // Alef, yeh, kaf and heh, as Arabic, Persian and Urdu keyboards have them.
+  '\u0627': '\u0671\u0672\u0673',
+  '\u064a': '\u0649\u06cc\u06d2\u06d0',
+  '\u0643': '\u06a9\u06aa',
+  '\u0647': '\u0629\u06be\u06c1\u06c3\u06d5',
+  // Hebrew's five final letters, which the start of a longer word is typed with.
+  '\u05db': '\u05da',
+  '\u05de': '\u05dd',
+  '\u05e0': '\u05df',
+  '\u05e4': '\u05e3',
+  '\u05e6': '\u05e5',
+  ...Object.fromEntries(
+    Array.from({ length: 10 }, (_, digit) => [
+      digit,
+      String.fromCharCode(0x660 + digit, 0x6f0 + digit),
+    ]),
+  ),
 };
 const PLAIN = new Map(
   Object.entries(TYPED_AS).flatMap(([plain, forms]) => [...forms].map((form) => [form, plain])),
 );
-/** Accents, Hebrew and Arabic vowel points, and invisible marks. Other scripts' marks are letters. */
-const IGNORED =
-  '\\u0300-\\u036f\\u05b0-\\u05bc\\u05c1\\u05c2\\u064b-\\u0652\\u00ad\\u200b\\u2060\\ufe0e\\ufe0f';
+/** Other scripts' marks are letters. */
+const IGNORED = [
+  '\\u0300-\\u036f', // accents
+  '\\u0591-\\u05bd\\u05bf\\u05c1\\u05c2\\u05c4\\u05c5\\u05c7', // Hebrew points
+  '\\u0640\\u064b-\\u065f\\u0670', // Arabic vowels, hamzas and the stretching line
+  '\\u00ad\\u061c\\u200b-\\u200f\\u202a-\\u202e\\u2060\\u2066-\\u2069\\ufe0e\\ufe0f', // invisible
+].join('');
 const REPLACED = new RegExp(`[${IGNORED}${[...PLAIN.keys()].join('')}]`, 'g');
 const NEEDS_MORE_THAN_LOWER_CASE = /[`\u0080-\uffff]+/g;
 /** Most runs are one curly quote or one accented letter, met again and again. */
@@ -46,15 +67,19 @@ function foldRun(run: string): string {
   return folded;
 }
 
-/** The same for any case, accents or style of quotes. */
+/** The same for any case, accents, style of quotes or keyboard. */
 export const fold = (text: string): string =>
   text.replace(NEEDS_MORE_THAN_LOWER_CASE, foldRun).toLowerCase();
 
 /** Longest first, since a long word rules most memories out soonest. */
 export function termsOf(query: string): string[] {
-  const words = fold(query)
+  // Persian parts a word with a half space, a space or nothing, and its two halves find all three.
+  const typed = fold(query.replaceAll('\u200c', ' '))
     .split(/[\s"]+/)
     .filter(Boolean);
+  const bare = typed.map((word) => word.replace(/^\p{P}+|\p{P}+$/gu, '')).filter(Boolean);
+  // Punctuation alone, such as ":)", is looked for as it is.
+  const words = bare.length > 0 ? bare : typed;
   return [...new Set(words)].sort((a, b) => b.length - a.length);
 }
 
