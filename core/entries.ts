@@ -21,6 +21,8 @@ export interface Entry<T extends RecordType = RecordType> {
   change: string | null;
   /** A capsule's text, once this device has opened it. */
   letter?: Letter;
+  /** The version that an import brought, to tell later whether it has been edited here. */
+  imported?: { sum: number; version: string };
 }
 
 const envelopeSchema = z.looseObject({
@@ -30,6 +32,7 @@ const envelopeSchema = z.looseObject({
   rev: z.int().nonnegative(),
   change: z.string().nullable(),
   letter: letterSchema.optional(),
+  imported: z.object({ sum: z.number(), version: z.string() }).optional(),
 });
 
 export function isEntry(candidate: unknown): candidate is Entry {
