@@ -43,8 +43,26 @@ export class Pixels {
   }
 
   rect(x: number, y: number, width: number, height: number, colour: Colour): this {
-    for (let row = 0; row < height; row++) {
-      for (let column = 0; column < width; column++) this.dot(x + column, y + row, colour);
+    const { cells, width: stride } = this;
+    const top = Math.floor(y);
+    const end = Math.min(this.height, top + Math.ceil(height)) * stride;
+    let left = Math.floor(x);
+    let right = left + Math.ceil(width);
+    if (left < 0 || right > stride) {
+      if (this.wraps) {
+        const length = Math.min(stride, right - left);
+        left = ((left % stride) + stride) % stride;
+        right = left + length;
+        if (right > stride) this.rect(0, y, right - stride, height, colour);
+      }
+      left = Math.max(0, left);
+      right = Math.min(stride, right);
+    }
+    if (right <= left) return this;
+    for (let row = Math.max(0, top) * stride; row < end; row += stride) {
+      // Calling `fill` costs more than a short loop does.
+      if (right - left > 8) cells.fill(colour, row + left, row + right);
+      else for (let offset = row + left; offset < row + right; offset++) cells[offset] = colour;
     }
     return this;
   }
@@ -77,10 +95,18 @@ export class Pixels {
   }
 
   draw(x: number, y: number, source: Pixels): this {
-    for (let row = 0; row < source.height; row++) {
-      for (let column = 0; column < source.width; column++) {
-        const colour = source.cells[row * source.width + column]!;
-        if (colour !== CLEAR) this.dot(x + column, y + row, colour);
+    const [left, top] = [Math.floor(x), Math.floor(y)];
+    const { cells, width } = this;
+    const first = this.wraps ? 0 : Math.max(0, -left);
+    const last = this.wraps ? source.width : Math.min(source.width, width - left);
+    const start = (((left + first) % width) + width) % width;
+    for (let row = Math.max(0, -top); row < Math.min(source.height, this.height - top); row++) {
+      const from = row * source.width;
+      const to = (top + row) * width;
+      for (let column = first, at = start; column < last; column++, at++) {
+        if (at === width) at = 0;
+        const colour = source.cells[from + column]!;
+        if (colour !== CLEAR) cells[to + at] = colour;
       }
     }
     return this;
@@ -88,9 +114,16 @@ export class Pixels {
 
   crop(x: number, y: number, width: number, height: number): Pixels {
     const part = new Pixels(width, height);
-    for (let row = 0; row < height; row++) {
-      for (let column = 0; column < width; column++) {
-        part.cells[row * width + column] = this.at(x + column, y + row);
+    const [left, top] = [Math.floor(x), Math.floor(y)];
+    const origin = this.wraps ? Math.floor(left / this.width) * this.width : 0;
+    const end = this.wraps ? left + width : Math.min(left + width, this.width);
+    for (let copy = origin; copy < end; copy += this.width) {
+      const [from, to] = [Math.max(left, copy), Math.min(end, copy + this.width)];
+      for (let row = Math.max(0, -top); row < Math.min(height, this.height - top); row++) {
+        const start = (top + row) * this.width - copy;
+        if (from < to) {
+          part.cells.set(this.cells.subarray(start + from, start + to), row * width + from - left);
+        }
       }
     }
     return part;

@@ -1,16 +1,17 @@
 import { seededRandom } from '@core/random';
 import { moonlit } from '../pixels/light';
-import { Pixels } from '../pixels/Pixels';
-import { TILE_WIDTH, type Layer, type Mover } from './place';
+import type { Pixels } from '../pixels/Pixels';
+import { type Layer, type Mover } from './place';
+import { Tile } from './Tile';
 
 export function paintLayer(layer: Layer, height: number, night: boolean): Pixels {
-  const tile = new Pixels(TILE_WIDTH, height, true);
+  const tile = new Tile(height, 'summer');
   layer.paint(tile, night, seededRandom(layer.speed * 1000 + height));
   return night ? tile.recoloured(moonlit) : tile;
 }
 
 export function paintMover(mover: Mover, night: boolean): Pixels[] {
-  const frames = mover.frames(night);
+  const frames = mover.frames(night, 'summer');
   return night ? frames.map((frame) => frame.recoloured(moonlit)) : frames;
 }
 

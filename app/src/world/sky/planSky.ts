@@ -1,5 +1,7 @@
 // The sky as data: a still backdrop, and the things that move over it.
 import { between, seededRandom, type Random } from '@core/random';
+import type { PlaceId } from '@core/looks';
+import type { Hemisphere } from '@core/seasons';
 import type { SkyState } from '@core/sky';
 import { CLEAR, mix, type Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
@@ -16,7 +18,16 @@ export interface Cloud {
   pixelsPerSecond: number;
 }
 
+export interface Viewpoint {
+  place: PlaceId;
+  hemisphere: Hemisphere;
+}
+
 export interface SkyPlan {
+  /** A colour for each row of the scene. */
+  wash: Colour[];
+  /** What keeps still over the wash, from back to front. The last is the sun or the moon. */
+  fixtures: { pixels: Pixels; x: number; y: number }[];
   backdrop: Pixels;
   disc: Disc;
   clouds: Cloud[];
@@ -101,23 +112,34 @@ function planStars(
   return { twinkles, sparkles };
 }
 
-export function planSky(state: SkyState, width: number, height: number): SkyPlan {
+export function planSky(state: SkyState, width: number, height: number, from?: Viewpoint): SkyPlan {
   const size = height <= STRIP.height ? LOW : TALL;
   const horizon = Math.max(height - size.land, LOW.land);
   const palette = SKY_PALETTES[state.light];
   const backdrop = new Pixels(width, height);
   const disc = placeDisc(state, width, horizon, size.radius);
-  const plan = { backdrop, disc, clouds: planClouds(state, width, horizon, size) };
   paintBands(backdrop, palette.bands, horizon);
-  if (state.light !== 'night') {
-    drawSun(backdrop, disc, palette.disc);
-    return { ...plan, twinkles: [], sparkles: [] };
-  }
+  const wash = Array.from(
+    { length: height },
+    (_, y) => palette.bands[Math.min(6, Math.floor((y * 7) / horizon))]!,
+  );
+  const reach = disc.radius * 2 + 1;
+  const pixels = new Pixels(reach * 2 + 1, reach * 2 + 1).dot(reach, reach, wash[disc.y]!);
+  const centred = { ...disc, x: reach, y: reach };
+  const fixtures = [{ pixels, x: disc.x - reach, y: disc.y - reach }];
+  const plan = { wash, fixtures, backdrop, disc, clouds: planClouds(state, width, horizon, size) };
+  const night = state.light === 'night';
+  const phase = from?.hemisphere === 'south' ? 1 - state.moonPhase : state.moonPhase;
   const random = seededRandom(11);
-  const haloGround = backdrop.at(0, disc.y);
-  dustSky(backdrop, horizon, random);
-  drawMoon(backdrop.dot(disc.x, disc.y, haloGround), disc, palette.disc, state.moonPhase);
-  return { ...plan, ...planStars(plan, horizon, random) };
+  if (night) {
+    dustSky(backdrop, horizon, random);
+    drawMoon(pixels, centred, palette.disc, phase);
+  } else drawSun(pixels, centred, palette.disc);
+  backdrop.draw(disc.x - reach, disc.y - reach, pixels);
+  return {
+    ...plan,
+    ...(night ? planStars(plan, horizon, random) : { twinkles: [], sparkles: [] }),
+  };
 }
 
 /** The sky at its first instant, as one picture. */

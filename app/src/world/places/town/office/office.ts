@@ -216,7 +216,7 @@ export const office: Place = {
       paint: (tile, night, random) =>
         skyscrapers(tile, night, random, { towers: VIEW, base: 72, haze: 0.35 }),
     },
-    { speed: 0.5, paint: indoors(paintWall), movers: [coolerBubble] },
+    { speed: 0.5, indoors: true, paint: indoors(paintWall), movers: [coolerBubble] },
     {
       speed: 1,
       paint: indoors(paintDesks),
@@ -234,7 +234,7 @@ export const office: Place = {
           colour: 0x8fb0e0,
         }),
     },
-    { speed: 0.5, paint: indoors(paintSmallWall) },
+    { speed: 0.5, indoors: true, paint: indoors(paintSmallWall) },
     {
       speed: 1,
       paint: indoors(paintSmallDesks),

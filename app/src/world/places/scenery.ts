@@ -1,0 +1,101 @@
+// A place at one time, painted and ready to be shown.
+import type { PlaceId } from '@core/looks';
+import { seededRandom } from '@core/random';
+import type { Season } from '@core/seasons';
+import { moonlit } from '../pixels/light';
+import type { Pixels } from '../pixels/Pixels';
+import { boundedCache } from '../render/boundedCache';
+import { PLACE_ART } from './catalogue';
+import { STAGE, STRIP, TILE_WIDTH, type Layer, type Mover } from './place';
+import { Tile } from './Tile';
+
+export type SceneSize = 'stage' | 'strip';
+
+export interface Setting {
+  season: Season;
+  night: boolean;
+  /** Chooses the passers-by. */
+  year: number;
+}
+
+export interface PaintedMover extends Omit<Mover, 'frames'> {
+  frames: Pixels[];
+}
+
+export interface PaintedLayer extends Pick<Layer, 'speed' | 'water' | 'indoors'> {
+  /** It stands on the foot of the scene, and may be taller than the stage. */
+  tile: Pixels;
+  /** Their rows, like the water's, count from the top of the stage or strip. */
+  movers: PaintedMover[];
+}
+
+export interface PaintedPlace {
+  layers: PaintedLayer[];
+  /** A tile of lamplight that moves with the ground, to lay over the walkers at `BEAM_OPACITY`. */
+  beams?: Pixels;
+}
+
+export const BEAM_OPACITY = 0.2;
+
+const HEIGHTS = { stage: STAGE.height, strip: STRIP.height };
+
+function paintLayer(
+  layer: Layer,
+  height: number,
+  { season, night }: Setting,
+): { tile: Pixels; beams?: Pixels } {
+  const tile = new Tile(height + (layer.headroom ?? 0), season);
+  layer.paint(tile, night, seededRandom(layer.speed * 1000 + height));
+  return { tile: night ? tile.recoloured(moonlit) : tile, beams: tile.beams };
+}
+
+function paintMovers(movers: Mover[] = [], { season, night }: Setting): PaintedMover[] {
+  return movers
+    .map((mover) => {
+      const frames = mover.frames(night, season);
+      return {
+        ...mover,
+        frames: night ? frames.map((frame) => frame.recoloured(moonlit)) : frames,
+      };
+    })
+    .filter(({ frames }) => frames.length > 0);
+}
+
+const withoutPassersBy = boundedCache<PaintedPlace>(12);
+const complete = boundedCache<PaintedPlace>(12);
+
+/** The same setting gives the same objects, and all years share their tiles. Draw on none of them. */
+export function sceneryOf(place: PlaceId, size: SceneSize, setting: Setting): PaintedPlace {
+  const key = [place, size, setting.season, setting.night].join();
+  const layers = PLACE_ART[place][size];
+  return complete(`${key},${setting.year}`, () => {
+    const shared = withoutPassersBy(key, () => {
+      const tiles = layers.map((layer) => paintLayer(layer, HEIGHTS[size], setting));
+      return {
+        beams: tiles.at(-1)!.beams,
+        layers: layers.map(({ speed, water, indoors, movers }, depth) => ({
+          speed,
+          water,
+          indoors,
+          tile: tiles[depth]!.tile,
+          movers: paintMovers(movers, setting),
+        })),
+      };
+    });
+    return {
+      ...shared,
+      layers: shared.layers.map((painted, depth) => {
+        const { passersBy } = layers[depth]!;
+        if (!passersBy) return painted;
+        const passing = paintMovers([passersBy[setting.year % passersBy.length]!], setting);
+        return { ...painted, movers: [...painted.movers, ...passing] };
+      }),
+    };
+  });
+}
+
+/** Steps of this length bring each layer to another part of its tile for many years running. */
+const YEARLY_STRIDE = 355;
+
+/** Where on the ground a year's walk begins. */
+export const openingX = (year: number): number => (year * YEARLY_STRIDE) % (TILE_WIDTH * 8);
