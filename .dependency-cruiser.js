@@ -1,7 +1,7 @@
 // Imports run one way: shell, features, then world, journal and ui, then platform, then core.
 const app = (folders) => `^app/src/(${folders})/`;
 const deviceLibraries =
-  'node_modules/(expo-(?!image/|status-bar/|font/)|@react-native-async-storage|@react-native-community|axios/|idb/)';
+  'node_modules/(expo-(?!image/|status-bar/|font/|linear-gradient/)|@react-native-async-storage|@react-native-community|axios/|idb/)';
 const rule = (name, from, to) => ({ name, severity: 'error', from, to });
 
 module.exports = {

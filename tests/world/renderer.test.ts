@@ -24,11 +24,13 @@ test('the traced paths paint every pixel once, in its colour and inside its slic
       const repainted = new Pixels(300, 10);
       let area = 0;
       for (const slice of slicesOf(picture)) {
-        expect(slice.width).toBeLessThanOrEqual(130);
+        expect(slice.width).toBeLessThanOrEqual(128);
         const window = new Pixels(slice.width, slice.height);
         for (const { fill, outline } of slice.paths) {
-          for (const match of outline.matchAll(/M(\d+) (\d+)h(\d+)v(\d+)h-\3z/g)) {
-            const [x, y, width, height] = match.slice(1).map(Number);
+          let [x, y] = [0, 0];
+          for (const match of outline.matchAll(/m(-?\d+) (\d+)h(\d+)v(\d+)h-\3z/g)) {
+            const [across, down, width, height] = match.slice(1).map(Number);
+            [x, y] = [x + across, y + down];
             window.rect(x - slice.x, y - slice.y, width, height, parseInt(fill.slice(1), 16));
             area += width * height;
           }

@@ -17,6 +17,8 @@ import { ChapterNotes } from './ChapterNotes';
 import { MemoryListSheet } from './MemoryListSheet';
 import { MonthBar } from './MonthBar';
 import { signpostHeading } from './signpostWords';
+import { Caption } from './stage/Caption';
+import { Targets, type Taps } from './stage/Targets';
 import { Curtain } from './stage/Curtain';
 import { Stage } from './stage/Stage';
 import type { StageSize } from './stage/stageSize';
@@ -91,6 +93,13 @@ export const Chapter = memo(function Chapter({
     if (behind.length === 1) goTo('Memory', { id: behind[0]!.id });
     else setOpened(new Set(behind.map(({ id }) => id)));
   }, []);
+  const taps = useMemo<Taps>(
+    () => ({
+      onSignpost: open,
+      onWalker: ({ id, name }) => name !== null && goTo('Person', { id }),
+    }),
+    [open],
+  );
   const listed = opened instanceof Set ? readable.filter(({ id }) => opened.has(id)) : readable;
   // The list that one comes back to may have lost its last memory.
   if (opened && opened !== 'activities' && listed.length === 0) setOpened(undefined);
@@ -103,12 +112,9 @@ export const Chapter = memo(function Chapter({
       tabIndex={-1}
       testID={viewed ? `chapter-${year}` : undefined}
       showsVerticalScrollIndicator={false}>
-      <Stage
-        walk={chapter.walk}
-        place={place}
-        size={size}
-        clock={chapter.clock}
-        onOpen={viewed ? open : undefined}>
+      <Stage walk={chapter.walk} place={place} size={size} year={year} clock={chapter.clock}>
+        {viewed && <Caption walk={chapter.walk} onOpen={open} />}
+        {viewed && <Targets walk={chapter.walk} taps={taps} />}
         <Curtain {...chapter.curtain} />
       </Stage>
       <View style={styles.header} {...reach}>

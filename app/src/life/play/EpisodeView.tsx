@@ -61,7 +61,13 @@ export function EpisodeView(props: Props): ReactElement {
   return (
     <>
       {playing && !isOver && <KeepAwake />}
-      <Stage isScreenWalk walk={walk} place={episode.place} size={size} clock={clock}>
+      <Stage
+        isScreenWalk
+        year={episode.year}
+        walk={walk}
+        place={episode.place}
+        size={size}
+        clock={clock}>
         <Curtain opens closedAt={closedAt} />
         {playing && !memories && (
           <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.sceneInk }]} />

@@ -8,9 +8,10 @@ import { readingsOf } from '@/world/chapter/readings';
 import { STAGE } from '@/world/places/place';
 import { useScene } from '@/world/render/Scene';
 import { signpostHeading, signpostWords } from '../signpostWords';
-import { SIGNPOST_TOP } from './Signposts';
+
 import { useMoment } from './useMoment';
 
+const SIGNPOST_TOP = 79;
 const WIDTH = 216;
 const EDGE = 8;
 const MOST_GROWTH = 1.4;

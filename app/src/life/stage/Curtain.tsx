@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
 import { useJournalTheme } from '@/ui/theme';
+import type { Film } from '@/world/render/film';
+import { Projector } from '@/world/render/Projector';
 import { useScene } from '@/world/render/Scene';
-import { Track } from '@/world/render/Track';
+import { washOf } from '@/world/stage/land';
 
 const FADE_MS = 450;
 
@@ -13,24 +14,15 @@ interface Props {
 
 /** Fades a walk in at its start and out at its end. */
 export function Curtain({ opens, closedAt }: Props): ReactElement | null {
-  const { colors } = useJournalTheme();
-  const { width, height, scale, clock } = useScene();
-  if (!clock.running) return null;
-  const keys = [
-    { at: 0, opacity: opens ? 1 : 0 },
-    { at: FADE_MS, opacity: 0 },
-    { at: closedAt - FADE_MS, opacity: 0 },
-    { at: closedAt, opacity: 1 },
-  ].filter(({ at }) => at < Infinity);
-  return (
-    <View style={styles.curtain}>
-      <Track keys={keys}>
-        <View
-          style={{ width: width * scale, height: height * scale, backgroundColor: colors.sceneInk }}
-        />
-      </Track>
-    </View>
-  );
+  const { sceneInk } = useJournalTheme().colors;
+  const { clock } = useScene();
+  const film = useMemo((): Film => {
+    const pixels = washOf(parseInt(sceneInk.slice(1), 16));
+    return (time) => {
+      const clear = Math.min(opens ? time : Infinity, closedAt - time) / FADE_MS;
+      const opacity = 1 - Math.max(0, Math.min(1, clear));
+      return [{ id: 'curtain', pixels, x: 0, y: 0, depth: 0, opacity, repeat: 'both' }];
+    };
+  }, [opens, closedAt, sceneInk]);
+  return clock.running ? <Projector film={film} /> : null;
 }
-
-const styles = StyleSheet.create({ curtain: { position: 'absolute', pointerEvents: 'none' } });

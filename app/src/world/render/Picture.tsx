@@ -18,17 +18,7 @@ export const Picture = memo(function Picture({ pixels, scale }: PictureProps): R
       aria-hidden
       style={[styles.picture, { width: pixels.width * scale, height: pixels.height * scale }]}>
       {slicesOf(pixels).map((slice) => (
-        <SliceView
-          key={slice.x}
-          slice={slice}
-          box={{
-            position: 'absolute',
-            left: slice.x * scale,
-            top: slice.y * scale,
-            width: slice.width * scale,
-            height: slice.height * scale,
-          }}
-        />
+        <SliceView key={slice.x} slice={slice} x={slice.x} y={slice.y} scale={scale} />
       ))}
     </View>
   );

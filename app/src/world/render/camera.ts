@@ -30,8 +30,12 @@ function travelled(camera: Camera, speed: number): Point[] {
 const leftwards = (points: Point[]): Point[] =>
   points.map(({ at, value }) => ({ at, value: 0 - value }));
 
-export const groundXAt = (camera: Camera, time: number): number =>
-  valueAt(travelled(camera, 1), camera.loopMs ? time % camera.loopMs : time, 1);
+const paths = new WeakMap<Camera, Point[]>();
+
+export function groundXAt(camera: Camera, time: number): number {
+  if (!paths.has(camera)) paths.set(camera, travelled(camera, 1));
+  return valueAt(paths.get(camera)!, time, 1);
+}
 
 export const groundShift = (camera: Camera): Point[] => leftwards(travelled(camera, 1));
 

@@ -2,23 +2,37 @@
 import { CLEAR, toHex, type Colour } from '../pixels/colour';
 import type { Pixels } from '../pixels/Pixels';
 
-/** Android keeps a bitmap for each Svg, so none is wider than a chapter's stage. */
-const SLICE_WIDTH = 130;
+/** Android keeps a bitmap for each Svg, so a wide picture is cut up and shown only in part. */
+const SLICE_WIDTH = 128;
 
-/** A part of a picture, trimmed to what is painted. Its paths use the picture's coordinates. */
-export interface Slice {
+export interface Box {
   x: number;
   y: number;
   width: number;
   height: number;
+}
+
+/** A part of a picture, trimmed to what is painted. Its paths use the picture's coordinates. */
+export interface Slice extends Box {
+  /** Each outline is relative, so that a move before it puts it anywhere. */
   paths: { fill: string; outline: string }[];
 }
 
-function traceSlice(picture: Pixels, fromX: number): Slice | null {
+export function boxAround(boxes: readonly Box[]): Box {
+  let [x, y, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const box of boxes) {
+    x = Math.min(x, box.x);
+    y = Math.min(y, box.y);
+    right = Math.max(right, box.x + box.width);
+    bottom = Math.max(bottom, box.y + box.height);
+  }
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+function rectanglesOf(picture: Pixels, fromX: number): Map<Colour, Box[]> {
   const width = Math.min(SLICE_WIDTH, picture.width - fromX);
   const { cells, height } = picture.crop(fromX, 0, width, picture.height);
-  const outlines = new Map<Colour, string[]>();
-  let [left, top, right, bottom] = [width, height, 0, 0];
+  const rectangles = new Map<Colour, Box[]>();
 
   const isRun = (start: number, length: number, colour: Colour): boolean => {
     for (let step = 0; step < length; step++) if (cells[start + step] !== colour) return false;
@@ -36,21 +50,21 @@ function traceSlice(picture: Pixels, fromX: number): Slice | null {
       for (; y + down < height && isRun(start + down * width, across, colour); down++) {
         cells.fill(CLEAR, start + down * width, start + down * width + across);
       }
-      if (!outlines.has(colour)) outlines.set(colour, []);
-      outlines.get(colour)!.push(`M${fromX + x} ${y}h${across}v${down}h-${across}z`);
-      left = Math.min(left, x);
-      top = Math.min(top, y);
-      right = Math.max(right, x + across);
-      bottom = Math.max(bottom, y + down);
+      if (!rectangles.has(colour)) rectangles.set(colour, []);
+      rectangles.get(colour)!.push({ x: fromX + x, y, width: across, height: down });
       x += across - 1;
     }
   }
-  if (outlines.size === 0) return null;
-  const paths = [...outlines].map(([colour, parts]) => ({
-    fill: toHex(colour),
-    outline: parts.join(''),
-  }));
-  return { x: fromX + left, y: top, width: right - left, height: bottom - top, paths };
+  return rectangles;
+}
+
+function outlineOf(rectangles: readonly Box[]): string {
+  return rectangles
+    .map(({ x, y, width, height }, at) => {
+      const before = rectangles[at - 1];
+      return `m${x - (before?.x ?? 0)} ${y - (before?.y ?? 0)}h${width}v${height}h-${width}z`;
+    })
+    .join('');
 }
 
 const traced = new WeakMap<Pixels, Slice[]>();
@@ -61,8 +75,15 @@ export function slicesOf(picture: Pixels): Slice[] {
   if (!slices) {
     slices = [];
     for (let x = 0; x < picture.width; x += SLICE_WIDTH) {
-      const slice = traceSlice(picture, x);
-      if (slice) slices.push(slice);
+      const colours = [...rectanglesOf(picture, x)];
+      if (colours.length === 0) continue;
+      slices.push({
+        ...boxAround(colours.map(([, rectangles]) => boxAround(rectangles))),
+        paths: colours.map(([colour, boxes]) => ({
+          fill: toHex(colour),
+          outline: outlineOf(boxes),
+        })),
+      });
     }
     traced.set(picture, slices);
   }

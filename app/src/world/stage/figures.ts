@@ -1,0 +1,82 @@
+// People and pets as cutouts, each frame drawn when it is first seen.
+import type { Facing, Pose, Role } from '../chapter/plan';
+import { drawPerson } from '../figures/drawPerson';
+import { drawPet } from '../figures/drawPet';
+import { PET_POSES, type PetPose } from '../figures/petPoses';
+import { PERSON_POSES, type PersonPose, type PoseTiming } from '../figures/poses';
+import { lamplit } from '../pixels/light';
+import { Pixels } from '../pixels/Pixels';
+import { boundedCache } from '../render/boundedCache';
+import { frameIndex, type Cutout } from '../render/film';
+import { DEPTHS } from './depths';
+
+export function timingOf(role: Role, pose: Pose): PoseTiming {
+  return role.species === 'human' ? PERSON_POSES[pose as PersonPose] : PET_POSES[pose as PetPose];
+}
+
+function drawRole(role: Role, pose: Pose, frame: number): Pixels {
+  return role.species === 'human'
+    ? drawPerson(role.look, role.hat, pose as PersonPose, frame)
+    : drawPet(role.look, pose as PetPose, frame);
+}
+
+/** A figure at one moment. `x` is its middle and `y` the row of its feet. */
+export interface Figure {
+  role: Role;
+  pose: Pose;
+  facing: Facing;
+  /** Since the pose's first frame. */
+  elapsed: number;
+  x: number;
+  y: number;
+  depth: number;
+  /** The row under it, while it is in the air. */
+  ground?: number;
+}
+
+const SHADOW = { colour: 0x1b1838, opacity: 0.28 };
+const shadowOf = (radius: number): Pixels =>
+  new Pixels(2 * radius + 1, 3).oval(radius, 1, radius, 1, SHADOW.colour);
+const SHADOWS = { human: shadowOf(7), dog: shadowOf(9), cat: shadowOf(7) };
+
+const appearances = new WeakMap<Role, string>();
+const poses = boundedCache<Pixels[]>(160);
+
+function pictureOf({ role, pose, facing, elapsed }: Figure, night: boolean): Pixels {
+  if (!appearances.has(role)) appearances.set(role, JSON.stringify({ ...role, id: 0, name: 0 }));
+  const drawn = poses(`${pose} ${facing} ${night} ${appearances.get(role)}`, () => []);
+  const { frames, frameMs } = timingOf(role, pose);
+  const frame = frameIndex(elapsed, frameMs, frames);
+  if (drawn[frame]) return drawn[frame];
+
+  const right = drawRole(role, pose, frame);
+  const turned = facing === 'left' ? right.mirrored() : right;
+  const lit = night ? turned.recoloured(lamplit) : turned;
+  // Many poses hold a frame for a while, and a phone keeps a bitmap of each different one.
+  const twin = drawn.find((other) => other?.cells.every((colour, at) => colour === lit.cells[at]));
+  return (drawn[frame] = twin ?? lit);
+}
+
+/** The figure and its shadow, on boards whose first row is the scene's row `top`. */
+export function figureCutouts(figure: Figure, night: boolean, top: number): Cutout[] {
+  const { role, x, y, depth } = figure;
+  const pixels = pictureOf(figure, night);
+  const shadow = SHADOWS[role.species];
+  return [
+    {
+      id: `walker ${role.id}`,
+      pixels,
+      x: x - (pixels.width >> 1),
+      y: top + y - pixels.height + 1,
+      depth,
+    },
+    {
+      id: `shadow ${role.id}`,
+      pixels: shadow,
+      x: x - (shadow.width >> 1),
+      y: top + (figure.ground ?? y) - 1,
+      depth: DEPTHS.shadows,
+      opacity: SHADOW.opacity,
+    },
+  ];
+}

@@ -1,0 +1,142 @@
+// A place in one season, as a camera sees it.
+import type { PlaceId } from '@core/looks';
+import type { Hemisphere, Season } from '@core/seasons';
+import type { SkyState } from '@core/sky';
+import { moonlit } from '../pixels/light';
+import { Pixels } from '../pixels/Pixels';
+import { PLACE_ART } from '../places/catalogue';
+import { STAGE, STRIP, TILE_WIDTH } from '../places/place';
+import { BEAM_OPACITY, sceneryOf, type PaintedMover, type SceneSize } from '../places/scenery';
+import { boundedCache } from '../render/boundedCache';
+import { frameOf, type Cutout, type Size } from '../render/film';
+import { moonRoad } from '../sky/moonRoad';
+import { seasonalFall, type Fall } from '../weather/falls';
+import { DEPTHS } from './depths';
+import { skyOver } from './skyFilm';
+
+/** Where and when a scene is. */
+export interface Surroundings extends Size {
+  place: PlaceId;
+  hemisphere: Hemisphere;
+  year: number;
+  sky: SkyState;
+}
+
+export interface Land {
+  /** `groundX` is the ground position of the scene's left edge. */
+  at: (time: number, groundX: number) => Cutout[];
+  /** What falls all season long, and the depth at which anything falls. */
+  fall?: Fall;
+  fallDepth: number;
+}
+
+/** Leaves room for the next season to lie just over each thing of this one. */
+const DEPTH_STEP = 2;
+const LAYER_DEPTH = 4 * DEPTH_STEP;
+
+const colours = boundedCache<Pixels>(16);
+const roads = boundedCache<{ road: ReturnType<typeof moonRoad> }>(8);
+
+/** One colour over `height` rows, or with `repeat: 'both'` over the whole scene. */
+export const washOf = (colour: number, height = 1): Pixels =>
+  colours(`${colour} ${height}`, () => new Pixels(1, height).rect(0, 0, 1, height, colour));
+
+/** Each copy of a mover that is in view, since it repeats with its tile. */
+function moverAt(
+  mover: PaintedMover,
+  time: number,
+  shift: number,
+  width: number,
+): [number, number][] {
+  const x = mover.x + Math.trunc(((mover.drift ?? 0) * time) / 1000) + shift;
+  const copies: [copy: number, x: number][] = [];
+  let copy = Math.ceil((1 - mover.frames[0]!.width - x) / TILE_WIDTH);
+  for (; x + copy * TILE_WIDTH < width; copy++) copies.push([copy, x + copy * TILE_WIDTH]);
+  return copies;
+}
+
+export function landOf(surroundings: Surroundings, size: SceneSize, season: Season): Land {
+  const { place, year, sky, width, height } = surroundings;
+  const night = sky.light === 'night';
+  const { layers, beams } = sceneryOf(place, size, { season, night, year });
+  const top = height - (size === 'stage' ? STAGE : STRIP).height;
+  const depthOf = (layer: number): number => DEPTHS.land + layer * LAYER_DEPTH;
+  const { disc } = skyOver(surroundings, sky, surroundings);
+
+  const still: Cutout[] = layers.flatMap(({ water }, index) => {
+    const key = [sky.light, sky.moonPhase, disc.x, water].join();
+    const road = water && roads(key, () => ({ road: moonRoad(sky, disc, water) })).road;
+    const depth = depthOf(index) + DEPTH_STEP;
+    return road ? { ...road, id: `${season} moon road ${index}`, y: top + road.y, depth } : [];
+  });
+  const { ceiling } = PLACE_ART[place];
+  const headroom = height - Math.max(...layers.map(({ tile }) => tile.height));
+  if (ceiling !== undefined && headroom > 0) {
+    const pixels = washOf(night ? moonlit(ceiling) : ceiling, headroom);
+    still.push({
+      id: `${season} ceiling`,
+      pixels,
+      x: 0,
+      y: 0,
+      depth: DEPTHS.signposts - DEPTH_STEP,
+      repeat: 'across',
+    });
+  }
+
+  const at: Land['at'] = (time, groundX) => {
+    const cutouts = [...still];
+    layers.forEach(({ tile, speed, movers }, index) => {
+      const id = `${season} ${index}`;
+      const [shift, depth] = [0 - Math.floor(groundX * speed), depthOf(index)];
+      cutouts.push({
+        id,
+        pixels: tile,
+        x: shift,
+        y: height - tile.height,
+        depth,
+        repeat: 'across',
+      });
+      movers.forEach((mover, number) => {
+        for (const [copy, x] of moverAt(mover, time, shift, width)) {
+          const pixels = frameOf(mover.frames, time, mover.frameMs);
+          const y = top + mover.y;
+          cutouts.push({
+            id: `${id} mover ${number} ${copy}`,
+            pixels,
+            x,
+            y,
+            depth: depth + 2 * DEPTH_STEP,
+          });
+        }
+      });
+    });
+    if (beams) {
+      const place = { x: 0 - groundX, y: height - beams.height, depth: DEPTHS.beams };
+      cutouts.push({
+        id: `${season} beams`,
+        pixels: beams,
+        ...place,
+        opacity: BEAM_OPACITY,
+        repeat: 'across',
+      });
+    }
+    return cutouts;
+  };
+
+  const indoors = layers.findIndex((layer) => layer.indoors);
+  const fallDepth = indoors < 0 ? DEPTHS.falls : depthOf(indoors) - DEPTH_STEP;
+  return { at, fall: seasonalFall(place, { season, night }), fallDepth };
+}
+
+/** Falling things hang in the air over the ground, so a walk passes through them. */
+export function fallAt(
+  id: string,
+  { tile, velocity }: Fall,
+  depth: number,
+  time: number,
+  groundX: number,
+): Cutout {
+  const x = Math.floor((velocity.x * time) / 1000) - groundX;
+  const y = Math.floor((velocity.y * time) / 1000);
+  return { id, pixels: tile, x, y, depth, repeat: 'both' };
+}
