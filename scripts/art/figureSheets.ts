@@ -1,5 +1,6 @@
 // Contact sheets of every part of a person or pet, to judge the art by.
 import { join } from 'node:path';
+import { AGES } from '@core/ages';
 import {
   BODIES,
   CAT_SHAPES,
@@ -37,21 +38,21 @@ const nth = <T>(choices: readonly T[], index: number): T => choices[index % choi
 const standing = (parts: Partial<Look>, hat: Hat = 'none'): Pixels =>
   drawPerson({ ...STARTING_LOOK, ...parts }, hat, 'idle', 0);
 
-function everyPartInEveryPose(): Pixels[][] {
-  return upTo(HAIR_STYLES.length).map((row) => {
-    const look: Look = {
-      body: nth(BODIES, row),
-      skin: nth(SKINS, row),
-      hair: nth(HAIR_STYLES, row),
-      hairColour: nth(HAIR_COLOURS, row * 3),
-      outfit: nth(OUTFITS, row),
-      outfitColour: nth(OUTFIT_COLOURS, row),
-      glasses: row % 2 ? 'none' : nth(GLASSES, row),
-      extras: row % 2 ? [nth(EXTRAS, row >> 1)] : [],
-    };
-    return POSES.map((pose) => drawPerson(look, nth(HATS, row), pose, 2));
-  });
-}
+const nthLook = (row: number): Look => ({
+  body: nth(BODIES, row),
+  skin: nth(SKINS, row),
+  hair: nth(HAIR_STYLES, row),
+  hairColour: nth(HAIR_COLOURS, row * 3),
+  outfit: nth(OUTFITS, row),
+  outfitColour: nth(OUTFIT_COLOURS, row),
+  glasses: row % 2 ? 'none' : nth(GLASSES, row),
+  extras: row % 2 ? [nth(EXTRAS, row >> 1)] : [],
+});
+
+const everyPartInEveryPose = (): Pixels[][] =>
+  upTo(HAIR_STYLES.length).map((row) =>
+    POSES.map((pose) => drawPerson(nthLook(row), nth(HATS, row), pose, 2)),
+  );
 
 function faces(): Pixels[][] {
   const variations: Partial<Look>[] = [
@@ -75,12 +76,23 @@ export function writeFigureSheets(folder: string): void {
       ),
     ),
   );
+  const cycles = POSES.map((pose) => {
+    const look = randomLook(random);
+    return upTo(PERSON_POSES[pose].frames).map((frame) => drawPerson(look, 'none', pose, frame));
+  }).flat();
   write(
     'poses',
-    POSES.map((pose) => {
-      const look = randomLook(random);
-      return upTo(PERSON_POSES[pose].frames).map((frame) => drawPerson(look, 'none', pose, frame));
-    }),
+    upTo(Math.ceil(cycles.length / 16)).map((row) => cycles.slice(row * 16, row * 16 + 16)),
+  );
+  write(
+    'ages',
+    (['idle', 'walk', 'wave'] as const).flatMap((pose, row) =>
+      AGES.map((age) =>
+        upTo(HAIR_STYLES.length).map((column) =>
+          drawPerson(nthLook(column), row === 2 ? nth(HATS, column) : 'none', pose, column, age),
+        ),
+      ),
+    ),
   );
   write('parts-in-poses', everyPartInEveryPose());
   write(

@@ -16,7 +16,7 @@ export function Balloons({ slide, scale }: { slide: Slide; scale: number }): Rea
   if (slide.card !== 'memory') return null;
   return (
     <View style={styles.corners}>
-      {[slide.month % 5, (slide.month + 2) % 5].map((colour) => (
+      {[slide.company.length % 5, (slide.company.length + 2) % 5].map((colour) => (
         <Picture
           key={colour}
           pixels={drawn(`${colour}`, () => drawBalloons(colour))}

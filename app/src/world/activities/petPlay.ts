@@ -3,7 +3,7 @@ import { BALL, BUTTERFLIES, CAMPFIRE, FIRELIGHT, FLOWERS, TENT } from '../props/
 import type { Key } from '../render/timeline';
 import { arc, DEPTH, LANES, type Mark, type Troupe } from './Troupe';
 
-const THROW = { ms: 700, letGoMs: 350, flightMs: 1100, bounceMs: 400 };
+const THROW = { ms: 1200, letGoMs: 800, flightMs: 1100, bounceMs: 400 };
 const THROWS = [50, 42];
 const MOUTH = { x: 12, y: -8 };
 

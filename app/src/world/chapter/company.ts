@@ -1,4 +1,5 @@
 // Who walks beside the avatar. The stage holds only so many, so a large cast takes turns.
+import { ageIn } from '@core/ages';
 import { isPet } from '@core/chapters';
 import { hatIn } from '@core/hats';
 import type { Avatar, Person } from '@core/records';
@@ -8,7 +9,14 @@ export const ROOM = { people: 5, pets: 2 } as const;
 
 export function avatarRole(avatar: Avatar, year: number): Role {
   const { id, look } = avatar;
-  return { id, name: null, species: 'human', look, hat: hatIn(avatar, year) };
+  return {
+    id,
+    name: null,
+    species: 'human',
+    look,
+    hat: hatIn(avatar, year),
+    age: ageIn(avatar, year),
+  };
 }
 
 function roleOf(person: Person): Role {

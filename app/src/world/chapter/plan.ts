@@ -1,7 +1,11 @@
 // A chapter as data: who is where, in which pose, and when. Measures are art pixels from the
 // stage's top left corner, and milliseconds from the start of the walk.
+import type { Age } from '@core/ages';
+import type { Day } from '@core/days';
 import type { Hat, Look, PetLook } from '@core/looks';
 import type { Memory } from '@core/records';
+import type { ToldMemory } from '@core/story/story';
+import type { Motif, Tone } from '@core/story/vocabulary';
 import type { PetPose } from '../figures/petPoses';
 import type { PersonPose } from '../figures/poses';
 import type { PropArt } from '../props/propArt';
@@ -13,8 +17,9 @@ export type Span = readonly [from: number, to: number];
 export type Facing = 'left' | 'right';
 export type Pose = PersonPose | PetPose;
 
-export type Role = { id: string; name: string | null } & (
-  { species: 'human'; look: Look; hat: Hat } | { species: 'dog' | 'cat'; look: PetLook }
+/** The avatar has no name. Someone with no `age` is grown. */
+export type Role = { id: string; name: string | null; inMemory?: boolean } & (
+  { species: 'human'; look: Look; hat: Hat; age?: Age } | { species: 'dog' | 'cat'; look: PetLook }
 );
 
 /** One pose, held or moved evenly. `x` is the figure's middle and `y` the row that it stands on. */
@@ -52,6 +57,8 @@ export interface Cue {
 export interface Signpost {
   kind: SignpostKind;
   memories: Memory[];
+  /** The weightiest of them, whose photo or emblem it shows. */
+  told?: ToldMemory;
 }
 
 export const ACTIVITY_NAMES = [
@@ -68,21 +75,36 @@ export const ACTIVITY_NAMES = [
 ] as const;
 export type ActivityName = (typeof ACTIVITY_NAMES)[number];
 
-/** A place where the party stops. */
+export type Weather = 'rain' | 'snow' | 'storm';
+
+/** A point of the walk. With nothing to do there and no stay, the party passes without stopping. */
 export interface Halt {
-  /** 1 for January. */
-  month: number;
+  day?: Day;
+  month?: number;
+  /** The avatar from here on, where its hat or age changes on the way. */
+  avatar?: Role;
   /** Everyone but the avatar. */
   company: Role[];
   signpost?: Signpost;
+  tone?: Tone;
+  /** Played as a short scene. */
+  motif?: Motif | null;
+  weather?: Weather;
+  /** Ids of those in the company who step forward, who join here, and who leave here for good. */
+  named?: string[];
+  arrivals?: string[];
+  farewells?: string[];
   activity?: ActivityName | 'movingDay';
   /** The ground covered on the way there, where the planner is not to choose. */
   leg?: number;
-  /** How long the party stands there. */
+  /** The least time for which the party stands there. */
   stayMs: number;
 }
 
 export interface Stop extends Halt {
+  day: Day;
+  /** 1 for January. */
+  month: number;
   /** When the party sets out for it. */
   from: number;
   arriveAt: number;

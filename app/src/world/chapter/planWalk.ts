@@ -1,5 +1,5 @@
 // Turns a list of halts into every step that the party takes.
-import { dayNumber } from '@core/days';
+import { dayNumber, monthNumberOf, toDay } from '@core/days';
 import { perform } from '../activities/catalogue';
 import { LANES, Troupe } from '../activities/Troupe';
 import { lastToFinish, paceOf, Performer, WINGS } from './Performer';
@@ -133,7 +133,8 @@ export function planWalk(route: Route): Walk {
     }
     time = Math.max(time, arriveAt + halt.stayMs, stillAt + 1);
     for (const performer of onStage) performer.until(time);
-    return { ...halt, from, arriveAt, stillAt, to: time, cameraX };
+    const day = halt.day ?? toDay(2000, halt.month ?? 1, 1);
+    return { ...halt, day, month: monthNumberOf(day), from, arriveAt, stillAt, to: time, cameraX };
   });
 
   if (ending === 'walkOn' && onStage.length > 0) {

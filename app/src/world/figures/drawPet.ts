@@ -34,11 +34,14 @@ const bound = (fore: Paw, hind: Paw, dip: Gait['dip']): Gait => ({
   dip,
 });
 
+const WALK = TROT.map((paw, frame): Gait => {
+  const opposite = TROT[(frame + 2) % 4]!;
+  return { fore: [paw, opposite], hind: [opposite, paw], dip: frame % 2 ? [-1, -1] : [0, 0] };
+});
+
 const GAITS: Record<Exclude<PetPose, 'sit' | 'sleep'>, Gait[]> = {
-  walk: TROT.map((paw, frame) => {
-    const opposite = TROT[(frame + 2) % 4]!;
-    return { fore: [paw, opposite], hind: [opposite, paw], dip: frame % 2 ? [-1, -1] : [0, 0] };
-  }),
+  walk: WALK,
+  stride: WALK,
   run: [
     bound([3, 0], [-4, 2], [-1, 0]),
     bound([0, 0], [0, 1], [-1, 1]),
@@ -63,7 +66,7 @@ function paletteOf({ fur, pale, eye = TRIM.e! }: Coat, pose: PetPose): Palette {
     B: pale[1],
     n: TRIM.e!,
     p: 0xf294a0,
-    t: asleep || pose === 'walk' ? pale[1] : 0xf0687c,
+    t: asleep || pose === 'walk' || pose === 'stride' ? pale[1] : 0xf0687c,
     ...(asleep ? { o: fur.base, i: lid, e: lid, l: lid } : { o: eye, i: eye, l: fur.base }),
   };
 }

@@ -73,6 +73,56 @@ export const FACES = {
     ............Mt
   `,
   ),
+  keen: sprite(
+    6,
+    `
+    .........we...we
+    .........we...we
+    .
+    .
+    ............mm
+  `,
+  ),
+  downcast: sprite(
+    6,
+    `
+    .........ze...ze
+    .........we...we
+    .
+    .
+    ............mm
+  `,
+  ),
+  sad: sprite(
+    6,
+    `
+    .........zz...zz
+    .........ee...ee
+    .
+    ............mm
+    ...........n..n
+  `,
+  ),
+  cross: sprite(
+    5,
+    `
+    .........e.....e
+    ..........e...e
+    .........we...we
+    .
+    ............mm
+    ...........n..n
+  `,
+  ),
+  asleep: sprite(
+    7,
+    `
+    .........ee...ee
+    .
+    .
+    ............mm
+  `,
+  ),
 } satisfies Record<string, Sprite>;
 
 export type Face = keyof typeof FACES;

@@ -1,19 +1,20 @@
 import type { Palette } from '../pixels/Pixels';
-import { sprite, type Sprite } from './sprite';
-import type { Hand } from './stances';
+import { sprite } from './sprite';
 import { lettered, LEATHER, TRIM } from './tones';
 
-/** L l wood, B bread, g lettuce, i iron, and TRIM. */
+/** L l wood, B bread, g lettuce, i iron, b a book's cover, T a tennis ball, and TRIM. */
 export const PROPS: Palette = {
   ...TRIM,
   ...lettered('LlnN', LEATHER),
   g: 0x66bf4a,
   B: 0xf7dc9c,
   i: 0x8f97ad,
+  b: 0x3c6fd0,
+  T: 0xd8f03c,
 };
 
 /** The wrist is in column 2. */
-export const HANDS: Record<Hand, Sprite> = {
+export const HANDS = {
   fist: sprite(
     0,
     `
@@ -50,6 +51,87 @@ export const HANDS: Record<Hand, Sprite> = {
     ..zs
   `,
   ),
+  finger: sprite(
+    0,
+    `
+    ..ssS
+    ..zs
+  `,
+  ),
+  ball: sprite(
+    -4,
+    `
+    .TTT
+    TwTTT
+    TTwTg
+    .TTg
+    ..ss
+    ..zs
+  `,
+  ),
+  glass: sprite(
+    -5,
+    `
+    ..www
+    ..yyw
+    ..yyu
+    ..yyu
+    ...v
+    ..ss
+    ..zs
+  `,
+  ),
+  mug: sprite(
+    -2,
+    `
+    ..wNNw
+    ..wwww
+    .swrrw
+    .zwwwv
+  `,
+  ),
+  book: sprite(
+    -4,
+    `
+    ww...ww
+    bwwvwwb
+    bbbebbb
+    bybebbb
+    sbbebbs
+    ..beb
+  `,
+  ),
+  spoon: sprite(
+    -2,
+    `
+    ..L
+    ..L
+    ..ss
+    ..zs
+    ...L
+    ...L
+  `,
+  ),
+  weight: sprite(
+    -2,
+    `
+    i....i
+    i....i
+    iissii
+    i.zs.i
+  `,
+  ),
+  skewer: sprite(
+    -4,
+    `
+    ......ww
+    ......wB
+    .....L
+    ....L
+    ..ss
+    ..zs
+  `,
+  ),
   malletUp: sprite(
     -7,
     `
@@ -75,6 +157,8 @@ export const HANDS: Record<Hand, Sprite> = {
   `,
   ),
 };
+
+export type Hand = keyof typeof HANDS;
 
 /** The ankle is in columns 0 to 2. */
 export const SHOES = {

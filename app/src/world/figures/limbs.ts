@@ -1,16 +1,19 @@
 import type { Look } from '@core/looks';
 import { mix, type Ramp } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
+import { shoulderDrop, type Build } from './builds';
 import { HANDS, PROPS, SHOES } from './handsAndShoes';
 import { OUTFIT_ART } from './outfits';
 import { PERSON_FRAME } from './poses';
 import type { Point } from './sprite';
-import type { Stance } from './stances';
+import type { Stance } from './stances/stance';
 import { lettered, SKIN_TONES } from './tones';
 import { clothOf, GIRTH } from './wardrobe';
 
 const SHOULDER_ROW = 25;
 const HIP_ROW = 31;
+const ANKLE_ROW = 37;
+const SHOULDERS = { square: { near: 10, far: 20 }, sideOn: { near: 15, far: 18 } };
 
 type Side = 'near' | 'far';
 
@@ -53,16 +56,23 @@ function drawLimb(joints: readonly Point[], { thickness, materialAt }: LimbStyle
   return limb;
 }
 
-export function drawArm(look: Look, { arms, lean = 0, dip = 0 }: Stance, side: Side): Pixels {
+export function drawArm(look: Look, stance: Stance, side: Side, build: Build): Pixels {
+  const { arms, lean = 0, sideOn } = stance;
+  const dip = shoulderDrop(stance, build);
   const { sleeves, sleeveLength, sleeveStripes } = OUTFIT_ART[look.outfit];
   const [elbowX, elbowY, handX, handY, hand = 'fist'] = arms[side === 'near' ? 0 : 1];
-  const girth = GIRTH[look.body] * (side === 'near' ? -1 : 1);
+  const girth = (sideOn ? 0 : GIRTH[look.body]) * (side === 'near' ? -1 : 1);
   // A raised arm must clear the head, which is the same size on every body.
   const reach = lean + (handY <= SHOULDER_ROW || hand !== 'fist' ? 0 : girth);
-  const wrist: Point = [handX + reach, handY + dip];
-  const shoulder: Point = [(side === 'near' ? 10 : 20) + girth + lean, SHOULDER_ROW + dip];
+  const rowOf = (y: number): number =>
+    SHOULDER_ROW + dip + Math.round((y - SHOULDER_ROW) * build.arms);
+  const wrist: Point = [handX + reach, rowOf(handY)];
+  const shoulder: Point = [
+    SHOULDERS[sideOn ? 'sideOn' : 'square'][side] + girth + lean,
+    SHOULDER_ROW + dip,
+  ];
   const skin = SKIN_TONES[look.skin];
-  const arm = drawLimb([shoulder, [elbowX + reach, elbowY + dip], wrist], {
+  const arm = drawLimb([shoulder, [elbowX + reach, rowOf(elbowY)], wrist], {
     thickness: 2,
     materialAt: (share, y) => {
       if (share >= sleeveLength) return skin;
@@ -77,20 +87,26 @@ export function drawArm(look: Look, { arms, lean = 0, dip = 0 }: Stance, side: S
   return arm.stamp(x, y, rows, PROPS).stamp(x, y, rows, lettered('SszZ', skin));
 }
 
-export function drawLeg(
-  look: Look,
-  { legs, lean = 0, dip = 0, seated }: Stance,
-  side: Side,
-): Pixels {
+export function drawLeg(look: Look, stance: Stance, side: Side, build: Build): Pixels {
+  const { legs, lean = 0, seated, sideOn } = stance;
   const { trousers, trouserLength, shoes, boots } = OUTFIT_ART[look.outfit];
-  const [kneeX, kneeY, footX, footY, foot] = legs[side === 'near' ? 0 : 1];
-  const girth = GIRTH[look.body];
+  const joints = legs[side === 'near' ? 0 : 1];
+  const fitted = (x: number, y: number): Point => [
+    Math.round(15 + ((x - 15) * (1 + build.legs)) / 2),
+    Math.round(ANKLE_ROW + (y - ANKLE_ROW) * build.legs),
+  ];
+  const [knee, [footX, footY], foot] = [
+    fitted(joints[0], joints[1]),
+    fitted(joints[2], joints[3]),
+    joints[4],
+  ];
+  const girth = sideOn ? -1 : GIRTH[look.body];
   const hip: Point = [
     (side === 'near' ? 13 - Math.max(girth, 0) : 17 + Math.min(girth, 0)) + lean,
-    HIP_ROW + dip,
+    HIP_ROW + shoulderDrop(stance, build) - build.torsoCuts.length,
   ];
   const ankle: Point = [footX, foot ? footY : footY - 1];
-  const limb = drawLimb([hip, [kneeX, kneeY], ankle], {
+  const limb = drawLimb([hip, knee, ankle], {
     thickness: trouserLength === 0 ? 2 : 3,
     materialAt: (share) => {
       if (boots && share > 0.7) return seenFrom(side, shoes);

@@ -1,3 +1,8 @@
+import { DOINGS } from './stances/doings';
+import { GAITS } from './stances/gaits';
+import { GESTURES } from './stances/gestures';
+import type { Stance } from './stances/stance';
+
 export const PERSON_FRAME = { width: 32, height: 40 } as const;
 
 export interface PoseTiming {
@@ -7,35 +12,58 @@ export interface PoseTiming {
   pixelsPerFrame: number;
 }
 
-export type PersonPose =
-  | 'walk'
-  | 'idle'
-  | 'wave'
-  | 'sit'
-  | 'eat'
-  | 'jump'
-  | 'dance'
-  | 'run'
-  | 'highFive'
-  | 'throw'
-  | 'cheer'
-  | 'conga'
-  | 'smile'
-  | 'plant';
+const DRAWN = { ...GAITS, ...GESTURES, ...DOINGS };
+export type PersonPose = keyof typeof DRAWN;
+export const STANCES: Record<PersonPose, readonly Stance[]> = DRAWN;
 
-export const PERSON_POSES: Record<PersonPose, PoseTiming> = {
-  walk: { frames: 8, frameMs: 125, pixelsPerFrame: 2 },
-  idle: { frames: 8, frameMs: 250, pixelsPerFrame: 0 },
-  wave: { frames: 4, frameMs: 150, pixelsPerFrame: 0 },
-  sit: { frames: 4, frameMs: 500, pixelsPerFrame: 0 },
-  eat: { frames: 4, frameMs: 375, pixelsPerFrame: 0 },
-  jump: { frames: 4, frameMs: 150, pixelsPerFrame: 0 },
-  dance: { frames: 8, frameMs: 200, pixelsPerFrame: 0 },
-  run: { frames: 8, frameMs: 75, pixelsPerFrame: 3 },
-  highFive: { frames: 4, frameMs: 250, pixelsPerFrame: 0 },
-  throw: { frames: 4, frameMs: 175, pixelsPerFrame: 0 },
-  cheer: { frames: 2, frameMs: 200, pixelsPerFrame: 0 },
-  conga: { frames: 8, frameMs: 125, pixelsPerFrame: 2 },
-  smile: { frames: 2, frameMs: 500, pixelsPerFrame: 0 },
-  plant: { frames: 4, frameMs: 150, pixelsPerFrame: 0 },
+const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
+  walk: [125, 2],
+  stride: [80, 2],
+  trudge: [125, 2],
+  run: [70, 3],
+  chase: [70, 3],
+  conga: [125, 2],
+  carry: [125, 2],
+  push: [125, 2],
+  idle: [250],
+  wave: [150],
+  sit: [500],
+  eat: [375],
+  jump: [150],
+  dance: [200],
+  highFive: [250],
+  throw: [200],
+  clap: [180],
+  point: [400],
+  cheer: [200],
+  smile: [500],
+  plant: [150],
+  hold: [700],
+  raise: [800],
+  bow: [1600],
+  comfort: [900],
+  farewell: [1200],
+  hug: [700],
+  sulk: [900],
+  shiver: [120],
+  lie: [1000],
+  sitHold: [700],
+  doze: [1000],
+  read: [600],
+  type: [180],
+  toast: [350],
+  sip: [500],
+  roast: [700],
+  stir: [300],
+  kneel: [400],
+  lift: [550],
+  pedal: [130],
+  kick: [200],
 };
+
+export const PERSON_POSES = Object.fromEntries(
+  Object.entries(TEMPOS).map(([pose, [frameMs, pixelsPerFrame = 0]]) => [
+    pose,
+    { frames: STANCES[pose as PersonPose].length, frameMs, pixelsPerFrame },
+  ]),
+) as Record<PersonPose, PoseTiming>;
