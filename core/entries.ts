@@ -9,6 +9,24 @@ import {
   type RecordType,
 } from './records';
 
+type Value = RecordOf<RecordType>;
+
+/** An earlier version, and the change that made it where that is known. */
+export interface Base {
+  change: string | null;
+  value: Value;
+}
+
+/** Something that a merge did, which the user has yet to hear of. */
+export type Notice =
+  | { kind: 'clash'; keptBoth: boolean }
+  /** Two versions of a memory did not fit in one. */
+  | { kind: 'split' }
+  /** What this device added to a memory that another deleted. */
+  | { kind: 'rescued'; memory: Memory }
+  /** Two avatars, or two sets of homes, with nothing in common. */
+  | { kind: 'rival'; here: Value; there: Value };
+
 /** A record as the device stores it, with what backup needs to know. */
 export interface Entry<T extends RecordType = RecordType> {
   type: T;
@@ -19,11 +37,24 @@ export interface Entry<T extends RecordType = RecordType> {
   rev: number;
   /** Names a change that is waiting for backup. Null when the server has this version. */
   change: string | null;
+  /** The waiting change has left, and may have arrived. */
+  sent?: true;
+  /** The changes that led here, leaving out those that never left this device. */
+  lineage?: string[];
+  /** While a change waits: the versions that another device may have begun from, oldest first. */
+  bases?: Base[];
+  /** This device's latest change that added words or media. */
+  wrote?: string;
+  /** It waits only because the server lost it. */
+  backedUpBefore?: true;
+  notice?: Notice;
   /** A capsule's text, once this device has opened it. */
   letter?: Letter;
   /** The version that an import brought, to tell later whether it has been edited here. */
   imported?: { sum: number; version: string };
 }
+
+const valueSchema = z.union(Object.values(RECORD_SCHEMAS));
 
 const envelopeSchema = z.looseObject({
   type: z.enum(Object.keys(RECORD_SCHEMAS) as RecordType[]),
@@ -31,6 +62,8 @@ const envelopeSchema = z.looseObject({
   value: z.unknown(),
   rev: z.int().nonnegative(),
   change: z.string().nullable(),
+  lineage: z.array(z.string()).optional(),
+  bases: z.array(z.object({ change: z.string().nullable(), value: valueSchema })).optional(),
   letter: letterSchema.optional(),
   imported: z.object({ sum: z.number(), version: z.string() }).optional(),
 });

@@ -1,10 +1,18 @@
 import { monthOf, type Day } from './days';
-import type { Memory } from './records';
+import type { MediaRef, Memory } from './records';
 
 /** An opened capsule is read with its letter filled in, and no letter is empty. */
 export const isSealed = (memory: Memory): boolean => memory.kind === 'capsule' && !memory.body;
 
 export const memoryIdFor = (date: Day, unique: string): string => `${monthOf(date)}-${unique}`;
+
+/** A memory stays the kind that it was for as long as it has that kind of recording. */
+export function kindOf(refs: readonly MediaRef[], before?: Memory['kind']): Memory['kind'] {
+  const [video, audio] = ['video', 'audio'].map((wanted) =>
+    refs.some(({ type }) => type === wanted),
+  );
+  return audio && (before === 'voice' || !video) ? 'voice' : video ? 'video' : 'text';
+}
 
 /** What was written and what was said, without the title. */
 export function wordsOf({ body, transcript }: Memory): string {

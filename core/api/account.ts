@@ -12,6 +12,8 @@ export const accountSchema = z.object({
   musicSubscriber: z.boolean(),
   backupOn: z.boolean(),
   aiConsent: z.boolean(),
+  /** When the user last turned each on, by the server's clock, or 0. It tells a choice from a relapse. */
+  turnedOnAt: z.object({ backupOn: z.int(), aiConsent: z.int() }).optional(),
   friendCode: z.string().length(8),
 });
 export type Account = z.infer<typeof accountSchema>;

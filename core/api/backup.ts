@@ -12,12 +12,14 @@ import {
 export const BACKUP_LIMITS = {
   changesPerRequest: 500,
   requestBytes: 4 * 1024 ** 2,
-  /** How many of a record's changes are remembered, to recognise them when they come again. */
+  /** How many of the changes that made a record are remembered. */
+  lineage: 100,
   rememberedChanges: 20,
 } as const;
 
 const revSchema = z.int().nonnegative();
 const changeIdSchema = z.string().regex(/^[\w.-]{1,80}$/);
+const lineageSchema = z.array(changeIdSchema).max(BACKUP_LIMITS.lineage);
 /** A point in a backup's history. A server that does not know it has lost records. */
 export const markSchema = z.string().regex(/^[0-9a-f]{16}\.\d{1,15}$/);
 
@@ -40,8 +42,10 @@ const changeSchema = z.object({
   /** The revision that the change was made to, or 0 if the device knows of none. */
   baseRev: revSchema,
   changeId: changeIdSchema,
-  /** Earlier changes to the record that this device sent and got no answer to. */
-  follows: z.array(changeIdSchema).max(BACKUP_LIMITS.rememberedChanges).default([]),
+  /** The changes that it was made from. With this, the device does any merging itself. */
+  lineage: lineageSchema.optional(),
+  /** Without a lineage: earlier changes to the record that this device sent and got no answer to. */
+  follows: lineageSchema.default([]),
 });
 
 /** The body of `PUT /backup/memories`. */
@@ -59,20 +63,35 @@ export const uploadSchema = z.object({
 /** One receipt per change, in order. It has a `record` if the server's differs from the one sent. */
 export const receiptsSchema = z.object({
   mark: markSchema.optional(),
-  receipts: z.array(z.object({ rev: revSchema, record: recordSchema.optional() })),
+  receipts: z.array(
+    z.object({
+      rev: revSchema,
+      record: recordSchema.optional(),
+      lineage: lineageSchema.optional(),
+    }),
+  ),
 });
 
 /** The answer to `GET /backup`: records in order of revision, and how many follow them. */
 export const pageSchema = z.object({
   mark: markSchema.optional(),
-  revisions: z.array(z.object({ rev: revSchema, record: recordSchema })),
+  revisions: z.array(z.object({ rev: revSchema, record: recordSchema, lineage: lineageSchema })),
   remaining: z.int().nonnegative(),
 });
 
 /** The answer to `GET /backup/awaited-media`: files that records name and the server lacks. */
 export const awaitedMediaSchema = z.object({
   media: z.array(z.object({ cloudKey: idSchema, memoryId: memoryIdSchema })),
+  /** Bytes that still fit. */
+  room: z.number().optional(),
 });
+
+/** The answer to `GET /backup/other-devices`. */
+export const otherDevicesSchema = z.object({
+  /** Files in the backup that some other signed-in device has neither sent nor fetched. */
+  filesLacking: z.int().nonnegative(),
+});
+export type OtherDevices = z.infer<typeof otherDevicesSchema>;
 
 export interface BackupRecord {
   type: RecordType;
@@ -80,7 +99,7 @@ export interface BackupRecord {
   data: RecordOf<RecordType> | null;
 }
 export type Change = Omit<z.infer<typeof changeSchema>, 'record'> & { record: BackupRecord };
-export type Receipt = { rev: number; record?: BackupRecord };
+export type Receipt = { rev: number; record?: BackupRecord; lineage?: string[] };
 export type Revision = Required<Receipt>;
 export type Receipts = { mark?: string; receipts: Receipt[] };
 export type Page = { mark?: string; revisions: Revision[]; remaining: number };

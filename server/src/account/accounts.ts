@@ -40,6 +40,8 @@ export async function findOrCreateAccount(
         musicSubscriber: 0,
         backupOn: 1,
         aiConsent: 0,
+        backupOnAt: 0,
+        aiConsentAt: 0,
         lastRev: 0,
         backupSize: 0,
       })
@@ -60,6 +62,7 @@ export function describeAccount(account: AccountRow, now: number): Account {
     musicSubscriber: account.musicSubscriber === 1,
     backupOn: account.backupOn === 1,
     aiConsent: account.aiConsent === 1,
+    turnedOnAt: { backupOn: account.backupOnAt, aiConsent: account.aiConsentAt },
     friendCode: account.friendCode,
   };
 }

@@ -21,6 +21,8 @@ export function accountRoutes(api: Api, context: Context): void {
         displayName: body.displayName?.replace(/\p{Cc}+/gu, ' ').trim(),
         backupOn: asFlag(body.backupOn),
         aiConsent: asFlag(body.aiConsent),
+        backupOnAt: body.backupOn ? Math.max(now(), account.backupOnAt + 1) : undefined,
+        aiConsentAt: body.aiConsent ? Math.max(now(), account.aiConsentAt + 1) : undefined,
       })
       .where('id', '=', account.id)
       .returningAll()

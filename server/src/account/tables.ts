@@ -11,6 +11,9 @@ export interface AccountRow {
   musicSubscriber: number;
   backupOn: number;
   aiConsent: number;
+  /** When the user last turned each on, or 0. */
+  backupOnAt: number;
+  aiConsentAt: number;
   /** The last revision given to one of the account's records. */
   lastRev: number;
   /** The total `size` of its records. */
@@ -38,4 +41,13 @@ export const accountMigrations: Migrations = {
       .addColumn('lastRev', 'bigint', required)
       .addColumn('backupSize', 'bigint', required)
       .execute(),
+
+  'account-choices': async (schema) => {
+    for (const name of ['backupOnAt', 'aiConsentAt']) {
+      await schema
+        .alterTable('accounts')
+        .addColumn(name, 'bigint', (column) => column.notNull().defaultTo(0))
+        .execute();
+    }
+  },
 };

@@ -1,7 +1,7 @@
 import type { Page } from '@core/api/backup';
 import type { Db } from '../db/schema';
 import { latestMark, requireKnownMark } from './history';
-import { recordIn } from './rows';
+import { lineageIn, recordIn } from './rows';
 
 const PAGE_RECORDS = 1000;
 /** In characters. A page ends with the record that passes it. */
@@ -27,7 +27,7 @@ export function readPage(db: Db, accountId: string, after: number, mark?: string
     const last = sizes.find(({ size }) => (total += size) > PAGE_SIZE) ?? sizes.at(-1)!;
     const rows = await records
       .where('rev', '>', after)
-      .select(['key', 'rev', 'data'])
+      .select(['key', 'rev', 'data', 'includes'])
       .where('rev', '<=', last.rev)
       .orderBy('rev')
       .execute();
@@ -35,7 +35,11 @@ export function readPage(db: Db, accountId: string, after: number, mark?: string
       .where('rev', '>', last.rev)
       .select(({ fn }) => fn.countAll<number>().as('remaining'))
       .executeTakeFirstOrThrow();
-    const revisions = rows.map((row) => ({ rev: row.rev, record: recordIn(row) }));
+    const revisions = rows.map((row) => ({
+      rev: row.rev,
+      record: recordIn(row),
+      lineage: lineageIn(row),
+    }));
     return { mark: latest, revisions, remaining };
   });
 }

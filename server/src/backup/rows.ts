@@ -19,6 +19,9 @@ export function recordIn({ key, data }: Pick<RecordRow, 'key' | 'data'>): Backup
   return { type, id, data: data === null ? null : JSON.parse(data) };
 }
 
+export const lineageIn = ({ includes }: Pick<RecordRow, 'includes'>): string[] =>
+  includes ? includes.split(' ') : [];
+
 /** A transaction that has the account's backup to itself, so revisions commit in their order. */
 export function withBackupLocked<T>(
   db: Db,

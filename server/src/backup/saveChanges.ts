@@ -8,8 +8,8 @@ import { backupFull, requireUploadsAllowed } from './guards';
 import { extendRun, latestMark, requireKnownMark } from './history';
 import { keysDrawingOn, relink, sourcesOf } from './links';
 import { removeUnusedMedia } from './media';
-import { resolveChange, type Write } from './resolveChange';
-import { inGroups, recordIn, withBackupLocked } from './rows';
+import { madeByServer, resolveChange, type Write } from './resolveChange';
+import { inGroups, lineageIn, recordIn, withBackupLocked } from './rows';
 import type { RecordRow } from './tables';
 
 /** In characters. A ten-year diary of long entries is about eight million. */
@@ -108,8 +108,8 @@ async function eraseDerivedText(
   const arriving = records.filter((record) => sourcesOf(record).some((key) => deleted.has(key)));
 
   for (const key of [...stored, ...arriving.map(keyOf)]) {
-    const { includes } = writes.get(key) ?? rows.get(key)!;
-    writes.set(key, { record: recordIn({ key, data: null }), madeBy: null, includes });
+    const lineage = writes.get(key)?.lineage ?? lineageIn(rows.get(key)!);
+    writes.set(key, madeByServer(recordIn({ key, data: null }), lineage));
   }
 }
 
@@ -122,7 +122,8 @@ async function store(
   mostText: number,
 ): Promise<number> {
   let { lastRev, backupSize } = account;
-  const written = [...writes].map(([key, { record, madeBy, includes }]): RecordRow => {
+  const written = [...writes].map(([key, { record, madeBy, lineage }]): RecordRow => {
+    const includes = lineage.join(' ');
     const data = record.data && JSON.stringify(record.data);
     const size = ROW_OVERHEAD + (data?.length ?? 0);
     const row = { accountId: account.id, key, rev: ++lastRev, data, size, madeBy, includes };
@@ -156,8 +157,12 @@ async function store(
 }
 
 function receiptsFor(changes: Change[], rows: Rows): Receipts['receipts'] {
-  return changes.map(({ record, changeId }) => {
+  return changes.map(({ record, changeId, lineage }) => {
     const row = rows.get(keyOf(record))!;
-    return row.madeBy === changeId ? { rev: row.rev } : { rev: row.rev, record: recordIn(row) };
+    return {
+      rev: row.rev,
+      ...(row.madeBy !== changeId && { record: recordIn(row) }),
+      ...(lineage && { lineage: lineageIn(row) }),
+    };
   });
 }

@@ -9,9 +9,9 @@ export interface RecordRow {
   /** JSON, or null for a deletion marker. */
   data: string | null;
   size: number;
-  /** The change that sent exactly this data. Null if the server merged or erased it. */
+  /** The change that sent this data. Null if the server merged or erased it. */
   madeBy: string | null;
-  /** Ids of the latest changes that are part of this data, separated by spaces. */
+  /** Its lineage, separated by spaces. */
   includes: string;
 }
 
@@ -26,6 +26,8 @@ export interface BackupTables {
     state: 'awaited' | 'stored' | 'unused';
     bytes: number;
   };
+  /** The sessions that have sent or fetched each file. */
+  mediaHolders: { accountId: string; target: string; tokenHash: string };
   /** The revisions given out by each run of the server. */
   backupRuns: { accountId: string; run: string; firstRev: number; lastRev: number };
 }
@@ -72,6 +74,30 @@ export const backupMigrations: Migrations = {
       .addColumn('firstRev', 'bigint', required)
       .addColumn('lastRev', 'bigint', required)
       .addPrimaryKeyConstraint('backupRunsKey', ['accountId', 'run'])
+      .execute();
+  },
+
+  'backup-holders': async (schema) => {
+    await schema
+      .createTable('mediaHolders')
+      .addColumn('accountId', 'text', required)
+      .addColumn('target', 'text', required)
+      .addColumn('tokenHash', 'text', (column) =>
+        column.notNull().references('sessions.tokenHash').onDelete('cascade'),
+      )
+      .addPrimaryKeyConstraint('mediaHoldersKey', ['accountId', 'target', 'tokenHash'])
+      .addForeignKeyConstraint(
+        'mediaHoldersFile',
+        ['accountId', 'target'],
+        'backupMedia',
+        ['accountId', 'target'],
+        (key) => key.onDelete('cascade'),
+      )
+      .execute();
+    await schema
+      .createIndex('mediaHolders_session')
+      .on('mediaHolders')
+      .column('tokenHash')
       .execute();
   },
 };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { STARTING_PLACE } from '@core/looks';
-import { mergeRecords } from '@core/merge';
+import { mergeWithoutBase } from '@core/merge/withoutBase';
 import { memorySchema } from '@core/records';
 import { sampleAvatar, sampleMemory, samplePhoto } from '../server/sampleRecords';
 
@@ -16,28 +16,28 @@ const version = fc
 
 test('a merged memory holds the texts and media of both, and merging again adds nothing', () => {
   const property = fc.property(version, version, (stored, arriving) => {
-    const merged = memorySchema.parse(mergeRecords('memory', stored, arriving, false));
+    const merged = memorySchema.parse(mergeWithoutBase('memory', stored, arriving, false));
     for (const side of [stored, arriving]) {
       for (const field of ['title', 'body', 'transcript']) {
         expect(merged[field] ?? '').toContain(side[field] ?? '');
       }
       expect(merged.mediaRefs).toEqual(expect.arrayContaining(side.mediaRefs));
     }
-    expect(mergeRecords('memory', merged, arriving, false)).toEqual(merged);
+    expect(mergeWithoutBase('memory', merged, arriving, false)).toEqual(merged);
   });
   fc.assert(property, { seed: 7 });
 });
 
 test("a new phone's avatar never replaces the real one, whichever reaches the server first", () => {
   const real = sampleAvatar({ hair: 'bun' }, { 2020: 'cap' });
-  expect(mergeRecords('avatar', real, sampleAvatar(), true)).toEqual(real);
-  expect(mergeRecords('avatar', real, sampleAvatar({ hair: 'bob' }), true)).toEqual(real);
-  expect(mergeRecords('avatar', sampleAvatar(), real, true)).toEqual(real);
+  expect(mergeWithoutBase('avatar', real, sampleAvatar(), true)).toEqual(real);
+  expect(mergeWithoutBase('avatar', real, sampleAvatar({ hair: 'bob' }), true)).toEqual(real);
+  expect(mergeWithoutBase('avatar', sampleAvatar(), real, true)).toEqual(real);
 });
 
 test('hats chosen on two devices are both kept', () => {
   const [one, other] = [sampleAvatar({}, { 2020: 'cap' }), sampleAvatar({}, { 2021: 'crown' })];
-  expect(mergeRecords('avatar', one, other, false).hatsByYear).toEqual({
+  expect(mergeWithoutBase('avatar', one, other, false).hatsByYear).toEqual({
     2020: 'cap',
     2021: 'crown',
   });
@@ -49,9 +49,9 @@ test('homes from two devices are joined without an overlap, and starting homes g
   const stored = homes('city', home('a', 2000, 2004), home('b', 2010, 2012));
   const arriving = homes('forest', home('c', 2012, null));
 
-  expect(mergeRecords('homes', stored, arriving, false)).toEqual(
+  expect(mergeWithoutBase('homes', stored, arriving, false)).toEqual(
     homes('forest', home('c', 2012, null), home('a', 2000, 2004)),
   );
-  expect(mergeRecords('homes', stored, homes(STARTING_PLACE), true)).toEqual(stored);
-  expect(mergeRecords('homes', homes(STARTING_PLACE), stored, true)).toEqual(stored);
+  expect(mergeWithoutBase('homes', stored, homes(STARTING_PLACE), true)).toEqual(stored);
+  expect(mergeWithoutBase('homes', homes(STARTING_PLACE), stored, true)).toEqual(stored);
 });

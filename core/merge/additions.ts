@@ -1,0 +1,19 @@
+// What an edit added to a memory, which must outlive the memory's deletion on another device.
+import type { Memory } from '../records';
+import { sentencesAdded } from './texts';
+
+/** `edited` with only the words and media that `base` lacks, and its title. */
+export function additionsTo(base: Memory, edited: Memory): Memory {
+  const known = new Set(base.mediaRefs.map(({ id }) => id));
+  return {
+    ...edited,
+    body: sentencesAdded(edited.body, base.body).trim(),
+    transcript: sentencesAdded(edited.transcript ?? '', base.transcript ?? '').trim() || null,
+    mediaRefs: edited.mediaRefs.filter(({ id }) => !known.has(id)),
+  };
+}
+
+export function addsTo(base: Memory, edited: Memory): boolean {
+  const { title, body, transcript, mediaRefs } = additionsTo(base, edited);
+  return Boolean(body || transcript || mediaRefs.length > 0 || (title && title !== base.title));
+}
