@@ -2,7 +2,7 @@ import { HEARTS } from '../../props/effects';
 import { BOX } from '../../props/moving';
 import type { MILESTONE_EMBLEMS } from '../emblems/milestones';
 import * as art from '../props/occasions';
-import { air, back, floor, front, part, type Script } from '../scene';
+import { air, back, front, part, type Script } from '../scene';
 
 const CONFETTI = air(art.PETALS, 0, -8);
 const graduate = (x: number): Script['avatar'] =>

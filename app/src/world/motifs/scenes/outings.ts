@@ -2,7 +2,7 @@ import { CAMPFIRE, TENT } from '../../props/outdoors';
 import { BASKET, blanket, SPREAD } from '../../props/picnic';
 import type { OUTING_EMBLEMS } from '../emblems/outings';
 import * as art from '../props/travel';
-import { air, back, floor, front, part, type Part, type Script } from '../scene';
+import { back, floor, front, part, type Part, type Script } from '../scene';
 
 const heading = (player: Part, lift = 0): Part => ({ ...player, facing: 'right', lift });
 const cyclist = (x: number): Part => heading(part('pedal', x, back(art.BICYCLE, 1, 6)), 6);
