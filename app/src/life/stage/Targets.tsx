@@ -4,13 +4,14 @@ import { Pressable, StyleSheet } from 'react-native';
 import { t } from '@/strings';
 import { useJournalTheme } from '@/ui/theme';
 import type { Role, Signpost, Walk } from '@/world/chapter/plan';
+import { MEMORY_SIGNPOST } from '@/world/motifs/signpost';
 import { STAGE } from '@/world/places/place';
 import { placed } from '@/world/render/scale';
 import { useScene } from '@/world/render/Scene';
 import type { Box } from '@/world/render/slices';
 import { useTime } from '@/world/render/useTime';
 import { figuresAt, postsAt } from '@/world/stage/onStage';
-import { SIGNPOST_ROW } from '@/world/stage/stageFilm';
+import { SIGNPOST_ROW } from '@/world/stage/signposts';
 import { signpostLabel } from '../signpostWords';
 
 export interface Taps {
@@ -21,8 +22,11 @@ export interface Taps {
 /** In this time a signpost moves by a third of its width. */
 const GLANCE_MS = 500;
 const THUMB = 44;
+/** Only the board is a target, since walkers stand before the post. */
+const BOARD_HEIGHT = 26;
+const BOARD_FOOT = SIGNPOST_ROW - MEMORY_SIGNPOST.height + BOARD_HEIGHT;
 const SIZES = {
-  signpost: { width: 24, height: 28 },
+  signpost: { width: MEMORY_SIGNPOST.width, height: BOARD_HEIGHT },
   human: { width: 14, height: 32 },
   dog: { width: 22, height: 15 },
   cat: { width: 22, height: 15 },
@@ -74,10 +78,10 @@ export function Targets({ walk, taps }: { walk: Walk; taps: Taps }): ReactElemen
   const figures = figuresAt(walk, time).filter(isInView);
   return [
     ...posts.map(({ signpost, index, x }) => (
-      <Target key={index} subject={signpost} taps={taps} {...boxAt('signpost', x, SIGNPOST_ROW)} />
+      <Target key={index} subject={signpost} taps={taps} {...boxAt('signpost', x, BOARD_FOOT)} />
     )),
-    ...figures.map(({ role, x, y }) => (
-      <Target key={`walker ${role.id}`} subject={role} taps={taps} {...boxAt(role.species, x, y)} />
+    ...figures.map(({ id, role, x, y }) => (
+      <Target key={`walker ${id}`} subject={role} taps={taps} {...boxAt(role.species, x, y)} />
     )),
   ];
 }

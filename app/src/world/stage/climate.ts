@@ -1,10 +1,10 @@
-// The land under a walk, as its seasons turn.
+// The land under a walk, as its seasons turn and its weather comes and goes.
 import { seasonOf, type Hemisphere, type Season } from '@core/seasons';
-import { toDay } from '@core/days';
 import type { Walk } from '../chapter/plan';
 import { groundXAt } from '../render/camera';
 import type { Cutout, Film } from '../render/film';
 import { fallAt, landOf, type Land, type Surroundings } from './land';
+import { spellsOf, weatherAt } from './spells';
 
 /** A new season fades in over the old one, which then fades from behind it. */
 const TURN_MS = 1000;
@@ -17,7 +17,7 @@ export interface Turn {
 /** The season in which a walk opens, and each that begins as the party sets out into it. */
 export function turnsOf({ stops }: Walk, hemisphere: Hemisphere): Turn[] {
   return stops
-    .map(({ from, month }) => ({ from, season: seasonOf(toDay(2000, month, 1), hemisphere) }))
+    .map(({ from, day }) => ({ from, season: seasonOf(day, hemisphere) }))
     .filter(({ season }, at, all) => season !== all[at - 1]?.season);
 }
 
@@ -33,25 +33,27 @@ const faded = (cutouts: Cutout[], share: number, nearer = 0): Cutout[] =>
 
 export function climateFilm(walk: Walk, surroundings: Surroundings): Film {
   const turns = turnsOf(walk, surroundings.hemisphere);
+  const spellAt = spellsOf(walk, surroundings);
   const lands: Partial<Record<Season, Land>> = {};
-
-  const seasonAt = (season: Season, time: number): Cutout[] => {
-    const { at, fall, fallDepth } = (lands[season] ??= landOf(surroundings, 'stage', season));
-    const groundX = groundXAt(walk.camera, time);
-    const cutouts = at(time, groundX);
-    if (fall) cutouts.push(fallAt(`${season} fall`, fall, fallDepth, time, groundX));
-    return cutouts;
-  };
+  const landIn = (season: Season): Land =>
+    (lands[season] ??= landOf(surroundings, 'stage', season));
 
   return (time) => {
+    const groundX = groundXAt(walk.camera, time);
+    const spell = spellAt(time);
+    const inSeason = (season: Season): Cutout[] => {
+      const { at, fall, fallDepth } = landIn(season);
+      if (!fall) return at(time, groundX);
+      const falling = fallAt(`${season} fall`, fall, fallDepth, time, groundX);
+      return [...at(time, groundX), { ...falling, opacity: 1 - (spell?.strength ?? 0) }];
+    };
+
     const turn = turnAt(turns, time);
     const before = turns[turns.indexOf(turn) - 1];
     const share = (time - turn.from) / TURN_MS;
-    const cutouts = seasonAt(turn.season, time);
-    if (!before || share >= 1) return cutouts;
-    return [
-      ...faded(seasonAt(before.season, time), 3 - 3 * share),
-      ...faded(cutouts, 1.5 * share, 1),
-    ];
+    const weather = spell ? weatherAt(spell, landIn(turn.season).fallDepth, time, groundX) : [];
+    if (!before || share >= 1) return [...inSeason(turn.season), ...weather];
+    const leaving = faded(inSeason(before.season), 3 - 3 * share);
+    return [...leaving, ...faded(inSeason(turn.season), 1.5 * share, 1), ...weather];
   };
 }

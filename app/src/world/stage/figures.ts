@@ -1,27 +1,16 @@
 // People and pets as cutouts, each frame drawn when it is first seen.
 import type { Facing, Pose, Role } from '../chapter/plan';
-import { drawPerson } from '../figures/drawPerson';
-import { drawPet } from '../figures/drawPet';
-import { PET_POSES, type PetPose } from '../figures/petPoses';
-import { PERSON_POSES, type PersonPose, type PoseTiming } from '../figures/poses';
+import { drawRole, timingOf } from '../figures/drawRole';
 import { lamplit } from '../pixels/light';
 import { Pixels } from '../pixels/Pixels';
 import { boundedCache } from '../render/boundedCache';
 import { frameIndex, type Cutout } from '../render/film';
 import { DEPTHS } from './depths';
-
-export function timingOf(role: Role, pose: Pose): PoseTiming {
-  return role.species === 'human' ? PERSON_POSES[pose as PersonPose] : PET_POSES[pose as PetPose];
-}
-
-function drawRole(role: Role, pose: Pose, frame: number): Pixels {
-  return role.species === 'human'
-    ? drawPerson(role.look, role.hat, pose as PersonPose, frame)
-    : drawPet(role.look, pose as PetPose, frame);
-}
+import { standing } from './lit';
 
 /** A figure at one moment. `x` is its middle and `y` the row of its feet. */
 export interface Figure {
+  id: string;
   role: Role;
   pose: Pose;
   facing: Facing;
@@ -51,32 +40,21 @@ function pictureOf({ role, pose, facing, elapsed }: Figure, night: boolean): Pix
 
   const right = drawRole(role, pose, frame);
   const turned = facing === 'left' ? right.mirrored() : right;
-  const lit = night ? turned.recoloured(lamplit) : turned;
+  const shown = night ? turned.recoloured(lamplit) : turned;
   // Many poses hold a frame for a while, and a phone keeps a bitmap of each different one.
-  const twin = drawn.find((other) => other?.cells.every((colour, at) => colour === lit.cells[at]));
-  return (drawn[frame] = twin ?? lit);
+  const twin = drawn.find((other) =>
+    other?.cells.every((colour, at) => colour === shown.cells[at]),
+  );
+  return (drawn[frame] = twin ?? shown);
 }
 
 /** The figure and its shadow, on boards whose first row is the scene's row `top`. */
 export function figureCutouts(figure: Figure, night: boolean, top: number): Cutout[] {
-  const { role, x, y, depth } = figure;
-  const pixels = pictureOf(figure, night);
+  const { id, role, x, y, depth } = figure;
   const shadow = SHADOWS[role.species];
+  const under = standing(`shadow ${id}`, shadow, x, top + (figure.ground ?? y) + 1, DEPTHS.shadows);
   return [
-    {
-      id: `walker ${role.id}`,
-      pixels,
-      x: x - (pixels.width >> 1),
-      y: top + y - pixels.height + 1,
-      depth,
-    },
-    {
-      id: `shadow ${role.id}`,
-      pixels: shadow,
-      x: x - (shadow.width >> 1),
-      y: top + (figure.ground ?? y) - 1,
-      depth: DEPTHS.shadows,
-      opacity: SHADOW.opacity,
-    },
+    standing(`walker ${id}`, pictureOf(figure, night), x, top + y, depth),
+    { ...under, opacity: SHADOW.opacity },
   ];
 }

@@ -4,7 +4,7 @@ import { groundXAt } from '../render/camera';
 import { pointsOf, valueAt, type Point } from '../render/timeline';
 import type { Figure } from './figures';
 
-function figureOf({ role, clips }: Actor, time: number): Figure | undefined {
+function figureOf({ role, clips }: Actor, index: number, time: number): Figure | undefined {
   let [low, high] = [0, clips.length];
   while (high - low > 1) {
     const middle = (low + high) >> 1;
@@ -22,6 +22,7 @@ function figureOf({ role, clips }: Actor, time: number): Figure | undefined {
   const isChangingLane = clip.toY === depth && clips[low - 1]?.depth !== depth;
   const ground = isChangingLane ? y : Math.max(y, Math.round(depth));
   return {
+    id: `${index}`,
     role,
     pose,
     facing,
@@ -34,7 +35,7 @@ function figureOf({ role, clips }: Actor, time: number): Figure | undefined {
 }
 
 export const figuresAt = ({ actors }: Walk, time: number): Figure[] =>
-  actors.flatMap((actor) => figureOf(actor, time) ?? []);
+  actors.flatMap((actor, index) => figureOf(actor, index, time) ?? []);
 
 export interface PlacedCue {
   cue: Cue;

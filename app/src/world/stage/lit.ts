@@ -1,0 +1,17 @@
+import { lamplit } from '../pixels/light';
+import type { Pixels } from '../pixels/Pixels';
+import { boundedCache } from '../render/boundedCache';
+import type { Cutout } from '../render/film';
+
+const painted = boundedCache<Pixels[]>(120);
+
+/** The frames of the prop called `name`, painted once, in the light of the hour. */
+export const lit = (name: string, night: boolean, paint: () => Pixels[]): Pixels[] =>
+  painted(`${name} ${night}`, () =>
+    paint().map((frame) => (night ? frame.recoloured(lamplit) : frame)),
+  );
+
+/** A picture with the middle of its bottom row at `x`, `y`. */
+export function standing(id: string, pixels: Pixels, x: number, y: number, depth: number): Cutout {
+  return { id, pixels, x: x - (pixels.width >> 1), y: y - pixels.height + 1, depth };
+}
