@@ -6,9 +6,9 @@ await import('./testTools.mjs');
 
 run('npm', ['run', 'lint']);
 run('jest', []);
-// PostgreSQL's turn, where there is one. The run above used SQLite.
+// The turn of PostgreSQL and the object store, under .ci/run. The run above used SQLite and a folder.
 if (process.env.TEST_POSTGRES_URL) {
-  run('jest', ['tests/server'], { env: { TEST_DATABASE_URL: process.env.TEST_POSTGRES_URL } });
+  run('jest', ['tests/server'], { env: { TEST_ON_SERVICES: '1' } });
 }
 // The phone bundles catch imports that only a browser accepts. Hermes' compiler is x86-only.
 const bytecode = process.arch === 'x64' ? [] : ['--no-bytecode'];

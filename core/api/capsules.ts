@@ -6,3 +6,6 @@ export const capsuleKeySchema = z.object({ key: z.base64().min(24).max(88), open
 
 /** The answer to `POST /capsules/wrap`, and the body of `POST /capsules/unwrap`. */
 export const wrappedKeySchema = z.object({ wrappedKey: z.string().max(500) });
+
+/** The answer to `GET /capsules/secret`. When it changes, keys have to be wrapped again. */
+export const secretIdSchema = z.object({ secretId: z.string().max(64) });

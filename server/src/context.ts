@@ -1,6 +1,6 @@
 import type { Db } from './db/schema';
-import type { MediaStore } from './media/MediaStore';
-import type { Keys } from './secret';
+import type { Shelf } from './media/Shelf';
+import type { Keys } from './secret/keys';
 import type { Env, Settings } from './settings';
 
 /** What every group of routes is given. */
@@ -12,7 +12,7 @@ export interface Context {
   env: Env;
   settings: Settings;
   keys: Keys;
-  media: MediaStore;
+  media: Shelf;
   /** Writes a line to the operator's terminal. */
   print: (line: string) => void;
   /** Run before an account's rows are deleted, to remove what no foreign key reaches. */

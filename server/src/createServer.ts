@@ -1,22 +1,25 @@
-import { join } from 'node:path';
-import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './account/routes';
 import { aiRoutes } from './ai/routes';
 import { authRoutes } from './auth/routes';
 import { authenticate } from './auth/sessions';
+import { backupMediaRoutes } from './backup/mediaRoutes';
 import { backupRoutes } from './backup/routes';
 import { billingRoutes } from './billing/routes';
 import { capsuleRoutes } from './capsules/routes';
 import type { Context } from './context';
 import { openDatabase } from './db/openDatabase';
 import type { Api } from './http/Api';
-import { errorHandler } from './http/errors';
+import { errorHandler, reportFault } from './http/errors';
+import { serveHealth } from './http/health';
 import { refuseSprawl } from './http/refuseSprawl';
 import { serveWebApp } from './http/webApp';
-import { MediaStore } from './media/MediaStore';
-import { loadKeys } from './secret';
+import { limitRates } from './limits/limitRates';
+import { clearDrafts } from './media/drafts';
+import { openShelf } from './media/openShelf';
+import { keepSweeping } from './media/sweeps';
+import { loadKeys } from './secret/keys';
 import { readSettings } from './settings';
 import { sharingRoutes } from './sharing/routes';
 import { songRoutes } from './songs/routes';
@@ -26,6 +29,7 @@ const ROUTES = [
   accountRoutes,
   capsuleRoutes,
   backupRoutes,
+  backupMediaRoutes,
   sharingRoutes,
   songRoutes,
   aiRoutes,
@@ -34,24 +38,29 @@ const ROUTES = [
 
 /** A route that needs other limits sets its own `bodyLimit` or `config.rateLimit`. */
 const BODY_BYTES = 16 * 1024;
-const REQUESTS_A_MINUTE = 6000;
 const SILENT_CONNECTION_MS = 120_000;
 
-export async function createServer(
-  surroundings: Pick<Context, 'env' | 'now' | 'print'>,
-): Promise<{ server: FastifyInstance; context: Context }> {
+type Surroundings = Pick<Context, 'env' | 'now' | 'print'>;
+
+async function openContext(surroundings: Surroundings): Promise<Context> {
   const settings = readSettings(surroundings.env);
   const db = await openDatabase(settings);
-  const context: Context = {
-    ...surroundings,
-    settings,
-    db,
-    keys: loadKeys(settings),
-    media: new MediaStore(join(settings.DATA_DIR, 'media')),
-    beforeAccountDeletion: [],
-  };
-  await context.media.prepare();
+  try {
+    const keys = await loadKeys(db, settings);
+    const media = await openShelf(settings, reportFault(surroundings, 'Reaching the object store'));
+    await clearDrafts(settings);
+    return { ...surroundings, settings, db, keys, media, beforeAccountDeletion: [] };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
 
+export async function createServer(
+  surroundings: Surroundings,
+): Promise<{ server: FastifyInstance; context: Context }> {
+  const context = await openContext(surroundings);
+  const { settings } = context;
   const server = fastify({
     bodyLimit: BODY_BYTES,
     connectionTimeout: SILENT_CONNECTION_MS,
@@ -63,14 +72,17 @@ export async function createServer(
   });
   server.setValidatorCompiler(validatorCompiler);
   server.setErrorHandler(errorHandler(context));
-  server.addHook('onClose', () => db.destroy());
+  const stopSweeping = keepSweeping(context);
+  server.addHook('onClose', async () => {
+    await stopSweeping();
+    context.media.close();
+    await context.db.destroy();
+  });
   server.addHook('onRequest', async (_request, reply) => {
     reply.headers({ 'x-content-type-options': 'nosniff', 'referrer-policy': 'no-referrer' });
   });
 
-  server.get('/health', (_request, reply) =>
-    reply.header('cache-control', 'no-store').code(204).send(),
-  );
+  serveHealth(server, context);
   await serveWebApp(server, settings.WEB_DIR);
   await server.register((api: Api) => serveApi(api, context));
   return { server, context };
@@ -84,10 +96,6 @@ async function serveApi(api: Api, context: Context): Promise<void> {
     request.account = await authenticate(context, request.headers.authorization);
   });
   api.addHook('preValidation', async ({ body }) => refuseSprawl(body));
-  await api.register(rateLimit, {
-    max: REQUESTS_A_MINUTE,
-    timeWindow: '1 minute',
-    keyGenerator: ({ account, ip, routeOptions }) => (routeOptions.config.public ? ip : account.id),
-  });
+  await limitRates(api, context);
   for (const routes of ROUTES) await api.register(async (group: Api) => routes(group, context));
 }

@@ -4,7 +4,9 @@ import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { ACCOUNT_USAGE, runAccountCommand } from './account/command';
 import { createServer } from './createServer';
-import { readSettings } from './settings';
+import { moveMedia } from './media/moveMedia';
+import { acceptNewSecret } from './secret/keys';
+import { readSettings, type Settings } from './settings';
 
 /** Beside the bundle, or in the checkout's dist when run from source. */
 const builtWebApp = ['../web', '../../dist/web']
@@ -21,12 +23,21 @@ async function serve(): Promise<void> {
   console.log(`Listening on http://${host.includes(':') ? `[${host}]` : host}:${boundPort}`);
 }
 
-async function main([command, ...args]: string[]): Promise<void> {
-  if (command === undefined) return serve();
-  if (command !== 'account') {
-    throw new Error(`Give no arguments to start the server, or: ${ACCOUNT_USAGE}`);
+const COMMANDS = new Map<string, (settings: Settings, args: string[]) => Promise<string>>([
+  ['account', (settings, args) => runAccountCommand(args, settings, Date.now())],
+  ['move-media', moveMedia],
+  ['accept-new-secret', acceptNewSecret],
+]);
+
+async function main([name, ...args]: string[]): Promise<void> {
+  if (name === undefined) return serve();
+  const command = COMMANDS.get(name);
+  // A flag such as --help must not run a command that takes none.
+  if (!command || (name !== 'account' && args.length > 0)) {
+    const usages = [ACCOUNT_USAGE, 'move-media', 'accept-new-secret'];
+    throw new Error(`Give no arguments to start the server, or one of:\n  ${usages.join('\n  ')}`);
   }
-  console.log(await runAccountCommand(args, readSettings(process.env), Date.now()));
+  console.log(await command(readSettings(process.env), args));
 }
 
 main(process.argv.slice(2)).catch((error: NodeJS.ErrnoException) => {

@@ -18,6 +18,14 @@ const settingsSchema = z
     SERVER_SECRET: z.string().min(32).optional(),
     TRUSTED_PROXIES: z.string().optional(),
     MEDIA_QUOTA_GB: z.coerce.number().positive().default(50),
+    MEDIA_S3_URL: z
+      .url({ protocol: /^https?$/ })
+      .regex(/^\w+:\/\/[^/@]+(\/[^/?#]+)+\/?$/, 'Expected <endpoint>/<bucket>')
+      .optional(),
+    MEDIA_S3_KEY: z.string().optional(),
+    MEDIA_S3_SECRET: z.string().optional(),
+    // Only a word in the signature. Stores that have no regions expect this one.
+    MEDIA_S3_REGION: z.string().default('us-east-1'),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().optional(),
     SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
@@ -29,7 +37,12 @@ const settingsSchema = z
       )
       .optional(),
   })
-  .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, 'SMTP_URL needs MAIL_FROM');
+  .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, 'SMTP_URL needs MAIL_FROM')
+  .refine(
+    ({ MEDIA_S3_URL, MEDIA_S3_KEY, MEDIA_S3_SECRET }) =>
+      !MEDIA_S3_URL || (MEDIA_S3_KEY && MEDIA_S3_SECRET),
+    'MEDIA_S3_URL needs MEDIA_S3_KEY and MEDIA_S3_SECRET',
+  );
 
 export type Settings = z.infer<typeof settingsSchema>;
 

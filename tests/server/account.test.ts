@@ -1,6 +1,7 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deleting, sampleMemory, samplePhoto, saving } from './sampleRecords';
+import { ON_SERVICES } from './storage';
 import { DAY, startTestServer } from './testServer';
 
 const contact = 'ada@example.com';
@@ -17,7 +18,12 @@ test('the owner changes the name and the switches, and nothing else', async () =
   const displayName = "<b>Ada</b>'; drop table accounts; -- مرحبا";
   await user.call('PATCH', '/account', { displayName, aiConsent: true });
   await user.call('PATCH', '/account', { plan: 'active', musicSubscriber: true, paidUntil: 9e12 });
-  expect(await account()).toEqual({ ...user.account, displayName, aiConsent: true });
+  expect(await account()).toEqual({
+    ...user.account,
+    displayName,
+    aiConsent: true,
+    turnedOnAt: { backupOn: 0, aiConsent: server.clock.now },
+  });
 
   const changed = await user.call('PATCH', '/account', { displayName: ' Ada\0\nL ' });
   expect(changed.body.displayName).toBe('Ada L');
@@ -54,16 +60,17 @@ test('deleting the account leaves no row and no file', async () => {
   await user.call('PUT', '/backup/memories', { changes });
   await user.call('PUT', `/backup/media/${photo.id}`, Buffer.from('picture'));
   await server.call('POST', '/auth/request', { contact });
-  const { db, settings, media } = server.context;
-  expect(existsSync(media.pathOf(`backup-${user.account.id}`, photo.id))).toBe(true);
+  const { db, settings } = server.context;
+  expect(await server.storage.files()).toHaveLength(1);
 
   expect((await user.call('DELETE', '/account')).status).toBe(204);
 
   const tables = ['accounts', 'sessions', 'signInCodes', 'records', 'recordLinks', 'backupMedia'];
-  for (const table of [...tables, 'backupRuns']) {
+  for (const table of [...tables, 'backupRuns', 'mediaSweeps']) {
     expect(await db.selectFrom(table).selectAll().execute()).toEqual([]);
   }
   expect(readdirSync(join(settings.DATA_DIR, 'media'), { recursive: true })).toEqual(['.incoming']);
+  expect(await server.storage.files()).toEqual([]);
   expect((await server.signIn(contact)).account.id).not.toBe(user.account.id);
 });
 
@@ -75,7 +82,7 @@ test("deleted words are in none of the data folder's files", async () => {
     );
   const memory = sampleMemory({ body: 'A regretted sentence' });
   await user.call('PUT', '/backup/memories', { changes: [saving(memory)] });
-  expect(onDisk(memory.body)).toBe(!process.env.TEST_DATABASE_URL);
+  expect(onDisk(memory.body)).toBe(!ON_SERVICES);
 
   await user.call('PUT', '/backup/memories', { changes: [deleting(memory)] });
   expect(onDisk(memory.body)).toBe(false);

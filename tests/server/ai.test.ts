@@ -50,7 +50,7 @@ describe('with a model', () => {
   beforeAll(async () => {
     model = await startRecordingServer(() => completion(' We swam at dawn! '));
     server = await startTestServer({
-      AI_URL: `${model.url}/v1`,
+      AI_URL: `${model.url}/v1?api-version=2`,
       AI_MODEL: 'small',
       AI_KEY: 'key',
       AI_TIMEOUT_MS: '1500',
@@ -67,7 +67,7 @@ describe('with a model', () => {
     const [{ url, headers, body }] = model.requests;
     const { messages, ...rest } = JSON.parse(body);
     expect([url, headers.authorization, rest]).toEqual([
-      '/v1/chat/completions',
+      '/v1/chat/completions?api-version=2',
       'Bearer key',
       { model: 'small' },
     ]);
@@ -76,8 +76,18 @@ describe('with a model', () => {
   });
 
   test.each([
+    '<think>They ask about the lake.</think>\n\nWe swam.',
+    'They ask about the lake.\n</think>We swam.',
+    `<THINKING>${'Hm. '.repeat(5000)}</THINKING> We swam.`,
+  ])('its thinking is left out (%#)', async (content) => {
+    model.answer = () => completion(content);
+    expect((await user.call('POST', '/ai/chat', asking('Did I swim?'))).body.text).toBe('We swam.');
+  });
+
+  test.each([
     ['slow', null, 504],
     ['empty', completion('  '), 502],
+    ['all thinking', completion('<think>They went swimming, so'), 502],
     ['declined', completion(null), 502],
     ['malformed', { raw: '{"choices": swimming' }, 502],
     ['endless', { raw: ' '.repeat(2 ** 21) }, 502],

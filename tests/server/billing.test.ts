@@ -101,8 +101,8 @@ beforeAll(async () => {
 });
 afterAll(() => (play.stop(), rmSync(folder, { recursive: true }), server.stop()));
 
-async function lapsedUser() {
-  const user = await server.signIn();
+async function lapsedUser(on = server) {
+  const user = await on.signIn();
   await user.setPlan('lapsed');
   return async (receipt) => {
     const { body } = await user.call('POST', '/billing/receipt', await receipt);
@@ -234,4 +234,22 @@ test('in test mode the local Billing sets any plan on demand', async () => {
     );
   }
   await testing.stop();
+});
+
+test("the stores' sandboxes can be let in without the local Billing", async () => {
+  const reviewed = await startTestServer({
+    ...server.context.env,
+    DATA_DIR: join(folder, 'reviewed'),
+    DATABASE_URL: '',
+    BILLING_SANDBOX: 'true',
+  });
+  reviewed.clock.now = SOON;
+  for (const [receipt, result] of [
+    [apple({ environment: 'Sandbox' }), 'active'],
+    [google('ACTIVE', { testPurchase: {} }), 'active'],
+    [{ store: 'local', plan: 'active' }, 'store-not-set'],
+  ]) {
+    expect(await (await lapsedUser(reviewed))(receipt)).toBe(result);
+  }
+  await reviewed.stop();
 });

@@ -10,6 +10,7 @@ test("a server's data folder of format 1 opens whole, and its capsule on its dat
   const server = await startTestServer({
     DATA_DIR,
     DATABASE_URL: '',
+    MEDIA_S3_URL: '',
     SERVER_SECRET: 'a-secret-for-the-fixtures-and-nothing-else',
   });
   server.clock.now = Date.parse('2030-01-01');

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { PNG } from 'pngjs';
 
 export const PICTURE = PNG.sync.write(new PNG({ width: 2, height: 2 }));
@@ -46,10 +44,10 @@ export const inboxOf = async (user) => (await user.call('GET', '/shares/inbox'))
 export const friendsOf = async (user) => (await user.call('GET', '/friends')).body.friends;
 
 /** What the server still holds of a share's content. */
-export async function remainsOf({ context }, id) {
+export async function remainsOf({ context, storage }, id) {
   const rows = (table) =>
     context.db.selectFrom(table).selectAll().where('shareId', '=', id).execute();
-  const files = readdirSync(join(context.settings.DATA_DIR, 'media'), { recursive: true });
+  const files = await storage.files();
   return [
     ...(await rows('shareSnapshots')),
     ...(await rows('shareFiles')),

@@ -74,3 +74,34 @@ test('a refusing gateway is reported, and logged without the code or the contact
   expect(server.printed).toEqual([expect.stringContaining('HTTP_500')]);
   expect(server.printed[0]).not.toMatch(new RegExp(`${texts[0].text.slice(0, 6)}|7700`));
 });
+
+test('sends that fail use up none of the limit', async () => {
+  const { SMS_GATEWAY_URL } = await localGateway(500);
+  const server = await serverWith({ SMS_GATEWAY_URL });
+  for (let count = 0; count < 25; count++) {
+    const { status } = await server.call('POST', '/auth/request', { contact: '+447700900123' });
+    expect(status).toBe(502);
+  }
+});
+
+test('150 people behind one address all get their codes', async () => {
+  const { texts, SMS_GATEWAY_URL } = await localGateway(202);
+  const server = await serverWith({ SMS_GATEWAY_URL });
+  for (let person = 100; person < 250; person++) {
+    await server.call('POST', '/auth/request', { contact: `+447700900${person}` });
+  }
+  expect(texts).toHaveLength(150);
+});
+
+test('a mail server that never speaks is given up on', async () => {
+  const silent = createServer().listen(0, '127.0.0.1');
+  await once(silent, 'listening');
+  stops.push(() => silent.close());
+  const server = await serverWith({
+    SMTP_URL: `smtp://127.0.0.1:${silent.address().port}?greetingTimeout=50`,
+    MAIL_FROM: 'journal@example.com',
+  });
+  const answer = await server.call('POST', '/auth/request', { contact: 'ada@example.com' });
+  expect(answer.body.error).toBe('code-not-sent');
+  expect(server.printed).toEqual([expect.stringContaining('ETIMEDOUT')]);
+});

@@ -15,11 +15,17 @@ const settingsSchema = z
   })
   .refine(({ AI_URL, AI_MODEL }) => !AI_URL || AI_MODEL, 'AI_URL needs AI_MODEL');
 
+/**
+ * A reasoning model thinks aloud before its reply. Its server may have put the opening tag in the
+ * prompt, and a reply that was cut short lacks the closing one.
+ */
+const withoutThinking = (text: string): string =>
+  text.replace(/^.*<\/think(ing)?>/is, '').replace(/<think(ing)?>.*/is, '');
+
+const replySchema = z.string().overwrite(withoutThinking).trim().min(1);
+
 const completionSchema = z.object({
-  choices: z.tuple(
-    [z.object({ message: z.object({ content: z.string().trim().min(1) }) })],
-    z.unknown(),
-  ),
+  choices: z.tuple([z.object({ message: z.object({ content: replySchema }) })], z.unknown()),
 });
 
 /** The instructions are ours alone. Whatever the user wrote travels as JSON in a message of its own. */
@@ -38,7 +44,8 @@ async function readJson(response: Response): Promise<unknown> {
 export function modelFrom(env: Env): Model | null {
   const { AI_URL, AI_MODEL, AI_KEY, AI_TIMEOUT_MS } = readEnv(settingsSchema, env);
   if (!AI_URL) return null;
-  const url = AI_URL.replace(/(\/chat\/completions)?\/?$/, '/chat/completions');
+  const url = new URL(AI_URL);
+  url.pathname = url.pathname.replace(/(\/chat\/completions)?\/?$/, '/chat/completions');
   return async (instructions, data) => {
     const signal = AbortSignal.timeout(AI_TIMEOUT_MS);
     const messages = [

@@ -1,12 +1,15 @@
 import { createTransport } from 'nodemailer';
 import type { Context } from '../context';
 import { Refusal } from '../http/Refusal';
+import { withinTime } from '../withinTime';
 import { CODE_MINUTES } from './codes';
 import { isEmail } from './contact';
 
 type Send = (code: string) => Promise<void>;
 
 const TIMEOUT_MS = 10_000;
+/** A mail takes several steps, and the app waits 30 s for them all. */
+const WHOLE_MAIL_MS = 25_000;
 
 const wording = (code: string): string =>
   `${code} is your Pixel Journal Diary code. It works for ${CODE_MINUTES} minutes. ` +
@@ -32,12 +35,18 @@ async function sendMail(
   address: string,
   code: string,
 ): Promise<void> {
-  await createTransport(url).sendMail({
+  // Nodemailer drops options that come beside a URL, so they go into it.
+  const connection = new URL(url);
+  for (const name of ['dnsTimeout', 'connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
+    if (!connection.searchParams.has(name)) connection.searchParams.set(name, String(TIMEOUT_MS));
+  }
+  const sending = createTransport(connection.href).sendMail({
     from,
     to: { name: '', address },
     subject: 'Your Pixel Journal Diary sign-in code',
     text: wording(code),
   });
+  await withinTime(WHOLE_MAIL_MS, sending);
 }
 
 async function sendText(

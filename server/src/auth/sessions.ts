@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { AccountRow } from '../account/tables';
 import type { Context } from '../context';
+import { reportFault } from '../http/errors';
 import { Refusal } from '../http/Refusal';
 
 const DAY = 86_400_000;
@@ -31,7 +32,7 @@ export async function endSession({ db }: Context, authorization?: string): Promi
 
 /** The account behind an Authorization header. Refuses with 401 if there is none. */
 export async function authenticate(
-  { db, now }: Context,
+  { db, now, print }: Context,
   authorization?: string,
 ): Promise<AccountRow> {
   const tokenHash = hashFromHeader(authorization);
@@ -46,11 +47,13 @@ export async function authenticate(
   if (!session) throw new Refusal(401, 'signed-out', 'Sign in again.');
   const { usedAt, ...account } = session;
   if (now() - usedAt > DAY) {
+    // A full disk must not stop a restore.
     await db
       .updateTable('sessions')
       .set({ usedAt: now() })
       .where('tokenHash', '=', tokenHash)
-      .execute();
+      .execute()
+      .catch(reportFault({ print }, 'Renewing a session'));
   }
   return account;
 }

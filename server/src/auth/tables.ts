@@ -1,8 +1,19 @@
 import { ownedByAccount, required, type Migrations } from '../db/migrate';
 
 export interface AuthTables {
-  /** Every code sent in the last day. Only a contact's newest can sign in. */
-  signInCodes: { contact: string; serial: number; codeHash: string; sentAt: number; tries: number };
+  /** Every code sent in the last day. */
+  signInCodes: {
+    contact: string;
+    serial: number;
+    /** Empty until the code has been sent. */
+    codeHash: string;
+    sentAt: number;
+    /** A hash of the network that asked for it. */
+    askedFrom: string;
+    /** Tries from that network, and from all others together. */
+    tries: number;
+    strayTries: number;
+  };
   sessions: { tokenHash: string; accountId: string; usedAt: number };
 }
 
@@ -25,5 +36,14 @@ export const authMigrations: Migrations = {
       .addColumn('usedAt', 'bigint', required)
       .execute();
     await schema.createIndex('sessionsByAccount').on('sessions').column('accountId').execute();
+  },
+  'auth-2': async (schema) => {
+    const codes = schema.alterTable('signInCodes');
+    await codes
+      .addColumn('askedFrom', 'text', (column) => column.notNull().defaultTo(''))
+      .execute();
+    await codes
+      .addColumn('strayTries', 'integer', (column) => column.notNull().defaultTo(0))
+      .execute();
   },
 };

@@ -1,12 +1,13 @@
 import type { Context } from '../context';
 import { eraseTraces } from '../db/eraseTraces';
-import { backupFolder } from './media';
+import { backupFolder } from '../media/folders';
+import { noteForSweep, sweep } from '../media/sweeps';
 import { withBackupLocked } from './rows';
 
 /** Removes the cloud copy, and turns backup off so that no device fills it again unasked. */
 export async function deleteBackup(context: Context, accountId: string): Promise<void> {
-  const { db, media } = context;
-  await withBackupLocked(db, accountId, async (tx) => {
+  const folder = backupFolder(accountId);
+  await withBackupLocked(context.db, accountId, async (tx) => {
     for (const table of ['records', 'recordLinks', 'backupMedia', 'backupRuns'] as const) {
       await tx.deleteFrom(table).where('accountId', '=', accountId).execute();
     }
@@ -15,7 +16,8 @@ export async function deleteBackup(context: Context, accountId: string): Promise
       .set({ backupOn: 0, backupSize: 0 })
       .where('id', '=', accountId)
       .execute();
+    await noteForSweep(tx, folder);
   });
-  await media.removeFolder(backupFolder(accountId));
+  await sweep(context, folder);
   await eraseTraces(context);
 }

@@ -3,7 +3,7 @@ import { X509Certificate } from 'node:crypto';
 import { compactVerify, decodeProtectedHeader } from 'jose';
 import { z } from 'zod';
 import { badReceipt, storeNotSet, type Purchase } from './purchase';
-import type { BillingSettings } from './settings';
+import { takesSandbox, type BillingSettings } from './settings';
 
 // The extensions that set Apple's receipt certificates apart from others under its root:
 // 1.2.840.113635.100.6.11.1 on the leaf and 1.2.840.113635.100.6.2.1 on the intermediate.
@@ -59,7 +59,7 @@ export async function checkAppStore(jws: string, settings: BillingSettings): Pro
   if (transaction.bundleId !== settings.STORE_APP_ID) throw badReceipt('It is for another app.');
   if (transaction.productId !== settings.PLAN_PRODUCT_ID)
     throw badReceipt('It is for another product.');
-  if (transaction.environment !== 'Production' && !settings.BILLING_TEST_MODE)
+  if (transaction.environment !== 'Production' && !takesSandbox(settings))
     throw badReceipt('It is a test purchase.');
   return {
     key: `apple:${transaction.originalTransactionId}`,

@@ -4,7 +4,7 @@ import { importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
 import { Refusal } from '../http/Refusal';
 import { badReceipt, storeNotSet, type Purchase } from './purchase';
-import type { BillingSettings } from './settings';
+import { takesSandbox, type BillingSettings } from './settings';
 
 const TIMEOUT_MS = 10_000;
 /** A cancelled subscription still runs until it expires. */
@@ -77,7 +77,7 @@ export async function checkGooglePlay(
     ({ productId }) => productId === settings.PLAN_PRODUCT_ID,
   );
   if (!item) throw badReceipt('It is for another product.');
-  if (subscription.testPurchase && !settings.BILLING_TEST_MODE)
+  if (subscription.testPurchase && !takesSandbox(settings))
     throw badReceipt('It is a test purchase.');
   const entitled = ENTITLED.includes(subscription.subscriptionState);
   await record({

@@ -9,6 +9,8 @@ import { Refusal } from '../http/Refusal';
 const EARLIEST_ZONE = '+14:00';
 
 export function capsuleRoutes(api: Api, { keys, now }: Context): void {
+  api.get('/capsules/secret', async () => ({ secretId: keys.id }));
+
   api.post('/capsules/wrap', { schema: { body: capsuleKeySchema } }, async ({ body }) => ({
     wrappedKey: await new CompactEncrypt(Buffer.from(JSON.stringify(body)))
       .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })

@@ -1,6 +1,6 @@
 // Columns are `text`, `integer` (flags are 0 or 1) or `bigint` (instants in milliseconds, sizes),
 // which SQLite and PostgreSQL read back alike.
-import type { ColumnDefinitionBuilder, Kysely, SchemaModule } from 'kysely';
+import { sql, type ColumnDefinitionBuilder, type Kysely, type SchemaModule } from 'kysely';
 
 /** Each runs once, in the order written. A released one is never changed or renamed. */
 export type Migrations = Record<string, (schema: SchemaModule) => Promise<void>>;
@@ -16,12 +16,17 @@ export const ownedByAccount = (column: ColumnDefinitionBuilder): ColumnDefinitio
 export async function migrate(
   db: Kysely<{ migrations: { name: string } }>,
   migrations: Migrations,
+  onPostgres: boolean,
 ): Promise<void> {
-  await db.schema
-    .createTable('migrations')
-    .ifNotExists()
-    .addColumn('name', 'text', (column) => column.primaryKey())
-    .execute();
+  await db.transaction().execute(async (tx) => {
+    // Servers that start together take turns.
+    if (onPostgres) await sql`select pg_advisory_xact_lock(hashtext(current_schema))`.execute(tx);
+    await tx.schema
+      .createTable('migrations')
+      .ifNotExists()
+      .addColumn('name', 'text', (column) => column.primaryKey())
+      .execute();
+  });
   await db.transaction().execute(async (tx) => {
     for (const [name, run] of Object.entries(migrations)) {
       const isNew = await tx

@@ -1,14 +1,16 @@
 import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { Refusal } from './Refusal';
+import { Refusal, TooMany } from './Refusal';
 
 const LONGEST_MESSAGE = 300;
-const CODES: Record<number, string> = { 413: 'too-large', 429: 'too-many-requests' };
+const CODES: Record<number, string> = { 413: 'too-large' };
+/** As the file system, SQLite, PostgreSQL and object stores put it. */
+const NO_SPACE = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100', 'QuotaExceeded'];
 
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
-  if (error.code === 'ENOSPC' || error.code === 'SQLITE_FULL') {
+  if (NO_SPACE.includes(error.code ?? error.name)) {
     return new Refusal(507, 'server-full', 'The server has run out of space.', error);
   }
   const status = error.statusCode ?? 500;
@@ -24,6 +26,12 @@ function describeFault(fault: unknown): string {
   return `${name} ${code ?? ''}${frames.join('')}`;
 }
 
+/** For a failure that no request is waiting to hear of. */
+export const reportFault =
+  ({ print }: Pick<Context, 'print'>, doing: string) =>
+  (fault: unknown): void =>
+    print(`${doing} failed: ${describeFault(fault)}`);
+
 export function errorHandler({ print }: Context) {
   return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
     const refusal = asRefusal(error);
@@ -32,6 +40,7 @@ export function errorHandler({ print }: Context) {
       const route = `${request.method} ${request.routeOptions.url}`;
       print(`${route} failed with ${code}: ${describeFault(refusal.cause ?? refusal)}`);
     }
+    if (refusal instanceof TooMany) reply.header('retry-after', refusal.waitSeconds);
     reply.code(statusCode).type('application/json').send({ error: code, message });
   };
 }

@@ -4,12 +4,12 @@ import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kyse
 import { keyOf } from '@core/api/backup';
 import type { Context } from '../context';
 import type { Db, Tables } from '../db/schema';
+import { shareFolder } from '../media/folders';
+import { noteForSweep, sweep } from '../media/sweeps';
 
 export type ShareFilter = (share: ExpressionBuilder<Tables, 'shares'>) => Expression<SqlBool>;
 
 export const LIVE = ['uploading', 'offered', 'accepted'] as const;
-
-export const shareFolder = (shareId: string): string => `share-${shareId}`;
 
 const involving =
   (accountId: string): ShareFilter =>
@@ -43,22 +43,25 @@ export async function endShares(
 }
 
 /** Deletes the text and files of the ended shares that an account sent or received. */
-export async function sweepEndedShares({ db, media }: Context, accountId: string): Promise<void> {
+export async function sweepEndedShares(context: Context, accountId: string): Promise<void> {
+  const { db } = context;
   const ended = await db
     .selectFrom('shares')
-    .select(['id', 'state'])
+    .select(['id', 'ownerId', 'state'])
     .where(involving(accountId))
     .where('contents', 'is not', null)
     .where((share) => share.or([share('state', 'not in', LIVE), memoryIsDeleted(share)]))
     .execute();
-  for (const { id, state } of ended) {
+  for (const { id, ownerId, state } of ended) {
     if (state !== 'skipped') await endShares(db, 'revoked', (share) => share('id', '=', id));
-    await media.removeFolder(shareFolder(id));
+    const folder = shareFolder(ownerId, id);
     await db.transaction().execute(async (tx) => {
       await tx.updateTable('shares').set({ contents: null }).where('id', '=', id).execute();
       await tx.deleteFrom('shareSnapshots').where('shareId', '=', id).execute();
       await tx.deleteFrom('shareFiles').where('shareId', '=', id).execute();
+      await noteForSweep(tx, folder);
     });
+    await sweep(context, folder);
   }
 }
 

@@ -61,14 +61,16 @@ export async function skipShare(context: Context, accountId: string, id: string)
   await sweepEndedShares(context, accountId);
 }
 
-export async function requireAccepted(db: Db, accountId: string, id: string): Promise<void> {
+/** Answers with the id of the share's owner. */
+export async function requireAccepted(db: Db, accountId: string, id: string): Promise<string> {
   const share = await db
     .selectFrom('shares')
-    .select('state')
+    .select(['state', 'ownerId'])
     .where('id', '=', id)
     .where(visibleTo(accountId))
     .executeTakeFirst();
   if (share?.state !== 'accepted') throw notFound();
+  return share.ownerId;
 }
 
 export async function readSnapshot(db: Db, accountId: string, id: string): Promise<Snapshot> {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { friendCodeSchema, offerSchema, shareIdSchema } from '@core/api/sharing';
 import { LIMITS } from '@core/limits';
-import { requirePlan } from '../account/plan';
 import type { Context } from '../context';
 import type { Api } from '../http/Api';
-import { withStreamedBodies } from '../media/uploads';
-import { forgetAccount, shareFolder } from './ending';
+import { shareFolder } from '../media/folders';
+import { sendFile, withStreamedBodies } from '../media/transfers';
+import { forgetAccount } from './ending';
 import { acceptFriend, listFriends, partFrom, requestFriend } from './friends';
 import { acceptShare, listInbox, readSnapshot, requireAccepted, skipShare } from './receiving';
 import { listSent, offerShare, revokeShare } from './sending';
@@ -46,7 +46,7 @@ function friendRoutes(api: Api, context: Context): void {
 }
 
 function shareRoutes(api: Api, context: Context): void {
-  const { db, media, now } = context;
+  const { db, media } = context;
   const byId = { schema: { params: withId } };
   const byPosition = { schema: { params: withPosition } };
 
@@ -57,10 +57,7 @@ function shareRoutes(api: Api, context: Context): void {
       schema: { body: offerSchema },
       config: { rateLimit: { max: 300, timeWindow: '1 minute' } },
     },
-    async ({ account, body }) => {
-      requirePlan(account, now());
-      return offerShare(context, account.id, body);
-    },
+    ({ account, body }) => offerShare(context, account.id, body),
   );
 
   api.get('/shares/inbox', async ({ account }) => ({
@@ -87,13 +84,12 @@ function shareRoutes(api: Api, context: Context): void {
   });
 
   api.get('/shares/:id/media/:position', byPosition, async ({ account, params }, reply) => {
-    await requireAccepted(db, account.id, params.id);
-    return media.send(reply, shareFolder(params.id), String(params.position));
+    const { folder } = shareFolder(await requireAccepted(db, account.id, params.id), params.id);
+    return sendFile(reply, await media.read(folder, String(params.position)));
   });
 
   withStreamedBodies(api, (uploads) => {
     uploads.put('/shares/:id/media/:position', byPosition, async (request, reply) => {
-      requirePlan(request.account, now());
       await receiveFile(context, { ownerId: request.account.id, ...request.params }, request.raw);
       return reply.code(204).send();
     });

@@ -1,14 +1,15 @@
 // A share's files. Only the cleaned copy of an upload is kept.
-import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { Readable } from 'node:stream';
 import { LIMITS } from '@core/limits';
 import type { Context } from '../context';
 import type { Db } from '../db/schema';
 import { Refusal } from '../http/Refusal';
-import { tooLarge } from '../media/MediaStore';
+import { tooLarge, withDraft } from '../media/drafts';
+import { shareFolder } from '../media/folders';
+import { shelve } from '../media/sweeps';
 import { withoutLocation } from './clean/withoutLocation';
-import { LIVE, shareFolder } from './ending';
+import { LIVE } from './ending';
 import { notFound, withPairLocked } from './pair';
 import { awaitedFiles } from './sending';
 
@@ -71,7 +72,7 @@ export async function receiveFile(
   slot: Slot,
   upload: IncomingMessage,
 ): Promise<void> {
-  const { db, media } = context;
+  const { db, settings } = context;
   const found = await findSlot(db, slot);
   if (!found) throw notFound();
   if (found.bytes !== null) return void upload.resume();
@@ -81,25 +82,15 @@ export async function receiveFile(
   const room = await roomLeft(context, db, slot.ownerId);
   if (declared > room) throw sharingFull();
 
-  const [folder, key, original] = [shareFolder(slot.id), String(slot.position), randomUUID()];
-  try {
-    await media.save(folder, original, upload, Math.min(room, LIMITS.mediaBytes));
-    const cleaned = Readable.from(withoutLocation(media.pathOf(folder, original)), {
-      objectMode: false,
-    });
-    const bytes = await media
-      .save(folder, key, cleaned, LIMITS.mediaBytes)
-      .finally(() => cleaned.destroy());
-    await withPairLocked(db, [slot.ownerId, found.toUserId], (tx) =>
+  const record = (bytes: number): Promise<void> =>
+    withPairLocked(db, [slot.ownerId, found.toUserId], (tx) =>
       markStored(context, tx, slot, bytes),
     );
-  } catch (error) {
-    // While the file travelled, the share may have ended and been swept.
-    const now = await findSlot(db, slot);
-    if (!now) await media.removeFolder(folder);
-    else if (now.bytes === null) await media.remove(folder, key);
-    throw now ? error : notFound();
-  } finally {
-    await media.remove(folder, original);
-  }
+  const folder = shareFolder(slot.ownerId, slot.id);
+  await withDraft(settings, upload, Math.min(room, LIMITS.mediaBytes), async (original) => {
+    const cleaned = Readable.from(withoutLocation(original.path), { objectMode: false });
+    await withDraft(settings, cleaned, LIMITS.mediaBytes, (draft) =>
+      shelve(context, folder, String(slot.position), draft, () => record(draft.bytes)),
+    ).finally(() => cleaned.destroy());
+  });
 }

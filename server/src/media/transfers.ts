@@ -1,5 +1,20 @@
+import type { FastifyReply } from 'fastify';
 import { LIMITS } from '@core/limits';
 import type { Api } from '../http/Api';
+import { Refusal } from '../http/Refusal';
+import type { Shelf } from './Shelf';
+
+/** Answers with plain bytes, which no browser will run as a page. */
+export function sendFile(
+  reply: FastifyReply,
+  file: Awaited<ReturnType<Shelf['read']>>,
+): FastifyReply {
+  if (!file) throw new Refusal(404, 'not-found', 'There is no such file.');
+  return reply
+    .type('application/octet-stream')
+    .header('content-length', file.bytes)
+    .send(file.stream);
+}
 
 /** Routes declared in `declare` leave their body unread, whatever its type: stream `request.raw`. */
 export function withStreamedBodies(api: Api, declare: (uploads: Api) => void): void {
