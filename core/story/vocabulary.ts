@@ -42,6 +42,11 @@ export const MOTIFS = [
   'loss',
   'parting',
   'quarrel',
+  'walk',
+  'pet',
+  'meal',
+  'sun',
+  'hug',
 ] as const;
 export type Motif = (typeof MOTIFS)[number];
 

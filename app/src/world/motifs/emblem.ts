@@ -1,5 +1,6 @@
 import type { Motif } from '@core/story/vocabulary';
 import { Pixels } from '../pixels/Pixels';
+import { COMFORT_EMBLEMS } from './emblems/comforts';
 import { EVERYDAY_EMBLEMS } from './emblems/everyday';
 import { MILESTONE_EMBLEMS } from './emblems/milestones';
 import { OUTING_EMBLEMS } from './emblems/outings';
@@ -13,6 +14,7 @@ export const EMBLEM_ROWS: Record<Motif, string> = {
   ...OUTING_EMBLEMS,
   ...EVERYDAY_EMBLEMS,
   ...WEATHERED_EMBLEMS,
+  ...COMFORT_EMBLEMS,
 };
 
 export function centred(drawing: Pixels): Pixels {

@@ -112,20 +112,21 @@ export const MILESTONE_EMBLEMS = {
     ..kek.......kek.
     ..kkk.......kkk.`,
   newPet: `
-    ....nn....nn....
-    ...ntnn..ntnn...
-    ...nnnn..nnnn...
-    ...nnnN..nnnN...
-    .n..NN....NN..n.
-    ntn..........ntn
-    nnn....nn....nnn
-    nnN...ntnn...nnN
-    .N...ntnnnn...N.
-    ....nnnnnnnn....
-    ...nnnnnnnnnn...
-    ...nnnnnnnnnN...
-    ...nnnnNNnnnN...
-    ....NNN..NNN....`,
+    .......rr....*..
+    .....rrrrRR.*y*.
+    ....rrrttRRR.*..
+    ..rrrttttttRRR..
+    rrrtttNttNtttRRR
+    rrttNtNttNtNttRR
+    ..ttNttNNttNtn..
+    ..ttttNNNNtttn..
+    ..ttttNttNtttn..
+    ..tttttttttttn..
+    ..ttttkkkktttn..
+    ..tttkkkkkkttn..
+    ..tttkkkkkkttn..
+    ..tttkkkkkkttn..
+    ..tttppppppttn..`,
   love: `
     ..rrrr....rrrr..
     .rpprrr..rrrrrr.
