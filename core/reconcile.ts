@@ -3,8 +3,8 @@ import { dequal } from 'dequal/lite';
 import { BACKUP_LIMITS, type Revision } from './api/backup';
 import type { Base, Entry, Notice } from './entries';
 import { descendsFrom, lineageAfter } from './lineage';
-import { additionsTo, addsTo } from './merge/additions';
-import { mergeRecords, type Merged } from './merge/records';
+import { additionsTo, addsTo, commonPart } from './merge/additions';
+import { mergeMemories, mergeRecords } from './merge/records';
 import { mergeWithoutBase } from './merge/withoutBase';
 import type { Memory } from './records';
 import { edited } from './versions';
@@ -49,46 +49,54 @@ function rescue(mine: Entry, deletion: Revision): Notice | undefined {
   return wroteUnseen || (isWaiting && writesNow) ? { kind: 'rescued', memory } : undefined;
 }
 
-function combine(mine: Entry, theirs: Revision, thisYear: number): Merged & { notice?: Notice } {
-  const [type, here, there] = [mine.type, mine.value!, theirs.record.data!];
-  if (dequal(here, there)) return { merged: here, clashes: [] };
-  const base = sharedBase(mine, theirs);
-  if (base) return mergeRecords(type, [base.value, there, here], thisYear);
+/** A null value stands for two memories that do not fit in one. */
+type Combined = { value: Entry['value']; notice?: Notice };
 
-  const related = mine.rev > 0 || mine.lineage?.some((change) => theirs.lineage.includes(change));
+/** The base is gone with a server that went back, or the two were made apart. Nothing is dropped. */
+function combineWithoutBase(mine: Entry, { record, lineage }: Revision): Combined {
+  const [type, here, there] = [mine.type, mine.value!, record.data!];
+  const related = mine.rev > 0 || mine.lineage?.some((change) => lineage.includes(change));
+  const stranger = !related && !mine.backedUpBefore;
   if (!related && (type === 'avatar' || type === 'homes')) {
-    // Each device was set up by itself. Until the user says, the one with a past in backup stands.
-    const notice = { kind: 'rival', here, there } as const;
-    return { merged: mine.backedUpBefore ? here : there, clashes: [], notice };
+    // Until the user has chosen, the one with a past in the backup stands.
+    return { value: stranger ? there : here, notice: { kind: 'rival', here, there } };
   }
-  const merged = mergeWithoutBase(type, there, here, !related && !mine.backedUpBefore);
-  const isUsersOwn = type !== 'summary' && type !== 'chat' && !(here as Memory).capsule;
-  const differ = Object.keys(here).filter(
-    (field) => !/(At|On)$/.test(field) && !dequal(here[field as 'id'], there[field as 'id']),
-  );
-  const kind = type === 'memory' ? 'words' : 'choice';
-  return { merged, clashes: isUsersOwn ? differ.map((field) => ({ kind, field })) : [] };
+  if (type === 'memory' && !(here as Memory).capsule) {
+    const [yields, stands] = (stranger ? [here, there] : [there, here]) as [Memory, Memory];
+    const { merged } = mergeMemories(commonPart(yields, stands), yields, stands);
+    const keptBoth = addsTo(yields, stands) && addsTo(stands, yields);
+    return { value: merged, notice: related || keptBoth ? { kind: 'clash', keptBoth } : undefined };
+  }
+  const isUsersChoice = type === 'person' || type === 'avatar' || type === 'homes';
+  const notice = isUsersChoice ? ({ kind: 'clash', keptBoth: false } as const) : undefined;
+  return { value: mergeWithoutBase(type, there, here, stranger), notice };
+}
+
+function combine(mine: Entry, theirs: Revision, thisYear: number): Combined {
+  const [here, there] = [mine.value!, theirs.record.data!];
+  if (dequal(here, there)) return { value: here };
+  const base = sharedBase(mine, theirs);
+  if (!base) return combineWithoutBase(mine, theirs);
+  const { merged, clashes } = mergeRecords(mine.type, [base.value, there, here], thisYear);
+  const keptBoth = clashes.some(({ kind }) => kind === 'words');
+  return { value: merged, notice: clashes.length > 0 ? { kind: 'clash', keptBoth } : undefined };
 }
 
 function merge(mine: Entry, theirs: Revision, { newId, thisYear }: Surroundings): Entry[] {
-  const { merged, clashes, notice: rival } = combine(mine, theirs, thisYear);
+  const { value, notice = mine.notice } = combine(mine, theirs, thisYear);
   const fromServer = inStep(theirs, mine);
-  if (!merged) {
+  if (!value) {
     const id = `${mine.id.slice(0, 'YYYY-MM'.length)}-${newId()}`;
-    const value = { ...(mine.value as Memory), id };
-    const second = edited(undefined, { type: 'memory', id, value }, newId());
+    const second = { type: mine.type, id, value: { ...(mine.value as Memory), id } };
     return [
       { ...fromServer, letter: undefined },
-      { ...second, letter: mine.letter, notice: { kind: 'split' } },
+      { ...edited(undefined, second, newId()), letter: mine.letter, notice: { kind: 'split' } },
     ];
   }
-  const keptBoth = clashes.some(({ kind }) => kind === 'words');
-  const notice: Notice | undefined =
-    rival ?? (clashes.length > 0 ? { kind: 'clash', keptBoth } : mine.notice);
   // Sent even where it equals the server's, so that both lineages lead to it.
   const head = theirs.lineage.at(-1);
   const lineage = head ? lineageAfter(head, mine.lineage, theirs.lineage) : mine.lineage;
-  return [{ ...edited(fromServer, { ...mine, value: merged }, newId()), lineage, notice }];
+  return [{ ...edited(fromServer, { ...mine, value }, newId()), lineage, notice }];
 }
 
 /** The entries to store, the record's own first. None where nothing changes. */

@@ -1,6 +1,6 @@
 // What an edit added to a memory, which must outlive the memory's deletion on another device.
 import type { Memory } from '../records';
-import { sentencesAdded } from './texts';
+import { sentencesAdded, sentencesShared } from './texts';
 
 /** `edited` with only the words and media that `base` lacks, and its title. */
 export function additionsTo(base: Memory, edited: Memory): Memory {
@@ -10,6 +10,19 @@ export function additionsTo(base: Memory, edited: Memory): Memory {
     body: sentencesAdded(edited.body, base.body).trim(),
     transcript: sentencesAdded(edited.transcript ?? '', base.transcript ?? '').trim() || null,
     mediaRefs: edited.mediaRefs.filter(({ id }) => !known.has(id)),
+  };
+}
+
+/** A base from which each of two versions only adds, so that merging on it drops nothing of either. */
+export function commonPart(one: Memory, other: Memory): Memory {
+  const known = new Set(other.mediaRefs.map(({ id }) => id));
+  return {
+    ...one,
+    title: sentencesShared(one.title, other.title),
+    body: sentencesShared(one.body, other.body),
+    transcript: sentencesShared(one.transcript ?? '', other.transcript ?? '') || null,
+    mediaRefs: one.mediaRefs.filter(({ id }) => known.has(id)),
+    songId: one.songId === other.songId ? one.songId : null,
   };
 }
 

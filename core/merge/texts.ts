@@ -38,6 +38,14 @@ export function sentencesAdded(text: string, ...others: string[]): string {
     .join('');
 }
 
+/** Stands in for a base that is unknown: the sentences that both have. */
+export function sentencesShared(text: string, other: string): string {
+  const known = sentenceSet(other);
+  return sentencesOf(text)
+    .filter((sentence) => known.has(sentence.trim()))
+    .join('');
+}
+
 /** A sentence that one side left alone and the other changed or removed is not kept. */
 function keepBoth([base, theirs, mine]: Three<string>, between: string): string {
   const [old, stillMine] = [sentenceSet(base), sentenceSet(mine)];
