@@ -24,6 +24,7 @@ const ROUTES = [
   ['PUT', '/backup/memories', { changes: [saving({ ...memory, body: 'Other', mediaRefs: [] })] }, 200, 402],
   ['PUT', '/backup/memories', { changes: [deleting(memory)] }, 200, 200],
   ['GET', '/backup/awaited-media', undefined, 200, 200],
+  ['GET', '/backup/other-devices', undefined, 200, 200],
   ['GET', '/backup/media/photo', undefined, 404, 200],
   ['PUT', '/backup/media/awaited', bytes, 404, 402],
 ];

@@ -1,5 +1,12 @@
 import { LIMITS } from '@core/limits';
-import { deleting, sampleCapsule, sampleMemory, sampleReply, saving } from './sampleRecords';
+import {
+  deleting,
+  sampleCapsule,
+  sampleMemory,
+  samplePhoto,
+  sampleReply,
+  saving,
+} from './sampleRecords';
 import { startTestServer } from './testServer';
 
 let server, user;
@@ -133,4 +140,49 @@ test('a mark holds over a restart, and is refused once the cloud copy was delete
   await user.call('PATCH', '/account', { backupOn: true });
   await put(saving(memory), saving(sampleMemory()));
   expect([await withMark(before), await withMark(mark)]).toEqual([409, 409]);
+});
+
+test('a change with a lineage is stored only on top of its ancestor, and is never merged', async () => {
+  const [first, second, rival] = [
+    saving(memory),
+    saving(edited('Second.')),
+    saving(edited('Rival.')),
+  ];
+  await send({ ...first, lineage: [] });
+  const lineage = [first.changeId, second.changeId];
+  expect(await send({ ...second, lineage: [first.changeId] })).toEqual({ rev: 2, lineage });
+  expect(await send({ ...rival, lineage: [first.changeId] })).toEqual({
+    rev: 2,
+    lineage,
+    record: second.record,
+  });
+});
+
+test('the cloud copy is not deleted past the mark that a device downloaded up to', async () => {
+  const { mark: earlier } = (await put(saving(memory))).body;
+  const { mark } = (await put(saving(sampleMemory()))).body;
+  expect((await user.call('DELETE', `/backup?mark=${earlier}`)).body.error).toBe('backup-changed');
+  expect((await user.call('GET', '/account')).body.backupOn).toBe(true);
+  expect(await stored()).toHaveLength(2);
+  await user.call('DELETE', `/backup?mark=${mark}`);
+  expect(await stored()).toEqual([]);
+});
+
+test('a device learns how many files the others have yet to fetch', async () => {
+  const lacking = async (device) => {
+    // A transfer is noted just after its answer, so one more request goes first.
+    await device.call('GET', '/backup');
+    return (await device.call('GET', '/backup/other-devices')).body.filesLacking;
+  };
+  await send(saving(sampleMemory({ mediaRefs: [samplePhoto('one'), samplePhoto('two')] })));
+  for (const key of ['one', 'two'])
+    await user.call('PUT', `/backup/media/${key}`, Buffer.from(key));
+  expect(await lacking(user)).toBe(0);
+
+  const tablet = await server.signIn(user.account.contact);
+  expect([await lacking(user), await lacking(tablet)]).toEqual([2, 0]);
+  await tablet.call('GET', '/backup/media/one');
+  expect(await lacking(user)).toBe(1);
+  await tablet.call('POST', '/auth/sign-out');
+  expect(await lacking(user)).toBe(0);
 });

@@ -9,7 +9,7 @@ const DAY = 86_400_000;
 const IDLE_LIMIT = 180 * DAY;
 
 const hashToken = (token: string): string => createHash('sha256').update(token).digest('hex');
-const hashFromHeader = (authorization = ''): string =>
+export const hashFromHeader = (authorization = ''): string =>
   hashToken(authorization.replace(/^Bearer +/i, ''));
 
 export async function startSession({ db, now }: Context, accountId: string): Promise<string> {

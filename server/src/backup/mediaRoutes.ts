@@ -1,10 +1,13 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { idSchema } from '@core/records';
+import { hashFromHeader } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Api } from '../http/Api';
 import { reportFault } from '../http/errors';
 import { sendFile, withStreamedBodies } from '../media/transfers';
 import { requireUploadsAllowed } from './guards';
+import { describeOtherDevices, noteHolder } from './holders';
 import { listAwaitedMedia, readMedia, receiveMedia, roomLeft } from './media';
 import { recountMedia } from './recountMedia';
 
@@ -32,12 +35,24 @@ export function backupMediaRoutes(api: Api, context: Context): void {
     };
   });
 
-  api.get('/backup/media/:cloudKey', { schema: { params } }, async (request, reply) =>
+  api.get('/backup/other-devices', ({ account, headers }) =>
+    describeOtherDevices(db, account.id, hashFromHeader(headers.authorization)),
+  );
+
+  /** Runs once a file has travelled whole. */
+  async function onResponse(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+    if (reply.statusCode >= 300) return;
+    const session = hashFromHeader(request.headers.authorization);
+    await noteHolder(db, request.account.id, session, params.parse(request.params).cloudKey);
+  }
+  const transfer = { schema: { params }, onResponse };
+
+  api.get('/backup/media/:cloudKey', transfer, async (request, reply) =>
     sendFile(reply, await readMedia(context, request.account.id, request.params.cloudKey)),
   );
 
   withStreamedBodies(api, (uploads) => {
-    uploads.put('/backup/media/:cloudKey', { schema: { params } }, async (request, reply) => {
+    uploads.put('/backup/media/:cloudKey', transfer, async (request, reply) => {
       requireUploadsAllowed(request.account, now());
       await receiveMedia(context, request.account.id, request.params.cloudKey, request.raw);
       return reply.code(204).send();

@@ -7,10 +7,8 @@ import { newRun } from './history';
 import { readPage } from './readPage';
 import { saveChanges } from './saveChanges';
 
-const querystring = z.object({
-  after: z.coerce.number().int().nonnegative().default(0),
-  mark: markSchema.optional(),
-});
+const marked = z.object({ mark: markSchema.optional() });
+const querystring = marked.extend({ after: z.coerce.number().int().nonnegative().default(0) });
 
 export function backupRoutes(api: Api, context: Context): void {
   const { db } = context;
@@ -27,8 +25,8 @@ export function backupRoutes(api: Api, context: Context): void {
     readPage(db, account.id, query.after, query.mark),
   );
 
-  api.delete('/backup', async ({ account }, reply) => {
-    await deleteBackup(context, account.id);
+  api.delete('/backup', { schema: { querystring: marked } }, async ({ account, query }, reply) => {
+    await deleteBackup(context, account.id, query.mark);
     return reply.code(204).send();
   });
 }
