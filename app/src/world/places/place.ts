@@ -20,6 +20,12 @@ export interface Mover {
   frameMs: number;
   /** Pixels a second that it travels along its layer; negative goes left. */
   drift?: number;
+  /** When it is out, if not all year. */
+  seasons?: readonly Season[];
+  /** People and animals, whom night dims far less than it does the land. */
+  alive?: boolean;
+  /** For light and mist, from 0 to 1. */
+  opacity?: number;
 }
 
 export interface Layer {
@@ -33,8 +39,6 @@ export interface Layer {
   passersBy?: Mover[];
   /** The rows of open water, where the moon is mirrored. */
   water?: readonly [top: number, bottom: number];
-  /** Rows that the tile has above the scene, for a tall screen. Its own rows count from there. */
-  headroom?: number;
   /** Rain, snow and leaves fall behind it. */
   indoors?: boolean;
 }

@@ -1,12 +1,14 @@
 // A place at one time, painted and ready to be shown.
-import type { PlaceId } from '@core/looks';
+import { PLACES, type PlaceId } from '@core/looks';
 import { seededRandom } from '@core/random';
 import type { Season } from '@core/seasons';
-import { moonlit } from '../pixels/light';
+import { moonlit, starlit } from '../pixels/light';
 import type { Pixels } from '../pixels/Pixels';
 import { boundedCache } from '../render/boundedCache';
 import { PLACE_ART } from './catalogue';
 import { STAGE, STRIP, TILE_WIDTH, type Layer, type Mover } from './place';
+import { isSnowy } from './surroundings';
+import { settleSnow } from './terrain/seasonal';
 import { Tile } from './Tile';
 
 export type SceneSize = 'stage' | 'strip';
@@ -23,7 +25,7 @@ export interface PaintedMover extends Omit<Mover, 'frames'> {
 }
 
 export interface PaintedLayer extends Pick<Layer, 'speed' | 'water' | 'indoors'> {
-  /** It stands on the foot of the scene, and may be taller than the stage. */
+  /** It stands on the foot of the scene. */
   tile: Pixels;
   /** Their rows, like the water's, count from the top of the stage or strip. */
   movers: PaintedMover[];
@@ -40,22 +42,28 @@ export const BEAM_OPACITY = 0.2;
 const HEIGHTS = { stage: STAGE.height, strip: STRIP.height };
 
 function paintLayer(
+  place: PlaceId,
   layer: Layer,
   height: number,
   { season, night }: Setting,
 ): { tile: Pixels; beams?: Pixels } {
-  const tile = new Tile(height + (layer.headroom ?? 0), season);
+  const tile = new Tile(height, season);
   layer.paint(tile, night, seededRandom(layer.speed * 1000 + height));
+  if (isSnowy(place, season) && !layer.water) settleSnow(tile);
   return { tile: night ? tile.recoloured(moonlit) : tile, beams: tile.beams };
 }
 
+const isOut = ({ seasons }: Mover, season: Season): boolean => seasons?.includes(season) ?? true;
+
 function paintMovers(movers: Mover[] = [], { season, night }: Setting): PaintedMover[] {
   return movers
+    .filter((mover) => isOut(mover, season))
     .map((mover) => {
+      const light = mover.alive ? starlit : moonlit;
       const frames = mover.frames(night, season);
       return {
         ...mover,
-        frames: night ? frames.map((frame) => frame.recoloured(moonlit)) : frames,
+        frames: night ? frames.map((frame) => frame.recoloured(light)) : frames,
       };
     })
     .filter(({ frames }) => frames.length > 0);
@@ -70,7 +78,7 @@ export function sceneryOf(place: PlaceId, size: SceneSize, setting: Setting): Pa
   const layers = PLACE_ART[place][size];
   return complete(`${key},${setting.year}`, () => {
     const shared = withoutPassersBy(key, () => {
-      const tiles = layers.map((layer) => paintLayer(layer, HEIGHTS[size], setting));
+      const tiles = layers.map((layer) => paintLayer(place, layer, HEIGHTS[size], setting));
       return {
         beams: tiles.at(-1)!.beams,
         layers: layers.map(({ speed, water, indoors, movers }, depth) => ({
@@ -87,7 +95,11 @@ export function sceneryOf(place: PlaceId, size: SceneSize, setting: Setting): Pa
       layers: shared.layers.map((painted, depth) => {
         const { passersBy } = layers[depth]!;
         if (!passersBy) return painted;
-        const passing = paintMovers([passersBy[setting.year % passersBy.length]!], setting);
+        const out = passersBy.filter((mover) => isOut(mover, setting.season));
+        const passing = paintMovers(
+          [out[(setting.year + PLACES.indexOf(place)) % out.length]!],
+          setting,
+        );
         return { ...painted, movers: [...painted.movers, ...passing] };
       }),
     };

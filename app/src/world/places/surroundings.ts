@@ -27,8 +27,8 @@ export const climateOf = (place: PlaceId): Climate => SURROUNDINGS[place].climat
 
 export const isIndoors = (place: PlaceId): boolean => SURROUNDINGS[place].ground === 'floor';
 
-export function groundOf(place: PlaceId, season: Season): GroundKind {
-  const { ground, climate } = SURROUNDINGS[place];
-  const snows = climate === 'temperate' || climate === 'alpine';
-  return snows && season === 'winter' && !isIndoors(place) ? 'snow' : ground;
-}
+export const isSnowy = (place: PlaceId, season: Season): boolean =>
+  season === 'winter' && ['temperate', 'alpine'].includes(climateOf(place));
+
+export const groundOf = (place: PlaceId, season: Season): GroundKind =>
+  isSnowy(place, season) && !isIndoors(place) ? 'snow' : SURROUNDINGS[place].ground;

@@ -33,3 +33,40 @@ export function drawCloud(
   }
   return cloud;
 }
+
+/** Mares' tails: thin streaks that slant. */
+const drawWisp: typeof drawCloud = (width, height, { top, body }, random) => {
+  const cloud = new Pixels(width, height);
+  for (let y = height >> 1; y < height; y++) {
+    const length = Math.round(width * (0.25 + random() * 0.4));
+    cloud.rect(
+      (width - length) * ((height - y) / height) * 2 - 2,
+      y,
+      length,
+      1,
+      y % 2 ? body : top,
+    );
+  }
+  return cloud;
+};
+
+/** A mackerel sky: rows of small puffs. */
+const drawFlock: typeof drawCloud = (width, height, { top, belly }, random) => {
+  const cloud = new Pixels(width, height);
+  for (let y = 0; y < height - 2; y += 4) {
+    for (let x = between(random, 0, 9); x < width - 7; x += between(random, 8, 12)) {
+      const length = between(random, 4, 7);
+      cloud
+        .rect(x + 1, y, length - 2, 1, top)
+        .rect(x, y + 1, length, 1, top)
+        .rect(x + 1, y + 2, length - 1, 1, belly);
+    }
+  }
+  return cloud;
+};
+
+const drawRaft: typeof drawCloud = (width, height, tones, random) =>
+  drawCloud(Math.round(width * 1.25), Math.max(4, height >> 1), tones, random);
+
+export const CLOUDS = { heap: drawCloud, wisp: drawWisp, flock: drawFlock, raft: drawRaft };
+export type CloudKind = keyof typeof CLOUDS;

@@ -2,14 +2,16 @@
 import { between, seededRandom, type Random } from '@core/random';
 import type { PlaceId } from '@core/looks';
 import type { Hemisphere } from '@core/seasons';
-import type { SkyState } from '@core/sky';
+import type { Light, SkyState } from '@core/sky';
 import { CLEAR, mix, type Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { STRIP } from '../places/place';
-import { drawCloud } from './clouds';
+import { SKY_CHARACTERS, type SkyCharacter } from './characters';
+import { CLOUDS } from './clouds';
 import { drawMoon, drawSun, type Disc } from './discs';
 import { SKY_PALETTES } from './palettes';
-import { dustSky, scatterStars, SPARKLE } from './stars';
+import { SIGHTS, type Fixture } from './sights';
+import { scatterStars } from './stars';
 
 export interface Cloud {
   pixels: Pixels;
@@ -27,7 +29,7 @@ export interface SkyPlan {
   /** A colour for each row of the scene. */
   wash: Colour[];
   /** What keeps still over the wash, from back to front. The last is the sun or the moon. */
-  fixtures: { pixels: Pixels; x: number; y: number }[];
+  fixtures: Fixture[];
   backdrop: Pixels;
   disc: Disc;
   clouds: Cloud[];
@@ -37,66 +39,83 @@ export interface SkyPlan {
 }
 
 /** `land` is about how much of the scene's foot a place covers. */
-const LOW = { land: 19, radius: 4, cloudWidth: 23, cloudHeight: 7 };
-const TALL = { land: 54, radius: 8, cloudWidth: 36, cloudHeight: 12 };
+const LOW = { land: 19, radius: 4, cloudWidth: 23, cloudHeight: 7, bands: 7 };
+const TALL = { land: 54, radius: 8, cloudWidth: 38, cloudHeight: 12, bands: 18 };
 /** Shares of the width, from the highest cloud down. A still sky leaves the noon sun clear. */
-const CLOUD_STARTS = [0.36, 0.02, 0.5, 1, 0.2, 0.7, 0.05, 0.9];
+const CLOUD_STARTS = [0.06, 0.46, 1, 0.15];
+/** Words are written on a tall stage's sky, so nothing climbs higher over the horizon than this. */
+const CEILING = 90;
 
-export function paintBands(sky: Pixels, bands: Colour[], horizon: number): void {
-  const bandHeight = horizon / bands.length;
-  // The share of the next colour in the rows just above each edge: one pixel in four, or in two.
-  const dither = bandHeight > 7 ? [4, 2, 2] : [2];
-  bands.forEach((colour, band) => {
-    const top = Math.round(band * bandHeight);
-    sky.rect(0, top, sky.width, sky.height - top, colour);
-    if (band === 0) return;
-    dither.forEach((every, row) => {
-      const y = top - dither.length + row;
-      for (let x = y % 2; x < sky.width; x += every) sky.dot(x, y, colour);
-    });
-  });
+/** The colour at `share` of the way through `stops`. */
+function colourAlong(stops: readonly Colour[], share: number): Colour {
+  const at = share * (stops.length - 1);
+  return mix(stops[Math.floor(at)]!, stops[Math.ceil(at)]!, at % 1);
+}
+
+/** `share` runs from 0, overhead, to 1 at the horizon. */
+function skyColour(light: Light, { day, afterglow }: SkyCharacter, share: number): Colour {
+  const common = colourAlong(SKY_PALETTES[light].bands, share);
+  if (light === 'night') return mix(common, afterglow, share ** 3);
+  return mix(common, colourAlong(day, share), light === 'day' ? 1 : 0.15);
 }
 
 /** The sun climbs from the land at dawn. The moon keeps high, so that it is never hidden. */
 function placeDisc(state: SkyState, width: number, horizon: number, radius: number): Disc {
-  const highest = Math.max(radius + 3, horizon * 0.22);
-  const lowest = state.light === 'night' ? highest + horizon * 0.12 : horizon * 0.74;
+  const highest = Math.max(radius + 3, horizon - CEILING);
+  const climb = state.light === 'night' ? radius : (horizon - highest) * 0.68;
   const x = Math.round(width * (0.56 + 0.32 * state.progress));
-  const y = Math.round(lowest + (highest - lowest) * Math.sin(Math.PI * state.progress));
+  const y = Math.round(highest + climb * (1 - Math.sin(Math.PI * state.progress)));
   return { x, y, radius };
 }
 
-function planClouds(state: SkyState, width: number, horizon: number, size: typeof LOW): Cloud[] {
+/** Seen from the south, the moon is upside down. */
+function paintDisc(state: SkyState, disc: Disc, behind: Colour, hemisphere: Hemisphere): Fixture {
+  const reach = disc.radius * 2 + 1;
+  const pixels = new Pixels(reach * 2 + 1, reach * 2 + 1).dot(reach, reach, behind);
+  const [centred, tones] = [{ ...disc, x: reach, y: reach }, SKY_PALETTES[state.light].disc];
+  if (state.light === 'night') {
+    drawMoon(pixels, centred, tones, state.moonPhase);
+    if (hemisphere === 'south') pixels.cells.reverse();
+  } else drawSun(pixels, centred, tones);
+  return { pixels, x: disc.x - reach, y: disc.y - reach };
+}
+
+function planClouds(
+  light: Light,
+  { clouds }: SkyCharacter,
+  width: number,
+  horizon: number,
+  size: typeof LOW,
+): Cloud[] {
   const random = seededRandom(7);
-  const { cloud: tones, bands } = SKY_PALETTES[state.light];
-  const night = state.light === 'night';
-  const hazy = { ...tones, top: tones.body, body: mix(tones.body, bands[4]!, 0.4) };
-  const count = night ? 2 : Math.min(CLOUD_STARTS.length, Math.round(3 + (width * horizon) / 6000));
-  return Array.from({ length: count }, (_, index) => {
-    // Lower clouds are farther away: smaller, hazier and slower.
-    const far = night ? 0.6 + index * 0.3 : 1 - index / (count - 1);
-    const shrink = 1 - far * 0.45;
-    const height = Math.max(4, Math.round(size.cloudHeight * (night ? 0.45 : shrink)));
-    const cloudWidth = Math.round(size.cloudWidth * (night ? 1 : shrink));
+  const room = Math.min(horizon, CEILING);
+  return (light === 'night' ? (['raft'] as const) : clouds).map((kind, index) => {
+    // Lower clouds are farther away: smaller and slower.
+    const far = light === 'night' ? 0.7 : index / clouds.length;
+    const [wide, high] = [size.cloudWidth, size.cloudHeight].map((full) =>
+      Math.round(full * (1 - far * 0.45)),
+    );
+    const pixels = CLOUDS[kind](wide!, high!, SKY_PALETTES[light].cloud, random);
     return {
-      pixels: drawCloud(cloudWidth, height, far > 0.8 ? hazy : tones, random),
-      x: Math.round(CLOUD_STARTS[count - 1 - index]! * (width - cloudWidth)),
-      y: Math.round(horizon * (0.06 + far * 0.5)),
+      pixels,
+      x: Math.round(CLOUD_STARTS[index]! * (width - pixels.width)),
+      y: Math.round(horizon - room * (0.94 - far * 0.62)),
       pixelsPerSecond: 1.8 - far * 1.1,
     };
   });
 }
 
 function planStars(
-  { backdrop, disc }: Pick<SkyPlan, 'backdrop' | 'disc'>,
+  disc: Disc,
+  width: number,
   horizon: number,
-  random: Random,
+  { stars }: SkyCharacter,
 ): Pick<SkyPlan, 'twinkles' | 'sparkles'> {
-  const { width } = backdrop;
-  const area = width * horizon;
+  const random = seededRandom(11);
+  const area = width * horizon * stars;
   const clearing = disc.radius + 2;
   const twinkles = [0, 1].map(() =>
-    scatterStars(new Pixels(width, horizon), area / 330, random).oval(
+    scatterStars(new Pixels(width, horizon), area / 260, random).oval(
       disc.x,
       disc.y,
       clearing,
@@ -104,7 +123,7 @@ function planStars(
       CLEAR,
     ),
   );
-  const count = Math.min(8, Math.round(3 + area / 3000));
+  const count = Math.min(4, Math.round(2 + area / 5000));
   const sparkles = Array.from({ length: count }, (_, index) => ({
     x: Math.round(((index + random() * 0.7) / count) * width),
     y: between(random, 1, Math.round(horizon * 0.55)),
@@ -112,41 +131,44 @@ function planStars(
   return { twinkles, sparkles };
 }
 
-export function planSky(state: SkyState, width: number, height: number, from?: Viewpoint): SkyPlan {
+export function planSky(
+  state: SkyState,
+  width: number,
+  height: number,
+  { place, hemisphere }: Viewpoint = { place: 'city', hemisphere: 'north' },
+): SkyPlan {
   const size = height <= STRIP.height ? LOW : TALL;
   const horizon = Math.max(height - size.land, LOW.land);
-  const palette = SKY_PALETTES[state.light];
-  const backdrop = new Pixels(width, height);
-  const disc = placeDisc(state, width, horizon, size.radius);
-  paintBands(backdrop, palette.bands, horizon);
+  const character = SKY_CHARACTERS[place];
+  const night = state.light === 'night';
+  const bands = Array.from({ length: size.bands }, (_, band) =>
+    skyColour(state.light, character, band / (size.bands - 1)),
+  );
   const wash = Array.from(
     { length: height },
-    (_, y) => palette.bands[Math.min(6, Math.floor((y * 7) / horizon))]!,
+    (_, y) => bands[Math.floor((y * size.bands) / horizon)] ?? bands.at(-1)!,
   );
-  const reach = disc.radius * 2 + 1;
-  const pixels = new Pixels(reach * 2 + 1, reach * 2 + 1).dot(reach, reach, wash[disc.y]!);
-  const centred = { ...disc, x: reach, y: reach };
-  const fixtures = [{ pixels, x: disc.x - reach, y: disc.y - reach }];
-  const plan = { wash, fixtures, backdrop, disc, clouds: planClouds(state, width, horizon, size) };
-  const night = state.light === 'night';
-  const phase = from?.hemisphere === 'south' ? 1 - state.moonPhase : state.moonPhase;
-  const random = seededRandom(11);
-  if (night) {
-    dustSky(backdrop, horizon, random);
-    drawMoon(pixels, centred, palette.disc, phase);
-  } else drawSun(pixels, centred, palette.disc);
-  backdrop.draw(disc.x - reach, disc.y - reach, pixels);
+  const disc = placeDisc(state, width, horizon, size.radius);
+  const sight = size === TALL && (night ? character.byNight : character.byDay);
+  const { cloud } = SKY_PALETTES[state.light];
+  const fixtures = [
+    ...(sight ? [SIGHTS[sight]({ width, horizon, wash, cloud })] : []),
+    paintDisc(state, disc, wash[disc.y]!, hemisphere),
+  ];
   return {
-    ...plan,
-    ...(night ? planStars(plan, horizon, random) : { twinkles: [], sparkles: [] }),
+    wash,
+    fixtures,
+    get backdrop() {
+      const backdrop = new Pixels(width, height);
+      wash.forEach((colour, y) => backdrop.rect(0, y, width, 1, colour));
+      for (const { x, y, pixels } of fixtures) backdrop.draw(x, y, pixels);
+      return backdrop;
+    },
+    disc,
+    clouds: planClouds(state.light, character, width, horizon, size),
+    ...(night ? planStars(disc, width, horizon, character) : { twinkles: [], sparkles: [] }),
   };
 }
 
-/** The sky at its first instant, as one picture. */
-export function drawSky(state: SkyState, width: number, height: number): Pixels {
-  const { backdrop, twinkles, sparkles, clouds } = planSky(state, width, height);
-  for (const sheet of twinkles) backdrop.draw(0, 0, sheet);
-  sparkles.forEach(({ x, y }, index) => backdrop.draw(x, y, SPARKLE[index % SPARKLE.length]!));
-  for (const { x, y, pixels } of clouds) backdrop.draw(x, y, pixels);
-  return backdrop;
-}
+export const drawSky = (state: SkyState, width: number, height: number): Pixels =>
+  planSky(state, width, height).backdrop;

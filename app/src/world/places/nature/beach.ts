@@ -1,22 +1,32 @@
-import { between, type Random } from '@core/random';
-import { glow, type Ramp } from '../../pixels/colour';
-import type { Pixels } from '../../pixels/Pixels';
+import { between, seededRandom, type Random } from '@core/random';
+import type { Season } from '@core/seasons';
+import { glow, type Colour, type Ramp } from '../../pixels/colour';
+import { starlit } from '../../pixels/light';
 import type { Layer, Mover, Place } from '../place';
-import { flipbook, paintFrames, stand } from '../terrain/drawing';
-import { GRASS, tuft } from '../terrain/ground';
+import { flipbook, paintFrames, sprite, stand } from '../terrain/drawing';
+import { blooms, tuft } from '../terrain/ground';
+import { coneOfLight, firelight, spillOfLight } from '../terrain/lampLight';
 import { boulder, fillBelow, rolling, scatter, streaks, type Span } from '../terrain/land';
-import { LAMP, LAMP_CORE, lightPool, moonRim, stringLights } from '../terrain/lights';
-import { birds } from '../terrain/movers';
-import { glints, moonRoad, water } from '../terrain/water';
+import { LAMP_CORE, moonRim, stringLights, under, wallGlow } from '../terrain/lights';
+import { birds, campfire, UNFROZEN } from '../terrain/movers';
+import { overhead, passing } from '../terrain/passersBy';
+import { isWinter, tinted } from '../terrain/seasonal';
+import { seasonProps } from '../terrain/seasonProps';
+import { glints, water } from '../terrain/water';
+import type { Tile } from '../Tile';
 import {
   beachPalette,
+  DRIFTWOOD,
   FOAM_AT_NIGHT,
+  FURLED_PARASOL,
   HUT,
   LIFEGUARD_TOWER,
   LIGHTHOUSE,
   palm,
   PARASOL,
+  ROWING_BOAT,
   SANDCASTLE,
+  SANDMAN,
   SMALL_HUT,
   SMALL_LIGHTHOUSE,
   SMALL_PARASOL,
@@ -24,9 +34,22 @@ import {
   SURFBOARDS,
 } from './beachLandmarks';
 
-const SEA = [0x2a78c8, 0x2b8fd6, 0x30a8dc, 0x3cc0dc];
-const SHALLOWS = [0x4fd2d8, 0x86e6d8];
+/** The sea from the horizon in to the shallows, which are the last two. */
+const SEAS: Record<Season, Colour[]> = {
+  spring: [0x3888cc, 0x40a0d4, 0x4cb8d4, 0x60ccd0, 0x7cdcd0, 0xacecd8],
+  summer: [0x2a78c8, 0x2b8fd6, 0x30a8dc, 0x3cc0dc, 0x4fd2d8, 0x86e6d8],
+  autumn: [0x28588c, 0x2c6c9c, 0x3480a4, 0x4094a8, 0x58a8a8, 0x8cc4b0],
+  winter: [0x48607c, 0x54708c, 0x64849c, 0x7898ac, 0x90b0bc, 0xb8d0d4],
+};
 const SAND: Ramp = { light: 0xfff4d2, base: 0xfae3ac, shade: 0xe6c284, deep: 0xc9a06c };
+const SANDS: Record<Season, Ramp> = {
+  spring: SAND,
+  summer: SAND,
+  autumn: tinted(SAND, 0xe09848, 0.3),
+  winter: tinted(SAND, 0xb4b8cc, 0.5),
+};
+const DUNE_GRASS = { spring: 0x74bb4c, summer: 0x9fb85c, autumn: 0xc8702c, winter: 0x8c8478 };
+const THRIFT = [0xff8fab, 0xe060c0, 0xffe04a];
 const CLIFF: Ramp = { light: 0xd9c8b4, base: 0xa99a9c, shade: 0x7d7690, deep: 0x575676 };
 const HUT_PAINTS = [
   { c: 0xee5548, d: 0xb23a48 },
@@ -41,7 +64,7 @@ const breaker = (x: number, y: number, travel: number): Mover => ({
   x,
   y,
   frameMs: 300 + (x % 90),
-  frames: (night) =>
+  frames: (night, season) =>
     paintFrames(6, 42, travel + 4, (frame, step) => {
       const reach = [7, 13, 18, 20, 20, 19][step]!;
       for (let column = -reach; column <= reach; column++) {
@@ -50,39 +73,54 @@ const breaker = (x: number, y: number, travel: number): Mover => ({
         const thick = Math.round(swell * [1, 2, 3, 2.4, 1.4, 1][step]!);
         if (step > 3 && (column + 40) % 7 < step - 2) continue;
         frame.rect(21 + column, top, 1, thick, foam(night));
-        if (step < 3) frame.dot(21 + column, top + thick, SEA[1]!);
+        if (step < 3) frame.dot(21 + column, top + thick, SEAS[season][1]!);
       }
     }),
 });
 
-/** Sweeps from one side to the other of a lamp at `x`, `y`. */
-const beam = (x: number, y: number, length: number): Mover => ({
-  x: x - length,
-  y: y - 4,
-  frameMs: 420,
-  frames: (night) =>
-    paintFrames(night ? 4 : 0, length * 2 + 1, 9, (frame, step) => {
-      if (step % 2) {
-        const flare = step === 1 ? 4 : 1;
-        frame
-          .rect(length - flare * 2, 4, flare * 4 + 1, 1, LAMP)
-          .rect(length, 4 - flare, 1, flare * 2 + 1, LAMP);
-        frame.oval(length, 4, flare >> 1, flare >> 1, LAMP_CORE);
-        return;
-      }
-      for (let out = 2; out <= length; out++) {
-        const [column, half, share] = [
-          length + (step ? out : -out),
-          Math.round(out / 8),
-          out / length,
-        ];
-        const colour = share < 0.3 ? LAMP_CORE : share < 0.55 ? glow(0xd9c98f) : glow(0x8a86a0);
-        for (let row = -half; row <= half; row++) {
-          if (share < 0.78 || (row + out) % 2) frame.dot(column, 4 + row, colour);
+/** A wedge of light from a lamp at `x`, `y`, which shortens as it swings toward the eye or away. */
+const beam = (x: number, y: number, length: number): Mover => {
+  const spread = Math.round(length / 7);
+  return {
+    x: x - length,
+    y: y - spread,
+    frameMs: 380,
+    opacity: 0.5,
+    frames: (night) =>
+      paintFrames(night ? 8 : 0, length * 2 + 1, spread * 2 + 1, (frame, step) => {
+        const swing = Math.cos(((step + 0.5) * Math.PI) / 4) / 0.93;
+        const reach = Math.abs(swing) * length;
+        for (const [width, colour] of [
+          [1, glow(0xb0a48c)],
+          [0.45, LAMP_CORE],
+        ] as const) {
+          for (let row = -spread; row <= spread; row++) {
+            // Each row starts where the wedge has widened to it, and frays at its own length.
+            const from = Math.round((Math.abs(row) / (spread * width + 0.5)) * reach * 0.8) + 2;
+            const to = Math.round(reach * (row % 2 ? 0.84 : 1) * (0.7 + width * 0.3));
+            frame.rect(
+              swing > 0 ? length + from : length - to + 1,
+              spread + row,
+              to - from,
+              1,
+              colour,
+            );
+          }
         }
-      }
-    }),
-});
+        frame.oval(length, spread, spread >> 1, spread >> 1, LAMP_CORE);
+      }),
+  };
+};
+
+/** Lit every night, and in the cold half of the year by day too. */
+const bonfire = (x: number, foot: number): Mover => {
+  const fire = campfire(x, foot);
+  return {
+    ...fire,
+    frames: (night, season) =>
+      night || season === 'autumn' || season === 'winter' ? fire.frames(night, season) : [],
+  };
+};
 
 const CRAB = `
   rr.....rr|.r.....r.
@@ -96,10 +134,12 @@ const crab = (x: number, y: number): Mover => ({
   y,
   frameMs: 240,
   drift: -3,
+  alive: true,
+  seasons: UNFROZEN,
   frames: (night) => flipbook(CRAB, beachPalette(night)),
 });
 
-function islet(tile: Pixels, random: Random, x: number, foot: number, size: number): void {
+function islet(tile: Tile, random: Random, x: number, foot: number, size: number): void {
   for (let offset = -size * 2; offset <= size * 2; offset += between(random, 4, 6)) {
     boulder(
       tile,
@@ -110,22 +150,55 @@ function islet(tile: Pixels, random: Random, x: number, foot: number, size: numb
     );
   }
   tile
-    .oval(x, foot - size - 1, Math.round(size * 1.3), 1, GRASS.shade)
-    .rect(x - size, foot - size - 2, size * 2, 2, GRASS.base);
+    .oval(x, foot - size - 1, Math.round(size * 1.3), 1, CLIFF.shade)
+    .rect(x - size, foot - size - 2, size * 2, 2, DUNE_GRASS[tile.season]);
   for (let offset = -size * 2 - 2; offset < size * 2 + 4; offset += between(random, 5, 9)) {
     boulder(tile, x + offset, foot, between(random, 1, size >> 1), CLIFF);
     tile.rect(x + offset - 3, foot + 1, 5, 1, 0xffffff);
   }
 }
 
-function shoreline(tile: Pixels, random: Random, night: boolean, [top, bottom]: Span): void {
+function shoreline(tile: Tile, random: Random, night: boolean, [top, bottom]: Span): void {
   const swing = (bottom - top) / 8;
   const edge = rolling(random, bottom - Math.round(swing * 3), swing, 5);
-  fillBelow(tile, rolling(random, top, swing, 4), bottom, SHALLOWS[0]!);
-  fillBelow(tile, (x) => edge(x + 6) - Math.round(swing * 2), bottom, SHALLOWS[1]!);
+  fillBelow(tile, rolling(random, top, swing, 4), bottom, SEAS[tile.season][4]!);
+  fillBelow(tile, (x) => edge(x + 6) - Math.round(swing * 2), bottom, SEAS[tile.season][5]!);
   fillBelow(tile, (x) => edge(x) - (x % 16 < 9 && swing > 1 ? 1 : 0), bottom, foam(night));
-  fillBelow(tile, (x) => edge(x) + 1, bottom + 3, SAND.shade);
+  fillBelow(tile, (x) => edge(x) + 1, bottom + 3, SANDS[tile.season].shade);
 }
+
+/** Grass that takes back the sand once the summer's crowds have gone, and flowers in spring. */
+function dunes(tile: Tile, height: number, rows: Span): void {
+  const random = seededRandom(rows[0]);
+  scatter(random, tile.season === 'summer' ? 5 : 26, rows, (x, y) =>
+    tuft(tile, x, y, between(random, 3, height), DUNE_GRASS[tile.season]),
+  );
+  if (tile.season === 'spring') blooms(tile, 24, rows, THRIFT);
+}
+
+const ON_THE_SAND: Record<Season, [x: number, drawing: string][]> = {
+  spring: [
+    [38, ROWING_BOAT],
+    [133, SURFBOARDS],
+  ],
+  summer: [
+    [30, PARASOL],
+    [54, SANDCASTLE],
+    [77, PARASOL],
+    [133, SURFBOARDS],
+    [236, PARASOL],
+  ],
+  autumn: [
+    [36, FURLED_PARASOL],
+    [44, DRIFTWOOD],
+    [133, SURFBOARDS],
+  ],
+  winter: [
+    [34, DRIFTWOOD],
+    [82, SANDMAN],
+    [132, SANDMAN],
+  ],
+};
 
 const stage: Layer[] = [
   {
@@ -135,21 +208,23 @@ const stage: Layer[] = [
         .oval(20, 60, 22, 4, 0x8fb8dc)
         .oval(12, 59, 9, 6, 0x8fb8dc)
         .oval(176, 60, 26, 3, 0x9fc6e4);
-      water(tile, random, [60, 84], SEA);
+      water(tile, random, [60, 84], SEAS[tile.season].slice(0, 4));
       glints(tile, random, night, 44, [61, 78]);
-      if (night) for (const x of [50, 178]) moonRoad(tile, random, x, [60, 80]);
+      if (isWinter(tile)) streaks(tile, random, 60, [62, 80], [2, 7], [0xffffff]);
     },
-    movers: [birds(48, 42, 0xffffff)],
+    water: [60, 80],
+    passersBy: overhead(24),
   },
   {
     speed: 0.25,
     paint: (tile, night, random) => {
       islet(tile, random, 84, 69, 8);
-      stand(tile, 77, 59, LIGHTHOUSE, beachPalette(night));
+      tile.draw(77, 33, under(starlit, night, sprite(LIGHTHOUSE, beachPalette(night))));
       islet(tile, random, 214, 67, 4);
       palm(tile, 212, 61, 11, 3);
     },
-    movers: [beam(82, 38, 31)],
+    movers: [beam(82, 38, 62)],
+    passersBy: passing(75, 'dolphins', 'canoe'),
   },
   {
     speed: 0.5,
@@ -159,37 +234,47 @@ const stage: Layer[] = [
   {
     speed: 1,
     paint: (tile, night, random) => {
+      const sand = SANDS[tile.season];
       const palette = beachPalette(night);
-      fillBelow(tile, rolling(random, 92, 1, 4), 120, SAND.base);
-      streaks(tile, random, 70, [94, 116], [4, 11], [SAND.light, SAND.light, SAND.shade]);
-      fillBelow(tile, rolling(random, 118, 2, 5), 120, SAND.shade);
-      for (const x of [26, 150, 240]) tile.oval(x, 98, 12, 1, SAND.shade);
+      fillBelow(tile, rolling(random, 92, 1, 4), 120, sand.base);
+      streaks(tile, random, 70, [94, 116], [4, 11], [sand.light, sand.light, sand.shade]);
+      fillBelow(tile, rolling(random, 118, 2, 5), 120, sand.shade);
+      for (const x of [26, 150, 240]) tile.oval(x, 98, 12, 1, sand.shade);
       palm(tile, 18, 97, 46, 11);
       palm(tile, 12, 96, 31, -9);
       palm(tile, 148, 97, 48, -8);
       palm(tile, 230, 96, 40, -5);
-      stand(tile, 40, 98, PARASOL, palette);
-      stand(tile, 74, 98, SANDCASTLE, palette);
+      for (const [x, drawing] of ON_THE_SAND[tile.season]) stand(tile, x, 98, drawing, palette);
+      dunes(tile, 7, [95, 98]);
+      if (tile.season === 'autumn') seasonProps(tile, 99, [80, 226]);
       stand(tile, 100, 97, LIFEGUARD_TOWER, palette);
-      stand(tile, 133, 97, SURFBOARDS, palette);
+
       HUT_PAINTS.forEach((paint, hut) =>
         stand(tile, 163 + hut * 20, 96, HUT, { ...palette, ...paint }),
       );
-      scatter(random, 10, [118, 119], (x, y) => tuft(tile, x, y, 5, 0x9fb85c));
+      dunes(tile, 6, [118, 119]);
       scatter(random, 3, [114, 116], (x, y) =>
         tile.stamp(x, y, ['..r..', 'rrrrr', '.rrr.', '.r.r.'], palette),
       );
       scatter(random, 9, [99, 117], (x, y) => tile.stamp(x, y, ['ww', 'SS'], palette));
       if (night) {
         moonRim(tile, 74, 0x3f7890);
-        lightPool(tile, 191, 99, 40, 8);
-        lightPool(tile, 191, 82, 34, 12);
-        lightPool(tile, 113, 100, 22, 6);
-        lightPool(tile, 111, 76, 13, 9);
+        firelight(tile, 71, 99, 26);
+        for (const hut of [0, 1, 2])
+          spillOfLight(tile, {
+            x: 170 + hut * 20,
+            width: 4,
+            sill: 94,
+            rows: [97, 109],
+            slant: (hut - 1) * 0.5,
+          });
+        wallGlow(tile, 191, 82, 34, 12);
+        coneOfLight(tile, { x: 111, y: 79, ground: 106, reach: 20 });
+        wallGlow(tile, 111, 76, 13, 9);
       }
       stringLights(tile, night, 147, 64, 228, 66);
     },
-    movers: [crab(66, 114)],
+    movers: [crab(66, 114), bonfire(71, 98)],
   },
 ];
 
@@ -197,12 +282,13 @@ const strip: Layer[] = [
   {
     speed: 0.125,
     paint: (tile, night, random) => {
-      water(tile, random, [24, 36], SEA);
+      water(tile, random, [24, 36], SEAS[tile.season].slice(0, 4));
       glints(tile, random, night, 22, [25, 31]);
       islet(tile, random, 84, 28, 3);
       stand(tile, 82, 23, SMALL_LIGHTHOUSE, beachPalette(night));
     },
-    movers: [beam(84, 14, 18), birds(140, 10, 0xffffff)],
+    water: [24, 32],
+    movers: [beam(84, 14, 30), birds(140, 10, 0xffffff)],
   },
   {
     speed: 0.5,
@@ -212,9 +298,10 @@ const strip: Layer[] = [
   {
     speed: 1,
     paint: (tile, night, random) => {
+      const sand = SANDS[tile.season];
       const palette = beachPalette(night);
-      fillBelow(tile, rolling(random, 37, 0.8, 5), 44, SAND.base);
-      streaks(tile, random, 36, [39, 43], [3, 8], [SAND.light, SAND.shade]);
+      fillBelow(tile, rolling(random, 37, 0.8, 5), 44, sand.base);
+      streaks(tile, random, 36, [39, 43], [3, 8], [sand.light, sand.shade]);
       for (const [x, height, lean] of [
         [22, 21, 5],
         [150, 20, -4],
@@ -222,14 +309,18 @@ const strip: Layer[] = [
         [226, 18, 3],
       ] as const)
         palm(tile, x, 38, height, lean);
-      for (const x of [38, 60, 208]) stand(tile, x, 38, SMALL_PARASOL, palette);
+      if (tile.season === 'summer')
+        for (const x of [38, 60, 96, 208]) stand(tile, x, 38, SMALL_PARASOL, palette);
+      dunes(tile, 4, [38, 39]);
       stand(tile, 116, 38, SMALL_TOWER, palette);
       HUT_PAINTS.forEach((paint, hut) =>
         stand(tile, 172 + hut * 9, 38, SMALL_HUT, { ...palette, ...paint }),
       );
       if (night) {
         moonRim(tile, 28, 0x3f7890);
-        for (const x of [121, 184]) lightPool(tile, x, 40, 16, 3);
+        coneOfLight(tile, { x: 121, y: 31, ground: 41, reach: 11 });
+        for (const x of [174, 183, 192])
+          spillOfLight(tile, { x, width: 3, sill: 38, rows: [39, 43] });
       }
       stringLights(tile, night, 229, 25, 280, 24);
     },

@@ -1,9 +1,18 @@
+import type { Season } from '@core/seasons';
 import { glow, type Ramp } from '../../pixels/colour';
-import type { Palette, Pixels } from '../../pixels/Pixels';
+import type { Palette } from '../../pixels/Pixels';
 import { glass, LAMP, LAMP_CORE } from '../terrain/lights';
+import { tinted } from '../terrain/seasonal';
 import { BARK } from '../terrain/trees';
+import type { Tile } from '../Tile';
 
 const FROND: Ramp = { light: 0x9fdc5c, base: 0x4fb050, shade: 0x2c8452, deep: 0x1f5c4c };
+const FRONDS_IN: Record<Season, Ramp> = {
+  spring: tinted(FROND, 0xc8f070, 0.25),
+  summer: FROND,
+  autumn: tinted(FROND, 0xe09030, 0.5),
+  winter: tinted(FROND, 0x70849c, 0.5),
+};
 export const FOAM_AT_NIGHT = glow(0x8fe8f0);
 
 export const beachPalette = (night: boolean): Palette => ({
@@ -36,8 +45,9 @@ const FRONDS = [
   [0.42, 0.66],
 ] as const;
 
-export function palm(tile: Pixels, x: number, foot: number, height: number, lean: number): void {
+export function palm(tile: Tile, x: number, foot: number, height: number, lean: number): void {
   const girth = height > 30 ? 4 : 2;
+  const frond = FRONDS_IN[tile.season];
   for (let row = 0; row < height; row++) {
     const left = x + Math.round(lean * (row / height) ** 1.8);
     const width = girth + (row < 4 ? 1 : 0) - (girth > 2 && row > height * 0.6 ? 1 : 0);
@@ -48,10 +58,10 @@ export function palm(tile: Pixels, x: number, foot: number, height: number, lean
   FRONDS.forEach(([across, up], index) => {
     const [spine, leaf] =
       index < 2
-        ? [FROND.shade, FROND.deep]
+        ? [frond.shade, frond.deep]
         : index < 4
-          ? [FROND.base, FROND.shade]
-          : [FROND.light, FROND.base];
+          ? [frond.base, frond.shade]
+          : [frond.light, frond.base];
     for (let step = 0; step <= length * 1.5; step++) {
       const share = step / (length * 1.5);
       const left = Math.round(crownX + across * length * share);
@@ -60,7 +70,7 @@ export function palm(tile: Pixels, x: number, foot: number, height: number, lean
       );
       const hang = Math.round(Math.sin(share ** 0.8 * Math.PI) * length * (left % 2 ? 0.2 : 0.12));
       tile.rect(left, top + 1, 1, hang, leaf).dot(left, top, spine);
-      if (hang > 2) tile.dot(left, top + hang, index < 4 ? FROND.deep : FROND.shade);
+      if (hang > 2) tile.dot(left, top + hang, index < 4 ? frond.deep : frond.shade);
     }
   });
   if (girth > 2)
@@ -168,6 +178,56 @@ export const PARASOL = `
   .....wwTTwwoT....wyrr..
   ....o.o...ooo....wwTT..
   ..SoSSSoSSSoSoSSS.wT...`;
+
+export const FURLED_PARASOL = `
+  ..k..
+  ..r..
+  .wrq.
+  .wrq.
+  .wrq.
+  rwrmq
+  .yyy.
+  rwrmq
+  r.o.q
+  ..o..
+  ..o..
+  ..o..
+  .SoS.`;
+
+export const ROWING_BOAT = `
+  ww..........O.........ww
+  Twwww......O.......wwwwt
+  .TTTwwwwwwOwwwwwwwwwTtt.
+  .TTTTTTTTOTTTTTTTTTTttt.
+  ..TTTTTTOTTTTTTTTTtttt..
+  ...rrrOOrrrrrrrrrqqqq...
+  .SSSSOOSSSSSSSSSSSSSSSS.`;
+
+export const DRIFTWOOD = `
+  ..m..............m...
+  ...m.....w......m....
+  ...wm....m....wm.....
+  .wwwwwwwwwwwwwwmm.mm.
+  wSmmmSSmmmmmSmmmmm...
+  .SSSSSSSSSSSSSSS.....`;
+
+/** A snowman, as a beach can manage one. */
+export const SANDMAN = `
+  ......ww.....
+  .....rrrq....
+  ....rrrrqq...
+  ....wwwwmm...
+  ....sksksS...
+  ....ssrrsS..o
+  o...ssssSS.o.
+  .o.TTTTTtto..
+  ..ossssTtSS..
+  ..sssksTtSS..
+  ..sssssstSS..
+  .ssssksssSSS.
+  .ssssssssSSS.
+  .sssssssSSSS.
+  SSSSSSSSSSSSS`;
 
 export const SURFBOARDS = `
   ..y........

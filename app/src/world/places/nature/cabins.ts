@@ -1,11 +1,13 @@
 import type { Colour, Ramp } from '../../pixels/colour';
-import type { Palette, Pixels } from '../../pixels/Pixels';
+import type { Palette } from '../../pixels/Pixels';
 import { stand } from '../terrain/drawing';
 import { STONE } from '../terrain/ground';
 import { glass } from '../terrain/lights';
+import { roofing } from '../terrain/seasonal';
+import type { Tile } from '../Tile';
 
 export const TIMBER: Ramp = { light: 0xe3a862, base: 0xbd7c43, shade: 0x8a5236, deep: 0x4d2c2b };
-const RED_ROOF: Ramp = { light: 0xf58a62, base: 0xd9553f, shade: 0xa83a3c, deep: 0x6b2635 };
+export const RED_ROOF: Ramp = { light: 0xf58a62, base: 0xd9553f, shade: 0xa83a3c, deep: 0x6b2635 };
 
 export const housePalette = (night: boolean, roof: Ramp = RED_ROOF): Palette => ({
   L: TIMBER.light,
@@ -91,7 +93,7 @@ export const SMALL_A_FRAME = `
 
 const logTone = (row: number): Colour => [TIMBER.light, TIMBER.base, TIMBER.shade][row % 3]!;
 
-export function logWall(tile: Pixels, x: number, top: number, width: number, height: number): void {
+export function logWall(tile: Tile, x: number, top: number, width: number, height: number): void {
   for (let row = 0; row < height; row++) tile.rect(x, top + row, width, 1, logTone(row));
   for (const end of [x - 1, x + width - 2]) {
     for (let row = 0; row + 2 < height; row += 3) {
@@ -106,7 +108,7 @@ export function logWall(tile: Pixels, x: number, top: number, width: number, hei
 
 /** A log gable under a thick roof edge, widening by `pitch` columns a row. */
 export function gable(
-  tile: Pixels,
+  tile: Tile,
   x: number,
   top: number,
   rows: number,
@@ -130,7 +132,7 @@ export function gable(
   }
 }
 
-export function chimney(tile: Pixels, x: number, top: number, height: number): void {
+export function chimney(tile: Tile, x: number, top: number, height: number): void {
   tile.rect(x, top, 6, height, STONE.base).rect(x + 4, top, 2, height, STONE.shade);
   for (let row = 3; row < height; row += 2) {
     tile.rect(x + (row % 4 === 1 ? 0 : 2), top + row, 2, 1, row % 3 ? STONE.shade : STONE.light);
@@ -139,24 +141,25 @@ export function chimney(tile: Pixels, x: number, top: number, height: number): v
 }
 
 /** 62 wide and 44 high to the top of its chimney, which is 46 from the left. */
-export function logCabin(tile: Pixels, night: boolean, x: number, foot: number): void {
+export function logCabin(tile: Tile, night: boolean, x: number, foot: number): void {
   const palette = housePalette(night);
   const eaves = foot - 20;
+  const roof = roofing(tile, RED_ROOF);
   logWall(tile, x + 3, eaves, 55, 18);
   tile.rect(x + 2, foot - 2, 57, 3, STONE.shade);
   for (let stone = 2; stone < 56; stone += 5) tile.rect(x + stone, foot - 2, 4, 2, STONE.base);
   for (let row = 0; row < 16; row++) {
     const [y, width] = [eaves - 16 + row, 33 + Math.round(row * 0.7)];
-    tile.rect(x + 18, y, width, 1, row % 3 === 1 ? RED_ROOF.light : RED_ROOF.base);
-    if (row % 3 === 0) tile.rect(x + 18, y, width, 1, row % 15 ? RED_ROOF.shade : RED_ROOF.deep);
+    tile.rect(x + 18, y, width, 1, row % 3 === 1 ? roof.light : roof.base);
+    if (row % 3 === 0) tile.rect(x + 18, y, width, 1, row % 15 ? roof.shade : roof.deep);
     else
       for (let gap = row % 6 > 2 ? 2 : 0; gap < width; gap += 5)
-        tile.dot(x + 18 + gap, y, RED_ROOF.shade);
-    tile.dot(x + 18 + width, y, RED_ROOF.deep);
+        tile.dot(x + 18 + gap, y, roof.shade);
+    tile.dot(x + 18 + width, y, roof.deep);
   }
   tile.rect(x + 3, eaves, 55, 1, TIMBER.shade).rect(x + 34, eaves, 24, 2, TIMBER.deep);
   chimney(tile, x + 43, foot - 44, 14);
-  gable(tile, x + 18, eaves - 19, 20, 1, RED_ROOF);
+  gable(tile, x + 18, eaves - 19, 20, 1, roof);
   stand(tile, x + 15, eaves - 3, ATTIC_WINDOW, palette);
   stand(tile, x + 6, foot - 6, SHUTTERED_WINDOW, palette);
   stand(tile, x + 22, foot - 2, DOOR, palette);
@@ -167,9 +170,9 @@ export function logCabin(tile: Pixels, night: boolean, x: number, foot: number):
 const TEAL_ROOF: Ramp = { light: 0x5fb5a5, base: 0x2f7f78, shade: 0x24606a, deep: 0x1b3a4a };
 
 /** A glass-fronted boathouse on a deck, centred on `x`. */
-export function aFrame(tile: Pixels, night: boolean, x: number, foot: number): void {
+export function aFrame(tile: Tile, night: boolean, x: number, foot: number): void {
   const { g, G } = glass(night);
-  gable(tile, x, foot - 38, 38, 0.5, TEAL_ROOF);
+  gable(tile, x, foot - 38, 38, 0.5, roofing(tile, TEAL_ROOF));
   for (let row = 0; row < 11; row++) {
     const reach = 1 + (row >> 1);
     tile

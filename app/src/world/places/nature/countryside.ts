@@ -1,13 +1,20 @@
-import { between, type Random } from '@core/random';
-import type { Colour, Ramp } from '../../pixels/colour';
-import type { Pixels } from '../../pixels/Pixels';
+import { between } from '@core/random';
+import type { Season } from '@core/seasons';
+import type { Colour } from '../../pixels/colour';
+import { starlit } from '../../pixels/light';
+import type { Palette, Pixels } from '../../pixels/Pixels';
 import type { Layer, Mover, Place } from '../place';
-import { flipbook, stand } from '../terrain/drawing';
-import { flowers, GRASS, lawn, trail, verge } from '../terrain/ground';
+import { leafyTree } from '../terrain/broadleaves';
+import { flipbook, sprite, stand } from '../terrain/drawing';
+import { flowers, GRASS, meadow, verge } from '../terrain/ground';
+import { spillOfLight } from '../terrain/lampLight';
 import { along, hills, rolling, scatter, type Contour } from '../terrain/land';
-import { lightPool, moonRim, stringLights } from '../terrain/lights';
+import { moonRim, stringLights, under, wallGlow } from '../terrain/lights';
 import { smoke } from '../terrain/movers';
-import { leafyTree } from '../terrain/trees';
+import { overhead, passing } from '../terrain/passersBy';
+import { isWinter, SNOW, turf, turfColour, type Leaves } from '../terrain/seasonal';
+import { seasonProps } from '../terrain/seasonProps';
+import type { Tile } from '../Tile';
 import {
   barn,
   COTTAGE,
@@ -21,42 +28,53 @@ import {
   silo,
   SMALL_BARN,
   SMALL_COTTAGE,
-  SUNFLOWER,
   TRACTOR,
   VILLAGE,
 } from './farmLandmarks';
 
 /** A crop's colour, then that of its rows. */
 type Crop = readonly [Colour, Colour];
-const FAR_CROPS: Crop[] = [
-  [0xaed69a, 0xaed69a],
-  [0xe6e2a0, 0xe6e2a0],
-  [0x8fc496, 0x8fc496],
-  [0xc9e0a0, 0xc9e0a0],
-];
-const CROPS: Crop[] = [
-  [0x9cd068, 0x9cd068],
-  [0xf7dc6c, 0xe6c258],
-  [0x74b860, 0x5fa55c],
-  [0xb79be0, 0x9480c8],
-  [0xb8dc74, 0xb8dc74],
-  [0xcfa070, 0xb5865e],
-  [0x74b860, 0x74b860],
-  [0xf7dc6c, 0xf7dc6c],
-];
-const HEDGE: Ramp = { light: 0x74b860, base: 0x4f9660, shade: 0x3c7c5c, deep: 0x3c7c5c };
+const plain = (...colours: Colour[]): Crop[] => colours.map((colour) => [colour, colour]);
+const FAR_CROPS: Record<Season, Crop[]> = {
+  spring: plain(0xb8e4a0, 0xf0ec9c, 0x9cd49c, 0xd4eca8),
+  summer: plain(0xaed69a, 0xe6e2a0, 0x8fc496, 0xc9e0a0),
+  autumn: plain(0xdcc898, 0xe8d8a0, 0xc4ac94, 0xccc498),
+  winter: plain(SNOW.base, 0xd8e4f8, SNOW.base, 0xf4f8ff),
+};
+const PLOUGHED: Crop = [0xb88860, 0x946848];
+const WHEAT: Crop = [0xf7dc6c, 0xe6c258];
+const CROPS: Record<Season, Crop[]> = {
+  spring: [...plain(0xb0e474, 0xfff060), [0x9cd868, 0xb88860], [0xff8fab, 0x74b860]],
+  summer: [...plain(0x74b860), WHEAT, [0x9cd068, 0x5fa55c], [0xb79be0, 0x9480c8]],
+  autumn: [PLOUGHED, WHEAT, ...plain(0xc0b058), [0xe8a850, 0xcc8844]],
+  winter: [
+    ...plain(SNOW.light),
+    [SNOW.light, SNOW.shade],
+    ...plain(SNOW.base),
+    [SNOW.base, 0xc4bcc8],
+  ],
+};
+const HEDGE: Leaves = {
+  light: 0x74b860,
+  base: 0x4f9660,
+  shade: 0x3c7c5c,
+  deep: 0x3c7c5c,
+  haze: 0.1,
+};
 const FAR_HEDGE = 0x74a894;
 const FIELD_WIDTH = 32;
 
 /** A band of slanting fields below a hedged contour. */
 function patchwork(
-  tile: Pixels,
+  tile: Tile,
   contour: Contour,
   bottom: number,
-  crops: Crop[],
-  hedge: Colour,
+  year: Record<Season, Crop[]>,
+  green: Colour,
   slant: number,
 ): void {
+  const crops = year[tile.season];
+  const hedge = isWinter(tile) ? SNOW.deep : turfColour(tile, green);
   for (let x = 0; x < tile.width; x++) {
     const top = contour(x);
     for (let y = top; y < bottom; y++) {
@@ -69,7 +87,7 @@ function patchwork(
   }
 }
 
-function fence(tile: Pixels, from: number, to: number, foot: number, height: number): void {
+function fence(tile: Tile, from: number, to: number, foot: number, height: number): void {
   for (const rail of height > 5 ? [height - 2, height - 5] : [height - 2]) {
     tile.rect(from, foot - rail, to - from, 1, 0xe3dcd6);
   }
@@ -79,8 +97,9 @@ function fence(tile: Pixels, from: number, to: number, foot: number, height: num
   }
 }
 
-function appleTree(tile: Pixels, random: Random, x: number, foot: number, height: number): void {
-  leafyTree(tile, random, x, foot, height);
+function appleTree(tile: Tile, x: number, foot: number, height: number): void {
+  leafyTree(tile, x, foot, height);
+  if (tile.season !== 'summer') return;
   const size = height > 24 ? 2 : 1;
   for (let apple = 0; apple < height / 4; apple++) {
     const out = Math.sqrt(apple * height) * 0.6;
@@ -99,19 +118,29 @@ const tractor = (x: number, y: number): Mover => ({
   y,
   frameMs: 220,
   drift: 4,
+  alive: true,
   frames: (night) => flipbook(TRACTOR, farmPalette(night)),
 });
+
+const farHills = (tile: Tile): [Colour, Colour] =>
+  isWinter(tile) ? [SNOW.base, SNOW.shade] : [0xb4d8dc, 0xa2cad6];
+
+const thatched = (tile: Tile, palette: Palette): Palette =>
+  isWinter(tile) ? { ...palette, Y: SNOW.light, y: SNOW.base, h: SNOW.deep } : palette;
+
+const sheep = (night: boolean): Pixels => under(starlit, night, sprite(SHEEP, farmPalette(night)));
 
 const stage: Layer[] = [
   {
     speed: 0.125,
     paint: (tile, night, random) => {
-      hills(tile, rolling(random, 53, 5, 2), 66, 0xb4d8dc, 0xa2cad6);
+      hills(tile, rolling(random, 53, 5, 2), 66, ...farHills(tile));
       const ridge = rolling(random, 59, 3, 3);
       patchwork(tile, ridge, 72, FAR_CROPS, FAR_HEDGE, 3);
       if (night) moonRim(tile, 62);
       for (const x of [2, 140]) stand(tile, x, ridge(x + 11) + 2, VILLAGE, farmPalette(night));
     },
+    passersBy: overhead(22, 0x4a5478),
   },
   {
     speed: 0.25,
@@ -119,7 +148,7 @@ const stage: Layer[] = [
       const ridge = rolling(random, 67, 3, 2);
       patchwork(tile, ridge, 80, CROPS, HEDGE.base, -3);
       along(random, [24, 50], (x) =>
-        leafyTree(tile, random, x, ridge(x) + 2, between(random, 8, 10), HEDGE),
+        leafyTree(tile, x, ridge(x) + 2, between(random, 8, 10), HEDGE),
       );
       patchwork(tile, rolling(random, 74, 2, 3), 88, CROPS, HEDGE.base, 2);
       if (night) moonRim(tile, 72, 0x4a6c9c);
@@ -128,24 +157,26 @@ const stage: Layer[] = [
   {
     speed: 0.5,
     paint: (tile, night, random) => {
-      hills(tile, rolling(random, 82, 2, 2), 94, GRASS.light, GRASS.base);
-      tile.oval(44, 86, 32, 8, GRASS.light).oval(46, 88, 32, 8, GRASS.base);
+      const { light, base } = turf(tile, GRASS);
+      hills(tile, rolling(random, 82, 2, 2), 94, light, base);
+      tile.oval(44, 86, 32, 8, light).oval(46, 88, 32, 8, base);
+      for (const x of [112, 186]) leafyTree(tile, x, 85, 26);
       millTower(tile, night, 44, 51, 29);
-      scatter(random, 9, [85, 88], (x, y) => stand(tile, x, y, SHEEP, farmPalette(night)));
+      scatter(random, 9, [85, 88], (x, y) => tile.draw(x, y - 3, sheep(night)));
       if (night) moonRim(tile, 86, 0x4a6c9c);
     },
-    movers: [sails(44, 51, 19), tractor(150, 80)],
+    movers: [sails(44, 51, 19)],
+    passersBy: [tractor(150, 80), ...passing(89, 'rider', 'cyclist')],
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
       const palette = farmPalette(night);
-      lawn(tile, random, [92, 120]);
-      trail(tile, random, [101, 114]);
+      meadow(tile, random);
       silo(tile, 124, 95, 46);
       barn(tile, night, 96, 96);
-      appleTree(tile, random, 234, 95, 40);
-      stand(tile, 186, 96, COTTAGE, palette);
+      appleTree(tile, 240, 95, 46);
+      stand(tile, 186, 96, COTTAGE, thatched(tile, palette));
       stand(tile, 54, 93, SCARECROW, palette);
       for (const [x, foot] of [
         [132, 97],
@@ -153,23 +184,34 @@ const stage: Layer[] = [
         [137, 91],
       ] as const)
         stand(tile, x, foot, HAY_BALE, palette);
-      for (let x = 156; x < 186; x += 7) stand(tile, x, 95 + (x % 2) * 3, SUNFLOWER, palette);
+      seasonProps(tile, 98, tile.season === 'winter' ? [166] : [154, 170]);
       fence(tile, -16, 65, 97, 8);
+      seasonProps(tile, 99, [36]);
       verge(tile, random, 4);
-      flowers(tile, random, 12, [116, 118], [0xcc4440, 0xfffaf0]);
+      flowers(tile, 12, [116, 118], [0xcc4440, 0xfffaf0]);
 
       if (night) moonRim(tile, 78);
       stringLights(tile, night, 131, 64, 194, 72);
       if (!night) return;
-      lightPool(tile, 96, 101, 28, 7);
-      lightPool(tile, 96, 86, 25, 13);
-      lightPool(tile, 96, 70, 10, 8);
-      lightPool(tile, 204, 101, 24, 6);
-      lightPool(tile, 204, 89, 19, 8);
+      spillOfLight(tile, { x: 93, width: 7, sill: 96, rows: [97, 116] });
+      wallGlow(tile, 96, 86, 25, 13);
+      wallGlow(tile, 96, 70, 10, 8);
+      for (const [x, slant] of [
+        [192, -0.6],
+        [211, 0.6],
+      ] as const)
+        spillOfLight(tile, { x, width: 6, sill: 92, rows: [98, 109], slant, barred: true });
+      wallGlow(tile, 204, 89, 19, 8);
     },
     movers: [
       smoke(213, 70, 18),
-      { x: 8, y: 89, frameMs: 1700, frames: (night) => flipbook(COW, farmPalette(night)) },
+      {
+        x: 8,
+        y: 89,
+        frameMs: 1700,
+        alive: true,
+        frames: (night) => flipbook(COW, farmPalette(night)),
+      },
     ],
   },
 ];
@@ -178,7 +220,7 @@ const strip: Layer[] = [
   {
     speed: 0.125,
     paint: (tile, night, random) => {
-      hills(tile, rolling(random, 22, 2.5, 3), 30, 0xb4d8dc, 0xa2cad6);
+      hills(tile, rolling(random, 22, 2.5, 3), 30, ...farHills(tile));
       patchwork(tile, rolling(random, 26, 2, 4), 34, FAR_CROPS, FAR_HEDGE, 3);
       if (night) moonRim(tile, 28);
     },
@@ -188,7 +230,7 @@ const strip: Layer[] = [
     paint: (tile, night, random) => {
       const ridge = rolling(random, 30, 1.5, 3);
       patchwork(tile, ridge, 38, CROPS, HEDGE.base, -3);
-      along(random, [34, 60], (x) => leafyTree(tile, random, x, ridge(x) + 1, 7, HEDGE));
+      along(random, [34, 60], (x) => leafyTree(tile, x, ridge(x) + 1, 7, HEDGE));
       millTower(tile, night, 44, 18, 14);
     },
     movers: [sails(44, 18, 9), tractor(130, 28)],
@@ -197,16 +239,17 @@ const strip: Layer[] = [
     speed: 1,
     paint: (tile, night, random) => {
       const palette = farmPalette(night);
-      lawn(tile, random, [36, 44]);
-      trail(tile, random, [39, 43]);
+      meadow(tile, random);
       silo(tile, 107, 37, 17);
       stand(tile, 88, 37, SMALL_BARN, palette);
-      stand(tile, 196, 37, SMALL_COTTAGE, palette);
-      appleTree(tile, random, 220, 37, 16);
+      stand(tile, 196, 37, SMALL_COTTAGE, thatched(tile, palette));
+      for (const x of [138, 222]) appleTree(tile, x, 37, 18);
       fence(tile, 52, 82, 37, 4);
       fence(tile, 232, 262, 37, 4);
-      for (const x of [18, 160, 171]) stand(tile, x, 37, SHEEP, palette);
-      if (night) for (const x of [96, 203]) lightPool(tile, x, 40, 13, 3);
+      for (const x of [18, 160, 171]) tile.draw(x, 34, sheep(night));
+      seasonProps(tile, 38, [120, 184]);
+      if (night)
+        for (const x of [95, 199]) spillOfLight(tile, { x, width: 3, sill: 37, rows: [38, 44] });
     },
     movers: [smoke(207, 29, 10)],
   },

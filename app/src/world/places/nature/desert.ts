@@ -1,10 +1,28 @@
-import type { Ramp } from '../../pixels/colour';
+import { seededRandom } from '@core/random';
+import type { Season } from '@core/seasons';
+import type { Colour, Ramp } from '../../pixels/colour';
 import type { Layer, Place } from '../place';
+import { boughs } from '../terrain/broadleaves';
 import { stand } from '../terrain/drawing';
-import { trail, tuft } from '../terrain/ground';
-import { bands, boulder, fillBelow, hills, rolling, scatter, streaks } from '../terrain/land';
-import { lightPool, moonRim, stringLights } from '../terrain/lights';
-import { birds, campfire } from '../terrain/movers';
+import { blooms, trail, tuft } from '../terrain/ground';
+import { firelight, spillOfLight } from '../terrain/lampLight';
+import {
+  bands,
+  boulder,
+  fillBelow,
+  hills,
+  rolling,
+  scatter,
+  streaks,
+  type Span,
+} from '../terrain/land';
+import { LAMP, LAMP_CORE, moonRim, stringLights, wallGlow } from '../terrain/lights';
+import { birds, campfire, smoke } from '../terrain/movers';
+import { overhead, passing } from '../terrain/passersBy';
+import { GINKGO, isWinter, tinted } from '../terrain/seasonal';
+import { seasonProps } from '../terrain/seasonProps';
+import { BARK, foliage } from '../terrain/trees';
+import type { Tile } from '../Tile';
 import {
   adobe,
   AGAVE,
@@ -22,9 +40,69 @@ import {
 } from './desertLandmarks';
 
 const HAZY_ROCK: Ramp = { light: 0xe6c3cf, base: 0xd2b0cc, shade: 0xb9a2cc, deep: 0xb9a2cc };
+
+/** The light of each season: bleaching in summer, amber in autumn and cold in winter. */
+const CASTS: Record<Season, [Colour, number]> = {
+  spring: [0xffffff, 0],
+  summer: [0xfff4b0, 0.26],
+  autumn: [0xe0702c, 0.2],
+  winter: [0xa8a8dc, 0.36],
+};
+const lit = (tile: Tile, tones: Ramp): Ramp => tinted(tones, ...CASTS[tile.season]);
+
 const RED_ROCK: Ramp = { light: 0xf7a873, base: 0xde7b55, shade: 0xb05a58, deep: 0x84475c };
 const SAND: Ramp = { light: 0xfbdcae, base: 0xf3c583, shade: 0xe0a468, deep: 0xc4845c };
 const TRACK: Ramp = { light: 0xfff0cc, base: 0xfbdcae, shade: 0xf3c583, deep: 0xc4845c };
+const POPPIES = [0xffa02c, 0xffe04a, 0xe060c0, 0x9c7cf0];
+const SAGE: Ramp = { light: 0xc4dc8c, base: 0x8cbc70, shade: 0x5c9468, deep: 0x44705c };
+
+/** Scrub that greens after the winter's rain, turns gold in autumn, and is twigs in between. */
+function scrub(tile: Tile, x: number, foot: number, radius: number): void {
+  const rise = Math.round(radius * 0.6);
+  if (tile.season === 'summer' || isWinter(tile))
+    tuft(tile, x, foot, rise + 2, lit(tile, SAND).deep);
+  else
+    foliage(
+      tile,
+      seededRandom(x),
+      x,
+      foot - rise,
+      radius,
+      rise,
+      tile.season === 'spring' ? SAGE : GINKGO,
+    );
+}
+
+function cottonwood(tile: Tile, x: number, foot: number, height: number): void {
+  const radius = Math.round(height * 0.32);
+  const y = foot - height + radius;
+  tile.rect(x - (height >> 5), y, 1 + (height >> 4), foot - y, BARK.shade);
+  if (isWinter(tile)) boughs(tile, x, y, radius, radius, false);
+  else
+    foliage(
+      tile,
+      seededRandom(x),
+      x,
+      y,
+      radius + 1,
+      radius,
+      tile.season === 'autumn' ? GINKGO : SAGE,
+    );
+}
+
+/** For a few weeks of spring, the sand is a carpet of flowers. */
+function superbloom(tile: Tile, drifts: number, rows: Span): void {
+  if (tile.season !== 'spring') return;
+  const random = seededRandom(drifts);
+  streaks(tile, random, drifts, rows, [5, 12], [SAGE.base, SAGE.light]);
+  blooms(tile, drifts, rows, POPPIES);
+}
+
+/** Candles in paper bags, set out along a wall for the long nights. */
+function luminarias(tile: Tile, night: boolean, from: number, to: number, foot: number): void {
+  const bag = night ? { a: LAMP, b: LAMP_CORE } : { a: 0xc88c50, b: 0xffe0a0 };
+  for (let x = from; x < to && isWinter(tile); x += 7) stand(tile, x, foot, 'aaa aba aba', bag);
+}
 
 const FAR_MESAS: Butte[] = [
   [6, 51, 34, 6],
@@ -34,10 +112,10 @@ const FAR_MESAS: Butte[] = [
   [224, 52, 4, 7],
 ];
 const BUTTES: Butte[] = [
-  [20, 35, 30, 22],
-  [54, 41, 4, 18],
-  [166, 40, 42, 18],
-  [156, 46, 5, 14],
+  [20, 22, 30, 34],
+  [55, 30, 4, 28],
+  [166, 30, 42, 27],
+  [156, 38, 5, 21],
   [238, 48, 9, 14],
 ];
 const SMALL_BUTTES: Butte[] = [
@@ -52,18 +130,19 @@ const stage: Layer[] = [
   {
     speed: 0.125,
     paint: (tile, night, random) => {
-      for (const mesa of FAR_MESAS) butte(tile, random, mesa, 68, HAZY_ROCK);
+      for (const mesa of FAR_MESAS) butte(tile, random, mesa, 68, lit(tile, HAZY_ROCK));
       bands(tile, random, [67, 76], [0xeccbbd, 0xf2cfae]);
       if (night) moonRim(tile, 66);
     },
-    movers: [birds(70, 38, 0x5a4058)],
+    passersBy: overhead(22, 0x5a4058),
   },
   {
     speed: 0.25,
     paint: (tile, night, random) => {
-      for (const rock of BUTTES) butte(tile, random, rock, 73, RED_ROCK);
-      arch(tile, 120, 72, 17, RED_ROCK);
-      bands(tile, random, [72, 86], [0xeeab78, 0xf2bc84]);
+      for (const rock of BUTTES) butte(tile, random, rock, 73, lit(tile, RED_ROCK));
+      arch(tile, 120, 72, 17, lit(tile, RED_ROCK));
+      bands(tile, random, [72, 86], [lit(tile, RED_ROCK).light, lit(tile, SAND).base]);
+      superbloom(tile, 30, [73, 80]);
       scatter(random, 22, [73, 78], (x, y) =>
         tile.rect(x, y, 3, 1, 0xa89a70).dot(x + 1, y - 1, 0xa89a70),
       );
@@ -73,9 +152,10 @@ const stage: Layer[] = [
   {
     speed: 0.5,
     paint: (tile, night, random) => {
-      hills(tile, rolling(random, 80, 4, 3), 94, SAND.light, SAND.shade);
-      hills(tile, rolling(random, 86, 3, 4), 94, SAND.light, SAND.base);
-      streaks(tile, random, 30, [84, 91], [4, 9], [SAND.shade]);
+      const sand = lit(tile, SAND);
+      hills(tile, rolling(random, 80, 4, 3), 94, sand.light, sand.shade);
+      hills(tile, rolling(random, 86, 3, 4), 94, sand.light, sand.base);
+      streaks(tile, random, 30, [84, 91], [4, 9], [sand.shade]);
       for (const [x, foot] of [
         [52, 83],
         [92, 85],
@@ -83,18 +163,30 @@ const stage: Layer[] = [
         [204, 84],
       ] as const)
         saguaro(tile, x, foot, 12 + (x % 5));
+      superbloom(tile, 44, [84, 91]);
+      for (const x of [20, 72, 118, 176, 230]) scrub(tile, x, 88, 4);
       if (night) moonRim(tile, 90, 0x7a78b0);
     },
+    passersBy: passing(90, 'rider', 'fox', 'hare'),
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
+      const sand = lit(tile, SAND);
       const palette = desertPalette(night);
-      hills(tile, rolling(random, 92, 1.5, 4), 120, SAND.shade, SAND.base);
-      fillBelow(tile, rolling(random, 117, 1.5, 7), 120, SAND.shade);
-      streaks(tile, random, 30, [94, 99], [3, 8], [SAND.shade, SAND.light]);
-      trail(tile, random, [101, 114], TRACK);
+      hills(tile, rolling(random, 92, 1.5, 4), 120, sand.shade, sand.base);
+      fillBelow(tile, rolling(random, 117, 1.5, 7), 120, sand.shade);
+      streaks(tile, random, 30, [94, 99], [3, 8], [sand.shade, sand.light]);
+      trail(tile, random, [101, 114], lit(tile, TRACK));
+      superbloom(tile, 36, [94, 99]);
+      superbloom(tile, 22, [116, 118]);
+      for (const x of [128, 222]) cottonwood(tile, x, 95, 46);
       adobe(tile, night, 72, 96);
+      luminarias(tile, night, 73, 122, 73);
+      luminarias(tile, night, 77, 104, 57);
+      luminarias(tile, night, 62, 134, 100);
+      for (const x of [2, 56, 146]) scrub(tile, x, 97, 7);
+      if (tile.season === 'autumn') seasonProps(tile, 99, [104]);
       stand(tile, 186, 96, CAMPER, palette);
       saguaro(tile, 12, 96, 46);
       saguaro(tile, 160, 96, 40);
@@ -105,7 +197,7 @@ const stage: Layer[] = [
         [142, 4],
         [252, 3],
       ] as const)
-        boulder(tile, x, 96, size, RED_ROCK);
+        boulder(tile, x, 96, size, lit(tile, RED_ROCK));
       for (const x of [60, 126]) stand(tile, x, 97, PRICKLY_PEAR, palette);
       for (const [x, foot] of [
         [26, 98],
@@ -115,17 +207,26 @@ const stage: Layer[] = [
       ] as const)
         stand(tile, x, foot, AGAVE, palette);
       stand(tile, 48, 119, SKULL, palette);
-      scatter(random, 12, [118, 119], (x, y) => tuft(tile, x, y, 3, SAND.deep));
+      scatter(random, 12, [118, 119], (x, y) => tuft(tile, x, y, 3, sand.deep));
       if (night) {
         moonRim(tile, 90);
-        lightPool(tile, 95, 101, 30, 6);
-        lightPool(tile, 95, 86, 27, 12);
-        lightPool(tile, 85, 68, 12, 9);
-        lightPool(tile, 178, 95, 30, 13);
+        for (const [x, slant] of [
+          [78, -0.7],
+          [108, 0.7],
+        ] as const)
+          spillOfLight(tile, { x, width: 6, sill: 90, rows: [98, 110], slant, barred: true });
+        wallGlow(tile, 95, 86, 27, 12);
+        wallGlow(tile, 85, 68, 12, 9);
+        wallGlow(tile, 186, 86, 22, 9);
+        firelight(tile, 177, 98, 30);
       }
       stringLights(tile, night, 167, 62, 205, 75);
     },
-    movers: [campfire(177, 97), tumbleweed(54, 99, 4)],
+    movers: [
+      { ...smoke(98, 58, 18), seasons: ['winter'] },
+      campfire(177, 97),
+      tumbleweed(54, 99, 4),
+    ],
   },
 ];
 
@@ -134,7 +235,7 @@ const strip: Layer[] = [
     speed: 0.125,
     paint: (tile, night, random) => {
       for (const x of [56, 96, 170, 232])
-        butte(tile, random, [x, 21 + (x % 3), 20, 3], 34, HAZY_ROCK);
+        butte(tile, random, [x, 21 + (x % 3), 20, 3], 34, lit(tile, HAZY_ROCK));
       tile.rect(0, 29, tile.width, 7, 0xeccbbd);
       if (night) moonRim(tile, 28);
     },
@@ -143,19 +244,25 @@ const strip: Layer[] = [
   {
     speed: 0.25,
     paint: (tile, night, random) => {
-      for (const rock of SMALL_BUTTES) butte(tile, random, rock, 32, RED_ROCK);
-      arch(tile, 84, 31, 9, RED_ROCK);
-      hills(tile, rolling(random, 31, 1.5, 5), 39, SAND.light, SAND.shade);
+      for (const rock of SMALL_BUTTES) butte(tile, random, rock, 32, lit(tile, RED_ROCK));
+      const sand = lit(tile, SAND);
+      arch(tile, 84, 31, 9, lit(tile, RED_ROCK));
+      hills(tile, rolling(random, 31, 1.5, 5), 39, sand.light, sand.shade);
       if (night) moonRim(tile, 33, 0x7a6cae);
     },
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
+      const sand = lit(tile, SAND);
       const palette = desertPalette(night);
-      hills(tile, rolling(random, 36, 1, 5), 44, SAND.base, SAND.base);
-      trail(tile, random, [39, 43], TRACK);
+      hills(tile, rolling(random, 36, 1, 5), 44, sand.base, sand.base);
+      trail(tile, random, [39, 43], lit(tile, TRACK));
+      superbloom(tile, 26, [36, 38]);
+      for (const x of [74, 198]) cottonwood(tile, x, 37, 19);
+      for (const x of [20, 92, 134, 220]) scrub(tile, x, 38, 4);
       stand(tile, 52, 37, SMALL_ADOBE, palette);
+      luminarias(tile, night, 44, 80, 39);
       stand(tile, 176, 37, SMALL_CAMPER, palette);
       for (const [x, height] of [
         [6, 14],
@@ -165,8 +272,10 @@ const strip: Layer[] = [
       ] as const)
         saguaro(tile, x, 37, height);
       stand(tile, 146, 38, PRICKLY_PEAR, palette);
-      for (const x of [30, 76, 210]) boulder(tile, x, 37, 2, RED_ROCK);
-      if (night) for (const x of [60, 172]) lightPool(tile, x, 39, 15, 4);
+      for (const x of [30, 76, 210]) boulder(tile, x, 37, 2, lit(tile, RED_ROCK));
+      if (!night) return;
+      spillOfLight(tile, { x: 54, width: 3, sill: 36, rows: [38, 44] });
+      firelight(tile, 168, 39, 14);
     },
     movers: [campfire(168, 38), tumbleweed(36, 40, 3)],
   },

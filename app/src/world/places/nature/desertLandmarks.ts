@@ -1,9 +1,10 @@
 import { between, type Random } from '@core/random';
 import { CLEAR, type Ramp } from '../../pixels/colour';
-import type { Palette, Pixels } from '../../pixels/Pixels';
+import type { Palette } from '../../pixels/Pixels';
+import type { Mover } from '../place';
 import { paintFrames, stand } from '../terrain/drawing';
 import { glass } from '../terrain/lights';
-import type { Mover } from '../place';
+import type { Tile } from '../Tile';
 
 const CACTUS: Ramp = { light: 0x9ccb68, base: 0x559c58, shade: 0x357556, deep: 0x24504c };
 const CLAY: Ramp = { light: 0xfbdcae, base: 0xe9b27c, shade: 0xc4845c, deep: 0x6b3d36 };
@@ -30,7 +31,7 @@ export type Butte = readonly [x: number, top: number, width: number, cliff: numb
 
 /** A flat-topped cliff, fluted and banded, on a skirt of scree that runs down to `foot`. */
 export function butte(
-  tile: Pixels,
+  tile: Tile,
   random: Random,
   [x, top, width, cliff]: Butte,
   foot: number,
@@ -69,7 +70,7 @@ export function butte(
 }
 
 /** A span of rock standing on `foot`, with the sky showing through it. */
-export function arch(tile: Pixels, x: number, foot: number, radius: number, tones: Ramp): void {
+export function arch(tile: Tile, x: number, foot: number, radius: number, tones: Ramp): void {
   const rise = Math.round(radius * 1.5);
   for (let row = 0; row <= rise; row++) {
     const height = row / (rise + 0.5);
@@ -94,7 +95,7 @@ export function arch(tile: Pixels, x: number, foot: number, radius: number, tone
   }
 }
 
-export function saguaro(tile: Pixels, x: number, foot: number, height: number): void {
+export function saguaro(tile: Tile, x: number, foot: number, height: number): void {
   const { light, base, shade, deep } = CACTUS;
   const ribs =
     height > 34
@@ -151,7 +152,7 @@ const ADOBE_DOOR = `
   .ktttttttk....`;
 
 /** Two stepped storeys of clay, 52 wide and 38 high. */
-export function adobe(tile: Pixels, night: boolean, x: number, foot: number): void {
+export function adobe(tile: Tile, night: boolean, x: number, foot: number): void {
   const palette = desertPalette(night);
   for (const [left, top, width, height] of [
     [x + 4, foot - 38, 29, 18],

@@ -1,9 +1,10 @@
-import type { Palette, Pixels } from '../../pixels/Pixels';
+import type { Palette } from '../../pixels/Pixels';
 import type { Mover } from '../place';
 import { paintFrames, stand } from '../terrain/drawing';
 import { GRASS } from '../terrain/ground';
 import { glass } from '../terrain/lights';
 import { BARK } from '../terrain/trees';
+import type { Tile } from '../Tile';
 
 const PAINT = { light: 0xe8604c, base: 0xcc4440, shade: 0x9c2f3c };
 const WHITEWASH = { light: 0xfffaf0, base: 0xe3dcd6, shade: 0xb0aec0 };
@@ -75,7 +76,7 @@ const WEATHERCOCK = `
   ...k...`;
 
 /** A gambrel-roofed barn, 47 wide and 40 high, centred on `x`. */
-export function barn(tile: Pixels, night: boolean, x: number, foot: number): void {
+export function barn(tile: Tile, night: boolean, x: number, foot: number): void {
   const palette = farmPalette(night);
   const inside = night ? palette : { ...palette, g: BARK.deep };
   const top = foot - 40;
@@ -114,7 +115,7 @@ export function barn(tile: Pixels, night: boolean, x: number, foot: number): voi
   stand(tile, x - 3, top - 1, WEATHERCOCK, palette);
 }
 
-export function silo(tile: Pixels, x: number, foot: number, height: number): void {
+export function silo(tile: Tile, x: number, foot: number, height: number): void {
   const radius = Math.round(height / 6);
   const top = foot - height + radius;
   tile
@@ -157,24 +158,6 @@ export const COTTAGE = `
   ...owwooooowwovkBBBBkwowwooooommo...
   ..vuwwwwwwwwwowkBBBBkwowwwwwwwmuvv..
   .vvuunnnnnnnnnnkBBBBknnnnnnnnnuuvvu.`;
-
-export const SUNFLOWER = `
-  ..YYY..
-  .YyyyY.
-  YyokoyY
-  YykkkyY
-  .YykyY.
-  ..YYY..
-  ...u...
-  vv.u...
-  .vvu.vv
-  ...uvv.
-  ...u...
-  .vvu...
-  ...u...
-  ...u...
-  ...u...
-  ...u...`;
 
 export const HAY_BALE = `
   ..YYYYYYy..
@@ -267,7 +250,7 @@ export const SMALL_COTTAGE = `
 
 /** The tower alone, with the hub of its sails at `x`, `hub`. */
 export function millTower(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   x: number,
   hub: number,

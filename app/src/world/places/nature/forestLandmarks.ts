@@ -1,8 +1,12 @@
-import { between, type Random } from '@core/random';
+import { between, seededRandom, type Random } from '@core/random';
+import type { Season } from '@core/seasons';
 import { glow, type Ramp } from '../../pixels/colour';
-import type { Palette, Pixels } from '../../pixels/Pixels';
+import type { Palette } from '../../pixels/Pixels';
+import { crown } from '../terrain/broadleaves';
 import { glass } from '../terrain/lights';
-import { BARK, foliage } from '../terrain/trees';
+import { GINKGO, SNOW } from '../terrain/seasonal';
+import { BARK } from '../terrain/trees';
+import type { Tile } from '../Tile';
 
 export const OAK_LEAVES: Ramp = {
   light: 0x9fd456,
@@ -13,7 +17,7 @@ export const OAK_LEAVES: Ramp = {
 const BIRCH_LEAVES: Ramp = { light: 0xeaf08a, base: 0xbcd95a, shade: 0x7fb34c, deep: 0x55a548 };
 
 /** Toadstools are red by day and shine blue at night. */
-export const forestPalette = (night: boolean): Palette => ({
+export const forestPalette = (night: boolean, season: Season): Palette => ({
   L: 0xe3a862,
   O: BARK.light,
   o: BARK.base,
@@ -30,11 +34,13 @@ export const forestPalette = (night: boolean): Palette => ({
   q: night ? glow(0x2c8ec4) : 0xa8323c,
   d: night ? glow(0xdcfffa) : 0xfff3dc,
   ...glass(night),
+  ...(season === 'autumn' && { V: GINKGO.base, v: GINKGO.shade, u: GINKGO.deep }),
+  ...(season === 'winter' && { V: SNOW.light, v: SNOW.base, u: SNOW.shade }),
 });
 
 /** A furrowed trunk that flares into roots. */
 function trunk(
-  tile: Pixels,
+  tile: Tile,
   random: Random,
   x: number,
   top: number,
@@ -64,7 +70,8 @@ function trunk(
 }
 
 /** A wide tree whose crown is several masses of leaves. */
-export function oak(tile: Pixels, random: Random, x: number, foot: number, height: number): void {
+export function oak(tile: Tile, x: number, foot: number, height: number): void {
+  const random = seededRandom(x);
   const scaled = (share: number): number => Math.round(height * share);
   const girth = Math.max(1, scaled(0.085));
   for (const side of [-1, 1]) {
@@ -91,19 +98,12 @@ export function oak(tile: Pixels, random: Random, x: number, foot: number, heigh
     [0.3, 0.68, 0.21, 0.14],
     [-0.3, 0.69, 0.22, 0.15],
   ] as const) {
-    foliage(
-      tile,
-      random,
-      x + scaled(across),
-      foot - scaled(up),
-      scaled(wide),
-      scaled(tall),
-      OAK_LEAVES,
-    );
+    crown(tile, x + scaled(across), foot - scaled(up), scaled(wide), scaled(tall), OAK_LEAVES, x);
   }
 }
 
-export function birch(tile: Pixels, random: Random, x: number, foot: number, height: number): void {
+export function birch(tile: Tile, x: number, foot: number, height: number): void {
+  const random = seededRandom(x);
   const girth = height > 30 ? 3 : 2;
   const radius = Math.round(height * 0.19);
   tile
@@ -112,16 +112,16 @@ export function birch(tile: Pixels, random: Random, x: number, foot: number, hei
   for (let y = foot - 1; y > foot - height + radius; y -= between(random, 3, 5)) {
     tile.rect(x + between(random, 0, 1), y, girth - 1, 1, BARK.deep);
   }
-  foliage(tile, random, x + 1, foot - height + radius, radius + 1, radius + 1, BIRCH_LEAVES);
+  crown(tile, x + 1, foot - height + radius, radius + 1, radius + 1, BIRCH_LEAVES, 2);
   if (height > 30)
-    foliage(
+    crown(
       tile,
-      random,
       x + (x % 2 ? 5 : -4),
       foot - height + radius * 2 + 2,
       radius - 2,
       radius - 3,
       BIRCH_LEAVES,
+      2,
     );
 }
 

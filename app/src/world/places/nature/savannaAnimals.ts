@@ -1,4 +1,3 @@
-import { glow } from '../../pixels/colour';
 import type { Mover } from '../place';
 import { flipbook, paintFrames, sprite, stand } from '../terrain/drawing';
 
@@ -9,16 +8,6 @@ const GIRAFFE_COAT = {
   m: 0x7a4028,
   k: 0x3f2a2c,
   c: 0xfff0cc,
-};
-
-/** The same coat beside a lantern. */
-const LAMPLIT_COAT = {
-  y: glow(0xa88458),
-  o: glow(0x64402e),
-  s: glow(0x7d5c48),
-  m: glow(0x40282a),
-  k: glow(0x221a26),
-  c: glow(0xc0a484),
 };
 
 const GIRAFFE_HEAD = `
@@ -73,11 +62,11 @@ export const giraffe = (x: number, foot: number): Mover => ({
   x,
   y: foot - 42,
   frameMs: 420,
-  frames: (night) => {
-    const coat = night ? LAMPLIT_COAT : GIRAFFE_COAT;
-    const heads = flipbook(GIRAFFE_HEAD, coat);
+  alive: true,
+  frames: () => {
+    const heads = flipbook(GIRAFFE_HEAD, GIRAFFE_COAT);
     return paintFrames(6, 26, 43, (frame, step) => {
-      stand(frame, 0, 42, GIRAFFE_BODY, coat);
+      stand(frame, 0, 42, GIRAFFE_BODY, GIRAFFE_COAT);
       frame.draw(0, 0, heads[step === 5 ? 2 : step % 2]!);
     });
   },
@@ -105,7 +94,8 @@ export const smallGiraffe = (x: number, foot: number): Mover => ({
   x,
   y: foot - 15,
   frameMs: 900,
-  frames: (night) => flipbook(SMALL_GIRAFFE, night ? LAMPLIT_COAT : GIRAFFE_COAT),
+  alive: true,
+  frames: () => flipbook(SMALL_GIRAFFE, GIRAFFE_COAT),
 });
 
 const HIDE = { L: 0xbdb8c4, b: 0x9793a8, s: 0x726e8c, k: 0x4a4664, w: 0xfffaf0 };
@@ -141,6 +131,7 @@ export const elephants = (x: number, foot: number): Mover => ({
   y: foot - 12,
   frameMs: 480,
   drift: 2,
+  alive: true,
   frames: () => {
     const [legs, calf] = [flipbook(ELEPHANT_LEGS, HIDE), flipbook(CALF, HIDE)];
     return paintFrames(2, 35, 13, (frame, step) => {
@@ -166,5 +157,6 @@ export const zebra = (x: number, foot: number): Mover => ({
   x,
   y: foot - 10,
   frameMs: 1500 + x * 3,
+  alive: true,
   frames: () => flipbook(ZEBRA, { w: 0xfffaf0, m: 0xc9c6d4, k: 0x3a3450 }),
 });

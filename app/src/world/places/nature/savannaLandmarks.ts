@@ -1,10 +1,22 @@
-import { between, type Random } from '@core/random';
+import { between, seededRandom, type Random } from '@core/random';
+import type { Season } from '@core/seasons';
 import type { Ramp } from '../../pixels/colour';
-import type { Palette, Pixels } from '../../pixels/Pixels';
+import type { Palette } from '../../pixels/Pixels';
+import { boughs } from '../terrain/broadleaves';
 import { glass } from '../terrain/lights';
+import { isWinter } from '../terrain/seasonal';
 import { BARK } from '../terrain/trees';
+import type { Tile } from '../Tile';
 
-export const CANOPY: Ramp = { light: 0xaccb58, base: 0x74a344, shade: 0x4a7c42, deep: 0x2f563e };
+const CANOPY: Ramp = { light: 0xaccb58, base: 0x74a344, shade: 0x4a7c42, deep: 0x2f563e };
+const CANOPIES: Record<Season, Ramp> = {
+  spring: { ...CANOPY, light: 0xfff08c, base: 0x9cc850 },
+  summer: CANOPY,
+  autumn: { light: 0xe8b84c, base: 0xb89440, shade: 0x7c703c, deep: 0x504c38 },
+  winter: { light: 0xc8b894, base: 0xa09478, shade: 0x787060, deep: 0x544c48 },
+};
+
+export const canopyOf = (tile: Tile): Ramp => CANOPIES[tile.season];
 
 export const campPalette = (night: boolean): Palette => ({
   L: 0xfff0cc,
@@ -50,14 +62,7 @@ export const SMALL_TENT = `
   ..bgggggbsssss.`;
 
 /** A thin, flat shelf of leaves. */
-function shelf(
-  tile: Pixels,
-  random: Random,
-  x: number,
-  y: number,
-  reach: number,
-  tones: Ramp,
-): void {
+function shelf(tile: Tile, random: Random, x: number, y: number, reach: number, tones: Ramp): void {
   const depth = Math.max(reach > 8 ? 2 : 1, Math.round(reach / 7));
   tile.oval(x, y + 1, reach, depth - 1, tones.deep).oval(x, y, reach, depth - 1, tones.shade);
   for (let offset = reach - depth * 2; offset >= depth - reach; offset -= between(random, 3, 5)) {
@@ -78,7 +83,7 @@ function shelf(
 }
 
 export function acacia(
-  tile: Pixels,
+  tile: Tile,
   random: Random,
   x: number,
   foot: number,
@@ -87,7 +92,7 @@ export function acacia(
 ): void {
   const girth = Math.ceil(height / 14);
   const fork = foot - Math.round(height * 0.42);
-  const [shade, lit] = tones === CANOPY ? [BARK.shade, BARK.base] : [tones.deep, tones.deep];
+  const [shade, lit] = height > 14 ? [BARK.shade, BARK.base] : [tones.deep, tones.deep];
   const scaled = (share: number): number => Math.round(height * share);
   for (let strand = 0; strand < girth; strand++) {
     tile.line(x + strand - 1, foot, x + strand + 1, fork, strand || girth < 2 ? shade : lit);
@@ -114,13 +119,7 @@ export function acacia(
   shelf(tile, random, x + 1, foot - scaled(0.92), scaled(height > 14 ? 0.5 : 0.7), tones);
 }
 
-export function baobab(
-  tile: Pixels,
-  random: Random,
-  x: number,
-  foot: number,
-  height: number,
-): void {
+export function baobab(tile: Tile, x: number, foot: number, height: number): void {
   const [trunk, girth] = [Math.round(height * 0.68), height / 7];
   for (const [lean, rise] of [
     [-0.36, 0.8],
@@ -138,7 +137,9 @@ export function baobab(
         strand ? BARK.base : BARK.light,
       );
     }
-    shelf(tile, random, tipX, tipY, Math.round(height / 5), CANOPY);
+    const reach = Math.round(height / 5);
+    if (isWinter(tile)) boughs(tile, tipX, tipY - (reach >> 2), reach, reach >> 1, false);
+    else shelf(tile, seededRandom(tipX), tipX, tipY, reach, canopyOf(tile));
   }
   for (let row = 0; row < trunk; row++) {
     const reach = Math.round(girth * (1.1 - (row / trunk) ** 2 * 0.4)) + Math.max(0, 2 - row);

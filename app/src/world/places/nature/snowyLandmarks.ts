@@ -1,25 +1,30 @@
+import type { Season } from '@core/seasons';
 import { glow, type Ramp } from '../../pixels/colour';
-import type { Palette, Pixels } from '../../pixels/Pixels';
+import type { Palette } from '../../pixels/Pixels';
 import { stand } from '../terrain/drawing';
 import { glass } from '../terrain/lights';
+import { isWinter, SNOW } from '../terrain/seasonal';
+import type { Tile } from '../Tile';
 import { chimney, gable, housePalette, logWall, SHUTTERED_WINDOW, TIMBER } from './cabins';
 
-export const SNOW: Ramp = { light: 0xffffff, base: 0xe8f1fc, shade: 0xc4d6f2, deep: 0x9db4e0 };
+const SHINGLES: Ramp = { light: 0xa0909c, base: 0x807088, shade: 0x5c5070, deep: 0x403854 };
 
-export const snowPalette = (night: boolean): Palette => ({
-  ...housePalette(night),
-  W: SNOW.light,
-  n: SNOW.base,
-  m: SNOW.shade,
-  M: SNOW.deep,
-  t: 0xd9553f,
-  p: SNOW.light,
-  v: SNOW.shade,
-  o: 0xff9433,
-  K: 0x2e3350,
-  B: 0x3a7fd0,
-  e: night ? glow(0xffd36b) : 0x2e3350,
-});
+/** `W`, `n` and `m` are roofs, and `p` and `v` window boxes: all white in winter. */
+export function alpinePalette(night: boolean, season: Season): Palette {
+  const roof = season === 'winter' ? SNOW : SHINGLES;
+  return {
+    ...housePalette(night),
+    W: roof.light,
+    n: roof.base,
+    m: roof.shade,
+    t: 0xd9553f,
+    o: 0xff9433,
+    K: 0x2e3350,
+    B: 0x3a7fd0,
+    e: night ? glow(0xffd36b) : 0x2e3350,
+    ...(season === 'winter' && { p: SNOW.light, v: SNOW.shade }),
+  };
+}
 
 const ARCHED_DOOR = `
   ..kkkkk..
@@ -34,12 +39,13 @@ const ARCHED_DOOR = `
   ksbsbsbbk
   ksbsbsbbk`;
 
-/** A broad gable under deep snow, centred on `x`. Its chimney opens 16 right and 46 up. */
-export function chalet(tile: Pixels, night: boolean, x: number, foot: number): void {
-  const palette = snowPalette(night);
+/** A broad gable, centred on `x`. Its chimney opens 16 right and 46 up. */
+export function chalet(tile: Tile, night: boolean, x: number, foot: number): void {
+  const palette = alpinePalette(night, tile.season);
+  const roof = isWinter(tile) ? SNOW : SHINGLES;
   const { g, G } = glass(night);
   chimney(tile, x + 13, foot - 45, 14);
-  tile.rect(x + 12, foot - 46, 8, 2, SNOW.light);
+
   tile.rect(x - 23, foot - 14, 47, 15, 0xfff3dc).rect(x + 20, foot - 14, 4, 15, SNOW.shade);
   logWall(tile, x - 23, foot - 26, 47, 12);
   gable(tile, x, foot - 41, 16, 2, TIMBER);
@@ -47,9 +53,9 @@ export function chalet(tile: Pixels, night: boolean, x: number, foot: number): v
     const top = foot - 44 + (Math.max(2, Math.abs(column)) >> 1);
     const depth = 4 + (Math.abs(column) % 9 < 3 ? 1 : 0);
     tile
-      .rect(x + column, top, 1, depth, column > 0 ? SNOW.base : SNOW.light)
-      .dot(x + column, top + depth - 1, SNOW.shade);
-    if (Math.abs(column) > 23 && column % 3 === 0)
+      .rect(x + column, top, 1, depth, column > 0 ? roof.base : roof.light)
+      .dot(x + column, top + depth - 1, roof.shade);
+    if (isWinter(tile) && Math.abs(column) > 23 && column % 3 === 0)
       tile.rect(x + column, top + depth, 1, 3 + (column & 1) * 2, SNOW.shade);
   }
   for (const left of [-15, -3, 9]) {
@@ -61,17 +67,23 @@ export function chalet(tile: Pixels, night: boolean, x: number, foot: number): v
       .rect(x + left + 1, top + 1, 2, 2, G)
       .rect(x + left + 3, top, 1, foot - 19 - top, TIMBER.deep);
   }
-  tile.rect(x - 25, foot - 19, 51, 5, TIMBER.deep).rect(x - 25, foot - 20, 51, 1, SNOW.light);
+  tile
+    .rect(x - 25, foot - 19, 51, 5, TIMBER.deep)
+    .rect(x - 25, foot - 20, 51, 1, isWinter(tile) ? SNOW.light : TIMBER.base);
   for (let rail = -24; rail < 25; rail += 3) tile.rect(x + rail, foot - 18, 2, 3, TIMBER.light);
   tile.rect(x - 23, foot - 14, 47, 1, SNOW.deep);
   stand(tile, x - 20, foot - 4, SHUTTERED_WINDOW, palette);
   stand(tile, x + 7, foot - 4, SHUTTERED_WINDOW, palette);
   stand(tile, x - 4, foot - 1, ARCHED_DOOR, palette);
-  for (const side of [-17, 17]) tile.oval(x + side, foot + 1, 11, 2, SNOW.light);
+  if (isWinter(tile))
+    for (const side of [-17, 17]) tile.oval(x + side, foot + 1, 11, 2, SNOW.light);
+  else
+    for (let box = -24; box < 22; box += 6)
+      tile.stamp(x + box, foot - 21, ['.t.pt', 'tvtvv', '.v..v'], palette);
 }
 
 /** A dome of snow blocks. At night the lamp inside shines through the joints. */
-export function igloo(tile: Pixels, night: boolean, x: number, foot: number, radius: number): void {
+export function igloo(tile: Tile, night: boolean, x: number, foot: number, radius: number): void {
   const joint = night ? glow(0xdcb47c) : SNOW.deep;
   const course = radius > 10 ? 4 : 3;
   for (let row = 0; row <= radius; row++) {
@@ -132,26 +144,6 @@ export const CHAPEL = `
   ...TSkbbskTTSSSSSSSSSSST..
   .WWWWkbbskWWWWnWWWWWWWWWW.`;
 
-export const SNOWMAN = `
-  .....KKKK......
-  .....KKKK......
-  .....rrrr......
-  ...KKKKKKKK....
-  ....MWWWnm.....
-  ...MWKWKWnm....
-  ..oooWWWWnm....
-  ...MWWWWnnm..k.
-  k...rrrrrq...kk
-  .k.MWWWrqnm.k..
-  ..kWWKWrqnnk...
-  ..MWWWWrWnnm...
-  ...MWKWWnnm....
-  ..MWWWWWWnnm...
-  .MWWWKWWWnnmm..
-  .MWWWWWWnnnmm..
-  .MnWWWWnnnmmM..
-  ..MmmmmmmmmM...`;
-
 export const SKIS = `
   r.r...B.B
   r.r...B.B
@@ -192,15 +184,6 @@ export const SMALL_CHALET = `
   ...wtGgtwkskwtGgtS...
   ...wtggtwkskwtggtS...
   ...wwwwwwkskwwwwwS...`;
-
-export const SMALL_SNOWMAN = `
-  ..KK..
-  .KKKK.
-  oWKnM.
-  .rrrq.
-  MWWrnM
-  MWWWnM
-  .MmmM.`;
 
 export const GONDOLA = `
   ...KKKKK...|...KKKKK...

@@ -1,15 +1,22 @@
-import { between } from '@core/random';
-import { glow } from '../../pixels/colour';
-import type { Pixels } from '../../pixels/Pixels';
+import { between, seededRandom } from '@core/random';
+import { glow, type Colour } from '../../pixels/colour';
+import { starlit } from '../../pixels/light';
 import type { Layer, Mover, Place } from '../place';
 import { flipbook, stand } from '../terrain/drawing';
-import { trail } from '../terrain/ground';
-import { along, boulder, hills, rolling, streaks } from '../terrain/land';
-import { lanternPost, lightPool, moonRim, stringLights } from '../terrain/lights';
+import { flowers, GRASS, meadow, STONE, verge } from '../terrain/ground';
+import { spillOfLight } from '../terrain/lampLight';
+import { along, boulder, hills, rolling, streaks, type Contour } from '../terrain/land';
+import { lanternPost, moonRim, stringLights, under, wallGlow } from '../terrain/lights';
 import { MOONLIT_SNOW, mountainRange, type MountainTones } from '../terrain/mountains';
-import { smoke } from '../terrain/movers';
+import { smoke, UNFROZEN } from '../terrain/movers';
+import { overhead, passerBy, passing } from '../terrain/passersBy';
+import { GINKGO, isWinter, SNOW, turf, turfColour } from '../terrain/seasonal';
+import { seasonProps } from '../terrain/seasonProps';
 import { pine, pineLine } from '../terrain/trees';
+import type { Tile } from '../Tile';
+import { COW, farmPalette } from './farmLandmarks';
 import {
+  alpinePalette,
   chalet,
   CHAPEL,
   GONDOLA,
@@ -20,10 +27,6 @@ import {
   SLED,
   SMALL_CHALET,
   SMALL_GONDOLA,
-  SMALL_SNOWMAN,
-  SNOW,
-  SNOWMAN,
-  snowPalette,
 } from './snowyLandmarks';
 
 const FAR_RANGE: MountainTones = {
@@ -31,16 +34,15 @@ const FAR_RANGE: MountainTones = {
   snow: [0xe8f1fc, 0xe8f1fc, 0xc4d6f2, 0xc4d6f2],
 };
 const SUNLIT: MountainTones = {
-  rock: [0xdbe6f8, 0x9aa8ce, 0x6c7cb0, 0x8fa5d8],
+  rock: [0xb4bcd4, 0x949cbe, 0x646c9c, 0x7c88b4],
   snow: [0xffffff, 0xc9d6ee, 0x8799cc, 0xa9bfe8],
 };
 const MOONLIT: MountainTones = {
-  rock: [MOONLIT_SNOW[1], 0xdbe6f8, 0x6c7cb0, 0x8fa5d8],
+  ...SUNLIT,
   snow: MOONLIT_SNOW,
 };
 const SPRUCE = { light: 0x3f8a7c, base: 0x2c6b6c, shade: 0x22505e, deep: 0x1b3a4a };
-const PACKED_SNOW = { light: SNOW.base, base: 0xd6e4f8, shade: SNOW.shade, deep: SNOW.deep };
-const SNOWY_ROCK = { light: SNOW.light, base: 0xa5a8b5, shade: 0x7c8099, deep: SNOW.deep };
+const CROCUSES = [0xb79bf5, 0xfffbea, 0xffd94a, 0x8f7cf0];
 const STEEL = 0x4a5478;
 const RIM = 0x8fa5e0;
 
@@ -49,10 +51,11 @@ const travelling = (drawing: string, x: number, y: number, drift: number): Mover
   y,
   drift,
   frameMs: 600,
-  frames: (night) => flipbook(drawing, snowPalette(night)),
+  alive: true,
+  frames: (night) => flipbook(drawing, alpinePalette(night, 'winter')),
 });
 
-function cableway(tile: Pixels, cable: number, foot: number, pylons: number[]): void {
+function cableway(tile: Tile, cable: number, foot: number, pylons: number[]): void {
   tile.rect(0, cable, tile.width, 1, STEEL);
   const spread = Math.round((foot - cable) / 9);
   for (const x of pylons) {
@@ -66,8 +69,20 @@ function cableway(tile: Pixels, cable: number, foot: number, pylons: number[]): 
   }
 }
 
-function spruce(tile: Pixels, night: boolean, x: number, foot: number, height: number): void {
-  pine(tile, x, foot, height, SPRUCE, [night ? MOONLIT_SNOW[1] : SNOW.light, SNOW.shade]);
+/** Larches stand among the spruces, and turn gold in autumn. */
+function conifer(tile: Tile, x: number, foot: number, height: number): void {
+  pine(tile, x, foot, height, tile.season === 'autumn' && x % 3 !== 1 ? GINKGO : SPRUCE);
+}
+
+/** A slope of pasture. Its last snow lies in patches until summer. */
+function alp(tile: Tile, contour: Contour, bottom: number, light: Colour, base: Colour): void {
+  hills(tile, contour, bottom, turfColour(tile, light), turfColour(tile, base));
+  if (tile.season !== 'spring') return;
+  const random = seededRandom(bottom);
+  along(random, [18, 40], (x) => {
+    const [y, reach] = [contour(x) + between(random, 3, 5), between(random, 5, 10)];
+    tile.oval(x + 1, y + 1, reach, 1, SNOW.shade).oval(x, y, reach, 1, SNOW.light);
+  });
 }
 
 const stage: Layer[] = [
@@ -90,24 +105,25 @@ const stage: Layer[] = [
         tile,
         random,
         [
-          [28, 38, 0.9, 18],
-          [84, 40, 1, 16],
-          [56, 22, 0.72, 30],
-          [126, 44, 1.1, 14],
-          [206, 38, 0.9, 18],
-          [178, 27, 0.8, 26],
+          [22, 28, 0.9, 20],
+          [92, 30, 1, 18],
+          [56, 4, 0.66, 34],
+          [126, 38, 1.1, 14],
+          [214, 27, 0.9, 20],
+          [178, 10, 0.74, 30],
         ],
         80,
         night ? MOONLIT : SUNLIT,
       );
     },
+    passersBy: overhead(14, 0x4a5478),
   },
   {
     speed: 0.25,
     paint: (tile, night, random) => {
       pineLine(tile, random, rolling(random, 74, 3, 4), 82, [3, 7], 0x56789e, 0x7d9cbc);
       cableway(tile, 50, 76, [22, 150]);
-      hills(tile, rolling(random, 75, 3, 3), 90, SNOW.base, SNOW.shade);
+      alp(tile, rolling(random, 75, 3, 3), 90, 0xa0cc90, 0x78a888);
       if (night) moonRim(tile, 48, RIM);
       for (const [x, foot] of [
         [22, 77],
@@ -115,7 +131,7 @@ const stage: Layer[] = [
         [150, 77],
         [196, 76],
       ] as const)
-        stand(tile, x, foot, HAMLET, snowPalette(night));
+        stand(tile, x, foot, HAMLET, alpinePalette(night, tile.season));
     },
     movers: [travelling(GONDOLA, 34, 50, 4), travelling(GONDOLA, 162, 50, 4)],
   },
@@ -123,21 +139,30 @@ const stage: Layer[] = [
     speed: 0.5,
     paint: (tile, night, random) => {
       const slope = rolling(random, 81, 2, 3);
-      hills(tile, slope, 96, SNOW.light, SNOW.base);
-      streaks(tile, random, 26, [85, 92], [5, 14], [SNOW.shade]);
-      stand(tile, 176, 80, CHAPEL, snowPalette(night));
+      alp(tile, slope, 96, 0xb0dc74, 0x88c064);
+      streaks(tile, random, 26, [85, 92], [5, 14], [turfColour(tile, 0x68a85c)]);
+      flowers(tile, 10, [86, 90], CROCUSES);
+      stand(tile, 176, 80, CHAPEL, alpinePalette(night, tile.season));
       if (night) moonRim(tile, 86, RIM);
-      along(random, [16, 44], (x) => spruce(tile, night, x, slope(x) + 2, between(random, 10, 15)));
+      along(random, [16, 44], (x) => conifer(tile, x, slope(x) + 2, between(random, 10, 15)));
     },
-    movers: [travelling(SKIER, 30, 82, 14)],
+    passersBy: [
+      { ...travelling(SKIER, 30, 82, 14), seasons: ['winter'] },
+      ...passing(89, 'hare', 'dogWalker'),
+      { ...passerBy('cyclist', 30, 89), seasons: UNFROZEN },
+    ],
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
-      const palette = snowPalette(night);
-      hills(tile, rolling(random, 93, 1.5, 5), 120, SNOW.shade, SNOW.light);
-      trail(tile, random, [101, 114], PACKED_SNOW);
-      hills(tile, rolling(random, 118, 1.5, 6), 120, SNOW.base, SNOW.shade);
+      const palette = alpinePalette(night, tile.season);
+      meadow(tile, random);
+      verge(tile, random, 3);
+      for (const rows of [
+        [94, 98],
+        [116, 118],
+      ] as const)
+        flowers(tile, 9, rows, CROCUSES);
       for (const [x, height] of [
         [6, 44],
         [132, 50],
@@ -145,27 +170,36 @@ const stage: Layer[] = [
         [232, 40],
         [244, 26],
       ] as const) {
-        tile.oval(x + 3, 97, height >> 2, 1, SNOW.shade);
-        spruce(tile, night, x, 96, height);
+        tile.oval(x + 3, 97, height >> 2, 1, turf(tile, GRASS).shade);
+        conifer(tile, x, 96, height);
       }
       chalet(tile, night, 92, 96);
-      igloo(tile, night, 198, 96, 17);
-      stand(tile, 28, 98, SNOWMAN, palette);
-      stand(tile, 56, 97, SKIS, palette);
-      stand(tile, 152, 98, SLED, palette);
+      if (isWinter(tile)) {
+        igloo(tile, night, 198, 96, 17);
+        seasonProps(tile, 98, [28]);
+        stand(tile, 56, 97, SKIS, palette);
+        stand(tile, 152, 98, SLED, palette);
+      } else {
+        for (const x of [32, 196])
+          tile.draw(x, 87, under(starlit, night, flipbook(COW, farmPalette(night))[x >> 7]!));
+      }
       for (const [x, foot, size] of [
         [18, 97, 3],
         [218, 97, 4],
         [70, 119, 3],
         [200, 119, 2],
       ] as const)
-        boulder(tile, x, foot, size, SNOWY_ROCK);
-      if (night) moonRim(tile, 96, RIM);
+        boulder(tile, x, foot, size, STONE);
+      if (night) moonRim(tile, 88, RIM);
       lanternPost(tile, night, 170, 97, 28);
       if (night) {
-        lightPool(tile, 92, 100, 32, 7);
-        lightPool(tile, 92, 71, 22, 11);
-        lightPool(tile, 196, 99, 16, 4);
+        for (const [x, slant] of [
+          [74, -0.6],
+          [101, 0.6],
+        ] as const)
+          spillOfLight(tile, { x, width: 9, sill: 90, rows: [98, 111], slant, barred: true });
+        wallGlow(tile, 92, 71, 22, 11);
+        if (isWinter(tile)) spillOfLight(tile, { x: 192, width: 9, sill: 96, rows: [97, 106] });
       }
       for (const x of [67, 92]) stringLights(tile, night, x, 77, x + 25, 77);
     },
@@ -209,16 +243,16 @@ const strip: Layer[] = [
     paint: (tile, _night, random) => {
       pineLine(tile, random, rolling(random, 32, 1.5, 5), 36, [2, 4], 0x56789e, 0x7d9cbc);
       cableway(tile, 19, 33, [14, 142]);
-      hills(tile, rolling(random, 33, 1.5, 4), 39, SNOW.base, SNOW.shade);
+      alp(tile, rolling(random, 33, 1.5, 4), 39, 0xa0cc90, 0x78a888);
     },
     movers: [travelling(SMALL_GONDOLA, 78, 19, 4), travelling(SMALL_GONDOLA, 206, 19, 4)],
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
-      const palette = snowPalette(night);
-      hills(tile, rolling(random, 37, 1, 5), 44, SNOW.light, SNOW.light);
-      trail(tile, random, [39, 43], PACKED_SNOW);
+      const palette = alpinePalette(night, tile.season);
+      meadow(tile, random);
+      flowers(tile, 6, [37, 38], CROCUSES);
       for (const [x, height] of [
         [24, 18],
         [32, 12],
@@ -226,13 +260,14 @@ const strip: Layer[] = [
         [190, 16],
         [232, 19],
       ] as const)
-        spruce(tile, night, x, 37, height);
+        conifer(tile, x, 37, height);
       stand(tile, 90, 37, SMALL_CHALET, palette);
-      igloo(tile, night, 210, 37, 8);
-      stand(tile, 58, 38, SMALL_SNOWMAN, palette);
+      if (isWinter(tile)) igloo(tile, night, 210, 37, 8);
+      seasonProps(tile, 38, [58, 160]);
       if (!night) return;
-      moonRim(tile, 39, RIM);
-      for (const x of [100, 210]) lightPool(tile, x, 40, 14, 3);
+      moonRim(tile, 34, RIM);
+      for (const x of [94, 103])
+        spillOfLight(tile, { x, width: 4, sill: 37, rows: [38, 43], slant: (x - 98) / 8 });
     },
     movers: [smoke(105, 26, 10)],
   },

@@ -1,5 +1,7 @@
 import { channels, CLEAR, glow, isGlowing, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
+import type { Tile } from '../Tile';
+import { coneOfLight } from './lampLight';
 
 export const LAMP = glow(0xffd36b);
 export const LAMP_CORE = glow(0xfff4c2);
@@ -13,14 +15,8 @@ const LAMPLIGHT = [0x3a2630, 0x5c3a36, 0x7d5240, 0xa06e4a, 0xc08f5c, 0xdcb47c].m
 const HALF_LIGHT = [0x3a2630, 0x4a3c46, 0x5c5050, 0x74605f, 0x857078].map(glow);
 const LIT_RED = [0x5c2a38, 0x8f3a3c].map(glow);
 
-/** For night only: warms what is already painted within an oval, keeping its texture. */
-export function lightPool(
-  tile: Pixels,
-  x: number,
-  y: number,
-  radiusX: number,
-  radiusY: number,
-): void {
+/** For night only: warms a wall around its lit windows, keeping its texture. */
+export function wallGlow(tile: Tile, x: number, y: number, radiusX: number, radiusY: number): void {
   for (let row = -radiusY; row <= radiusY; row++) {
     for (let column = -radiusX; column <= radiusX; column++) {
       // Dashes two pixels long feather each ring into the next.
@@ -46,7 +42,7 @@ export function lightPool(
 
 /** A lantern hung from a post. At night it lights the ground, so paint that first. */
 export function lanternPost(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   x: number,
   foot: number,
@@ -55,13 +51,13 @@ export function lanternPost(
   const top = foot - height;
   tile.rect(x, top, 2, height + 1, 0x633f32).rect(x, top, 1, height, 0x8a5a3a);
   tile.rect(x, top + 1, 7, 1, 0x633f32);
-  if (night) lightPool(tile, x + 5, foot + 4, 19, 7);
+  if (night) coneOfLight(tile, { x: x + 5, y: top + 7, ground: foot + 8, reach: 20 });
   const palette = { k: 0x3f2a2c, ...glass(night) };
   tile.stamp(x + 3, top + 2, ['..k..', '.kkk.', 'kgGgk', 'kgGgk', 'kgggk', '.kkk.'], palette);
 }
 
 /** For night only: moonlight along the top of every shape above row `bottom`. */
-export function moonRim(tile: Pixels, bottom: number, colour: Colour = 0x5468a8): void {
+export function moonRim(tile: Tile, bottom: number, colour: Colour = 0x5468a8): void {
   const { cells, width } = tile;
   for (let offset = width; offset < bottom * width; offset++) {
     const below = cells[offset + width]!;
@@ -75,7 +71,7 @@ const BULBS = [0xffd36b, 0xff7d6b, 0x8ff0d0];
 
 /** A sagging string of coloured bulbs, from left to right. */
 export function stringLights(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   x1: number,
   y1: number,
@@ -93,9 +89,21 @@ export function stringLights(
   }
 }
 
-/** A paper lantern on a cord tied at `x`, `y`. */
-export function hangLantern(tile: Pixels, night: boolean, x: number, y: number): void {
+/** A paper lantern on a cord tied at `x`, `y`, over the stage's path. */
+export function hangLantern(tile: Tile, night: boolean, x: number, y: number): void {
   const palette = { k: 0x3f2a2c, ...(night ? glass(true) : { g: 0xffb04a, G: 0xffd98a }) };
+  if (night) coneOfLight(tile, { x, y: y + 9, ground: 104, reach: 14 });
   tile.rect(x, y, 1, 4, palette.k);
   tile.stamp(x - 2, y + 4, ['.kkk.', 'gGGgg', 'gGGgg', 'ggggg', '.ggg.', '.kkk.'], palette);
+}
+
+export type Light = (colour: Colour) => Colour;
+
+/** By night, `picture` is seen under `light` and not under the moon. */
+export const under = (light: Light, night: boolean, picture: Pixels): Pixels =>
+  night ? picture.recoloured(light) : picture;
+
+/** Puts all that is painted so far under `light`. */
+export function relight(tile: Pixels, light: Light): void {
+  tile.cells.set(tile.recoloured(light).cells);
 }

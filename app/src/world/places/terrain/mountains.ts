@@ -1,6 +1,7 @@
 import { between, type Random } from '@core/random';
 import { glow, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
+import type { Tile } from '../Tile';
 
 /** Each runs from the sunlit face to the deepest shade. */
 export interface MountainTones {
@@ -16,7 +17,7 @@ export const MOONLIT_SNOW = [
   glow(0x5a6dab),
 ] as const;
 
-/** `snow` is how many rows below the summit stay white. */
+/** `snow` is how many rows below the summit are white in spring. */
 export type Peak = readonly [x: number, top: number, slope: number, snow: number];
 
 /** How far a line that leaves a summit has strayed at each row, in straight stretches. */
@@ -61,12 +62,16 @@ export function mountain(
   }
 }
 
+const SNOW_LINE = { spring: 1, summer: 0.6, autumn: 0.85, winter: 2.4 };
+
+/** Peaks whose snow comes down and draws back with the seasons. */
 export function mountainRange(
-  tile: Pixels,
+  tile: Tile,
   random: Random,
   peaks: readonly Peak[],
   foot: number,
   tones: MountainTones,
 ): void {
-  for (const peak of peaks) mountain(tile, random, peak, foot, tones);
+  for (const [x, top, slope, snow] of peaks)
+    mountain(tile, random, [x, top, slope, snow * SNOW_LINE[tile.season]], foot, tones);
 }

@@ -1,8 +1,11 @@
 // Small living things that suit many places.
 import { between, seededRandom } from '@core/random';
+import type { Season } from '@core/seasons';
 import { glow, type Colour } from '../../pixels/colour';
 import type { Mover } from '../place';
 import { flipbook, paintFrames } from './drawing';
+
+export const UNFROZEN: readonly Season[] = ['spring', 'summer', 'autumn'];
 
 /** Puffs that climb `rise` rows from a chimney whose mouth is at `x`, `y`. */
 export function smoke(x: number, y: number, rise: number): Mover {
@@ -26,12 +29,13 @@ export function smoke(x: number, y: number, rise: number): Mover {
   };
 }
 
-/** A swarm 40 wide that is out only at night. */
+/** A swarm 40 wide that is out on warm nights. */
 export function fireflies(x: number, y: number, height: number): Mover {
   return {
     x,
     y,
     frameMs: 320,
+    seasons: ['spring', 'summer'],
     frames: (night) =>
       paintFrames(night ? 6 : 0, 40, height, (frame, step) => {
         const random = seededRandom(x);
@@ -75,6 +79,7 @@ export function shimmer(x: number, y: number, height: number): Mover {
     x,
     y,
     frameMs: 380,
+    seasons: UNFROZEN,
     frames: (night) =>
       paintFrames(4, 60, height, (frame, step) => {
         const random = seededRandom(x + y);

@@ -1,21 +1,22 @@
 import { between, type Random } from '@core/random';
-import type { Colour, Ramp } from '../../pixels/colour';
-import type { Pixels } from '../../pixels/Pixels';
+import { mix, type Colour, type Ramp } from '../../pixels/colour';
+import type { Tile } from '../Tile';
 import { along, fillBelow, type Contour, type Span } from './land';
+import { isWinter, SNOW } from './seasonal';
 
 const NEEDLES: Ramp = { light: 0x6db35a, base: 0x3a8a50, shade: 0x246548, deep: 0x17463f };
-const LEAVES: Ramp = { light: 0xb0dc62, base: 0x6cb84a, shade: 0x40904a, deep: 0x286648 };
+export const LEAVES: Ramp = { light: 0xb0dc62, base: 0x6cb84a, shade: 0x40904a, deep: 0x286648 };
 export const BARK: Ramp = { light: 0xb9834f, base: 0x8a5a3a, shade: 0x633f32, deep: 0x3f2a2c };
 
-/** A conifer in drooping tiers. `snow` lies on top of each tier, lit and shaded. */
+/** A conifer in drooping tiers. In winter, snow lies on top of each. */
 export function pine(
-  tile: Pixels,
+  tile: Tile,
   x: number,
   foot: number,
   height: number,
   tones: Ramp = NEEDLES,
-  snow?: readonly [light: Colour, shade: Colour],
 ): void {
+  const snow = isWinter(tile) && ([SNOW.light, SNOW.shade] as const);
   const trunk = Math.round(height / 10);
   const girth = Math.ceil(height / 18);
   const crown = height - trunk;
@@ -54,7 +55,7 @@ export function pine(
 
 /** A far wood of conifers along a contour, solid from there down to `bottom`. */
 export function pineLine(
-  tile: Pixels,
+  tile: Tile,
   random: Random,
   contour: Contour,
   bottom: number,
@@ -62,6 +63,7 @@ export function pineLine(
   base: Colour,
   light: Colour = base,
 ): void {
+  const lit = isWinter(tile) ? mix(light, SNOW.light, 0.7) : light;
   fillBelow(tile, contour, bottom, base);
   along(random, [3, 4 + (heights[1] >> 2)], (x) => {
     const height = between(random, ...heights);
@@ -69,14 +71,14 @@ export function pineLine(
     for (let row = 0; row < height + 2 && top + row < bottom; row++) {
       const reach = Math.floor(row * 0.36 + 0.3) - (row > 5 && row % 3 === 0 ? 1 : 0);
       tile.rect(x - reach, top + row, reach * 2 + 1, 1, base);
-      if (row < height) tile.rect(x - reach, top + row, reach, 1, light);
+      if (row < height) tile.rect(x - reach, top + row, reach, 1, lit);
     }
   });
 }
 
 /** A round clump whose lower edge hangs in points, like leaves. */
 function clump(
-  tile: Pixels,
+  tile: Tile,
   x: number,
   y: number,
   radiusX: number,
@@ -91,7 +93,7 @@ function clump(
 
 /** A mass of leaves built from lit clumps, centred on `x`, `y`. */
 export function foliage(
-  tile: Pixels,
+  tile: Tile,
   random: Random,
   x: number,
   y: number,
@@ -118,40 +120,4 @@ export function foliage(
     clump(tile, left - 1, top - 1, size, size - 1, order[level]!);
     clump(tile, left - 1, top - (size >> 1) - 1, size - 1, (size - 1) >> 1, order[level + 1]!);
   }
-}
-
-export function leafyTree(
-  tile: Pixels,
-  random: Random,
-  x: number,
-  foot: number,
-  height: number,
-  tones: Ramp = LEAVES,
-  bark: Ramp = BARK,
-): void {
-  const radius = Math.round(height * 0.36);
-  const girth = Math.max(1, Math.round(height / 10));
-  const [left, fork] = [x - (girth >> 1), foot - Math.round(height * 0.24)];
-  tile.rect(left, foot - (height >> 1), girth, (height >> 1) + 1, bark.shade);
-  if (girth > 2) {
-    tile.rect(left - 1, foot - 1, girth + 2, 2, bark.shade);
-    tile
-      .rect(left, fork, girth >> 1, foot - fork, bark.base)
-      .rect(left, fork + 2, 1, foot - fork - 3, bark.light);
-    tile.line(left, fork, x - girth * 2, fork - girth * 2, bark.shade);
-    tile.line(x + 1, fork + 1, x + girth * 2, fork - girth * 2, bark.deep);
-  }
-  foliage(tile, random, x, foot - height + radius, Math.round(radius * 1.15), radius, tones);
-}
-
-export function bush(
-  tile: Pixels,
-  random: Random,
-  x: number,
-  foot: number,
-  radius: number,
-  tones: Ramp = LEAVES,
-): void {
-  const rise = Math.max(2, Math.round(radius * 0.6));
-  foliage(tile, random, x, foot - rise, radius, rise, tones);
 }

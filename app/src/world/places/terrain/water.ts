@@ -46,12 +46,4 @@ export function glints(
   });
 }
 
-/** The moon's road on the water, widening as it comes nearer. */
-export function moonRoad(tile: Pixels, random: Random, x: number, [top, bottom]: Span): void {
-  for (let y = top; y < bottom; y += 2) {
-    const reach = between(random, 3, 7) + ((y - top) >> 2);
-    const middle = x + between(random, -3, 3);
-    tile.rect(middle - reach, y, reach * 2, 1, glow(0x4f6fb8));
-    tile.rect(middle - (reach >> 1), y, reach, 1, glow(0xb9cdf5));
-  }
-}
+export const ICE = [0xe0f2fc, 0xc8e6f8, 0xb0d8f4, 0xa0ccf0];

@@ -1,8 +1,8 @@
-import type { Colour } from '../../pixels/colour';
-import { ramp } from '../../pixels/colour';
+import { ramp, type Colour } from '../../pixels/colour';
 import type { Mover } from '../place';
 import { paintFrames } from '../terrain/drawing';
-import { streetlit, under } from './lighting';
+import { under } from '../terrain/lights';
+import { streetlit } from './lighting';
 
 /** A pennant that flies from a pole whose tip is at `x`, `y`. */
 export function flag(x: number, y: number, length: number, colour: Colour): Mover {

@@ -1,6 +1,7 @@
 // Parts that halls and houses have in common.
 import type { Colour, Ramp } from '../../pixels/colour';
-import type { Pixels } from '../../pixels/Pixels';
+import { roofing } from '../terrain/seasonal';
+import type { Tile } from '../Tile';
 
 export interface Box {
   x: number;
@@ -11,7 +12,7 @@ export interface Box {
 
 /** A wall lit from the left, with the shadow of its eaves along the top. */
 export function wall(
-  tile: Pixels,
+  tile: Tile,
   { x, top, width, height }: Box,
   tones: Ramp,
   cladding: 'brick' | 'boards' | 'plain',
@@ -32,12 +33,8 @@ export function wall(
 }
 
 /** A tiled roof that draws in by `inset` on each side on its way up to the ridge. */
-export function roof(
-  tile: Pixels,
-  { x, top, width, height }: Box,
-  inset: number,
-  tones: Ramp,
-): void {
+export function roof(tile: Tile, { x, top, width, height }: Box, inset: number, tiles: Ramp): void {
+  const tones = roofing(tile, tiles);
   for (let row = 0; row < height; row++) {
     const margin = Math.round(inset * (1 - row / (height - 1)));
     const [left, length] = [x + margin, width - margin * 2];
@@ -57,7 +54,7 @@ export function roof(
 
 /** A triangular end wall under two slopes. `edges` colours them from the outside in. */
 export function gable(
-  tile: Pixels,
+  tile: Tile,
   { x, top, width, height }: Box,
   fill: Colour,
   edges: readonly Colour[],
@@ -72,7 +69,7 @@ export function gable(
 
 /** The upper half of an oval whose base is centred on `x`, `foot`, with ribs. */
 export function dome(
-  tile: Pixels,
+  tile: Tile,
   x: number,
   foot: number,
   radius: number,

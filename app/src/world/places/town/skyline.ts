@@ -1,8 +1,8 @@
 // Distant towers: a hazy row, and the skyscrapers that give a skyline its outline.
 import { between, type Random } from '@core/random';
 import { glow, mix, type Colour } from '../../pixels/colour';
-import type { Pixels } from '../../pixels/Pixels';
 import { LAMP, LAMP_CORE } from '../terrain/lights';
+import type { Tile } from '../Tile';
 import { BEACON } from './lighting';
 
 const HAZE = 0xb4d6f2;
@@ -18,7 +18,7 @@ interface Row {
   to?: number;
 }
 
-export function hazyTowers(tile: Pixels, night: boolean, random: Random, row: Row): void {
+export function hazyTowers(tile: Tile, night: boolean, random: Random, row: Row): void {
   const { base, heights, widths, from = 0, to = tile.width } = row;
   const wall = night ? mix(row.colour, 0x5a56a8, 0.45) : row.colour;
   const sunny = mix(wall, 0xffffff, 0.25);
@@ -47,7 +47,7 @@ export interface Tower {
   crown: 'spire' | 'slant' | 'dome' | 'mast' | 'flat';
 }
 
-function paintCrown(tile: Pixels, night: boolean, tower: Tower, shade: Colour): void {
+function paintCrown(tile: Tile, night: boolean, tower: Tower, shade: Colour): void {
   const { x, top, width, wall, crown } = tower;
   const middle = x + (width >> 1);
   const half = width >> 1;
@@ -80,7 +80,7 @@ function paintCrown(tile: Pixels, night: boolean, tower: Tower, shade: Colour): 
 
 /** `haze` runs from 0, close by, to 1, lost in the sky. */
 export function skyscrapers(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   random: Random,
   { towers, base, haze }: { towers: readonly Tower[]; base: number; haze: number },

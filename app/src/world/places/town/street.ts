@@ -1,8 +1,10 @@
 // Paving and the things that stand on it.
 import { between, type Random } from '@core/random';
 import { mix, type Colour } from '../../pixels/colour';
-import type { Pixels } from '../../pixels/Pixels';
-import { LAMP, LAMP_CORE, lightPool } from '../terrain/lights';
+import { coneOfLight } from '../terrain/lampLight';
+import { LAMP, LAMP_CORE } from '../terrain/lights';
+import { isWinter, litter, SNOW, snowbank } from '../terrain/seasonal';
+import type { Tile } from '../Tile';
 import { AMBER, streetlit } from './lighting';
 
 export const IRON = 0x2c3350;
@@ -17,7 +19,12 @@ interface Paving {
   colour: Colour;
 }
 
-export function paving(tile: Pixels, random: Random, { top, courses, slab, colour }: Paving): void {
+export function paving(
+  tile: Tile,
+  random: Random,
+  { top, courses, slab, colour: dry }: Paving,
+): void {
+  const colour = isWinter(tile) ? mix(dry, SNOW.base, 0.66) : dry;
   const joint = mix(colour, 0x50486e, 0.16);
   const worn = mix(colour, 0xfff6dc, 0.2);
   let y = top;
@@ -33,6 +40,9 @@ export function paving(tile: Pixels, random: Random, { top, courses, slab, colou
     }
     y += height;
   });
+  litter(tile, (y - top) * 6, [top, y - 2]);
+  snowbank(tile, top - 2, y - top > 8 ? 3 : 2);
+  if (y - top > 8) snowbank(tile, y - 2, 4);
 }
 
 const LANTERN = [
@@ -49,7 +59,7 @@ const SMALL_LANTERN = ['.k.', 'kkk', 'gwg', 'gwg', '.k.'];
 
 /** At night it lights the ground, so paint that first. */
 export function lampPost(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   x: number,
   foot: number,
@@ -60,16 +70,16 @@ export function lampPost(
     ? { g: LAMP, w: LAMP_CORE, a: AMBER }
     : { g: 0xcfe9f2, w: 0xfffbea, a: 0xcfe9f2 };
   const palette = { k: IRON, i: IRON_LIGHT, ...glass };
+  const small = height < 24;
   if (night)
-    lightPool(
-      tile,
+    coneOfLight(tile, {
       x,
-      foot + Math.round(height / 8),
-      Math.round(height * 0.55) + 3,
-      Math.round(height / 5),
-    );
+      y: top + (small ? 3 : 6),
+      ground: foot + (small ? 1 : 8),
+      reach: Math.round(height * 0.5) + 4,
+    });
   tile.rect(x, top, 1, height, IRON);
-  if (height < 24) {
+  if (small) {
     tile.stamp(x - 1, top, SMALL_LANTERN, palette).rect(x - 1, foot - 1, 3, 1, IRON);
     return;
   }
@@ -95,13 +105,17 @@ const BENCH = [
   'kk................kk',
 ];
 
-export function bench(tile: Pixels, x: number, foot: number): void {
-  tile.stamp(x, foot - BENCH.length, BENCH, { l: 0xd99a56, w: 0x9a5c38, k: IRON });
+export function bench(tile: Tile, x: number, foot: number): void {
+  tile.stamp(x, foot - BENCH.length, BENCH, {
+    l: isWinter(tile) ? SNOW.light : 0xd99a56,
+    w: 0x9a5c38,
+    k: IRON,
+  });
 }
 
 /** Striped cloth that widens toward a scalloped hem. */
 export function awning(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   x: number,
   y: number,
@@ -118,4 +132,5 @@ export function awning(
     if (column % stripe !== 2)
       tile.dot(x + column, y + height - 1, shown(mix(cloth, 0x2a2a66, 0.26)));
   }
+  if (isWinter(tile)) tile.rect(x + 1, y - 1, width - 2, height >> 1, shown(SNOW.light));
 }

@@ -1,13 +1,17 @@
-import { between, pickOne, type Random } from '@core/random';
-import { glow } from '../../../pixels/colour';
-import type { Pixels } from '../../../pixels/Pixels';
+import { between, pickOne, seededRandom, type Random } from '@core/random';
+import type { Season } from '@core/seasons';
+import { glow, type Colour } from '../../../pixels/colour';
 import type { Mover, Place } from '../../place';
+import { crown, FAR_LEAVES, leafyTree } from '../../terrain/broadleaves';
 import { sprite, stand } from '../../terrain/drawing';
-import { along, hills, rolling } from '../../terrain/land';
-import { LAMP } from '../../terrain/lights';
-import { birds } from '../../terrain/movers';
-import { glints, water } from '../../terrain/water';
-import { streetlit, under } from '../lighting';
+import { along, hills, rolling, scatter } from '../../terrain/land';
+import { LAMP, under } from '../../terrain/lights';
+import { overhead, passerBy } from '../../terrain/passersBy';
+import { isWinter, SNOW, turfColour } from '../../terrain/seasonal';
+import { seasonProps } from '../../terrain/seasonProps';
+import { glints, ICE, water } from '../../terrain/water';
+import type { Tile } from '../../Tile';
+import { streetlit } from '../lighting';
 import { hazyTowers } from '../skyline';
 import { IRON, IRON_LIGHT, lampPost, paving } from '../street';
 import {
@@ -24,11 +28,16 @@ import {
 } from './harbour';
 import { suspensionBridge } from './span';
 
-const BAY = [0x7cc8e8, 0x52b0de, 0x3a98d0, 0x2c80be];
+const BAY: Record<Season, Colour[]> = {
+  spring: [0x94d8e8, 0x6cc4e0, 0x50b0d4, 0x409cc8],
+  summer: [0x7cc8e8, 0x52b0de, 0x3a98d0, 0x2c80be],
+  autumn: [0x90b4d0, 0x6498c0, 0x4880b0, 0x38689c],
+  winter: [0xa8c0d8, 0x84a4c8, 0x688cb8, 0x5074a4],
+};
 const PLANKS = 0xd2a878;
 
 function paintFarShore(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   random: Random,
   shore: number,
@@ -44,7 +53,8 @@ function paintFarShore(
     to: 130,
   });
   const headland = rolling(random, shore - rise * 0.3, rise * 0.25, 3);
-  hills(tile, headland, shore, 0x8cc898, 0x5ca494);
+  hills(tile, headland, shore, turfColour(tile, 0x8cd098), turfColour(tile, 0x5cac94));
+  along(random, [6, 16], (x) => crown(tile, x, headland(x) + 1, 3, 2, FAR_LEAVES));
   along(random, [4, 11], (x) => {
     const y = between(random, Math.min(shore - 2, headland(x) + 1), shore - 2);
     if (night) tile.dot(x, y + 1, LAMP);
@@ -53,15 +63,17 @@ function paintFarShore(
   });
 }
 
-function paintBay(
-  tile: Pixels,
-  night: boolean,
-  random: Random,
-  shore: number,
-  bottom: number,
-): void {
-  water(tile, random, [shore, bottom], BAY);
+function paintBay(tile: Tile, night: boolean, random: Random, shore: number, bottom: number): void {
+  water(tile, random, [shore, bottom], BAY[tile.season]);
   glints(tile, random, night, bottom - shore + 8, [shore + 1, bottom - 1]);
+  if (isWinter(tile))
+    scatter(seededRandom(shore), bottom - shore, [shore + 3, bottom - 3], (x, y) => {
+      const reach = 2 + (x % 4) + ((y - shore) >> 3);
+      tile
+        .rect(x - reach, y + 1, reach * 2 + 2, 1, ICE[2]!)
+        .rect(x - reach - 1, y, reach * 2 + 2, 1, SNOW.light)
+        .rect(x - reach + 1, y - 1, reach, 1, SNOW.light);
+    });
   if (!night) return;
   along(random, [7, 18], (x) => {
     const depth = between(random, 2, (bottom - shore) >> 1);
@@ -77,7 +89,7 @@ function paintBay(
   });
 }
 
-function paintQuay(tile: Pixels, night: boolean, random: Random): void {
+function paintQuay(tile: Tile, night: boolean, random: Random): void {
   paving(tile, random, { top: 96, courses: [3, 3, 3, 4, 4, 4], slab: 32, colour: PLANKS });
   tile
     .rect(0, 95, tile.width, 1, 0x8a6248)
@@ -94,7 +106,12 @@ function paintQuay(tile: Pixels, night: boolean, random: Random): void {
   for (const x of [21, 149]) stand(tile, x, 94, LIFEBUOY, colours);
   stand(tile, 166, 97, SPYGLASS, colours);
   if (!night) for (const x of [77, 237]) stand(tile, x, 85, GULL, colours);
-  for (const x of [8, 122, 214]) lampPost(tile, night, x, 97, 27);
+  for (const x of [100, 190]) {
+    leafyTree(tile, x, 95, 34);
+    tile.rect(x - 5, 93, 11, 5, 0x8a6248).rect(x - 6, 92, 13, 1, PLANKS);
+  }
+  seasonProps(tile, 98, [40, 230]);
+  for (const x of [8, 128, 214]) lampPost(tile, night, x, 97, 27);
 }
 
 function underway(x: number, y: number, drawing: string, drift: number): Mover {
@@ -116,7 +133,7 @@ export const bridge: Place = {
     {
       speed: 0.125,
       paint: (tile, night, random) => paintFarShore(tile, night, random, 68, 22),
-      movers: [birds(96, 32, 0xffffff)],
+      passersBy: overhead(14),
     },
     {
       speed: 0.25,
@@ -124,12 +141,17 @@ export const bridge: Place = {
         paintBay(tile, night, random, 68, 96);
         tile.draw(208, 64, under(streetlit, night, sprite(LIGHTHOUSE, harbourColours(night))));
       },
-      movers: [underway(140, 66, YACHT, -2), underway(76, 64, FERRY, 6)],
+      water: [69, 92],
+      passersBy: [
+        underway(76, 64, FERRY, 6),
+        underway(140, 70, YACHT, -2),
+        passerBy('dolphins', 60, 80),
+      ],
     },
     {
       speed: 0.5,
       paint: (tile, night) =>
-        suspensionBridge(tile, night, { x: 56, top: 17, deck: 56, waterline: 82, leg: 4 }),
+        suspensionBridge(tile, night, { x: 56, top: 5, deck: 56, waterline: 82, leg: 4 }),
       movers: [underway(0, 51, CARS, 14)],
     },
     { speed: 1, paint: paintQuay },
@@ -139,6 +161,7 @@ export const bridge: Place = {
     {
       speed: 0.25,
       paint: (tile, night, random) => paintBay(tile, night, random, 29, 39),
+      water: [30, 37],
       movers: [underway(90, 29, SMALL_FERRY, 5)],
     },
     {
@@ -153,6 +176,7 @@ export const bridge: Place = {
         paving(tile, random, { top: 39, courses: [2, 3], slab: 32, colour: PLANKS });
         tile.rect(0, 36, tile.width, 1, 0xfffcf2).rect(0, 38, tile.width, 1, IRON_LIGHT);
         for (let x = 0; x < tile.width; x += 8) tile.rect(x, 36, 1, 3, 0xfffcf2);
+        for (const x of [70, 124, 214]) leafyTree(tile, x, 39, 14);
         for (const x of [12, 140]) lampPost(tile, night, x, 40, 13);
       },
     },

@@ -1,8 +1,8 @@
 // A suspension bridge of two spans to the tile, in any size.
 import { glow, type Ramp } from '../../../pixels/colour';
-import type { Pixels } from '../../../pixels/Pixels';
 import { STONE } from '../../terrain/ground';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import type { Tile } from '../../Tile';
 import { AMBER, BEACON } from '../lighting';
 
 const STEEL: Ramp = { light: 0xff8a5c, base: 0xe4503c, shade: 0xb0343e, deep: 0x742848 };
@@ -24,12 +24,7 @@ export interface Bridge {
   leg: 2 | 4;
 }
 
-function paintCables(
-  tile: Pixels,
-  night: boolean,
-  { x, top, deck, leg }: Bridge,
-  steel: Ramp,
-): void {
+function paintCables(tile: Tile, night: boolean, { x, top, deck, leg }: Bridge, steel: Ramp): void {
   const cableRow = (column: number): number => {
     const fromMiddle = Math.abs((column % SPAN) - SPAN / 2) / (SPAN / 2 - leg);
     return Math.round(deck - leg - 1 - (deck - top - leg - 3) * Math.min(1, fromMiddle) ** 2);
@@ -45,7 +40,7 @@ function paintCables(
   }
 }
 
-function paintDeck(tile: Pixels, night: boolean, { deck, leg }: Bridge, steel: Ramp): void {
+function paintDeck(tile: Tile, night: boolean, { deck, leg }: Bridge, steel: Ramp): void {
   tile.rect(0, deck, tile.width, 1, steel.light).rect(0, deck + 1, tile.width, 1, steel.shade);
   if (leg === 2) return;
   tile.rect(0, deck + 1, tile.width, 1, steel.base).rect(0, deck + 6, tile.width, 1, steel.shade);
@@ -58,7 +53,7 @@ function paintDeck(tile: Pixels, night: boolean, { deck, leg }: Bridge, steel: R
   }
 }
 
-function paintTower(tile: Pixels, night: boolean, bridge: Bridge, steel: Ramp): void {
+function paintTower(tile: Tile, night: boolean, bridge: Bridge, steel: Ramp): void {
   const { x, top, deck, waterline, leg } = bridge;
   const storey = Math.round((deck - top) / (leg > 2 ? 4 : 3));
   for (let y = top + 2; y < deck - leg - 2; y += storey) {
@@ -103,7 +98,7 @@ function paintTower(tile: Pixels, night: boolean, bridge: Bridge, steel: Ramp): 
   }
 }
 
-export function suspensionBridge(tile: Pixels, night: boolean, bridge: Bridge): void {
+export function suspensionBridge(tile: Tile, night: boolean, bridge: Bridge): void {
   const steel = night ? LIT_STEEL : STEEL;
   paintCables(tile, night, bridge, steel);
   paintDeck(tile, night, bridge, steel);

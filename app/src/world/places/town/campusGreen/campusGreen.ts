@@ -1,28 +1,21 @@
-import { between, pickOne, type Random } from '@core/random';
-import { glow, type Ramp } from '../../../pixels/colour';
-import type { Pixels } from '../../../pixels/Pixels';
+import { between, type Random } from '@core/random';
+import { glow } from '../../../pixels/colour';
 import type { Mover, Place } from '../../place';
-import { flipbook, paintFrames, stand } from '../../terrain/drawing';
-import { GRASS, lawn, verge } from '../../terrain/ground';
-import { hills, rolling, scatter } from '../../terrain/land';
-import { LAMP } from '../../terrain/lights';
-import { bush, leafyTree } from '../../terrain/trees';
+import { bush, leafyTree, treeLine } from '../../terrain/broadleaves';
+import { flipbook, stand } from '../../terrain/drawing';
+import { flowers, GRASS, lawn, verge } from '../../terrain/ground';
+import { hills, rolling } from '../../terrain/land';
+import { LAMP, under } from '../../terrain/lights';
+import { overhead, passing } from '../../terrain/passersBy';
+import { GINKGO, isWinter, litter, turf } from '../../terrain/seasonal';
+import { seasonProps } from '../../terrain/seasonProps';
+import type { Tile } from '../../Tile';
 import { flag } from '../flag';
-import { FAR_LEAVES, treeLine } from '../greenery';
-import { streetlit, tonesUnder, under } from '../lighting';
+import { streetlit } from '../lighting';
 import { bench, IRON, lampPost, paving } from '../street';
 import { brickWing, clockTower, GILT, HALL_FOOT, library, MAROON } from './halls';
 import { smallClockTower, smallHall, smallLibrary } from './miniatures';
 
-const MAPLE: Ramp = { light: 0xffb84a, base: 0xf07c34, shade: 0xc84c38, deep: 0x86343e };
-const GINKGO: Ramp = { light: 0xffec80, base: 0xf6c43c, shade: 0xd6902e, deep: 0x966036 };
-const FAR_AUTUMN: Ramp[] = [
-  FAR_LEAVES,
-  { light: 0xf2d898, base: 0xdcb87c, shade: 0xb89878, deep: 0x8c8478 },
-  { light: 0xf0b890, base: 0xd89478, shade: 0xb07c78, deep: 0x8c8478 },
-];
-const TRUNK: Ramp = { light: 0x8a5a3a, base: 0x8a5a3a, shade: 0x633f32, deep: 0x633f32 };
-const FALLEN = [MAPLE.base, MAPLE.shade, GINKGO.base];
 const PATH = 0xd8b49c;
 const PROPS = {
   k: IRON,
@@ -68,13 +61,7 @@ const BELL = `
   .yyd...|.yyyyd.|...yyd.|.yyyyd.
   ...w...|...w...|...w...|...w...`;
 
-function paintSpires(
-  tile: Pixels,
-  night: boolean,
-  random: Random,
-  foot: number,
-  size: number,
-): void {
+function paintSpires(tile: Tile, night: boolean, random: Random, foot: number, size: number): void {
   for (let x = 20; x < tile.width; x += between(random, 30, 46)) {
     const top = foot - between(random, size * 4, size * 5);
     tile
@@ -90,29 +77,26 @@ function paintSpires(
   hills(tile, rolling(random, foot - size * 2, size, 3), foot + size * 2, 0xb4d2d4, 0x9cc0cc);
 }
 
-function paintQuad(tile: Pixels, night: boolean, random: Random): void {
+function paintQuad(tile: Tile, night: boolean, random: Random): void {
   lawn(tile, random, [HALL_FOOT - 1, 98]);
+  litter(tile, 70, [HALL_FOOT + 2, 93]);
   brickWing(tile, night, random, 10, 3);
   brickWing(tile, night, random, 66, 3);
   clockTower(tile, night, 56);
   library(tile, night, 178);
 
-  leafyTree(tile, random, 120, 87, 40, tonesUnder(streetlit, night, MAPLE), TRUNK);
-  leafyTree(tile, random, 240, 87, 44, tonesUnder(streetlit, night, GINKGO), TRUNK);
-  for (const x of [24, 38, 76, 90, 142, 214]) bush(tile, random, x, HALL_FOOT + 2, 5, GRASS);
+  leafyTree(tile, 120, 87, 46);
+  leafyTree(tile, 242, 87, 50);
+  for (const x of [24, 38, 76, 90, 142, 214]) bush(tile, x, HALL_FOOT + 2, 5, GRASS);
 }
 
-function paintWalk(tile: Pixels, night: boolean, random: Random): void {
+function paintWalk(tile: Tile, night: boolean, random: Random): void {
   lawn(tile, random, [93, 120]);
   paving(tile, random, { top: 98, courses: [3, 3, 3, 4, 4], slab: 8, colour: PATH });
-  for (const y of [97, 115]) tile.rect(0, y, tile.width, 1, 0xf2e6d0);
+  if (!isWinter(tile)) for (const y of [97, 115]) tile.rect(0, y, tile.width, 1, 0xf2e6d0);
   verge(tile, random, 3);
-  for (const rows of [
-    [93, 99],
-    [113, 118],
-  ] as const) {
-    scatter(random, 26, rows, (x, y) => tile.rect(x, y, 2, 1, pickOne(random, FALLEN)));
-  }
+  flowers(tile, 5, [94, 96]);
+  seasonProps(tile, 97, [50, 150]);
   bench(tile, 76, 97);
 
   stand(tile, 24, 96, BICYCLE, PROPS);
@@ -129,41 +113,15 @@ function paintWalk(tile: Pixels, night: boolean, random: Random): void {
   }
 }
 
-function paintSmallQuad(tile: Pixels, night: boolean, random: Random): void {
-  tile.rect(0, 34, tile.width, 5, GRASS.base).rect(0, 34, tile.width, 1, GRASS.light);
+function paintSmallQuad(tile: Tile, night: boolean, random: Random): void {
+  lawn(tile, random, [34, 39]);
   smallHall(tile, night, random, 8, 35, 11);
   smallClockTower(tile, night, 31, 35);
   smallLibrary(tile, night, 104, 35);
   smallHall(tile, night, random, 150, 35, 5);
   smallClockTower(tile, night, 174, 35);
   smallHall(tile, night, random, 204, 35, 7);
-  [64, 78, 134, 191, 248].forEach((x, number) =>
-    leafyTree(
-      tile,
-      random,
-      x,
-      36,
-      15 + (number % 2) * 3,
-      tonesUnder(streetlit, night, number % 2 ? GINKGO : MAPLE),
-    ),
-  );
-}
-
-function fallingLeaves(x: number, y: number, width: number, height: number): Mover {
-  const frames = (): Pixels[] =>
-    paintFrames(8, width, height, (frame, step) => {
-      for (let leaf = 0; leaf * 6 < width - 4; leaf++) {
-        const age = (step + leaf * 3) % 8;
-        frame.rect(
-          leaf * 6 + [0, 1, 3, 2][age % 4]!,
-          (age * height) / 8,
-          2 - (age % 2),
-          1 + (age % 2),
-          FALLEN[leaf % 3]!,
-        );
-      }
-    });
-  return { x, y, frameMs: 280, frames };
+  [64, 78, 134, 191, 248].forEach((x, number) => leafyTree(tile, x, 36, 15 + (number % 2) * 3));
 }
 
 const bell: Mover = {
@@ -177,17 +135,17 @@ const bell: Mover = {
 export const campusGreen: Place = {
   previewX: 4,
   stage: [
-    { speed: 0.125, paint: (tile, night, random) => paintSpires(tile, night, random, 68, 4) },
-    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 70, 7, FAR_AUTUMN) },
+    {
+      speed: 0.125,
+      paint: (tile, night, random) => paintSpires(tile, night, random, 68, 4),
+      passersBy: overhead(16),
+    },
+    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 70, 7) },
     {
       speed: 0.5,
       paint: paintQuad,
-      movers: [
-        bell,
-        flag(178, 17, 10, MAROON),
-        fallingLeaves(106, 70, 30, 20),
-        fallingLeaves(224, 70, 30, 20),
-      ],
+      movers: [bell, flag(178, 17, 10, MAROON)],
+      passersBy: passing(92, 'cyclist', 'runner', 'dogWalker'),
     },
     { speed: 1, paint: paintWalk },
   ],
@@ -196,7 +154,7 @@ export const campusGreen: Place = {
       speed: 0.25,
       paint: (tile, night, random) => {
         paintSpires(tile, night, random, 30, 2);
-        treeLine(tile, random, 31, 4, FAR_AUTUMN);
+        treeLine(tile, random, 31, 4);
       },
     },
     {
@@ -205,18 +163,14 @@ export const campusGreen: Place = {
         paintSmallQuad(tile, night, random);
         tile.rect(104, 11, 1, 6, IRON);
       },
-      movers: [
-        flag(104, 11, 6, MAROON),
-        fallingLeaves(60, 28, 24, 9),
-        fallingLeaves(182, 28, 18, 9),
-      ],
+      movers: [flag(104, 11, 6, MAROON)],
     },
     {
       speed: 1,
       paint: (tile, night, random) => {
         paving(tile, random, { top: 39, courses: [2, 3], slab: 8, colour: PATH });
-        tile.rect(0, 38, tile.width, 1, GRASS.shade);
-        scatter(random, 24, [37, 39], (x, y) => tile.rect(x, y, 2, 1, pickOne(random, FALLEN)));
+        tile.rect(0, 38, tile.width, 1, turf(tile, GRASS).shade);
+        seasonProps(tile, 39, [88, 200]);
         for (const x of [58, 142, 228]) {
           lampPost(tile, night, x, 39, 16);
           tile.stamp(x + 1, 29, ['mmm', 'mym', 'mmm', 'm.m'], PROPS);

@@ -1,9 +1,11 @@
 import type { Random } from '@core/random';
 import { ramp, type Colour, type Ramp } from '../../../pixels/colour';
-import type { Palette, Pixels } from '../../../pixels/Pixels';
+import type { Palette } from '../../../pixels/Pixels';
 import { rowsOf } from '../../terrain/drawing';
-import { LAMP, LAMP_CORE } from '../../terrain/lights';
 import { GRASS } from '../../terrain/ground';
+import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import { MAPLE, roofing, turf } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
 import { AMBER, floodlit, paneColour, tonesUnder } from '../lighting';
 import { dome, gable, roof, wall } from '../masonry';
 import { IRON } from '../street';
@@ -60,19 +62,20 @@ export const joinery = (stone: Colour, pane: Colour): Palette => ({
   y: GILT,
 });
 
-function ivy(tile: Pixels, random: Random, x: number, height: number): void {
+function ivy(tile: Tile, random: Random, x: number, height: number): void {
+  const leaves = tile.season === 'autumn' ? MAPLE : turf(tile, GRASS);
   for (let row = 0; row < height; row += 2) {
     for (let clump = 0; clump < 3 - (row / height) * 2; clump++) {
       const left = x + Math.round((random() - 0.5) * (11 - (row / height) * 8));
       tile
-        .rect(left, HALL_FOOT - row - 2, 3, 3, GRASS.deep)
-        .rect(left, HALL_FOOT - row - 2, 2, 2, random() < 0.5 ? GRASS.base : GRASS.shade);
+        .rect(left, HALL_FOOT - row - 2, 3, 3, leaves.deep)
+        .rect(left, HALL_FOOT - row - 2, 2, 2, random() < 0.5 ? leaves.base : leaves.shade);
     }
   }
 }
 
 export function brickWing(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   random: Random,
   x: number,
@@ -110,7 +113,7 @@ export function brickWing(
 }
 
 /** Centred on `x`. Its bell is a mover. */
-export function clockTower(tile: Pixels, night: boolean, x: number): void {
+export function clockTower(tile: Tile, night: boolean, x: number): void {
   const [brick, stone, copper] = [
     tonesUnder(floodlit, night, BRICK),
     tonesUnder(floodlit, night, LIMESTONE),
@@ -153,10 +156,10 @@ export function clockTower(tile: Pixels, night: boolean, x: number): void {
 }
 
 /** Centred on `x`, and 81 wide. */
-export function library(tile: Pixels, night: boolean, x: number): void {
+export function library(tile: Tile, night: boolean, x: number): void {
   const stone = tonesUnder(floodlit, night, LIMESTONE);
   const pane = night ? LAMP : GLASS;
-  dome(tile, x, 42, 15, 13, COPPER);
+  dome(tile, x, 42, 15, 13, roofing(tile, COPPER));
   tile
     .rect(x - 2, 26, 5, 4, stone.base)
     .rect(x - 1, 27, 1, 2, pane)

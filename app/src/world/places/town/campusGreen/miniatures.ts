@@ -1,8 +1,9 @@
 // The halls as the strip shows them.
 import type { Random } from '@core/random';
-import type { Palette, Pixels } from '../../../pixels/Pixels';
+import type { Palette } from '../../../pixels/Pixels';
 import { rowsOf } from '../../terrain/drawing';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import type { Tile } from '../../Tile';
 import { floodlit, paneColour, tonesUnder } from '../lighting';
 import { roof, wall } from '../masonry';
 import { BRICK, COPPER, GLASS, joinery, LIMESTONE, SLATE } from './halls';
@@ -74,7 +75,7 @@ function miniature(night: boolean): Palette {
 }
 
 export function smallHall(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   random: Random,
   x: number,
@@ -93,13 +94,13 @@ export function smallHall(
   }
 }
 
-export function smallClockTower(tile: Pixels, night: boolean, x: number, foot: number): void {
+export function smallClockTower(tile: Tile, night: boolean, x: number, foot: number): void {
   tile.stamp(x - 4, foot - SMALL_TOWER.length, SMALL_TOWER, {
     ...miniature(night),
     w: night ? LAMP_CORE : LIMESTONE.light,
   });
 }
 
-export function smallLibrary(tile: Pixels, night: boolean, x: number, foot: number): void {
+export function smallLibrary(tile: Tile, night: boolean, x: number, foot: number): void {
   tile.stamp(x - 15, foot - SMALL_LIBRARY.length, SMALL_LIBRARY, miniature(night));
 }

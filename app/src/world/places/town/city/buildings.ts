@@ -1,8 +1,9 @@
 // The high street: flats over shops, and a cinema.
 import type { Random } from '@core/random';
 import { glow, ramp, type Colour } from '../../../pixels/colour';
-import type { Pixels } from '../../../pixels/Pixels';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import { isWinter, SNOW, turfColour } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
 import { AMBER, paneColour, streetlit } from '../lighting';
 import { awning, IRON } from '../street';
 
@@ -28,7 +29,7 @@ export interface Block {
 const SHOP_TOP = 73;
 export const STREET_LEVEL = 90;
 
-function shopfront(tile: Pixels, night: boolean, x: number, width: number, cloth: Colour): void {
+function shopfront(tile: Tile, night: boolean, x: number, width: number, cloth: Colour): void {
   const glass = night ? AMBER : GLINT;
   tile.rect(x, SHOP_TOP, width, 1, STONE).rect(x + 2, SHOP_TOP + 4, width - 4, 13, IRON);
   tile
@@ -44,7 +45,7 @@ function shopfront(tile: Pixels, night: boolean, x: number, width: number, cloth
   awning(tile, night, x, SHOP_TOP + 2, width, 5, cloth);
 }
 
-export function block(tile: Pixels, night: boolean, random: Random, spec: Block): void {
+export function block(tile: Tile, night: boolean, random: Random, spec: Block): void {
   const { x, top, bays, roof } = spec;
   const wall = ramp(spec.wall);
   const width = bays * 9 + 6;
@@ -56,7 +57,7 @@ export function block(tile: Pixels, night: boolean, random: Random, spec: Block)
         top - 1 - row,
         width - (row >> 1) * 2,
         1,
-        row % 3 === 1 ? IRON : GLASS,
+        isWinter(tile) && row > 1 ? SNOW.base : row % 3 === 1 ? IRON : GLASS,
       );
     }
     for (let bay = 0; bay < bays; bay++) {
@@ -90,13 +91,16 @@ export function block(tile: Pixels, night: boolean, random: Random, spec: Block)
         .rect(left - 1, y + 6, 7, 1, STONE);
       if (!night) tile.rect(left, y + 1, 3, 1, GLINT).rect(left, y + 2, 2, 1, GLINT);
       tile.rect(left, y + 3, 5, 1, wall.light).rect(left, y + 7, 6, 1, wall.shade);
-      if (random() < 0.25) tile.stamp(left, y + 4, ['.r..r', 'ggrgg'], { r: RED, g: LEAF });
+      const boxed = random() < 0.4;
+      if (isWinter(tile)) tile.rect(left - 1, y + 5, 7, 2, SNOW.light);
+      else if (boxed)
+        tile.stamp(left, y + 4, ['.r..r', 'ggrgg'], { r: RED, g: turfColour(tile, LEAF) });
     }
   }
   shopfront(tile, night, x, width, spec.cloth);
 }
 
-export function fireEscape(tile: Pixels, x: number, top: number): void {
+export function fireEscape(tile: Tile, x: number, top: number): void {
   for (let y = top; y < SHOP_TOP - 1; y += 10) {
     tile.rect(x, y, 17, 1, IRON).rect(x, y - 3, 17, 1, IRON);
     for (let bar = 0; bar <= 16; bar += 4) tile.rect(x + bar, y - 3, 1, 3, IRON);
@@ -121,7 +125,7 @@ const WATER_TANK = [
   '..k.kk.kk.k..',
 ];
 
-export function waterTank(tile: Pixels, x: number, roof: number): void {
+export function waterTank(tile: Tile, x: number, roof: number): void {
   const wood = ramp(WALLS.brick);
   const palette = { k: IRON, g: GLASS, l: WALLS.ochre, w: wood.light, s: wood.shade };
   tile.stamp(x, roof - WATER_TANK.length, WATER_TANK, palette);
@@ -138,7 +142,7 @@ const STAR = [
 ];
 
 /** 48 wide. Its marquee's bulbs are a mover. */
-export function cinema(tile: Pixels, night: boolean, x: number): void {
+export function cinema(tile: Tile, night: boolean, x: number): void {
   const wall = ramp(WALLS.plum);
   const tube = night ? NEON_BLUE : STONE;
   [52, 48, 44].forEach((top, step) => {
@@ -183,7 +187,7 @@ const CUP = [
   'ccccccccccc..',
 ];
 
-export function cafeSign(tile: Pixels, night: boolean, x: number, roof: number): void {
+export function cafeSign(tile: Tile, night: boolean, x: number, roof: number): void {
   tile.rect(x + 3, roof - 3, 1, 3, IRON).rect(x + 15, roof - 3, 1, 3, IRON);
   tile
     .rect(x, roof - 17, 19, 14, night ? NEON_PINK : STONE)

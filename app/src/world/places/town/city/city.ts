@@ -2,9 +2,12 @@ import type { Random } from '@core/random';
 import { glow, ramp } from '../../../pixels/colour';
 import { Pixels } from '../../../pixels/Pixels';
 import type { Place } from '../../place';
+import { leafyTree } from '../../terrain/broadleaves';
 import { paintFrames } from '../../terrain/drawing';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
-import { leafyTree } from '../../terrain/trees';
+import { overhead, passing } from '../../terrain/passersBy';
+import { seasonProps } from '../../terrain/seasonProps';
+import type { Tile } from '../../Tile';
 import { AMBER, BEACON, paneColour } from '../lighting';
 import { hazyTowers, skyscrapers, type Tower } from '../skyline';
 import { awning, IRON, IRON_LIGHT, lampPost, paving } from '../street';
@@ -43,6 +46,7 @@ const TOWERS: Tower[] = [
   { x: 226, top: 40, width: 19, wall: 0x8f9cd0, crown: 'mast' },
 ];
 
+const TALL_TOWERS: Tower[] = TOWERS.map((tower) => ({ ...tower, top: tower.top * 2 - 46 }));
 const SMALL_TOWERS: Tower[] = TOWERS.map((tower) => ({
   ...tower,
   top: Math.round(tower.top * 0.5) - (tower.crown === 'spire' ? 3 : 6),
@@ -58,9 +62,9 @@ const BLOCKS: Block[] = [
   { x: 226, top: 60, bays: 2, wall: WALLS.mint, cloth: RED, roof: 'gable' },
 ];
 
-function paintStreet(tile: Pixels, night: boolean, random: Random): void {
+function paintStreet(tile: Tile, night: boolean, random: Random): void {
   tile.rect(0, 78, tile.width, 12, IRON_LIGHT);
-  for (const x of [179, 253]) leafyTree(tile, random, x, 89, 24);
+  for (const x of [179, 253]) leafyTree(tile, x, 89, 24);
   for (const spec of BLOCKS) block(tile, night, random, spec);
   cinema(tile, night, 68);
   fireEscape(tile, 3, 60);
@@ -91,7 +95,7 @@ function trafficLight(): Pixels[] {
 
 const HYDRANT = ['..l..', '.lrd.', 'lrrrd', '.lrd.', 'slrds', '.lrd.', '.lrd.', 'lrrdd'];
 
-function paintPavement(tile: Pixels, night: boolean, random: Random): void {
+function paintPavement(tile: Tile, night: boolean, random: Random): void {
   tile.rect(0, 95, tile.width, 1, KERB);
   paving(tile, random, { top: 96, courses: [4, 5, 5, 6], slab: 16, colour: SLABS });
   tile
@@ -99,14 +103,19 @@ function paintPavement(tile: Pixels, night: boolean, random: Random): void {
     .rect(0, 117, tile.width, 1, 0x8f8aa0)
     .rect(0, 118, tile.width, 2, ASPHALT);
   for (let x = 140; x < 176; x += 8) tile.rect(x, 118, 5, 2, KERB);
-  for (const x of [32, 117, 200]) lampPost(tile, night, x, 97, 38);
+  for (const x of [6, 138, 226]) {
+    leafyTree(tile, x, 96, 44);
+    tile.rect(x - 5, 94, 11, 4, IRON_LIGHT).rect(x - 6, 93, 13, 1, KERB);
+  }
+  seasonProps(tile, 98, [64, 184]);
+  for (const x of [32, 110, 206]) lampPost(tile, night, x, 97, 38);
   tile.rect(178, 66, 2, 31, IRON).rect(178, 72, 1, 25, IRON_LIGHT);
-  for (const x of [44, 220])
+  for (const x of [44, 240])
     tile.stamp(x, 89, HYDRANT, { l: 0xf2766a, r: RED, d: 0x9c2c48, s: KERB });
   tile.oval(92, 111, 6, 2, 0x8f8aa0).oval(92, 111, 4, 1, 0xa8a2b2);
 }
 
-function paintSmallStreet(tile: Pixels, night: boolean, random: Random): void {
+function paintSmallStreet(tile: Tile, night: boolean, random: Random): void {
   const walls = Object.values(WALLS);
   const roofs = [25, 22, 27, 24, 26, 21, 27, 25, 23, 27, 24, 26, 22, 27, 25, 23];
   roofs.forEach((top, number) => {
@@ -143,22 +152,23 @@ function paintSmallStreet(tile: Pixels, night: boolean, random: Random): void {
 }
 
 export const city: Place = {
-  previewX: 20,
+  previewX: 24,
   stage: [
     {
       speed: 0.125,
       paint: (tile, night, random) =>
         hazyTowers(tile, night, random, {
           base: 80,
-          heights: [22, 40],
+          heights: [30, 54],
           widths: [8, 14],
           colour: 0xa4c4ea,
         }),
+      passersBy: overhead(14),
     },
     {
       speed: 0.25,
       paint: (tile, night, random) =>
-        skyscrapers(tile, night, random, { towers: TOWERS, base: 80, haze: 0.25 }),
+        skyscrapers(tile, night, random, { towers: TALL_TOWERS, base: 80, haze: 0.25 }),
     },
     {
       speed: 0.5,
@@ -166,7 +176,10 @@ export const city: Place = {
       movers: [
         { x: 68, y: 65, frames: marqueeBulbs, frameMs: 220 },
         { x: 96, y: 72, frames: tram, frameMs: 1000, drift: -14 },
+      ],
+      passersBy: [
         { x: 30, y: 85, frames: taxi, frameMs: 1000, drift: 26 },
+        ...passing(95, 'cyclist', 'runner'),
       ],
     },
     {
@@ -204,7 +217,10 @@ export const city: Place = {
       paint: (tile, night, random) => {
         tile.rect(0, 39, tile.width, 1, KERB);
         paving(tile, random, { top: 40, courses: [4], slab: 16, colour: SLABS });
-        for (let x = 24; x < tile.width; x += 64) lampPost(tile, night, x, 40, 16);
+        for (let x = 24; x < tile.width; x += 64) {
+          leafyTree(tile, x + 30 + (x >> 6), 39, 16);
+          lampPost(tile, night, x, 40, 16);
+        }
       },
     },
   ],

@@ -2,20 +2,24 @@ import type { Random } from '@core/random';
 import type { Ramp } from '../../../pixels/colour';
 import { Pixels } from '../../../pixels/Pixels';
 import type { Mover, Place } from '../../place';
+import { bush, leafyTree, treeLine } from '../../terrain/broadleaves';
 import { flipbook, sprite } from '../../terrain/drawing';
-import { DIRT, GRASS, lawn } from '../../terrain/ground';
-import { scatter, streaks } from '../../terrain/land';
-import { LAMP, LAMP_CORE, lightPool } from '../../terrain/lights';
-import { bush, leafyTree } from '../../terrain/trees';
-import { glints } from '../../terrain/water';
-import { treeLine } from '../greenery';
-import { streetlit, tonesUnder, under } from '../lighting';
+import { DIRT, flowers, GRASS, lawn, PACKED_SNOW } from '../../terrain/ground';
+import { spillOfLight } from '../../terrain/lampLight';
+import { streaks, type Span } from '../../terrain/land';
+import { LAMP, LAMP_CORE, under } from '../../terrain/lights';
+import { UNFROZEN } from '../../terrain/movers';
+import { overhead, passing } from '../../terrain/passersBy';
+import { BLOSSOM, isWinter, litter, turf } from '../../terrain/seasonal';
+import { seasonProps } from '../../terrain/seasonProps';
+import { glints, ICE } from '../../terrain/water';
+import type { Tile } from '../../Tile';
+import { streetlit } from '../lighting';
 import { hazyTowers, skyscrapers, type Tower } from '../skyline';
 import { awning, bench, IRON, lampPost } from '../street';
 import { bandstand, bigWheel, footbridge, fountain, fountainSpray, WHITE } from './features';
 
-const CHERRY: Ramp = { light: 0xffe6ee, base: 0xffb4cc, shade: 0xe686ae, deep: 0xac5c90 };
-const GRAVEL = 0xecdcb8;
+const GRAVEL: Ramp = { ...DIRT, light: 0xf8eed4, base: 0xecdcb8, shade: DIRT.base };
 const PROPS = {
   W: WHITE,
   s: 0xc4cfe4,
@@ -23,9 +27,9 @@ const PROPS = {
   r: 0xe8484c,
   y: 0xffcd3c,
   b: 0x4f9ee0,
-  p: CHERRY.shade,
+  p: BLOSSOM.shade,
   o: 0xff9433,
-  g: GRASS.deep,
+
   f: 0xa8e0f5,
 };
 
@@ -84,20 +88,7 @@ const BALLOONS = `
   ......s......|......s......
   ......s......|......s......`;
 
-const cherryTones = (night: boolean): Ramp => tonesUnder(streetlit, night, CHERRY);
-
-function cherryTree(
-  tile: Pixels,
-  night: boolean,
-  random: Random,
-  x: number,
-  foot: number,
-  height: number,
-): void {
-  leafyTree(tile, random, x, foot, height, cherryTones(night));
-}
-
-function wheelLegs(tile: Pixels, x: number, y: number, length: number): void {
+function wheelLegs(tile: Tile, x: number, y: number, length: number): void {
   for (const side of [-1, 1]) {
     for (let thick = 0; thick < length / 20; thick++)
       tile.line(x + thick, y, x + thick + side * (length >> 2), y + length, 0x7c8cb8);
@@ -105,7 +96,7 @@ function wheelLegs(tile: Pixels, x: number, y: number, length: number): void {
 }
 
 function pond(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   random: Random,
   x: number,
@@ -113,56 +104,47 @@ function pond(
   radiusX: number,
   radiusY: number,
 ): void {
+  const [shallow, deep] = isWinter(tile) ? [ICE[1]!, ICE[2]!] : [0x7cc8e8, 0x52b0de];
   tile
-    .oval(x, y - 1, radiusX + 1, radiusY, GRASS.deep)
-    .oval(x, y, radiusX, radiusY, 0x7cc8e8)
-    .oval(x, y + 1, radiusX - 4, radiusY - 1, 0x52b0de);
-  const ripples = new Pixels(radiusX * 1.4, tile.height);
+    .oval(x, y - 1, radiusX + 1, radiusY, turf(tile, GRASS).deep)
+    .oval(x, y, radiusX, radiusY, shallow)
+    .oval(x, y + 1, radiusX - 4, radiusY - 1, deep);
+  const ripples = new Pixels(Math.round(radiusX * 1.4), tile.height);
   glints(ripples, random, night, radiusY * 8, [y - (radiusY >> 1), y + (radiusY >> 1)]);
   tile.draw(x - radiusX * 0.7, 0, ripples);
 }
 
-function paintGardens(tile: Pixels, night: boolean, random: Random): void {
+function paintGardens(tile: Tile, night: boolean, random: Random): void {
   lawn(tile, random, [76, 98]);
-  pond(tile, night, random, 152, 83, 40, 7);
-  footbridge(tile, night, 152, 80, 25);
-  if (night) lightPool(tile, 30, 88, 32, 7);
+  litter(tile, 90, [79, 92]);
+  pond(tile, night, random, 152, 83, 42, 8);
+  footbridge(tile, night, 152, 82, 28);
+  if (night) spillOfLight(tile, { x: 12, width: 37, sill: 86, rows: [86, 93] });
   bandstand(tile, night, 30, 86, 5);
-  cherryTree(tile, night, random, 120, 82, 30);
-  cherryTree(tile, night, random, 200, 86, 42);
-  leafyTree(tile, random, 240, 83, 36, GRASS);
-  for (const x of [4, 57, 127, 180])
-    bush(tile, random, x, x < 100 ? 87 : 82, 6, x % 2 ? GRASS : cherryTones(night));
-  scatter(random, 40, [86, 92], (x, y) => {
-    if (!night && tile.at(x, y) === GRASS.base) tile.rect(x, y, 2, 1, CHERRY.light);
-  });
+  leafyTree(tile, 102, 82, 34);
+  leafyTree(tile, 204, 86, 46);
+  leafyTree(tile, 240, 83, 36, GRASS);
+  for (const x of [4, 57, 114, 190]) bush(tile, x, x < 100 ? 87 : 84, 6, GRASS);
 }
 
-function tulips(tile: Pixels, from: number, to: number, foot: number): void {
-  for (let x = from; x < to; x += 4) {
-    const petal = [PROPS.r, PROPS.y, PROPS.p][Math.floor(x / 24) % 3]!;
-    tile.stamp(x, foot - 4 - ((x >> 2) % 2), ['t.t', 'ttt', '.g.', 'gg.', '.gg'], {
-      t: petal,
-      g: PROPS.g,
-    });
-  }
+function gravel(tile: Tile, random: Random, top: number, depth: number): void {
+  const { light, base, shade } = isWinter(tile) ? PACKED_SNOW : GRAVEL;
+  const rows: Span = [top + 2, top + depth - 2];
+  tile.rect(0, top, tile.width, depth, base).rect(0, top, tile.width, 1, shade);
+  streaks(tile, random, depth * 4, rows, [1, 4], [shade, light]);
+  litter(tile, depth * 7, rows);
 }
 
-function paintPath(tile: Pixels, night: boolean, random: Random): void {
+function paintPath(tile: Tile, night: boolean, random: Random): void {
   lawn(tile, random, [92, 120]);
-  tile
-    .rect(0, 97, tile.width, 18, GRAVEL)
-    .rect(0, 97, tile.width, 1, DIRT.shade)
-    .oval(80, 97, 28, 4, GRAVEL);
-  streaks(tile, random, 60, [99, 113], [1, 4], [DIRT.base, 0xf8eed4, CHERRY.base]);
+  gravel(tile, random, 97, 18);
   for (let x = 0; x < tile.width; x += 8)
     tile.stamp(x, 115, ['..kkkk..', '.k....k.', 'k......k', 'k......k', 'k......k'], { k: IRON });
-  tulips(tile, 0, 48, 96);
-  tulips(tile, 112, 140, 96);
-  tulips(tile, 178, 206, 96);
-  for (const x of [124, 244]) lampPost(tile, night, x, 97, 32);
+  flowers(tile, 8, [93, 95]);
+  seasonProps(tile, 97, [28, 184]);
+  for (const x of [112, 244]) lampPost(tile, night, x, 97, 32);
   fountain(tile, night, 80, 97, 5);
-  bench(tile, 150, 97);
+  bench(tile, 0, 97);
   tile.draw(212, 84, under(streetlit, night, sprite(CART, PROPS)));
   for (let tier = 0; tier < 3; tier++)
     awning(tile, night, 218 - tier * 3, 78 + tier * 2, 7 + tier * 6, 3, PROPS.r);
@@ -191,12 +173,18 @@ export const cityPark: Place = {
           colour: 0xaccaec,
         });
         skyscrapers(tile, night, random, { towers: SKYLINE, base: 66, haze: 0.45 });
-        wheelLegs(tile, 100, 42, 26);
+        wheelLegs(tile, 100, 36, 32);
       },
-      movers: [bigWheel(100, 42, 18)],
+      movers: [bigWheel(100, 36, 23)],
+      passersBy: overhead(14),
     },
     { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 69, 7) },
-    { speed: 0.5, paint: paintGardens, movers: [bobbing(138, 81, SWAN)] },
+    {
+      speed: 0.5,
+      paint: paintGardens,
+      movers: [{ ...bobbing(124, 82, SWAN), seasons: UNFROZEN }],
+      passersBy: passing(92, 'runner', 'dogWalker', 'cyclist'),
+    },
     { speed: 1, paint: paintPath, movers: [fountainSpray(80, 97, 5), bobbing(224, 72, BALLOONS)] },
   ],
   strip: [
@@ -217,25 +205,20 @@ export const cityPark: Place = {
     {
       speed: 0.5,
       paint: (tile, night, random) => {
-        tile.rect(0, 33, tile.width, 6, GRASS.base).rect(0, 33, tile.width, 1, GRASS.light);
+        lawn(tile, random, [33, 39]);
         pond(tile, night, random, 160, 36, 20, 2);
         footbridge(tile, night, 160, 35, 12);
         for (const x of [24, 214]) bandstand(tile, night, x, 36, 2);
-        for (const x of [46, 136, 188, 236])
-          cherryTree(tile, night, random, x, 35, 16 + (x % 3) * 2);
-        leafyTree(tile, random, 2, 35, 18);
+        for (const x of [46, 136, 188, 236]) leafyTree(tile, x, 35, 16 + (x % 3) * 2);
+        leafyTree(tile, 2, 35, 18);
       },
     },
     {
       speed: 1,
       paint: (tile, night, random) => {
-        tile
-          .rect(0, 38, tile.width, 1, GRASS.shade)
-          .rect(0, 39, tile.width, 5, GRAVEL)
-          .rect(0, 39, tile.width, 1, DIRT.base);
-        streaks(tile, random, 30, [41, 43], [1, 3], [DIRT.base, CHERRY.base]);
-        for (let x = 0; x < tile.width; x += 2)
-          if (x % 64 > 40) tile.dot(x, 37 - ((x >> 1) % 2), x % 128 > 64 ? PROPS.y : PROPS.r);
+        tile.rect(0, 38, tile.width, 1, turf(tile, GRASS).shade);
+        gravel(tile, random, 39, 5);
+        seasonProps(tile, 39, [44, 122, 204]);
         for (const x of [60, 186]) lampPost(tile, night, x, 40, 14);
         for (const x of [90, 244]) fountain(tile, night, x, 40, 2);
       },

@@ -1,11 +1,16 @@
 // The park's bandstand, fountain, footbridge and big wheel.
-import { glow, ramp } from '../../../pixels/colour';
+import { glow, ramp, type Ramp } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
 import { paintFrames } from '../../terrain/drawing';
 import { STONE } from '../../terrain/ground';
+import { boulder } from '../../terrain/land';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
-import { AMBER, floodlit } from '../lighting';
+import { UNFROZEN } from '../../terrain/movers';
+import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
+import { ICE } from '../../terrain/water';
+import type { Tile } from '../../Tile';
+import { AMBER, floodlit, streetlit, tonesUnder } from '../lighting';
 
 export const WHITE = 0xfffcf2;
 const CANOPY = ramp(0x38a098);
@@ -13,14 +18,9 @@ const GOLD = 0xffcd3c;
 const CABIN = 0xec6a6a;
 
 /** Centred on `x`. Every measure is a multiple of `size`. */
-export function bandstand(
-  tile: Pixels,
-  night: boolean,
-  x: number,
-  foot: number,
-  size: 2 | 5,
-): void {
+export function bandstand(tile: Tile, night: boolean, x: number, foot: number, size: 2 | 5): void {
   const [white, grey] = night ? [floodlit(WHITE), floodlit(STONE.base)] : [WHITE, STONE.base];
+  const roof = roofing(tile, CANOPY);
   const [reach, floor, eaves, rise] = [size * 4, foot - size, foot - size * 6, size * 3];
   for (const post of [-0.7, 0, 0.7])
     tile.rect(x + Math.round(post * reach), eaves, 1, floor - eaves, grey);
@@ -51,9 +51,9 @@ export function bandstand(
     const half = Math.round((reach + size * 0.8) * (share * 0.45 + share ** 3 * 0.55));
     const [y, panel] = [eaves - rise + row, Math.round(half * 0.4)];
     tile
-      .rect(x - half, y, half, 1, CANOPY.light)
-      .rect(x, y, half + 1, 1, CANOPY.shade)
-      .rect(x - panel, y, panel * 2 + 1, 1, CANOPY.base);
+      .rect(x - half, y, half, 1, roof.light)
+      .rect(x, y, half + 1, 1, roof.shade)
+      .rect(x - panel, y, panel * 2 + 1, 1, roof.base);
     if (size > 2 && (!night || row % 2))
       for (const rib of [-half, -panel, panel, half]) tile.dot(x + rib, y, night ? LAMP : WHITE);
   }
@@ -65,37 +65,44 @@ export function bandstand(
   if (size > 2) tile.oval(x, eaves + 6, 1, 1, night ? LAMP_CORE : GOLD);
 }
 
+const LACQUER: Ramp = { light: 0xff7c5c, base: 0xdc4438, shade: 0xa02c3c, deep: 0x5c2038 };
+
+/** A red wooden arch from bank to bank, open below and mirrored in the pond. */
 export function footbridge(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   x: number,
   waterline: number,
   reach: number,
 ): void {
-  const rise = reach * 0.5;
+  const { light, base, shade, deep } = tonesUnder(streetlit, night, LACQUER);
+  const large = reach > 15;
+  const [rail, gap] = large ? [6, 7] : [3, 4];
+  const riseAt = (column: number): number => Math.round(reach * 0.44 * (1 - (column / reach) ** 2));
   for (let column = -reach; column <= reach; column++) {
-    const top = waterline - Math.round(rise * (1 - 0.6 * (column / reach) ** 2));
-    const opening = Math.round(
-      rise * 0.62 * Math.sqrt(Math.max(0, 1 - (column / (reach * 0.55)) ** 2)),
-    );
-    tile.rect(x + column, top, 1, waterline - opening - top, 0xd8c4ac).dot(x + column, top, WHITE);
-    if (opening > 0)
-      tile.rect(x + column, waterline - opening - 1, 1, 2, column % 3 ? STONE.shade : STONE.deep);
-    else if (column % 5 > 1 || column % 5 < -1)
-      tile.dot(x + column, waterline - 2 - (Math.abs(column) % 10 > 4 ? 2 : 0), STONE.base);
-    if (night && column % 4 === 0) {
-      tile.dot(x + column, top - (reach < 15 ? 1 : 4), LAMP);
-      if (Math.abs(column) < reach * 0.7)
-        tile.rect(x + column, waterline + (top % 3) + 1, 2, 1, AMBER);
-    }
-    if (reach < 15) continue;
-    tile.dot(x + column, top + 1, STONE.base).dot(x + column, top - 3, WHITE);
-    if (column % 2 === 0) tile.rect(x + column, top - 2, 1, 2, STONE.light);
+    const [left, rise] = [x + column, riseAt(column)];
+    const deck = waterline - rise - (large ? 3 : 1);
+    if (large && column % 4 !== 0)
+      tile.dot(left, waterline + 1 + (rise >> 1), isWinter(tile) ? 0xc8a8c0 : 0x9c6488);
+    tile.rect(left, deck, 1, large ? 3 : 1, base).dot(left, deck + (large ? 3 : 1), deep);
+    tile.dot(left, deck - rail, isWinter(tile) ? SNOW.light : light);
+    if (large)
+      tile
+        .dot(left, deck, light)
+        .dot(left, deck - rail + 1, shade)
+        .dot(left, deck - 2, shade);
+    if (column % gap !== 0) continue;
+    tile
+      .rect(left, deck - rail - 1, 1, rail + 1, base)
+      .dot(left, deck - rail - (large ? 2 : 1), night ? LAMP : GOLD);
+    if (large && Math.abs(column) === gap * 2) tile.rect(left, deck + 4, 2, rise, deep);
   }
+  for (const side of [-1, 1])
+    boulder(tile, x + side * (reach + 1), waterline + 1, large ? 4 : 1, STONE);
 }
 
 /** Two bowls over a basin. Its water is the `fountainSpray` mover. */
-export function fountain(tile: Pixels, night: boolean, x: number, foot: number, size: 2 | 5): void {
+export function fountain(tile: Tile, night: boolean, x: number, foot: number, size: 2 | 5): void {
   const [light, base, shade] = night
     ? [glow(0xb4e4f4), glow(0x6ca4d0), glow(0x44689f)]
     : [0xfff6e4, 0xdcd0c4, 0x9c98b0];
@@ -115,7 +122,13 @@ export function fountain(tile: Pixels, night: boolean, x: number, foot: number, 
     if (size > 2) tile.oval(x, foot - height + 8, 2, 1, base).dot(x - 1, foot - height + 7, light);
   }
   const reach = size * 4 + 1;
-  tile.oval(x, foot - size - 1, reach - 1, stem, night ? glow(0x58d8f0) : 0x5cbce8);
+  tile.oval(
+    x,
+    foot - size - 1,
+    reach - 1,
+    stem,
+    isWinter(tile) ? ICE[0]! : night ? glow(0x58d8f0) : 0x5cbce8,
+  );
   tile.rect(x - stem, foot - size - stem - 2, stem * 2 + 1, stem + 1, base);
   tile
     .rect(x - reach, foot - size, reach * 2 + 1, size, base)
@@ -151,7 +164,7 @@ export function fountainSpray(x: number, foot: number, size: 2 | 5): Mover {
         }
       }
     });
-  return { x: x - reach, y: foot - height, frameMs: 130, frames };
+  return { x: x - reach, y: foot - height, frameMs: 130, seasons: UNFROZEN, frames };
 }
 
 /** It looks the same once each spoke has reached the next, so a few frames make it spin. */

@@ -1,7 +1,9 @@
 import { ramp, type Colour } from '../../../pixels/colour';
-import type { Palette, Pixels } from '../../../pixels/Pixels';
+import type { Palette } from '../../../pixels/Pixels';
 import { rowsOf } from '../../terrain/drawing';
 import { glass, LAMP, LAMP_CORE } from '../../terrain/lights';
+import { isWinter, SNOW } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
 import { AMBER, floodlit } from '../lighting';
 import { gable, roof, wall } from '../masonry';
 
@@ -61,12 +63,12 @@ const fittings = (night: boolean, paint: Colour): Palette => ({
   r: TILES.base,
 });
 
-function chimney(tile: Pixels, x: number, top: number): void {
+function chimney(tile: Tile, x: number, top: number): void {
   wall(tile, { x, top, width: 5, height: 12 }, TILES, 'plain');
   tile.rect(x - 1, top - 1, 7, 1, TRIM_SHADE);
 }
 
-function frontDoor(tile: Pixels, night: boolean, x: number, paint: Colour): void {
+function frontDoor(tile: Tile, night: boolean, x: number, paint: Colour): void {
   for (let row = 0; row < 10; row++)
     tile.rect(
       x - (row >> 2),
@@ -81,7 +83,7 @@ function frontDoor(tile: Pixels, night: boolean, x: number, paint: Colour): void
 }
 
 /** Two storeys, gable to the street, with a garage: 70 wide. */
-export function gabledHouse(tile: Pixels, night: boolean, x: number): void {
+export function gabledHouse(tile: Tile, night: boolean, x: number): void {
   const parts = fittings(night, SHINGLES.shade);
   chimney(tile, x + 31, 39);
   wall(tile, { x: x + 42, top: 68, width: 26, height: HOUSE_FOOT - 68 }, BLUE, 'boards');
@@ -92,9 +94,9 @@ export function gabledHouse(tile: Pixels, night: boolean, x: number): void {
   tile.stamp(x + 51, 63, HOOP, parts).rect(x + 44, HOUSE_FOOT, 22, 10, TRIM_SHADE);
   wall(tile, { x, top: 52, width: 42, height: HOUSE_FOOT - 52 }, BLUE, 'boards');
   gable(tile, { x: x - 4, top: 35, width: 50, height: 20 }, BLUE.base, [
-    SHINGLES.deep,
-    SHINGLES.base,
-    SHINGLES.base,
+    ...(isWinter(tile)
+      ? [SNOW.light, SNOW.base, SHINGLES.deep]
+      : [SHINGLES.deep, SHINGLES.base, SHINGLES.base]),
     TRIM,
     BLUE.shade,
   ]);
@@ -110,7 +112,7 @@ export function gabledHouse(tile: Pixels, night: boolean, x: number): void {
 }
 
 /** A bungalow with a dormer and a porch: 56 wide. */
-export function porchHouse(tile: Pixels, night: boolean, x: number): void {
+export function porchHouse(tile: Tile, night: boolean, x: number): void {
   const parts = fittings(night, GREEN_DOOR);
   chimney(tile, x + 9, 42);
   wall(tile, { x: x + 2, top: 67, width: 52, height: HOUSE_FOOT - 67 }, BUTTER, 'boards');
@@ -136,7 +138,7 @@ export function porchHouse(tile: Pixels, night: boolean, x: number): void {
 }
 
 /** A tall house with a turret: 46 wide. */
-export function turretHouse(tile: Pixels, night: boolean, x: number): void {
+export function turretHouse(tile: Tile, night: boolean, x: number): void {
   const parts = fittings(night, TRIM_SHADE);
   wall(tile, { x, top: 56, width: 34, height: HOUSE_FOOT - 56 }, ROSE, 'boards');
   roof(tile, { x: x - 3, top: 43, width: 44, height: 13 }, 8, SHINGLES);
@@ -180,7 +182,7 @@ const TREE_HOUSE = rowsOf(`
   ..lllll.....k...k
   ..l...l......kkk.`);
 
-export function treeHouse(tile: Pixels, night: boolean, x: number, top: number): void {
+export function treeHouse(tile: Tile, night: boolean, x: number, top: number): void {
   tile.stamp(x, top, TREE_HOUSE, {
     ...fittings(night, TRIM),
     R: TILES.shade,

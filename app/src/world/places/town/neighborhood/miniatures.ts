@@ -1,7 +1,8 @@
 // The houses as the strip shows them.
-import type { Pixels } from '../../../pixels/Pixels';
 import { rowsOf } from '../../terrain/drawing';
 import { glass } from '../../terrain/lights';
+import { roofing } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
 import { BLUE, BUTTER, GREEN_DOOR, ROSE, SHINGLES, TILES, TRIM, TRIM_SHADE } from './houses';
 
 const SMALL_HOUSES = [
@@ -36,7 +37,7 @@ const SMALL_HOUSES = [
 ].map(rowsOf);
 
 export function smallHouse(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   x: number,
   foot: number,
@@ -44,7 +45,7 @@ export function smallHouse(
 ): void {
   const rows = SMALL_HOUSES[number % 2]!;
   const boards = [BLUE, BUTTER, ROSE][number % 3]!;
-  const top = boards === BUTTER ? TILES : SHINGLES;
+  const top = roofing(tile, boards === BUTTER ? TILES : SHINGLES);
   tile.stamp(x, foot - rows.length, rows, {
     ...glass(night),
     W: TRIM,

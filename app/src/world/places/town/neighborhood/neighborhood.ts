@@ -2,13 +2,16 @@ import { between, pickOne, type Random } from '@core/random';
 import { glow } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover, Place } from '../../place';
+import { bush, leafyTree, treeLine } from '../../terrain/broadleaves';
 import { flipbook, paintFrames, stand } from '../../terrain/drawing';
 import { flowers, GRASS, lawn } from '../../terrain/ground';
 import { along, hills, rolling } from '../../terrain/land';
 import { LAMP, moonRim, stringLights } from '../../terrain/lights';
 import { fireflies, smoke } from '../../terrain/movers';
-import { bush, leafyTree } from '../../terrain/trees';
-import { treeLine } from '../greenery';
+import { overhead, passing } from '../../terrain/passersBy';
+import { isWinter, litter, turf, turfColour } from '../../terrain/seasonal';
+import { seasonProps } from '../../terrain/seasonProps';
+import type { Tile } from '../../Tile';
 import { gable } from '../masonry';
 import { IRON, lampPost, paving } from '../street';
 import {
@@ -95,13 +98,7 @@ const KITE = `
   .yW........|..yW.......
   W..........|.W.........`;
 
-function paintHillside(
-  tile: Pixels,
-  night: boolean,
-  random: Random,
-  y: number,
-  size: number,
-): void {
+function paintHillside(tile: Tile, night: boolean, random: Random, y: number, size: number): void {
   const ridge = rolling(random, y, size * 1.5, 2);
   if (size > 2)
     stand(tile, 66, ridge(72) + 1, WATER_TOWER, {
@@ -109,7 +106,7 @@ function paintHillside(
       s: 0xa4bcdc,
       r: night ? glow(0xc85a6a) : 0xe0a0a4,
     });
-  hills(tile, ridge, y + size * 7, 0xb8dcbc, 0x98c8b4);
+  hills(tile, ridge, y + size * 7, turfColour(tile, 0xb8dcbc), turfColour(tile, 0x98c8b4));
   along(random, [size * 3, size * 5], (x) => {
     const top = ridge(x) + between(random, 1, size * 2);
     tile.oval(x + size * 2 + 1, top + 1, size >> 1, size >> 1, 0x7cb4a4);
@@ -124,15 +121,17 @@ function paintHillside(
   });
 }
 
-function paintGardens(tile: Pixels, night: boolean, random: Random): void {
+function paintGardens(tile: Tile, night: boolean, random: Random): void {
   lawn(tile, random, [HOUSE_FOOT - 2, 97]);
-  leafyTree(tile, random, 246, 86, 30, GRASS);
-  leafyTree(tile, random, 164, 87, 50, GRASS);
+  litter(tile, 70, [HOUSE_FOOT + 1, 94]);
+  leafyTree(tile, 248, 86, 44);
+  leafyTree(tile, 164, 87, 56);
+  leafyTree(tile, 72, 84, 54);
   gabledHouse(tile, night, 6);
   porchHouse(tile, night, 84);
   turretHouse(tile, night, 190);
   treeHouse(tile, night, 156, 54);
-  for (const x of [4, 35, 79, 143, 192, 226]) bush(tile, random, x, HOUSE_FOOT + 2, 5, GRASS);
+  for (const x of [4, 35, 79, 143, 192, 226]) bush(tile, x, HOUSE_FOOT + 2, 5, GRASS);
   if (night) {
     stringLights(tile, night, 140, 60, 157, 57);
     stringLights(tile, night, 172, 57, 190, 58);
@@ -142,7 +141,7 @@ function paintGardens(tile: Pixels, night: boolean, random: Random): void {
   }
 }
 
-function picketFence(tile: Pixels, from: number, to: number, foot: number, height: number): void {
+function picketFence(tile: Tile, from: number, to: number, foot: number, height: number): void {
   const picket = height > 5 ? 2 : 1;
   for (const y of picket > 1 ? [foot - 2, foot - height + 3] : [foot - 2])
     tile.rect(from, y, to - from, 1, TRIM_SHADE);
@@ -160,24 +159,26 @@ const HOPSCOTCH = [
   [32, 5],
 ] as const;
 
-function paintPavement(tile: Pixels, night: boolean, random: Random): void {
+function paintPavement(tile: Tile, night: boolean, random: Random): void {
   lawn(tile, random, [94, 118]);
   paving(tile, random, { top: 98, courses: [7, 8], slab: 32, colour: PAVEMENT });
   tile.rect(0, 117, tile.width, 1, TRIM_SHADE).rect(0, 118, tile.width, 2, 0x5c607c);
-  HOPSCOTCH.forEach(([across, down], square) => {
-    const [x, y] = [104 + across, 101 + down];
-    tile
-      .rect(x, y, 8, 5, [0xf0a0b8, 0x94bce8, 0xf0cc70][square % 3]!)
-      .rect(x + 1, y + 1, 6, 3, PAVEMENT);
-  });
+  if (!isWinter(tile))
+    HOPSCOTCH.forEach(([across, down], square) => {
+      const [x, y] = [104 + across, 101 + down];
+      tile
+        .rect(x, y, 8, 5, [0xf0a0b8, 0x94bce8, 0xf0cc70][square % 3]!)
+        .rect(x + 1, y + 1, 6, 3, PAVEMENT);
+    });
   for (const [from, to] of [
     [-36, 8],
     [76, 104],
     [124, 148],
   ] as const)
     picketFence(tile, from, to, 96, 9);
-  for (let x = 180; x < 200; x += 7) bush(tile, random, x, 96, 6, GRASS);
-  flowers(tile, random, 10, [114, 115], [TRIM, PROPS.y, PROPS.p]);
+  for (let x = 180; x < 200; x += 7) bush(tile, x, 96, 6, GRASS);
+  flowers(tile, 10, [114, 115], [TRIM, PROPS.y, PROPS.p]);
+  seasonProps(tile, 97, [42, 128]);
   stand(tile, 28, 96, MAILBOX, PROPS);
   stand(tile, 206, 96, MAILBOX, { ...PROPS, b: PROPS.r, B: PROPS.R, r: PROPS.y });
   stand(tile, 156, 96, WAGON, PROPS);
@@ -202,23 +203,33 @@ function sprinkler(x: number, foot: number, height: number): Mover {
       }
       frame.rect(height - 1, height, 3, 1, PROPS.y);
     });
-  return { x: x - height, y: foot - height, frameMs: 170, frames };
+  return { x: x - height, y: foot - height, frameMs: 170, seasons: ['summer'], frames };
 }
 
 const kite: Mover = {
   x: 112,
   y: 25,
   frameMs: 450,
+  seasons: ['spring', 'autumn'],
   frames: (night) => (night ? [] : flipbook(KITE, PROPS)),
 };
 
 export const neighborhood: Place = {
   previewX: 6,
   stage: [
-    { speed: 0.125, paint: (tile, night, random) => paintHillside(tile, night, random, 55, 4) },
+    {
+      speed: 0.125,
+      paint: (tile, night, random) => paintHillside(tile, night, random, 55, 4),
+      passersBy: overhead(18),
+    },
     { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 72, 6), movers: [kite] },
-    { speed: 0.5, paint: paintGardens, movers: [smoke(95, 41, 14), fireflies(144, 62, 26)] },
-    { speed: 1, paint: paintPavement, movers: [sprinkler(62, 95, 14)] },
+    {
+      speed: 0.5,
+      paint: paintGardens,
+      movers: [smoke(95, 41, 14), fireflies(144, 62, 26)],
+      passersBy: passing(92, 'dogWalker', 'cyclist', 'runner'),
+    },
+    { speed: 1, paint: paintPavement, movers: [sprinkler(68, 95, 14)] },
   ],
   strip: [
     {
@@ -231,9 +242,9 @@ export const neighborhood: Place = {
     {
       speed: 0.5,
       paint: (tile, night, random) => {
-        tile.rect(0, 35, tile.width, 4, GRASS.base);
+        tile.rect(0, 35, tile.width, 4, turf(tile, GRASS).base);
         [4, 46, 88, 132, 172, 216].forEach((x, number) => {
-          leafyTree(tile, random, x + 34, 35, 14 + (number % 3) * 3);
+          leafyTree(tile, x + 34, 35, 14 + (number % 3) * 3);
           smallHouse(tile, night, x, 36, number);
         });
       },
@@ -243,10 +254,11 @@ export const neighborhood: Place = {
       speed: 1,
       paint: (tile, night, random) => {
         paving(tile, random, { top: 40, courses: [4], slab: 16, colour: PAVEMENT });
-        tile.rect(0, 38, tile.width, 2, GRASS.shade);
+        tile.rect(0, 38, tile.width, 2, turf(tile, GRASS).shade);
         for (const x of [24, 110, 196]) {
           picketFence(tile, x, x + 22, 39, 4);
           tile.stamp(x + 28, 33, ['..r', 'bbb', 'BBB', '.d.', '.d.', '.d.', '.d.'], PROPS);
+          seasonProps(tile, 39, [x + 36]);
           lampPost(tile, night, x + 50, 40, 14);
         }
       },

@@ -3,12 +3,17 @@ import { glow } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Layer, Mover, Place } from '../../place';
 import { flipbook, paintFrames, rowsOf, stand } from '../../terrain/drawing';
-import { LAMP, LAMP_CORE, lightPool, stringLights } from '../../terrain/lights';
-import { downlight, floodlit, relight, roomlit, under } from '../lighting';
-import { hazyTowers, skyscrapers, type Tower } from '../skyline';
-
+import { coneOfLight } from '../../terrain/lampLight';
+import { LAMP, LAMP_CORE, relight, under } from '../../terrain/lights';
+import { overhead } from '../../terrain/passersBy';
+import { isWinter } from '../../terrain/seasonal';
+import { seasonProps } from '../../terrain/seasonProps';
+import type { Tile } from '../../Tile';
+import { floodlit, roomlit } from '../lighting';
+import { hazyTowers } from '../skyline';
 import {
   CHAIR,
+  COAT_STAND,
   COPIER,
   DESK,
   FAN,
@@ -21,10 +26,10 @@ import {
   SMALL_PALM,
   WATER_COOLER,
 } from './furniture';
+import { paintRoof, paintSkyline, paintTreetops } from './outside';
 import {
   board,
   brickwork,
-  CEILING,
   filingCabinet,
   planningBoard,
   PLASTER,
@@ -36,18 +41,9 @@ import {
 const CARPET = [0x8c9ec0, 0x8092b6] as const;
 const CARPET_SHADE = 0x687aa2;
 const PANELS = 0x5aa8a0;
-const DUCT = [glow(0x7a7c9e), glow(0x5e5f82), glow(0x4a4a6c)] as const;
-
-const VIEW: Tower[] = [
-  { x: 12, top: 50, width: 14, wall: 0x8f9cd0, crown: 'mast' },
-  { x: 36, top: 44, width: 13, wall: 0xe8d0b0, crown: 'spire' },
-  { x: 62, top: 52, width: 15, wall: 0x2a7aa8, crown: 'slant' },
-  { x: 100, top: 53, width: 13, wall: 0xe8d0b0, crown: 'dome' },
-  { x: 140, top: 47, width: 14, wall: 0x2a7aa8, crown: 'slant' },
-  { x: 166, top: 54, width: 16, wall: 0xe8d0b0, crown: 'flat' },
-  { x: 192, top: 46, width: 13, wall: 0x8f9cd0, crown: 'spire' },
-  { x: 228, top: 50, width: 15, wall: 0x8f9cd0, crown: 'mast' },
-];
+/** The row of the roof's top, and of the ceiling under it. */
+const ROOF = 21;
+const CEILING = 27;
 
 const indoors =
   (paint: Layer['paint']): Layer['paint'] =>
@@ -56,28 +52,23 @@ const indoors =
     if (night) relight(tile, roomlit);
   };
 
-function paintWall(tile: Pixels, night: boolean, random: Random): void {
-  tile.rect(0, 0, tile.width, 10, CEILING).rect(0, 10, tile.width, 66, PLASTER.base);
+function paintWall(tile: Tile, night: boolean, random: Random): void {
+  tile.rect(0, CEILING, tile.width, 76 - CEILING, PLASTER.base);
   tile.rect(0, 76, tile.width, 16, PANELS).rect(0, 75, tile.width, 1, OFFICE.W);
   for (let x = 0; x < tile.width; x += 8) tile.rect(x, 76, 1, 14, OFFICE.t);
-  brickwork(tile, random, 210, 10, 44, 80);
+  brickwork(tile, random, 210, CEILING, 44, 90 - CEILING);
   tile
-    .rect(0, 10, tile.width, 1, PLASTER.deep)
+    .rect(0, CEILING, tile.width, 2, PLASTER.shade)
     .rect(0, 90, tile.width, 2, OFFICE.W)
     .rect(0, 92, tile.width, 3, CARPET_SHADE);
-  tile
-    .rect(0, 3, tile.width, 4, DUCT[1])
-    .rect(0, 4, tile.width, 1, DUCT[0])
-    .rect(0, 7, tile.width, 1, DUCT[2]);
-  for (let x = 9; x < tile.width; x += 32) tile.rect(x, 2, 2, 7, DUCT[2]);
-  windowBank(tile, { x: 2, top: 14, height: 56, paneWidth: 24, blinds: [0, 5, 0] });
-  windowBank(tile, { x: 130, top: 14, height: 56, paneWidth: 24, blinds: [9, 0, 0] });
-  wallClock(tile, 104, 27, 6);
-  planningBoard(tile, 84, 38);
-  for (const y of [34, 47, 60]) shelfOfFiles(tile, random, 215, y, y === 34 ? 22 : 34, 7);
+  windowBank(tile, { x: 2, top: 31, height: 40, paneWidth: 24, blinds: [0, 5, 0] });
+  windowBank(tile, { x: 130, top: 31, height: 40, paneWidth: 24, blinds: [7, 0, 0] });
+  wallClock(tile, 104, 36, 5);
+  planningBoard(tile, 84, 44);
+  for (const y of [42, 53, 64]) shelfOfFiles(tile, random, 215, y, y === 42 ? 22 : 34, 7);
   tile.stamp(
     241,
-    28,
+    36,
     ['.GGg.', 'GGggg', 'gWWsg', 'gWWsh', 'G.WW.', 'g...g', 'g...h', 'G....', 'h....'],
     OFFICE,
   );
@@ -85,16 +76,14 @@ function paintWall(tile: Pixels, night: boolean, random: Random): void {
   filingCabinet(tile, 226, 93, 3);
   stand(tile, 84, 92, COPIER, OFFICE);
   stand(tile, 114, 92, WATER_COOLER, OFFICE);
-  for (const x of [8, 190]) stand(tile, x, 69, SMALL_PALM, OFFICE);
   if (night) {
-    downlight(tile, 104, 15, 56, 22);
-    for (const x of [2, 27, 52, 130, 155, 180]) stringLights(tile, night, x, 29, x + 25, 29);
-    for (const y of [36, 49, 62]) tile.rect(216, y, y === 36 ? 20 : 32, 1, LAMP);
+    for (const y of [44, 55, 66]) tile.rect(216, y, y === 44 ? 20 : 32, 1, LAMP);
+    relight(tile, roomlit);
   }
-  tile.rect(104, 10, 1, 3, OFFICE.k).rect(102, 13, 5, 2, OFFICE.k).rect(103, 15, 3, 1, LAMP_CORE);
+  paintRoof(tile, night, ROOF);
 }
 
-function carpet(tile: Pixels, top: number, depth: number): void {
+function carpet(tile: Tile, top: number, depth: number): void {
   for (let row = 0; top + row < tile.height; row++) {
     const course = Math.floor(row / depth);
     for (let square = 0; square < 16; square++) {
@@ -103,7 +92,7 @@ function carpet(tile: Pixels, top: number, depth: number): void {
   }
 }
 
-function paintDesks(tile: Pixels, night: boolean): void {
+function paintDesks(tile: Tile, night: boolean): void {
   carpet(tile, 94, 7);
   const shade = {
     ...OFFICE,
@@ -112,18 +101,20 @@ function paintDesks(tile: Pixels, night: boolean): void {
   };
   const desk = night ? { ...OFFICE, y: LAMP, l: LAMP, w: floodlit(OFFICE.w) } : OFFICE;
   for (const x of [16, 136, 182]) {
-    if (night) lightPool(tile, x + 21, 102, 29, 8);
     tile.rect(x + 1, 95, 42, 2, CARPET_SHADE);
     stand(tile, x, 95, DESK, desk);
     stand(tile, x + 14, 97, CHAIR, x === 136 ? { ...OFFICE, r: OFFICE.y, R: OFFICE.w } : OFFICE);
-    tile.rect(x + 21, 0, 1, 42, OFFICE.k);
+    if (night) coneOfLight(tile, { x: x + 21, y: 48, ground: 104, reach: 27 });
+    tile.rect(x + 21, CEILING, 1, 42 - CEILING, OFFICE.k);
     tile.stamp(x + 16, 42, rowsOf(PENDANT), shade);
   }
   for (const x of [62, 236]) stand(tile, x, 96, PALM, OFFICE);
+  if (isWinter(tile)) stand(tile, 106, 97, COAT_STAND, OFFICE);
+  else seasonProps(tile, 97, [100]);
 }
 
-function paintSmallWall(tile: Pixels, night: boolean, random: Random): void {
-  tile.rect(0, 0, tile.width, 1, CEILING).rect(0, 1, tile.width, 30, PLASTER.base);
+function paintSmallWall(tile: Tile, _night: boolean, random: Random): void {
+  tile.rect(0, 0, tile.width, 1, OFFICE.k).rect(0, 1, tile.width, 30, PLASTER.base);
   tile.rect(0, 30, tile.width, 7, PANELS).rect(0, 37, tile.width, 1, OFFICE.W);
   for (const x of [2, 130]) {
     windowBank(tile, {
@@ -143,19 +134,19 @@ function paintSmallWall(tile: Pixels, night: boolean, random: Random): void {
   brickwork(tile, random, 228, 1, 25, 36);
   for (const y of [12, 20]) shelfOfFiles(tile, random, 231, y, 19, 4);
   filingCabinet(tile, 235, 38, 2);
-  if (night) downlight(tile, 112, 2, 27, 13);
 }
 
-function paintSmallDesks(tile: Pixels, night: boolean): void {
+function paintSmallDesks(tile: Tile, night: boolean): void {
   carpet(tile, 38, 3);
   for (const x of [8, 50, 136, 160, 204]) {
-    if (night) lightPool(tile, x + 10, 40, 15, 4);
     stand(tile, x, 38, SMALL_DESK, night ? { ...OFFICE, y: LAMP, l: LAMP } : OFFICE);
   }
-  for (const x of [18, 170, 214])
+  for (const x of [18, 100, 170, 214]) {
+    if (night) coneOfLight(tile, { x, y: 13, ground: 40, reach: 14 });
     tile
       .rect(x, 0, 1, 10, OFFICE.k)
       .stamp(x - 2, 10, ['.yyw.', 'yyyww', '.LLL.'], { ...OFFICE, L: LAMP_CORE });
+  }
   for (const x of [35, 120, 188, 246]) stand(tile, x, 38, SMALL_PALM, OFFICE);
   stand(tile, 88, 38, SMALL_COOLER, OFFICE);
 }
@@ -165,6 +156,7 @@ function fan(x: number, y: number, drawing: string): Mover {
     x,
     y,
     frameMs: 130,
+    seasons: ['summer'],
     frames: (night) => flipbook(drawing, OFFICE).map((frame) => under(roomlit, night, frame)),
   };
 }
@@ -198,29 +190,15 @@ const coolerBubble: Mover = {
 };
 
 export const office: Place = {
-  ceiling: CEILING,
-  previewX: 80,
+  previewX: 160,
   stage: [
-    {
-      speed: 0.125,
-      paint: (tile, night, random) =>
-        hazyTowers(tile, night, random, {
-          base: 70,
-          heights: [7, 20],
-          widths: [7, 12],
-          colour: 0xa4c4ea,
-        }),
-    },
-    {
-      speed: 0.25,
-      paint: (tile, night, random) =>
-        skyscrapers(tile, night, random, { towers: VIEW, base: 72, haze: 0.35 }),
-    },
-    { speed: 0.5, indoors: true, paint: indoors(paintWall), movers: [coolerBubble] },
+    { speed: 0.125, paint: paintSkyline, passersBy: overhead(4) },
+    { speed: 0.25, paint: (tile, night) => paintTreetops(tile, night, 70, 12) },
+    { speed: 0.5, indoors: true, paint: paintWall, movers: [coolerBubble] },
     {
       speed: 1,
       paint: indoors(paintDesks),
-      movers: [fan(54, 9, FAN), fan(218, 9, FAN), liveChart(28, 72, 16, 8)],
+      movers: [fan(84, CEILING, FAN), liveChart(28, 72, 16, 8)],
     },
   ],
   strip: [
@@ -234,6 +212,7 @@ export const office: Place = {
           colour: 0x8fb0e0,
         }),
     },
+    { speed: 0.25, paint: (tile, night) => paintTreetops(tile, night, 27, 6) },
     { speed: 0.5, indoors: true, paint: indoors(paintSmallWall) },
     {
       speed: 1,

@@ -1,11 +1,10 @@
 // The office's back wall: its windows, and what hangs between them.
 import { between, pickOne, type Random } from '@core/random';
-import { CLEAR, glow, ramp } from '../../../pixels/colour';
-import type { Pixels } from '../../../pixels/Pixels';
+import { CLEAR, ramp } from '../../../pixels/colour';
+import { isWinter, SNOW } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
 import { OFFICE } from './furniture';
 
-// Dark enough to look the same at any hour, so the scene always meets the screen above it.
-export const CEILING = glow(0x3b3a58);
 export const PLASTER = ramp(0xecd6ae);
 const BRICK = ramp(0xc4705a);
 const {
@@ -30,13 +29,18 @@ interface Glazing {
   blinds: readonly number[];
 }
 
-export function windowBank(tile: Pixels, { x, top, height, paneWidth, blinds }: Glazing): void {
+export function windowBank(tile: Tile, { x, top, height, paneWidth, blinds }: Glazing): void {
   const width = blinds.length * (paneWidth + 1) + 1;
   tile.rect(x - 1, top - 1, width + 2, height + 2, white).rect(x, top, width, height, steel);
   blinds.forEach((drop, pane) => {
     const left = x + 1 + pane * (paneWidth + 1);
     tile.rect(left, top + 1, paneWidth, height - 2, CLEAR);
-    if (height > 30) tile.rect(left, top + 15, paneWidth, 1, steel);
+    if (height > 30) tile.rect(left, top + 11, paneWidth, 1, steel);
+    if (isWinter(tile))
+      for (let row = 0; row < height / 12; row++)
+        tile
+          .rect(left, top + height - 2 - row, paneWidth / (row + 1), 1, SNOW.light)
+          .rect(left + paneWidth - (3 - row), top + height - 2 - row, 3 - row, 1, SNOW.light);
     for (let slat = 0; slat < drop; slat++)
       tile.rect(left, top + 1 + slat, paneWidth, 1, slat % 2 ? pale : white);
     if (drop > 0) tile.rect(left + paneWidth - 3, top + drop, 1, height >> 3, white);
@@ -47,7 +51,7 @@ export function windowBank(tile: Pixels, { x, top, height, paneWidth, blinds }: 
 }
 
 export function brickwork(
-  tile: Pixels,
+  tile: Tile,
   random: Random,
   x: number,
   top: number,
@@ -64,12 +68,12 @@ export function brickwork(
   tile.rect(x + width - 1, top, 1, height, BRICK.shade);
 }
 
-export function board(tile: Pixels, x: number, y: number, width: number, height: number): void {
+export function board(tile: Tile, x: number, y: number, width: number, height: number): void {
   tile.rect(x + 1, y + 1, width, height, PLASTER.shade).rect(x, y, width, height, grey);
   tile.rect(x + 1, y + 1, width - 2, height - 2, white);
 }
 
-export function planningBoard(tile: Pixels, x: number, y: number): void {
+export function planningBoard(tile: Tile, x: number, y: number): void {
   board(tile, x, y, 40, 26);
   [yellow, pink, OFFICE.c].forEach((note, column) => {
     tile.rect(x + 3 + column * 5, y + 4, 4, 1, steel);
@@ -87,13 +91,13 @@ export function planningBoard(tile: Pixels, x: number, y: number): void {
   tile.rect(x + 33, y + 4, 4, 1, red).rect(x + 36, y + 4, 1, 4, red);
 }
 
-export function wallClock(tile: Pixels, x: number, y: number, radius: number): void {
+export function wallClock(tile: Tile, x: number, y: number, radius: number): void {
   tile.oval(x, y, radius, radius, dark).oval(x, y, radius - 1, radius - 1, white);
   tile.line(x, y, x, y - radius + 2, dark).line(x, y, x + (radius >> 1), y, red);
 }
 
 export function shelfOfFiles(
-  tile: Pixels,
+  tile: Tile,
   random: Random,
   x: number,
   y: number,
@@ -109,7 +113,7 @@ export function shelfOfFiles(
   }
 }
 
-export function filingCabinet(tile: Pixels, x: number, foot: number, drawers: number): void {
+export function filingCabinet(tile: Tile, x: number, foot: number, drawers: number): void {
   const top = foot - drawers * 6;
   tile.rect(x, top, 11, drawers * 6, steel);
   for (let y = top; y < foot; y += 6)

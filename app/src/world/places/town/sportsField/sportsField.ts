@@ -1,15 +1,19 @@
 import type { Random } from '@core/random';
 import { channels, glow, isGlowing, rgb, type Colour } from '../../../pixels/colour';
-import type { Pixels } from '../../../pixels/Pixels';
+import { starlit } from '../../../pixels/light';
 import type { Mover, Place } from '../../place';
+import { FAR_LEAVES, leafyTree, treeLine } from '../../terrain/broadleaves';
 import { paintFrames, sprite, stand } from '../../terrain/drawing';
-import { hills, rolling, streaks } from '../../terrain/land';
 import { verge } from '../../terrain/ground';
-import { LAMP } from '../../terrain/lights';
+import { hills, rolling, streaks } from '../../terrain/land';
+import { LAMP, relight, under } from '../../terrain/lights';
+import { passing } from '../../terrain/passersBy';
+import { litter, snowbank, turfColour } from '../../terrain/seasonal';
+import { seasonProps } from '../../terrain/seasonProps';
+import type { Tile } from '../../Tile';
 import { flag } from '../flag';
-import { relight, streetlit, under } from '../lighting';
+import { streetlit } from '../lighting';
 import { IRON } from '../street';
-import { treeLine } from '../greenery';
 import {
   AWAY,
   CHALK,
@@ -26,7 +30,7 @@ import {
   ticker,
 } from './stadium';
 
-const TURF = [0x6cc04e, 0x54aa48] as const;
+const TURF = [0x74d050, 0x58b448] as const;
 const TRACK = 0xd2644c;
 const LANE = 0xf2c4ac;
 const KIT = { W: CHALK, s: STEEL, k: IRON, b: HOME, r: AWAY, y: GOLD, o: 0xff9433, L: LAMP };
@@ -79,17 +83,17 @@ function matchLit(colour: Colour): Colour {
   return glow(rgb(2 + red * 0.76, 8 + green * 0.8, 26 + blue * 0.78));
 }
 
-function paintPitch(tile: Pixels, top: number, bottom: number): void {
+function paintPitch(tile: Tile, top: number, bottom: number): void {
   for (let y = top; y < bottom; y++) {
     for (let stripe = 0; stripe < 16; stripe++)
-      tile.rect(stripe * 16 - (y - top), y, 16, 1, TURF[stripe % 2]!);
+      tile.rect(stripe * 16 - (y - top), y, 16, 1, turfColour(tile, TURF[stripe % 2]!));
   }
 }
 
-function paintGround(tile: Pixels, night: boolean, random: Random): void {
-  grandstand(tile, night, random, { x: 4, foot: 72, width: 99, tiers: 4, seat: 2 });
-  terrace(tile, random, { x: 168, foot: 72, width: 64, tiers: 3, seat: 2 });
-  if (night) relight(tile, streetlit);
+function paintGround(tile: Tile, night: boolean, random: Random): void {
+  grandstand(tile, night, random, { x: 4, foot: 72, width: 99, tiers: 3, seat: 2 });
+  terrace(tile, random, { x: 168, foot: 72, width: 64, tiers: 2, seat: 2 });
+  if (night) relight(tile, starlit);
   scoreboard(tile, 118, 38, 74);
   paintPitch(tile, 77, 97);
   hoardings(tile, 72, 4);
@@ -98,6 +102,7 @@ function paintGround(tile: Pixels, night: boolean, random: Random): void {
     .line(110, 85, 103, 92, CHALK)
     .line(164, 85, 171, 92, CHALK)
     .rect(103, 92, 69, 1, CHALK);
+  litter(tile, 60, [80, 94]);
   goal(tile, 117, 86, 40, 19);
   tile
     .rect(243, 60, 2, 25, GOLD)
@@ -108,8 +113,8 @@ function paintGround(tile: Pixels, night: boolean, random: Random): void {
   if (night) relight(tile, matchLit);
 }
 
-function paintTrack(tile: Pixels, night: boolean, random: Random): void {
-  tile.rect(0, 96, tile.width, 21, TRACK).rect(0, 117, tile.width, 3, TURF[1]);
+function paintTrack(tile: Tile, night: boolean, random: Random): void {
+  tile.rect(0, 96, tile.width, 21, TRACK).rect(0, 117, tile.width, 3, turfColour(tile, TURF[1]));
   streaks(tile, random, 50, [97, 115], [2, 6], [0xdc7458, 0xc45848]);
   for (const y of [100, 105, 110]) tile.rect(0, y, tile.width, 1, LANE);
   tile.rect(0, 95, tile.width, 1, CHALK).rect(0, 116, tile.width, 1, CHALK);
@@ -117,14 +122,18 @@ function paintTrack(tile: Pixels, night: boolean, random: Random): void {
     for (let square = 0; square < 3; square++)
       tile.rect(226 + square * 2, 96 + row, 2, 2, (row / 2 + square) % 2 ? CHALK : IRON);
   }
+  litter(tile, 70, [97, 114]);
+  snowbank(tile, 94, 4);
+  snowbank(tile, 114, 4);
   verge(tile, random, 2);
-  for (const x of [10, 30]) stand(tile, x, 96, HURDLE, KIT);
+  seasonProps(tile, 96, [104, 166]);
+  for (const x of [6, 34]) stand(tile, x, 96, HURDLE, KIT);
   for (const x of [66, 76, 86, 240]) stand(tile, x, 94, CONE, KIT);
   stand(tile, 190, 94, PODIUM, KIT);
-  if (night) relight(tile, matchLit);
+  for (const x of [0, 128]) floodlight(tile, night, x + 26, 8, 96, 2);
 }
 
-function paintSmallGround(tile: Pixels, night: boolean, random: Random): void {
+function paintSmallGround(tile: Tile, night: boolean, random: Random): void {
   for (const x of [8, 140])
     grandstand(tile, night, random, { x, foot: 30, width: 60, tiers: 3, seat: 1 });
   smallScoreboard(tile, 92, 14, 31);
@@ -150,16 +159,17 @@ function bouncingBall(x: number, foot: number, height: number, rows: string[]): 
 }
 
 export const sportsField: Place = {
-  previewX: 42,
+  previewX: 84,
   stage: [
     {
       speed: 0.125,
       paint: (tile, _night, random) =>
         hills(tile, rolling(random, 54, 6, 2), 74, 0xa8d4dc, 0x80b4d8),
-      movers: [
+      passersBy: [
+        ...passing(14, 'biplane', 'balloon', 'geese'),
         {
           x: 136,
-          y: 21,
+          y: 8,
           frameMs: 1000,
           drift: 3,
           frames: (night) => [under(streetlit, night, sprite(BLIMP, KIT))],
@@ -168,29 +178,27 @@ export const sportsField: Place = {
     },
     {
       speed: 0.25,
-      paint: (tile, night, random) => {
-        for (const x of [30, 110, 196]) floodlight(tile, night, x, 26, 70, 2);
-        treeLine(tile, random, 65, 6);
+      paint: (tile, _night, random) => {
+        treeLine(tile, random, 62, 7);
+        for (const x of [20, 110, 162, 240]) leafyTree(tile, x, 72, 38, FAR_LEAVES);
       },
     },
     {
       speed: 0.5,
       paint: paintGround,
       movers: [
-        flag(53, 32, 9, AWAY),
+        flag(53, 25, 9, AWAY),
         ticker(123, 57, 28),
         bouncingBall(90, 92, 14, ['.WkW.', 'WWWWk', 'kWkWs', 'WWWss', '.ksk.']),
       ],
+      passersBy: passing(92, 'runner', 'dogWalker', 'hare'),
     },
     { speed: 1, paint: paintTrack },
   ],
   strip: [
     {
       speed: 0.25,
-      paint: (tile, night, random) => {
-        for (const x of [2, 80, 128, 212]) floodlight(tile, night, x, 8, 30, 1);
-        treeLine(tile, random, 27, 4);
-      },
+      paint: (tile, _night, random) => treeLine(tile, random, 25, 5),
     },
     {
       speed: 0.5,
@@ -211,7 +219,9 @@ export const sportsField: Place = {
           .rect(0, 41, tile.width, 1, LANE);
         for (let x = 20; x < tile.width; x += 64)
           tile.stamp(x + 30, 35, ['.o.', '.W.', 'oor'], KIT);
-        if (night) relight(tile, matchLit);
+        litter(tile, 30, [39, 42]);
+        snowbank(tile, 37, 2);
+        for (const x of [2, 80, 132, 210]) floodlight(tile, night, x, 8, 39, 1);
       },
     },
   ],

@@ -3,7 +3,10 @@ import { glow, type Colour } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
 import { paintFrames, rowsOf } from '../../terrain/drawing';
+import { COLD, coneOfLight } from '../../terrain/lampLight';
 import { LAMP } from '../../terrain/lights';
+import { isWinter } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
 import { BEACON } from '../lighting';
 import { IRON, IRON_LIGHT } from '../street';
 
@@ -14,38 +17,55 @@ export const GOLD = 0xffcd3c;
 export const STEEL = 0xaab6d0;
 const NAVY = 0x28427e;
 const NET_SHADOW = 0x347a54;
-const SKINS = [0xf6cfa8, 0xcf9464, 0x8a5638];
-const HAIR = [IRON, IRON, 0x8a5638];
-const SHIRTS = [0x5ca8f0, AWAY, GOLD, GOLD, CHALK, AWAY];
+const SKINS = [0xf6cfa8, 0xe0a878, 0xa86c44];
+const HAIR = [IRON, 0x8a5638, GOLD];
+const SEATS = 0x3c4670;
+
+/** Sitting, cheering, and holding up a scarf. `c` is their team's colour. */
+const FANS = [
+  '....... ..hhh.. .hhhhh. .sksks. ..sss.. .cWWWc. .ccccc. .ccccc.',
+  '....... s.hhh.s shhhhhs csksksc c.sss.c .cWWWc. .ccccc. .ccccc.',
+  'cWcWcWc s.hhh.s shhhhhs csksksc c.sss.c .ccccc. .ccccc. .ccccc.',
+].map(rowsOf);
+const SMALL_FANS = ['.. ss cc', '.. ss cc', 'cW ss cc'].map(rowsOf);
 
 interface Stand {
   x: number;
   foot: number;
   width: number;
   tiers: number;
-  /** The width of one spectator. */
+  /** 2 on the stage, and 1 on the strip. */
   seat: 1 | 2;
 }
 
 /** Returns the row of its top. */
 export function terrace(
-  tile: Pixels,
+  tile: Tile,
   random: Random,
   { x, foot, width, tiers, seat }: Stand,
 ): number {
-  const rise = seat * 2 + 1;
-  const aisle = seat === 2 ? 33 : 20;
+  const [rise, gap, fans] = seat === 2 ? [9, 8, FANS] : [3, 3, SMALL_FANS];
   for (let tier = tiers - 1; tier >= 0; tier--) {
     const y = foot - (tier + 1) * rise;
-    tile.rect(x, y, width, rise, IRON_LIGHT).rect(x, y + rise - 1, width, 1, STEEL);
-    for (let column = 2 + (tier % 2); column < width - 3; column += seat * 2) {
-      if (column % aisle >= aisle - 3 || random() < 0.16) continue;
-      tile.rect(x + column, y, seat, seat, pickOne(random, SKINS));
-      tile.rect(x + column - seat + 1, y + seat, seat * 2 - 1, seat, pickOne(random, SHIRTS));
-      if (seat > 1) tile.rect(x + column, y - 1, seat, 1, pickOne(random, HAIR));
+    tile.rect(x, y, width, rise, SEATS);
+    for (let column = 2 + (tier % 2) * (gap >> 1); column < width - gap; column += gap) {
+      const shirt = column < width * 0.62 ? 0x5ca8f0 : AWAY;
+      const [skin, hair, fan] = [
+        pickOne(random, SKINS),
+        pickOne(random, HAIR),
+        pickOne(random, [fans[0]!, ...fans]),
+      ];
+      // In the cold, hats in the team's colour.
+      if (random() < 0.9)
+        tile.stamp(x + column, y, fan, {
+          s: skin,
+          h: isWinter(tile) ? shirt : hair,
+          c: shirt,
+          k: IRON,
+          W: CHALK,
+        });
     }
-    for (let column = aisle - 2; column < width - 6; column += aisle)
-      tile.rect(x + column, y, seat + 1, rise - 1, STEEL);
+    if (seat === 2) tile.rect(x, y + rise - 1, width, 1, STEEL);
   }
   const top = foot - tiers * rise;
   tile.rect(x, top, 1, foot - top, CHALK).rect(x + width - 1, top, 1, foot - top, STEEL);
@@ -53,7 +73,7 @@ export function terrace(
 }
 
 /** A terrace under a roof of striped tents, each with a flagpole. */
-export function grandstand(tile: Pixels, night: boolean, random: Random, stand: Stand): void {
+export function grandstand(tile: Tile, night: boolean, random: Random, stand: Stand): void {
   const { x, width, seat } = stand;
   const eaves = terrace(tile, random, stand) - seat * 2;
   const bay = width / 3;
@@ -69,7 +89,7 @@ export function grandstand(tile: Pixels, night: boolean, random: Random, stand: 
     tile.rect(middle, eaves - seat * 8, 1, seat * 4, IRON_LIGHT);
     for (let row = 0; row <= seat && left !== x + bay; row++)
       tile.rect(middle + 1, eaves - seat * 8 + row, (row + 1) * 2, 1, GOLD);
-    tile.rect(left, eaves, 1, stand.foot - eaves, CHALK);
+
     if (night)
       for (const share of [0.25, 0.7])
         tile.rect(left + bay * share, eaves + seat + 1, seat + 1, 1, LAMP);
@@ -86,7 +106,7 @@ export function grandstand(tile: Pixels, night: boolean, random: Random, stand: 
 }
 
 export function floodlight(
-  tile: Pixels,
+  tile: Tile,
   night: boolean,
   x: number,
   top: number,
@@ -96,10 +116,16 @@ export function floodlight(
   const [width, height] = [(bulb + 1) * 4 + 1, (bulb + 1) * 2 + 1];
   const left = x - (width >> 1);
   if (night) {
-    const middle = top + (height >> 1);
-    tile
-      .oval(x, middle, bulb * 6 + 1, bulb * 4 + 1, glow(0x343c80))
-      .oval(x, middle, bulb * 4 + 2, bulb * 3, glow(0x5c6cb0));
+    const ground = foot + bulb * 5 - 1 - (bulb === 1 ? 2 : 0);
+    for (const side of [-1, 1])
+      coneOfLight(tile, {
+        x: x + side * bulb * 2,
+        y: top + height,
+        ground,
+        reach: bulb * 15,
+        lean: side * bulb * 16,
+        glare: COLD,
+      });
   }
   tile
     .rect(x, top, 1, foot - top, STEEL)
@@ -116,7 +142,7 @@ export function floodlight(
   }
 }
 
-export function goal(tile: Pixels, x: number, foot: number, width: number, height: number): void {
+export function goal(tile: Tile, x: number, foot: number, width: number, height: number): void {
   const top = foot - height;
   tile.rect(x, top, width, height - 2, NET_SHADOW);
   for (let column = 3; column < width - 1; column += 3)
@@ -129,7 +155,7 @@ export function goal(tile: Pixels, x: number, foot: number, width: number, heigh
     .rect(x + width - post, top, post, height, CHALK);
 }
 
-export function hoardings(tile: Pixels, y: number, height: number): void {
+export function hoardings(tile: Tile, y: number, height: number): void {
   const colours: Colour[] = [HOME, CHALK, AWAY, GOLD];
   for (let board = 0; board < 16; board++) {
     tile.rect(board * 16, y, 16, height, colours[board % 4]!);
@@ -148,7 +174,7 @@ const SCORE = rowsOf(`
   nnn.....nnn`);
 
 /** 38 by 24, on two legs. */
-export function scoreboard(tile: Pixels, x: number, top: number, foot: number): void {
+export function scoreboard(tile: Tile, x: number, top: number, foot: number): void {
   for (const leg of [6, 30]) tile.rect(x + leg, top + 4, 2, foot - top - 4, IRON_LIGHT);
   tile.oval(x + 19, top, 6, 5, HOME).oval(x + 19, top - 1, 3, 3, CHALK);
   tile.stamp(x + 16, top - 4, ['...k...', '', 'k..k..k', '..kkk..', '...k...', '.k...k.'], {
@@ -166,7 +192,7 @@ export function scoreboard(tile: Pixels, x: number, top: number, foot: number): 
   );
 }
 
-export function smallScoreboard(tile: Pixels, x: number, top: number, foot: number): void {
+export function smallScoreboard(tile: Tile, x: number, top: number, foot: number): void {
   for (const leg of [3, 13]) tile.rect(x + leg, top, 1, foot - top, IRON_LIGHT);
   tile
     .rect(x, top, 17, 11, HOME)

@@ -1,0 +1,103 @@
+// One small thing for each season, to stand beside a path.
+import type { Season } from '@core/seasons';
+import { STRIP } from '../place';
+import type { Tile } from '../Tile';
+import { stand } from './drawing';
+import { GRASS } from './ground';
+import { BLOSSOM, GINKGO, MAPLE, SNOW } from './seasonal';
+import { BARK } from './trees';
+
+const PALETTE = {
+  W: SNOW.light,
+  n: SNOW.base,
+  m: SNOW.shade,
+  M: SNOW.deep,
+  K: 0x2e3350,
+  k: BARK.deep,
+  b: BARK.light,
+  B: BARK.base,
+  r: 0xe4503c,
+  q: MAPLE.shade,
+  o: MAPLE.base,
+  O: MAPLE.light,
+  y: GINKGO.base,
+  Y: GINKGO.light,
+  p: BLOSSOM.shade,
+  P: BLOSSOM.light,
+  v: GRASS.shade,
+  u: GRASS.deep,
+  t: 0x3f9fd8,
+};
+
+const PROPS: Record<Season, string> = {
+  spring: `
+    ......y.y..........
+    .r.r..yYy..p.p.....
+    .rrr..yyy..pPp.r.r.
+    .rrr...u...ppp.rrr.
+    ..u..v.u.v..u..rrr.
+    v.u.v.vuv.v.u.v.u.v
+    .vuvv.vuv.vvuv.vuv.
+    bbbbbbbbbbbbbbbbbbb
+    .BBBBBBBBBBBBBBBBk.
+    .BbbbbbbbbbbbbbbBk.
+    .kkkkkkkkkkkkkkkkk.`,
+  summer: `
+    ..yYy..............
+    .YkkkY.....yYy.....
+    ykBBkky...YkkkY....
+    .YkkkY...ykBBkky...
+    ..yYy.....YkkkY....
+    ...u.......yYy.....
+    vv.u........u......
+    .vvu.vv..vv.u......
+    ...uvv....vvu.vv...
+    ...u........uvv....
+    .vvu........u..tt..
+    ...u.....t..u.t..t.
+    ...u......t.utttt.t
+    ..vuv......tttttt.t
+    .vuuuv.....vutttttt`,
+  autumn: `
+    ......uv...........
+    ......u............
+    ...oOOqOoq.........
+    ..oOOoOOoqq....u...
+    .oOOoOOOoqoq.yYYyo.
+    .oOOoOOOoqoqyYYyYyo
+    .oOOoOOooqoqyYyyYyo
+    ..ooqoooqqqqyyyoyoo
+    yo.qqqqqqqoy.ooooo.`,
+  winter: `
+    .....KKKK......
+    .....KKKK......
+    .....rrrr......
+    ...KKKKKKKK....
+    ....MWWWnm.....
+    ...MWKWKWnm....
+    ..oooWWWWnm....
+    ...MWWWWnnm..k.
+    k...rrrrrq...kk
+    .k.MWWWrqnm.k..
+    ..kWWKWrqnnk...
+    ..MWWWWrWnnm...
+    ...MWKWWnnm....
+    ..MWWWWWWnnm...
+    .MWWWKWWWnnmm..
+    .MWWWWWWnnnmm..
+    .MnWWWWnnnmmM..
+    ..MmmmmmmmmM...`,
+};
+
+const SMALL_PROPS: Record<Season, string> = {
+  spring: 'r.y.p.r r.y.p.r u.u.u.u bbbbbbb .BBBBB.',
+  summer: '.y..... yky..y. .y..yky .uv..y. vu..vu. .u...u.',
+  autumn: '..u.... .OOo... OOooqYy .oqq.yo',
+  winter: '..KK.. .KKKK. oWKnM. .rrrq. MWWrnM MWWWnM .MmmM.',
+};
+
+/** Tulips, sunflowers, pumpkins or a snowman at each of `spots`, in the size that suits the tile. */
+export function seasonProps(tile: Tile, foot: number, spots: readonly number[]): void {
+  const drawing = (tile.height > STRIP.height ? PROPS : SMALL_PROPS)[tile.season];
+  for (const x of spots) stand(tile, x, foot, drawing, PALETTE);
+}

@@ -1,0 +1,63 @@
+// What is seen over the office's roof and through its windows.
+import type { Random } from '@core/random';
+import { bush, leafyTree } from '../../terrain/broadleaves';
+import { stand } from '../../terrain/drawing';
+import { relight, stringLights } from '../../terrain/lights';
+import { snowbank } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
+import { streetlit } from '../lighting';
+import { hazyTowers, skyscrapers, type Tower } from '../skyline';
+import { OFFICE } from './furniture';
+
+const TOWERS: Tower[] = [
+  { x: 12, top: 14, width: 16, wall: 0x8f9cd0, crown: 'mast' },
+  { x: 44, top: 42, width: 13, wall: 0xe8d0b0, crown: 'spire' },
+  { x: 66, top: 10, width: 17, wall: 0x2a7aa8, crown: 'slant' },
+  { x: 104, top: 46, width: 13, wall: 0xe8d0b0, crown: 'dome' },
+  { x: 140, top: 12, width: 16, wall: 0x8f9cd0, crown: 'flat' },
+  { x: 166, top: 48, width: 16, wall: 0xe8d0b0, crown: 'flat' },
+  { x: 196, top: 16, width: 13, wall: 0xe8d0b0, crown: 'spire' },
+  { x: 228, top: 44, width: 15, wall: 0x8f9cd0, crown: 'mast' },
+];
+
+export function paintSkyline(tile: Tile, night: boolean, random: Random): void {
+  hazyTowers(tile, night, random, {
+    base: 72,
+    heights: [12, 26],
+    widths: [7, 12],
+    colour: 0xa4c4ea,
+  });
+  skyscrapers(tile, night, random, { towers: TOWERS, base: 72, haze: 0.35 });
+}
+
+/** The street's trees reach the sill, so that every window shows the season. */
+export function paintTreetops(tile: Tile, night: boolean, sill: number, size: number): void {
+  for (let x = 6; x < tile.width - size; x += size * 2 + 8)
+    leafyTree(tile, x, sill + size, size * 3 - (x % 3) * 2);
+  if (night) relight(tile, streetlit);
+}
+
+const VENT = `
+  mmmmmmmmmmmmmmi
+  msssssssssssmmi
+  mskkkkksiiismmi
+  mskikiksssssmmi
+  mskkkkksiiismmi
+  msssssssssssmmi
+  .ii.........ii.`;
+
+/** A garden on the roof, whose slab has its top at row `y`. */
+export function paintRoof(tile: Tile, night: boolean, y: number): void {
+  tile.rect(0, y - 5, tile.width, 1, OFFICE.i);
+  for (let x = 0; x < tile.width; x += 8) tile.rect(x, y - 5, 1, 5, OFFICE.i);
+  for (const x of [24, 122, 200]) {
+    leafyTree(tile, x, y - 3, 17);
+    bush(tile, x + 11, y - 2, 4);
+    tile.rect(x - 5, y - 3, 22, 3, OFFICE.d);
+  }
+  for (const x of [66, 232]) stand(tile, x, y - 1, VENT, OFFICE);
+  stringLights(tile, night, 130, y - 13, 192, y - 13);
+  tile.rect(0, y, tile.width, 2, OFFICE.s).rect(0, y + 2, tile.width, 3, OFFICE.i);
+  tile.rect(0, y + 5, tile.width, 1, OFFICE.k);
+  snowbank(tile, y - 2, 3);
+}

@@ -1,0 +1,188 @@
+// Large, still things in a sky. Each takes its colours from the wash behind it, so it looks sheer.
+import { between, seededRandom } from '@core/random';
+import { mix, type Colour } from '../pixels/colour';
+import { Pixels } from '../pixels/Pixels';
+import { drawCloud } from './clouds';
+import type { SkyPalette } from './palettes';
+
+export interface Fixture {
+  pixels: Pixels;
+  x: number;
+  y: number;
+}
+
+export interface Backdrop {
+  width: number;
+  horizon: number;
+  wash: readonly Colour[];
+  cloud: SkyPalette['cloud'];
+}
+
+type Sheer = (colour: Colour, share: number, row: number) => Colour;
+
+/** A picture as wide as the sky, whose foot is `above` rows over the horizon. */
+function band(
+  sky: Backdrop,
+  height: number,
+  above: number,
+  paint: (pixels: Pixels, sheer: Sheer) => void,
+): Fixture {
+  const y = sky.horizon - above - height;
+  const pixels = new Pixels(sky.width, height);
+  // Looking at the wash only every 16 rows keeps the colours few.
+  paint(pixels, (colour, share, row) =>
+    mix(sky.wash[Math.max(0, y + (row & ~15) + 8)]!, colour, share),
+  );
+  return { pixels, x: 0, y };
+}
+
+/** `towers` are the place across the sky, the width and the height of each cloud. */
+const banked =
+  (towers: number[][]) =>
+  (sky: Backdrop): Fixture =>
+    band(sky, 64, -4, (pixels, sheer) => {
+      const random = seededRandom(5);
+      const tones = {
+        top: sheer(sky.cloud.top, 0.8, 48),
+        body: sheer(sky.cloud.belly, 0.7, 48),
+        belly: sheer(sky.cloud.belly, 0.7, 48),
+      };
+      for (const [across, width, height] of towers as [number, number, number][]) {
+        for (let rise = height; rise > 8; rise -= 9) {
+          const wide = Math.round(width * (1.1 - (0.6 * rise) / height));
+          pixels.draw(
+            across * sky.width - wide / 2 + between(random, -4, 4),
+            64 - rise,
+            drawCloud(wide, 20, tones, random),
+          );
+        }
+      }
+    });
+
+/** Stars at `points`, which go across and then down, joined by a faint line. */
+const constellation =
+  (points: number[]) =>
+  (sky: Backdrop): Fixture =>
+    band(sky, 36, Math.round(sky.horizon * 0.36), (pixels, sheer) => {
+      const stars = points.flatMap((x, at) => (at % 2 ? [] : [[x + 10, points[at + 1]!] as const]));
+      stars
+        .slice(1)
+        .forEach((star, at) => pixels.line(...stars[at]!, ...star, sheer(0x9cacf8, 0.16, 16)));
+      for (const [x, y] of stars)
+        pixels
+          .rect(x - 1, y, 3, 1, 0x8c9ce8)
+          .rect(x, y - 1, 1, 3, 0x8c9ce8)
+          .dot(x, y, 0xffffff);
+    });
+
+export const SIGHTS = {
+  cloudBank: banked([
+    [0.1, 60, 36],
+    [0.55, 44, 20],
+    [0.95, 64, 30],
+  ]),
+  thunderhead: banked([
+    [0.2, 84, 62],
+    [0.9, 50, 24],
+  ]),
+  plough: constellation([2, 12, 13, 8, 21, 11, 30, 14, 32, 23, 45, 24, 48, 13, 30, 14]),
+  orion: constellation([12, 18, 6, 4, 21, 6, 18, 16, 15, 17, 12, 18, 9, 31, 25, 29, 18, 16]),
+
+  fog: (sky: Backdrop) =>
+    band(sky, 34, 4, (pixels, sheer) => {
+      const random = seededRandom(2);
+      for (let y = 2; y < 34; y += 4) {
+        const [x, reach] = [random() * sky.width, between(random, 20, 30) + y];
+        pixels.oval(Math.round(x), y, reach, 1, sheer(sky.cloud.top, 0.25 + (y >> 4) * 0.25, y));
+      }
+    }),
+
+  contrail: (sky: Backdrop) =>
+    band(sky, 24, Math.round(sky.horizon * 0.42), (pixels, sheer) => {
+      for (const y of [20, 22]) pixels.line(0, y, 30, 12 + (y >> 1) - 10, sheer(0xffffff, 0.3, 8));
+      pixels
+        .line(30, 13, 62, 4, sheer(0xffffff, 0.6, 8))
+        .stamp(64, 1, ['..w..', 'w.www', 'wwww.', '...w.'], { w: 0xffffff });
+    }),
+
+  rainbow: (sky: Backdrop) =>
+    band(sky, 58, 0, (pixels, sheer) => {
+      [0xff6a6a, 0xffd84a, 0x6ce08c, 0x8c7cf0].forEach((colour, ring) => {
+        for (let y = ring * 2; y < 58; y++) {
+          const reach = (radius: number): number =>
+            Math.round(Math.sqrt(Math.max(0, radius ** 2 - (64 - y) ** 2)));
+          const [outer, inner] = [reach(64.5 - ring * 2), reach(62.5 - ring * 2)];
+          for (const left of [18 - outer, 18 + inner])
+            pixels.rect(left, y, outer - inner, 1, sheer(colour, 0.3, y & 32));
+        }
+      });
+    }),
+
+  milkyWay: (sky: Backdrop) =>
+    band(sky, Math.min(100, sky.horizon), 0, (pixels, sheer) => {
+      const random = seededRandom(11);
+      const { height } = pixels;
+      for (let y = 0; y < height; y++) {
+        const middle = sky.width * (0.62 - (0.6 * y) / height) + Math.sin(y / 9) * 3;
+        const fullness = Math.min(1, y / 30);
+        for (const [reach, share] of [
+          [20, 0.1],
+          [9, 0.22],
+        ] as const) {
+          const half = Math.round(reach * fullness * (0.6 + random() * 0.5));
+          pixels.rect(middle - half, y, half * 2, 1, sheer(0xa890f0, share, y & ~31));
+        }
+        pixels.dot(middle + (random() - random()) * 18, y, y % 3 ? 0x8c90d8 : 0xe0dcff);
+      }
+    }),
+
+  aurora: (sky: Backdrop) =>
+    band(sky, 64, Math.round(sky.horizon * 0.26), (pixels, sheer) => {
+      const random = seededRandom(4);
+      for (let x = 0; x < sky.width; x += 2) {
+        const hem = Math.round(52 - x * 0.1 + Math.sin(x / 13) * 7 + Math.sin(x / 5) * 2);
+        const tall = (16 + random() * 9) * (0.9 + Math.sin(x / 19 + 1) * 0.35);
+        for (const [length, colour, share] of [
+          [1.3, 0x9060e0, 0.2],
+          [0.85, 0x30d0b0, 0.24],
+          [0.45, 0x40f0a8, 0.45],
+          [0.14, 0x90ffc0, 0.7],
+        ] as const) {
+          const rows = Math.ceil(tall * length);
+          pixels.rect(x, hem - rows, 2, rows, sheer(colour, share, 32));
+        }
+      }
+    }),
+
+  searchlights: (sky: Backdrop) =>
+    band(sky, Math.min(96, sky.horizon), 0, (pixels, sheer) => {
+      for (const [across, lean] of [
+        [0.2, 0.42],
+        [0.62, -0.5],
+      ] as const) {
+        for (let rise = 0; rise < pixels.height; rise++) {
+          const y = pixels.height - 1 - rise;
+          if (y < 14 && y % 2) continue;
+          pixels.rect(
+            sky.width * across + rise * lean,
+            y,
+            2 + rise / 8,
+            1,
+            sheer(0xc8d4ff, 0.16, y),
+          );
+        }
+      }
+    }),
+
+  comet: (sky: Backdrop) =>
+    band(sky, 22, Math.round(sky.horizon * 0.48), (pixels, sheer) => {
+      for (let y = 0; y < 9; y++)
+        pixels.line(22, 18, 54 - Math.abs(y - 4) * 2, y, sheer(0x9ce0ff, 0.2, 0));
+      pixels
+        .line(22, 18, 40, 10, sheer(0x9ce0ff, 0.55, 0))
+        .line(22, 17, 34, 11, sheer(0x9ce0ff, 0.55, 0))
+        .oval(22, 18, 1, 1, 0xf0fcff);
+    }),
+} satisfies Record<string, (sky: Backdrop) => Fixture>;
+
+export type Sight = keyof typeof SIGHTS;
