@@ -10,7 +10,6 @@ import { drawSignpost } from '@/world/props/signpost';
 import { drawCloud } from '@/world/sky/clouds';
 import { drawSun } from '@/world/sky/discs';
 import { SKY_PALETTES } from '@/world/sky/palettes';
-import { paintBands } from '@/world/sky/planSky';
 import { writePng } from './sheet';
 
 /** Android masks an adaptive icon down to the middle two thirds of its picture. */
@@ -25,7 +24,11 @@ const drawWalker = (pose: PersonPose): Pixels =>
 function drawEmblem(): Pixels {
   const { bands, disc, cloud } = SKY_PALETTES.day;
   const emblem = new Pixels(FULL, FULL);
-  paintBands(emblem, bands.slice(0, -1), GROUND + 4);
+  bands.slice(0, -1).forEach((colour, band, all) => {
+    const top = Math.round((band * (GROUND + 4)) / all.length);
+    emblem.rect(0, top, FULL, FULL, colour);
+    for (let x = (top + 1) % 2; x < FULL; x += 2) emblem.dot(x, top - 1, colour);
+  });
   drawSun(emblem, { x: 44, y: 18, radius: 4 }, disc);
   return emblem
     .draw(1, 13, drawCloud(20, 7, cloud, seededRandom(3)))

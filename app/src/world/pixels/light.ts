@@ -5,12 +5,14 @@ export function moonlit(colour: Colour): Colour {
   if (isGlowing(colour)) return colour;
   const [red, green, blue] = channels(colour);
   const brightness = 0.3 * red + 0.55 * green + 0.15 * blue;
-  // Blossom and autumn leaves keep some of their warmth, or night would hide the season.
-  const warmth = Math.max(0, red - Math.min(green, blue) - 60);
+  // Snow, blossom and autumn leaves keep more of themselves, or night would hide the season.
+  const snow = Math.max(0, Math.min(red, green, blue) - 205) * (blue >= red ? 1.1 : 0.4);
+  const blossom = blue > green ? Math.max(0, Math.min(red - 200, red - green, 50)) : 0;
+  const warmth = Math.max(0, red - blue - 70) + Math.max(0, red - green - 40) * 0.6;
   return rgb(
-    8 + red * 0.22 + brightness * 0.1 + warmth * 0.3 + Math.max(0, red - green - 40) * 0.2,
-    12 + green * 0.26 + brightness * 0.12 + warmth * 0.06,
-    34 + blue * 0.28 + brightness * 0.24 - warmth * 0.12,
+    8 + red * 0.22 + brightness * 0.1 + snow + blossom * 1.2 + warmth * 0.34,
+    12 + green * 0.26 + brightness * 0.12 + snow + blossom * 0.5 + warmth * 0.1,
+    34 + blue * 0.28 + brightness * 0.24 + snow * 0.9 + blossom * 0.5 - warmth * 0.12,
   );
 }
 

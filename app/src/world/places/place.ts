@@ -39,7 +39,7 @@ export interface Layer {
   passersBy?: Mover[];
   /** The rows of open water, where the moon is mirrored. */
   water?: readonly [top: number, bottom: number];
-  /** Rain, snow and leaves fall behind it. */
+  /** Rain, snow and leaves fall behind it, and none settles on it. */
   indoors?: boolean;
 }
 

@@ -49,7 +49,8 @@ function paintLayer(
 ): { tile: Pixels; beams?: Pixels } {
   const tile = new Tile(height, season);
   layer.paint(tile, night, seededRandom(layer.speed * 1000 + height));
-  if (isSnowy(place, season) && !layer.water) settleSnow(tile);
+  const holdsSnow = layer.speed > 0.125 && !layer.water && !layer.indoors;
+  if (holdsSnow && isSnowy(place, season)) settleSnow(tile);
   return { tile: night ? tile.recoloured(moonlit) : tile, beams: tile.beams };
 }
 

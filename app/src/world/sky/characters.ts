@@ -77,7 +77,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x413d80,
     clouds: ['heap', 'heap', 'heap', 'raft'],
     stars: 0.9,
-    byDay: 'cloudBank',
+    byDay: 'rainbow',
     byNight: 'plough',
   },
   office: {
@@ -108,7 +108,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x604488,
     clouds: ['heap', 'heap', 'flock'],
     stars: 0.6,
-    byDay: 'rainbow',
+    byDay: 'cloudBank',
     byNight: 'orion',
   },
   cityPark: {
@@ -116,7 +116,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x78488c,
     clouds: ['heap', 'wisp', 'heap'],
     stars: 0.4,
-    byDay: 'cloudBank',
+    byDay: 'rainbow',
     byNight: 'comet',
   },
   lakeCabin: {

@@ -1,5 +1,5 @@
 // The sky as data: a still backdrop, and the things that move over it.
-import { between, seededRandom, type Random } from '@core/random';
+import { between, seededRandom } from '@core/random';
 import type { PlaceId } from '@core/looks';
 import type { Hemisphere } from '@core/seasons';
 import type { Light, SkyState } from '@core/sky';

@@ -2,9 +2,7 @@
 import type { PlaceId } from '@core/looks';
 import type { Hemisphere, Season } from '@core/seasons';
 import type { SkyState } from '@core/sky';
-import { moonlit } from '../pixels/light';
 import { Pixels } from '../pixels/Pixels';
-import { PLACE_ART } from '../places/catalogue';
 import { STAGE, STRIP, TILE_WIDTH } from '../places/place';
 import { BEAM_OPACITY, sceneryOf, type PaintedMover, type SceneSize } from '../places/scenery';
 import { boundedCache } from '../render/boundedCache';
@@ -69,19 +67,6 @@ export function landOf(surroundings: Surroundings, size: SceneSize, season: Seas
     const depth = depthOf(index) + DEPTH_STEP;
     return road ? { ...road, id: `${season} moon road ${index}`, y: top + road.y, depth } : [];
   });
-  const { ceiling } = PLACE_ART[place];
-  const headroom = height - Math.max(...layers.map(({ tile }) => tile.height));
-  if (ceiling !== undefined && headroom > 0) {
-    const pixels = washOf(night ? moonlit(ceiling) : ceiling, headroom);
-    still.push({
-      id: `${season} ceiling`,
-      pixels,
-      x: 0,
-      y: 0,
-      depth: DEPTHS.signposts - DEPTH_STEP,
-      repeat: 'across',
-    });
-  }
 
   const at: Land['at'] = (time, groundX) => {
     const cutouts = [...still];
@@ -106,6 +91,7 @@ export function landOf(surroundings: Surroundings, size: SceneSize, season: Seas
             x,
             y,
             depth: depth + 2 * DEPTH_STEP,
+            opacity: mover.opacity,
           });
         }
       });

@@ -31,19 +31,23 @@ const RAIN: Falling['colours'] = [[0xe2f0ff, 0x9dbfe8]];
 
 const FALLING = {
   petals: {
-    shapes: [['ab'], ['a.', 'ba'], ['a']],
+    shapes: [['ab'], ['a.', 'ba'], ['ab', '.b']],
     colours: [[0xffe3ee, 0xff9fc4]],
-    density: 15,
+    density: 24,
     slant: 0.75,
     pixelsPerSecond: 9,
   },
   leaves: {
-    shapes: [['.aa', 'ab.'], ['aa.', '.bb'], ['ab']],
+    shapes: [
+      ['.aa', 'aab', 'bb.'],
+      ['aa.', '.bb'],
+      ['.aa', 'ab.'],
+    ],
     colours: [
       [0xffc247, 0xe07b2c],
       [0xe07b2c, 0xb8412e],
     ],
-    density: 11,
+    density: 17,
     slant: 0.5,
     pixelsPerSecond: 11,
   },

@@ -4,9 +4,9 @@ import { glow, type Colour, type Ramp } from '../../pixels/colour';
 import { starlit } from '../../pixels/light';
 import type { Layer, Mover, Place } from '../place';
 import { flipbook, paintFrames, sprite, stand } from '../terrain/drawing';
-import { blooms, tuft } from '../terrain/ground';
+import { flowerBeds, tuft } from '../terrain/ground';
 import { coneOfLight, firelight, spillOfLight } from '../terrain/lampLight';
-import { boulder, fillBelow, rolling, scatter, streaks, type Span } from '../terrain/land';
+import { along, boulder, fillBelow, rolling, scatter, streaks, type Span } from '../terrain/land';
 import { LAMP_CORE, moonRim, stringLights, under, wallGlow } from '../terrain/lights';
 import { birds, campfire, UNFROZEN } from '../terrain/movers';
 import { overhead, passing } from '../terrain/passersBy';
@@ -107,7 +107,7 @@ const beam = (x: number, y: number, length: number): Mover => {
             );
           }
         }
-        frame.oval(length, spread, spread >> 1, spread >> 1, LAMP_CORE);
+        frame.oval(length, spread, spread >> 2, spread >> 3, LAMP_CORE);
       }),
   };
 };
@@ -138,6 +138,19 @@ const crab = (x: number, y: number): Mover => ({
   seasons: UNFROZEN,
   frames: (night) => flipbook(CRAB, beachPalette(night)),
 });
+
+/** Winter's grey weather, lying along the `horizon`. */
+function squalls(tile: Tile, horizon: number): void {
+  if (!isWinter(tile)) return;
+  const random = seededRandom(horizon);
+  [0xb4c0d4, 0x94a4bc, 0x7c8ca8].forEach((colour, tier) => {
+    const [y, size] = [Math.round(horizon * (0.62 + tier * 0.15)), Math.round(horizon / 12)];
+    along(random, [size * 2, size * 5], (x) =>
+      tile.oval(x, y, size * 3, between(random, size - 1, size + 2), colour),
+    );
+    tile.rect(0, y, tile.width, horizon - y, colour);
+  });
+}
 
 function islet(tile: Tile, random: Random, x: number, foot: number, size: number): void {
   for (let offset = -size * 2; offset <= size * 2; offset += between(random, 4, 6)) {
@@ -173,7 +186,7 @@ function dunes(tile: Tile, height: number, rows: Span): void {
   scatter(random, tile.season === 'summer' ? 5 : 26, rows, (x, y) =>
     tuft(tile, x, y, between(random, 3, height), DUNE_GRASS[tile.season]),
   );
-  if (tile.season === 'spring') blooms(tile, 24, rows, THRIFT);
+  if (tile.season === 'spring') flowerBeds(tile, 11, rows, THRIFT);
 }
 
 const ON_THE_SAND: Record<Season, [x: number, drawing: string][]> = {
@@ -204,6 +217,7 @@ const stage: Layer[] = [
   {
     speed: 0.125,
     paint: (tile, night, random) => {
+      squalls(tile, 60);
       tile
         .oval(20, 60, 22, 4, 0x8fb8dc)
         .oval(12, 59, 9, 6, 0x8fb8dc)
@@ -269,7 +283,7 @@ const stage: Layer[] = [
             slant: (hut - 1) * 0.5,
           });
         wallGlow(tile, 191, 82, 34, 12);
-        coneOfLight(tile, { x: 111, y: 79, ground: 106, reach: 20 });
+        coneOfLight(tile, { x: 111, y: 79, ground: 106, reach: 17, housing: 'panel' });
         wallGlow(tile, 111, 76, 13, 9);
       }
       stringLights(tile, night, 147, 64, 228, 66);
@@ -282,6 +296,7 @@ const strip: Layer[] = [
   {
     speed: 0.125,
     paint: (tile, night, random) => {
+      squalls(tile, 24);
       water(tile, random, [24, 36], SEAS[tile.season].slice(0, 4));
       glints(tile, random, night, 22, [25, 31]);
       islet(tile, random, 84, 28, 3);
@@ -312,6 +327,7 @@ const strip: Layer[] = [
       if (tile.season === 'summer')
         for (const x of [38, 60, 96, 208]) stand(tile, x, 38, SMALL_PARASOL, palette);
       dunes(tile, 4, [38, 39]);
+      if (tile.season === 'autumn') seasonProps(tile, 39, [50, 204]);
       stand(tile, 116, 38, SMALL_TOWER, palette);
       HUT_PAINTS.forEach((paint, hut) =>
         stand(tile, 172 + hut * 9, 38, SMALL_HUT, { ...palette, ...paint }),

@@ -160,7 +160,7 @@ const stage: Layer[] = [
       const { light, base } = turf(tile, GRASS);
       hills(tile, rolling(random, 82, 2, 2), 94, light, base);
       tile.oval(44, 86, 32, 8, light).oval(46, 88, 32, 8, base);
-      for (const x of [112, 186]) leafyTree(tile, x, 85, 26);
+      for (const x of [12, 144, 186]) leafyTree(tile, x, 85, 34);
       millTower(tile, night, 44, 51, 29);
       scatter(random, 9, [85, 88], (x, y) => tile.draw(x, y - 3, sheep(night)));
       if (night) moonRim(tile, 86, 0x4a6c9c);
@@ -175,7 +175,7 @@ const stage: Layer[] = [
       meadow(tile, random);
       silo(tile, 124, 95, 46);
       barn(tile, night, 96, 96);
-      appleTree(tile, 240, 95, 46);
+      appleTree(tile, 236, 95, 46);
       stand(tile, 186, 96, COTTAGE, thatched(tile, palette));
       stand(tile, 54, 93, SCARECROW, palette);
       for (const [x, foot] of [

@@ -4,7 +4,7 @@ import type { Colour, Ramp } from '../../pixels/colour';
 import type { Layer, Place } from '../place';
 import { boughs } from '../terrain/broadleaves';
 import { stand } from '../terrain/drawing';
-import { blooms, trail, tuft } from '../terrain/ground';
+import { blooms, flowerBeds, trail, tuft } from '../terrain/ground';
 import { firelight, spillOfLight } from '../terrain/lampLight';
 import {
   bands,
@@ -19,7 +19,7 @@ import {
 import { LAMP, LAMP_CORE, moonRim, stringLights, wallGlow } from '../terrain/lights';
 import { birds, campfire, smoke } from '../terrain/movers';
 import { overhead, passing } from '../terrain/passersBy';
-import { GINKGO, isWinter, tinted } from '../terrain/seasonal';
+import { BLOSSOM, GINKGO, isWinter, tinted } from '../terrain/seasonal';
 import { seasonProps } from '../terrain/seasonProps';
 import { BARK, foliage } from '../terrain/trees';
 import type { Tile } from '../Tile';
@@ -73,29 +73,21 @@ function scrub(tile: Tile, x: number, foot: number, radius: number): void {
     );
 }
 
-function cottonwood(tile: Tile, x: number, foot: number, height: number): void {
+const WILLOW = { spring: BLOSSOM, summer: SAGE, autumn: GINKGO };
+
+function desertWillow(tile: Tile, x: number, foot: number, height: number): void {
   const radius = Math.round(height * 0.32);
   const y = foot - height + radius;
   tile.rect(x - (height >> 5), y, 1 + (height >> 4), foot - y, BARK.shade);
-  if (isWinter(tile)) boughs(tile, x, y, radius, radius, false);
-  else
-    foliage(
-      tile,
-      seededRandom(x),
-      x,
-      y,
-      radius + 1,
-      radius,
-      tile.season === 'autumn' ? GINKGO : SAGE,
-    );
+  if (tile.season === 'winter') boughs(tile, x, y, radius, radius, false);
+  else foliage(tile, seededRandom(x), x, y, radius + 1, radius, WILLOW[tile.season]);
 }
 
 /** For a few weeks of spring, the sand is a carpet of flowers. */
 function superbloom(tile: Tile, drifts: number, rows: Span): void {
   if (tile.season !== 'spring') return;
-  const random = seededRandom(drifts);
-  streaks(tile, random, drifts, rows, [5, 12], [SAGE.base, SAGE.light]);
-  blooms(tile, drifts, rows, POPPIES);
+  flowerBeds(tile, drifts >> 1, rows, POPPIES);
+  blooms(tile, drifts >> 1, rows, POPPIES);
 }
 
 /** Candles in paper bags, set out along a wall for the long nights. */
@@ -113,9 +105,9 @@ const FAR_MESAS: Butte[] = [
 ];
 const BUTTES: Butte[] = [
   [20, 22, 30, 34],
-  [55, 30, 4, 28],
+  [54, 36, 7, 21],
   [166, 30, 42, 27],
-  [156, 38, 5, 21],
+  [154, 42, 8, 16],
   [238, 48, 9, 14],
 ];
 const SMALL_BUTTES: Butte[] = [
@@ -180,12 +172,12 @@ const stage: Layer[] = [
       trail(tile, random, [101, 114], lit(tile, TRACK));
       superbloom(tile, 36, [94, 99]);
       superbloom(tile, 22, [116, 118]);
-      for (const x of [128, 222]) cottonwood(tile, x, 95, 46);
+      for (const x of [58, 222]) desertWillow(tile, x, 94, 40);
       adobe(tile, night, 72, 96);
       luminarias(tile, night, 73, 122, 73);
       luminarias(tile, night, 77, 104, 57);
       luminarias(tile, night, 62, 134, 100);
-      for (const x of [2, 56, 146]) scrub(tile, x, 97, 7);
+      for (const x of [2, 132, 146]) scrub(tile, x, 97, 7);
       if (tile.season === 'autumn') seasonProps(tile, 99, [104]);
       stand(tile, 186, 96, CAMPER, palette);
       saguaro(tile, 12, 96, 46);
@@ -259,7 +251,7 @@ const strip: Layer[] = [
       hills(tile, rolling(random, 36, 1, 5), 44, sand.base, sand.base);
       trail(tile, random, [39, 43], lit(tile, TRACK));
       superbloom(tile, 26, [36, 38]);
-      for (const x of [74, 198]) cottonwood(tile, x, 37, 19);
+      for (const x of [74, 198]) desertWillow(tile, x, 37, 19);
       for (const x of [20, 92, 134, 220]) scrub(tile, x, 38, 4);
       stand(tile, 52, 37, SMALL_ADOBE, palette);
       luminarias(tile, night, 44, 80, 39);

@@ -3,6 +3,7 @@ import type { Mover } from '../place';
 import { paintFrames, stand } from '../terrain/drawing';
 import { GRASS } from '../terrain/ground';
 import { glass } from '../terrain/lights';
+import { isWinter, SNOW } from '../terrain/seasonal';
 import { BARK } from '../terrain/trees';
 import type { Tile } from '../Tile';
 
@@ -104,6 +105,8 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
       );
       tile.rect(x + column, y + thick + 1, 1, 3, PAINT.shade);
     }
+    if (isWinter(tile))
+      tile.rect(x + column, y - thick, 1, thick, column < 0 ? SNOW.light : SNOW.base);
     tile
       .rect(x + column, y, 1, thick, column < 0 ? SLATE.light : SLATE.base)
       .rect(x + column, y + thick, 1, thick - 1, WHITEWASH.light);

@@ -3,7 +3,7 @@ import type { Season } from '@core/seasons';
 import type { Ramp } from '../../pixels/colour';
 import type { Layer, Place } from '../place';
 import { stand } from '../terrain/drawing';
-import { blooms, lawn, trail, tuft, verge } from '../terrain/ground';
+import { flowerBeds, lawn, trail, tuft, verge } from '../terrain/ground';
 import { spillOfLight } from '../terrain/lampLight';
 import { along, bands, boulder, hills, rolling, scatter, streaks } from '../terrain/land';
 import { hangLantern, lanternPost, moonRim, stringLights, wallGlow } from '../terrain/lights';
@@ -23,10 +23,10 @@ const PLAINS: Record<Season, Ramp> = {
   winter: { light: 0xf4e8c4, base: 0xe0cca0, shade: 0xbca480, deep: 0x8c7864 },
 };
 const farPlain = (tile: Tile, haze: number): Ramp => tinted(PLAINS[tile.season], 0xdce4d0, haze);
-const FLAME_LILIES = [0xfffbea, 0xff6b5a, 0xffd94a];
+const WILDFLOWERS = [0xff8fc0, 0xb79bf5, 0xffd94a];
 const WATERHOLE = { spring: 22, summer: 27, autumn: 15, winter: 0 };
 const RED_EARTH: Ramp = { light: 0xe8a872, base: 0xd48e5c, shade: 0xb9734c, deep: 0x8a5a3a };
-const FAR_CANOPY: Ramp = { light: 0xa4bd84, base: 0x87a67c, shade: 0x739478, deep: 0x739478 };
+const farCanopy = (tile: Tile): Ramp => tinted(canopyOf(tile), 0xa8b8a8, 0.5);
 const KOPJE: Ramp = { light: 0xe3cdb4, base: 0xbfa596, shade: 0x95808a, deep: 0x75667a };
 const VOLCANO: MountainTones = {
   rock: [0xa9b6de, 0x9ba9d6, 0x93a1d1, 0x8795c8],
@@ -77,7 +77,7 @@ const stage: Layer[] = [
         farPlain(tile, 0.35).base,
       );
       along(random, [22, 46], (x) =>
-        acacia(tile, random, x, between(random, 71, 73), between(random, 7, 11), FAR_CANOPY),
+        acacia(tile, random, x, between(random, 71, 73), between(random, 7, 11), farCanopy(tile)),
       );
       streaks(
         tile,
@@ -97,7 +97,7 @@ const stage: Layer[] = [
       const pool = WATERHOLE[tile.season];
       hills(tile, rolling(random, 79, 2, 3), 94, grass.light, grass.base);
       streaks(tile, random, 50, [81, 92], [4, 12], [grass.shade, grass.light]);
-      if (tile.season === 'spring') blooms(tile, 30, [82, 90], FLAME_LILIES);
+      if (tile.season === 'spring') flowerBeds(tile, 20, [82, 90], WILDFLOWERS);
       tile.oval(128, 85, 29, 3, RED_EARTH.light);
       for (let x = 106; x < 150; x += 7)
         tile.line(x, 84 + (x % 2), x + 4, 86 - (x % 2), RED_EARTH.shade);
@@ -132,7 +132,7 @@ const stage: Layer[] = [
       along(random, [6, 18], (x) => tuft(tile, x, 98, between(random, 4, 6), grass.light));
       verge(tile, random, 6, grass);
       if (tile.season === 'spring')
-        for (const y of [96, 116]) blooms(tile, 20, [y, y + 2], FLAME_LILIES);
+        for (const y of [96, 116]) flowerBeds(tile, 10, [y, y + 2], WILDFLOWERS);
       for (const [x, y] of [
         [16, 57],
         [56, 60],
@@ -171,7 +171,7 @@ const strip: Layer[] = [
         farPlain(tile, 0.35).base,
       );
       along(random, [26, 50], (x) =>
-        acacia(tile, random, x, 31, between(random, 5, 7), FAR_CANOPY),
+        acacia(tile, random, x, 31, between(random, 5, 7), farCanopy(tile)),
       );
     },
     movers: [elephants(100, 34)],
@@ -183,7 +183,7 @@ const strip: Layer[] = [
       along(random, [5, 12], (x) => tuft(tile, x, 36, between(random, 2, 4), grass.shade));
       lawn(tile, random, [36, 44], grass);
       trail(tile, random, [39, 43], RED_EARTH);
-      if (tile.season === 'spring') blooms(tile, 18, [36, 38], FLAME_LILIES);
+      if (tile.season === 'spring') flowerBeds(tile, 12, [36, 37], WILDFLOWERS);
       acacia(tile, random, 30, 37, 22, canopyOf(tile));
       acacia(tile, random, 226, 37, 17, canopyOf(tile));
       baobab(tile, 156, 37, 21);

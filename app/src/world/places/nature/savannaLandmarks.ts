@@ -9,8 +9,9 @@ import { BARK } from '../terrain/trees';
 import type { Tile } from '../Tile';
 
 const CANOPY: Ramp = { light: 0xaccb58, base: 0x74a344, shade: 0x4a7c42, deep: 0x2f563e };
+/** Spring covers the branches in lilac flowers before the leaves come. */
 const CANOPIES: Record<Season, Ramp> = {
-  spring: { ...CANOPY, light: 0xfff08c, base: 0x9cc850 },
+  spring: { light: 0xe4c8ff, base: 0xb494ec, shade: 0x8468c4, deep: 0x54488c },
   summer: CANOPY,
   autumn: { light: 0xe8b84c, base: 0xb89440, shade: 0x7c703c, deep: 0x504c38 },
   winter: { light: 0xc8b894, base: 0xa09478, shade: 0x787060, deep: 0x544c48 },

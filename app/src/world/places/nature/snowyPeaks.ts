@@ -2,8 +2,9 @@ import { between, seededRandom } from '@core/random';
 import { glow, type Colour } from '../../pixels/colour';
 import { starlit } from '../../pixels/light';
 import type { Layer, Mover, Place } from '../place';
+import { leafyTree } from '../terrain/broadleaves';
 import { flipbook, stand } from '../terrain/drawing';
-import { flowers, GRASS, meadow, STONE, verge } from '../terrain/ground';
+import { flowerBeds, flowers, GRASS, meadow, STONE, verge } from '../terrain/ground';
 import { spillOfLight } from '../terrain/lampLight';
 import { along, boulder, hills, rolling, streaks, type Contour } from '../terrain/land';
 import { lanternPost, moonRim, stringLights, under, wallGlow } from '../terrain/lights';
@@ -42,7 +43,7 @@ const MOONLIT: MountainTones = {
   snow: MOONLIT_SNOW,
 };
 const SPRUCE = { light: 0x3f8a7c, base: 0x2c6b6c, shade: 0x22505e, deep: 0x1b3a4a };
-const CROCUSES = [0xb79bf5, 0xfffbea, 0xffd94a, 0x8f7cf0];
+const CROCUSES = [0xb79bf5, 0xff8fc0, 0xffd94a, 0x8f7cf0];
 const STEEL = 0x4a5478;
 const RIM = 0x8fa5e0;
 
@@ -141,7 +142,7 @@ const stage: Layer[] = [
       const slope = rolling(random, 81, 2, 3);
       alp(tile, slope, 96, 0xb0dc74, 0x88c064);
       streaks(tile, random, 26, [85, 92], [5, 14], [turfColour(tile, 0x68a85c)]);
-      flowers(tile, 10, [86, 90], CROCUSES);
+      if (tile.season === 'spring') flowerBeds(tile, 22, [85, 90], CROCUSES);
       stand(tile, 176, 80, CHAPEL, alpinePalette(night, tile.season));
       if (night) moonRim(tile, 86, RIM);
       along(random, [16, 44], (x) => conifer(tile, x, slope(x) + 2, between(random, 10, 15)));
@@ -158,11 +159,10 @@ const stage: Layer[] = [
       const palette = alpinePalette(night, tile.season);
       meadow(tile, random);
       verge(tile, random, 3);
-      for (const rows of [
-        [94, 98],
-        [116, 118],
-      ] as const)
-        flowers(tile, 9, rows, CROCUSES);
+      for (const y of [95, 116]) {
+        flowers(tile, 5, [y, y + 2]);
+        if (tile.season === 'spring') flowerBeds(tile, 12, [y, y + 2], CROCUSES);
+      }
       for (const [x, height] of [
         [6, 44],
         [132, 50],
@@ -173,6 +173,7 @@ const stage: Layer[] = [
         tile.oval(x + 3, 97, height >> 2, 1, turf(tile, GRASS).shade);
         conifer(tile, x, 96, height);
       }
+      for (const x of [52, 214]) leafyTree(tile, x, 94, 30);
       chalet(tile, night, 92, 96);
       if (isWinter(tile)) {
         igloo(tile, night, 198, 96, 17);
@@ -252,7 +253,7 @@ const strip: Layer[] = [
     paint: (tile, night, random) => {
       const palette = alpinePalette(night, tile.season);
       meadow(tile, random);
-      flowers(tile, 6, [37, 38], CROCUSES);
+      if (tile.season === 'spring') flowerBeds(tile, 12, [36, 37], CROCUSES);
       for (const [x, height] of [
         [24, 18],
         [32, 12],
@@ -261,6 +262,7 @@ const strip: Layer[] = [
         [232, 19],
       ] as const)
         conifer(tile, x, 37, height);
+      for (const x of [78, 146]) leafyTree(tile, x, 37, 14);
       stand(tile, 90, 37, SMALL_CHALET, palette);
       if (isWinter(tile)) igloo(tile, night, 210, 37, 8);
       seasonProps(tile, 38, [58, 160]);

@@ -4,6 +4,7 @@ import type { Season } from '@core/seasons';
 import { glow, type Ramp } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import type { Mover } from '../place';
+import { bush } from '../terrain/broadleaves';
 import { paintFrames } from '../terrain/drawing';
 import { boulder } from '../terrain/land';
 import { isWinter, turf } from '../terrain/seasonal';
@@ -26,25 +27,50 @@ export function cliff(tile: Tile, { x, top, foot }: Falls): void {
   const course = Math.max(3, Math.round(drop / 7));
   const moss = turf(tile, MOSS);
   tile.rect(x - drop * 0.3, top + 1, drop * 0.6, drop, CRAG.deep);
-  for (let y = top - (course >> 1); y < foot; y += course) {
+  // Buttresses of rock, from the tall ones at the back to the low ones in front.
+  for (let y = top - (course >> 1); y < foot - 2; y += course + between(random, 1, course >> 1)) {
     for (const side of [-1, 1]) {
-      const reach = drop * 0.42 + (y - top) * 0.4 + between(random, -2, 2);
-      for (let out = Math.round(drop * 0.1 + Math.max(0, y - top) * 0.16); out < reach;) {
+      const reach = drop * (0.5 + random() * 0.25);
+      for (let out = Math.round(drop * 0.1 + Math.max(0, y - top) * 0.17); out < reach;) {
         const width = between(random, course, course * 2);
-        const [left, head] = [side < 0 ? x - out - width : x + out + 1, y + between(random, -1, 1)];
-        tile.rect(left, head + 1, width, course + 1, CRAG.deep);
-        tile.rect(left, head + 1, width - 1, course - 1, CRAG.shade);
-        tile.rect(left, head + 1, width * 0.6, course - 2, side < 0 ? CRAG.base : CRAG.shade);
-        tile.rect(left + 1, head, width - 2, 1, side < 0 ? CRAG.light : CRAG.base);
-        const [mossy, hang] = [random() < 0.45 || y < top, between(random, 1, course - 1)];
-        if (mossy)
+        const left = side < 0 ? x - out - width : x + out + 1;
+        const head =
+          y + between(random, -course >> 1, course >> 1) + Math.round(out ** 2 / (drop * 2));
+        const [mossy, peak] = [random() < 0.6, between(random, 1, width >> 1)];
+        for (let column = 0; column < width; column++) {
+          const crest = head + Math.floor(Math.abs(column - peak) ** 2 / (width * 1.2));
+          const face =
+            column === 0
+              ? CRAG.light
+              : column <= peak + 1
+                ? CRAG.base
+                : column < width - 2
+                  ? CRAG.shade
+                  : CRAG.deep;
           tile
-            .rect(left, head - 1, width - 1, 2, moss.base)
-            .rect(left + 1, head - 1, width >> 1, 1, moss.light)
-            .rect(left + 2, head + 1, 1, hang, moss.shade);
-        out += width;
+            .rect(left + column, crest, 1, foot - crest, face)
+            .dot(left + column, crest, CRAG.light);
+          if (mossy && crest < foot)
+            tile
+              .rect(left + column, crest, 1, 1 + ((column * 5) % 3), moss.base)
+              .dot(left + column, crest - 1, moss.light);
+        }
+        out += width - 1;
       }
     }
+  }
+  for (const [across, down] of [
+    [-0.52, 0.3],
+    [0.56, 0.5],
+    [-0.62, 0.95],
+  ] as const) {
+    bush(
+      tile,
+      x + Math.round(drop * across),
+      top + Math.round(drop * down),
+      Math.round(drop / 6),
+      MOSS,
+    );
   }
   const [wide, deep] = [Math.round(drop * 0.62), Math.round(drop / 11)];
   const [rim, pool] = isWinter(tile) ? [ICE[0]!, ICE[2]!] : [0x8fdcf0, 0x3fa4d4];

@@ -108,3 +108,22 @@ const IN_FLOWER = { spring: 3, summer: 1, autumn: 0, winter: 0 };
 export function flowers(tile: Tile, drifts: number, rows: Span, colours?: readonly Colour[]): void {
   blooms(tile, drifts * IN_FLOWER[tile.season], rows, colours);
 }
+
+/** Flowers so thick that they lie in patches of colour. */
+export function flowerBeds(
+  tile: Tile,
+  count: number,
+  rows: Span,
+  colours: readonly Colour[],
+): void {
+  const random = seededRandom(count + rows[0]);
+  scatter(random, count, rows, (x, y) => {
+    const [colour, reach] = [pickOne(random, colours), between(random, 4, 9)];
+    tile.oval(x, y + 1, reach + 1, 1, GRASS.shade).oval(x, y, reach, 1, colour);
+    for (let left = x - reach; left < x + reach; left += 3) {
+      tile
+        .dot(left, y - between(random, 1, 2), colour)
+        .dot(left + 1, y - between(random, -1, 1), 0xfffbea);
+    }
+  });
+}

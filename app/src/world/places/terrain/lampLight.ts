@@ -15,7 +15,7 @@ export interface Glare {
 
 export const WARM: Glare = { white: 0xffd68c, air: [0xffe090, 0xb08448] };
 export const FIRELIGHT: Glare = { white: 0xffb060, air: [0xffa040, 0xb0582c] };
-export const COLD: Glare = { white: 0xe4f0ff, air: [0xeaf4ff, 0x8098d0] };
+export const COLD: Glare = { white: 0xe4f0ff, air: [0xd4e4ff, 0x6078b8] };
 
 type Strength = 0 | 1;
 const SHARES = [0.85, 0.4] as const;
@@ -62,12 +62,14 @@ export interface Cone {
   /** How far to the right of the source the patch lies. */
   lean?: number;
   glare?: Glare;
+  /** What the lamp's housing does to the patch: a lantern's bars cut it into panes. */
+  housing?: 'shade' | 'bars' | 'panel';
 }
 
 /** A lamp that shines down. */
 export function coneOfLight(
   tile: Tile,
-  { x, y, ground, reach, lean = 0, glare = WARM }: Cone,
+  { x, y, ground, reach, lean = 0, glare = WARM, housing = 'shade' }: Cone,
 ): void {
   const depth = Math.min(9, Math.round(reach / (tile.height > STRIP.height ? 2.8 : 4)));
   for (const [level, size] of [
@@ -76,9 +78,20 @@ export function coneOfLight(
   ] as const) {
     const rows = Math.round(depth * size);
     for (let row = -rows; row <= rows; row++) {
-      const half = reach * size * Math.sqrt(1 - (row / (rows + 0.5)) ** 2);
-      shine(tile, x + lean - half, ground + row, half * 2 + 1, glare, level);
-      if (row >= 0) beam(tile, x + lean, ground + row, half, glare, level);
+      const out = Math.abs(row) / (rows + 0.5);
+      const outline = {
+        shade: Math.sqrt(1 - out ** 2),
+        bars: 1 - out * 0.5,
+        panel: 1 + (row / rows) * 0.15,
+      };
+      const half = Math.round(reach * size * outline[housing]);
+      const bar = housing === 'bars' && depth > 3 ? Math.abs(row) * 2 : half + 1;
+      const [middle, y] = [x + lean, ground + row];
+      const pane = Math.min(half, bar - 2);
+      shine(tile, middle - pane, y, pane * 2 + 1, glare, level);
+      for (const left of [middle - half, middle + bar + 1])
+        shine(tile, left, y, half - bar, glare, level);
+      if (row >= 0) beam(tile, middle, y, half, glare, level);
     }
     for (let row = y; row < ground; row++) {
       const share = (row - y) / (ground - y);
@@ -130,6 +143,27 @@ export function firelight(tile: Tile, x: number, foot: number, reach: number): v
       const tongue = half * (row & 1 ? 1.1 : 0.85);
       beam(tile, x, foot + row, half, FIRELIGHT, level);
       if (row > -deep / 2) shine(tile, x - tongue, foot + row, tongue * 2 + 1, FIRELIGHT, level);
+    }
+  }
+}
+
+/** A paper lantern: a ball of light around it, and dapples through the leaves on the `ground`. */
+export function lanternGlow(tile: Tile, x: number, y: number, ground: number): void {
+  for (const [level, radius] of [
+    [0, 7],
+    [1, 12],
+  ] as const) {
+    for (let row = -radius; row <= radius; row++)
+      beam(tile, x, y + row, Math.sqrt(radius ** 2 - row ** 2 + radius), WARM, level);
+  }
+  for (let dapple = 0; dapple < 16; dapple++) {
+    const out = Math.sqrt(dapple / 16);
+    const left = Math.round(x + Math.cos(dapple * 2.4) * out * 20);
+    const top = Math.round(ground + Math.sin(dapple * 2.4) * out * 7);
+    const [half, level] = dapple < 7 ? [3, 0 as const] : [2, 1 as const];
+    for (const row of [0, 1]) {
+      shine(tile, left - half + row, top + row, half * 2, WARM, level);
+      beam(tile, left + row, top + row, half - 1, WARM, level);
     }
   }
 }

@@ -1,7 +1,7 @@
 import { channels, CLEAR, glow, isGlowing, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import type { Tile } from '../Tile';
-import { coneOfLight } from './lampLight';
+import { coneOfLight, lanternGlow } from './lampLight';
 
 export const LAMP = glow(0xffd36b);
 export const LAMP_CORE = glow(0xfff4c2);
@@ -51,7 +51,8 @@ export function lanternPost(
   const top = foot - height;
   tile.rect(x, top, 2, height + 1, 0x633f32).rect(x, top, 1, height, 0x8a5a3a);
   tile.rect(x, top + 1, 7, 1, 0x633f32);
-  if (night) coneOfLight(tile, { x: x + 5, y: top + 7, ground: foot + 8, reach: 20 });
+  if (night)
+    coneOfLight(tile, { x: x + 5, y: top + 7, ground: foot + 8, reach: 22, housing: 'bars' });
   const palette = { k: 0x3f2a2c, ...glass(night) };
   tile.stamp(x + 3, top + 2, ['..k..', '.kkk.', 'kgGgk', 'kgGgk', 'kgggk', '.kkk.'], palette);
 }
@@ -92,7 +93,7 @@ export function stringLights(
 /** A paper lantern on a cord tied at `x`, `y`, over the stage's path. */
 export function hangLantern(tile: Tile, night: boolean, x: number, y: number): void {
   const palette = { k: 0x3f2a2c, ...(night ? glass(true) : { g: 0xffb04a, G: 0xffd98a }) };
-  if (night) coneOfLight(tile, { x, y: y + 9, ground: 104, reach: 14 });
+  if (night) lanternGlow(tile, x, y + 7, 104);
   tile.rect(x, y, 1, 4, palette.k);
   tile.stamp(x - 2, y + 4, ['.kkk.', 'gGGgg', 'gGGgg', 'ggggg', '.ggg.', '.kkk.'], palette);
 }

@@ -10,7 +10,7 @@ export const BLOSSOM: Ramp = { light: 0xffe6ee, base: 0xffb4cc, shade: 0xe686ae,
 export const MAPLE: Ramp = { light: 0xffb84a, base: 0xf07c34, shade: 0xc84c38, deep: 0x86343e };
 export const GINKGO: Ramp = { light: 0xffec80, base: 0xf6c43c, shade: 0xd6902e, deep: 0x966036 };
 const NEW_LEAVES: Ramp = { light: 0xe4f58c, base: 0xaade62, shade: 0x72bc58, deep: 0x48905a };
-const HOAR_FROST: Ramp = { light: 0xffffff, base: 0xd8e0f4, shade: 0xa0a8cc, deep: 0x7c80a8 };
+const HOAR_FROST: Ramp = { light: 0xf4f6ff, base: 0x9c9cbc, shade: 0x74749c, deep: 0x585880 };
 const HAZE = 0xb4cfe6;
 
 export const isWinter = (tile: Tile): boolean => tile.season === 'winter';

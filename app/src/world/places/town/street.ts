@@ -76,7 +76,8 @@ export function lampPost(
       x,
       y: top + (small ? 3 : 6),
       ground: foot + (small ? 1 : 8),
-      reach: Math.round(height * 0.5) + 4,
+      reach: Math.round(height * 0.5) + 6,
+      housing: 'bars',
     });
   tile.rect(x, top, 1, height, IRON);
   if (small) {

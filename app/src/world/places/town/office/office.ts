@@ -38,8 +38,8 @@ import {
   windowBank,
 } from './walls';
 
-const CARPET = [0x8c9ec0, 0x8092b6] as const;
-const CARPET_SHADE = 0x687aa2;
+const BOARDS = 0xb98a64;
+const FLOOR_SHADE = 0x8a6450;
 const PANELS = 0x5aa8a0;
 /** The row of the roof's top, and of the ceiling under it. */
 const ROOF = 21;
@@ -60,7 +60,7 @@ function paintWall(tile: Tile, night: boolean, random: Random): void {
   tile
     .rect(0, CEILING, tile.width, 2, PLASTER.shade)
     .rect(0, 90, tile.width, 2, OFFICE.W)
-    .rect(0, 92, tile.width, 3, CARPET_SHADE);
+    .rect(0, 92, tile.width, 3, FLOOR_SHADE);
   windowBank(tile, { x: 2, top: 31, height: 40, paneWidth: 24, blinds: [0, 5, 0] });
   windowBank(tile, { x: 130, top: 31, height: 40, paneWidth: 24, blinds: [7, 0, 0] });
   wallClock(tile, 104, 36, 5);
@@ -83,17 +83,17 @@ function paintWall(tile: Tile, night: boolean, random: Random): void {
   paintRoof(tile, night, ROOF);
 }
 
-function carpet(tile: Tile, top: number, depth: number): void {
-  for (let row = 0; top + row < tile.height; row++) {
-    const course = Math.floor(row / depth);
-    for (let square = 0; square < 16; square++) {
-      tile.rect(square * 16 - row, top + row, 16, 1, CARPET[(square + course) % 2]!);
+function floorboards(tile: Tile, top: number): void {
+  for (let y = top, course = 0; y < tile.height; y += 3 + (course >> 1), course++) {
+    tile.rect(0, y, tile.width, 9, BOARDS).rect(0, y, tile.width, 1, 0xa47858);
+    for (let x = course * 23; x < tile.width + course * 23; x += 64) {
+      tile.rect(x, y + 1, 26, 8, 0xc4966c).rect(x + 26, y, 1, 9, 0xa47858);
     }
   }
 }
 
 function paintDesks(tile: Tile, night: boolean): void {
-  carpet(tile, 94, 7);
+  floorboards(tile, 94);
   const shade = {
     ...OFFICE,
     L: LAMP_CORE,
@@ -101,7 +101,7 @@ function paintDesks(tile: Tile, night: boolean): void {
   };
   const desk = night ? { ...OFFICE, y: LAMP, l: LAMP, w: floodlit(OFFICE.w) } : OFFICE;
   for (const x of [16, 136, 182]) {
-    tile.rect(x + 1, 95, 42, 2, CARPET_SHADE);
+    tile.rect(x + 1, 95, 42, 2, FLOOR_SHADE);
     stand(tile, x, 95, DESK, desk);
     stand(tile, x + 14, 97, CHAIR, x === 136 ? { ...OFFICE, r: OFFICE.y, R: OFFICE.w } : OFFICE);
     if (night) coneOfLight(tile, { x: x + 21, y: 48, ground: 104, reach: 27 });
@@ -137,7 +137,7 @@ function paintSmallWall(tile: Tile, _night: boolean, random: Random): void {
 }
 
 function paintSmallDesks(tile: Tile, night: boolean): void {
-  carpet(tile, 38, 3);
+  floorboards(tile, 38);
   for (const x of [8, 50, 136, 160, 204]) {
     stand(tile, x, 38, SMALL_DESK, night ? { ...OFFICE, y: LAMP, l: LAMP } : OFFICE);
   }
@@ -193,12 +193,13 @@ export const office: Place = {
   previewX: 160,
   stage: [
     { speed: 0.125, paint: paintSkyline, passersBy: overhead(4) },
-    { speed: 0.25, paint: (tile, night) => paintTreetops(tile, night, 70, 12) },
+    { speed: 0.25, paint: (tile) => paintTreetops(tile, 70, 12) },
     { speed: 0.5, indoors: true, paint: paintWall, movers: [coolerBubble] },
     {
       speed: 1,
+      indoors: true,
       paint: indoors(paintDesks),
-      movers: [fan(84, CEILING, FAN), liveChart(28, 72, 16, 8)],
+      movers: [fan(60, CEILING, FAN), liveChart(28, 72, 16, 8)],
     },
   ],
   strip: [
@@ -212,10 +213,11 @@ export const office: Place = {
           colour: 0x8fb0e0,
         }),
     },
-    { speed: 0.25, paint: (tile, night) => paintTreetops(tile, night, 27, 6) },
+    { speed: 0.25, paint: (tile) => paintTreetops(tile, 27, 6) },
     { speed: 0.5, indoors: true, paint: indoors(paintSmallWall) },
     {
       speed: 1,
+      indoors: true,
       paint: indoors(paintSmallDesks),
       movers: [fan(54, 1, SMALL_FAN), fan(186, 1, SMALL_FAN), liveChart(56, 29, 6, 2)],
     },

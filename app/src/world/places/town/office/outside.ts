@@ -2,17 +2,16 @@
 import type { Random } from '@core/random';
 import { bush, leafyTree } from '../../terrain/broadleaves';
 import { stand } from '../../terrain/drawing';
-import { relight, stringLights } from '../../terrain/lights';
+import { stringLights } from '../../terrain/lights';
 import { snowbank } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { streetlit } from '../lighting';
 import { hazyTowers, skyscrapers, type Tower } from '../skyline';
 import { OFFICE } from './furniture';
 
 const TOWERS: Tower[] = [
-  { x: 12, top: 14, width: 16, wall: 0x8f9cd0, crown: 'mast' },
+  { x: 12, top: 11, width: 16, wall: 0x8f9cd0, crown: 'mast' },
   { x: 44, top: 42, width: 13, wall: 0xe8d0b0, crown: 'spire' },
-  { x: 66, top: 10, width: 17, wall: 0x2a7aa8, crown: 'slant' },
+  { x: 66, top: 9, width: 17, wall: 0x2a7aa8, crown: 'slant' },
   { x: 104, top: 46, width: 13, wall: 0xe8d0b0, crown: 'dome' },
   { x: 140, top: 12, width: 16, wall: 0x8f9cd0, crown: 'flat' },
   { x: 166, top: 48, width: 16, wall: 0xe8d0b0, crown: 'flat' },
@@ -31,10 +30,9 @@ export function paintSkyline(tile: Tile, night: boolean, random: Random): void {
 }
 
 /** The street's trees reach the sill, so that every window shows the season. */
-export function paintTreetops(tile: Tile, night: boolean, sill: number, size: number): void {
-  for (let x = 6; x < tile.width - size; x += size * 2 + 8)
-    leafyTree(tile, x, sill + size, size * 3 - (x % 3) * 2);
-  if (night) relight(tile, streetlit);
+export function paintTreetops(tile: Tile, sill: number, size: number): void {
+  for (let x = 6; x < tile.width - size; x += size * 2 + 14)
+    leafyTree(tile, x, sill + size + 2, size * 3 - (x % 3) * 2);
 }
 
 const VENT = `

@@ -1,6 +1,6 @@
 import type { Random } from '@core/random';
-import { channels, glow, isGlowing, rgb, type Colour } from '../../../pixels/colour';
-import { starlit } from '../../../pixels/light';
+import { channels, glow, isGlowing, mix, rgb, type Colour } from '../../../pixels/colour';
+import { moonlit, starlit } from '../../../pixels/light';
 import type { Mover, Place } from '../../place';
 import { FAR_LEAVES, leafyTree, treeLine } from '../../terrain/broadleaves';
 import { paintFrames, sprite, stand } from '../../terrain/drawing';
@@ -83,6 +83,10 @@ function matchLit(colour: Colour): Colour {
   return glow(rgb(2 + red * 0.76, 8 + green * 0.8, 26 + blue * 0.78));
 }
 
+/** At the edge of that light. */
+const spillLit = (colour: Colour): Colour =>
+  isGlowing(colour) ? colour : glow(mix(moonlit(colour), matchLit(colour), 0.3));
+
 function paintPitch(tile: Tile, top: number, bottom: number): void {
   for (let y = top; y < bottom; y++) {
     for (let stripe = 0; stripe < 16; stripe++)
@@ -131,6 +135,7 @@ function paintTrack(tile: Tile, night: boolean, random: Random): void {
   for (const x of [66, 76, 86, 240]) stand(tile, x, 94, CONE, KIT);
   stand(tile, 190, 94, PODIUM, KIT);
   for (const x of [0, 128]) floodlight(tile, night, x + 26, 8, 96, 2);
+  if (night) relight(tile, spillLit);
 }
 
 function paintSmallGround(tile: Tile, night: boolean, random: Random): void {

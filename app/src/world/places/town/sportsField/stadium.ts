@@ -117,15 +117,15 @@ export function floodlight(
   const left = x - (width >> 1);
   if (night) {
     const ground = foot + bulb * 5 - 1 - (bulb === 1 ? 2 : 0);
-    for (const side of [-1, 1])
-      coneOfLight(tile, {
-        x: x + side * bulb * 2,
-        y: top + height,
-        ground,
-        reach: bulb * 15,
-        lean: side * bulb * 16,
-        glare: COLD,
-      });
+    coneOfLight(tile, {
+      x,
+      y: top + height,
+      ground,
+      reach: bulb * 17,
+      lean: bulb * 18,
+      glare: COLD,
+      housing: 'panel',
+    });
   }
   tile
     .rect(x, top, 1, foot - top, STEEL)
