@@ -9,13 +9,12 @@ const CLOSENESS: Person['kind'][] = ['partner', 'family', 'friend', 'coworker', 
 export const isPet = (person: Person): boolean => person.kind === 'dog' || person.kind === 'cat';
 
 /** Someone who has gone, with no date given, stays to the end of the year in which they came. */
-function lastDayOf({ startDate, endDate, ended }: Person): Day | null {
+export function lastDayOf({ startDate, endDate, ended }: Person): Day | null {
   return endDate ?? (ended ? toDay(yearOf(startDate), 12, 31) : null);
 }
 
-/** Those whose dates overlap these months of a year, closest first. January is 1. */
-export function castIn(people: readonly Person[], year: number, from = 1, to = 12): Person[] {
-  const [first, last] = [toDay(year, from, 1), toDay(year, to, 31)];
+/** Those whose dates overlap these days, closest first. */
+export function castBetween(people: readonly Person[], first: Day, last: Day): Person[] {
   return people
     .filter((person) => person.startDate <= last && (lastDayOf(person) ?? last) >= first)
     .sort(
@@ -25,6 +24,17 @@ export function castIn(people: readonly Person[], year: number, from = 1, to = 1
         compareText(a.id, b.id),
     );
 }
+
+/** The same for months of a year. January is 1. */
+export const castIn = (people: readonly Person[], year: number, from = 1, to = 12): Person[] =>
+  castBetween(people, toDay(year, from, 1), toDay(year, to, 31));
+
+/** Those who have a star in the night sky on this day. */
+export const rememberedOn = (people: readonly Person[], day: Day): Person[] =>
+  people.filter((person) => {
+    const lastDay = lastDayOf(person);
+    return person.inMemory && lastDay !== null && lastDay <= day;
+  });
 
 export interface Life {
   /** Every month that holds a memory. */

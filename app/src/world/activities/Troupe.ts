@@ -1,31 +1,41 @@
-import { lastToFinish, WINGS, type Performer } from '../chapter/Performer';
-import type { Cue, Span } from '../chapter/plan';
+import { isBaby } from '../chapter/company';
+import { clearOf, LANES, line, type Mark } from '../chapter/formations';
+import { lastToFinish, type Performer } from '../chapter/Performer';
+import type { Cue, Facing, Span } from '../chapter/plan';
+import type { GroundKind } from '../places/surroundings';
 import type { PropArt } from '../props/propArt';
 import type { Key } from '../render/timeline';
 
-/** The rows on which feet stand. */
-export const LANES = { back: 106, middle: 111, front: 116 } as const;
 export const DEPTH = { floor: 1, backdrop: 2, air: 200 } as const;
 
-/** A place on the stage, with `x` counted from its middle. */
-export type Mark = readonly [x: number, y: number];
+interface Venue {
+  width: number;
+  ground: GroundKind;
+  cues: Cue[];
+}
 
 const FADE_MS = 300;
 
-/** The party and the stage, as an activity's script directs them. */
+/** The party and the stage, as a script directs them. Its marks count `x` from the middle. */
 export class Troupe {
   readonly middle: number;
   readonly avatar: Performer;
   /** The avatar first. */
   readonly people: Performer[];
   readonly pets: Performer[];
-  private dismissedUntil = 0;
+  readonly width: number;
+  readonly ground: GroundKind;
+  private readonly cues: Cue[];
 
   constructor(
     public everyone: Performer[],
-    readonly width: number,
-    private readonly cues: Cue[],
+    { width, ground, cues }: Venue,
+    /** The stage is held until then, whoever is on it. */
+    private heldUntil: number,
   ) {
+    this.width = width;
+    this.ground = ground;
+    this.cues = cues;
     this.middle = Math.round(width / 2);
     this.avatar = everyone[0]!;
     this.people = everyone.filter(({ role }) => role.species === 'human');
@@ -33,7 +43,7 @@ export class Troupe {
   }
 
   get time(): number {
-    return Math.max(this.dismissedUntil, lastToFinish(this.everyone));
+    return Math.max(this.heldUntil, lastToFinish(this.everyone));
   }
 
   /** Sends performers to marks without crossing, facing the middle. Returns them left to right. */
@@ -47,10 +57,20 @@ export class Troupe {
       });
   }
 
-  /** Clears the stage of all but `count` people, who are returned with the avatar first. */
-  keep(count: number): Performer[] {
-    for (const person of this.people.slice(count)) person.go(WINGS, person.y, 'run');
-    return this.people.slice(0, count);
+  /** Puts onlookers in the far lane, out of the way, with the first of them at `x`. */
+  lineUp(onlookers: readonly Performer[], x: number, facing: Facing, spacing = 17): void {
+    const marks = line(onlookers.length, [x, LANES.far - 1], spacing, facing);
+    for (const onlooker of this.send(onlookers, marks)) onlooker.face(facing);
+  }
+
+  /** Sends the pets to the front lane, once the people have their places. */
+  seatPets(xs: readonly number[]): void {
+    const taken = this.people.filter(({ role }) => isBaby(role)).map(({ x }) => x);
+    const marks = this.pets.map((_, rank): Mark => {
+      taken.push(clearOf(taken, this.middle + (xs[rank] ?? 0), this.width));
+      return [taken.at(-1)! - this.middle, LANES.front + 2];
+    });
+    this.send(this.pets, marks);
   }
 
   /** Waits for the last to be ready, and returns that moment. */
@@ -63,7 +83,7 @@ export class Troupe {
   /** Takes everyone out of sight after their last move, and holds the empty stage until `time`. */
   dismiss(time: number): void {
     this.everyone = [];
-    this.dismissedUntil = time;
+    this.heldUntil = time;
   }
 
   /** Shows a prop that follows `keys`, in stage measures. */
@@ -96,11 +116,11 @@ export function row(count: number, spacing: number, y: number, centre = 0): Mark
   ]);
 }
 
-/** Marks at `centre` and around it, with every other one a step further back. */
-export function crowd(count: number, spacing: number, centre = 0): Mark[] {
-  return row(count, spacing, 0, centre).map(([x], index) => [
-    x,
-    (count - index) % 2 ? LANES.middle : LANES.back,
+/** Marks on both sides of something in the middle, each a little nearer than the one inside it. */
+export function ring(count: number, inner: number, spacing: number, y: number): Mark[] {
+  return Array.from({ length: count }, (_, index) => [
+    (index % 2 ? 1 : -1) * (inner + (index >> 1) * spacing),
+    y + (index >> 1) * 2,
   ]);
 }
 
@@ -116,12 +136,6 @@ export function arc([from, to]: Span, start: Mark, end: Mark, height: number): K
     };
   });
 }
-
-/** Where pets sit and watch. */
-export const SIDELINES: Mark[] = [
-  [50, LANES.front + 2],
-  [-50, LANES.front + 2],
-];
 
 /** Directs a troupe, and returns the moment that best shows the activity as a still. */
 export type Script = (troupe: Troupe) => number;

@@ -1,28 +1,19 @@
 import { HEARTS, FLASH } from '../props/effects';
 import { ANTS, BASKET, blanket, SPREAD } from '../props/picnic';
 import { COUNTDOWN, snapshotFrame, TRIPOD } from '../props/photo';
-import { crowd, DEPTH, LANES, row, type Mark, type Troupe } from './Troupe';
+import { LANES } from '../chapter/formations';
+import { BUILDS } from '../figures/builds';
+import type { Performer } from '../chapter/Performer';
+import { DEPTH, ring, row, type Troupe } from './Troupe';
 
-const PICNIC_SEATS: Mark[] = [
-  [-24, 111],
-  [24, 111],
-  [-39, 107],
-  [39, 107],
-  [-53, 113],
-  [53, 113],
-];
-const PICNIC_PETS: Mark[] = [
-  [36, 118],
-  [-36, 118],
-];
 const PICNIC_MS = 7000;
 const BITE_MS = 3000;
 
 export function picnic(troupe: Troupe): number {
-  const { people, pets, middle } = troupe;
+  const { people, middle, ground } = troupe;
   const laidAt = troupe.time;
-  troupe.send(people, PICNIC_SEATS);
-  troupe.send(pets, people.length === 1 ? [[24, 112], ...PICNIC_PETS] : PICNIC_PETS);
+  troupe.send(people, ring(people.length, 22, 16, LANES.back - 1));
+  troupe.seatPets(people.length > 1 ? [30, -30] : [26, -44]);
   const start = troupe.time;
   const end = start + PICNIC_MS;
   people.forEach((person, index) => {
@@ -31,7 +22,7 @@ export function picnic(troupe: Troupe): number {
   });
 
   const span = [laidAt, end + 300] as const;
-  troupe.set(blanket(people.length > 2 ? 120 : 84), span, [0, 117], DEPTH.floor);
+  troupe.set(blanket(people.length > 2 ? 126 : 84), span, [0, 118], DEPTH.floor);
   troupe.set(BASKET, span, [0, 106]);
   troupe.set(SPREAD, [start, end], [0, 116]);
   troupe.set(HEARTS, [start + 3000, start + 5400], [0, 84], DEPTH.air);
@@ -39,24 +30,40 @@ export function picnic(troupe: Troupe): number {
     { at: start + 1000, x: middle + 40, y: 119 },
     { at: end, x: middle + 14 },
   ];
-  troupe.move(ANTS, [start + 1000, end], march, DEPTH.backdrop, 300);
+  if (ground === 'grass' || ground === 'sand')
+    troupe.move(ANTS, [start + 1000, end], march, DEPTH.backdrop, 300);
   troupe.avatar.until(end);
   return start + 3600;
 }
 
 const COUNT_MS = 700;
 const PRINT_MS = 2800;
-const SITTERS_X = -12;
+const SITTERS = { x: -14, spacing: 22, standingY: 101, seatedY: 112, inOneRow: 3 };
+
+const statureOf = ({ role }: Performer): number =>
+  role.species === 'human' ? BUILDS[role.age ?? 'grown'].legs : 0;
 
 export function groupPhoto(troupe: Troupe): number {
   const { people, pets, middle } = troupe;
   const setUpAt = troupe.time;
-  const spacing = people.length > 4 ? 13 : 18;
-  troupe.send(people, crowd(people.length, spacing, SITTERS_X));
-  troupe.send(
-    pets,
-    row(pets.length, 26, LANES.middle + 2, SITTERS_X + (people.length > 1 ? 0 : 12)),
+  const { x, spacing, standingY, seatedY, inOneRow } = SITTERS;
+  const byHeight = [...people].sort((a, b) => statureOf(b) - statureOf(a));
+  const standing = byHeight.slice(
+    0,
+    people.length > inOneRow ? Math.ceil(people.length / 2) : inOneRow,
   );
+  const seated = byHeight.slice(standing.length);
+  const inFront = seated.length + pets.length;
+  const frontSpacing = inFront > 4 ? 18 : spacing;
+  // Pets take the ends of the front row.
+  const front = row(inFront, frontSpacing, seatedY, x + (inFront === standing.length ? 8 : 0));
+  const firstSeat = pets.length >> 1;
+  troupe.send(
+    standing,
+    row(standing.length, spacing, seated.length > 0 ? standingY : LANES.back, x),
+  );
+  troupe.send(seated, front.splice(firstSeat, seated.length));
+  troupe.send(pets, front);
   for (const performer of troupe.everyone) performer.face('right');
   const start = troupe.ready();
   const shotAt = start + COUNTDOWN.length * COUNT_MS;
@@ -66,13 +73,12 @@ export function groupPhoto(troupe: Troupe): number {
     const from = start + index * COUNT_MS;
     troupe.flash(digit, [from, from + COUNT_MS - 100], middle + 50, 80);
   });
-  people.forEach((person, index) => {
-    person.until(shotAt - COUNT_MS).until(end, index % 3 === 1 ? 'cheer' : 'smile');
-  });
+  for (const person of standing) person.until(shotAt - COUNT_MS).until(end, 'smile');
+  for (const person of seated) person.until(end, 'sit');
 
-  const frame = snapshotFrame(Math.max(56, people.length * spacing + 20));
-  troupe.set(TRIPOD, [setUpAt, end + 300], [50, LANES.front]);
-  troupe.move(frame, [shotAt, end], [{ at: shotAt, x: middle + SITTERS_X, y: 119 }]);
+  const frame = snapshotFrame(2 * Math.min(50, Math.max(standing.length, inFront) * 11 + 18));
+  troupe.set(TRIPOD, [setUpAt, end + 300], [51, LANES.front]);
+  troupe.move(frame, [shotAt, end], [{ at: shotAt, x: middle + x, y: 119 }]);
   troupe.move(
     FLASH,
     [shotAt - 150, shotAt + 250],

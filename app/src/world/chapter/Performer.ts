@@ -1,17 +1,31 @@
 import { PERSON_POSES } from '../figures/poses';
 import type { Actor, Clip, Facing, Pose, Role } from './plan';
 
-type Gait = 'walk' | 'run' | 'conga';
+export type Gait = 'walk' | 'stride' | 'trudge' | 'run' | 'chase' | 'conga';
 
 /** Art pixels a millisecond at which the feet do not slide. Pets keep the same paces. */
 export const paceOf = (gait: Gait): number =>
   PERSON_POSES[gait].pixelsPerFrame / PERSON_POSES[gait].frameMs;
 
 /** Poses that may begin on any frame, so that a crowd need not move in step. */
-const UNTIMED: readonly Pose[] = ['walk', 'run', 'idle', 'sit', 'sleep', 'wave', 'cheer'];
+const UNTIMED: readonly Pose[] = [
+  'walk',
+  'stride',
+  'trudge',
+  'run',
+  'chase',
+  'idle',
+  'sit',
+  'sleep',
+  'wave',
+  'cheer',
+  'clap',
+  'bow',
+];
 /** Just out of sight, on the left. */
 export const WINGS = -18;
-const FARTHEST_STROLL = 14;
+const ROUNDING_MS = 1e-6;
+const FARTHEST_STROLL = 24;
 
 /** Writes one figure's part, a move at a time. */
 export class Performer implements Actor {
@@ -30,6 +44,11 @@ export class Performer implements Actor {
     return this.role.species === 'human' ? 'idle' : 'sit';
   }
 
+  /** A pet has no sad walk, but keeps the same pace. */
+  able(gait: Gait): Pose {
+    return gait === 'trudge' && this.role.species !== 'human' ? 'walk' : gait;
+  }
+
   appear(time: number, x: number, y: number): this {
     return Object.assign(this, { time, x, y, facing: 'right' });
   }
@@ -45,7 +64,7 @@ export class Performer implements Actor {
 
   /** Holds a pose for `ms`, ending at `toX`, `toY`. */
   play(pose: Pose, ms: number, toX = this.x, toY = this.y, startAt = this.time): this {
-    if (ms <= 0) return this;
+    if (ms < ROUNDING_MS) return this;
     const { time, x, y, facing } = this;
     this.clips.push({
       from: time,
@@ -69,8 +88,17 @@ export class Performer implements Actor {
   /** Crosses ground that stands still. */
   go(x: number, y = this.y, gait?: Gait): this {
     const distance = Math.abs(x - this.x) || Math.abs(y - this.y);
-    const chosen = gait ?? (distance > FARTHEST_STROLL ? 'run' : 'walk');
-    return this.faceTowards(x).play(chosen, distance / paceOf(chosen), x, y);
+    const chosen = gait ?? (distance > FARTHEST_STROLL ? 'run' : 'stride');
+    return this.faceTowards(x).play(this.able(chosen), distance / paceOf(chosen), x, y);
+  }
+
+  /** Holds a pose `height` above the ground, as on a saddle. */
+  perch(time: number, pose: Pose, height: number): this {
+    const { y } = this;
+    if (time <= this.time) return this;
+    this.y -= height;
+    this.until(time, pose).clips.at(-1)!.depth = y;
+    return Object.assign(this, { y });
   }
 
   /** Leaves the ground by `height` and lands `distance` further on, in one unbroken pose. */

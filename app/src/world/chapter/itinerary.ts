@@ -1,11 +1,13 @@
-// The halts of a year: one for each signpost, and as few others as its people and activities need.
+// The halts of a chapter: what the party stops for, what it passes, and what it does on the way.
 import { castIn } from '@core/chapters';
-import { monthNumberOf, yearOf, type Day } from '@core/days';
+import { monthNumberOf, toDay, yearOf, type Day } from '@core/days';
 import type { Memory, Person } from '@core/records';
-import { chooseActivity } from '../activities/catalogue';
-import { Turns } from './company';
-import type { ActivityName, Halt } from './plan';
-import { readableByMonth, signpostsByMonth } from './signposts';
+import { storyOf } from '@core/story/readYear';
+import type { ToldMemory, YearStory } from '@core/story/story';
+import { withActivities } from '../activities/programme';
+import { inCompanies, roleOf, Turns } from './company';
+import type { Halt } from './plan';
+import { tellingOf, type Telling } from './telling';
 
 export interface Year {
   year: number;
@@ -15,71 +17,74 @@ export interface Year {
   memories: readonly Memory[];
 }
 
-const STAY_MS = { first: 4000, memory: 2500, group: 1500, passing: 500 };
-const HALTS_PER_TURN = 5;
-const HALTS_PER_ACTIVITY = 7;
+/** These keep the walk through the fullest year to a few minutes. */
+export const STOPS = { usual: 16, heavy: 8, most: 40 };
+const MONTH_LEG = 20;
+const PAUSE_MS = 2000;
 
-/** December, or in this year the present month, unless a memory is dated later. */
-function lastMonthOf({ year, today, memories }: Year): number {
-  if (year !== yearOf(today)) return 12;
-  return Math.max(monthNumberOf(today), monthNumberOf(memories.at(-1)?.date ?? today));
-}
-
-const idsOf = (people: readonly Person[]): string => people.map(({ id }) => id).join();
-
-function haltsOf(story: Year): Halt[] {
-  const signposts = signpostsByMonth(readableByMonth(story.memories));
-  const lastMonth = lastMonthOf(story);
-  const casts = signposts.map((_, index) => castIn(story.people, story.year, index + 1, index + 1));
-  const firstWritten = signposts.findIndex(({ length }) => length > 0);
-  const turns = new Turns();
-  const halts: Halt[] = [];
-
-  for (let month = 1; month <= lastMonth; month++) {
-    const present = casts[month - 1]!;
-    const halt = (rest: Pick<Halt, 'signpost' | 'stayMs'>, change: boolean): void => {
-      halts.push({ month, company: turns.next(present, change), ...rest });
-    };
-    for (const signpost of signposts[month - 1]!) {
-      const isFirst = signpost === signposts[firstWritten]![0];
-      const stayMs = STAY_MS[isFirst ? 'first' : signpost.kind === 'group' ? 'group' : 'memory'];
-      halt({ signpost, stayMs }, halts.length % HALTS_PER_TURN === 0);
-    }
-
-    const differs = (cast: Person[]): boolean => idsOf(cast) !== idsOf(present);
-    // The walk opens at the first signpost, if nobody came or went before it.
-    const castChanges =
-      month > 1
-        ? differs(casts[month - 2]!)
-        : firstWritten < 0 || casts.slice(0, firstWritten + 1).some(differs);
-    if ((castChanges || month === lastMonth) && halts.at(-1)?.month !== month) {
-      halt({ stayMs: STAY_MS.passing }, false);
-    }
-
-    const leaving = present.filter(
-      (person) => month === lastMonth || !casts[month]!.includes(person),
-    );
-    while (!leaving.every(turns.hasWalked)) halt({ stayMs: STAY_MS.memory }, true);
+function weightyOf({ memories, picks }: YearStory): Set<ToldMemory> {
+  const byWeight = [...memories].sort((a, b) => b.weight - a.weight);
+  const picked = new Set(picks);
+  const chosen = new Set([
+    // A walk opens on a memory, and this year's ends at the newest.
+    ...memories.slice(0, 1),
+    ...memories.slice(-1),
+    ...byWeight.filter(({ tone }) => tone === 'heavy').slice(0, STOPS.heavy),
+    ...byWeight.filter((told) => picked.has(told)).slice(0, STOPS.most - STOPS.heavy - 2),
+  ]);
+  const monthOf = ({ memory }: ToldMemory): number => monthNumberOf(memory.date);
+  const months = new Set([...chosen].map(monthOf));
+  // Each month has its turn first, or a year of even days would stop only in January.
+  for (const told of byWeight) {
+    if (chosen.size >= STOPS.most || months.has(monthOf(told))) continue;
+    months.add(monthOf(told));
+    chosen.add(told);
   }
-  return halts;
+  for (const told of byWeight) if (chosen.size < STOPS.usual) chosen.add(told);
+  return chosen;
 }
 
-export function itineraryOf(story: Year): Halt[] {
-  const halts = haltsOf(story);
-  const firstRead = Math.max(
-    0,
-    halts.findIndex(({ signpost }) => signpost),
-  );
-  // The first activity comes early, since few people watch a whole year.
-  const firstActivity = Math.min(firstRead + 2, halts.length - 1);
-  const done: ActivityName[] = [];
+/** Walks through the months in which nothing happened, so that the seasons turn. */
+function withEmptyMonths(halts: readonly Halt[], year: number, lastMonth: number): Halt[] {
   return halts.flatMap((halt, index) => {
-    const since = index - firstActivity;
-    const isDue = since >= 0 && (since % HALTS_PER_ACTIVITY === 0 || index === halts.length - 1);
-    if (!isDue) return halt;
-    const activity = chooseActivity(halt.company, story.year, done);
-    if (!activity) return halt;
-    done.push(activity);
-    return [halt, { month: halt.month, company: halt.company, activity, stayMs: 0 }];
+    const next = halts[index + 1];
+    const first = monthNumberOf(halt.day!) + 1;
+    const last = next ? monthNumberOf(next.day!) - 1 : lastMonth;
+    const company = halt.company.filter(({ id }) => !halt.farewells?.includes(id));
+    const months = Array.from({ length: last - first + 1 }, (_, step): Halt => {
+      return { day: toDay(year, first + step, 1), company, leg: MONTH_LEG, stayMs: 0 };
+    });
+    return [halt, ...months];
   });
+}
+
+export function itineraryOf(given: Telling | Year): Halt[] {
+  const telling = 'story' in given ? given : { ...given, story: storyOf(given) };
+  const { story, people, today } = telling;
+  const { year } = story;
+  const isThisYear = year === yearOf(today);
+  const turns = new Turns();
+  const told = tellingOf(telling, [...weightyOf(story)], turns, story.memories);
+
+  // Those with no arrival, farewell or turn in the year were there for all of it.
+  const unseen = castIn(people, year).filter(
+    (person) => person.startDate <= today && !turns.hasWalked(person),
+  );
+  const isUnwritten = story.memories.length === 0;
+  const opens = isThisYear || isUnwritten;
+  const day = opens ? toDay(year, 1, 1) : toDay(year, 12, 31);
+  const companies = told.length === 0 && unseen.length === 0 ? [[]] : inCompanies(unseen);
+  const walkOns = companies.map((company): Halt => ({
+    day,
+    company: company.map((person) => roleOf(person, year)),
+    hushed: told.at(opens ? 0 : -1)?.hushed,
+    stayMs: PAUSE_MS,
+  }));
+
+  const halts = opens ? [...walkOns, ...told] : [...told, ...walkOns];
+  const lastMonth = !isThisYear ? 12 : isUnwritten ? monthNumberOf(today) : 0;
+  const lively = withActivities(halts, year);
+  // This year's walk stays at its newest signpost.
+  if (isThisYear && !isUnwritten && lively.at(-1)!.activity) lively.pop();
+  return withEmptyMonths(lively, year, lastMonth);
 }

@@ -18,7 +18,7 @@ export type Facing = 'left' | 'right';
 export type Pose = PersonPose | PetPose;
 
 /** The avatar has no name. Someone with no `age` is grown. */
-export type Role = { id: string; name: string | null; inMemory?: boolean } & (
+export type Role = { id: string; name: string | null } & (
   { species: 'human'; look: Look; hat: Hat; age?: Age } | { species: 'dog' | 'cat'; look: PetLook }
 );
 
@@ -87,6 +87,8 @@ export interface Halt {
   company: Role[];
   signpost?: Signpost;
   tone?: Tone;
+  /** Whether something heavy is near, so that nothing here may be festive. */
+  hushed?: boolean;
   /** Played as a short scene. */
   motif?: Motif | null;
   weather?: Weather;

@@ -1,8 +1,7 @@
-// What holds the cards of Play my life up in the sky.
 import { outlined } from '../figures/ink';
 import { glow, ramp } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
-import { FESTIVE } from './propArt';
+import { FESTIVE, stillProp } from './propArt';
 
 const STRING = 0xfffaf0;
 
@@ -50,3 +49,5 @@ export function drawBalloons(firstColour: number): Pixels {
   });
   return bunch;
 }
+
+export const BALLOONS = stillProp('balloons', () => drawBalloons(0));

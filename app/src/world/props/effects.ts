@@ -3,7 +3,7 @@ import { between, seededRandom } from '@core/random';
 import { outlined } from '../figures/ink';
 import { glow } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
-import { paintFrames, rowsOf, sprite } from '../places/terrain/drawing';
+import { paintFrames, rowsOf } from '../places/terrain/drawing';
 import { FESTIVE, stillProp, type PropArt } from './propArt';
 
 const WHITE = glow(0xffffff);
@@ -70,22 +70,12 @@ export const BURST: PropArt = {
     }),
 };
 
-const POINTER = `
-  ...........
-  ..rrrrrrr..
-  ..rrrwrrr..
-  ..rrrwrrr..
-  ..rrrwrrr..
-  ..rrrrrrr..
-  .rrrrwrrrr.
-  ..rrrrrrr..
-  ...rrrrr...
-  ....rrr....
-  .....r.....
-  ...........`;
-
-export const CHASER_MARK = stillProp('chaser', () =>
-  outlined(sprite(POINTER, { r: glow(0xf0384a), w: WHITE })),
+export const DUST = stillProp('dust', () =>
+  new Pixels(16, 14)
+    .oval(11, 10, 3, 3, 0xf4ecdc)
+    .oval(4, 11, 2, 2, 0xf4ecdc)
+    .rect(5, 0, 9, 1, WHITE)
+    .rect(2, 4, 9, 1, WHITE),
 );
 
 export const CONFETTI: PropArt = {

@@ -39,14 +39,20 @@ export const BUTTERFLIES: PropArt[] = [0xffa53a, 0x5cc8ff, 0xff7fc0].map((colour
 
 const FLOWER = rowsOf('.ppp. ppypp .ppp. ..g.. g.g.. .gg.g ..gg. ..g.. ..g..');
 
-export const FLOWERS = stillProp('flowers', () => {
-  const bed = new Pixels(30, 10);
+function flowersIn(bed: Pixels): Pixels {
   [1, 4, 2, 5].forEach((top, index) => {
     const petals = [0xffffff, FESTIVE[0]!, FESTIVE[4]!, FESTIVE[0]!][index]!;
     bed.stamp(1 + index * 7, top, FLOWER, { p: petals, y: 0xffd23f, g: 0x4fae4a });
   });
-  return outlined(bed);
-});
+  return bed;
+}
+
+export const FLOWERS = stillProp('flowers', () => outlined(flowersIn(new Pixels(30, 10))));
+
+/** For ground on which nothing grows. */
+export const PLANTER = stillProp('planter', () =>
+  outlined(flowersIn(new Pixels(30, 17)).rect(2, 10, 26, 6, 0xc8663c).rect(1, 10, 28, 2, 0xe88a58)),
+);
 
 const FLAMES = `
   ......r......|....r........|........r....
@@ -67,19 +73,42 @@ const HEARTH = rowsOf(`
   .sssSSsddsSSsddSSsss.
   ....sss..ssss..ss....`);
 
-export const CAMPFIRE: PropArt = {
-  name: 'campfire',
-  frameMs: 140,
-  paint: () => {
+const BOWL = rowsOf(`
+  ..SSSSSSSSSSSSSSSSS..
+  ...sssssssssssssss...
+  .....sssssssssss.....
+  ......s.......s......
+  .....s.........s.....`);
+
+function fireOn(name: string, hearth: readonly string[]): PropArt {
+  const paint = (): Pixels[] => {
     const heat = { r: glow(0xe8502e), o: glow(0xff9433), y: glow(0xffd84d), w: glow(0xfff7cf) };
     const flames = flipbook(FLAMES, heat);
     const wood = { B: 0xe0b070, b: 0x8a5a3a, d: 0x5a3528, s: 0x7d8298, S: 0xb9bfd0 };
     return paintFrames(flames.length, 21, 16, (frame, step) => {
-      frame.draw(0, 9, outlined(new Pixels(21, 7).stamp(0, 1, HEARTH, wood)));
-      frame.draw(4, 1, flames[step]!);
+      frame.draw(0, 9, outlined(new Pixels(21, 7).stamp(0, 1, hearth, wood)));
+      frame.draw(4, hearth === BOWL ? -1 : 1, flames[step]!);
     });
-  },
-};
+  };
+  return { name, frameMs: 140, paint };
+}
+
+export const CAMPFIRE = fireOn('campfire', HEARTH);
+/** For paving and boards. */
+export const FIRE_BOWL = fireOn('fire bowl', BOWL);
+
+/** For camping indoors. */
+export const LANTERN = stillProp('camp lantern', () =>
+  outlined(
+    new Pixels(11, 17)
+      .rect(4, 1, 3, 1, 0x7d8298)
+      .rect(2, 3, 7, 13, 0xdc3c4c)
+      .rect(2, 5, 7, 8, glow(0xffd84d))
+      .rect(4, 7, 3, 5, glow(0xfff7cf))
+      .dot(3, 2, 0x7d8298)
+      .dot(7, 2, 0x7d8298),
+  ),
+);
 
 export const FIRELIGHT = stillProp('firelight', () => {
   const pool = new Pixels(65, 17).oval(32, 8, 32, 8, glow(0xc9803f));

@@ -1,7 +1,7 @@
 import { outlined } from '../figures/ink';
 import { CLEAR, glow, mix } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
-import { flipbook, paintFrames, sprite } from '../places/terrain/drawing';
+import { flipbook, paintFrames } from '../places/terrain/drawing';
 import { FESTIVE, INK, stillProp, type PropArt } from './propArt';
 
 const BEAT_MS = 400;
@@ -23,8 +23,27 @@ export const DANCE_FLOOR: PropArt = {
 };
 
 const FACETS = [0xffffff, 0xb9c6e8, 0x7f8cc0, 0xdfe8ff].map(glow);
-/** Long enough to hang from above the tallest stage. */
-export const CORD = stillProp('cord', () => new Pixels(1, 300).rect(0, 0, 1, 300, 0x8a90b0));
+
+/** Two towers and a beam with lamps, from which the mirror ball hangs. */
+export const LIGHTING_RIG: PropArt = {
+  name: 'lighting rig',
+  frameMs: BEAT_MS,
+  paint: () =>
+    paintFrames(2, 118, 64, (rig, step) => {
+      const [steel, brace] = [0xc9d0e4, 0x6d7490];
+      for (const x of [1, 113])
+        rig
+          .rect(x, 1, 4, 62, brace)
+          .rect(x, 1, 1, 62, steel)
+          .rect(x + 3, 1, 1, 62, steel);
+      rig.rect(1, 1, 116, 4, brace).rect(1, 1, 116, 1, steel).rect(1, 4, 116, 1, steel);
+      for (let along = 2; along < 116; along += 4) rig.rect(along, 2, 1, 2, steel);
+      rig.rect(59, 5, 1, 4, steel);
+      [14, 32, 81, 99].forEach((x, lamp) => {
+        rig.rect(x, 5, 6, 4, 0x3c3a52).rect(x, 9, 6, 2, glow(FESTIVE[(lamp + step * 2) % 5]!));
+      });
+    }).map(outlined),
+};
 
 export const MIRROR_BALL: PropArt = {
   name: 'mirror ball',
@@ -59,50 +78,20 @@ export const SPEAKER: PropArt = {
     }).map(outlined),
 };
 
-export function bleacher(width: number): PropArt {
-  return stillProp(`bleacher ${width}`, () => {
-    const stand = new Pixels(width, 26);
-    for (let post = 0; post < 4; post++) {
-      stand.rect(3 + Math.round((post * (width - 8)) / 3), 2, 2, 23, 0x9aa3c0);
-    }
-    for (const top of [3, 9]) stand.rect(1, top, width - 2, 3, 0x2f7fd0);
-    stand.rect(1, 16, width - 2, 5, 0x2f7fd0).rect(1, 16, width - 2, 3, 0x7cc0f8);
-    return outlined(stand);
-  });
-}
-
-export const CREST = stillProp('crest', () =>
-  outlined(
-    sprite(
-      `
-      ............................
-      .............wwwww..........
-      ...........wwccwwwww........
-      ..........wccccccwwww.......
-      .........wccbbbw..www.......
-      ........wccbbbw....w........
-      .......wccbbbbw.............
-      .....wwccbbbbbbw............
-      ...wwcccbbbbbbbbww.....ww...
-      .wwcccbbbbbbbbbbbbwwwwwccww.
-      ............................`,
-      { w: glow(0xffffff), c: glow(0x7fd8ff), b: glow(0x2f8fe0) },
-    ),
-  ),
-);
-
 export const BUNTING = stillProp('bunting', () => {
-  const width = 192;
-  const string = new Pixels(width, 18);
-  const sag = (x: number): number => Math.round(9 * Math.sin(((x % 64) / 64) * Math.PI));
+  const width = 121;
+  const string = new Pixels(width, 50);
+  const sag = (x: number): number => 2 + Math.round(9 * Math.sin((x / (width - 1)) * Math.PI));
   for (let x = 0; x < width; x++) string.dot(x, sag(x), 0xfffaf0);
-  for (let flag = 0; flag < width / 8; flag++) {
+  for (let flag = 0; flag < 14; flag++) {
     const colour = FESTIVE[flag % FESTIVE.length]!;
     [2, 4, 6, 6, 4, 2].forEach((length, column) => {
-      const x = flag * 8 + 1 + column;
+      const x = flag * 8 + 5 + column;
       string.rect(x, sag(x) + 1, 1, length, column < 4 ? colour : mix(colour, INK, 0.25));
     });
   }
+  for (const x of [0, width - 2])
+    string.rect(x, 0, 1, 50, 0xe0b070).rect(x + 1, 0, 1, 50, 0x8a5a3a);
   return string;
 });
 

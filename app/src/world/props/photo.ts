@@ -53,7 +53,7 @@ export const COUNTDOWN = DIGITS.map((digit, index) =>
 /** The white border of an instant print, through which the sitters show. */
 export function snapshotFrame(width: number): PropArt {
   return stillProp(`snapshot ${width}`, () => {
-    const height = 60;
+    const height = 64;
     const print = new Pixels(width, height).rect(1, 1, width - 2, height - 2, glow(0xfffdf5));
     print.rect(5, 5, width - 10, height - 12, CLEAR);
     return outlined(print).rect(width / 2 - 7, 0, 14, 4, glow(0xffd98a));

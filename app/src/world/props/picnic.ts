@@ -7,7 +7,7 @@ const GINGHAM = [0xfffaf0, 0xf59a9a, 0xdc3c4c];
 
 export function blanket(width: number): PropArt {
   return stillProp(`blanket ${width}`, () => {
-    const height = 15;
+    const height = 18;
     const cloth = new Pixels(width, height + 2);
     for (let y = 0; y < height; y++) {
       const inset = 1 + Math.floor((height - 1 - y) / 2);

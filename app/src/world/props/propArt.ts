@@ -13,3 +13,11 @@ export function stillProp(name: string, paint: () => Pixels): PropArt {
 
 export const INK = 0x2b2140;
 export const FESTIVE = [0xff5d8f, 0xffd23f, 0x3fd0f0, 0x7be05a, 0xb583ff];
+
+export function mirroredProp({ name, frameMs, paint }: PropArt): PropArt {
+  return {
+    name: `${name} mirrored`,
+    frameMs,
+    paint: () => paint().map((frame) => frame.mirrored()),
+  };
+}

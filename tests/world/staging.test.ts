@@ -1,0 +1,134 @@
+import { seededRandom } from '@core/random';
+import { MOTIFS } from '@core/story/vocabulary';
+import { canDo } from '@/world/activities/catalogue';
+import { ROOM, roleOf } from '@/world/chapter/company';
+import { ACTIVITY_NAMES } from '@/world/chapter/plan';
+import { headCorner } from '@/world/figures/drawPerson';
+import { drawRole, timingOf } from '@/world/figures/drawRole';
+import { randomLook } from '@/world/figures/randomLook';
+import { CLEAR } from '@/world/pixels/colour';
+import { frameIndex } from '@/world/render/film';
+import { figuresAt } from '@/world/stage/onStage';
+import { paintStage } from '@/world/stage/stageFilm';
+import { avatar, personOf, slidingClips, walkOf, YEAR } from './walks';
+
+const SETTING = {
+  place: 'beach',
+  year: YEAR,
+  hemisphere: 'north',
+  width: 130,
+  height: 120,
+  sky: { light: 'day', progress: 0.5, moonPhase: 0 },
+};
+const day = `${YEAR}-07-01`;
+
+function companyOf(people: number, pets: number, seed = 1) {
+  const random = seededRandom(seed);
+  const kinds = [...Array(people).fill('friend'), ...['dog', 'cat'].slice(0, pets)];
+  return kinds.map((kind, at) => {
+    const person = personOf({ kind, birthYear: at === seed ? YEAR - 7 : null }, at);
+    return roleOf(kind === 'friend' ? { ...person, look: randomLook(random) } : person, YEAR);
+  });
+}
+
+/** Those who have less than four fifths of the pixels around their eyes and mouth in the picture. */
+function hiddenFaces(walk, time: number) {
+  const stage = paintStage({ walk, ...SETTING }, time);
+  return figuresAt(walk, time).flatMap(({ role, pose, facing, elapsed, x, y }) => {
+    const { frames, frameMs } = timingOf(role, pose);
+    const frame = frameIndex(elapsed, frameMs, frames);
+    const figure = drawRole(role, pose, frame);
+    const [headX, headY] = role.species === 'human' ? headCorner(pose, frame, role.age) : [];
+    const [left, top, width, height] =
+      role.species === 'human'
+        ? [headX + 9, headY + 16, 7, 4]
+        : [15, pose === 'sleep' ? 12 : 5, 7, 6];
+    let [painted, seen] = [0, 0];
+    for (let row = top; row < top + height; row++) {
+      for (let column = left; column < left + width; column++) {
+        if (figure.at(column, row) === CLEAR) continue;
+        const across = facing === 'left' ? figure.width - 1 - column : column;
+        painted++;
+        seen += Number(
+          stage.at(x - figure.width / 2 + across, y - figure.height + 1 + row) ===
+            figure.at(column, row),
+        );
+      }
+    }
+    return seen < 0.8 * painted ? `${role.id} in ${pose} at ${x}, ${y}` : [];
+  });
+}
+
+const signpost = { kind: 'text', memories: [] };
+const HALTS = [
+  ...[...ACTIVITY_NAMES, 'movingDay'].map((activity) => ({ activity })),
+  { stayMs: 1000 },
+  { arrivals: ['person-1', 'person-5'] },
+  { farewells: ['person-0', 'person-1', 'person-2'] },
+  ...['bright', 'plain', 'heavy'].flatMap((tone) =>
+    [[], ['person-2', 'person-3']].map((named) => ({ signpost, tone, named, stayMs: 3000 })),
+  ),
+  ...MOTIFS.map((motif, at) => ({
+    signpost,
+    motif,
+    tone: 'plain',
+    named: at % 2 ? ['person-1'] : [],
+    stayMs: 3000,
+  })),
+];
+
+it('shows every face of six people and two pets, whatever they do', () => {
+  const faults = HALTS.flatMap((halt) =>
+    [1, 2, 3].flatMap((seed) => {
+      const company = companyOf(ROOM.people, ROOM.pets, seed);
+      const walk = walkOf([{ day, company, stayMs: 0, ...halt }], {
+        avatar: { ...avatar, hat: 'straw' },
+      });
+      return hiddenFaces(walk, walk.stops[0].stillAt).map(
+        (fault) => `${fault}: ${JSON.stringify({ ...halt, signpost: undefined })}`,
+      );
+    }),
+  );
+  expect(faults).toEqual([]);
+});
+
+it.each(ACTIVITY_NAMES)(
+  'plays %s with everyone, and no sliding, for every company that can do it',
+  (activity) => {
+    for (let people = 0; people <= ROOM.people; people++) {
+      for (let pets = 0; pets <= ROOM.pets; pets++) {
+        const company = companyOf(people, pets);
+        if (!canDo(activity, company)) continue;
+        const walk = walkOf([{ day, company, activity, stayMs: 0 }]);
+        const { stillAt, to } = walk.stops[0];
+        expect(slidingClips(walk)).toEqual([]);
+        expect(figuresAt(walk, stillAt)).toHaveLength(1 + company.length);
+        expect(
+          hiddenFaces(walk, stillAt).map((fault) => `${fault} of ${people} and ${pets}`),
+        ).toEqual([]);
+        expect(to).toBeLessThan(16_000);
+      }
+    }
+  },
+);
+
+it('allows no conga alone and no fetch without a pet', () => {
+  expect(ACTIVITY_NAMES.filter((activity) => canDo(activity, []))).toEqual(['picnic']);
+  expect(ACTIVITY_NAMES.filter((activity) => !canDo(activity, companyOf(2, 0)))).toEqual([
+    'fetch',
+    'butterflies',
+    'campfireNap',
+  ]);
+});
+
+it.each([
+  ['butterflies', 'forest', 'flowers', 'planter'],
+  ['butterflies', 'desert', 'planter', 'flowers'],
+  ['campfireNap', 'city', 'fire bowl', 'tent'],
+  ['campfireNap', 'office', 'camp lantern', 'campfire'],
+])('gives %s in the %s props that suit it', (activity, place, brought, absent) => {
+  const { cues } = walkOf([{ day, company: companyOf(0, 1), activity, stayMs: 0 }], { place });
+  const props = cues.map(({ art }) => art.name);
+  expect(props).toContain(brought);
+  expect(props).not.toContain(absent);
+});
