@@ -3,7 +3,7 @@ import { checksumOf } from '../checksum';
 import { yearOf } from '../days';
 import { compareText, isSealed, wordsOf } from '../memories';
 import { spreadOver } from '../recap/quotes';
-import { sentencesOf } from '../recap/sentences';
+import { sentencesOf } from '../story/sentences';
 import type { Memory } from '../records';
 import { mostRelevant } from './relevance';
 

@@ -5,7 +5,7 @@ import { keywordsOf } from '../keywords';
 import { wordsOf } from '../memories';
 import type { Memory } from '../records';
 import { excerpt } from '../text';
-import { sentencesOf } from './sentences';
+import { sentencesOf } from '../story/sentences';
 
 /** A sample of this size costs the same in a year of 3,000 memories as in a year of 100. */
 const MEMORIES_SAMPLED = 100;

@@ -1,22 +1,115 @@
 import { yearOf } from '../days';
 import { compareMemories } from '../memories';
+import type { Person } from '../records';
+import { gistOf } from './gist';
 import { mayBeTold } from './mayBeTold';
-import { readMemory } from './reading';
+import { isPartOfName, namedIn } from './names';
+import { corrected } from './reading';
 import type { StorySources, ToldMemory, YearStory } from './story';
-import { parse, textOf } from './words';
+import { threadsOf } from './threads';
+import { Usage } from './usage';
+import { picksOf, threadWeightOf, WEIGHT, weightOf } from './weight';
+import { parse, textOf, wordsIn, type Sentence } from './words';
 
-export function storyOf({ year, memories, people }: StorySources): YearStory {
-  const told = memories
-    .filter((memory) => yearOf(memory.date) === year && mayBeTold(memory, people))
-    .sort(compareMemories)
-    .map((memory): ToldMemory => {
-      const reading = readMemory(memory, people);
-      const weight =
-        (memory.starred ? 100 : 0) + (reading.tone === 'plain' ? 1 : 6) + memory.mediaRefs.length;
-      return { ...reading, memory, weight, sentence: parse(textOf(memory))[0]?.text ?? '' };
+/** A memory this short is quoted whole. */
+const ONE_BREATH = 140;
+
+function quotationOf(text: string, sentence: Sentence | undefined): string {
+  return text.length <= ONE_BREATH && !text.includes('\n') ? text : (sentence?.text ?? '');
+}
+
+function counterOf<T>(items: T[]): (item: T) => number {
+  const counts = new Map<T, number>();
+  for (const item of items) counts.set(item, (counts.get(item) ?? 0) + 1);
+  return (item) => counts.get(item) ?? 0;
+}
+
+/** Where someone who came this year is first named, and someone who went is last named. */
+function comingsAndGoings(
+  told: ToldMemory[],
+  { id, startDate, endDate }: Person,
+  year: number,
+): number[] {
+  const places = told.flatMap(({ who }, place) => (who.includes(id) ? [place] : []));
+  const dateAt = (place: number): string => told[place]!.memory.date;
+  const came = yearOf(startDate) === year && places.find((place) => dateAt(place) >= startDate);
+  const went =
+    endDate !== null &&
+    yearOf(endDate) === year &&
+    places.filter((at) => dateAt(at) <= endDate).at(-1);
+  return [came, went].filter((place) => typeof place === 'number');
+}
+
+/** Yields after each small step, so that a caller can spread the work between frames. */
+export function* readYear(sources: StorySources): Generator<void, YearStory> {
+  const { year, people, elsewhere = [] } = sources;
+  const usage = new Usage();
+  const told: ToldMemory[] = [];
+  const parsed: Sentence[][] = [];
+  for (const memory of [...sources.memories].sort(compareMemories)) {
+    yield;
+    if (yearOf(memory.date) !== year || !mayBeTold(memory, people)) continue;
+    const text = textOf(memory);
+    const sentences = parse(text);
+    const { motif, tone, isEvent, carrying = 0 } = corrected(gistOf(sentences), memory);
+    const who = namedIn(memory, people, sentences).map(({ id }) => id);
+    const sentence = quotationOf(text, sentences[carrying]);
+    told.push({ memory, who, motif, tone, isEvent, sentence, weight: 0 });
+    parsed.push(sentences);
+    usage.add(sentences);
+  }
+  for (const memory of elsewhere) {
+    yield;
+    if (yearOf(memory.date) !== year && mayBeTold(memory, people))
+      usage.addElsewhere(wordsIn(textOf(memory)));
+  }
+
+  const motifs = counterOf(told.map(({ motif }) => motif));
+  const events = counterOf(told.filter(({ isEvent }) => isEvent).map(({ motif }) => motif));
+  for (const [place, one] of told.entries()) {
+    yield;
+    one.weight = weightOf(one, {
+      length: parsed[place]!.reduce((sum, { words }) => sum + words.length, 0),
+      rarity: usage.rarityOf(place),
+      likeEvents: one.isEvent ? events(one.motif) : 0,
+      likeMotifs: motifs(one.motif),
     });
-  const most = Math.min(8, 3 + Math.floor(Math.sqrt(told.length) / 2));
-  const picked = new Set([...told].sort((a, b) => b.weight - a.weight).slice(0, most));
-  const picks = told.filter((one) => one.memory.starred || picked.has(one));
-  return { year, memories: told, threads: [], picks };
+  }
+
+  for (const person of people) {
+    yield;
+    for (const place of comingsAndGoings(told, person, year)) {
+      const one = told[place]!;
+      one.weight += WEIGHT.firstOrLastMention;
+      if (one.isEvent) continue;
+      const names = (each: Sentence): boolean =>
+        namedIn(one.memory, people, [each]).includes(person);
+      one.sentence = quotationOf(textOf(one.memory), parsed[place]!.find(names));
+    }
+  }
+
+  const isName = (word: string): boolean => isPartOfName(word, people);
+  const found = yield* threadsOf(usage, told, (place) => parsed[place]!, isName);
+  const threads = found.map(({ sentence, ...thread }, rank) => {
+    const { peak } = thread;
+    const isFirst = found.findIndex((other) => other.peak === peak) === rank;
+    const weight = threadWeightOf(thread.strength);
+    if (isFirst && (!peak.isEvent || weight > peak.weight)) {
+      peak.sentence = quotationOf(textOf(peak.memory), sentence);
+      // The card shows this one sentence of a long day, and nothing may cheer beside it.
+      if (!peak.memory.tone && gistOf([sentence]).tone === 'heavy') peak.tone = 'heavy';
+    }
+    if (isFirst) peak.weight = Math.max(peak.weight + 1, weight);
+    return thread;
+  });
+  return { year, memories: told, threads, picks: picksOf(told) };
+}
+
+/** All at once, for a caller with no screen to keep alive. */
+export function storyOf(sources: StorySources): YearStory {
+  const steps = readYear(sources);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
 }

@@ -1,4 +1,5 @@
 import type { Memory, Person } from '../records';
+import { gistOf, SOMBRE, type Gist } from './gist';
 import { namedIn } from './names';
 import type { Motif, Tone } from './vocabulary';
 import { parse, textOf } from './words';
@@ -10,31 +11,30 @@ export interface Reading {
   tone: Tone;
 }
 
-const CUES: [Motif, Tone, string][] = [
-  ['loss', 'heavy', 'died funeral'],
-  ['illness', 'heavy', 'hospital fever'],
-  ['wedding', 'bright', 'wedding married'],
-  ['baby', 'bright', 'born'],
-  ['birthday', 'bright', 'birthday'],
-  ['graduation', 'bright', 'graduated'],
-  ['newPet', 'bright', 'adopted puppy kitten'],
-  ['moving', 'plain', 'moved'],
-  ['exam', 'plain', 'exam'],
-  ['picnic', 'plain', 'picnic'],
-  ['snow', 'plain', 'snow'],
-  ['storm', 'plain', 'storm'],
-  ['rain', 'plain', 'rain'],
-  ['sea', 'plain', 'sea beach'],
+/** The user has the last word, and what they did not correct gives way to what they did. */
+export function corrected(gist: Gist, { motif: label, tone: feeling }: Memory): Gist {
+  const isSombre = gist.motif !== null && SOMBRE.includes(gist.motif);
+  const read = feeling === 'bright' && isSombre ? null : gist.motif;
+  const motif = label === 'none' ? null : (label ?? read);
+  const tone = feeling ?? (label === 'loss' ? 'heavy' : gist.tone);
+  const isEvent =
+    motif === gist.motif ? gist.isEvent : motif !== null && LIFE_EVENTS.includes(motif);
+  return { ...gist, motif, tone, isEvent };
+}
+
+const LIFE_EVENTS: Motif[] = [
+  'wedding',
+  'baby',
+  'graduation',
+  'newJob',
+  'moving',
+  'newPet',
+  'loss',
 ];
 
 /** What a memory is about, with the user's corrections applied. */
 export function readMemory(memory: Memory, people: readonly Person[]): Reading {
-  const words = new Set(parse(textOf(memory)).flatMap((sentence) => sentence.words));
-  const [motif = null, tone = 'plain'] =
-    CUES.find((cue) => cue[2].split(' ').some((word) => words.has(word))) ?? [];
-  return {
-    who: namedIn(memory, people).map(({ id }) => id),
-    motif: memory.motif === 'none' ? null : (memory.motif ?? motif),
-    tone: memory.tone ?? tone,
-  };
+  const sentences = parse(textOf(memory));
+  const { motif, tone } = corrected(gistOf(sentences), memory);
+  return { who: namedIn(memory, people, sentences).map(({ id }) => id), motif, tone };
 }

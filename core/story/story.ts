@@ -5,6 +5,8 @@ import type { Reading } from './reading';
 
 export interface ToldMemory extends Reading {
   memory: Memory;
+  /** It tells of a life event, on the day. */
+  isEvent: boolean;
   /** Routine is under 2, a life event about 6 or more, and a star over 100. */
   weight: number;
   /** The sentence that carries it, whole and exact. Empty where there are no words. */
@@ -13,11 +15,12 @@ export interface ToldMemory extends Reading {
 
 /** A word that filled a stretch of weeks. */
 export interface Thread {
-  /** As the user spells it. */
+  /** As the user writes it, such as "the allotment". */
   word: string;
   from: Day;
   to: Day;
   days: number;
+  strength: number;
   /** The memory that says most about it. */
   peak: ToldMemory;
 }

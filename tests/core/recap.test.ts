@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { buildMemory } from '@core/memories';
 import { recapOf } from '@core/recap/recap';
-import { sentencesOf } from '@core/recap/sentences';
+import { sentencesOf } from '@core/story/sentences';
 
 const memory = (date, body, fields = {}) =>
   buildMemory(

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import type { AiAnswer, ChatRequest } from '@core/api/ai';
 import { mostRelevant } from '@core/chat/relevance';
-import { sentencesOf } from '@core/recap/sentences';
+import { sentencesOf } from '@core/story/sentences';
 
 const MOST_QUOTATIONS = 3;
 /** A sentence far less relevant than the best one is a coincidence, not an answer. */

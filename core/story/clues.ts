@@ -1,0 +1,109 @@
+// The cues of a text that still stand once idioms, denials and plans are allowed for.
+import { emojiBook, lexicons, type Cue, type Lexicon } from './lexicon';
+import type { Match } from './phrases';
+import { HAS_EMOJI, isClauseBreak, isPlainWord, type Sentence } from './words';
+
+/** In words. */
+const REACH = { denial: 3, undoing: 3, wish: 7, otherTime: 12 };
+const UNDERSTOOD = 0.5;
+const FOREIGN = 0.25;
+/** Cues that say nothing themselves, and change how their neighbours are taken. */
+const FRAMES = new Set<Cue['kind']>(['idiom', 'denial', 'undoing', 'wish', 'otherTime', 'turn']);
+/** Only frames this near are looked at, so a sentence that runs for pages costs no more a word. */
+const NEAR = 16;
+
+export interface Clue {
+  cue: Cue;
+  /** `denied` did not happen, and `elsewhen` did not happen that day. */
+  standing: 'holds' | 'denied' | 'elsewhen';
+  sentence: number;
+}
+
+/** Whether a frame's effect carries from one place in a sentence to a later one. */
+function reaches(from: number, to: number, reach: number, { words, turns }: Setting): boolean {
+  if (from > to || to - from > reach) return false;
+  for (let at = from; at < to; at++) if (turns.has(at) || isClauseBreak(words[at]!)) return false;
+  return true;
+}
+
+interface Setting {
+  words: string[];
+  turns: Set<number>;
+  /** The words that lie inside an idiom. */
+  idioms: Set<number>;
+  frames: Match<Cue>[];
+}
+
+function settingOf(matches: Match<Cue>[], words: string[]): Setting {
+  const setting: Setting = { words, turns: new Set(), idioms: new Set(), frames: [] };
+  for (const { meaning, from, to } of matches) {
+    if (meaning.kind === 'turn') setting.turns.add(from);
+    if (meaning.kind === 'idiom') for (let at = from; at < to; at++) setting.idioms.add(at);
+  }
+  setting.frames = matches.filter(
+    ({ meaning, from }) => meaning.kind in REACH && !setting.idioms.has(from),
+  );
+  return setting;
+}
+
+function standingOf(match: Match<Cue>, setting: Setting, first: number): Clue['standing'] {
+  let standing: Clue['standing'] = 'holds';
+  for (let at = first; at < setting.frames.length; at++) {
+    const { meaning, from, to } = setting.frames[at]!;
+    if (from > match.to + NEAR) break;
+    const kind = meaning.kind as keyof typeof REACH;
+    const isBefore = reaches(to, match.from, REACH[kind], setting);
+    const isAfter = reaches(match.to, from, REACH[kind], setting);
+    if (kind === 'denial' ? isBefore : kind === 'undoing' && isAfter) return 'denied';
+    const isWished = from < match.from && (to > match.from || isBefore);
+    if (kind === 'wish' ? isWished : kind === 'otherTime' && (isBefore || isAfter))
+      standing = 'elsewhen';
+  }
+  return standing;
+}
+
+function addClues(
+  clues: Clue[],
+  matches: Match<Cue>[],
+  words: string[],
+  sentence: number,
+  seen: Set<object>,
+): void {
+  let setting: Setting | undefined;
+  let first = 0;
+  for (const match of matches) {
+    if (FRAMES.has(match.meaning.kind) || seen.has(match.phrase)) continue;
+    setting ??= settingOf(matches, words);
+    // The last word decides, so "my baby sister died" outlasts the idiom inside it.
+    if (setting.idioms.has(match.to - 1)) continue;
+    while ((setting.frames[first]?.from ?? Infinity) < match.from - NEAR) first++;
+    const standing = standingOf(match, setting, first);
+    if (standing === 'holds') seen.add(match.phrase);
+    clues.push({ cue: match.meaning, standing, sentence });
+  }
+}
+
+export function lexiconFor(sentences: readonly Sentence[]): Lexicon | undefined {
+  return lexicons()
+    .map((lexicon) => ({ lexicon, share: lexicon.shareOf(sentences) }))
+    .filter(({ share }) => share > UNDERSTOOD)
+    .sort((a, b) => b.share - a.share)[0]?.lexicon;
+}
+
+/** Whether some sentence is in another language, and so might say the opposite of the rest. */
+export const hasForeignSentence = (sentences: readonly Sentence[], lexicon: Lexicon): boolean =>
+  sentences.some(
+    (sentence) =>
+      sentence.words.filter(isPlainWord).length > 2 && lexicon.shareOf([sentence]) < FOREIGN,
+  );
+
+/** Each phrase counts once, however often it is said. */
+export function cluesIn(sentences: readonly Sentence[], lexicon: Lexicon | undefined): Clue[] {
+  const seen = new Set<object>();
+  const clues: Clue[] = [];
+  sentences.forEach(({ text, words }, at) => {
+    if (lexicon) addClues(clues, lexicon.book.findIn(words), words, at, seen);
+    if (HAS_EMOJI.test(text)) addClues(clues, emojiBook().findIn(words), words, at, seen);
+  });
+  return clues;
+}

@@ -1,0 +1,138 @@
+// Weighs a text's clues into one motif and one tone.
+import { cluesIn, hasForeignSentence, lexiconFor, type Clue } from './clues';
+import type { Cue } from './lexicon';
+import type { Motif, Tone } from './vocabulary';
+import { EASY_LENGTH, type Sentence } from './words';
+
+export interface Gist {
+  motif: Motif | null;
+  tone: Tone;
+  /** It tells of a life event on the day, and not only around one. */
+  isEvent: boolean;
+  /** The sentence that says most, if any does. */
+  carrying: number | undefined;
+}
+
+type Points = Partial<Record<Cue['kind'], number>>;
+const MOTIF_POINTS: Points = { event: 5, sure: 2, hint: 1 };
+const HEAVY_POINTS: Points = { grave: 8, sad: 2, tears: 2, low: 1 };
+const BRIGHT_POINTS: Points = { glad: 2, pleasant: 1 };
+const ENOUGH = 2;
+/** In sentences. */
+const OPENING = 2;
+
+const TEARS_OF_JOY: (Motif | null)[] = ['wedding', 'baby', 'graduation'];
+const FESTIVE: Motif[] = ['wedding', 'birthday', 'graduation', 'newPet', 'love', 'festival'];
+const HAPPY_EVENTS: Motif[] = [...FESTIVE, 'baby', 'newJob'];
+export const SOMBRE: Motif[] = ['loss', 'parting', 'quarrel', 'illness'];
+/** Neither a treat nor a party, so they can stand beside a heavy memory. */
+const SOBER: Motif[] = [
+  'work',
+  'exam',
+  'moving',
+  'flight',
+  'train',
+  'sleep',
+  'walk',
+  'hug',
+  'rain',
+  'snow',
+  'storm',
+];
+/** Part of most days, so nearly any other motif says more. */
+const BACKDROPS: Motif[] = ['meal', 'sun', 'pet'];
+/** Where a day has several motifs, these say more about it, or less. */
+const EMPHASIS: Partial<Record<Motif, number>> = {
+  ...{ loss: 2, wedding: 1.6, birthday: 1.6, graduation: 1.6, picnic: 1.5, camping: 1.4 },
+  ...{ snow: 1.3, storm: 1.3, festival: 1.2, walk: 0.95, work: 0.8, sleep: 0.9, rain: 0.9 },
+};
+
+function heavinessOf({ cue, standing }: Clue): number {
+  // "Not happy" and "no birthday this year" lean the other way.
+  if (standing === 'denied') return cue.kind === 'glad' ? 1.5 : Math.min(0.5, brightnessOf(cue));
+  if (!cue.motif) return HEAVY_POINTS[cue.kind] ?? 0;
+  if (!SOMBRE.includes(cue.motif) || cue.kind === 'hint') return 0;
+  return cue.motif === 'illness' && cue.kind === 'sure' ? 0.9 : MOTIF_POINTS[cue.kind]!;
+}
+
+function brightnessOf({ kind, motif }: Cue): number {
+  if (!motif) return BRIGHT_POINTS[kind] ?? 0;
+  if (kind === 'hint' || SOMBRE.includes(motif) || SOBER.includes(motif)) return 0;
+  return FESTIVE.includes(motif) || (kind === 'event' && HAPPY_EVENTS.includes(motif)) ? 2 : 1;
+}
+
+/** What a long memory opens with is more likely its subject than what it mentions later. */
+const sayOf = ({ sentence }: Clue, isLong: boolean): number =>
+  isLong && sentence < OPENING ? 2 : 1;
+
+function likeliestMotif(clues: Clue[], enough: number): Motif | null {
+  const scores = new Map<Motif, number>();
+  const isLong = enough > MOTIF_POINTS.event!;
+  for (const clue of clues) {
+    const { motif, kind } = clue.cue;
+    if (motif && !(isLong && kind === 'hint'))
+      scores.set(motif, (scores.get(motif) ?? 0) + MOTIF_POINTS[kind]! * sayOf(clue, isLong));
+  }
+  const ranked = [...scores]
+    .filter(([, score]) => score >= enough)
+    .map(([motif, score]) => ({
+      motif,
+      score: BACKDROPS.includes(motif) ? score / 4 : score * (EMPHASIS[motif] ?? 1),
+    }));
+  return ranked.sort((a, b) => b.score - a.score)[0]?.motif ?? null;
+}
+
+function carryingSentence(
+  sentences: readonly Sentence[],
+  clues: Clue[],
+  motif: Motif | null,
+  tone: Tone,
+): number | undefined {
+  const scores = new Map<number, number>();
+  for (const clue of clues) {
+    const { cue, sentence } = clue;
+    const feeling =
+      tone === 'heavy' ? heavinessOf(clue) : tone === 'bright' ? brightnessOf(cue) : 0;
+    const subject =
+      cue.kind === 'milestone' ? 4 : cue.motif === motif ? MOTIF_POINTS[cue.kind]! : 0;
+    if (subject + feeling > 0)
+      scores.set(sentence, (scores.get(sentence) ?? 0) + subject + feeling / 10);
+  }
+  const worth = ([at, score]: [number, number]): number =>
+    score * Math.min(1, EASY_LENGTH / sentences[at]!.text.length) ** 0.5;
+  return [...scores].sort((a, b) => worth(b) - worth(a))[0]?.[0];
+}
+
+const sum = (points: number[]): number => points.reduce((total, one) => total + one, 0);
+
+export function gistOf(sentences: readonly Sentence[]): Gist {
+  const lexicon = lexiconFor(sentences);
+  const clues = cluesIn(sentences, lexicon);
+  const holding = clues.filter(({ standing }) => standing === 'holds');
+  // A long entry touches on many things, so each has to be said more plainly.
+  const length = sum(sentences.map(({ words }) => words.length));
+  const enough = Math.max(ENOUGH, length / 30);
+  const enoughForMotif = Math.min(9, Math.max(ENOUGH, length / 40));
+
+  const likeliest = likeliestMotif(holding, enoughForMotif);
+  const dark = clues.filter(({ cue }) => cue.kind !== 'tears' || !TEARS_OF_JOY.includes(likeliest));
+  const heaviness = sum(dark.map(heavinessOf));
+  const brightness = sum(holding.map(({ cue }) => brightnessOf(cue)));
+  const gladness = sum(holding.map(({ cue }) => (brightnessOf(cue) >= ENOUGH ? ENOUGH : 0)));
+  const isGrave = likeliest === 'loss' || holding.some(({ cue }) => cue.kind === 'grave');
+
+  let tone: Tone = 'plain';
+  if (isGrave || (heaviness >= enough && heaviness > gladness)) tone = 'heavy';
+  else if (heaviness === 0 && brightness >= Math.min(8, enough)) {
+    if (!lexicon || !hasForeignSentence(sentences, lexicon)) tone = 'bright';
+  }
+
+  const fitting = holding.filter(
+    ({ cue: { motif } }) => tone !== 'heavy' || !motif || [...SOMBRE, ...SOBER].includes(motif),
+  );
+  const motif = likeliestMotif(fitting, enoughForMotif);
+  const isEvent = fitting.some(
+    ({ cue }) => cue.kind === 'milestone' || (cue.kind === 'event' && cue.motif === motif),
+  );
+  return { motif, tone, isEvent, carrying: carryingSentence(sentences, fitting, motif, tone) };
+}

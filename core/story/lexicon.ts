@@ -1,0 +1,74 @@
+// The word lists, made ready to search when the first memory is read.
+import { EMOJI } from './languages/emoji';
+import { ENGLISH } from './languages/english';
+import type { Cues, Language, MotifCues } from './languages/language';
+import { listed, PhraseBook } from './phrases';
+import { MOTIFS, type Motif } from './vocabulary';
+import { isPlainWord, type Sentence } from './words';
+
+export const LANGUAGES: Language[] = [ENGLISH];
+
+const KINDS = [
+  ...['grave', 'sad', 'low', 'glad', 'pleasant', 'tears', 'milestone'],
+  ...['idiom', 'denial', 'undoing', 'wish', 'otherTime', 'turn'],
+] as const;
+const STRENGTHS = ['event', 'sure', 'hint'] as const;
+const WORDS_SAMPLED = 24;
+
+export type Cue =
+  { kind: (typeof KINDS)[number]; motif?: undefined } | { kind: keyof MotifCues; motif: Motif };
+
+export interface Lexicon {
+  book: PhraseBook<Cue>;
+  /** How much of the text is in this language. Over 0.5 is enough to go by. */
+  shareOf: (sentences: readonly Sentence[]) => number;
+}
+
+function bookOf(cues: Cues): PhraseBook<Cue> {
+  const book = new PhraseBook<Cue>(cues);
+  for (const kind of KINDS) book.add(cues[kind], { kind });
+  for (const motif of MOTIFS)
+    for (const kind of STRENGTHS) book.add(cues.motifs[motif]?.[kind], { kind, motif });
+  return book;
+}
+
+const commonWordsOf = ({ common, formsOf }: Language): string[] => listed(common).flatMap(formsOf);
+
+function lexiconOf(language: Language): Lexicon {
+  const book = bookOf(language);
+  const evidence = new Map<string, number>();
+  for (const word of [...book.words, ...commonWordsOf(language)]) evidence.set(word, 1);
+  for (const word of listed(language.grammar)) evidence.set(word, 1.5);
+  for (const word of listed(language.shared)) evidence.set(word, 0.6);
+
+  function shareOf(sentences: readonly Sentence[]): number {
+    let [sum, count] = [0, 0];
+    for (const { text, words } of sentences) {
+      for (let at = 0; at < words.length; at++) {
+        const word = words[at]!;
+        if (!isPlainWord(word)) continue;
+        const known = evidence.get(word) ?? (language.spelling.test(word) ? 0.8 : 0);
+        // A name belongs to no language.
+        const isName = !known && at > 0 && /^[a-z]/.test(word) && !text.includes(word);
+        sum += known;
+        count += isName ? 0.3 : 1;
+        if (count >= WORDS_SAMPLED) return sum / count;
+      }
+    }
+    return count && sum / count;
+  }
+  return { book, shareOf };
+}
+
+export function once<T>(make: () => T): () => T {
+  let made: T | undefined;
+  return () => (made ??= make());
+}
+
+export const lexicons = once(() => LANGUAGES.map(lexiconOf));
+export const emojiBook = once(() => bookOf(EMOJI));
+export const grammarWords = once(
+  () => new Set(LANGUAGES.flatMap(({ grammar }) => listed(grammar))),
+);
+export const commonWords = once(() => new Set(LANGUAGES.flatMap(commonWordsOf)));
+export const articles = once(() => new Set(LANGUAGES.flatMap((one) => listed(one.articles))));

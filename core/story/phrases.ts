@@ -1,0 +1,136 @@
+// The notation of the word lists. Commas part phrases, and spaces part a phrase's places:
+//   a|b  either word    hike+  any form of the word    @kin  any word of that class
+//   a?   may be absent  ~      up to three words       ^ $   the start and the end of a clause
+import { isClauseBreak } from './words';
+
+const LONGEST_GAP = 3;
+
+export interface Notation {
+  classes: Record<string, string>;
+  formsOf: (word: string) => string[];
+}
+
+type Place = '~' | '$' | { words: ReadonlySet<string>; optional: boolean };
+
+interface Phrase<T> {
+  meaning: T;
+  opensClause: boolean;
+  /** What must follow the word under which it is filed. */
+  rest: Place[];
+}
+
+export interface Match<T> {
+  meaning: T;
+  /** The same object wherever the same phrase matches. */
+  phrase: object;
+  from: number;
+  to: number;
+}
+
+export const listed = (list: string): string[] => list.split(/[\s,]+/).filter(Boolean);
+
+/** Where the places end if they match from `at`, else -1. */
+function endOf(places: Place[], step: number, words: readonly string[], at: number): number {
+  const place = places[step];
+  if (!place) return at;
+  const word = words[at];
+  if (place === '$') return word === undefined || isClauseBreak(word) ? at : -1;
+  if (place === '~') {
+    for (let next = at; next <= at + LONGEST_GAP && next < words.length; next++) {
+      const end = endOf(places, step + 1, words, next);
+      if (end >= 0 || isClauseBreak(words[next]!)) return end;
+    }
+    return -1;
+  }
+  const end = word && place.words.has(word) ? endOf(places, step + 1, words, at + 1) : -1;
+  return end < 0 && place.optional ? endOf(places, step + 1, words, at) : end;
+}
+
+/** The phrases that begin with one word. */
+interface Shelf<T> {
+  all: Phrase<T>[];
+  /** Made when first needed: by second word, and those that any word may follow. */
+  sorted: { bySecond: Map<string, Phrase<T>[]>; open: Phrase<T>[] } | undefined;
+}
+
+const FEW = 3;
+
+/** "The" and "my" begin dozens of phrases, of which the next word rules out nearly all. */
+function phrasesBefore<T>(shelf: Shelf<T>, second: string): Phrase<T>[] {
+  if (shelf.all.length <= FEW) return shelf.all;
+  if (!shelf.sorted) {
+    const secondsOf = ({ rest: [place] }: Phrase<T>): ReadonlySet<string> | undefined =>
+      typeof place === 'object' && !place.optional ? place.words : undefined;
+    const open = shelf.all.filter((phrase) => !secondsOf(phrase));
+    const bySecond = new Map<string, Phrase<T>[]>();
+    for (const phrase of shelf.all)
+      secondsOf(phrase)?.forEach((word) =>
+        bySecond.set(word, [...(bySecond.get(word) ?? open), phrase]),
+      );
+    shelf.sorted = { bySecond, open };
+  }
+  return shelf.sorted.bySecond.get(second) ?? shelf.sorted.open;
+}
+
+/** Finds any number of phrases with one look-up a word. */
+export class PhraseBook<T> {
+  private readonly byFirstWord = new Map<string, Shelf<T>>();
+  private readonly choices = new Map<string, ReadonlySet<string>>();
+  /** Every word of every phrase. */
+  readonly words = new Set<string>();
+
+  constructor(private readonly notation: Notation) {}
+
+  private wordsFor(choice: string): ReadonlySet<string> {
+    const known = this.choices.get(choice);
+    if (known) return known;
+    const words = new Set<string>();
+    for (const one of choice.split('|')) {
+      const forms = one.startsWith('@')
+        ? this.wordsFor(listed(this.notation.classes[one.slice(1)]!).join('|'))
+        : one.endsWith('+')
+          ? this.notation.formsOf(one.slice(0, -1))
+          : [one];
+      for (const form of forms) words.add(form);
+    }
+    for (const word of words) this.words.add(word);
+    this.choices.set(choice, words);
+    return words;
+  }
+
+  private placeFor(text: string): Place {
+    if (text === '~' || text === '$') return text;
+    const optional = text.endsWith('?');
+    return { words: this.wordsFor(optional ? text.slice(0, -1) : text), optional };
+  }
+
+  add(list: string | undefined, meaning: T): void {
+    for (const text of list?.split(',') ?? []) {
+      const opensClause = text.includes('^');
+      const [first, ...others] = listed(text.replace('^', ''));
+      if (!first) continue;
+      const phrase = { meaning, opensClause, rest: others.map((other) => this.placeFor(other)) };
+      for (const word of this.wordsFor(first)) {
+        const filed = this.byFirstWord.get(word);
+        if (filed) filed.all.push(phrase);
+        else this.byFirstWord.set(word, { all: [phrase], sorted: undefined });
+      }
+    }
+  }
+
+  findIn(words: readonly string[]): Match<T>[] {
+    const matches: Match<T>[] = [];
+    for (let from = 0; from < words.length; from++) {
+      const shelf = this.byFirstWord.get(words[from]!);
+      if (!shelf) continue;
+      const phrases = phrasesBefore(shelf, words[from + 1] ?? '');
+      for (let at = 0; at < phrases.length; at++) {
+        const phrase = phrases[at]!;
+        if (phrase.opensClause && from > 0 && !isClauseBreak(words[from - 1]!)) continue;
+        const to = endOf(phrase.rest, 0, words, from + 1);
+        if (to >= 0) matches.push({ meaning: phrase.meaning, phrase, from, to });
+      }
+    }
+    return matches;
+  }
+}

@@ -1,0 +1,36 @@
+const ENDING = /[.!?…।؟]+["'”’»)]*(?=\s|$)|[。！？]+[」』”）]*|\n+/g;
+const LAST_WORD = /[\p{L}.]+$/u;
+/** An initial, a capitalised word with no vowel, or a short form that a name or number follows. */
+const ABBREVIATION =
+  /^(?:(?:\p{L}\.)*(?!I$)\p{Lu}|[A-Z][b-df-hj-np-tv-xz]{1,3}|Mme|Mlle|Sra|Srta|Dra|Ste|Messrs|Geo|Tho|Thos|Chas|Jas|vs|cf|viz|approx|e\.g|i\.e)$/u;
+/** Titles are shortened in many ways, but keep their start and lose their later vowels. */
+const SHORTENED_TITLE =
+  /^(?:Ad[mv]|Ald|Cap|Col|Com|Gen|Gov|Hon|Ins|Lieu|Maj|Pre|Pro|Re[pv]|Se[cnr]|Sig|Sup)[b-df-hj-np-tv-z]{0,3}$/;
+const CARRIES_ON = /^ ["'“‘(]?[\p{Ll}\d,]/u;
+const OPENS_WITH_CAPITAL = /^[\s"'“‘(¡¿]*\p{Lu}/u;
+
+function endsSentence(text: string, start: number, at: number, ending: string): boolean {
+  if (ending[0] === '\n') return true;
+  const end = at + ending.length;
+  // Someone who opens sentences with a capital has not opened one here.
+  if (
+    CARRIES_ON.test(text.slice(end, end + 3)) &&
+    OPENS_WITH_CAPITAL.test(text.slice(start, start + 6))
+  )
+    return false;
+  if (ending !== '.') return true;
+  const word = LAST_WORD.exec(text.slice(Math.max(start, at - 9), at))?.[0] ?? '';
+  return !ABBREVIATION.test(word) && !SHORTENED_TITLE.test(word);
+}
+
+/** The sentences of a text, each exactly as it was written. In doubt, a sentence goes on. */
+export function sentencesOf(text: string): string[] {
+  const sentences: string[] = [];
+  let start = 0;
+  for (const { index, 0: ending } of text.matchAll(ENDING)) {
+    if (!endsSentence(text, start, index, ending)) continue;
+    sentences.push(text.slice(start, index + ending.length));
+    start = index + ending.length;
+  }
+  return [...sentences, text.slice(start)].map((sentence) => sentence.trim()).filter(Boolean);
+}

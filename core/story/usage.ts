@@ -1,0 +1,101 @@
+// Which words each memory uses, for what is rare in a journal and what fills a stretch of it.
+import { articles, commonWords, grammarWords } from './lexicon';
+import { isPlainWord, withoutPossessive, type Sentence } from './words';
+
+/** A word that one memory keeps coming back to counts for more, but not for every time. */
+const MOST_TIMES = 4;
+export const capped = (times: number): number => Math.min(times, MOST_TIMES);
+
+export interface Word {
+  text: string;
+  /** The places, among the year's memories, of those that use it. */
+  at: number[];
+  /** How often each of those does. */
+  times: number[];
+  /** How often it follows "the", which marks a thing and not a person or a deed. */
+  asThing: number;
+  /** In other years: the memories that use it, and its capped uses. */
+  memoriesElsewhere: number;
+  usesElsewhere: number;
+}
+
+/** Two letters are too few, but one character is a word in Chinese. Hiragana is mostly grammar. */
+const isAboutSomething = (word: string): boolean =>
+  isPlainWord(word) && (word.length > 2 || word >= '\u30a1') && !grammarWords().has(word);
+
+export class Usage {
+  /** A possessive shares its word's record. */
+  private readonly known = new Map<string, Word | 'article' | null>(
+    [...articles()].map((article) => [article, 'article']),
+  );
+  readonly words: Word[] = [];
+  /** The distinct words of each of the year's memories. */
+  readonly byMemory: Word[][] = [];
+  /** The memories of other years, and the sum of their distinct words. */
+  readonly elsewhere = { memories: 0, size: 0 };
+
+  private lookUp(form: string): Word | 'article' | null {
+    let word = this.known.get(form);
+    if (word !== undefined) return word;
+    const text = withoutPossessive(form);
+    if (text !== form) word = this.lookUp(text);
+    else if (!isAboutSomething(text)) word = null;
+    else {
+      word = { text, at: [], times: [], asThing: 0, memoriesElsewhere: 0, usesElsewhere: 0 };
+      this.words.push(word);
+    }
+    this.known.set(form, word);
+    return word;
+  }
+
+  /** In date order. */
+  add(sentences: readonly Sentence[]): void {
+    const place = this.byMemory.length;
+    const used: Word[] = [];
+    let followsArticle = false;
+    for (const sentence of sentences) {
+      for (const form of sentence.words) {
+        const word = this.lookUp(form);
+        if (word && word !== 'article') {
+          const last = word.at.length - 1;
+          if (followsArticle) word.asThing++;
+          if (last >= 0 && word.at[last] === place) word.times[last]!++;
+          else {
+            word.at.push(place);
+            word.times.push(1);
+            used.push(word);
+          }
+        }
+        followsArticle = word === 'article';
+      }
+    }
+    this.byMemory.push(used);
+  }
+
+  addElsewhere(forms: readonly string[]): void {
+    const times = new Map<Word, number>();
+    for (const form of forms) {
+      const word = this.lookUp(form);
+      if (word && word !== 'article') times.set(word, (times.get(word) ?? 0) + 1);
+    }
+    times.forEach((count, word) => {
+      word.memoriesElsewhere++;
+      word.usesElsewhere += capped(count);
+    });
+    this.elsewhere.memories++;
+    this.elsewhere.size += times.size;
+  }
+
+  /** From 0 for a memory whose words the journal uses daily, to 1 where it uses them nowhere else. */
+  rarityOf(place: number): number {
+    const words = this.byMemory[place]!;
+    const scale = Math.log(this.byMemory.length + this.elsewhere.memories + 1);
+    const common = commonWords();
+    let sum = 0;
+    for (const { text, at, memoriesElsewhere } of words) {
+      const rarity = 1 - Math.log(at.length + memoriesElsewhere) / scale;
+      sum += rarity * rarity * (common.has(text) ? 0.5 : 1);
+    }
+    return sum / (words.length + 1);
+  }
+}
