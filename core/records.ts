@@ -96,6 +96,19 @@ export const residenceSchema = z.object({
   endYear: yearSchema.nullable(),
   name: homeNameSchema,
   hemisphere: hemisphereSchema,
+  /** The user typed or approved these years. */
+  confirmed: z.boolean().optional(),
+});
+
+/** What was the current place. It still stands in for the years up to `untilYear` with no home. */
+const formerPlaceSchema = z.object({
+  id: idSchema,
+  place: placeSchema,
+  name: homeNameSchema,
+  hemisphere: hemisphereSchema,
+  untilYear: yearSchema,
+  /** The home that the user said they left it for. */
+  movedTo: idSchema.nullable(),
 });
 
 const homesSchema = z.object({
@@ -104,6 +117,7 @@ const homesSchema = z.object({
   currentName: homeNameSchema,
   currentHemisphere: hemisphereSchema,
   residences: z.array(residenceSchema).max(LIMITS.residences),
+  formerPlaces: z.array(formerPlaceSchema).max(LIMITS.residences).optional(),
 });
 
 export const HUMAN_KINDS = ['partner', 'family', 'friend', 'coworker'] as const;

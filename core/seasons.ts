@@ -1,6 +1,6 @@
 // Seasons are whole months, as weather services count them: a northern spring is March to May.
 import { monthNumberOf, type Day, type Month } from './days';
-import { residenceIn } from './homes';
+import { abodeIn } from './homes';
 import type { Homes } from './records';
 
 export const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
@@ -32,6 +32,5 @@ export const hemisphereOfZone = (zone: string): Hemisphere =>
 
 /** That year's home decides, if it says. Otherwise the device's time `zone` does. */
 export function hemisphereIn(homes: Omit<Homes, 'id'>, year: number, zone: string): Hemisphere {
-  const home = residenceIn(homes, year);
-  return (home ? home.hemisphere : homes.currentHemisphere) ?? hemisphereOfZone(zone);
+  return abodeIn(homes, year).hemisphere ?? hemisphereOfZone(zone);
 }
