@@ -88,21 +88,25 @@ describe('a chapter', () => {
     });
   });
 
-  it('has nothing festive at a heavy memory, beside it, or in the fortnight around it', () => {
+  it('has nothing festive at a heavy memory, beside it, or in the fortnight after a loss', () => {
     check(tellings, (telling) => {
       const walk = chapterOf(telling);
-      const heavy = telling.story.memories
-        .filter(({ tone }) => tone === 'heavy')
-        .map(({ memory }) => memory);
+      const heavy = telling.story.memories.filter(({ tone }) => tone === 'heavy');
       const eventful = walk.stops.filter(
         (stop) => stop.signpost || stop.activity || stop.arrivals || stop.farewells,
       );
-      const holdsHeavy = (stop) => stop?.signpost?.memories.some((one) => heavy.includes(one));
+      const isHeavy = (memory) => heavy.some((told) => told.memory === memory);
       eventful.forEach((stop, at) => {
-        const isNear = heavy.some(
-          ({ date }) => Math.abs(dayNumber(date) - dayNumber(stop.day)) <= 14,
-        );
-        if (!isNear && ![eventful[at - 1], stop, eventful[at + 1]].some(holdsHeavy)) return;
+        const isNear = heavy.some(({ memory, motif }) => {
+          const since = dayNumber(stop.day) - dayNumber(memory.date);
+          return since >= -2 && since <= (motif === 'loss' ? 14 : 2);
+        });
+        const beside = [
+          eventful[at - 1]?.signpost?.memories.at(-1),
+          stop.signpost?.memories[0],
+          eventful[at + 1]?.signpost?.memories[0],
+        ];
+        if (!isNear && !beside.some(isHeavy)) return;
         expect(stop.activity).toBeUndefined();
         const clips = clipsIn(walk, stop.arriveAt, stop.to);
         const props = walk.cues.filter(({ from, to }) => from < stop.to && to > stop.arriveAt);

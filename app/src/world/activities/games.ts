@@ -1,45 +1,45 @@
 import { LANES, type Mark } from '../chapter/formations';
 import { paceOf, type Performer } from '../chapter/Performer';
-import { BURST, DUST } from '../props/effects';
+import { BURST, DUST, SPARK } from '../props/effects';
 import { row, type Troupe } from './Troupe';
 
 /** Two figures this far apart meet palm to palm. */
-const REACH = 26;
-const PAIR_SPACING = 42;
-const FIVE = { ms: 1000, slapMs: 500, height: 13, times: 3, restMs: 500, echoMs: 120 };
+const REACH = 29;
+const FIVE = { ms: 1000, slapMs: 500, height: 13, least: 2, most: 3 };
+const SIDELINES: Mark[] = [
+  [38, LANES.far],
+  [-38, LANES.far],
+  [56, LANES.far + 1],
+  [-56, LANES.far + 1],
+];
 
+/** The avatar meets one friend at a time, and the others applaud from the sides. */
 export function highFives(troupe: Troupe): number {
-  const { people } = troupe;
-  const centres = row(Math.ceil(people.length / 2), PAIR_SPACING, LANES.back + 2);
-  const marks = centres.flatMap(([x, y]): Mark[] => [
-    [x - REACH / 2, y],
-    [x + REACH / 2, y],
-  ]);
-  const inRow = troupe.send(people, marks);
-  inRow.forEach((person, index) =>
-    person.face(index % 2 || index === inRow.length - 1 ? 'left' : 'right'),
-  );
-  troupe.seatPets(centres.length === 1 ? [38, -38] : centres.length === 2 ? [0, 54] : [21, -21]);
+  const { avatar, people, middle } = troupe;
+  const [left, y] = [middle - (REACH >> 1), LANES.front - 2];
+  const friends = people.slice(1);
+  avatar.go(left, y).face('right');
+  friends[0]!.go(left + REACH, y).face('left');
+  const waiting = troupe.send(friends.slice(1), SIDELINES).filter(({ x }) => x > middle);
+  troupe.seatPets([46, -46]);
   const start = troupe.ready();
-  const end = start + FIVE.times * (FIVE.ms + FIVE.restMs);
 
-  for (let pair = 0; 2 * pair + 1 < inRow.length; pair++) {
-    const partners = inRow.slice(2 * pair, 2 * pair + 2);
-    for (let time = 0; time < FIVE.times; time++) {
-      const from = start + time * (FIVE.ms + FIVE.restMs) + pair * FIVE.echoMs;
-      for (const partner of partners) partner.until(from).play('highFive', FIVE.ms);
-      const { x, y } = partners[0]!;
-      troupe.flash(
-        BURST,
-        [from + FIVE.slapMs, from + FIVE.slapMs + 400],
-        x + REACH / 2,
-        y - FIVE.height - 5,
-      );
+  const turns = [friends[0]!, ...waiting].slice(0, FIVE.most);
+  while (turns.length < FIVE.least) turns.push(friends[0]!);
+  turns.forEach((friend, turn) => {
+    const before = turns[turn - 1] ?? friend;
+    if (before !== friend) {
+      before.go(friend.x, friend.y, 'run').face('left');
+      friend.until(avatar.time, 'clap').go(left + REACH, y, 'run');
     }
-  }
-  if (inRow.length % 2) inRow.at(-1)!.until(end, 'clap');
-  for (const person of people) person.until(end);
-  return start + FIVE.slapMs + 245;
+    const from = Math.max(avatar.time, friend.time);
+    for (const one of [avatar, friend])
+      one.until(from).play('highFive', FIVE.ms).play('smile', 400);
+    troupe.flash(BURST, [from + FIVE.slapMs, from + FIVE.slapMs + 400], middle, y - FIVE.height);
+  });
+  const end = troupe.time;
+  for (const person of people) person.until(end, 'clap');
+  return start + FIVE.slapMs + 150;
 }
 
 const TAG = { rounds: 3, edge: 52, touch: 24, caughtAt: 30 };
@@ -73,7 +73,7 @@ export function tag(troupe: Troupe): number {
     runner.until(caughtAt - Math.abs(touchX - runner.x) / paceOf('run'));
     runner.go(middle + direction * TAG.edge, runner.y, 'run').faceTowards(middle);
     runner.leap('jump', 600, 4);
-    troupe.flash(BURST, [caughtAt, caughtAt + 400], touchX - direction * 5, chaser.y + 3);
+    troupe.flash(SPARK, [caughtAt - 60, caughtAt + 300], touchX - direction * 7, chaser.y - 9);
     troupe.flash(
       DUST,
       [caughtAt - 300, caughtAt + 200],

@@ -1,4 +1,5 @@
 import { HEARTS, SNORES } from '../props/effects';
+import { isBaby } from '../chapter/company';
 import { LANES, type Mark } from '../chapter/formations';
 import {
   BALL,
@@ -10,7 +11,9 @@ import {
   LANTERN,
   PLANTER,
   TENT,
+  TOASTING_STICK,
 } from '../props/outdoors';
+import { mirroredProp } from '../props/propArt';
 import type { Key } from '../render/timeline';
 import { arc, DEPTH, ring, row, type Troupe } from './Troupe';
 
@@ -114,17 +117,23 @@ export function campfireNap(troupe: Troupe): number {
   const { people, pets, middle, ground } = troupe;
   const isWild = ['grass', 'sand', 'snow'].includes(ground);
   const setUpAt = troupe.time;
-  troupe.send(people, ring(people.length, 21, 17, LANES.back));
+  troupe.send(people, ring(people.length, 24, 16, LANES.back));
   troupe.seatPets([36, -36]);
   const start = troupe.time;
   const end = start + NAP_MS;
   for (const person of people) {
     const isByFire = ground !== 'floor' && Math.abs(person.x - middle) < 25;
-    person.until(end, isByFire ? 'roast' : 'sit');
+    person.until(end, isByFire ? 'sitHold' : 'sit');
+    if (!isByFire || isBaby(person.role)) continue;
+    const side = Math.sign(person.x - middle);
+    const stick = side < 0 ? TOASTING_STICK : mirroredProp(TOASTING_STICK);
+    troupe.set(stick, [start, end], [side * 9, person.y - 3], LANES.middle + 1);
   }
   pets.forEach((pet, index) => {
     const asleepAt = start + 700 + index * 600;
     pet.until(asleepAt).until(end - 500, 'sleep');
+    // In a full ring, snores would rise over someone's face.
+    if (people.length > 4) return;
     const above: Mark = [pet.x - middle + (pet.facing === 'left' ? 16 : -12), pet.y];
     troupe.set(SNORES, [asleepAt + 300, end - 500], above, DEPTH.air);
   });
@@ -132,7 +141,7 @@ export function campfireNap(troupe: Troupe): number {
   const span = [setUpAt, end + 300] as const;
   if (ground !== 'floor') troupe.set(FIRELIGHT, span, [0, 118], DEPTH.floor);
   if (isWild || ground === 'floor')
-    troupe.set(TENT, span, [people.length > 1 ? 0 : 34, 97], DEPTH.backdrop);
+    troupe.set(TENT, span, [people.length > 1 ? 0 : 34, 96], DEPTH.backdrop);
   troupe.set(isWild ? CAMPFIRE : ground === 'floor' ? LANTERN : FIRE_BOWL, span, [0, 111]);
   return start + 3400;
 }

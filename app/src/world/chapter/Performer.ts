@@ -78,7 +78,10 @@ export class Performer implements Actor {
       toY,
       depth: toY,
     });
-    return Object.assign(this, { time: time + ms, x: toX, y: toY });
+    this.time = time + ms;
+    this.x = toX;
+    this.y = toY;
+    return this;
   }
 
   until(time: number, pose = this.restingPose): this {

@@ -18,7 +18,7 @@ export interface Year {
 }
 
 /** These keep the walk through the fullest year to a few minutes. */
-export const STOPS = { usual: 16, heavy: 8, most: 40 };
+export const STOPS = { usual: 16, heavy: 6, most: 40 };
 const MONTH_LEG = 20;
 const PAUSE_MS = 2000;
 

@@ -57,7 +57,7 @@ export interface Cue {
 export interface Signpost {
   kind: SignpostKind;
   memories: Memory[];
-  /** The weightiest of them, whose photo or emblem it shows. */
+  /** The one of them whose photo or emblem it shows. */
   told?: ToldMemory;
 }
 

@@ -16,7 +16,11 @@ export function signpostFor(memories: Memory[]): Signpost {
 }
 
 export function signpostOf(all: readonly ToldMemory[]): Signpost {
-  const told = all.reduce((best, one) => (one.weight > best.weight ? one : best));
+  // A run that is only walked past does not put a sorrow on show.
+  const lighter = all.filter(({ tone }) => tone !== 'heavy');
+  const told = (lighter.length > 0 ? lighter : all).reduce((best, one) =>
+    one.weight > best.weight ? one : best,
+  );
   return { ...signpostFor(all.map(({ memory }) => memory)), told };
 }
 

@@ -17,8 +17,8 @@ export interface Telling {
 
 const STAY_MS = { memory: 3000, scene: 4000, heavy: 5000 };
 const STOPS_PER_TURN = 4;
-/** Nothing is festive within this many days of a heavy memory. */
-const QUIET_DAYS = 14;
+/** For how many days around a heavy memory nothing is festive, and for how many after a death. */
+const QUIET_DAYS = { around: 2, afterLoss: 14 };
 
 /** The order of things within one day. */
 const TURN = { arrival: 0, memory: 1, quietFarewell: 2, heavyMemory: 3, farewell: 4 };
@@ -56,19 +56,24 @@ function comingsAndGoings({ story, people, today }: Telling): Happening[] {
   );
 }
 
-export const isHeavy = (halt: Halt | undefined): boolean => halt?.tone === 'heavy';
+const isHeavy = (halt: Halt | undefined): boolean => halt?.tone === 'heavy';
 
 /** Marks the halts beside a heavy one, on the road or in the calendar, and takes their brightness. */
 function hush(halts: Halt[], { memories }: YearStory): Halt[] {
-  const heavyDays = [
-    ...memories.filter(({ tone }) => tone === 'heavy').map(({ memory }) => memory.date),
-    ...halts.filter(isHeavy).map(({ day }) => day!),
-  ].map(dayNumber);
+  const quietDays = new Set<number>();
+  const quieten = (day: Day, isLoss: boolean): void => {
+    const at = dayNumber(day);
+    const last = at + QUIET_DAYS[isLoss ? 'afterLoss' : 'around'];
+    for (let quiet = at - QUIET_DAYS.around; quiet <= last; quiet++) quietDays.add(quiet);
+  };
+  for (const { memory, tone, motif } of memories) {
+    if (tone === 'heavy') quieten(memory.date, motif === 'loss');
+  }
+  for (const halt of halts) if (halt.farewells && isHeavy(halt)) quieten(halt.day!, true);
   return halts.map((halt, index) => {
-    const day = dayNumber(halt.day!);
     const hushed =
       [index - 1, index, index + 1].some((at) => isHeavy(halts[at])) ||
-      heavyDays.some((heavyDay) => Math.abs(heavyDay - day) <= QUIET_DAYS);
+      quietDays.has(dayNumber(halt.day!));
     return hushed ? { ...halt, hushed, tone: isHeavy(halt) ? 'heavy' : 'plain' } : halt;
   });
 }
@@ -111,7 +116,10 @@ export function tellingOf(
   const signpostPassed = (): void => {
     if (passed.length === 0) return;
     const day = passed[0]!.memory.date;
-    const tone = passed.some((told) => told.tone === 'heavy') ? 'heavy' : 'plain';
+    // Only the ends of a run are next to another halt.
+    const tone = [passed[0]!, passed.at(-1)!].some((told) => told.tone === 'heavy')
+      ? 'heavy'
+      : 'plain';
     halts.push({ day, company: companyOn(day), signpost: signpostOf(passed), tone, stayMs: 0 });
     passed = [];
   };
@@ -119,7 +127,7 @@ export function tellingOf(
   for (const happening of happenings) {
     const { day, turn } = happening;
     if ('told' in happening && !stopsAt.has(happening.told)) {
-      if (monthOf(passed[0]?.memory.date ?? day) !== monthOf(day)) signpostPassed();
+      if (!passed[0]?.memory.date.startsWith(monthOf(day))) signpostPassed();
       passed.push(happening.told);
       continue;
     }

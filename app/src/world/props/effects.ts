@@ -70,6 +70,13 @@ export const BURST: PropArt = {
     }),
 };
 
+export const SPARK = stillProp('spark', () =>
+  Pixels.fromRows(rowsOf('y...w...y .y..w..y. ......... ww.....ww ......... .y..w..y. y...w...y'), {
+    y: glow(0xffe14d),
+    w: WHITE,
+  }),
+);
+
 export const DUST = stillProp('dust', () =>
   new Pixels(16, 14)
     .oval(11, 10, 3, 3, 0xf4ecdc)

@@ -1,5 +1,5 @@
 import { outlined } from '../figures/ink';
-import { CLEAR, glow, mix } from '../pixels/colour';
+import { glow, mix } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { flipbook, paintFrames, rowsOf, sprite } from '../places/terrain/drawing';
 import { FESTIVE, INK, stillProp, type PropArt } from './propArt';
@@ -110,12 +110,27 @@ export const LANTERN = stillProp('camp lantern', () =>
   ),
 );
 
+/** Held at its lower left end, with the marshmallow over the flames. */
+export const TOASTING_STICK: PropArt = {
+  name: 'toasting stick',
+  frameMs: 700,
+  paint: () =>
+    paintFrames(2, 18, 15, (frame, step) => {
+      frame.line(1, 13, 12, 4 + step, 0xc98a45).rect(11, 1 + step, 5, 4, glow(0xfffaf0));
+      frame.rect(12, 4 + step, 4, 1, glow(0xe0a050));
+    }).map(outlined),
+};
+
+/** Thins out from the fire, so that the ground shows through. */
 export const FIRELIGHT = stillProp('firelight', () => {
-  const pool = new Pixels(65, 17).oval(32, 8, 32, 8, glow(0xc9803f));
-  pool.cells.forEach((_, offset) => {
-    if (offset % 2) pool.cells[offset] = CLEAR;
-  });
-  return pool.oval(32, 8, 22, 5, glow(0xc9803f)).oval(32, 8, 14, 3, glow(0xeaa552));
+  const pool = new Pixels(57, 13);
+  for (let y = 0; y < pool.height; y++) {
+    for (let x = y % 2; x < pool.width; x += 2) {
+      const distance = Math.hypot((x - 28) / 28, (y - 6) / 6.5);
+      if (distance < (y % 2 ? 0.6 : 1)) pool.dot(x, y, glow(distance < 0.45 ? 0xffc060 : 0xe09a4c));
+    }
+  }
+  return pool;
 });
 
 export const TENT = stillProp('tent', () => {
