@@ -14,6 +14,9 @@ import {
 import type { Settings } from '../settings';
 import { isStoredName, nameFromStored, storedName, type Draft, type Shelf } from './Shelf';
 
+// package.json pins a release that runs on Node 20, so its warning about later ones does not apply.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED ??= 'true';
+
 const ANSWER_MS = 10_000;
 const SILENT_TRANSFER_MS = 120_000;
 const DELETIONS_AT_ONCE = 32;
