@@ -39,6 +39,8 @@ export interface Layer {
   passersBy?: Mover[];
   /** The rows of open water, where the moon is mirrored. */
   water?: readonly [top: number, bottom: number];
+  /** Rows that its tile has above the stage, for a tall screen. Its painter counts from there. */
+  headroom?: number;
   /** Rain, snow and leaves fall behind it, and none settles on it. */
   indoors?: boolean;
 }

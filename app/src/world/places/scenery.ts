@@ -25,7 +25,7 @@ export interface PaintedMover extends Omit<Mover, 'frames'> {
 }
 
 export interface PaintedLayer extends Pick<Layer, 'speed' | 'water' | 'indoors'> {
-  /** It stands on the foot of the scene. */
+  /** It stands on the foot of the scene, and may be taller than the stage. */
   tile: Pixels;
   /** Their rows, like the water's, count from the top of the stage or strip. */
   movers: PaintedMover[];
@@ -37,7 +37,7 @@ export interface PaintedPlace {
   beams?: Pixels;
 }
 
-export const BEAM_OPACITY = 0.2;
+export const BEAM_OPACITY = 0.22;
 
 const HEIGHTS = { stage: STAGE.height, strip: STRIP.height };
 
@@ -47,7 +47,7 @@ function paintLayer(
   height: number,
   { season, night }: Setting,
 ): { tile: Pixels; beams?: Pixels } {
-  const tile = new Tile(height, season);
+  const tile = new Tile(height + (layer.headroom ?? 0), season);
   layer.paint(tile, night, seededRandom(layer.speed * 1000 + height));
   const holdsSnow = layer.speed > 0.125 && !layer.water && !layer.indoors;
   if (holdsSnow && isSnowy(place, season)) settleSnow(tile);

@@ -55,7 +55,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['wisp', 'heap'],
     stars: 0.9,
     byDay: 'cloudBank',
-    byNight: 'milkyWay',
+    byNight: 'cross',
   },
   snowyPeaks: {
     day: [0x2460c8, 0x5ca0ec, 0xd0e8fc],
@@ -125,6 +125,6 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['wisp', 'raft', 'heap'],
     stars: 1,
     byDay: 'fog',
-    byNight: 'aurora',
+    byNight: 'milkyWay',
   },
 };

@@ -86,6 +86,7 @@ export const SIGHTS = {
     [0.9, 50, 24],
   ]),
   plough: constellation([2, 12, 13, 8, 21, 11, 30, 14, 32, 23, 45, 24, 48, 13, 30, 14]),
+  cross: constellation([22, 4, 19, 15, 8, 13, 29, 17, 19, 15, 15, 31]),
   orion: constellation([12, 18, 6, 4, 21, 6, 18, 16, 15, 17, 12, 18, 9, 31, 25, 29, 18, 16]),
 
   fog: (sky: Backdrop) =>
@@ -157,18 +158,18 @@ export const SIGHTS = {
   searchlights: (sky: Backdrop) =>
     band(sky, Math.min(96, sky.horizon), 0, (pixels, sheer) => {
       for (const [across, lean] of [
-        [0.2, 0.42],
-        [0.62, -0.5],
+        [0.3, -0.3],
+        [0.36, 0.2],
       ] as const) {
         for (let rise = 0; rise < pixels.height; rise++) {
           const y = pixels.height - 1 - rise;
-          if (y < 14 && y % 2) continue;
+
           pixels.rect(
             sky.width * across + rise * lean,
             y,
             2 + rise / 8,
             1,
-            sheer(0xc8d4ff, 0.16, y),
+            sheer(0xc8d4ff, y < 16 ? 0.05 : y < 32 ? 0.1 : 0.16, y),
           );
         }
       }

@@ -85,13 +85,13 @@ const beam = (x: number, y: number, length: number): Mover => {
     x: x - length,
     y: y - spread,
     frameMs: 380,
-    opacity: 0.5,
+    opacity: 0.62,
     frames: (night) =>
       paintFrames(night ? 8 : 0, length * 2 + 1, spread * 2 + 1, (frame, step) => {
         const swing = Math.cos(((step + 0.5) * Math.PI) / 4) / 0.93;
         const reach = Math.abs(swing) * length;
         for (const [width, colour] of [
-          [1, glow(0xb0a48c)],
+          [1, glow(0xc8a050)],
           [0.45, LAMP_CORE],
         ] as const) {
           for (let row = -spread; row <= spread; row++) {

@@ -184,7 +184,7 @@ const stage: Layer[] = [
       logCabin(tile, night, 56, 96);
       stand(tile, 117, 96, WOODPILE, palette);
 
-      leafyTree(tile, 252, 95, 48);
+      leafyTree(tile, 250, 95, 48);
       seasonProps(tile, 98, [20, 132]);
       for (const x of [18, 44, 180]) reeds(tile, random, x, 92);
       for (const [x, size] of [

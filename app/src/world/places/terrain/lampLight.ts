@@ -13,7 +13,7 @@ export interface Glare {
   air: readonly [Colour, Colour];
 }
 
-export const WARM: Glare = { white: 0xffd68c, air: [0xffe090, 0xb08448] };
+export const WARM: Glare = { white: 0xffd68c, air: [0xffcc58, 0xd08030] };
 export const FIRELIGHT: Glare = { white: 0xffb060, air: [0xffa040, 0xb0582c] };
 export const COLD: Glare = { white: 0xe4f0ff, air: [0xd4e4ff, 0x6078b8] };
 
@@ -165,5 +165,14 @@ export function lanternGlow(tile: Tile, x: number, y: number, ground: number): v
       shine(tile, left - half + row, top + row, half * 2, WARM, level);
       beam(tile, left + row, top + row, half - 1, WARM, level);
     }
+  }
+}
+
+/** Lights all that stands between a lamp and the `ground`, such as a desk or a wall. */
+export function spotlight(tile: Tile, { x, y, ground, reach }: Cone): void {
+  for (let row = y; row < ground; row++) {
+    const half = 2 + reach * ((row - y) / (ground - y)) ** 0.7;
+    shine(tile, x - half * 0.75, row, half * 1.5, WARM, 0);
+    shine(tile, x - half, row, half * 2, WARM, 1);
   }
 }

@@ -27,13 +27,6 @@ export function paneColour(day: Colour, night: boolean, random: Random, share = 
   return roll < share * 0.35 ? AMBER : LAMP;
 }
 
-/** A surface in a lamplit room: warm against the night in its windows. */
-export function roomlit(colour: Colour): Colour {
-  if (isGlowing(colour)) return colour;
-  const [red, green, blue] = channels(colour);
-  return glow(rgb(14 + red * 0.72, 10 + green * 0.6, 24 + blue * 0.5));
-}
-
 export const tonesUnder = (light: Light, night: boolean, tones: Ramp): Ramp =>
   night
     ? {

@@ -1,15 +1,15 @@
 import type { Random } from '@core/random';
 import { glow } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
-import type { Layer, Mover, Place } from '../../place';
+import type { Mover, Place } from '../../place';
 import { flipbook, paintFrames, rowsOf, stand } from '../../terrain/drawing';
-import { coneOfLight } from '../../terrain/lampLight';
-import { LAMP, LAMP_CORE, relight, under } from '../../terrain/lights';
+import { coneOfLight, spotlight } from '../../terrain/lampLight';
+import { LAMP, LAMP_CORE } from '../../terrain/lights';
 import { overhead } from '../../terrain/passersBy';
 import { isWinter } from '../../terrain/seasonal';
 import { seasonProps } from '../../terrain/seasonProps';
 import type { Tile } from '../../Tile';
-import { floodlit, roomlit } from '../lighting';
+import { floodlit } from '../lighting';
 import { hazyTowers } from '../skyline';
 import {
   CHAIR,
@@ -26,7 +26,7 @@ import {
   SMALL_PALM,
   WATER_COOLER,
 } from './furniture';
-import { paintRoof, paintSkyline, paintTreetops } from './outside';
+import { HEADROOM, paintRoof, paintSkyline, paintTreetops } from './outside';
 import {
   board,
   brickwork,
@@ -44,13 +44,6 @@ const PANELS = 0x5aa8a0;
 /** The row of the roof's top, and of the ceiling under it. */
 const ROOF = 21;
 const CEILING = 27;
-
-const indoors =
-  (paint: Layer['paint']): Layer['paint'] =>
-  (tile, night, random) => {
-    paint(tile, night, random);
-    if (night) relight(tile, roomlit);
-  };
 
 function paintWall(tile: Tile, night: boolean, random: Random): void {
   tile.rect(0, CEILING, tile.width, 76 - CEILING, PLASTER.base);
@@ -78,8 +71,10 @@ function paintWall(tile: Tile, night: boolean, random: Random): void {
   stand(tile, 114, 92, WATER_COOLER, OFFICE);
   if (night) {
     for (const y of [44, 55, 66]) tile.rect(216, y, y === 44 ? 20 : 32, 1, LAMP);
-    relight(tile, roomlit);
+    spotlight(tile, { x: 104, y: CEILING + 1, ground: 92, reach: 33 });
+    spotlight(tile, { x: 232, y: CEILING + 1, ground: 92, reach: 24 });
   }
+  for (const x of [104, 232]) tile.rect(x - 3, CEILING, 7, 1, LAMP_CORE);
   paintRoof(tile, night, ROOF);
 }
 
@@ -99,12 +94,16 @@ function paintDesks(tile: Tile, night: boolean): void {
     L: LAMP_CORE,
     ...(night && { y: floodlit(OFFICE.y), w: floodlit(OFFICE.w) }),
   };
-  const desk = night ? { ...OFFICE, y: LAMP, l: LAMP, w: floodlit(OFFICE.w) } : OFFICE;
+
   for (const x of [16, 136, 182]) {
     tile.rect(x + 1, 95, 42, 2, FLOOR_SHADE);
-    stand(tile, x, 95, DESK, desk);
+    stand(tile, x, 95, DESK, night ? { ...OFFICE, y: LAMP } : OFFICE);
     stand(tile, x + 14, 97, CHAIR, x === 136 ? { ...OFFICE, r: OFFICE.y, R: OFFICE.w } : OFFICE);
-    if (night) coneOfLight(tile, { x: x + 21, y: 48, ground: 104, reach: 27 });
+    const lamp = { x: x + 21, y: 48, ground: 103, reach: 27 };
+    if (night) {
+      coneOfLight(tile, lamp);
+      spotlight(tile, { ...lamp, ground: 95 });
+    }
     tile.rect(x + 21, CEILING, 1, 42 - CEILING, OFFICE.k);
     tile.stamp(x + 16, 42, rowsOf(PENDANT), shade);
   }
@@ -113,7 +112,7 @@ function paintDesks(tile: Tile, night: boolean): void {
   else seasonProps(tile, 97, [100]);
 }
 
-function paintSmallWall(tile: Tile, _night: boolean, random: Random): void {
+function paintSmallWall(tile: Tile, night: boolean, random: Random): void {
   tile.rect(0, 0, tile.width, 1, OFFICE.k).rect(0, 1, tile.width, 30, PLASTER.base);
   tile.rect(0, 30, tile.width, 7, PANELS).rect(0, 37, tile.width, 1, OFFICE.W);
   for (const x of [2, 130]) {
@@ -134,6 +133,7 @@ function paintSmallWall(tile: Tile, _night: boolean, random: Random): void {
   brickwork(tile, random, 228, 1, 25, 36);
   for (const y of [12, 20]) shelfOfFiles(tile, random, 231, y, 19, 4);
   filingCabinet(tile, 235, 38, 2);
+  if (night) for (const x of [112, 240]) spotlight(tile, { x, y: 1, ground: 38, reach: 15 });
 }
 
 function paintSmallDesks(tile: Tile, night: boolean): void {
@@ -141,8 +141,9 @@ function paintSmallDesks(tile: Tile, night: boolean): void {
   for (const x of [8, 50, 136, 160, 204]) {
     stand(tile, x, 38, SMALL_DESK, night ? { ...OFFICE, y: LAMP, l: LAMP } : OFFICE);
   }
-  for (const x of [18, 100, 170, 214]) {
-    if (night) coneOfLight(tile, { x, y: 13, ground: 40, reach: 14 });
+  for (const x of [18, 60, 146, 214]) {
+    const lamp = { x, y: 13, ground: 40, reach: 14 };
+    if (night) for (const shine of [coneOfLight, spotlight]) shine(tile, lamp);
     tile
       .rect(x, 0, 1, 10, OFFICE.k)
       .stamp(x - 2, 10, ['.yyw.', 'yyyww', '.LLL.'], { ...OFFICE, L: LAMP_CORE });
@@ -157,7 +158,7 @@ function fan(x: number, y: number, drawing: string): Mover {
     y,
     frameMs: 130,
     seasons: ['summer'],
-    frames: (night) => flipbook(drawing, OFFICE).map((frame) => under(roomlit, night, frame)),
+    frames: () => flipbook(drawing, OFFICE),
   };
 }
 
@@ -192,13 +193,13 @@ const coolerBubble: Mover = {
 export const office: Place = {
   previewX: 160,
   stage: [
-    { speed: 0.125, paint: paintSkyline, passersBy: overhead(4) },
+    { speed: 0.125, headroom: HEADROOM, paint: paintSkyline, passersBy: overhead(-8) },
     { speed: 0.25, paint: (tile) => paintTreetops(tile, 70, 12) },
     { speed: 0.5, indoors: true, paint: paintWall, movers: [coolerBubble] },
     {
       speed: 1,
       indoors: true,
-      paint: indoors(paintDesks),
+      paint: paintDesks,
       movers: [fan(60, CEILING, FAN), liveChart(28, 72, 16, 8)],
     },
   ],
@@ -214,11 +215,11 @@ export const office: Place = {
         }),
     },
     { speed: 0.25, paint: (tile) => paintTreetops(tile, 27, 6) },
-    { speed: 0.5, indoors: true, paint: indoors(paintSmallWall) },
+    { speed: 0.5, indoors: true, paint: paintSmallWall },
     {
       speed: 1,
       indoors: true,
-      paint: indoors(paintSmallDesks),
+      paint: paintSmallDesks,
       movers: [fan(54, 1, SMALL_FAN), fan(186, 1, SMALL_FAN), liveChart(56, 29, 6, 2)],
     },
   ],

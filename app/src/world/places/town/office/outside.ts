@@ -8,25 +8,28 @@ import type { Tile } from '../../Tile';
 import { hazyTowers, skyscrapers, type Tower } from '../skyline';
 import { OFFICE } from './furniture';
 
+/** The tallest towers stand this far above the stage. */
+export const HEADROOM = 32;
+
 const TOWERS: Tower[] = [
-  { x: 12, top: 11, width: 16, wall: 0x8f9cd0, crown: 'mast' },
-  { x: 44, top: 42, width: 13, wall: 0xe8d0b0, crown: 'spire' },
-  { x: 66, top: 9, width: 17, wall: 0x2a7aa8, crown: 'slant' },
-  { x: 104, top: 46, width: 13, wall: 0xe8d0b0, crown: 'dome' },
-  { x: 140, top: 12, width: 16, wall: 0x8f9cd0, crown: 'flat' },
-  { x: 166, top: 48, width: 16, wall: 0xe8d0b0, crown: 'flat' },
-  { x: 196, top: 16, width: 13, wall: 0xe8d0b0, crown: 'spire' },
-  { x: 228, top: 44, width: 15, wall: 0x8f9cd0, crown: 'mast' },
+  { x: 8, top: 30, width: 16, wall: 0x8f9cd0, crown: 'mast' },
+  { x: 34, top: 20, width: 15, wall: 0xe8d0b0, crown: 'spire' },
+  { x: 66, top: 30, width: 17, wall: 0x2a7aa8, crown: 'slant' },
+  { x: 100, top: 78, width: 13, wall: 0xe8d0b0, crown: 'dome' },
+  { x: 124, top: 33, width: 16, wall: 0xd8a8a0, crown: 'flat' },
+  { x: 156, top: 22, width: 16, wall: 0x7090c8, crown: 'mast' },
+  { x: 196, top: 34, width: 15, wall: 0xe8d0b0, crown: 'dome' },
+  { x: 228, top: 26, width: 15, wall: 0x2a7aa8, crown: 'slant' },
 ];
 
 export function paintSkyline(tile: Tile, night: boolean, random: Random): void {
   hazyTowers(tile, night, random, {
-    base: 72,
+    base: 72 + HEADROOM,
     heights: [12, 26],
     widths: [7, 12],
     colour: 0xa4c4ea,
   });
-  skyscrapers(tile, night, random, { towers: TOWERS, base: 72, haze: 0.35 });
+  skyscrapers(tile, night, random, { towers: TOWERS, base: 72 + HEADROOM, haze: 0.35 });
 }
 
 /** The street's trees reach the sill, so that every window shows the season. */

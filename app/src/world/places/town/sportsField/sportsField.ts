@@ -85,7 +85,7 @@ function matchLit(colour: Colour): Colour {
 
 /** At the edge of that light. */
 const spillLit = (colour: Colour): Colour =>
-  isGlowing(colour) ? colour : glow(mix(moonlit(colour), matchLit(colour), 0.3));
+  isGlowing(colour) ? colour : glow(mix(moonlit(colour), matchLit(colour), 0.12));
 
 function paintPitch(tile: Tile, top: number, bottom: number): void {
   for (let y = top; y < bottom; y++) {
