@@ -41,17 +41,16 @@ export function weatherAt(
   time: number,
   groundX: number,
 ): Cutout[] {
-  const { fall, overcast, lightning, strength } = spell;
+  const { fall, overcast, gloom, lightning, strength } = spell;
+  const veil = { pixels: washOf(overcast.colour), x: 0, y: 0, repeat: 'both' } as const;
   const cutouts: Cutout[] = [
     { ...fallAt('weather', fall, fallDepth, time, groundX), opacity: strength },
+    { ...veil, id: 'overcast', depth: DEPTHS.overcast, opacity: overcast.opacity * strength },
     {
-      id: 'overcast',
-      pixels: washOf(overcast.colour),
-      x: 0,
-      y: 0,
-      depth: DEPTHS.overcast,
-      opacity: overcast.opacity * strength,
-      repeat: 'both',
+      ...veil,
+      id: 'gloom',
+      depth: Math.min(fallDepth, DEPTHS.signposts) - 1,
+      opacity: gloom * strength,
     },
   ];
   if (!lightning) return cutouts;

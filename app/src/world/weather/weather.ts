@@ -10,11 +10,14 @@ export interface WeatherPlan {
   fall: Fall;
   /** A flat colour over the whole sky, sun and stars too, and behind the land. */
   overcast: { colour: Colour; opacity: number };
+  /** The same colour at this opacity takes the sunshine off the land. */
+  gloom: number;
   /** Shown over the overcast during each of `flashes`, in every loop. */
   lightning?: { bolt: Pixels; x: number; y: number; flashes: [number, number][]; loopMs: number };
 }
 
 const OVERCAST = { rain: 0x66758f, snow: 0x8492b0, storm: 0x3a4260 };
+const GLOOM = { rain: 0.2, snow: 0.1, storm: 0.3 };
 const OVERCAST_AT_NIGHT = 0x1c2140;
 
 /** Each stroke runs from one point to the next. The second is a fork. */
@@ -47,6 +50,7 @@ export function planWeather(
   const plan = {
     fall: fallOf(weather, night),
     overcast: { colour: night ? OVERCAST_AT_NIGHT : OVERCAST[weather], opacity: 0.88 },
+    gloom: night ? 0 : GLOOM[weather],
   };
   if (weather !== 'storm') return plan;
   // A thin bolt, twice in three seconds, stays well inside the limits for flashing content.
