@@ -1,28 +1,30 @@
+import { PLACES } from '@core/looks';
 import { skyAt } from '@core/sky';
+import { moonRoad } from '@/world/sky/moonRoad';
 import { SKY_PALETTES } from '@/world/sky/palettes';
 import { planSky } from '@/world/sky/planSky';
 
-const SIZES = [
+const HERE = { place: 'beach', hemisphere: 'north' } as const;
+const at = (hour, minute = 0) => skyAt(new Date(2027, 0, 6, hour, minute));
+const nightOf = (moonPhase, progress = 0.5) => ({ light: 'night', progress, moonPhase }) as const;
+
+test.each([
   [195, 44],
   [130, 120],
   [130, 281],
-];
-
-test.each(SIZES)(
-  'a %i by %i sky is painted all over, with its sun or moon in view',
-  (width, height) => {
-    for (let hour = 0; hour < 24; hour++) {
-      const { backdrop, disc } = planSky(skyAt(new Date(2027, 0, 6, hour, 45)), width, height);
-      expect(backdrop.cells.includes(-1)).toBe(false);
-      expect(disc.y - disc.radius).toBeGreaterThanOrEqual(0);
-      expect(disc.x + disc.radius).toBeLessThan(width);
-    }
-  },
-);
+])('a %i by %i sky is washed all over, with its sun or moon in view', (width, height) => {
+  for (let hour = 0; hour < 24; hour++) {
+    const place = PLACES[hour % PLACES.length];
+    const { wash, disc } = planSky(at(hour, 45), width, height, { ...HERE, place });
+    expect(wash.filter((colour) => colour >= 0)).toHaveLength(height);
+    expect(disc.y - disc.radius).toBeGreaterThanOrEqual(0);
+    expect(disc.x + disc.radius).toBeLessThan(width);
+  }
+});
 
 test('the sun climbs until midday and then sinks', () => {
   const [dawn, morning, noon, evening] = [6, 9, 13, 19].map(
-    (hour) => planSky(skyAt(new Date(2027, 0, 6, hour)), 130, 120).disc.y,
+    (hour) => planSky(at(hour), 130, 120, HERE).disc.y,
   );
   expect(morning).toBeLessThan(dawn);
   expect(noon).toBeLessThan(morning);
@@ -30,15 +32,34 @@ test('the sun climbs until midday and then sinks', () => {
 });
 
 test.each([
-  [0, false, false],
-  [0.25, false, true],
-  [0.5, true, true],
-  [0.75, true, false],
-])(
-  'at phase %d the moon is lit on the left: %s, and on the right: %s',
-  (moonPhase, left, right) => {
-    const { backdrop, disc } = planSky({ light: 'night', progress: 0.5, moonPhase }, 130, 120);
-    const isLit = (x) => Object.values(SKY_PALETTES.night.disc).includes(backdrop.at(x, disc.y));
-    expect([isLit(disc.x - 5), isLit(disc.x + 5)]).toEqual([left, right]);
+  [0, 'north', false, false],
+  [0.25, 'north', false, true],
+  [0.25, 'south', true, false],
+  [0.5, 'north', true, true],
+  [0.75, 'north', true, false],
+  [0.75, 'south', false, true],
+] as const)(
+  'at phase %d in the %s, the moon is lit on the left: %s, and on the right: %s',
+  (phase, hemisphere, left, right) => {
+    const { fixtures, disc } = planSky(nightOf(phase), 130, 120, { ...HERE, hemisphere });
+    const { pixels, x, y } = fixtures.at(-1);
+    const isLit = (offset) =>
+      Object.values(SKY_PALETTES.night.disc).includes(pixels.at(disc.x + offset - x, disc.y - y));
+    expect([isLit(-5), isLit(5)]).toEqual([left, right]);
   },
 );
+
+test.each([13, 23])('at %i:00 no two places have the same sky', (hour) => {
+  const skies = PLACES.map((place) => planSky(at(hour), 130, 185, { ...HERE, place }).wash.join());
+  expect(new Set(skies).size).toBe(PLACES.length);
+});
+
+test('the moon is mirrored straight below itself, unless it is new', () => {
+  const roadOf = (sky) => moonRoad(sky, planSky(sky, 130, 120, HERE).disc, [60, 80]);
+  for (const sky of [nightOf(0.5, 0.1), nightOf(0.3, 0.9)]) {
+    const { pixels, x } = roadOf(sky);
+    expect(x + (pixels.width >> 1)).toBe(planSky(sky, 130, 120, HERE).disc.x);
+  }
+  expect(roadOf(nightOf(0))).toBeUndefined();
+  expect(roadOf(at(13))).toBeUndefined();
+});

@@ -1,23 +1,19 @@
-import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
-import { glow, type Colour, type Ramp } from '../../pixels/colour';
+import { glow } from '../../pixels/colour';
 import { starlit } from '../../pixels/light';
 import type { Layer, Mover, Place } from '../place';
 import { flipbook, paintFrames, sprite, stand } from '../terrain/drawing';
-import { flowerBeds, tuft } from '../terrain/ground';
 import { coneOfLight, firelight, spillOfLight } from '../terrain/lampLight';
-import { along, boulder, fillBelow, rolling, scatter, streaks, type Span } from '../terrain/land';
+import { fillBelow, rolling, scatter, streaks } from '../terrain/land';
 import { LAMP_CORE, moonRim, stringLights, under, wallGlow } from '../terrain/lights';
 import { birds, campfire, UNFROZEN } from '../terrain/movers';
 import { overhead, passing } from '../terrain/passersBy';
-import { isWinter, tinted } from '../terrain/seasonal';
+import { isWinter } from '../terrain/seasonal';
 import { seasonProps } from '../terrain/seasonProps';
 import { glints, water } from '../terrain/water';
-import type { Tile } from '../Tile';
 import {
   beachPalette,
   DRIFTWOOD,
-  FOAM_AT_NIGHT,
   FURLED_PARASOL,
   HUT,
   LIFEGUARD_TOWER,
@@ -33,50 +29,13 @@ import {
   SMALL_TOWER,
   SURFBOARDS,
 } from './beachLandmarks';
+import { breaker, dunes, islet, SANDS, SEAS, shoreline, squalls } from './shore';
 
-/** The sea from the horizon in to the shallows, which are the last two. */
-const SEAS: Record<Season, Colour[]> = {
-  spring: [0x3888cc, 0x40a0d4, 0x4cb8d4, 0x60ccd0, 0x7cdcd0, 0xacecd8],
-  summer: [0x2a78c8, 0x2b8fd6, 0x30a8dc, 0x3cc0dc, 0x4fd2d8, 0x86e6d8],
-  autumn: [0x28588c, 0x2c6c9c, 0x3480a4, 0x4094a8, 0x58a8a8, 0x8cc4b0],
-  winter: [0x48607c, 0x54708c, 0x64849c, 0x7898ac, 0x90b0bc, 0xb8d0d4],
-};
-const SAND: Ramp = { light: 0xfff4d2, base: 0xfae3ac, shade: 0xe6c284, deep: 0xc9a06c };
-const SANDS: Record<Season, Ramp> = {
-  spring: SAND,
-  summer: SAND,
-  autumn: tinted(SAND, 0xe09848, 0.3),
-  winter: tinted(SAND, 0xb4b8cc, 0.5),
-};
-const DUNE_GRASS = { spring: 0x74bb4c, summer: 0x9fb85c, autumn: 0xc8702c, winter: 0x8c8478 };
-const THRIFT = [0xff8fab, 0xe060c0, 0xffe04a];
-const CLIFF: Ramp = { light: 0xd9c8b4, base: 0xa99a9c, shade: 0x7d7690, deep: 0x575676 };
 const HUT_PAINTS = [
   { c: 0xee5548, d: 0xb23a48 },
   { c: 0xffd24d, d: 0xc9a06c },
   { c: 0x4fc9c4, d: 0x2a8f98 },
 ];
-
-const foam = (night: boolean): number => (night ? FOAM_AT_NIGHT : 0xffffff);
-
-/** A breaker that rises, spills and thins out as it comes in. */
-const breaker = (x: number, y: number, travel: number): Mover => ({
-  x,
-  y,
-  frameMs: 300 + (x % 90),
-  frames: (night, season) =>
-    paintFrames(6, 42, travel + 4, (frame, step) => {
-      const reach = [7, 13, 18, 20, 20, 19][step]!;
-      for (let column = -reach; column <= reach; column++) {
-        const swell = Math.cos((column / reach) * 1.5);
-        const top = Math.round((step * travel) / 5 + swell * 1.4 + Math.sin(column * 0.7) * 0.5);
-        const thick = Math.round(swell * [1, 2, 3, 2.4, 1.4, 1][step]!);
-        if (step > 3 && (column + 40) % 7 < step - 2) continue;
-        frame.rect(21 + column, top, 1, thick, foam(night));
-        if (step < 3) frame.dot(21 + column, top + thick, SEAS[season][1]!);
-      }
-    }),
-});
 
 /** A wedge of light from a lamp at `x`, `y`, which shortens as it swings toward the eye or away. */
 const beam = (x: number, y: number, length: number): Mover => {
@@ -138,56 +97,6 @@ const crab = (x: number, y: number): Mover => ({
   seasons: UNFROZEN,
   frames: (night) => flipbook(CRAB, beachPalette(night)),
 });
-
-/** Winter's grey weather, lying along the `horizon`. */
-function squalls(tile: Tile, horizon: number): void {
-  if (!isWinter(tile)) return;
-  const random = seededRandom(horizon);
-  [0xb4c0d4, 0x94a4bc, 0x7c8ca8].forEach((colour, tier) => {
-    const [y, size] = [Math.round(horizon * (0.62 + tier * 0.15)), Math.round(horizon / 12)];
-    along(random, [size * 2, size * 5], (x) =>
-      tile.oval(x, y, size * 3, between(random, size - 1, size + 2), colour),
-    );
-    tile.rect(0, y, tile.width, horizon - y, colour);
-  });
-}
-
-function islet(tile: Tile, random: Random, x: number, foot: number, size: number): void {
-  for (let offset = -size * 2; offset <= size * 2; offset += between(random, 4, 6)) {
-    boulder(
-      tile,
-      x + offset,
-      foot - 1,
-      Math.max(2, Math.round(size * (1 - (offset / size / 2.3) ** 2))),
-      CLIFF,
-    );
-  }
-  tile
-    .oval(x, foot - size - 1, Math.round(size * 1.3), 1, CLIFF.shade)
-    .rect(x - size, foot - size - 2, size * 2, 2, DUNE_GRASS[tile.season]);
-  for (let offset = -size * 2 - 2; offset < size * 2 + 4; offset += between(random, 5, 9)) {
-    boulder(tile, x + offset, foot, between(random, 1, size >> 1), CLIFF);
-    tile.rect(x + offset - 3, foot + 1, 5, 1, 0xffffff);
-  }
-}
-
-function shoreline(tile: Tile, random: Random, night: boolean, [top, bottom]: Span): void {
-  const swing = (bottom - top) / 8;
-  const edge = rolling(random, bottom - Math.round(swing * 3), swing, 5);
-  fillBelow(tile, rolling(random, top, swing, 4), bottom, SEAS[tile.season][4]!);
-  fillBelow(tile, (x) => edge(x + 6) - Math.round(swing * 2), bottom, SEAS[tile.season][5]!);
-  fillBelow(tile, (x) => edge(x) - (x % 16 < 9 && swing > 1 ? 1 : 0), bottom, foam(night));
-  fillBelow(tile, (x) => edge(x) + 1, bottom + 3, SANDS[tile.season].shade);
-}
-
-/** Grass that takes back the sand once the summer's crowds have gone, and flowers in spring. */
-function dunes(tile: Tile, height: number, rows: Span): void {
-  const random = seededRandom(rows[0]);
-  scatter(random, tile.season === 'summer' ? 5 : 26, rows, (x, y) =>
-    tuft(tile, x, y, between(random, 3, height), DUNE_GRASS[tile.season]),
-  );
-  if (tile.season === 'spring') flowerBeds(tile, 11, rows, THRIFT);
-}
 
 const ON_THE_SAND: Record<Season, [x: number, drawing: string][]> = {
   spring: [

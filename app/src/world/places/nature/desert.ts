@@ -1,28 +1,13 @@
-import { seededRandom } from '@core/random';
-import type { Season } from '@core/seasons';
-import type { Colour, Ramp } from '../../pixels/colour';
+import type { Ramp } from '../../pixels/colour';
 import type { Layer, Place } from '../place';
-import { boughs } from '../terrain/broadleaves';
 import { stand } from '../terrain/drawing';
-import { blooms, flowerBeds, trail, tuft } from '../terrain/ground';
+import { trail, tuft } from '../terrain/ground';
 import { firelight, spillOfLight } from '../terrain/lampLight';
-import {
-  bands,
-  boulder,
-  fillBelow,
-  hills,
-  rolling,
-  scatter,
-  streaks,
-  type Span,
-} from '../terrain/land';
-import { LAMP, LAMP_CORE, moonRim, stringLights, wallGlow } from '../terrain/lights';
+import { bands, boulder, fillBelow, hills, rolling, scatter, streaks } from '../terrain/land';
+import { moonRim, stringLights, wallGlow } from '../terrain/lights';
 import { birds, campfire, smoke } from '../terrain/movers';
 import { overhead, passing } from '../terrain/passersBy';
-import { BLOSSOM, GINKGO, isWinter, tinted } from '../terrain/seasonal';
 import { seasonProps } from '../terrain/seasonProps';
-import { BARK, foliage } from '../terrain/trees';
-import type { Tile } from '../Tile';
 import {
   adobe,
   AGAVE,
@@ -38,64 +23,12 @@ import {
   tumbleweed,
   type Butte,
 } from './desertLandmarks';
+import { desertWillow, inSeason, luminarias, SAND, scrub, superbloom } from './desertSeasons';
 
 const HAZY_ROCK: Ramp = { light: 0xe6c3cf, base: 0xd2b0cc, shade: 0xb9a2cc, deep: 0xb9a2cc };
 
-/** The light of each season: bleaching in summer, amber in autumn and cold in winter. */
-const CASTS: Record<Season, [Colour, number]> = {
-  spring: [0xffffff, 0],
-  summer: [0xfff4b0, 0.26],
-  autumn: [0xe0702c, 0.2],
-  winter: [0xa8a8dc, 0.36],
-};
-const lit = (tile: Tile, tones: Ramp): Ramp => tinted(tones, ...CASTS[tile.season]);
-
 const RED_ROCK: Ramp = { light: 0xf7a873, base: 0xde7b55, shade: 0xb05a58, deep: 0x84475c };
-const SAND: Ramp = { light: 0xfbdcae, base: 0xf3c583, shade: 0xe0a468, deep: 0xc4845c };
 const TRACK: Ramp = { light: 0xfff0cc, base: 0xfbdcae, shade: 0xf3c583, deep: 0xc4845c };
-const POPPIES = [0xffa02c, 0xffe04a, 0xe060c0, 0x9c7cf0];
-const SAGE: Ramp = { light: 0xc4dc8c, base: 0x8cbc70, shade: 0x5c9468, deep: 0x44705c };
-
-/** Scrub that greens after the winter's rain, turns gold in autumn, and is twigs in between. */
-function scrub(tile: Tile, x: number, foot: number, radius: number): void {
-  const rise = Math.round(radius * 0.6);
-  if (tile.season === 'summer' || isWinter(tile))
-    tuft(tile, x, foot, rise + 2, lit(tile, SAND).deep);
-  else
-    foliage(
-      tile,
-      seededRandom(x),
-      x,
-      foot - rise,
-      radius,
-      rise,
-      tile.season === 'spring' ? SAGE : GINKGO,
-    );
-}
-
-const WILLOW = { spring: BLOSSOM, summer: SAGE, autumn: GINKGO };
-
-function desertWillow(tile: Tile, x: number, foot: number, height: number): void {
-  const radius = Math.round(height * 0.32);
-  const y = foot - height + radius;
-  tile.rect(x - (height >> 5), y, 1 + (height >> 4), foot - y, BARK.shade);
-  if (tile.season === 'winter') boughs(tile, x, y, radius, radius, false);
-  else foliage(tile, seededRandom(x), x, y, radius + 1, radius, WILLOW[tile.season]);
-}
-
-/** For a few weeks of spring, the sand is a carpet of flowers. */
-function superbloom(tile: Tile, drifts: number, rows: Span): void {
-  if (tile.season !== 'spring') return;
-  flowerBeds(tile, drifts >> 1, rows, POPPIES);
-  blooms(tile, drifts >> 1, rows, POPPIES);
-}
-
-/** Candles in paper bags, set out along a wall for the long nights. */
-function luminarias(tile: Tile, night: boolean, from: number, to: number, foot: number): void {
-  const bag = night ? { a: LAMP, b: LAMP_CORE } : { a: 0xc88c50, b: 0xffe0a0 };
-  for (let x = from; x < to && isWinter(tile); x += 7) stand(tile, x, foot, 'aaa aba aba', bag);
-}
-
 const FAR_MESAS: Butte[] = [
   [6, 51, 34, 6],
   [84, 47, 12, 9],
@@ -122,7 +55,7 @@ const stage: Layer[] = [
   {
     speed: 0.125,
     paint: (tile, night, random) => {
-      for (const mesa of FAR_MESAS) butte(tile, random, mesa, 68, lit(tile, HAZY_ROCK));
+      for (const mesa of FAR_MESAS) butte(tile, random, mesa, 68, inSeason(tile, HAZY_ROCK));
       bands(tile, random, [67, 76], [0xeccbbd, 0xf2cfae]);
       if (night) moonRim(tile, 66);
     },
@@ -131,9 +64,9 @@ const stage: Layer[] = [
   {
     speed: 0.25,
     paint: (tile, night, random) => {
-      for (const rock of BUTTES) butte(tile, random, rock, 73, lit(tile, RED_ROCK));
-      arch(tile, 120, 72, 17, lit(tile, RED_ROCK));
-      bands(tile, random, [72, 86], [lit(tile, RED_ROCK).light, lit(tile, SAND).base]);
+      for (const rock of BUTTES) butte(tile, random, rock, 73, inSeason(tile, RED_ROCK));
+      arch(tile, 120, 72, 17, inSeason(tile, RED_ROCK));
+      bands(tile, random, [72, 86], [inSeason(tile, RED_ROCK).light, inSeason(tile, SAND).base]);
       superbloom(tile, 30, [73, 80]);
       scatter(random, 22, [73, 78], (x, y) =>
         tile.rect(x, y, 3, 1, 0xa89a70).dot(x + 1, y - 1, 0xa89a70),
@@ -144,7 +77,7 @@ const stage: Layer[] = [
   {
     speed: 0.5,
     paint: (tile, night, random) => {
-      const sand = lit(tile, SAND);
+      const sand = inSeason(tile, SAND);
       hills(tile, rolling(random, 80, 4, 3), 94, sand.light, sand.shade);
       hills(tile, rolling(random, 86, 3, 4), 94, sand.light, sand.base);
       streaks(tile, random, 30, [84, 91], [4, 9], [sand.shade]);
@@ -164,12 +97,12 @@ const stage: Layer[] = [
   {
     speed: 1,
     paint: (tile, night, random) => {
-      const sand = lit(tile, SAND);
+      const sand = inSeason(tile, SAND);
       const palette = desertPalette(night);
       hills(tile, rolling(random, 92, 1.5, 4), 120, sand.shade, sand.base);
       fillBelow(tile, rolling(random, 117, 1.5, 7), 120, sand.shade);
       streaks(tile, random, 30, [94, 99], [3, 8], [sand.shade, sand.light]);
-      trail(tile, random, [101, 114], lit(tile, TRACK));
+      trail(tile, random, [101, 114], inSeason(tile, TRACK));
       superbloom(tile, 36, [94, 99]);
       superbloom(tile, 22, [116, 118]);
       for (const x of [58, 222]) desertWillow(tile, x, 94, 40);
@@ -189,7 +122,7 @@ const stage: Layer[] = [
         [142, 4],
         [252, 3],
       ] as const)
-        boulder(tile, x, 96, size, lit(tile, RED_ROCK));
+        boulder(tile, x, 96, size, inSeason(tile, RED_ROCK));
       for (const x of [60, 126]) stand(tile, x, 97, PRICKLY_PEAR, palette);
       for (const [x, foot] of [
         [26, 98],
@@ -227,7 +160,7 @@ const strip: Layer[] = [
     speed: 0.125,
     paint: (tile, night, random) => {
       for (const x of [56, 96, 170, 232])
-        butte(tile, random, [x, 21 + (x % 3), 20, 3], 34, lit(tile, HAZY_ROCK));
+        butte(tile, random, [x, 21 + (x % 3), 20, 3], 34, inSeason(tile, HAZY_ROCK));
       tile.rect(0, 29, tile.width, 7, 0xeccbbd);
       if (night) moonRim(tile, 28);
     },
@@ -236,9 +169,9 @@ const strip: Layer[] = [
   {
     speed: 0.25,
     paint: (tile, night, random) => {
-      for (const rock of SMALL_BUTTES) butte(tile, random, rock, 32, lit(tile, RED_ROCK));
-      const sand = lit(tile, SAND);
-      arch(tile, 84, 31, 9, lit(tile, RED_ROCK));
+      for (const rock of SMALL_BUTTES) butte(tile, random, rock, 32, inSeason(tile, RED_ROCK));
+      const sand = inSeason(tile, SAND);
+      arch(tile, 84, 31, 9, inSeason(tile, RED_ROCK));
       hills(tile, rolling(random, 31, 1.5, 5), 39, sand.light, sand.shade);
       if (night) moonRim(tile, 33, 0x7a6cae);
     },
@@ -246,10 +179,10 @@ const strip: Layer[] = [
   {
     speed: 1,
     paint: (tile, night, random) => {
-      const sand = lit(tile, SAND);
+      const sand = inSeason(tile, SAND);
       const palette = desertPalette(night);
       hills(tile, rolling(random, 36, 1, 5), 44, sand.base, sand.base);
-      trail(tile, random, [39, 43], lit(tile, TRACK));
+      trail(tile, random, [39, 43], inSeason(tile, TRACK));
       superbloom(tile, 26, [36, 38]);
       for (const x of [74, 198]) desertWillow(tile, x, 37, 19);
       for (const x of [20, 92, 134, 220]) scrub(tile, x, 38, 4);
@@ -264,7 +197,7 @@ const strip: Layer[] = [
       ] as const)
         saguaro(tile, x, 37, height);
       stand(tile, 146, 38, PRICKLY_PEAR, palette);
-      for (const x of [30, 76, 210]) boulder(tile, x, 37, 2, lit(tile, RED_ROCK));
+      for (const x of [30, 76, 210]) boulder(tile, x, 37, 2, inSeason(tile, RED_ROCK));
       if (!night) return;
       spillOfLight(tile, { x: 54, width: 3, sill: 36, rows: [38, 44] });
       firelight(tile, 168, 39, 14);
