@@ -29,7 +29,7 @@ import {
   SMALL_TOWER,
   SURFBOARDS,
 } from './beachLandmarks';
-import { breaker, dunes, islet, SANDS, SEAS, shoreline, squalls } from './shore';
+import { breaker, dunes, islet, SANDS, SEAS, shoreline, squalls, tamarisk } from './shore';
 
 const HUT_PAINTS = [
   { c: 0xee5548, d: 0xb23a48 },
@@ -55,7 +55,9 @@ const beam = (x: number, y: number, length: number): Mover => {
         ] as const) {
           for (let row = -spread; row <= spread; row++) {
             // Each row starts where the wedge has widened to it, and frays at its own length.
-            const from = Math.round((Math.abs(row) / (spread * width + 0.5)) * reach * 0.8) + 2;
+            const from =
+              Math.round((Math.abs(row) / (spread * width * Math.abs(swing) + 0.5)) * reach * 0.8) +
+              2;
             const to = Math.round(reach * (row % 2 ? 0.84 : 1) * (0.7 + width * 0.3));
             frame.rect(
               swing > 0 ? length + from : length - to + 1,
@@ -66,7 +68,10 @@ const beam = (x: number, y: number, length: number): Mover => {
             );
           }
         }
-        frame.oval(length, spread, spread >> 2, spread >> 3, LAMP_CORE);
+        const flare = Math.round(spread * (1.2 - Math.abs(swing)));
+        frame
+          .rect(length - flare, spread, flare * 2 + 1, 1, LAMP_CORE)
+          .rect(length, spread - flare, 1, flare * 2 + 1, LAMP_CORE);
       }),
   };
 };
@@ -163,6 +168,7 @@ const stage: Layer[] = [
       streaks(tile, random, 70, [94, 116], [4, 11], [sand.light, sand.light, sand.shade]);
       fillBelow(tile, rolling(random, 118, 2, 5), 120, sand.shade);
       for (const x of [26, 150, 240]) tile.oval(x, 98, 12, 1, sand.shade);
+      for (const x of [28, 138, 244]) tamarisk(tile, x, 93, 10);
       palm(tile, 18, 97, 46, 11);
       palm(tile, 12, 96, 31, -9);
       palm(tile, 148, 97, 48, -8);
@@ -237,6 +243,7 @@ const strip: Layer[] = [
         for (const x of [38, 60, 96, 208]) stand(tile, x, 38, SMALL_PARASOL, palette);
       dunes(tile, 4, [38, 39]);
       if (tile.season === 'autumn') seasonProps(tile, 39, [50, 204]);
+      for (const x of [8, 72, 136, 238]) tamarisk(tile, x, 38, 5);
       stand(tile, 116, 38, SMALL_TOWER, palette);
       HUT_PAINTS.forEach((paint, hut) =>
         stand(tile, 172 + hut * 9, 38, SMALL_HUT, { ...palette, ...paint }),

@@ -2,11 +2,14 @@
 import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import type { Colour, Ramp } from '../../pixels/colour';
+import { drawCloud } from '../../sky/clouds';
 import type { Mover } from '../place';
+import { boughs } from '../terrain/broadleaves';
 import { paintFrames } from '../terrain/drawing';
 import { flowerBeds, tuft } from '../terrain/ground';
 import { along, boulder, fillBelow, rolling, scatter, type Span } from '../terrain/land';
-import { isWinter, tinted } from '../terrain/seasonal';
+import { BLOSSOM, isWinter, MAPLE, tinted } from '../terrain/seasonal';
+import { BARK, foliage, LEAVES } from '../terrain/trees';
 import type { Tile } from '../Tile';
 import { FOAM_AT_NIGHT } from './beachLandmarks';
 
@@ -52,12 +55,24 @@ export const breaker = (x: number, y: number, travel: number): Mover => ({
 export function squalls(tile: Tile, horizon: number): void {
   if (!isWinter(tile)) return;
   const random = seededRandom(horizon);
-  [0xb4c0d4, 0x94a4bc, 0x7c8ca8].forEach((colour, tier) => {
-    const [y, size] = [Math.round(horizon * (0.62 + tier * 0.15)), Math.round(horizon / 12)];
-    along(random, [size * 2, size * 5], (x) =>
-      tile.oval(x, y, size * 3, between(random, size - 1, size + 2), colour),
-    );
-    tile.rect(0, y, tile.width, horizon - y, colour);
+  const size = Math.round(horizon / 9);
+  [
+    [0xdce4f0, 0xb4c0d4],
+    [0xb4c0d4, 0x8c9cb8],
+  ].forEach(([light, grey], tier) => {
+    const belly = Math.round(horizon * (0.58 + tier * 0.26));
+    along(random, [size * 7, size * 11], (x) => {
+      const tones = { top: light!, body: grey!, belly: 0x7484a4 };
+      const cloud = drawCloud(
+        size * between(random, 6, 9),
+        size * 2 + between(random, 0, size),
+        tones,
+        random,
+      );
+      for (let streak = size * 2; streak < cloud.width - size; streak += 3)
+        tile.line(x + streak, belly, x + streak - size, horizon, 0x9cb0cc);
+      tile.draw(x, belly - cloud.height + 1, cloud);
+    });
   });
 }
 
@@ -96,4 +111,14 @@ export function dunes(tile: Tile, height: number, rows: Span): void {
     tuft(tile, x, y, between(random, 3, height), DUNE_GRASS[tile.season]),
   );
   if (tile.season === 'spring') flowerBeds(tile, 11, rows, THRIFT);
+}
+
+const TAMARISK = { spring: BLOSSOM, summer: LEAVES, autumn: MAPLE };
+
+/** A shrub of the dunes that flowers pink, turns red and then stands bare. */
+export function tamarisk(tile: Tile, x: number, foot: number, radius: number): void {
+  const [y, rise] = [foot - radius, Math.round(radius * 0.8)];
+  tile.rect(x, y, 1, radius + 1, BARK.shade);
+  if (tile.season === 'winter') boughs(tile, x, y, radius, radius, false);
+  else foliage(tile, seededRandom(x), x, y, radius, rise, TAMARISK[tile.season]);
 }

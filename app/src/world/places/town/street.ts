@@ -1,7 +1,8 @@
 // Paving and the things that stand on it.
 import { between, type Random } from '@core/random';
 import { mix, type Colour } from '../../pixels/colour';
-import { coneOfLight } from '../terrain/lampLight';
+import { rowsOf, stand } from '../terrain/drawing';
+import { COLD, coneOfLight, WARM } from '../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../terrain/lights';
 import { isWinter, litter, SNOW, snowbank } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
@@ -45,17 +46,28 @@ export function paving(
   if (y - top > 8) snowbank(tile, y - 2, 4);
 }
 
-const LANTERN = [
-  '...k...',
-  '..kik..',
-  '.kiikk.',
-  'kkkkkkk',
-  '.kgwgk.',
-  '.kwwgk.',
-  '.kgwak.',
-  '..kkk..',
-];
-const SMALL_LANTERN = ['.k.', 'kkk', 'gwg', 'gwg', '.k.'];
+/** Each head, large and small, with the patch of light that it makes. */
+const LAMPS = {
+  lantern: {
+    large:
+      '...k... ..kik.. .kiikk. kkkkkkk .kgwgk. .kwwgk. .kgwak. ..kkk.. ...k... ...k... .kkkkk.',
+    small: '.k. kkk gwg gwg .k.',
+    housing: 'bars',
+    glare: WARM,
+  },
+  globe: {
+    large: '..ggg.. .gwwgg. gwwwwgg gwwwggg ggwggga .gggga. ..kkk.. ...k...',
+    small: '.g. gwg .g. .k.',
+    housing: 'shade',
+    glare: WARM,
+  },
+  tube: {
+    large: '..iiiiiii.. kkkkkkkkkkk .wwww.wwww.',
+    small: 'kkkkk ww.ww',
+    housing: 'panel',
+    glare: COLD,
+  },
+} as const;
 
 /** At night it lights the ground, so paint that first. */
 export function lampPost(
@@ -64,31 +76,24 @@ export function lampPost(
   x: number,
   foot: number,
   height: number,
+  kind: keyof typeof LAMPS = 'lantern',
 ): void {
   const top = foot - height;
+  const small = height < 24;
+  const { housing, glare, ...heads } = LAMPS[kind];
+  const head = rowsOf(small ? heads.small : heads.large);
   const glass = night
     ? { g: LAMP, w: LAMP_CORE, a: AMBER }
     : { g: 0xcfe9f2, w: 0xfffbea, a: 0xcfe9f2 };
   const palette = { k: IRON, i: IRON_LIGHT, ...glass };
-  const small = height < 24;
-  if (night)
-    coneOfLight(tile, {
-      x,
-      y: top + (small ? 3 : 6),
-      ground: foot + (small ? 1 : 8),
-      reach: Math.round(height * 0.5) + 6,
-      housing: 'bars',
-    });
-  tile.rect(x, top, 1, height, IRON);
-  if (small) {
-    tile.stamp(x - 1, top, SMALL_LANTERN, palette).rect(x - 1, foot - 1, 3, 1, IRON);
-    return;
-  }
-  tile.stamp(x - 3, top, LANTERN, palette).rect(x - 2, top + 10, 5, 1, IRON);
-  tile.stamp(
+  const [y, ground] = [top + (head.length >> 1) + 1, foot + (small ? 1 : 8)];
+  if (night) coneOfLight(tile, { x, y, ground, reach: Math.round(height / 2) + 5, housing, glare });
+  tile.rect(x, top, 1, height, IRON).stamp(x - (head[0]!.length >> 1), top, head, palette);
+  stand(
+    tile,
     x - 2,
-    foot - 7,
-    ['.ikk.', '..k..', '.ikk.', '.ikk.', '.ikk.', '.ikk.', 'iikkk'],
+    foot - 1,
+    small ? '.kkk.' : '.ikk. ..k.. .ikk. .ikk. .ikk. .ikk. iikkk',
     palette,
   );
 }

@@ -108,7 +108,7 @@ function paintPavement(tile: Tile, night: boolean, random: Random): void {
     tile.rect(x - 5, 94, 11, 4, IRON_LIGHT).rect(x - 6, 93, 13, 1, KERB);
   }
   seasonProps(tile, 98, [64, 184]);
-  for (const x of [32, 110, 206]) lampPost(tile, night, x, 97, 38);
+  for (const x of [32, 110, 206]) lampPost(tile, night, x, 97, 38, 'tube');
   tile.rect(178, 66, 2, 31, IRON).rect(178, 72, 1, 25, IRON_LIGHT);
   for (const x of [44, 240])
     tile.stamp(x, 89, HYDRANT, { l: 0xf2766a, r: RED, d: 0x9c2c48, s: KERB });
@@ -219,7 +219,7 @@ export const city: Place = {
         paving(tile, random, { top: 40, courses: [4], slab: 16, colour: SLABS });
         for (let x = 24; x < tile.width; x += 64) {
           leafyTree(tile, x + 30 + (x >> 6), 39, 16);
-          lampPost(tile, night, x, 40, 16);
+          lampPost(tile, night, x, 40, 16, 'tube');
         }
       },
     },

@@ -142,7 +142,7 @@ function paintPath(tile: Tile, night: boolean, random: Random): void {
     tile.stamp(x, 115, ['..kkkk..', '.k....k.', 'k......k', 'k......k', 'k......k'], { k: IRON });
   flowers(tile, 8, [93, 95]);
   seasonProps(tile, 97, [28, 184]);
-  for (const x of [112, 244]) lampPost(tile, night, x, 97, 32);
+  for (const x of [112, 244]) lampPost(tile, night, x, 97, 32, 'globe');
   fountain(tile, night, 80, 97, 5);
   bench(tile, 0, 97);
   tile.draw(212, 84, under(streetlit, night, sprite(CART, PROPS)));
@@ -219,7 +219,7 @@ export const cityPark: Place = {
         tile.rect(0, 38, tile.width, 1, turf(tile, GRASS).shade);
         gravel(tile, random, 39, 5);
         seasonProps(tile, 39, [44, 122, 204]);
-        for (const x of [60, 186]) lampPost(tile, night, x, 40, 14);
+        for (const x of [60, 186]) lampPost(tile, night, x, 40, 14, 'globe');
         for (const x of [90, 244]) fountain(tile, night, x, 40, 2);
       },
       movers: [fountainSpray(90, 40, 2), fountainSpray(244, 40, 2)],

@@ -95,6 +95,8 @@ export function footbridge(
     tile
       .rect(left, deck - rail - 1, 1, rail + 1, base)
       .dot(left, deck - rail - (large ? 2 : 1), night ? LAMP : GOLD);
+    if (large && night)
+      tile.oval(left, deck - rail - 2, 1, 1, LAMP).dot(left, deck - rail - 2, LAMP_CORE);
     if (large && Math.abs(column) === gap * 2) tile.rect(left, deck + 4, 2, rise, deep);
   }
   for (const side of [-1, 1])
