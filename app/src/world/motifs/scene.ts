@@ -21,7 +21,7 @@ export interface Part {
   facing: 'left' | 'right';
   /** Rows off the ground, on a saddle or a stool. */
   lift?: number;
-  /** What goes with the player: measured from where they stand, as if they faced right. */
+  /** What goes with the player: measured from the ground under them, as if they faced right. */
   props?: Piece[];
 }
 

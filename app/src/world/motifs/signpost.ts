@@ -18,8 +18,10 @@ export interface SignpostFace {
   quiet: boolean;
 }
 
+export const BOARD = 0xfdeec8;
+
 const WOODS = {
-  warm: { light: 0xe8b870, base: 0xb97f44, shade: 0x7a4a28, board: 0xfdeec8 },
+  warm: { light: 0xe8b870, base: 0xb97f44, shade: 0x7a4a28, board: BOARD },
   quiet: { light: 0xa9aec4, base: 0x7b819c, shade: 0x555a76, board: 0xdfe2ee },
   print: { light: 0xffffff, base: 0xf6f4ee, shade: 0xc9cede, board: 0xcfeaf8 },
 };

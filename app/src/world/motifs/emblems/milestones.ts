@@ -114,19 +114,18 @@ export const MILESTONE_EMBLEMS = {
   newPet: `
     .......rr....*..
     .....rrrrRR.*y*.
-    ....rrrttRRR.*..
-    ..rrrttttttRRR..
-    rrrtttNttNtttRRR
-    rrttNtNttNtNttRR
-    ..ttNttNNttNtn..
-    ..ttttNNNNtttn..
-    ..ttttNttNtttn..
+    ...rrrrttRRRR*..
+    .rrrrttttttRRRR.
+    rrrtwwttttwwtRRR
+    ..tttwwwwwwttn..
+    ..ttwwttttwwtn..
     ..tttttttttttn..
-    ..ttttkkkktttn..
+    ..nnnnkkkknnnn..
     ..tttkkkkkkttn..
     ..tttkkkkkkttn..
-    ..tttkkkkkkttn..
-    ..tttppppppttn..`,
+    ..nnnkkkkkkbbbbb
+    ..tttkkkkkbbwbbb
+    ..tttkkkkkBBBBBB`,
   love: `
     ..rrrr....rrrr..
     .rpprrr..rrrrrr.

@@ -5,7 +5,7 @@ import * as art from '../props/home';
 import { STEAM } from '../props/kit';
 import { air, back, front, part, type Part, type Script } from '../scene';
 
-export const diner = (x: number): Part => ({ ...part('eat', x, back(art.CHAIR, -3, 6)), lift: 6 });
+export const diner = (x: number): Part => ({ ...part('eat', x, back(art.CHAIR, -3, 0)), lift: 6 });
 const gamer = (x: number): Part => part('sit', x, front(art.GAMEPAD, 7, -4));
 
 export const EVERYDAY_SCENES: Record<keyof typeof EVERYDAY_EMBLEMS, Script> = {

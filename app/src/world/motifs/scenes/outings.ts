@@ -5,7 +5,7 @@ import * as art from '../props/travel';
 import { back, floor, front, part, type Part, type Script } from '../scene';
 
 const heading = (player: Part, lift = 0): Part => ({ ...player, facing: 'right', lift });
-const cyclist = (x: number): Part => heading(part('pedal', x, back(art.BICYCLE, 1, 6)), 6);
+const cyclist = (x: number): Part => heading(part('pedal', x, back(art.BICYCLE, 1, 0)), 6);
 
 export const OUTING_SCENES: Record<keyof typeof OUTING_EMBLEMS, Script> = {
   flight: {
