@@ -50,3 +50,7 @@ export function readTypedDay(text: string): Day | null {
   const [year, month, day] = parts?.slice(1).filter(Boolean).map(Number) ?? [];
   return (parts && daySchema.safeParse(toDay(year!, month!, day!)).data) ?? null;
 }
+
+/** December 31, or `today` in a year that has not reached it. */
+export const lastDayIn = (year: number, today: Day): Day =>
+  year === yearOf(today) ? today : toDay(year, 12, 31);

@@ -35,7 +35,9 @@ function staged(motif: Motif, tone: Tone, seed: number): Pixels {
     { id: 'dog', name: 'dog', species: 'dog', look: { shape: 'retriever', coat: 'golden' } },
   ];
   const memory = buildMemory({ id: motif, kind: 'text', date: DAY, createdOn: DAY }, new Date(0));
-  const signpost = signpostOf([{ memory, who: [], motif, tone, weight: 1, sentence: '' }]);
+  const signpost = signpostOf([
+    { memory, who: [], motif, tone, weight: 1, isEvent: false, sentence: '' },
+  ]);
   const { weather } = sceneOf(motif, tone);
   const walk = planWalk({
     avatar: { id: 'avatar', name: null, species: 'human', look: STARTING_LOOK, hat: 'beanie' },
