@@ -11,7 +11,10 @@ module.exports = {
     rule(
       'core-is-pure',
       { path: '^core/' },
-      { pathNot: '^core/|node_modules/(zod|luxon|unicode-segmenter)/' },
+      {
+        pathNot:
+          '^core/|node_modules/(zod|luxon|unicode-segmenter|dequal|node-diff3|papaparse|markdown-it|@streamparser|@types)/',
+      },
     ),
     rule('server-uses-core-alone', { path: '^server/' }, { path: '^app/' }),
     rule('app-never-uses-server', { path: '^app/' }, { path: '^server/' }),

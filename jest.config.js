@@ -3,7 +3,7 @@ const aliases = {
   '^@server/(.*)$': '<rootDir>/server/src/$1',
   '^@/(.*)$': '<rootDir>/app/src/$1',
 };
-const esmPackages = 'jose|mediabunny|cookie/|color';
+const esmPackages = 'jose|mediabunny|cookie/|color|node-diff3';
 
 module.exports = {
   testTimeout: 60_000,

@@ -17,19 +17,32 @@ export type TabRoutes = {
 export type Routes = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Daily: { mode?: CaptureMode } | undefined;
-  Memory: { id: string };
-  /** Edits memory `id`, or writes a new one, on `date` if given. */
-  Write: { id?: string; date?: string } | undefined;
+  /** `day` fills a missed day. `atOnce` opens the microphone, which no link or reload can do. */
+  Daily: { mode?: CaptureMode; day?: string; atOnce?: boolean } | undefined;
+  /** `sharing` opens the choice of a friend. */
+  Memory: { id: string; sharing?: boolean };
+  /** Edits memory `id`, goes on with a `draft`, or writes a new one, on `date` if given. */
+  Write: { id?: string; date?: string; draft?: string } | undefined;
   Capsule: undefined;
+  Capsules: undefined;
   Search: undefined;
   Inbox: undefined;
   SharedMemory: { id: string };
   Achievements: undefined;
   Avatar: undefined;
   Places: undefined;
-  Person: { id?: string } | undefined;
-  Play: undefined;
+  /** Edits person `id`, or adds one, called `name` if given. */
+  Person: { id?: string; name?: string } | undefined;
+  PersonPage: { id: string };
+  Past: undefined;
+  Recap: { year: number };
+  /** Every year, or `year` alone. `without` holds the ids of unticked memories, with commas. */
+  Play: { year?: number; without?: string } | undefined;
+  PlayList: { year: number };
+  Keepsake: { year: number };
+  Week: undefined;
+  Journals: undefined;
+  Log: undefined;
   Plan: undefined;
   SignIn: undefined;
 };
