@@ -20,3 +20,16 @@ export function excerpt(text: string, limit: number): string {
   const lastSpace = start.lastIndexOf(' ');
   return `${(lastSpace > start.length * 0.6 ? start.slice(0, lastSpace) : start).replace(/[\s,;:.]+$/, '')}…`;
 }
+
+export type Direction = 'ltr' | 'rtl';
+
+const LETTER_OR_DIRECTION_MARK = /[\p{L}\u200e\u200f\u061c]/u;
+/** The blocks that Unicode sets aside for scripts written from the right. */
+const FROM_THE_RIGHT =
+  /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufeff\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+
+/** A paragraph runs the way of its first letter. Null if it has none. */
+export function directionOf(paragraph: string): Direction | null {
+  const first = LETTER_OR_DIRECTION_MARK.exec(paragraph);
+  return first && (FROM_THE_RIGHT.test(first[0]) ? 'rtl' : 'ltr');
+}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
+import { typingStyle } from '@/platform/display/typingStyle';
 import { ErrorText } from './ErrorText';
 import { Hint } from './Hint';
 import { useJournalTheme } from './theme';
@@ -19,6 +20,7 @@ export function Field({
   error,
   beside,
   containerStyle,
+  contentStyle,
   style,
   ...rest
 }: Props): ReactElement {
@@ -34,6 +36,7 @@ export function Field({
           aria-label={label}
           error={Boolean(error)}
           outlineStyle={styles.outline}
+          contentStyle={[typingStyle(rest.value), contentStyle]}
           style={[styles.input, { fontSize: fonts.bodyLarge.fontSize }, style]}
           {...rest}
         />
