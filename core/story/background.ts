@@ -16,10 +16,7 @@ export function spreadOver<T>(items: readonly T[], most: number): T[] {
 
 /** The months to read, out of all that hold memories. */
 export const backgroundMonths = (months: Iterable<Month>, year: number): Month[] =>
-  spreadOver(
-    [...months].filter((month) => yearOf(month) !== year),
-    MONTHS,
-  );
+  spreadOver([...new Set(months)].filter((month) => yearOf(month) !== year).sort(), MONTHS);
 
 /** As many of those months' memories as fit the budget, evenly spread. */
 export function backgroundOf(memories: readonly Memory[]): Memory[] {
