@@ -1,0 +1,15 @@
+/** Half a frame. */
+const SLICE_MS = 8;
+
+/**
+ * A phone reads and writes files synchronously, so a chain of promises never lets the screen draw.
+ * Await the returned function in each pass of a long loop. It waits only once a slice is used up.
+ */
+export function takeTurns(): () => Promise<void> {
+  let sliceBegan = performance.now();
+  return async () => {
+    if (performance.now() - sliceBegan < SLICE_MS) return;
+    await new Promise((resolve) => setTimeout(resolve));
+    sliceBegan = performance.now();
+  };
+}
