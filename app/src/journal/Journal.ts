@@ -1,10 +1,11 @@
-import { fileOf, readableMemories, valuesOf, type Entry } from '@core/entries';
+import { fileOf, groupByFile, readableMemories, valuesOf, type Entry } from '@core/entries';
 import { filesHolding, type JournalIndex, type Period } from '@core/journalIndex';
 import { compareMemories } from '@core/memories';
 import { RECORD_SCHEMAS, type Memory, type RecordOf, type RecordType } from '@core/records';
 import { openFolder } from '@/platform/storage/files';
 import type { Folder } from '@/platform/storage/folder';
 import { newId } from '@/platform/ids';
+import { logged } from '@/platform/log';
 import { RecordFiles } from './RecordFiles';
 import { loadIndex, saveIndex } from './savedIndex';
 
@@ -39,12 +40,14 @@ export class Journal {
     const records = this.folder('records');
     this.damaged = this.folder('damaged');
     this.files = new RecordFiles(records, this.damaged, index, () => this.announce());
-    this.stopWatching = records.watch(() => void this.files.refresh());
+    this.stopWatching = records.watch(() => {
+      this.refresh().catch(logged('read what another tab wrote'));
+    });
   }
 
   static async open(id: string): Promise<Journal> {
     const journal = new Journal(id, await loadIndex(id));
-    await journal.files.refresh();
+    await journal.refresh();
     return journal;
   }
 
@@ -73,6 +76,21 @@ export class Journal {
       this.batches--;
       this.announce();
     }
+  }
+
+  /** What is known of each file without reading it. A new object after every change. */
+  get index(): JournalIndex {
+    return this.files.index;
+  }
+
+  /** Takes in what another tab has written. */
+  refresh(): Promise<void> {
+    return this.files.refresh();
+  }
+
+  /** All that one file of the index holds, deletion markers included. */
+  entriesIn(file: string): Promise<readonly Entry[]> {
+    return this.files.entries(file);
   }
 
   async entry<T extends RecordType>(type: T, id: string): Promise<Entry<T> | undefined> {
@@ -105,17 +123,38 @@ export class Journal {
   }
 
   /** `change` sees the stored value under the lock. Returning that same value writes nothing. */
-  async update<T extends RecordType>(
+  update<T extends RecordType>(
     type: T,
     id: string,
     change: (current: RecordOf<T> | null) => RecordOf<T> | null,
   ): Promise<void> {
-    await this.files.edit(fileOf(type, id), (entries) => {
-      const before = entries.get(id);
-      const current = (before?.value ?? null) as RecordOf<T> | null;
+    return this.editEntry(type, id, (before) => {
+      const current = before?.value ?? null;
       const next = change(current);
-      return next === current ? [] : [revised(type, id, next, before)];
+      return next === current ? undefined : revised(type, id, next, before);
     });
+  }
+
+  /** Like `update`, for what an entry holds beside its value. Undefined writes nothing. */
+  editEntry<T extends RecordType>(
+    type: T,
+    id: string,
+    change: (current: Entry<T> | undefined) => Entry | undefined,
+  ): Promise<void> {
+    return this.editMany([{ type, id }], (_, stored) => change(stored.get(id) as Entry<T>) ?? []);
+  }
+
+  /**
+   * Stores the entries that `change` gives for each item, with one atomic write for each file.
+   * `stored` is the item's file by id, as it was before that write.
+   */
+  async editMany<Item extends Pick<Entry, 'type' | 'id'>>(
+    items: readonly Item[],
+    change: (item: Item, stored: ReadonlyMap<string, Entry>) => Entry | readonly Entry[],
+  ): Promise<void> {
+    for (const [file, inFile] of groupByFile(items, (item) => item)) {
+      await this.files.edit(file, (stored) => inFile.flatMap((item) => change(item, stored)));
+    }
   }
 
   remove(type: RecordType, id: string): Promise<void> {

@@ -2,6 +2,8 @@
 import { isEntry, type Entry } from '@core/entries';
 import { digestFile, type FileDigest, type JournalIndex } from '@core/journalIndex';
 import { decodeLines, encodeLines } from '@core/lineFile';
+import { RecentlyUsed } from '@core/RecentlyUsed';
+import { logged } from '@/platform/log';
 import type { Folder } from '@/platform/storage/folder';
 
 /** Enough for a chapter and its two neighbours, so that memory stays flat in any journal. */
@@ -15,7 +17,7 @@ interface Loaded {
 }
 
 export class RecordFiles {
-  private readonly cache = new Map<string, Loaded>();
+  private readonly cache = new RecentlyUsed<Loaded>(CACHED_FILES);
 
   constructor(
     private readonly folder: Folder,
@@ -72,33 +74,26 @@ export class RecordFiles {
 
   private async load(file: string, stamp: string | undefined): Promise<Loaded> {
     const cached = this.cache.get(file);
-    if (cached && cached.stamp === stamp) return this.remember(file, cached);
+    if (cached && cached.stamp === stamp) return cached;
     const stored = stamp ? await this.folder.read(file) : null;
     if (!stored) return { stamp: '', entries: [] };
     const { values, intact } = decodeLines(stored.text);
     if (!intact)
       return { stamp: stored.stamp, entries: values.filter(isEntry), damagedText: stored.text };
-    return this.remember(file, { stamp: stored.stamp, entries: values as Entry[] });
+    return this.cache.set(file, { stamp: stored.stamp, entries: values as Entry[] });
   }
 
   private async loadRepairing(file: string, stamp: string | undefined): Promise<Loaded> {
     const loaded = await this.load(file, stamp);
     if (loaded.damagedText === undefined) return loaded;
     // With no room for the copy, the file stays as it is and can still be read.
-    return this.replace(file, loaded, loaded.entries).catch(() => loaded);
+    return this.replace(file, loaded, loaded.entries).catch(logged('repair a file', loaded));
   }
 
   private async replace(file: string, old: Loaded, entries: readonly Entry[]): Promise<Loaded> {
     if (old.damagedText !== undefined)
       await this.damaged.write(`${file}_${old.stamp}`, old.damagedText);
     const stamp = await this.folder.write(file, encodeLines(entries));
-    return this.remember(file, { stamp, entries });
-  }
-
-  private remember(file: string, loaded: Loaded): Loaded {
-    this.cache.delete(file);
-    this.cache.set(file, loaded);
-    if (this.cache.size > CACHED_FILES) this.cache.delete(this.cache.keys().next().value!);
-    return loaded;
+    return this.cache.set(file, { stamp, entries });
   }
 }

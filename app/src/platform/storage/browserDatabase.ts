@@ -1,4 +1,5 @@
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { logged } from '../log';
 import type { StampedText } from './folder';
 
 interface Stores extends DBSchema {
@@ -16,7 +17,7 @@ export function browserDatabase(): Promise<IDBPDatabase<Stores>> {
       created.createObjectStore('files');
       created.createObjectStore('listings');
       created.createObjectStore('media');
-      void navigator.storage?.persist();
+      navigator.storage?.persist().catch(logged('ask for persistent storage'));
     },
     terminated() {
       database = undefined;

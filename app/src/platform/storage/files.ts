@@ -1,6 +1,7 @@
 // A phone's writes are not atomic, so each goes to a temporary file that is then renamed to
 // `<name>.<stamp>.jsonl`. The highest stamp is the file; anything else is a leftover.
 import { Directory, File, Paths } from 'expo-file-system';
+import { logFailure } from '../log';
 import type { Folder } from './folder';
 
 const STAMPED_NAME = /^(.+)\.(\d+)\.jsonl$/;
@@ -9,9 +10,20 @@ const folders = new Map<string, Folder>();
 function discard(file: File): void {
   try {
     if (file.exists) file.delete();
-  } catch {
+  } catch (error) {
     // The next launch sweeps it up, and the write that made it obsolete has already succeeded.
+    logFailure('remove an outdated file', error);
   }
+}
+
+/** Runs each piece of work once the one before it has ended, however that ended. */
+function oneAtATime(): Folder['exclusively'] {
+  let last: Promise<unknown> = Promise.resolve();
+  return (work) => {
+    const result = last.then(work);
+    last = Promise.allSettled([result]);
+    return result;
+  };
 }
 
 function createFolder(path: string): Folder {
@@ -33,7 +45,29 @@ function createFolder(path: string): Folder {
     else if (file instanceof File && file.name.endsWith('.tmp')) discard(file);
   }
 
-  let queue: Promise<unknown> = Promise.resolve();
+  async function write(name: string, text: string): Promise<string> {
+    const stamp = String(Math.max(Date.now(), Number(stamps.get(name) ?? 0) + 1));
+    const temporary = (): File => new File(directory, `${name}.tmp`);
+    try {
+      directory.create({ intermediates: true, idempotent: true });
+      // Expo is making `write` asynchronous. Renaming first would publish an empty file.
+      await Promise.resolve(temporary().write(text));
+      await temporary().move(fileAt(name, stamp));
+    } catch (error) {
+      discard(temporary());
+      throw error;
+    }
+    keepNewest(name, stamp);
+    return stamp;
+  }
+
+  async function remove(name: string): Promise<void> {
+    const stamp = stamps.get(name);
+    if (stamp) fileAt(name, stamp).delete();
+    stamps.delete(name);
+  }
+
+  const inOrder = oneAtATime();
   return {
     list: async () => stamps,
     async read(name) {
@@ -47,30 +81,9 @@ function createFolder(path: string): Folder {
       }
       return null;
     },
-    async write(name, text) {
-      const stamp = String(Math.max(Date.now(), Number(stamps.get(name) ?? 0) + 1));
-      const temporary = (): File => new File(directory, `${name}.tmp`);
-      try {
-        directory.create({ intermediates: true, idempotent: true });
-        temporary().write(text);
-        temporary().moveSync(fileAt(name, stamp));
-      } catch (error) {
-        discard(temporary());
-        throw error;
-      }
-      keepNewest(name, stamp);
-      return stamp;
-    },
-    async remove(name) {
-      const stamp = stamps.get(name);
-      if (stamp) fileAt(name, stamp).delete();
-      stamps.delete(name);
-    },
-    exclusively(work) {
-      const result = queue.then(work);
-      queue = result.catch(() => undefined);
-      return result;
-    },
+    write: (name, text) => inOrder(() => write(name, text)),
+    remove: (name) => inOrder(() => remove(name)),
+    exclusively: oneAtATime(),
     watch: () => () => undefined,
   };
 }
