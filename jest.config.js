@@ -4,6 +4,7 @@ const aliases = {
   '^@/(.*)$': '<rootDir>/app/src/$1',
 };
 const esmPackages = 'jose|mediabunny|cookie/|color|node-diff3';
+const withExpo = (caller) => ['babel-jest', { presets: ['babel-preset-expo'], caller }];
 
 module.exports = {
   testTimeout: 60_000,
@@ -23,7 +24,11 @@ module.exports = {
       moduleNameMapper: aliases,
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['<rootDir>/tests/fakes/setup.ts'],
-      transform: { '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transform: {
+        // The app is tested with the React Compiler on, as it is built.
+        '/app/src/.+\\.tsx?$': withExpo({ supportsReactCompiler: true }),
+        '\\.m?[jt]sx?$': withExpo({}),
+      },
       transformIgnorePatterns: [
         `/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|${esmPackages})`,
       ],

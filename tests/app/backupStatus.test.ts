@@ -1,13 +1,17 @@
 import { describeBackup } from '@/backup/describeBackup';
-import { useBackup } from '@/journal/backup/runBackups';
+import { backupStateOf } from '@/journal/backup/runBackups';
 import { ServerFailure } from '@/platform/server/failure';
+import { openTestScope, scope } from './scope';
 
 jest.mock('expo-media-library', () => ({}));
+
+beforeAll(() => openTestScope('mine'));
+afterAll(() => scope.end());
 
 const status = ({ account, backup, ...rest } = {}) =>
   describeBackup({
     account: { backupOn: true, plan: 'trial', ...account },
-    backup: { ...useBackup.getState(), caughtUpAt: new Date(), ...backup },
+    backup: { ...backupStateOf(scope).getState(), caughtUpAt: new Date(), ...backup },
     pending: 0,
     online: true,
     ...rest,

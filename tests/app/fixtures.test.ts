@@ -40,7 +40,7 @@ test('a journal of format 1 opens whole', async () => {
   const folder = new Directory(Paths.document, 'journals/kept/records');
   folder.create({ intermediates: true });
   for (const name of readdirSync(join(FIXTURES, 'journal'))) {
-    new File(folder, name).write(readFileSync(join(FIXTURES, 'journal', name)));
+    new File(folder, name).writeNow(readFileSync(join(FIXTURES, 'journal', name)));
   }
   await expectTheSampleLife(await Journal.open('kept'));
 });

@@ -6,7 +6,6 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { currentJournal } from '@/journal/store';
 import { t } from '@/strings';
 import { goBack, goTo, goToLife, navigator } from '@/ui/navigation';
 import { requested, XMLHttpRequest } from '../fakes/network';
@@ -131,7 +130,8 @@ test('a new user captures a memory, finds it in its chapter, and opens every scr
   await expectScreen('Settings');
   await waitFor(() => expect(screen.getByTestId('backup-status')).toHaveTextContent(/Backed up/));
 
-  const [{ id }] = await act(() => currentJournal().memoriesIn(''));
+  const { journal } = require('@/journal/session').useSession.getState().scope;
+  const [{ id }] = await act(() => journal.memoriesIn(''));
   const plain = 'Write Capsule Search Inbox Achievements Avatar Places Person Play Plan SignIn';
   for (const [route, params] of [
     ...plain.split(' ').map((name) => [name]),

@@ -3,18 +3,18 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { AppState, Platform } from 'react-native';
-import { loadCaptureDrafts, useCaptureDrafts } from '@/capture/captureDrafts';
-import { draftKeeper, moveOutOfCache } from '@/capture/recording/recordedDraft';
-import { runRecording } from '@/capture/recording/runRecording';
+import { captureDraftsOf, loadCaptureDrafts } from '@/capture/captureDrafts';
+import { draftKeeper, moveOutOfCache } from '@/capture/recordedDraft';
+import { runRecording } from '@/recording/runRecording';
 import { saveCapture } from '@/capture/saveCapture';
-import { changeJobs, queueTranscription, useTranscriptions } from '@/capture/transcription/queue';
-import { runJob } from '@/capture/transcription/runJob';
-import { closeJournal, currentJournal, openJournal } from '@/journal/store';
+import { changeJobs, queueTranscription, transcriptionsOf } from '@/recording/transcription/queue';
+import { runJob } from '@/recording/transcription/runJob';
 import { newId } from '@/platform/ids';
 import { transcriber } from '@/platform/recording/transcriber';
 import { recordVoice } from '@/platform/recording/voice';
 import { disk } from '../fakes/fileSystem';
 import { speech } from '../fakes/speechRecognition';
+import { openTestScope, scope } from './scope';
 
 jest.mock('expo-speech-recognition', () => require('../fakes/speechRecognition'));
 jest.mock('expo-localization', () => ({
@@ -45,7 +45,7 @@ const never = new AbortController().signal;
 const ignore = () => {};
 const listeners = { onLevel: ignore, onWords: ignore, onSoFar: ignore };
 const cached = () => [...disk.files.keys()].filter((uri) => uri.startsWith('file:///cache/'));
-const draftOf = (mode) => useCaptureDrafts.getState()[mode];
+const draftOf = (mode) => captureDraftsOf(scope).getState()[mode];
 const run = (tool, args, input?) => execFileSync(tool, `-v error ${args}`.split(' '), { input });
 
 /** Two seconds with the picture as track 0, as a phone's camera writes it. */
@@ -64,8 +64,8 @@ function film(name, sound = '-f lavfi -i sine=r=48000 -ac 2 -c:a aac') {
 let journalId;
 
 async function relaunch() {
-  await openJournal(journalId);
-  await loadCaptureDrafts(currentJournal());
+  await openTestScope(journalId);
+  await loadCaptureDrafts(scope);
 }
 
 const hears = (words) =>
@@ -81,7 +81,7 @@ beforeEach(async () => {
   await relaunch();
 });
 afterEach(() => {
-  closeJournal();
+  scope.end();
   jest.useRealTimers();
 });
 afterAll(() => rmSync(scratch, { recursive: true }));
@@ -137,7 +137,12 @@ describe('recognition', () => {
 describe('speaking', () => {
   async function speak() {
     jest.useFakeTimers();
-    const done = runRecording(() => recordVoice(listeners), draftKeeper('speak'), never, ignore);
+    const done = runRecording(
+      () => recordVoice(listeners),
+      draftKeeper(scope, 'speak'),
+      never,
+      ignore,
+    );
     await jest.advanceTimersByTimeAsync(0);
     return { done };
   }
@@ -190,15 +195,19 @@ describe('speaking', () => {
 
 describe('a filmed memory', () => {
   const keepFilm = () =>
-    draftKeeper('film')({ uri: film('take.mp4'), mimeType: 'video/mp4', words: null }, 2, true);
-  const transcriptOf = async (id) => (await currentJournal().memory(id)).transcript;
-  const jobs = () => useTranscriptions.getState().jobs;
+    draftKeeper(scope, 'film')(
+      { uri: film('take.mp4'), mimeType: 'video/mp4', words: null },
+      2,
+      true,
+    );
+  const transcriptOf = async (id) => (await scope.journal.memory(id)).transcript;
+  const jobs = () => transcriptionsOf(scope).getState().jobs;
 
   async function saveFilm() {
     await keepFilm();
     const draft = draftOf('film');
-    await saveCapture(currentJournal(), 'film', draft);
-    await queueTranscription(draft.id);
+    await saveCapture(scope.journal, 'film', draft);
+    await queueTranscription(scope, draft.id);
     return draft;
   }
 
@@ -208,35 +217,35 @@ describe('a filmed memory', () => {
     };
     await expect(keepFilm()).rejects.toThrow('ENOSPC');
     disk.beforeStep = ignore;
-    const draft = await moveOutOfCache('film');
-    await saveCapture(currentJournal(), 'film', draft);
-    await saveCapture(currentJournal(), 'film', draft);
+    const draft = await moveOutOfCache(scope, 'film');
+    await saveCapture(scope.journal, 'film', draft);
+    await saveCapture(scope.journal, 'film', draft);
     await relaunch();
     expect(draftOf('film')).toBeNull();
-    expect(await currentJournal().memoriesIn(draft.began.day)).toHaveLength(1);
+    expect(await scope.journal.memoriesIn(draft.began.day)).toHaveLength(1);
     expect(jobs()).toMatchObject([{ id: draft.id }]);
     hears('First snow');
-    await runJob(currentJournal(), draft.id, never);
+    await runJob(scope, draft.id, never);
     expect([await transcriptOf(draft.id), jobs()]).toEqual(['First snow', []]);
   });
 
   test('keeps words that were typed while it was being transcribed', async () => {
     const { id } = await saveFilm();
     speech.onStart = async () => {
-      await currentJournal().update('memory', id, (memory) => ({ ...memory, transcript: 'Mine' }));
+      await scope.journal.update('memory', id, (memory) => ({ ...memory, transcript: 'Mine' }));
       hears('Misheard')();
     };
-    await runJob(currentJournal(), id, never);
+    await runJob(scope, id, never);
     expect(await transcriptOf(id)).toBe('Mine');
   });
 
   test('gains the words of an added clip once', async () => {
     const { id, recording } = await saveFilm();
-    await currentJournal().update('memory', id, (memory) => ({ ...memory, transcript: 'Mine' }));
+    await scope.journal.update('memory', id, (memory) => ({ ...memory, transcript: 'Mine' }));
     hears('More');
     for (let time = 0; time < 2; time++) {
-      await queueTranscription(id, [recording.id]);
-      await runJob(currentJournal(), id, never);
+      await queueTranscription(scope, id, [recording.id]);
+      await runJob(scope, id, never);
     }
     expect(await transcriptOf(id)).toBe('Mine\n\nMore');
   });
@@ -248,15 +257,15 @@ describe('a filmed memory', () => {
       speech.say('Only half');
       stop.abort();
     };
-    await runJob(currentJournal(), id, stop.signal);
+    await runJob(scope, id, stop.signal);
     expect([await transcriptOf(id), jobs()]).toMatchObject([null, [{ id, attempts: 0 }]]);
   });
 
   test('is given up on after crashing the app three times', async () => {
     const { id } = await saveFilm();
-    await changeJobs(currentJournal(), ([job]) => [{ ...job, attempts: 3 }]);
-    await runJob(currentJournal(), id, never);
+    await changeJobs(scope, ([job]) => [{ ...job, attempts: 3 }]);
+    await runJob(scope, id, never);
     expect([speech.started, jobs()]).toEqual([[], []]);
-    expect(useTranscriptions.getState().outcomes[id]).toBe('failed');
+    expect(transcriptionsOf(scope).getState().outcomes[id]).toBe('failed');
   });
 });

@@ -3,15 +3,15 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { blankDraft } from '@/capture/captureDrafts';
 import { saveCapture } from '@/capture/saveCapture';
 import { usePreferences } from '@/journal/preferences';
-import { closeJournal, currentJournal, openJournal } from '@/journal/store';
 import { useClock } from '@/platform/clock';
 import { newId } from '@/platform/ids';
 import { notifications } from '@/platform/notifications/notifications';
 import { ReminderOffer } from '@/reminders/ReminderOffer';
 import { ReminderRows } from '@/reminders/ReminderRows';
-import { ReminderRunner } from '@/reminders/ReminderRunner';
+import { runReminders } from '@/reminders/runReminders';
 import { disk } from '../fakes/fileSystem';
 import { centre } from '../fakes/notifications';
+import { openTestScope, scope } from './scope';
 
 jest.mock('expo-notifications', () => require('../fakes/notifications'));
 jest.mock('expo-camera', () => ({}));
@@ -29,19 +29,28 @@ async function show(element) {
   await settle();
 }
 
+async function remind() {
+  runReminders(scope);
+  await settle();
+}
+
+afterEach(async () => {
+  scope.end();
+  await settle();
+});
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOON });
   disk.reset();
   centre.reset();
   useClock.setState({ now: NOON, today: '2031-03-04', foreground: true });
   usePreferences.setState({ reminderOn: true, reminderTime: '19:00' });
-  await openJournal(newId());
+  await openTestScope(newId());
 });
 
 test('a capture at noon leaves no reminder today, and one tomorrow', async () => {
-  await show(<ReminderRunner />);
+  await remind();
   expect(centre.waiting.size).toBe(30);
-  await act(() => saveCapture(currentJournal(), 'type', { ...blankDraft(), words: 'Noon' }));
+  await act(() => saveCapture(scope.journal, 'type', { ...blankDraft(), words: 'Noon' }));
   await settle();
   expect(firstTrigger()).toEqual({
     type: 'calendar',
@@ -55,7 +64,7 @@ test('a capture at noon leaves no reminder today, and one tomorrow', async () =>
 
 test('Android gets instants, set again when the time zone changes', async () => {
   const system = jest.replaceProperty(Platform, 'OS', 'android');
-  await show(<ReminderRunner />);
+  await remind();
   expect(firstTrigger()).toMatchObject({ type: 'date', date: new Date(2031, 2, 4, 19) });
   centre.waiting.clear();
   const abroad = Object.assign(new Date(), { getTimezoneOffset: () => 1 });
@@ -65,17 +74,14 @@ test('Android gets instants, set again when the time zone changes', async () => 
   system.restore();
 });
 
-test("closing the app keeps the reminders, and signing out clears them but no other group's", async () => {
+test("signing out clears the reminders, but no other group's", async () => {
   await notifications.schedule('capsules', [
     { ...capsule, day: '2032-01-01', time: '09:00' },
     { ...capsule, id: 'past', day: '2031-03-04', time: '09:00' },
   ]);
-  await show(<ReminderRunner />);
-  screen.unmount();
-  await show(<ReminderRunner />);
+  await remind();
   expect(centre.waiting.size).toBe(31);
-  act(closeJournal);
-  screen.unmount();
+  act(() => scope.end());
   await settle();
   expect([...centre.waiting.keys()]).toEqual(['capsule']);
 });
@@ -101,12 +107,8 @@ test('with notifications denied the switch is off, says why, and leads to the se
 
 test('permission is asked for only when the offer is accepted', async () => {
   centre.permission = { granted: false, canAskAgain: true };
-  await show(
-    <>
-      <ReminderRunner />
-      <ReminderOffer />
-    </>,
-  );
+  await remind();
+  await show(<ReminderOffer />);
   expect([centre.permission.granted, centre.waiting.size]).toEqual([false, 0]);
   fireEvent.press(screen.getByText('Remind me'));
   await settle();

@@ -82,9 +82,14 @@ export class File extends Node {
   create({ overwrite = false, intermediates = false } = {}) {
     if (this.exists && !overwrite) throw new Error(`${this.uri} already exists`);
     if (intermediates) this.parentDirectory.create({ intermediates, idempotent: true });
-    this.write('');
+    this.writeNow('');
   }
-  write(content, { append = false } = {}) {
+  /** Asynchronous, as from Expo 58. Code that awaits it is right on 57 too. */
+  async write(content, options) {
+    await Promise.resolve();
+    this.writeNow(content, options);
+  }
+  writeNow(content, { append = false } = {}) {
     if (!this.parentDirectory.exists) throw new Error(`No folder for ${this.uri}`);
     const kept = append && this.exists ? this.bytesSync() : Buffer.alloc(0);
     const bytes = Buffer.concat([kept, Buffer.from(content)]);
@@ -106,7 +111,7 @@ export class File extends Node {
   }
   async copy(destination, { overwrite = false } = {}) {
     this.clearFor(destination, overwrite);
-    destination.write(this.bytesSync());
+    destination.writeNow(this.bytesSync());
   }
   moveSync(destination, { overwrite = false } = {}) {
     this.clearFor(destination, overwrite);
@@ -118,7 +123,7 @@ export class File extends Node {
   async move(destination, options) {
     this.moveSync(destination, options);
   }
-  open() {
+  open(mode) {
     const handle = {
       offset: 0,
       size: this.bytesSync().length,
@@ -129,7 +134,17 @@ export class File extends Node {
         handle.offset += bytes.length;
         return bytes;
       },
-      writeBytes: (bytes) => this.write(bytes, { append: true }),
+      writeBytes: (bytes) => {
+        const old = this.bytesSync();
+        const [head, tail] = [
+          old.subarray(0, handle.offset),
+          old.subarray(handle.offset + bytes.length),
+        ];
+        if (mode === FileMode.Append || handle.offset === old.length)
+          this.writeNow(bytes, { append: true });
+        else this.writeNow(Buffer.concat([head, bytes, tail]));
+        handle.offset += bytes.length;
+      },
       close() {},
     };
     return handle;

@@ -14,14 +14,26 @@ export class XMLHttpRequest {
   setRequestHeader(name, value) {
     this.headers[name] = String(value);
   }
-  getAllResponseHeaders = () => '';
+  responseHeaders = {};
+  getAllResponseHeaders = () =>
+    Object.entries(this.responseHeaders)
+      .map((pair) => pair.join(': '))
+      .join('\r\n');
+  abort() {
+    this.onerror = () => {};
+    this.request.destroy();
+  }
   send(body) {
     requested.push(this.url);
     const options = { method: this.method, headers: this.headers, agent: false };
     const fail = () => this.onerror({});
-    request(this.url, options, (response) =>
+    this.request = request(this.url, options, (response) =>
       text(response).then((responseText) => {
-        Object.assign(this, { status: response.statusCode, responseText });
+        Object.assign(this, {
+          status: response.statusCode,
+          responseText,
+          responseHeaders: response.headers,
+        });
         this.onloadend();
       }, fail),
     )

@@ -4,6 +4,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { yearOf } from '@core/days';
 import { placeIn } from '@core/homes';
 import { STARTING_PLACE } from '@core/looks';
+import { useScope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
 import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
@@ -42,6 +43,7 @@ function AskBeforeDiscarding({ draft, saved }: { draft: Draft; saved: RefObject<
 }
 
 export function AvatarScreen({ onboarding = false }: { onboarding?: boolean }): ReactElement {
+  const { journal } = useScope();
   const thisYear = yearOf(useToday());
   const homes = useJournal((state) => state.homes);
   const [draft] = useState(createDraft);
@@ -51,7 +53,7 @@ export function AvatarScreen({ onboarding = false }: { onboarding?: boolean }): 
 
   const saved = useRef(false);
   const save = useAction(async () => {
-    await saveDraft(draft);
+    await saveDraft(journal, draft);
     saved.current = true;
     if (!onboarding) goBack();
   });

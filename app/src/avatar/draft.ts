@@ -2,7 +2,8 @@
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { STARTING_LOOK, type Hat } from '@core/looks';
 import type { Avatar } from '@core/records';
-import { currentJournal, useJournal } from '@/journal/store';
+import type { Journal } from '@/journal/Journal';
+import { useJournal } from '@/journal/store';
 
 /** Only what was touched, so that saving keeps what another device changed meanwhile. */
 type Edits = Partial<Omit<Avatar, 'id'>>;
@@ -38,6 +39,6 @@ export function useHasChanges(draft: Draft): boolean {
   );
 }
 
-export function saveDraft(draft: Draft): Promise<void> {
-  return currentJournal().update('avatar', 'avatar', (stored) => edited(stored, draft.getState()));
+export function saveDraft(journal: Journal, draft: Draft): Promise<void> {
+  return journal.update('avatar', 'avatar', (stored) => edited(stored, draft.getState()));
 }

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
+import { changeAccount, useAccount } from '@/journal/account';
 import { deleteCloudCopy, turnOffAndDownload } from '@/journal/backup/cloudCopy';
-import { syncNow, useBackup } from '@/journal/backup/runBackups';
-import { changeAccount, useSession } from '@/journal/session';
-import { currentJournal, useJournal } from '@/journal/store';
+import { backupStateOf, syncNow } from '@/journal/backup/runBackups';
+import { useScope, useScoped } from '@/journal/scope';
+import { useJournal } from '@/journal/store';
 import { useConnection } from '@/platform/server/connection';
 import { t } from '@/strings';
 import { describeError } from '@/ui/describeError';
@@ -13,24 +14,24 @@ import { useAction } from '@/ui/useAction';
 import { describeBackup } from './describeBackup';
 import { useDownloadFirst } from './useDownloadFirst';
 
-export function BackupRows(): ReactElement | null {
-  const account = useSession((session) => session.account);
+export function BackupRows(): ReactElement {
+  const scope = useScope();
+  const account = useAccount();
   const pending = useJournal((state) => state.overview.pending);
   const online = useConnection((connection) => connection.online);
-  const backup = useBackup();
+  const backup = useScoped(backupStateOf);
   const download = useDownloadFirst();
   const action = useAction((work: () => Promise<void>) => work().catch(notifyError));
 
   const focused = useIsFocused();
   useEffect(() => {
-    if (focused) syncNow();
-  }, [focused]);
+    if (focused) syncNow(scope);
+  }, [scope, focused]);
 
   async function removeCopy(): Promise<void> {
-    const journal = currentJournal();
     try {
-      if (!(await download.run((onProgress) => turnOffAndDownload(journal, onProgress)))) return;
-      await deleteCloudCopy(journal);
+      if (!(await download.run((onProgress) => turnOffAndDownload(scope, onProgress)))) return;
+      await deleteCloudCopy(scope);
       notify(t('backup.copyDeleted'));
     } catch (error) {
       notify(t('backup.copyNotDeleted', { reason: describeError(error) }));
@@ -38,7 +39,7 @@ export function BackupRows(): ReactElement | null {
   }
 
   async function toggle(): Promise<void> {
-    if (!account?.backupOn) return changeAccount({ backupOn: true });
+    if (!account.backupOn) return changeAccount(scope, { backupOn: true });
     const answer = await ask({
       title: t('backup.turnOff.title'),
       message: t('backup.turnOff.message'),
@@ -48,7 +49,7 @@ export function BackupRows(): ReactElement | null {
         { label: t('backup.deleteCopy.action'), answer: 'delete', destructive: true },
       ],
     });
-    if (answer === 'keep') await changeAccount({ backupOn: false });
+    if (answer === 'keep') await changeAccount(scope, { backupOn: false });
     if (answer === 'delete') await removeCopy();
   }
 
@@ -62,7 +63,6 @@ export function BackupRows(): ReactElement | null {
     if (await confirm(question)) await removeCopy();
   }
 
-  if (!account) return null;
   return (
     <>
       <OptionRow

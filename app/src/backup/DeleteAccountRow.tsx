@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { deleteAccount, downloadEverything } from '@/journal/backup/cloudCopy';
-import { currentJournal } from '@/journal/store';
+import { useScope } from '@/journal/scope';
 import { failedWith } from '@/platform/server/failure';
 import { t } from '@/strings';
 import { exportJournal } from '@/transfer/exportJournal';
@@ -11,14 +11,13 @@ import { useAction } from '@/ui/useAction';
 import { useDownloadFirst } from './useDownloadFirst';
 
 export function DeleteAccountRow(): ReactElement {
+  const scope = useScope();
   const download = useDownloadFirst();
 
   /** The last question, or null if the user has backed out. A full device must not bar the way. */
   async function fetchCloudCopy(): Promise<string | null> {
     try {
-      const whole = await download.run((onProgress) =>
-        downloadEverything(currentJournal(), onProgress),
-      );
+      const whole = await download.run((onProgress) => downloadEverything(scope, onProgress));
       return whole ? t('backup.deleteAccount.final') : null;
     } catch (error) {
       if (failedWith(error, 'offline') || failedWith(error, 'signedOut')) throw error;
@@ -38,11 +37,11 @@ export function DeleteAccountRow(): ReactElement {
     });
     if (!answer) return;
     const message = await fetchCloudCopy();
-    if (!message || (answer === 'export' && !(await exportJournal()))) return;
+    if (!message || (answer === 'export' && !(await exportJournal(scope)))) return;
     const title = t('backup.deleteAccount.finalTitle');
     const action = t('backup.deleteAccount.action');
     if (!(await confirm({ title, message, action, destructive: true }))) return;
-    await deleteAccount();
+    await deleteAccount(scope);
     notify(t('backup.deleteAccount.done'));
   }
 

@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { useLatest } from '@/async/useLatest';
 import { restore } from '@/journal/backup/cloudCopy';
+import { useScope } from '@/journal/scope';
 import { signOut } from '@/journal/session';
-import { useJournal } from '@/journal/store';
 import { failedWith } from '@/platform/server/failure';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
@@ -16,19 +17,19 @@ const RETRY_MS = 15_000;
 
 /** Holds a new phone until its first sync has ended, so that a failure never looks like a new account. */
 export function RestoreScreen({ onDone }: { onDone: () => void }): ReactElement {
-  const journal = useJournal((state) => state.journal);
+  const scope = useScope();
+  const finish = useLatest(onDone);
   const [received, setReceived] = useState<Count | null>(null);
   const [error, setError] = useState<unknown>(null);
 
   // Clearing the error starts another try.
   useEffect(() => {
-    if (!journal) return;
     if (error) {
       const timer = setTimeout(() => setError(null), RETRY_MS);
       return () => clearTimeout(timer);
     }
-    restore(journal, (done, total) => setReceived({ done, total })).then(onDone, setError);
-  }, [journal, error, onDone]);
+    restore(scope, (done, total) => setReceived({ done, total })).then(finish, setError);
+  }, [scope, error, finish]);
 
   const signedOut = failedWith(error, 'signedOut');
   const heading = t(received ? 'backup.restore.restoring' : 'backup.restore.looking');
@@ -42,7 +43,7 @@ export function RestoreScreen({ onDone }: { onDone: () => void }): ReactElement 
               {t('common.tryAgain')}
             </Button>
           )}
-          <Button onPress={() => signOut().catch(notifyError)}>
+          <Button onPress={() => signOut(scope).catch(notifyError)}>
             {t('backup.restore.signOut')}
           </Button>
         </EmptyState>

@@ -4,7 +4,7 @@ import { addDays, localDay, readTypedDay, type Day } from '@core/days';
 import { LIMITS } from '@core/limits';
 import { memoryIdFor } from '@core/memories';
 import { useDraft } from '@/journal/drafts';
-import { currentJournal } from '@/journal/store';
+import { useScope } from '@/journal/scope';
 import { askFor } from '@/permissions/usePermission';
 import { useToday } from '@/platform/clock';
 import { haptics } from '@/platform/display/haptics';
@@ -40,6 +40,7 @@ function findFaults(
 }
 
 export function CapsuleScreen(): ReactElement {
+  const { journal } = useScope();
   const today = useToday();
   const draft = useDraft(CAPSULE_DRAFT, capsuleDraftSchema);
   const [blank] = useState(() => ({
@@ -63,7 +64,7 @@ export function CapsuleScreen(): ReactElement {
     };
     if (!(await confirm(question))) return;
     await sealCapsule(
-      currentJournal(),
+      journal,
       letter.id,
       { title: letter.title.trim(), body: letter.body.trim() },
       openAt,

@@ -2,10 +2,9 @@
 // the capsule, and unwraps it only once its date has come.
 import { capsuleKeySchema, wrappedKeySchema } from '@core/api/capsules';
 import type { Capsule } from '@core/records';
-import type { Journal } from '@/journal/Journal';
+import type { Scope } from '@/journal/scope';
 import { generateKey } from '@/platform/cipher';
 import { secrets } from '@/platform/storage/secrets';
-import { callServer } from '@/platform/server/client';
 
 const nameOf = (memoryId: string): string => `capsule-${memoryId}`;
 
@@ -18,24 +17,28 @@ export async function keyForSealing(memoryId: string): Promise<string> {
 
 /** Null where the device that sealed it has not been online since. */
 export async function keyForOpening(
+  { server }: Scope,
   memoryId: string,
   { wrappedKey }: Capsule,
 ): Promise<string | null> {
   const own = await secrets.get(nameOf(memoryId));
   if (own || !wrappedKey) return own;
   return (
-    await callServer('POST', '/capsules/unwrap', { body: { wrappedKey }, answer: capsuleKeySchema })
+    await server.call('POST', '/capsules/unwrap', {
+      body: { wrappedKey },
+      answer: capsuleKeySchema,
+    })
   ).key;
 }
 
 /** Has the server wrap every key that exists only on this device. */
-export async function wrapWaitingKeys(journal: Journal): Promise<void> {
+export async function wrapWaitingKeys({ journal, server }: Scope): Promise<void> {
   for (const { id, openAt, wrapped } of Object.values(journal.files.index).flatMap(
     (file) => file.capsules,
   )) {
     const key = wrapped ? null : await secrets.get(nameOf(id));
     if (!key) continue;
-    const { wrappedKey } = await callServer('POST', '/capsules/wrap', {
+    const { wrappedKey } = await server.call('POST', '/capsules/wrap', {
       body: { key, openAt },
       answer: wrappedKeySchema,
     });

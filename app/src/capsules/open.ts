@@ -1,13 +1,14 @@
 import { fileOf } from '@core/entries';
 import { letterSchema } from '@core/records';
-import type { Journal } from '@/journal/Journal';
+import type { Scope } from '@/journal/scope';
 import { decrypt } from '@/platform/cipher';
 import { keyForOpening } from './keys';
 
 /** True only for the one call, in any tab, that opened it. The letter stays on this device. */
-export async function openCapsule(journal: Journal, id: string): Promise<boolean> {
+export async function openCapsule(scope: Scope, id: string): Promise<boolean> {
+  const { journal } = scope;
   const capsule = (await journal.memory(id))?.capsule;
-  const key = capsule && (await keyForOpening(id, capsule));
+  const key = capsule && (await keyForOpening(scope, id, capsule));
   if (!key) return false;
   const letter = letterSchema.parse(JSON.parse(await decrypt(capsule, key)));
   let opened = false;

@@ -7,7 +7,7 @@ import { TypeMode } from './TypeMode';
 
 export function DailyScreen({ route }: ScreenProps<'Daily'>): ReactElement | null {
   if (!useDraftsLoaded()) return null;
-  if (route.params?.mode === 'speak') return <SpeakMode />;
+  if (route.params?.mode === 'speak') return <SpeakMode atOnce={route.params.atOnce} />;
   if (route.params?.mode === 'film') return <FilmMode />;
   return <TypeMode />;
 }

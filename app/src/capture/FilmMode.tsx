@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from 'react';
+import { useScope, useScoped } from '@/journal/scope';
+import { useRecorder } from '@/recording/useRecorder';
+import { Viewfinder } from '@/recording/Viewfinder';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
-import { useCaptureDrafts } from './captureDrafts';
-import { draftKeeper } from './recording/recordedDraft';
-import { RecordingFrame, TYPE_INSTEAD } from './recording/RecordingFrame';
-import { Review } from './recording/Review';
-import { useRecorder } from './recording/useRecorder';
-import { Viewfinder } from './recording/Viewfinder';
+import { captureDraftsOf } from './captureDrafts';
+import { draftKeeper } from './recordedDraft';
+import { RecordingFrame, TYPE_INSTEAD } from './RecordingFrame';
+import { Review } from './Review';
 
 export function FilmMode(): ReactElement {
+  const scope = useScope();
   const recorder = useRecorder();
-  const draft = useCaptureDrafts((drafts) => drafts.film);
+  const draft = useScoped(captureDraftsOf, (drafts) => drafts.film);
   const [retakenId, setRetakenId] = useState<string | null>(null);
   const idle = recorder.phase === 'idle';
   const retaking = draft?.id === retakenId;
@@ -22,7 +24,7 @@ export function FilmMode(): ReactElement {
       ) : (
         <Viewfinder
           recorder={recorder}
-          makeKeeper={() => draftKeeper('film')}
+          makeKeeper={() => draftKeeper(scope, 'film')}
           otherWays={TYPE_INSTEAD}
         />
       )}

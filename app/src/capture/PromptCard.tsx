@@ -2,26 +2,24 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { isCaptured } from '@core/streaks';
+import { useScoped } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
 import { useToday } from '@/platform/clock';
 import { haptics } from '@/platform/display/haptics';
-import { ReminderOffer } from '@/reminders/ReminderOffer';
 import { t } from '@/strings';
 import { goTo, type CaptureMode } from '@/ui/navigation';
 import { PixelText } from '@/ui/PixelText';
 import { useJournalTheme } from '@/ui/theme';
-import { useCaptureDrafts, useDraftsLoaded } from './captureDrafts';
+import { captureDraftsOf, useDraftsLoaded } from './captureDrafts';
 import { MODE_ICONS, MODES } from './modes';
 import { promptFor } from './prompts';
-import { speakAtOnce } from './speakAtOnce';
 
 function ModeButton({ mode }: { mode: CaptureMode }): ReactElement {
   const { colors } = useJournalTheme();
   const label = t(`capture.modes.${mode}`);
   const open = (): void => {
     haptics.tap();
-    if (mode === 'speak') speakAtOnce();
-    goTo('Daily', { mode });
+    goTo('Daily', mode === 'speak' ? { mode, atOnce: true } : { mode });
   };
   return (
     <Pressable
@@ -54,12 +52,12 @@ function Status({ icon, text }: { icon: string; text: string }): ReactElement {
 }
 
 /** Today's prompt, and the three ways to answer it. */
-export function PromptCard(): ReactElement {
+export function PromptCard({ onceCaptured }: { onceCaptured: ReactElement }): ReactElement {
   const { colors } = useJournalTheme();
   const today = useToday();
   const captured = useJournal((state) => isCaptured(state.overview, today));
   const loaded = useDraftsLoaded();
-  const unsaved = useCaptureDrafts((drafts) => MODES.find((mode) => drafts[mode]));
+  const unsaved = useScoped(captureDraftsOf, (drafts) => MODES.find((mode) => drafts[mode]));
   return (
     <View style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
       <Text variant="labelLarge" style={{ color: colors.onSurfaceVariant }}>
@@ -77,7 +75,7 @@ export function PromptCard(): ReactElement {
       {loaded && unsaved && (
         <Status icon={MODE_ICONS[unsaved]} text={t(`capture.unsaved.${unsaved}`)} />
       )}
-      {captured && <ReminderOffer />}
+      {captured && onceCaptured}
     </View>
   );
 }

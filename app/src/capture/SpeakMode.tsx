@@ -1,28 +1,33 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { Text } from 'react-native-paper';
+import { useLatest } from '@/async/useLatest';
+import { useScope, useScoped } from '@/journal/scope';
 import { DeniedNotice } from '@/permissions/DeniedNotice';
 import { useAccess } from '@/permissions/useAccess';
 import { useSpeechSupport } from '@/permissions/useSpeechSupport';
 import { recordVoice } from '@/platform/recording/voice';
+import { Countdown, describeProgress } from '@/recording/Countdown';
+import { LevelMeter, type LevelMeterHandle } from '@/recording/LevelMeter';
+import { SpeechNotice } from '@/recording/SpeechNotice';
+import { useRecorder } from '@/recording/useRecorder';
 import { t } from '@/strings';
 import { Hint } from '@/ui/Hint';
+import type { Routes } from '@/ui/navigation';
 import { PillCard } from '@/ui/PillCard';
-import { useCaptureDrafts } from './captureDrafts';
-import { Countdown, describeProgress } from './recording/Countdown';
-import { LevelMeter, type LevelMeterHandle } from './recording/LevelMeter';
-import { draftKeeper } from './recording/recordedDraft';
-import { RecordingFrame, TYPE_INSTEAD } from './recording/RecordingFrame';
-import { Review } from './recording/Review';
-import { SpeechNotice } from './recording/SpeechNotice';
-import { useRecorder } from './recording/useRecorder';
-import { takeSpeakAtOnce } from './speakAtOnce';
+import { captureDraftsOf } from './captureDrafts';
+import { draftKeeper } from './recordedDraft';
+import { RecordingFrame, TYPE_INSTEAD } from './RecordingFrame';
+import { Review } from './Review';
 
 const SHORT_SCREEN = 700;
 
-export function SpeakMode(): ReactElement {
+export function SpeakMode({ atOnce }: { atOnce?: boolean }): ReactElement {
+  const scope = useScope();
+  const navigation = useNavigation<NavigationProp<Routes, 'Daily'>>();
   const recorder = useRecorder();
-  const draft = useCaptureDrafts((drafts) => drafts.speak);
+  const draft = useScoped(captureDraftsOf, (drafts) => drafts.speak);
   const { ask, refused } = useAccess('microphone');
   const support = useSpeechSupport();
   const short = useWindowDimensions().height < SHORT_SCREEN;
@@ -32,15 +37,23 @@ export function SpeakMode(): ReactElement {
   const reviewed = idle && draft;
 
   function start(): void {
-    recorder.start(async (onSoFar) => {
-      if (!(await ask())) return null;
-      setWords('');
-      const onLevel = (level: number): void => meter.current?.add(level);
-      return recordVoice({ onSoFar, onLevel, onWords: setWords });
-    }, draftKeeper('speak'));
+    recorder.start(
+      async (onSoFar) => {
+        if (!(await ask())) return null;
+        setWords('');
+        const onLevel = (level: number): void => meter.current?.add(level);
+        return recordVoice({ onSoFar, onLevel, onWords: setWords });
+      },
+      draftKeeper(scope, 'speak'),
+    );
   }
-  const startIfAsked = useEffectEvent(() => takeSpeakAtOnce() && !draft && start());
-  useEffect(() => void startIfAsked(), []);
+  const startIfAsked = useLatest(() => {
+    if (!atOnce) return;
+    // Coming back to this screen must not open the microphone again.
+    navigation.setParams({ atOnce: undefined });
+    if (!draft) start();
+  });
+  useEffect(() => startIfAsked(), [startIfAsked]);
 
   return (
     <RecordingFrame mode="speak" recorder={recorder} reviewing={Boolean(reviewed)}>

@@ -4,6 +4,7 @@ import { captureDay } from '@core/days';
 import { limitEdit, type LimitedEdit } from '@core/limitEdit';
 import { LIMITS } from '@core/limits';
 import { countGraphemes } from '@core/text';
+import { useScope, type Scope } from '@/journal/scope';
 import { handToEditor } from '@/memories/editorDrafts';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
@@ -11,24 +12,25 @@ import { Hint } from '@/ui/Hint';
 import { replaceWith } from '@/ui/navigation';
 import { useJournalTheme } from '@/ui/theme';
 import { useAction } from '@/ui/useAction';
-import { blankDraft, setCaptureDraft, useCaptureDrafts, type CaptureDraft } from './captureDrafts';
+import { blankDraft, setCaptureDraft, captureDraftsOf, type CaptureDraft } from './captureDrafts';
 import { DailyFrame } from './DailyFrame';
 import { useSave } from './useSave';
 
 const LIMIT = LIMITS.dailyGraphemes;
 
 /** A draft that is taken up again begins anew, unless it still counts for an earlier day. */
-function resumeDraft(): CaptureDraft {
+function resumeDraft(scope: Scope): CaptureDraft {
   const blank = blankDraft();
-  const kept = useCaptureDrafts.getState().type;
+  const kept = captureDraftsOf(scope).getState().type;
   if (!kept) return blank;
   const countsForEarlier = captureDay(kept.began, new Date()) !== blank.began.day;
   return countsForEarlier ? kept : { ...kept, began: blank.began };
 }
 
 export function TypeMode(): ReactElement {
+  const scope = useScope();
   const { colors, fonts } = useJournalTheme();
-  const [draft] = useState(resumeDraft);
+  const [draft] = useState(() => resumeDraft(scope));
   const [{ text, caret }, setEdit] = useState<LimitedEdit>({
     text: draft.words ?? '',
     caret: draft.words?.length ?? null,
@@ -38,16 +40,16 @@ export function TypeMode(): ReactElement {
 
   const keepWriting = useAction(async () => {
     if (isSaving()) return;
-    if (text.trim()) await handToEditor(text, draft.began);
-    await setCaptureDraft('type', null);
-    replaceWith('Write');
+    const carried = text.trim() ? await handToEditor(scope, text, draft.began) : undefined;
+    await setCaptureDraft(scope, 'type', null);
+    replaceWith('Write', { draft: carried });
   });
 
   function change(typed: string): void {
     if (isSaving()) return;
     const edit = limitEdit(text, typed, LIMIT);
     setEdit(edit);
-    void setCaptureDraft('type', edit.text.trim() ? { ...draft, words: edit.text } : null);
+    void setCaptureDraft(scope, 'type', edit.text.trim() ? { ...draft, words: edit.text } : null);
   }
 
   return (

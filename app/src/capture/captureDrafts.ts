@@ -1,19 +1,18 @@
 // One unsaved capture per mode. Home reads them ahead, so that Type opens with its text in place.
 import { useEffect } from 'react';
 import { z } from 'zod';
-import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { daySchema, localDay } from '@core/days';
 import { memoryIdFor } from '@core/memories';
 import { mediaRefSchema, memoryIdSchema } from '@core/records';
-import { keepDraft, readDraft } from '@/journal/drafts';
-import type { Journal } from '@/journal/Journal';
 import { mediaPath } from '@/journal/mediaPaths';
-import { useJournal } from '@/journal/store';
+import { perScope, storePerScope, useScope, useScoped, type Scope } from '@/journal/scope';
 import { newId } from '@/platform/ids';
+import { logged } from '@/platform/log';
 import { keepMediaFile, mediaFileUri } from '@/platform/storage/mediaFiles';
+import { queueTranscription } from '@/recording/transcription/queue';
 import type { CaptureMode } from '@/ui/navigation';
 import { MODES } from './modes';
-import { queueTranscription } from './transcription/queue';
 
 const draftSchema = z.object({
   /** The memory that it will become, so that saving it twice makes one. */
@@ -29,12 +28,12 @@ export type CaptureDraft = z.infer<typeof draftSchema>;
 
 type Drafts = Record<CaptureMode, CaptureDraft | null>;
 
-export const useCaptureDrafts = create<Drafts & { journal: Journal | null }>(() => ({
-  journal: null,
+export const captureDraftsOf = storePerScope<Drafts & { loaded: boolean }>({
+  loaded: false,
   speak: null,
   film: null,
   type: null,
-}));
+});
 
 const fileName = (mode: CaptureMode): string => `daily-${mode}`;
 
@@ -51,24 +50,38 @@ export function blankDraft(): CaptureDraft {
 }
 
 /** Null erases the draft. */
-export function setCaptureDraft(mode: CaptureMode, draft: CaptureDraft | null): Promise<void> {
-  useCaptureDrafts.setState({ [mode]: draft });
+export function setCaptureDraft(
+  scope: Scope,
+  mode: CaptureMode,
+  draft: CaptureDraft | null,
+): Promise<void> {
+  const before = captureDraftsOf(scope).getState()[mode];
+  const onlyWordsChanged = shallow(before, draft && { ...draft, words: before?.words ?? null });
+  captureDraftsOf(scope).setState({ [mode]: draft });
+  const written = onlyWordsChanged
+    ? scope.drafts.keep(fileName(mode), draftSchema, draft)
+    : scope.drafts.store(fileName(mode), draftSchema, draft);
   // The draft is still on screen, and Save reports a full disk.
-  return keepDraft(fileName(mode), draft).catch(() => undefined);
+  return written.catch(logged('keep a draft'));
 }
 
-export async function eraseSavedDraft(mode: CaptureMode, draft: CaptureDraft): Promise<void> {
-  useCaptureDrafts.setState({ [mode]: null });
-  if (draft.recording && draft.words === null) await queueTranscription(draft.id);
-  await keepDraft(fileName(mode), null);
+export async function eraseSavedDraft(
+  scope: Scope,
+  mode: CaptureMode,
+  draft: CaptureDraft,
+): Promise<void> {
+  captureDraftsOf(scope).setState({ [mode]: null });
+  if (draft.recording && draft.words === null) await queueTranscription(scope, draft.id);
+  await scope.drafts.store(fileName(mode), draftSchema, null);
 }
 
-async function readUnsaved(journal: Journal, mode: CaptureMode): Promise<CaptureDraft | null> {
-  const draft = await readDraft(fileName(mode), draftSchema);
+async function readUnsaved(scope: Scope, mode: CaptureMode): Promise<CaptureDraft | null> {
+  const { journal, drafts } = scope;
+  const draft = await drafts.read(fileName(mode), draftSchema);
   if (!draft) return null;
   if (await journal.entry('memory', draft.id)) {
     // The app was killed between saving the memory and erasing its draft.
-    await eraseSavedDraft(mode, draft);
+    await eraseSavedDraft(scope, mode, draft);
     return null;
   }
   if (!draft.recording || !draft.cacheUri) return draft;
@@ -77,22 +90,15 @@ async function readUnsaved(journal: Journal, mode: CaptureMode): Promise<Capture
   return { ...draft, cacheUri: null };
 }
 
-let requested: Journal | null = null;
-
-export async function loadCaptureDrafts(journal: Journal): Promise<void> {
-  if (requested === journal) return;
-  requested = journal;
+export const loadCaptureDrafts = perScope(async (scope) => {
   const [speak, film, type] = await Promise.all(
-    MODES.map((mode) => readUnsaved(journal, mode).catch(() => null)),
+    MODES.map((mode) => readUnsaved(scope, mode).catch(logged('read a draft', null))),
   );
-  if (requested === journal) useCaptureDrafts.setState({ journal, speak, film, type });
-}
+  captureDraftsOf(scope).setState({ loaded: true, speak, film, type });
+});
 
-/** True once `useCaptureDrafts` holds the open journal's drafts. */
 export function useDraftsLoaded(): boolean {
-  const journal = useJournal((state) => state.journal);
-  useEffect(() => {
-    if (journal) void loadCaptureDrafts(journal);
-  }, [journal]);
-  return useCaptureDrafts((drafts) => journal !== null && drafts.journal === journal);
+  const scope = useScope();
+  useEffect(() => void loadCaptureDrafts(scope), [scope]);
+  return useScoped(captureDraftsOf, (drafts) => drafts.loaded);
 }

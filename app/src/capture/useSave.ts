@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
-import { currentJournal } from '@/journal/store';
+import { useScope } from '@/journal/scope';
 import { haptics } from '@/platform/display/haptics';
 import { ignoreSecondTap } from '@/platform/display/secondTap';
+import { logged } from '@/platform/log';
 import { describeError } from '@/ui/describeError';
 import { goTo, type CaptureMode } from '@/ui/navigation';
 import { plantSignpost } from '@/world/strip/planting';
@@ -21,6 +22,7 @@ interface Saving {
 
 /** Saves what `finish` hands over, celebrates, and returns Home, with no redraw before that. */
 export function useSave(mode: CaptureMode, finish: () => Promise<CaptureDraft | null>): Saving {
+  const scope = useScope();
   const saving = useRef(false);
   const [error, setError] = useState<string | null>(null);
 
@@ -30,13 +32,13 @@ export function useSave(mode: CaptureMode, finish: () => Promise<CaptureDraft | 
       saving.current = false;
       return;
     }
-    await saveCapture(currentJournal(), mode, draft);
+    await saveCapture(scope.journal, mode, draft);
     haptics.success();
     ignoreSecondTap();
     goTo('Tabs', { screen: 'Home' });
     setTimeout(() => plantSignpost(MODE_KINDS[mode]), PLANTING_DELAY_MS);
     // If this fails, the next launch finds the memory and does it again.
-    eraseSavedDraft(mode, draft).catch(() => undefined);
+    eraseSavedDraft(scope, mode, draft).catch(logged('erase a draft'));
   }
 
   function save(): void {

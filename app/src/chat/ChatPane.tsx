@@ -1,7 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { changeAccount, useSession } from '@/journal/session';
-import { useChapterYears } from '@/life/useChapterYears';
+import { changeAccount, useAccount } from '@/journal/account';
+import { useScope } from '@/journal/scope';
+import { useChapterYears } from '@/journal/store';
 import { Paywall } from '@/plan/Paywall';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
@@ -14,7 +15,8 @@ import { Composer } from './Composer';
 import { Thread } from './Thread';
 
 function ConsentPrompt(): ReactElement {
-  const allow = useAction(() => changeAccount({ aiConsent: true }));
+  const scope = useScope();
+  const allow = useAction(() => changeAccount(scope, { aiConsent: true }));
   return (
     <EmptyState title={t('chat.consentTitle')} message={t('chat.consent')}>
       <Button mode="contained" loading={allow.busy} onPress={() => allow.run()}>
@@ -26,13 +28,13 @@ function ConsentPrompt(): ReactElement {
 }
 
 export function ChatPane({ year: linked }: { year?: number }): ReactElement {
-  const account = useSession((session) => session.account);
+  const account = useAccount();
   const years = useChapterYears();
   const year = linked !== undefined && years.includes(linked) ? linked : years.at(-1)!;
-  if (account?.plan === 'lapsed' || !account?.aiConsent) {
+  if (account.plan === 'lapsed' || !account.aiConsent) {
     return (
       <ScrollView contentContainerStyle={styles.gate}>
-        {account?.plan === 'lapsed' ? <Paywall /> : <ConsentPrompt />}
+        {account.plan === 'lapsed' ? <Paywall /> : <ConsentPrompt />}
       </ScrollView>
     );
   }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { LIMITS } from '@core/limits';
 import { useDraft } from '@/journal/drafts';
-import { currentJournal } from '@/journal/store';
+import { useScope } from '@/journal/scope';
 import { t } from '@/strings';
 import { Field } from '@/ui/Field';
 import { IconAction } from '@/ui/IconAction';
@@ -14,12 +14,13 @@ import { askPast } from './askPast';
 const draftSchema = z.string();
 
 export function Composer({ year }: { year: number }): ReactElement {
+  const scope = useScope();
   const draft = useDraft(`chat-${year}`, draftSchema);
   const message = draft.value?.trim() ?? '';
   const tooLong = message.length > LIMITS.chatMessage;
   const send = useAction(async () => {
     if (!message || tooLong) return;
-    await askPast(currentJournal(), year, message);
+    await askPast(scope, year, message);
     await draft.erase();
   });
   return (

@@ -2,6 +2,7 @@ import { AI_LIMITS } from '@core/api/ai';
 import { compareText } from '@core/memories';
 import type { ChatMessage } from '@core/records';
 import type { Journal } from '@/journal/Journal';
+import type { Scope } from '@/journal/scope';
 import { newId } from '@/platform/ids';
 import { t } from '@/strings';
 import { callRelay, eraseIfSourceIsGone, type Reply } from './relay';
@@ -13,13 +14,14 @@ export async function readThread(journal: Journal, year: number): Promise<ChatMe
 }
 
 /** A question joins the thread only together with its answer. Until then it is a draft. */
-export async function askPast(journal: Journal, year: number, message: string): Promise<void> {
+export async function askPast(scope: Scope, year: number, message: string): Promise<void> {
+  const { journal } = scope;
   const thread = await readThread(journal, year);
   const earlierQuestions = thread
     .filter(({ role }) => role === 'user')
     .slice(-AI_LIMITS.earlierQuestions)
     .map(({ text }) => text);
-  const reply = (await callRelay(journal, '/ai/chat', year, { message, earlierQuestions })) ?? {
+  const reply = (await callRelay(scope, '/ai/chat', year, { message, earlierQuestions })) ?? {
     text: t('chat.emptyYear'),
     sourceIds: [],
   };

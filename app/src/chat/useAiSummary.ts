@@ -2,23 +2,24 @@ import { useEffect, useMemo } from 'react';
 import { aiStatusSchema } from '@core/api/ai';
 import { sourceHashOf } from '@core/chat/excerpts';
 import type { Memory } from '@core/records';
-import type { Journal } from '@/journal/Journal';
-import { useSession } from '@/journal/session';
-import { currentJournal, useJournal } from '@/journal/store';
+import { useAccount } from '@/journal/account';
+import { perScope, useScope, type Scope } from '@/journal/scope';
+import { useJournal } from '@/journal/store';
 import { useRead } from '@/journal/useRead';
 import { newId } from '@/platform/ids';
-import { callServer } from '@/platform/server/client';
+import { logged } from '@/platform/log';
 import { useConnection } from '@/platform/server/connection';
 import { callRelay, eraseIfSourceIsGone } from './relay';
 
 /** A year that is only swiped past is not sent. */
 const VIEWED_AFTER_MS = 600;
-const underWay = new Set<string>();
+const underWayIn = perScope(() => new Set<string>());
 
-async function writeSummary(journal: Journal, year: number, sourceHash: string): Promise<void> {
+async function writeSummary(scope: Scope, year: number, sourceHash: string): Promise<void> {
+  const { journal, server } = scope;
   // Without a model no summary can come, so the year's words stay here.
-  if (!(await callServer('GET', '/ai', { answer: aiStatusSchema })).model) return;
-  const reply = await callRelay(journal, '/ai/summary', year);
+  if (!(await server.call('GET', '/ai', { answer: aiStatusSchema })).model) return;
+  const reply = await callRelay(scope, '/ai/summary', year);
   if (!reply?.text) return;
   await journal.batch(async () => {
     for (const old of await journal.all('summary'))
@@ -40,9 +41,8 @@ export function useAiSummary(
   memories: Memory[] | undefined,
   viewed: boolean,
 ): string | null {
-  const allowed = useSession(
-    ({ account }) => account !== null && account.aiConsent && account.plan !== 'lapsed',
-  );
+  const scope = useScope();
+  const allowed = useAccount(({ aiConsent, plan }) => aiConsent && plan !== 'lapsed');
   const online = useConnection((connection) => connection.online);
   const version = useJournal((state) => state.index.summaries?.stamp);
   const stored = useRead(String(year), version, async (journal) =>
@@ -58,15 +58,16 @@ export function useAiSummary(
 
   useEffect(() => {
     if (!wanted || hash === null) return;
+    const underWay = underWayIn(scope);
     const job = `${year}:${hash}`;
     const timer = setTimeout(async () => {
       if (underWay.has(job)) return;
       underWay.add(job);
       // The recap stays in its place, and the next viewing tries again.
-      await writeSummary(currentJournal(), year, hash).catch(() => undefined);
+      await writeSummary(scope, year, hash).catch(logged('summarise a year'));
       underWay.delete(job);
     }, VIEWED_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [wanted, hash, year]);
+  }, [scope, wanted, hash, year]);
   return text;
 }

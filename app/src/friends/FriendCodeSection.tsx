@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { friendCodeSchema } from '@core/api/sharing';
-import { useSession } from '@/journal/session';
-import { currentJournal } from '@/journal/store';
+import { useAccount } from '@/journal/account';
+import { useScope } from '@/journal/scope';
 import { ServerFailure } from '@/platform/server/failure';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
@@ -25,7 +25,8 @@ function describeRefusal(error: unknown): string {
 
 export function FriendCodeSection(): ReactElement {
   const { colors } = useJournalTheme();
-  const ownCode = useSession((session) => session.account?.friendCode);
+  const scope = useScope();
+  const ownCode = useAccount((account) => account.friendCode);
   const [typed, setTyped] = useState('');
   const [mistake, setMistake] = useState<string | null>(null);
   const { ensureName, nameDialog } = useNameFirst();
@@ -35,7 +36,7 @@ export function FriendCodeSection(): ReactElement {
       return setMistake(t(code ? 'friends.code.own' : 'friends.code.malformed'));
     }
     if (!(await ensureName())) return;
-    const status = await requestFriend(currentJournal(), code);
+    const status = await requestFriend(scope, code);
     setTyped('');
     notify(t(status === 'accepted' ? 'friends.code.friends' : 'friends.code.sent'));
   }, describeRefusal);

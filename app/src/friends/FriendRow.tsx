@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Friend } from '@core/api/sharing';
-import { currentJournal } from '@/journal/store';
+import { useScope } from '@/journal/scope';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { useAction } from '@/ui/useAction';
@@ -17,16 +17,17 @@ const ENDINGS = {
 } as const;
 
 export function FriendRow({ friend }: { friend: Friend }): ReactElement {
+  const scope = useScope();
   const { code, status } = friend;
   const name = status === 'pending_out' ? code : nameOf(friend);
   const { ensureName, nameDialog } = useNameFirst();
   const accept = useAction(async () => {
-    if (await ensureName()) await acceptFriend(currentJournal(), code);
+    if (await ensureName()) await acceptFriend(scope, code);
   });
   const ending = ENDINGS[status];
   return (
     <Row title={name} detail={t(`friends.status.${status}`, { code })} error={accept.error}>
-      <Button onPress={() => confirmEnding(ending, code, name)}>
+      <Button onPress={() => confirmEnding(scope, ending, code, name)}>
         {t(`friends.${ending}.action`)}
       </Button>
       {status === 'pending_in' && (

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from 'react-native-paper';
+import { useScoped } from '@/journal/scope';
 import { t } from '@/strings';
 import { IconAction } from '@/ui/IconAction';
 import { goTo } from '@/ui/navigation';
-import { useCircle, type Circle } from './sync/circle';
+import { sharingOf, type SharingState } from './sync/sharingState';
 
 const MOST_SHOWN = 9;
 
-const countWaiting = ({ friends, inbox, outbox }: Circle): number =>
+const countWaiting = ({ friends, inbox, outbox }: SharingState): number =>
   friends.filter(({ status }) => status === 'pending_in').length +
   inbox.filter(({ state }) => state === 'offered').length +
   outbox.filter(({ problem }) => problem).length;
 
 export function FriendsButton(): ReactElement {
-  const count = useCircle(countWaiting);
+  const count = useScoped(sharingOf, countWaiting);
   const waiting = t('friends.waiting', { count });
   return (
     <View>

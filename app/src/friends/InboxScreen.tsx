@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { excerpt } from '@core/text';
-import { currentJournal } from '@/journal/store';
+import { useScope } from '@/journal/scope';
 import { useMemory } from '@/journal/useRead';
 import { t } from '@/strings';
 import { showingActivity } from '@/ui/activity';
@@ -10,15 +10,15 @@ import { EmptyState } from '@/ui/EmptyState';
 import { IconAction } from '@/ui/IconAction';
 import { notifyError } from '@/ui/messages';
 import { OfflineNotice } from '@/ui/Notice';
+import { SectionHeading } from '@/ui/OptionRow';
 import { Screen } from '@/ui/Screen';
 import { FriendCodeSection } from './FriendCodeSection';
 import { FriendRow } from './FriendRow';
-import { Heading } from './Heading';
 import { ownShares, SentRow, type OwnShare } from './SentRow';
 import { OfferCard, ReceivedCard } from './ShareCards';
-import { useCircle, type Circle } from './sync/circle';
+import type { SharingState } from './sync/sharingState';
 import { syncFriends } from './sync/syncFriends';
-import { useFreshNews } from './useFreshNews';
+import { useFreshNews, useSharing } from './useSharing';
 import { byName, nameOf } from './wording';
 
 const TITLE_LENGTH = 40;
@@ -30,19 +30,19 @@ function SentMemory({ share, name }: { share: OwnShare; name: string }): ReactEl
   return <SentRow share={share} name={name} title={t('friends.sentTo', { what, name })} />;
 }
 
-function rowsOf(circle: Circle): ReactElement[] {
-  const names = new Map(circle.friends.map((friend) => [friend.userId, nameOf(friend)]));
+function rowsOf(sharing: SharingState): ReactElement[] {
+  const names = new Map(sharing.friends.map((friend) => [friend.userId, nameOf(friend)]));
   const people = (status: string): ReactElement[] =>
-    circle.friends
+    sharing.friends
       .filter((friend) => friend.status === status)
       .sort(byName)
       .map((friend) => <FriendRow key={friend.userId} friend={friend} />);
   const cards = (state: string, Card: typeof OfferCard): ReactElement[] =>
-    circle.inbox
+    sharing.inbox
       .filter((share) => share.state === state)
       .map((share) => <Card key={share.id} share={share} name={names.get(share.fromUserId)!} />);
   const own = (isStuck: boolean): ReactElement[] =>
-    ownShares(circle)
+    ownShares(sharing)
       .filter(({ state, queued }) => state !== 'skipped' && Boolean(queued?.problem) === isStuck)
       .map((share) => (
         <SentMemory key={share.id} share={share} name={names.get(share.toUserId)!} />
@@ -58,15 +58,20 @@ function rowsOf(circle: Circle): ReactElement[] {
   return (Object.keys(sections) as (keyof typeof sections)[]).flatMap((name) =>
     sections[name].length === 0
       ? []
-      : [<Heading key={name}>{t(`friends.sections.${name}`)}</Heading>, ...sections[name]],
+      : [
+          <View key={name} style={styles.heading}>
+            <SectionHeading>{t(`friends.sections.${name}`)}</SectionHeading>
+          </View>,
+          ...sections[name],
+        ],
   );
 }
 
 export function InboxScreen(): ReactElement {
+  const scope = useScope();
   useFreshNews();
-  const rows = rowsOf(useCircle());
-  const refresh = (): void =>
-    void showingActivity(() => syncFriends(currentJournal())).catch(notifyError);
+  const rows = rowsOf(useSharing());
+  const refresh = (): void => void showingActivity(() => syncFriends(scope)).catch(notifyError);
   return (
     <Screen
       title={t('friends.title')}
@@ -90,5 +95,7 @@ export function InboxScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { padding: 16, paddingTop: 8, gap: 12 },
+  // The list has margins of its own.
+  heading: { marginHorizontal: -16, marginTop: -16, marginBottom: -8 },
   footer: { margin: -16, marginTop: -8 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { IncomingShare } from '@core/api/sharing';
 import { excerpt } from '@core/text';
-import { currentJournal } from '@/journal/store';
+import { useScope } from '@/journal/scope';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { CardWords } from '@/ui/CardWords';
@@ -15,7 +15,7 @@ import { PillCard } from '@/ui/PillCard';
 import { useAction } from '@/ui/useAction';
 import { confirmEnding } from './confirmEnding';
 import { acceptShare } from './sync/actions';
-import { useCopy } from './useCopy';
+import { useCopy } from './useSharing';
 import { describeContents } from './wording';
 
 const EXCERPT_LENGTH = 200;
@@ -26,14 +26,15 @@ interface Props {
 }
 
 export function OfferCard({ share, name }: Props): ReactElement {
+  const scope = useScope();
   // In a snackbar, since an offer that was withdrawn takes this card with it.
-  const accept = useAction(() => acceptShare(currentJournal(), share.id).catch(notifyError));
+  const accept = useAction(() => acceptShare(scope, share.id).catch(notifyError));
   return (
     <PillCard pill={t('friends.new')} tint="friendTint" testID="offered-share">
       <Text variant="titleMedium">{t('friends.offer', { name })}</Text>
       <Text variant="bodyLarge">{describeContents(share.contents)}</Text>
       <View style={styles.buttons}>
-        <Button onPress={() => confirmEnding('skip', share.id, name)}>
+        <Button onPress={() => confirmEnding(scope, 'skip', share.id, name)}>
           {t('friends.skip.action')}
         </Button>
         <Button mode="contained" loading={accept.busy} onPress={() => accept.run()}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { currentJournal } from '@/journal/store';
+import { useScope } from '@/journal/scope';
 import { SongPlayer } from '@/songs/SongPlayer';
 import { t } from '@/strings';
 import { EmptyState } from '@/ui/EmptyState';
@@ -10,13 +10,12 @@ import { goBack, type ScreenProps } from '@/ui/navigation';
 import { OfflineNotice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { confirmEnding } from './confirmEnding';
-import { useCircle } from './sync/circle';
 import { filesOf, locateReceived } from './sync/received';
-import { useCopy } from './useCopy';
-import { useFreshNews } from './useFreshNews';
+import { useCopy, useFreshNews, useSharing } from './useSharing';
 import { nameOf } from './wording';
 
 function Copy({ id }: { id: string }): ReactElement | null {
+  const scope = useScope();
   const copy = useCopy(id);
   if (copy === undefined) return null;
   if (copy === null) {
@@ -31,16 +30,17 @@ function Copy({ id }: { id: string }): ReactElement | null {
     <MemoryContent
       memory={copy}
       media={filesOf(id, copy)}
-      locate={(file) => locateReceived(currentJournal(), id, file)}>
+      locate={(file) => locateReceived(scope, id, file)}>
       {copy.songId && <SongPlayer songId={copy.songId} />}
     </MemoryContent>
   );
 }
 
 export function SharedMemoryScreen({ route }: ScreenProps<'SharedMemory'>): ReactElement {
+  const scope = useScope();
   useFreshNews();
   const { id } = route.params;
-  const { inbox, friends } = useCircle();
+  const { inbox, friends } = useSharing();
   const share = inbox.find((other) => other.id === id && other.state === 'accepted');
   const sender = friends.find(({ userId }) => userId === share?.fromUserId);
   if (!sender) {
@@ -52,7 +52,7 @@ export function SharedMemoryScreen({ route }: ScreenProps<'SharedMemory'>): Reac
   }
   const name = nameOf(sender);
   const discard = async (): Promise<void> => {
-    if (await confirmEnding('discard', id, name)) goBack();
+    if (await confirmEnding(scope, 'discard', id, name)) goBack();
   };
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { currentJournal } from '@/journal/store';
+import type { Scope } from '@/journal/scope';
 import { t } from '@/strings';
 import { confirm, notifyError } from '@/ui/messages';
 import { end } from './sync/actions';
@@ -14,6 +14,7 @@ const VERBS = {
 
 /** Resolves with whether the user agreed and the ending is stored. */
 export async function confirmEnding(
+  scope: Scope,
   kind: keyof typeof VERBS,
   key: string,
   name: string,
@@ -25,7 +26,7 @@ export async function confirmEnding(
     destructive: true,
   });
   try {
-    if (agreed) await end(currentJournal(), VERBS[kind], key);
+    if (agreed) await end(scope, VERBS[kind], key);
     return agreed;
   } catch (error) {
     notifyError(error);

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { LIMITS } from '@core/limits';
-import { changeAccount, useSession } from '@/journal/session';
+import { changeAccount } from '@/journal/account';
+import { useScope } from '@/journal/scope';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -8,14 +9,21 @@ import { Hint } from '@/ui/Hint';
 import { Sheet } from '@/ui/Sheet';
 import { useAction } from '@/ui/useAction';
 
-function NameDialog({ onDone }: { onDone: (named: boolean) => void }): ReactElement {
-  const [typed, setTyped] = useState('');
+interface Props {
+  mayBeBlank?: boolean;
+  onDone: (named: boolean) => void;
+}
+
+export function NameDialog({ mayBeBlank = false, onDone }: Props): ReactElement {
+  const scope = useScope();
+  const [typed, setTyped] = useState(scope.account.getState().displayName);
   const [blank, setBlank] = useState(false);
   const save = useAction(async () => {
     const displayName = typed.trim();
-    setBlank(!displayName);
-    if (!displayName) return;
-    await changeAccount({ displayName });
+    const isMissing = !displayName && !mayBeBlank;
+    setBlank(isMissing);
+    if (isMissing) return;
+    await changeAccount(scope, { displayName });
     onDone(true);
   });
   return (
@@ -52,9 +60,10 @@ interface NameFirst {
 }
 
 export function useNameFirst(): NameFirst {
+  const scope = useScope();
   const [nameDialog, setDialog] = useState<ReactElement | null>(null);
   async function ensureName(): Promise<boolean> {
-    if (useSession.getState().account?.displayName) return true;
+    if (scope.account.getState().displayName) return true;
     const named = await new Promise<boolean>((done) => setDialog(<NameDialog onDone={done} />));
     setDialog(null);
     return named;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { setPreferences, usePreferences } from '@/journal/preferences';
+import { useScoped } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
-import { useConnection } from '@/platform/server/connection';
 import { t } from '@/strings';
 import { notifyError } from '@/ui/messages';
 import { goTo } from '@/ui/navigation';
@@ -9,12 +9,12 @@ import { Notice, OfflineNotice } from '@/ui/Notice';
 
 /** What the user should know, though none of it stops them from writing. */
 export function HomeNotices(): ReactElement {
-  const sessionEnded = useConnection((connection) => connection.token === null);
+  const sessionEnded = useScoped(({ server }) => server.token) === null;
   const damaged = useJournal((state) => state.damaged);
   const damageSeen = usePreferences((preferences) => preferences.damageSeen);
-  const unseen = damaged.filter((name) => !damageSeen.includes(name));
+  const unreported = damaged.filter((name) => !damageSeen.includes(name));
   const dismissDamage = (): void =>
-    void setPreferences({ damageSeen: [...damageSeen, ...unseen] }).catch(notifyError);
+    void setPreferences({ damageSeen: [...damageSeen, ...unreported] }).catch(notifyError);
   return (
     <>
       <OfflineNotice />
@@ -25,12 +25,12 @@ export function HomeNotices(): ReactElement {
           actions={[{ label: t('home.signInAgain'), onPress: () => goTo('SignIn') }]}
         />
       )}
-      {unseen.length > 0 && (
+      {unreported.length > 0 && (
         <Notice
           icon="file-alert-outline"
           text={t('home.damaged', {
-            count: unseen.length,
-            files: unseen.map((name) => name.split('_')[0]).join(', '),
+            count: unreported.length,
+            files: unreported.map((name) => name.split('_')[0]).join(', '),
           })}
           actions={[{ label: t('common.ok'), onPress: dismissDamage }]}
         />

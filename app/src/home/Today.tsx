@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PromptCard } from '@/capture/PromptCard';
+import { ReminderOffer } from '@/reminders/ReminderOffer';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { goTo } from '@/ui/navigation';
@@ -13,7 +14,7 @@ export function Today(): ReactElement {
   return (
     <View style={styles.column}>
       <HomeNotices />
-      <PromptCard />
+      <PromptCard onceCaptured={<ReminderOffer />} />
       <Progress />
       <View style={styles.row}>
         <Button

@@ -1,62 +1,39 @@
-// Whatever is being typed is kept on the device, and never backed up, searched or sent.
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ZodType } from 'zod';
-import type { Folder } from '@/platform/storage/folder';
-import { readValue, writeValue } from './sideFiles';
-import { currentJournal } from './store';
-
-const draftFolder = (): Folder => currentJournal().folder('drafts');
-const unwritten = new Map<string, unknown>();
-
-/** Keystrokes that arrive during a write are folded into the next one. Null erases the draft. */
-export function keepDraft(name: string, value: unknown): Promise<void> {
-  const folder = draftFolder();
-  unwritten.set(name, value);
-  return folder.exclusively(async () => {
-    if (!unwritten.has(name)) return;
-    const latest = unwritten.get(name);
-    unwritten.delete(name);
-    await (latest === null ? folder.remove(name) : writeValue(folder, name, latest));
-  });
-}
-
-export function readDraft<T>(name: string, schema: ZodType<T>): Promise<T | undefined> {
-  const folder = draftFolder();
-  return folder.exclusively(() => readValue(folder, name, schema));
-}
+import { useLoaded } from '@/async/useLoaded';
+import { logged } from '@/platform/log';
+import { useScope } from './scope';
 
 export interface Draft<T> {
   /** Undefined while loading, and null where there is no draft. */
   value: T | null | undefined;
+  /** False once the device has refused to store it. It then lasts only while the app is open. */
+  isKept: boolean;
   set: (value: T) => void;
   erase: () => Promise<void>;
 }
 
-/** `name` must be safe as a file name, and `schema` a constant. */
+/** A form's draft. `name` must be safe as a file name. */
 export function useDraft<T>(name: string, schema: ZodType<T>): Draft<T> {
-  const [held, setHeld] = useState<{ name: string; value: T | null }>();
-  useEffect(() => {
-    let wanted = true;
-    const show = (value: T | undefined): void => {
-      if (wanted)
-        setHeld((typed) => (typed?.name === name ? typed : { name, value: value ?? null }));
-    };
-    readDraft(name, schema).then(show, () => show(undefined));
-    return () => {
-      wanted = false;
-    };
-  }, [name, schema]);
-  const set = useCallback(
-    (value: T) => {
-      setHeld({ name, value });
-      // The text is still on screen, and Save reports a full disk.
-      keepDraft(name, value).catch(() => undefined);
+  const { drafts } = useScope();
+  const stored = useLoaded(name, () => drafts.read(name, schema));
+  const [typed, setTyped] = useState<{ name: string; value: T | null }>();
+  const [isKept, setIsKept] = useState(true);
+  // An empty form in its place would write over the draft.
+  if (stored.error) throw stored.error;
+  return {
+    value: typed?.name === name ? typed.value : stored.value,
+    isKept,
+    set(value) {
+      setTyped({ name, value });
+      void drafts
+        .keep(name, schema, value)
+        .then(() => true, logged('keep a draft', false))
+        .then(setIsKept);
     },
-    [name],
-  );
-  const erase = useCallback(async () => {
-    await keepDraft(name, null);
-    setHeld({ name, value: null });
-  }, [name]);
-  return { value: held?.name === name ? held.value : undefined, set, erase };
+    async erase() {
+      await drafts.store(name, schema, null);
+      setTyped({ name, value: null });
+    },
+  };
 }

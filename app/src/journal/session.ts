@@ -1,56 +1,70 @@
-// Who is signed in. The journal opens from what the device remembers, with or without a server.
+// Who is signed in. The scope follows what the device remembers, in every tab, with or without a server.
 import { create } from 'zustand';
-import { accountSchema, signedInSchema, type Account, type AccountChange } from '@core/api/account';
-import { secrets } from '@/platform/storage/secrets';
+import { signedInSchema, type Account } from '@core/api/account';
+import { logged } from '@/platform/log';
 import { callServer } from '@/platform/server/client';
-import { useConnection } from '@/platform/server/connection';
 import { keyValues } from '@/platform/storage/keyValues';
-import { findJournal, shelveJournal } from './shelf';
-import { closeJournal, openJournal } from './store';
+import { watchKey } from '@/platform/storage/otherTabs';
+import { secrets } from '@/platform/storage/secrets';
+import { ACCOUNT_KEY, readStoredAccount } from './account';
+import { findJournal, setOwner } from './journalOwners';
+import { openScope, type Scope } from './scope';
 
-const ACCOUNT_KEY = 'account';
 const TOKEN_KEY = 'session-token';
 
 interface Session {
-  account: Account | null;
+  scope: Scope | null;
   /** A journal on this device that the same contact kept under another account id. */
-  offeredJournalId: string | null;
+  offer: { account: Account; journalId: string } | null;
 }
 
-export const useSession = create<Session>(() => ({ account: null, offeredJournalId: null }));
+export const useSession = create<Session>(() => ({ scope: null, offer: null }));
 
-/** Takes the server's latest word on the signed-in account. */
-export async function rememberAccount(account: Account): Promise<void> {
-  const known = useSession.getState().account;
-  const text = JSON.stringify(account);
-  if (known?.id !== account.id || JSON.stringify(known) === text) return;
-  useSession.setState({ account });
-  await keyValues.set(ACCOUNT_KEY, text);
-}
-
-/** Opens the given journal as the account's own from now on. */
-export async function chooseJournal(account: Account, journalId: string): Promise<void> {
-  await shelveJournal(journalId, account);
-  await openJournal(journalId);
-  useSession.setState({ account, offeredJournalId: null });
+/** A token is stored with its account's id, so that no tab can pair it with another's journal. */
+async function readToken({ id }: Account): Promise<string | null> {
+  const stored = await secrets.get(TOKEN_KEY).catch(logged('read the session'));
+  // Format 1 stored the token alone.
+  const [token = null, owner = id] = stored?.split(' ') ?? [];
+  return owner === id ? token : null;
 }
 
 async function enter(account: Account): Promise<void> {
-  const { own, earlier } = await findJournal(account);
-  if (!own && !earlier) return chooseJournal(account, account.id);
-  if (own) await openJournal(own);
-  useSession.setState({ account, offeredJournalId: own ? null : earlier! });
+  const [token, { own, earlier }] = await Promise.all([readToken(account), findJournal(account)]);
+  if (!own && earlier) return useSession.setState({ offer: { account, journalId: earlier } });
+  if (!own) await setOwner(account.id, account);
+  useSession.setState({ scope: await openScope(account, own ?? account.id, token), offer: null });
 }
 
-export async function resumeSession(): Promise<void> {
-  const stored = await keyValues.get(ACCOUNT_KEY);
+async function followDevice(): Promise<void> {
+  const account = await readStoredAccount();
+  const { scope, offer } = useSession.getState();
+  if (account && scope?.account.getState().id === account.id) {
+    scope.account.setState(account, true);
+    scope.server.token.setState(await readToken(account), true);
+    return;
+  }
+  if (scope || offer?.account.id !== account?.id) useSession.setState({ scope: null, offer: null });
+  scope?.end();
   // iOS keeps secrets through a reinstall, so a token without an account is never used.
-  if (!stored) return;
-  const [token] = await Promise.all([
-    secrets.get(TOKEN_KEY).catch(() => null),
-    enter(accountSchema.parse(JSON.parse(stored))),
-  ]);
-  useConnection.setState({ token });
+  if (account) await enter(account);
+}
+
+let following = Promise.resolve();
+
+/** Opens, keeps or ends the scope, as the device now says. */
+export function resumeSession(): Promise<void> {
+  following = following.then(followDevice, followDevice);
+  return following;
+}
+
+/** Follows sign-ins and sign-outs in other tabs until the returned function is called. */
+export const watchSession = (): (() => void) =>
+  watchKey(ACCOUNT_KEY, () => void resumeSession().catch(logged('follow another tab')));
+
+/** Opens the given journal as the account's own from now on. */
+export async function chooseJournal(account: Account, journalId: string): Promise<void> {
+  await setOwner(journalId, account);
+  await resumeSession();
 }
 
 export function requestCode(contact: string): Promise<void> {
@@ -62,35 +76,21 @@ export async function signIn(contact: string, code: string): Promise<void> {
     body: { contact, code },
     answer: signedInSchema,
   });
-  // One account's journal must never be open beside another account's token.
-  if (useSession.getState().account?.id !== account.id) await forgetSession();
-  await secrets.set(TOKEN_KEY, token);
+  await secrets.set(TOKEN_KEY, `${token} ${account.id}`);
   await keyValues.set(ACCOUNT_KEY, JSON.stringify(account));
-  useConnection.setState({ token });
-  await enter(account);
+  await resumeSession();
 }
 
 /** Hides the journal and deletes nothing. */
 export async function forgetSession(): Promise<void> {
   await keyValues.remove(ACCOUNT_KEY);
-  useSession.setState({ account: null, offeredJournalId: null });
-  useConnection.setState({ token: null });
-  closeJournal();
+  await resumeSession();
   await secrets.remove(TOKEN_KEY);
 }
 
-export function signOut(): Promise<void> {
-  // Signing out works offline too; the server's session then runs out by itself.
-  callServer('POST', '/auth/sign-out').catch(() => undefined);
+export function signOut({ server }: Scope): Promise<void> {
+  const token = server.token.getState();
+  // It outlives the scope. Offline, the server's session runs out by itself.
+  if (token) callServer('POST', '/auth/sign-out', { token }).catch(logged('sign out'));
   return forgetSession();
-}
-
-export async function refreshAccount(): Promise<void> {
-  await rememberAccount(await callServer('GET', '/account', { answer: accountSchema }));
-}
-
-export async function changeAccount(change: AccountChange): Promise<void> {
-  await rememberAccount(
-    await callServer('PATCH', '/account', { body: change, answer: accountSchema }),
-  );
 }

@@ -1,12 +1,11 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { useMemo } from 'react';
 import { fileOf } from '@core/entries';
 import { versionOf, type Period } from '@core/journalIndex';
 import type { Memory } from '@core/records';
+import { useLoaded } from '@/async/useLoaded';
 import type { Journal } from './Journal';
+import { useScope } from './scope';
 import { useJournal } from './store';
-
-type Result<T> = { subject: string; value: T } | { error: unknown } | undefined;
 
 /**
  * Reads from the journal, and again whenever `version` changes. The result is undefined until the
@@ -17,24 +16,10 @@ export function useRead<T>(
   version: string | undefined,
   read: (journal: Journal) => Promise<T>,
 ): T | undefined {
-  const journal = useJournal((state) => state.journal);
-  // A store's update is drawn before the next frame, whereas state would show a frame without it.
-  const [results] = useState(() => createStore<Result<T>>(() => undefined));
-  const result = useStore(results);
-  const readLatest = useEffectEvent(read);
-  useEffect(() => {
-    if (!journal) return;
-    let wanted = true;
-    readLatest(journal).then(
-      (value) => wanted && results.setState({ subject, value }, true),
-      (error: unknown) => wanted && results.setState({ error }, true),
-    );
-    return () => {
-      wanted = false;
-    };
-  }, [journal, results, subject, version]);
-  if (result && 'error' in result) throw result.error;
-  return result?.subject === subject ? result.value : undefined;
+  const { journal } = useScope();
+  const { value, error } = useLoaded(subject, () => read(journal), { version });
+  if (error) throw error;
+  return value;
 }
 
 /** Oldest first, sealed capsules included. */

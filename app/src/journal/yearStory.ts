@@ -8,6 +8,7 @@ import { readYear } from '@core/story/readYear';
 import type { YearStory } from '@core/story/story';
 import { inSlices } from '@/platform/inSlices';
 import type { Journal } from './Journal';
+import { useScope } from './scope';
 import { useJournal } from './store';
 import { useRead } from './useRead';
 
@@ -75,7 +76,7 @@ export function readStory(
 
 /** Undefined until the year has been read. After a change, the last story stays until the next. */
 export function useYearStory(year: number): YearStory | undefined {
-  const journal = useJournal((state) => state.journal);
+  const { journal } = useScope();
   const index = useJournal((state) => state.index);
   const people = useJournal((state) => state.people);
   const version = useMemo(() => versionFor(index, year, people), [index, year, people]);

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MediaRef } from '@core/records';
+import { locateMedia } from '@/journal/locateMedia';
+import { useScope } from '@/journal/scope';
 import { t } from '@/strings';
 import { IconAction } from '@/ui/IconAction';
 import { MediaTile } from '@/ui/media/MediaTile';
 import { useJournalTheme } from '@/ui/theme';
-import { locateOwnMedia } from './locateOwnMedia';
 
 interface Props {
   refs: readonly MediaRef[];
@@ -13,6 +14,7 @@ interface Props {
 }
 
 export const Attachments = memo(function Attachments({ refs, onChange }: Props): ReactElement {
+  const scope = useScope();
   const { colors } = useJournalTheme();
   const firstVideo = refs.find(({ type }) => type === 'video');
   return (
@@ -24,7 +26,11 @@ export const Attachments = memo(function Attachments({ refs, onChange }: Props):
           onPress: () => onChange({ mediaRefs: refs.filter((other) => other !== ref) }),
         };
         const tile = (
-          <MediaTile item={ref} locate={locateOwnMedia} load={ref === firstVideo ? 'now' : 'tap'} />
+          <MediaTile
+            item={ref}
+            locate={(own) => locateMedia(scope, own)}
+            load={ref === firstVideo ? 'now' : 'tap'}
+          />
         );
         return ref.type === 'audio' ? (
           <View key={ref.id} style={styles.row}>

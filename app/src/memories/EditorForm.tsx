@@ -1,11 +1,13 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import type { MediaRef } from '@core/records';
-import { VideoRecorder } from '@/capture/VideoRecorder';
-import { queueTranscription } from '@/capture/transcription/queue';
-import { currentJournal } from '@/journal/store';
+import { useLatest } from '@/async/useLatest';
+import { useScope } from '@/journal/scope';
 import { useToday } from '@/platform/clock';
 import { haptics } from '@/platform/display/haptics';
+import { logged } from '@/platform/log';
+import { queueTranscription } from '@/recording/transcription/queue';
+import { VideoRecorder } from '@/recording/VideoRecorder';
 import { SongField } from '@/songs/SongField';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
@@ -31,6 +33,7 @@ interface Props {
 }
 
 export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
+  const scope = useScope();
   const today = useToday();
   const editor = useEditor(opened.draft);
   const library = useLibrary(editor, goBack);
@@ -45,14 +48,14 @@ export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
     setChecked(true);
     scroller.current?.scrollTo({ y: 0, animated: false });
     if (Object.keys(errorsIn(draft.form, base, today)).length > 0) return;
-    const id = memoryId && !isChanged(draft) ? memoryId : await saveDraft(currentJournal(), draft);
+    const id = memoryId && !isChanged(draft) ? memoryId : await saveDraft(scope.journal, draft);
     // A draft that cannot be erased only saves the same memory again.
-    await editor.close().catch(() => undefined);
+    await editor.close().catch(logged('erase a draft'));
     const gained = draft.form.mediaRefs.filter(
       (ref) => ref.type === 'video' && !base.mediaRefs.some((old) => old.id === ref.id),
     );
     const clipIds = gained.map((ref) => ref.id);
-    if (clipIds.length > 0) await queueTranscription(id, clipIds).catch(notifyError);
+    if (clipIds.length > 0) await queueTranscription(scope, id, clipIds).catch(notifyError);
     haptics.success();
     Keyboard.dismiss();
     showSaved(id, thenShare);
@@ -69,10 +72,11 @@ export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
     if (sure) await editor.close().then(onDiscarded, notifyError);
   }
 
-  const leave = useEffectEvent(() => {
-    if (!editor.isClosed() && isChanged(editor.latest())) notify(t('memories.draft.kept'));
+  const leave = useLatest(() => {
+    if (!scope.signal.aborted && !editor.isClosed() && isChanged(editor.latest()))
+      notify(t('memories.draft.kept'));
   });
-  useEffect(() => () => leave(), []);
+  useEffect(() => () => leave(), [leave]);
 
   if (filming) {
     const keepClip = (ref: MediaRef): void => {

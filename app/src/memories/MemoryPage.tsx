@@ -3,14 +3,15 @@ import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { isSealed } from '@core/memories';
 import type { Memory } from '@core/records';
-import { TranscriptStatus } from '@/capture/transcription/TranscriptStatus';
+import { locateMedia } from '@/journal/locateMedia';
+import { useScope } from '@/journal/scope';
+import { TranscriptStatus } from '@/recording/transcription/TranscriptStatus';
 import { SongPlayer } from '@/songs/SongPlayer';
 import { t } from '@/strings';
 import { formatDay } from '@/ui/dates';
 import { Hint } from '@/ui/Hint';
 import { MemoryContent } from '@/ui/media/MemoryContent';
 import { useJournalTheme } from '@/ui/theme';
-import { locateOwnMedia } from './locateOwnMedia';
 
 /** A browser would otherwise take a sideways drag on scrolling content for itself. */
 const SCROLLS_UP_AND_DOWN = { touchAction: 'pan-y' } as ViewStyle;
@@ -34,6 +35,7 @@ interface Props {
 }
 
 export const MemoryPage = memo(function MemoryPage({ memory, active }: Props): ReactElement {
+  const scope = useScope();
   const { capsule, songId } = memory;
   return (
     <ScrollView
@@ -46,7 +48,7 @@ export const MemoryPage = memo(function MemoryPage({ memory, active }: Props): R
         <MemoryContent
           memory={memory}
           media={memory.mediaRefs}
-          locate={locateOwnMedia}
+          locate={(own) => locateMedia(scope, own)}
           active={active}>
           {capsule && (
             <Hint>{t('memories.capsuleOpened', { date: formatDay(capsule.openAt) })}</Hint>

@@ -5,7 +5,7 @@ import { isSealed } from '@core/memories';
 import type { Memory } from '@core/records';
 import { ShareAction } from '@/friends/ShareAction';
 import { deleteMemory } from '@/journal/deleteMemory';
-import { currentJournal } from '@/journal/store';
+import { useScope } from '@/journal/scope';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -28,6 +28,7 @@ function confirmDeletion(memory: Memory): Promise<boolean> {
 }
 
 export function MemoryScreen({ route }: ScreenProps<'Memory'>): ReactElement {
+  const scope = useScope();
   const navigation = useNavigation<NavigationProp<Routes, 'Memory'>>();
   const pages = useNeighbourhood(route.params.id);
   const [deleted, setDeleted] = useState(false);
@@ -36,8 +37,8 @@ export function MemoryScreen({ route }: ScreenProps<'Memory'>): ReactElement {
   const deletion = useAction(async (memory: Memory) => {
     if (!(await confirmDeletion(memory))) return;
     try {
-      await deleteMemory(currentJournal(), memory.id);
-      await discardEditOf(memory.id);
+      await deleteMemory(scope.journal, memory.id);
+      await discardEditOf(scope, memory.id);
     } catch (error) {
       return notifyError(error);
     }

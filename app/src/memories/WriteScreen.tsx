@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { readTypedDay } from '@core/days';
+import { useScope } from '@/journal/scope';
 import { useRead } from '@/journal/useRead';
 import { t } from '@/strings';
 import { EmptyState } from '@/ui/EmptyState';
@@ -9,10 +10,11 @@ import { openEdit, openNew } from './editorDrafts';
 import { EditorForm } from './EditorForm';
 
 export function WriteScreen({ route }: ScreenProps<'Write'>): ReactElement {
-  const { id, date = '' } = route.params ?? {};
+  const scope = useScope();
+  const { id, date = '', draft } = route.params ?? {};
   const [discards, setDiscards] = useState(0);
-  const opened = useRead(`${id} ${date} ${discards}`, undefined, () =>
-    id ? openEdit(id) : openNew(readTypedDay(date)),
+  const opened = useRead(`${id} ${date} ${draft} ${discards}`, undefined, () =>
+    id ? openEdit(scope, id) : openNew(scope, readTypedDay(date), draft),
   );
   if (opened)
     return (

@@ -3,9 +3,8 @@ import { z } from 'zod';
 import { daySchema, localDay, readTypedDay, type Day } from '@core/days';
 import { memoryIdFor } from '@core/memories';
 import { idSchema, mediaRefSchema, memoryIdSchema } from '@core/records';
-import { keepDraft, readDraft } from '@/journal/drafts';
 import { mediaPath } from '@/journal/mediaPaths';
-import { currentJournal } from '@/journal/store';
+import type { Scope } from '@/journal/scope';
 import { newId } from '@/platform/ids';
 import { removeMediaFile } from '@/platform/storage/mediaFiles';
 import { formOf, formSchema, type Form } from './form';
@@ -50,13 +49,18 @@ export function isChanged({ base, form }: EditorDraft): boolean {
   );
 }
 
-export const storeDraft = (draft: EditorDraft): Promise<void> => keepDraft(nameOf(draft), draft);
+export const storeDraft = ({ drafts }: Scope, draft: EditorDraft): Promise<void> =>
+  drafts.store(nameOf(draft), draftSchema, draft);
+
+/** For each keystroke. */
+export const keepTyping = ({ drafts }: Scope, draft: EditorDraft): Promise<void> =>
+  drafts.keep(nameOf(draft), draftSchema, draft);
 
 /** Erases a draft, with those of its files that no memory uses. */
-export async function closeDraft(draft: EditorDraft): Promise<void> {
-  const journal = currentJournal();
+export async function closeDraft(scope: Scope, draft: EditorDraft): Promise<void> {
+  const { journal, drafts } = scope;
   const { base, form, files, memoryId, unique } = draft;
-  await keepDraft(nameOf(draft), null);
+  await drafts.store(nameOf(draft), draftSchema, null);
   const refs = [...base.mediaRefs, ...files];
   if (refs.length === 0) return;
   const date = readTypedDay(form.date) ?? base.date;
@@ -72,28 +76,29 @@ export async function closeDraft(draft: EditorDraft): Promise<void> {
   for (const ref of refs) if (!used.has(ref.id)) await removeMediaFile(mediaPath(journal, ref));
 }
 
-export async function discardEditOf(memoryId: string): Promise<void> {
-  const draft = await readDraft(EDIT + memoryId, draftSchema);
-  if (draft) await closeDraft(draft);
+export async function discardEditOf(scope: Scope, memoryId: string): Promise<void> {
+  const draft = await scope.drafts.read(EDIT + memoryId, draftSchema);
+  if (draft) await closeDraft(scope, draft);
 }
 
-let handedOver: string | null = null;
-
-/** Stores text from Daily 20 as the draft that the editor opens next. */
-export async function handToEditor(body: string, began: Began): Promise<void> {
+/** Stores text from Daily 20 as a draft, and answers with its name for the editor's route. */
+export async function handToEditor(scope: Scope, body: string, began: Began): Promise<string> {
   const draft = startDraft(blankForm(began.day), null, began);
-  await storeDraft({ ...draft, form: { ...draft.form, body } });
-  handedOver = draft.unique;
+  await storeDraft(scope, { ...draft, form: { ...draft.form, body } });
+  return draft.unique;
 }
 
 /** Latest first. Those that hold no change are closed on the way. */
-async function unfinishedDrafts(isWanted: (name: string) => boolean): Promise<EditorDraft[]> {
-  const names = [...(await currentJournal().folder('drafts').list()).keys()];
+async function unfinishedDrafts(
+  scope: Scope,
+  isWanted: (name: string) => boolean,
+): Promise<EditorDraft[]> {
+  const names = await scope.drafts.names();
   const drafts: EditorDraft[] = [];
   for (const name of names.filter(isWanted)) {
-    const draft = await readDraft(name, draftSchema);
+    const draft = await scope.drafts.read(name, draftSchema);
     if (draft && isChanged(draft)) drafts.push(draft);
-    else if (draft) await closeDraft(draft);
+    else if (draft) await closeDraft(scope, draft);
   }
   return drafts.sort((a, b) => b.began.at - a.began.at);
 }
@@ -110,27 +115,27 @@ function beginning(): Began {
 }
 
 /** Null for a memory that is gone, or a capsule. */
-export async function openEdit(id: string): Promise<Opened | null> {
-  const [left] = await unfinishedDrafts((name) => name === EDIT + id);
+export async function openEdit(scope: Scope, id: string): Promise<Opened | null> {
+  const [left] = await unfinishedDrafts(scope, (name) => name === EDIT + id);
   if (left) return { draft: left, restored: true };
-  const memory = await currentJournal().memory(id);
+  const memory = await scope.journal.memory(id);
   if (!memory || memory.capsule) return null;
   return { draft: startDraft(formOf(memory), id, beginning()), restored: false };
 }
 
-/** The latest unsaved memory, of `date` if one is given, else a blank one. */
-export async function openNew(date: Day | null): Promise<Opened> {
+/** The `wanted` draft, else the latest unsaved memory, of `date` if one is given, else a blank one. */
+export async function openNew(scope: Scope, date: Day | null, wanted?: string): Promise<Opened> {
   const drafts: EditorDraft[] = [];
   for (const draft of await unfinishedDrafts(
+    scope,
     (name) => name.startsWith(NEW) || name.startsWith(EDIT),
   )) {
     // An edit of a memory that another device deleted has no other way back to the user.
-    if (!draft.memoryId || !(await currentJournal().memory(draft.memoryId))) drafts.push(draft);
+    if (!draft.memoryId || !(await scope.journal.memory(draft.memoryId))) drafts.push(draft);
   }
-  const handed = drafts.find(({ unique }) => unique === handedOver);
-  handedOver = null;
-  const left = handed ?? drafts.find(({ form }) => !date || readTypedDay(form.date) === date);
-  if (left) return { draft: left, restored: !handed };
+  const named = drafts.find(({ unique }) => unique === wanted);
+  const left = named ?? drafts.find(({ form }) => !date || readTypedDay(form.date) === date);
+  if (left) return { draft: left, restored: !named };
   const began = beginning();
   const form = blankForm(date && date <= began.day ? date : began.day);
   return { draft: startDraft(form, null, began), restored: false };

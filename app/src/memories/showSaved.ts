@@ -1,5 +1,4 @@
 import { StackActions } from '@react-navigation/native';
-import { openShareDialog } from '@/friends/shareDialog';
 import { ignoreSecondTap } from '@/platform/display/secondTap';
 import { navigator, replaceWith } from '@/ui/navigation';
 
@@ -7,8 +6,8 @@ import { navigator, replaceWith } from '@/ui/navigation';
 export function showSaved(id: string, thenShare: boolean): void {
   // The viewer's Delete appears where the editor's Save was.
   ignoreSecondTap();
-  if (thenShare) openShareDialog(id);
+  const params = thenShare ? { id, sharing: true } : { id };
   const beneath = navigator.getRootState()?.routes.at(-2);
-  if (beneath?.name === 'Memory') navigator.dispatch(StackActions.popTo('Memory', { id }));
-  else replaceWith('Memory', { id });
+  if (beneath?.name === 'Memory') navigator.dispatch(StackActions.popTo('Memory', params));
+  else replaceWith('Memory', params);
 }

@@ -1,7 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
 import type { MediaRef } from '@core/records';
-import { currentJournal } from '@/journal/store';
-import { closeDraft, storeDraft, type EditorDraft } from './editorDrafts';
+import { useScope } from '@/journal/scope';
+import { logged } from '@/platform/log';
+import { closeDraft, keepTyping, storeDraft, type EditorDraft } from './editorDrafts';
 import type { Form } from './form';
 import { keepFiles, type Attachment } from './picks';
 
@@ -20,22 +21,28 @@ export interface Editor {
 
 /** Stores the draft at every change. */
 export function useEditor(opened: EditorDraft): Editor {
+  const scope = useScope();
   const [draft, setDraft] = useState(opened);
   const latest = useRef(opened);
   const closed = useRef(false);
 
-  const keep = useCallback(async (next: EditorDraft): Promise<void> => {
-    if (closed.current) return;
-    latest.current = next;
-    setDraft(next);
-    await storeDraft(next);
-  }, []);
+  const keep = useCallback(
+    async (next: EditorDraft, store = storeDraft): Promise<void> => {
+      if (closed.current) return;
+      latest.current = next;
+      setDraft(next);
+      await store(scope, next);
+    },
+    [scope],
+  );
 
   const change = useCallback(
     (fields: Partial<Form>): void => {
       const { current } = latest;
       // The text is still on screen, and Save reports a full disk.
-      keep({ ...current, form: { ...current.form, ...fields } }).catch(() => undefined);
+      keep({ ...current, form: { ...current.form, ...fields } }, keepTyping).catch(
+        logged('keep a draft'),
+      );
     },
     [keep],
   );
@@ -48,18 +55,18 @@ export function useEditor(opened: EditorDraft): Editor {
       const refs = attachments.map(({ ref }) => ref);
       // Listed before they are copied, so that a kill in between leaves no stray file.
       await keep({ ...latest.current, files: [...latest.current.files, ...refs] });
-      await keepFiles(currentJournal(), attachments);
+      await keepFiles(scope.journal, attachments);
       change({ mediaRefs: [...latest.current.form.mediaRefs, ...refs] });
     },
     adopt(ref) {
       const { files, form } = latest.current;
       const mediaRefs = [...form.mediaRefs, ref];
       const next = { ...latest.current, files: [...files, ref], form: { ...form, mediaRefs } };
-      return keep(next).catch(() => undefined);
+      return keep(next).catch(logged('keep a draft'));
     },
     close() {
       closed.current = true;
-      return closeDraft(latest.current);
+      return closeDraft(scope, latest.current);
     },
     isClosed: () => closed.current,
   };

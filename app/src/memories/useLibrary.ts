@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 import { readTypedDay } from '@core/days';
 import { LIMITS } from '@core/limits';
-import { queueTranscription } from '@/capture/transcription/queue';
-import { currentJournal } from '@/journal/store';
+import { useScope } from '@/journal/scope';
 import { askFor } from '@/permissions/usePermission';
 import { useClock } from '@/platform/clock';
 import { interruptedPicks, pickMedia, type PickedMedia } from '@/platform/library/mediaPicker';
 import { releasePick } from '@/platform/library/pickedFile';
+import { logged } from '@/platform/log';
+import { queueTranscription } from '@/recording/transcription/queue';
 import { t } from '@/strings';
 import { formatDay } from '@/ui/dates';
 import { notify } from '@/ui/messages';
@@ -28,13 +29,14 @@ export interface Library {
 
 /** `onNothingLeft` runs when a pick became memories of its own and the editor is still blank. */
 export function useLibrary(editor: Editor, onNothingLeft: () => void): Library {
+  const scope = useScope();
   const [refusals, setRefusals] = useState<string[]>([]);
   const [dated, setDated] = useState<{ date: string; note: string }>();
   const [interrupted, setInterrupted] = useState<PickedMedia[]>([]);
   useEffect(() => {
     interruptedPicks().then(
       (picks) => picks.length > 0 && setInterrupted(picks),
-      () => undefined,
+      logged('resume a pick'),
     );
   }, []);
 
@@ -70,9 +72,9 @@ export function useLibrary(editor: Editor, onNothingLeft: () => void): Library {
     let saved = 0;
     try {
       for (const [day, ofDay] of elsewhere) {
-        const { id, kind } = await saveAsMemory(currentJournal(), ofDay, day, today);
+        const { id, kind } = await saveAsMemory(scope.journal, ofDay, day, today);
         saved++;
-        if (kind === 'video') await queueTranscription(id);
+        if (kind === 'video') await queueTranscription(scope, id);
       }
     } finally {
       if (saved > 0) notify(t('memories.place.saved', { count: saved }));

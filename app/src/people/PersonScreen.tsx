@@ -5,7 +5,7 @@ import { personSchema, type Person } from '@core/records';
 import { LookPicker } from '@/avatar/LookPicker';
 import { PetLookPicker } from '@/avatar/PetLookPicker';
 import { useDraft } from '@/journal/drafts';
-import { currentJournal, useJournal } from '@/journal/store';
+import { useScope } from '@/journal/scope';
 import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
@@ -28,6 +28,7 @@ import { Portrait } from './Portrait';
 
 function PersonForm({ person }: { person: Person | undefined }): ReactElement {
   const { colors } = useJournalTheme();
+  const { journal } = useScope();
   const today = useToday();
   const kept = useDraft(`person-${person?.id ?? 'new'}`, personDraftSchema);
   const [untouched] = useState(() => draftOf(person, today));
@@ -44,7 +45,7 @@ function PersonForm({ person }: { person: Person | undefined }): ReactElement {
     if (outcome === 'save') {
       setTried(true);
       if ('faults' in checked) return setDressing(false);
-      await currentJournal().put(
+      await journal.put(
         'person',
         personSchema.parse({ ...draft, ...checked, look: draft.looks[species] }),
       );
@@ -56,7 +57,7 @@ function PersonForm({ person }: { person: Person | undefined }): ReactElement {
         destructive: true,
       };
       if (!(await confirm(question))) return;
-      await currentJournal().remove('person', draft.id);
+      await journal.remove('person', draft.id);
     } else if (kept.value) {
       const choices = [
         { label: t('people.keepEditing'), answer: false },
@@ -121,9 +122,10 @@ function PersonForm({ person }: { person: Person | undefined }): ReactElement {
 }
 
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
+  const { contents } = useScope();
   const id = route.params?.id;
   // Read once, so that removing the person does not pull the form away before it has closed.
-  const [person] = useState(() => useJournal.getState().people.find((known) => known.id === id));
+  const [person] = useState(() => contents.getState().people.find((known) => known.id === id));
   if (!id || person) return <PersonForm person={person} />;
   return (
     <Screen title={t('people.editTitle')} scroll>

@@ -6,12 +6,13 @@ import { permissions } from '@/platform/permissions/permissions';
 import { t } from '@/strings';
 import { inform } from '@/ui/messages';
 
-const useStates = create<Partial<Record<Permission, PermissionState>>>(() => ({}));
+/** What the system last said of each. */
+export const usePermissions = create<Partial<Record<Permission, PermissionState>>>(() => ({}));
 
 /** Resolves with whether it may be used. */
 export async function askFor(permission: Permission): Promise<boolean> {
   const state = await permissions.request(permission);
-  useStates.setState({ [permission]: state });
+  usePermissions.setState({ [permission]: state });
   return state !== 'denied';
 }
 
@@ -35,7 +36,7 @@ export function usePermission(permission: Permission): PermissionState | undefin
     if (foreground)
       void permissions
         .state(permission)
-        .then((state) => useStates.setState({ [permission]: state }));
+        .then((state) => usePermissions.setState({ [permission]: state }));
   }, [permission, foreground]);
-  return useStates((states) => states[permission]);
+  return usePermissions((states) => states[permission]);
 }

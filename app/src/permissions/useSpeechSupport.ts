@@ -1,22 +1,22 @@
 import { useEffect } from 'react';
-import { create } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { useClock } from '@/platform/clock';
 import { transcriber } from '@/platform/recording/transcriber';
 import type { SpeechSupport } from '@/platform/recording/types';
 import { fixPermission, usePermission } from './usePermission';
 
-const useSupport = create<{ support?: SpeechSupport }>(() => ({}));
+export const speechSupport = createStore<SpeechSupport | undefined>(() => undefined);
 
 async function recheck(): Promise<void> {
-  useSupport.setState({ support: await transcriber.support() });
+  speechSupport.setState(await transcriber.support());
 }
 
 export const canFixSpeech = (support?: SpeechSupport): boolean =>
   support === 'downloadable' || support === 'needsMicrophone';
 
 export async function fixSpeech(): Promise<void> {
-  if (useSupport.getState().support === 'needsMicrophone') return fixPermission('microphone');
-  useSupport.setState({ support: 'downloading' });
+  if (speechSupport.getState() === 'needsMicrophone') return fixPermission('microphone');
+  speechSupport.setState('downloading');
   await transcriber.download().finally(recheck);
 }
 
@@ -27,5 +27,5 @@ export function useSpeechSupport(): SpeechSupport | undefined {
   useEffect(() => {
     if (foreground) void recheck();
   }, [foreground, microphone]);
-  return useSupport((state) => state.support);
+  return useStore(speechSupport);
 }

@@ -5,6 +5,7 @@ import { yearOf } from '@core/days';
 import { findOverlap } from '@core/homes';
 import { STARTING_PLACE } from '@core/looks';
 import { useDraft } from '@/journal/drafts';
+import { useScope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
 import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
@@ -42,6 +43,7 @@ function Heading({ title, hint }: { title: string; hint: string }): ReactElement
 }
 
 export function PlacesScreen({ onboarding = false }: { onboarding?: boolean }): ReactElement {
+  const scope = useScope();
   const saved = useJournal((state) => state.homes);
   const thisYear = yearOf(useToday());
   const draft = useDraft('places', placesDraftSchema);
@@ -53,7 +55,10 @@ export function PlacesScreen({ onboarding = false }: { onboarding?: boolean }): 
     currentPlace: saved?.currentPlace ?? STARTING_PLACE,
     homes: saved?.residences.map(toDraft) ?? [],
   };
-  const earliest = Math.min(EARLIEST_YEAR, firstYearOfLife(saved?.residences ?? [], thisYear));
+  const earliest = Math.min(
+    EARLIEST_YEAR,
+    firstYearOfLife(scope, saved?.residences ?? [], thisYear),
+  );
   const range = { earliest, latest: thisYear };
   const residences = homes.flatMap((home) => readDraft(home, range).residence ?? []);
   const unfinished = homes.find((home) => !residences.some(({ id }) => id === home.id));
@@ -71,7 +76,7 @@ export function PlacesScreen({ onboarding = false }: { onboarding?: boolean }): 
     if (unfinished || overlap) {
       // The reasons are listed last, and need a frame to appear.
       requestAnimationFrame(() => scroller.current?.scrollToEnd());
-    } else if (await savePlaces(currentPlace, residences, thisYear)) {
+    } else if (await savePlaces(scope, currentPlace, residences, thisYear)) {
       await draft.erase();
       if (!onboarding) goBack();
     }

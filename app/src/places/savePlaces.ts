@@ -3,14 +3,14 @@ import { afterCorrection, afterMove } from '@core/homes';
 import { LIMITS } from '@core/limits';
 import type { PlaceId } from '@core/looks';
 import type { Homes, Residence } from '@core/records';
-import { currentJournal, useJournal } from '@/journal/store';
+import type { Scope } from '@/journal/scope';
 import { newId } from '@/platform/ids';
 import { t } from '@/strings';
 import { ask, inform } from '@/ui/messages';
 
 /** The first year with a memory, a home or a person: where the chapters begin. */
-export function firstYearOfLife(residences: Residence[], thisYear: number): number {
-  const { overview, people } = useJournal.getState();
+export function firstYearOfLife(scope: Scope, residences: Residence[], thisYear: number): number {
+  const { overview, people } = scope.contents.getState();
   const [firstMonth] = overview.months.keys();
   return Math.min(
     firstMonth ? yearOf(firstMonth) : thisYear,
@@ -20,7 +20,12 @@ export function firstYearOfLife(residences: Residence[], thisYear: number): numb
   );
 }
 
-async function askWhy(homes: Homes, place: PlaceId, thisYear: number): Promise<Homes | null> {
+async function askWhy(
+  scope: Scope,
+  homes: Homes,
+  place: PlaceId,
+  thisYear: number,
+): Promise<Homes | null> {
   const reason = await ask({
     title: t('places.moveQuestion'),
     message: t('places.moveExplained', {
@@ -36,27 +41,29 @@ async function askWhy(homes: Homes, place: PlaceId, thisYear: number): Promise<H
   });
   if (reason === null) return null;
   if (reason === 'correcting') return afterCorrection(homes, place);
-  const firstYear = firstYearOfLife(homes.residences, thisYear);
+  const firstYear = firstYearOfLife(scope, homes.residences, thisYear);
   return afterMove(homes, place, { firstYear, thisYear }, newId);
 }
 
 /** Resolves with whether it saved. Leaving a saved place first asks if that was a move. */
 export async function savePlaces(
+  scope: Scope,
   place: PlaceId,
   residences: Residence[],
   thisYear: number,
 ): Promise<boolean> {
   const entered: Homes = {
     id: 'homes',
-    currentPlace: useJournal.getState().homes?.currentPlace ?? place,
+    currentPlace: scope.contents.getState().homes?.currentPlace ?? place,
     residences: [...residences].sort((a, b) => a.startYear - b.startYear),
   };
-  const homes = entered.currentPlace === place ? entered : await askWhy(entered, place, thisYear);
+  const homes =
+    entered.currentPlace === place ? entered : await askWhy(scope, entered, place, thisYear);
   if (!homes) return false;
   if (homes.residences.length > LIMITS.residences) {
     await inform(t('places.earlier'), t('places.tooMany', { limit: LIMITS.residences }));
     return false;
   }
-  await currentJournal().put('homes', homes);
+  await scope.journal.put('homes', homes);
   return true;
 }

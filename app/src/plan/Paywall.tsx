@@ -1,6 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { rememberAccount, useSession } from '@/journal/session';
-import { billing } from '@/platform/billing';
+import type { ReactElement } from 'react';
+import { useLoaded } from '@/async/useLoaded';
+import { rememberAccount, useAccount } from '@/journal/account';
+import { useScope } from '@/journal/scope';
+import { billingThrough } from '@/platform/billing';
 import { useConnection } from '@/platform/server/connection';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
@@ -8,24 +10,21 @@ import { EmptyState } from '@/ui/EmptyState';
 import { ErrorText } from '@/ui/ErrorText';
 import { Notice, OfflineNotice } from '@/ui/Notice';
 import { useAction } from '@/ui/useAction';
-import { describePlan } from './planWords';
-import { restorePurchase } from './restorePurchase';
+import { describePlan, restorePurchase } from './subscription';
 
-export function Paywall(): ReactElement | null {
-  const account = useSession((session) => session.account);
+export function Paywall(): ReactElement {
+  const scope = useScope();
+  const account = useAccount();
   const online = useConnection((connection) => connection.online);
-  const [canBuy, setCanBuy] = useState<boolean>();
-  const buy = useAction(async () => rememberAccount(await billing.buy()));
-  useEffect(() => {
-    const ask = async (): Promise<void> => {
-      const status = await billing.status();
-      setCanBuy(status.canBuy);
-      await rememberAccount(status.account);
-    };
-    // Offline, the banner says why nothing can be bought.
-    ask().catch(() => undefined);
-  }, [online]);
-  if (!account) return null;
+  const billing = billingThrough(scope.server);
+  const buy = useAction(async () => rememberAccount(scope, await billing.buy()));
+  async function askIfForSale(): Promise<boolean> {
+    const status = await billing.status();
+    await rememberAccount(scope, status.account);
+    return status.canBuy;
+  }
+  // Offline, the banner says why nothing can be bought.
+  const { value: canBuy } = useLoaded('plan', askIfForSale, { version: String(online) });
   const paid = account.plan === 'active';
   return (
     <>
@@ -36,7 +35,7 @@ export function Paywall(): ReactElement | null {
             {t('plan.buy')}
           </Button>
         )}
-        <Button onPress={restorePurchase}>{t('plan.restore')}</Button>
+        <Button onPress={() => restorePurchase(scope)}>{t('plan.restore')}</Button>
         <ErrorText>{buy.error}</ErrorText>
       </EmptyState>
       {!paid && canBuy === false && <Notice icon="store-off-outline" text={t('plan.noStore')} />}

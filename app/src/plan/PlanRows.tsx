@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useSession } from '@/journal/session';
+import { useAccount } from '@/journal/account';
+import { useScope } from '@/journal/scope';
 import { t } from '@/strings';
 import { goTo } from '@/ui/navigation';
 import { OptionRow } from '@/ui/OptionRow';
-import { describePlan } from './planWords';
-import { restorePurchase } from './restorePurchase';
+import { describePlan, restorePurchase } from './subscription';
 
-export function PlanRows(): ReactElement | null {
-  const account = useSession((session) => session.account);
-  if (!account) return null;
+export function PlanRows(): ReactElement {
+  const scope = useScope();
+  const account = useAccount();
   return (
     <>
       <OptionRow
@@ -17,7 +17,7 @@ export function PlanRows(): ReactElement | null {
         icon="chevron-right"
         onPress={() => goTo('Plan')}
       />
-      <OptionRow title={t('plan.restore')} icon="restore" onPress={restorePurchase} />
+      <OptionRow title={t('plan.restore')} icon="restore" onPress={() => restorePurchase(scope)} />
     </>
   );
 }

@@ -2,7 +2,7 @@
 // one that hands the store's receipts to `redeem`.
 import { accountSchema, type Account } from '@core/api/account';
 import { billingStatusSchema, type Receipt } from '@core/api/billing';
-import { callServer } from './server/client';
+import type { ServerClient } from './server/client';
 
 /** The server decides the plan, so each call answers with its word on the account. */
 export interface Billing {
@@ -11,20 +11,21 @@ export interface Billing {
   restore(): Promise<Account>;
 }
 
-const readAccount = (): Promise<Account> =>
-  callServer('GET', '/account', { answer: accountSchema });
-const redeem = (receipt: Receipt): Promise<Account> =>
-  callServer('POST', '/billing/receipt', { body: receipt, answer: accountSchema });
-
-export const billing: Billing = {
-  async status() {
-    const [account, { localReceipts }] = await Promise.all([
-      readAccount(),
-      callServer('GET', '/billing', { answer: billingStatusSchema }),
-    ]);
-    return { account, canBuy: localReceipts };
-  },
-  buy: () => redeem({ store: 'local', plan: 'active' }),
-  // The server is the only keeper of local purchases.
-  restore: readAccount,
-};
+export function billingThrough(server: ServerClient): Billing {
+  const readAccount = (): Promise<Account> =>
+    server.call('GET', '/account', { answer: accountSchema });
+  const redeem = (receipt: Receipt): Promise<Account> =>
+    server.call('POST', '/billing/receipt', { body: receipt, answer: accountSchema });
+  return {
+    async status() {
+      const [account, { localReceipts }] = await Promise.all([
+        readAccount(),
+        server.call('GET', '/billing', { answer: billingStatusSchema }),
+      ]);
+      return { account, canBuy: localReceipts };
+    },
+    buy: () => redeem({ store: 'local', plan: 'active' }),
+    // The server is the only keeper of local purchases.
+    restore: readAccount,
+  };
+}

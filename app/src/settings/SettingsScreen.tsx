@@ -3,7 +3,11 @@ import { ScrollView } from 'react-native';
 import { BackupRows } from '@/backup/BackupRows';
 import { DeleteAccountRow } from '@/backup/DeleteAccountRow';
 import { AiSharingRow } from '@/chat/AiSharingRow';
-import { signOut, useSession } from '@/journal/session';
+import { sharingOf } from '@/friends/sync/sharingState';
+import { useAccount } from '@/journal/account';
+import { backupStateOf } from '@/journal/backup/runBackups';
+import { useScope, type Scope } from '@/journal/scope';
+import { signOut } from '@/journal/session';
 import { PermissionRows } from '@/permissions/PermissionRows';
 import { PlanRows } from '@/plan/PlanRows';
 import { ReminderRows } from '@/reminders/ReminderRows';
@@ -15,17 +19,31 @@ import { Screen } from '@/ui/Screen';
 import { SectionHeading, OptionRow } from '@/ui/OptionRow';
 import { NameRow } from './NameRow';
 
-async function askToSignOut(): Promise<void> {
+/** Nothing is sent for an account that is signed out. */
+function unsentWork(scope: Scope): string[] {
+  const { filesLeft, caughtUpAt } = backupStateOf(scope).getState();
+  const count = scope.contents.getState().overview.pending + filesLeft;
+  const { outbox, endings } = sharingOf(scope).getState();
+  const { backupOn } = scope.account.getState();
+  return [
+    backupOn && count > 0 && t('settings.unsentChanges', { count }),
+    backupOn && count === 0 && !caughtUpAt && t('settings.unfinishedBackup'),
+    outbox.length + endings.length > 0 && t('settings.unsentToFriends'),
+  ].filter((warning) => warning !== false);
+}
+
+async function askToSignOut(scope: Scope): Promise<void> {
   const sure = await confirm({
     title: t('settings.signOutQuestion'),
-    message: t('settings.signOutMessage'),
+    message: [...unsentWork(scope), t('settings.signOutMessage')].join('\n\n'),
     action: t('settings.signOut'),
   });
-  if (sure) await signOut().catch(notifyError);
+  if (sure) await signOut(scope).catch(notifyError);
 }
 
 export function SettingsScreen(): ReactElement {
-  const contact = useSession((session) => session.account?.contact);
+  const scope = useScope();
+  const contact = useAccount((account) => account.contact);
   return (
     <Screen title={t('common.tabs.Settings')} leave="none">
       <ScrollView keyboardShouldPersistTaps="handled">
@@ -50,13 +68,20 @@ export function SettingsScreen(): ReactElement {
         <TransferRows />
         <SectionHeading>{t('settings.permissions')}</SectionHeading>
         <PermissionRows />
+        <SectionHeading>{t('settings.help')}</SectionHeading>
+        <OptionRow
+          title={t('diagnostics.title')}
+          description={t('diagnostics.hint')}
+          icon="chevron-right"
+          onPress={() => goTo('Log')}
+        />
         <SectionHeading>{t('settings.account')}</SectionHeading>
         <PlanRows />
         <OptionRow
           title={t('settings.signOut')}
           description={contact}
           icon="logout"
-          onPress={askToSignOut}
+          onPress={() => askToSignOut(scope)}
         />
         <DeleteAccountRow />
       </ScrollView>

@@ -4,10 +4,13 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ScopeContext } from '@/journal/scope';
+import { useSession, watchSession } from '@/journal/session';
 import { runClock } from '@/platform/clock';
 import { watchNetwork } from '@/platform/server/connection';
 import { textScale } from '@/platform/display/textScale';
 import { FailureGuard } from '@/ui/FailureGuard';
+import { dismissMessages } from '@/ui/messages';
 import { buildTheme, COLUMN_WIDTH } from '@/ui/theme';
 import { DecorativeIcon } from './DecorativeIcon';
 import { Frame } from './Frame';
@@ -16,6 +19,17 @@ import { launch } from './launch';
 const PAPER_SETTINGS = {
   icon: (props: ComponentProps<typeof DecorativeIcon>) => <DecorativeIcon {...props} />,
 };
+
+/** Keyed by the account, so that no screen's state outlives a sign-out. */
+function AccountFrame(): ReactElement {
+  const scope = useSession((session) => session.scope);
+  useEffect(() => scope?.onEnd(dismissMessages), [scope]);
+  return (
+    <ScopeContext key={scope?.account.getState().id} value={scope}>
+      <Frame />
+    </ScopeContext>
+  );
+}
 
 function Launch(): ReactElement | null {
   const [outcome, setOutcome] = useState<'ready' | { error: unknown }>();
@@ -26,7 +40,7 @@ function Launch(): ReactElement | null {
     );
   }, []);
   if (typeof outcome === 'object') throw outcome.error;
-  return outcome ? <Frame /> : null;
+  return outcome ? <AccountFrame /> : null;
 }
 
 export function App(): ReactElement {
@@ -34,6 +48,7 @@ export function App(): ReactElement {
   const theme = useMemo(() => buildTheme(dark, textScale()), [dark]);
   useEffect(runClock, []);
   useEffect(watchNetwork, []);
+  useEffect(watchSession, []);
   return (
     <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.colors.surround }]}>
       <SafeAreaProvider>

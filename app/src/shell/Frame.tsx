@@ -1,30 +1,52 @@
 // The screens, and below them the strip and the tab bar, which navigation never remounts.
-import { useMemo, useState, type ReactElement } from 'react';
+import { use, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useJournal } from '@/journal/store';
+import { ScopeContext } from '@/journal/scope';
+import { notifications } from '@/platform/notifications/notifications';
 import { NotificationBanner } from '@/reminders/NotificationBanner';
 import { t } from '@/strings';
 import { MessageHost } from '@/ui/MessageHost';
-import { navigator } from '@/ui/navigation';
+import { navigator, openRoute, useCurrentRoute } from '@/ui/navigation';
 import { useJournalTheme } from '@/ui/theme';
 import { useIsOnboarded } from '@/welcome/step';
 import { WalkStrip } from '@/world/strip/WalkStrip';
 import { links } from './links';
-import { Runners } from './Runners';
 import { Screens } from './Screens';
+import { startServices } from './services';
 import { isTab, TabBar } from './TabBar';
 
 const DOCUMENT_TITLE = { formatter: (): string => t('common.appName') };
 
+const noteRoute = (): void => useCurrentRoute.setState(navigator.getCurrentRoute() ?? null, true);
+
+function Footer(): ReactElement {
+  const { colors } = useJournalTheme();
+  const { bottom } = useSafeAreaInsets();
+  const route = useCurrentRoute((current) => current?.name);
+  // Play my life is its own walk, and keeps clear of the system's bar alone.
+  if (route === 'Play')
+    return <View style={{ height: bottom, backgroundColor: colors.sceneInk }} />;
+  return (
+    <View style={{ paddingBottom: bottom, backgroundColor: colors.elevation.level2 }}>
+      <WalkStrip />
+      <TabBar current={isTab(route) ? route : null} />
+    </View>
+  );
+}
+
 export function Frame(): ReactElement {
   const { colors, dark } = useJournalTheme();
-  const { bottom } = useSafeAreaInsets();
   const onboarded = useIsOnboarded();
-  const journalId = useJournal((state) => state.journal?.id);
-  const [route, setRoute] = useState<string>();
-  const noteRoute = (): void => setRoute(navigator.getCurrentRoute()?.name);
+  const scope = use(ScopeContext);
+  const [canNavigate, setCanNavigate] = useState(false);
+  useEffect(() => () => useCurrentRoute.setState(null, true), []);
+  useEffect(() => {
+    if (!scope || !onboarded || !canNavigate) return;
+    startServices(scope);
+    return notifications.onTap(openRoute);
+  }, [scope, onboarded, canNavigate]);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -41,23 +63,17 @@ export function Frame(): ReactElement {
           linking={links}
           theme={theme}
           documentTitle={DOCUMENT_TITLE}
-          onReady={noteRoute}
+          onReady={() => {
+            noteRoute();
+            setCanNavigate(true);
+          }}
           onStateChange={noteRoute}>
           <Screens onboarded={onboarded} />
         </NavigationContainer>
         <MessageHost />
       </View>
       <NotificationBanner />
-      {/* Play my life is its own walk, and keeps clear of the system's bar alone. */}
-      {route === 'Play' ? (
-        <View style={{ height: bottom, backgroundColor: colors.sceneInk }} />
-      ) : (
-        <View style={{ paddingBottom: bottom, backgroundColor: colors.elevation.level2 }}>
-          <WalkStrip />
-          <TabBar current={isTab(route) ? route : null} />
-        </View>
-      )}
-      {onboarded && route !== undefined && <Runners key={journalId} />}
+      <Footer />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { AchievementsScreen } from '@/achievements/AchievementsScreen';
 import { AvatarScreen } from '@/avatar/AvatarScreen';
 import { CapsuleScreen } from '@/capsules/CapsuleScreen';
 import { DailyScreen } from '@/capture/DailyScreen';
+import { LogScreen } from '@/diagnostics/LogScreen';
 import { InboxScreen } from '@/friends/InboxScreen';
 import { SharedMemoryScreen } from '@/friends/SharedMemoryScreen';
 import { HomeScreen } from '@/home/HomeScreen';
@@ -79,6 +80,7 @@ export function Screens({ onboarded }: { onboarded: boolean }): ReactElement {
           <Stack.Screen name="Person" getComponent={() => PersonScreen} />
           <Stack.Screen name="Play" getComponent={() => PlayScreen} />
           <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+          <Stack.Screen name="Log" getComponent={() => LogScreen} />
           <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
         </>
       ) : (

@@ -3,6 +3,7 @@ import iconFont from '@react-native-vector-icons/material-design-icons/fonts/Mat
 import { loadAsync } from 'expo-font';
 import { loadPreferences } from '@/journal/preferences';
 import { resumeSession } from '@/journal/session';
+import { logged } from '@/platform/log';
 import { keepAppOffline } from '@/platform/offlineApp';
 import { PIXEL_FONT } from '@/ui/theme';
 
@@ -12,7 +13,7 @@ export async function launch(): Promise<void> {
   const fonts = loadAsync({
     [PIXEL_FONT]: Jersey15_400Regular,
     MaterialDesignIcons: iconFont,
-  }).catch(() => undefined);
+  }).catch(logged('load the fonts'));
   await Promise.all([fonts, loadPreferences(), resumeSession()]);
   keepAppOffline();
 }

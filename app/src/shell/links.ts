@@ -15,7 +15,8 @@ export const links: LinkingOptions<Routes> = {
           Settings: 'settings',
         },
       },
-      Daily: 'daily',
+      // A link must never open the microphone.
+      Daily: { path: 'daily', parse: { atOnce: () => false } },
       Memory: 'memory/:id',
       Write: 'write',
       Capsule: 'capsule',
@@ -28,6 +29,7 @@ export const links: LinkingOptions<Routes> = {
       Person: 'person',
       Play: 'play',
       Plan: 'plan',
+      Log: 'log',
       SignIn: 'sign-in',
     },
   },

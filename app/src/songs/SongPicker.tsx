@@ -1,11 +1,14 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
 import { LONGEST_SONG_QUERY, type Song } from '@core/api/songs';
-import { currentJournal } from '@/journal/store';
+import { useLatest } from '@/async/useLatest';
+import { useLoaded } from '@/async/useLoaded';
+import { useScope } from '@/journal/scope';
 import { useAudioPlayback } from '@/platform/playback/useAudioPlayback';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
+import { describeError } from '@/ui/describeError';
 import { ErrorText } from '@/ui/ErrorText';
 import { Field } from '@/ui/Field';
 import { Hint } from '@/ui/Hint';
@@ -14,8 +17,7 @@ import { notifyError } from '@/ui/messages';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { useAction } from '@/ui/useAction';
-import { recordingOf, songs } from './songs';
-import { useLoaded } from './useLoaded';
+import { recordingOf, songsFor } from './songs';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -23,8 +25,8 @@ const TYPING_PAUSE_MS = 200;
 function Preview({ uri, title }: { uri: string; title: string }): ReactElement {
   const { playing, play, pause } = useAudioPlayback(uri, true);
   const start = (): void => void play().catch(notifyError);
-  const startAtOnce = useEffectEvent(start);
-  useEffect(() => startAtOnce(), []);
+  const startAtOnce = useLatest(start);
+  useEffect(() => startAtOnce(), [startAtOnce]);
   return (
     <IconAction
       mode="contained"
@@ -42,11 +44,15 @@ interface Props {
 }
 
 export function SongPicker({ onPick, onDismiss }: Props): ReactElement {
+  const scope = useScope();
   const [query, setQuery] = useState('');
-  const found = useLoaded(query, () => songs.search(query), query ? TYPING_PAUSE_MS : 0);
+  const found = useLoaded('songs', () => songsFor(scope).search(query), {
+    version: query,
+    delayMs: query ? TYPING_PAUSE_MS : 0,
+  });
   const [heard, setHeard] = useState<{ id: string; uri: string }>();
   const preview = useAction(async (song: Song) => {
-    setHeard({ id: song.id, uri: await recordingOf(currentJournal(), song, false) });
+    setHeard({ id: song.id, uri: await recordingOf(scope, song, false) });
   });
 
   return (
@@ -75,7 +81,7 @@ export function SongPicker({ onPick, onDismiss }: Props): ReactElement {
         {found.error ? (
           <Notice
             icon="cloud-off-outline"
-            text={found.error}
+            text={describeError(found.error)}
             actions={[{ label: t('common.tryAgain'), onPress: found.retry }]}
           />
         ) : (

@@ -1,30 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { useSession } from '@/journal/session';
-import { currentJournal } from '@/journal/store';
+import { useLoaded } from '@/async/useLoaded';
+import { useAccount } from '@/journal/account';
+import { useScope } from '@/journal/scope';
 import { t } from '@/strings';
+import { describeError } from '@/ui/describeError';
 import { Hint } from '@/ui/Hint';
 import { AudioPlayer } from '@/ui/media/AudioPlayer';
 import { Notice } from '@/ui/Notice';
 import { loadSong } from './songs';
-import { useLoaded } from './useLoaded';
 
 export function SongPlayer({ songId }: { songId: string }): ReactElement {
-  const whole = useSession((session) => session.account?.musicSubscriber ?? false);
+  const scope = useScope();
+  const whole = useAccount((account) => account.musicSubscriber);
   const { value, error, retry } = useLoaded(`${songId} ${whole}`, () =>
-    loadSong(currentJournal(), songId, whole),
+    loadSong(scope, songId, whole),
   );
   if (error) {
     return (
       <Notice
         icon="music-note-off-outline"
-        text={t('songs.unavailable', { cause: error })}
+        text={t('songs.unavailable', { cause: describeError(error) })}
         actions={[{ label: t('common.tryAgain'), onPress: retry }]}
       />
     );
   }
-  if (value?.id !== songId) {
+  if (!value) {
     return <ActivityIndicator aria-label={t('songs.loading')} style={styles.waiting} />;
   }
   const { uri, title, artist, isWhole } = value;

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useScope, useScoped } from '@/journal/scope';
 import { t } from '@/strings';
 import { OptionRow } from '@/ui/OptionRow';
 import { exportJournal } from './exportJournal';
 import { importJournal } from './importJournal';
-import { useTransfers } from './progress';
+import { transfersOf } from './progress';
 
 export function TransferRows(): ReactElement {
-  const transfers = useTransfers();
+  const scope = useScope();
+  const transfers = useScoped(transfersOf);
   const describe = (direction: 'import' | 'export'): string => {
     const state = transfers[direction];
     if (typeof state === 'number')
@@ -20,13 +22,13 @@ export function TransferRows(): ReactElement {
         title={t('transfer.export')}
         description={describe('export')}
         icon="export-variant"
-        onPress={exportJournal}
+        onPress={() => exportJournal(scope)}
       />
       <OptionRow
         title={t('transfer.import')}
         description={describe('import')}
         icon="import"
-        onPress={importJournal}
+        onPress={() => importJournal(scope)}
       />
     </View>
   );

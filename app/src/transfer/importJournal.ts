@@ -1,5 +1,5 @@
 import { TooManyLinesError } from '@core/transfer/jsonLines';
-import { currentJournal } from '@/journal/store';
+import type { Scope } from '@/journal/scope';
 import type { PickedDocument } from '@/platform/documents/document';
 import { pickDocument } from '@/platform/documents/documents';
 import { t } from '@/strings';
@@ -19,11 +19,11 @@ function describeRefusal(error: unknown): string {
   return error instanceof ImportRefusal ? error.message : describeError(error);
 }
 
-export async function importJournal(): Promise<void> {
-  await runTransfer('import', async (onProgress) => {
+export async function importJournal(scope: Scope): Promise<void> {
+  await runTransfer(scope, 'import', async (onProgress) => {
     const file = await pickDocument();
     if (!file) return null;
-    const journal = currentJournal();
+    const { journal } = scope;
     const report = new ImportReport();
     try {
       onProgress(0);

@@ -1,4 +1,5 @@
 import { Component, type ReactNode } from 'react';
+import { logFailure } from '@/platform/log';
 import { t } from '@/strings';
 import { Button } from './Button';
 import { describeError } from './describeError';
@@ -15,6 +16,10 @@ export class FailureGuard extends Component<{ children: ReactNode }, State> {
 
   static getDerivedStateFromError(error: unknown): State {
     return { caught: { error } };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    logFailure('draw a screen', error);
   }
 
   override render(): ReactNode {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Tabs,
@@ -7,6 +7,7 @@ import {
   useTabIndex,
   useTabNavigation,
 } from 'react-native-paper-tabs';
+import { useLatest } from '@/async/useLatest';
 import { useBarTheme } from './InBar';
 
 interface Props<Key extends string> {
@@ -23,7 +24,7 @@ interface Props<Key extends string> {
 function FollowSelection({ index }: { index: number }): null {
   const shown = useTabIndex();
   const show = useTabNavigation();
-  const follow = useEffectEvent((wanted: number) => wanted !== shown && show(wanted));
+  const follow = useLatest((wanted: number) => wanted !== shown && show(wanted));
   useEffect(() => void follow(index), [index]);
   return null;
 }

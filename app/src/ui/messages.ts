@@ -1,5 +1,6 @@
 // Any code can ask or tell the user something. `MessageHost` shows it.
 import { create } from 'zustand';
+import { logFailure } from '@/platform/log';
 import { t } from '@/strings';
 import { describeError } from './describeError';
 
@@ -71,5 +72,12 @@ export function notify(text: string, action?: Notice['action']): void {
 }
 
 export function notifyError(error: unknown): void {
+  logFailure('an action', error);
   notify(describeError(error));
+}
+
+/** Dismisses all that is showing or waiting, since it may name what one account wrote. */
+export function dismissMessages(): void {
+  for (const { settle } of useMessages.getState().questions) settle(null);
+  useMessages.setState({ notice: null });
 }

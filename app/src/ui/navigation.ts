@@ -4,6 +4,7 @@ import {
   type NavigatorScreenParams,
   type RouteProp,
 } from '@react-navigation/native';
+import { create } from 'zustand';
 
 export type LifeSection = 'life' | 'people' | 'chat';
 export type CaptureMode = 'speak' | 'film' | 'type';
@@ -58,6 +59,14 @@ type Destination = {
 }[keyof Routes];
 
 export const navigator = createNavigationContainerRef<Routes>();
+
+/** The screen in front. Null while there is no navigator to go anywhere with. */
+export const useCurrentRoute = create<{ name: string; params?: object } | null>(() => null);
+
+/** For a route that was stored, as a notification's is. */
+export function openRoute(payload: { name: string; params?: object }): void {
+  navigator.dispatch({ type: 'NAVIGATE', payload });
+}
 
 export function goTo(...[name, params]: Destination): void {
   navigator.dispatch({ type: 'NAVIGATE', payload: { name, params, pop: name === 'Tabs' } });

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { logFailure } from '@/platform/log';
 import { describeError } from './describeError';
 
 interface Action<Args extends unknown[]> {
@@ -23,6 +24,7 @@ export function useAction<Args extends unknown[]>(
       await work(...args);
       setState({ busy: false, error: null });
     } catch (error) {
+      logFailure('an action', error);
       setState({ busy: false, error: describe(error) });
     } finally {
       running.current = false;

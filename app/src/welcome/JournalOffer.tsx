@@ -9,15 +9,16 @@ import { useAction } from '@/ui/useAction';
 
 /** For a contact that returns under a new account, after a deletion or a server reset. */
 export function JournalOffer(): ReactElement | null {
-  const { account, offeredJournalId } = useSession();
+  const offer = useSession((session) => session.offer);
   const choose = useAction(chooseJournal);
-  if (!account || !offeredJournalId) return null;
+  if (!offer) return null;
+  const { account, journalId } = offer;
   return (
     <Screen title={t('welcome.offer.title')} leave="none" scroll>
       <EmptyState
         title={t('welcome.offer.heading')}
         message={t('welcome.offer.message', { contact: account.contact })}>
-        <Button mode="contained" onPress={() => choose.run(account, offeredJournalId)}>
+        <Button mode="contained" onPress={() => choose.run(account, journalId)}>
           {t('welcome.offer.keep')}
         </Button>
         <Button onPress={() => choose.run(account, account.id)}>{t('welcome.offer.fresh')}</Button>

@@ -6,7 +6,7 @@ import { Button } from '@/ui/Button';
 import { describeError } from '@/ui/describeError';
 import { Field } from '@/ui/Field';
 import { Hint } from '@/ui/Hint';
-import { goBack } from '@/ui/navigation';
+import { goBack, navigator } from '@/ui/navigation';
 import { OfflineNotice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { useAction } from '@/ui/useAction';
@@ -31,7 +31,7 @@ function describeRefusal(error: unknown): string {
 
 /** An onboarding step, and also the way back in once a session has ended. */
 export function SignInScreen(): ReactElement {
-  const [returning] = useState(() => useSession.getState().account);
+  const [returning] = useState(() => useSession.getState().scope?.account.getState());
   const [contact, setContact] = useState(returning?.contact ?? '');
   const [sentTo, setSentTo] = useState<string | null>(null);
   const [code, setCode] = useState('');
@@ -43,7 +43,7 @@ export function SignInScreen(): ReactElement {
   }, describeRefusal);
   const verify = useAction(async () => {
     await signIn(contact, code.replace(/\D/g, ''));
-    if (returning) goBack();
+    if (returning && navigator.isReady()) goBack();
   }, describeRefusal);
 
   return (

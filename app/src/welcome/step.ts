@@ -7,13 +7,14 @@ type Step = 'tour' | 'signIn' | 'offer' | 'avatar' | 'places' | 'done';
 
 export function useWelcomeStep(): Step {
   const tourSeen = usePreferences((preferences) => preferences.tourSeen);
-  const signedIn = useSession((session) => session.account !== null);
-  const offered = useSession((session) => session.offeredJournalId !== null);
+  const signedIn = useSession((session) => session.scope !== null);
+  const offered = useSession((session) => session.offer !== null);
   const missing = useJournal(({ avatar, homes }) =>
     !avatar ? 'avatar' : !homes ? 'places' : 'done',
   );
-  if (!signedIn) return tourSeen ? 'signIn' : 'tour';
-  return offered ? 'offer' : missing;
+  if (signedIn) return missing;
+  if (offered) return 'offer';
+  return tourSeen ? 'signIn' : 'tour';
 }
 
 export const useIsOnboarded = (): boolean => useWelcomeStep() === 'done';

@@ -1,6 +1,5 @@
 import { LIMITS } from '@core/limits';
 import { mediaPath } from '@/journal/mediaPaths';
-import { currentJournal } from '@/journal/store';
 import { closeDraft, handToEditor, openEdit, openNew, storeDraft } from '@/memories/editorDrafts';
 import { errorsIn } from '@/memories/form';
 import { readNeighbourhood } from '@/memories/neighbours';
@@ -9,20 +8,21 @@ import { keepMediaFile } from '@/platform/storage/mediaFiles';
 import { loadSearchables } from '@/search/searchables';
 import { disk } from '../../fakes/fileSystem';
 import { memoryOn } from '../journal/launch';
+import { scope } from '../scope';
 import { allMemories, mediaFiles, withFreshJournal } from './journal';
 
 withFreshJournal();
 
 const ID = '2024-03-walk';
 const typed = (draft, fields) => ({ ...draft, form: { ...draft.form, ...fields } });
-const save = (draft) => saveDraft(currentJournal(), draft);
-const put = (...args) => currentJournal().put('memory', memoryOn(...args));
+const save = (draft) => saveDraft(scope.journal, draft);
+const put = (...args) => scope.journal.put('memory', memoryOn(...args));
 const elsewhere = (fields) =>
-  currentJournal().update('memory', ID, (memory) => ({ ...memory, ...fields }));
+  scope.journal.update('memory', ID, (memory) => ({ ...memory, ...fields }));
 
 async function editing(fields = {}) {
   await put('2024-03-09', 'walk', fields);
-  return (await openEdit(ID)).draft;
+  return (await openEdit(scope, ID)).draft;
 }
 
 async function photo(id) {
@@ -37,7 +37,7 @@ async function photo(id) {
     durationSec: null,
   };
   disk.files.set('file:///cache/photo', Buffer.from(id));
-  await keepMediaFile(mediaPath(currentJournal(), ref), 'file:///cache/photo');
+  await keepMediaFile(mediaPath(scope.journal, ref), 'file:///cache/photo');
   return ref;
 }
 
@@ -77,29 +77,29 @@ test('two texts too long for one memory become two', async () => {
 });
 
 test('an edit of a memory deleted elsewhere comes back, and is saved as a new one', async () => {
-  await storeDraft(typed(await editing(), { body: 'more to say' }));
-  await currentJournal().remove('memory', ID);
-  expect(await save((await openNew(null)).draft)).not.toBe(ID);
+  await storeDraft(scope, typed(await editing(), { body: 'more to say' }));
+  await scope.journal.remove('memory', ID);
+  expect(await save((await openNew(scope, null)).draft)).not.toBe(ID);
   expect(await allMemories()).toMatchObject([{ body: 'more to say' }]);
 });
 
 test('saving a draft again, as after a kill, makes one memory', async () => {
-  const draft = typed((await openNew(null)).draft, { body: 'once ' });
+  const draft = typed((await openNew(scope, null)).draft, { body: 'once ' });
   await save(draft);
   await save(draft);
   expect(await allMemories()).toMatchObject([{ body: 'once' }]);
 });
 
 test('text from Daily 20 opens first, and the earlier draft after it', async () => {
-  await storeDraft(typed((await openNew(null)).draft, { body: 'earlier draft' }));
-  await handToEditor('from Daily 20', { day: '2024-03-09', at: 0 });
-  const handed = await openNew(null);
+  await storeDraft(scope, typed((await openNew(scope, null)).draft, { body: 'earlier draft' }));
+  const name = await handToEditor(scope, 'from Daily 20', { day: '2024-03-09', at: 0 });
+  const handed = await openNew(scope, null, name);
   expect(handed).toMatchObject({
     restored: false,
     draft: { form: { body: 'from Daily 20', date: '2024-03-09' } },
   });
-  await closeDraft(handed.draft);
-  expect(await openNew(null)).toMatchObject({
+  await closeDraft(scope, handed.draft);
+  expect(await openNew(scope, null)).toMatchObject({
     restored: true,
     draft: { form: { body: 'earlier draft' } },
   });
@@ -107,10 +107,10 @@ test('text from Daily 20 opens first, and the earlier draft after it', async () 
 
 test('a removed photo’s file goes when the edit is saved, and stays when it is discarded', async () => {
   const draft = typed(await editing({ mediaRefs: [await photo('old')] }), { mediaRefs: [] });
-  await closeDraft({ ...draft, files: [await photo('abandoned')] });
+  await closeDraft(scope, { ...draft, files: [await photo('abandoned')] });
   expect(mediaFiles()).toEqual([expect.stringContaining('old.jpg')]);
   await save(draft);
-  await closeDraft(draft);
+  await closeDraft(scope, draft);
   expect(mediaFiles()).toEqual([]);
 });
 
@@ -129,11 +129,7 @@ test('neighbours go by date across months and years, wherever a memory is filed'
   await put('2024-03-09', 'walk');
   await put('2025-06-01', 'moved', { date: '2024-03-10' });
   const around = async (id) => {
-    const { earlier, later } = await readNeighbourhood(
-      currentJournal(),
-      ['2019-12', '2024-03'],
-      id,
-    );
+    const { earlier, later } = await readNeighbourhood(scope.journal, ['2019-12', '2024-03'], id);
     return [earlier?.body, later?.body];
   };
   expect(await around('2019-12-first')).toEqual([undefined, 'walk']);
@@ -152,12 +148,12 @@ test('search follows edits and deletions, reads only the changed file, and skips
   await put('2019-12-31', 'first');
   await put('2024-03-09', 'walk');
   await put('2024-03-09', 'letter', { kind: 'capsule', body: '', capsule });
-  const texts = async () => (await loadSearchables(currentJournal())).map(({ folded }) => folded);
+  const texts = async () => (await loadSearchables(scope.journal)).map(({ folded }) => folded);
   expect(await texts()).toEqual(['walk', 'first']);
   await elsewhere({ body: 'Run' });
-  const reads = jest.spyOn(currentJournal().files, 'entries');
+  const reads = jest.spyOn(scope.journal.files, 'entries');
   expect(await texts()).toEqual(['run', 'first']);
   expect(reads).not.toHaveBeenCalledWith('month-2019-12');
-  await currentJournal().remove('memory', ID);
+  await scope.journal.remove('memory', ID);
   expect(await texts()).toEqual(['first']);
 });

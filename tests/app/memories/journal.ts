@@ -1,5 +1,5 @@
-import { closeJournal, currentJournal, openJournal } from '@/journal/store';
 import { disk } from '../../fakes/fileSystem';
+import { openTestScope, scope } from '../scope';
 
 let opened = 0;
 
@@ -7,10 +7,10 @@ let opened = 0;
 export function withFreshJournal() {
   beforeEach(() => {
     disk.reset();
-    return openJournal(`journal${opened++}`);
+    return openTestScope(`journal${opened++}`);
   });
-  afterEach(closeJournal);
+  afterEach(() => scope.end());
 }
 
-export const allMemories = () => currentJournal().memoriesIn('');
+export const allMemories = () => scope.journal.memoriesIn('');
 export const mediaFiles = () => [...disk.files.keys()].filter((uri) => uri.includes('/media/'));

@@ -2,7 +2,6 @@ import { Platform } from 'react-native';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { localMediaFile, locateOnDevice } from '@/journal/localMedia';
 import { usePreferences } from '@/journal/preferences';
-import { currentJournal } from '@/journal/store';
 import { openNew } from '@/memories/editorDrafts';
 import { saveDraft } from '@/memories/saveDraft';
 import { useEditor } from '@/memories/useEditor';
@@ -11,6 +10,7 @@ import { useMessages } from '@/ui/messages';
 import { disk } from '../../fakes/fileSystem';
 import { movieMadeAt } from '../../fakes/mediaBytes';
 import { library } from '../../fakes/photoLibrary';
+import { inScope, scope } from '../scope';
 import { allMemories, mediaFiles, withFreshJournal } from './journal';
 
 jest.mock('expo-media-library', () => require('../../fakes/photoLibrary'));
@@ -25,12 +25,12 @@ const taken = (DateTimeOriginal) => ({ exif: { DateTimeOriginal } });
 const inCache = () => [...disk.files.keys()].filter((uri) => uri.startsWith('file:///cache'));
 
 async function openEditor() {
-  const { draft } = await openNew(null);
+  const { draft } = await openNew(scope, null);
   const leave = jest.fn();
   const { result } = renderHook(() => {
     const editor = useEditor(draft);
     return { editor, ...useLibrary(editor, leave) };
-  });
+  }, inScope);
   async function pick(answer?, start = result.current.pick) {
     await act(async () => start());
     if (answer) {
@@ -53,8 +53,8 @@ test.each(['ios', 'android'])(
     expect(date).toBe('2024-03-09');
     expect(mediaRefs).toMatchObject([{ source: 'library', localId: id }]);
     expect([...mediaFiles(), ...inCache()]).toEqual([]);
-    expect(await locateOnDevice(currentJournal(), mediaRefs[0])).toEqual({ uri: id });
-    expect(await localMediaFile(currentJournal(), mediaRefs[0])).toEqual({
+    expect(await locateOnDevice(scope.journal, mediaRefs[0])).toEqual({ uri: id });
+    expect(await localMediaFile(scope.journal, mediaRefs[0])).toEqual({
       uri: 'file:///library/41',
     });
   },
@@ -67,18 +67,18 @@ test.each([
   library.choose('beach', how);
   const { result, pick } = await openEditor();
   await pick();
-  await saveDraft(currentJournal(), result.current.editor.latest());
+  await saveDraft(scope.journal, result.current.editor.latest());
   await result.current.editor.close();
   for (const uri of inCache()) disk.files.delete(uri);
   const [{ mediaRefs }] = await allMemories();
-  const { uri } = await locateOnDevice(currentJournal(), mediaRefs[0]);
+  const { uri } = await locateOnDevice(scope.journal, mediaRefs[0]);
   expect(disk.files.get(uri).toString()).toBe('beach');
 });
 
 test('a deleted asset is told from one without access, one in iCloud and another phone’s', async () => {
   const id = library.choose('41', { inCloud: true });
   const [ref] = (await (await openEditor()).pick()).mediaRefs;
-  const problem = async (of = ref) => (await localMediaFile(currentJournal(), of)).problem;
+  const problem = async (of = ref) => (await localMediaFile(scope.journal, of)).problem;
   expect(await problem()).toBe('offline');
   expect(await problem({ ...ref, installId: `${usePreferences.getState().installId}2` })).toBe(
     'missing',
@@ -149,7 +149,10 @@ test('a draft keeps its attachments until it is discarded', async () => {
   library.choose('beach', { givesId: false });
   const { result, pick } = await openEditor();
   const { mediaRefs } = await pick();
-  expect(await openNew(null)).toMatchObject({ restored: true, draft: { form: { mediaRefs } } });
+  expect(await openNew(scope, null)).toMatchObject({
+    restored: true,
+    draft: { form: { mediaRefs } },
+  });
   expect(mediaFiles()).toHaveLength(1);
   await result.current.editor.close();
   expect(mediaFiles()).toEqual([]);

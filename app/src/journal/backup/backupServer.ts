@@ -9,12 +9,8 @@ import {
   type Receipts,
 } from '@core/api/backup';
 import type { MediaRef } from '@core/records';
-import { callServer } from '@/platform/server/client';
-import { ServerFailure } from '@/platform/server/failure';
-import { downloadMedia, uploadMedia } from '@/platform/server/mediaTransfer';
-import type { Journal } from '../Journal';
 import { mediaPath } from '../mediaPaths';
-import { useJournal } from '../store';
+import type { Scope } from '../scope';
 
 /** One account's backup. */
 export interface BackupServer {
@@ -30,33 +26,20 @@ export interface BackupServer {
 const timeoutMs = 120_000;
 const mediaRoute = (ref: MediaRef): string => `/backup/media/${cloudKeyOf(ref)}`;
 
-export function backupServerFor(journal: Journal): BackupServer {
-  // Work that outlasts a sign-out must never go on with the next account's token.
-  const whileOpen =
-    <Args extends unknown[], T>(call: (...args: Args) => Promise<T>) =>
-    async (...args: Args): Promise<T> => {
-      if (useJournal.getState().journal !== journal) throw new ServerFailure('signedOut');
-      return call(...args);
-    };
+export function backupServerFor({ journal, server }: Scope): BackupServer {
   return {
-    send: whileOpen((changes, mark) =>
-      callServer('PUT', '/backup/memories', {
+    send: (changes, mark) =>
+      server.call('PUT', '/backup/memories', {
         body: { mark, changes },
         answer: receiptsSchema,
         timeoutMs,
       }),
-    ),
-    pageAfter: whileOpen((after, mark) =>
-      callServer('GET', '/backup', { query: { after, mark }, answer: pageSchema, timeoutMs }),
-    ),
-    awaitedMedia: whileOpen(
-      async () =>
-        (await callServer('GET', '/backup/awaited-media', { answer: awaitedMediaSchema })).media,
-    ),
-    sendMedia: whileOpen((ref, uri) => uploadMedia(mediaRoute(ref), uri)),
-    fetchMedia: whileOpen((ref) =>
-      downloadMedia(mediaRoute(ref), mediaPath(journal, ref), ref.mimeType),
-    ),
-    deleteAll: whileOpen(() => callServer('DELETE', '/backup', { timeoutMs })),
+    pageAfter: (after, mark) =>
+      server.call('GET', '/backup', { query: { after, mark }, answer: pageSchema, timeoutMs }),
+    awaitedMedia: async () =>
+      (await server.call('GET', '/backup/awaited-media', { answer: awaitedMediaSchema })).media,
+    sendMedia: (ref, uri) => server.upload(mediaRoute(ref), uri),
+    fetchMedia: (ref) => server.download(mediaRoute(ref), mediaPath(journal, ref), ref.mimeType),
+    deleteAll: () => server.call('DELETE', '/backup', { timeoutMs }),
   };
 }

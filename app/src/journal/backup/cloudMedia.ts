@@ -1,26 +1,17 @@
 import type { MediaRef } from '@core/records';
 import { mediaFileUri } from '@/platform/storage/mediaFiles';
 import { mediaPath } from '../mediaPaths';
-import { currentJournal } from '../store';
+import type { Scope } from '../scope';
 import { backupServerFor } from './backupServer';
 import { fetchIfThere } from './syncMedia';
-
-const downloads = new Map<string, Promise<boolean>>();
 
 /**
  * Downloads a file from the backup, keeps it on the device, and answers with its URI. Null if the
  * backup has no such file. Rejects with a `ServerFailure` if it could not be asked.
  */
-export async function fetchCloudMedia(ref: MediaRef): Promise<string | null> {
-  const journal = currentJournal();
-  const path = mediaPath(journal, ref);
+export async function fetchCloudMedia(scope: Scope, ref: MediaRef): Promise<string | null> {
+  const path = mediaPath(scope.journal, ref);
   const kept = await mediaFileUri(path);
   if (kept) return kept;
-  if (!downloads.has(path)) {
-    downloads.set(
-      path,
-      fetchIfThere(backupServerFor(journal), ref).finally(() => downloads.delete(path)),
-    );
-  }
-  return (await downloads.get(path)) ? mediaFileUri(path) : null;
+  return (await fetchIfThere(backupServerFor(scope), ref)) ? mediaFileUri(path) : null;
 }

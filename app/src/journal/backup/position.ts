@@ -1,10 +1,7 @@
 // Where a journal stands with its backup. The queue itself is in the records: see `Entry.change`.
 import { z } from 'zod';
 import type { Journal } from '../Journal';
-import { readValue, writeValue } from '../sideFiles';
-
-const FOLDER = 'backup';
-const FILE = 'position';
+import { StoredValue } from '../StoredValue';
 
 const positionSchema = z.object({
   /** Every revision up to this one has been received. */
@@ -22,8 +19,11 @@ export type Position = z.infer<typeof positionSchema>;
 
 const START: Position = { after: 0, unanswered: {}, restored: false, repairs: 0 };
 
-export const readPosition = (journal: Journal): Promise<Position | undefined> =>
-  readValue(journal.folder(FOLDER), FILE, positionSchema);
+const storedPosition = (journal: Journal): StoredValue<Position> =>
+  new StoredValue(journal, 'backup', 'position', positionSchema);
+
+export const readPosition = async (journal: Journal): Promise<Position | undefined> =>
+  (await storedPosition(journal).read()) ?? undefined;
 
 /** Stores the position if `change` alters it, and answers with the result. */
 export async function movePosition(
@@ -32,11 +32,10 @@ export async function movePosition(
   change: Partial<Position>,
 ): Promise<Position> {
   const to = { ...(from ?? START), ...change };
-  if (JSON.stringify(to) !== JSON.stringify(from))
-    await writeValue(journal.folder(FOLDER), FILE, to);
+  if (JSON.stringify(to) !== JSON.stringify(from)) await storedPosition(journal).write(to);
   return to;
 }
 
 /** One sync at a time, across browser tabs too. */
 export const holdingPosition = <T>(journal: Journal, work: () => Promise<T>): Promise<T> =>
-  journal.folder(FOLDER).exclusively(work);
+  journal.folder('syncing').exclusively(work);

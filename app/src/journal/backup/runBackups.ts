@@ -1,12 +1,8 @@
 // Decides when the open journal syncs, and says how it went.
-import { create } from 'zustand';
 import type { Account } from '@core/api/account';
-import { useClock } from '@/platform/clock';
-import { useConnection } from '@/platform/server/connection';
-import { ServerFailure } from '@/platform/server/failure';
-import type { Journal } from '../Journal';
-import { refreshAccount, useSession } from '../session';
-import { useJournal } from '../store';
+import { refreshAccount } from '../account';
+import { perScope, storePerScope, type Scope } from '../scope';
+import { startTask } from '../task';
 import { backupServerFor } from './backupServer';
 import { readPosition } from './position';
 import { sendMedia, type MediaLeft } from './syncMedia';
@@ -15,7 +11,6 @@ import { syncRecords, type Sending } from './syncRecords';
 /** Lets a save's animation finish, and folds quick edits into one request. */
 const AFTER_CHANGE_MS = 800;
 const BETWEEN_SYNCS_MS = 5 * 60_000;
-const FIRST_RETRY_MS = 2000;
 
 export interface BackupState extends MediaLeft {
   /** When a sync last ended with nothing left to send. Null once there is more. */
@@ -30,7 +25,7 @@ export interface BackupState extends MediaLeft {
   error: unknown;
 }
 
-const UNKNOWN: BackupState = {
+export const backupStateOf = storePerScope<BackupState>({
   caughtUpAt: null,
   transferring: false,
   filesLeft: 0,
@@ -39,113 +34,70 @@ const UNKNOWN: BackupState = {
   received: null,
   hasCloudCopy: false,
   error: null,
-};
+});
 
-export const useBackup = create<BackupState>(() => UNKNOWN);
+const uploadsAllowed = ({ backupOn, plan }: Account): boolean => backupOn && plan !== 'lapsed';
 
-const uploadsAllowed = (account: Account | null): boolean =>
-  account !== null && account.backupOn && account.plan !== 'lapsed';
+export const whatMayBeSent = ({ account }: Scope): Sending =>
+  uploadsAllowed(account.getState()) ? 'everything' : 'deletions';
 
-export const whatMayBeSent = (): Sending =>
-  uploadsAllowed(useSession.getState().account) ? 'everything' : 'deletions';
+async function sync(scope: Scope, shouldYield: () => boolean): Promise<void> {
+  const { journal, contents } = scope;
+  const server = backupServerFor(scope);
+  const report = backupStateOf(scope).setState;
+  report({ hasCloudCopy: (await readPosition(journal))?.mark !== undefined });
+  await refreshAccount(scope);
+  const sending = whatMayBeSent(scope);
+  const allowed = sending === 'everything';
+  if (allowed && contents.getState().overview.pending > 0)
+    report({ transferring: true, caughtUpAt: null });
+  const hasCloudCopy = await syncRecords(journal, server, sending, (done, total) =>
+    report({ transferring: true, received: { done, total } }),
+  );
+  report({ hasCloudCopy, error: null });
+  if (!allowed) return report({ caughtUpAt: null });
 
-let startSync: (() => void) | undefined;
-
-export function syncNow(): void {
-  useBackup.setState({ error: null });
-  startSync?.();
+  // New text goes ahead of a long queue of files.
+  const left = await sendMedia(
+    journal,
+    server,
+    (filesLeft) => report({ transferring: true, caughtUpAt: null, filesLeft }),
+    shouldYield,
+  );
+  if (!shouldYield()) report({ ...left, caughtUpAt: new Date() });
 }
 
-/** Keeps the journal in step with its backup until the returned function is called. */
-export function runBackups(journal: Journal): () => void {
-  const server = backupServerFor(journal);
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let running = false;
-  let wantedAgain = false;
-  let stopped = false;
-  let failures = 0;
+const backupTaskOf = perScope((scope) =>
+  startTask(scope, {
+    name: 'back up',
+    everyMs: BETWEEN_SYNCS_MS,
+    async work(shouldYield) {
+      const report = backupStateOf(scope).setState;
+      try {
+        await sync(scope, shouldYield);
+      } catch (error) {
+        report({ error });
+        throw error;
+      } finally {
+        report({ transferring: false, filesLeft: 0, received: null });
+      }
+    },
+  }),
+);
 
-  const hasWaiting = (): boolean =>
-    Object.values(journal.files.index).some(({ pending }) => pending > 0);
-  function report(change: Partial<BackupState>): void {
-    if (!stopped) useBackup.setState(change);
-  }
+export function syncNow(scope: Scope): void {
+  backupStateOf(scope).setState({ error: null });
+  backupTaskOf(scope).wake();
+}
 
-  async function sync(): Promise<void> {
-    const position = await readPosition(journal);
-    report({ hasCloudCopy: position?.mark !== undefined });
-    if (!useConnection.getState().token) throw new ServerFailure('signedOut');
-    await refreshAccount();
-    wantedAgain = false;
-    const sending = whatMayBeSent();
-    const allowed = sending === 'everything';
-    if (allowed && hasWaiting()) report({ transferring: true, caughtUpAt: null });
-    const hasCloudCopy = await syncRecords(journal, server, sending, (done, total) =>
-      report({ transferring: true, received: { done, total } }),
-    );
-    report({ hasCloudCopy, error: null });
-    if (!allowed) return report({ caughtUpAt: null });
-
-    // New text goes ahead of a long queue of files.
-    const left = await sendMedia(
-      journal,
-      server,
-      (filesLeft) => report({ transferring: true, caughtUpAt: null, filesLeft }),
-      () => stopped || wantedAgain,
-    );
-    if (!wantedAgain) report({ ...left, caughtUpAt: new Date() });
-  }
-
-  async function run(): Promise<void> {
-    running = true;
-    try {
-      await sync();
-      failures = 0;
-    } catch (error) {
-      failures++;
-      wantedAgain = false;
-      report({ error });
-    }
-    running = false;
-    report({ transferring: false, filesLeft: 0, received: null });
-    if (wantedAgain) return syncIn(0);
-    if (!useClock.getState().foreground) return;
-    // The random part keeps phones from returning to a restarted server all at once.
-    const retryMs = FIRST_RETRY_MS * 2 ** (failures - 1) * (1 + Math.random() / 2);
-    syncIn(failures > 0 ? Math.min(retryMs, BETWEEN_SYNCS_MS) : BETWEEN_SYNCS_MS);
-  }
-
-  function syncIn(ms: number): void {
-    clearTimeout(timer);
-    if (running) wantedAgain = true;
-    else if (!stopped) timer = setTimeout(run, ms);
-  }
-
-  const subscriptions = [
-    useJournal.subscribe(({ index, overview }, before) => {
-      if (index === before.index || overview.pending === 0) return;
-      report({ caughtUpAt: null });
-      syncIn(AFTER_CHANGE_MS);
-    }),
-    // Leaving the app sends a memory that was just saved, and returning fetches what is new.
-    useClock.subscribe(({ foreground }, before) => {
-      if (foreground !== before.foreground && (foreground || hasWaiting())) syncIn(0);
-    }),
-    useConnection.subscribe(({ online, token }, before) => {
-      if ((online && !before.online) || token !== before.token) syncIn(0);
-    }),
-    useSession.subscribe(({ account }, before) => {
-      if (uploadsAllowed(account) !== uploadsAllowed(before.account)) syncIn(0);
-    }),
-  ];
-  startSync = () => syncIn(0);
-  syncIn(0);
-
-  return () => {
-    stopped = true;
-    startSync = undefined;
-    clearTimeout(timer);
-    for (const unsubscribe of subscriptions) unsubscribe();
-    useBackup.setState(UNKNOWN);
-  };
+/** Keeps the journal in step with its backup until the scope ends. */
+export function runBackups(scope: Scope): void {
+  const task = backupTaskOf(scope);
+  scope.contents.subscribe(({ index, overview }, before) => {
+    if (index === before.index || overview.pending === 0) return;
+    backupStateOf(scope).setState({ caughtUpAt: null });
+    task.wake(AFTER_CHANGE_MS);
+  });
+  task.wakeOn(scope.account, uploadsAllowed);
+  task.wake();
 }

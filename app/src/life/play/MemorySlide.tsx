@@ -6,7 +6,7 @@ import { wordsOf } from '@core/memories';
 import type { MediaRef, Memory } from '@core/records';
 import { excerpt } from '@core/text';
 import { locateMedia } from '@/journal/locateMedia';
-import { currentJournal } from '@/journal/store';
+import { useScope } from '@/journal/scope';
 import { t } from '@/strings';
 import { formatDay } from '@/ui/dates';
 import { useMediaLocation } from '@/ui/media/useMediaLocation';
@@ -23,7 +23,8 @@ const PHOTO_SHARE = 0.26;
 /** A photo that cannot be found is left out, since a show is no place to fix that. */
 function Snapshot({ photo }: { photo: MediaRef }): ReactElement | null {
   const height = useWindowDimensions().height * PHOTO_SHARE;
-  const { location } = useMediaLocation(() => locateMedia(currentJournal(), photo));
+  const scope = useScope();
+  const { location } = useMediaLocation(() => locateMedia(scope, photo));
   if (location?.problem) return null;
   return (
     <Image

@@ -68,7 +68,7 @@ export async function extractAudio(uri: string, scratch: File): Promise<Sound | 
     if ((await input.getFormat()) === WAVE) return { uri, ...shape };
     const bytes = await toM4a(track);
     scratch.create({ overwrite: true });
-    scratch.write(bytes);
+    await scratch.write(bytes);
     return { uri: scratch.uri, ...shape };
   } finally {
     input.dispose();

@@ -1,15 +1,25 @@
 import NetInfo from '@react-native-community/netinfo';
 import { create } from 'zustand';
 import { SERVER_URL } from './address';
+import { ServerFailure } from './failure';
 
 interface Connection {
   /** False once the device has no network or a request got no answer. */
   online: boolean;
-  /** Null when signed out, or once the server has refused the session. */
-  token: string | null;
 }
 
-export const useConnection = create<Connection>(() => ({ online: true, token: null }));
+export interface Credentials {
+  token: string;
+  signal: AbortSignal;
+}
+
+export const useConnection = create<Connection>(() => ({ online: true }));
+
+/** Records that the server answered, and throws if the answer is a refusal. */
+export function checkStatus(status: number, code?: string, waitSeconds?: number): void {
+  useConnection.setState({ online: true });
+  if (status < 200 || status >= 300) throw ServerFailure.fromStatus(status, code, waitSeconds);
+}
 
 /** Follows the device's network until the returned function is called. */
 export function watchNetwork(): () => void {

@@ -29,15 +29,22 @@ export class ServerFailure extends Error {
     readonly kind: FailureKind,
     /** The server's own `error` code, where it sent one. */
     readonly code?: string,
+    /** How long the server asks to be left alone. */
+    readonly waitSeconds?: number,
   ) {
     super(code ?? kind);
   }
 
-  static fromStatus(status: number, code?: string): ServerFailure {
-    return new ServerFailure(KIND_BY_STATUS[status] ?? 'server', code);
+  static fromStatus(status: number, code?: string, waitSeconds?: number): ServerFailure {
+    return new ServerFailure(KIND_BY_STATUS[status] ?? 'server', code, waitSeconds);
   }
 }
 
 export function failedWith(error: unknown, kind: FailureKind): boolean {
   return error instanceof ServerFailure && error.kind === kind;
+}
+
+/** For `.catch`, where something that is no longer there needs nothing more done. */
+export function unlessGone(error: unknown): void {
+  if (!failedWith(error, 'notFound')) throw error;
 }

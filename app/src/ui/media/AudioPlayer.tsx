@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { Text } from 'react-native-paper';
+import { useLatest } from '@/async/useLatest';
 import { useAudioPlayback } from '@/platform/playback/useAudioPlayback';
 import { t } from '@/strings';
 import { formatDuration } from '../dates';
@@ -27,7 +28,7 @@ export function AudioPlayer({ uri, label, durationSec, autoPlay = false }: Props
     useIsFocused(),
   );
   const start = (): void => void play().catch(notifyError);
-  const startAtOnce = useEffectEvent(start);
+  const startAtOnce = useLatest(start);
   useEffect(() => {
     if (autoPlay) startAtOnce();
   }, [autoPlay, uri]);

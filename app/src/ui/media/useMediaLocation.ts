@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useLoaded } from '@/async/useLoaded';
 import type { MediaLocation } from '@/journal/localMedia';
 import { useClock } from '@/platform/clock';
 import { useConnection } from '@/platform/server/connection';
@@ -13,26 +13,10 @@ interface Search {
 export function useMediaLocation(locate: () => Promise<MediaLocation>): Search {
   const online = useConnection((connection) => connection.online);
   const foreground = useClock((clock) => clock.foreground);
-  const [location, setLocation] = useState<MediaLocation>();
-  const [tries, setTries] = useState(0);
-  const locateLatest = useEffectEvent(locate);
-  const found = location?.uri !== undefined;
-  useEffect(() => {
-    if (found || !foreground) return;
-    let wanted = true;
-    locateLatest().then(
-      (result) => wanted && setLocation(result),
-      () => wanted && setLocation({ problem: 'offline' }),
-    );
-    return () => {
-      wanted = false;
-    };
-  }, [found, online, foreground, tries]);
-  return {
-    location,
-    retry() {
-      setLocation(undefined);
-      setTries(tries + 1);
-    },
-  };
+  const { value, error, retry } = useLoaded<MediaLocation | undefined>(
+    'location',
+    async (last) => (last?.uri || !foreground ? last : locate()),
+    { version: `${online} ${foreground}` },
+  );
+  return { location: error ? { problem: 'offline' } : value, retry };
 }
