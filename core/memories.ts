@@ -19,6 +19,10 @@ export function wordsOf({ body, transcript }: Memory): string {
   return body && transcript ? `${body}\n\n${transcript}` : body || transcript || '';
 }
 
+/** Its photos and videos. */
+export const picturesOf = ({ mediaRefs }: Pick<Memory, 'mediaRefs'>): MediaRef[] =>
+  mediaRefs.filter(({ type }) => type !== 'audio');
+
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 /** Oldest first. */

@@ -1,26 +1,39 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { useJournalTheme } from './theme';
+import { UserText } from './UserText';
 
-/** A memory's title and first lines, as a card shows them. */
-export function CardWords({
-  title,
-  words,
-}: {
+interface Props {
+  question?: string | null;
   title?: string;
   words?: string | null;
-}): ReactElement {
+}
+
+/** The question that a memory answers, its title and its first lines, as a card shows them. */
+export function CardWords({ question, title, words }: Props): ReactElement {
+  const { colors } = useJournalTheme();
   return (
     <>
+      {question ? (
+        <UserText
+          variant="bodyMedium"
+          numberOfLines={2}
+          style={[styles.question, { color: colors.onSurfaceVariant }]}>
+          {question}
+        </UserText>
+      ) : null}
       {title ? (
-        <Text variant="titleMedium" numberOfLines={2}>
+        <UserText variant="titleMedium" numberOfLines={2}>
           {title}
-        </Text>
+        </UserText>
       ) : null}
       {words ? (
-        <Text variant="bodyLarge" numberOfLines={4}>
+        <UserText variant="bodyLarge" numberOfLines={4}>
           {words}
-        </Text>
+        </UserText>
       ) : null}
     </>
   );
 }
+
+const styles = StyleSheet.create({ question: { fontStyle: 'italic' } });

@@ -1,21 +1,23 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
-import { isSealed } from '@core/memories';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { isSealed, picturesOf } from '@core/memories';
 import type { Memory } from '@core/records';
 import { excerpt } from '@core/text';
 import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { CardWords } from './CardWords';
 import { formatDay, formatDuration, formatRecentDay } from './dates';
-import { Hint } from './Hint';
+import { CardPictures, PictureTile } from './media/CardPictures';
+import { VoiceButton } from './media/VoiceButton';
 import { goTo } from './navigation';
 import { PillCard } from './PillCard';
+import { useJournalTheme } from './theme';
 
 const EXCERPT_LENGTH = 280;
 
 /** Such as "Video, 0:20 · 3 photos". */
-function describeContents({ kind, mediaRefs, songId }: Memory): string {
+function describeContents({ kind, mediaRefs, songId, starred }: Memory): string {
   const clips = mediaRefs.filter(({ type }) => type !== 'photo');
   const photos = mediaRefs.length - clips.length;
   const parts = clips.slice(0, 2).map(({ type, durationSec }) => {
@@ -26,16 +28,34 @@ function describeContents({ kind, mediaRefs, songId }: Memory): string {
   if (kind === 'capsule') parts.push(t('common.capsule'));
   if (photos > 0) parts.push(t('common.photos', { count: photos }));
   if (songId) parts.push(t('common.song'));
+  if (starred) parts.unshift(t('home.card.starred'));
   return parts.join(' · ');
+}
+
+function firstWords({ body, transcript }: Memory): string | null {
+  if (body) return excerpt(body, EXCERPT_LENGTH);
+  return transcript && t('common.quoted', { text: excerpt(transcript, EXCERPT_LENGTH) });
 }
 
 interface Props {
   memory: Memory;
+  /** In place of the day. */
+  pill?: string;
+  tint?: 'amberTint';
   /** Runs before the memory opens, such as to close the list that holds the card. */
   onOpen?: () => void;
+  /** In place of its question, title and first words. */
+  children?: ReactNode;
 }
 
-export const MemoryCard = memo(function MemoryCard({ memory, onOpen }: Props): ReactElement {
+export const MemoryCard = memo(function MemoryCard({
+  memory,
+  pill,
+  tint,
+  onOpen,
+  children,
+}: Props): ReactElement {
+  const { colors, fonts } = useJournalTheme();
   const today = useToday();
   const open = (): void => {
     onOpen?.();
@@ -46,7 +66,7 @@ export const MemoryCard = memo(function MemoryCard({ memory, onOpen }: Props): R
       <PillCard pill={t('common.capsule')} tint="amberTint" testID="memory-card" onPress={open}>
         <View style={styles.sealed}>
           <Icon source="lock" size={18} />
-          <Text variant="bodyLarge" style={styles.sealedText}>
+          <Text style={[fonts.bodyLarge, styles.sealedText, { color: colors.onSurface }]}>
             {t('common.sealedUntil', { date: formatDay(memory.capsule!.openAt) })}
           </Text>
         </View>
@@ -54,22 +74,47 @@ export const MemoryCard = memo(function MemoryCard({ memory, onOpen }: Props): R
     );
   }
   const contents = describeContents(memory);
-  const words = memory.body
-    ? excerpt(memory.body, EXCERPT_LENGTH)
-    : memory.transcript && t('common.quoted', { text: excerpt(memory.transcript, EXCERPT_LENGTH) });
+  const words = firstWords(memory);
+  const pictures = picturesOf(memory);
+  const voice = memory.mediaRefs.find(({ type }) => type === 'audio');
+  const beside = pictures.length === 1 && !voice ? pictures[0] : undefined;
   return (
-    <PillCard
-      pill={formatRecentDay(memory.date, today)}
-      tint={memory.capsule ? 'amberTint' : undefined}
-      testID="memory-card"
-      onPress={open}>
-      {contents ? <Hint>{contents}</Hint> : null}
-      <CardWords title={memory.title} words={words} />
-    </PillCard>
+    <View>
+      <PillCard
+        pill={pill ?? formatRecentDay(memory.date, today)}
+        tint={memory.capsule ? 'amberTint' : tint}
+        testID="memory-card"
+        onPress={open}>
+        <View style={styles.row}>
+          <View style={styles.words}>
+            {contents ? (
+              <Text style={[fonts.bodySmall, { color: colors.onSurfaceVariant }]}>{contents}</Text>
+            ) : null}
+            {children ?? (
+              <CardWords question={memory.question} title={memory.title} words={words} />
+            )}
+          </View>
+          {beside && <PictureTile key={beside.id} media={beside} style={styles.beside} />}
+          {voice && <View style={styles.voiceRoom} />}
+        </View>
+        {!beside && pictures.length > 0 && <CardPictures pictures={pictures} />}
+      </PillCard>
+      {/* It lies over the card, since a screen reader cannot reach a button inside a button. */}
+      {voice && (
+        <View style={[styles.voiceRoom, styles.voice]}>
+          <VoiceButton key={voice.id} voice={voice} />
+        </View>
+      )}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   sealed: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   sealedText: { flexShrink: 1 },
+  row: { flexDirection: 'row', gap: 12 },
+  words: { flex: 1, gap: 4, justifyContent: 'center' },
+  beside: { width: '32%', aspectRatio: 1, alignSelf: 'flex-start' },
+  voiceRoom: { width: 48, height: 48 },
+  voice: { position: 'absolute', top: 31, right: 16 },
 });

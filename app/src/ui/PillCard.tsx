@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useJournalTheme } from './theme';
 
 interface Props {
@@ -13,12 +12,12 @@ interface Props {
 
 /** A card with a pill across its top edge. */
 export function PillCard({ pill, tint, onPress, testID, children }: Props): ReactElement {
-  const { colors } = useJournalTheme();
+  const { colors, fonts } = useJournalTheme();
   const content = (
     <>
       <Text
-        variant="labelLarge"
         style={[
+          fonts.labelLarge,
           styles.pill,
           {
             color: colors.onPrimaryContainer,

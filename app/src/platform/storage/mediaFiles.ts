@@ -1,5 +1,6 @@
 // Recordings and copied pictures. Paths are relative, because iOS moves the app's folder on update.
 import { File, FileMode, Paths } from 'expo-file-system';
+import { thumbnailPath } from '../thumbnails/thumbnail';
 
 const CHUNK_BYTES = 512 * 1024;
 
@@ -43,9 +44,9 @@ export async function mediaFileUri(path: string): Promise<string | null> {
   return file.exists ? file.uri : null;
 }
 
+/** Its thumbnail goes with it. */
 export async function removeMediaFile(path: string): Promise<void> {
-  const file = fileAt(path);
-  if (file.exists) file.delete();
+  for (const file of [thumbnailPath(path), path].map(fileAt)) if (file.exists) file.delete();
 }
 
 /** Reads any local file piece by piece, so that a long video never sits in memory. */

@@ -1,3 +1,4 @@
+import { thumbnailPath } from '../thumbnails/thumbnail';
 import { browserDatabase } from './browserDatabase';
 
 const objectUrls = new Map<string, string>();
@@ -40,8 +41,10 @@ export async function mediaFileUri(path: string): Promise<string | null> {
 }
 
 export async function removeMediaFile(path: string): Promise<void> {
-  await (await browserDatabase()).delete('media', path);
-  forgetUrl(path);
+  for (const each of [thumbnailPath(path), path]) {
+    await (await browserDatabase()).delete('media', each);
+    forgetUrl(each);
+  }
 }
 
 export async function* readChunks(uri: string): AsyncGenerator<Uint8Array> {

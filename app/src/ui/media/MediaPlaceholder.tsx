@@ -4,6 +4,12 @@ import { Icon } from 'react-native-paper';
 import { Hint } from '../Hint';
 import { useJournalTheme } from '../theme';
 
+export const PROBLEM_ICONS = {
+  missing: 'image-off-outline',
+  'no-access': 'lock-outline',
+  offline: 'cloud-off-outline',
+};
+
 interface Props {
   icon: string;
   text?: string;

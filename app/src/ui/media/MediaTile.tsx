@@ -6,7 +6,7 @@ import type { MediaLocation } from '@/journal/localMedia';
 import { t } from '@/strings';
 import { formatDuration } from '../dates';
 import { AudioPlayer } from './AudioPlayer';
-import { MediaPlaceholder } from './MediaPlaceholder';
+import { MediaPlaceholder, PROBLEM_ICONS } from './MediaPlaceholder';
 import { Photo } from './Photo';
 import { useMediaLocation } from './useMediaLocation';
 import { VideoPlayer } from './VideoPlayer';
@@ -14,11 +14,6 @@ import { VideoPlayer } from './VideoPlayer';
 export type MediaItem = Pick<MediaRef, 'id' | 'type' | 'durationSec'>;
 
 const ICONS = { photo: 'image-outline', video: 'video-outline', audio: 'microphone-outline' };
-const PROBLEM_ICONS = {
-  missing: 'image-off-outline',
-  'no-access': 'lock-outline',
-  offline: 'cloud-off-outline',
-};
 
 interface Props<Item> {
   /** Give the tile this item's id as its key. */
