@@ -1,12 +1,17 @@
-// Imports run one way: shell, features, then world, journal and ui, then platform, then core.
+// Imports run one way: shell, features, the shared layers, platform, core.
 const app = (folders) => `^app/src/(${folders})/`;
 const deviceLibraries =
   'node_modules/(expo-(?!image/|status-bar/|font/|linear-gradient/)|@react-native-async-storage|@react-native-community|axios/|idb/)';
+const SHARED = 'world|journal|ui|strings|permissions|recording|async';
 const rule = (name, from, to) => ({ name, severity: 'error', from, to });
 
 module.exports = {
   forbidden: [
     rule('no-circles', {}, { circular: true }),
+    {
+      ...rule('no-circles-between-folders', { path: '^app/src/[^/]+$' }, { circular: true }),
+      scope: 'folder',
+    },
     rule('resolvable', {}, { couldNotResolve: true }),
     rule(
       'core-is-pure',
@@ -25,8 +30,8 @@ module.exports = {
     ),
     rule(
       'shared-layers-know-no-feature',
-      { path: app('world|journal|ui|strings') },
-      { path: '^app/src/', pathNot: app('world|journal|ui|strings|platform') },
+      { path: app(SHARED) },
+      { path: '^app/src/', pathNot: app(`${SHARED}|platform`) },
     ),
     rule(
       'nothing-uses-the-shell',

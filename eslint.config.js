@@ -16,9 +16,19 @@ module.exports = defineConfig([
   },
   {
     files: ['{core,app,server,scripts}/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react',
+          importNames: ['useEffectEvent'],
+          message: 'React 19.2 never updates it inside memo(). Use useLatest.',
+        },
+      ],
     },
   },
   {

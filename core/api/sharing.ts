@@ -33,6 +33,7 @@ export const snapshotSchema = z.object({
   title: z.string().max(LIMITS.title),
   body: z.string().max(LIMITS.body),
   transcript: z.string().max(LIMITS.body).nullable(),
+  question: z.string().max(LIMITS.title).nullish(),
   songId: idSchema.nullable(),
   media: z
     .array(mediaRefSchema.pick({ type: true, mimeType: true, durationSec: true }))

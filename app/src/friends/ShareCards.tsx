@@ -55,7 +55,7 @@ export function ReceivedCard({ share: { id, contents }, name }: Props): ReactEle
       testID="received-share"
       onPress={() => goTo('SharedMemory', { id })}>
       <Hint>{t('friends.from', { name })}</Hint>
-      <CardWords title={copy?.title} words={words} />
+      <CardWords question={copy?.question} title={copy?.title} words={words} />
       <Hint>{describeContents(contents)}</Hint>
     </PillCard>
   );

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Tabs,
@@ -8,6 +8,7 @@ import {
   useTabNavigation,
 } from 'react-native-paper-tabs';
 import { useLatest } from '@/async/useLatest';
+import { markCurrentTab } from '@/platform/display/currentTab';
 import { useBarTheme } from './InBar';
 
 interface Props<Key extends string> {
@@ -25,7 +26,7 @@ function FollowSelection({ index }: { index: number }): null {
   const shown = useTabIndex();
   const show = useTabNavigation();
   const follow = useLatest((wanted: number) => wanted !== shown && show(wanted));
-  useEffect(() => void follow(index), [index]);
+  useEffect(() => void follow(index), [follow, index]);
   return null;
 }
 
@@ -38,26 +39,32 @@ export function TopTabs<Key extends string>({
 }: Props<Key>): ReactElement {
   const { colors, fonts } = useBarTheme();
   const index = tabs.findIndex(({ key }) => key === selected);
+  const frame = useRef<View>(null);
+  useEffect(() => {
+    if (frame.current) markCurrentTab(frame.current, tabs.length, index);
+  }, [tabs.length, index]);
   return (
-    <TabsProvider
-      defaultIndex={index}
-      onChangeIndex={(next) => next !== index && onSelect(tabs[next]!.key)}>
-      <FollowSelection index={index} />
-      <Tabs
-        disableSwipe
-        uppercase={false}
-        showLeadingSpace={false}
-        mode={scrollable ? 'scrollable' : 'fixed'}
-        style={{ backgroundColor: colors.elevation.level2 }}
-        // The library dims unselected labels below a readable contrast.
-        tabLabelStyle={{ ...fonts.titleSmall, opacity: 1 }}>
-        {tabs.map(({ key, label }) => (
-          <TabScreen key={key} label={label}>
-            <View style={styles.page}>{key === selected && children}</View>
-          </TabScreen>
-        ))}
-      </Tabs>
-    </TabsProvider>
+    <View ref={frame} style={styles.page}>
+      <TabsProvider
+        defaultIndex={index}
+        onChangeIndex={(next) => next !== index && onSelect(tabs[next]!.key)}>
+        <FollowSelection index={index} />
+        <Tabs
+          disableSwipe
+          uppercase={false}
+          showLeadingSpace={false}
+          mode={scrollable ? 'scrollable' : 'fixed'}
+          style={{ backgroundColor: colors.elevation.level2 }}
+          // The library dims unselected labels below a readable contrast.
+          tabLabelStyle={{ ...fonts.titleSmall, opacity: 1 }}>
+          {tabs.map(({ key, label }) => (
+            <TabScreen key={key} label={label}>
+              <View style={styles.page}>{key === selected && children}</View>
+            </TabScreen>
+          ))}
+        </Tabs>
+      </TabsProvider>
+    </View>
   );
 }
 

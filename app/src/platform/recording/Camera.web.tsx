@@ -1,10 +1,12 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { closeStream, recordStream } from './browserRecorder';
 import type { CameraProps } from './types';
 
 export function Camera({ ref, facing, onReady, onError }: CameraProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
-  const fail = useEffectEvent(onError);
+  // A new callback is no reason to open the camera again.
+  const fail = useRef(onError);
+  useEffect(() => void (fail.current = onError), [onError]);
   useEffect(() => {
     let wanted = true;
     const opening = navigator.mediaDevices.getUserMedia({
@@ -13,7 +15,7 @@ export function Camera({ ref, facing, onReady, onError }: CameraProps): ReactEle
     });
     opening.then(
       (stream) => wanted && (video.current!.srcObject = stream),
-      (error: unknown) => wanted && fail(error),
+      (error: unknown) => wanted && fail.current(error),
     );
     return () => {
       wanted = false;

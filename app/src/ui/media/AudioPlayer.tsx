@@ -31,7 +31,7 @@ export function AudioPlayer({ uri, label, durationSec, autoPlay = false }: Props
   const startAtOnce = useLatest(start);
   useEffect(() => {
     if (autoPlay) startAtOnce();
-  }, [autoPlay, uri]);
+  }, [autoPlay, uri, startAtOnce]);
   const length = duration || durationSec || 0;
   const percent = length ? Math.min(100, (position * 100) / length) : 0;
   const times = length ? [position, length] : [position];
