@@ -6,6 +6,7 @@ import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { goTo } from '@/ui/navigation';
 import { HomeNotices } from './HomeNotices';
+import { Offers } from './Offers';
 import { OnThisDay } from './OnThisDay';
 import { Progress } from './Progress';
 
@@ -34,6 +35,7 @@ export function Today(): ReactElement {
           {t('common.capsule')}
         </Button>
       </View>
+      <Offers />
       <OnThisDay />
     </View>
   );
