@@ -4,6 +4,9 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('@/platform/storage/keyValues', () => ({
   keyValues: { get: async () => null, set: async () => {} },
 }));
+// In the background no timer runs, so the test alone decides when a phone syncs.
+jest.mock('react-native', () => ({ AppState: { currentState: 'background' } }));
+jest.mock('@react-native-community/netinfo', () => ({}));
 
 /** The phone's photo library: the file behind each asset id. */
 export const library = new Map();

@@ -35,8 +35,8 @@ const unlessSame = <T>(before: T, after: T): T => (dequal(before, after) ? befor
 export async function followContents(journal: Journal): Promise<StoreApi<Contents>> {
   const contents = emptyContents();
   async function publish(): Promise<void> {
-    const profile = await journal.files.entries('profile');
-    const { index } = journal.files;
+    const profile = await journal.entriesIn('profile');
+    const { index } = journal;
     contents.setState((before) => ({
       index,
       overview: overviewOf(index),

@@ -22,7 +22,7 @@ async function revokeDeleted(scope: Scope): Promise<void> {
   const seenAlive = seenAliveOf(scope);
   const deleted = new Set<string>();
   for (const { id, memoryId } of [...sent, ...outbox.map(({ offer }) => offer)]) {
-    const stamp = scope.journal.files.index[fileOf('memory', memoryId)]?.stamp;
+    const stamp = scope.journal.index[fileOf('memory', memoryId)]?.stamp;
     if (seenAlive.get(id) === stamp) continue;
     if ((await scope.journal.entry('memory', memoryId))?.value === null) deleted.add(id);
     else seenAlive.set(id, stamp);
