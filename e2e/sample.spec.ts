@@ -11,7 +11,7 @@ test('the demo opens a marked sample life with homes, people and pictures', asyn
       text(page, 'You left the city for the beach. Biscuit came into your life in June.'),
     ).toBeVisible();
     await byId(page, 'signpost').first().click();
-    await expect(byId(page, 'media-photo').locator('img')).toHaveJSProperty('naturalWidth', 780);
+    await expect(byId(page, 'media-photo').locator('img')).toHaveJSProperty('naturalWidth', 840);
   } finally {
     await sample.stop();
   }

@@ -1,11 +1,31 @@
 import type { BackupRecord } from '@core/api/backup';
 import { addDays, yearOf, type Day } from '@core/days';
-import { STARTING_LOOK, type Hat, type Look } from '@core/looks';
-import { buildMemory, memoryIdFor } from '@core/memories';
-import type { Avatar, Homes, MediaRef, Memory, Person } from '@core/records';
-import { SAMPLE_WEEK, SAMPLE_YEARS } from './sampleDays';
+import { STARTING_LOOK, type Hat, type Look, type PlaceId } from '@core/looks';
+import { buildMemory, kindOf, memoryIdFor } from '@core/memories';
+import type { Avatar, Homes, MediaRef, Memory, Person, Residence } from '@core/records';
+import { MARKS, SAMPLE_FORTNIGHT, SAMPLE_YEARS } from './sampleDays';
 
-const HATS: Hat[] = ['graduation', 'beret', 'headphones', 'straw', 'flowers', 'beanie'];
+/** Years count from the first written one. Those before it have only homes, people and hats. */
+const UNWRITTEN_YEARS = 14;
+const HATS: [yearsIn: number, hat: Hat][] = [
+  [-UNWRITTEN_YEARS, 'party'],
+  [-12, 'cowboy'],
+  [-9, 'wizard'],
+  [-6, 'cap'],
+  [-2, 'none'],
+  [0, 'graduation'],
+  [1, 'beret'],
+  [2, 'headphones'],
+  [3, 'straw'],
+  [4, 'flowers'],
+  [5, 'beanie'],
+];
+
+const MEDIA = {
+  photo: { source: 'copied', type: 'photo', mimeType: 'image/png', durationSec: null },
+  film: { source: 'recorded', type: 'video', mimeType: 'video/webm', durationSec: 6 },
+  voice: { source: 'recorded', type: 'audio', mimeType: 'audio/mpeg', durationSec: 4.2 },
+} as const;
 
 const dressed = (parts: Partial<Look>): Look => ({ ...STARTING_LOOK, ...parts });
 
@@ -24,7 +44,7 @@ function samplePeople(first: number): Person[] {
   });
   return [
     {
-      ...since('mum', 'Mum', 0, '01-01'),
+      ...since('mum', 'Mum', -UNWRITTEN_YEARS, '01-01'),
       kind: 'family',
       look: dressed({
         hair: 'bun',
@@ -33,6 +53,30 @@ function samplePeople(first: number): Person[] {
         outfitColour: 'purple',
         glasses: 'round',
       }),
+    },
+    {
+      ...since('joe', 'Grandpa Joe', -UNWRITTEN_YEARS, '01-01'),
+      otherNames: ['Grandpa'],
+      endDate: `${first + 2}-10-09`,
+      ended: true,
+      inMemory: true,
+      kind: 'family',
+      look: dressed({
+        hair: 'bald',
+        hairColour: 'white',
+        outfit: 'jacket',
+        outfitColour: 'orange',
+        glasses: 'halfRim',
+        extras: ['beard'],
+      }),
+    },
+    {
+      ...since('kit', 'Kit', -11, '09-03'),
+      endDate: `${first - 7}-07-20`,
+      ended: true,
+      birthYear: first - 21,
+      kind: 'friend',
+      look: dressed({ skin: 'sand', hair: 'spiky', outfit: 'stripes', outfitColour: 'red' }),
     },
     {
       ...since('jo', 'Jo', 0, '03-20'),
@@ -72,6 +116,12 @@ function samplePeople(first: number): Person[] {
         extras: ['earrings'],
       }),
     },
+    {
+      ...since('wren', 'Wren', 5, '09-21'),
+      birthYear: first + 5,
+      kind: 'family',
+      look: dressed({ skin: 'chestnut', hair: 'curly', hairColour: 'black', outfitColour: 'pink' }),
+    },
     { ...since('moth', 'Moth', 2, '03-22'), kind: 'cat', look: { shape: 'fluffy', coat: 'grey' } },
     {
       ...since('biscuit', 'Biscuit', 3, '06-12'),
@@ -81,25 +131,29 @@ function samplePeople(first: number): Person[] {
   ];
 }
 
-function sampleMemory(date: Day, body: string, pictured = false): Memory {
-  const picture: MediaRef = {
-    id: `sample-${date}`,
-    source: 'copied',
-    type: 'photo',
-    mimeType: 'image/png',
-    localId: null,
-    installId: null,
-    cloudKey: null,
-    durationSec: null,
-  };
+function sampleMemory(date: Day, words: string, marks = ''): Memory {
+  const has = (mark: keyof typeof MARKS): boolean => marks.includes(MARKS[mark]);
+  const id = `sample-${date}`;
+  const mediaRefs = (['photo', 'film', 'voice'] as const)
+    .filter(has)
+    .map((name): MediaRef => ({
+      ...MEDIA[name],
+      id,
+      localId: null,
+      installId: null,
+      cloudKey: null,
+    }));
   return buildMemory(
     {
-      id: memoryIdFor(date, `sample-${date}`),
-      kind: 'text',
+      id: memoryIdFor(date, id),
+      kind: kindOf(mediaRefs),
       date,
       createdOn: date,
-      body,
-      mediaRefs: pictured ? [picture] : [],
+      ...(has('voice') ? { transcript: words } : { body: words }),
+      ...(has('film') && { transcript: '' }),
+      ...(has('star') && { starred: true }),
+      ...(has('leftOut') && { leftOut: true }),
+      mediaRefs,
     },
     new Date(`${date}T12:00:00Z`),
   );
@@ -115,30 +169,40 @@ export interface SampleLife {
 export function sampleLife(today: Day): SampleLife {
   const first = yearOf(today) - SAMPLE_YEARS.length;
   const earlier = SAMPLE_YEARS.flatMap((rows, yearsIn) =>
-    rows.map((row) =>
-      sampleMemory(`${first + yearsIn}-${row.slice(0, 5)}`, row.slice(6).trim(), row[5] === '*'),
-    ),
+    rows.map((row) => {
+      const [, day, marks, words] = /^(\d\d-\d\d)(\S*) (.+)$/.exec(row)!;
+      return sampleMemory(`${first + yearsIn}-${day}`, words!, marks);
+    }),
   );
+  const home = (place: PlaceId, from: number, to?: number): Residence => ({
+    id: place,
+    place,
+    startYear: first + from,
+    endYear: to === undefined ? null : first + to,
+    confirmed: true,
+  });
   return {
     avatar: {
       id: 'avatar',
       look: dressed({ extras: ['backpack'] }),
-      hatsByYear: Object.fromEntries(HATS.map((hat, yearsIn) => [first + yearsIn, hat])),
+      hatsByYear: Object.fromEntries(HATS.map(([yearsIn, hat]) => [first + yearsIn, hat])),
+      birthYear: first - 21,
     },
     homes: {
       id: 'homes',
       currentPlace: 'lakeCabin',
       residences: [
-        { id: 'campus', place: 'campusGreen', startYear: first, endYear: first },
-        { id: 'city', place: 'city', startYear: first + 1, endYear: first + 2 },
-        { id: 'beach', place: 'beach', startYear: first + 3, endYear: first + 4 },
-        { id: 'cabin', place: 'lakeCabin', startYear: first + 5, endYear: null },
+        home('countryside', -UNWRITTEN_YEARS, -3),
+        home('campusGreen', -2, 0),
+        home('city', 1, 2),
+        home('beach', 3, 4),
+        home('lakeCabin', 5),
       ],
     },
     people: samplePeople(first),
     memories: [
       ...earlier,
-      ...SAMPLE_WEEK.map((body, at) => sampleMemory(addDays(today, -1 - at), body)),
+      ...SAMPLE_FORTNIGHT.map((body, at) => sampleMemory(addDays(today, -1 - at), body)),
     ],
   };
 }
