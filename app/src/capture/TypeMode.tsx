@@ -40,7 +40,9 @@ export function TypeMode(): ReactElement {
 
   const keepWriting = useAction(async () => {
     if (isSaving()) return;
-    const carried = text.trim() ? await handToEditor(scope, text, draft.began) : undefined;
+    const carried = text.trim()
+      ? await handToEditor(scope, { body: text }, draft.began)
+      : undefined;
     await setCaptureDraft(scope, 'type', null);
     replaceWith('Write', { draft: carried });
   });

@@ -41,7 +41,11 @@ export class DraftFiles {
 
   async names(): Promise<string[]> {
     const folder = this.journal.folder(FOLDER);
-    const waiting = [...this.unwritten.keys(), ...this.underWay.keys()];
+    const prefix = this.partingKey('');
+    const parted = (await keyValues.keys()).flatMap((key) =>
+      key.startsWith(prefix) ? key.slice(prefix.length) : [],
+    );
+    const waiting = [...this.unwritten.keys(), ...this.underWay.keys(), ...parted];
     return [...new Set([...(await folder.exclusively(() => folder.list())).keys(), ...waiting])];
   }
 

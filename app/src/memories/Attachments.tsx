@@ -10,10 +10,10 @@ import { useJournalTheme } from '@/ui/theme';
 
 interface Props {
   refs: readonly MediaRef[];
-  onChange: (fields: { mediaRefs: MediaRef[] }) => void;
+  onRemove: (id: string) => void;
 }
 
-export const Attachments = memo(function Attachments({ refs, onChange }: Props): ReactElement {
+export const Attachments = memo(function Attachments({ refs, onRemove }: Props): ReactElement {
   const scope = useScope();
   const { colors } = useJournalTheme();
   const firstVideo = refs.find(({ type }) => type === 'video');
@@ -23,7 +23,7 @@ export const Attachments = memo(function Attachments({ refs, onChange }: Props):
         const remove = {
           icon: 'close',
           label: t(`memories.remove.${ref.type}`, { number: at + 1 }),
-          onPress: () => onChange({ mediaRefs: refs.filter((other) => other !== ref) }),
+          onPress: () => onRemove(ref.id),
         };
         const tile = (
           <MediaTile

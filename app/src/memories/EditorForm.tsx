@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { readTypedDay } from '@core/days';
 import type { MediaRef } from '@core/records';
 import { useLatest } from '@/async/useLatest';
 import { useScope } from '@/journal/scope';
@@ -12,13 +13,14 @@ import { SongField } from '@/songs/SongField';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/ErrorText';
-import { confirm, notify, notifyError } from '@/ui/messages';
+import { confirm, inform, notify, notifyError } from '@/ui/messages';
 import { goBack } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { useAction } from '@/ui/useAction';
+import { confirmDay } from './confirmDay';
 import { isChanged, type Opened } from './editorDrafts';
-import { errorsIn } from './form';
+import { clipsIn, errorsIn } from './form';
 import { MediaSection } from './MediaSection';
 import { saveDraft } from './saveDraft';
 import { showSaved } from './showSaved';
@@ -28,11 +30,13 @@ import { useLibrary } from './useLibrary';
 
 interface Props {
   opened: Opened;
+  /** The user was in the middle of this text. */
+  goesOn: boolean;
   /** Opens the editor afresh. */
   onDiscarded: () => void;
 }
 
-export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
+export function EditorForm({ opened, goesOn, onDiscarded }: Props): ReactElement {
   const scope = useScope();
   const today = useToday();
   const editor = useEditor(opened.draft);
@@ -48,6 +52,10 @@ export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
     setChecked(true);
     scroller.current?.scrollTo({ y: 0, animated: false });
     if (Object.keys(errorsIn(draft.form, base, today)).length > 0) return;
+    const day = readTypedDay(draft.form.date)!;
+    if (!(memoryId && day === base.date) && !(await confirmDay(scope, day))) return;
+    // Should the draft outlive this Save, it must be known for what was saved.
+    await editor.flush({ saving: true });
     const id = memoryId && !isChanged(draft) ? memoryId : await saveDraft(scope.journal, draft);
     // A draft that cannot be erased only saves the same memory again.
     await editor.close().catch(logged('erase a draft'));
@@ -55,7 +63,9 @@ export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
       (ref) => ref.type === 'video' && !base.mediaRefs.some((old) => old.id === ref.id),
     );
     const clipIds = gained.map((ref) => ref.id);
-    if (clipIds.length > 0) await queueTranscription(scope, id, clipIds).catch(notifyError);
+    const lostWords = base.transcript !== null && draft.form.transcript === null;
+    if (clipIds.length > 0 || (lostWords && clipsIn(draft.form).length > 0))
+      await queueTranscription(scope, id, clipIds).catch(notifyError);
     haptics.success();
     Keyboard.dismiss();
     showSaved(id, thenShare);
@@ -73,8 +83,12 @@ export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
   }
 
   const leave = useLatest(() => {
-    if (!scope.signal.aborted && !editor.isClosed() && isChanged(editor.latest()))
-      notify(t('memories.draft.kept'));
+    if (scope.signal.aborted || editor.isClosed() || !isChanged(editor.latest())) return;
+    void editor.flush().then((isKept) => {
+      if (scope.signal.aborted) return;
+      if (isKept) return notify(t('memories.draft.kept'));
+      return inform(t('memories.draft.notKeptTitle'), t('memories.draft.notKeptLeft'));
+    });
   });
   useEffect(() => () => leave(), [leave]);
 
@@ -89,6 +103,8 @@ export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
     );
   }
   const busy = saving.busy || library.busy;
+  const trouble =
+    saving.error ?? library.error ?? (editor.isKept ? null : t('memories.draft.notKept'));
   return (
     <Screen
       title={t(memoryId ? 'memories.editing' : 'memories.writing')}
@@ -101,11 +117,24 @@ export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
           {t('common.save')}
         </Button>
       }>
+      {trouble && (
+        <View style={styles.trouble}>
+          <ErrorText>{trouble}</ErrorText>
+        </View>
+      )}
+      {library.refusals.length > 0 && (
+        <ScrollView style={styles.refusals} contentContainerStyle={styles.trouble}>
+          <Notice
+            icon="alert-outline"
+            text={library.refusals.join('\n')}
+            actions={[{ label: t('common.ok'), onPress: library.clearRefusals }]}
+          />
+        </ScrollView>
+      )}
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.column}>
-        <ErrorText>{saving.error}</ErrorText>
         {opened.restored && (
           <Notice
             icon="history"
@@ -113,7 +142,11 @@ export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
             actions={[{ label: t('memories.draft.discard'), onPress: () => void discard() }]}
           />
         )}
-        <TextFields editor={editor} errors={checked ? errorsIn(form, base, today) : {}} />
+        <TextFields
+          editor={editor}
+          goesOn={goesOn}
+          errors={checked ? errorsIn(form, base, today) : {}}
+        />
         {library.dateNote && <Notice icon="calendar" text={library.dateNote} />}
         <MediaSection editor={editor} library={library} onFilm={() => setFilming(true)} />
         <SongField songId={form.songId} onChange={(songId) => editor.change({ songId })} />
@@ -125,4 +158,8 @@ export function EditorForm({ opened, onDiscarded }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ column: { padding: 16, gap: 16 } });
+const styles = StyleSheet.create({
+  column: { padding: 16, gap: 16 },
+  trouble: { paddingHorizontal: 16, paddingVertical: 8 },
+  refusals: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
+});

@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '@core/limits';
+import { useLatest } from '@/async/useLatest';
 import { DeniedNotice } from '@/permissions/DeniedNotice';
 import { usePermission } from '@/permissions/usePermission';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
-import { ErrorText } from '@/ui/ErrorText';
 import { Hint } from '@/ui/Hint';
 import { Notice } from '@/ui/Notice';
 import { Attachments } from './Attachments';
+import { withoutMedia } from './form';
 import type { Editor } from './useEditor';
 import type { Library } from './useLibrary';
 
@@ -23,9 +24,27 @@ export function MediaSection({ editor, library, onFilm }: Props): ReactElement {
   const access = usePermission('photos');
   const [asked, setAsked] = useState(false);
   const isFull = mediaRefs.length >= LIMITS.mediaPerMemory;
+  const [unsaid, setUnsaid] = useState<string[]>([]);
+  const remove = useLatest((id: string) => {
+    const { form, base } = editor.latest();
+    const removal = withoutMedia(form, base, id);
+    editor.change(removal.form);
+    if (removal.unsaid) setUnsaid([...unsaid, removal.unsaid]);
+  });
+  function keepWords(): void {
+    editor.change({ body: [editor.latest().form.body, ...unsaid].join('\n\n').trim() });
+    setUnsaid([]);
+  }
   return (
     <>
-      {mediaRefs.length > 0 && <Attachments refs={mediaRefs} onChange={editor.change} />}
+      {unsaid.length > 0 && (
+        <Notice
+          icon="text-box-remove-outline"
+          text={t('memories.unsaid')}
+          actions={[{ label: t('memories.keepWords'), onPress: keepWords }]}
+        />
+      )}
+      {mediaRefs.length > 0 && <Attachments refs={mediaRefs} onRemove={remove} />}
       {library.resume && (
         <Notice
           icon="image-multiple-outline"
@@ -59,7 +78,6 @@ export function MediaSection({ editor, library, onFilm }: Props): ReactElement {
       </View>
       {isFull && <Hint>{t('memories.full', { limit: LIMITS.mediaPerMemory })}</Hint>}
       {asked && access === 'denied' && <DeniedNotice permission="photos" />}
-      <ErrorText>{library.error}</ErrorText>
     </>
   );
 }

@@ -12,6 +12,7 @@ import { formatDay } from '@/ui/dates';
 import { Hint } from '@/ui/Hint';
 import { MemoryContent } from '@/ui/media/MemoryContent';
 import { useJournalTheme } from '@/ui/theme';
+import { StoryLabels } from './StoryLabels';
 
 /** A browser would otherwise take a sideways drag on scrolling content for itself. */
 const SCROLLS_UP_AND_DOWN = { touchAction: 'pan-y' } as ViewStyle;
@@ -57,12 +58,14 @@ export const MemoryPage = memo(function MemoryPage({ memory, active }: Props): R
           {active && songId && <SongPlayer songId={songId} />}
         </MemoryContent>
       )}
+      {!isSealed(memory) && <StoryLabels memory={memory} />}
     </ScrollView>
   );
 });
 
 const styles = StyleSheet.create({
-  page: { padding: 20 },
+  // The room below lets the labels be scrolled clear of a snackbar.
+  page: { padding: 20, paddingTop: 4, paddingBottom: 72 },
   sealed: {
     alignItems: 'center',
     gap: 12,

@@ -78,7 +78,6 @@ export function MemoryScreen({ route }: ScreenProps<'Memory'>): ReactElement {
           />
         </View>
       }>
-      <Pager pages={pages} onTurn={show} />
       <View style={styles.turns}>
         <Button icon="chevron-left" disabled={!earlier} onPress={() => turnTo(earlier)}>
           {t('memories.earlier')}
@@ -91,6 +90,7 @@ export function MemoryScreen({ route }: ScreenProps<'Memory'>): ReactElement {
           {t('memories.later')}
         </Button>
       </View>
+      <Pager pages={pages} onTurn={show} />
     </Screen>
   );
 }

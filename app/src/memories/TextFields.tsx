@@ -1,21 +1,29 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { DayField } from '@/ui/DayField';
 import { Field } from '@/ui/Field';
-import type { FormErrors } from './form';
+import { IconAction } from '@/ui/IconAction';
+import { UserText } from '@/ui/UserText';
+import { clipsIn, type FormErrors } from './form';
 import type { Editor } from './useEditor';
 
 interface Props {
   editor: Editor;
   errors: FormErrors;
+  /** Begins with the cursor at the end of the text. */
+  goesOn: boolean;
 }
 
-export function TextFields({ editor: { draft, change }, errors }: Props): ReactElement {
+export function TextFields({ editor: { draft, change }, errors, goesOn }: Props): ReactElement {
   const { base, form } = draft;
   const today = useToday();
-  const hasSpeech = base.transcript !== null || base.mediaRefs.some(({ type }) => type !== 'photo');
+  const hasSpeech =
+    form.transcript !== null || (clipsIn(base).length > 0 && clipsIn(form).length > 0);
+  const [cursor, setCursor] = useState(
+    goesOn ? { start: form.body.length, end: form.body.length } : undefined,
+  );
   return (
     <>
       <DayField
@@ -31,13 +39,31 @@ export function TextFields({ editor: { draft, change }, errors }: Props): ReactE
         error={errors.title}
         onChangeText={(title) => change({ title })}
       />
+      {form.question ? (
+        <View style={styles.question}>
+          <UserText variant="titleMedium" style={styles.fill}>
+            {form.question}
+          </UserText>
+          <IconAction
+            icon="close"
+            label={t('memories.labels.removeQuestion')}
+            onPress={() => change({ question: null })}
+          />
+        </View>
+      ) : null}
       <Field
         label={t('memories.body')}
+        autoFocus={goesOn}
+        selection={cursor}
+        onSelectionChange={() => setCursor(undefined)}
         multiline
         value={form.body}
         error={errors.body}
         contentStyle={hasSpeech ? styles.short : styles.long}
-        onChangeText={(body) => change({ body })}
+        onChangeText={(body) => {
+          setCursor(undefined);
+          change({ body });
+        }}
       />
       {hasSpeech && (
         <Field
@@ -46,11 +72,18 @@ export function TextFields({ editor: { draft, change }, errors }: Props): ReactE
           value={form.transcript ?? ''}
           error={errors.transcript}
           contentStyle={styles.short}
-          onChangeText={(words) => change({ transcript: words || (base.transcript && '') })}
+          onChangeText={(words) =>
+            change({ transcript: words || (base.transcript === null ? null : '') })
+          }
         />
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ long: { minHeight: 190 }, short: { minHeight: 120 } });
+const styles = StyleSheet.create({
+  long: { minHeight: 190 },
+  short: { minHeight: 120 },
+  question: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+});

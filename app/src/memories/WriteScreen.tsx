@@ -21,6 +21,7 @@ export function WriteScreen({ route }: ScreenProps<'Write'>): ReactElement {
       <EditorForm
         key={opened.draft.unique}
         opened={opened}
+        goesOn={opened.draft.unique === draft}
         onDiscarded={() => setDiscards(discards + 1)}
       />
     );

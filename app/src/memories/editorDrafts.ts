@@ -1,13 +1,15 @@
 // Each memory being written or edited has a draft of its own, so that none replaces another.
+import { dequal } from 'dequal';
 import { z } from 'zod';
 import { daySchema, localDay, readTypedDay, type Day } from '@core/days';
 import { memoryIdFor } from '@core/memories';
-import { idSchema, mediaRefSchema, memoryIdSchema } from '@core/records';
+import { mergeFields } from '@core/merge/fields';
+import { idSchema, mediaRefSchema, memoryIdSchema, type Memory } from '@core/records';
 import { mediaPath } from '@/journal/mediaPaths';
 import type { Scope } from '@/journal/scope';
 import { newId } from '@/platform/ids';
 import { removeMediaFile } from '@/platform/storage/mediaFiles';
-import { formOf, formSchema, type Form } from './form';
+import { formOf, formSchema, tidied, type Form } from './form';
 
 const NEW = 'write-';
 const EDIT = 'edit-';
@@ -23,12 +25,17 @@ const draftSchema = z.object({
   form: formSchema,
   /** Every file copied for this draft, so that those left unused can be removed. */
   files: z.array(mediaRefSchema),
+  /** Save was pressed, and nothing was typed since. */
+  saving: z.boolean().optional(),
 });
 export type EditorDraft = z.infer<typeof draftSchema>;
 type Began = EditorDraft['began'];
 
 const nameOf = ({ memoryId, unique }: EditorDraft): string =>
   memoryId ? EDIT + memoryId : NEW + unique;
+/** The id of the new memory that it makes. */
+export const ownIdOf = ({ base, form, unique }: EditorDraft): string =>
+  memoryIdFor(readTypedDay(form.date) ?? base.date, unique);
 const blankForm = (date: Day): Form => ({
   title: '',
   body: '',
@@ -42,12 +49,7 @@ function startDraft(base: Form, memoryId: string | null, began: Began): EditorDr
   return { memoryId, unique: newId(), began, base, form: base, files: [] };
 }
 
-export function isChanged({ base, form }: EditorDraft): boolean {
-  return (Object.keys(base) as (keyof Form)[]).some(
-    (field) =>
-      base[field] !== form[field] && JSON.stringify(base[field]) !== JSON.stringify(form[field]),
-  );
-}
+export const isChanged = ({ base, form }: EditorDraft): boolean => !dequal(base, form);
 
 export const storeDraft = ({ drafts }: Scope, draft: EditorDraft): Promise<void> =>
   drafts.store(nameOf(draft), draftSchema, draft);
@@ -59,12 +61,12 @@ export const keepTyping = ({ drafts }: Scope, draft: EditorDraft): Promise<void>
 /** Erases a draft, with those of its files that no memory uses. */
 export async function closeDraft(scope: Scope, draft: EditorDraft): Promise<void> {
   const { journal, drafts } = scope;
-  const { base, form, files, memoryId, unique } = draft;
+  const { base, form, files, memoryId } = draft;
   await drafts.store(nameOf(draft), draftSchema, null);
   const refs = [...base.mediaRefs, ...files];
   if (refs.length === 0) return;
   const date = readTypedDay(form.date) ?? base.date;
-  const ids = [memoryIdFor(date, unique), ...(memoryId ? [memoryId] : [])];
+  const ids = [ownIdOf(draft), ...(memoryId ? [memoryId] : [])];
   const users = await Promise.all([
     ...ids.map((id) => journal.memory(id)),
     // The two halves of an edit conflict share their files.
@@ -81,26 +83,70 @@ export async function discardEditOf(scope: Scope, memoryId: string): Promise<voi
   if (draft) await closeDraft(scope, draft);
 }
 
-/** Stores text from Daily 20 as a draft, and answers with its name for the editor's route. */
-export async function handToEditor(scope: Scope, body: string, began: Began): Promise<string> {
+/** Stores `fields` as a new memory's draft, and answers with its name for the editor's route. */
+export async function handToEditor(
+  scope: Scope,
+  fields: Partial<Form>,
+  began = beginning(),
+): Promise<string> {
   const draft = startDraft(blankForm(began.day), null, began);
-  await storeDraft(scope, { ...draft, form: { ...draft.form, body } });
+  const form = { ...draft.form, ...fields };
+  await storeDraft(scope, { ...draft, form, files: form.mediaRefs });
   return draft.unique;
 }
 
-/** Latest first. Those that hold no change are closed on the way. */
+export const draftFromMemory = (scope: Scope, memory: Memory): Promise<string> =>
+  handToEditor(scope, formOf(memory));
+
+interface Unfinished {
+  draft: EditorDraft;
+  /** The memory that it edits is still there. */
+  isEdit: boolean;
+}
+
+/** What a stored draft still adds to the journal as it is now. It may have outlived its Save. */
+async function stillUnsaved({ journal }: Scope, draft: EditorDraft): Promise<Unfinished | null> {
+  if (draft.saving && (await journal.entry('memory', ownIdOf(draft)))) return null;
+  const memory = draft.memoryId && (await journal.memory(draft.memoryId));
+  if (!memory) return isChanged(draft) ? { draft, isEdit: false } : null;
+  const base = formOf(memory);
+  const typed = draft.saving ? tidied(draft.form) : draft.form;
+  const form = mergeFields(draft.base, base, typed).merged;
+  return dequal(base, form) ? null : { draft: { ...draft, base, form }, isEdit: true };
+}
+
+/** Latest first. `onSpent` gets those that add nothing. */
 async function unfinishedDrafts(
   scope: Scope,
   isWanted: (name: string) => boolean,
-): Promise<EditorDraft[]> {
-  const names = await scope.drafts.names();
-  const drafts: EditorDraft[] = [];
-  for (const name of names.filter(isWanted)) {
+  onSpent?: typeof closeDraft,
+): Promise<Unfinished[]> {
+  const found: Unfinished[] = [];
+  for (const name of (await scope.drafts.names()).filter(isWanted)) {
     const draft = await scope.drafts.read(name, draftSchema);
-    if (draft && isChanged(draft)) drafts.push(draft);
-    else if (draft) await closeDraft(scope, draft);
+    const unfinished = draft && (await stillUnsaved(scope, draft));
+    if (unfinished) found.push(unfinished);
+    else if (draft) await onSpent?.(scope, draft);
   }
-  return drafts.sort((a, b) => b.began.at - a.began.at);
+  return found.sort((a, b) => b.draft.began.at - a.draft.began.at);
+}
+
+const isEditors = (name: string): boolean => name.startsWith(NEW) || name.startsWith(EDIT);
+
+export interface UnsavedDraft {
+  key: string;
+  /** Empty where it holds only media. */
+  words: string;
+  /** Opens it in the editor. */
+  params: { id: string } | { draft: string };
+}
+
+export async function unsavedDrafts(scope: Scope): Promise<UnsavedDraft[]> {
+  return (await unfinishedDrafts(scope, isEditors)).map(({ draft, isEdit }) => ({
+    key: nameOf(draft),
+    words: draft.form.title || draft.form.body || draft.form.transcript || '',
+    params: isEdit ? { id: draft.memoryId! } : { draft: draft.unique },
+  }));
 }
 
 export interface Opened {
@@ -116,8 +162,8 @@ function beginning(): Began {
 
 /** Null for a memory that is gone, or a capsule. */
 export async function openEdit(scope: Scope, id: string): Promise<Opened | null> {
-  const [left] = await unfinishedDrafts(scope, (name) => name === EDIT + id);
-  if (left) return { draft: left, restored: true };
+  const [left] = await unfinishedDrafts(scope, (name) => name === EDIT + id, closeDraft);
+  if (left) return { draft: left.draft, restored: true };
   const memory = await scope.journal.memory(id);
   if (!memory || memory.capsule) return null;
   return { draft: startDraft(formOf(memory), id, beginning()), restored: false };
@@ -125,14 +171,10 @@ export async function openEdit(scope: Scope, id: string): Promise<Opened | null>
 
 /** The `wanted` draft, else the latest unsaved memory, of `date` if one is given, else a blank one. */
 export async function openNew(scope: Scope, date: Day | null, wanted?: string): Promise<Opened> {
-  const drafts: EditorDraft[] = [];
-  for (const draft of await unfinishedDrafts(
-    scope,
-    (name) => name.startsWith(NEW) || name.startsWith(EDIT),
-  )) {
-    // An edit of a memory that another device deleted has no other way back to the user.
-    if (!draft.memoryId || !(await scope.journal.memory(draft.memoryId))) drafts.push(draft);
-  }
+  // An edit of a memory that another device deleted comes back as a new one.
+  const drafts = (await unfinishedDrafts(scope, isEditors, closeDraft)).flatMap(
+    ({ draft, isEdit }) => (isEdit ? [] : draft),
+  );
   const named = drafts.find(({ unique }) => unique === wanted);
   const left = named ?? drafts.find(({ form }) => !date || readTypedDay(form.date) === date);
   if (left) return { draft: left, restored: !named };

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { readTypedDay, type Day } from '@core/days';
 import { LIMITS } from '@core/limits';
-import { idSchema, mediaRefSchema, type Memory } from '@core/records';
+import { idSchema, mediaRefSchema, type MediaRef, type Memory } from '@core/records';
 import { t } from '@/strings';
 
 /** As typed, so not always valid. */
@@ -13,12 +13,44 @@ export const formSchema = z.object({
   transcript: z.string().nullable(),
   mediaRefs: z.array(mediaRefSchema),
   songId: idSchema.nullable(),
+  /** Only in a new memory that was begun in Daily 20. */
+  question: z.string().nullish(),
 });
 export type Form = z.infer<typeof formSchema>;
 export type FormErrors = Partial<Record<'title' | 'body' | 'date' | 'transcript', string>>;
 
 export function formOf({ title, body, date, transcript, mediaRefs, songId }: Memory): Form {
   return { title, body, date, transcript, mediaRefs, songId };
+}
+
+/** As it is stored. */
+export function tidied({ title, body, date, transcript, ...rest }: Form): Form {
+  return {
+    ...rest,
+    title: title.trim(),
+    body: body.trim(),
+    transcript: transcript?.trim() ?? null,
+    date: readTypedDay(date) ?? date,
+  };
+}
+
+export const clipsIn = ({ mediaRefs }: Pick<Form, 'mediaRefs'>): MediaRef[] =>
+  mediaRefs.filter(({ type }) => type !== 'photo');
+
+/**
+ * Removing a recording removes its words, which are `unsaid`. Each has a paragraph of the
+ * transcript. Where they cannot be told apart, the recordings that are left are transcribed afresh.
+ */
+export function withoutMedia(form: Form, base: Form, id: string): { form: Form; unsaid: string } {
+  const mediaRefs = form.mediaRefs.filter((ref) => ref.id !== id);
+  const heard = clipsIn(form).filter((clip) => base.mediaRefs.some((old) => old.id === clip.id));
+  const at = heard.findIndex((clip) => clip.id === id);
+  if (at < 0 || !form.transcript) return { form: { ...form, mediaRefs }, unsaid: '' };
+  const paragraphs = form.transcript.split('\n\n');
+  if (heard.length === 1 || paragraphs.length !== heard.length)
+    return { form: { ...form, mediaRefs, transcript: null }, unsaid: form.transcript };
+  const [unsaid = ''] = paragraphs.splice(at, 1);
+  return { form: { ...form, mediaRefs, transcript: paragraphs.join('\n\n') }, unsaid };
 }
 
 function isEmpty({ title, body, transcript, mediaRefs, songId }: Form): boolean {

@@ -1,7 +1,7 @@
 // From what the picker gave to what a memory holds.
 import type { Day } from '@core/days';
 import { LIMITS } from '@core/limits';
-import { buildMemory, memoryIdFor } from '@core/memories';
+import { buildMemory, kindOf, memoryIdFor } from '@core/memories';
 import { mediaRefSchema, type MediaRef, type Memory } from '@core/records';
 import type { Journal } from '@/journal/Journal';
 import { mediaPath } from '@/journal/mediaPaths';
@@ -10,7 +10,6 @@ import { newId } from '@/platform/ids';
 import { keepMediaFile, removeMediaFile } from '@/platform/storage/mediaFiles';
 import type { PickedMedia } from '@/platform/library/mediaPicker';
 import { t } from '@/strings';
-import { kindOf } from './saveDraft';
 
 /** A reference, and the temporary file to copy for it unless it stays in the library. */
 export interface Attachment {

@@ -11,6 +11,10 @@ export interface Editor {
   /** For work that began some renders ago. */
   latest: () => EditorDraft;
   change: (fields: Partial<Form>) => void;
+  /** False once the device has refused to store the draft. */
+  isKept: boolean;
+  /** Stores the draft now, and answers whether that worked. */
+  flush: (marks?: Pick<EditorDraft, 'saving'>) => Promise<boolean>;
   attach: (attachments: readonly Attachment[]) => Promise<void>;
   /** Attaches a recording whose file the journal already has. */
   adopt: (ref: MediaRef) => Promise<void>;
@@ -23,6 +27,7 @@ export interface Editor {
 export function useEditor(opened: EditorDraft): Editor {
   const scope = useScope();
   const [draft, setDraft] = useState(opened);
+  const [isKept, setIsKept] = useState(true);
   const latest = useRef(opened);
   const closed = useRef(false);
 
@@ -31,7 +36,11 @@ export function useEditor(opened: EditorDraft): Editor {
       if (closed.current) return;
       latest.current = next;
       setDraft(next);
-      await store(scope, next);
+      await store(scope, next).catch((error: unknown) => {
+        setIsKept(false);
+        throw error;
+      });
+      setIsKept(true);
     },
     [scope],
   );
@@ -39,10 +48,8 @@ export function useEditor(opened: EditorDraft): Editor {
   const change = useCallback(
     (fields: Partial<Form>): void => {
       const { current } = latest;
-      // The text is still on screen, and Save reports a full disk.
-      keep({ ...current, form: { ...current.form, ...fields } }, keepTyping).catch(
-        logged('keep a draft'),
-      );
+      const form = { ...current.form, ...fields };
+      keep({ ...current, form, saving: false }, keepTyping).catch(logged('keep a draft'));
     },
     [keep],
   );
@@ -51,6 +58,9 @@ export function useEditor(opened: EditorDraft): Editor {
     draft,
     latest: () => latest.current,
     change,
+    isKept,
+    flush: (marks) =>
+      keep({ ...latest.current, ...marks }).then(() => true, logged('keep a draft', false)),
     async attach(attachments) {
       const refs = attachments.map(({ ref }) => ref);
       // Listed before they are copied, so that a kill in between leaves no stray file.

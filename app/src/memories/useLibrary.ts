@@ -1,28 +1,23 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { readTypedDay } from '@core/days';
 import { LIMITS } from '@core/limits';
 import { useScope } from '@/journal/scope';
-import { askFor } from '@/permissions/usePermission';
 import { useClock } from '@/platform/clock';
-import { interruptedPicks, pickMedia, type PickedMedia } from '@/platform/library/mediaPicker';
+import type { PickedMedia } from '@/platform/library/mediaPicker';
 import { releasePick } from '@/platform/library/pickedFile';
-import { logged } from '@/platform/log';
 import { queueTranscription } from '@/recording/transcription/queue';
 import { t } from '@/strings';
 import { formatDay } from '@/ui/dates';
 import { notify } from '@/ui/messages';
-import { useAction } from '@/ui/useAction';
 import { attachmentOf, refusalOf, saveAsMemory } from './picks';
 import { isBlank, place } from './placement';
 import type { Editor } from './useEditor';
+import { usePicker, type Picker } from './usePicker';
 
-export interface Library {
-  pick: () => void;
-  /** Set where Android closed the app during an earlier pick. */
-  resume: (() => void) | null;
-  busy: boolean;
+export interface Library extends Picker {
   /** What was left out of the last pick, and why. */
-  error: string | null;
+  refusals: string[];
+  clearRefusals: () => void;
   /** What the last pick did to the date, or asks of it. */
   dateNote: string | null;
 }
@@ -32,13 +27,6 @@ export function useLibrary(editor: Editor, onNothingLeft: () => void): Library {
   const scope = useScope();
   const [refusals, setRefusals] = useState<string[]>([]);
   const [dated, setDated] = useState<{ date: string; note: string }>();
-  const [interrupted, setInterrupted] = useState<PickedMedia[]>([]);
-  useEffect(() => {
-    interruptedPicks().then(
-      (picks) => picks.length > 0 && setInterrupted(picks),
-      logged('resume a pick'),
-    );
-  }, []);
 
   async function add(picks: PickedMedia[]): Promise<void> {
     const { today } = useClock.getState();
@@ -82,21 +70,13 @@ export function useLibrary(editor: Editor, onNothingLeft: () => void): Library {
     if (refused.length === 0 && isBlank(editor.latest())) onNothingLeft();
   }
 
-  const { run, busy, error } = useAction(async (given?: PickedMedia[]) => {
-    const picks = given ?? ((await askFor('photos')) ? await pickMedia() : []);
-    if (given) setInterrupted([]);
-    try {
-      await add(picks);
-    } finally {
-      for (const { uri } of picks) releasePick(uri);
-    }
-  });
-
+  const picker = usePicker((picks) =>
+    add(picks).finally(() => picks.forEach(({ uri }) => releasePick(uri))),
+  );
   return {
-    pick: () => void run(),
-    resume: interrupted.length > 0 ? () => void run(interrupted) : null,
-    busy,
-    error: [...refusals, ...(error ? [error] : [])].join('\n') || null,
+    ...picker,
+    refusals,
+    clearRefusals: () => setRefusals([]),
     dateNote: dated?.date === editor.draft.form.date ? dated.note : null,
   };
 }

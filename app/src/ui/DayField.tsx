@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { DatePickerModal } from 'react-native-paper-dates';
-import { localDay, localInstant, readTypedDay, yearOf, type Day } from '@core/days';
+import { localDay, localInstant, yearOf, type Day } from '@core/days';
+import { readRoughDay } from '@core/typedTime';
 import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { Field } from './Field';
@@ -25,7 +26,9 @@ const noonOf = (day: Day): Date => localInstant(day, 12);
 export function DayField({ label, value, onChange, error, earliest, latest }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const today = useToday();
-  const day = readTypedDay(value) ?? earliest ?? today;
+  const typed = readRoughDay(value, 'first', today) ?? earliest ?? today;
+  const day = earliest && typed < earliest ? earliest : latest && typed > latest ? latest : typed;
+  const opening = useMemo(() => noonOf(day), [day]);
   return (
     <>
       <Field
@@ -51,8 +54,8 @@ export function DayField({ label, value, onChange, error, earliest, latest }: Pr
           locale={PICKER_LOCALE}
           label={label}
           saveLabel={t('common.ok')}
-          inputEnabled={false}
-          date={noonOf(day)}
+          allowEditing={false}
+          date={opening}
           startYear={Math.min(
             yearOf(day),
             yearOf(earliest ?? today) - (earliest ? 0 : YEARS_EITHER_WAY),
@@ -65,7 +68,9 @@ export function DayField({ label, value, onChange, error, earliest, latest }: Pr
           onDismiss={() => setPicking(false)}
           onConfirm={({ date }) => {
             setPicking(false);
-            if (date) onChange(localDay(date));
+            // With no day picked, a typed year or month stays as it is.
+            if (date && (date !== opening || day !== readRoughDay(value, 'first', today)))
+              onChange(localDay(date));
           }}
         />
       )}

@@ -1,7 +1,14 @@
 import { LIMITS } from '@core/limits';
 import { mediaPath } from '@/journal/mediaPaths';
-import { closeDraft, handToEditor, openEdit, openNew, storeDraft } from '@/memories/editorDrafts';
-import { errorsIn } from '@/memories/form';
+import {
+  closeDraft,
+  handToEditor,
+  openEdit,
+  openNew,
+  storeDraft,
+  unsavedDrafts,
+} from '@/memories/editorDrafts';
+import { errorsIn, withoutMedia } from '@/memories/form';
 import { readNeighbourhood } from '@/memories/neighbours';
 import { saveDraft } from '@/memories/saveDraft';
 import { keepMediaFile } from '@/platform/storage/mediaFiles';
@@ -61,10 +68,10 @@ test('what changed elsewhere during an edit is kept', async () => {
   expect(await allMemories()).toMatchObject([
     {
       title: '',
-      body: 'walk in rain\n\nwalk with Sam',
+      body: 'walk in rain with Sam',
       transcript: 'arrived late',
       date: '2024-03-08',
-      mediaRefs: [theirs, mine],
+      mediaRefs: [mine, theirs],
     },
   ]);
 });
@@ -90,9 +97,61 @@ test('saving a draft again, as after a kill, makes one memory', async () => {
   expect(await allMemories()).toMatchObject([{ body: 'once' }]);
 });
 
+test('an edit’s draft that outlives its Save does not undo what came after', async () => {
+  const draft = { ...typed(await editing(), { title: 'Pier ', date: '2024/3/8' }), saving: true };
+  await storeDraft(scope, draft);
+  await save(draft);
+  await elsewhere({ body: 'walk in rain' });
+  expect(await unsavedDrafts(scope)).toEqual([]);
+  expect(await openEdit(scope, ID)).toMatchObject({
+    restored: false,
+    draft: { form: { title: 'Pier', body: 'walk in rain' } },
+  });
+});
+
+test('a new memory’s draft that outlives its Save is not offered again', async () => {
+  const draft = { ...typed((await openNew(scope, null)).draft, { body: 'once' }), saving: true };
+  await storeDraft(scope, draft);
+  expect(await unsavedDrafts(scope)).toMatchObject([{ params: { draft: draft.unique } }]);
+  await scope.journal.remove('memory', await save(draft));
+  expect(await openNew(scope, null)).toMatchObject({ draft: { form: { body: '' } } });
+});
+
+test('a restored edit shows what changed elsewhere beside its own changes', async () => {
+  await storeDraft(scope, typed(await editing(), { title: 'Pier' }));
+  await elsewhere({ body: 'run', starred: true });
+  const { draft } = await openEdit(scope, ID);
+  expect(draft.form).toMatchObject({ title: 'Pier', body: 'run' });
+  await save(draft);
+  expect(await allMemories()).toMatchObject([{ title: 'Pier', body: 'run', starred: true }]);
+});
+
+describe('a removed video takes its words', () => {
+  const film = async (id) => ({ ...(await photo(id)), type: 'video' });
+  const removing = (draft, id) => typed(draft, withoutMedia(draft.form, draft.base, id).form);
+
+  test.each([
+    [['a'], 'Hello.\n\nAgain.', null],
+    [['a', 'b'], 'First.\n\nSecond.', 'Second.'],
+    [['a', 'b'], 'Both, retyped.', null],
+  ])('of %j, saying %j', async (ids, transcript, left) => {
+    const mediaRefs = [];
+    for (const id of ids) mediaRefs.push(await film(id));
+    await save(removing(await editing({ kind: 'video', mediaRefs, transcript }), 'a'));
+    expect(await allMemories()).toMatchObject([{ transcript: left }]);
+  });
+
+  test('also those that arrive during the edit', async () => {
+    const draft = await editing({ kind: 'video', mediaRefs: [await film('a')] });
+    await elsewhere({ transcript: 'Late.' });
+    await save(removing(draft, 'a'));
+    expect(await allMemories()).toMatchObject([{ kind: 'text', transcript: null }]);
+  });
+});
+
 test('text from Daily 20 opens first, and the earlier draft after it', async () => {
   await storeDraft(scope, typed((await openNew(scope, null)).draft, { body: 'earlier draft' }));
-  const name = await handToEditor(scope, 'from Daily 20', { day: '2024-03-09', at: 0 });
+  const name = await handToEditor(scope, { body: 'from Daily 20' }, { day: '2024-03-09', at: 0 });
   const handed = await openNew(scope, null, name);
   expect(handed).toMatchObject({
     restored: false,
