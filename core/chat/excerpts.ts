@@ -2,7 +2,7 @@ import { AI_LIMITS, type Excerpt } from '../api/ai';
 import { checksumOf } from '../checksum';
 import { yearOf } from '../days';
 import { compareText, isSealed, wordsOf } from '../memories';
-import { spreadOver } from '../recap/quotes';
+import { spreadOver } from '../story/background';
 import { sentencesOf } from '../story/sentences';
 import type { Memory } from '../records';
 import { mostRelevant } from './relevance';

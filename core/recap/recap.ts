@@ -1,67 +1,113 @@
 // What can truthfully be said about a year from the journal alone.
-import { monthNumberOf, yearOf } from '../days';
-import { residenceIn } from '../homes';
-import type { PlaceId } from '../looks';
-import { compareText, isSealed } from '../memories';
-import type { Homes, Memory, Person } from '../records';
-import { characteristicLines } from './quotes';
+import { castIn, lastDayOf } from '../chapters';
+import type { Day } from '../days';
+import { movesOf, statedHomeIn, type Move } from '../homes';
+import { compareText } from '../memories';
+import type { Homes, Person, Residence } from '../records';
+import type { Thread, ToldMemory, YearStory } from '../story/story';
+import { weightiest } from '../story/weight';
+import { topicsOf, type Topic } from './topics';
+
+const LINES = { fewest: 3, most: 5 };
+/** Lighter memories are routine, and only make up the fewest lines. */
+const WORTH_A_LINE = 2.5;
+
+/** A memory, or the thread of which it is the peak. */
+export interface RecapLine {
+  told: ToldMemory;
+  thread: Thread | null;
+}
+
+export interface Companion {
+  person: Person;
+  /** The days, between their dates, whose memories name them. */
+  days: number;
+}
 
 export interface Recap {
-  count: number;
-  /** Set where a home began this year; `from` where the one before it is known. */
-  move: { to: PlaceId; from: PlaceId | null } | null;
-  /** Who arrived, by month. */
-  arrivals: { month: number; names: string[] }[];
-  /** Only where one month stands out. */
-  fullest: { month: number; count: number } | null;
-  lines: string[];
-}
-
-interface Sources {
   year: number;
-  memories: Memory[];
-  /** A sample of memories from other years, to tell what was particular to this one. */
-  elsewhere: Memory[];
-  homes: Homes;
-  people: Person[];
+  /** The memories that it tells of, oldest first. */
+  memories: readonly ToldMemory[];
+  threads: readonly Thread[];
+  topics: Topic[];
+  /** In date order. */
+  lines: RecapLine[];
+  /** Everyone of that year, those named on most days first. */
+  company: Companion[];
+  /** Only as the user stated them. A chapter's backdrop is neither. */
+  home: Residence | null;
+  move: Move | null;
 }
 
-function moveIn(homes: Homes, year: number): Recap['move'] {
-  const [before, home] = [residenceIn(homes, year - 1), residenceIn(homes, year)];
-  if (home) return home.startYear === year ? { to: home.place, from: before?.place ?? null } : null;
-  return before &&
-    before.place !== homes.currentPlace &&
-    homes.residences.every(({ startYear }) => startYear < year)
-    ? { to: homes.currentPlace, from: before.place }
-    : null;
+export interface Life {
+  people: readonly Person[];
+  homes: Homes | null;
 }
 
-function arrivalsIn(people: Person[], year: number): Recap['arrivals'] {
-  const arrivals: Recap['arrivals'] = [];
-  const arrived = people.filter(({ startDate }) => yearOf(startDate) === year);
-  for (const { name, startDate } of arrived.sort((a, b) => compareText(a.startDate, b.startDate))) {
-    const month = monthNumberOf(startDate);
-    if (arrivals.at(-1)?.month === month) arrivals.at(-1)!.names.push(name);
-    else arrivals.push({ month, names: [name] });
+export const dayOfLine = ({ told, thread }: RecapLine): Day => thread?.from ?? told.memory.date;
+
+function linesOf(picks: ToldMemory[], threads: readonly Thread[]): RecapLine[] {
+  const lines: RecapLine[] = [];
+  for (const told of weightiest(picks, picks.length)) {
+    const isRoutine = told.weight < WORTH_A_LINE;
+    const isRepeat = lines.some((line) => told.sentence && line.told.sentence === told.sentence);
+    if (lines.length >= (isRoutine ? LINES.fewest : LINES.most) || isRepeat) continue;
+    const speaksForItself = told.isEvent || told.memory.starred;
+    const thread = speaksForItself ? null : threads.find(({ peak }) => peak === told);
+    lines.push({ told, thread: thread ?? null });
   }
-  return arrivals;
+  return lines.sort((a, b) => compareText(dayOfLine(a), dayOfLine(b)));
 }
 
-function fullestMonth(memories: Memory[]): Recap['fullest'] {
-  const counts = new Map<number, number>();
-  for (const { date } of memories)
-    counts.set(monthNumberOf(date), (counts.get(monthNumberOf(date)) ?? 0) + 1);
-  const [first, second] = [...counts].sort((a, b) => b[1] - a[1]);
-  return first && second && first[1] > second[1] ? { month: first[0], count: first[1] } : null;
+function daysWith(person: Person, memories: readonly ToldMemory[]): number {
+  const lastDay = lastDayOf(person);
+  const days = memories
+    .filter(({ who }) => who.includes(person.id))
+    .map(({ memory }) => memory.date)
+    .filter((day) => person.startDate <= day && day <= (lastDay ?? day));
+  return new Set(days).size;
 }
 
-export function recapOf({ year, memories, elsewhere, homes, people }: Sources): Recap {
-  const readable = memories.filter((memory) => !isSealed(memory) && yearOf(memory.date) === year);
+/** `without` holds the ids of memories that this telling keeps quiet about. */
+export function recapOf(
+  story: YearStory,
+  { people, homes }: Life,
+  without: readonly string[] = [],
+): Recap {
+  const { year } = story;
+  const isKept = ({ memory }: ToldMemory): boolean => !without.includes(memory.id);
+  const memories = story.memories.filter(isKept);
+  const picks = story.picks.filter(isKept);
+  const threads = story.threads.filter(({ peak }) => isKept(peak));
+  const cast = castIn(people, year).filter(({ leftOut }) => !leftOut);
+  const move = (homes && movesOf(homes).find((one) => one.year === year)) ?? null;
+  const lines = linesOf(picks, threads);
   return {
-    count: readable.length,
-    move: moveIn(homes, year),
-    arrivals: arrivalsIn(people, year),
-    fullest: fullestMonth(readable),
-    lines: characteristicLines(readable, elsewhere),
+    year,
+    memories,
+    threads,
+    // The headline promises nothing that the lines do not tell.
+    topics: topicsOf({
+      year,
+      told: lines.map(({ told }) => told),
+      threads: lines.flatMap(({ thread }) => thread ?? []),
+      cast,
+      move,
+    }),
+    lines,
+    company: cast
+      .map((person) => ({ person, days: daysWith(person, memories) }))
+      .sort((a, b) => b.days - a.days),
+    home: (homes && statedHomeIn(homes, year)) ?? null,
+    move,
   };
 }
+
+const MOST_OFTEN = { people: 3, shareOfFirst: 1 / 3 };
+
+/** Who was there most, if the memories name anyone. */
+export const mostOftenWith = ({ company }: Recap): Person[] =>
+  company
+    .filter(({ days }) => days > 0 && days >= company[0]!.days * MOST_OFTEN.shareOfFirst)
+    .slice(0, MOST_OFTEN.people)
+    .map(({ person }) => person);

@@ -3,7 +3,8 @@ import { yearOf, type Month } from '../days';
 import type { Memory } from '../records';
 import { textOf } from './words';
 
-const MONTHS = 6;
+const MONTHS = { fewest: 6, most: 24 };
+const MEMORIES = 120;
 const CHARACTERS = 120_000;
 
 export function spreadOver<T>(items: readonly T[], most: number): T[] {
@@ -14,9 +15,17 @@ export function spreadOver<T>(items: readonly T[], most: number): T[] {
   );
 }
 
-/** The months to read, out of all that hold memories. */
-export const backgroundMonths = (months: Iterable<Month>, year: number): Month[] =>
-  spreadOver([...new Set(months)].filter((month) => yearOf(month) !== year).sort(), MONTHS);
+/** The months to read, given how many memories each holds. A sparser journal needs more of them. */
+export function backgroundMonths(
+  counts: ReadonlyMap<Month, { count: number }>,
+  year: number,
+): Month[] {
+  const others = [...counts].filter(([month]) => yearOf(month) !== year);
+  const perMonth = others.reduce((sum, [, { count }]) => sum + count, 1) / (others.length + 1);
+  // In whole steps, so that one more memory seldom changes the choice.
+  const wanted = MONTHS.fewest * Math.ceil(MEMORIES / perMonth / MONTHS.fewest);
+  return spreadOver(others.map(([month]) => month).sort(), Math.min(MONTHS.most, wanted));
+}
 
 /** As many of those months' memories as fit the budget, evenly spread. */
 export function backgroundOf(memories: readonly Memory[]): Memory[] {

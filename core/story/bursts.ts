@@ -2,8 +2,8 @@
 import { capped, type Usage, type Word } from './usage';
 
 export const FEWEST_DAYS = 4;
-/** The log-likelihood ratio that chance seldom reaches among a year's words. */
-const LEAST_SCORE = 9;
+/** The log-likelihood ratio that chance seldom reaches among so many words. */
+const leastScoreAmong = (words: number): number => Math.min(9, 3.5 + 1.6 * Math.log(words));
 /** How many times its usual rate a word may run at in a stretch. Each is tried. */
 const RISES = [2.5, 6, 20];
 
@@ -53,8 +53,9 @@ export function burstsIn({ words, byMemory, elsewhere }: Usage): Burst[] {
   const wholeSize = sizeBefore.at(-1)! + elsewhere.size;
 
   const bursts: Burst[] = [];
-  for (const word of words) {
-    if (word.at.length < FEWEST_DAYS) continue;
+  const recurring = words.filter(({ at }) => at.length >= FEWEST_DAYS);
+  const leastScore = leastScoreAmong(recurring.length);
+  for (const word of recurring) {
     const allUses = usesIn(word, 0, word.at.length - 1) + word.usesElsewhere;
     let best: Burst | undefined;
     for (const rise of RISES) {
@@ -68,7 +69,7 @@ export function burstsIn({ words, byMemory, elsewhere }: Usage): Burst[] {
       const score =
         surprise(uses, expected) +
         (outside > 0 ? surprise(outside, allUses - expected) : allUses - expected);
-      if (score > (best?.score ?? LEAST_SCORE)) best = { word, first, last, score };
+      if (score > (best?.score ?? leastScore)) best = { word, first, last, score };
     }
     if (best) bursts.push(best);
   }

@@ -17,6 +17,9 @@ export interface Clue {
   /** `denied` did not happen, and `elsewhen` did not happen that day. */
   standing: 'holds' | 'denied' | 'elsewhen';
   sentence: number;
+  /** Its words in that sentence, the last not included. */
+  from: number;
+  to: number;
 }
 
 /** Whether a frame's effect carries from one place in a sentence to a later one. */
@@ -79,7 +82,7 @@ function addClues(
     while ((setting.frames[first]?.from ?? Infinity) < match.from - NEAR) first++;
     const standing = standingOf(match, setting, first);
     if (standing === 'holds') seen.add(match.phrase);
-    clues.push({ cue: match.meaning, standing, sentence });
+    clues.push({ cue: match.meaning, standing, sentence, from: match.from, to: match.to });
   }
 }
 

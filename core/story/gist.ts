@@ -1,8 +1,9 @@
 // Weighs a text's clues into one motif and one tone.
+import { withoutAsides } from './asides';
 import { cluesIn, hasForeignSentence, lexiconFor, type Clue } from './clues';
 import type { Cue } from './lexicon';
 import type { Motif, Tone } from './vocabulary';
-import { EASY_LENGTH, type Sentence } from './words';
+import { EASY_LENGTH, lengthOf, ONE_SUBJECT, type Sentence } from './words';
 
 export interface Gist {
   motif: Motif | null;
@@ -107,10 +108,11 @@ const sum = (points: number[]): number => points.reduce((total, one) => total + 
 
 export function gistOf(sentences: readonly Sentence[]): Gist {
   const lexicon = lexiconFor(sentences);
-  const clues = cluesIn(sentences, lexicon);
-  const holding = clues.filter(({ standing }) => standing === 'holds');
   // A long entry touches on many things, so each has to be said more plainly.
-  const length = sum(sentences.map(({ words }) => words.length));
+  const length = lengthOf(sentences);
+  const found = cluesIn(sentences, lexicon);
+  const clues = length > ONE_SUBJECT ? withoutAsides(found, sentences) : found;
+  const holding = clues.filter(({ standing }) => standing === 'holds');
   const enough = Math.max(ENOUGH, length / 30);
   const enoughForMotif = Math.min(9, Math.max(ENOUGH, length / 40));
 

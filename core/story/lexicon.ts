@@ -67,8 +67,19 @@ export function once<T>(make: () => T): () => T {
 
 export const lexicons = once(() => LANGUAGES.map(lexiconOf));
 export const emojiBook = once(() => bookOf(EMOJI));
-export const grammarWords = once(
-  () => new Set(LANGUAGES.flatMap(({ grammar }) => listed(grammar))),
-);
 export const commonWords = once(() => new Set(LANGUAGES.flatMap(commonWordsOf)));
-export const articles = once(() => new Set(LANGUAGES.flatMap((one) => listed(one.articles))));
+
+type ListName = {
+  [Key in keyof Language]-?: Language[Key] extends string ? Key : never;
+}[keyof Language];
+
+const wordsListedAs = (name: ListName): (() => Set<string>) =>
+  once(() => new Set(LANGUAGES.flatMap((language) => listed(language[name]))));
+
+export const grammarWords = wordsListedAs('grammar');
+export const articles = wordsListedAs('articles');
+export const owningWords = wordsListedAs('owning');
+export const selfWords = wordsListedAs('selves');
+export const kinWords = wordsListedAs('kin');
+export const dyingWords = wordsListedAs('dying');
+export const wordsBeforeDying = wordsListedAs('beforeDying');

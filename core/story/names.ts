@@ -1,7 +1,7 @@
 // Who a memory names.
 import type { Memory, Person } from '../records';
 import { fold } from '../search';
-import { LANGUAGES, once } from './lexicon';
+import { kinWords, LANGUAGES, once } from './lexicon';
 import { listed } from './phrases';
 import { parse, textOf, UNSPACED, withoutPossessive, wordsIn, type Sentence } from './words';
 
@@ -88,6 +88,10 @@ export function isPartOfName(word: string, people: readonly Person[]): boolean {
     unspaced.some(({ folded }) => word.includes(folded))
   );
 }
+
+/** Such as "uncle" or "Lady". */
+export const isWordForPerson = (word: string): boolean =>
+  kinWords().has(word) || lists().titles.has(word);
 
 /** Tells "Will came" from "I will", "Will it rain?" and "in May". */
 function isUsedAsName({ text, words }: Sentence, at: number): boolean {

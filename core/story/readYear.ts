@@ -4,12 +4,12 @@ import type { Person } from '../records';
 import { gistOf } from './gist';
 import { mayBeTold } from './mayBeTold';
 import { isPartOfName, namedIn } from './names';
-import { corrected } from './reading';
+import { gistOfMemory } from './reading';
 import type { StorySources, ToldMemory, YearStory } from './story';
 import { threadsOf } from './threads';
 import { Usage } from './usage';
 import { picksOf, threadWeightOf, WEIGHT, weightOf } from './weight';
-import { parse, textOf, wordsIn, type Sentence } from './words';
+import { lengthOf, parse, textOf, wordsIn, type Sentence } from './words';
 
 /** A memory this short is quoted whole. */
 const ONE_BREATH = 140;
@@ -51,7 +51,7 @@ export function* readYear(sources: StorySources): Generator<void, YearStory> {
     if (yearOf(memory.date) !== year || !mayBeTold(memory, people)) continue;
     const text = textOf(memory);
     const sentences = parse(text);
-    const { motif, tone, isEvent, carrying = 0 } = corrected(gistOf(sentences), memory);
+    const { motif, tone, isEvent, carrying = 0 } = gistOfMemory(memory, sentences);
     const who = namedIn(memory, people, sentences).map(({ id }) => id);
     const sentence = quotationOf(text, sentences[carrying]);
     told.push({ memory, who, motif, tone, isEvent, sentence, weight: 0 });
@@ -69,7 +69,7 @@ export function* readYear(sources: StorySources): Generator<void, YearStory> {
   for (const [place, one] of told.entries()) {
     yield;
     one.weight = weightOf(one, {
-      length: parsed[place]!.reduce((sum, { words }) => sum + words.length, 0),
+      length: lengthOf(parsed[place]!),
       rarity: usage.rarityOf(place),
       likeEvents: one.isEvent ? events(one.motif) : 0,
       likeMotifs: motifs(one.motif),
@@ -94,13 +94,14 @@ export function* readYear(sources: StorySources): Generator<void, YearStory> {
     const { peak } = thread;
     const isFirst = found.findIndex((other) => other.peak === peak) === rank;
     const weight = threadWeightOf(thread.strength);
-    if (isFirst && (!peak.isEvent || weight > peak.weight)) {
-      peak.sentence = quotationOf(textOf(peak.memory), sentence);
+    const quotation = quotationOf(textOf(peak.memory), sentence);
+    if (isFirst && !peak.isEvent) {
+      peak.sentence = quotation;
       // The card shows this one sentence of a long day, and nothing may cheer beside it.
       if (!peak.memory.tone && gistOf([sentence]).tone === 'heavy') peak.tone = 'heavy';
     }
     if (isFirst) peak.weight = Math.max(peak.weight + 1, weight);
-    return thread;
+    return { ...thread, sentence: quotation };
   });
   return { year, memories: told, threads, picks: picksOf(told) };
 }

@@ -1,8 +1,9 @@
 import type { Memory, Person } from '../records';
 import { gistOf, SOMBRE, type Gist } from './gist';
+import { asAnswerTo } from './answers';
 import { namedIn } from './names';
-import type { Motif, Tone } from './vocabulary';
-import { parse, textOf } from './words';
+import { LIFE_EVENTS, type Motif, type Tone } from './vocabulary';
+import { parse, textOf, type Sentence } from './words';
 
 export interface Reading {
   /** Ids of the people and pets named, whatever their dates. */
@@ -12,7 +13,7 @@ export interface Reading {
 }
 
 /** The user has the last word, and what they did not correct gives way to what they did. */
-export function corrected(gist: Gist, { motif: label, tone: feeling }: Memory): Gist {
+function corrected(gist: Gist, { motif: label, tone: feeling }: Memory): Gist {
   const isSombre = gist.motif !== null && SOMBRE.includes(gist.motif);
   const read = feeling === 'bright' && isSombre ? null : gist.motif;
   const motif = label === 'none' ? null : (label ?? read);
@@ -22,19 +23,12 @@ export function corrected(gist: Gist, { motif: label, tone: feeling }: Memory): 
   return { ...gist, motif, tone, isEvent };
 }
 
-const LIFE_EVENTS: Motif[] = [
-  'wedding',
-  'baby',
-  'graduation',
-  'newJob',
-  'moving',
-  'newPet',
-  'loss',
-];
+export const gistOfMemory = (memory: Memory, sentences: readonly Sentence[]): Gist =>
+  corrected(asAnswerTo(memory.question, sentences, gistOf(sentences)), memory);
 
 /** What a memory is about, with the user's corrections applied. */
 export function readMemory(memory: Memory, people: readonly Person[]): Reading {
   const sentences = parse(textOf(memory));
-  const { motif, tone } = corrected(gistOf(sentences), memory);
+  const { motif, tone } = gistOfMemory(memory, sentences);
   return { who: namedIn(memory, people, sentences).map(({ id }) => id), motif, tone };
 }

@@ -2,10 +2,14 @@ const ENDING = /[.!?…।؟]+["'”’»)]*(?=\s|$)|[。！？]+[」』”）]*
 const LAST_WORD = /[\p{L}.]+$/u;
 /** An initial, a capitalised word with no vowel, or a short form that a name or number follows. */
 const ABBREVIATION =
-  /^(?:(?:\p{L}\.)*(?!I$)\p{Lu}|[A-Z][b-df-hj-np-tv-xz]{1,3}|Mme|Mlle|Sra|Srta|Dra|Ste|Messrs|Geo|Tho|Thos|Chas|Jas|vs|cf|viz|approx|e\.g|i\.e)$/u;
+  /^(?:(?:\p{L}\.)*(?!I$)\p{Lu}|[A-Z][b-df-hj-np-tv-xz]{1,3}|Mme|Mlle|Sra|Srta|Dra|Ste|Messrs|Mons|Nich|Gilb|Anth|Eliz|Geo|Tho|Thos|Chas|Jas|vs|cf|viz|approx|e\.g|i\.e)$/u;
 /** Titles are shortened in many ways, but keep their start and lose their later vowels. */
 const SHORTENED_TITLE =
   /^(?:Ad[mv]|Ald|Cap|Col|Com|Gen|Gov|Hon|Ins|Lieu|Maj|Pre|Pro|Re[pv]|Se[cnr]|Sig|Sup)[b-df-hj-np-tv-z]{0,3}$/;
+/** "Saml." and "Robt." end as no whole name does. */
+const SHORTENED_NAME = /^[A-Z][a-z]{1,3}(?:[mnh]l|[bg]t|[hw]d|nj)$/;
+/** A given name follows these titles, so a short word there has more to come. */
+const KNIGHT = /\b(?:Sir|Dame) [A-Z][a-z]{1,3}$/;
 const CARRIES_ON = /^ ["'“‘(]?[\p{Ll}\d,]/u;
 const OPENS_WITH_CAPITAL = /^[\s"'“‘(¡¿]*\p{Lu}/u;
 
@@ -19,8 +23,10 @@ function endsSentence(text: string, start: number, at: number, ending: string): 
   )
     return false;
   if (ending !== '.') return true;
-  const word = LAST_WORD.exec(text.slice(Math.max(start, at - 9), at))?.[0] ?? '';
-  return !ABBREVIATION.test(word) && !SHORTENED_TITLE.test(word);
+  const before = text.slice(Math.max(start, at - 9), at);
+  if (KNIGHT.test(before)) return false;
+  const word = LAST_WORD.exec(before)?.[0] ?? '';
+  return ![ABBREVIATION, SHORTENED_TITLE, SHORTENED_NAME].some((short) => short.test(word));
 }
 
 /** The sentences of a text, each exactly as it was written. In doubt, a sentence goes on. */

@@ -23,6 +23,8 @@ export interface Thread {
   strength: number;
   /** The memory that says most about it. */
   peak: ToldMemory;
+  /** The peak's sentence that says the word, whole and exact. */
+  sentence: string;
 }
 
 export interface YearStory {

@@ -1,11 +1,13 @@
 // From bursts of words to the few threads that tell a year, each under the user's own name for it.
 import { burstsIn, FEWEST_DAYS, type Burst } from './bursts';
-import { articles, commonWords, grammarWords } from './lexicon';
+import { articles, commonWords, grammarWords, owningWords } from './lexicon';
+import { isWordForPerson } from './names';
 import type { Thread, ToldMemory } from './story';
 import type { Usage } from './usage';
 import {
   EASY_LENGTH,
   isPlainWord,
+  spelledIn,
   UNSPACED,
   withoutPossessive,
   wordsIn,
@@ -19,12 +21,12 @@ const SAME_DAYS = 0.7;
 /** A neighbour that comes with a word this often is part of its name. */
 const SAME_NEIGHBOUR = 0.6;
 const SENTENCES_SAMPLED = 12;
-const SPELLED = /[\p{L}\p{M}\d]+(?:['’]\p{L}+)?|[^\s\p{L}]/gu;
 
 /** Things tell a year better than names and deeds do, and best if they once filled a whole entry. */
 function strengthOf({ word, first, last, score }: Burst): number {
   const uses = word.times.reduce((sum, times) => sum + times, 0);
-  const thing = Math.min(1, (1.5 * word.asThing) / uses);
+  const owned = isWordForPerson(word.text) ? 0 : word.asOwned / 2;
+  const thing = Math.min(1, (1.5 * (word.asThing + owned)) / uses);
   const peak = Math.max(...word.times.slice(first, last + 1));
   const everyday = commonWords().has(word.text) ? 0.7 : 1;
   return score * (0.2 + 0.8 * thing) * (1 + Math.log(peak) / 2) * everyday;
@@ -40,18 +42,20 @@ function commonest(items: string[]): [item: string, share: number] {
   return [item, count / items.length];
 }
 
-/** "the allotment", "driving lesson" or "Lisbon", as it is most often written. */
+const opensName = (word: string): boolean => articles().has(word) || owningWords().has(word);
+
+/** "the allotment", "my knee", "driving lesson" or "Lisbon", as it is most often written. */
 function nameOf(word: string, sentences: Sentence[]): string {
   if (UNSPACED.test(word)) return word;
   const uses = sentences.flatMap(({ text }) => {
-    const spelled = text.match(SPELLED) ?? [];
+    const spelled = spelledIn(text);
     const at = spelled.findIndex((one) => withoutPossessive(wordsIn(one)[0] ?? '') === word);
     return at < 0 ? [] : [{ spelled, at }];
   });
   const usualAt = (step: number): string[] => {
     const [usual, share] = commonest(uses.map(({ spelled, at }) => spelled[at + step] ?? ''));
     const folded = wordsIn(usual)[0] ?? '';
-    if (articles().has(folded)) return step < 0 && share >= SAME_NEIGHBOUR / 2 ? [usual] : [];
+    if (opensName(folded)) return step < 0 && share >= SAME_NEIGHBOUR / 2 ? [usual] : [];
     return share >= SAME_NEIGHBOUR && isPlainWord(folded) && !grammarWords().has(folded)
       ? [usual]
       : [];
@@ -61,15 +65,15 @@ function nameOf(word: string, sentences: Sentence[]): string {
   const spellings = (inside.length > 0 ? inside : uses).map(({ spelled, at }) => spelled[at]!);
   const itself = commonest(spellings.map((one) => one.replace(/['’]s$/, '')))[0] || word;
   const [before = ''] = usualAt(-1);
-  if (articles().has(before.toLowerCase())) return `${before.toLowerCase()} ${itself}`;
   const isName = (one: string): boolean => /^\p{Lu}/u.test(one) && inside.length > 0;
-  const after = usualAt(1).filter((one) => isName(one) === isName(itself));
-  return [...(before && isName(before) === isName(itself) ? [before] : []), itself, ...after].join(
-    ' ',
-  );
+  const belongs = (one: string): boolean => one !== '' && isName(one) === isName(itself);
+  const opening = opensName(before.toLowerCase())
+    ? [before.toLowerCase()]
+    : [before].filter(belongs);
+  return [...opening, itself, ...usualAt(1).filter(belongs)].join(' ');
 }
 
-export interface Found extends Thread {
+export interface Found extends Omit<Thread, 'sentence'> {
   /** The peak's sentence that says the word. */
   sentence: Sentence;
 }

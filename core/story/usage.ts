@@ -1,10 +1,12 @@
 // Which words each memory uses, for what is rare in a journal and what fills a stretch of it.
-import { articles, commonWords, grammarWords } from './lexicon';
+import { articles, commonWords, grammarWords, owningWords } from './lexicon';
 import { isPlainWord, withoutPossessive, type Sentence } from './words';
 
 /** A word that one memory keeps coming back to counts for more, but not for every time. */
 const MOST_TIMES = 4;
 export const capped = (times: number): number => Math.min(times, MOST_TIMES);
+
+type Opener = 'article' | 'owning';
 
 export interface Word {
   text: string;
@@ -12,8 +14,9 @@ export interface Word {
   at: number[];
   /** How often each of those does. */
   times: number[];
-  /** How often it follows "the", which marks a thing and not a person or a deed. */
+  /** How often it follows "the", which marks a thing and not a person or a deed, or "my". */
   asThing: number;
+  asOwned: number;
   /** In other years: the memories that use it, and its capped uses. */
   memoriesElsewhere: number;
   usesElsewhere: number;
@@ -25,23 +28,32 @@ const isAboutSomething = (word: string): boolean =>
 
 export class Usage {
   /** A possessive shares its word's record. */
-  private readonly known = new Map<string, Word | 'article' | null>(
-    [...articles()].map((article) => [article, 'article']),
-  );
+  private readonly known = new Map<string, Word | Opener | null>([
+    ...[...articles()].map((word) => [word, 'article'] as const),
+    ...[...owningWords()].map((word) => [word, 'owning'] as const),
+  ]);
   readonly words: Word[] = [];
   /** The distinct words of each of the year's memories. */
   readonly byMemory: Word[][] = [];
   /** The memories of other years, and the sum of their distinct words. */
   readonly elsewhere = { memories: 0, size: 0 };
 
-  private lookUp(form: string): Word | 'article' | null {
+  private lookUp(form: string): Word | Opener | null {
     let word = this.known.get(form);
     if (word !== undefined) return word;
     const text = withoutPossessive(form);
     if (text !== form) word = this.lookUp(text);
     else if (!isAboutSomething(text)) word = null;
     else {
-      word = { text, at: [], times: [], asThing: 0, memoriesElsewhere: 0, usesElsewhere: 0 };
+      word = {
+        text,
+        at: [],
+        times: [],
+        asThing: 0,
+        asOwned: 0,
+        memoriesElsewhere: 0,
+        usesElsewhere: 0,
+      };
       this.words.push(word);
     }
     this.known.set(form, word);
@@ -52,13 +64,14 @@ export class Usage {
   add(sentences: readonly Sentence[]): void {
     const place = this.byMemory.length;
     const used: Word[] = [];
-    let followsArticle = false;
+    let before: Word | Opener | null = null;
     for (const sentence of sentences) {
       for (const form of sentence.words) {
         const word = this.lookUp(form);
-        if (word && word !== 'article') {
+        if (word && typeof word === 'object') {
           const last = word.at.length - 1;
-          if (followsArticle) word.asThing++;
+          if (before === 'article') word.asThing++;
+          else if (before === 'owning') word.asOwned++;
           if (last >= 0 && word.at[last] === place) word.times[last]!++;
           else {
             word.at.push(place);
@@ -66,7 +79,7 @@ export class Usage {
             used.push(word);
           }
         }
-        followsArticle = word === 'article';
+        before = word;
       }
     }
     this.byMemory.push(used);
@@ -76,7 +89,7 @@ export class Usage {
     const times = new Map<Word, number>();
     for (const form of forms) {
       const word = this.lookUp(form);
-      if (word && word !== 'article') times.set(word, (times.get(word) ?? 0) + 1);
+      if (word && typeof word === 'object') times.set(word, (times.get(word) ?? 0) + 1);
     }
     times.forEach((count, word) => {
       word.memoriesElsewhere++;

@@ -50,5 +50,15 @@ export const MOTIFS = [
 ] as const;
 export type Motif = (typeof MOTIFS)[number];
 
+export const LIFE_EVENTS: readonly Motif[] = [
+  'wedding',
+  'baby',
+  'graduation',
+  'newJob',
+  'moving',
+  'newPet',
+  'loss',
+];
+
 export const TONES = ['bright', 'plain', 'heavy'] as const;
 export type Tone = (typeof TONES)[number];

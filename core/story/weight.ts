@@ -3,6 +3,7 @@ import { dayNumber } from '../days';
 import type { Memory } from '../records';
 import type { ToldMemory } from './story';
 import type { Motif, Tone } from './vocabulary';
+import { EASY_LENGTH, ONE_SUBJECT } from './words';
 
 export const WEIGHT = { star: 100, lifeEvent: 6, firstOrLastMention: 3, rarity: 2.5 };
 
@@ -18,8 +19,6 @@ const OCCASIONS: (Motif | null)[] = [
   ...(['festival', 'flight', 'roadTrip', 'camping', 'loss', 'parting', 'exam'] as const),
 ];
 const FEELING: Record<Tone, number> = { bright: 0.5, plain: 0, heavy: 1 };
-/** In words. Beyond this, what a memory mentions is less and less what it is about. */
-const ONE_SUBJECT = 100;
 /** More life events of one kind than this in a year are other people's news. */
 const OWN_EVENTS = 3;
 const NEARBY_DAYS = 10;
@@ -37,7 +36,10 @@ export interface Evidence {
 const mediaWeightOf = ({ mediaRefs }: Memory): number =>
   mediaRefs.length === 0 ? 0 : mediaRefs.every(({ type }) => type === 'audio') ? 0.5 : 1.5;
 
-export function weightOf({ memory, motif, tone, who }: ToldMemory, evidence: Evidence): number {
+export function weightOf(
+  { memory, motif, tone, who, sentence }: ToldMemory,
+  evidence: Evidence,
+): number {
   const { length, rarity, likeEvents, likeMotifs } = evidence;
   const event =
     likeEvents > 0
@@ -45,7 +47,8 @@ export function weightOf({ memory, motif, tone, who }: ToldMemory, evidence: Evi
       : 0;
   const subject = motif ? (OCCASIONS.includes(motif) ? 2 : 0.6) / Math.sqrt(likeMotifs) : 0;
   const company = who.length === 0 ? 0 : event > 0 ? 1 : 0.2;
-  const focus = Math.min(1, ONE_SUBJECT / length) ** 0.3;
+  const focus =
+    (Math.min(1, ONE_SUBJECT / length) * Math.min(1, EASY_LENGTH / sentence.length)) ** 0.3;
   return (
     (memory.starred ? WEIGHT.star : 0) +
     (Math.max(event, subject) + FEELING[tone] + company) * focus +

@@ -96,3 +96,13 @@ export const HAS_EMOJI = /[\u2600-\u27bf\u2b50\ud83c-\ud83e]/;
 
 /** In characters. A longer sentence is quoted only where no shorter one will do. */
 export const EASY_LENGTH = 220;
+
+/** In words. Beyond this, what a memory mentions is less and less what it is about. */
+export const ONE_SUBJECT = 100;
+
+export const lengthOf = (sentences: readonly Sentence[]): number =>
+  sentences.reduce((sum, { words }) => sum + words.length, 0);
+
+/** A sentence's words and marks with their capitals and accents. */
+export const spelledIn = (text: string): string[] =>
+  text.match(/[\p{L}\p{M}\d]+(?:['’]\p{L}+)?|[^\s\p{L}]/gu) ?? [];

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { aiStatusSchema } from '@core/api/ai';
 import { sourceHashOf } from '@core/chat/excerpts';
-import type { Memory } from '@core/records';
+import type { YearStory } from '@core/story/story';
 import { useAccount } from '@/journal/account';
 import { perScope, useScope, type Scope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
@@ -38,7 +38,7 @@ async function writeSummary(scope: Scope, year: number, sourceHash: string): Pro
 /** The year's AI summary while it is current. A stale one is hidden, since it may quote what is gone. */
 export function useAiSummary(
   year: number,
-  memories: Memory[] | undefined,
+  story: YearStory | undefined,
   viewed: boolean,
 ): string | null {
   const scope = useScope();
@@ -50,8 +50,14 @@ export function useAiSummary(
   );
   const needsHash = allowed || Boolean(stored?.length);
   const hash = useMemo(
-    () => (needsHash && memories ? sourceHashOf(memories, year) : null),
-    [needsHash, memories, year],
+    () =>
+      needsHash && story
+        ? sourceHashOf(
+            story.memories.map(({ memory }) => memory),
+            year,
+          )
+        : null,
+    [needsHash, story, year],
   );
   const text = stored?.find(({ sourceHash }) => sourceHash === hash)?.text ?? null;
   const wanted = viewed && allowed && online && stored !== undefined && text === null;

@@ -2,6 +2,8 @@
 import { useMemo } from 'react';
 import type { Month } from '@core/days';
 import { versionOf, type JournalIndex } from '@core/journalIndex';
+import { overviewOf } from '@core/overview';
+import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { Person } from '@core/records';
 import { backgroundMonths, backgroundOf } from '@core/story/background';
 import { readYear } from '@core/story/readYear';
@@ -21,13 +23,10 @@ interface Kept {
   story?: YearStory;
 }
 
-const shelves = new WeakMap<Journal, Map<number, Kept>>();
+const shelves = new WeakMap<Journal, RecentlyUsed<Kept>>();
 
 const monthsCompared = (index: JournalIndex, year: number): Month[] =>
-  backgroundMonths(
-    Object.values(index).flatMap(({ months }) => Object.keys(months)),
-    year,
-  );
+  backgroundMonths(overviewOf(index).months, year);
 
 /** How someone looks is no part of the story. */
 const versionFor = (index: JournalIndex, year: number, people: readonly Person[]): string =>
@@ -38,7 +37,7 @@ const versionFor = (index: JournalIndex, year: number, people: readonly Person[]
   ]);
 
 async function read(journal: Journal, year: number, people: readonly Person[]): Promise<YearStory> {
-  const periods = [String(year), ...monthsCompared(journal.files.index, year)];
+  const periods = [String(year), ...monthsCompared(journal.index, year)];
   const [memories = [], ...others] = await Promise.all(
     periods.map((period) => journal.memoriesIn(period)),
   );
@@ -51,11 +50,11 @@ export function readStory(
   year: number,
   people: readonly Person[],
 ): Promise<YearStory> {
-  const { index } = journal.files;
-  const shelf = shelves.get(journal) ?? new Map<number, Kept>();
+  const { index } = journal;
+  const shelf = shelves.get(journal) ?? new RecentlyUsed<Kept>(STORIES_KEPT);
   shelves.set(journal, shelf);
   const version = versionFor(index, year, people);
-  let kept = shelf.get(year);
+  let kept = shelf.get(String(year));
   if (kept?.version !== version) {
     const isUnwritten = versionOf(index, String(year)) === '';
     const reading = isUnwritten
@@ -68,10 +67,7 @@ export function readStory(
       () => (fresh.version = ''),
     );
   }
-  shelf.delete(year);
-  shelf.set(year, kept);
-  if (shelf.size > STORIES_KEPT) shelf.delete(shelf.keys().next().value!);
-  return kept.reading;
+  return shelf.set(String(year), kept).reading;
 }
 
 /** Undefined until the year has been read. After a change, the last story stays until the next. */
@@ -81,6 +77,6 @@ export function useYearStory(year: number): YearStory | undefined {
   const people = useJournal((state) => state.people);
   const version = useMemo(() => versionFor(index, year, people), [index, year, people]);
   const latest = useRead(String(year), version, (from) => readStory(from, year, people));
-  const kept = journal ? shelves.get(journal)?.get(year) : undefined;
+  const kept = shelves.get(journal)?.get(String(year));
   return (kept?.version === version && kept.story) || latest;
 }

@@ -12,6 +12,7 @@ import { InboxScreen } from '@/friends/InboxScreen';
 import { SharedMemoryScreen } from '@/friends/SharedMemoryScreen';
 import { HomeScreen } from '@/home/HomeScreen';
 import { PlayScreen } from '@/life/play/PlayScreen';
+import { RecapScreen } from '@/life/summary/RecapScreen';
 import { MemoryScreen } from '@/memories/MemoryScreen';
 import { WriteScreen } from '@/memories/WriteScreen';
 import { PersonScreen } from '@/people/PersonScreen';
@@ -79,6 +80,7 @@ export function Screens({ onboarded }: { onboarded: boolean }): ReactElement {
           <Stack.Screen name="Places" getComponent={() => PlacesScreen} />
           <Stack.Screen name="Person" getComponent={() => PersonScreen} />
           <Stack.Screen name="Play" getComponent={() => PlayScreen} />
+          <Stack.Screen name="Recap" getComponent={() => RecapScreen} />
           <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
           <Stack.Screen name="Log" getComponent={() => LogScreen} />
           <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />

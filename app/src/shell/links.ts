@@ -28,6 +28,7 @@ export const links: LinkingOptions<Routes> = {
       Places: 'places',
       Person: 'person',
       Play: 'play',
+      Recap: { path: 'recap/:year(\\d{4})', parse: { year: Number } },
       Plan: 'plan',
       Log: 'log',
       SignIn: 'sign-in',

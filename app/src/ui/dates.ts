@@ -10,6 +10,8 @@ const format = (day: Day, pattern: string): string =>
 export const formatDay = (day: Day): string => format(day, 'LLL d, yyyy');
 /** Jan 4 */
 export const formatShortDay = (day: Day): string => format(day, 'LLL d');
+/** Jan */
+export const formatShortMonth = (day: Day): string => format(day, 'LLL');
 /** Monday, January 4, 2027 */
 export const formatLongDay = (day: Day): string => format(day, 'cccc, LLLL d, yyyy');
 export const formatWeekday = (day: Day): string => format(day, 'cccc');

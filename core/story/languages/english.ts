@@ -17,19 +17,23 @@ function formsOf(word: string): string[] {
   return forms;
 }
 
+const KIN = `mum mom mother mummy mommy mama mam dad father daddy papa parent parents stepdad stepmum
+  stepmom stepfather stepmother grandma granny gran nan nana nanna grandmother grandpa grandad
+  granddad grampa grandfather grandparent grandparents brother brothers sister sisters son sons
+  daughter daughters child children baby aunt auntie aunty uncle uncles cousin cousins niece
+  nephew grandson granddaughter godmother godfather relative relatives friend friends classmate
+  colleague neighbour neighbor`;
+const LOVES = 'wife husband partner girlfriend boyfriend fiance fiancee spouse gf bf hubby lover';
+
 export const ENGLISH: Language = {
   ...ENGLISH_WORDS,
   ...ENGLISH_TONES,
   motifs: ENGLISH_MOTIFS,
   formsOf,
+  kin: `${KIN} ${LOVES}`,
   classes: {
-    kin: `mum mom mother mummy mommy mama mam dad father daddy papa parent parents stepdad stepmum
-      stepmom stepfather stepmother grandma granny gran nan nana nanna grandmother grandpa grandad
-      granddad grampa grandfather grandparent grandparents brother brothers sister sisters son sons
-      daughter daughters child children baby aunt auntie aunty uncle uncles cousin cousins niece
-      nephew grandson granddaughter godmother godfather relative relatives friend friends classmate
-      colleague neighbour neighbor @love`,
-    love: `wife husband partner girlfriend boyfriend fiance fiancee spouse gf bf hubby lover`,
+    kin: `${KIN} @love`,
+    love: LOVES,
     pet: `dog cat puppy pup kitten kitty rabbit bunny hamster parrot budgie horse pony tortoise pet
       ferret greyhound labrador spaniel terrier collie beagle retriever puppies kittens`,
     my: 'my our his her their your',
@@ -69,7 +73,8 @@ export const ENGLISH: Language = {
   wish: `will, i'll|we'll|she'll|he'll|they'll, gonna, wanna, want+|wish+|hope+|plan+, would|might|should,
     i'd|we'd like|love, if, maybe, book|booked|booking @a|tickets|flights, look+ forward, can't|cannot wait,
     dream+|dreamt of|about|that|i|we, think+|thought of|about, need+ to, about to, @be going to be|get|have,
-    talk+ about|of, invited|invitation|invite to, prepare+|ready|save+ for, remember+, remind+, pretend+`,
+    talk+ about|of, invited|invitation|invite to, prepare+|ready|save+ for, remember+, remind+, pretend+,
+    since, till @my, anniversary of`,
   otherTime: `tomorrow, next week|weekend|month|year|spring|summer|autumn|fall|winter|time,
     next monday|tuesday|wednesday|thursday|friday|saturday|sunday,
     next january|february|march|april|may|june|july|august|september|october|november|december,

@@ -212,7 +212,7 @@ export const ENGLISH_MOTIFS: Cues['motifs'] = {
   },
   loss: {
     event: `died, passed away, @kin|@pet|he|she has? passed $, @kin|@pet|he|she passed this|last|on|peacefully, @kin|@pet|he|she @be dead|killed, killed|shot|hanged himself|herself, took his|her own life, death of, @my|mum's|mom's|dad's|father's|mother's|grandfather's|grandmother's death,
-      lost my|our dear|best|old|beloved? @kin|@pet, we lost @kin|him|her, put ~ @pet down, @be put down|to sleep?, had to put ~ to sleep, miscarriage|miscarried, stillborn, slipped away peacefully|in|this|last, rainbow bridge, suicide, euthanised|euthanized`,
+      lost my|our dear|best|old|beloved? @kin|@pet, we lost @kin|him|her, put ~ @pet down, @be put down $, @be put down today|this|yesterday, @be put to sleep, had to put ~ to sleep, miscarriage|miscarried, stillborn, slipped away peacefully|in|this|last, rainbow bridge, suicide, euthanised|euthanized`,
     sure: `funeral|funerals, burial, cremation|cremated, memorial service, eulogy, @my grave|ashes, grief|grieving, mourning, bereavement, rest in peace, ^ rip, condolences, we buried, passing away, pass away, loss of ~ @kin|@pet, coffin, obituary`,
     hint: 'death, cemetery, hospice',
   },

@@ -54,6 +54,16 @@ export interface Language extends Cues {
   spelling: RegExp;
   /** Words that a thread's name may begin with. */
   articles: string;
+  /** "My" and "our", which a thread's name may begin with too. */
+  owning: string;
+  /** The writer, and those whose news is the writer's own. */
+  selves: string;
+  kin: string;
+  /** Follows the name of someone who has died, perhaps after one of `beforeDying`. */
+  dying: string;
+  beforeDying: string;
+  /** Marks a word as telling of what has happened. */
+  past: RegExp;
   names: {
     /** Names that are also plain words. */
     plain: string;
