@@ -81,6 +81,15 @@ test("the browser's Back and the app's both work after a reload", async ({ page,
   await expect(byId(page, 'streak')).toBeVisible();
 });
 
+test('top tabs tell a screen reader which is selected', async ({ page, server }) => {
+  await signUp(page, server);
+  await openTab(page, 'My Life');
+  await expect(button(page, 'Chapters')).toHaveAttribute('aria-current', 'true');
+  await button(page, 'People').click();
+  await expect(button(page, 'People')).toHaveAttribute('aria-current', 'true');
+  await expect(button(page, 'Chapters')).toHaveAttribute('aria-current', 'false');
+});
+
 test('a memory can be typed, opened and deleted by keyboard alone', async ({ page, server }) => {
   async function press(control) {
     await expect(control).toBeVisible();

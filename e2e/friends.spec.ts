@@ -177,3 +177,29 @@ test('a share made offline survives a restart, and deleting the memory on anothe
   await anasTablet.reload();
   await syncUntil(ben, 'received-share', 0);
 });
+
+test('a memory can be shared with a lapsed plan', async ({ page: ana, anotherPhone, server }) => {
+  const ben = await anotherPhone();
+  server.setAccount(await becomeFriends(ana, ben, server), '--plan', 'lapsed');
+  await ana.reload();
+  await button(ana, 'Back to my journal').click();
+  await startWriting(ana, 'Still here');
+  await button(ana, 'Save and share').click();
+  await button(ana, 'Send').click();
+  await syncUntil(ben, 'offered-share', 1);
+});
+
+test('the name dialog opens without its last error', async ({ page, context, server }) => {
+  await signUp(page, server);
+  await page.goto('/settings');
+  await button(page, 'Display name').click();
+  await field(page, 'Display name').fill('Ana');
+  await context.setOffline(true);
+  await button(dialog(page), 'Save').click();
+  await expect(dialog(page)).toContainText('offline');
+  await button(dialog(page), 'Cancel').click();
+  await context.setOffline(false);
+  await button(page, 'Display name').click();
+  await expect(field(page, 'Display name')).toBeVisible();
+  await expect(dialog(page)).not.toContainText('offline');
+});

@@ -53,12 +53,17 @@ export async function signIn(page, server, contact) {
 export async function signUp(page, server) {
   const contact = `${randomUUID().slice(0, 8)}@example.com`;
   await signIn(page, server, contact);
+  await setUpWorld(page);
+  return contact;
+}
+
+/** From just after a new account's sign-in to Home. */
+export async function setUpWorld(page) {
   await expect(button(page, 'Shuffle')).toBeVisible();
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Where is home?' })).toBeVisible();
   await button(page, 'Save').click();
   await expect(byId(page, 'streak')).toBeVisible();
-  return contact;
 }
 
 /** From Home back to Home. */

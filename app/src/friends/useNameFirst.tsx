@@ -10,11 +10,16 @@ import { Sheet } from '@/ui/Sheet';
 import { useAction } from '@/ui/useAction';
 
 interface Props {
+  label?: string;
   mayBeBlank?: boolean;
   onDone: (named: boolean) => void;
 }
 
-export function NameDialog({ mayBeBlank = false, onDone }: Props): ReactElement {
+export function NameDialog({
+  label = t('friends.name.label'),
+  mayBeBlank = false,
+  onDone,
+}: Props): ReactElement {
   const scope = useScope();
   const [typed, setTyped] = useState(scope.account.getState().displayName);
   const [blank, setBlank] = useState(false);
@@ -41,7 +46,7 @@ export function NameDialog({ mayBeBlank = false, onDone }: Props): ReactElement 
       <Hint>{t('friends.name.message')}</Hint>
       <Field
         autoFocus
-        label={t('friends.name.label')}
+        label={label}
         value={typed}
         error={blank ? t('friends.name.blank') : save.error}
         maxLength={LIMITS.name}

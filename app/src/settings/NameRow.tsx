@@ -15,7 +15,9 @@ export function NameRow(): ReactElement {
         icon="pencil-outline"
         onPress={() => setEditing(true)}
       />
-      {editing && <NameDialog mayBeBlank onDone={() => setEditing(false)} />}
+      {editing && (
+        <NameDialog label={t('settings.name')} mayBeBlank onDone={() => setEditing(false)} />
+      )}
     </>
   );
 }
