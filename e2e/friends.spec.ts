@@ -181,7 +181,7 @@ test('a share made offline survives a restart, and deleting the memory on anothe
 test('a memory can be shared with a lapsed plan', async ({ page: ana, anotherPhone, server }) => {
   const ben = await anotherPhone();
   server.setAccount(await becomeFriends(ana, ben, server), '--plan', 'lapsed');
-  await ana.reload();
+  await ana.goto('/');
   await button(ana, 'Back to my journal').click();
   await startWriting(ana, 'Still here');
   await button(ana, 'Save and share').click();
