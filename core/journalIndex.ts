@@ -1,4 +1,5 @@
 // What the app knows of a journal without reading it. It holds no text and is rebuilt from the files.
+import { secretIdOf } from './api/capsules';
 import { dayOfMonth, monthOf, type Day, type Month } from './days';
 import { readableMemories, type Entry } from './entries';
 import { isSealed } from './memories';
@@ -17,11 +18,15 @@ export interface MonthDigest {
   backdated: Record<Day, DayBits>;
 }
 
-export interface WaitingCapsule {
+export interface CapsuleDigest {
   id: string;
+  writtenOn: Day;
   openAt: Day;
   sealed: boolean;
+  read: boolean;
   wrapped: boolean;
+  /** The server secret that its key is wrapped under, where that is known. */
+  secretId: string | null;
 }
 
 export interface FileDigest {
@@ -31,8 +36,7 @@ export interface FileDigest {
   months: Record<Month, MonthDigest>;
   /** The day on which the first memory of each sort was made. */
   firsts: Partial<Record<Milestone, Day>>;
-  /** Capsules that are still sealed, or whose key the server has not wrapped yet. */
-  capsules: WaitingCapsule[];
+  capsules: CapsuleDigest[];
 }
 
 /** By file name. */
@@ -55,8 +59,15 @@ export function digestFile(entries: readonly Entry[], stamp: string): FileDigest
     const bit = 1 << (dayOfMonth(date) - 1);
     if (!sealed) month.count++;
     if (capsule) {
-      const wrapped = capsule.wrappedKey !== null;
-      if (sealed || !wrapped) digest.capsules.push({ id, openAt: capsule.openAt, sealed, wrapped });
+      digest.capsules.push({
+        id,
+        writtenOn: date,
+        openAt: capsule.openAt,
+        sealed,
+        read: memory.letterRead ?? false,
+        wrapped: capsule.wrappedKey !== null,
+        secretId: secretIdOf(capsule.wrappedKey),
+      });
     } else if (createdOn === date) {
       month.captured |= bit;
     } else {

@@ -1,5 +1,5 @@
 import type { Day, Month } from './days';
-import type { DayBits, JournalIndex, Milestone, MonthDigest, WaitingCapsule } from './journalIndex';
+import type { CapsuleDigest, DayBits, JournalIndex, Milestone, MonthDigest } from './journalIndex';
 import { compareText } from './memories';
 
 /** The whole journal at a glance. */
@@ -7,7 +7,7 @@ export interface Overview {
   /** Every month with a memory or a capsule, oldest first. */
   months: ReadonlyMap<Month, MonthDigest>;
   firsts: Partial<Record<Milestone, Day>>;
-  capsules: WaitingCapsule[];
+  capsules: CapsuleDigest[];
   pending: number;
 }
 
@@ -21,7 +21,7 @@ function combine(a: MonthDigest, b: MonthDigest): MonthDigest {
 export function overviewOf(index: JournalIndex): Overview {
   const months = new Map<Month, MonthDigest>();
   const firsts: Overview['firsts'] = {};
-  const capsules: WaitingCapsule[] = [];
+  const capsules: CapsuleDigest[] = [];
   let pending = 0;
   for (const file of Object.values(index)) {
     pending += file.pending;

@@ -50,6 +50,8 @@ export const memorySchema = z
     mediaRefs: z.array(mediaRefSchema).max(LIMITS.mediaPerMemory),
     songId: idSchema.nullable(),
     capsule: capsuleSchema.nullable(),
+    /** A capsule's letter has been looked at, on any device. */
+    letterRead: z.boolean().optional(),
     /** The Daily 20 question that it answers. */
     question: z.string().max(LIMITS.title).nullish(),
     starred: z.boolean().optional(),

@@ -27,6 +27,9 @@ export type AccountChange = z.infer<typeof accountChangeSchema>;
 /** The answer to `POST /auth/verify`. */
 export const signedInSchema = z.object({ token: z.string(), account: accountSchema });
 
+/** How long a sign-in code works, and how often one network may try it. */
+export const SIGN_IN_CODE = { minutes: 10, tries: 5 };
+
 /** The body of `POST /auth/request`. */
 export const codeRequestSchema = z.object({ contact: z.string().max(320) });
 /** The body of `POST /auth/verify`. */

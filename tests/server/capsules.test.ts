@@ -1,3 +1,4 @@
+import { secretIdOf } from '@core/api/capsules';
 import { randomBytes } from 'node:crypto';
 import { startTestServer } from './testServer';
 
@@ -43,4 +44,12 @@ test('an altered key, or one from another server, is refused', async () => {
     const { status, body } = await owner.call('POST', '/capsules/unwrap', { wrappedKey });
     expect([status, body.error]).toEqual([422, 'unknown-key']);
   }
+});
+
+test('a wrapped key names the secret that wrapped it', async () => {
+  const { secretId } = (await owner.call('GET', '/capsules/secret')).body;
+  expect(secretIdOf(wrapped.wrappedKey)).toBe(secretId);
+  const unnamed = Buffer.from('{"alg":"dir","enc":"A256GCM"}').toString('base64url');
+  for (const other of [null, '', 'a', '-_-_-', 'é.', `${unnamed}..a.b.c`])
+    expect(secretIdOf(other)).toBeNull();
 });

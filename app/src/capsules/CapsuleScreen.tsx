@@ -2,13 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { addDays, localDay, readTypedDay, type Day } from '@core/days';
 import { LIMITS } from '@core/limits';
-import { memoryIdFor } from '@core/memories';
 import { useDraft } from '@/journal/drafts';
 import { useScope } from '@/journal/scope';
+import { useJournal } from '@/journal/store';
 import { askFor } from '@/permissions/usePermission';
 import { useToday } from '@/platform/clock';
 import { haptics } from '@/platform/display/haptics';
-import { newId } from '@/platform/ids';
 import { notifications } from '@/platform/notifications/notifications';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
@@ -17,11 +16,11 @@ import { DayField } from '@/ui/DayField';
 import { ErrorText } from '@/ui/ErrorText';
 import { Field } from '@/ui/Field';
 import { Hint } from '@/ui/Hint';
-import { confirm } from '@/ui/messages';
-import { goBack } from '@/ui/navigation';
+import { confirm, notifyError } from '@/ui/messages';
+import { goBack, goTo } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { useAction } from '@/ui/useAction';
-import { CAPSULE_DRAFT, capsuleDraftSchema, sealCapsule } from './seal';
+import { CAPSULE_DRAFT, capsuleDraftSchema, sealDraft } from './seal';
 
 function findFaults(
   { title, body, openAt }: Record<'title' | 'body' | 'openAt', string>,
@@ -40,38 +39,32 @@ function findFaults(
 }
 
 export function CapsuleScreen(): ReactElement {
-  const { journal } = useScope();
+  const scope = useScope();
+  const capsules = useJournal(({ overview }) => overview.capsules);
   const today = useToday();
   const draft = useDraft(CAPSULE_DRAFT, capsuleDraftSchema);
-  const [blank] = useState(() => ({
-    id: memoryIdFor(today, newId()),
-    title: '',
-    body: '',
-    openAt: addDays(today, 365),
-  }));
+  const [blank] = useState(() => ({ title: '', body: '', openAt: addDays(today, 365) }));
   const [checked, setChecked] = useState(false);
-  const letter = draft.value ?? blank;
+  // A reload just after sealing finds the draft not yet erased.
+  const isSpent = capsules.some(({ id }) => id === draft.value?.id);
+  const { title, body, openAt } = (!isSpent && draft.value) || blank;
+  const letter = { title, body, openAt };
   const faults = checked ? findFaults(letter, today) : {};
 
   const seal = useAction(async () => {
     setChecked(true);
     if (Object.keys(findFaults(letter, localDay(new Date()))).length > 0) return;
-    const openAt = readTypedDay(letter.openAt)!;
+    const day = readTypedDay(openAt)!;
     const question = {
-      title: t('capsules.question', { date: formatDay(openAt) }),
+      title: t('capsules.question', { date: formatDay(day) }),
       message: t('capsules.warning'),
       action: t('capsules.seal'),
     };
     if (!(await confirm(question))) return;
-    await sealCapsule(
-      journal,
-      letter.id,
-      { title: letter.title.trim(), body: letter.body.trim() },
-      openAt,
-      new Date(),
-    );
+    await sealDraft(scope, { ...letter, openAt: day });
     setChecked(false);
-    await draft.erase();
+    // It is sealed by now, so the form must not stay to seal it again.
+    await draft.erase().catch(notifyError);
     haptics.success();
     goBack();
     if (notifications.needsPermission) await askFor('notifications');
@@ -91,28 +84,33 @@ export function CapsuleScreen(): ReactElement {
         <>
           <ErrorText>{seal.error}</ErrorText>
           <Hint>{t('capsules.intro')}</Hint>
+          {capsules.length > 0 && (
+            <Button mode="outlined" icon="email-multiple-outline" onPress={() => goTo('Capsules')}>
+              {t('capsules.list.link', { count: capsules.length })}
+            </Button>
+          )}
           <DayField
             label={t('capsules.openAt')}
-            value={letter.openAt}
+            value={openAt}
             error={faults.openAt}
             earliest={addDays(today, 1)}
-            onChange={(openAt) => draft.set({ ...letter, openAt })}
+            onChange={(typed) => draft.set({ ...letter, openAt: typed })}
           />
           <Field
             label={t('capsules.title')}
-            value={letter.title}
+            value={title}
             error={faults.title}
             autoComplete="off"
-            onChangeText={(title) => draft.set({ ...letter, title })}
+            onChangeText={(typed) => draft.set({ ...letter, title: typed })}
           />
           <Field
             multiline
             label={t('capsules.letter')}
-            value={letter.body}
+            value={body}
             error={faults.body}
             autoComplete="off"
             contentStyle={styles.letter}
-            onChangeText={(body) => draft.set({ ...letter, body })}
+            onChangeText={(typed) => draft.set({ ...letter, body: typed })}
           />
         </>
       )}

@@ -1,19 +1,14 @@
 // A capsule's key stays in this device's secure store. The server wraps a copy that travels with
 // the capsule, and unwraps it only once its date has come.
-import { capsuleKeySchema, wrappedKeySchema } from '@core/api/capsules';
+import { capsuleKeySchema, secretIdSchema, wrappedKeySchema } from '@core/api/capsules';
 import type { Capsule } from '@core/records';
 import type { Scope } from '@/journal/scope';
-import { generateKey } from '@/platform/cipher';
 import { secrets } from '@/platform/storage/secrets';
 
 const nameOf = (memoryId: string): string => `capsule-${memoryId}`;
 
-/** Sealing the same draft twice must not replace the key of the first attempt. */
-export async function keyForSealing(memoryId: string): Promise<string> {
-  const key = (await secrets.get(nameOf(memoryId))) ?? (await generateKey());
-  await secrets.set(nameOf(memoryId), key);
-  return key;
-}
+export const keepKey = (memoryId: string, key: string): Promise<void> =>
+  secrets.set(nameOf(memoryId), key);
 
 /** Null where the device that sealed it has not been online since. */
 export async function keyForOpening(
@@ -23,20 +18,20 @@ export async function keyForOpening(
 ): Promise<string | null> {
   const own = await secrets.get(nameOf(memoryId));
   if (own || !wrappedKey) return own;
-  return (
-    await server.call('POST', '/capsules/unwrap', {
-      body: { wrappedKey },
-      answer: capsuleKeySchema,
-    })
-  ).key;
+  const { key } = await server.call('POST', '/capsules/unwrap', {
+    body: { wrappedKey },
+    answer: capsuleKeySchema,
+  });
+  return key;
 }
 
-/** Has the server wrap every key that exists only on this device. */
-export async function wrapWaitingKeys({ journal, server }: Scope): Promise<void> {
-  for (const { id, openAt, wrapped } of Object.values(journal.files.index).flatMap(
-    (file) => file.capsules,
-  )) {
-    const key = wrapped ? null : await secrets.get(nameOf(id));
+/** Has the server wrap each key of this device's that it could not unwrap: new, or another secret's. */
+export async function wrapWaitingKeys({ journal, contents, server }: Scope): Promise<void> {
+  const { capsules } = contents.getState().overview;
+  if (capsules.length === 0) return;
+  const current = await server.call('GET', '/capsules/secret', { answer: secretIdSchema });
+  for (const { id, openAt, secretId } of capsules) {
+    const key = secretId === current.secretId ? null : await secrets.get(nameOf(id));
     if (!key) continue;
     const { wrappedKey } = await server.call('POST', '/capsules/wrap', {
       body: { key, openAt },

@@ -52,7 +52,7 @@ function Status({ icon, text }: { icon: string; text: string }): ReactElement {
 }
 
 /** Today's prompt, and the three ways to answer it. */
-export function PromptCard({ onceCaptured }: { onceCaptured: ReactElement }): ReactElement {
+export function PromptCard(): ReactElement {
   const { colors } = useJournalTheme();
   const today = useToday();
   const captured = useJournal((state) => isCaptured(state.overview, today));
@@ -75,7 +75,6 @@ export function PromptCard({ onceCaptured }: { onceCaptured: ReactElement }): Re
       {loaded && unsaved && (
         <Status icon={MODE_ICONS[unsaved]} text={t(`capture.unsaved.${unsaved}`)} />
       )}
-      {captured && onceCaptured}
     </View>
   );
 }

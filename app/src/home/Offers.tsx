@@ -1,6 +1,8 @@
 // What Home has to offer besides today's question. Each hook gives a ready card, or null.
 import { useCallback, useState, type ReactElement } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
+import { useLetterOffer } from '@/capsules/useLetterOffer';
+import { useReminderOffer } from '@/reminders/useReminderOffer';
 
 type Offer = ReactElement | null;
 
@@ -8,6 +10,8 @@ type Offer = ReactElement | null;
 function useOffers(): Offer[] {
   return [
     // One hook a line.
+    useLetterOffer(),
+    useReminderOffer(),
   ];
 }
 

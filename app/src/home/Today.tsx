@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PromptCard } from '@/capture/PromptCard';
-import { ReminderOffer } from '@/reminders/ReminderOffer';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { goTo } from '@/ui/navigation';
@@ -15,7 +14,7 @@ export function Today(): ReactElement {
   return (
     <View style={styles.column}>
       <HomeNotices />
-      <PromptCard onceCaptured={<ReminderOffer />} />
+      <PromptCard />
       <Progress />
       <View style={styles.row}>
         <Button

@@ -5,7 +5,7 @@ import { logFailure, logged } from '@/platform/log';
 import { keyValues } from '@/platform/storage/keyValues';
 
 /** Change the number whenever a digest changes shape, and every index is rebuilt. */
-const keyOf = (journalId: string): string => `index-1.${journalId}`;
+const keyOf = (journalId: string): string => `index-2.${journalId}`;
 
 export async function loadIndex(journalId: string): Promise<JournalIndex> {
   try {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useClock } from '@/platform/clock';
+import { logged } from '@/platform/log';
 import type { Permission, PermissionState } from '@/platform/permissions/permission';
 import { permissions } from '@/platform/permissions/permissions';
 import { t } from '@/strings';
@@ -8,6 +9,12 @@ import { inform } from '@/ui/messages';
 
 /** What the system last said of each. */
 export const usePermissions = create<Partial<Record<Permission, PermissionState>>>(() => ({}));
+
+export async function checkPermission(permission: Permission): Promise<PermissionState> {
+  const state = await permissions.state(permission);
+  usePermissions.setState({ [permission]: state });
+  return state;
+}
 
 /** Resolves with whether it may be used. */
 export async function askFor(permission: Permission): Promise<boolean> {
@@ -33,10 +40,7 @@ export async function fixPermission(permission: Permission): Promise<void> {
 export function usePermission(permission: Permission): PermissionState | undefined {
   const foreground = useClock((clock) => clock.foreground);
   useEffect(() => {
-    if (foreground)
-      void permissions
-        .state(permission)
-        .then((state) => usePermissions.setState({ [permission]: state }));
+    if (foreground) checkPermission(permission).catch(logged('read a permission'));
   }, [permission, foreground]);
   return usePermissions((states) => states[permission]);
 }

@@ -4,7 +4,6 @@ import { LIMITS } from '@core/limits';
 import type { MediaRef } from '@core/records';
 import { logged } from '@/platform/log';
 import { stopPlayback } from '@/platform/playback/playback';
-import { stayAwake } from '@/platform/recording/awake';
 import { releaseTake } from '@/platform/recording/takes';
 import type { OnSoFar, Recording, Take } from '@/platform/recording/types';
 
@@ -68,14 +67,12 @@ export async function runRecording(
   );
   const limit = setTimeout(stop, LIMIT_MS);
   const leaving = AppState.addEventListener('change', (state) => state !== 'active' && stop());
-  const letSleep = stayAwake();
   function end(): void {
     if (endedAfter !== undefined) return;
     endedAfter = elapsed();
     clearInterval(ticks);
     clearTimeout(limit);
     leaving.remove();
-    letSleep();
     report({ phase: 'finishing', seconds: Math.round(endedAfter) });
   }
   function stop(): void {

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { haptics } from '@/platform/display/haptics';
 import { logFailure } from '@/platform/log';
+import { undisturbed } from '@/platform/recording/underWay';
 import { t } from '@/strings';
 import { describeError } from '@/ui/describeError';
 import {
@@ -40,7 +41,7 @@ export function useRecorder(): Recorder {
     const stopper = new AbortController();
     setProgress({ phase: 'starting', seconds: 0 });
     setError(null);
-    const done = runRecording(open, keep, stopper.signal, setProgress)
+    const done = undisturbed(() => runRecording(open, keep, stopper.signal, setProgress))
       .then(haptics.tap, (failure: unknown) => {
         logFailure('record', failure);
         setError(describeRecordingError(failure));

@@ -5,8 +5,8 @@ import { dismissInApp, useInAppNotifications } from '@/platform/notifications/no
 import { t } from '@/strings';
 import { Hint } from '@/ui/Hint';
 import { IconAction } from '@/ui/IconAction';
-import { openRoute } from '@/ui/navigation';
 import { useJournalTheme } from '@/ui/theme';
+import { openNotification } from './openNotification';
 
 /** A notification that the system cannot show. It takes room of its own, and covers nothing. */
 export function NotificationBanner(): ReactElement | null {
@@ -15,7 +15,7 @@ export function NotificationBanner(): ReactElement | null {
   if (!shown) return null;
   const open = (): void => {
     dismissInApp(shown.id);
-    openRoute(shown.route);
+    openNotification(shown.route);
   };
   return (
     <View

@@ -5,23 +5,31 @@ import { promptFor } from '@/capture/prompts';
 import { usePreferences } from '@/journal/preferences';
 import type { Scope } from '@/journal/scope';
 import { startTask } from '@/journal/task';
-import { usePermissions } from '@/permissions/usePermission';
+import { checkPermission, usePermissions } from '@/permissions/usePermission';
 import { useClock } from '@/platform/clock';
 import { logged } from '@/platform/log';
-import { dismissInApp, useInAppNotifications } from '@/platform/notifications/notification';
 import { notifications } from '@/platform/notifications/notifications';
+import type { PermissionState } from '@/platform/permissions/permission';
 import { t } from '@/strings';
 
 const GROUP = 'reminders';
-const idFor = (day: Day): string => `reminder-${day}`;
+const PREFIX = 'reminder-';
+const idFor = (day: Day): string => PREFIX + day;
 
-function schedule({ contents }: Scope): Promise<void> {
-  const { reminderOn: on, reminderTime: time } = usePreferences.getState();
+/** A browser shows them inside the app with no need to ask, unless its user has refused them. */
+export const mayRemind = (permission: PermissionState | undefined): boolean =>
+  notifications.needsPermission ? permission === 'granted' : permission !== 'denied';
+
+async function updateReminders({ contents, signal }: Scope): Promise<void> {
+  const allowed = mayRemind(await checkPermission('notifications'));
+  if (signal.aborted) return;
+  const { reminderOn, reminderTime: time } = usePreferences.getState();
   const { overview } = contents.getState();
-  const days = on ? reminderDays(new Date(), time, (day) => isCaptured(overview, day)) : [];
-  return notifications.schedule(
+  const { today } = useClock.getState();
+  const isNeedless = (day: Day): boolean => !reminderOn || !allowed || isCaptured(overview, day);
+  await notifications.schedule(
     GROUP,
-    days.map((day) => ({
+    reminderDays(new Date(), time, isNeedless).map((day) => ({
       id: idFor(day),
       day,
       time,
@@ -30,20 +38,14 @@ function schedule({ contents }: Scope): Promise<void> {
       route: { name: 'Daily' },
     })),
   );
+  await notifications.withdraw(
+    (id) => id.startsWith(PREFIX) && (id !== idFor(today) || isNeedless(today)),
+  );
 }
 
 /** Keeps the coming reminders scheduled, and takes them back when the scope ends. */
 export function runReminders(scope: Scope): void {
-  let remindedOf = useClock.getState().today;
-  async function update(): Promise<void> {
-    const { today } = useClock.getState();
-    if (today !== remindedOf || isCaptured(scope.contents.getState().overview, today))
-      dismissInApp(idFor(remindedOf));
-    remindedOf = today;
-    await schedule(scope);
-  }
-
-  const task = startTask(scope, { name: 'schedule reminders', work: update });
+  const task = startTask(scope, { name: 'schedule reminders', work: () => updateReminders(scope) });
   task.wakeOn(usePreferences, ({ reminderOn, reminderTime }) => [reminderOn, reminderTime]);
   task.wakeOn(usePermissions, (states) => states.notifications);
   task.wakeOn(scope.contents, ({ overview }) => isCaptured(overview, useClock.getState().today));
@@ -51,7 +53,7 @@ export function runReminders(scope: Scope): void {
   task.wakeOn(useClock, ({ today, now }) => [today, now.getTimezoneOffset()]);
   task.wake();
   scope.onEnd(() => {
-    useInAppNotifications.setState([], true);
-    notifications.schedule(GROUP, []).catch(logged('take reminders back'));
+    const takenBack = [notifications.schedule(GROUP, []), notifications.withdraw(() => true)];
+    Promise.all(takenBack).catch(logged('take reminders back'));
   });
 }

@@ -6,9 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScopeContext } from '@/journal/scope';
 import { notifications } from '@/platform/notifications/notifications';
 import { NotificationBanner } from '@/reminders/NotificationBanner';
+import { openNotification } from '@/reminders/openNotification';
 import { t } from '@/strings';
 import { MessageHost } from '@/ui/MessageHost';
-import { navigator, openRoute, useCurrentRoute } from '@/ui/navigation';
+import { navigator, useCurrentRoute } from '@/ui/navigation';
 import { useJournalTheme } from '@/ui/theme';
 import { useIsOnboarded } from '@/welcome/step';
 import { WalkStrip } from '@/world/strip/WalkStrip';
@@ -45,7 +46,7 @@ export function Frame(): ReactElement {
   useEffect(() => {
     if (!scope || !onboarded || !canNavigate) return;
     startServices(scope);
-    return notifications.onTap(openRoute);
+    return notifications.onTap(openNotification);
   }, [scope, onboarded, canNavigate]);
   const theme = useMemo(
     () => ({

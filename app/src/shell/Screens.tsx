@@ -5,6 +5,7 @@ import { createStackNavigator, type StackNavigationOptions } from '@react-naviga
 import { useReducedMotion } from 'react-native-reanimated';
 import { AchievementsScreen } from '@/achievements/AchievementsScreen';
 import { AvatarScreen } from '@/avatar/AvatarScreen';
+import { CapsuleListScreen } from '@/capsules/CapsuleListScreen';
 import { CapsuleScreen } from '@/capsules/CapsuleScreen';
 import { DailyScreen } from '@/capture/DailyScreen';
 import { LogScreen } from '@/diagnostics/LogScreen';
@@ -72,6 +73,7 @@ export function Screens({ onboarded }: { onboarded: boolean }): ReactElement {
           />
           <Stack.Screen name="Write" getComponent={() => WriteScreen} />
           <Stack.Screen name="Capsule" getComponent={() => CapsuleScreen} />
+          <Stack.Screen name="Capsules" getComponent={() => CapsuleListScreen} />
           <Stack.Screen name="Search" getComponent={() => SearchScreen} />
           <Stack.Screen name="Inbox" getComponent={() => InboxScreen} />
           <Stack.Screen name="SharedMemory" getComponent={() => SharedMemoryScreen} />

@@ -20,6 +20,7 @@ export const links: LinkingOptions<Routes> = {
       Memory: 'memory/:id',
       Write: 'write',
       Capsule: 'capsule',
+      Capsules: 'capsules',
       Search: 'search',
       Inbox: 'inbox',
       SharedMemory: 'inbox/:id',

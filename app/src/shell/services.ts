@@ -1,4 +1,4 @@
-import { openCapsulesWhenDue } from '@/capsules/openWhenDue';
+import { runCapsules } from '@/capsules/runCapsules';
 import { runFriendSync } from '@/friends/sync/syncFriends';
 import { backupStateOf, runBackups } from '@/journal/backup/runBackups';
 import { perScope, type Scope } from '@/journal/scope';
@@ -17,7 +17,7 @@ function showBackupActivity(scope: Scope): void {
 export const startServices = perScope((scope) => {
   runBackups(scope);
   showBackupActivity(scope);
-  openCapsulesWhenDue(scope);
+  runCapsules(scope);
   runTranscriptions(scope);
   runReminders(scope);
   runFriendSync(scope);

@@ -1,18 +1,16 @@
 // Requests and tries are counted by the network that they come from, so a stranger uses up only
 // their own. What bounds guessing from many networks is that a contact's codes grow longer.
 import { createHmac, randomInt } from 'node:crypto';
+import { SIGN_IN_CODE } from '@core/api/account';
 import type { Context } from '../context';
 import { TooMany } from '../http/Refusal';
 import { networkOf } from '../limits/network';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
-export const CODE_MINUTES = 10;
-/** For each code: this many from the network that asked for it, and as many from all others. */
-const MOST_TRIES = 5;
 /** For one contact from one network, since the contact last signed in. */
 const MOST_CODES = [
-  { count: 5, within: CODE_MINUTES * MINUTE },
+  { count: 5, within: SIGN_IN_CODE.minutes * MINUTE },
   { count: 20, within: DAY },
 ];
 /** Six-digit codes for a contact in a day: 400 tries at a million. Later ones have twelve digits. */
@@ -92,7 +90,10 @@ export async function issueCode(
     .execute();
 }
 
-/** True at most once for each code. Signing in ends all of the contact's codes. */
+/**
+ * True at most once for each code, and signing in ends all of the contact's. A code has its tries
+ * from the network that asked for it, and as many from all others.
+ */
 export async function redeemCode(
   context: Context,
   { contact, ip }: Caller,
@@ -107,9 +108,9 @@ export async function redeemCode(
       .set(counter, (row) => row(counter, '+', 1))
       .where('contact', '=', contact)
       .where('askedFrom', counter === 'tries' ? '=' : '!=', hash(context, contact, networkOf(ip)))
-      .where(counter, '<', MOST_TRIES)
+      .where(counter, '<', SIGN_IN_CODE.tries)
       .where('codeHash', '!=', '')
-      .where('sentAt', '>', now() - CODE_MINUTES * MINUTE)
+      .where('sentAt', '>', now() - SIGN_IN_CODE.minutes * MINUTE)
       .returning('codeHash')
       .execute();
   const isAmong = (codes: { codeHash: string }[]): boolean =>

@@ -1,8 +1,8 @@
 import { createTransport } from 'nodemailer';
+import { SIGN_IN_CODE } from '@core/api/account';
 import type { Context } from '../context';
 import { Refusal } from '../http/Refusal';
 import { withinTime } from '../withinTime';
-import { CODE_MINUTES } from './codes';
 import { isEmail } from './contact';
 
 type Send = (code: string) => Promise<void>;
@@ -12,7 +12,7 @@ const TIMEOUT_MS = 10_000;
 const WHOLE_MAIL_MS = 25_000;
 
 const wording = (code: string): string =>
-  `${code} is your Pixel Journal Diary code. It works for ${CODE_MINUTES} minutes. ` +
+  `${code} is your Pixel Journal Diary code. It works for ${SIGN_IN_CODE.minutes} minutes. ` +
   "If you didn't ask for it, you can ignore this message.";
 
 /** How a code reaches this contact. Codes are printed only by a server with no sender at all. */

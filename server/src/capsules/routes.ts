@@ -13,7 +13,7 @@ export function capsuleRoutes(api: Api, { keys, now }: Context): void {
 
   api.post('/capsules/wrap', { schema: { body: capsuleKeySchema } }, async ({ body }) => ({
     wrappedKey: await new CompactEncrypt(Buffer.from(JSON.stringify(body)))
-      .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+      .setProtectedHeader({ alg: 'dir', enc: 'A256GCM', kid: keys.id })
       .encrypt(keys.capsules),
   }));
 

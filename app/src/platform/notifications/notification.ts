@@ -8,6 +8,7 @@ export interface LocalNotification {
   body: string;
   /** The screen that a tap opens. */
   route: { name: string; params?: Record<string, string> };
+  silent?: boolean;
 }
 
 export interface ScheduledNotification extends LocalNotification {
@@ -22,6 +23,8 @@ export interface Notifier {
   /** Makes these the group's only waiting notifications. Those in the past are left out. */
   schedule(group: string, notifications: ScheduledNotification[]): Promise<void>;
   show(notification: LocalNotification): Promise<void>;
+  /** Takes away those that are showing, in the app or in the system's list, and are old news. */
+  withdraw(isOld: (id: string) => boolean): Promise<void>;
   /** Returns a function that stops it. */
   onTap(listener: (route: LocalNotification['route']) => void): () => void;
 }
@@ -31,6 +34,10 @@ export const useInAppNotifications = create<LocalNotification[]>(() => []);
 
 export function dismissInApp(id: string): void {
   useInAppNotifications.setState((shown) => shown.filter((other) => other.id !== id), true);
+}
+
+export function withdrawInApp(isOld: (id: string) => boolean): void {
+  for (const { id } of useInAppNotifications.getState()) if (isOld(id)) dismissInApp(id);
 }
 
 export function showInApp(notification: LocalNotification): void {

@@ -2,27 +2,48 @@
 import { localDay } from '@core/days';
 import { dueAt } from '@core/reminders';
 import { useClock } from '../clock';
+import { logFailure } from '../log';
+import { takeUnderWay } from '../recording/underWay';
 import {
   showInApp,
+  withdrawInApp,
   type LocalNotification,
   type Notifier,
   type ScheduledNotification,
 } from './notification';
 
 const waiting = new Map<string, ScheduledNotification[]>();
+const shown = new Map<string, Notification>();
 let tapped: ((route: LocalNotification['route']) => void) | undefined;
 
-async function show(notification: LocalNotification): Promise<void> {
+function withdraw(isOld: (id: string) => boolean): void {
+  withdrawInApp(isOld);
+  for (const [id, own] of shown) {
+    if (!isOld(id)) continue;
+    own.close();
+    shown.delete(id);
+  }
+}
+
+function show(notification: LocalNotification): void {
   showInApp(notification);
   if (globalThis.Notification?.permission !== 'granted') return;
-  const { id, title, body, route } = notification;
+  const { id, title, body, route, silent } = notification;
   try {
-    new Notification(title, { body, tag: id }).onclick = () => {
+    const own = new Notification(title, {
+      body,
+      tag: id,
+      silent: silent || takeUnderWay.getState(),
+    });
+    shown.set(id, own);
+    own.onclick = () => {
       window.focus();
+      withdraw((other) => other === id);
       tapped?.(route);
     };
-  } catch {
+  } catch (error) {
     // Phone browsers allow them only from a service worker.
+    logFailure('show a notification', error);
   }
 }
 
@@ -35,7 +56,7 @@ function showDue(): void {
       all.filter((one) => !due.includes(one)),
     );
     // After a long sleep, those of earlier days are no longer news.
-    for (const one of due) if (one.day === localDay(now)) void show(one);
+    for (const one of due) if (one.day === localDay(now)) show(one);
   }
 }
 
@@ -47,7 +68,8 @@ export const notifications: Notifier = {
       all.filter((one) => dueAt(one) > new Date()),
     );
   },
-  show,
+  show: async (notification) => show(notification),
+  withdraw: async (isOld) => withdraw(isOld),
   onTap(listener) {
     tapped = listener;
     // The app's clock rests while the tab is hidden, which is when a reminder is of most use.

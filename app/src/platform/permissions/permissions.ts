@@ -3,7 +3,7 @@ import type { PermissionResponse } from 'expo';
 import { Camera } from 'expo-camera';
 import * as Library from 'expo-media-library';
 import * as Notifications from 'expo-notifications';
-import { prepareChannel } from '../notifications/notificationChannel';
+import { prepareChannels } from '../notifications/notifications';
 import type { Permission, Permissions, PermissionState } from './permission';
 
 type Answer = Pick<PermissionResponse, 'granted' | 'canAskAgain'> & { accessPrivileges?: string };
@@ -23,7 +23,7 @@ const ACCESS: Record<Permission, Record<'get' | 'request', () => Promise<Answer>
   },
   notifications: {
     get: () => Notifications.getPermissionsAsync(),
-    request: () => prepareChannel().then(() => Notifications.requestPermissionsAsync()),
+    request: () => prepareChannels().then(() => Notifications.requestPermissionsAsync()),
   },
 };
 

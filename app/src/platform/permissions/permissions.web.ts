@@ -1,3 +1,4 @@
+import { logFailure } from '../log';
 import type { Permission, Permissions, PermissionState } from './permission';
 
 const STATES = { granted: 'granted', prompt: 'ask', default: 'ask', denied: 'denied' } as const;
@@ -7,8 +8,9 @@ async function state(name: Permission): Promise<PermissionState> {
   if (name === 'photos') return 'granted';
   try {
     return STATES[(await navigator.permissions.query({ name })).state];
-  } catch {
+  } catch (error) {
     // Not every browser tells before it is asked.
+    logFailure('read a permission', error);
     return 'ask';
   }
 }
