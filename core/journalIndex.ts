@@ -33,6 +33,10 @@ export interface FileDigest {
   stamp: string;
   /** Records that are waiting for backup. */
   pending: number;
+  /** Those of them that a paused backup still sends. */
+  pendingDeletions: number;
+  /** Records with something that a merge has yet to tell the user. */
+  notices: number;
   months: Record<Month, MonthDigest>;
   /** The day on which the first memory of each sort was made. */
   firsts: Partial<Record<Milestone, Day>>;
@@ -50,8 +54,18 @@ function milestonesOf(memory: Memory): Milestone[] {
 }
 
 export function digestFile(entries: readonly Entry[], stamp: string): FileDigest {
-  const pending = entries.filter((entry) => entry.change !== null).length;
-  const digest: FileDigest = { stamp, pending, months: {}, firsts: {}, capsules: [] };
+  const waiting = entries.filter((entry) => entry.change !== null);
+  const pendingDeletions = waiting.filter((entry) => !entry.value).length;
+  const notices = entries.filter((entry) => entry.notice).length;
+  const digest: FileDigest = {
+    stamp,
+    pending: waiting.length,
+    pendingDeletions,
+    notices,
+    months: {},
+    firsts: {},
+    capsules: [],
+  };
   for (const memory of readableMemories(entries)) {
     const { id, date, createdOn, capsule } = memory;
     const month = (digest.months[monthOf(date)] ??= { count: 0, captured: 0, backdated: {} });

@@ -2,7 +2,7 @@
 // only the lines that it touches.
 import { checksumOf } from './checksum';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 export class NewerFormatError extends Error {}
 

@@ -14,7 +14,6 @@ export const BACKUP_LIMITS = {
   requestBytes: 4 * 1024 ** 2,
   /** How many of the changes that made a record are remembered. */
   lineage: 100,
-  rememberedChanges: 20,
 } as const;
 
 const revSchema = z.int().nonnegative();
@@ -83,7 +82,7 @@ export const pageSchema = z.object({
 export const awaitedMediaSchema = z.object({
   media: z.array(z.object({ cloudKey: idSchema, memoryId: memoryIdSchema })),
   /** Bytes that still fit. */
-  room: z.number().optional(),
+  room: z.number(),
 });
 
 /** The answer to `GET /backup/other-devices`. */
@@ -98,12 +97,12 @@ export interface BackupRecord {
   id: string;
   data: RecordOf<RecordType> | null;
 }
-export type Change = Omit<z.infer<typeof changeSchema>, 'record'> & { record: BackupRecord };
+export type Change = Omit<z.input<typeof changeSchema>, 'record'> & { record: BackupRecord };
 export type Receipt = { rev: number; record?: BackupRecord; lineage?: string[] };
 export type Revision = Required<Receipt>;
 export type Receipts = { mark?: string; receipts: Receipt[] };
 export type Page = { mark?: string; revisions: Revision[]; remaining: number };
-export type AwaitedMedia = z.infer<typeof awaitedMediaSchema>['media'];
+export type AwaitedMedia = z.infer<typeof awaitedMediaSchema>;
 
 export const keyOf = ({ type, id }: { type: RecordType; id: string }): string => `${type}/${id}`;
 

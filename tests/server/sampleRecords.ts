@@ -50,6 +50,24 @@ export const sampleAvatar = (look = {}, hatsByYear = {}) => ({
   hatsByYear,
 });
 
+export const sampleHomes = (fields = {}) => ({
+  id: 'homes',
+  currentPlace: 'beach',
+  residences: [],
+  ...fields,
+});
+
+export const samplePerson = (fields = {}) => ({
+  id: randomUUID(),
+  kind: 'friend',
+  name: 'Sam',
+  look: STARTING_LOOK,
+  startDate: '2020-01-01',
+  endDate: null,
+  ended: false,
+  ...fields,
+});
+
 export const sampleReply = (sourceIds) => ({
   id: `2026-${randomUUID()}`,
   year: 2026,

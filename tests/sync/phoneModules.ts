@@ -2,7 +2,7 @@
 jest.mock('expo-file-system', () => require('../fakes/fileSystem'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('@/platform/storage/keyValues', () => ({
-  keyValues: { get: async () => null, set: async () => {} },
+  keyValues: { get: async () => null, set: async () => {}, remove: async () => {} },
 }));
 // In the background no timer runs, so the test alone decides when a phone syncs.
 jest.mock('react-native', () => ({ AppState: { currentState: 'background' } }));

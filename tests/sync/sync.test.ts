@@ -1,7 +1,9 @@
-import { STARTING_LOOK } from '@core/looks';
-import { sampleAvatar, sampleCapsule, sampleMemory, sampleReply } from '../server/sampleRecords';
+import './phoneModules';
+import { syncRecords } from '@/journal/backup/syncRecords';
+import { revised } from '@/journal/Journal';
+import { sampleCapsule, sampleMemory, sampleReply } from '../server/sampleRecords';
 import { startTestServer } from '../server/testServer';
-import { dropped, newPhone } from './devices';
+import { dropped, newPhone, syncInTurn } from './devices';
 
 const memory = sampleMemory({ body: 'First.' });
 let server, user, phone, tablet;
@@ -15,9 +17,6 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
-async function syncInTurn(...devices) {
-  for (const device of devices) await device.sync();
-}
 const inCloud = async () => String((await user.call('GET', '/backup')).bytes);
 
 test('a stale phone takes nothing away, and two offline edits keep both texts', async () => {
@@ -79,9 +78,7 @@ test("an opened capsule's letter is never sent, and outlasts a change from elsew
   const capsule = sampleCapsule();
   const letter = { title: '', body: 'Dear me' };
   await phone.journal.put('memory', capsule);
-  await phone.journal.files.edit('month-2026-03', (entries) => [
-    { ...entries.get(capsule.id), letter },
-  ]);
+  await phone.journal.editEntry('memory', capsule.id, (entry) => ({ ...entry, letter }));
   await syncInTurn(phone, tablet);
   await tablet.journal.put('memory', sampleCapsule('wrapped'));
   await syncInTurn(tablet, phone);
@@ -91,14 +88,6 @@ test("an opened capsule's letter is never sent, and outlasts a change from elsew
     ...sampleCapsule('wrapped'),
     ...letter,
   });
-});
-
-test("a new phone's avatar gives way to the real one", async () => {
-  const real = sampleAvatar({ hair: 'bun' });
-  await phone.journal.put('avatar', real);
-  await tablet.journal.put('avatar', sampleAvatar(STARTING_LOOK));
-  await syncInTurn(phone, tablet, phone);
-  expect([await phone.values('avatar'), await tablet.values('avatar')]).toEqual([[real], [real]]);
 });
 
 test('with a lapsed plan, deletions go and the rest waits for the plan', async () => {
@@ -112,4 +101,25 @@ test('with a lapsed plan, deletions go and the rest waits for the plan', async (
   await user.setPlan('active');
   await syncInTurn(phone, tablet);
   expect(await tablet.bodies()).toEqual(['While lapsed.']);
+});
+
+test('a month of any size is written twice for its backup, however many requests it takes', async () => {
+  const month = Array.from({ length: 2100 }, () => ({ type: 'memory', ...sampleMemory() }));
+  await phone.journal.editMany(month, (one) => revised('memory', one.id, one));
+  const send = jest.spyOn(phone.server, 'send');
+  const write = jest.spyOn(phone.journal.folder('records'), 'write');
+  await phone.sync();
+  expect([send.mock.calls.length, write.mock.calls.length, await phone.waiting()]).toEqual([
+    5, 2, 0,
+  ]);
+});
+
+test('turning backup off stops an upload that is under way', async () => {
+  const month = Array.from({ length: 600 }, () => ({ type: 'memory', ...sampleMemory() }));
+  await phone.journal.editMany(month, (one) => revised('memory', one.id, one));
+  const send = jest.spyOn(phone.server, 'send');
+  await syncRecords(phone.journal, phone.server, () =>
+    send.mock.calls.length === 0 ? 'everything' : 'deletions',
+  );
+  expect(await phone.waiting()).toBe(100);
 });

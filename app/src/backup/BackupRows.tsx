@@ -1,18 +1,33 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { changeAccount, useAccount } from '@/journal/account';
-import { deleteCloudCopy, turnOffAndDownload } from '@/journal/backup/cloudCopy';
+import {
+  deleteCloudCopy,
+  downloadEverything,
+  filesLackingElsewhere,
+} from '@/journal/backup/cloudCopy';
 import { backupStateOf, syncNow } from '@/journal/backup/runBackups';
 import { useScope, useScoped } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
+import { logFailure } from '@/platform/log';
 import { useConnection } from '@/platform/server/connection';
 import { t } from '@/strings';
 import { describeError } from '@/ui/describeError';
 import { ask, confirm, notify, notifyError } from '@/ui/messages';
+import { goTo } from '@/ui/navigation';
 import { OptionRow } from '@/ui/OptionRow';
 import { useAction } from '@/ui/useAction';
-import { describeBackup } from './describeBackup';
+import { BackupNotices } from './BackupNotices';
+import { describeBackup, withLossElsewhere } from './describeBackup';
 import { useDownloadFirst } from './useDownloadFirst';
+
+const confirmRemoval = (lacking: number): Promise<boolean> =>
+  confirm({
+    title: t('backup.deleteCopy.title'),
+    message: withLossElsewhere(t('backup.deleteCopy.message'), lacking),
+    action: t('common.delete'),
+    destructive: true,
+  });
 
 export function BackupRows(): ReactElement {
   const scope = useScope();
@@ -28,21 +43,30 @@ export function BackupRows(): ReactElement {
     if (focused) syncNow(scope);
   }, [scope, focused]);
 
-  async function removeCopy(): Promise<void> {
+  /** `warnedOf` is how many files the user was told that other devices lack. */
+  async function removeCopy(warnedOf: number): Promise<void> {
     try {
-      if (!(await download.run((onProgress) => turnOffAndDownload(scope, onProgress)))) return;
-      await deleteCloudCopy(scope);
+      for (let deleted = false; !deleted;) {
+        const fetched = await download.run((onProgress) => downloadEverything(scope, onProgress));
+        if (!fetched) return;
+        const lacking = await filesLackingElsewhere(scope);
+        if (lacking > warnedOf && !(await confirmRemoval(lacking))) return;
+        deleted = await deleteCloudCopy(scope, fetched.result);
+      }
       notify(t('backup.copyDeleted'));
     } catch (error) {
+      logFailure('delete the cloud copy', error);
       notify(t('backup.copyNotDeleted', { reason: describeError(error) }));
+      await changeAccount(scope, { backupOn: false });
     }
   }
 
   async function toggle(): Promise<void> {
     if (!account.backupOn) return changeAccount(scope, { backupOn: true });
+    const lacking = await filesLackingElsewhere(scope);
     const answer = await ask({
       title: t('backup.turnOff.title'),
-      message: t('backup.turnOff.message'),
+      message: withLossElsewhere(t('backup.turnOff.message'), lacking),
       choices: [
         { label: t('common.cancel'), answer: null },
         { label: t('backup.turnOff.keep'), answer: 'keep' },
@@ -50,19 +74,15 @@ export function BackupRows(): ReactElement {
       ],
     });
     if (answer === 'keep') await changeAccount(scope, { backupOn: false });
-    if (answer === 'delete') await removeCopy();
+    if (answer === 'delete') await removeCopy(lacking);
   }
 
   async function offerToRemoveCopy(): Promise<void> {
-    const question = {
-      title: t('backup.deleteCopy.title'),
-      message: t('backup.deleteCopy.message'),
-      action: t('common.delete'),
-      destructive: true,
-    };
-    if (await confirm(question)) await removeCopy();
+    const lacking = await filesLackingElsewhere(scope);
+    if (await confirmRemoval(lacking)) await removeCopy(lacking);
   }
 
+  const { lackingIn } = backup;
   return (
     <>
       <OptionRow
@@ -72,6 +92,14 @@ export function BackupRows(): ReactElement {
         on={account.backupOn}
         onPress={() => action.run(toggle)}
       />
+      <BackupNotices inset />
+      {account.backupOn && lackingIn && (
+        <OptionRow
+          title={t('backup.showLacking')}
+          icon="chevron-right"
+          onPress={() => goTo('Memory', { id: lackingIn })}
+        />
+      )}
       {!account.backupOn && backup.hasCloudCopy && (
         <OptionRow
           title={t('backup.deleteCopy.action')}

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
-import { deleteAccount, downloadEverything } from '@/journal/backup/cloudCopy';
+import {
+  deleteAccount,
+  downloadEverything,
+  filesLackingElsewhere,
+} from '@/journal/backup/cloudCopy';
 import { useScope } from '@/journal/scope';
+import { logFailure } from '@/platform/log';
 import { failedWith } from '@/platform/server/failure';
 import { t } from '@/strings';
 import { exportJournal } from '@/transfer/exportJournal';
@@ -8,6 +13,7 @@ import { describeError } from '@/ui/describeError';
 import { ask, confirm, notify, notifyError } from '@/ui/messages';
 import { OptionRow } from '@/ui/OptionRow';
 import { useAction } from '@/ui/useAction';
+import { withLossElsewhere } from './describeBackup';
 import { useDownloadFirst } from './useDownloadFirst';
 
 export function DeleteAccountRow(): ReactElement {
@@ -18,9 +24,11 @@ export function DeleteAccountRow(): ReactElement {
   async function fetchCloudCopy(): Promise<string | null> {
     try {
       const whole = await download.run((onProgress) => downloadEverything(scope, onProgress));
-      return whole ? t('backup.deleteAccount.final') : null;
+      if (!whole) return null;
+      return withLossElsewhere(t('backup.deleteAccount.final'), await filesLackingElsewhere(scope));
     } catch (error) {
       if (failedWith(error, 'offline') || failedWith(error, 'signedOut')) throw error;
+      logFailure('download the backup', error);
       return t('backup.deleteAccount.finalWithLoss', { reason: describeError(error) });
     }
   }

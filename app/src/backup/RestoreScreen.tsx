@@ -21,21 +21,33 @@ export function RestoreScreen({ onDone }: { onDone: () => void }): ReactElement 
   const finish = useLatest(onDone);
   const [received, setReceived] = useState<Count | null>(null);
   const [error, setError] = useState<unknown>(null);
+  const [isOff, setIsOff] = useState(false);
 
-  // Clearing the error starts another try.
+  // Clearing the error, or the news that backup is off, starts another try.
   useEffect(() => {
+    if (isOff) return;
     if (error) {
       const timer = setTimeout(() => setError(null), RETRY_MS);
       return () => clearTimeout(timer);
     }
-    restore(scope, (done, total) => setReceived({ done, total })).then(finish, setError);
-  }, [scope, error, finish]);
+    restore(scope, (done, total) => setReceived({ done, total })).then(
+      (outcome) => (outcome === 'backup-off' ? setIsOff(true) : finish()),
+      setError,
+    );
+  }, [scope, error, isOff, finish]);
 
   const signedOut = failedWith(error, 'signedOut');
   const heading = t(received ? 'backup.restore.restoring' : 'backup.restore.looking');
   return (
     <Screen title={t('backup.restore.title')} leave="none" scroll>
-      {error ? (
+      {isOff ? (
+        <EmptyState title={t('backup.isOff.heading')} message={t('backup.isOff.message')}>
+          <Button mode="contained" onPress={() => setIsOff(false)}>
+            {t('backup.isOff.checkAgain')}
+          </Button>
+          <Button onPress={onDone}>{t('backup.isOff.setUp')}</Button>
+        </EmptyState>
+      ) : error ? (
         <EmptyState title={t('backup.restore.failed')} message={t('backup.restore.failedMessage')}>
           <ErrorText>{signedOut ? t('backup.restore.signedOut') : describeError(error)}</ErrorText>
           {!signedOut && (

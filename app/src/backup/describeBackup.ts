@@ -38,3 +38,7 @@ export function describeBackup(situation: Situation): string {
   const time = DateTime.fromJSDate(backup.caughtUpAt).toLocaleString(DateTime.TIME_SIMPLE);
   return t('backup.status.done', { time });
 }
+
+/** A question about deleting the cloud copy, with what that would cost the user's other devices. */
+export const withLossElsewhere = (message: string, count: number): string =>
+  count > 0 ? `${message}\n\n${t('backup.lackingElsewhere', { count })}` : message;

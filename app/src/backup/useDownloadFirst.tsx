@@ -7,8 +7,8 @@ import { Sheet } from '@/ui/Sheet';
 import { CountedProgress, type Count } from './CountedProgress';
 
 interface DownloadFirst {
-  /** Runs the download behind a dialog. Answers false if the user cancelled it. */
-  run: (download: (onProgress: Progress) => Promise<void>) => Promise<boolean>;
+  /** Runs the download behind a dialog. Answers null if the user cancelled it. */
+  run: <T>(download: (onProgress: Progress) => Promise<T>) => Promise<{ result: T } | null>;
   dialog: ReactElement | null;
 }
 
@@ -16,24 +16,20 @@ interface DownloadFirst {
 export function useDownloadFirst(): DownloadFirst {
   const [shown, setShown] = useState<{ count: Count | null; cancel: () => void } | null>(null);
 
-  async function run(download: (onProgress: Progress) => Promise<void>): Promise<boolean> {
-    let cancelled = false;
-    function cancel(): void {
-      cancelled = true;
-      setShown(null);
-    }
-    setShown({ count: null, cancel });
-    try {
-      await download((done, total) => {
+  function run<T>(download: (onProgress: Progress) => Promise<T>): Promise<{ result: T } | null> {
+    const outcome = new Promise<{ result: T } | null>((resolve, reject) => {
+      let cancelled = false;
+      function cancel(): void {
+        cancelled = true;
+        resolve(null);
+      }
+      setShown({ count: null, cancel });
+      download((done, total) => {
         if (cancelled) throw new Error('Cancelled');
         setShown({ count: { done, total }, cancel });
-      });
-    } catch (error) {
-      if (!cancelled) throw error;
-    } finally {
-      setShown(null);
-    }
-    return !cancelled;
+      }).then((result) => resolve({ result }), reject);
+    });
+    return outcome.finally(() => setShown(null));
   }
 
   const title = t('backup.downloading.title');

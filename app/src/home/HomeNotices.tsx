@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BackupNotices } from '@/backup/BackupNotices';
 import { setPreferences, usePreferences } from '@/journal/preferences';
 import { useScoped } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
@@ -18,6 +19,7 @@ export function HomeNotices(): ReactElement {
   return (
     <>
       <OfflineNotice />
+      <BackupNotices />
       {sessionEnded && (
         <Notice
           icon="account-alert-outline"

@@ -1,11 +1,13 @@
 import { fileOf, groupByFile, readableMemories, valuesOf, type Entry } from '@core/entries';
-import { filesHolding, type JournalIndex, type Period } from '@core/journalIndex';
+import { filesHolding, type FileDigest, type JournalIndex, type Period } from '@core/journalIndex';
 import { compareMemories } from '@core/memories';
 import { RECORD_SCHEMAS, type Memory, type RecordOf, type RecordType } from '@core/records';
+import { edited } from '@core/versions';
 import { openFolder } from '@/platform/storage/files';
 import type { Folder } from '@/platform/storage/folder';
 import { newId } from '@/platform/ids';
 import { logged } from '@/platform/log';
+import { ParkedDeletions } from './ParkedDeletions';
 import { RecordFiles } from './RecordFiles';
 import { loadIndex, saveIndex } from './savedIndex';
 
@@ -18,9 +20,7 @@ export function revised<T extends RecordType>(
   value: RecordOf<T> | null,
   before: Entry | undefined,
 ): Entry {
-  const checked = value && RECORD_SCHEMAS[type].parse(value);
-  const letter = checked ? before?.letter : undefined;
-  return { rev: 0, ...before, type, id, value: checked, change: newId(), letter };
+  return edited(before, { type, id, value: value && RECORD_SCHEMAS[type].parse(value) }, newId());
 }
 
 /** One person's journal on this device. A write resolves only once it is stored. */
@@ -39,7 +39,8 @@ export class Journal {
   ) {
     const records = this.folder('records');
     this.damaged = this.folder('damaged');
-    this.files = new RecordFiles(records, this.damaged, index, () => this.announce());
+    const parked = new ParkedDeletions(id);
+    this.files = new RecordFiles(records, this.damaged, parked, index, () => this.announce());
     this.stopWatching = records.watch(() => {
       this.refresh().catch(logged('read what another tab wrote'));
     });
@@ -91,6 +92,15 @@ export class Journal {
   /** All that one file of the index holds, deletion markers included. */
   entriesIn(file: string): Promise<readonly Entry[]> {
     return this.files.entries(file);
+  }
+
+  /** Every entry of the files whose digest is wanted, a file at a time. */
+  async *entriesByFile(
+    isWanted: (digest: FileDigest, file: string) => boolean = () => true,
+  ): AsyncGenerator<readonly Entry[]> {
+    for (const [file, digest] of Object.entries(this.index)) {
+      if (isWanted(digest, file)) yield await this.files.entries(file);
+    }
   }
 
   async entry<T extends RecordType>(type: T, id: string): Promise<Entry<T> | undefined> {

@@ -3,8 +3,9 @@ import { isEntry, type Entry } from '@core/entries';
 import { digestFile, type FileDigest, type JournalIndex } from '@core/journalIndex';
 import { decodeLines, encodeLines } from '@core/lineFile';
 import { RecentlyUsed } from '@core/RecentlyUsed';
-import { logged } from '@/platform/log';
+import { isDiskFull, logged } from '@/platform/log';
 import type { Folder } from '@/platform/storage/folder';
+import type { ParkedDeletions } from './ParkedDeletions';
 
 /** Enough for a chapter and its two neighbours, so that memory stays flat in any journal. */
 const CACHED_FILES = 48;
@@ -22,6 +23,7 @@ export class RecordFiles {
   constructor(
     private readonly folder: Folder,
     private readonly damaged: Folder,
+    private readonly parked: ParkedDeletions,
     public index: JournalIndex,
     private readonly onChange: () => void,
   ) {}
@@ -29,17 +31,17 @@ export class RecordFiles {
   /** Brings the index in line with the files, reading only those that it does not match. */
   refresh(): Promise<void> {
     return this.folder.exclusively(async () => {
-      const stamps = await this.folder.list();
+      const [stamps] = await Promise.all([this.folder.list(), this.parked.load()]);
       const index: Record<string, FileDigest> = {};
       let changed = stamps.size !== Object.keys(this.index).length;
       for (const [file, stamp] of [...stamps]) {
         const known = this.index[file];
-        if (known?.stamp === stamp) {
+        if (known?.stamp === stamp && !this.parked.has(file)) {
           index[file] = known;
         } else {
           const loaded = await this.loadRepairing(file, stamp);
           index[file] = digestFile(loaded.entries, loaded.stamp);
-          changed = true;
+          changed ||= loaded.stamp !== known?.stamp;
         }
       }
       if (!changed) return;
@@ -63,7 +65,14 @@ export class RecordFiles {
       const byId = new Map(loaded.entries.map((entry) => [entry.id, entry]));
       const changed = change(byId);
       for (const entry of changed) byId.set(entry.id, entry);
-      if (changed.length > 0) loaded = await this.replace(file, loaded, [...byId.values()]);
+      try {
+        if (changed.length > 0) loaded = await this.replace(file, loaded, [...byId.values()]);
+      } catch (error) {
+        if (!isDiskFull(error) || !loaded.stamp || changed.some(({ value }) => value)) throw error;
+        await this.parked.add(file, changed);
+        this.cache.delete(file);
+        loaded = await this.load(file, loaded.stamp);
+      }
       if (loaded.stamp && loaded.stamp !== this.index[file]?.stamp) {
         this.index = { ...this.index, [file]: digestFile(loaded.entries, loaded.stamp) };
         this.onChange();
@@ -78,15 +87,15 @@ export class RecordFiles {
     const stored = stamp ? await this.folder.read(file) : null;
     if (!stored) return { stamp: '', entries: [] };
     const { values, intact } = decodeLines(stored.text);
-    if (!intact)
-      return { stamp: stored.stamp, entries: values.filter(isEntry), damagedText: stored.text };
-    return this.cache.set(file, { stamp: stored.stamp, entries: values as Entry[] });
+    const entries = intact ? (values as Entry[]) : values.filter(isEntry);
+    const loaded = this.parked.layOver(file, { stamp: stored.stamp, entries });
+    return intact ? this.cache.set(file, loaded) : { ...loaded, damagedText: stored.text };
   }
 
   private async loadRepairing(file: string, stamp: string | undefined): Promise<Loaded> {
     const loaded = await this.load(file, stamp);
-    if (loaded.damagedText === undefined) return loaded;
-    // With no room for the copy, the file stays as it is and can still be read.
+    if (loaded.damagedText === undefined && !this.parked.has(file)) return loaded;
+    // With no room yet, the file stays as it is and can still be read.
     return this.replace(file, loaded, loaded.entries).catch(logged('repair a file', loaded));
   }
 
@@ -94,6 +103,7 @@ export class RecordFiles {
     if (old.damagedText !== undefined)
       await this.damaged.write(`${file}_${old.stamp}`, old.damagedText);
     const stamp = await this.folder.write(file, encodeLines(entries));
+    if (this.parked.has(file)) await this.parked.clear(file).catch(logged('clear deletions'));
     return this.cache.set(file, { stamp, entries });
   }
 }

@@ -1,32 +1,60 @@
-import { valuesOf } from '@core/entries';
-import type { Memory } from '@core/records';
+import { valuesOf, type Entry } from '@core/entries';
+import type { MediaRef } from '@core/records';
 import { removeMediaFile } from '@/platform/storage/mediaFiles';
 import { revised, type Journal } from './Journal';
 import { mediaPath } from './mediaPaths';
 
-/** Erases the summaries and chat replies that drew on any of these memories. */
+/** The summaries and chat replies that drew on any of these memories. */
+async function findDerivedText(journal: Journal, memoryIds: ReadonlySet<string>): Promise<Entry[]> {
+  const holdsThem = (_: unknown, file: string): boolean => /^(summaries|chat-)/.test(file);
+  const found: Entry[] = [];
+  for await (const entries of journal.entriesByFile(holdsThem)) {
+    for (const entry of entries as Entry<'summary' | 'chat'>[]) {
+      if (entry.value?.sourceIds.some((id) => memoryIds.has(id))) found.push(entry);
+    }
+  }
+  return found;
+}
+
+/** What would go with this memory. */
+export async function countDerivedText(
+  journal: Journal,
+  memoryId: string,
+): Promise<{ summaries: number; replies: number }> {
+  const found = await findDerivedText(journal, new Set([memoryId]));
+  const summaries = found.filter(({ type }) => type === 'summary').length;
+  return { summaries, replies: found.length - summaries };
+}
+
 export async function eraseDerivedText(
   journal: Journal,
   memoryIds: ReadonlySet<string>,
 ): Promise<void> {
-  for (const file of Object.keys(journal.files.index)) {
-    const type = file === 'summaries' ? 'summary' : file.startsWith('chat-') ? 'chat' : null;
-    if (!type) continue;
-    await journal.files.edit(file, (entries) =>
-      valuesOf(entries.values(), type)
-        .filter(({ sourceIds }) => sourceIds.some((id) => memoryIds.has(id)))
-        .map(({ id }) => revised(type, id, null, entries.get(id))),
-    );
-  }
+  await journal.editMany(await findDerivedText(journal, memoryIds), ({ type, id }, stored) =>
+    revised(type, id, null, stored.get(id)),
+  );
 }
 
-/** Removes the files of a memory that is gone. */
-export async function removeOwnMedia(journal: Journal, memory: Memory): Promise<void> {
-  // The two halves of an edit conflict share their files.
-  const kept = (await journal.memoriesIn(memory.date)).flatMap((other) => other.mediaRefs);
-  for (const ref of memory.mediaRefs) {
-    if (!kept.some((other) => other.id === ref.id)) await removeMediaFile(mediaPath(journal, ref));
+/** The files that these entries need: a memory's, and those rescued from one that was deleted. */
+export function mediaIn(entries: readonly Entry[]): MediaRef[] {
+  const rescued = entries.flatMap(({ notice }) =>
+    notice?.kind === 'rescued' ? notice.memory : [],
+  );
+  return [...valuesOf(entries, 'memory'), ...rescued].flatMap(({ mediaRefs }) => mediaRefs);
+}
+
+/** Two versions of a memory share their files, and either may have moved to any date since. */
+export async function removeUnusedMedia(
+  journal: Journal,
+  refs: readonly MediaRef[],
+): Promise<void> {
+  if (refs.length === 0) return;
+  const unused = new Map(refs.map((ref) => [ref.id, ref]));
+  for await (const entries of journal.entriesByFile()) {
+    for (const { id } of mediaIn(entries)) unused.delete(id);
+    if (unused.size === 0) return;
   }
+  for (const ref of unused.values()) await removeMediaFile(mediaPath(journal, ref));
 }
 
 export async function deleteMemory(journal: Journal, id: string): Promise<void> {
@@ -35,5 +63,5 @@ export async function deleteMemory(journal: Journal, id: string): Promise<void> 
   // In this order, an interruption leaves a memory to delete again and never a stray quotation.
   await eraseDerivedText(journal, new Set([id]));
   await journal.remove('memory', id);
-  await removeOwnMedia(journal, memory);
+  await removeUnusedMedia(journal, memory.mediaRefs);
 }

@@ -10,16 +10,23 @@ export type MediaProblem = 'missing' | 'no-access' | 'offline';
 export type MediaLocation =
   { uri: string; problem?: undefined } | { uri?: undefined; problem: MediaProblem };
 
+/**
+ * iOS names an asset by a UUID, which a restored phone keeps though it has a new `installId`.
+ * Android counts from one, so on another phone the same id may be another photo.
+ */
+const isUniversal = (localId: string): boolean =>
+  /^ph:\/\/[0-9A-F]{8}(-[0-9A-F]{4}){3}-[0-9A-F]{12}/i.test(localId);
+
 /** The URI is for showing and playing, and may be the library's own kind. */
 export async function locateOnDevice(journal: Journal, ref: MediaRef): Promise<MediaLocation> {
   const own = await mediaFileUri(mediaPath(journal, ref));
   if (own) return { uri: own };
-  // On another phone the same id may be another photo.
-  if (!ref.localId || ref.installId !== usePreferences.getState().installId) {
-    return { problem: 'missing' };
-  }
-  const state = await assetState(ref.localId);
-  return state === 'present' ? { uri: ref.localId } : { problem: state };
+  const { localId, installId } = ref;
+  const wasPickedHere = installId === usePreferences.getState().installId;
+  if (!localId || !(wasPickedHere || isUniversal(localId))) return { problem: 'missing' };
+  const state = await assetState(localId);
+  if (state === 'present') return { uri: localId };
+  return { problem: wasPickedHere ? state : 'missing' };
 }
 
 /** A file whose bytes can be read. `offline` is a library asset that is only in iCloud for now. */

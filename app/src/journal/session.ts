@@ -6,7 +6,7 @@ import { callServer } from '@/platform/server/client';
 import { keyValues } from '@/platform/storage/keyValues';
 import { watchKey } from '@/platform/storage/otherTabs';
 import { secrets } from '@/platform/storage/secrets';
-import { ACCOUNT_KEY, readStoredAccount } from './account';
+import { ACCOUNT_KEY, readStoredAccount, rememberAccount } from './account';
 import { findJournal, setOwner } from './journalOwners';
 import { openScope, type Scope } from './scope';
 
@@ -32,14 +32,16 @@ async function enter(account: Account): Promise<void> {
   const [token, { own, earlier }] = await Promise.all([readToken(account), findJournal(account)]);
   if (!own && earlier) return useSession.setState({ offer: { account, journalId: earlier } });
   if (!own) await setOwner(account.id, account);
-  useSession.setState({ scope: await openScope(account, own ?? account.id, token), offer: null });
+  const scope = await openScope(account, own ?? account.id, token);
+  await rememberAccount(scope, account);
+  useSession.setState({ scope, offer: null });
 }
 
 async function followDevice(): Promise<void> {
   const account = await readStoredAccount();
   const { scope, offer } = useSession.getState();
   if (account && scope?.account.getState().id === account.id) {
-    scope.account.setState(account, true);
+    await rememberAccount(scope, account);
     scope.server.token.setState(await readToken(account), true);
     return;
   }

@@ -5,6 +5,7 @@ import { loadPreferences } from '@/journal/preferences';
 import { resumeSession } from '@/journal/session';
 import { logged } from '@/platform/log';
 import { keepAppOffline } from '@/platform/offlineApp';
+import { keepReserve } from '@/platform/storage/reserve';
 import { PIXEL_FONT } from '@/ui/theme';
 
 /** Everything that the first screen needs. None of it waits for a server. */
@@ -16,4 +17,5 @@ export async function launch(): Promise<void> {
   }).catch(logged('load the fonts'));
   await Promise.all([fonts, loadPreferences(), resumeSession()]);
   keepAppOffline();
+  keepReserve().catch(logged('keep room in reserve'));
 }

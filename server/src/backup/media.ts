@@ -16,7 +16,7 @@ import { recordIn, withBackupLocked } from './rows';
 
 const notAwaited = (): Refusal => new Refusal(404, 'not-found', 'No memory refers to this file.');
 
-export async function listAwaitedMedia(db: Db, accountId: string): Promise<AwaitedMedia> {
+export async function listAwaitedMedia(db: Db, accountId: string): Promise<AwaitedMedia['media']> {
   const awaited = db
     .selectFrom('backupMedia')
     .select('target')

@@ -57,7 +57,7 @@ test(`no saved memory is lost over ${RUNS} seeded runs of kills, full disks, dam
         try {
           await (body ? journal.put('memory', memory) : journal.remove('memory', memory.id));
           allowed.set(memory.id, [body]);
-          if (random() < 0.5) await saveIndex('account', journal.files.index);
+          if (random() < 0.5) await saveIndex('account', journal.index);
         } catch {
           allowed.set(memory.id, [...(allowed.get(memory.id) ?? [undefined]), body]);
           interrupted++;

@@ -44,7 +44,7 @@ describe.each(['phone', 'browser'])('the journal on %s storage', (platform) => {
     await journal.remove('memory', '2024-03-a');
     expect((await journal.folder('records').read('month-2024-03')).text).not.toContain('secret');
     expect(await journal.entry('memory', '2024-03-a')).toMatchObject({ value: null });
-    expect(overviewOf(journal.files.index).pending).toBe(1);
+    expect(overviewOf(journal.index).pending).toBe(1);
   });
 
   test('loses none of many simultaneous writes', async () => {
@@ -59,7 +59,7 @@ describe.each(['phone', 'browser'])('the journal on %s storage', (platform) => {
     await expect(
       journal.put('memory', memoryOn('2024-03-01', 'a', { date: '2024-02-30' })),
     ).rejects.toThrow();
-    expect(journal.files.index).toEqual({});
+    expect(journal.index).toEqual({});
   });
 
   test('sets a damaged file aside and keeps what is readable in it', async () => {
@@ -77,10 +77,10 @@ describe.each(['phone', 'browser'])('the journal on %s storage', (platform) => {
 
   test('refuses a file of a newer format, and leaves it alone', async () => {
     const records = (await open()).folder('records');
-    const newer = `${JSON.stringify({ format: 2, checksum: checksumOf('{}\n', 2) })}\n{}\n`;
+    const newer = `${JSON.stringify({ format: 99, checksum: checksumOf('{}\n', 99) })}\n{}\n`;
     await records.write('month-2024-03', newer);
     opened.splice(0).forEach((journal) => journal.close());
-    await expect(open()).rejects.toThrow('Format 2');
+    await expect(open()).rejects.toThrow('Format 99');
     expect((await records.read('month-2024-03')).text).toBe(newer);
   });
 
@@ -93,7 +93,7 @@ describe.each(['phone', 'browser'])('the journal on %s storage', (platform) => {
         ),
       );
       await tabs[0].put('memory', memoryOn('2024-04-01', 'e'));
-      while (!tabs[1].files.index['month-2024-04'])
+      while (!tabs[1].index['month-2024-04'])
         await new Promise((resolve) => setTimeout(resolve, 5));
       for (const tab of tabs) expect(await bodiesIn(tab)).toEqual(['a', 'b', 'c', 'd', 'e']);
     });

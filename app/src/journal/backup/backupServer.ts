@@ -1,6 +1,7 @@
 import {
   awaitedMediaSchema,
   cloudKeyOf,
+  otherDevicesSchema,
   pageSchema,
   receiptsSchema,
   type AwaitedMedia,
@@ -19,11 +20,15 @@ export interface BackupServer {
   awaitedMedia(): Promise<AwaitedMedia>;
   sendMedia(ref: MediaRef, uri: string): Promise<void>;
   fetchMedia(ref: MediaRef): Promise<void>;
-  deleteAll(): Promise<void>;
+  /** How many files some other signed-in device has yet to fetch. */
+  filesLackingElsewhere(): Promise<number>;
+  /** Refused with `backup-changed` if anything has arrived since `mark`. */
+  deleteAll(mark: string): Promise<void>;
 }
 
 /** Enough for a megabyte on a poor connection. */
 const timeoutMs = 120_000;
+const BEFORE_A_DIALOG_MS = 5000;
 const mediaRoute = (ref: MediaRef): string => `/backup/media/${cloudKeyOf(ref)}`;
 
 export function backupServerFor({ journal, server }: Scope): BackupServer {
@@ -36,10 +41,13 @@ export function backupServerFor({ journal, server }: Scope): BackupServer {
       }),
     pageAfter: (after, mark) =>
       server.call('GET', '/backup', { query: { after, mark }, answer: pageSchema, timeoutMs }),
-    awaitedMedia: async () =>
-      (await server.call('GET', '/backup/awaited-media', { answer: awaitedMediaSchema })).media,
+    awaitedMedia: () => server.call('GET', '/backup/awaited-media', { answer: awaitedMediaSchema }),
     sendMedia: (ref, uri) => server.upload(mediaRoute(ref), uri),
     fetchMedia: (ref) => server.download(mediaRoute(ref), mediaPath(journal, ref), ref.mimeType),
-    deleteAll: () => server.call('DELETE', '/backup', { timeoutMs }),
+    async filesLackingElsewhere() {
+      const call = { answer: otherDevicesSchema, timeoutMs: BEFORE_A_DIALOG_MS };
+      return (await server.call('GET', '/backup/other-devices', call)).filesLacking;
+    },
+    deleteAll: (mark) => server.call('DELETE', '/backup', { query: { mark }, timeoutMs }),
   };
 }

@@ -8,8 +8,8 @@ const positionSchema = z.object({
   after: z.int().nonnegative(),
   /** The server's latest mark. There is none while the cloud holds nothing. */
   mark: z.string().optional(),
-  /** By record, the changes that were sent and never answered. */
-  unanswered: z.record(z.string(), z.array(z.string())),
+  /** Format 1 only: by record, the changes that were sent and never answered. */
+  unanswered: z.record(z.string(), z.array(z.string())).optional(),
   /** The whole backup has been received at least once. */
   restored: z.boolean(),
   /** How many damaged files the backup has been read again for. */
@@ -17,7 +17,7 @@ const positionSchema = z.object({
 });
 export type Position = z.infer<typeof positionSchema>;
 
-const START: Position = { after: 0, unanswered: {}, restored: false, repairs: 0 };
+const START: Position = { after: 0, restored: false, repairs: 0 };
 
 const storedPosition = (journal: Journal): StoredValue<Position> =>
   new StoredValue(journal, 'backup', 'position', positionSchema);

@@ -1,22 +1,14 @@
-import type { Revision } from '@core/api/backup';
 import type { Journal } from '../Journal';
 import type { BackupServer } from './backupServer';
 import { movePosition, type Position } from './position';
-import { inStep, storeAnswers, type Answer } from './storeAnswers';
+import { storeRevisions } from './storeRevisions';
 
 export type Progress = (done: number, total: number) => void;
 
-function answerOf({ rev, record }: Revision): Answer {
-  return {
-    record,
-    decide(current) {
-      // A waiting change is never overwritten. The server merges the two when it is sent.
-      if (current?.change) return undefined;
-      const same =
-        current?.rev === rev && JSON.stringify(current.value) === JSON.stringify(record.data);
-      return same ? undefined : inStep(record, rev, current);
-    },
-  };
+export interface Outcome {
+  position: Position;
+  /** A merge has left something new to send. */
+  merged: boolean;
 }
 
 /** Each page is stored before the next is asked for, so an interrupted restore goes on from there. */
@@ -25,18 +17,19 @@ export async function receiveChanges(
   server: BackupServer,
   from: Position,
   onProgress?: Progress,
-): Promise<Position> {
+): Promise<Outcome> {
   let position = from;
+  let merged = false;
   for (let done = 0, more = true; more;) {
     const { mark, revisions, remaining } = await server.pageAfter(position.after, position.mark);
     position = await movePosition(journal, position, { mark });
     if (revisions.length > 0) {
-      await storeAnswers(journal, revisions.map(answerOf));
+      if (await storeRevisions(journal, revisions)) merged = true;
       position = await movePosition(journal, position, { after: revisions.at(-1)!.rev });
       done += revisions.length;
       onProgress?.(done, done + remaining);
     }
     more = remaining > 0;
   }
-  return movePosition(journal, position, { restored: true });
+  return { position: await movePosition(journal, position, { restored: true }), merged };
 }

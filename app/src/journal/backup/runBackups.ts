@@ -5,8 +5,9 @@ import { perScope, storePerScope, type Scope } from '../scope';
 import { startTask } from '../task';
 import { backupServerFor } from './backupServer';
 import { readPosition } from './position';
+import type { Sending } from './sendChanges';
 import { sendMedia, type MediaLeft } from './syncMedia';
-import { syncRecords, type Sending } from './syncRecords';
+import { syncRecords } from './syncRecords';
 
 /** Lets a save's animation finish, and folds quick edits into one request. */
 const AFTER_CHANGE_MS = 800;
@@ -38,7 +39,7 @@ export const backupStateOf = storePerScope<BackupState>({
 
 const uploadsAllowed = ({ backupOn, plan }: Account): boolean => backupOn && plan !== 'lapsed';
 
-export const whatMayBeSent = ({ account }: Scope): Sending =>
+const whatMayBeSent = ({ account }: Scope): Sending =>
   uploadsAllowed(account.getState()) ? 'everything' : 'deletions';
 
 async function sync(scope: Scope, shouldYield: () => boolean): Promise<void> {
@@ -47,15 +48,14 @@ async function sync(scope: Scope, shouldYield: () => boolean): Promise<void> {
   const report = backupStateOf(scope).setState;
   report({ hasCloudCopy: (await readPosition(journal))?.mark !== undefined });
   await refreshAccount(scope);
-  const sending = whatMayBeSent(scope);
-  const allowed = sending === 'everything';
-  if (allowed && contents.getState().overview.pending > 0)
+  const allowed = (): Sending => whatMayBeSent(scope);
+  if (allowed() === 'everything' && contents.getState().overview.pending > 0)
     report({ transferring: true, caughtUpAt: null });
-  const hasCloudCopy = await syncRecords(journal, server, sending, (done, total) =>
+  const mark = await syncRecords(journal, server, allowed, (done, total) =>
     report({ transferring: true, received: { done, total } }),
   );
-  report({ hasCloudCopy, error: null });
-  if (!allowed) return report({ caughtUpAt: null });
+  report({ hasCloudCopy: mark !== undefined, error: null });
+  if (allowed() === 'deletions') return report({ caughtUpAt: null });
 
   // New text goes ahead of a long queue of files.
   const left = await sendMedia(
@@ -64,7 +64,7 @@ async function sync(scope: Scope, shouldYield: () => boolean): Promise<void> {
     (filesLeft) => report({ transferring: true, caughtUpAt: null, filesLeft }),
     shouldYield,
   );
-  if (!shouldYield()) report({ ...left, caughtUpAt: new Date() });
+  if (!shouldYield()) report({ lackingIn: undefined, ...left, caughtUpAt: new Date() });
 }
 
 const backupTaskOf = perScope((scope) =>

@@ -1,90 +1,110 @@
-import { BACKUP_LIMITS, keyOf, type Change, type Receipt } from '@core/api/backup';
+import { BACKUP_LIMITS, type Change, type Revision } from '@core/api/backup';
 import type { Entry } from '@core/entries';
 import type { FileDigest } from '@core/journalIndex';
+import { markedSent } from '@core/versions';
 import type { Journal } from '../Journal';
 import type { BackupServer } from './backupServer';
 import { movePosition, type Position } from './position';
-import { inStep, storeAnswers, type Answer } from './storeAnswers';
+import type { Outcome } from './receiveChanges';
+import { storeRevisions } from './storeRevisions';
+
+/** A paused backup still sends deletions. */
+export type Sending = 'everything' | 'deletions';
 
 /** At most three bytes each, so a request stays below the server's limit. */
 const REQUEST_CHARACTERS = BACKUP_LIMITS.requestBytes / 4;
-const CHANGE_OVERHEAD = 200;
 
-/** Spares a paused backup from reading the same waiting files at every sync. */
-const withoutDeletions = new WeakSet<FileDigest>();
+const isDeletion = ({ value }: Entry): boolean => value === null;
 
-async function* waitingBatches(journal: Journal, deletionsOnly: boolean): AsyncGenerator<Entry[]> {
-  let batch: Entry[] = [];
-  let characters = 0;
-  for (const [file, digest] of Object.entries(journal.files.index)) {
-    if (digest.pending === 0 || (deletionsOnly && withoutDeletions.has(digest))) continue;
-    const waiting = (await journal.files.entries(file)).filter(({ change }) => change !== null);
-    const deletions = waiting.filter(({ value }) => value === null);
-    if (deletions.length === 0) withoutDeletions.add(digest);
-
-    for (const entry of deletionsOnly ? deletions : waiting) {
-      const size = JSON.stringify(entry.value).length + CHANGE_OVERHEAD;
-      const full = batch.length === BACKUP_LIMITS.changesPerRequest;
-      if (batch.length > 0 && (full || characters + size > REQUEST_CHARACTERS)) {
-        yield batch;
-        [batch, characters] = [[], 0];
-      }
-      batch.push(entry);
-      characters += size;
+/** Whole files, until they fill a request. So a file is written twice, however many requests it takes. */
+async function* waitingRounds(journal: Journal, sending: Sending): AsyncGenerator<Entry[]> {
+  const holdsAny = ({ pending, pendingDeletions }: FileDigest): boolean =>
+    (sending === 'everything' ? pending : pendingDeletions) > 0;
+  let round: Entry[] = [];
+  for await (const entries of journal.entriesByFile(holdsAny)) {
+    const waiting = entries.filter(
+      (entry) => entry.change !== null && (sending === 'everything' || isDeletion(entry)),
+    );
+    if (round.length > 0 && round.length + waiting.length > BACKUP_LIMITS.changesPerRequest) {
+      yield round;
+      round = [];
     }
+    round = round.concat(waiting);
   }
-  if (batch.length > 0) yield batch;
+  if (round.length > 0) yield round;
 }
 
-/** Only the record goes. An opened capsule's letter stays on this device. */
-function changeOf({ type, id, value, rev, change }: Entry, { unanswered }: Position): Change {
-  const follows = (unanswered[keyOf({ type, id })] ?? [])
-    .filter((earlier) => earlier !== change)
-    .slice(1 - BACKUP_LIMITS.rememberedChanges);
-  return { record: { type, id, data: value }, baseRev: rev, changeId: change!, follows };
+/** Notes that they may have arrived, and answers with the versions that this was noted of. */
+async function markSent(journal: Journal, round: Entry[], sending: Sending): Promise<Entry[]> {
+  const leaving: Entry[] = [];
+  await journal.batch(() =>
+    journal.editMany(round, ({ id }, stored) => {
+      const entry = stored.get(id);
+      if (!entry?.change || (sending === 'deletions' && !isDeletion(entry))) return [];
+      leaving.push(entry.sent ? entry : markedSent(entry));
+      return entry.sent ? [] : leaving.at(-1)!;
+    }),
+  );
+  return leaving;
 }
 
-function answerTo({ record, changeId }: Change, { rev, record: differing }: Receipt): Answer {
-  return {
-    record,
-    decide(current) {
-      if (current?.change === changeId) return inStep(differing ?? record, rev, current);
-      // It was edited again meanwhile. That edit builds on what was sent, but has not seen a merge.
-      return current && !differing ? { ...current, rev } : undefined;
-    },
-  };
+/** Only the record goes. An opened capsule's letter, and earlier versions, stay on this device. */
+function changeOf({ type, id, value, rev, change, lineage }: Entry): Change {
+  return { record: { type, id, data: value }, baseRev: rev, changeId: change!, lineage };
 }
 
+function* requestsFor(entries: Entry[]): Generator<Change[]> {
+  let changes: Change[] = [];
+  let characters = 0;
+  for (const change of entries.map(changeOf)) {
+    const size = JSON.stringify(change).length;
+    const full = changes.length === BACKUP_LIMITS.changesPerRequest;
+    if (changes.length > 0 && (full || characters + size > REQUEST_CHARACTERS)) {
+      yield changes;
+      [changes, characters] = [[], 0];
+    }
+    changes.push(change);
+    characters += size;
+  }
+  if (changes.length > 0) yield changes;
+}
+
+/** `allowed` is asked before each request, so that turning backup off stops a long upload. */
 export async function sendChanges(
   journal: Journal,
   server: BackupServer,
   from: Position,
-  deletionsOnly: boolean,
-): Promise<Position> {
-  let position = from;
-  for await (const batch of waitingBatches(journal, deletionsOnly)) {
-    const changes = batch.map((entry) => changeOf(entry, position));
-    const sent = Object.fromEntries(
-      changes.map(({ record, follows, changeId }) => [keyOf(record), [...follows, changeId]]),
-    );
-    const others = Object.fromEntries(
-      Object.entries(position.unanswered).filter(([key]) => !(key in sent)),
-    );
-    position = await movePosition(journal, position, { unanswered: { ...others, ...sent } });
+  allowed: () => Sending,
+): Promise<Outcome> {
+  const sending = allowed();
+  const outcome = { position: from, merged: false };
 
-    const { mark, receipts } = await server.send(changes, position.mark);
+  async function storeAnswers(answers: Revision[], mark: string | undefined): Promise<void> {
     // No file may hold a revision that the stored mark does not vouch for.
-    position = await movePosition(journal, position, { mark });
-    await storeAnswers(
-      journal,
-      changes.map((change, at) => answerTo(change, receipts[at]!)),
-    );
-
+    outcome.position = await movePosition(journal, outcome.position, { mark });
+    if (await storeRevisions(journal, answers)) outcome.merged = true;
     // Where no other device wrote in between, our own revisions need not be fetched back.
-    const own = new Set(receipts.map(({ rev }) => rev));
-    let { after } = position;
+    const own = new Set(answers.map(({ rev }) => rev));
+    let { after } = outcome.position;
     while (own.has(after + 1)) after++;
-    position = await movePosition(journal, position, { after, unanswered: others });
+    outcome.position = await movePosition(journal, outcome.position, { after });
   }
-  return position;
+
+  for await (const round of waitingRounds(journal, sending)) {
+    const answers: Revision[] = [];
+    let { mark } = outcome.position;
+    try {
+      for (const changes of requestsFor(await markSent(journal, round, sending))) {
+        if (allowed() !== sending) return outcome;
+        const answer = await server.send(changes, mark);
+        mark = answer.mark;
+        answer.receipts.forEach(({ rev, record, lineage = [] }, at) =>
+          answers.push({ rev, record: record ?? changes[at]!.record, lineage }),
+        );
+      }
+    } finally {
+      if (answers.length > 0) await storeAnswers(answers, mark);
+    }
+  }
+  return outcome;
 }

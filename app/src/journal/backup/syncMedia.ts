@@ -1,30 +1,29 @@
 // Files follow their records: the server says which it lacks, and whichever device has one sends it.
 import { cloudKeyOf } from '@core/api/backup';
-import { valuesOf } from '@core/entries';
+import { LIMITS } from '@core/limits';
 import type { MediaRef } from '@core/records';
+import { logFailure, logged } from '@/platform/log';
 import { failedWith, ServerFailure } from '@/platform/server/failure';
+import { fileSize } from '@/platform/storage/mediaFiles';
+import { mediaIn } from '../deleteMemory';
 import type { Journal } from '../Journal';
 import { localMediaFile } from '../localMedia';
 import type { BackupServer } from './backupServer';
 import type { Progress } from './receiveChanges';
 
 const AT_ONCE = 3;
-/** A file that had no room is not sent again, over a metered connection perhaps, for this long. */
-const REFUSAL_MS = 6 * 3_600_000;
-const refusedAt = new Map<string, number>();
 
 export interface MediaLeft {
   /** Files that the server lacks and this device cannot read. */
   elsewhere: number;
+  /** A memory that names one of them. */
+  lackingIn?: string;
   /** Files that the server has no room for. */
   refused: number;
 }
 
 const readableUri = (journal: Journal, ref: MediaRef): Promise<string | undefined> =>
-  localMediaFile(journal, ref).then(
-    ({ uri }) => uri,
-    () => undefined,
-  );
+  localMediaFile(journal, ref).then(({ uri }) => uri, logged('find a file'));
 
 /** Stops at the first failure, but only once the work under way has ended. */
 async function eachFewAtOnce<T>(items: T[], work: (item: T) => Promise<void>): Promise<void> {
@@ -46,28 +45,33 @@ export async function sendMedia(
   shouldStop: () => boolean,
 ): Promise<MediaLeft> {
   const left: MediaLeft = { elsewhere: 0, refused: 0 };
-  const awaited = await server.awaitedMedia();
+  const { media: awaited, room } = await server.awaitedMedia();
   // In order of memory, so that each month's file is read once.
   awaited.sort((one, other) => (one.memoryId < other.memoryId ? -1 : 1));
   let filesLeft = awaited.length;
+  let roomLeft = room;
 
-  async function send(cloudKey: string, memoryId: string): Promise<keyof MediaLeft | void> {
-    if (Date.now() - (refusedAt.get(cloudKey) ?? -Infinity) < REFUSAL_MS) return 'refused';
-    const ref = (await journal.memory(memoryId))?.mediaRefs.find(
-      (one) => cloudKeyOf(one) === cloudKey,
-    );
-    const uri = ref && (await readableUri(journal, ref));
-    if (!ref || !uri) return 'elsewhere';
-    onUpload(filesLeft);
+  async function send(cloudKey: string, memoryId: string): Promise<'elsewhere' | 'refused' | void> {
+    const memory = await journal.memory(memoryId);
+    const ref = memory?.mediaRefs.find((one) => cloudKeyOf(one) === cloudKey);
+    // It was removed here since the records were sent.
+    if (!ref) return;
+    const uri = await readableUri(journal, ref);
+    if (!uri) return 'elsewhere';
     try {
+      // The connection may be metered, so nothing is sent that the server would refuse.
+      const bytes = await fileSize(uri);
+      if (bytes > Math.min(roomLeft, LIMITS.mediaBytes)) return 'refused';
+      roomLeft -= bytes;
+      onUpload(filesLeft);
       await server.sendMedia(ref, uri);
     } catch (error) {
       // Its memory has been deleted meanwhile.
       if (failedWith(error, 'notFound')) return;
-      if (!(error instanceof ServerFailure)) return 'elsewhere';
-      if (error.kind !== 'tooLarge') throw error;
-      refusedAt.set(cloudKey, Date.now());
-      return 'refused';
+      if (failedWith(error, 'tooLarge')) return 'refused';
+      if (error instanceof ServerFailure) throw error;
+      logFailure('read a file for the backup', error);
+      return 'elsewhere';
     }
   }
 
@@ -75,6 +79,7 @@ export async function sendMedia(
     if (shouldStop()) return;
     const reason = await send(cloudKey, memoryId);
     if (reason) left[reason]++;
+    if (reason === 'elsewhere') left.lackingIn = memoryId;
     filesLeft--;
   });
   return left;
@@ -95,10 +100,8 @@ export async function fetchCloudOnlyMedia(
   onProgress: Progress,
 ): Promise<void> {
   const refs = new Map<string, MediaRef>();
-  for (const file of Object.keys(journal.files.index)) {
-    for (const { mediaRefs } of valuesOf(await journal.files.entries(file), 'memory')) {
-      for (const ref of mediaRefs) refs.set(ref.id, ref);
-    }
+  for await (const entries of journal.entriesByFile()) {
+    for (const ref of mediaIn(entries)) refs.set(ref.id, ref);
   }
   let done = 0;
   await eachFewAtOnce([...refs.values()], async (ref) => {

@@ -45,6 +45,9 @@ export async function mediaFileUri(path: string): Promise<string | null> {
 }
 
 /** Its thumbnail goes with it. */
+/** Of any local file, in bytes. */
+export const fileSize = async (uri: string): Promise<number> => new File(uri).size;
+
 export async function removeMediaFile(path: string): Promise<void> {
   for (const file of [thumbnailPath(path), path].map(fileAt)) if (file.exists) file.delete();
 }

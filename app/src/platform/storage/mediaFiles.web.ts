@@ -40,6 +40,9 @@ export async function mediaFileUri(path: string): Promise<string | null> {
   return objectUrls.get(path)!;
 }
 
+export const fileSize = async (uri: string): Promise<number> =>
+  (await (await fetch(uri)).blob()).size;
+
 export async function removeMediaFile(path: string): Promise<void> {
   for (const each of [thumbnailPath(path), path]) {
     await (await browserDatabase()).delete('media', each);
