@@ -6,7 +6,7 @@ import type { Homes, Person } from './records';
 const LONGEST_EMPTY_RUN = 10;
 const CLOSENESS: Person['kind'][] = ['partner', 'family', 'friend', 'coworker', 'dog', 'cat'];
 
-export const isPet = (person: Person): boolean => person.kind === 'dog' || person.kind === 'cat';
+export const isPet = ({ kind }: Pick<Person, 'kind'>): boolean => kind === 'dog' || kind === 'cat';
 
 /** Someone who has gone, with no date given, stays to the end of the year in which they came. */
 export function lastDayOf({ startDate, endDate, ended }: Person): Day | null {

@@ -19,9 +19,11 @@ export const currentAbode = (homes: Dwellings): Abode => ({
   hemisphere: homes.currentHemisphere,
 });
 
+export const openHomeOf = ({ residences }: Dwellings): Residence | undefined =>
+  residences.find((home) => home.endYear === null);
+
 /** Where the user lives today. A home with no end year outranks the current place. */
-export const presentAbode = (homes: Dwellings): Abode =>
-  homes.residences.find((home) => home.endYear === null) ?? currentAbode(homes);
+export const presentAbode = (homes: Dwellings): Abode => openHomeOf(homes) ?? currentAbode(homes);
 
 /** Where a year's chapter is set. With no home that year it is a backdrop, and never a fact. */
 export function abodeIn(homes: Dwellings, year: number): Abode {
@@ -118,36 +120,4 @@ export function fixedHomes({ first, second, fix }: Overlap, newId: () => string)
     case 'remove':
       return [];
   }
-}
-
-/** A move to `place` in `thisYear`. Every year from `firstYear` until then keeps its place. */
-export function afterMove(
-  homes: Homes,
-  place: PlaceId,
-  { firstYear, thisYear }: { firstYear: number; thisYear: number },
-  newId: () => string,
-): Homes {
-  const residences = homes.residences.flatMap((home) => {
-    if (home.place === place || lastYearOf(home) < thisYear) return home;
-    return home.startYear < thisYear ? { ...home, endYear: thisYear - 1 } : [];
-  });
-  let gap: Residence | undefined;
-  for (let year = firstYear; year < thisYear; year++) {
-    if (residenceIn(homes, year)) gap = undefined;
-    else if (gap) gap.endYear = year;
-    else {
-      gap = { id: newId(), place: homes.currentPlace, startYear: year, endYear: year };
-      residences.push(gap);
-    }
-  }
-  residences.sort((a, b) => a.startYear - b.startYear);
-  return { ...homes, currentPlace: place, residences };
-}
-
-/** The current place was wrong all along, and so was a home there that has not ended. */
-export function afterCorrection(homes: Homes, place: PlaceId): Homes {
-  const residences = homes.residences.map((home) =>
-    home.endYear === null && home.place === homes.currentPlace ? { ...home, place } : home,
-  );
-  return { ...homes, currentPlace: place, residences };
 }

@@ -103,7 +103,7 @@ export const residenceSchema = z.object({
 });
 
 /** What was the current place. It still stands in for the years up to `untilYear` with no home. */
-const formerPlaceSchema = z.object({
+export const formerPlaceSchema = z.object({
   id: idSchema,
   place: placeSchema,
   name: homeNameSchema,

@@ -1,8 +1,6 @@
-import { button, byId, dialog, expect, field, openTab, signUp, test, text } from './support/app';
+import { button, expect, openTab, signUp, test } from './support/app';
 
 const strip = (page) => page.getByTestId('walk-strip');
-const place = (within, name) => within.getByRole('radio', { name, exact: true });
-const homes = (page) => byId(page, 'home');
 const avatar = (page) => strip(page).locator('svg').last();
 const runningAnimations = (page) =>
   page.evaluate(() => document.getAnimations().filter((one) => one.playState === 'running').length);
@@ -21,13 +19,6 @@ const setHidden = (page, hidden) =>
     },
     hidden ? 'hidden' : 'visible',
   );
-
-async function addHome(page, name, start, end) {
-  await button(page, 'Add an earlier home').click();
-  await place(dialog(page), name).click();
-  await field(homes(page).last(), 'Start year').fill(start);
-  await field(homes(page).last(), 'End year').fill(end);
-}
 
 test('the sky turns at 06:00 and 20:00, while the app is open and on return to it', async ({
   page,
@@ -101,52 +92,4 @@ test('nothing animates while the app is hidden', async ({ page }) => {
   await expect.poll(() => runningAnimations(page)).toBe(0);
   await setHidden(page, false);
   await expect.poll(() => runningAnimations(page)).toBeGreaterThan(0);
-});
-
-test('an overlap blocks saving, names both homes and offers the fix', async ({ page, server }) => {
-  await signUp(page, server);
-  await page.goto('/places');
-  await addHome(page, 'Beach', '2019', '2022');
-  await addHome(page, 'City', '2022', '2024');
-  await button(page, 'Save').click();
-  await expect(
-    text(page, 'Beach (2019–2022) and City (2022–2024) overlap in 2022'),
-  ).toBeInViewport();
-  await expect(page).toHaveURL('/places');
-
-  await button(page, 'End Beach in 2021').click();
-  await button(page, 'Save').click();
-  await expect(byId(page, 'streak')).toBeVisible();
-  await page.goto('/places');
-  await expect(field(homes(page).first(), 'End year')).toHaveValue('2021');
-  await expect(field(homes(page).last(), 'Start year')).toHaveValue('2022');
-});
-
-test('a new current place asks whether it is a move or a correction', async ({ page, server }) => {
-  async function choose(name, answer) {
-    await page.goto('/places');
-    await place(page, name).click();
-    await button(page, 'Save').click();
-    await expect(dialog(page)).toContainText('Did you move?');
-    await button(dialog(page), answer).click();
-  }
-  await signUp(page, server);
-  await page.goto('/places');
-  await addHome(page, 'Beach', '2019', '2020');
-  await button(page, 'Save').click();
-  await expect(byId(page, 'streak')).toBeVisible();
-
-  await choose('Desert', 'Cancel');
-  await expect(page.getByTestId('strip-lakeCabin')).toBeAttached();
-  await choose('Forest', "I'm correcting it");
-  await expect(page.getByTestId('strip-forest')).toBeAttached();
-  await choose('City', 'I moved');
-  await expect(page.getByTestId('strip-city')).toBeAttached();
-
-  await page.goto('/places');
-  await expect(homes(page)).toContainText(['Beach', 'Forest']);
-  await expect(field(homes(page).last(), 'Start year')).toHaveValue('2021');
-  await expect(field(homes(page).last(), 'End year')).toHaveValue(
-    String(new Date().getFullYear() - 1),
-  );
 });

@@ -1,14 +1,17 @@
 import fc from 'fast-check';
 import { hatIn } from '@core/hats';
 import {
-  afterCorrection,
-  afterMove,
   findOverlap,
   fixedHomes,
+  isInDoubt,
+  movesOf,
   placeIn,
+  presentAbode,
   residenceIn,
+  statedHomeIn,
 } from '@core/homes';
 import { PLACES } from '@core/looks';
+import { afterCorrection, afterMove, stayingAt, yearOfMove } from '@core/moves';
 
 const THIS_YEAR = 2027;
 const YEARS = Array.from({ length: 18 }, (_, index) => THIS_YEAR - index);
@@ -85,23 +88,66 @@ test('a stay in the middle of a longer home splits that home', () => {
   ]);
 });
 
-test('a move repaints this year and no earlier one', () => {
+test('a move or a new present home repaints no year without a home, and invents no home', () => {
   check(
-    fc.property(anyResidences, anyPlace, anyPlace, anyYear, (residences, from, to, firstYear) => {
+    fc.property(anyResidences, anyPlace, anyPlace, fc.boolean(), (residences, from, to, moved) => {
       const before = homesOf(from, withAllFixes(residences));
-      const after = afterMove(before, to, { firstYear, thisYear: THIS_YEAR }, newId);
+      const after = moved
+        ? afterMove(before, { place: to }, THIS_YEAR, newId)
+        : stayingAt(before, { place: from }, newId);
       expect(findOverlap(after.residences, THIS_YEAR)).toBeUndefined();
-      expect(placeIn(after, THIS_YEAR)).toBe(to);
-      for (let year = firstYear; year < THIS_YEAR; year++) {
+      expect(presentAbode(after).place).toBe(after.currentPlace);
+      if (moved) expect(placeIn(after, THIS_YEAR)).toBe(to);
+      for (let year = 1990; year < THIS_YEAR; year++) {
         expect(placeIn(after, year)).toBe(placeIn(before, year));
+        expect(residenceIn(after, year)?.id).toBe(residenceIn(before, year)?.id);
       }
     }),
   );
 });
 
+const moves = (homes) => movesOf(homes).map(({ year, from, to }) => [year, from.place, to.place]);
+
+test('"I moved" states one move, also after a second in the same year', () => {
+  const once = afterMove(
+    homesOf('forest', []),
+    { place: 'city', name: 'Chicago' },
+    THIS_YEAR,
+    newId,
+  );
+  expect(moves(once)).toEqual([[THIS_YEAR, 'forest', 'city']]);
+  expect(statedHomeIn(once, THIS_YEAR - 1)).toBeUndefined();
+  expect(statedHomeIn(once, THIS_YEAR).name).toBe('Chicago');
+  const twice = afterMove(once, { place: 'beach' }, THIS_YEAR, newId);
+  expect(moves(twice)).toEqual([[THIS_YEAR, 'forest', 'beach']]);
+  expect(presentAbode(twice).name).toBeFalsy();
+});
+
+test('a move to a home that was entered begins in its own year', () => {
+  const homes = homesOf('forest', [home('city', 2022, null)]);
+  expect(yearOfMove(homes, { place: 'city' }, THIS_YEAR)).toBe(2022);
+  expect(moves(afterMove(homes, { place: 'city' }, THIS_YEAR, newId))).toEqual([
+    [2022, 'forest', 'city'],
+  ]);
+});
+
+test('nobody moves out of a backdrop', () => {
+  const homes = homesOf('lakeCabin', [home('beach', 2019, 2021), home('city', 2022, null)]);
+  expect(moves(stayingAt(homes, { place: 'lakeCabin' }, newId))).toEqual([[2022, 'beach', 'city']]);
+});
+
+test('years that an earlier version filled in are no fact until they are confirmed', () => {
+  const filled = home('forest', 2015, THIS_YEAR - 1);
+  const homes = homesOf('city', [home('beach', 2010, 2014), filled]);
+  expect(isInDoubt(homes, filled)).toBe(true);
+  expect(moves(homes)).toEqual([]);
+  filled['confirmed'] = true;
+  expect(moves(homes)).toEqual([[2015, 'beach', 'forest']]);
+});
+
 test('a correction repaints the present home and leaves ended ones', () => {
   const homes = homesOf('city', [home('city', 2010, 2012), home('city', 2022, null)]);
-  const corrected = afterCorrection(homes, 'bridge');
+  const corrected = afterCorrection(homes, { place: 'bridge' });
   expect([2011, 2015, 2023].map((year) => placeIn(corrected, year))).toEqual([
     'city',
     'bridge',

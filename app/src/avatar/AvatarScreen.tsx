@@ -10,23 +10,40 @@ import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/ErrorText';
+import { Hint } from '@/ui/Hint';
 import { confirm } from '@/ui/messages';
 import { goBack } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { TopTabs } from '@/ui/TopTabs';
 import { useAction } from '@/ui/useAction';
+import { YearField } from '@/ui/YearField';
 import { randomLook } from '@/world/figures/randomLook';
 import { ChoicePage } from './ChoicePage';
-import { createDraft, saveDraft, useDraftAvatar, useHasChanges, type Draft } from './draft';
+import {
+  applied,
+  createDraft,
+  useChangeDraft,
+  useDraftAvatar,
+  useHasChanges,
+  type Draft,
+} from './draft';
 import { HatChoices } from './HatChoices';
 import { LOOK_TABS, PartChoices, type LookTab } from './PartChoices';
+import { useBirthYear } from './useBirthYear';
 import { WalkingPreview } from './WalkingPreview';
 
 const TABS = [...LOOK_TABS, 'hat' as const].map((key) => ({ key, label: t(`avatar.tabs.${key}`) }));
 
 function DraftPart({ draft, tab }: { draft: Draft; tab: LookTab }): ReactElement {
   const { look } = useDraftAvatar(draft);
-  return <PartChoices tab={tab} look={look} onChange={(next) => draft.setState({ look: next })} />;
+  const change = useChangeDraft(draft);
+  return (
+    <PartChoices
+      tab={tab}
+      look={look}
+      onChange={(next) => change((avatar) => ({ ...avatar, look: next }))}
+    />
+  );
 }
 
 function AskBeforeDiscarding({ draft, saved }: { draft: Draft; saved: RefObject<boolean> }): null {
@@ -51,9 +68,14 @@ export function AvatarScreen({ onboarding = false }: { onboarding?: boolean }): 
   const [hatYear, setHatYear] = useState(thisYear);
   const year = tab === 'hat' ? hatYear : thisYear;
 
+  const change = useChangeDraft(draft);
+  const born = useBirthYear(draft, thisYear);
+  const [saveTried, setSaveTried] = useState(false);
   const saved = useRef(false);
   const save = useAction(async () => {
-    await saveDraft(journal, draft);
+    setSaveTried(true);
+    if (born.error) return setTab('body');
+    await journal.update('avatar', 'avatar', (stored) => applied(draft.getState(), stored));
     saved.current = true;
     if (!onboarding) goBack();
   });
@@ -85,7 +107,7 @@ export function AvatarScreen({ onboarding = false }: { onboarding?: boolean }): 
           icon="dice-5-outline"
           compact
           style={styles.shuffle}
-          onPress={() => draft.setState({ look: randomLook(Math.random) })}>
+          onPress={() => change((avatar) => ({ ...avatar, look: randomLook(Math.random) }))}>
           {t('avatar.shuffle')}
         </Button>
       </View>
@@ -95,6 +117,12 @@ export function AvatarScreen({ onboarding = false }: { onboarding?: boolean }): 
             <HatChoices draft={draft} year={year} thisYear={thisYear} onYear={setHatYear} />
           ) : (
             <DraftPart draft={draft} tab={tab} />
+          )}
+          {tab === 'body' && (
+            <>
+              <YearField label={t('people.born')} saveTried={saveTried} {...born} />
+              <Hint variant="bodySmall">{t('avatar.bornHint')}</Hint>
+            </>
           )}
         </ChoicePage>
       </TopTabs>

@@ -1,6 +1,7 @@
-import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useLatest } from '@/async/useLatest';
 import { t } from '@/strings';
 import { COLUMN_WIDTH, useJournalTheme } from '@/ui/theme';
 import type { Pixels } from '@/world/pixels/Pixels';
@@ -16,7 +17,7 @@ interface Props<Id extends string> {
   title: string;
   ids: readonly Id[];
   /** A list makes the choices checkboxes. */
-  chosen: Id | readonly Id[];
+  chosen: Id | null | readonly Id[];
   nameOf: (id: Id) => string;
   pictureOf: (id: Id) => Pixels;
   onChoose: (id: Id) => void;
@@ -47,17 +48,15 @@ export function ChoiceGrid<Id extends string>({
   const tileWidth = Math.floor((width - GAP * (across - 1)) / across);
 
   // One lasting callback, so that a choice renders only the tiles that it changes.
-  const latest = useRef(onChoose);
-  useLayoutEffect(() => {
-    latest.current = onChoose;
-  });
-  const choose = useCallback((id: string) => latest.current(id as Id), []);
+  const choose = useLatest((id: string) => onChoose(id as Id));
 
-  const single = typeof chosen === 'string';
+  const single = chosen === null || typeof chosen === 'string';
   return (
     <View style={styles.section}>
       <Text variant="titleSmall">
-        {single && !captioned ? t('avatar.chosen', { part: title, choice: nameOf(chosen) }) : title}
+        {single && chosen && !captioned
+          ? t('avatar.chosen', { part: title, choice: nameOf(chosen) })
+          : title}
       </Text>
       <View
         role={single ? 'radiogroup' : 'group'}

@@ -1,44 +1,36 @@
 // The unsaved avatar lives outside React, so that a choice renders only what shows it.
+import { dequal } from 'dequal';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import { STARTING_LOOK, type Hat } from '@core/looks';
+import { STARTING_LOOK } from '@core/looks';
+import { mergeFields } from '@core/merge/fields';
 import type { Avatar } from '@core/records';
-import type { Journal } from '@/journal/Journal';
 import { useJournal } from '@/journal/store';
 
-/** Only what was touched, so that saving keeps what another device changed meanwhile. */
-type Edits = Partial<Omit<Avatar, 'id'>>;
+const STARTING_AVATAR: Avatar = { id: 'avatar', look: STARTING_LOOK, hatsByYear: {} };
+
+/** It keeps the version that it began from, so that it undoes nothing from another device. */
+type Edits = { base: Avatar | null; edited: Avatar } | null;
 
 export type Draft = StoreApi<Edits>;
 
-export const createDraft = (): Draft => createStore<Edits>(() => ({}));
+export const createDraft = (): Draft => createStore<Edits>(() => null);
 
-function edited(stored: Avatar | null, { look, hatsByYear }: Edits): Avatar {
-  return {
-    id: 'avatar',
-    look: look ?? stored?.look ?? STARTING_LOOK,
-    hatsByYear: { ...stored?.hatsByYear, ...hatsByYear },
-  };
+export function applied(edits: Edits, stored: Avatar | null): Avatar {
+  const saved = stored ?? STARTING_AVATAR;
+  return edits ? mergeFields(edits.base ?? STARTING_AVATAR, saved, edits.edited).merged : saved;
 }
 
-export function chooseHat(draft: Draft, year: number, hat: Hat): void {
-  draft.setState(({ hatsByYear }) => ({ hatsByYear: { ...hatsByYear, [year]: hat } }));
-}
+const useStored = (): Avatar | null => useJournal((state) => state.avatar);
 
-export function useDraftAvatar(draft: Draft): Avatar {
-  return edited(
-    useJournal((state) => state.avatar),
-    useStore(draft),
-  );
+export const useDraftAvatar = (draft: Draft): Avatar => applied(useStore(draft), useStored());
+
+export function useChangeDraft(draft: Draft): (change: (avatar: Avatar) => Avatar) => void {
+  const stored = useStored();
+  return (change) =>
+    draft.setState((edits) => ({ base: stored, edited: change(applied(edits, stored)) }));
 }
 
 export function useHasChanges(draft: Draft): boolean {
-  const stored = useJournal((state) => state.avatar);
-  return useStore(
-    draft,
-    (edits) => JSON.stringify(edited(stored, edits)) !== JSON.stringify(edited(stored, {})),
-  );
-}
-
-export function saveDraft(journal: Journal, draft: Draft): Promise<void> {
-  return journal.update('avatar', 'avatar', (stored) => edited(stored, draft.getState()));
+  const stored = useStored();
+  return useStore(draft, (edits) => !dequal(applied(edits, stored), applied(null, stored)));
 }

@@ -10,6 +10,8 @@ export interface Draft<T> {
   /** False once the device has refused to store it. It then lasts only while the app is open. */
   isKept: boolean;
   set: (value: T) => void;
+  /** Writes what is waiting, without the pause that typing gets. */
+  flush: () => Promise<void>;
   erase: () => Promise<void>;
 }
 
@@ -31,9 +33,14 @@ export function useDraft<T>(name: string, schema: ZodType<T>): Draft<T> {
         .then(() => true, logged('keep a draft', false))
         .then(setIsKept);
     },
+    async flush() {
+      const value = await drafts.read(name, schema);
+      if (value !== null) await drafts.store(name, schema, value).catch(logged('keep a draft'));
+    },
     async erase() {
       await drafts.store(name, schema, null);
       setTyped({ name, value: null });
+      setIsKept(true);
     },
   };
 }

@@ -1,89 +1,99 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { checkPerson } from '@core/people';
-import { personSchema, type Person } from '@core/records';
+import { checksumOf } from '@core/checksum';
+import type { Person } from '@core/records';
+import { useLatest } from '@/async/useLatest';
+import { ChoicePage } from '@/avatar/ChoicePage';
 import { LookPicker } from '@/avatar/LookPicker';
-import { PetLookPicker } from '@/avatar/PetLookPicker';
-import { useDraft } from '@/journal/drafts';
 import { useScope } from '@/journal/scope';
-import { useToday } from '@/platform/clock';
+import { useJournal } from '@/journal/store';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
+import { DraftNotice } from '@/ui/DraftNotice';
 import { ErrorText } from '@/ui/ErrorText';
 import { Hint } from '@/ui/Hint';
-import { ask, confirm } from '@/ui/messages';
-import { goBack, type ScreenProps } from '@/ui/navigation';
+import { ask, confirm, notify } from '@/ui/messages';
+import { goBack, goToLife, type ScreenProps } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { useJournalTheme } from '@/ui/theme';
 import { useAction } from '@/ui/useAction';
+import { PersonBasics } from './PersonBasics';
 import { PersonDetails } from './PersonDetails';
-import {
-  draftOf,
-  personDraftSchema,
-  randomLooks,
-  speciesOf,
-  type PersonDraft,
-} from './personDraft';
+import { randomLooks, speciesOf } from './personForm';
 import { Portrait } from './Portrait';
+import { QuickLook } from './QuickLook';
+import { usePersonEditor } from './usePersonEditor';
 
-function PersonForm({ person }: { person: Person | undefined }): ReactElement {
+function confirmRemoval({ name }: Person): Promise<boolean> {
+  return confirm({
+    title: t('people.removeQuestion', { name }),
+    message: t('people.removeMessage'),
+    action: t('people.removeAction'),
+    destructive: true,
+  });
+}
+
+function confirmDiscarding(): Promise<boolean | null> {
+  return ask({
+    title: t('people.discardQuestion'),
+    choices: [
+      { label: t('people.keepEditing'), answer: false },
+      { label: t('people.discard'), answer: true, destructive: true },
+    ],
+  });
+}
+
+function PersonForm({ person, name = '' }: { person?: Person; name?: string }): ReactElement {
   const { colors } = useJournalTheme();
-  const { journal } = useScope();
-  const today = useToday();
-  const kept = useDraft(`person-${person?.id ?? 'new'}`, personDraftSchema);
-  const [untouched] = useState(() => draftOf(person, today));
-  const [tried, setTried] = useState(false);
+  const { journal, signal } = useScope();
+  const editor = usePersonEditor(
+    person?.id ?? (name ? `new-${checksumOf(name, 0)}` : 'new'),
+    person,
+    { name },
+  );
   const [dressing, setDressing] = useState(false);
-  const draft = kept.value ?? untouched;
-  const species = speciesOf(draft.kind);
-  const checked = checkPerson(draft, today);
-  const change = (parts: Partial<PersonDraft>): void => kept.set({ ...draft, ...parts });
-  const wear = (look: Person['look']): void =>
-    change({ looks: { ...draft.looks, [species]: look } });
+  const [refusals, setRefusals] = useState(0);
+  const isDone = useRef(false);
+  const { form, look, wear } = editor;
 
   const finish = useAction(async (outcome: 'save' | 'remove' | 'leave') => {
     if (outcome === 'save') {
-      setTried(true);
-      if ('faults' in checked) return setDressing(false);
-      await journal.put(
-        'person',
-        personSchema.parse({ ...draft, ...checked, look: draft.looks[species] }),
-      );
-    } else if (outcome === 'remove') {
-      const question = {
-        title: t('people.removeQuestion', { name: draft.name }),
-        message: t('people.removeMessage'),
-        action: t('people.removeAction'),
-        destructive: true,
-      };
-      if (!(await confirm(question))) return;
-      await journal.remove('person', draft.id);
-    } else if (kept.value) {
-      const choices = [
-        { label: t('people.keepEditing'), answer: false },
-        { label: t('people.discard'), answer: true, destructive: true },
-      ];
-      if (!(await ask({ title: t('people.discardQuestion'), choices }))) return;
+      if (!(await editor.save())) {
+        setRefusals(refusals + 1);
+        return setDressing(false);
+      }
+    } else {
+      if (outcome === 'remove' && person) {
+        if (!(await confirmRemoval(person))) return;
+        await journal.remove('person', person.id);
+      } else if (editor.isChanged && !(await confirmDiscarding())) return;
+      await editor.discard();
     }
-    await kept.erase();
-    goBack();
+    isDone.current = true;
+    if (outcome === 'remove') goToLife('people');
+    else goBack();
   });
+
+  const leave = useLatest(() => {
+    if (isDone.current || signal.aborted || !editor.isChanged) return;
+    notify(t(editor.isKept ? 'memories.draft.kept' : 'memories.draft.notKept'));
+  });
+  useEffect(() => leave, [leave]);
 
   return (
     <Screen
       title={t(person ? 'people.editTitle' : 'people.addTitle')}
       leave="close"
-      onLeave={() => finish.run('leave')}
-      scroll={!dressing || species !== 'human'}
+      onLeave={() => void finish.run('leave')}
       actions={
-        <Button mode="contained" onPress={() => finish.run('save')}>
+        <Button mode="contained" onPress={() => void finish.run('save')}>
           {t('common.save')}
         </Button>
       }>
-      {kept.value !== undefined && (
+      {editor.isReady && (
         <>
-          <View style={[styles.figure, dressing && species === 'human' && styles.padded]}>
-            <Portrait look={draft.looks[species]} points={3} />
+          <View style={styles.figure}>
+            <Portrait look={look} points={2.5} />
             <View style={styles.buttons}>
               <Button
                 mode="contained-tonal"
@@ -91,30 +101,30 @@ function PersonForm({ person }: { person: Person | undefined }): ReactElement {
                 onPress={() => setDressing(!dressing)}>
                 {t(dressing ? 'people.lookDone' : 'people.changeLook')}
               </Button>
-              <Button icon="dice-5-outline" onPress={() => wear(randomLooks()[species])}>
+              <Button
+                icon="dice-5-outline"
+                onPress={() => wear(randomLooks()[speciesOf(form.kind)])}>
                 {t('people.shuffle')}
               </Button>
               <ErrorText>{finish.error}</ErrorText>
             </View>
           </View>
-          {!dressing && (
-            <PersonDetails
-              draft={draft}
-              faults={tried && 'faults' in checked ? checked.faults : {}}
-              onChange={change}
-            />
+          {dressing && 'hair' in look ? (
+            <LookPicker look={look} onChange={wear} />
+          ) : (
+            // A refused Save starts the page again from the top, where its reasons are.
+            <ChoicePage key={refusals}>
+              {!dressing && <DraftNotice edit={editor} />}
+              {!dressing && <PersonBasics editor={editor} />}
+              {(dressing || !person) && <QuickLook editor={editor} />}
+              {!dressing && <PersonDetails editor={editor} />}
+              {!dressing && person && (
+                <Button textColor={colors.error} onPress={() => void finish.run('remove')}>
+                  {t('people.remove')}
+                </Button>
+              )}
+            </ChoicePage>
           )}
-          {!dressing && person && (
-            <Button textColor={colors.error} onPress={() => finish.run('remove')}>
-              {t('people.remove')}
-            </Button>
-          )}
-          {dressing &&
-            (species === 'human' ? (
-              <LookPicker look={draft.looks.human} onChange={wear} />
-            ) : (
-              <PetLookPicker species={species} look={draft.looks[species]} onChange={wear} />
-            ))}
         </>
       )}
     </Screen>
@@ -122,11 +132,11 @@ function PersonForm({ person }: { person: Person | undefined }): ReactElement {
 }
 
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
-  const { contents } = useScope();
-  const id = route.params?.id;
-  // Read once, so that removing the person does not pull the form away before it has closed.
-  const [person] = useState(() => contents.getState().people.find((known) => known.id === id));
-  if (!id || person) return <PersonForm person={person} />;
+  const { id, name } = route.params ?? {};
+  const saved = useJournal((state) => state.people.find((known) => known.id === id));
+  // Removing the person, here or elsewhere, must not pull the form away.
+  const [opened] = useState(saved);
+  if (!id || opened) return <PersonForm person={saved ?? opened} name={name} />;
   return (
     <Screen title={t('people.editTitle')} scroll>
       <Hint>{t('people.gone')}</Hint>
@@ -135,7 +145,12 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  padded: { padding: 16 },
-  buttons: { flex: 1, gap: 8 },
+  figure: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  buttons: { flex: 1, gap: 4 },
 });

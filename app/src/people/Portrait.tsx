@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Age } from '@core/ages';
 import type { Look, PetLook } from '@core/looks';
 import { useJournalTheme } from '@/ui/theme';
 import { drawPerson } from '@/world/figures/drawPerson';
@@ -10,11 +11,17 @@ import { nearestScale } from '@/world/render/scale';
 /** In art pixels: a figure without a hat, with a little air around it. */
 const SIDE = 38;
 
-export function Portrait({ look, points }: { look: Look | PetLook; points: number }): ReactElement {
+interface Props {
+  look: Look | PetLook;
+  age?: Age;
+  points: number;
+}
+
+export function Portrait({ look, age, points }: Props): ReactElement {
   const { colors } = useJournalTheme();
   const pixels = useMemo(
-    () => ('coat' in look ? drawPet(look, 'sit', 0) : drawPerson(look, 'none', 'idle', 0)),
-    [look],
+    () => ('coat' in look ? drawPet(look, 'sit', 0) : drawPerson(look, 'none', 'idle', 0, age)),
+    [look, age],
   );
   const scale = nearestScale(points);
   return (

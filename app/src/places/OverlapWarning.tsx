@@ -4,13 +4,14 @@ import type { Residence } from '@core/records';
 import { newId } from '@/platform/ids';
 import { t } from '@/strings';
 import { Notice } from '@/ui/Notice';
+import { nameOfHome } from './placesForm';
 
-function wordsFor({ place, startYear, endYear }: Residence): {
+function wordsFor(home: Residence): {
   place: string;
   start: number;
   end: number | null;
 } {
-  return { place: t(`places.names.${place}`), start: startYear, end: endYear };
+  return { place: nameOfHome(home), start: home.startYear, end: home.endYear };
 }
 
 const nameOf = (home: Residence): string =>

@@ -28,6 +28,7 @@ export const links: LinkingOptions<Routes> = {
       Avatar: 'avatar',
       Places: 'places',
       Person: 'person',
+      PersonPage: 'person/:id',
       Play: 'play',
       Recap: { path: 'recap/:year(\\d{4})', parse: { year: Number } },
       Plan: 'plan',
