@@ -1,6 +1,6 @@
 // Three pages on an endless row. A turn moves along the row, so nothing has to jump back after it.
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { coveredStyle } from '@/platform/display/coveredStyle';
+import { COLUMN_WIDTH } from '@/ui/theme';
 import { MemoryPage } from './MemoryPage';
 import type { Neighbourhood } from './neighbours';
 
@@ -44,7 +45,7 @@ interface Props {
 }
 
 export function Pager({ pages: { earlier, memory, later }, onTurn }: Props): ReactElement {
-  const [width, setWidth] = useState(0);
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const [place, setPlace] = useState(0);
   const [swiping, setSwiping] = useState(false);
   const [arrival, setArrival] = useState<{ id: string; place: number }>();
@@ -71,7 +72,6 @@ export function Pager({ pages: { earlier, memory, later }, onTurn }: Props): Rea
 
   const [least, most] = [earlier ? -1 : 0, later ? 1 : 0];
   const swipe = Gesture.Pan()
-    .enabled(width > 0)
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
     .onStart(() => scheduleOnRN(setSwiping, true))
@@ -90,10 +90,7 @@ export function Pager({ pages: { earlier, memory, later }, onTurn }: Props): Rea
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View
-        testID="memory-pager"
-        style={styles.window}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View testID="memory-pager" style={styles.window}>
         {[earlier, memory, later].map(
           (page, at) =>
             page && (
