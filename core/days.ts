@@ -8,7 +8,8 @@ export type Month = string;
 const FIRST_YEAR = 1000;
 const LAST_YEAR = 9999;
 const DAY_MS = 86_400_000;
-const HOUR_MS = 3_600_000;
+/** The hour at which a late evening is over. */
+const NIGHT_ENDS = 4;
 
 export const daySchema = z.iso.date().refine((day) => yearOf(day) >= FIRST_YEAR);
 export const yearSchema = z.int().min(FIRST_YEAR).max(LAST_YEAR);
@@ -38,11 +39,9 @@ export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
 const dayFromNumber = (number: number): Day => new Date(number * DAY_MS).toISOString().slice(0, 10);
 export const addDays = (day: Day, count: number): Day => dayFromNumber(dayNumber(day) + count);
 
-/** A capture begun before midnight and saved within the hour belongs to the day it began. */
-export function captureDay(began: { day: Day; at: number }, savedAt: Date): Day {
-  const elapsed = savedAt.getTime() - began.at;
-  return elapsed >= 0 && elapsed <= HOUR_MS ? began.day : localDay(savedAt);
-}
+/** Until 04:00, the day whose evening it still is. */
+export const eveningBefore = (now: Date): Day | null =>
+  now.getHours() < NIGHT_ENDS ? addDays(localDay(now), -1) : null;
 
 /** Reads a date typed year first, with any separator. Null if it is not a real date. */
 export function readTypedDay(text: string): Day | null {

@@ -1,5 +1,5 @@
-import type { Day, Month } from './days';
 import type { CapsuleDigest, DayBits, JournalIndex, Milestone, MonthDigest } from './journalIndex';
+import { addDays, dayOfMonth, monthOf, yearOf, type Day, type Month } from './days';
 import { compareText } from './memories';
 
 /** The whole journal at a glance. */
@@ -47,8 +47,7 @@ export function writtenDays({ captured, backdated }: MonthDigest): DayBits {
   return Object.values(backdated).reduce((all, bits) => all | bits, captured);
 }
 
-export const hasDay = (bits: DayBits, dayOfMonth: number): boolean =>
-  ((bits >> (dayOfMonth - 1)) & 1) === 1;
+export const hasDay = (bits: DayBits, day: number): boolean => ((bits >> (day - 1)) & 1) === 1;
 
 export function daysIn(month: Month, bits: DayBits): Day[] {
   const days: Day[] = [];
@@ -56,4 +55,21 @@ export function daysIn(month: Month, bits: DayBits): Day[] {
     if (hasDay(bits, day)) days.push(`${month}-${String(day).padStart(2, '0')}`);
   }
   return days;
+}
+
+export function isWritten({ months }: Overview, day: Day): boolean {
+  const digest = months.get(monthOf(day));
+  return digest !== undefined && hasDay(writtenDays(digest), dayOfMonth(day));
+}
+
+/** Today's date in each earlier year that has a memory on it, latest first. */
+export function anniversaries(overview: Overview, today: Day): Day[] {
+  // In a year without it, February 29 comes round on the 28th.
+  const isLastOfFebruary = addDays(today, 1).endsWith('03-01');
+  const dates = new Set([...(isLastOfFebruary ? ['-29'] : []), today.slice(7)]);
+  return [...overview.months.keys()]
+    .filter((month) => yearOf(month) < yearOf(today) && month.endsWith(today.slice(4, 7)))
+    .reverse()
+    .flatMap((month) => [...dates].map((date) => month + date))
+    .filter((day) => isWritten(overview, day));
 }

@@ -1,5 +1,5 @@
 import { addDays, dayNumber, dayOfMonth, monthOf, type Day } from './days';
-import { hasDay, writtenDays, type Overview } from './overview';
+import { daysIn, hasDay, isWritten, writtenDays, type Overview } from './overview';
 
 export const RANKS = [
   { id: 'novice', days: 0 },
@@ -14,10 +14,15 @@ export function isCaptured({ months }: Overview, day: Day): boolean {
   return hasDay(months.get(monthOf(day))?.captured ?? 0, dayOfMonth(day));
 }
 
-/** A streak is alive while yesterday counts. */
-export function currentStreak(overview: Overview, today: Day): number {
+/** The days before it count, and it does not yet. */
+export const isStreakAtStake = (overview: Overview, day: Day): boolean =>
+  !isCaptured(overview, day) && isCaptured(overview, addDays(day, -1));
+
+/** A streak is alive while yesterday counts, or is an `evening` that can still be captured. */
+export function currentStreak(overview: Overview, today: Day, evening: Day | null = null): number {
+  const keepable = evening && isStreakAtStake(overview, evening);
   // After a flight west, a day that is already captured can still be tomorrow.
-  const last = [1, 0, -1]
+  const last = (keepable ? [-2] : [1, 0, -1])
     .map((offset) => addDays(today, offset))
     .find((day) => isCaptured(overview, day));
   if (!last) return 0;
@@ -30,6 +35,15 @@ export function currentStreak(overview: Overview, today: Day): number {
     first = `${month}-${String(day).padStart(2, '0')}`;
   }
   return dayNumber(last) - dayNumber(first) + 1;
+}
+
+/** The days of the past week that have no memory, latest first, since the user began capturing. */
+export function missedDays(overview: Overview, today: Day): Day[] {
+  const [month, digest] = [...overview.months].find(([, { captured }]) => captured) ?? [];
+  const first = month && digest && daysIn(month, digest.captured)[0];
+  return [1, 2, 3, 4, 5, 6]
+    .map((back) => addDays(today, -back))
+    .filter((day) => first && day > first && !isWritten(overview, day));
 }
 
 /** Backdated memories count here, though not toward a streak. */

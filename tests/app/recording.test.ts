@@ -3,8 +3,9 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { AppState, Platform } from 'react-native';
-import { captureDraftsOf, loadCaptureDrafts } from '@/capture/captureDrafts';
-import { draftKeeper, moveOutOfCache } from '@/capture/recordedDraft';
+import { captureDraftsOf, loadCaptureDrafts, unsavedIn } from '@/capture/captureDrafts';
+import { blankDraft } from '@/capture/draft';
+import { moveOutOfCache, takeKeeper } from '@/capture/takes';
 import { runRecording } from '@/recording/runRecording';
 import { saveCapture } from '@/capture/saveCapture';
 import { changeJobs, queueTranscription, transcriptionsOf } from '@/recording/transcription/queue';
@@ -45,7 +46,9 @@ const never = new AbortController().signal;
 const ignore = () => {};
 const listeners = { onLevel: ignore, onWords: ignore, onSoFar: ignore };
 const cached = () => [...disk.files.keys()].filter((uri) => uri.startsWith('file:///cache/'));
-const draftOf = (mode) => captureDraftsOf(scope).getState()[mode];
+const draftOf = (mode) =>
+  unsavedIn(captureDraftsOf(scope).getState()).find((draft) => draft.mode === mode) ?? null;
+const draftKeeper = (scope, mode) => takeKeeper(scope, blankDraft(mode), () => true);
 const run = (tool, args, input?) => execFileSync(tool, `-v error ${args}`.split(' '), { input });
 
 /** Two seconds with the picture as track 0, as a phone's camera writes it. */
@@ -206,7 +209,7 @@ describe('a filmed memory', () => {
   async function saveFilm() {
     await keepFilm();
     const draft = draftOf('film');
-    await saveCapture(scope.journal, 'film', draft);
+    await saveCapture(scope.journal, draft);
     await queueTranscription(scope, draft.id);
     return draft;
   }
@@ -217,9 +220,10 @@ describe('a filmed memory', () => {
     };
     await expect(keepFilm()).rejects.toThrow('ENOSPC');
     disk.beforeStep = ignore;
-    const draft = await moveOutOfCache(scope, 'film');
-    await saveCapture(scope.journal, 'film', draft);
-    await saveCapture(scope.journal, 'film', draft);
+    await moveOutOfCache(scope, draftOf('film'));
+    const draft = draftOf('film');
+    await saveCapture(scope.journal, draft);
+    await saveCapture(scope.journal, draft);
     await relaunch();
     expect(draftOf('film')).toBeNull();
     expect(await scope.journal.memoriesIn(draft.began.day)).toHaveLength(1);

@@ -1,5 +1,12 @@
 import fc from 'fast-check';
-import { addDays, captureDay, dayNumber, localDay, localInstant, readTypedDay } from '@core/days';
+import {
+  addDays,
+  dayNumber,
+  eveningBefore,
+  localDay,
+  localInstant,
+  readTypedDay,
+} from '@core/days';
 import { checkPerson } from '@core/people';
 
 test.each([
@@ -25,10 +32,14 @@ test('day arithmetic and the local calendar agree on every day', () => {
   );
 });
 
-test('a capture begun before midnight keeps its day for an hour', () => {
-  const began = { day: '2024-12-31', at: localInstant('2024-12-31', 23, 50).getTime() };
-  expect(captureDay(began, localInstant('2025-01-01', 0, 40))).toBe('2024-12-31');
-  expect(captureDay(began, localInstant('2025-01-01', 0, 51))).toBe('2025-01-01');
+test('an evening lasts until 04:00', () => {
+  const at = (hour, minute) => eveningBefore(localInstant('2025-01-01', hour, minute));
+  expect([at(0, 0), at(3, 59), at(4, 0), at(23, 59)]).toEqual([
+    '2024-12-31',
+    '2024-12-31',
+    null,
+    null,
+  ]);
 });
 
 describe("a person's dates", () => {

@@ -4,8 +4,8 @@ import { addDays } from '@core/days';
 import { fileOf } from '@core/entries';
 import { digestFile } from '@core/journalIndex';
 import { buildMemory } from '@core/memories';
-import { overviewOf } from '@core/overview';
-import { countMemoryDays, currentStreak, rankFor } from '@core/streaks';
+import { anniversaries, overviewOf } from '@core/overview';
+import { countMemoryDays, currentStreak, missedDays, rankFor } from '@core/streaks';
 
 function overview(memories) {
   const files = {};
@@ -30,6 +30,35 @@ test('a streak lives while yesterday counts, across a new year, and a missed day
     ['2024-01-01', '2024-01-02', '2024-01-03'].map((today) => currentStreak(journal, today)),
   ).toEqual([3, 3, 0]);
   expect(badge(journal, 'streak3')).toBe('2024-01-01');
+});
+
+test('a streak is not lost while its evening can still be captured', () => {
+  const days = on('2024-01-01', '2024-01-02');
+  const at1am = (memories) => currentStreak(overview(memories), '2024-01-04', '2024-01-03');
+  expect(at1am(days)).toBe(2);
+  expect(at1am([...days, ...on('2024-01-04')])).toBe(2);
+  expect(at1am([...days, ...on('2024-01-03')])).toBe(3);
+  expect(at1am([...days, ...on('2024-01-03', '2024-01-04')])).toBe(4);
+  expect(at1am(on('2024-01-01'))).toBe(0);
+});
+
+test('missed days are those of the past week since the first capture', () => {
+  const filled = { date: '2024-01-03', createdOn: '2024-01-05' };
+  const past = { date: '2019-05-05', createdOn: '2024-01-01' };
+  const journal = overview([...on('2024-01-01'), filled, past]);
+  expect(missedDays(journal, '2024-01-05')).toEqual(['2024-01-04', '2024-01-02']);
+  expect(missedDays(journal, '2024-03-01')).toHaveLength(6);
+  expect(missedDays(overview([past]), '2024-01-05')).toEqual([]);
+});
+
+test.each([2025, 2028])('every date of a leap year comes round once in %i', (year) => {
+  const daysOf = (first) =>
+    Array.from({ length: 366 }, (_, at) => addDays(`${first}-01-01`, at)).filter((day) =>
+      day.startsWith(first),
+    );
+  const journal = overview(on(...daysOf(2024), `${year}-06-01`));
+  const shown = daysOf(year).flatMap((today) => anniversaries(journal, today));
+  expect(shown.sort()).toEqual(daysOf(2024));
 });
 
 test('a backdated memory counts for rank but not for a streak, and a capsule for neither', () => {

@@ -1,17 +1,20 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useClock } from '@/platform/clock';
+import type { ReactElement, ReactNode } from 'react';
+import { useLatest } from '@/async/useLatest';
+import { useScope } from '@/journal/scope';
+import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/ErrorText';
-import type { CaptureMode } from '@/ui/navigation';
-import { PixelText } from '@/ui/PixelText';
+import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
+import { changeDraft } from './captureDrafts';
+import { DayChoice } from './DayChoice';
+import { dateOf, hasContent, isKept, movedTo, type CaptureDraft } from './draft';
 import { ModeSwitch } from './ModeSwitch';
-import { promptFor } from './prompts';
+import { Question } from './Question';
 
 interface Props {
-  mode: CaptureMode;
+  draft: CaptureDraft;
   canSave: boolean;
   onSave: () => void;
   error: string | null;
@@ -20,17 +23,22 @@ interface Props {
   children: ReactNode;
 }
 
-/** What the three modes share: Save, the switch between them, and the prompt. */
+/** What the three modes share: Save, the switch between them, the day and the question. */
 export function DailyFrame({
-  mode,
+  draft,
   canSave,
   onSave,
   error,
   locked = false,
   children,
 }: Props): ReactElement {
-  // Midnight must not swap the question under someone who is answering it.
-  const [prompt] = useState(() => promptFor(useClock.getState().today));
+  const scope = useScope();
+  const date = dateOf(draft, useToday());
+  // These keep their identity, so that a keystroke redraws neither row.
+  const moveTo = useLatest(
+    (day: string) => void changeDraft(scope, draft, movedTo(draft, day, new Date())),
+  );
+  const ask = useLatest((question: string | null) => void changeDraft(scope, draft, { question }));
   return (
     <Screen
       scroll
@@ -42,13 +50,13 @@ export function DailyFrame({
         </Button>
       }>
       <ErrorText>{error}</ErrorText>
-      <ModeSwitch current={mode} locked={locked} />
-      <PixelText role="heading" aria-level={2} style={styles.prompt}>
-        {prompt}
-      </PixelText>
+      <ModeSwitch current={draft.mode} locked={locked} />
+      <DayChoice date={date} onChange={moveTo} />
+      <Question question={draft.question} date={date} onChange={ask} />
       {children}
+      {!locked && hasContent(draft) && !isKept(draft) && (
+        <Notice icon="content-save-alert-outline" text={t('capture.notKept')} />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ prompt: { textAlign: 'center' } });

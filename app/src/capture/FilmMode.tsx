@@ -1,35 +1,28 @@
 import { useState, type ReactElement } from 'react';
-import { useScope, useScoped } from '@/journal/scope';
-import { useRecorder } from '@/recording/useRecorder';
 import { Viewfinder } from '@/recording/Viewfinder';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
-import { captureDraftsOf } from './captureDrafts';
-import { draftKeeper } from './recordedDraft';
+import { hasContent, type CaptureDraft } from './draft';
 import { RecordingFrame, TYPE_INSTEAD } from './RecordingFrame';
 import { Review } from './Review';
+import { useTakes } from './useTakes';
 
-export function FilmMode(): ReactElement {
-  const scope = useScope();
-  const recorder = useRecorder();
-  const draft = useScoped(captureDraftsOf, (drafts) => drafts.film);
-  const [retakenId, setRetakenId] = useState<string | null>(null);
+export function FilmMode({ draft }: { draft: CaptureDraft }): ReactElement {
+  const { recorder, makeKeeper } = useTakes(draft);
+  const [isRetaking, setIsRetaking] = useState(false);
   const idle = recorder.phase === 'idle';
-  const retaking = draft?.id === retakenId;
-  const reviewed = idle && !retaking && draft;
+  const reviewing = idle && !isRetaking && hasContent(draft);
+  // The camera stays while it records, and the review returns once it has stopped.
+  if (isRetaking && recorder.phase === 'recording') setIsRetaking(false);
   return (
-    <RecordingFrame mode="film" recorder={recorder} reviewing={Boolean(reviewed)}>
-      {reviewed ? (
-        <Review mode="film" draft={reviewed} onRetake={() => setRetakenId(reviewed.id)} />
+    <RecordingFrame draft={draft} recorder={recorder} reviewing={reviewing}>
+      {reviewing ? (
+        <Review draft={draft} onRetake={() => setIsRetaking(true)} />
       ) : (
-        <Viewfinder
-          recorder={recorder}
-          makeKeeper={() => draftKeeper(scope, 'film')}
-          otherWays={TYPE_INSTEAD}
-        />
+        <Viewfinder recorder={recorder} makeKeeper={makeKeeper} otherWays={TYPE_INSTEAD} />
       )}
-      {idle && retaking && (
-        <Button onPress={() => setRetakenId(null)}>{t('capture.keepLast')}</Button>
+      {idle && isRetaking && (
+        <Button onPress={() => setIsRetaking(false)}>{t('capture.takes.film.last')}</Button>
       )}
     </RecordingFrame>
   );

@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { t } from '@/strings';
-import { goTo, type CaptureMode } from '@/ui/navigation';
+import type { CaptureMode } from '@/ui/navigation';
 import { useJournalTheme } from '@/ui/theme';
-import { MODE_ICONS, MODES } from './modes';
+import { MODE_ICONS, MODES, switchMode } from './modes';
 
 /** Paper's segmented buttons are lower than a thumb needs, and slow Type's opening. */
 export const ModeSwitch = memo(function ModeSwitch({
@@ -29,7 +29,7 @@ export const ModeSwitch = memo(function ModeSwitch({
             pressed && { backgroundColor: colors.surfaceVariant },
             mode === current && { backgroundColor: colors.secondaryContainer },
           ]}
-          onPress={() => goTo('Daily', { mode })}>
+          onPress={() => switchMode(mode)}>
           <Icon source={MODE_ICONS[mode]} size={18} color={colors.onSurface} />
           <Text variant="labelLarge">{t(`capture.modes.${mode}`)}</Text>
         </Pressable>

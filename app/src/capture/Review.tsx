@@ -14,12 +14,13 @@ import { Field } from '@/ui/Field';
 import { Hint } from '@/ui/Hint';
 import { AudioPlayer } from '@/ui/media/AudioPlayer';
 import { VideoPlayer } from '@/ui/media/VideoPlayer';
-import { confirm, notifyError } from '@/ui/messages';
-import { setCaptureDraft, type CaptureDraft } from './captureDrafts';
-import { discardRecording, type RecordingMode } from './recordedDraft';
+import { confirm } from '@/ui/messages';
+import { changeDraft } from './captureDrafts';
+import { NO_CONTENT, withNextTake, type CaptureDraft } from './draft';
+import { PhotoButtons, Photos } from './Photos';
+import { usePhotos } from './usePhotos';
 
 interface Props {
-  mode: RecordingMode;
   draft: CaptureDraft;
   onRetake: () => void;
 }
@@ -41,31 +42,46 @@ function Playback({
 }
 
 /** Listen or watch, correct the words, and retake or discard. */
-export function Review({ mode, draft, onRetake }: Props): ReactElement {
+export function Review({ draft, onRetake }: Props): ReactElement {
   const scope = useScope();
   const support = useSpeechSupport();
-  const { recording, cacheUri, words } = draft;
+  const adding = usePhotos(draft);
+  const { began, recording, cacheUri, words } = draft;
+  const mode = draft.mode === 'film' ? 'film' : 'speak';
+  const [otherTake] = draft.otherTakes;
   const transcribedLater = support === 'ready' && words === null;
   async function discard(): Promise<void> {
     const sure = await confirm({
-      title: t('capture.discardQuestion'),
+      title: t('capture.discardQuestion', { count: 1 + draft.otherTakes.length }),
       message: t('capture.discardMessage'),
       action: t('capture.discard'),
       destructive: true,
     });
-    if (sure) await discardRecording(scope, mode).catch(notifyError);
+    if (sure) await changeDraft(scope, draft, NO_CONTENT);
   }
   return (
     <>
-      {recording && <Playback recording={recording} cacheUri={cacheUri} />}
+      {recording && <Playback key={recording.id} recording={recording} cacheUri={cacheUri} />}
       <View style={styles.actions}>
-        <Button mode="outlined" icon="refresh" style={styles.action} onPress={onRetake}>
+        <Button mode="outlined" compact icon="refresh" style={styles.action} onPress={onRetake}>
           {t('capture.retake')}
         </Button>
-        <Button mode="outlined" icon="delete-outline" style={styles.action} onPress={discard}>
+        <Button
+          mode="outlined"
+          compact
+          icon="delete-outline"
+          style={styles.action}
+          onPress={discard}>
           {t('capture.discard')}
         </Button>
+        {mode === 'speak' && <PhotoButtons adding={adding} />}
       </View>
+      {otherTake && (
+        <Button icon="undo" onPress={() => void changeDraft(scope, draft, withNextTake(draft))}>
+          {t(`capture.takes.${mode}.${otherTake.began.at > began.at ? 'newer' : 'last'}`)}
+        </Button>
+      )}
+      <Photos draft={draft} adding={adding} />
       {support && !(mode === 'film' && transcribedLater) && (
         <Field
           multiline
@@ -73,7 +89,12 @@ export function Review({ mode, draft, onRetake }: Props): ReactElement {
           value={words ?? ''}
           maxLength={LIMITS.body}
           contentStyle={mode === 'speak' && styles.words}
-          onChangeText={(typed) => void setCaptureDraft(scope, mode, { ...draft, words: typed })}
+          onChangeText={(typed) =>
+            void changeDraft(scope, draft, {
+              words: typed,
+              isTyped: words === null || draft.isTyped,
+            })
+          }
         />
       )}
       {support === 'ready' && (
@@ -87,6 +108,6 @@ export function Review({ mode, draft, onRetake }: Props): ReactElement {
 const styles = StyleSheet.create({
   video: { flexGrow: 1, minHeight: 200 },
   words: { minHeight: 112 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   action: { flexGrow: 1 },
 });

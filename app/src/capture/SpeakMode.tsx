@@ -1,9 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { Text } from 'react-native-paper';
 import { useLatest } from '@/async/useLatest';
-import { useScope, useScoped } from '@/journal/scope';
 import { DeniedNotice } from '@/permissions/DeniedNotice';
 import { useAccess } from '@/permissions/useAccess';
 import { useSpeechSupport } from '@/permissions/useSpeechSupport';
@@ -11,55 +9,55 @@ import { recordVoice } from '@/platform/recording/voice';
 import { Countdown, describeProgress } from '@/recording/Countdown';
 import { LevelMeter, type LevelMeterHandle } from '@/recording/LevelMeter';
 import { SpeechNotice } from '@/recording/SpeechNotice';
-import { useRecorder } from '@/recording/useRecorder';
 import { t } from '@/strings';
 import { Hint } from '@/ui/Hint';
 import type { Routes } from '@/ui/navigation';
 import { PillCard } from '@/ui/PillCard';
-import { captureDraftsOf } from './captureDrafts';
-import { draftKeeper } from './recordedDraft';
+import { UserText } from '@/ui/UserText';
+import { hasContent, type CaptureDraft } from './draft';
 import { RecordingFrame, TYPE_INSTEAD } from './RecordingFrame';
 import { Review } from './Review';
+import { useTakes } from './useTakes';
 
-const SHORT_SCREEN = 700;
+const SHORT_SCREEN = 760;
 
-export function SpeakMode({ atOnce }: { atOnce?: boolean }): ReactElement {
-  const scope = useScope();
+interface Props {
+  draft: CaptureDraft;
+  atOnce?: boolean;
+}
+
+export function SpeakMode({ draft, atOnce }: Props): ReactElement {
   const navigation = useNavigation<NavigationProp<Routes, 'Daily'>>();
-  const recorder = useRecorder();
-  const draft = useScoped(captureDraftsOf, (drafts) => drafts.speak);
+  const { recorder, makeKeeper } = useTakes(draft);
   const { ask, refused } = useAccess('microphone');
   const support = useSpeechSupport();
   const short = useWindowDimensions().height < SHORT_SCREEN;
   const meter = useRef<LevelMeterHandle>(null);
   const [words, setWords] = useState('');
   const idle = recorder.phase === 'idle';
-  const reviewed = idle && draft;
+  const reviewing = idle && hasContent(draft);
 
   function start(): void {
-    recorder.start(
-      async (onSoFar) => {
-        if (!(await ask())) return null;
-        setWords('');
-        const onLevel = (level: number): void => meter.current?.add(level);
-        return recordVoice({ onSoFar, onLevel, onWords: setWords });
-      },
-      draftKeeper(scope, 'speak'),
-    );
+    recorder.start(async (onSoFar) => {
+      if (!(await ask())) return null;
+      setWords('');
+      const onLevel = (level: number): void => meter.current?.add(level);
+      return recordVoice({ onSoFar, onLevel, onWords: setWords });
+    }, makeKeeper());
   }
   const startIfAsked = useLatest(() => {
     if (!atOnce) return;
     // Coming back to this screen must not open the microphone again.
     navigation.setParams({ atOnce: undefined });
-    if (!draft) start();
+    if (!hasContent(draft)) start();
   });
   useEffect(() => startIfAsked(), [startIfAsked]);
 
   return (
-    <RecordingFrame mode="speak" recorder={recorder} reviewing={Boolean(reviewed)}>
+    <RecordingFrame draft={draft} recorder={recorder} reviewing={reviewing}>
       {refused && <DeniedNotice permission={refused} actions={TYPE_INSTEAD} />}
-      {reviewed && <Review mode="speak" draft={reviewed} onRetake={start} />}
-      {!reviewed && (
+      {reviewing && <Review draft={draft} onRetake={start} />}
+      {!reviewing && (
         <>
           <View style={styles.recorder}>
             <Countdown
@@ -74,7 +72,7 @@ export function SpeakMode({ atOnce }: { atOnce?: boolean }): ReactElement {
           </View>
           {!idle && support === 'ready' && (
             <PillCard pill={t('capture.onDevice')}>
-              <Text variant="bodyLarge">{words || t('capture.listening')}</Text>
+              <UserText variant="bodyLarge">{words || t('capture.listening')}</UserText>
             </PillCard>
           )}
           {!refused && <SpeechNotice />}

@@ -1,63 +1,59 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { captureDay } from '@core/days';
-import { limitEdit, type LimitedEdit } from '@core/limitEdit';
+import { limitEdit } from '@core/limitEdit';
 import { LIMITS } from '@core/limits';
 import { countGraphemes } from '@core/text';
 import { useScope, type Scope } from '@/journal/scope';
 import { handToEditor } from '@/memories/editorDrafts';
+import { typingStyle } from '@/platform/display/typingStyle';
+import { logged } from '@/platform/log';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { Hint } from '@/ui/Hint';
 import { replaceWith } from '@/ui/navigation';
 import { useJournalTheme } from '@/ui/theme';
 import { useAction } from '@/ui/useAction';
-import { blankDraft, setCaptureDraft, captureDraftsOf, type CaptureDraft } from './captureDrafts';
+import { changeDraft, closeDraft, eraseDraft } from './captureDrafts';
 import { DailyFrame } from './DailyFrame';
+import { hasContent, type CaptureDraft } from './draft';
+import { PhotoButtons, Photos } from './Photos';
+import { usePhotos } from './usePhotos';
 import { useSave } from './useSave';
 
 const LIMIT = LIMITS.dailyGraphemes;
 
-/** A draft that is taken up again begins anew, unless it still counts for an earlier day. */
-function resumeDraft(scope: Scope): CaptureDraft {
-  const blank = blankDraft();
-  const kept = captureDraftsOf(scope).getState().type;
-  if (!kept) return blank;
-  const countsForEarlier = captureDay(kept.began, new Date()) !== blank.began.day;
-  return countsForEarlier ? kept : { ...kept, began: blank.began };
+/** The editor's draft is stored before this one goes, so a kill in between loses nothing. */
+async function goOnInEditor(scope: Scope, draft: CaptureDraft): Promise<void> {
+  const { words, question, photos, missedDay, began } = draft;
+  const fields = { body: words ?? '', question, mediaRefs: photos, date: missedDay ?? began.day };
+  if (!hasContent(draft)) return replaceWith('Write', { date: fields.date });
+  const handed = await handToEditor(scope, fields, began);
+  closeDraft(scope, draft);
+  await eraseDraft(scope, draft, photos).catch(logged('erase a draft'));
+  replaceWith('Write', { draft: handed });
 }
 
-export function TypeMode(): ReactElement {
+export function TypeMode({ draft }: { draft: CaptureDraft }): ReactElement {
   const scope = useScope();
   const { colors, fonts } = useJournalTheme();
-  const [draft] = useState(() => resumeDraft(scope));
-  const [{ text, caret }, setEdit] = useState<LimitedEdit>({
-    text: draft.words ?? '',
-    caret: draft.words?.length ?? null,
-  });
-  const { save, error, isSaving } = useSave('type', async () => ({ ...draft, words: text }));
+  const text = draft.words ?? '';
+  const [caret, setCaret] = useState(draft.words?.length ?? null);
+  const { save, error, isSaving } = useSave(draft);
+  const adding = usePhotos(draft);
+  const keepWriting = useAction(async () => isSaving() || goOnInEditor(scope, draft));
   const used = countGraphemes(text);
-
-  const keepWriting = useAction(async () => {
-    if (isSaving()) return;
-    const carried = text.trim()
-      ? await handToEditor(scope, { body: text }, draft.began)
-      : undefined;
-    await setCaptureDraft(scope, 'type', null);
-    replaceWith('Write', { draft: carried });
-  });
 
   function change(typed: string): void {
     if (isSaving()) return;
     const edit = limitEdit(text, typed, LIMIT);
-    setEdit(edit);
-    void setCaptureDraft(scope, 'type', edit.text.trim() ? { ...draft, words: edit.text } : null);
+    setCaret(edit.caret);
+    void changeDraft(scope, draft, { words: edit.text });
   }
 
   return (
     <DailyFrame
-      mode="type"
-      canSave={text.trim() !== ''}
+      draft={draft}
+      canSave={hasContent(draft) && !adding.busy}
       onSave={save}
       error={error ?? keepWriting.error}>
       <View style={styles.writing}>
@@ -72,6 +68,7 @@ export function TypeMode(): ReactElement {
           style={[
             fonts.bodyLarge,
             styles.input,
+            typingStyle(text),
             {
               color: colors.onSurface,
               backgroundColor: colors.elevation.level1,
@@ -79,19 +76,21 @@ export function TypeMode(): ReactElement {
             },
           ]}
           onChangeText={change}
-          onSelectionChange={() => caret !== null && setEdit((edit) => ({ ...edit, caret: null }))}
+          onSelectionChange={() => setCaret(null)}
         />
         <View style={styles.footer}>
+          <PhotoButtons adding={adding} />
           <Hint
             aria-label={t('capture.counterLabel', { used, limit: LIMIT })}
             style={[styles.counter, used >= LIMIT && { color: colors.secondary }]}>
             {t('capture.counter', { used, limit: LIMIT })}
           </Hint>
-          <Button icon="text-long" onPress={() => void keepWriting.run()}>
+          <Button icon="text-long" disabled={adding.busy} onPress={() => void keepWriting.run()}>
             {t('capture.keepWriting')}
           </Button>
         </View>
         {used >= LIMIT && <Hint role="status">{t('capture.full')}</Hint>}
+        <Photos draft={draft} adding={adding} />
       </View>
     </DailyFrame>
   );
@@ -111,11 +110,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     verticalAlign: 'top',
   },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  counter: { paddingLeft: 8, fontVariant: ['tabular-nums'] },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  counter: { flexGrow: 1, textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

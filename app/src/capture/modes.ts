@@ -1,5 +1,4 @@
-import type { Memory } from '@core/records';
-import type { CaptureMode } from '@/ui/navigation';
+import { navigator, type CaptureMode } from '@/ui/navigation';
 
 export const MODES = ['speak', 'film', 'type'] as const satisfies CaptureMode[];
 
@@ -9,8 +8,6 @@ export const MODE_ICONS: Record<CaptureMode, string> = {
   type: 'pencil',
 };
 
-export const MODE_KINDS = {
-  speak: 'voice',
-  film: 'video',
-  type: 'text',
-} as const satisfies Record<CaptureMode, Memory['kind']>;
+/** From within Daily 20. */
+export const switchMode = (mode: CaptureMode): void =>
+  navigator.setParams({ mode, draft: undefined });

@@ -1,17 +1,15 @@
 import { useRef, useState } from 'react';
 import { useScope } from '@/journal/scope';
+import { confirmDay } from '@/memories/confirmDay';
 import { haptics } from '@/platform/display/haptics';
 import { ignoreSecondTap } from '@/platform/display/secondTap';
-import { logged } from '@/platform/log';
+import { logFailure, logged } from '@/platform/log';
 import { describeError } from '@/ui/describeError';
-import { goTo, type CaptureMode } from '@/ui/navigation';
-import { plantSignpost } from '@/world/strip/planting';
-import { eraseSavedDraft, type CaptureDraft } from './captureDrafts';
-import { MODE_KINDS } from './modes';
+import { goTo } from '@/ui/navigation';
+import { closeDraft, eraseDraft, latest } from './captureDrafts';
+import { hasContent, type CaptureDraft } from './draft';
+import { lastSaveOf } from './lastSave';
 import { saveCapture } from './saveCapture';
-
-/** The avatar's part waits until Home has drawn the memory. */
-const PLANTING_DELAY_MS = 250;
 
 interface Saving {
   save: () => void;
@@ -20,31 +18,38 @@ interface Saving {
   isSaving: () => boolean;
 }
 
-/** Saves what `finish` hands over, celebrates, and returns Home, with no redraw before that. */
-export function useSave(mode: CaptureMode, finish: () => Promise<CaptureDraft | null>): Saving {
+/** Saves the draft as `finish` leaves it and returns Home, with no redraw of this screen first. */
+export function useSave(opened: CaptureDraft, finish?: () => Promise<void>): Saving {
   const scope = useScope();
   const saving = useRef(false);
   const [error, setError] = useState<string | null>(null);
 
   async function store(): Promise<void> {
-    const draft = await finish();
-    if (!draft) {
+    if (finish) await finish();
+    const draft = latest(scope, opened);
+    const date = draft.missedDay ?? draft.began.day;
+    if (!hasContent(draft) || !(await confirmDay(scope, date))) {
       saving.current = false;
       return;
     }
-    await saveCapture(scope.journal, mode, draft);
+    const lastSave = lastSaveOf(scope);
+    const writing = saveCapture(scope.journal, draft);
+    lastSave.setState(({ attempts }) => ({ attempts: attempts + 1 }));
+    const memory = await writing;
     haptics.success();
     ignoreSecondTap();
+    closeDraft(scope, draft);
+    lastSave.setState({ memory, tone: null });
     goTo('Tabs', { screen: 'Home' });
-    setTimeout(() => plantSignpost(MODE_KINDS[mode]), PLANTING_DELAY_MS);
     // If this fails, the next launch finds the memory and does it again.
-    eraseSavedDraft(scope, mode, draft).catch(logged('erase a draft'));
+    eraseDraft(scope, draft, memory.mediaRefs).catch(logged('erase a draft'));
   }
 
   function save(): void {
     if (saving.current) return;
     saving.current = true;
     store().catch((failure: unknown) => {
+      logFailure('save a capture', failure);
       saving.current = false;
       setError(describeError(failure));
     });

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useShallow } from 'zustand/react/shallow';
-import { dayOfMonth, monthOf, yearOf, type Day } from '@core/days';
+import { yearOf, type Day } from '@core/days';
 import { versionOf } from '@core/journalIndex';
-import { wordsOf } from '@core/memories';
-import { hasDay, writtenDays, type Overview } from '@core/overview';
-import { excerpt } from '@core/text';
+import type { Memory, Person } from '@core/records';
+import { anniversaries } from '@core/overview';
+import { mayBeTold } from '@core/story/mayBeTold';
+import { readMemory } from '@core/story/reading';
+import type { Journal } from '@/journal/Journal';
 import { useJournal } from '@/journal/store';
 import { useRead } from '@/journal/useRead';
 import { useToday } from '@/platform/clock';
@@ -14,51 +15,76 @@ import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { formatDay } from '@/ui/dates';
 import { Hint } from '@/ui/Hint';
+import { MemoryCard } from '@/ui/MemoryCard';
 import { goTo } from '@/ui/navigation';
 import { PillCard } from '@/ui/PillCard';
 
-/** Today's date in each earlier year that has a memory on it, latest first. */
-function sameDayBefore({ months }: Overview, today: Day): Day[] {
-  return [...months]
-    .filter(
-      ([month, digest]) =>
-        month < monthOf(today) &&
-        month.slice(5) === today.slice(5, 7) &&
-        hasDay(writtenDays(digest), dayOfMonth(today)),
-    )
-    .map(([month]) => month + today.slice(7))
-    .reverse();
+const TEST_ID = 'on-this-day';
+
+/** What may be told of the first of `days` that has any, stars first. */
+async function firstTold(journal: Journal, days: Day[], people: Person[]): Promise<Memory[]> {
+  for (const day of days) {
+    const told = (await journal.memoriesIn(day)).filter((memory) => mayBeTold(memory, people));
+    if (told.length > 0) return told.sort((a, b) => Number(!a.starred) - Number(!b.starred));
+  }
+  return [];
+}
+
+/** A heavy memory never comes back unasked, so its words and pictures wait in the viewer. */
+function Returning({ memory, pill }: { memory: Memory; pill: string }): ReactElement {
+  if (readMemory(memory, []).tone !== 'heavy')
+    return <MemoryCard memory={memory} pill={pill} tint="amberTint" testID={TEST_ID} />;
+  return (
+    <PillCard pill={pill} testID={TEST_ID} onPress={() => goTo('Memory', { id: memory.id })}>
+      <Hint>{formatDay(memory.date)}</Hint>
+      <Text variant="bodyLarge">{t('home.folded')}</Text>
+    </PillCard>
+  );
 }
 
 /** One earlier year at a time, so that Home reads one more file however old the journal is. */
 export function OnThisDay(): ReactElement | null {
   const today = useToday();
-  const days = useJournal(useShallow(({ overview }) => sameDayBefore(overview, today)));
-  const [turns, setTurns] = useState(0);
-  const day = days[turns % days.length];
-  const version = useJournal(({ index }) => day && `${day}:${versionOf(index, day)}`);
-  const memory = useRead('on-this-day', version, async (journal) =>
-    day ? (await journal.memoriesIn(day)).find(({ kind }) => kind !== 'capsule') : undefined,
+  const people = useJournal((contents) => contents.people);
+  const dates = useJournal(({ overview }) => anniversaries(overview, today).join());
+  const [before, setBefore] = useState<Day>(today);
+  const [unfolded, setUnfolded] = useState<Day>();
+  const days = dates ? dates.split(',') : [];
+  const inTurn = [...days.filter((day) => day < before), ...days.filter((day) => day >= before)];
+  const stamps = useJournal(({ index }) => inTurn.map((day) => versionOf(index, day)).join());
+  const memories = useRead(today, JSON.stringify([inTurn, stamps, people]), (journal) =>
+    firstTold(journal, inTurn, people),
   );
-  if (!memory || !day) return null;
+  const [first, ...others] = memories ?? [];
+  if (!first) return null;
+  const isUnfolded = unfolded === first.date;
+  const pill = t('home.onThisDay', { count: yearOf(today) - yearOf(first.date) });
   return (
     <View>
-      <PillCard
-        pill={t('home.onThisDay', { count: yearOf(today) - yearOf(memory.date) })}
-        tint="amberTint"
-        onPress={() => goTo('Memory', { id: memory.id })}>
-        <Hint>{formatDay(memory.date)}</Hint>
-        <Text variant="bodyLarge" numberOfLines={3}>
-          {excerpt(wordsOf(memory) || memory.title, 160) || t('home.wordless')}
-        </Text>
-      </PillCard>
-      {days.length > 1 && (
-        <Button icon="history" style={styles.more} onPress={() => setTurns(turns + 1)}>
-          {t('home.anotherYear')}
-        </Button>
-      )}
+      <Returning key={first.id} memory={first} pill={pill} />
+      {isUnfolded &&
+        others.map((memory) => (
+          <View key={memory.id} style={styles.other}>
+            <Returning memory={memory} pill={formatDay(memory.date)} />
+          </View>
+        ))}
+      <View style={styles.actions}>
+        {others.length > 0 && !isUnfolded && (
+          <Button icon="chevron-down" onPress={() => setUnfolded(first.date)}>
+            {t('home.moreThatDay', { count: others.length })}
+          </Button>
+        )}
+        {days.length > 1 && (
+          <Button icon="history" onPress={() => setBefore(first.date)}>
+            {t('home.anotherYear')}
+          </Button>
+        )}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ more: { alignSelf: 'flex-end', marginBottom: -12 } });
+const styles = StyleSheet.create({
+  other: { marginTop: 12 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+});

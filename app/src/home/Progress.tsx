@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
-import { countMemoryDays, currentStreak, rankFor } from '@core/streaks';
+import { countMemoryDays, rankFor } from '@core/streaks';
+import { lastSaveOf } from '@/capture/lastSave';
+import { useScoped } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
-import { useToday } from '@/platform/clock';
+import { useStreak } from '@/journal/useStreak';
 import { t } from '@/strings';
 import { goTo } from '@/ui/navigation';
 import { useJournalTheme } from '@/ui/theme';
@@ -16,7 +18,6 @@ const TICK_UP = {
     '100%': { transform: [{ scale: 1 }] },
   }),
   animationDuration: 600,
-  animationDelay: 250,
 };
 
 function Chip({
@@ -52,14 +53,18 @@ function Chip({
 /** The streak and the rank. */
 export function Progress(): ReactElement {
   const { colors } = useJournalTheme();
-  const today = useToday();
-  const streak = useJournal(({ overview }) => currentStreak(overview, today));
+  const streak = useStreak();
   const rank = useJournal(({ overview }) => rankFor(countMemoryDays(overview)));
   const [atLaunch] = useState(streak);
-  const ticks = !useReducedMotion() && streak > 0 && streak !== atLaunch;
+  // Nothing bounces for a heavy memory.
+  const mayCheer = useScoped(
+    lastSaveOf,
+    ({ memory, tone }) => !!memory && !!tone && tone !== 'heavy',
+  );
+  const ticks = !useReducedMotion() && mayCheer && streak !== atLaunch;
   return (
     <View style={styles.row}>
-      <Animated.View key={streak} style={ticks && TICK_UP}>
+      <Animated.View style={ticks && TICK_UP}>
         <Chip
           icon="fire"
           colour={colors.flame}

@@ -1,20 +1,33 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { lastSaveOf } from '@/capture/lastSave';
 import { PromptCard } from '@/capture/PromptCard';
+import { useScoped } from '@/journal/scope';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { goTo } from '@/ui/navigation';
 import { HomeNotices } from './HomeNotices';
+import { JustSaved } from './JustSaved';
 import { Offers } from './Offers';
+import { OnceSettled } from './OnceSettled';
 import { OnThisDay } from './OnThisDay';
 import { Progress } from './Progress';
+import { UnsavedWork } from './UnsavedWork';
+
+/** After a Save, the signpost has its moment first. */
+const OFFER_DELAY_MS = 700;
 
 /** The top of Home. */
 export function Today(): ReactElement {
+  // After a heavy memory, Home has nothing to celebrate or suggest.
+  const isQuiet = useScoped(lastSaveOf, ({ memory, tone }) => memory !== null && tone === 'heavy');
   return (
     <View style={styles.column}>
       <HomeNotices />
-      <PromptCard />
+      <PromptCard>
+        <JustSaved />
+      </PromptCard>
+      <UnsavedWork />
       <Progress />
       <View style={styles.row}>
         <Button
@@ -34,7 +47,7 @@ export function Today(): ReactElement {
           {t('common.capsule')}
         </Button>
       </View>
-      <Offers />
+      <OnceSettled afterMs={OFFER_DELAY_MS}>{!isQuiet && <Offers />}</OnceSettled>
       <OnThisDay />
     </View>
   );

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { localDay, type Day } from '@core/days';
+import { eveningBefore, localDay, type Day } from '@core/days';
 
 interface Clock {
   /** Moves on each minute, and on every return to the app. */
@@ -16,6 +16,7 @@ function readClock(): Clock {
 
 export const useClock = create<Clock>(readClock);
 export const useToday = (): Day => useClock((clock) => clock.today);
+export const useEveningBefore = (): Day | null => useClock(({ now }) => eveningBefore(now));
 
 /** Keeps `useClock` current until the returned function is called. */
 export function runClock(): () => void {

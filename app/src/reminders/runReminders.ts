@@ -1,7 +1,7 @@
 import type { Day } from '@core/days';
 import { reminderDays } from '@core/reminders';
 import { isCaptured } from '@core/streaks';
-import { promptFor } from '@/capture/prompts';
+import { questionFor } from '@/capture/questions';
 import { usePreferences } from '@/journal/preferences';
 import type { Scope } from '@/journal/scope';
 import { startTask } from '@/journal/task';
@@ -34,7 +34,7 @@ async function updateReminders({ contents, signal }: Scope): Promise<void> {
       day,
       time,
       title: t('reminders.notification'),
-      body: promptFor(day),
+      body: questionFor(day, overview),
       route: { name: 'Daily' },
     })),
   );

@@ -42,6 +42,7 @@ interface Props {
   /** In place of the day. */
   pill?: string;
   tint?: 'amberTint';
+  testID?: string;
   /** Runs before the memory opens, such as to close the list that holds the card. */
   onOpen?: () => void;
   /** In place of its question, title and first words. */
@@ -52,6 +53,7 @@ export const MemoryCard = memo(function MemoryCard({
   memory,
   pill,
   tint,
+  testID = 'memory-card',
   onOpen,
   children,
 }: Props): ReactElement {
@@ -63,7 +65,7 @@ export const MemoryCard = memo(function MemoryCard({
   };
   if (isSealed(memory)) {
     return (
-      <PillCard pill={t('common.capsule')} tint="amberTint" testID="memory-card" onPress={open}>
+      <PillCard pill={t('common.capsule')} tint="amberTint" testID={testID} onPress={open}>
         <View style={styles.sealed}>
           <Icon source="lock" size={18} />
           <Text style={[fonts.bodyLarge, styles.sealedText, { color: colors.onSurface }]}>
@@ -83,7 +85,7 @@ export const MemoryCard = memo(function MemoryCard({
       <PillCard
         pill={pill ?? formatRecentDay(memory.date, today)}
         tint={memory.capsule ? 'amberTint' : tint}
-        testID="memory-card"
+        testID={testID}
         onPress={open}>
         <View style={styles.row}>
           <View style={styles.words}>

@@ -18,8 +18,8 @@ export type TabRoutes = {
 export type Routes = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** `day` fills a missed day. `atOnce` opens the microphone, which no link or reload can do. */
-  Daily: { mode?: CaptureMode; day?: string; atOnce?: boolean } | undefined;
+  /** `day` fills a missed day, `draft` resumes one, and `atOnce`, never in a link, opens the microphone. */
+  Daily: { mode?: CaptureMode; day?: string; draft?: string; atOnce?: boolean } | undefined;
   /** `sharing` opens the choice of a friend. */
   Memory: { id: string; sharing?: boolean };
   /** Edits memory `id`, goes on with a `draft`, or writes a new one, on `date` if given. */

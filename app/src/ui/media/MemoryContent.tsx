@@ -6,10 +6,11 @@ import type { MediaLocation } from '@/journal/localMedia';
 import { t } from '@/strings';
 import { formatLongDay } from '../dates';
 import { useJournalTheme } from '../theme';
+import { UserText } from '../UserText';
 import { MediaTile, type MediaItem } from './MediaTile';
 
 interface Props<Item> {
-  memory: Pick<Memory, 'date' | 'title' | 'body' | 'transcript'>;
+  memory: Pick<Memory, 'date' | 'question' | 'title' | 'body' | 'transcript'>;
   media: readonly Item[];
   locate: (item: Item) => Promise<MediaLocation>;
   /** False for a page that waits off screen, whose media is not loaded yet. */
@@ -20,7 +21,7 @@ interface Props<Item> {
 
 /** A memory as it is read, the user's own or a friend's. Its parent pads and scrolls it. */
 export function MemoryContent<Item extends MediaItem>({
-  memory: { date, title, body, transcript },
+  memory: { date, question, title, body, transcript },
   media,
   locate,
   active = true,
@@ -36,16 +37,23 @@ export function MemoryContent<Item extends MediaItem>({
         <Text variant="titleSmall" style={{ color: colors.onSurfaceVariant }}>
           {formatLongDay(date)}
         </Text>
+        {question ? (
+          <UserText
+            variant="bodyLarge"
+            style={[styles.question, { color: colors.onSurfaceVariant }]}>
+            {question}
+          </UserText>
+        ) : null}
         {title ? (
-          <Text role="heading" aria-level={2} variant="headlineSmall" selectable>
+          <UserText role="heading" aria-level={2} variant="headlineSmall" selectable>
             {title}
-          </Text>
+          </UserText>
         ) : null}
       </View>
       {body ? (
-        <Text variant="bodyLarge" selectable>
+        <UserText variant="bodyLarge" selectable>
           {body}
-        </Text>
+        </UserText>
       ) : null}
       {clips.map((clip, at) => (
         <MediaTile key={clip.id} item={clip} {...tile} {...(active && at > 0 && { load: 'tap' })} />
@@ -55,9 +63,9 @@ export function MemoryContent<Item extends MediaItem>({
           <Text variant="titleSmall" style={{ color: colors.onSurfaceVariant }}>
             {t('memories.transcript')}
           </Text>
-          <Text variant="bodyLarge" selectable>
+          <UserText variant="bodyLarge" selectable>
             {transcript}
-          </Text>
+          </UserText>
         </View>
       ) : null}
       {photos.length > 0 && (
@@ -81,6 +89,7 @@ export function MemoryContent<Item extends MediaItem>({
 const styles = StyleSheet.create({
   content: { gap: 16 },
   section: { gap: 4 },
+  question: { fontStyle: 'italic' },
   photos: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
   photo: { width: '50%', padding: 4 },
   widePhoto: { width: '100%' },

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useShallow } from 'zustand/react/shallow';
+import { useLoaded } from '@/async/useLoaded';
+import { captureDraftsOf, unsavedIn, useDraftsLoaded } from '@/capture/captureDrafts';
+import { dateOf, isKept, type CaptureDraft } from '@/capture/draft';
+import { MODE_ICONS } from '@/capture/modes';
+import { useScope, useScoped, type Scope } from '@/journal/scope';
+import { unsavedDrafts } from '@/memories/editorDrafts';
+import { useToday } from '@/platform/clock';
+import { t } from '@/strings';
+import { formatRecentDay } from '@/ui/dates';
+import { goTo } from '@/ui/navigation';
+
+export interface Unsaved {
+  key: string;
+  icon: string;
+  title: string;
+  /** Its first words, or whatever else tells it from the others. */
+  detail: string;
+  /** False where it lasts only while the app is open. */
+  isKept: boolean;
+  open: () => void;
+}
+
+function describeCapture(draft: CaptureDraft, today: string): Unsaved {
+  const { id, mode, words } = draft;
+  const date = dateOf(draft, today);
+  return {
+    key: id,
+    icon: MODE_ICONS[mode],
+    title: t(`capture.unsaved.${mode}`),
+    detail: words?.trim() || formatRecentDay(date, today),
+    isKept: isKept(draft),
+    open: () => goTo('Daily', { mode, draft: id }),
+  };
+}
+
+async function readOthers(scope: Scope): Promise<Unsaved[]> {
+  return (await unsavedDrafts(scope)).map(({ key, words, params }) => ({
+    key,
+    icon: 'text-long',
+    title: t('id' in params ? 'home.unsaved.edit' : 'home.unsaved.write'),
+    detail: words,
+    isKept: true,
+    open: () => goTo('Write', params),
+  }));
+}
+
+/** All that the user has begun and not saved. It rests while they type on another screen. */
+export function useUnsavedWork(): Unsaved[] {
+  const scope = useScope();
+  const today = useToday();
+  const focused = useIsFocused();
+  useDraftsLoaded();
+  const captures = useScoped(
+    captureDraftsOf,
+    useShallow((drafts) => (focused ? unsavedIn(drafts) : null)),
+  );
+  const writes = useScoped(
+    ({ drafts }) => drafts.writes,
+    (count) => (focused ? count : null),
+  );
+  const [seen, setSeen] = useState({ captures, writes });
+  if (focused && (captures !== seen.captures || writes !== seen.writes))
+    setSeen({ captures, writes });
+  const others = useLoaded('unsaved work', () => readOthers(scope), { version: `${seen.writes}` });
+  return [
+    ...(seen.captures ?? []).map((draft) => describeCapture(draft, today)),
+    ...(others.value ?? []),
+  ];
+}
