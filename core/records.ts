@@ -164,6 +164,8 @@ const chatMessageSchema = z.object({
   text: z.string().max(LIMITS.chatMessage),
   createdAt: instantSchema,
   sourceIds: sourceIdsSchema,
+  /** The sentences of those memories that a reply rests on. Editing one out erases the reply. */
+  sourceSentences: z.array(z.string().max(LIMITS.chatMessage)).max(LIMITS.chatMessage).optional(),
 });
 
 export const RECORD_SCHEMAS = {

@@ -90,12 +90,38 @@ test('a reply quotes only the chosen year, is kept, and goes when its memory is 
   await openTab(page, 'Home');
   await byId(page, 'memory-card').filter({ hasText: 'First swim' }).click();
   await button(page, 'Delete').click();
+  await expect(dialog(page)).toContainText('1 chat reply');
   await button(dialog(page), 'Delete').click();
   await expect(byId(page, 'memory-card')).toHaveCount(1);
   await importEntries(page, [{ date: '2021-01-01', body: 'Another day.' }]);
   await page.goto('/chat/2021');
   await expect(byId(page, 'chat-user')).toHaveCount(1);
   await expect(byId(page, 'chat-past')).toHaveCount(0);
+});
+
+test('with no model, a suggested question is answered on the device, and the chat can be cleared', async ({
+  page,
+  server,
+}) => {
+  const requests = recordAiRequests(page);
+  await signUp(page, server);
+  await importEntries(page, [
+    ...ENTRIES,
+    { date: '2021-06-03', body: 'Adopted a puppy! So happy.' },
+  ]);
+  await page.goto('/chat/2021');
+  await button(page, 'Allow AI sharing').click();
+  await button(page, 'What made you happy?').click();
+  await expect(byId(page, 'chat-past')).toHaveText(
+    'On June 3 I wrote: “Adopted a puppy! So happy.”',
+  );
+  expect(requests.filter(Boolean)).toEqual([]);
+
+  await button(page, 'Clear this chat').click();
+  await button(dialog(page), 'Clear').click();
+  await expect(text(page, 'You, in 2021')).toBeVisible();
+  await page.reload();
+  await expect(text(page, 'You, in 2021')).toBeVisible();
 });
 
 test('with a model: a timeout keeps the message, a summary follows its year, and the plan can be bought', async ({

@@ -4,7 +4,12 @@ import { LIMITS } from '../limits';
 
 export const AI_LIMITS = { excerpts: 40, excerptLength: 600, earlierQuestions: 3 } as const;
 
-const excerptSchema = z.object({ date: daySchema, text: z.string().max(AI_LIMITS.excerptLength) });
+const excerptSchema = z.object({
+  date: daySchema,
+  text: z.string().max(AI_LIMITS.excerptLength),
+  /** The Daily 20 question that it answers. */
+  question: z.string().max(LIMITS.title).optional(),
+});
 export type Excerpt = z.infer<typeof excerptSchema>;
 
 const messageSchema = z.string().trim().min(1).max(LIMITS.chatMessage);

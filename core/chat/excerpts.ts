@@ -1,27 +1,25 @@
 import { AI_LIMITS, type Excerpt } from '../api/ai';
 import { checksumOf } from '../checksum';
-import { yearOf } from '../days';
-import { compareText, isSealed, wordsOf } from '../memories';
-import { spreadOver } from '../story/background';
+import type { Recap } from '../recap/recap';
 import { sentencesOf } from '../story/sentences';
-import type { Memory } from '../records';
+import type { ToldMemory } from '../story/story';
+import { weightiest } from '../story/weight';
+import { textOf } from '../story/words';
+import { answerTo, sourceOf } from './answer';
+import { intentOf } from './intent';
 import { mostRelevant } from './relevance';
 
 export type SourcedExcerpt = Excerpt & { id: string };
 
-/** The rest of the budget goes to days spread over the year, which give a reply its voice. */
-const RELEVANT_EXCERPTS = 28;
+/** The rest of the budget goes to the year's weightiest memories. */
+const RELEVANT_EXCERPTS = 24;
 
-function textsOf(memories: readonly Memory[], year: number): SourcedExcerpt[] {
-  return memories
-    .filter((memory) => yearOf(memory.date) === year && !isSealed(memory))
-    .map((memory) => ({
-      id: memory.id,
-      date: memory.date,
-      text: `${memory.title}\n${wordsOf(memory)}`.trim(),
-    }))
-    .filter(({ text }) => text);
-}
+const wholeOf = ({ memory }: ToldMemory): SourcedExcerpt => ({
+  id: memory.id,
+  date: memory.date,
+  text: textOf(memory),
+  ...(memory.question && { question: memory.question }),
+});
 
 /** Whole sentences where they fit, and otherwise whole words. */
 function passagesOf(source: SourcedExcerpt): SourcedExcerpt[] {
@@ -41,30 +39,44 @@ function passagesOf(source: SourcedExcerpt): SourcedExcerpt[] {
   return passages.map((text) => ({ ...source, text }));
 }
 
-/**
- * The one place that chooses which of the user's words may leave the device: that year only and
- * nothing sealed. Deleted memories, drafts and friends' memories are never among `memories`.
- */
-export function excerptsFor(
-  memories: readonly Memory[],
-  year: number,
-  question = '',
-): SourcedExcerpt[] {
-  const texts = textsOf(memories, year);
-  const best = (items: SourcedExcerpt[]): SourcedExcerpt[] =>
-    mostRelevant(question, items)
-      .slice(0, RELEVANT_EXCERPTS)
-      .map(({ item }) => item);
-  const relevant = best(best(texts).flatMap(passagesOf));
-  const others = texts.filter(({ id }) => !relevant.some((chosen) => chosen.id === id));
-  const voice = spreadOver(others, AI_LIMITS.excerpts - relevant.length).map(
-    (text) => passagesOf(text)[0]!,
-  );
-  return [...relevant, ...voice].sort((a, b) => compareText(a.date, b.date));
+function passageHolding({
+  told,
+  sentence,
+}: {
+  told: ToldMemory;
+  sentence: string;
+}): SourcedExcerpt {
+  const passages = passagesOf(wholeOf(told));
+  const opening = sentence.slice(0, AI_LIMITS.excerptLength / 10);
+  return passages.find(({ text }) => text.includes(opening)) ?? passages[0]!;
 }
 
-/** Changes whenever the words of that year do. */
-export function sourceHashOf(memories: readonly Memory[], year: number): string {
-  const texts = textsOf(memories, year);
+/**
+ * The one place that chooses which of the user's words may leave the device, best first. A recap
+ * holds one year alone, and nothing that is sealed, deleted, left out, drafted or a friend's.
+ */
+export function excerptsFor(recap: Recap, message = ''): SourcedExcerpt[] {
+  const worded = recap.memories
+    .filter(({ memory }) => textOf(memory))
+    .sort((a, b) => b.weight - a.weight);
+  const intent = message ? intentOf(message, recap) : null;
+  const best = (items: SourcedExcerpt[]): SourcedExcerpt[] =>
+    mostRelevant(message, items)
+      .slice(0, RELEVANT_EXCERPTS)
+      .map(({ item }) => item);
+  const chosen = [
+    ...(intent ? answerTo(intent, recap) : []).flatMap(sourceOf).map(passageHolding),
+    ...best(best(worded.map(wholeOf)).flatMap(passagesOf)),
+    ...weightiest(worded, AI_LIMITS.excerpts).map((told) =>
+      passageHolding({ told, sentence: told.sentence }),
+    ),
+  ];
+  const distinct = new Map(chosen.map((excerpt) => [excerpt.id + excerpt.text, excerpt]));
+  return [...distinct.values()].slice(0, AI_LIMITS.excerpts);
+}
+
+/** Changes whenever the words that may be told of a year do. */
+export function sourceHashOf(told: readonly ToldMemory[]): string {
+  const texts = told.map(wholeOf).filter(({ text }) => text);
   return `${texts.length}-${texts.reduce((hash, { id, date, text }) => checksumOf(text, checksumOf(id + date, hash)), 0).toString(36)}`;
 }

@@ -4,13 +4,14 @@ import type { Day } from '../days';
 import { movesOf, statedHomeIn, type Move } from '../homes';
 import { compareText } from '../memories';
 import type { Homes, Person, Residence } from '../records';
+import { fold } from '../search';
 import type { Thread, ToldMemory, YearStory } from '../story/story';
 import { weightiest } from '../story/weight';
 import { topicsOf, type Topic } from './topics';
 
 const LINES = { fewest: 3, most: 5 };
 /** Lighter memories are routine, and only make up the fewest lines. */
-const WORTH_A_LINE = 2.5;
+const WORTH_A_LINE = { weight: 2.5, timesUsual: 2.5 };
 
 /** A memory, or the thread of which it is the peak. */
 export interface RecapLine {
@@ -46,13 +47,29 @@ export interface Life {
 
 export const dayOfLine = ({ told, thread }: RecapLine): Day => thread?.from ?? told.memory.date;
 
-function linesOf(picks: ToldMemory[], threads: readonly Thread[]): RecapLine[] {
+function repeats(
+  { memory, sentence }: ToldMemory,
+  { told, thread }: RecapLine,
+  speaksForItself: boolean,
+): boolean {
+  if (!thread) return sentence !== '' && sentence === told.sentence;
+  const isDuring = thread.from <= memory.date && memory.date <= thread.to;
+  return !speaksForItself && isDuring && fold(sentence).includes(fold(thread.word));
+}
+
+function linesOf(
+  memories: ToldMemory[],
+  picks: ToldMemory[],
+  threads: readonly Thread[],
+): RecapLine[] {
+  const usual =
+    memories.map(({ weight }) => weight).sort((a, b) => a - b)[memories.length >> 1] ?? 0;
   const lines: RecapLine[] = [];
   for (const told of weightiest(picks, picks.length)) {
-    const isRoutine = told.weight < WORTH_A_LINE;
-    const isRepeat = lines.some((line) => told.sentence && line.told.sentence === told.sentence);
+    const isRoutine = told.weight < Math.min(WORTH_A_LINE.weight, usual * WORTH_A_LINE.timesUsual);
+    const speaksForItself = told.isEvent || !!told.memory.starred;
+    const isRepeat = lines.some((line) => repeats(told, line, speaksForItself));
     if (lines.length >= (isRoutine ? LINES.fewest : LINES.most) || isRepeat) continue;
-    const speaksForItself = told.isEvent || told.memory.starred;
     const thread = speaksForItself ? null : threads.find(({ peak }) => peak === told);
     lines.push({ told, thread: thread ?? null });
   }
@@ -81,7 +98,7 @@ export function recapOf(
   const threads = story.threads.filter(({ peak }) => isKept(peak));
   const cast = castIn(people, year).filter(({ leftOut }) => !leftOut);
   const move = (homes && movesOf(homes).find((one) => one.year === year)) ?? null;
-  const lines = linesOf(picks, threads);
+  const lines = linesOf(memories, picks, threads);
   return {
     year,
     memories,
@@ -111,3 +128,10 @@ export const mostOftenWith = ({ company }: Recap): Person[] =>
     .filter(({ days }) => days > 0 && days >= company[0]!.days * MOST_OFTEN.shareOfFirst)
     .slice(0, MOST_OFTEN.people)
     .map(({ person }) => person);
+
+/** In characters. */
+const SHORT_ANSWER = 40;
+
+/** An answer this short may make no sense without its question. */
+export const needsItsQuestion = ({ memory, sentence, isEvent }: ToldMemory): boolean =>
+  !!memory.question && !isEvent && sentence.length <= SHORT_ANSWER;

@@ -4,12 +4,13 @@ import { dayNumber, toDay, yearOf, type Day } from '../days';
 import type { Move } from '../homes';
 import { compareText } from '../memories';
 import type { Person } from '../records';
-import { isWordForPerson } from '../story/names';
+import { kinWords, owningWords } from '../story/lexicon';
 import type { Thread, ToldMemory } from '../story/story';
 import type { Motif } from '../story/vocabulary';
 import { threadWeightOf } from '../story/weight';
 import { EASY_LENGTH, wordsIn } from '../story/words';
 import { departedIn } from './departed';
+import { statesOutright } from './outright';
 
 /** Named only on the day itself, since "the baby" or "the wedding" may be anyone's, at any time. */
 const EVENTS = ['wedding', 'baby', 'graduation', 'newJob', 'moving', 'newPet', 'loss'] as const;
@@ -49,7 +50,7 @@ export interface TopicSources {
 
 const MOST_TOPICS = 3;
 /** A topic this much lighter than the first would only dilute it. */
-const SHARE_OF_FIRST = 0.6;
+const SHARE_OF_FIRST = 0.55;
 const SAME_OCCASION_DAYS = 14;
 const WEIGHT = { farewell: 12, family: 8, partner: 8, pet: 8, friend: 4, move: 7, outing: 2 };
 
@@ -57,6 +58,8 @@ const isAmong = <T extends Motif>(list: readonly T[], motif: Motif | null): moti
   list.includes(motif as T);
 const isNear = (one: Day, other: Day | null): boolean =>
   other !== null && Math.abs(dayNumber(one) - dayNumber(other)) <= SAME_OCCASION_DAYS;
+
+const isClose = (word: string): boolean => kinWords().has(word) || owningWords().has(word);
 
 function ofMemory(one: ToldMemory, cast: readonly Person[]): Candidate | Candidate[] {
   const { motif, tone, isEvent, who, sentence, weight, memory } = one;
@@ -69,6 +72,7 @@ function ofMemory(one: ToldMemory, cast: readonly Person[]): Candidate | Candida
       about: [motif],
     };
   if (!isEvent || !isAmong(EVENTS, motif) || sentence.length > EASY_LENGTH) return [];
+  if (!memory.motif && !statesOutright(sentence, motif)) return [];
   const named = cast.filter(({ id }) => who.includes(id));
   // A star lifts a topic, but must not drown the others.
   const told = { day, weight: Math.min(weight, WEIGHT.farewell) };
@@ -81,7 +85,7 @@ function ofMemory(one: ToldMemory, cast: readonly Person[]): Candidate | Candida
         topic: { kind: 'farewell', name },
         about: [name, ...gone, day.slice(0, 7)],
       };
-    if (named.length === 0 && !wordsIn(sentence).some(isWordForPerson) && !memory.motif) return [];
+    if (named.length === 0 && !wordsIn(sentence).some(isClose) && !memory.motif) return [];
     return {
       ...told,
       weight: told.weight - 3,

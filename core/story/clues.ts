@@ -1,5 +1,5 @@
 // The cues of a text that still stand once idioms, denials and plans are allowed for.
-import { emojiBook, lexicons, type Cue, type Lexicon } from './lexicon';
+import { emojiBook, lexicons, turningPointBook, type Cue, type Lexicon } from './lexicon';
 import type { Match } from './phrases';
 import { HAS_EMOJI, isClauseBreak, isPlainWord, type Sentence } from './words';
 
@@ -105,7 +105,7 @@ export function cluesIn(sentences: readonly Sentence[], lexicon: Lexicon | undef
   const seen = new Set<object>();
   const clues: Clue[] = [];
   sentences.forEach(({ text, words }, at) => {
-    if (lexicon) addClues(clues, lexicon.book.findIn(words), words, at, seen);
+    addClues(clues, (lexicon?.book ?? turningPointBook()).findIn(words), words, at, seen);
     if (HAS_EMOJI.test(text)) addClues(clues, emojiBook().findIn(words), words, at, seen);
   });
   return clues;

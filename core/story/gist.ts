@@ -2,7 +2,7 @@
 import { withoutAsides } from './asides';
 import { cluesIn, hasForeignSentence, lexiconFor, type Clue } from './clues';
 import type { Cue } from './lexicon';
-import type { Motif, Tone } from './vocabulary';
+import { LIFE_EVENTS, type Motif, type Tone } from './vocabulary';
 import { EASY_LENGTH, lengthOf, ONE_SUBJECT, type Sentence } from './words';
 
 export interface Gist {
@@ -71,8 +71,11 @@ function likeliestMotif(clues: Clue[], enough: number): Motif | null {
   const isLong = enough > MOTIF_POINTS.event!;
   for (const clue of clues) {
     const { motif, kind } = clue.cue;
-    if (motif && !(isLong && kind === 'hint'))
-      scores.set(motif, (scores.get(motif) ?? 0) + MOTIF_POINTS[kind]! * sayOf(clue, isLong));
+    if (!motif || (isLong && kind === 'hint')) continue;
+    // The writer's own life event is the subject, however late the entry comes to it.
+    const least = kind === 'event' && LIFE_EVENTS.includes(motif) ? enough : 0;
+    const points = Math.max(least, MOTIF_POINTS[kind]! * sayOf(clue, isLong));
+    scores.set(motif, (scores.get(motif) ?? 0) + points);
   }
   const ranked = [...scores]
     .filter(([, score]) => score >= enough)
@@ -119,7 +122,11 @@ export function gistOf(sentences: readonly Sentence[]): Gist {
   const likeliest = likeliestMotif(holding, enoughForMotif);
   const dark = clues.filter(({ cue }) => cue.kind !== 'tears' || !TEARS_OF_JOY.includes(likeliest));
   const heaviness = sum(dark.map(heavinessOf));
-  const brightness = sum(holding.map(({ cue }) => brightnessOf(cue)));
+  // Pastimes alone, however many, do not say that the day was a good one.
+  const isPastime = ({ cue }: Clue): boolean => !!cue.motif && brightnessOf(cue) === 1;
+  const brightness =
+    sum(holding.filter((clue) => !isPastime(clue)).map(({ cue }) => brightnessOf(cue))) +
+    Number(holding.some(isPastime));
   const gladness = sum(holding.map(({ cue }) => (brightnessOf(cue) >= ENOUGH ? ENOUGH : 0)));
   const isGrave = likeliest === 'loss' || holding.some(({ cue }) => cue.kind === 'grave');
 

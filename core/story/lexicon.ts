@@ -2,6 +2,7 @@
 import { EMOJI } from './languages/emoji';
 import { ENGLISH } from './languages/english';
 import type { Cues, Language, MotifCues } from './languages/language';
+import { TURNING_POINTS } from './languages/turningPoints';
 import { listed, PhraseBook } from './phrases';
 import { MOTIFS, type Motif } from './vocabulary';
 import { isPlainWord, type Sentence } from './words';
@@ -48,10 +49,10 @@ function lexiconOf(language: Language): Lexicon {
         const word = words[at]!;
         if (!isPlainWord(word)) continue;
         const known = evidence.get(word) ?? (language.spelling.test(word) ? 0.8 : 0);
-        // A name belongs to no language.
+        // A name belongs to no language, and a sentence may open with one.
         const isName = !known && at > 0 && /^[a-z]/.test(word) && !text.includes(word);
         sum += known;
-        count += isName ? 0.3 : 1;
+        count += isName ? 0.3 : !known && at === 0 ? 0.7 : 1;
         if (count >= WORDS_SAMPLED) return sum / count;
       }
     }
@@ -67,6 +68,7 @@ export function once<T>(make: () => T): () => T {
 
 export const lexicons = once(() => LANGUAGES.map(lexiconOf));
 export const emojiBook = once(() => bookOf(EMOJI));
+export const turningPointBook = once(() => bookOf(TURNING_POINTS));
 export const commonWords = once(() => new Set(LANGUAGES.flatMap(commonWordsOf)));
 
 type ListName = {
@@ -81,5 +83,6 @@ export const articles = wordsListedAs('articles');
 export const owningWords = wordsListedAs('owning');
 export const selfWords = wordsListedAs('selves');
 export const kinWords = wordsListedAs('kin');
+export const losingWords = wordsListedAs('losing');
 export const dyingWords = wordsListedAs('dying');
-export const wordsBeforeDying = wordsListedAs('beforeDying');
+export const wordsBeforeDeeds = wordsListedAs('beforeDeeds');

@@ -89,6 +89,10 @@ export function isPartOfName(word: string, people: readonly Person[]): boolean {
   );
 }
 
+/** Before a relative, it makes them somebody else's. */
+export const marksAnothers = (word: string): boolean =>
+  lists().others.has(word) || word.endsWith("'s");
+
 /** Such as "uncle" or "Lady". */
 export const isWordForPerson = (word: string): boolean =>
   kinWords().has(word) || lists().titles.has(word);
@@ -117,7 +121,7 @@ function namesAt(sentence: Sentence, at: number, names: Name[]): Name[] {
   const [name] = longest;
   if (!name || name.words.length > 1) return longest;
   const before = words[at - 1] ?? '';
-  const isAnothers = name.isRelative && (lists().others.has(before) || before.endsWith("'s"));
+  const isAnothers = name.isRelative && marksAnothers(before);
   const isPlainWord = lists().plain.has(name.words[0]!) && !isUsedAsName(sentence, at);
   return isAnothers || isPlainWord ? [] : longest;
 }

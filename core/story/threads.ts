@@ -23,10 +23,10 @@ const SAME_NEIGHBOUR = 0.6;
 const SENTENCES_SAMPLED = 12;
 
 /** Things tell a year better than names and deeds do, and best if they once filled a whole entry. */
-function strengthOf({ word, first, last, score }: Burst): number {
+function strengthOf({ word, first, last, score }: Burst, marksThings: boolean): number {
   const uses = word.times.reduce((sum, times) => sum + times, 0);
   const owned = isWordForPerson(word.text) ? 0 : word.asOwned / 2;
-  const thing = Math.min(1, (1.5 * (word.asThing + owned)) / uses);
+  const thing = marksThings ? Math.min(1, (1.5 * (word.asThing + owned)) / uses) : 0.6;
   const peak = Math.max(...word.times.slice(first, last + 1));
   const everyday = commonWords().has(word.text) ? 0.7 : 1;
   return score * (0.2 + 0.8 * thing) * (1 + Math.log(peak) / 2) * everyday;
@@ -85,9 +85,10 @@ export function* threadsOf(
   sentencesAt: (place: number) => readonly Sentence[],
   isName: (word: string) => boolean,
 ): Generator<void, Found[]> {
+  const { marksThings } = usage;
   const ranked = burstsIn(usage)
     .filter(({ word }) => !isName(word.text))
-    .map((burst) => ({ ...burst, strength: strengthOf(burst) }))
+    .map((burst) => ({ ...burst, strength: strengthOf(burst, marksThings) }))
     .sort((a, b) => b.strength - a.strength)
     .slice(0, CANDIDATES);
   const threads: Found[] = [];

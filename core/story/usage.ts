@@ -23,7 +23,7 @@ export interface Word {
 }
 
 /** Two letters are too few, but one character is a word in Chinese. Hiragana is mostly grammar. */
-const isAboutSomething = (word: string): boolean =>
+export const isAboutSomething = (word: string): boolean =>
   isPlainWord(word) && (word.length > 2 || word >= '\u30a1') && !grammarWords().has(word);
 
 export class Usage {
@@ -37,6 +37,11 @@ export class Usage {
   readonly byMemory: Word[][] = [];
   /** The memories of other years, and the sum of their distinct words. */
   readonly elsewhere = { memories: 0, size: 0 };
+
+  /** Whether its language is one in which "the" marks things. */
+  get marksThings(): boolean {
+    return this.words.filter(({ asThing }) => asThing > 0).length > this.words.length / 50;
+  }
 
   private lookUp(form: string): Word | Opener | null {
     let word = this.known.get(form);

@@ -1,8 +1,9 @@
-import { Fragment, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { changeAccount, useAccount } from '@/journal/account';
 import { useScope } from '@/journal/scope';
-import { useChapterYears } from '@/journal/store';
+import { useChapterYears, useJournal } from '@/journal/store';
+import { useRead } from '@/journal/useRead';
 import { Paywall } from '@/plan/Paywall';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
@@ -12,6 +13,7 @@ import { goToLife } from '@/ui/navigation';
 import { useAction } from '@/ui/useAction';
 import { YearPicker } from '@/ui/YearPicker';
 import { Composer } from './Composer';
+import { chatVersion, readTurns } from './messages';
 import { Thread } from './Thread';
 
 function ConsentPrompt(): ReactElement {
@@ -24,6 +26,26 @@ function ConsentPrompt(): ReactElement {
       </Button>
       <ErrorText>{allow.error}</ErrorText>
     </EmptyState>
+  );
+}
+
+function Conversation({ year }: { year: number }): ReactElement {
+  const index = useJournal((state) => state.index);
+  const version = useMemo(
+    () => `${chatVersion(index, year)},${index.profile?.stamp}`,
+    [index, year],
+  );
+  const turns = useRead(String(year), version, async (journal) =>
+    (await readTurns(journal, year)).filter(({ standing }) => standing === 'shown'),
+  );
+  const asked = (turns ?? []).flatMap(({ message }) =>
+    message.role === 'user' ? message.text : [],
+  );
+  return (
+    <>
+      <Thread year={year} turns={turns} />
+      <Composer year={year} asked={asked} />
+    </>
   );
 }
 
@@ -41,10 +63,7 @@ export function ChatPane({ year: linked }: { year?: number }): ReactElement {
   return (
     <>
       <YearPicker years={years} selected={year} onSelect={(chosen) => goToLife('chat', chosen)} />
-      <Fragment key={year}>
-        <Thread year={year} />
-        <Composer year={year} />
-      </Fragment>
+      <Conversation key={year} year={year} />
     </>
   );
 }

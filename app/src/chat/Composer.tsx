@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { LIMITS } from '@core/limits';
@@ -10,34 +10,52 @@ import { IconAction } from '@/ui/IconAction';
 import { Notice, OfflineNotice } from '@/ui/Notice';
 import { useAction } from '@/ui/useAction';
 import { askPast } from './askPast';
+import { Suggestions } from './Suggestions';
 
 const draftSchema = z.string();
 
-export function Composer({ year }: { year: number }): ReactElement {
+export function Composer({
+  year,
+  asked,
+}: {
+  year: number;
+  asked: readonly string[];
+}): ReactElement {
   const scope = useScope();
   const draft = useDraft(`chat-${year}`, draftSchema);
-  const message = draft.value?.trim() ?? '';
-  const tooLong = message.length > LIMITS.chatMessage;
-  const send = useAction(async () => {
-    if (!message || tooLong) return;
-    await askPast(scope, year, message);
+  const [isTouched, setIsTouched] = useState(false);
+  // The app may have closed between storing a question and erasing its draft.
+  const typed = !isTouched && draft.value?.trim() === asked.at(-1) ? '' : (draft.value ?? '');
+  const tooLong = typed.trim().length > LIMITS.chatMessage;
+  function type(text: string): void {
+    setIsTouched(true);
+    draft.set(text);
+  }
+  const send = useAction(async (text: string) => {
+    if (!text.trim() || tooLong) return;
+    await askPast(scope, year, text.trim());
     await draft.erase();
   });
+  function askSuggested(question: string): Promise<void> {
+    type(question);
+    return send.run(question);
+  }
   return (
     <View style={styles.composer}>
       {send.error ? (
         <Notice
           icon="alert-outline"
           text={send.error}
-          actions={[{ label: t('common.tryAgain'), onPress: send.run }]}
+          actions={[{ label: t('common.tryAgain'), onPress: () => send.run(typed) }]}
         />
       ) : (
         <OfflineNotice />
       )}
+      {!typed && <Suggestions year={year} asked={asked} onAsk={askSuggested} />}
       <Field
         dense
         label={t('chat.message')}
-        value={draft.value ?? ''}
+        value={typed}
         error={tooLong ? t('chat.tooLong') : null}
         readOnly={send.busy}
         returnKeyType="send"
@@ -49,11 +67,11 @@ export function Composer({ year }: { year: number }): ReactElement {
             mode="contained"
             label={t('chat.send')}
             loading={send.busy}
-            onPress={() => send.run()}
+            onPress={() => send.run(typed)}
           />
         }
-        onChangeText={draft.set}
-        onSubmitEditing={() => send.run()}
+        onChangeText={type}
+        onSubmitEditing={() => send.run(typed)}
       />
     </View>
   );

@@ -1,18 +1,25 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { fileOf } from '@core/entries';
 import { hatIn } from '@core/hats';
+import { compareMemories } from '@core/memories';
 import type { ChatMessage } from '@core/records';
 import { personThumbnail } from '@/avatar/thumbnails';
+import { useScope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
-import { useRead } from '@/journal/useRead';
 import { t } from '@/strings';
+import { Button } from '@/ui/Button';
+import { formatShortDay } from '@/ui/dates';
 import { EmptyState } from '@/ui/EmptyState';
+import { confirm, notifyError } from '@/ui/messages';
+import { goTo } from '@/ui/navigation';
 import { useJournalTheme } from '@/ui/theme';
+import { UserText } from '@/ui/UserText';
 import { Picture } from '@/world/render/Picture';
 import { nearestScale } from '@/world/render/scale';
-import { readThread } from './askPast';
+import { eraseMessages, readMessages, type Turn } from './messages';
+
+/** More would be a list, and no help in finding one. */
+const MOST_SOURCES = 5;
 
 function Bubble({ message: { role, text, year } }: { message: ChatMessage }): ReactElement {
   const { colors } = useJournalTheme();
@@ -30,7 +37,7 @@ function Bubble({ message: { role, text, year } }: { message: ChatMessage }): Re
           scale={nearestScale(2)}
         />
       )}
-      <Text
+      <UserText
         variant="bodyLarge"
         selectable
         style={[
@@ -38,24 +45,57 @@ function Bubble({ message: { role, text, year } }: { message: ChatMessage }): Re
           { backgroundColor: mine ? colors.primaryContainer : colors.elevation.level4 },
         ]}>
         {text}
-      </Text>
+      </UserText>
     </View>
   );
 }
 
-export function Thread({ year }: { year: number }): ReactElement {
-  const version = useJournal((state) => state.index[fileOf('chat', String(year))]?.stamp);
-  const messages = useRead(String(year), version, async (journal) =>
-    (await readThread(journal, year)).reverse(),
+function TurnRow({ turn: { message, sources } }: { turn: Turn }): ReactElement {
+  return (
+    <View>
+      <Bubble message={message} />
+      {sources.length > 0 && sources.length <= MOST_SOURCES && (
+        <View style={styles.sources}>
+          {[...sources].sort(compareMemories).map(({ id, date }) => (
+            <Button key={id} onPress={() => goTo('Memory', { id })}>
+              {formatShortDay(date)}
+            </Button>
+          ))}
+        </View>
+      )}
+    </View>
   );
-  const empty = messages?.length === 0;
+}
+
+function ClearButton({ year }: { year: number }): ReactElement {
+  const { journal } = useScope();
+  async function clear(): Promise<void> {
+    const isSure = await confirm({
+      title: t('chat.clearTitle', { year }),
+      message: t('chat.clearMessage'),
+      action: t('chat.clearAction'),
+      destructive: true,
+    });
+    if (isSure) await eraseMessages(journal, await readMessages(journal, year));
+  }
+  return (
+    <Button icon="broom" style={styles.clear} onPress={() => clear().catch(notifyError)}>
+      {t('chat.clear')}
+    </Button>
+  );
+}
+
+export function Thread({ year, turns }: { year: number; turns: Turn[] | undefined }): ReactElement {
+  const empty = turns?.length === 0;
   return (
     <FlatList
       inverted={!empty}
       tabIndex={0}
       aria-live="polite"
-      data={messages}
-      renderItem={({ item }) => <Bubble message={item} />}
+      data={turns && [...turns].reverse()}
+      keyExtractor={({ message }) => message.id}
+      renderItem={({ item }) => <TurnRow turn={item} />}
+      ListHeaderComponent={turns?.length ? <ClearButton year={year} /> : null}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.thread}
       ListEmptyComponent={
@@ -70,6 +110,8 @@ export function Thread({ year }: { year: number }): ReactElement {
 const styles = StyleSheet.create({
   thread: { padding: 16, gap: 12 },
   turn: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, maxWidth: '92%' },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: 44 },
+  clear: { alignSelf: 'center' },
   mine: { alignSelf: 'flex-end' },
   bubble: {
     flexShrink: 1,

@@ -1,5 +1,4 @@
 import { useEffect, useMemo } from 'react';
-import { aiStatusSchema } from '@core/api/ai';
 import { sourceHashOf } from '@core/chat/excerpts';
 import type { YearStory } from '@core/story/story';
 import { useAccount } from '@/journal/account';
@@ -9,26 +8,28 @@ import { useRead } from '@/journal/useRead';
 import { newId } from '@/platform/ids';
 import { logged } from '@/platform/log';
 import { useConnection } from '@/platform/server/connection';
-import { callRelay, eraseIfSourceIsGone } from './relay';
+import { callRelay, eraseIfSourceIsGone, hasModel, readRecap } from './relay';
 
 /** A year that is only swiped past is not sent. */
 const VIEWED_AFTER_MS = 600;
 const underWayIn = perScope(() => new Set<string>());
 
-async function writeSummary(scope: Scope, year: number, sourceHash: string): Promise<void> {
-  const { journal, server } = scope;
+async function writeSummary(scope: Scope, year: number): Promise<void> {
+  const { journal } = scope;
   // Without a model no summary can come, so the year's words stay here.
-  if (!(await server.call('GET', '/ai', { answer: aiStatusSchema })).model) return;
-  const reply = await callRelay(scope, '/ai/summary', year);
+  if (!(await hasModel(scope))) return;
+  const recap = await readRecap(scope, year);
+  const reply = await callRelay(scope, '/ai/summary', recap);
   if (!reply?.text) return;
   await journal.batch(async () => {
     for (const old of await journal.all('summary'))
       if (old.year === year) await journal.remove('summary', old.id);
     await journal.put('summary', {
-      ...reply,
+      text: reply.text,
+      sourceIds: reply.sourceIds,
       id: `${year}-${newId()}`,
       year,
-      sourceHash,
+      sourceHash: sourceHashOf(recap.memories),
       generatedAt: new Date().toISOString(),
     });
     await eraseIfSourceIsGone(journal, reply.sourceIds);
@@ -50,14 +51,8 @@ export function useAiSummary(
   );
   const needsHash = allowed || Boolean(stored?.length);
   const hash = useMemo(
-    () =>
-      needsHash && story
-        ? sourceHashOf(
-            story.memories.map(({ memory }) => memory),
-            year,
-          )
-        : null,
-    [needsHash, story, year],
+    () => (needsHash && story ? sourceHashOf(story.memories) : null),
+    [needsHash, story],
   );
   const text = stored?.find(({ sourceHash }) => sourceHash === hash)?.text ?? null;
   const wanted = viewed && allowed && online && stored !== undefined && text === null;
@@ -70,7 +65,7 @@ export function useAiSummary(
       if (underWay.has(job)) return;
       underWay.add(job);
       // The recap stays in its place, and the next viewing tries again.
-      await writeSummary(scope, year, hash).catch(logged('summarise a year'));
+      await writeSummary(scope, year).catch(logged('summarise a year'));
       underWay.delete(job);
     }, VIEWED_AFTER_MS);
     return () => clearTimeout(timer);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { isSealed } from '@core/memories';
 import type { Memory } from '@core/records';
+import { whatGoesWith } from '@/chat/whatGoesWith';
 import { ShareAction } from '@/friends/ShareAction';
 import { deleteMemory } from '@/journal/deleteMemory';
 import { useScope } from '@/journal/scope';
@@ -18,10 +19,11 @@ import { discardEditOf } from './editorDrafts';
 import { Pager } from './Pager';
 import { useNeighbourhood } from './useNeighbourhood';
 
-function confirmDeletion(memory: Memory): Promise<boolean> {
+function confirmDeletion(memory: Memory, goingWithIt: string | null): Promise<boolean> {
+  const message = t(isSealed(memory) ? 'memories.delete.sealedMessage' : 'memories.delete.message');
   return confirm({
     title: t(memory.capsule ? 'memories.delete.capsuleTitle' : 'memories.delete.title'),
-    message: t(isSealed(memory) ? 'memories.delete.sealedMessage' : 'memories.delete.message'),
+    message: goingWithIt ? `${message}\n\n${goingWithIt}` : message,
     action: t('common.delete'),
     destructive: true,
   });
@@ -35,7 +37,7 @@ export function MemoryScreen({ route }: ScreenProps<'Memory'>): ReactElement {
   const show = (id: string): void => navigation.setParams({ id });
   const turnTo = (page: Memory | undefined): void => page && show(page.id);
   const deletion = useAction(async (memory: Memory) => {
-    if (!(await confirmDeletion(memory))) return;
+    if (!(await confirmDeletion(memory, await whatGoesWith(scope.journal, memory.id)))) return;
     try {
       await deleteMemory(scope.journal, memory.id);
       await discardEditOf(scope, memory.id);

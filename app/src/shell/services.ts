@@ -1,4 +1,5 @@
 import { runCapsules } from '@/capsules/runCapsules';
+import { eraseOutdatedReplies } from '@/chat/eraseOutdatedReplies';
 import { runFriendSync } from '@/friends/sync/syncFriends';
 import { backupStateOf, runBackups } from '@/journal/backup/runBackups';
 import { perScope, type Scope } from '@/journal/scope';
@@ -22,4 +23,5 @@ export const startServices = perScope((scope) => {
   runReminders(scope);
   runFriendSync(scope);
   announceLapse(scope);
+  eraseOutdatedReplies(scope);
 });

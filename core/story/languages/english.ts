@@ -1,4 +1,5 @@
 import { ENGLISH_MOTIFS } from './englishMotifs';
+import { ENGLISH_QUESTIONS } from './englishQuestions';
 import { ENGLISH_TONES } from './englishTones';
 import { ENGLISH_WORDS } from './englishWords';
 import type { Language } from './language';
@@ -29,6 +30,7 @@ export const ENGLISH: Language = {
   ...ENGLISH_WORDS,
   ...ENGLISH_TONES,
   motifs: ENGLISH_MOTIFS,
+  questions: ENGLISH_QUESTIONS,
   formsOf,
   kin: `${KIN} ${LOVES}`,
   classes: {
@@ -36,6 +38,7 @@ export const ENGLISH: Language = {
     love: LOVES,
     pet: `dog cat puppy pup kitten kitty rabbit bunny hamster parrot budgie horse pony tortoise pet
       ferret greyhound labrador spaniel terrier collie beagle retriever puppies kittens`,
+    owners: `mum's mom's dad's mother's father's grandma's grandpa's grandad's nan's gran's granny's`,
     my: 'my our his her their your',
     a: 'a an the my our his her their some this that another',
     we: `i we i've we've i'm we're`,

@@ -1,6 +1,6 @@
 import type { Cues, Language } from './language';
 
-export const ENGLISH_WORDS: Omit<Language, keyof Cues | 'kin'> = {
+export const ENGLISH_WORDS: Omit<Language, keyof Cues | 'kin' | 'questions'> = {
   grammar: `a about above across after again against all almost along already also although always am an and
     another any anyone anything are around as at away back be because been before being between both but by
     came can can't cannot come coming could couldn't day days did didn't do does doesn't doing don't done down
@@ -48,7 +48,8 @@ export const ENGLISH_WORDS: Omit<Language, keyof Cues | 'kin'> = {
   owning: 'my our',
   selves: `i i've i'm we we've we're me us my our`,
   dying: 'died passed',
-  beforeDying: 'has had just finally sadly',
+  beforeDeeds: 'has have had just finally sadly today officially',
+  losing: 'lost',
   past: /^(?:\w{2,}ed|was|were|had|got|went|did|ate|ran|saw|met|made|took|won|today)$/,
   names: {
     plain: `will may june april august mark bill rose grace hope joy faith dawn summer autumn sky rain river

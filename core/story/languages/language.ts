@@ -59,11 +59,25 @@ export interface Language extends Cues {
   /** The writer, and those whose news is the writer's own. */
   selves: string;
   kin: string;
-  /** Follows the name of someone who has died, perhaps after one of `beforeDying`. */
+  /** May stand between a deed and who did it. */
+  beforeDeeds: string;
+  /** These follow the name of someone who has died, and those come before it. */
   dying: string;
-  beforeDying: string;
+  losing: string;
   /** Marks a word as telling of what has happened. */
   past: RegExp;
+  /** For chat's questions about a year as a whole. */
+  questions: {
+    /** Words that ask, and name no subject. */
+    filler: string;
+    /** Words that ask for happy memories, sad ones, how it all felt, who was there, and journeys. */
+    bright: string;
+    heavy: string;
+    mood: string;
+    company: string;
+    travel: string;
+    months: string;
+  };
   names: {
     /** Names that are also plain words. */
     plain: string;

@@ -9,8 +9,13 @@ const SHARE_OF_BEST = 0.5;
 
 /** With no model, the past self answers only in its own dated words. */
 export function answerByQuoting({ message, excerpts }: ChatRequest): AiAnswer {
-  const sentences = excerpts.flatMap(({ date, text }, from) =>
-    sentencesOf(text).map((sentence) => ({ date, text: sentence, from })),
+  const sentences = excerpts.flatMap(({ date, text, question }, from) =>
+    sentencesOf(text).map((sentence, at) => ({
+      date,
+      text: sentence,
+      from,
+      ...(at === 0 && { question }),
+    })),
   );
   const ranked = mostRelevant(message, sentences).slice(0, MOST_QUOTATIONS);
   const chosen = ranked

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { RecapLine } from '@core/recap/recap';
+import { needsItsQuestion, type RecapLine } from '@core/recap/recap';
 import { t } from '@/strings';
 import { formatShortDay } from '@/ui/dates';
 import { Hint } from '@/ui/Hint';
@@ -13,9 +13,6 @@ import { Picture } from '@/world/render/Picture';
 import { nearestScale } from '@/world/render/scale';
 import type { LineWords } from './recapWords';
 
-/** An answer this short may make no sense without its question. */
-const SHORT_ANSWER = 40;
-
 export function LineRow({
   line: { told, thread },
   words,
@@ -24,7 +21,7 @@ export function LineRow({
   words: LineWords;
 }): ReactElement {
   const { colors } = useJournalTheme();
-  const { memory, motif, tone, sentence } = told;
+  const { memory, motif, tone } = told;
   const hasPhoto = memory.mediaRefs.some(({ type }) => type === 'photo');
   const kind = memory.kind === 'text' && hasPhoto ? 'photo' : memory.kind;
   const face = useMemo(
@@ -48,9 +45,7 @@ export function LineRow({
         <Text variant="labelLarge" style={{ color: colors.onSurfaceVariant }}>
           {words.when}
         </Text>
-        {!thread && !!memory.question && sentence.length <= SHORT_ANSWER && (
-          <Hint>{memory.question}</Hint>
-        )}
+        {!thread && needsItsQuestion(told) && <Hint>{memory.question}</Hint>}
         <UserText variant="bodyLarge">{words.text}</UserText>
         {thread && (
           <View style={[styles.peak, { borderColor: colors.primary }]}>

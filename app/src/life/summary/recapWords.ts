@@ -1,4 +1,4 @@
-import { monthOf } from '@core/days';
+import { dayNumber, monthOf } from '@core/days';
 import type { Abode } from '@core/homes';
 import { mostOftenWith, type Recap, type RecapLine } from '@core/recap/recap';
 import type { Topic } from '@core/recap/topics';
@@ -60,7 +60,8 @@ function headlineOf(recap: Recap): string | null {
   const parts = topics.map((topic) => describeTopic(topic, topics.length === 1));
   const company = mostOftenWith(recap);
   let headline = listOf(parts);
-  if (parts.length > 1 && topics.at(-1)!.kind === 'farewell')
+  // Without the comma, "a move to the city and Ada" is a move to both.
+  if (parts.length > 1 && topics.some(({ kind }) => kind === 'farewell' || kind === 'move'))
     headline = t('summary.andThen', { some: parts.slice(0, -1).join(', '), last: parts.at(-1)! });
   if (!headline && company.length > 0)
     headline = t('summary.daysWith', { names: namesOf(company) });
@@ -79,7 +80,12 @@ function spanOf({ from, to }: Thread): string {
   return t('summary.span', { from: formatShortMonth(from), to: formatShortMonth(to) });
 }
 
-const overlap = (a: Thread, b: Thread): boolean => a.from <= b.to && b.from <= a.to;
+/** Whether `other` runs through most of a thread's weeks. */
+function covers(other: Thread, thread: Thread): boolean {
+  const [from, to] = [dayNumber(thread.from), dayNumber(thread.to)];
+  const shared = Math.min(to, dayNumber(other.to)) - Math.max(from, dayNumber(other.from));
+  return shared >= ((to - from) * 2) / 3;
+}
 
 function describeLine({ told, thread }: RecapLine, { lines }: Recap): LineWords {
   const { memory, motif, tone, sentence } = told;
@@ -89,7 +95,7 @@ function describeLine({ told, thread }: RecapLine, { lines }: Recap): LineWords 
     return { ...line, when: formatShortDay(memory.date), text };
   }
   const isOutdone = lines.some(
-    ({ thread: other }) => other && other.strength > thread.strength && overlap(other, thread),
+    ({ thread: other }) => other && other.strength > thread.strength && covers(other, thread),
   );
   const word = thread.word.replace(/^(my|our) /, `${t('summary.your')} `);
   const text = t(isOutdone ? 'summary.wroteOften' : 'summary.wroteMost', {
