@@ -34,7 +34,7 @@ function Signpost({ memory }: { memory: Memory }): ReactElement {
   const { id, kind, starred = false } = memory;
   const plant = useLatest(() => {
     lastSaveOf(scope).setState({ tone });
-    plantSignpost(memory.kind);
+    plantSignpost(memory);
   });
   useEffect(() => plant(), [plant, motif, tone, starred]);
   const emblem = motif ? t(`memories.motifs.${motif}`) : t('memories.labels.noEmblem');

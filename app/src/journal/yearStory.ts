@@ -71,12 +71,14 @@ export function readStory(
 }
 
 /** Undefined until the year has been read. After a change, the last story stays until the next. */
-export function useYearStory(year: number): YearStory | undefined {
+export function useYearStory(year: number, wanted = true): YearStory | undefined {
   const { journal } = useScope();
   const index = useJournal((state) => state.index);
   const people = useJournal((state) => state.people);
   const version = useMemo(() => versionFor(index, year, people), [index, year, people]);
-  const latest = useRead(String(year), version, (from) => readStory(from, year, people));
-  const kept = shelves.get(journal)?.get(String(year));
+  const latest = useRead(`${year} ${wanted}`, version, async (from) =>
+    wanted ? readStory(from, year, people) : undefined,
+  );
+  const kept = wanted ? shelves.get(journal)?.get(String(year)) : undefined;
   return (kept?.version === version && kept.story) || latest;
 }

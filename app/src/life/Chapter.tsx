@@ -1,157 +1,132 @@
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { placeIn } from '@core/homes';
-import type { Avatar, Homes, Memory } from '@core/records';
-import { useJournal } from '@/journal/store';
-import { useMemoriesIn } from '@/journal/useRead';
-import { useToday } from '@/platform/clock';
+import type { Avatar, Homes } from '@core/records';
+import { useYearStory } from '@/journal/yearStory';
 import { t } from '@/strings';
 import { goTo } from '@/ui/navigation';
 import { avatarRole } from '@/world/chapter/company';
-import type { Signpost } from '@/world/chapter/plan';
-import { stopAt } from '@/world/chapter/readings';
-import { readableByMonth } from '@/world/chapter/signposts';
+import { MEMORY_SIGNPOST } from '@/world/motifs/signpost';
+import { STAGE } from '@/world/places/place';
+import { SIGNPOST_ROW } from '@/world/stage/signposts';
 import { ActivitySheet } from './ActivitySheet';
-import { ChapterNotes } from './ChapterNotes';
+import { Invitation } from './Invitation';
 import { MemoryListSheet } from './MemoryListSheet';
-import { MonthBar } from './MonthBar';
 import { signpostHeading } from './signpostWords';
 import { Caption } from './stage/Caption';
-import { Targets, type Taps } from './stage/Targets';
 import { Curtain } from './stage/Curtain';
+import { MemorialStars } from './stage/MemorialStars';
+import { SceneButton } from './stage/SceneButton';
+import { SceneTitle } from './stage/SceneTitle';
 import { Stage } from './stage/Stage';
 import type { StageSize } from './stage/stageSize';
-import { useMoment } from './stage/useMoment';
-import { StageHeader } from './StageHeader';
-import { useChapterWalk, type ChapterWalk } from './useChapterWalk';
+import { Targets, type Taps } from './stage/Targets';
+import { RecapHeadline } from './summary/RecapHeadline';
+import { useChapterWalk } from './useChapterWalk';
+import { WalkControls } from './WalkControls';
+import { YearSheet } from './YearSheet';
 
-const NONE: Memory[] = [];
+/** Art pixels from the foot of the stage to the top of a signpost. Words keep above them. */
+const GROUND_HEIGHT = STAGE.height - SIGNPOST_ROW + MEMORY_SIGNPOST.height;
 
-/** The open dialog: the activities, the year's memories, or those of one signpost. */
-type Opened = 'activities' | 'year' | Set<string>;
+/** The open dialog. A set holds the ids of one signpost's memories. */
+type Opened = 'activities' | 'more' | 'memories' | Set<string>;
 
-function WalkedMonths({
-  chapter,
-  counts,
-}: {
-  chapter: ChapterWalk;
-  counts: number[];
-}): ReactElement {
-  const { walk, clock, jumpTo, stepMonth } = chapter;
-  const changes = walk.stops.filter(({ month }, at) => month !== walk.stops[at - 1]?.month);
-  const time = useMoment(
-    clock,
-    changes.map(({ from }) => from),
-  );
-  return (
-    <MonthBar counts={counts} month={stopAt(walk, time).month} onJump={jumpTo} onStep={stepMonth} />
-  );
-}
+const openPerson = ({ id }: { id: string }): void => goTo('PersonPage', { id });
 
 interface Props {
   year: number;
   avatar: Avatar;
   homes: Homes;
   size: StageSize;
-  /** False for a neighbouring page, which waits as a still. */
+  /** Points at the top of the sky that the row of years takes. */
+  headroom: number;
+  /** False for a neighbouring page, which waits as a still and reads nothing. */
   viewed: boolean;
 }
 
-export const Chapter = memo(function Chapter({
-  year,
-  avatar,
-  homes,
-  size,
-  viewed,
-}: Props): ReactElement {
+export const Chapter = memo(function Chapter(props: Props): ReactElement {
+  const { year, avatar, homes, size, headroom, viewed } = props;
   const focused = useIsFocused();
-  const today = useToday();
-  const people = useJournal((state) => state.people);
-  const memories = useMemoriesIn(String(year));
-  const [paused, setPaused] = useState(false);
+  const story = useYearStory(year, viewed);
   const [opened, setOpened] = useState<Opened>();
-
-  const months = useMemo(() => readableByMonth(memories ?? NONE), [memories]);
-  const readable = useMemo(() => months.flat(), [months]);
-  const story = useMemo(
-    () => ({ year, today, people, memories: readable }),
-    [year, today, people, readable],
-  );
   const place = placeIn(homes, year);
-  const chapter = useChapterWalk({
-    story,
-    avatar: useMemo(() => avatarRole(avatar, year), [avatar, year]),
-    place,
-    width: size.width,
-    playing: viewed && focused && !paused && !opened && !!memories,
-  });
+  const role = useMemo(() => avatarRole(avatar, year), [avatar, year]);
+  const chapter = useChapterWalk(
+    { year, story, avatar: role, place, width: size.width },
+    focused && !opened,
+  );
+  const { walk, clock } = chapter;
 
-  const close = (): void => setOpened(undefined);
-  const listYear = useCallback(() => setOpened('year'), []);
-  const open = useCallback(({ memories: behind }: Signpost) => {
-    if (behind.length === 1) goTo('Memory', { id: behind[0]!.id });
-    else setOpened(new Set(behind.map(({ id }) => id)));
-  }, []);
   const taps = useMemo<Taps>(
     () => ({
-      onSignpost: open,
-      onWalker: ({ id, name }) => name !== null && goTo('Person', { id }),
+      onSignpost: ({ memories }) =>
+        memories.length === 1
+          ? goTo('Memory', { id: memories[0]!.id })
+          : setOpened(new Set(memories.map(({ id }) => id))),
+      onWalker: (walker) => (walker.name === null ? goTo('Avatar') : openPerson(walker)),
     }),
-    [open],
+    [],
   );
-  const listed = opened instanceof Set ? readable.filter(({ id }) => opened.has(id)) : readable;
+  const close = (): void => setOpened(undefined);
+  const isListing = opened === 'memories' || opened instanceof Set;
+  const listed = (isListing ? (story?.memories ?? []) : [])
+    .map(({ memory }) => memory)
+    .filter(({ id }) => !(opened instanceof Set) || opened.has(id));
   // The list that one comes back to may have lost its last memory.
-  if (opened && opened !== 'activities' && listed.length === 0) setOpened(undefined);
-
-  // Keeps a browser's Tab key off a neighbouring page, without restyling its whole stage.
-  const reach = { inert: !viewed } as ViewProps;
+  if (isListing && listed.length === 0) close();
 
   return (
-    <ScrollView
-      tabIndex={-1}
-      testID={viewed ? `chapter-${year}` : undefined}
-      showsVerticalScrollIndicator={false}>
-      <Stage walk={chapter.walk} place={place} size={size} year={year} clock={chapter.clock}>
-        {viewed && <Caption walk={chapter.walk} onOpen={open} />}
-        {viewed && <Targets walk={chapter.walk} taps={taps} />}
-        <Curtain {...chapter.curtain} />
+    <View testID={viewed ? `chapter-${year}` : undefined} style={styles.page}>
+      <Stage {...{ walk, place, size, year, clock }} isScreenWalk={viewed && focused}>
+        {viewed && <Targets walk={walk} taps={taps} />}
+        {story && <Curtain {...chapter.curtain} />}
       </Stage>
-      <View style={styles.header} {...reach}>
-        <StageHeader
-          year={year}
-          paused={paused}
-          onPause={setPaused}
-          onStep={chapter.step}
-          onActivities={() => setOpened('activities')}
-        />
-      </View>
-      <View {...reach}>
-        <WalkedMonths chapter={chapter} counts={months.map(({ length }) => length)} />
-        <ChapterNotes
-          year={year}
-          memories={memories}
-          readableCount={readable.length}
-          viewed={viewed}
-          onList={listYear}
-        />
+      <View style={[styles.sky, { top: headroom, bottom: GROUND_HEIGHT * size.scale }]}>
+        {viewed ? (
+          <ScrollView contentContainerStyle={styles.words}>
+            <WalkControls chapter={chapter} story={story} />
+            <View style={styles.header}>
+              <View style={styles.headline}>
+                <RecapHeadline year={year} viewed />
+              </View>
+              <SceneButton icon="party-popper" label={t('life.activities')} onPress={() => setOpened('activities')} />
+              <SceneButton icon="dots-horizontal" label={t('life.more', { year })} onPress={() => setOpened('more')} />
+            </View>
+            {story?.memories.length === 0 && <Invitation year={year} />}
+            <MemorialStars walk={walk} clock={clock} onOpen={openPerson} />
+            <View style={styles.gap} />
+            <Caption walk={walk} clock={clock} size={size} taps={taps} />
+          </ScrollView>
+        ) : (
+          <View style={styles.cover}>
+            <SceneTitle size={56}>{year}</SceneTitle>
+          </View>
+        )}
       </View>
 
       {focused && opened === 'activities' && (
         <ActivitySheet
-          company={chapter.company}
+          company={chapter.company()}
           onDismiss={close}
           onStart={(activity) => {
             close();
-            setPaused(false);
             chapter.start(activity);
           }}
         />
       )}
-      {focused && opened && opened !== 'activities' && listed.length > 0 && (
+      {focused && opened === 'more' && (
+        <YearSheet
+          year={year}
+          onList={story?.memories.length ? () => setOpened('memories') : undefined}
+          onDismiss={close}
+        />
+      )}
+      {focused && listed.length > 0 && (
         <MemoryListSheet
           title={
-            opened === 'year'
+            opened === 'memories'
               ? t('life.memoriesOf', { year })
               : signpostHeading({ kind: 'group', memories: listed })
           }
@@ -159,16 +134,16 @@ export const Chapter = memo(function Chapter({
           onDismiss={close}
         />
       )}
-    </ScrollView>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  header: {
-    position: 'absolute',
-    top: 4,
-    left: 8,
-    right: 4,
-    pointerEvents: 'box-none',
-  },
+  page: { flex: 1, justifyContent: 'flex-end' },
+  sky: { position: 'absolute', left: 0, right: 0 },
+  words: { flexGrow: 1, gap: 6 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: 8, paddingRight: 4 },
+  headline: { flex: 1, flexDirection: 'row' },
+  gap: { flexGrow: 1 },
+  cover: { alignItems: 'center', paddingTop: 48 },
 });

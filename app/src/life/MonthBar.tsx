@@ -6,7 +6,7 @@ import { formatMonthName } from '@/ui/dates';
 import { useJournalTheme } from '@/ui/theme';
 
 const MONTH_NAMES = Array.from({ length: 12 }, (_, index) => formatMonthName(index + 1));
-const BAR = { least: 3, most: 20 };
+const BAR = { least: 2, most: 15 };
 const KEY_STEPS: Record<string, 1 | -1> = {
   ArrowRight: 1,
   ArrowUp: 1,
@@ -68,18 +68,18 @@ export const MonthBar = memo(function MonthBar({
       {...keyboard}>
       {counts.map((count, index) => {
         const isMarked = index + 1 === (touched ?? month);
-        const rest = count > 0 ? colors.inversePrimary : colors.outlineVariant;
+        const colour = isMarked ? colors.sceneAccent : colors.onScene;
         const height =
           count > 0 ? 2 * BAR.least + ((BAR.most - 2 * BAR.least) * count) / most : BAR.least;
         return (
           <View key={index} style={styles.month}>
             <View
-              style={[styles.amount, { height, backgroundColor: isMarked ? colors.primary : rest }]}
+              style={[styles.amount, { height, backgroundColor: colour, opacity: isMarked ? 1 : 0.5 }]}
             />
             <Text
               variant="labelMedium"
-              maxFontSizeMultiplier={1.4}
-              style={{ color: isMarked ? colors.primary : colors.onSurfaceVariant }}>
+              maxFontSizeMultiplier={1.2}
+              style={{ color: colour, fontSize: 12, lineHeight: 16 }}>
               {MONTH_NAMES[index]![0]}
             </Text>
           </View>
@@ -92,8 +92,8 @@ export const MonthBar = memo(function MonthBar({
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    minHeight: 48,
-    marginHorizontal: 12,
+    flex: 1,
+    minHeight: 44,
     paddingVertical: 4,
     cursor: 'pointer',
   },

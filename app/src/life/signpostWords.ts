@@ -1,12 +1,13 @@
 import { dayOfMonth, monthOf } from '@core/days';
-import { wordsOf } from '@core/memories';
 import type { Memory } from '@core/records';
 import { excerpt } from '@core/text';
 import { t } from '@/strings';
 import { formatShortDay } from '@/ui/dates';
 import type { Signpost } from '@/world/chapter/plan';
+import { captionOf } from '@/world/chapter/signposts';
+import { leadOf } from '@/world/stage/signposts';
 
-const FIRST_WORDS = 70;
+const LABEL_LENGTH = 70;
 
 /** "Mar 4", or "Mar 4–9 · 6 memories". */
 export function signpostHeading({ memories }: Signpost): string {
@@ -25,10 +26,13 @@ export function contentsOf({ mediaRefs }: Memory): string {
   return t('common.photos', { count: mediaRefs.filter(({ type }) => type === 'photo').length });
 }
 
-export function signpostWords({ memories }: Signpost): string {
-  const memory = memories[0]!;
-  return excerpt(memory.title || wordsOf(memory), FIRST_WORDS) || contentsOf(memory);
+/** What a signpost's caption says, under its title. */
+export function signpostWords(signpost: Signpost): string {
+  const memory = leadOf(signpost);
+  return (signpost.told && captionOf(signpost.told)) || (memory.title ? '' : contentsOf(memory));
 }
 
-export const signpostLabel = (signpost: Signpost): string =>
-  t('life.signpost', { heading: signpostHeading(signpost), words: signpostWords(signpost) });
+export function signpostLabel(signpost: Signpost): string {
+  const words = excerpt(leadOf(signpost).title || signpostWords(signpost), LABEL_LENGTH);
+  return t('life.signpost', { heading: signpostHeading(signpost), words });
+}

@@ -1,28 +1,18 @@
 // A chapter's walk and its clock: pausing, stepping, starting over, and activities on request.
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { castIn } from '@core/chapters';
-import { yearOf } from '@core/days';
-import type { PlaceId } from '@core/looks';
-import { canDo } from '@/world/activities/catalogue';
-import { Turns } from '@/world/chapter/company';
-import { itineraryOf, type Year } from '@/world/chapter/itinerary';
+import type { YearStory } from '@core/story/story';
+import { useScope } from '@/journal/scope';
+import { useJournal } from '@/journal/store';
+import { companyAt, interludeAt } from '@/world/chapter/interludes';
 import type { ActivityName, Role, Stop, Walk } from '@/world/chapter/plan';
-import { planWalk } from '@/world/chapter/planWalk';
-import { stopAt } from '@/world/chapter/readings';
-import { PLACE_ART } from '@/world/places/catalogue';
+import { isPassing, spotAt, stopAt, timeOfSpot } from '@/world/chapter/readings';
 import { groundXAt } from '@/world/render/camera';
 import { timeOn, type Clock } from '@/world/render/clock';
 import { useSceneClock } from '@/world/render/useSceneClock';
+import { bookmarkOf } from './bookmark';
 import { useAlarm } from './stage/useMoment';
-
-interface Setting {
-  story: Year;
-  avatar: Role;
-  place: PlaceId;
-  width: number;
-  playing: boolean;
-}
+import { usePlan, type Setting } from './usePlan';
 
 export interface ChapterWalk {
   /** The year's walk, or an activity that interrupts it. */
@@ -30,27 +20,38 @@ export interface ChapterWalk {
   clock: Clock;
   /** When the curtain falls, and whether it has done so before. */
   curtain: { opens: boolean; closedAt: number };
-  /** Everyone who can be called to an activity. */
-  company: Role[];
+  paused: boolean;
+  setPaused: (paused: boolean) => void;
+  /** Everyone who can be called to an activity now. */
+  company: () => Role[];
   start: (activity: ActivityName) => void;
   jumpTo: (month: number) => void;
   stepMonth: (direction: 1 | -1) => void;
   step: (direction: 1 | -1) => void;
 }
 
-export function useChapterWalk({ story, avatar, place, width, playing }: Setting): ChapterWalk {
-  const reducedMotion = useReducedMotion();
-  const ending = story.year === yearOf(story.today) ? 'stay' : 'walkOn';
-  const yearWalk = useMemo(() => {
-    const startX = PLACE_ART[place].previewX;
-    return planWalk({ avatar, halts: itineraryOf(story), width, startX, ending });
-  }, [story, avatar, place, width, ending]);
-  const { stops } = yearWalk;
-  const company = useMemo(() => new Turns().next(castIn(story.people, story.year), false), [story]);
+const isEventful = (stop: Stop): boolean => !!stop.signpost || !isPassing(stop);
 
-  const { clock, seek } = useSceneClock(playing, reducedMotion ? stops[0]!.stillAt : 0);
+/** The stop of a memory that the user has just written, if the story has gained one. */
+function stopOfAdded({ stops }: Walk, story: YearStory, before: YearStory): Stop | undefined {
+  if (story.memories.length !== before.memories.length + 1) return undefined;
+  const known = new Set(before.memories.map(({ memory }) => memory.id));
+  return stops.find(({ signpost }) => signpost?.memories.some(({ id }) => !known.has(id)));
+}
+
+export function useChapterWalk(setting: Setting, playing: boolean): ChapterWalk {
+  'use no memo'; // It reads the time, which the React Compiler would remember.
+  const { year, story } = setting;
+  const scope = useScope();
+  const people = useJournal((state) => state.people);
+  const reducedMotion = useReducedMotion();
+  const { walk, opensAt, loops, aside } = usePlan(setting);
+  const { stops } = walk;
+  const [paused, setPaused] = useState(false);
+  const { clock, seek } = useSceneClock(playing && !paused && !!story);
   const [interlude, setInterlude] = useState<{ walk: Walk; resumeAt: number }>();
   const [hasLooped, setHasLooped] = useState(false);
+
   const yearTime = (): number => interlude?.resumeAt ?? timeOn(clock);
   const show = (time: number): void => {
     setInterlude(undefined);
@@ -58,52 +59,66 @@ export function useChapterWalk({ story, avatar, place, width, playing }: Setting
   };
   const showStop = (stop: Stop | undefined): void => stop && show(stop.stillAt);
 
-  const closedAt = !interlude && ending === 'walkOn' ? yearWalk.endAt : Infinity;
+  const open = (): void => {
+    const { left } = bookmarkOf(scope);
+    const isResumed = !!story && left?.year === year;
+    setPaused(isResumed && left.paused);
+    setHasLooped(false);
+    if (isResumed) return show(timeOfSpot(walk, left.spot));
+    const still = story && reducedMotion && stops.find((stop) => isEventful(stop) && stop.to > opensAt);
+    show(still ? still.stillAt : opensAt);
+  };
+  // A new plan takes over at the spot that the last one had reached.
+  const [shown, setShown] = useState<{ walk?: Walk; story?: YearStory }>({});
+  if (shown.walk !== walk) {
+    setShown({ walk, story });
+    if (!story || !shown.story) open();
+    else {
+      const added = stopOfAdded(walk, story, shown.story);
+      show(added?.stillAt ?? timeOfSpot(walk, spotAt(shown.walk!, yearTime())));
+    }
+  }
+
+  useEffect(() => {
+    if (!story) return;
+    return () => {
+      const spot = spotAt(walk, interlude?.resumeAt ?? timeOn(clock));
+      Object.assign(bookmarkOf(scope), { left: { year, spot, paused } });
+    };
+  }, [scope, year, story, walk, interlude, clock, paused]);
+
+  const closedAt = !interlude && loops ? walk.endAt : Infinity;
   useAlarm(clock, interlude?.walk.endAt ?? closedAt, () => {
     if (!interlude) setHasLooped(true);
     show(interlude?.resumeAt ?? 0);
   });
 
-  // Someone who has just written a memory comes back to its signpost.
-  const known = useRef(story.memories);
-  const showAdded = useEffectEvent((before: Year['memories']) => {
-    if (before.length === 0) return show(reducedMotion ? stops[0]!.stillAt : 0);
-    const ids = new Set(before.map(({ id }) => id));
-    showStop(stops.find(({ signpost }) => signpost?.memories.some(({ id }) => !ids.has(id))));
-  });
-  useEffect(() => {
-    if (story.memories.length > known.current.length) showAdded(known.current);
-    known.current = story.memories;
-  }, [story.memories]);
-
-  const firstIn = (month: number): Stop | undefined => stops.find((stop) => stop.month === month);
+  const bestIn = (month: number): Stop | undefined => {
+    const all = stops.filter((stop) => stop.month === month);
+    return all.find((stop) => stop.signpost && !isPassing(stop)) ?? all.find(isEventful) ?? all[0];
+  };
   return {
-    walk: interlude?.walk ?? yearWalk,
+    walk: interlude?.walk ?? walk,
     clock,
     curtain: { opens: hasLooped && !interlude, closedAt },
-    company,
+    paused,
+    setPaused,
+    company: () => companyAt(walk, yearTime(), people),
     start: (activity) => {
       const resumeAt = yearTime();
-      const here = stopAt(yearWalk, resumeAt);
-      const players = canDo(activity, here.company) ? here.company : company;
-      const halts = [{ month: here.month, company: players, activity, stayMs: 0 }];
-      const startX = groundXAt(yearWalk.camera, resumeAt);
-      const walk = planWalk({ avatar, halts, width, startX, ending: 'stay' });
-      setInterlude({ walk, resumeAt });
-      seek(reducedMotion ? walk.stops[0]!.stillAt : 0);
+      const halt = interludeAt(walk, resumeAt, activity, people);
+      const played = aside(halt, groundXAt(walk.camera, resumeAt));
+      setPaused(false);
+      setInterlude({ walk: played, resumeAt });
+      seek(reducedMotion ? played.stops[0]!.stillAt : 0);
     },
-    jumpTo: (month) => {
-      const distance = (stop: Stop): number => Math.abs(stop.month - month);
-      showStop(stops.reduce((best, stop) => (distance(stop) < distance(best) ? stop : best)));
-    },
-    stepMonth: (direction) => {
-      const { month } = stopAt(yearWalk, yearTime());
-      const beyond = stops.filter((stop) => Math.sign(stop.month - month) === direction);
-      showStop(firstIn(beyond.at(direction > 0 ? 0 : -1)?.month ?? month));
-    },
+    jumpTo: (month) =>
+      showStop(bestIn(Math.max(stops[0]!.month, Math.min(stops.at(-1)!.month, month)))),
+    stepMonth: (direction) => showStop(bestIn(stopAt(walk, yearTime()).month + direction)),
     step: (direction) => {
-      const index = stops.indexOf(stopAt(yearWalk, yearTime())) + direction;
-      showStop(stops.at(index % stops.length));
+      const here = stopAt(walk, yearTime());
+      const others = stops.filter((stop) => stop === here || isEventful(stop));
+      showStop(others.at((others.indexOf(here) + direction) % others.length));
     },
   };
 }

@@ -9,7 +9,7 @@ import { NotificationBanner } from '@/reminders/NotificationBanner';
 import { openNotification } from '@/reminders/openNotification';
 import { t } from '@/strings';
 import { MessageHost } from '@/ui/MessageHost';
-import { navigator, useCurrentRoute } from '@/ui/navigation';
+import { navigator, useCurrentRoute, type TabRoutes } from '@/ui/navigation';
 import { useJournalTheme } from '@/ui/theme';
 import { useIsOnboarded } from '@/welcome/step';
 import { WalkStrip } from '@/world/strip/WalkStrip';
@@ -26,12 +26,15 @@ function Footer(): ReactElement {
   const { colors } = useJournalTheme();
   const { bottom } = useSafeAreaInsets();
   const route = useCurrentRoute((current) => current?.name);
+  const hasStage = useCurrentRoute(
+    (current) => current?.name === 'Life' && (current.params as TabRoutes['Life']).section === 'life',
+  );
   // Play my life is its own walk, and keeps clear of the system's bar alone.
   if (route === 'Play')
     return <View style={{ height: bottom, backgroundColor: colors.sceneInk }} />;
   return (
     <View style={{ paddingBottom: bottom, backgroundColor: colors.elevation.level2 }}>
-      <WalkStrip />
+      <WalkStrip hidden={hasStage} />
       <TabBar current={isTab(route) ? route : null} />
     </View>
   );

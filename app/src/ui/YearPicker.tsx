@@ -11,11 +11,15 @@ interface Props {
   years: readonly number[];
   selected: number;
   onSelect: (year: number) => void;
+  /** Lies over a scene's sky, not on the page. */
+  onScene?: boolean;
 }
 
 /** A row of years that keeps the selected one in view. */
-export function YearPicker({ years, selected, onSelect }: Props): ReactElement {
+export function YearPicker({ years, selected, onSelect, onScene }: Props): ReactElement {
   const { colors } = useJournalTheme();
+  const marked = onScene ? colors.onScene : colors.primaryContainer;
+  const inkOf = (year: number): string => (year === selected ? colors.sceneInk : colors.onScene);
   const list = useRef<FlatList<number>>(null);
   const [width, setWidth] = useState(0);
   const index = Math.max(0, years.indexOf(selected));
@@ -34,8 +38,8 @@ export function YearPicker({ years, selected, onSelect }: Props): ReactElement {
       initialNumToRender={YEARS_DRAWN_AT_FIRST}
       windowSize={5}
       showsHorizontalScrollIndicator={false}
-      style={[styles.row, { backgroundColor: colors.elevation.level2 }]}
-      contentContainerStyle={styles.years}
+      style={[styles.row, !onScene && { backgroundColor: colors.elevation.level2 }]}
+      contentContainerStyle={[styles.years, onScene && styles.flush]}
       getItemLayout={(_, at) => ({ index: at, length: YEAR_WIDTH, offset: at * YEAR_WIDTH })}
       keyExtractor={String}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -46,10 +50,10 @@ export function YearPicker({ years, selected, onSelect }: Props): ReactElement {
           accessibilityState={{ selected: year === selected }}
           style={({ pressed }) => [
             styles.year,
-            (pressed || year === selected) && { backgroundColor: colors.primaryContainer },
+            (pressed || year === selected) && { backgroundColor: marked },
           ]}
           onPress={() => onSelect(year)}>
-          <PixelText size={24}>{year}</PixelText>
+          <PixelText size={24} style={onScene && { color: inkOf(year) }}>{year}</PixelText>
         </Pressable>
       )}
     />
@@ -59,6 +63,7 @@ export function YearPicker({ years, selected, onSelect }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   years: { flexGrow: 1, justifyContent: 'center', paddingVertical: 4 },
+  flush: { paddingVertical: 0 },
   year: {
     width: YEAR_WIDTH,
     height: 44,

@@ -45,6 +45,8 @@ const LIGHT = {
   onRecording: '#ffffff',
   /** Text and panels that lie over the pixel world or a video, in either scheme. */
   onScene: '#ffffff',
+  sceneAccent: '#ffd23f',
+  sceneQuiet: '#dfe2ee',
   sceneInk: '#1b1838',
   sceneShade: 'rgba(18, 16, 44, 0.78)',
   surround: '#d6dde8',

@@ -1,87 +1,179 @@
-import { useMemo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { useJournal } from '@/journal/store';
+import { t } from '@/strings';
+import { formatShortDay } from '@/ui/dates';
 import { PixelText } from '@/ui/PixelText';
 import { useJournalTheme } from '@/ui/theme';
-import type { Signpost, Walk } from '@/world/chapter/plan';
+import { UserText } from '@/ui/UserText';
+import type { Signpost, Stop, Walk } from '@/world/chapter/plan';
 import { readingsOf } from '@/world/chapter/readings';
-import { STAGE } from '@/world/places/place';
-import { useScene } from '@/world/render/Scene';
+import type { Clock } from '@/world/render/clock';
+import { leadOf } from '@/world/stage/signposts';
 import { signpostHeading, signpostWords } from '../signpostWords';
-
+import type { StageSize } from './stageSize';
+import type { Taps } from './Targets';
 import { useMoment } from './useMoment';
 
-const SIGNPOST_TOP = 79;
-const WIDTH = 216;
 const EDGE = 8;
-const MOST_GROWTH = 1.4;
-/** Art pixels between the signpost and the bubble, which clears the tallest hat. */
-const RISE = 9;
-const TAIL = [14, 8];
+/** The widths of the steps that point down at the signpost. */
+const TAIL = [16, 8];
+const TAIL_STEP = 4;
 
-interface Props {
-  walk: Walk;
-  onOpen: (signpost: Signpost) => void;
+interface BubbleProps {
+  testID: string;
+  heading: string;
+  starred?: boolean;
+  quiet: boolean;
+  /** Where it points, in points from the stage's left edge. */
+  tailX?: number;
+  onPress: () => void;
+  children: ReactNode;
 }
 
-/** The date and first words of the signpost that the avatar is at. */
-export function Caption({ walk, onOpen }: Props): ReactElement | null {
-  const { colors, textScale } = useJournalTheme();
-  // The sky has little room, and the list gives the same words at any size.
-  const growth = Math.min(MOST_GROWTH, textScale * useWindowDimensions().fontScale);
-  const { clock, width, scale } = useScene();
-  const readings = useMemo(() => readingsOf(walk), [walk]);
-  const moments = useMemo(() => readings.flatMap(({ from, to }) => [from, to]), [readings]);
-  const time = useMoment(clock, moments);
-  const signpost = readings.findLast(({ from, to }) => from <= time && time < to)?.signpost;
-  if (!signpost) return null;
-
-  const postX = walk.signpostX * scale;
-  const left = Math.min(postX - WIDTH / 2, width * scale - WIDTH - EDGE);
-  const paper = { backgroundColor: colors.onScene, borderColor: colors.sceneInk };
+function Bubble({ testID, heading, starred, quiet, tailX, onPress, children }: BubbleProps): ReactElement {
+  const { colors } = useJournalTheme();
+  const paper = {
+    backgroundColor: quiet ? colors.sceneQuiet : colors.onScene,
+    borderColor: colors.sceneInk,
+  };
+  // The spacers keep a short caption over its signpost, and give way to a long one.
+  const [before, after] = tailX === undefined ? [1, 1] : [6, 1];
   return (
-    <View style={[styles.caption, { left, bottom: (STAGE.height - SIGNPOST_TOP + RISE) * scale }]}>
+    <View style={styles.caption}>
+      <View style={{ flexGrow: before }} />
       <Pressable
         role="button"
-        tabIndex={-1}
-        testID="signpost-caption"
+        testID={testID}
         style={({ pressed }) => [styles.bubble, paper, pressed && styles.pressed]}
-        onPress={() => onOpen(signpost)}>
-        <PixelText size={24} numberOfLines={1} style={{ color: colors.sceneInk }}>
-          {signpostHeading(signpost)}
-        </PixelText>
-        <Text
-          numberOfLines={growth > 1.1 ? 1 : 2}
-          allowFontScaling={false}
-          style={{ color: colors.sceneInk, fontSize: 14 * growth, lineHeight: 19 * growth }}>
-          {signpostWords(signpost)}
-        </Text>
+        onPress={onPress}>
+        <View style={styles.heading}>
+          <PixelText size={22} style={[styles.day, { color: colors.sceneInk }]}>
+            {heading}
+          </PixelText>
+          {starred && <Icon source="star" size={18} color={colors.sceneInk} />}
+        </View>
+        {children}
       </Pressable>
-      {TAIL.map((across, step) => (
-        <View
-          key={across}
-          style={[
-            styles.tail,
-            paper,
-            { width: across, left: postX - left - across / 2, bottom: -4 * (step + 1) },
-          ]}
-        />
-      ))}
+      <View style={{ flexGrow: after }} />
+      {tailX !== undefined &&
+        TAIL.map((width, step) => (
+          <View
+            key={width}
+            style={[
+              styles.tail,
+              paper,
+              { width, left: tailX - width / 2, bottom: TAIL_STEP * (TAIL.length - 1 - step) },
+            ]}
+          />
+        ))}
     </View>
   );
 }
 
+function Words({ signpost }: { signpost: Signpost }): ReactElement {
+  const ink = { color: useJournalTheme().colors.sceneInk };
+  const { title, question } = leadOf(signpost);
+  const words = signpostWords(signpost);
+  return (
+    <>
+      {!!question && (
+        <UserText variant="bodySmall" style={[ink, styles.question]}>
+          {question}
+        </UserText>
+      )}
+      {!!title && (
+        <UserText variant="titleSmall" style={ink}>
+          {title}
+        </UserText>
+      )}
+      {!!words && (
+        <UserText variant="bodyMedium" style={ink}>
+          {words}
+        </UserText>
+      )}
+    </>
+  );
+}
+
+function Greeting({ stop, taps }: { stop: Stop; taps: Taps }): ReactElement {
+  const { colors } = useJournalTheme();
+  const { day, company, arrivals, farewells, tone } = stop;
+  const guests = company.filter(({ id }) => (arrivals ?? farewells)!.includes(id));
+  const areInMemory = useJournal(({ people }) =>
+    guests.every((guest) => people.some(({ id, inMemory }) => id === guest.id && inMemory)),
+  );
+  const [last = '', ...others] = guests.map(({ name }) => name ?? '').reverse();
+  const names = others.length ? t('life.pair', { first: others.reverse().join(', '), last }) : last;
+  return (
+    <Bubble
+      testID="greeting-caption"
+      heading={formatShortDay(day)}
+      quiet={tone === 'heavy'}
+      onPress={() => guests[0] && taps.onWalker(guests[0])}>
+      <UserText variant="bodyMedium" style={{ color: colors.sceneInk }}>
+        {arrivals
+          ? t('life.joins', { names, count: guests.length })
+          : t(areInMemory ? 'life.inMemory' : 'life.goodbye', { names })}
+      </UserText>
+    </Bubble>
+  );
+}
+
+interface Props {
+  walk: Walk;
+  clock: Clock;
+  size: StageSize;
+  taps: Taps;
+}
+
+/** What the party has stopped for: a signpost's words, or someone's first day or last. */
+export function Caption({ walk, clock, size, taps }: Props): ReactElement | null {
+  const { running } = clock;
+  const readings = useMemo(
+    () => readingsOf(walk).filter(({ inPassing }) => !running || !inPassing),
+    [walk, running],
+  );
+  const moments = useMemo(() => readings.flatMap(({ from, to }) => [from, to]), [readings]);
+  const time = useMoment(clock, moments);
+  const stop = readings.findLast(({ from, to }) => from <= time && time < to)?.stop;
+  if (!stop) return null;
+  const { signpost } = stop;
+  if (!signpost) return <Greeting stop={stop} taps={taps} />;
+  return (
+    <Bubble
+      testID="signpost-caption"
+      heading={signpostHeading(signpost)}
+      starred={leadOf(signpost).starred}
+      quiet={signpost.told?.tone === 'heavy'}
+      tailX={walk.signpostX * size.scale}
+      onPress={() => taps.onSignpost(signpost)}>
+      <Words signpost={signpost} />
+    </Bubble>
+  );
+}
+
 const styles = StyleSheet.create({
-  caption: { position: 'absolute', width: WIDTH, alignItems: 'center', pointerEvents: 'box-none' },
+  caption: {
+    flexDirection: 'row',
+    paddingHorizontal: EDGE,
+    paddingBottom: TAIL.length * TAIL_STEP,
+    pointerEvents: 'box-none',
+  },
   bubble: {
-    minWidth: 110,
-    maxWidth: WIDTH,
+    flexShrink: 1,
+    minWidth: 150,
     minHeight: 44,
-    paddingHorizontal: 9,
-    paddingVertical: 4,
+    paddingHorizontal: 10,
+    paddingTop: 4,
+    paddingBottom: 6,
     borderWidth: 2,
     borderRadius: 6,
   },
-  tail: { position: 'absolute', height: 6, borderWidth: 2, borderTopWidth: 0 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  day: { flexShrink: 1 },
+  question: { fontStyle: 'italic' },
+  tail: { position: 'absolute', height: TAIL_STEP + 2, borderWidth: 2, borderTopWidth: 0 },
   pressed: { opacity: 0.8 },
 });

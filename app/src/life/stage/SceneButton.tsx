@@ -7,11 +7,13 @@ interface Props {
   icon: string;
   label: string;
   disabled?: boolean;
+  /** On a plate that is dark already. */
+  bare?: boolean;
   onPress: () => void;
 }
 
 /** An icon button that lies over the scene, and hides less of it than its target covers. */
-export function SceneButton({ icon, label, disabled, onPress }: Props): ReactElement {
+export function SceneButton({ icon, label, disabled, bare, onPress }: Props): ReactElement {
   const { colors } = useJournalTheme();
   return (
     <Pressable
@@ -20,7 +22,7 @@ export function SceneButton({ icon, label, disabled, onPress }: Props): ReactEle
       disabled={disabled}
       style={({ pressed }) => [styles.target, (pressed || disabled) && styles.faded]}
       onPress={onPress}>
-      <View style={[styles.face, { backgroundColor: colors.sceneShade }]}>
+      <View style={[styles.face, !bare && { backgroundColor: colors.sceneShade }]}>
         <Icon source={icon} size={22} color={colors.onScene} />
       </View>
     </Pressable>

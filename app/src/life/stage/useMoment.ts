@@ -1,20 +1,18 @@
 // React sleeps while a scene plays, and wakes only at the moments that a component names.
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useEffect } from 'react';
+import { useLatest } from '@/async/useLatest';
 import { timeOn, type Clock } from '@/world/render/clock';
 import { useTime } from '@/world/render/useTime';
 
 /** Calls back once when the running clock reaches `time`. */
 export function useAlarm(clock: Clock, time: number, ring: () => void): void {
-  const latest = useRef(ring);
-  useLayoutEffect(() => {
-    latest.current = ring;
-  });
+  const ringLatest = useLatest(ring);
   useEffect(() => {
     if (!clock.running || time === Infinity) return;
     // Timers are cut to whole milliseconds, and this one must not ring early.
-    const timer = setTimeout(() => latest.current(), time - timeOn(clock) + 2);
+    const timer = setTimeout(ringLatest, time - timeOn(clock) + 2);
     return () => clearTimeout(timer);
-  }, [clock, time]);
+  }, [clock, time, ringLatest]);
 }
 
 /** The clock's time, kept current at each of `moments`. */

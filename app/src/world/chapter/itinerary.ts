@@ -1,26 +1,21 @@
 // The halts of a chapter: what the party stops for, what it passes, and what it does on the way.
-import { castIn } from '@core/chapters';
-import { monthNumberOf, toDay, yearOf, type Day } from '@core/days';
-import type { Memory, Person } from '@core/records';
-import { storyOf } from '@core/story/readYear';
+import { castIn, lastDayOf } from '@core/chapters';
+import { monthNumberOf, toDay, yearOf } from '@core/days';
+import type { Person } from '@core/records';
 import type { ToldMemory, YearStory } from '@core/story/story';
 import { withActivities } from '../activities/programme';
 import { inCompanies, roleOf, Turns } from './company';
 import type { Halt } from './plan';
+import { captionOf } from './signposts';
 import { tellingOf, type Telling } from './telling';
-
-export interface Year {
-  year: number;
-  today: Day;
-  people: readonly Person[];
-  /** Oldest first. */
-  memories: readonly Memory[];
-}
 
 /** These keep the walk through the fullest year to a few minutes. */
 export const STOPS = { usual: 16, heavy: 6, most: 40 };
 const MONTH_LEG = 20;
+/** Keeps the first signpost out of the opening picture. */
+const FIRST_LEG = 54;
 const PAUSE_MS = 2000;
+const READING = { msPerLetter: 45, mostMs: 10_000 };
 
 function weightyOf({ memories, picks }: YearStory): Set<ToldMemory> {
   const byWeight = [...memories].sort((a, b) => b.weight - a.weight);
@@ -58,8 +53,32 @@ function withEmptyMonths(halts: readonly Halt[], year: number, lastMonth: number
   });
 }
 
-export function itineraryOf(given: Telling | Year): Halt[] {
-  const telling = 'story' in given ? given : { ...given, story: storyOf(given) };
+/** The party on the road as a month begins, before anyone who arrives in it. */
+export function settingOut(year: number, month: number, people: readonly Person[]): Halt {
+  const day = toDay(year, month, 1);
+  const there = people.filter(({ startDate }) => startDate < day);
+  return { day, company: new Turns().on(there, day), stayMs: 0 };
+}
+
+/** The first month with a memory, an arrival or a farewell. An unwritten year opens in January. */
+export function openingMonth(
+  year: number,
+  people: readonly Person[],
+  firstWritten: number | undefined,
+): number {
+  if (firstWritten === undefined) return 1;
+  const days = people.flatMap((person) => [person.startDate, lastDayOf(person) ?? []].flat());
+  return Math.min(firstWritten, ...days.filter((day) => yearOf(day) === year).map(monthNumberOf));
+}
+
+function withTimeToRead(halt: Halt): Halt {
+  const told = halt.signpost?.told;
+  if (!told || halt.stayMs === 0) return halt;
+  const readingMs = Math.min(READING.mostMs, captionOf(told).length * READING.msPerLetter);
+  return { ...halt, stayMs: Math.max(halt.stayMs, readingMs) };
+}
+
+export function itineraryOf(telling: Telling): Halt[] {
   const { story, people, today } = telling;
   const { year } = story;
   const isThisYear = year === yearOf(today);
@@ -72,7 +91,9 @@ export function itineraryOf(given: Telling | Year): Halt[] {
   );
   const isUnwritten = story.memories.length === 0;
   const opens = isThisYear || isUnwritten;
-  const day = opens ? toDay(year, 1, 1) : toDay(year, 12, 31);
+  const firstWritten = story.memories[0] && monthNumberOf(story.memories[0].memory.date);
+  const opening = settingOut(year, openingMonth(year, people, firstWritten), people);
+  const day = opens ? opening.day : toDay(year, 12, 31);
   const companies = told.length === 0 && unseen.length === 0 ? [[]] : inCompanies(unseen);
   const walkOns = companies.map((company): Halt => ({
     day,
@@ -83,8 +104,9 @@ export function itineraryOf(given: Telling | Year): Halt[] {
 
   const halts = opens ? [...walkOns, ...told] : [...told, ...walkOns];
   const lastMonth = !isThisYear ? 12 : isUnwritten ? monthNumberOf(today) : 0;
-  const lively = withActivities(halts, year);
+  const lively = withActivities(halts.map(withTimeToRead), year);
   // This year's walk stays at its newest signpost.
   if (isThisYear && !isUnwritten && lively.at(-1)!.activity) lively.pop();
-  return withEmptyMonths(lively, year, lastMonth);
+  const [first, ...rest] = lively;
+  return withEmptyMonths([opening, { ...first!, leg: FIRST_LEG }, ...rest], year, lastMonth);
 }

@@ -1,18 +1,20 @@
-import { monthNumberOf } from '@core/days';
-import { isSealed } from '@core/memories';
+import { wordsOf } from '@core/memories';
 import type { Memory } from '@core/records';
 import type { ToldMemory } from '@core/story/story';
+import { excerpt } from '@core/text';
 import type { SignpostKind } from '../props/signpost';
 import type { Signpost } from './plan';
 
-function kindOf({ kind, mediaRefs }: Memory): SignpostKind {
+const CAPTION_LENGTH = 280;
+
+export function signpostKindOf({ kind, mediaRefs }: Memory): SignpostKind {
   const visual = mediaRefs.find(({ type }) => type !== 'audio');
   if (kind !== 'text' || !visual) return kind;
   return visual.type === 'photo' ? 'photo' : 'video';
 }
 
 export function signpostFor(memories: Memory[]): Signpost {
-  return { kind: memories.length > 1 ? 'group' : kindOf(memories[0]!), memories };
+  return { kind: memories.length > 1 ? 'group' : signpostKindOf(memories[0]!), memories };
 }
 
 export function signpostOf(all: readonly ToldMemory[]): Signpost {
@@ -24,11 +26,10 @@ export function signpostOf(all: readonly ToldMemory[]): Signpost {
   return { ...signpostFor(all.map(({ memory }) => memory)), told };
 }
 
-/** Twelve lists, January first, without sealed capsules. */
-export function readableByMonth(memories: readonly Memory[]): Memory[][] {
-  const months = Array.from({ length: 12 }, (): Memory[] => []);
-  for (const memory of memories) {
-    if (!isSealed(memory)) months[monthNumberOf(memory.date) - 1]!.push(memory);
-  }
-  return months;
+/** A memory as short as a Daily 20 is read out whole, and a longer one by its carrying sentence. */
+export function captionOf({ memory, sentence }: ToldMemory): string {
+  const words = wordsOf(memory);
+  const whole = excerpt(words, CAPTION_LENGTH);
+  const isWhole = !whole.endsWith('…') || words.length <= CAPTION_LENGTH;
+  return isWhole ? whole : excerpt(sentence || words, CAPTION_LENGTH);
 }

@@ -16,6 +16,7 @@ export interface SignpostFace {
   motif: Motif | null;
   /** For a heavy memory. */
   quiet: boolean;
+  starred?: boolean;
 }
 
 export const BOARD = 0xfdeec8;
@@ -38,20 +39,23 @@ export function drawFace({ kind, motif, quiet }: SignpostFace): Pixels {
   return quiet ? emblem.recoloured(hushed) : emblem;
 }
 
-export const signpostKey = ({ kind, motif, quiet }: SignpostFace): string =>
-  `${kind} ${motif} ${quiet}`;
+export const signpostKey = ({ kind, motif, quiet, starred = false }: SignpostFace): string =>
+  `${kind} ${motif} ${quiet} ${starred}`;
+
+const STAR = ['...y...', '..yyy..', 'yyyyyyy', '.yyyyy.', '.yy.yy.'];
 
 /** In day colours, with the foot of the post at the middle of the bottom row. */
-export function drawMemorySignpost(face: SignpostFace): Pixels {
+export function drawMemorySignpost(face: SignpostFace, height: number = MEMORY_SIGNPOST.height): Pixels {
   const wood = WOODS[face.quiet ? 'quiet' : 'warm'];
   const frame = face.kind === 'photo' && !face.quiet ? WOODS.print : wood;
-  const sign = new Pixels(MEMORY_SIGNPOST.width - 2, MEMORY_SIGNPOST.height - 2);
+  const sign = new Pixels(MEMORY_SIGNPOST.width - 2, height - 2);
   sign.rect(11, 24, 2, 22, wood.base).rect(12, 24, 1, 22, wood.shade).dot(11, 24, wood.shade);
   sign.rect(0, 0, 24, 24, frame.base).rect(0, 0, 24, 1, frame.light).rect(0, 0, 1, 23, frame.light);
   sign.rect(0, 23, 24, 1, frame.shade).rect(23, 1, 1, 23, frame.shade);
   sign.rect(2, 2, 20, 20, frame.board).draw(3, 3, drawFace(face));
   // A second board under the first says that there is more than one memory here.
   if (face.kind === 'group') sign.rect(4, 25, 16, 3, wood.light).rect(4, 27, 16, 1, wood.base);
-  if (!face.quiet) sign.stamp(8, 43, ['l......l', 'gl....lg', '.g....g.'], PAINTS);
+  if (!face.quiet) sign.stamp(8, height - 5, ['l......l', 'gl....lg', '.g....g.'], PAINTS);
+  if (face.starred) sign.stamp(16, 23, STAR, PAINTS);
   return inked(sign);
 }

@@ -1,10 +1,10 @@
 // A place at one time, painted and ready to be shown.
 import { PLACES, type PlaceId } from '@core/looks';
 import { seededRandom } from '@core/random';
+import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { Season } from '@core/seasons';
 import { moonlit, starlit } from '../pixels/light';
 import type { Pixels } from '../pixels/Pixels';
-import { boundedCache } from '../render/boundedCache';
 import { PLACE_ART } from './catalogue';
 import { STAGE, STRIP, TILE_WIDTH, type Layer, type Mover } from './place';
 import { isSnowy } from './surroundings';
@@ -70,15 +70,15 @@ function paintMovers(movers: Mover[] = [], { season, night }: Setting): PaintedM
     .filter(({ frames }) => frames.length > 0);
 }
 
-const withoutPassersBy = boundedCache<PaintedPlace>(12);
-const complete = boundedCache<PaintedPlace>(12);
+const withoutPassersBy = new RecentlyUsed<PaintedPlace>(12);
+const complete = new RecentlyUsed<PaintedPlace>(12);
 
 /** The same setting gives the same objects, and all years share their tiles. Draw on none of them. */
 export function sceneryOf(place: PlaceId, size: SceneSize, setting: Setting): PaintedPlace {
   const key = [place, size, setting.season, setting.night].join();
   const layers = PLACE_ART[place][size];
-  return complete(`${key},${setting.year}`, () => {
-    const shared = withoutPassersBy(key, () => {
+  return complete.obtain(`${key},${setting.year}`, () => {
+    const shared = withoutPassersBy.obtain(key, () => {
       const tiles = layers.map((layer) => paintLayer(place, layer, HEIGHTS[size], setting));
       return {
         beams: tiles.at(-1)!.beams,

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Pixels } from '../pixels/Pixels';
-import { useScene } from './Scene';
 import { slicesOf } from './slices';
 import { SliceView } from './SliceView';
 
@@ -24,23 +23,6 @@ export const Picture = memo(function Picture({ pixels, scale }: PictureProps): R
   );
 });
 
-interface PropProps {
-  pixels: Pixels;
-  x?: number;
-  y?: number;
-}
-
-/** A still drawing in a scene, with its top left corner at `x`, `y`. */
-export function Prop({ pixels, x = 0, y = 0 }: PropProps): ReactElement {
-  const { scale } = useScene();
-  return (
-    <View style={[styles.placed, { left: x * scale, top: y * scale }]}>
-      <Picture pixels={pixels} scale={scale} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   picture: { pointerEvents: 'none', direction: 'ltr' },
-  placed: { position: 'absolute', pointerEvents: 'none' },
 });

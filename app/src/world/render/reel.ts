@@ -1,6 +1,6 @@
 // The pictures of one moving thing, side by side in one Svg, to slide behind a window.
+import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { Pixels } from '../pixels/Pixels';
-import { boundedCache } from './boundedCache';
 import { serialOf } from './film';
 import { boxAround, slicesOf, type Box, type Slice } from './slices';
 
@@ -15,7 +15,7 @@ export interface Reel {
   cells: { x: number; y: number }[];
 }
 
-const reels = boundedCache<Reel>(48);
+const reels = new RecentlyUsed<Reel>(48);
 
 function lay(pictures: readonly Pixels[]): Reel {
   const window = boxAround(pictures.flatMap(slicesOf));
@@ -37,4 +37,4 @@ function lay(pictures: readonly Pixels[]): Reel {
 
 /** At least one of the pictures must have something painted on it. */
 export const reelOf = (pictures: readonly Pixels[]): Reel =>
-  reels(pictures.map(serialOf).join(), () => lay(pictures));
+  reels.obtain(pictures.map(serialOf).join(), () => lay(pictures));

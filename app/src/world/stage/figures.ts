@@ -1,9 +1,9 @@
 // People and pets as cutouts, each frame drawn when it is first seen.
+import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { Facing, Pose, Role } from '../chapter/plan';
 import { drawRole, timingOf } from '../figures/drawRole';
 import { lamplit } from '../pixels/light';
 import { Pixels } from '../pixels/Pixels';
-import { boundedCache } from '../render/boundedCache';
 import { frameIndex, type Cutout } from '../render/film';
 import { DEPTHS } from './depths';
 import { standing } from './lit';
@@ -29,11 +29,11 @@ const shadowOf = (radius: number): Pixels =>
 const SHADOWS = { human: shadowOf(7), dog: shadowOf(9), cat: shadowOf(7) };
 
 const appearances = new WeakMap<Role, string>();
-const poses = boundedCache<Pixels[]>(160);
+const poses = new RecentlyUsed<Pixels[]>(160);
 
 function pictureOf({ role, pose, facing, elapsed }: Figure, night: boolean): Pixels {
   if (!appearances.has(role)) appearances.set(role, JSON.stringify({ ...role, id: 0, name: 0 }));
-  const drawn = poses(`${pose} ${facing} ${night} ${appearances.get(role)}`, () => []);
+  const drawn = poses.obtain(`${pose} ${facing} ${night} ${appearances.get(role)}`, () => []);
   const { frames, frameMs } = timingOf(role, pose);
   const frame = frameIndex(elapsed, frameMs, frames);
   if (drawn[frame]) return drawn[frame];

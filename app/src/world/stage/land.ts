@@ -1,11 +1,11 @@
 // A place in one season, as a camera sees it.
 import type { PlaceId } from '@core/looks';
+import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { Hemisphere, Season } from '@core/seasons';
 import type { SkyState } from '@core/sky';
 import { Pixels } from '../pixels/Pixels';
 import { STAGE, STRIP, TILE_WIDTH } from '../places/place';
 import { BEAM_OPACITY, sceneryOf, type PaintedMover, type SceneSize } from '../places/scenery';
-import { boundedCache } from '../render/boundedCache';
 import { frameOf, type Cutout, type Size } from '../render/film';
 import { moonRoad } from '../sky/moonRoad';
 import { seasonalFall, type Fall } from '../weather/falls';
@@ -32,12 +32,12 @@ export interface Land {
 const DEPTH_STEP = 2;
 const LAYER_DEPTH = 4 * DEPTH_STEP;
 
-const colours = boundedCache<Pixels>(16);
-const roads = boundedCache<{ road: ReturnType<typeof moonRoad> }>(8);
+const colours = new RecentlyUsed<Pixels>(16);
+const roads = new RecentlyUsed<{ road: ReturnType<typeof moonRoad> }>(8);
 
 /** One colour over `height` rows, or with `repeat: 'both'` over the whole scene. */
 export const washOf = (colour: number, height = 1): Pixels =>
-  colours(`${colour} ${height}`, () => new Pixels(1, height).rect(0, 0, 1, height, colour));
+  colours.obtain(`${colour} ${height}`, () => new Pixels(1, height).rect(0, 0, 1, height, colour));
 
 /** Each copy of a mover that is in view, since it repeats with its tile. */
 function moverAt(
@@ -63,7 +63,7 @@ export function landOf(surroundings: Surroundings, size: SceneSize, season: Seas
 
   const still: Cutout[] = layers.flatMap(({ water }, index) => {
     const key = [sky.light, sky.moonPhase, disc.x, water].join();
-    const road = water && roads(key, () => ({ road: moonRoad(sky, disc, water) })).road;
+    const road = water && roads.obtain(key, () => ({ road: moonRoad(sky, disc, water) })).road;
     const depth = depthOf(index) + DEPTH_STEP;
     return road ? { ...road, id: `${season} moon road ${index}`, y: top + road.y, depth } : [];
   });

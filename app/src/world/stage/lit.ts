@@ -1,13 +1,13 @@
+import { RecentlyUsed } from '@core/RecentlyUsed';
 import { lamplit } from '../pixels/light';
 import type { Pixels } from '../pixels/Pixels';
-import { boundedCache } from '../render/boundedCache';
 import type { Cutout } from '../render/film';
 
-const painted = boundedCache<Pixels[]>(120);
+const painted = new RecentlyUsed<Pixels[]>(120);
 
 /** The frames of the prop called `name`, painted once, in the light of the hour. */
 export const lit = (name: string, night: boolean, paint: () => Pixels[]): Pixels[] =>
-  painted(`${name} ${night}`, () =>
+  painted.obtain(`${name} ${night}`, () =>
     paint().map((frame) => (night ? frame.recoloured(lamplit) : frame)),
   );
 

@@ -34,7 +34,7 @@ function figureOf({ role, clips }: Actor, index: number, time: number): Figure |
   };
 }
 
-export const figuresAt = ({ actors }: Walk, time: number): Figure[] =>
+export const figuresAt = ({ actors }: Pick<Walk, 'actors'>, time: number): Figure[] =>
   actors.flatMap((actor, index) => figureOf(actor, index, time) ?? []);
 
 export interface PlacedCue {

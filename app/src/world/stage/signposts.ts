@@ -1,6 +1,7 @@
 import type { Memory } from '@core/records';
 import type { Signpost } from '../chapter/plan';
 import { drawMemorySignpost, PHOTO_WINDOW, signpostKey } from '../motifs/signpost';
+import { Pixels } from '../pixels/Pixels';
 import type { Cutout } from '../render/film';
 import { DEPTHS } from './depths';
 import { lit, standing } from './lit';
@@ -9,8 +10,15 @@ import type { Post } from './onStage';
 /** The row that signposts stand on. */
 export const SIGNPOST_ROW = 100;
 
-/** The addresses of photos, by the id of their memory. */
-export type Photos = ReadonlyMap<string, string>;
+/** A photo for a signpost's board. Its picture is clear, so the emblem shows until it has loaded. */
+export type Photo = Required<Pick<Cutout, 'photo' | 'pixels'>>;
+/** By the id of their memory. */
+export type Photos = ReadonlyMap<string, Photo>;
+
+export const photoAt = (address: string): Photo => ({
+  photo: address,
+  pixels: new Pixels(PHOTO_WINDOW.width, PHOTO_WINDOW.height),
+});
 
 /** The memory that a signpost shows, of those that it stands for. */
 export const leadOf = ({ told, memories }: Signpost): Memory => told?.memory ?? memories[0]!;
@@ -22,17 +30,12 @@ export function signpostCutouts(
   photos?: Photos,
 ): Cutout[] {
   const { kind, told } = signpost;
-  const face = { kind, motif: told?.motif ?? null, quiet: told?.tone === 'heavy' };
+  const face = {
+ kind, motif: told?.motif ?? null, quiet: told?.tone === 'heavy', starred: told?.memory.starred };
   const [pixels] = lit(`signpost ${signpostKey(face)}`, night, () => [drawMemorySignpost(face)]);
   const post = standing(`post ${index}`, pixels!, x, top + SIGNPOST_ROW, DEPTHS.signposts);
-  const photo = photos?.get(leadOf(signpost).id);
+  const photo = photos?.size ? photos.get(leadOf(signpost).id) : undefined;
   if (!photo) return [post];
-
-  const { x: left, y: down, width, height } = PHOTO_WINDOW;
-  const [under] = lit(photo, false, () => [pixels!.crop(left, down, width, height)]);
-  const id = `${post.id} photo`;
-  return [
-    post,
-    { id, pixels: under!, photo, x: post.x + left, y: post.y + down, depth: post.depth },
-  ];
+  const place = { x: post.x + PHOTO_WINDOW.x, y: post.y + PHOTO_WINDOW.y, depth: post.depth };
+  return [post, { id: `${post.id} photo`, ...photo, ...place }];
 }

@@ -1,6 +1,6 @@
+import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { SkyState } from '@core/sky';
 import { Pixels } from '../pixels/Pixels';
-import { boundedCache } from '../render/boundedCache';
 import { frameIndex, frameOf, type Cutout, type Film, type Size } from '../render/film';
 import type { Disc } from '../sky/discs';
 import { planSky, type Cloud, type Viewpoint } from '../sky/planSky';
@@ -63,7 +63,7 @@ function stageSky(state: SkyState, size: Size, from: Viewpoint): Sky {
   return { film, disc: plan.disc };
 }
 
-const skies = boundedCache<Sky>(6);
+const skies = new RecentlyUsed<Sky>(6);
 
 /** The sky of `state` over a scene of any size. */
 export function skyOver(size: Size, state: SkyState, { place, hemisphere }: Viewpoint): Sky {
@@ -76,5 +76,5 @@ export function skyOver(size: Size, state: SkyState, { place, hemisphere }: View
     place,
     hemisphere,
   ];
-  return skies(key.join(), () => stageSky(state, size, { place, hemisphere }));
+  return skies.obtain(key.join(), () => stageSky(state, size, { place, hemisphere }));
 }

@@ -1,11 +1,16 @@
 import { useMemo } from 'react';
 import type { PlaceId } from '@core/looks';
-import { hemisphereIn, hemisphereOfZone } from '@core/seasons';
+import { hemisphereIn, hemisphereOfZone, type Hemisphere } from '@core/seasons';
 import { useJournal } from '@/journal/store';
 import type { Size } from '../render/film';
 import { deviceZone } from '../sky/deviceZone';
 import { useSky } from '../sky/useSky';
 import type { Surroundings } from './land';
+
+export const useHemisphere = (year: number): Hemisphere =>
+  useJournal(({ homes }) =>
+    homes ? hemisphereIn(homes, year, deviceZone()) : hemisphereOfZone(deviceZone()),
+  );
 
 /** A place in one year of the user's life, under the present sky. */
 export function useSurroundings(
@@ -14,9 +19,7 @@ export function useSurroundings(
   { width, height }: Size,
 ): Surroundings {
   const sky = useSky();
-  const hemisphere = useJournal(({ homes }) =>
-    homes ? hemisphereIn(homes, year, deviceZone()) : hemisphereOfZone(deviceZone()),
-  );
+  const hemisphere = useHemisphere(year);
   return useMemo(
     () => ({ place, year, hemisphere, sky, width, height }),
     [place, year, hemisphere, sky, width, height],

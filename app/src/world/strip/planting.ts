@@ -1,12 +1,15 @@
-import type { SignpostKind } from '../props/signpost';
+import type { Memory } from '@core/records';
 
-type Listener = (kind: SignpostKind) => void;
+type Listener = (memory: Memory) => void;
 
 const listeners = new Set<Listener>();
 
-/** The walking avatar stops, plants a signpost for a new memory, and walks on. */
-export function plantSignpost(kind: SignpostKind): void {
-  for (const listener of listeners) listener(kind);
+/**
+ * The walking avatar stops, plants a signpost for a new memory, and walks on. For a memory whose
+ * signpost is still in sight, the board is repainted instead.
+ */
+export function plantSignpost(memory: Memory): void {
+  for (const listener of listeners) listener(memory);
 }
 
 export function onPlanting(listener: Listener): () => void {

@@ -1,21 +1,18 @@
 // The low strip: the avatar on an endless walk through today's season.
 import type { Season } from '@core/seasons';
+import { paceOf } from '../chapter/Performer';
 import type { Role } from '../chapter/plan';
-import { PERSON_POSES, type PersonPose } from '../figures/poses';
+import { PERSON_POSES } from '../figures/poses';
+import { drawMemorySignpost, signpostKey } from '../motifs/signpost';
 import { STRIP } from '../places/place';
-import { drawSignpost, type SignpostKind } from '../props/signpost';
 import type { Cutout, Film } from '../render/film';
 import { DEPTHS } from '../stage/depths';
-import { figureCutouts } from '../stage/figures';
+import { figureCutouts, type Figure } from '../stage/figures';
 import { fallAt, landOf, type Surroundings } from '../stage/land';
 import { lit, standing } from '../stage/lit';
+import { figuresAt } from '../stage/onStage';
 import { skyOver } from '../stage/skyFilm';
-
-/** A stop on the way: to wave, or to plant a signpost for a new memory. */
-export interface Pause {
-  from: number;
-  plants?: SignpostKind;
-}
+import { PLANTING_MS, SIGNPOST_REACH, walkedBy, type Pause } from './pauses';
 
 export interface Stroll extends Surroundings {
   season: Season;
@@ -24,25 +21,14 @@ export interface Stroll extends Surroundings {
   x: number;
   /** In order, and none during another. */
   pauses?: readonly Pause[];
-  /** With the clock stopped, the avatar stands, and a gesture shows as it ends. */
+  /** With the clock stopped, the avatar stands, and nobody is caught in mid-stride. */
   isStill?: boolean;
 }
 
-/** A phone may hold all of the strip's few pictures, and so leave JavaScript asleep for long. */
-export const STRIP_TAKE_MS = 10_000;
+const POST_HEIGHT = 37;
+const { plant } = PERSON_POSES;
 
-const { walk, plant } = PERSON_POSES;
-/** The pace of the walk cycle's feet, so that they do not slide. */
-const MS_PER_PIXEL = walk.frameMs / walk.pixelsPerFrame;
-/** From the avatar's middle to where its mallet lands. */
-const SIGNPOST_REACH = 20;
-
-const msOf = (pose: PersonPose, repeats: number): number =>
-  PERSON_POSES[pose].frames * PERSON_POSES[pose].frameMs * repeats;
-const PLANTING_MS = msOf('plant', 2);
-
-export const endOf = ({ from, plants }: Pause): number =>
-  from + (plants ? PLANTING_MS + msOf('cheer', 2) : msOf('wave', 3));
+export const groundAfter = (walkedMs: number): number => Math.floor(walkedMs * paceOf('walk'));
 
 /** It drops in, then sinks a little under each of two blows of the mallet. */
 function heightOfPost(elapsed: number): number {
@@ -51,10 +37,16 @@ function heightOfPost(elapsed: number): number {
   return frame < 2 ? 4 : frame < 2 + plant.frames ? 2 : 0;
 }
 
-function poseAt(pause: Pause | undefined, time: number): PersonPose {
-  if (!pause) return 'walk';
-  if (!pause.plants) return 'wave';
-  return time - pause.from < PLANTING_MS ? 'plant' : 'cheer';
+/** A quiet signpost is not hammered in: it comes slowly into sight. */
+function postOf({ from, post }: Pause, x: number, time: number, night: boolean): Cutout[] {
+  if (!post) return [];
+  const { face } = post;
+  const [pixels] = lit(`planted ${signpostKey(face)}`, night, () => [
+    drawMemorySignpost(face, POST_HEIGHT),
+  ]);
+  const foot = STRIP.feet - 1 - (face.quiet ? 0 : heightOfPost(time - from));
+  const opacity = face.quiet ? Math.min(1, (time - from) / PLANTING_MS) : 1;
+  return [{ ...standing(`post ${from}`, pixels!, x, foot, DEPTHS.signposts), opacity }];
 }
 
 export function stripFilm(stroll: Stroll): Film {
@@ -62,34 +54,36 @@ export function stripFilm(stroll: Stroll): Film {
   const night = sky.light === 'night';
   const skyFilm = skyOver(stroll, sky, stroll).film;
   const land = landOf(stroll, 'strip', season);
-  const walkedBy = (time: number): number =>
-    pauses.reduce((ms, pause) => ms - Math.max(0, Math.min(time, endOf(pause)) - pause.from), time);
-  const groundAt = (time: number): number => Math.floor(walkedBy(time) / MS_PER_PIXEL);
 
-  const planted = ({ from, plants }: Pause, time: number): Cutout[] => {
-    if (!plants || time < from) return [];
-    const [pixels] = lit(`planted ${plants}`, night, () => [drawSignpost(plants)]);
-    const across = x + SIGNPOST_REACH + groundAt(from) - groundAt(time);
-    const foot = STRIP.feet - 1 - (isStill ? 0 : heightOfPost(time - from));
-    return [standing(`post ${from}`, pixels!, across, foot, DEPTHS.signposts)];
+  const avatarAt = (time: number): Figure => {
+    const pause = pauses.find(({ from, to }) => from <= time && time < to);
+    const gesture = pause?.poses.findLast(({ from }) => from <= time);
+    const pose = gesture?.pose ?? (isStill ? 'idle' : 'walk');
+    const elapsed = isStill ? 0 : gesture ? time - gesture.from : walkedBy(pauses, time);
+    const place = { x, y: STRIP.feet, depth: STRIP.feet + 1, ground: STRIP.feet };
+    return { id: 'avatar', role: avatar, pose, facing: 'right', elapsed, ...place };
+  };
+
+  const leftOf = (pause: Pause, time: number, groundX: number): Cutout[] => {
+    if (time < pause.from) return [];
+    const shift = groundAfter(pause.walkedMs) - groundX;
+    const passers = isStill && time >= pause.to ? [] : figuresAt({ actors: pause.passers }, time);
+    return [
+      ...postOf(pause, x + SIGNPOST_REACH + shift, time, night),
+      ...passers.flatMap((passer) =>
+        figureCutouts({ ...passer, id: `${pause.from} ${passer.id}`, x: passer.x + shift }, night, 0),
+      ),
+    ];
   };
 
   return (time) => {
-    const groundX = groundAt(time);
-    const pause = pauses.find((stop) => stop.from <= time && time < endOf(stop));
-    const pose = isStill && !pause ? 'idle' : poseAt(pause, time);
-    const elapsed = isStill ? 0 : pause ? time - pause.from : walkedBy(time);
-    const place = { x, y: STRIP.feet, depth: STRIP.feet };
+    const groundX = groundAfter(walkedBy(pauses, time));
     return [
       ...skyFilm(time),
       ...land.at(time, groundX),
       ...(land.fall ? [fallAt('fall', land.fall, land.fallDepth, time, groundX)] : []),
-      ...pauses.flatMap((stop) => planted(stop, time)),
-      ...figureCutouts(
-        { id: '', role: avatar, pose, facing: 'right', elapsed, ...place },
-        night,
-        0,
-      ),
+      ...pauses.flatMap((pause) => leftOf(pause, time, groundX)),
+      ...figureCutouts(avatarAt(time), night, 0),
     ];
   };
 }

@@ -1,11 +1,11 @@
 // Things that fall through a scene. Each kind is one tile that slides.
 import type { PlaceId } from '@core/looks';
 import { pickOne, seededRandom } from '@core/random';
+import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { Season } from '@core/seasons';
 import { glow, mix, type Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { climateOf, type Climate } from '../places/surroundings';
-import { boundedCache } from '../render/boundedCache';
 
 export interface Fall {
   /** Repeats both across and down. */
@@ -101,10 +101,10 @@ function paintFall(kind: FallKind, night: boolean): Fall {
   return { tile, velocity: { x: -pixelsPerSecond * slant, y: pixelsPerSecond } };
 }
 
-const painted = boundedCache<Fall>(12);
+const painted = new RecentlyUsed<Fall>(12);
 
 export const fallOf = (kind: FallKind, night: boolean): Fall =>
-  painted([kind, night].join(), () => paintFall(kind, night));
+  painted.obtain([kind, night].join(), () => paintFall(kind, night));
 
 const IN_SEASON: Partial<Record<Climate, Partial<Record<Season, FallKind>>>> = {
   temperate: { spring: 'petals', autumn: 'leaves', winter: 'flurries' },
