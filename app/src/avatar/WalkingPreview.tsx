@@ -25,7 +25,10 @@ export function WalkingPreview({ draft, year, hatless, place }: Props): ReactEle
   const avatar = useDraftAvatar(draft);
   const { look } = avatar;
   const hat = hatless ? 'none' : hatIn(avatar, year);
-  const role = useMemo(() => ({ ...avatarRole({ ...avatar, id: 'avatar' }, year), hat }), [avatar, year, hat]);
+  const role = useMemo(
+    () => ({ ...avatarRole({ ...avatar, id: 'avatar' }, year), hat }),
+    [avatar, year, hat],
+  );
   const screen = useWindowDimensions();
   const { clock } = useSceneClock(useIsFocused());
   const scale = scaleToFit(screen.height * SHARE_OF_SCREEN, STRIP.height);

@@ -91,12 +91,19 @@ export const Chapter = memo(function Chapter(props: Props): ReactElement {
               <View style={styles.headline}>
                 <RecapHeadline year={year} viewed />
               </View>
-              <SceneButton icon="party-popper" label={t('life.activities')} onPress={() => setOpened('activities')} />
-              <SceneButton icon="dots-horizontal" label={t('life.more', { year })} onPress={() => setOpened('more')} />
+              <SceneButton
+                icon="party-popper"
+                label={t('life.activities')}
+                onPress={() => setOpened('activities')}
+              />
+              <SceneButton
+                icon="dots-horizontal"
+                label={t('life.more', { year })}
+                onPress={() => setOpened('more')}
+              />
             </View>
             {story?.memories.length === 0 && <Invitation year={year} />}
             <MemorialStars walk={walk} clock={clock} onOpen={openPerson} />
-            <View style={styles.gap} />
             <Caption walk={walk} clock={clock} size={size} taps={taps} />
           </ScrollView>
         ) : (
@@ -141,9 +148,8 @@ export const Chapter = memo(function Chapter(props: Props): ReactElement {
 const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'flex-end' },
   sky: { position: 'absolute', left: 0, right: 0 },
-  words: { flexGrow: 1, gap: 6 },
-  header: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: 8, paddingRight: 4 },
+  words: { flexGrow: 1 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: 6, paddingLeft: 8, paddingRight: 4 },
   headline: { flex: 1, flexDirection: 'row' },
-  gap: { flexGrow: 1 },
   cover: { alignItems: 'center', paddingTop: 48 },
 });

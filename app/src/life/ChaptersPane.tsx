@@ -22,8 +22,11 @@ const select = (year: number): void => goToLife('life', year);
 function useSelectedYear(asked: number | undefined): number {
   const scope = useScope();
   const thisYear = yearOf(useToday());
-  const latest = useJournal(({ overview }) =>
-    [...overview.months].findLast(([month, { count }]) => count > 0 && yearOf(month) <= thisYear)?.[0],
+  const latest = useJournal(
+    ({ overview }) =>
+      [...overview.months].findLast(
+        ([month, { count }]) => count > 0 && yearOf(month) <= thisYear,
+      )?.[0],
   );
   const [marked] = useState(() => bookmarkOf(scope).year);
   const chosen = yearSchema.safeParse(asked).data ?? marked;

@@ -74,7 +74,10 @@ export const MonthBar = memo(function MonthBar({
         return (
           <View key={index} style={styles.month}>
             <View
-              style={[styles.amount, { height, backgroundColor: colour, opacity: isMarked ? 1 : 0.5 }]}
+              style={[
+                styles.amount,
+                { height, backgroundColor: colour, opacity: isMarked ? 1 : 0.5 },
+              ]}
             />
             <Text
               variant="labelMedium"

@@ -19,7 +19,10 @@ function Months({ chapter, story }: Props): ReactElement {
     return months;
   }, [story]);
   const turns = walk.stops.filter(({ month }, at) => month !== walk.stops[at - 1]?.month);
-  const time = useMoment(clock, turns.map(({ from }) => from));
+  const time = useMoment(
+    clock,
+    turns.map(({ from }) => from),
+  );
   const { month } = stopAt(walk, time);
   return <MonthBar counts={counts} month={month} onJump={jumpTo} onStep={stepMonth} />;
 }

@@ -25,13 +25,33 @@ export function YearSheet({ year, onList, onDismiss }: Props): ReactElement {
       onDismiss={onDismiss}
       actions={<Button onPress={onDismiss}>{t('common.close')}</Button>}>
       <View style={styles.rows}>
-        <OptionRow title={t('life.playYear')} icon="play" onPress={leaving(() => goTo('PlayList', { year }))} />
-        <OptionRow title={t('life.saveYear')} icon="image-outline" onPress={leaving(() => goTo('Keepsake', { year }))} />
-        <OptionRow title={t('life.recap')} icon="text-long" onPress={leaving(() => goTo('Recap', { year }))} />
+        <OptionRow
+          title={t('life.playYear')}
+          icon="play"
+          onPress={leaving(() => goTo('PlayList', { year }))}
+        />
+        <OptionRow
+          title={t('life.saveYear')}
+          icon="image-outline"
+          onPress={leaving(() => goTo('Keepsake', { year }))}
+        />
+        <OptionRow
+          title={t('life.recap')}
+          icon="text-long"
+          onPress={leaving(() => goTo('Recap', { year }))}
+        />
         {onList && (
           <>
-            <OptionRow title={t('life.listMemories')} icon="format-list-bulleted" onPress={onList} />
-            <OptionRow title={t('life.chatWith', { year })} icon="chat-outline" onPress={leaving(() => goToLife('chat', year))} />
+            <OptionRow
+              title={t('life.listMemories')}
+              icon="format-list-bulleted"
+              onPress={onList}
+            />
+            <OptionRow
+              title={t('life.chatWith', { year })}
+              icon="chat-outline"
+              onPress={leaving(() => goToLife('chat', year))}
+            />
           </>
         )}
       </View>

@@ -65,7 +65,8 @@ export function useChapterWalk(setting: Setting, playing: boolean): ChapterWalk 
     setPaused(isResumed && left.paused);
     setHasLooped(false);
     if (isResumed) return show(timeOfSpot(walk, left.spot));
-    const still = story && reducedMotion && stops.find((stop) => isEventful(stop) && stop.to > opensAt);
+    const still =
+      story && reducedMotion && stops.find((stop) => isEventful(stop) && stop.to > opensAt);
     show(still ? still.stillAt : opensAt);
   };
   // A new plan takes over at the spot that the last one had reached.
@@ -95,7 +96,7 @@ export function useChapterWalk(setting: Setting, playing: boolean): ChapterWalk 
 
   const bestIn = (month: number): Stop | undefined => {
     const all = stops.filter((stop) => stop.month === month);
-    return all.find((stop) => stop.signpost && !isPassing(stop)) ?? all.find(isEventful) ?? all[0];
+    return all.find((stop) => !stop.activity && !isPassing(stop)) ?? all.find(isEventful) ?? all[0];
   };
   return {
     walk: interlude?.walk ?? walk,

@@ -27,7 +27,8 @@ function Footer(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const route = useCurrentRoute((current) => current?.name);
   const hasStage = useCurrentRoute(
-    (current) => current?.name === 'Life' && (current.params as TabRoutes['Life']).section === 'life',
+    (current) =>
+      current?.name === 'Life' && (current.params as TabRoutes['Life']).section === 'life',
   );
   // Play my life is its own walk, and keeps clear of the system's bar alone.
   if (route === 'Play')

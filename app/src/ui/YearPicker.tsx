@@ -53,7 +53,9 @@ export function YearPicker({ years, selected, onSelect, onScene }: Props): React
             (pressed || year === selected) && { backgroundColor: marked },
           ]}
           onPress={() => onSelect(year)}>
-          <PixelText size={24} style={onScene && { color: inkOf(year) }}>{year}</PixelText>
+          <PixelText size={24} style={onScene && { color: inkOf(year) }}>
+            {year}
+          </PixelText>
         </Pressable>
       )}
     />

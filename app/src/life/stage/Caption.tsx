@@ -17,9 +17,8 @@ import type { Taps } from './Targets';
 import { useMoment } from './useMoment';
 
 const EDGE = 8;
-/** The widths of the steps that point down at the signpost. */
-const TAIL = [16, 8];
-const TAIL_STEP = 4;
+/** Where the sky has room, a caption hangs this many points over its signpost, clear of landmarks. */
+const LIFT = { least: 6, most: 84 };
 
 interface BubbleProps {
   testID: string;
@@ -32,43 +31,44 @@ interface BubbleProps {
   children: ReactNode;
 }
 
-function Bubble({ testID, heading, starred, quiet, tailX, onPress, children }: BubbleProps): ReactElement {
+function Bubble({
+  testID,
+  heading,
+  starred,
+  quiet,
+  tailX,
+  onPress,
+  children,
+}: BubbleProps): ReactElement {
   const { colors } = useJournalTheme();
   const paper = {
     backgroundColor: quiet ? colors.sceneQuiet : colors.onScene,
     borderColor: colors.sceneInk,
   };
   // The spacers keep a short caption over its signpost, and give way to a long one.
-  const [before, after] = tailX === undefined ? [1, 1] : [6, 1];
   return (
-    <View style={styles.caption}>
-      <View style={{ flexGrow: before }} />
-      <Pressable
-        role="button"
-        testID={testID}
-        style={({ pressed }) => [styles.bubble, paper, pressed && styles.pressed]}
-        onPress={onPress}>
-        <View style={styles.heading}>
-          <PixelText size={22} style={[styles.day, { color: colors.sceneInk }]}>
-            {heading}
-          </PixelText>
-          {starred && <Icon source="star" size={18} color={colors.sceneInk} />}
-        </View>
-        {children}
-      </Pressable>
-      <View style={{ flexGrow: after }} />
-      {tailX !== undefined &&
-        TAIL.map((width, step) => (
-          <View
-            key={width}
-            style={[
-              styles.tail,
-              paper,
-              { width, left: tailX - width / 2, bottom: TAIL_STEP * (TAIL.length - 1 - step) },
-            ]}
-          />
-        ))}
-    </View>
+    <>
+      <View style={styles.caption}>
+        <View style={{ flexGrow: tailX === undefined ? 1 : 6 }} />
+        <Pressable
+          role="button"
+          testID={testID}
+          style={({ pressed }) => [styles.bubble, paper, pressed && styles.pressed]}
+          onPress={onPress}>
+          <View style={styles.heading}>
+            <PixelText size={22} style={[styles.day, { color: colors.sceneInk }]}>
+              {heading}
+            </PixelText>
+            {starred && <Icon source="star" size={18} color={colors.sceneInk} />}
+          </View>
+          {children}
+        </Pressable>
+        <View style={styles.spacer} />
+      </View>
+      <View style={styles.lift}>
+        {tailX !== undefined && <View style={[styles.tail, paper, { left: tailX - 2 }]} />}
+      </View>
+    </>
   );
 }
 
@@ -155,12 +155,9 @@ export function Caption({ walk, clock, size, taps }: Props): ReactElement | null
 }
 
 const styles = StyleSheet.create({
-  caption: {
-    flexDirection: 'row',
-    paddingHorizontal: EDGE,
-    paddingBottom: TAIL.length * TAIL_STEP,
-    pointerEvents: 'box-none',
-  },
+  caption: { flexDirection: 'row', marginTop: 'auto', paddingTop: 6, paddingHorizontal: EDGE },
+  spacer: { flexGrow: 1 },
+  lift: { flexGrow: 1, minHeight: LIFT.least, maxHeight: LIFT.most },
   bubble: {
     flexShrink: 1,
     minWidth: 150,
@@ -174,6 +171,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   day: { flexShrink: 1 },
   question: { fontStyle: 'italic' },
-  tail: { position: 'absolute', height: TAIL_STEP + 2, borderWidth: 2, borderTopWidth: 0 },
+  tail: { position: 'absolute', top: -2, bottom: 0, width: 4, borderLeftWidth: 1, borderRightWidth: 1 },
   pressed: { opacity: 0.8 },
 });

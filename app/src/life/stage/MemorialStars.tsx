@@ -62,7 +62,10 @@ export function MemorialStars({ walk, clock, onOpen }: Props): ReactElement | nu
       }),
     [people, walk],
   );
-  const time = useMoment(clock, stars.map(({ from }) => from));
+  const time = useMoment(
+    clock,
+    stars.map(({ from }) => from),
+  );
   const risen = stars.filter(({ from }) => isNight && from <= time);
   if (risen.length === 0) return null;
   return (
@@ -75,7 +78,13 @@ export function MemorialStars({ walk, clock, onOpen }: Props): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
-  stars: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, paddingHorizontal: 16, pointerEvents: 'box-none' },
+  stars: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 16,
+    paddingHorizontal: 16,
+    pointerEvents: 'box-none',
+  },
   star: { alignItems: 'center', minWidth: 44, maxWidth: '100%' },
   name: { textAlign: 'center', textShadowRadius: 4, textShadowOffset: { width: 0, height: 1 } },
   pressed: { opacity: 0.6 },

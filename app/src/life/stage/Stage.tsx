@@ -3,13 +3,12 @@ import type { PlaceId } from '@core/looks';
 import type { Walk } from '@/world/chapter/plan';
 import { toHex } from '@/world/pixels/colour';
 import type { Clock } from '@/world/render/clock';
-import type { Film } from '@/world/render/film';
 import { Projector } from '@/world/render/Projector';
 import { Scene } from '@/world/render/Scene';
 import { SKY_PALETTES } from '@/world/sky/palettes';
 import { turnAt, turnsOf } from '@/world/stage/climate';
 import { SceneTags } from '@/world/stage/SceneTags';
-import { stageFilm, type Staging } from '@/world/stage/stageFilm';
+import { stageFilm } from '@/world/stage/stageFilm';
 import { useSurroundings } from '@/world/stage/useSurroundings';
 import type { StageSize } from './stageSize';
 import { useMoment } from './useMoment';
@@ -23,8 +22,6 @@ interface Props {
   clock: Clock;
   /** Set where the stage takes the place of the strip, as its screen's walk. */
   isScreenWalk?: boolean;
-  /** Changes what is drawn. Keep the same function between renders. */
-  dress?: (film: Film, staging: Staging) => Film;
   children?: ReactNode;
 }
 
@@ -36,16 +33,15 @@ export function Stage({
   size,
   clock,
   isScreenWalk,
-  dress,
   children,
 }: Props): ReactElement {
   const surroundings = useSurroundings(place, year, size);
   const { sky, hemisphere } = surroundings;
   const photos = useSignpostPhotos(walk, clock);
-  const film = useMemo(() => {
-    const staging = { walk, photos, ...surroundings };
-    return dress ? dress(stageFilm(staging), staging) : stageFilm(staging);
-  }, [walk, photos, surroundings, dress]);
+  const film = useMemo(
+    () => stageFilm({ walk, photos, ...surroundings }),
+    [walk, photos, surroundings],
+  );
   const turns = useMemo(() => turnsOf(walk, hemisphere), [walk, hemisphere]);
   const { season } = turnAt(
     turns,

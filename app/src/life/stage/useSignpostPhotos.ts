@@ -33,7 +33,11 @@ export function useSignpostPhotos(walk: Walk, clock: Clock): Photos {
     const photos = new Map<string, Photo>();
     for (const { id, picture } of pictured) {
       const uri = thumbnails.get(picture.id)?.uri;
-      if (uri) photos.set(id, known.obtain(uri, () => photoAt(uri)));
+      if (uri)
+        photos.set(
+          id,
+          known.obtain(uri, () => photoAt(uri)),
+        );
     }
     return photos;
   }, [pictured, thumbnails, known]);

@@ -4,10 +4,9 @@ import { monthNumberOf, yearOf } from '@core/days';
 import { placeIn } from '@core/homes';
 import type { PlaceId } from '@core/looks';
 import { isSealed, wordsOf } from '@core/memories';
-import type { Homes, Memory } from '@core/records';
+import type { Homes, Memory, Person } from '@core/records';
 import { chooseActivity } from '../activities/catalogue';
 import { Turns } from './company';
-import type { Year } from './itinerary';
 import type { Halt } from './plan';
 import { signpostFor } from './signposts';
 
@@ -75,7 +74,15 @@ function highlightsOf(memories: readonly Memory[]): Memory[] {
   );
 }
 
-export function slidesOf({ year, today, people, memories }: Year, moves: boolean): Slide[] {
+export function slidesOf(
+  {
+    year,
+    today,
+    people,
+    memories,
+  }: { year: number; today: string; people: readonly Person[]; memories: readonly Memory[] },
+  moves: boolean,
+): Slide[] {
   const isThisYear = year === yearOf(today);
   const lastMonth = isThisYear ? monthNumberOf(today) : 12;
   const highlights = highlightsOf(

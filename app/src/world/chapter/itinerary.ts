@@ -13,7 +13,7 @@ import { tellingOf, type Telling } from './telling';
 export const STOPS = { usual: 16, heavy: 6, most: 40 };
 const MONTH_LEG = 20;
 /** Keeps the first signpost out of the opening picture. */
-const FIRST_LEG = 54;
+const OPENING_LEG = 24;
 const PAUSE_MS = 2000;
 const READING = { msPerLetter: 45, mostMs: 10_000 };
 
@@ -57,7 +57,7 @@ function withEmptyMonths(halts: readonly Halt[], year: number, lastMonth: number
 export function settingOut(year: number, month: number, people: readonly Person[]): Halt {
   const day = toDay(year, month, 1);
   const there = people.filter(({ startDate }) => startDate < day);
-  return { day, company: new Turns().on(there, day), stayMs: 0 };
+  return { day, company: new Turns().on(there, day), leg: OPENING_LEG, stayMs: 0 };
 }
 
 /** The first month with a memory, an arrival or a farewell. An unwritten year opens in January. */
@@ -107,6 +107,5 @@ export function itineraryOf(telling: Telling): Halt[] {
   const lively = withActivities(halts.map(withTimeToRead), year);
   // This year's walk stays at its newest signpost.
   if (isThisYear && !isUnwritten && lively.at(-1)!.activity) lively.pop();
-  const [first, ...rest] = lively;
-  return withEmptyMonths([opening, { ...first!, leg: FIRST_LEG }, ...rest], year, lastMonth);
+  return withEmptyMonths([opening, ...lively], year, lastMonth);
 }

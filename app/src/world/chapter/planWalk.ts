@@ -76,7 +76,7 @@ export function planWalk(route: Route): Walk {
     const party = [avatar, ...halt.company];
     const staging = stagingOf({ halt, party, signpostX, width });
     const { marks, play } = staging;
-    const leg = index === 0 ? 0 : legTo(halt, staging);
+    const leg = index > 0 ? legTo(halt, staging) : isPassed(halt) ? (halt.leg ?? 0) : 0;
     const isHeavy = halt.tone === 'heavy' && !isPassed(halt);
 
     procession.gather(party, ({ id }): Mark => {

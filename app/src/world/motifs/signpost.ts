@@ -45,7 +45,10 @@ export const signpostKey = ({ kind, motif, quiet, starred = false }: SignpostFac
 const STAR = ['...y...', '..yyy..', 'yyyyyyy', '.yyyyy.', '.yy.yy.'];
 
 /** In day colours, with the foot of the post at the middle of the bottom row. */
-export function drawMemorySignpost(face: SignpostFace, height: number = MEMORY_SIGNPOST.height): Pixels {
+export function drawMemorySignpost(
+  face: SignpostFace,
+  height: number = MEMORY_SIGNPOST.height,
+): Pixels {
   const wood = WOODS[face.quiet ? 'quiet' : 'warm'];
   const frame = face.kind === 'photo' && !face.quiet ? WOODS.print : wood;
   const sign = new Pixels(MEMORY_SIGNPOST.width - 2, height - 2);

@@ -30,10 +30,7 @@ export function Scene({
   style,
   ...view
 }: SceneProps): ReactElement {
-  const setting = useMemo(
-    () => ({ width, height, scale, clock }),
-    [width, height, scale, clock],
-  );
+  const setting = useMemo(() => ({ width, height, scale, clock }), [width, height, scale, clock]);
   return (
     <SettingContext value={setting}>
       <View

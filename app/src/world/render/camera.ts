@@ -9,7 +9,10 @@ const paths = new WeakMap<Camera, Point[]>();
 
 export function groundXAt(camera: Camera, time: number): number {
   if (!paths.has(camera)) {
-    paths.set(camera, camera.keys.map(({ at, x }) => ({ at, value: Math.round(x) })));
+    paths.set(
+      camera,
+      camera.keys.map(({ at, x }) => ({ at, value: Math.round(x) })),
+    );
   }
   return valueAt(paths.get(camera)!, time, 1);
 }

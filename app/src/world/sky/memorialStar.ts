@@ -25,5 +25,7 @@ export const memorialStarFilm =
   (risesAt: number): Film =>
   (time) => {
     const opacity = Math.max(0, Math.min(1, (time - risesAt) / RISE_MS));
-    return [{ id: 'star', pixels: frameOf(FRAMES, time, BREATH_MS), x: 0, y: 0, depth: 0, opacity }];
+    return [
+      { id: 'star', pixels: frameOf(FRAMES, time, BREATH_MS), x: 0, y: 0, depth: 0, opacity },
+    ];
   };

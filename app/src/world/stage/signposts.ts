@@ -31,7 +31,11 @@ export function signpostCutouts(
 ): Cutout[] {
   const { kind, told } = signpost;
   const face = {
- kind, motif: told?.motif ?? null, quiet: told?.tone === 'heavy', starred: told?.memory.starred };
+    kind,
+    motif: told?.motif ?? null,
+    quiet: told?.tone === 'heavy',
+    starred: told?.memory.starred,
+  };
   const [pixels] = lit(`signpost ${signpostKey(face)}`, night, () => [drawMemorySignpost(face)]);
   const post = standing(`post ${index}`, pixels!, x, top + SIGNPOST_ROW, DEPTHS.signposts);
   const photo = photos?.size ? photos.get(leadOf(signpost).id) : undefined;

@@ -86,7 +86,10 @@ export function planting(
   const to = metAt + GREETING_MS[quiet ? 'quiet' : 'glad'];
   for (const passer of passers) {
     const greeting = isHuman(passer.role) ? (quiet ? 'bow' : 'wave') : undefined;
-    passer.until(metAt).until(to, greeting).go(WINGS, STRIP.feet, quiet ? 'trudge' : 'stride');
+    passer
+      .until(metAt)
+      .until(to, greeting)
+      .go(WINGS, STRIP.feet, quiet ? 'trudge' : 'stride');
   }
   const content = isBright ? 'cheer' : 'smile';
   const poses: Pause['poses'] = quiet

@@ -71,7 +71,11 @@ export function stripFilm(stroll: Stroll): Film {
     return [
       ...postOf(pause, x + SIGNPOST_REACH + shift, time, night),
       ...passers.flatMap((passer) =>
-        figureCutouts({ ...passer, id: `${pause.from} ${passer.id}`, x: passer.x + shift }, night, 0),
+        figureCutouts(
+          { ...passer, id: `${pause.from} ${passer.id}`, x: passer.x + shift },
+          night,
+          0,
+        ),
       ),
     ];
   };

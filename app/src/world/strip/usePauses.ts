@@ -38,10 +38,11 @@ export function usePauses(playing: boolean, room: { x: number; width: number }):
     const planted = plantingOf(memory, people);
     const now = timeOn(clock);
     const before = pauses.findLast(({ post }) => post?.memoryId === memory.id);
-    const behind = before && groundAfter(walkedBy(pauses, now) - before.walkedMs);
-    const isInSight = behind !== undefined && behind < room.x;
-    if (isInSight && before!.post!.face.quiet === planted.post.face.quiet) {
-      setPauses(pauses.map((pause) => (pause === before ? { ...pause, post: planted.post } : pause)));
+    const isInSight = before && groundAfter(walkedBy(pauses, now) - before.walkedMs) < room.x;
+    if (isInSight && before.post?.face.quiet === planted.post.face.quiet) {
+      setPauses(
+        pauses.map((pause) => (pause === before ? { ...pause, post: planted.post } : pause)),
+      );
     } else {
       add(
         (start) => planting(start, planted, room),
