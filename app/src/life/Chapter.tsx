@@ -149,7 +149,13 @@ const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'flex-end' },
   sky: { position: 'absolute', left: 0, right: 0 },
   words: { flexGrow: 1 },
-  header: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: 6, paddingLeft: 8, paddingRight: 4 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingVertical: 6,
+    paddingLeft: 8,
+    paddingRight: 4,
+  },
   headline: { flex: 1, flexDirection: 'row' },
   cover: { alignItems: 'center', paddingTop: 48 },
 });

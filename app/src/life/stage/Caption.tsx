@@ -171,6 +171,13 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   day: { flexShrink: 1 },
   question: { fontStyle: 'italic' },
-  tail: { position: 'absolute', top: -2, bottom: 0, width: 4, borderLeftWidth: 1, borderRightWidth: 1 },
+  tail: {
+    position: 'absolute',
+    top: -2,
+    bottom: 0,
+    width: 4,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
   pressed: { opacity: 0.8 },
 });

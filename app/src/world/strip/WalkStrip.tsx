@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { yearOf } from '@core/days';
+import { presentAbode } from '@core/homes';
 import { STARTING_LOOK, STARTING_PLACE } from '@core/looks';
 import type { Avatar } from '@core/records';
 import { useJournal } from '@/journal/store';
@@ -23,7 +24,7 @@ const NEWCOMER: Avatar = { id: 'avatar', look: STARTING_LOOK, hatsByYear: {} };
 /** The avatar's walk along the bottom of every screen. Hidden, it waits where it was. */
 export function WalkStrip({ hidden = false }: { hidden?: boolean }): ReactElement | null {
   const avatar = useJournal((state) => state.avatar ?? NEWCOMER);
-  const place = useJournal(({ homes }) => homes?.currentPlace ?? STARTING_PLACE);
+  const place = useJournal(({ homes }) => (homes ? presentAbode(homes).place : STARTING_PLACE));
   const year = useClock(({ today }) => yearOf(today));
   const role = useMemo(() => avatarRole(avatar, year), [avatar, year]);
   const { light } = useSky();
