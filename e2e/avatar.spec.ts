@@ -10,13 +10,18 @@ const drawing = (page) =>
     .screenshot()
     .then((png) => png.toString('base64'));
 
-test('a look and its hats by year are saved', async ({ page, server }) => {
-  const thisYear = new Date().getFullYear();
-  await signUp(page, server);
+/** Opens the builder with its preview standing still, and returns that once it is painted. */
+async function openStill(page) {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/avatar');
   await expect.poll(async () => (await drawing(page)).length).toBeGreaterThan(3000);
-  const before = await drawing(page);
+  return drawing(page);
+}
+
+test('a look and its hats by year are saved', async ({ page, server }) => {
+  const thisYear = new Date().getFullYear();
+  await signUp(page, server);
+  const before = await openStill(page);
 
   await openPart(page, 'Hair');
   await radio(page, 'Braids').click();
@@ -56,15 +61,14 @@ test('a look and its hats by year are saved', async ({ page, server }) => {
 
 test('a shuffled look is dropped only after a question', async ({ page, server }) => {
   await signUp(page, server);
-  await page.goto('/avatar');
-  const before = await drawing(page);
+  const before = await openStill(page);
   await button(page, 'Shuffle').click();
+  await expect.poll(() => drawing(page)).not.toBe(before);
   const shuffled = await drawing(page);
-  expect(shuffled).not.toBe(before);
 
   await button(page, 'Back').click();
   await button(dialog(page), 'Cancel').click();
-  expect(await drawing(page)).toBe(shuffled);
+  await expect.poll(() => drawing(page)).toBe(shuffled);
   await button(page, 'Back').click();
   await button(dialog(page), 'Discard').click();
   await expect(preview(page)).toBeHidden();

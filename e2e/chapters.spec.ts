@@ -125,9 +125,9 @@ test('My Life opens on the latest written year, and keeps its year and spot', as
   await expect(byId(page, 'signpost-caption')).toContainText('A long day at the beach.');
   await expect(chapter(page, 2019).getByTestId('season-summer')).toBeAttached();
 
-  await openTab(page, 'People');
+  await button(page, 'People').click();
   await expect(byId(page, 'strip-lakeCabin')).toBeVisible();
-  await openTab(page, 'Chapters');
+  await button(page, 'Chapters').click();
   await expect(chapter(page, 2019)).toBeInViewport();
   await expect(byId(page, 'signpost-caption')).toContainText('A long day at the beach.');
   await expect(button(page, 'Walk on')).toBeVisible();
