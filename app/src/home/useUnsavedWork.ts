@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
 import { useLoaded } from '@/async/useLoaded';
+import { hasCapsuleDraft } from '@/capsules/seal';
 import { captureDraftsOf, unsavedIn, useDraftsLoaded } from '@/capture/captureDrafts';
 import { dateOf, isKept, type CaptureDraft } from '@/capture/draft';
 import { MODE_ICONS } from '@/capture/modes';
@@ -37,7 +38,8 @@ function describeCapture(draft: CaptureDraft, today: string): Unsaved {
 }
 
 async function readOthers(scope: Scope): Promise<Unsaved[]> {
-  return (await unsavedDrafts(scope)).map(({ key, words, params }) => ({
+  const [edits, hasLetter] = await Promise.all([unsavedDrafts(scope), hasCapsuleDraft(scope)]);
+  const work: Unsaved[] = edits.map(({ key, words, params }) => ({
     key,
     icon: 'text-long',
     title: t('id' in params ? 'home.unsaved.edit' : 'home.unsaved.write'),
@@ -45,6 +47,10 @@ async function readOthers(scope: Scope): Promise<Unsaved[]> {
     isKept: true,
     open: () => goTo('Write', params),
   }));
+  if (!hasLetter) return work;
+  // A letter's words are a secret from the start.
+  const letter = { key: 'letter', icon: 'email-outline', title: t('home.unsaved.letter') };
+  return [...work, { ...letter, detail: '', isKept: true, open: () => goTo('Capsule') }];
 }
 
 /** All that the user has begun and not saved. It rests while they type on another screen. */
