@@ -32,3 +32,13 @@ export async function swipe(page, distance) {
   for (let step = 1; step <= 12; step++) await touch('touchMove', at(step / 12));
   await touch('touchEnd', []);
 }
+
+/** One photo for each day, such as `2024:03:09`. */
+export function photosTakenOn(days) {
+  const { buffer, mimeType } = photoFile('');
+  return days.map((day, at) => ({
+    name: `photo-${at}.jpg`,
+    mimeType,
+    buffer: withExif(buffer, `${day} 12:00:00`),
+  }));
+}

@@ -2,6 +2,8 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 import { useLetterOffer } from '@/capsules/useLetterOffer';
+import { usePastOffer } from '@/past/usePastOffer';
+import { useNameOffer } from '@/people/useNameOffer';
 import { useReminderOffer } from '@/reminders/useReminderOffer';
 
 type Offer = ReactElement | null;
@@ -12,6 +14,8 @@ function useOffers(): Offer[] {
     // One hook a line.
     useLetterOffer(),
     useReminderOffer(),
+    useNameOffer(),
+    usePastOffer(),
   ];
 }
 

@@ -4,11 +4,16 @@ import { z } from 'zod';
 import { daySchema, localDay, readTypedDay, type Day } from '@core/days';
 import { memoryIdFor } from '@core/memories';
 import { mergeFields } from '@core/merge/fields';
-import { idSchema, mediaRefSchema, memoryIdSchema, type Memory } from '@core/records';
-import { mediaPath } from '@/journal/mediaPaths';
+import {
+  idSchema,
+  mediaRefSchema,
+  memoryIdSchema,
+  type MediaRef,
+  type Memory,
+} from '@core/records';
+import { removeUnusedMedia } from '@/journal/deleteMemory';
 import type { Scope } from '@/journal/scope';
 import { newId } from '@/platform/ids';
-import { removeMediaFile } from '@/platform/storage/mediaFiles';
 import { formOf, formSchema, tidied, type Form } from './form';
 
 const NEW = 'write-';
@@ -61,21 +66,16 @@ export const keepTyping = ({ drafts }: Scope, draft: EditorDraft): Promise<void>
 /** Erases a draft, with those of its files that no memory uses. */
 export async function closeDraft(scope: Scope, draft: EditorDraft): Promise<void> {
   const { journal, drafts } = scope;
-  const { base, form, files, memoryId } = draft;
   await drafts.store(nameOf(draft), draftSchema, null);
-  const refs = [...base.mediaRefs, ...files];
+  const refs = [...draft.base.mediaRefs, ...draft.files];
   if (refs.length === 0) return;
-  const date = readTypedDay(form.date) ?? base.date;
-  const ids = [ownIdOf(draft), ...(memoryId ? [memoryId] : [])];
-  const users = await Promise.all([
-    ...ids.map((id) => journal.memory(id)),
-    // The two halves of an edit conflict share their files.
-    ...[base.date, date].map((day) => journal.memoriesIn(day)),
-  ]);
-  const used = new Set(
-    users.flat().flatMap((memory) => memory?.mediaRefs.map(({ id }) => id) ?? []),
+  // Most are in its own memory, which spares a search of the journal.
+  const own = await journal.memory(draft.memoryId ?? ownIdOf(draft));
+  const isOwn = ({ id }: MediaRef): boolean => !!own?.mediaRefs.some((ref) => ref.id === id);
+  await removeUnusedMedia(
+    journal,
+    refs.filter((ref) => !isOwn(ref)),
   );
-  for (const ref of refs) if (!used.has(ref.id)) await removeMediaFile(mediaPath(journal, ref));
 }
 
 export async function discardEditOf(scope: Scope, memoryId: string): Promise<void> {

@@ -35,6 +35,9 @@ export function PeoplePane(): ReactElement {
             onPress={() => goTo('Person')}>
             {t('people.add')}
           </Button>
+          <Button icon="history" style={styles.add} onPress={() => goTo('Past')}>
+            {t('past.title')}
+          </Button>
         </>
       }
       ListFooterComponent={<FriendCodeSection />}

@@ -16,6 +16,7 @@ import { PlayScreen } from '@/life/play/PlayScreen';
 import { RecapScreen } from '@/life/summary/RecapScreen';
 import { MemoryScreen } from '@/memories/MemoryScreen';
 import { WriteScreen } from '@/memories/WriteScreen';
+import { PastScreen } from '@/past/PastScreen';
 import { PersonPage } from '@/people/PersonPage';
 import { PersonScreen } from '@/people/PersonScreen';
 import { PlacesScreen } from '@/places/PlacesScreen';
@@ -82,6 +83,7 @@ export function Screens({ onboarded }: { onboarded: boolean }): ReactElement {
           <Stack.Screen name="Avatar" getComponent={() => AvatarScreen} />
           <Stack.Screen name="Places" getComponent={() => PlacesScreen} />
           <Stack.Screen name="PersonPage" getComponent={() => PersonPage} />
+          <Stack.Screen name="Past" getComponent={() => PastScreen} />
           <Stack.Screen name="Person" getComponent={() => PersonScreen} />
           <Stack.Screen name="Play" getComponent={() => PlayScreen} />
           <Stack.Screen name="Recap" getComponent={() => RecapScreen} />

@@ -27,6 +27,7 @@ export const links: LinkingOptions<Routes> = {
       Achievements: 'achievements',
       Avatar: 'avatar',
       Places: 'places',
+      Past: 'past',
       Person: 'person',
       PersonPage: 'person/:id',
       Play: 'play',

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { versionOf } from '@core/journalIndex';
+import { compareMemories } from '@core/memories';
+import type { Memory } from '@core/records';
+import { editSchema, saveEdit, useEdit } from '@/journal/edits';
+import { useScope } from '@/journal/scope';
+import { useJournal } from '@/journal/store';
+import { useRead } from '@/journal/useRead';
+
+const draftSchema = editSchema(z.object({ lines: z.record(z.string(), z.string()) }));
+
+interface Lines {
+  /** Oldest first. Undefined while loading. */
+  memories: Memory[] | undefined;
+  /** By memory id. */
+  lines: Record<string, string>;
+  type: (id: string, line: string) => void;
+  save: () => Promise<void>;
+}
+
+/** The words of these memories, edited all on one screen. */
+export function useLines(ids: readonly string[]): Lines {
+  const { journal } = useScope();
+  const index = useJournal((state) => state.index);
+  const memories = useRead('lines', ids.join() + versionOf(index, ''), async () => {
+    const found = await Promise.all(ids.map((id) => journal.memory(id)));
+    return found.flatMap((memory) => memory ?? []).sort(compareMemories);
+  });
+  const saved = Object.fromEntries(memories?.map(({ id, body }) => [id, body]) ?? []);
+  const edit = useEdit('past-lines', draftSchema, { lines: saved });
+  const { lines } = edit.form;
+
+  async function write(): Promise<void> {
+    for (const memory of memories ?? []) {
+      const body = lines[memory.id]?.trim() ?? memory.body;
+      const edited = { ...memory, body, updatedAt: new Date().toISOString() };
+      if (body !== memory.body) await saveEdit(journal, 'memory', memory, edited);
+    }
+  }
+
+  return {
+    memories: edit.isReady ? memories : undefined,
+    lines,
+    type: (id, line) => edit.change({ lines: { ...lines, [id]: line } }),
+    save: async () => (memories && edit.isChanged ? edit.save(write) : undefined),
+  };
+}

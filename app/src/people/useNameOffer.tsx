@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { versionOf } from '@core/journalIndex';
+import { newNameIn } from '@core/newNames';
+import { mayBeTold } from '@core/story/mayBeTold';
+import { useLoaded } from '@/async/useLoaded';
+import { followedValue } from '@/journal/followedValue';
+import { useScope } from '@/journal/scope';
+import { useJournal } from '@/journal/store';
+import { inSlices } from '@/platform/inSlices';
+import { t } from '@/strings';
+import { notifyError } from '@/ui/messages';
+import { goTo } from '@/ui/navigation';
+import { Notice } from '@/ui/Notice';
+
+const MONTHS_READ = 2;
+const MEMORIES_READ = 60;
+/** Leaves the moments after a Save to the Save. */
+const PAUSE_MS = 1000;
+
+const { useValue: useOffered, change } = followedValue('offers', 'names', z.array(z.string()), []);
+
+/** "Add Sam to your walk?" Either answer is the last word on that name. */
+export function useNameOffer(): ReactElement | null {
+  const scope = useScope();
+  const offered = useOffered();
+  const { index, overview, people } = useJournal();
+  const months = [...overview.months.keys()].slice(-MONTHS_READ);
+  const { value: found } = useLoaded(
+    JSON.stringify([offered, people.map(({ name, otherNames }) => [name, otherNames])]),
+    async () => {
+      if (!offered) return null;
+      const read = await Promise.all(months.map((month) => scope.journal.memoriesIn(month)));
+      const recent = read.flat().slice(-MEMORIES_READ);
+      return inSlices(
+        newNameIn(
+          recent.filter((memory) => mayBeTold(memory, people)),
+          people,
+          offered,
+        ),
+      );
+    },
+    { version: months.map((month) => versionOf(index, month)).join(), delayMs: PAUSE_MS },
+  );
+  if (!found) return null;
+
+  const { name, days } = found;
+  const answered = (): void => void change(scope, (names) => [...names, name]).catch(notifyError);
+  return (
+    <Notice
+      icon="account-plus-outline"
+      text={t('people.offer.question', { name, days })}
+      actions={[
+        { label: t('people.offer.decline'), onPress: answered },
+        {
+          label: t('people.offer.accept', { name }),
+          onPress() {
+            answered();
+            goTo('Person', { name });
+          },
+        },
+      ]}
+    />
+  );
+}
