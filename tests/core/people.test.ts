@@ -15,10 +15,14 @@ test('rough dates, other names and a year of birth are read', () => {
     startDate: '2019-01-01',
     endDate: '2024-02-29',
   });
+  expect(check({ ended: true, end: '2020' })).toMatchObject({ endDate: '2020-12-31' });
+  expect(check({ ended: true, end: '2027' })).toMatchObject({ endDate: TODAY });
 });
 
 test.each([
   [{ start: '1019' }, { start: 'tooEarly' }],
+  [{ start: '2020-02-30' }, { start: 'badDay' }],
+  [{ ended: true }, { end: 'badDay' }],
   [{ start: '2028' }, { start: 'future' }],
   [{ born: '2020' }, { born: 'afterStart' }],
   [{ born: '40' }, { born: 'notAYear' }],

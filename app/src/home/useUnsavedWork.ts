@@ -39,12 +39,12 @@ function describeCapture(draft: CaptureDraft, today: string): Unsaved {
 
 async function readOthers(scope: Scope): Promise<Unsaved[]> {
   const [edits, hasLetter] = await Promise.all([unsavedDrafts(scope), hasCapsuleDraft(scope)]);
-  const work: Unsaved[] = edits.map(({ key, words, params }) => ({
+  const work: Unsaved[] = edits.map(({ key, words, params, ...draft }) => ({
     key,
     icon: 'text-long',
     title: t('id' in params ? 'home.unsaved.edit' : 'home.unsaved.write'),
     detail: words,
-    isKept: true,
+    isKept: draft.isKept,
     open: () => goTo('Write', params),
   }));
   if (!hasLetter) return work;

@@ -18,11 +18,12 @@ interface Unwritten {
 }
 
 export class DraftFiles {
-  /** Counts up whenever a draft is written or erased, in any tab. */
+  /** Counts up whenever a draft is written, refused or erased, in any tab. */
   readonly writes = createStore<number>(() => 0);
   private readonly unwritten = new Map<string, Unwritten>();
   /** Values on their way to a file, and those that a full disk refused. */
   private readonly underWay = new Map<string, unknown>();
+  private readonly refused = new Set<string>();
   private pause: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -59,6 +60,11 @@ export class DraftFiles {
     return later?.success ? later.data : stored;
   }
 
+  /** False where the device refused its last write. It then lasts only while the app is open. */
+  isKept(name: string): boolean {
+    return !this.refused.has(name);
+  }
+
   /** For each keystroke. Resolves once this value, or a later one, is stored. Null erases. */
   keep<T>(name: string, schema: ZodType<T>, value: T | null): Promise<void> {
     const earlier = this.unwritten.get(name);
@@ -87,7 +93,14 @@ export class DraftFiles {
 
   private async write(name: string, { schema, value }: Unwritten): Promise<void> {
     this.underWay.set(name, value);
-    await this.file(name, schema).write(value);
+    try {
+      await this.file(name, schema).write(value);
+      this.refused.delete(name);
+    } catch (error) {
+      this.refused.add(name);
+      this.countWrite();
+      throw error;
+    }
     if (this.underWay.get(name) === value) {
       this.underWay.delete(name);
       await keyValues.remove(this.partingKey(name));

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ZodType } from 'zod';
+import { useStore } from 'zustand';
 import { useLoaded } from '@/async/useLoaded';
 import { logged } from '@/platform/log';
 import { useScope } from './scope';
@@ -20,7 +21,7 @@ export function useDraft<T>(name: string, schema: ZodType<T>): Draft<T> {
   const { drafts } = useScope();
   const stored = useLoaded(name, () => drafts.read(name, schema));
   const [typed, setTyped] = useState<{ name: string; value: T | null }>();
-  const [isKept, setIsKept] = useState(true);
+  const isKept = useStore(drafts.writes, () => drafts.isKept(name));
   // An empty form in its place would write over the draft.
   if (stored.error) throw stored.error;
   return {
@@ -28,10 +29,7 @@ export function useDraft<T>(name: string, schema: ZodType<T>): Draft<T> {
     isKept,
     set(value) {
       setTyped({ name, value });
-      void drafts
-        .keep(name, schema, value)
-        .then(() => true, logged('keep a draft', false))
-        .then(setIsKept);
+      drafts.keep(name, schema, value).catch(logged('keep a draft'));
     },
     async flush() {
       const value = await drafts.read(name, schema);
@@ -40,7 +38,6 @@ export function useDraft<T>(name: string, schema: ZodType<T>): Draft<T> {
     async erase() {
       await drafts.store(name, schema, null);
       setTyped({ name, value: null });
-      setIsKept(true);
     },
   };
 }

@@ -36,7 +36,7 @@ const draftSchema = z.object({
 export type EditorDraft = z.infer<typeof draftSchema>;
 type Began = EditorDraft['began'];
 
-const nameOf = ({ memoryId, unique }: EditorDraft): string =>
+export const nameOf = ({ memoryId, unique }: EditorDraft): string =>
   memoryId ? EDIT + memoryId : NEW + unique;
 /** The id of the new memory that it makes. */
 export const ownIdOf = ({ base, form, unique }: EditorDraft): string =>
@@ -137,6 +137,7 @@ export interface UnsavedDraft {
   key: string;
   /** Empty where it holds only media. */
   words: string;
+  isKept: boolean;
   /** Opens it in the editor. */
   params: { id: string } | { draft: string };
 }
@@ -145,6 +146,7 @@ export async function unsavedDrafts(scope: Scope): Promise<UnsavedDraft[]> {
   return (await unfinishedDrafts(scope, isEditors)).map(({ draft, isEdit }) => ({
     key: nameOf(draft),
     words: draft.form.title || draft.form.body || draft.form.transcript || '',
+    isKept: scope.drafts.isKept(nameOf(draft)),
     params: isEdit ? { id: draft.memoryId! } : { draft: draft.unique },
   }));
 }

@@ -1,8 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
 import type { MediaRef } from '@core/records';
-import { useScope } from '@/journal/scope';
+import { useScope, useScoped } from '@/journal/scope';
 import { logged } from '@/platform/log';
-import { closeDraft, keepTyping, storeDraft, type EditorDraft } from './editorDrafts';
+import { closeDraft, keepTyping, nameOf, storeDraft, type EditorDraft } from './editorDrafts';
 import type { Form } from './form';
 import { keepFiles, type Attachment } from './picks';
 
@@ -27,7 +27,10 @@ export interface Editor {
 export function useEditor(opened: EditorDraft): Editor {
   const scope = useScope();
   const [draft, setDraft] = useState(opened);
-  const [isKept, setIsKept] = useState(true);
+  const isKept = useScoped(
+    ({ drafts }) => drafts.writes,
+    () => scope.drafts.isKept(nameOf(opened)),
+  );
   const latest = useRef(opened);
   const closed = useRef(false);
 
@@ -36,11 +39,7 @@ export function useEditor(opened: EditorDraft): Editor {
       if (closed.current) return;
       latest.current = next;
       setDraft(next);
-      await store(scope, next).catch((error: unknown) => {
-        setIsKept(false);
-        throw error;
-      });
-      setIsKept(true);
+      await store(scope, next);
     },
     [scope],
   );
