@@ -29,14 +29,16 @@ function endsSentence(text: string, start: number, at: number, ending: string): 
   return ![ABBREVIATION, SHORTENED_TITLE, SHORTENED_NAME].some((short) => short.test(word));
 }
 
-/** The sentences of a text, each exactly as it was written. In doubt, a sentence goes on. */
-export function sentencesOf(text: string): string[] {
-  const sentences: string[] = [];
-  let start = 0;
-  for (const { index, 0: ending } of text.matchAll(ENDING)) {
-    if (!endsSentence(text, start, index, ending)) continue;
-    sentences.push(text.slice(start, index + ending.length));
-    start = index + ending.length;
-  }
-  return [...sentences, text.slice(start)].map((sentence) => sentence.trim()).filter(Boolean);
+/** Where each sentence of a text ends. In doubt, a sentence goes on. */
+export function sentenceEndsIn(text: string): number[] {
+  const ends: number[] = [];
+  for (const { index, 0: ending } of text.matchAll(ENDING))
+    if (endsSentence(text, ends.at(-1) ?? 0, index, ending)) ends.push(index + ending.length);
+  return [...ends, text.length];
 }
+
+/** The sentences of a text, each exactly as it was written. */
+export const sentencesOf = (text: string): string[] =>
+  sentenceEndsIn(text)
+    .map((end, at, ends) => text.slice(ends[at - 1], end).trim())
+    .filter(Boolean);

@@ -2,7 +2,7 @@
 import { wordsOf } from '../memories';
 import type { Memory } from '../records';
 import { fold } from '../search';
-import { sentencesOf } from './sentences';
+import { sentenceEndsIn } from './sentences';
 
 export interface Sentence {
   /** Exactly as it was written. */
@@ -36,45 +36,42 @@ const inPairs = (run: string): string =>
 const wordsOfPiece = (piece: string): string[] =>
   fold(piece).replace(LONG_HAN_RUN, inPairs).match(WORD) ?? [];
 
-// A journal says the same few thousand words again and again. Finding them here by a hash of their
-// letters spares cutting out, folding and hashing a new string for each, which was most of the cost.
+// A journal says the same few thousand words again and again. Finding them here by two hashes of
+// their letters spares cutting out, folding and hashing a new string for each, which was most of the cost.
 const SLOTS = 1 << 15;
-const LONGEST_KEPT = 24;
-const metBefore = new Array<{ piece: string; words: string[] } | undefined>(SLOTS);
-
-function wordsBetween(text: string, start: number, end: number, hash: number): string[] {
-  const slot = (hash ^ (hash >>> 15)) & (SLOTS - 1);
-  const met = metBefore[slot];
-  if (met?.piece.length === end - start) {
-    let same = 0;
-    while (start + same < end && met.piece.charCodeAt(same) === text.charCodeAt(start + same))
-      same++;
-    if (start + same === end) return met.words;
-  }
-  const piece = text.slice(start, end);
-  const words = wordsOfPiece(piece);
-  if (piece.length <= LONGEST_KEPT) metBefore[slot] = { piece, words };
-  return words;
-}
+const hashes = new Int32Array(2 * SLOTS);
+const metBefore = new Array<string | string[] | undefined>(SLOTS).fill(undefined);
 
 const [SPACE, COMMA, FULL_STOP] = [32, 44, 46];
 
-export function wordsIn(text: string): string[] {
+/** Of the whole text, or of a part of it, which is quicker than cutting that out. */
+export function wordsIn(text: string, from = 0, to = text.length): string[] {
   const words: string[] = [];
-  let [start, hash] = [0, 0];
-  for (let at = 0; at <= text.length; at++) {
-    const code = at < text.length ? text.charCodeAt(at) : SPACE;
+  let start = from;
+  let first = 0;
+  let second = 0;
+  for (let at = from; at <= to; at++) {
+    const code = at < to ? text.charCodeAt(at) : SPACE;
     if (code > SPACE && code !== COMMA && code !== FULL_STOP) {
-      hash = Math.imul(hash ^ code, 0x01000193);
+      first = Math.imul(first ^ code, 0x01000193);
+      second = (Math.imul(second, 0x2c1b3c6d) + code) | 0;
       continue;
     }
     if (at > start) {
-      const found = wordsBetween(text, start, at, hash);
-      for (let step = 0; step < found.length; step++) words.push(found[step]!);
+      const slot = (first ^ (first >>> 15)) & (SLOTS - 1);
+      let met = metBefore[slot];
+      if (met === undefined || hashes[2 * slot] !== first || hashes[2 * slot + 1] !== second) {
+        const found = wordsOfPiece(text.slice(start, at));
+        met = metBefore[slot] = found.length === 1 ? found[0]! : found;
+        hashes[2 * slot] = first;
+        hashes[2 * slot + 1] = second;
+      }
+      if (typeof met === 'string') words.push(met);
+      else for (const word of met) words.push(word);
     }
     if (code === COMMA) words.push(',');
     start = at + 1;
-    hash = 0;
+    first = second = 0;
   }
   return words;
 }
@@ -82,11 +79,20 @@ export function wordsIn(text: string): string[] {
 export const withoutPossessive = (word: string): string =>
   word.endsWith("'s") ? word.slice(0, -2) : word;
 
-export const parse = (text: string): Sentence[] =>
-  sentencesOf(text).map((sentence) => ({ text: sentence, words: wordsIn(sentence) }));
+export function parse(whole: string): Sentence[] {
+  const sentences: Sentence[] = [];
+  let start = 0;
+  for (const end of sentenceEndsIn(whole)) {
+    const text = whole.slice(start, end).trim();
+    if (text) sentences.push({ text, words: wordsIn(whole, start, end) });
+    start = end;
+  }
+  return sentences;
+}
 
 /** The title, then what was written and said. */
-export const textOf = (memory: Memory): string => `${memory.title}\n${wordsOf(memory)}`.trim();
+export const textOf = (memory: Memory): string =>
+  (memory.title ? `${memory.title}\n${wordsOf(memory)}` : wordsOf(memory)).trim();
 
 /** Not a number, a mark or an emoji. */
 export const isPlainWord = (word: string): boolean =>

@@ -110,7 +110,7 @@ export function Thread({ year, turns }: { year: number; turns: Turn[] | undefine
 const styles = StyleSheet.create({
   thread: { padding: 16, gap: 12 },
   turn: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, maxWidth: '92%' },
-  sources: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: 44 },
+  sources: { flexDirection: 'row', flexWrap: 'wrap' },
   clear: { alignSelf: 'center' },
   mine: { alignSelf: 'flex-end' },
   bubble: {

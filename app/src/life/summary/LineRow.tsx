@@ -21,7 +21,8 @@ export function LineRow({
   words: LineWords;
 }): ReactElement {
   const { colors } = useJournalTheme();
-  const { memory, motif, tone } = told;
+  const { memory } = told;
+  const { motif, tone } = words;
   const hasPhoto = memory.mediaRefs.some(({ type }) => type === 'photo');
   const kind = memory.kind === 'text' && hasPhoto ? 'photo' : memory.kind;
   const face = useMemo(

@@ -26,7 +26,7 @@ const FEWEST_CHARTED = 12;
 function Heading({ recap: { title, headline, facts } }: { recap: YearRecap }): ReactElement {
   const [editing, setEditing] = useState(false);
   const home = describeHome(facts);
-  const count = facts.memories.length;
+  const count = t('common.memories', { count: facts.memories.length });
   return (
     <View>
       <View style={styles.heading}>
@@ -42,7 +42,7 @@ function Heading({ recap: { title, headline, facts } }: { recap: YearRecap }): R
           onPress={() => setEditing(true)}
         />
       </View>
-      {count > 0 && <Hint>{t('common.memories', { count })}</Hint>}
+      {facts.memories.length > 0 && count !== headline && <Hint>{count}</Hint>}
       {home && <Hint>{home}</Hint>}
       {editing && <HeadlineDialog year={facts.year} onClose={() => setEditing(false)} />}
     </View>

@@ -3,8 +3,10 @@ import type { Abode } from '@core/homes';
 import { mostOftenWith, type Recap, type RecapLine } from '@core/recap/recap';
 import type { Topic } from '@core/recap/topics';
 import type { Memory } from '@core/records';
+import { gistOf } from '@core/story/gist';
 import type { Thread } from '@core/story/story';
 import type { Motif, Tone } from '@core/story/vocabulary';
+import { parse } from '@core/story/words';
 import { t } from '@/strings';
 import { listOf } from '@/strings/listOf';
 import { formatShortDay, formatShortMonth } from '@/ui/dates';
@@ -102,7 +104,7 @@ function describeLine({ told, thread }: RecapLine, { lines }: Recap): LineWords 
     word,
     count: thread.days,
   });
-  return { ...line, when: spanOf(thread), text };
+  return { ...line, motif: gistOf(parse(thread.word)).motif ?? motif, when: spanOf(thread), text };
 }
 
 export function describeHome({ move, home }: Recap): string | null {
