@@ -16,6 +16,12 @@ test('the tour has five cards, ends on research, and is not shown again', async 
   await page.goto('/');
   for (let card = 1; card < 5; card++) {
     await expect(text(page, `${card} of 5`)).toBeVisible();
+    await expect(
+      page
+        .getByTestId(/^tour-/)
+        .locator('canvas')
+        .first(),
+    ).toBeInViewport();
     await button(page, 'Next').click();
   }
   await expect(text(page, 'None of these studies tested 20-second entries')).toBeInViewport();
