@@ -1,5 +1,5 @@
 // Streak history, ranks and badges, all derived from the memories and never stored.
-import { dayNumber, type Day } from './days';
+import { addDays, dayNumber, type Day } from './days';
 import type { Milestone } from './journalIndex';
 import { daysIn, type Overview } from './overview';
 import { RANKS, type Rank } from './streaks';
@@ -87,4 +87,13 @@ export function achievementsOf(overview: Overview): Achievements {
       { id: 'everyMonth', earnedOn: firstFullYear(written) },
     ],
   };
+}
+
+/** Those earned today or yesterday, the greatest first. An older one, as after a restore, is no news. */
+export function newlyEarned(overview: Overview, today: Day): (BadgeId | Rank['id'])[] {
+  const { ranks, badges } = achievementsOf(overview);
+  const since = addDays(today, -1);
+  return [...badges, ...ranks.filter(({ days }) => days > 0)]
+    .flatMap(({ id, earnedOn }) => (earnedOn && earnedOn >= since ? id : []))
+    .reverse();
 }

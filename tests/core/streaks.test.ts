@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { achievementsOf } from '@core/achievements';
+import { achievementsOf, newlyEarned } from '@core/achievements';
 import { addDays } from '@core/days';
 import { fileOf } from '@core/entries';
 import { digestFile } from '@core/journalIndex';
@@ -111,4 +111,11 @@ test('streaks and ranks match a plain count over any run of days', () => {
     ),
     { seed: 2 },
   );
+});
+
+test('an award is news on its day and the next, with a rank first', () => {
+  const journal = overview(on(...Array.from({ length: 30 }, (_, at) => addDays('2024-01-01', at))));
+  expect(newlyEarned(journal, '2024-01-31')).toEqual(['explorer', 'streak30']);
+  expect(newlyEarned(journal, '2024-02-01')).toEqual([]);
+  expect(newlyEarned(overview(on('2024-01-01')), '2024-01-01')).toEqual(['text']);
 });

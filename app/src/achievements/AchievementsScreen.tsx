@@ -2,15 +2,17 @@ import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { achievementsOf } from '@core/achievements';
 import type { Day } from '@core/days';
-import { countMemoryDays, currentStreak } from '@core/streaks';
+import { countMemoryDays } from '@core/streaks';
 import { useJournal } from '@/journal/store';
+import { useStreak } from '@/journal/useStreak';
 import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { formatDay } from '@/ui/dates';
 import { Hint } from '@/ui/Hint';
 import { PixelText } from '@/ui/PixelText';
 import { Screen } from '@/ui/Screen';
-import { SectionHeading, OptionRow } from '@/ui/OptionRow';
+import { SectionHeading } from '@/ui/OptionRow';
+import { AwardRow } from './AwardRow';
 import { StreakCalendar } from './StreakCalendar';
 
 const earned = (day: Day): string => t('achievements.earned', { date: formatDay(day) });
@@ -20,7 +22,7 @@ export function AchievementsScreen(): ReactElement {
   const overview = useJournal((state) => state.overview);
   const { bestStreak, ranks, badges } = useMemo(() => achievementsOf(overview), [overview]);
   const written = countMemoryDays(overview);
-  const figures = { current: currentStreak(overview, today), best: bestStreak, written };
+  const figures = { current: useStreak(), best: bestStreak, written };
   return (
     <Screen title={t('achievements.title')}>
       <ScrollView tabIndex={0}>
@@ -35,24 +37,24 @@ export function AchievementsScreen(): ReactElement {
         <StreakCalendar overview={overview} today={today} />
         <SectionHeading>{t('achievements.ranks')}</SectionHeading>
         {ranks.map(({ id, days, earnedOn }) => (
-          <OptionRow
+          <AwardRow
             key={id}
-            title={t(`common.ranks.${id}`)}
+            id={id}
             description={
               days === 0
                 ? t('achievements.rankFirst')
                 : `${t('achievements.rankDays', { count: days })} · ${earnedOn ? earned(earnedOn) : t('achievements.toGo', { count: days - written })}`
             }
-            icon={written >= days ? 'check-circle' : 'circle-outline'}
+            isEarned={written >= days}
           />
         ))}
         <SectionHeading>{t('achievements.badges')}</SectionHeading>
         {badges.map(({ id, earnedOn }) => (
-          <OptionRow
+          <AwardRow
             key={id}
-            title={t(`achievements.badge.${id}.name`)}
+            id={id}
             description={`${t(`achievements.badge.${id}.how`)} · ${earnedOn ? earned(earnedOn) : t('achievements.notYet')}`}
-            icon={earnedOn ? 'medal' : 'lock-outline'}
+            isEarned={!!earnedOn}
           />
         ))}
       </ScrollView>
