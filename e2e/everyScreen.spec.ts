@@ -31,6 +31,9 @@ const PATHS = [
   '/person',
   '/plan',
   '/play',
+  '/play/2021',
+  '/save/2021',
+  '/week',
 ];
 const AWKWARD = `<img src=x onerror="window.ran=1"> '); DROP TABLE records;-- {{count}} $t(common.ok) \u0007 \u202eשלום`;
 

@@ -132,7 +132,8 @@ test('a new user captures a memory, finds it in its chapter, and opens every scr
 
   const { journal } = require('@/journal/session').useSession.getState().scope;
   const [{ id }] = await act(() => journal.memoriesIn(''));
-  const plain = 'Write Capsule Search Inbox Achievements Avatar Places Person Play Plan SignIn';
+  const plain =
+    'Write Capsule Search Inbox Achievements Avatar Places Person Play Week Plan SignIn';
   for (const [route, params] of [
     ...plain.split(' ').map((name) => [name]),
     ['Write', { id }],

@@ -1,10 +1,12 @@
 // What Home has to offer besides today's question. Each hook gives a ready card, or null.
 import { useCallback, useState, type ReactElement } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
+import { useAwardOffer } from '@/achievements/useAwardOffer';
 import { useLetterOffer } from '@/capsules/useLetterOffer';
 import { usePastOffer } from '@/past/usePastOffer';
 import { useNameOffer } from '@/people/useNameOffer';
 import { useReminderOffer } from '@/reminders/useReminderOffer';
+import { useWeekOffer } from '@/week/useWeekOffer';
 
 type Offer = ReactElement | null;
 
@@ -13,7 +15,9 @@ function useOffers(): Offer[] {
   return [
     // One hook a line.
     useLetterOffer(),
+    useAwardOffer(),
     useReminderOffer(),
+    useWeekOffer(),
     useNameOffer(),
     usePastOffer(),
   ];

@@ -14,6 +14,8 @@ const preferencesSchema = z.object({
   damageSeen: z.array(z.string()).catch([]),
   /** The account whose lapse has been announced. */
   paywallShownTo: z.string().nullable().catch(null),
+  /** Whether films and voices in Play my life are heard. */
+  playSound: z.boolean().catch(true),
   reminderOn: z.boolean().catch(true),
   /** `HH:mm` on the local clock. */
   reminderTime: z.iso.time({ precision: -1 }).catch('20:00'),

@@ -31,7 +31,7 @@ function Footer(): ReactElement {
       current?.name === 'Life' && (current.params as TabRoutes['Life']).section === 'life',
   );
   // Play my life is its own walk, and keeps clear of the system's bar alone.
-  if (route === 'Play')
+  if (route === 'Play' || route === 'Week')
     return <View style={{ height: bottom, backgroundColor: colors.sceneInk }} />;
   return (
     <View style={{ paddingBottom: bottom, backgroundColor: colors.elevation.level2 }}>

@@ -12,6 +12,8 @@ import { LogScreen } from '@/diagnostics/LogScreen';
 import { InboxScreen } from '@/friends/InboxScreen';
 import { SharedMemoryScreen } from '@/friends/SharedMemoryScreen';
 import { HomeScreen } from '@/home/HomeScreen';
+import { KeepsakeScreen } from '@/life/keepsake/KeepsakeScreen';
+import { PlayListScreen } from '@/life/play/PlayListScreen';
 import { PlayScreen } from '@/life/play/PlayScreen';
 import { RecapScreen } from '@/life/summary/RecapScreen';
 import { MemoryScreen } from '@/memories/MemoryScreen';
@@ -24,6 +26,7 @@ import { PlanScreen } from '@/plan/PlanScreen';
 import { SearchScreen } from '@/search/SearchScreen';
 import { SettingsScreen } from '@/settings/SettingsScreen';
 import type { Routes, TabRoutes } from '@/ui/navigation';
+import { WeekScreen } from '@/week/WeekScreen';
 import { SignInScreen } from '@/welcome/SignInScreen';
 import { WelcomeScreen } from '@/welcome/WelcomeScreen';
 import { MyLifeScreen } from './MyLifeScreen';
@@ -86,6 +89,9 @@ export function Screens({ onboarded }: { onboarded: boolean }): ReactElement {
           <Stack.Screen name="Past" getComponent={() => PastScreen} />
           <Stack.Screen name="Person" getComponent={() => PersonScreen} />
           <Stack.Screen name="Play" getComponent={() => PlayScreen} />
+          <Stack.Screen name="PlayList" getComponent={() => PlayListScreen} />
+          <Stack.Screen name="Keepsake" getComponent={() => KeepsakeScreen} />
+          <Stack.Screen name="Week" getComponent={() => WeekScreen} />
           <Stack.Screen name="Recap" getComponent={() => RecapScreen} />
           <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
           <Stack.Screen name="Log" getComponent={() => LogScreen} />

@@ -1,7 +1,7 @@
-import { inked } from '@/world/motifs/paints';
 import type { Colour } from '@/world/pixels/colour';
 import { Pixels } from '@/world/pixels/Pixels';
 import { flipbook } from '@/world/places/terrain/drawing';
+import { INK } from '@/world/props/propArt';
 
 const DIGITS = `
   .####.|..##..|#####.|#####.|##..##|######|.####.|######|.####.|.####.
@@ -21,4 +21,9 @@ export function drawYear(year: number, colour: Colour): Pixels {
 }
 
 /** Readable on any sky. */
-export const drawYearOnSky = (year: number): Pixels => inked(drawYear(year, 0xffffff));
+export function drawYearOnSky(year: number): Pixels {
+  const label = drawYear(year, 0xffffff);
+  const [width, height] = [label.width + 6, label.height + 6];
+  const plate = new Pixels(width, height).rect(1, 0, width - 2, height, INK);
+  return plate.rect(0, 1, width, height - 2, INK).draw(3, 3, label);
+}

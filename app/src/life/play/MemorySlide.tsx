@@ -1,77 +1,100 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Image } from 'expo-image';
-import { Text } from 'react-native-paper';
-import { wordsOf } from '@core/memories';
-import type { MediaRef, Memory } from '@core/records';
-import { excerpt } from '@core/text';
-import { locateMedia } from '@/journal/locateMedia';
-import { useScope } from '@/journal/scope';
+import { Icon, Text } from 'react-native-paper';
+import type { ToldMemory } from '@core/story/story';
 import { t } from '@/strings';
-import { formatDay } from '@/ui/dates';
-import { useMediaLocation } from '@/ui/media/useMediaLocation';
+import { Button } from '@/ui/Button';
 import { PixelText } from '@/ui/PixelText';
 import { useJournalTheme } from '@/ui/theme';
-import { CARD_LETTERS } from '@/world/chapter/episodes';
-import { contentsOf } from '../signpostWords';
+import { UserText } from '@/ui/UserText';
+import { quotationOf } from '@/world/chapter/episodes';
+import { Emblem } from './Emblems';
+import { SlideMedia } from './SlideMedia';
 
-const MOST_PHOTOS = 2;
 const ROOMY_HEIGHT = 700;
-/** Of the window's height. */
-const PHOTO_SHARE = 0.26;
+/** In letters. */
+const LONGEST = { large: 160, medium: 420 };
 
-/** A photo that cannot be found is left out, since a show is no place to fix that. */
-function Snapshot({ photo }: { photo: MediaRef }): ReactElement | null {
-  const height = useWindowDimensions().height * PHOTO_SHARE;
-  const scope = useScope();
-  const { location } = useMediaLocation(() => locateMedia(scope, photo));
-  if (location?.problem) return null;
-  return (
-    <Image
-      source={location?.uri}
-      cachePolicy="memory"
-      contentFit="cover"
-      accessibilityLabel={t('memories.media.photo')}
-      style={[styles.photo, { height }]}
-    />
-  );
+interface Props {
+  told: ToldMemory;
+  date: string;
+  playing: boolean;
+  /** Where given, a heavy memory stays folded until it is asked for. */
+  onUnfold?: () => void;
 }
 
-/** A memory in the user's own words, as an instant print. */
-export function MemorySlide({ memory }: { memory: Memory }): ReactElement {
+/** A memory in the user's own words: an instant print, or for a heavy one a card the colour of dusk. */
+export function MemorySlide({ told, date, playing, onUnfold }: Props): ReactElement {
   const { colors } = useJournalTheme();
-  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
-  const ink = { color: colors.sceneInk };
-  const photos = memory.mediaRefs.filter(({ type }) => type === 'photo').slice(0, MOST_PHOTOS);
-  const words = excerpt(wordsOf(memory), photos.length > 0 ? CARD_LETTERS / 2 : CARD_LETTERS);
+  const { memory } = told;
+  const isHeavy = told.tone === 'heavy';
+  const [isFolded, setFolded] = useState(isHeavy && !!onUnfold);
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT && memory.mediaRefs.length === 0;
+  const [paper, color, borderColor] = isHeavy
+    ? [colors.sceneInk, colors.onScene, colors.outline]
+    : [colors.onScene, colors.sceneInk, colors.sceneInk];
+  const words = quotationOf(told);
+  const isLarge = isRoomy && words.length <= LONGEST.large;
+  const variant = isLarge
+    ? 'titleLarge'
+    : words.length <= LONGEST.medium
+      ? 'bodyLarge'
+      : 'bodyMedium';
+
   return (
-    <View style={[styles.print, { backgroundColor: colors.onScene, borderColor: colors.sceneInk }]}>
-      {photos.length > 0 && (
-        <View style={styles.photos}>
-          {photos.map((photo) => (
-            <Snapshot key={photo.id} photo={photo} />
-          ))}
-        </View>
+    <View style={[styles.print, { backgroundColor: paper, borderColor }]}>
+      {!isFolded && <SlideMedia memory={memory} playing={playing} ink={color} />}
+      <View style={styles.heading}>
+        {!isFolded && <Emblem told={told} />}
+        <PixelText role="heading" size={28} style={[styles.date, { color }]}>
+          {date}
+        </PixelText>
+        {memory.starred && (
+          <View accessible role="img" aria-label={t('play.starred')}>
+            <Icon source="star" size={24} color={isHeavy ? color : colors.flame} />
+          </View>
+        )}
+      </View>
+      {isFolded ? (
+        <>
+          <Text variant="bodyLarge" style={{ color }}>
+            {t('play.folded')}
+          </Text>
+          <Button
+            mode="outlined"
+            textColor={color}
+            onPress={() => {
+              setFolded(false);
+              onUnfold?.();
+            }}>
+            {t('play.unfold')}
+          </Button>
+        </>
+      ) : (
+        <>
+          {memory.question ? (
+            <UserText variant="bodyMedium" style={{ color }}>
+              {memory.question}
+            </UserText>
+          ) : null}
+          {memory.title && memory.title !== words ? (
+            <UserText variant="titleMedium" style={{ color }}>
+              {memory.title}
+            </UserText>
+          ) : null}
+          {words ? (
+            <UserText variant={variant} style={{ color }}>
+              {t('common.quoted', { text: words })}
+            </UserText>
+          ) : null}
+        </>
       )}
-      <PixelText size={26} style={ink}>
-        {formatDay(memory.date)}
-      </PixelText>
-      {memory.title ? (
-        <Text variant="titleMedium" numberOfLines={2} style={ink}>
-          {memory.title}
-        </Text>
-      ) : null}
-      {words || !memory.title ? (
-        <Text variant={photos.length === 0 && isRoomy ? 'titleLarge' : 'bodyLarge'} style={ink}>
-          {words ? t('common.quoted', { text: words }) : contentsOf(memory)}
-        </Text>
-      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  print: { alignSelf: 'stretch', padding: 14, gap: 6, borderWidth: 3, borderRadius: 8 },
-  photos: { flexDirection: 'row', gap: 6 },
-  photo: { flex: 1 },
+  print: { alignSelf: 'stretch', padding: 14, gap: 8, borderWidth: 3, borderRadius: 8 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  date: { flex: 1 },
 });

@@ -1,56 +1,104 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { yearOf } from '@core/days';
-import { useJournal } from '@/journal/store';
-import { useToday } from '@/platform/clock';
-import { useJournalTheme } from '@/ui/theme';
-import { episodesOf } from '@/world/chapter/episodes';
-import { stageFilling } from '../stage/stageSize';
-import { useChapterYears } from '../useChapterYears';
-import { EpisodeView } from './EpisodeView';
+import { useScope } from '@/journal/scope';
+import { useChapterYears, useJournal } from '@/journal/store';
+import { readStory, useYearStory } from '@/journal/yearStory';
+import { logged } from '@/platform/log';
+import { t } from '@/strings';
+import { formatLongDay } from '@/ui/dates';
+import { replaceWith, type ScreenProps } from '@/ui/navigation';
+import { runFrom, unwrittenYears, writtenYear } from '@/world/chapter/episodes';
+import { isCaptured } from '@core/streaks';
+import { useRecap } from '../summary/useRecap';
+import { Emblems } from './Emblems';
+import { EndPlate } from './EndPlate';
+import { Show } from './Show';
+import { useLife } from './useLife';
+import { YearTitle } from './YearTitle';
 
-export function PlayScreen(): ReactElement {
-  const { colors } = useJournalTheme();
-  const avatar = useJournal((state) => state.avatar);
-  const homes = useJournal((state) => state.homes);
-  const { months } = useJournal((state) => state.overview);
-  const years = useChapterYears();
-  const thisYear = yearOf(useToday());
-  const episodes = useMemo(() => {
-    const written = [...months].flatMap(([month, { count }]) => (count > 0 ? yearOf(month) : []));
-    return homes ? episodesOf(years, new Set(written), homes, thisYear) : [];
-  }, [years, months, homes, thisYear]);
-
-  // Each showing is counted, so that going to the present episode starts it again.
-  const [showing, setShowing] = useState({ index: 0, count: 0 });
-  const [paused, setPaused] = useState(false);
-  const [box, setBox] = useState<{ width: number; height: number }>();
-  const size = useMemo(() => box && stageFilling(box.width, box.height), [box]);
-  const index = Math.min(showing.index, episodes.length - 1);
-  const episode = episodes[index];
-
+function TodayPlate({ onReplay }: { onReplay: () => void }): ReactElement {
+  const { today } = useLife();
+  const overview = useJournal((state) => state.overview);
+  const count = [...overview.months.values()].reduce((sum, month) => sum + month.count, 0);
   return (
-    <View
-      style={[styles.screen, { backgroundColor: colors.sceneInk }]}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setBox(layout)}>
-      <StatusBar style="light" />
-      {size && avatar && episode && (
-        <EpisodeView
-          episode={episode}
-          showing={showing.count}
-          position={{ index, count: episodes.length }}
-          avatar={avatar}
-          size={size}
-          paused={paused}
-          onPause={setPaused}
-          onShow={(next) => setShowing({ index: next, count: showing.count + 1 })}
-        />
-      )}
-    </View>
+    <EndPlate
+      title={t('common.today')}
+      size={64}
+      lines={[
+        formatLongDay(today),
+        isCaptured(overview, today) && t('play.captured'),
+        count > 0 ? t('play.soFar', { count }) : t('play.notBegun'),
+      ]}
+      onReplay={onReplay}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
-});
+export function PlayScreen({ route }: ScreenProps<'Play'>): ReactElement {
+  const { journal } = useScope();
+  const life = useLife();
+  const thisYear = yearOf(life.today);
+  const chapters = useChapterYears();
+  const months = useJournal(({ overview }) => overview.months);
+  const { year: wanted, without: unticked } = route.params ?? {};
+  const alone = chapters.find((year) => year === wanted && year <= thisYear);
+  const without = useMemo(() => unticked?.split(',') ?? [], [unticked]);
+  const years = useMemo(
+    () => (alone ? [alone] : chapters.filter((year) => year <= thisYear)),
+    [alone, chapters, thisYear],
+  );
+  const written = useMemo(
+    () => new Set([...months].flatMap(([month, { count }]) => (count > 0 ? yearOf(month) : []))),
+    [months],
+  );
+
+  // Each showing is counted, so that going to the present episode starts it again.
+  const [showing, setShowing] = useState({ index: 0, count: 0 });
+  const index = Math.min(showing.index, years.length - 1);
+  const year = years[index]!;
+  const story = useYearStory(year);
+  const headline = useRecap(year, { without })?.headline;
+  const isRun = !alone && !written.has(year);
+  const told = isRun ? undefined : story;
+  const slides = useMemo(() => {
+    if (isRun) return unwrittenYears(life, runFrom(years, index, written));
+    const unread = { year, memories: [], threads: [], picks: [] };
+    return writtenYear(life, told ?? unread, { without, alone: !!alone });
+  }, [life, years, index, written, year, isRun, told, without, alone]);
+
+  const upcoming = years.find((later) => later > year && written.has(later));
+  const { people } = life;
+  useEffect(() => {
+    if (story && upcoming) readStory(journal, upcoming, people).catch(logged('read the next year'));
+  }, [journal, story, upcoming, people]);
+
+  return (
+    <Show
+      slides={slides}
+      isReady={isRun || !!story}
+      showing={showing.count}
+      years={years}
+      onShow={(next) => setShowing({ index: next, count: showing.count + 1 })}
+      titleOf={(slide) => (
+        <YearTitle {...{ life, slide, slides }} headline={isRun ? null : headline} />
+      )}
+      endingOf={(replay) =>
+        alone ? (
+          <EndPlate
+            title={t(alone === thisYear ? 'play.yearSoFar' : 'play.thatWas', { year })}
+            size={44}
+            next={{
+              icon: 'image-move',
+              label: t('keepsake.title'),
+              onPress: () => replaceWith('Keepsake', { year }),
+            }}
+            onReplay={replay}>
+            <Emblems slides={slides} />
+          </EndPlate>
+        ) : (
+          <TodayPlate onReplay={replay} />
+        )
+      }
+    />
+  );
+}

@@ -2,31 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/strings';
 import { useJournalTheme } from '@/ui/theme';
-import { useScene } from '@/world/render/Scene';
-import { Track } from '@/world/render/Track';
 
-/** With more episodes than this, the notches between them would leave no bar. */
-const MOST_NOTCHES = 20;
+/** With more parts than this, the notches between them would leave no bar. */
+const MOST_NOTCHES = 24;
 
 interface Props {
-  index: number;
+  /** How many of the `count` parts are behind, with a fraction for the present one. */
+  done: number;
   count: number;
-  /** The length of the present episode. */
-  endAt: number;
   label: string;
 }
 
-/** Fills its scene from the left as the life goes by. */
-export function Progress({ index, count, endAt, label }: Props): ReactElement {
+export function Progress({ done, count, label }: Props): ReactElement {
   const { colors } = useJournalTheme();
-  const { width, height, scale } = useScene();
-  const edge = (episode: number): number => Math.round((episode * width) / count);
-  const keys = [
-    { at: 0, x: edge(index) - width },
-    { at: endAt, x: edge(index + 1) - width },
-  ];
-  const notches =
-    count > MOST_NOTCHES ? [] : Array.from({ length: count - 1 }, (_, at) => edge(at + 1));
+  const share = (parts: number): `${number}%` => `${(100 * parts) / count}%`;
+  const notches = count > MOST_NOTCHES ? [] : Array.from({ length: count - 1 }, (_, at) => at + 1);
   return (
     <View
       accessible
@@ -34,22 +24,21 @@ export function Progress({ index, count, endAt, label }: Props): ReactElement {
       aria-label={t('play.progress')}
       aria-valuemin={0}
       aria-valuemax={count}
-      aria-valuenow={index + 1}
+      aria-valuenow={Math.ceil(done)}
       aria-valuetext={label}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.outline }]}>
-      <Track keys={keys}>
+      style={[styles.bar, { backgroundColor: colors.outline, borderColor: colors.sceneInk }]}>
+      <View style={{ flex: 1, width: share(done), backgroundColor: colors.onScene }} />
+      {notches.map((at) => (
         <View
-          style={{ width: width * scale, height: height * scale, backgroundColor: colors.onScene }}
-        />
-      </Track>
-      {notches.map((x) => (
-        <View
-          key={x}
-          style={[styles.notch, { left: x * scale, backgroundColor: colors.sceneInk }]}
+          key={at}
+          style={[styles.notch, { left: share(at), backgroundColor: colors.sceneInk }]}
         />
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ notch: { position: 'absolute', top: 0, bottom: 0, width: 2 } });
+const styles = StyleSheet.create({
+  bar: { height: 8, marginHorizontal: 12, borderWidth: 1 },
+  notch: { position: 'absolute', top: 0, bottom: 0, width: 2 },
+});

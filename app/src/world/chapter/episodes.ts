@@ -1,126 +1,251 @@
-// Play my life: the years in order, each cut down to a few slides.
-import { castIn } from '@core/chapters';
-import { monthNumberOf, yearOf } from '@core/days';
-import { placeIn } from '@core/homes';
+// Play my life as data. An episode is one walk: a written year, a run of unwritten ones, or a week.
+import { castIn, lastDayOf } from '@core/chapters';
+import { addDays, lastDayIn, toDay, yearOf, type Day } from '@core/days';
+import { movesOf, placeIn, type Move } from '@core/homes';
 import type { PlaceId } from '@core/looks';
-import { isSealed, wordsOf } from '@core/memories';
-import type { Homes, Memory, Person } from '@core/records';
-import { chooseActivity } from '../activities/catalogue';
-import { Turns } from './company';
-import type { Halt } from './plan';
-import { signpostFor } from './signposts';
+import { wordsOf } from '@core/memories';
+import type { Avatar, Homes, MediaRef, Memory, Person } from '@core/records';
+import { hemisphereIn } from '@core/seasons';
+import type { ToldMemory, YearStory } from '@core/story/story';
+import { withActivities } from '../activities/programme';
+import { avatarRole, Turns } from './company';
+import type { Halt, Role } from './plan';
+import { tellingOf } from './telling';
 
-/** One year, or a run of empty years in one place. */
-export interface Episode {
-  firstYear: number;
-  year: number;
+export interface Life {
+  avatar: Avatar;
+  homes: Omit<Homes, 'id'>;
+  people: readonly Person[];
+  today: Day;
+  /** The device's time zone. */
+  zone: string;
+}
+
+/** The scenery, which stays that of its first year for as long as the place does. */
+export interface Backdrop {
   place: PlaceId;
-  /** Where the next episode is, if that is somewhere else. */
-  movesTo?: PlaceId;
+  year: number;
 }
 
 export interface Slide extends Halt {
-  card: 'title' | 'memory' | 'activity' | 'summary' | 'moving' | 'today';
+  card: 'title' | 'memory' | 'hello' | 'goodbye' | 'inMemory' | 'activity' | 'moving' | 'today';
+  day: Day;
+  avatar: Role;
+  backdrop: Backdrop;
+  /** Those whom its card names. */
+  people: Person[];
+  told?: ToldMemory;
+  move?: Move;
 }
 
-const HIGHLIGHTS = 3;
-const STAY_MS = { title: 1200, summary: 5500, leastMemory: 1500, mostMemory: 6000, perLetter: 25 };
-const LEGS = { shortest: 16, short: 36, long: 52, clearing: 72 };
-/** About as much as a card shows. */
-export const CARD_LETTERS = 220;
+/** `perLetter` is reading time, some of which passes on the way to the signpost. */
+const STAY_MS = {
+  title: 3200,
+  perLetter: 45,
+  onTheWay: 1500,
+  least: 3000,
+  most: 16_000,
+  settle: 600,
+};
+const RECORDING_SECONDS = { unknown: 8, most: 20 };
+/** In art pixels, of which a stride covers 25 a second. So twenty unwritten years take 15 s. */
+const LEGS = { firstYear: 50, year: 17, short: 16, usual: 36 };
+/** In unwritten years, a cast too large for the stage takes turns this often. */
+const YEARS_PER_TURN = 5;
+/** A memory this short is shown whole. */
+const CARD_LETTERS = 280;
+/** The ending does not cheer this soon after a heavy day. */
+const QUIET_DAYS = 7;
 
-export function episodesOf(
-  years: readonly number[],
-  writtenYears: ReadonlySet<number>,
-  homes: Omit<Homes, 'id'>,
-  thisYear: number,
-): Episode[] {
-  const episodes: Episode[] = [];
-  for (const year of years.filter((candidate) => candidate <= thisYear)) {
+/** What a card quotes: always the user's exact words. */
+export function quotationOf({ memory, sentence }: ToldMemory): string {
+  const words = wordsOf(memory).trim();
+  return words.length <= CARD_LETTERS ? words : sentence;
+}
+
+/** The film, or else the voice, that a card plays. */
+export const recordingOf = ({ mediaRefs }: Memory): MediaRef | undefined =>
+  mediaRefs.find(({ type }) => type === 'video') ?? mediaRefs.find(({ type }) => type === 'audio');
+
+function stayFor(told: ToldMemory): number {
+  const letters = told.memory.title.length + quotationOf(told).length;
+  const readingMs = Math.min(STAY_MS.most, letters * STAY_MS.perLetter - STAY_MS.onTheWay);
+  const recording = recordingOf(told.memory);
+  const seconds = recording ? recording.durationSec || RECORDING_SECONDS.unknown : 0;
+  return Math.max(STAY_MS.least, readingMs, Math.min(RECORDING_SECONDS.most, seconds) * 1000);
+}
+
+/** Writes an episode's slides, in the order of their days. */
+class Programme {
+  readonly slides: Slide[] = [];
+  private readonly turns = new Turns();
+
+  constructor(private readonly life: Life) {}
+
+  /** Nobody is named after their last day, or against the user's wish. */
+  private add(card: Slide['card'], halt: Halt, ids: string[] = [], more?: Partial<Slide>): void {
+    const { avatar, homes, people } = this.life;
+    const day = halt.day!;
+    const year = yearOf(day);
     const place = placeIn(homes, year);
-    const last = episodes.at(-1);
-    const isEmpty = year < thisYear && !writtenYears.has(year);
-    if (
-      last?.place === place &&
-      last.year === year - 1 &&
-      isEmpty &&
-      !writtenYears.has(last.year)
-    ) {
-      last.year = year;
-      continue;
-    }
-    if (last && last.place !== place) last.movesTo = place;
-    episodes.push({ firstYear: year, year, place });
-  }
-  return episodes;
-}
-
-/** Favours a picture, a title, and words that fill a card without being cut. */
-function appealOf(memory: Memory): number {
-  const { length } = wordsOf(memory);
-  const hasPhoto = memory.mediaRefs.some(({ type }) => type === 'photo');
-  const fit = length > CARD_LETTERS ? 0.5 : Math.min(1, length / 100);
-  return (hasPhoto ? 2 : 0) + (memory.title ? 0.4 : 0) + fit;
-}
-
-/** The best of the year's beginning, middle and end. */
-function highlightsOf(memories: readonly Memory[]): Memory[] {
-  const count = Math.min(HIGHLIGHTS, memories.length);
-  const edge = (part: number): number => Math.floor((part * memories.length) / count);
-  return Array.from({ length: count }, (_, part) =>
-    memories
-      .slice(edge(part), edge(part + 1))
-      .reduce((best, memory) => (appealOf(memory) > appealOf(best) ? memory : best)),
-  );
-}
-
-export function slidesOf(
-  {
-    year,
-    today,
-    people,
-    memories,
-  }: { year: number; today: string; people: readonly Person[]; memories: readonly Memory[] },
-  moves: boolean,
-): Slide[] {
-  const isThisYear = year === yearOf(today);
-  const lastMonth = isThisYear ? monthNumberOf(today) : 12;
-  const highlights = highlightsOf(
-    memories.filter((memory) => !isSealed(memory) && memory.date <= today),
-  );
-  const monthOf = ({ date }: Memory): number => monthNumberOf(date);
-  const turns = new Turns();
-  const slides: Slide[] = [];
-  const add = (card: Slide['card'], month: number, rest: Partial<Halt>): void => {
-    // The title brings on everyone who was there before the first memory.
-    const present = castIn(people, year, card === 'title' ? 1 : month, month);
-    const company = turns.next(present, slides.length % 2 === 0);
-    const activity = card === 'activity' ? chooseActivity(company, year, []) : undefined;
-    slides.push({ card, month, company, activity, stayMs: 0, ...rest });
-  };
-  const addMemory = (memory: Memory): void => {
-    const readingMs = STAY_MS.leastMemory + wordsOf(memory).length * STAY_MS.perLetter;
-    add('memory', monthOf(memory), {
-      signpost: signpostFor([memory]),
-      stayMs: Math.min(STAY_MS.mostMemory, readingMs),
-      leg: slides.at(-1)!.card === 'memory' ? LEGS.short : LEGS.long,
+    const before = this.slides.at(-1)?.backdrop;
+    const named = ids
+      .map((id) => people.find((person) => person.id === id)!)
+      .filter((person) => !person.leftOut && (lastDayOf(person) ?? day) >= day);
+    const backdrop = before?.place === place ? before : { place, year };
+    this.slides.push({
+      ...halt,
+      card,
+      day,
+      people: named,
+      backdrop,
+      avatar: avatarRole(avatar, year),
+      ...more,
     });
-  };
-
-  const [first] = highlights;
-  add('title', first ? monthOf(first) : lastMonth, { stayMs: STAY_MS.title });
-  if (first) {
-    const crowdIn = (month: number): number => castIn(people, year, month, month).length;
-    let liveliest = lastMonth;
-    for (let month = lastMonth; month >= monthOf(first); month--) {
-      if (crowdIn(month) > crowdIn(liveliest)) liveliest = month;
-    }
-    highlights.filter((memory) => monthOf(memory) <= liveliest).forEach(addMemory);
-    add('activity', liveliest, { leg: LEGS.clearing });
-    highlights.filter((memory) => monthOf(memory) > liveliest).forEach(addMemory);
-    add('summary', lastMonth, { stayMs: STAY_MS.summary, leg: LEGS.short });
   }
-  if (moves) add('moving', 12, { activity: 'movingDay', leg: LEGS.shortest });
-  if (isThisYear) add('today', lastMonth, { leg: LEGS.short });
-  return slides;
+
+  /** A halt before that day's greetings, or after its farewells. */
+  private haltOn(day: Day, when: 'morning' | 'evening', rest: Partial<Halt>, change = false): Halt {
+    const there = this.life.people.filter(
+      (person) => (when === 'morning' ? person.startDate : lastDayOf(person)) !== day,
+    );
+    return { day, company: this.turns.on(there, day, { change }), stayMs: 0, ...rest };
+  }
+
+  private castOf(year: number): string[] {
+    const { people, today } = this.life;
+    return castIn(people, year).flatMap(({ id, startDate }) => (startDate <= today ? id : []));
+  }
+
+  haltsOf(story: YearStory, chosen: readonly ToldMemory[]): Halt[] {
+    const { people, today } = this.life;
+    const past = chosen.filter(({ memory }) => memory.date <= today);
+    return tellingOf({ story, people, today }, past, this.turns);
+  }
+
+  tell(halt: Halt): void {
+    const { signpost, arrivals, farewells = [], activity, company } = halt;
+    const told = signpost?.told;
+    if (told) {
+      const least = halt.tone === 'heavy' ? halt.stayMs : 0;
+      this.add('memory', halt, [], { told, stayMs: Math.max(least, stayFor(told)) });
+    } else if (arrivals) this.add('hello', halt, arrivals);
+    else if (activity)
+      this.add(
+        'activity',
+        halt,
+        company.map(({ id }) => id),
+      );
+    else {
+      const isRemembered = (id: string): boolean =>
+        this.life.people.some((person) => person.id === id && person.inMemory);
+      this.add(farewells.every(isRemembered) ? 'inMemory' : 'goodbye', halt, farewells);
+    }
+  }
+
+  open(day: Day): void {
+    const halt = this.haltOn(day, 'morning', { stayMs: STAY_MS.title });
+    this.add('title', halt, this.castOf(yearOf(day)));
+  }
+
+  /** Strides through the year's summer, and stops only to greet or to part. */
+  pass(year: number): void {
+    const { homes, today, zone } = this.life;
+    const midsummer = toDay(year, hemisphereIn(homes, year, zone) === 'north' ? 7 : 1, 15);
+    const day = midsummer < today ? midsummer : today;
+    const greetings = this.haltsOf({ year, memories: [], threads: [], picks: [] }, []);
+    for (const halt of greetings) if (halt.day! <= day) this.tell(halt);
+
+    const before = this.slides.at(-1);
+    const halt = this.haltOn(day, 'evening', { leg: LEGS.year }, year % YEARS_PER_TURN === 0);
+    const isFirst = this.slides.every(({ card }) => card !== 'title');
+    this.add('title', halt, this.castOf(year), {
+      leg: isFirst ? LEGS.firstYear : LEGS.year,
+      // The van has taken everyone away, and they come back on foot.
+      stayMs: before?.move ? STAY_MS.settle : 0,
+    });
+    for (const later of greetings) if (later.day! > day) this.tell(later);
+  }
+
+  /** A moving day, but only where the user stated both homes. */
+  leave(year: number): void {
+    const { homes, today } = this.life;
+    const move = movesOf(homes).find((one) => one.year === year + 1);
+    if (!move || move.year > yearOf(today)) return;
+    const rest = { activity: 'movingDay', leg: LEGS.short } as const;
+    this.add('moving', this.haltOn(toDay(year, 12, 31), 'evening', rest), [], { move });
+  }
+
+  end(day: Day, told: readonly ToldMemory[] = []): void {
+    const since = addDays(day, -QUIET_DAYS);
+    const hushed =
+      !!this.slides.at(-1)?.hushed ||
+      told.some(({ tone, memory }) => tone === 'heavy' && memory.date >= since);
+    this.add('today', this.haltOn(day, 'evening', { leg: LEGS.usual, stayMs: 1, hushed }));
+  }
+}
+
+/** At most one activity a year, after the weightiest memory that has one. */
+function withOneActivity(halts: readonly Halt[], year: number): Halt[] {
+  const lively = withActivities(halts, year);
+  const weightBefore = (halt: Halt): number =>
+    lively[lively.indexOf(halt) - 1]?.signpost?.told?.weight ?? 0;
+  const [best] = lively
+    .filter((halt) => halt.activity && weightBefore(halt) > 0)
+    .sort((a, b) => weightBefore(b) - weightBefore(a));
+  return lively.filter((halt) => !halt.activity || halt === best);
+}
+
+interface Choice {
+  /** Ids of the memories that were unticked. */
+  without?: readonly string[];
+  /** The year is played by itself, so it ends the show. */
+  alone?: boolean;
+}
+
+export function writtenYear(life: Life, story: YearStory, choice: Choice = {}): Slide[] {
+  const { year, picks, memories } = story;
+  const programme = new Programme(life);
+  const chosen = picks.filter(({ memory }) => !choice.without?.includes(memory.id));
+  programme.open(toDay(year, 1, 1));
+  for (const halt of withOneActivity(programme.haltsOf(story, chosen), year)) programme.tell(halt);
+  if (choice.alone || year === yearOf(life.today)) {
+    programme.end(lastDayIn(year, life.today), memories);
+  } else programme.leave(year);
+  return programme.slides;
+}
+
+export function unwrittenYears(life: Life, years: readonly number[]): Slide[] {
+  const programme = new Programme(life);
+  for (const year of years) {
+    programme.pass(year);
+    programme.leave(year);
+  }
+  if (years.at(-1) === yearOf(life.today)) programme.end(life.today);
+  return programme.slides;
+}
+
+/** The days from `first` to `last`, which may lie in two years, with a stop at each one's weightiest. */
+export function someDays(life: Life, stories: YearStory[], first: Day, last: Day): Slide[] {
+  const programme = new Programme(life);
+  const told = stories.flatMap(({ memories }) => memories);
+  const byWeight = [...told].sort((a, b) => a.weight - b.weight);
+  const chosen = [...new Map(byWeight.map((one) => [one.memory.date, one])).values()];
+  programme.open(first);
+  stories
+    .flatMap((story) => programme.haltsOf(story, chosen))
+    .filter(({ day }) => first <= day! && day! <= last)
+    .forEach((halt) => programme.tell(halt));
+  programme.end(last, told);
+  return programme.slides;
+}
+
+/** The years of the episode that begins with `years[index]`: that one, or all until a written one. */
+export function runFrom(
+  years: readonly number[],
+  index: number,
+  written: ReadonlySet<number>,
+): number[] {
+  const next = years.findIndex((year, at) => at >= index && written.has(year));
+  return years.slice(index, next < 0 ? undefined : Math.max(next, index + 1));
 }
