@@ -4,7 +4,8 @@ const aliases = {
   '^@/(.*)$': '<rootDir>/app/src/$1',
 };
 const esmPackages = 'jose|mediabunny|cookie/|color|node-diff3';
-const withExpo = (caller) => ['babel-jest', { presets: ['babel-preset-expo'], caller }];
+const plugins = [require.resolve('./tests/importAsRequire.js')];
+const withExpo = (caller) => ['babel-jest', { presets: ['babel-preset-expo'], plugins, caller }];
 
 module.exports = {
   testTimeout: 60_000,

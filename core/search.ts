@@ -89,8 +89,8 @@ export interface Searchable {
 }
 
 export function searchable(memory: Memory): Searchable {
-  const { title } = memory;
-  return { memory, folded: fold(title ? `${title}\n${wordsOf(memory)}` : wordsOf(memory)) };
+  const parts = [memory.question, memory.title, wordsOf(memory)];
+  return { memory, folded: fold(parts.filter(Boolean).join('\n')) };
 }
 
 type Searcher = (terms: readonly string[]) => readonly Searchable[];

@@ -1,4 +1,14 @@
-import { button, byId, expect, field, importEntries, signUp, test, text } from './support/app';
+import {
+  button,
+  byId,
+  dialog,
+  expect,
+  field,
+  importEntries,
+  signUp,
+  test,
+  text,
+} from './support/app';
 
 test('search finds words as they are typed, by year, offline and after an edit', async ({
   page,
@@ -38,4 +48,12 @@ test('search finds words as they are typed, by year, offline and after an edit',
   await expect(count).toHaveText('0 memories');
   await button(page, 'All years').click();
   await expect(count).toHaveText('1 memory');
+
+  await query.fill('e');
+  await button(page, '2023').click();
+  await expect(count).toHaveText('1 memory');
+  await byId(page, 'memory-card').click();
+  await button(page, 'Delete').click();
+  await button(dialog(page), 'Delete').click();
+  await expect(count).toHaveText('2 memories');
 });

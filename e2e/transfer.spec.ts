@@ -1,8 +1,11 @@
+import { TextReader, Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
+import { PNG } from 'pngjs';
 import {
   button,
   byId,
   dialog,
   expect,
+  field,
   importEntries,
   importFile,
   openTab,
@@ -72,4 +75,45 @@ test('an export opens in another account, and a cut-off one is refused', async (
   await expect(text(other, 'Imported 60 memories.')).toBeVisible();
   await other.goto('/achievements');
   await expect(byId(other, 'figure-written')).toContainText('60');
+});
+
+test("Day One's zip arrives with its photo, which search shows and an export carries on", async ({
+  page,
+  server,
+}) => {
+  const entry = {
+    uuid: 'AAAA1111BBBB2222',
+    creationDate: '2024-04-16T23:00:00Z',
+    timeZone: 'Europe/Dublin',
+    text: 'A picnic\\.\n![](dayone-moment://P1)',
+    photos: [{ identifier: 'P1', md5: 'aa', type: 'png' }],
+  };
+  const picture = PNG.sync.write(new PNG({ width: 8, height: 8 }));
+  const zip = new ZipWriter(new Uint8ArrayWriter());
+  await zip.add('Journal.json', new TextReader(JSON.stringify({ metadata: {}, entries: [entry] })));
+  await zip.add('photos/aa.png', new Uint8ArrayReader(new Uint8Array(picture)));
+  await signUp(page, server);
+  await importFile(page, 'Export.zip', Buffer.from(await zip.close()));
+  await expect(text(page, /^Imported 1 memory\.$/)).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Export journal').click();
+  const exported = Buffer.concat(await (await (await download).createReadStream()).toArray());
+  expect(exported.includes(picture)).toBe(true);
+
+  await page.goto('/search');
+  await field(page, 'Search memories').fill('picnic,');
+  await expect(byId(page, 'memory-card')).toHaveText(/Apr 17, 2024.*A picnic\./);
+  await expect(byId(page, 'memory-card').locator('img')).toBeVisible();
+});
+
+test('a table whose dates could be read two ways is asked about', async ({ page, server }) => {
+  const table = Buffer.from('My diary\n\nDate;Text\n01/02/2024;First\n03/04/2024;Second');
+  await signUp(page, server);
+  await importFile(page, 'diary.csv', table);
+  await expect(dialog(page)).toContainText('Which day is 01/02/2024?');
+  await button(dialog(page), 'Feb 1, 2024').click();
+  await expect(text(page, 'Imported 2 memories.')).toBeVisible();
+  await openTab(page, 'Home');
+  await expect(byId(page, 'memory-card').first()).toContainText('Apr 3, 2024');
 });

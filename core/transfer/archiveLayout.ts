@@ -1,13 +1,20 @@
-// Where each record goes in an export. docs/formats.md describes the same layout.
+// Where each record goes in an export. docs/importing.md describes the same layout.
 import { z } from 'zod';
+import { checksumOf } from '../checksum';
 import type { Entry } from '../entries';
-import { letterSchema, RECORD_SCHEMAS, type RecordType } from '../records';
+import { letterSchema, RECORD_SCHEMAS, type MediaRef, type RecordType } from '../records';
 
-export const ARCHIVE_FORMAT = 1;
+export const ARCHIVE_FORMAT = 2;
 export const MANIFEST_PATH = 'journal.json';
 export const MEDIA_FOLDER = 'media/';
 
-export const manifestSchema = z.object({ app: z.literal('pixel-journal-diary'), format: z.int() });
+export const manifestSchema = z.object({
+  app: z.literal('pixel-journal-diary'),
+  format: z.int(),
+  /** The journal's id on the device that made the export. Both are absent in format 1. */
+  journal: z.string().optional(),
+  exportedAt: z.iso.datetime().optional(),
+});
 
 const FOLDERS: Record<RecordType, string> = {
   memory: 'memories',
@@ -29,9 +36,24 @@ export function typeAtPath(path: string): RecordType | undefined {
   return (Object.keys(FOLDERS) as RecordType[]).find((type) => FOLDERS[type] === folder);
 }
 
-export type Arrival = Pick<Entry, 'type' | 'id' | 'letter'> & {
+/** A record on its way into a journal. */
+export interface Arrival extends Pick<Entry, 'type' | 'id' | 'letter'> {
   value: NonNullable<Entry['value']>;
-};
+  /** A `diary`'s ids follow from its words. An `ownExport` was made by the journal that it joins. */
+  origin: 'diary' | 'dayOne' | 'export' | 'ownExport';
+  exportedAt?: string;
+  /** Where the import has each of a memory's `mediaRefs`. */
+  files?: string[];
+  /** The ids of all its media, counting those that this import has no file for. */
+  mediaIds?: string[];
+}
+
+export const refsOf = (value: Entry['value'] | undefined): MediaRef[] =>
+  value && 'mediaRefs' in value ? value.mediaRefs : [];
+
+/** An id that follows from `seed`, in the same file as `id`. */
+export const derivedId = (id: string, seed: string): string =>
+  `${id.slice(0, 7)}-${checksumOf(seed, 0).toString(36)}${checksumOf(seed, 1).toString(36)}`;
 
 /** A capsule that has been opened travels with its letter. */
 export const toArchiveLine = ({ value, letter }: Entry): string =>
@@ -44,5 +66,5 @@ export function fromArchiveLine(type: RecordType, line: unknown): Arrival | unde
     'capsule' in value && value.capsule
       ? letterSchema.safeParse(Object(line).letter).data
       : undefined;
-  return { type, id: value.id, value, letter };
+  return { type, id: value.id, value, letter, origin: 'export' };
 }

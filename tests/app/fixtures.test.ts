@@ -4,8 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Journal } from '@/journal/Journal';
 import { mediaPath } from '@/journal/mediaPaths';
 import { mediaFileUri } from '@/platform/storage/mediaFiles';
-import { importArchive } from '@/transfer/importArchive';
-import { ImportReport } from '@/transfer/importReport';
+import { importInto } from './transfer/support';
 
 const FIXTURES = join(__dirname, '../fixtures/format-1');
 
@@ -47,12 +46,8 @@ test('a journal of format 1 opens whole', async () => {
 
 test('an export of format 1 imports whole', async () => {
   const zip = new Uint8Array(readFileSync(join(FIXTURES, 'export.zip')));
-  const [journal, report] = [await Journal.open('imported'), new ImportReport()];
-  const file = {
-    size: zip.length,
-    read: async (offset, length) => zip.slice(offset, offset + length),
-  };
-  await importArchive(journal, file, report, () => {});
+  const journal = await Journal.open('imported');
+  const report = await importInto(journal, zip);
   const [{ mediaRefs }] = await journal.memoriesIn('2025');
   expect(report.details()).toBe('');
   expect(await mediaFileUri(mediaPath(journal, mediaRefs[0]))).not.toBeNull();

@@ -89,9 +89,11 @@ test.each([
   ['काल', 'कल'],
 ])('“%s” is not found by %s', (body, query) => expect(finds(body, query)).toBe(false));
 
-test('the words may be spread over title, body and transcript, but none spans two', () => {
-  const search = searcherOf([item({ title: 'Lake', body: 'swim', transcript: 'cold' })]);
-  expect(search(termsOf('cold lake swim'))).toHaveLength(1);
+test('the words may be spread over question, title, body and transcript, but none spans two', () => {
+  const search = searcherOf([
+    item({ question: 'Where?', title: 'Lake', body: 'swim', transcript: 'cold' }),
+  ]);
+  expect(search(termsOf('cold lake swim where'))).toHaveLength(1);
   expect(search(termsOf('lakeswim'))).toHaveLength(0);
 });
 

@@ -1,3 +1,5 @@
+import { nextTurn } from './nextTurn';
+
 /** Half a frame. */
 const SLICE_MS = 8;
 
@@ -9,7 +11,7 @@ export function takeTurns(): () => Promise<void> {
   let sliceBegan = performance.now();
   return async () => {
     if (performance.now() - sliceBegan < SLICE_MS) return;
-    await new Promise((resolve) => setTimeout(resolve));
+    await nextTurn();
     sliceBegan = performance.now();
   };
 }

@@ -3,9 +3,9 @@ import { StyleSheet, Text } from 'react-native';
 import { wordsOf } from '@core/memories';
 import type { Memory } from '@core/records';
 import { excerptAround, highlight } from '@core/search';
+import { CardWords } from '@/ui/CardWords';
 import { formatDay } from '@/ui/dates';
-import { goTo } from '@/ui/navigation';
-import { PillCard } from '@/ui/PillCard';
+import { MemoryCard } from '@/ui/MemoryCard';
 import { useJournalTheme } from '@/ui/theme';
 
 interface Props {
@@ -14,8 +14,7 @@ interface Props {
 }
 
 export const ResultCard = memo(function ResultCard({ memory, terms }: Props): ReactElement {
-  const { colors, fonts } = useJournalTheme();
-  const ink = { color: colors.onSurface };
+  const { colors } = useJournalTheme();
   const mark = [
     styles.mark,
     { color: colors.onPrimaryContainer, backgroundColor: colors.primaryContainer },
@@ -30,18 +29,17 @@ export const ResultCard = memo(function ResultCard({ memory, terms }: Props): Re
         text
       ),
     );
+  const { question, title } = memory;
   const words = wordsOf(memory);
   return (
-    <PillCard
-      pill={formatDay(memory.date)}
-      tint={memory.capsule ? 'amberTint' : undefined}
-      testID="memory-card"
-      onPress={() => goTo('Memory', { id: memory.id })}>
-      {memory.title ? (
-        <Text style={[fonts.titleMedium, ink]}>{withMarks(memory.title)}</Text>
-      ) : null}
-      {words ? <Text style={[fonts.bodyLarge, ink]}>{withMarks(words)}</Text> : null}
-    </PillCard>
+    <MemoryCard memory={memory} pill={formatDay(memory.date)}>
+      <CardWords
+        isWhole
+        question={question && withMarks(question)}
+        title={title && withMarks(title)}
+        words={words && withMarks(words)}
+      />
+    </MemoryCard>
   );
 });
 

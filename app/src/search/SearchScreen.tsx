@@ -1,12 +1,13 @@
 import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_QUERY_LENGTH } from '@core/search';
+import { typingStyle } from '@/platform/display/typingStyle';
 import { t } from '@/strings';
 import { IconAction } from '@/ui/IconAction';
 import { Screen } from '@/ui/Screen';
 import { useJournalTheme } from '@/ui/theme';
 import { Results } from './Results';
-import { YearFilter } from './YearFilter';
+import { useSearchableYears, YearFilter } from './YearFilter';
 
 const ClearButton = memo(function ClearButton({ onPress }: { onPress: () => void }): ReactElement {
   return (
@@ -19,7 +20,10 @@ function Search(): ReactElement {
   const { colors, fonts } = useJournalTheme();
   const input = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
-  const [year, setYear] = useState<number | null>(null);
+  const [chosenYear, setYear] = useState<number | null>(null);
+  const years = useSearchableYears();
+  // The filter goes with its year's last memory.
+  if (chosenYear !== null && !years.includes(chosenYear)) setYear(null);
   const clear = useCallback(() => {
     setQuery('');
     input.current?.focus();
@@ -38,13 +42,17 @@ function Search(): ReactElement {
           enterKeyHint="search"
           maxLength={MAX_QUERY_LENGTH}
           value={query}
-          style={[styles.input, { color: colors.onSurface, fontSize: fonts.bodyLarge.fontSize }]}
+          style={[
+            styles.input,
+            typingStyle(query),
+            { color: colors.onSurface, fontSize: fonts.bodyLarge.fontSize },
+          ]}
           onChangeText={setQuery}
         />
         {query ? <ClearButton onPress={clear} /> : null}
       </View>
-      <YearFilter year={year} onChange={setYear} />
-      <Results query={query} year={year} />
+      <YearFilter years={years} year={chosenYear} onChange={setYear} />
+      <Results query={query} year={chosenYear} />
     </>
   );
 }

@@ -6,15 +6,27 @@ import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { YearPicker } from '@/ui/YearPicker';
 
+/** Newest first. A year that has only a sealed capsule has nothing to find. */
+export function useSearchableYears(): number[] {
+  const months = useJournal((state) => state.overview.months);
+  return useMemo(() => {
+    const written = [...months].filter(([, { count }]) => count > 0);
+    return [...new Set(written.map(([month]) => yearOf(month)))].reverse();
+  }, [months]);
+}
+
 interface Props {
+  years: number[];
   /** Null is every year. */
   year: number | null;
   onChange: (year: number | null) => void;
 }
 
-export const YearFilter = memo(function YearFilter({ year, onChange }: Props): ReactElement | null {
-  const months = useJournal((state) => state.overview.months);
-  const years = useMemo(() => [...new Set([...months.keys()].map(yearOf))].reverse(), [months]);
+export const YearFilter = memo(function YearFilter({
+  years,
+  year,
+  onChange,
+}: Props): ReactElement | null {
   if (years.length < 2 && year === null) return null;
   return (
     <View style={styles.row}>

@@ -6,6 +6,7 @@ import { perScope, type Scope } from '@/journal/scope';
 import { announceLapse } from '@/plan/announceLapse';
 import { runTranscriptions } from '@/recording/transcription/runTranscriptions';
 import { runReminders } from '@/reminders/runReminders';
+import { clearLeftovers } from '@/transfer/leftovers';
 import { countActivity } from '@/ui/activity';
 
 function showBackupActivity(scope: Scope): void {
@@ -24,4 +25,5 @@ export const startServices = perScope((scope) => {
   runFriendSync(scope);
   announceLapse(scope);
   eraseOutdatedReplies(scope);
+  clearLeftovers(scope);
 });

@@ -5,15 +5,14 @@ import { t } from '@/strings';
 import { OptionRow } from '@/ui/OptionRow';
 import { exportJournal } from './exportJournal';
 import { importJournal } from './importJournal';
-import { transfersOf } from './progress';
+import { transfersOf, type Direction } from './runTransfer';
 
 export function TransferRows(): ReactElement {
   const scope = useScope();
   const transfers = useScoped(transfersOf);
-  const describe = (direction: 'import' | 'export'): string => {
+  const describe = (direction: Direction): string => {
     const state = transfers[direction];
-    if (typeof state === 'number')
-      return t(`transfer.${direction}Progress`, { percent: Math.round(state * 100) });
+    if (typeof state === 'number') return t(`transfer.${direction}Progress`, { percent: state });
     return state ?? t(`transfer.${direction}Hint`);
   };
   return (

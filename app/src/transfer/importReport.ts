@@ -1,47 +1,85 @@
-import type { DiaryFault } from '@core/transfer/diaryLines';
-import type { LineFault } from '@core/transfer/jsonLines';
+import type { Day } from '@core/days';
+import type { Gap } from '@core/transfer/foreignMemory';
+import type { Placement } from '@core/transfer/placeArrival';
+import type { Finding } from '@core/transfer/readDiary';
 import { t } from '@/strings';
+import { formatDay } from '@/ui/dates';
 
 const PROBLEMS_LISTED = 50;
 
-/** The whole file is refused, with a message for the user. */
-export class ImportRefusal extends Error {}
-
 export class ImportReport {
-  added = 0;
-  known = 0;
-  private problemCount = 0;
+  /** Of memories. */
+  readonly counts = { added: 0, updated: 0, beside: 0, known: 0, disputed: 0 } satisfies Record<
+    Placement['outcome'],
+    number
+  >;
+  private unread = 0;
+  private incomplete = 0;
   private readonly problems: string[] = [];
 
-  badLine(line: number, fault: LineFault | DiaryFault | 'badRecord', file?: string): void {
-    this.problem(() => {
-      const cause = t(`transfer.fault.${fault}`);
-      return file
-        ? t('transfer.badLineIn', { file, line, cause })
-        : t('transfer.badLine', { line, cause });
+  /** Notes whatever was wrong with a row. `file` names it within a zip. */
+  note(finding: Finding, file?: string): void {
+    const { unit, at, gaps = [] } = finding;
+    if ('arrival' in finding) {
+      if (gaps.length > 0) this.lacking(Object(finding.arrival.value).date, gaps);
+      return;
+    }
+    this.unread++;
+    this.list(() => {
+      const row = t(`transfer.place.${unit}`, { at });
+      const place = [file, row, finding.date && formatDay(finding.date)].filter(Boolean).join(', ');
+      const cause = t(`transfer.fault.${finding.fault}`);
+      return t('transfer.problem', { place, cause: [cause, ...describeGaps(gaps)].join(' ') });
     });
   }
 
-  problem(describe: () => string): void {
-    if (++this.problemCount <= PROBLEMS_LISTED) this.problems.push(describe());
+  /** A memory arrived without these. */
+  lacking(date: Day, gaps: Gap[]): void {
+    this.incomplete++;
+    this.list(() =>
+      t('transfer.problem', { place: formatDay(date), cause: describeGaps(gaps).join(' ') }),
+    );
+  }
+
+  unreadFile(file: string, cause: string): void {
+    this.unread++;
+    this.list(() => t('transfer.problem', { place: file, cause }));
+  }
+
+  hasChanges(): boolean {
+    const { added, updated, beside } = this.counts;
+    return added + updated + beside > 0;
   }
 
   summary(): string {
+    const { added, updated, beside, known } = this.counts;
+    const { unread, incomplete } = this;
+    const others = Object.entries({ updated, beside, known, incomplete, unread }) as [
+      'updated',
+      number,
+    ][];
     return [
-      t('transfer.imported', { count: this.added }),
-      this.known > 0 && t('transfer.known', { count: this.known }),
-      this.problemCount > 0 && t('transfer.problems', { count: this.problemCount }),
-    ]
-      .filter(Boolean)
-      .join(' ');
+      t('transfer.imported', { count: added }),
+      ...others
+        .filter(([, count]) => count > 0)
+        .map(([name, count]) => t(`transfer.${name}`, { count })),
+    ].join(' ');
   }
 
   /** Empty where nothing went wrong. */
   details(): string {
-    const unlisted = this.problemCount - this.problems.length;
-    return [
-      ...this.problems,
-      ...(unlisted > 0 ? [t('transfer.moreProblems', { count: unlisted })] : []),
-    ].join('\n');
+    const unlisted = this.unread + this.incomplete - this.problems.length;
+    const more = unlisted > 0 ? [t('transfer.moreProblems', { count: unlisted })] : [];
+    return [...this.problems, ...more].join('\n');
   }
+
+  private list(describe: () => string): void {
+    if (this.problems.length < PROBLEMS_LISTED) this.problems.push(describe());
+  }
+}
+
+function describeGaps(gaps: Gap[]): string[] {
+  return [...new Set(gaps)].map((gap) =>
+    t(`transfer.gap.${gap}`, { count: gaps.filter((other) => other === gap).length }),
+  );
 }

@@ -1,5 +1,7 @@
 // Zip files as streams, with Zip64 where a decade of video needs it.
 import { configure, Reader, ZipReader, ZipWriter, type FileEntry } from '@zip.js/zip.js';
+import { Refusal, type Source } from '@core/transfer/rows';
+import { logFailure } from '@/platform/log';
 import type { PickedDocument, WritePiece } from '@/platform/documents/document';
 
 configure({ useWebWorkers: false });
@@ -43,11 +45,15 @@ class DocumentReader extends Reader<PickedDocument> {
   }
 }
 
-export interface ZipEntry {
+/** Reading it is refused as `cutOff` if the content does not match its size or checksum. */
+export interface ZipEntry extends Source {
   path: string;
-  size: number;
-  /** Throws if the content does not match its size or checksum. */
-  pieces: () => AsyncGenerator<Uint8Array>;
+  isLocked: boolean;
+}
+
+function asRefusal(error: unknown): Refusal {
+  logFailure('read a zip', error);
+  return new Refusal('cutOff');
 }
 
 async function* piecesOf(entry: FileEntry): AsyncGenerator<Uint8Array> {
@@ -55,18 +61,26 @@ async function* piecesOf(entry: FileEntry): AsyncGenerator<Uint8Array> {
   const reader = readable.getReader();
   const finished = entry.getData(writable, { checkSignature: true });
   // An entry that cannot even be started never closes its stream.
-  finished.catch(() => reader.cancel().catch(() => undefined));
+  const release = (): Promise<unknown> => Promise.allSettled([reader.cancel()]);
+  finished.catch(release);
   try {
     for (let next = await reader.read(); !next.done; next = await reader.read()) yield next.value;
     await finished;
+  } catch (error) {
+    throw asRefusal(error);
   } finally {
-    reader.cancel().catch(() => undefined);
+    void release();
   }
 }
 
 export async function* listZip(file: PickedDocument): AsyncGenerator<ZipEntry> {
-  for await (const entry of new ZipReader(new DocumentReader(file)).getEntriesGenerator()) {
-    if (!entry.directory)
-      yield { path: entry.filename, size: entry.uncompressedSize, pieces: () => piecesOf(entry) };
+  try {
+    for await (const entry of new ZipReader(new DocumentReader(file)).getEntriesGenerator()) {
+      if (entry.directory) continue;
+      const { filename, uncompressedSize: size, encrypted: isLocked } = entry;
+      yield { path: filename.replaceAll('\\', '/'), size, isLocked, pieces: () => piecesOf(entry) };
+    }
+  } catch (error) {
+    throw asRefusal(error);
   }
 }

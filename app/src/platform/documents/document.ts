@@ -4,4 +4,5 @@ export interface PickedDocument {
   close(): void;
 }
 
-export type WritePiece = (piece: Uint8Array) => void;
+/** Await each piece before writing the next, so that memory stays flat. */
+export type WritePiece = (piece: Uint8Array) => void | Promise<void>;

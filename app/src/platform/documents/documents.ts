@@ -1,6 +1,6 @@
 // Files that the user hands to the app, or takes from it.
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { PickedDocument, WritePiece } from './document';
 
@@ -22,20 +22,28 @@ export async function pickDocument(): Promise<PickedDocument | null> {
   };
 }
 
+const outbox = (): Directory => new Directory(Paths.cache, 'export');
+
+/** Android's share sheet returns before the receiver has read the file, so it cannot go sooner. */
+export async function discardSavedDocuments(): Promise<void> {
+  if (outbox().exists) outbox().delete();
+}
+
+/** The user is offered the file only once `fill` has written all of it. */
 export async function saveDocument(
   name: string,
   mimeType: string,
   fill: (write: WritePiece) => Promise<void>,
 ): Promise<void> {
-  // Android's share sheet returns before the receiver has read the file, so it stays until next time.
-  const file = new File(Paths.cache, 'export', name);
-  if (file.parentDirectory.exists) file.parentDirectory.delete();
+  await discardSavedDocuments();
+  const file = new File(outbox(), name);
   file.create({ intermediates: true });
-  const handle = file.open(FileMode.WriteOnly);
   try {
-    await fill((piece) => handle.writeBytes(piece));
-  } finally {
-    handle.close();
+    const handle = file.open(FileMode.WriteOnly);
+    await fill((piece) => handle.writeBytes(piece)).finally(() => handle.close());
+  } catch (error) {
+    await discardSavedDocuments();
+    throw error;
   }
   await shareAsync(file.uri, { mimeType });
 }

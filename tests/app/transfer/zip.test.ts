@@ -1,5 +1,5 @@
 // Exports with a phone's streams, and with none of a browser's compression.
-import '../fakes/hermes';
+import '../../fakes/hermes';
 import { randomBytes } from 'node:crypto';
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import { listZip, writeZip } from '@/transfer/zip';
