@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 
 // Of several plugins that set one permission's reason, the first wins, so all get the same words.
-const cameraPermission = 'Film a 20-second memory of your day.';
+const cameraPermission = 'Film a 20-second memory of your day, or add a photo to one.';
 const microphonePermission = 'Record your voice for spoken and filmed memories.';
 const photosPermission =
   'Show the photos and videos that you attach to memories, on the day they were taken.';
@@ -18,8 +18,12 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.pixeljournal.diary',
-    // Plain HTTP reaches only a server on the same network.
-    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      // Plain HTTP reaches only a server on the same network.
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription:
+        'Reach your journal’s server for sign-in and backup, if it is on this network.',
+    },
   },
   android: {
     package: 'app.pixeljournal.diary',
@@ -62,7 +66,9 @@ const config: ExpoConfig = {
     ],
     // The app is in English, and its pagers count from the left.
     ['expo-localization', { supportsRTL: false }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/withTransferRules',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0076ab' }],
   ],
 };
 

@@ -17,6 +17,7 @@ const FULL = 64;
 const SHOWN = 44;
 const MARGIN = (FULL - SHOWN) / 2;
 const GROUND = 43;
+const WHITE = 0xffffff;
 
 const drawWalker = (pose: PersonPose): Pixels =>
   drawPerson({ ...STARTING_LOOK, outfitColour: 'yellow' }, 'beanie', pose, 0);
@@ -52,6 +53,15 @@ function rounded(picture: Pixels): Pixels {
   return picture;
 }
 
+/** Android shows only the shape of a notification's icon: a signpost, with its writing cut out. */
+const drawNotificationIcon = (): Pixels =>
+  new Pixels(12, 12)
+    .rect(5, 0, 2, 12, WHITE)
+    .rect(1, 1, 10, 7, WHITE)
+    .rect(3, 3, 6, 1, CLEAR)
+    .rect(3, 5, 4, 1, CLEAR)
+    .rect(3, 11, 6, 1, WHITE);
+
 export function writeIcons(folder: string): void {
   const emblem = drawEmblem();
   const middle = (): Pixels => emblem.crop(MARGIN, MARGIN, SHOWN, SHOWN);
@@ -60,5 +70,6 @@ export function writeIcons(folder: string): void {
   // Android cuts its splash picture to a circle, which the clear margin keeps off the art.
   const splash = new Pixels(FULL, FULL).draw(MARGIN, MARGIN, rounded(middle()));
   writePng(join(folder, 'splash.png'), splash, 16);
+  writePng(join(folder, 'notification-icon.png'), drawNotificationIcon(), 8);
   writePng(join(folder, 'favicon.png'), drawWalker('idle').crop(4, 3, 24, 24), 2);
 }

@@ -73,7 +73,15 @@ export class Asset {
 
 export const UIImagePickerPreferredAssetRepresentationMode = { Current: 'current' };
 
-export async function launchImageLibraryAsync({ exif, mediaTypes = ['images'] }) {
+export async function launchImageLibraryAsync({
+  exif,
+  mediaTypes = ['images'],
+  shouldDownloadFromNetwork,
+}) {
+  const isRemote = ({ type, fileName }) =>
+    type === 'video' && library.assets.get(`ph://${fileName}`)?.inCloud;
+  if (!shouldDownloadFromNetwork && library.picked.some(isRemote))
+    throw new Error('PHPhotosErrorDomain error 3164');
   const assets = library.picked
     .splice(0)
     .filter(({ type }) => mediaTypes.includes(`${type}s`))

@@ -4,6 +4,7 @@ import { permissions } from '@/platform/permissions/permissions';
 import { t } from '@/strings';
 import { notifyError } from '@/ui/messages';
 import { OptionRow } from '@/ui/OptionRow';
+import { SpeechLanguageRow } from './SpeechLanguageRow';
 import { fixPermission, usePermission } from './usePermission';
 import { canFixSpeech, fixSpeech, useSpeechSupport } from './useSpeechSupport';
 
@@ -44,6 +45,7 @@ export function PermissionRows(): ReactElement {
         icon={speech && ICONS[speech]}
         onPress={canFixSpeech(speech) ? () => void fixSpeech().catch(notifyError) : undefined}
       />
+      <SpeechLanguageRow />
     </>
   );
 }

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DateTime } from 'luxon';
-import { Icon, Text } from 'react-native-paper';
 import { clockFaceOf, readClockFace, type ClockFace } from '@core/reminders';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
+import { ChipChoice } from '@/ui/Chip';
 import { ErrorText } from '@/ui/ErrorText';
 import { Field } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
-import { useJournalTheme } from '@/ui/theme';
 
 /** `HH:mm` as the device's locale writes it. */
 export const formatTime = (time: string): string =>
@@ -25,7 +24,6 @@ interface Props {
 
 /** The date library's time picker rewrites each digit as it is typed, so this takes them as text. */
 export function TimeDialog({ time, onDone }: Props): ReactElement {
-  const { colors } = useJournalTheme();
   const [face, setFace] = useState(() => clockFaceOf(time, uses24Hours()));
   const [refused, setRefused] = useState(false);
   function change(part: Partial<ClockFace>): void {
@@ -63,23 +61,13 @@ export function TimeDialog({ time, onDone }: Props): ReactElement {
         ))}
       </View>
       {face.half && (
-        <View role="radiogroup" aria-label={t('reminders.half')} style={styles.row}>
-          {(['am', 'pm'] as const).map((half) => (
-            <Pressable
-              key={half}
-              role="radio"
-              aria-checked={half === face.half}
-              style={({ pressed }) => [styles.part, styles.half, pressed && styles.pressed]}
-              onPress={() => change({ half })}>
-              <Icon
-                source={half === face.half ? 'radiobox-marked' : 'radiobox-blank'}
-                size={24}
-                color={colors.primary}
-              />
-              <Text variant="bodyLarge">{t(`reminders.${half}`)}</Text>
-            </Pressable>
-          ))}
-        </View>
+        <ChipChoice
+          label={t('reminders.half')}
+          ids={['am', 'pm'] as const}
+          chosen={face.half}
+          nameOf={(half) => t(`reminders.${half}`)}
+          onChoose={(half) => change({ half })}
+        />
       )}
       <ErrorText>{refused ? t('reminders.badTime') : null}</ErrorText>
     </Sheet>
@@ -89,6 +77,4 @@ export function TimeDialog({ time, onDone }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
   part: { flex: 1 },
-  half: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 44 },
-  pressed: { opacity: 0.7 },
 });

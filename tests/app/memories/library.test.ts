@@ -171,3 +171,10 @@ test('without access the picker stays closed', async () => {
   library.choose('beach');
   expect((await (await openEditor()).pick()).mediaRefs).toEqual([]);
 });
+
+test('a video that is only in iCloud is picked like any other', async () => {
+  library.choose('41');
+  library.choose('42', { type: 'video', inCloud: true });
+  const { mediaRefs } = await (await openEditor()).pick();
+  expect(mediaRefs.map(({ type }) => type)).toEqual(['photo', 'video']);
+});

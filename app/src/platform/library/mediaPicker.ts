@@ -9,8 +9,7 @@ import {
 import type { Day } from '@core/days';
 import { exifDay, photoDay, videoDay } from '@core/takenDay';
 import { logged } from '../log';
-import type { PickedFacts } from './pickedFacts';
-import { inspectPick } from './pickedFile';
+import { inspectPick, type PickedFacts } from './pickedFile';
 
 export interface PickedMedia extends Omit<PickedFacts, 'libraryDay' | 'read'> {
   name: string;

@@ -2,9 +2,20 @@ import { Platform } from 'react-native';
 import { File, FileMode, Paths } from 'expo-file-system';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { Asset } from 'expo-media-library';
-import { localDay } from '@core/days';
+import { localDay, type Day } from '@core/days';
+import type { ReadBytes } from '@core/takenDay';
 import { assetState } from './mediaLibrary';
-import type { PickedFacts } from './pickedFacts';
+
+/** What each platform can tell about a picked file. */
+export interface PickedFacts {
+  bytes: number;
+  readable: boolean;
+  durationSec: number | null;
+  /** Null where the picker gave no id that the library knows. */
+  libraryId: string | null;
+  libraryDay: Day | null;
+  read: ReadBytes;
+}
 
 /** The picker gives a bare id, whereas the library wants a URI. */
 function libraryUri({ assetId, type }: ImagePickerAsset): string | null {

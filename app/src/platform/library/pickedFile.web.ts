@@ -1,5 +1,5 @@
 import type { ImagePickerAsset } from 'expo-image-picker';
-import type { PickedFacts } from './pickedFacts';
+import type { PickedFacts } from './pickedFile';
 
 export async function inspectPick({
   file,

@@ -11,8 +11,6 @@ import {
   type ScheduledNotification,
 } from './notification';
 
-const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
-
 /** On Android the sound belongs to the channel, and cannot be changed once that exists. */
 const channelOf = ({ silent }: LocalNotification): string => (silent ? 'capsules' : 'journal');
 
@@ -33,6 +31,7 @@ export async function prepareChannels(): Promise<void> {
 
 /** iOS keeps a calendar trigger on the local clock through travel. Android knows only instants. */
 function triggerFor(notification: ScheduledNotification): Notifications.NotificationTriggerInput {
+  const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
   const { day, time } = notification;
   if (Platform.OS !== 'ios')
     return { type: DATE, date: dueAt(notification), channelId: channelOf(notification) };

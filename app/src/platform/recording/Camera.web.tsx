@@ -1,4 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { logged } from '../log';
 import { closeStream, recordStream } from './browserRecorder';
 import type { CameraProps } from './types';
 
@@ -19,7 +20,7 @@ export function Camera({ ref, facing, onReady, onError }: CameraProps): ReactEle
     );
     return () => {
       wanted = false;
-      opening.then(closeStream, () => undefined);
+      opening.then(closeStream, logged('open the camera'));
     };
   }, [facing]);
   useImperativeHandle(ref, () => ({

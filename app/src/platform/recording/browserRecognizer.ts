@@ -1,6 +1,4 @@
-// Browsers send speech to their maker unless told `processLocally`, so only those that know it count.
-
-const LAST_RESULT_MS = 1500;
+// The browser's own recognizer, always told to work on the device.
 
 interface LocalOptions {
   langs: string[];
@@ -31,18 +29,14 @@ interface Recognizer {
 export const browserRecognizer = (): Recognizer | undefined =>
   (globalThis as { SpeechRecognition?: Recognizer }).SpeechRecognition;
 
-export const localOptions = (): LocalOptions => ({
-  langs: [navigator.language],
-  processLocally: true,
-});
-
 export interface Listening {
-  /** Resolves once the last words are in. */
-  finish(): Promise<{ words: string; error: string | null }>;
+  /** Resolves once the last words are in, or without them after `patienceMs`. */
+  finish(patienceMs: number): Promise<{ words: string; error: string | null }>;
 }
 
 export function listenToTrack(
   track: MediaStreamTrack,
+  lang: string,
   onWords?: (words: string) => void,
 ): Listening {
   const recognition = new (browserRecognizer()!)();
@@ -50,7 +44,7 @@ export function listenToTrack(
   let earlier = '';
   let finishing = false;
   Object.assign(recognition, {
-    lang: navigator.language,
+    lang,
     continuous: true,
     interimResults: true,
     processLocally: true,
@@ -76,10 +70,10 @@ export function listenToTrack(
   });
   recognition.start(track);
   return {
-    async finish() {
+    async finish(patienceMs) {
       finishing = true;
       recognition.stop();
-      await Promise.race([ended, new Promise((resolve) => setTimeout(resolve, LAST_RESULT_MS))]);
+      await Promise.race([ended, new Promise((resolve) => setTimeout(resolve, patienceMs))]);
       const result = { ...heard };
       recognition.abort();
       return result;

@@ -1,11 +1,11 @@
 // The phone has one recognizer, whose events do not say which session they belong to.
-import { Platform } from 'react-native';
-import { getLocales } from 'expo-localization';
+import { AppState, Platform } from 'react-native';
 import {
   ExpoSpeechRecognitionModule as Speech,
   type ExpoSpeechRecognitionErrorCode,
   type ExpoSpeechRecognitionOptions,
 } from 'expo-speech-recognition';
+import { logFailure, logged } from '../log';
 
 /** Android records on until its last result, and may never send one. */
 const LAST_RESULT_MS = Platform.OS === 'ios' ? 3000 : 700;
@@ -30,18 +30,15 @@ interface Listeners {
   onLevel?(level: number): void;
 }
 
-/** Without any script: recognizers list `zh-CN` for `zh-Hans-CN`. */
-export function deviceLanguage(): string {
-  const [{ languageTag, languageCode, languageRegionCode, regionCode }] = getLocales();
-  const region = languageRegionCode ?? regionCode;
-  return languageCode && region ? `${languageCode}-${region}` : languageTag;
-}
+/** `lang` comes from `readyLanguage`. With any other, iOS may send the audio to Apple. */
+type Options = ExpoSpeechRecognitionOptions & { lang: string };
 
-function begin(options: ExpoSpeechRecognitionOptions, listeners: Listeners): Session {
+function begin(options: Options, listeners: Listeners): Session {
   const result: Heard = { words: '', uri: null, error: null };
   const timers: ReturnType<typeof setTimeout>[] = [];
   let settled = '';
   let over = false;
+  let aborted = false;
   let resolve: (heard: Heard) => void;
   const heard = new Promise<Heard>((done) => (resolve = done));
   const subscriptions = [
@@ -56,11 +53,14 @@ function begin(options: ExpoSpeechRecognitionOptions, listeners: Listeners): Ses
       listeners.onLevel?.(Math.min(1, Math.max(0, (value + 2) / 12))),
     ),
     Speech.addListener('audioend', ({ uri }) => (result.uri = uri)),
-    Speech.addListener('error', ({ error }) => {
+    Speech.addListener('error', ({ error, message }) => {
       result.error ??= error;
+      if (error !== 'aborted') logFailure('recognise speech', { code: error, message });
       timers.push(setTimeout(end, END_MS));
     }),
     Speech.addListener('end', end),
+    // No timer runs in Android's background, and only the session's end finishes its file.
+    AppState.addEventListener('change', (state) => state === 'background' && abort()),
   ];
   function end(): void {
     over = true;
@@ -69,12 +69,12 @@ function begin(options: ExpoSpeechRecognitionOptions, listeners: Listeners): Ses
     resolve(result);
   }
   function abort(): void {
-    if (over) return;
+    if (over || aborted) return;
+    aborted = true;
     timers.push(setTimeout(end, END_MS));
     Speech.abort();
   }
   Speech.start({
-    lang: deviceLanguage(),
     continuous: true,
     interimResults: true,
     addsPunctuation: true,
@@ -87,7 +87,7 @@ function begin(options: ExpoSpeechRecognitionOptions, listeners: Listeners): Ses
     heard,
     abort,
     stop() {
-      if (over) return;
+      if (over || AppState.currentState === 'background') return abort();
       timers.push(setTimeout(abort, LAST_RESULT_MS));
       Speech.stop();
     },
@@ -97,11 +97,8 @@ function begin(options: ExpoSpeechRecognitionOptions, listeners: Listeners): Ses
 let latest: Promise<Session | null> = Promise.resolve(null);
 
 /** Begins once the session before it has ended. */
-export function recognize(
-  options: ExpoSpeechRecognitionOptions,
-  listeners: Listeners = {},
-): Promise<Session> {
+export function recognize(options: Options, listeners: Listeners = {}): Promise<Session> {
   const session = latest.then((before) => before?.heard).then(() => begin(options, listeners));
-  latest = session.catch(() => null);
+  latest = session.catch(logged('start the recognizer', null));
   return session;
 }

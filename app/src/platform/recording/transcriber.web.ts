@@ -1,32 +1,21 @@
-import { browserRecognizer, listenToTrack, localOptions } from './browserRecognizer';
+import { listenToTrack } from './browserRecognizer';
+import { readyLanguage } from './speechSupport';
 import type { Transcriber } from './types';
 
-const SUPPORT = {
-  available: 'ready',
-  downloadable: 'downloadable',
-  downloading: 'downloading',
-  unavailable: 'absent',
-} as const;
+/** Nobody is waiting, and a slow device hears the end of a clip well after it has played. */
+const LAST_RESULT_MS = 30_000;
 
 export const transcriber: Transcriber = {
-  async support() {
-    const answer = await browserRecognizer()
-      ?.available?.(localOptions())
-      .catch(() => undefined);
-    return SUPPORT[answer ?? 'unavailable'];
-  },
-  async download() {
-    if (!(await browserRecognizer()!.install(localOptions())))
-      throw new Error('The browser could not fetch its speech model');
-  },
   /** A browser's recognizer takes no files, so the sound is played to it unheard, in real time. */
   async transcribe(uri, signal) {
+    const language = await readyLanguage();
+    if (!language) throw new Error('No speech model on this device');
     signal.throwIfAborted();
     const context = new AudioContext();
     const player = new Audio(uri);
     const outlet = context.createMediaStreamDestination();
     context.createMediaElementSource(player).connect(outlet);
-    const listening = listenToTrack(outlet.stream.getAudioTracks()[0]!);
+    const listening = listenToTrack(outlet.stream.getAudioTracks()[0]!, language);
     const failure = await new Promise<unknown>((resolve) => {
       player.onended = () => resolve(null);
       player.onerror = () => resolve(new Error(player.error?.message));
@@ -34,7 +23,7 @@ export const transcriber: Transcriber = {
       player.play().catch(resolve);
     });
     player.pause();
-    const { words, error } = await listening.finish();
+    const { words, error } = await listening.finish(failure ? 0 : LAST_RESULT_MS);
     await context.close();
     if (failure ?? error) throw failure ?? new Error(error!);
     return words;

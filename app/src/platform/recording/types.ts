@@ -37,13 +37,8 @@ export interface CameraProps {
   onError(error: unknown): void;
 }
 
-export type SpeechSupport = 'ready' | 'needsMicrophone' | 'downloadable' | 'downloading' | 'absent';
-
 /** Speech recognition that never leaves the device. */
 export interface Transcriber {
-  support(): Promise<SpeechSupport>;
-  /** Has the system fetch its model for the device's language. */
-  download(): Promise<void>;
   /** What is said in an audio or video file. Empty where nothing is. */
   transcribe(uri: string, signal: AbortSignal): Promise<string>;
 }

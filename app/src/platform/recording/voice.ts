@@ -1,22 +1,30 @@
 // The microphone has one owner: the recognizer, which also writes the audio, or else a recorder.
 import { Platform } from 'react-native';
 import { AudioModule, RecordingPresets, setAudioModeAsync } from 'expo-audio';
+import { ExpoSpeechRecognitionModule as Speech } from 'expo-speech-recognition';
+import { logged } from '../log';
 import { recognize, type Heard } from './recognizer';
+import { readyLanguage } from './speechSupport';
 import { releaseTake } from './takes';
-import { transcriber } from './transcriber';
 import { levelOfDecibels, type Recording, type Take, type VoiceListeners } from './types';
 
 const LEVEL_MS = 100;
 /** A recognizer that is switched off or broken fails within this time. */
 const FALSE_START_MS = 1500;
 
-/** iOS otherwise stays in its recording mode, and plays back faintly. */
-const setRecordingMode = (allowsRecording: boolean): Promise<void> =>
-  setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+/** Returns a function that puts iOS's audio session back, and lets another app's music go on. */
+function borrowAudioSession(): () => Promise<void> {
+  const before = Speech.getAudioSessionCategoryAndOptionsIOS();
+  return async () => {
+    if (Platform.OS !== 'ios') return;
+    Speech.setCategoryIOS(before);
+    Speech.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+  };
+}
 
 async function recordOnly({ onLevel }: VoiceListeners): Promise<Recording> {
   const preset = RecordingPresets.HIGH_QUALITY;
-  await setRecordingMode(true);
+  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
   const recorder = new AudioModule.AudioRecorder({
     extension: preset.extension,
     sampleRate: preset.sampleRate,
@@ -49,9 +57,16 @@ async function recordOnly({ onLevel }: VoiceListeners): Promise<Recording> {
   return { stop, finished };
 }
 
-async function recordAndRecognize(listeners: VoiceListeners): Promise<Recording> {
+async function recordAndRecognize(lang: string, listeners: VoiceListeners): Promise<Recording> {
   const session = await recognize(
     {
+      lang,
+      // The library's own choice is `measurement`, in which takes and their playback are faint.
+      iosCategory: {
+        category: 'playAndRecord',
+        categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+        mode: 'default',
+      },
       recordingOptions: {
         persist: true,
         outputSampleRate: 16_000,
@@ -85,8 +100,17 @@ async function recordAndRecognize(listeners: VoiceListeners): Promise<Recording>
 }
 
 export async function recordVoice(listeners: VoiceListeners): Promise<Recording> {
-  const record = (await transcriber.support()) === 'ready' ? recordAndRecognize : recordOnly;
-  const { stop, finished } = await record(listeners);
-  // A failure to leave the mode must not cost the recording.
-  return { stop, finished: finished.finally(() => setRecordingMode(false).catch(() => undefined)) };
+  const language = await readyLanguage();
+  const restore = borrowAudioSession();
+  // A failure here must not cost the recording.
+  const handBack = (): Promise<void> => restore().catch(logged('hand the audio session back'));
+  try {
+    const { stop, finished } = await (language
+      ? recordAndRecognize(language, listeners)
+      : recordOnly(listeners));
+    return { stop, finished: finished.finally(handBack) };
+  } catch (error) {
+    await handBack();
+    throw error;
+  }
 }

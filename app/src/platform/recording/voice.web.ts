@@ -1,9 +1,11 @@
+import { logged } from '../log';
 import { listenToTrack } from './browserRecognizer';
 import { closeStream, recordStream } from './browserRecorder';
-import { transcriber } from './transcriber';
+import { readyLanguage } from './speechSupport';
 import { levelOfDecibels, type Recording, type VoiceListeners } from './types';
 
 const LEVEL_MS = 100;
+const LAST_RESULT_MS = 1500;
 
 /** Returns a function that stops it. */
 function meter(stream: MediaStream, onLevel: VoiceListeners['onLevel']): () => void {
@@ -18,7 +20,7 @@ function meter(stream: MediaStream, onLevel: VoiceListeners['onLevel']): () => v
   }, LEVEL_MS);
   return () => {
     clearInterval(timer);
-    void context.close();
+    context.close().catch(logged('close the level meter'));
   };
 }
 
@@ -27,24 +29,21 @@ export async function recordVoice({
   onWords,
   onSoFar,
 }: VoiceListeners): Promise<Recording> {
-  const support = await transcriber.support();
+  const language = await readyLanguage();
   const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
   try {
     let words: string | null = null;
-    const listening =
-      support === 'ready'
-        ? listenToTrack(stream.getAudioTracks()[0]!, (heard) => onWords((words = heard)))
-        : null;
+    const listening = language
+      ? listenToTrack(stream.getAudioTracks()[0]!, language, (heard) => onWords((words = heard)))
+      : null;
     const { stop, finished } = recordStream(stream, (take) => onSoFar({ ...take, words }));
     const stopMeter = meter(stream, onLevel);
-    const heard = finished
-      .catch(() => undefined)
-      .then(() => {
-        const last = listening?.finish();
-        stopMeter();
-        closeStream(stream);
-        return last;
-      });
+    const heard = Promise.allSettled([finished]).then(() => {
+      const last = listening?.finish(LAST_RESULT_MS);
+      stopMeter();
+      closeStream(stream);
+      return last;
+    });
     return {
       stop,
       finished: Promise.all([finished, heard]).then(([take, last]) => ({

@@ -1,8 +1,8 @@
 import type { Scope } from '@/journal/scope';
 import { startTask } from '@/journal/task';
-import { speechSupport } from '@/permissions/useSpeechSupport';
+import { speechSetUp } from '@/permissions/useSpeechSupport';
 import { useClock } from '@/platform/clock';
-import { transcriber } from '@/platform/recording/transcriber';
+import { readyLanguage } from '@/platform/recording/speechSupport';
 import { openRecorders } from '../runRecording';
 import { changeJobs, transcriptionsOf } from './queue';
 import { runJob } from './runJob';
@@ -18,7 +18,7 @@ export function runTranscriptions(scope: Scope): void {
 
   async function transcribeNext(): Promise<void> {
     const [job] = await changeJobs(scope, (jobs) => jobs);
-    if (!job || (await transcriber.support()) !== 'ready') return;
+    if (!job || !(await readyLanguage())) return;
     if (!isRecognizerFree() || scope.signal.aborted) return;
     running = { stopper: new AbortController(), clips: job.added.length };
     await runJob(scope, job.id, running.stopper.signal);
@@ -32,7 +32,7 @@ export function runTranscriptions(scope: Scope): void {
 
   const task = startTask(scope, { name: 'transcribe', work: transcribeNext });
   task.wakeOn(transcriptions, ({ jobs: [next] }) => [next?.id, next?.added.length]);
-  task.wakeOn(speechSupport, (support) => support);
+  task.wakeOn(speechSetUp, (setUp) => setUp?.support);
   task.wakeOn(openRecorders, (count) => count === 0);
   for (const store of [transcriptions, openRecorders, useClock])
     scope.onEnd(store.subscribe(stopIfOutdated));
