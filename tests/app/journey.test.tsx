@@ -32,6 +32,9 @@ const dataDir = mkdtempSync(join(tmpdir(), 'pixel-journal-'));
 let server;
 let printed = '';
 
+/** The app reads the server's address as it loads, so it is loaded late. */
+const openScope = () => require('@/journal/session').useSession.getState().scope;
+
 configure({ asyncUtilTimeout: 30_000 });
 
 beforeAll(async () => {
@@ -48,6 +51,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
+  openScope()?.end();
   server.kill();
   await once(server, 'exit');
   rmSync(dataDir, { recursive: true, force: true });
@@ -130,8 +134,7 @@ test('a new user captures a memory, finds it in its chapter, and opens every scr
   await expectScreen('Settings');
   await waitFor(() => expect(screen.getByTestId('backup-status')).toHaveTextContent(/Backed up/));
 
-  const { journal } = require('@/journal/session').useSession.getState().scope;
-  const [{ id }] = await act(() => journal.memoriesIn(''));
+  const [{ id }] = await act(() => openScope().journal.memoriesIn(''));
   const plain =
     'Write Capsule Search Inbox Achievements Avatar Places Person Play Week Plan SignIn';
   for (const [route, params] of [

@@ -29,7 +29,8 @@ export async function openScope(
   const journal = await Journal.open(journalId);
   const ending = new AbortController();
   const { signal } = ending;
-  signal.addEventListener('abort', () => journal.close());
+  const cleanUps = [() => journal.close()];
+  signal.addEventListener('abort', () => cleanUps.forEach((cleanUp) => cleanUp()));
   return {
     account: createStore(() => account),
     journal,
@@ -38,7 +39,7 @@ export async function openScope(
     server: new ServerClient(token, signal),
     signal,
     parts: new Map(),
-    onEnd: (cleanUp) => (signal.aborted ? cleanUp() : signal.addEventListener('abort', cleanUp)),
+    onEnd: (cleanUp) => (signal.aborted ? cleanUp() : void cleanUps.push(cleanUp)),
     end: () => ending.abort(),
   };
 }
