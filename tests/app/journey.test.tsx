@@ -29,6 +29,7 @@ require('react-native-gesture-handler/jestSetup');
 const WORDS = 'Café by the lake 🌲';
 const PHONE = { x: 0, y: 0, width: 390, height: 560 };
 const dataDir = mkdtempSync(join(tmpdir(), 'pixel-journal-'));
+let App;
 let server;
 let printed = '';
 
@@ -48,7 +49,9 @@ beforeAll(async () => {
   globalThis.XMLHttpRequest = XMLHttpRequest;
   // The tabs library logs whenever it has no layout.
   jest.spyOn(console, 'log').mockImplementation(() => {});
-});
+  // With an empty cache, this compiles the whole app.
+  ({ App } = require('@/shell/App'));
+}, 600_000);
 
 afterAll(async () => {
   openScope()?.end();
@@ -95,7 +98,6 @@ async function expectScreen(route) {
 }
 
 test('a new user captures a memory, finds it in its chapter, and opens every screen', async () => {
-  const { App } = require('@/shell/App');
   render(<App />);
   await press('Skip');
   await fill('Email or phone', 'sample@example.com');
