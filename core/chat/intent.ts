@@ -6,7 +6,7 @@ import { isPartOfName } from '../story/names';
 import { listed } from '../story/phrases';
 import type { Thread } from '../story/story';
 import { LIFE_EVENTS, type Motif } from '../story/vocabulary';
-import { withoutPossessive, wordsIn } from '../story/words';
+import { numberedWordsIn, withoutPossessive, wordsIn } from '../story/words';
 import { fillerWords, monthNames, patternFor, termsOf } from './relevance';
 
 export interface Intent {
@@ -26,11 +26,12 @@ const KINDS = ['heavy', 'bright', 'company', 'travel', 'mood'] as const;
 const wordsFor = (kind: (typeof KINDS)[number]): string[] =>
   LANGUAGES.flatMap(({ questions }) => listed(questions[kind]));
 
-function eventIn(words: string[]): { motif: Motif; said: string[] } | undefined {
+function eventIn(message: string): { motif: Motif; said: string[] } | undefined {
+  const asked = numberedWordsIn(message);
   for (const { book } of lexicons()) {
-    for (const { meaning, from, to } of book.findIn(words)) {
+    for (const { meaning, from, to } of book.findIn(asked)) {
       if (meaning.motif && meaning.kind !== 'hint' && LIFE_EVENTS.includes(meaning.motif))
-        return { motif: meaning.motif, said: words.slice(from, to) };
+        return { motif: meaning.motif, said: asked.words.slice(from, to) };
     }
   }
   return undefined;
@@ -59,7 +60,7 @@ export function intentOf(message: string, { company, threads, memories }: Recap)
   const thread =
     rest.length > 0 ? threads.find((one) => rest.every((term) => isIn(one, term))) : undefined;
   if (thread) rest = [];
-  const named = rest.length > 0 ? eventIn(words) : undefined;
+  const named = rest.length > 0 ? eventIn(message) : undefined;
   const event =
     named && memories.some(({ motif, isEvent }) => isEvent && motif === named.motif)
       ? named

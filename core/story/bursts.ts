@@ -6,6 +6,7 @@ export const FEWEST_DAYS = 4;
 const leastScoreAmong = (words: number): number => Math.min(9, 3.5 + 1.6 * Math.log(words));
 /** How many times its usual rate a word may run at in a stretch. Each is tried. */
 const RISES = [2.5, 6, 20];
+const WORDS_A_STEP = 100;
 
 export interface Burst {
   word: Word;
@@ -46,7 +47,7 @@ function usesIn({ times }: Word, first: number, last: number): number {
 }
 
 /** Strongest first, one for each word at most. */
-export function burstsIn({ words, byMemory, elsewhere }: Usage): Burst[] {
+export function* burstsIn({ words, byMemory, elsewhere }: Usage): Generator<void, Burst[]> {
   // Long memories hold more of every word, so a stretch is measured in words.
   const sizeBefore = [0];
   for (const used of byMemory) sizeBefore.push(sizeBefore.at(-1)! + used.length);
@@ -55,7 +56,8 @@ export function burstsIn({ words, byMemory, elsewhere }: Usage): Burst[] {
   const bursts: Burst[] = [];
   const recurring = words.filter(({ at }) => at.length >= FEWEST_DAYS);
   const leastScore = leastScoreAmong(recurring.length);
-  for (const word of recurring) {
+  for (const [at, word] of recurring.entries()) {
+    if (at % WORDS_A_STEP === 0) yield;
     const allUses = usesIn(word, 0, word.at.length - 1) + word.usesElsewhere;
     let best: Burst | undefined;
     for (const rise of RISES) {

@@ -104,9 +104,10 @@ export const hasForeignSentence = (sentences: readonly Sentence[], lexicon: Lexi
 export function cluesIn(sentences: readonly Sentence[], lexicon: Lexicon | undefined): Clue[] {
   const seen = new Set<object>();
   const clues: Clue[] = [];
-  sentences.forEach(({ text, words }, at) => {
-    addClues(clues, (lexicon?.book ?? turningPointBook()).findIn(words), words, at, seen);
-    if (HAS_EMOJI.test(text)) addClues(clues, emojiBook().findIn(words), words, at, seen);
+  sentences.forEach((sentence, at) => {
+    const { text, words } = sentence;
+    addClues(clues, (lexicon?.book ?? turningPointBook()).findIn(sentence), words, at, seen);
+    if (HAS_EMOJI.test(text)) addClues(clues, emojiBook().findIn(sentence), words, at, seen);
   });
   return clues;
 }

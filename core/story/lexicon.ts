@@ -1,4 +1,5 @@
 // The word lists, made ready to search when the first memory is read.
+import { allAtOnce } from '../allAtOnce';
 import { EMOJI } from './languages/emoji';
 import { ENGLISH } from './languages/english';
 import type { Cues, Language, MotifCues } from './languages/language';
@@ -25,12 +26,30 @@ export interface Lexicon {
   shareOf: (sentences: readonly Sentence[]) => number;
 }
 
-function bookOf(cues: Cues): PhraseBook<Cue> {
-  const book = new PhraseBook<Cue>(cues);
-  for (const kind of KINDS) book.add(cues[kind], { kind });
-  for (const motif of MOTIFS)
-    for (const kind of STRENGTHS) book.add(cues.motifs[motif]?.[kind], { kind, motif });
+const books = new Map<Cues, { book: PhraseBook<Cue>; unfiled: [string | undefined, Cue][] }>();
+
+/** Files a language's lists one at a time, from wherever an earlier caller left off. */
+function* filing(cues: Cues): Generator<void, PhraseBook<Cue>> {
+  if (!books.has(cues)) {
+    const lists: [string | undefined, Cue][] = KINDS.map((kind) => [cues[kind], { kind }]);
+    for (const motif of MOTIFS)
+      for (const kind of STRENGTHS) lists.push([cues.motifs[motif]?.[kind], { kind, motif }]);
+    books.set(cues, { book: new PhraseBook<Cue>(cues), unfiled: lists });
+  }
+  const { book, unfiled } = books.get(cues)!;
+  while (unfiled.length > 0) {
+    book.add(...unfiled.shift()!);
+    yield;
+  }
   return book;
+}
+
+const bookOf = (cues: Cues): PhraseBook<Cue> => allAtOnce(filing(cues));
+
+/** For a caller that cannot spare the time for all of the lists at once. */
+export function* prepareLexicons(): Generator<void> {
+  for (const language of LANGUAGES) yield* filing(language);
+  lexicons();
 }
 
 const commonWordsOf = ({ common, formsOf }: Language): string[] => listed(common).flatMap(formsOf);

@@ -4,6 +4,7 @@ import { fold } from '../search';
 import { kinWords, LANGUAGES, once } from './lexicon';
 import { listed } from './phrases';
 import { parse, textOf, UNSPACED, withoutPossessive, wordsIn, type Sentence } from './words';
+import { WordTable } from './WordTable';
 
 const lists = once(() => {
   const all = LANGUAGES.map(({ names }) => names);
@@ -30,6 +31,7 @@ interface Name {
 interface Directory {
   /** Longest first. */
   byFirstWord: Map<string, Name[]>;
+  startingWith: WordTable<Name[] | null>;
   /** Names that are looked for anywhere, longest first. */
   unspaced: { person: Person; folded: string }[];
 }
@@ -45,7 +47,13 @@ function shortFormsOf(words: string[]): string[] {
 }
 
 function directoryOf(people: readonly Person[]): Directory {
-  const directory: Directory = { byFirstWord: new Map(), unspaced: [] };
+  const directory: Directory = {
+    byFirstWord: new Map(),
+    startingWith: new WordTable(
+      (word) => directory.byFirstWord.get(withoutPossessive(word)) ?? null,
+    ),
+    unspaced: [],
+  };
   const add = (person: Person, words: string[]): void => {
     const names = directory.byFirstWord.get(words[0]!) ?? [];
     names.push({ person, words, isRelative: words.length === 1 && !!relativesLike(words[0]!) });
@@ -133,14 +141,14 @@ export function namedIn(
   sentences: readonly Sentence[] = people.length > 0 ? parse(textOf(memory)) : [],
 ): Person[] {
   if (people.length === 0) return [];
-  const { byFirstWord, unspaced } = directoryFor(people);
+  const { startingWith, unspaced } = directoryFor(people);
   const named = new Set<Person>();
   const isThere = ({ person }: Name): boolean =>
     person.startDate <= memory.date && memory.date <= (person.endDate ?? memory.date);
 
   for (const sentence of sentences) {
     for (let at = 0; at < sentence.words.length; at++) {
-      const names = byFirstWord.get(withoutPossessive(sentence.words[at]!));
+      const names = startingWith.get(sentence.numbers[at]!, sentence.words[at]!);
       const found = names && namesAt(sentence, at, names);
       if (!found?.length) continue;
       // Of two with one name, it means whoever was there at the time.

@@ -1,7 +1,8 @@
 // The notation of the word lists. Commas part phrases, and spaces part a phrase's places:
 //   a|b  either word    hike+  any form of the word    @kin  any word of that class
 //   a?   may be absent  ~      up to three words       ^ $   the start and the end of a clause
-import { isClauseBreak } from './words';
+import { isClauseBreak, type Words } from './words';
+import { WordTable } from './WordTable';
 
 const LONGEST_GAP = 3;
 
@@ -53,20 +54,23 @@ interface Shelf<T> {
   sorted: { bySecond: Map<string, Phrase<T>[]>; open: Phrase<T>[] } | undefined;
 }
 
-const FEW = 3;
+/** The words that may come next, or undefined if any may. */
+function wordsThatOpen([place, ...rest]: Place[]): ReadonlySet<string> | undefined {
+  if (typeof place !== 'object') return undefined;
+  if (!place.optional) return place.words;
+  const later = wordsThatOpen(rest);
+  return later && new Set([...place.words, ...later]);
+}
 
 /** "The" and "my" begin dozens of phrases, of which the next word rules out nearly all. */
 function phrasesBefore<T>(shelf: Shelf<T>, second: string): Phrase<T>[] {
-  if (shelf.all.length <= FEW) return shelf.all;
   if (!shelf.sorted) {
-    const secondsOf = ({ rest: [place] }: Phrase<T>): ReadonlySet<string> | undefined =>
-      typeof place === 'object' && !place.optional ? place.words : undefined;
-    const open = shelf.all.filter((phrase) => !secondsOf(phrase));
+    const seconds = shelf.all.map(({ rest }) => wordsThatOpen(rest));
+    const open = shelf.all.filter((_, at) => !seconds[at]);
     const bySecond = new Map<string, Phrase<T>[]>();
-    for (const phrase of shelf.all)
-      secondsOf(phrase)?.forEach((word) =>
-        bySecond.set(word, [...(bySecond.get(word) ?? open), phrase]),
-      );
+    shelf.all.forEach((phrase, at) =>
+      seconds[at]?.forEach((word) => bySecond.set(word, [...(bySecond.get(word) ?? open), phrase])),
+    );
     shelf.sorted = { bySecond, open };
   }
   return shelf.sorted.bySecond.get(second) ?? shelf.sorted.open;
@@ -75,6 +79,7 @@ function phrasesBefore<T>(shelf: Shelf<T>, second: string): Phrase<T>[] {
 /** Finds any number of phrases with one look-up a word. */
 export class PhraseBook<T> {
   private readonly byFirstWord = new Map<string, Shelf<T>>();
+  private readonly shelves = new WordTable((word) => this.byFirstWord.get(word) ?? null);
   private readonly choices = new Map<string, ReadonlySet<string>>();
   /** Every word of every phrase. */
   readonly words = new Set<string>();
@@ -118,10 +123,10 @@ export class PhraseBook<T> {
     }
   }
 
-  findIn(words: readonly string[]): Match<T>[] {
+  findIn({ words, numbers }: Words): Match<T>[] {
     const matches: Match<T>[] = [];
     for (let from = 0; from < words.length; from++) {
-      const shelf = this.byFirstWord.get(words[from]!);
+      const shelf = this.shelves.get(numbers[from]!, words[from]!);
       if (!shelf) continue;
       const phrases = phrasesBefore(shelf, words[from + 1] ?? '');
       for (let at = 0; at < phrases.length; at++) {

@@ -1,7 +1,9 @@
+import { allAtOnce } from '../allAtOnce';
 import { yearOf } from '../days';
 import { compareMemories } from '../memories';
 import type { Person } from '../records';
 import { gistOf } from './gist';
+import { prepareLexicons } from './lexicon';
 import { mayBeTold } from './mayBeTold';
 import { isPartOfName, namedIn } from './names';
 import { gistOfMemory } from './reading';
@@ -9,7 +11,7 @@ import type { StorySources, ToldMemory, YearStory } from './story';
 import { threadsOf } from './threads';
 import { Usage } from './usage';
 import { picksOf, threadWeightOf, WEIGHT, weightOf } from './weight';
-import { lengthOf, parse, textOf, wordsIn, type Sentence } from './words';
+import { lengthOf, parse, textOf, numberedWordsIn, type Sentence } from './words';
 
 /** A memory this short is quoted whole. */
 const ONE_BREATH = 140;
@@ -43,9 +45,12 @@ function comingsAndGoings(
 /** Yields after each small step, so that a caller can spread the work between frames. */
 export function* readYear(sources: StorySources): Generator<void, YearStory> {
   const { year, people, elsewhere = [] } = sources;
+  yield* prepareLexicons();
   const usage = new Usage();
   const told: ToldMemory[] = [];
-  const parsed: Sentence[][] = [];
+  const lengths: number[] = [];
+  // Keeping every memory's words costs more, in garbage collection, than parsing a few again.
+  const sentencesAt = (place: number): Sentence[] => parse(textOf(told[place]!.memory));
   for (const memory of [...sources.memories].sort(compareMemories)) {
     yield;
     if (yearOf(memory.date) !== year || !mayBeTold(memory, people)) continue;
@@ -55,13 +60,13 @@ export function* readYear(sources: StorySources): Generator<void, YearStory> {
     const who = namedIn(memory, people, sentences).map(({ id }) => id);
     const sentence = quotationOf(text, sentences[carrying]);
     told.push({ memory, who, motif, tone, isEvent, sentence, weight: 0 });
-    parsed.push(sentences);
+    lengths.push(lengthOf(sentences));
     usage.add(sentences);
   }
   for (const memory of elsewhere) {
     yield;
     if (yearOf(memory.date) !== year && mayBeTold(memory, people))
-      usage.addElsewhere(wordsIn(textOf(memory)));
+      usage.addElsewhere(numberedWordsIn(textOf(memory)));
   }
 
   const motifs = counterOf(told.map(({ motif }) => motif));
@@ -69,7 +74,7 @@ export function* readYear(sources: StorySources): Generator<void, YearStory> {
   for (const [place, one] of told.entries()) {
     yield;
     one.weight = weightOf(one, {
-      length: lengthOf(parsed[place]!),
+      length: lengths[place]!,
       rarity: usage.rarityOf(place),
       likeEvents: one.isEvent ? events(one.motif) : 0,
       likeMotifs: motifs(one.motif),
@@ -84,12 +89,12 @@ export function* readYear(sources: StorySources): Generator<void, YearStory> {
       if (one.isEvent) continue;
       const names = (each: Sentence): boolean =>
         namedIn(one.memory, people, [each]).includes(person);
-      one.sentence = quotationOf(textOf(one.memory), parsed[place]!.find(names));
+      one.sentence = quotationOf(textOf(one.memory), sentencesAt(place).find(names));
     }
   }
 
   const isName = (word: string): boolean => isPartOfName(word, people);
-  const found = yield* threadsOf(usage, told, (place) => parsed[place]!, isName);
+  const found = yield* threadsOf(usage, told, sentencesAt, isName);
   const threads = found.map(({ sentence, ...thread }, rank) => {
     const { peak } = thread;
     const isFirst = found.findIndex((other) => other.peak === peak) === rank;
@@ -107,10 +112,4 @@ export function* readYear(sources: StorySources): Generator<void, YearStory> {
 }
 
 /** All at once, for a caller with no screen to keep alive. */
-export function storyOf(sources: StorySources): YearStory {
-  const steps = readYear(sources);
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
-}
+export const storyOf = (sources: StorySources): YearStory => allAtOnce(readYear(sources));

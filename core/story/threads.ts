@@ -20,7 +20,7 @@ const CANDIDATES = 24;
 const SAME_DAYS = 0.7;
 /** A neighbour that comes with a word this often is part of its name. */
 const SAME_NEIGHBOUR = 0.6;
-const SENTENCES_SAMPLED = 12;
+const SENTENCES_SAMPLED = 8;
 
 /** Things tell a year better than names and deeds do, and best if they once filled a whole entry. */
 function strengthOf({ word, first, last, score }: Burst, marksThings: boolean): number {
@@ -86,7 +86,7 @@ export function* threadsOf(
   isName: (word: string) => boolean,
 ): Generator<void, Found[]> {
   const { marksThings } = usage;
-  const ranked = burstsIn(usage)
+  const ranked = (yield* burstsIn(usage))
     .filter(({ word }) => !isName(word.text))
     .map((burst) => ({ ...burst, strength: strengthOf(burst, marksThings) }))
     .sort((a, b) => b.strength - a.strength)
@@ -111,7 +111,7 @@ export function* threadsOf(
     const peak =
       places[places.reduce((best, _, at) => (fervour(at) > fervour(best) ? at : best), 0)]!;
     const choices = saying(peak);
-    const sample = [peak, ...places].slice(0, SENTENCES_SAMPLED).flatMap((at) => saying(at)[0]!);
+    const sample = [choices[0]!, ...places.slice(0, SENTENCES_SAMPLED).map((at) => saying(at)[0]!)];
     threads.push({
       word: nameOf(word.text, sample),
       from: days[0]!,

@@ -1,6 +1,7 @@
 // Which words each memory uses, for what is rare in a journal and what fills a stretch of it.
 import { articles, commonWords, grammarWords, owningWords } from './lexicon';
-import { isPlainWord, withoutPossessive, type Sentence } from './words';
+import { isPlainWord, withoutPossessive, type Sentence, type Words } from './words';
+import { WordTable } from './WordTable';
 
 /** A word that one memory keeps coming back to counts for more, but not for every time. */
 const MOST_TIMES = 4;
@@ -32,6 +33,7 @@ export class Usage {
     ...[...articles()].map((word) => [word, 'article'] as const),
     ...[...owningWords()].map((word) => [word, 'owning'] as const),
   ]);
+  private readonly table = new WordTable((form) => this.lookUp(form));
   readonly words: Word[] = [];
   /** The distinct words of each of the year's memories. */
   readonly byMemory: Word[][] = [];
@@ -70,9 +72,9 @@ export class Usage {
     const place = this.byMemory.length;
     const used: Word[] = [];
     let before: Word | Opener | null = null;
-    for (const sentence of sentences) {
-      for (const form of sentence.words) {
-        const word = this.lookUp(form);
+    for (const { words, numbers } of sentences) {
+      for (let step = 0; step < words.length; step++) {
+        const word = this.table.get(numbers[step]!, words[step]!);
         if (word && typeof word === 'object') {
           const last = word.at.length - 1;
           if (before === 'article') word.asThing++;
@@ -90,10 +92,10 @@ export class Usage {
     this.byMemory.push(used);
   }
 
-  addElsewhere(forms: readonly string[]): void {
+  addElsewhere({ words, numbers }: Words): void {
     const times = new Map<Word, number>();
-    for (const form of forms) {
-      const word = this.lookUp(form);
+    for (let step = 0; step < words.length; step++) {
+      const word = this.table.get(numbers[step]!, words[step]!);
       if (word && typeof word === 'object') times.set(word, (times.get(word) ?? 0) + 1);
     }
     times.forEach((count, word) => {

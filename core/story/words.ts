@@ -3,11 +3,17 @@ import { wordsOf } from '../memories';
 import type { Memory } from '../records';
 import { fold } from '../search';
 import { sentenceEndsIn } from './sentences';
+import { numberedWords, numberOf } from './WordTable';
 
-export interface Sentence {
+export interface Words {
+  words: string[];
+  /** Each word's number, for a `WordTable`. */
+  numbers: number[];
+}
+
+export interface Sentence extends Words {
   /** Exactly as it was written. */
   text: string;
-  words: string[];
 }
 
 const LETTER = 'a-z0-9\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u0963\\u0966-\\u1fff\\uac00-\\ud7af';
@@ -33,20 +39,27 @@ export const isClauseBreak = (word: string): boolean =>
 const inPairs = (run: string): string =>
   Array.from({ length: run.length - 1 }, (_, at) => run.slice(at, at + 2)).join(' ');
 
-const wordsOfPiece = (piece: string): string[] =>
-  fold(piece).replace(LONG_HAN_RUN, inPairs).match(WORD) ?? [];
+function wordsOfPiece(piece: string): Words {
+  const words = /^[A-Za-z]+$/.test(piece)
+    ? [piece.toLowerCase()]
+    : (fold(piece).replace(LONG_HAN_RUN, inPairs).match(WORD) ?? []);
+  return { words, numbers: words.map(numberOf) };
+}
 
 // A journal says the same few thousand words again and again. Finding them here by two hashes of
 // their letters spares cutting out, folding and hashing a new string for each, which was most of the cost.
 const SLOTS = 1 << 15;
-const hashes = new Int32Array(2 * SLOTS);
-const metBefore = new Array<string | string[] | undefined>(SLOTS).fill(undefined);
+/** For each slot: the two hashes, and the word's number if the piece is one numbered word. */
+const slots = new Int32Array(3 * SLOTS);
+const pieces = new Array<Words | undefined>(SLOTS).fill(undefined);
 
 const [SPACE, COMMA, FULL_STOP] = [32, 44, 46];
+const COMMA_NUMBER = numberOf(',');
 
 /** Of the whole text, or of a part of it, which is quicker than cutting that out. */
-export function wordsIn(text: string, from = 0, to = text.length): string[] {
+export function numberedWordsIn(text: string, from = 0, to = text.length): Words {
   const words: string[] = [];
+  const numbers: number[] = [];
   let start = from;
   let first = 0;
   let second = 0;
@@ -59,22 +72,30 @@ export function wordsIn(text: string, from = 0, to = text.length): string[] {
     }
     if (at > start) {
       const slot = (first ^ (first >>> 15)) & (SLOTS - 1);
-      let met = metBefore[slot];
-      if (met === undefined || hashes[2 * slot] !== first || hashes[2 * slot + 1] !== second) {
-        const found = wordsOfPiece(text.slice(start, at));
-        met = metBefore[slot] = found.length === 1 ? found[0]! : found;
-        hashes[2 * slot] = first;
-        hashes[2 * slot + 1] = second;
+      if (slots[3 * slot] !== first || slots[3 * slot + 1] !== second || !pieces[slot]) {
+        const piece = (pieces[slot] = wordsOfPiece(text.slice(start, at)));
+        slots.set([first, second, piece.words.length === 1 ? piece.numbers[0]! : 0], 3 * slot);
       }
-      if (typeof met === 'string') words.push(met);
-      else for (const word of met) words.push(word);
+      const number = slots[3 * slot + 2]!;
+      if (number > 0) {
+        words.push(numberedWords[number]!);
+        numbers.push(number);
+      } else {
+        for (const word of pieces[slot]!.words) words.push(word);
+        for (const other of pieces[slot]!.numbers) numbers.push(other);
+      }
     }
-    if (code === COMMA) words.push(',');
+    if (code === COMMA) {
+      words.push(',');
+      numbers.push(COMMA_NUMBER);
+    }
     start = at + 1;
     first = second = 0;
   }
-  return words;
+  return { words, numbers };
 }
+
+export const wordsIn = (text: string): string[] => numberedWordsIn(text).words;
 
 export const withoutPossessive = (word: string): string =>
   word.endsWith("'s") ? word.slice(0, -2) : word;
@@ -84,7 +105,8 @@ export function parse(whole: string): Sentence[] {
   let start = 0;
   for (const end of sentenceEndsIn(whole)) {
     const text = whole.slice(start, end).trim();
-    if (text) sentences.push({ text, words: wordsIn(whole, start, end) });
+    const { words, numbers } = numberedWordsIn(whole, start, end);
+    if (text) sentences.push({ text, words, numbers });
     start = end;
   }
   return sentences;

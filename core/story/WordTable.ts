@@ -1,0 +1,28 @@
+// A year holds some 150,000 words, and each is looked up in several lists. Looking it up by a
+// number is several times quicker than by its letters.
+const MOST_NUMBERED = 1 << 15;
+const numbers = new Map<string, number>();
+export const numberedWords = [''];
+
+/** Zero once the numbers have run out. */
+export function numberOf(word: string): number {
+  if (!numbers.has(word) && numberedWords.length < MOST_NUMBERED)
+    numbers.set(word, numberedWords.push(word) - 1);
+  return numbers.get(word) ?? 0;
+}
+
+/** Remembers what `lookUp` says of each word. */
+export class WordTable<T extends object | string | null> {
+  private readonly known = new Array<T | undefined>(MOST_NUMBERED).fill(undefined);
+
+  constructor(private readonly lookUp: (word: string) => T) {}
+
+  get(number: number, word: string): T {
+    let found = this.known[number];
+    if (found === undefined) {
+      found = this.lookUp(word);
+      if (number > 0) this.known[number] = found;
+    }
+    return found;
+  }
+}
