@@ -42,7 +42,7 @@ test('three people, two homes and 30 photos take under 60 taps, and end in Play'
     await radio(page, kind).click();
     await tapAndType(field(page, 'In my life since'), since);
     await radio(page, look).click();
-    await button(page, name === 'Biscuit' ? 'Next' : 'Add, then someone else').click();
+    await button(page, name === 'Biscuit' ? 'Next' : 'Add them').click();
     await expect(
       name === 'Biscuit' ? heading(page, 'Where have you lived?') : button(page, `Edit ${name}`),
     ).toBeVisible();

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { onSpaceBar } from '@/ui/spaceBar';
 import { useJournalTheme } from '@/ui/theme';
 import type { Pixels } from '@/world/pixels/Pixels';
 import { Picture } from '@/world/render/Picture';
@@ -35,21 +36,13 @@ export const ChoiceTile = memo(function ChoiceTile({
   const [plain, lit, ink] = dark
     ? [colors.outline, colors.primary, colors.background]
     : [colors.surfaceVariant, colors.primaryContainer, colors.onSurface];
-  // A browser presses only buttons with the space bar. Phones ignore this prop.
-  const spaceBar = {
-    onKeyDown(event: { key: string; preventDefault: () => void }): void {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onChoose(id);
-    },
-  };
   return (
     <Pressable
       role={role}
       aria-label={name}
       aria-checked={checked}
       onPress={() => onChoose(id)}
-      {...spaceBar}
+      {...onSpaceBar(() => onChoose(id))}
       style={({ pressed }) => [
         styles.tile,
         {

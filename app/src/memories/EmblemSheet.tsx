@@ -58,6 +58,7 @@ export function EmblemSheet({ memory, onDismiss }: Props): ReactElement {
         numColumns={columns}
         initialNumToRender={7}
         keyExtractor={String}
+        style={[styles.list, { borderColor: colors.outlineVariant }]}
         contentContainerStyle={styles.grid}
         renderItem={({ item: motif }) => (
           <Pressable
@@ -81,7 +82,8 @@ export function EmblemSheet({ memory, onDismiss }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: 16 },
+  list: { borderTopWidth: 1, borderBottomWidth: 1 },
+  grid: { paddingHorizontal: 16, paddingTop: 16 },
   tile: { alignItems: 'center', gap: 4, paddingVertical: 8, borderRadius: 12 },
   name: { textAlign: 'center' },
 });

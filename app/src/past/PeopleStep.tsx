@@ -65,17 +65,20 @@ export function PeopleStep({ turnTo }: StepProps): ReactElement {
           <DraftNotice edit={editor} />
           <PersonBasics editor={editor} />
           <QuickLook editor={editor} />
-          <ErrorText>{add.error}</ErrorText>
-          <Button mode="contained-tonal" icon="account-plus-outline" onPress={() => void add.run()}>
-            {t('past.people.add')}
-          </Button>
         </ChoicePage>
       )}
+      <View style={styles.foot}>
+        <ErrorText>{add.error}</ErrorText>
+        <Button mode="contained-tonal" icon="account-plus-outline" onPress={() => void add.run()}>
+          {t('past.people.add')}
+        </Button>
+      </View>
     </StepFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  foot: { paddingHorizontal: 16, paddingVertical: 8, gap: 4 },
   company: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   member: { alignItems: 'center', maxWidth: 96 },
   pressed: { opacity: 0.7 },

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/ErrorText';
 import { Hint } from '@/ui/Hint';
-import { goBack } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { useJournalTheme } from '@/ui/theme';
 import { useAction } from '@/ui/useAction';
@@ -28,29 +27,36 @@ interface Props extends StepProps {
 export function StepFrame({ step, isEmpty, settle, turnTo, children }: Props): ReactElement {
   const { colors } = useJournalTheme();
   const at = STEPS.indexOf(step);
-  const [earlier, later = null] = [STEPS[at - 1], STEPS[at + 1]];
+  const later = STEPS[at + 1] ?? null;
   const turn = useAction(async (to: Step | null) => {
-    if (to === earlier || (await settle())) await turnTo(to);
+    if (await settle()) await turnTo(to);
   });
   return (
     <Screen
       title={t('past.title')}
-      leave={earlier ? 'back' : 'close'}
-      onLeave={() => (earlier ? void turn.run(earlier) : goBack())}
+      leave="close"
       actions={
         <Button mode={isEmpty && later ? 'text' : 'contained'} onPress={() => void turn.run(later)}>
           {t(!later ? 'past.play' : isEmpty ? 'past.skip' : 'past.next')}
         </Button>
       }>
-      <View aria-hidden style={styles.steps}>
+      <View style={styles.steps}>
         {STEPS.map((one, index) => (
-          <View
+          <Pressable
             key={one}
-            style={[
+            role="button"
+            aria-current={one === step}
+            accessibilityState={{ selected: one === step }}
+            style={({ pressed }) => [
               styles.step,
-              { backgroundColor: index <= at ? colors.primary : colors.outlineVariant },
+              { borderColor: index <= at ? colors.primary : colors.outlineVariant },
+              pressed && { backgroundColor: colors.surfaceVariant },
             ]}
-          />
+            onPress={() => void turn.run(one)}>
+            <Text variant="labelLarge" style={one === step && { color: colors.primary }}>
+              {t(`past.${one}.step`)}
+            </Text>
+          </Pressable>
         ))}
       </View>
       {turn.error && (
@@ -66,9 +72,6 @@ export function StepFrame({ step, isEmpty, settle, turnTo, children }: Props): R
 export function StepHeading({ step }: { step: Step }): ReactElement {
   return (
     <View style={styles.heading}>
-      <Hint variant="labelMedium">
-        {t('past.step', { number: STEPS.indexOf(step) + 1, count: STEPS.length })}
-      </Hint>
       <Text role="heading" aria-level={2} variant="titleLarge">
         {t(`past.${step}.question`)}
       </Text>
@@ -79,7 +82,13 @@ export function StepHeading({ step }: { step: Step }): ReactElement {
 
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row', gap: 4 },
-  step: { flex: 1, height: 4 },
+  step: {
+    flex: 1,
+    minHeight: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 4,
+  },
   failure: { paddingHorizontal: 16, paddingVertical: 8 },
   heading: { gap: 2 },
 });

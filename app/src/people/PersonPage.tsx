@@ -64,7 +64,7 @@ function Overview({ person }: { person: Person }): ReactElement {
         </View>
       </View>
       <View style={card}>
-        <Heading>{t('people.page.years', { count: years.length })}</Heading>
+        <Heading>{t('people.page.years')}</Heading>
         <FlatList
           horizontal
           data={[...years].reverse()}

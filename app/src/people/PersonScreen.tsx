@@ -80,6 +80,22 @@ function PersonForm({ person, name = '' }: { person?: Person; name?: string }): 
   });
   useEffect(() => leave, [leave]);
 
+  const figure = (
+    <View style={styles.figure}>
+      <Portrait look={look} points={2.5} />
+      <View style={styles.buttons}>
+        <Button
+          mode="contained-tonal"
+          icon={dressing ? 'check' : 'tshirt-crew-outline'}
+          onPress={() => setDressing(!dressing)}>
+          {t(dressing ? 'people.lookDone' : 'people.changeLook')}
+        </Button>
+        <Button icon="dice-5-outline" onPress={() => wear(randomLooks()[speciesOf(form.kind)])}>
+          {t('people.shuffle')}
+        </Button>
+      </View>
+    </View>
+  );
   return (
     <Screen
       title={t(person ? 'people.editTitle' : 'people.addTitle')}
@@ -90,42 +106,38 @@ function PersonForm({ person, name = '' }: { person?: Person; name?: string }): 
           {t('common.save')}
         </Button>
       }>
-      {editor.isReady && (
+      {finish.error && (
+        <View style={styles.padded}>
+          <ErrorText>{finish.error}</ErrorText>
+        </View>
+      )}
+      {dressing && 'hair' in look ? (
         <>
-          <View style={styles.figure}>
-            <Portrait look={look} points={2.5} />
-            <View style={styles.buttons}>
-              <Button
-                mode="contained-tonal"
-                icon={dressing ? 'check' : 'tshirt-crew-outline'}
-                onPress={() => setDressing(!dressing)}>
-                {t(dressing ? 'people.lookDone' : 'people.changeLook')}
-              </Button>
-              <Button
-                icon="dice-5-outline"
-                onPress={() => wear(randomLooks()[speciesOf(form.kind)])}>
-                {t('people.shuffle')}
-              </Button>
-              <ErrorText>{finish.error}</ErrorText>
-            </View>
-          </View>
-          {dressing && 'hair' in look ? (
-            <LookPicker look={look} onChange={wear} />
-          ) : (
-            // A refused Save starts the page again from the top, where its reasons are.
-            <ChoicePage key={refusals}>
-              {!dressing && <DraftNotice edit={editor} />}
-              {!dressing && <PersonBasics editor={editor} />}
-              {(dressing || !person) && <QuickLook editor={editor} />}
-              {!dressing && <PersonDetails editor={editor} />}
-              {!dressing && person && (
-                <Button textColor={colors.error} onPress={() => void finish.run('remove')}>
-                  {t('people.remove')}
-                </Button>
-              )}
-            </ChoicePage>
-          )}
+          <View style={styles.padded}>{figure}</View>
+          <LookPicker look={look} onChange={wear} />
         </>
+      ) : (
+        editor.isReady && (
+          // A refused Save starts the page again from the top, where its reasons are.
+          <ChoicePage key={refusals}>
+            {figure}
+            {dressing ? (
+              <QuickLook editor={editor} />
+            ) : (
+              <>
+                <DraftNotice edit={editor} />
+                <PersonBasics editor={editor} />
+                {!person && <QuickLook editor={editor} />}
+                <PersonDetails editor={editor} />
+                {person && (
+                  <Button textColor={colors.error} onPress={() => void finish.run('remove')}>
+                    {t('people.remove')}
+                  </Button>
+                )}
+              </>
+            )}
+          </ChoicePage>
+        )
       )}
     </Screen>
   );
@@ -145,12 +157,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 16,
-    paddingHorizontal: 16,
-    paddingVertical: 8,
-  },
+  figure: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  padded: { padding: 16 },
   buttons: { flex: 1, gap: 4 },
 });

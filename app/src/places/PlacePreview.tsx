@@ -19,7 +19,9 @@ export const PlacePreview = memo(function PlacePreview({ place, width }: Props):
   const scale = scaleToCover(width, PREVIEW.width);
   const height = Math.round(width * SHAPE);
   return (
-    <View style={[styles.window, { width, height, backgroundColor: colors.surfaceVariant }]}>
+    <View
+      testID={place ? 'place-painted' : undefined}
+      style={[styles.window, { width, height, backgroundColor: colors.surfaceVariant }]}>
       {place && <Picture pixels={previewOf(place)} scale={scale} />}
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { onSpaceBar } from './spaceBar';
 import { useJournalTheme } from './theme';
 
 interface Props {
@@ -29,6 +30,7 @@ export function Chip({
       role={role}
       aria-label={name ?? label}
       aria-checked={checked}
+      {...(role !== 'button' && onSpaceBar(onPress))}
       style={({ pressed }) => [
         styles.chip,
         { borderColor: checked ? colors.primary : colors.outline },
