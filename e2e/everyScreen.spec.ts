@@ -29,6 +29,7 @@ const PATHS = [
   '/write',
   '/capsule',
   '/person',
+  '/past',
   '/plan',
   '/play',
   '/play/2021',

@@ -1,32 +1,36 @@
 import { useEffect, type ReactElement } from 'react';
-import { useScope } from '@/journal/scope';
-import { logged } from '@/platform/log';
+import { useLatest } from '@/async/useLatest';
 import { t } from '@/strings';
 import { replaceWith } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { HomesStep } from './HomesStep';
 import { PeopleStep } from './PeopleStep';
 import { PhotosStep } from './PhotosStep';
-import { changeProgress, useProgress, type Step } from './progress';
+import { useProgress, type Step } from './progress';
 
 /** "Build your past". The step follows from what is stored, so it resumes where it was left. */
 export function PastScreen(): ReactElement {
-  const scope = useScope();
-  const progress = useProgress();
-  useEffect(() => {
-    changeProgress(scope, (now) => ({ ...now, step: now.step ?? 'people' })).catch(
-      logged('begin the past'),
-    );
-  }, [scope]);
+  const [progress, change] = useProgress();
+  const isRead = progress !== undefined;
+  const begin = useLatest(() => change({ step: progress?.step ?? 'people' }));
+  useEffect(() => void (isRead && begin()), [isRead, begin]);
+  const onMade = useLatest((ids: string[]) =>
+    change({ memoryIds: [...(progress?.memoryIds ?? []), ...ids] }),
+  );
 
-  async function turnTo(step: Step | null): Promise<void> {
+  function turnTo(step: Step | null): void {
+    change(step ? { step } : { step, answered: true, memoryIds: [] });
     if (!step) replaceWith('Play');
-    await changeProgress(scope, (now) =>
-      step ? { ...now, step } : { step, answered: true, memoryIds: [] },
-    );
   }
 
-  if (!progress) return <Screen title={t('past.title')} leave="close" />;
-  if (progress.step === 'photos') return <PhotosStep ids={progress.memoryIds} turnTo={turnTo} />;
-  return progress.step === 'homes' ? <HomesStep turnTo={turnTo} /> : <PeopleStep turnTo={turnTo} />;
+  switch (progress?.step) {
+    case 'people':
+      return <PeopleStep turnTo={turnTo} />;
+    case 'homes':
+      return <HomesStep turnTo={turnTo} />;
+    case 'photos':
+      return <PhotosStep ids={progress.memoryIds} onMade={onMade} turnTo={turnTo} />;
+    default:
+      return <Screen title={t('past.title')} leave="close" />;
+  }
 }

@@ -52,7 +52,13 @@ const DayRow = memo(function DayRow({ memory, line, onType }: RowProps): ReactEl
   );
 });
 
-export function PhotosStep({ ids, turnTo }: StepProps & { ids: readonly string[] }): ReactElement {
+interface Props extends StepProps {
+  /** The memories made so far. */
+  ids: readonly string[];
+  onMade: (ids: string[]) => void;
+}
+
+export function PhotosStep({ ids, onMade, turnTo }: Props): ReactElement {
   const scope = useScope();
   const today = useToday();
   const access = usePermission('photos');
@@ -68,7 +74,7 @@ export function PhotosStep({ ids, turnTo }: StepProps & { ids: readonly string[]
     const days = byDayTaken(usable, today);
     const waiting = usable.filter(({ takenOn }) => !takenOn || !days.has(takenOn));
     setUndated((before) => [...before, ...waiting]);
-    await placePhotos(scope, days).finally(() =>
+    await placePhotos(scope, days, onMade).finally(() =>
       release(picks.filter((pick) => !waiting.includes(pick))),
     );
   });
@@ -80,7 +86,7 @@ export function PhotosStep({ ids, turnTo }: StepProps & { ids: readonly string[]
 
   async function place(pick: PickedMedia, day: Day): Promise<void> {
     if (!(await confirmDay(scope, day))) return;
-    await placePhotos(scope, new Map([[day, [pick]]]));
+    await placePhotos(scope, new Map([[day, [pick]]]), onMade);
     drop(pick);
   }
 

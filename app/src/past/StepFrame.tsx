@@ -12,7 +12,7 @@ import { STEPS, type Step } from './progress';
 
 export interface StepProps {
   /** Goes to a step, or with null to the end. */
-  turnTo: (step: Step | null) => Promise<void>;
+  turnTo: (step: Step | null) => void;
 }
 
 interface Props extends StepProps {
@@ -29,7 +29,7 @@ export function StepFrame({ step, isEmpty, settle, turnTo, children }: Props): R
   const at = STEPS.indexOf(step);
   const later = STEPS[at + 1] ?? null;
   const turn = useAction(async (to: Step | null) => {
-    if (await settle()) await turnTo(to);
+    if (await settle()) turnTo(to);
   });
   return (
     <Screen

@@ -5,10 +5,16 @@ import { saveAsMemory } from '@/memories/picks';
 import { useClock } from '@/platform/clock';
 import type { PickedMedia } from '@/platform/library/mediaPicker';
 import { queueTranscription } from '@/recording/transcription/queue';
-import { changeProgress } from './progress';
 
-/** Makes a memory on each day, leaving out what the library has already given to that day. */
-export async function placePhotos(scope: Scope, days: Map<Day, PickedMedia[]>): Promise<void> {
+/**
+ * Makes a memory on each day, leaving out what the library has already given to that day.
+ * `onMade` hears of them even if a later one fails.
+ */
+export async function placePhotos(
+  scope: Scope,
+  days: Map<Day, PickedMedia[]>,
+  onMade: (ids: string[]) => void,
+): Promise<void> {
   const { journal } = scope;
   const made: string[] = [];
   try {
@@ -27,6 +33,6 @@ export async function placePhotos(scope: Scope, days: Map<Day, PickedMedia[]>): 
       }
     });
   } finally {
-    await changeProgress(scope, (now) => ({ ...now, memoryIds: [...now.memoryIds, ...made] }));
+    onMade(made);
   }
 }

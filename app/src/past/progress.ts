@@ -1,7 +1,7 @@
 // How far "Build your past" has come on this device.
 import { z } from 'zod';
 import { memoryIdSchema } from '@core/records';
-import { followedValue } from '@/journal/followedValue';
+import { useNoted } from '@/journal/useNoted';
 
 export const STEPS = ['people', 'homes', 'photos'] as const;
 export type Step = (typeof STEPS)[number];
@@ -15,9 +15,15 @@ const progressSchema = z.object({
   memoryIds: z.array(memoryIdSchema),
 });
 
-export const { useValue: useProgress, change: changeProgress } = followedValue(
-  'offers',
-  'past',
-  progressSchema,
-  { step: null, answered: false, memoryIds: [] },
-);
+type Progress = z.infer<typeof progressSchema>;
+
+const NOT_BEGUN: Progress = { step: null, answered: false, memoryIds: [] };
+
+/** Undefined until it has been read. */
+export function useProgress(): [Progress | undefined, (change: Partial<Progress>) => void] {
+  const [noted, note] = useNoted('past', progressSchema);
+  return [
+    noted === null ? NOT_BEGUN : noted,
+    (change) => note({ ...NOT_BEGUN, ...noted, ...change }),
+  ];
+}

@@ -4,29 +4,26 @@ import { monthOf } from '@core/days';
 import { useScope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
 import { t } from '@/strings';
-import { notifyError } from '@/ui/messages';
 import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
-import { changeProgress, useProgress } from './progress';
+import { useProgress } from './progress';
 
 /** Invites someone whose journal begins with the app, and whoever stopped halfway. */
 export function usePastOffer(): ReactElement | null {
   const scope = useScope();
-  const progress = useProgress();
+  const [progress, change] = useProgress();
   const joined = useStore(scope.account, ({ createdAt }) => monthOf(createdAt));
   const hasPast = useJournal(({ overview: { months } }) => {
     const [first = joined] = months.keys();
     return first < joined;
   });
   if (!progress || progress.answered || (hasPast && !progress.step)) return null;
-  const decline = (): void =>
-    void changeProgress(scope, (now) => ({ ...now, answered: true })).catch(notifyError);
   return (
     <Notice
       icon="history"
       text={t(progress.step ? 'past.unfinished' : 'past.invitation')}
       actions={[
-        { label: t('past.decline'), onPress: decline },
+        { label: t('past.decline'), onPress: () => change({ answered: true }) },
         { label: t(progress.step ? 'past.resume' : 'past.title'), onPress: () => goTo('Past') },
       ]}
     />

@@ -87,7 +87,7 @@ function Overview({ person }: { person: Person }): ReactElement {
 }
 
 function Page({ person }: { person: Person }): ReactElement {
-  const { memories, showMore } = useMentions(person.id);
+  const { memories, isSearching, showMore } = useMentions(person.id);
   return (
     <FlatList
       data={memories}
@@ -96,12 +96,9 @@ function Page({ person }: { person: Person }): ReactElement {
       windowSize={5}
       contentContainerStyle={styles.list}
       ListHeaderComponent={<Overview person={person} />}
-      ListEmptyComponent={
-        memories ? (
-          <Hint>{t('people.page.none')}</Hint>
-        ) : (
-          <ActivityIndicator aria-label={t('memories.media.loading')} />
-        )
+      ListEmptyComponent={isSearching ? null : <Hint>{t('people.page.none')}</Hint>}
+      ListFooterComponent={
+        isSearching ? <ActivityIndicator aria-label={t('memories.media.loading')} /> : null
       }
       onEndReached={showMore}
     />

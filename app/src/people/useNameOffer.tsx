@@ -4,12 +4,11 @@ import { versionOf } from '@core/journalIndex';
 import { newNameIn } from '@core/newNames';
 import { mayBeTold } from '@core/story/mayBeTold';
 import { useLoaded } from '@/async/useLoaded';
-import { followedValue } from '@/journal/followedValue';
 import { useScope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
+import { useNoted } from '@/journal/useNoted';
 import { inSlices } from '@/platform/inSlices';
 import { t } from '@/strings';
-import { notifyError } from '@/ui/messages';
 import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 
@@ -18,25 +17,28 @@ const MEMORIES_READ = 60;
 /** Leaves the moments after a Save to the Save. */
 const PAUSE_MS = 1000;
 
-const { useValue: useOffered, change } = followedValue('offers', 'names', z.array(z.string()), []);
+const namesSchema = z.array(z.string());
 
 /** "Add Sam to your walk?" Either answer is the last word on that name. */
 export function useNameOffer(): ReactElement | null {
   const scope = useScope();
-  const offered = useOffered();
+  const [offered, note] = useNoted('names', namesSchema);
   const { index, overview, people } = useJournal();
   const months = [...overview.months.keys()].slice(-MONTHS_READ);
   const { value: found } = useLoaded(
-    JSON.stringify([offered, people.map(({ name, otherNames }) => [name, otherNames])]),
+    JSON.stringify([
+      offered === undefined || offered,
+      people.map(({ name, otherNames }) => [name, otherNames]),
+    ]),
     async () => {
-      if (!offered) return null;
+      if (offered === undefined) return null;
       const read = await Promise.all(months.map((month) => scope.journal.memoriesIn(month)));
       const recent = read.flat().slice(-MEMORIES_READ);
       return inSlices(
         newNameIn(
           recent.filter((memory) => mayBeTold(memory, people)),
           people,
-          offered,
+          offered ?? [],
         ),
       );
     },
@@ -45,7 +47,7 @@ export function useNameOffer(): ReactElement | null {
   if (!found) return null;
 
   const { name, days } = found;
-  const answered = (): void => void change(scope, (names) => [...names, name]).catch(notifyError);
+  const answered = (): void => note([...(offered ?? []), name]);
   return (
     <Notice
       icon="account-plus-outline"

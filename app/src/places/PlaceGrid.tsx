@@ -2,8 +2,9 @@ import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { PLACES, type PlaceId } from '@core/looks';
+import { useLatest } from '@/async/useLatest';
 import { t } from '@/strings';
-import { useJournalTheme } from '@/ui/theme';
+import { COLUMN_WIDTH, useJournalTheme } from '@/ui/theme';
 import { PlacePreview } from './PlacePreview';
 
 const GAP = 6;
@@ -63,8 +64,10 @@ interface Props {
 
 /** All the places, with their previews painted one by one so that it opens at once. */
 export function PlaceGrid({ label, chosen, onChoose }: Props): ReactElement {
-  const textScale = useJournalTheme().textScale * useWindowDimensions().fontScale;
-  const [width, setWidth] = useState(0);
+  const screen = useWindowDimensions();
+  const textScale = useJournalTheme().textScale * screen.fontScale;
+  // As wide as a screen's column until it is measured, which spares a frame with no tiles.
+  const [width, setWidth] = useState(Math.min(screen.width, COLUMN_WIDTH) - 32);
   const [painted, setPainted] = useState(0);
   useEffect(() => {
     if (painted === PLACES.length) return;
@@ -73,6 +76,7 @@ export function PlaceGrid({ label, chosen, onChoose }: Props): ReactElement {
     return () => clearTimeout(timer);
   }, [painted]);
 
+  const choose = useLatest(onChoose);
   const fitting = Math.floor((width + GAP) / (NARROWEST_TILE * textScale + GAP));
   const columns = Math.max(1, Math.min(3, fitting));
   const tileWidth = Math.floor((width + GAP) / columns - GAP);
@@ -83,23 +87,22 @@ export function PlaceGrid({ label, chosen, onChoose }: Props): ReactElement {
       style={styles.grid}
       // A covered screen is measured as empty in a browser.
       onLayout={({ nativeEvent: { layout } }) => setWidth((known) => layout.width || known)}>
-      {width > 0 &&
-        PLACES.map((place, index) => (
-          <Tile
-            key={place}
-            place={place}
-            width={tileWidth}
-            painted={index < painted}
-            chosen={place === chosen}
-            onChoose={onChoose}
-          />
-        ))}
+      {PLACES.map((place, index) => (
+        <Tile
+          key={place}
+          place={place}
+          width={tileWidth}
+          painted={index < painted}
+          chosen={place === chosen}
+          onChoose={choose}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, minHeight: 480 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   tile: { padding: BORDER, borderRadius: 12 },
   pressed: { opacity: 0.7 },
   name: { textAlign: 'center', paddingTop: 4, paddingBottom: 2 },

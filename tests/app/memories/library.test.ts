@@ -15,7 +15,7 @@ import { allMemories, mediaFiles, withFreshJournal } from './journal';
 
 jest.mock('expo-media-library', () => require('../../fakes/photoLibrary'));
 jest.mock('expo-image-picker', () => require('../../fakes/photoLibrary'));
-jest.mock('expo-notifications', () => ({}));
+jest.mock('expo-notifications', () => require('../../fakes/notifications'));
 
 withFreshJournal();
 beforeEach(library.reset);
