@@ -47,7 +47,13 @@ export function sentencesShared(text: string, other: string): string {
 }
 
 /** A sentence that one side left alone and the other changed or removed is not kept. */
-function keepBoth([base, theirs, mine]: Three<string>, between: string): string {
+function keepBoth(texts: Three<string>, between: string): string {
+  // Versions that an earlier clash left side by side in a title count as sentences.
+  if (between.trim() && texts.some((text) => text.includes(between))) {
+    const lines = texts.map((text) => text.replaceAll(between, '\n')) as Three<string>;
+    return keepBoth(lines, '\n').replace(/^\n/, '').replaceAll('\n', between);
+  }
+  const [base, theirs, mine] = texts;
   const [old, stillMine] = [sentenceSet(base), sentenceSet(mine)];
   const first = sentencesOf(theirs)
     .filter((sentence) => stillMine.has(sentence.trim()) || !old.has(sentence.trim()))

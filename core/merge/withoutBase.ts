@@ -41,7 +41,10 @@ function keepBoth(stored: string, arriving: string, between: string): string {
 function mergeMemories(stored: Memory, arriving: Memory): Memory | null {
   if (stored.capsule?.ciphertext !== arriving.capsule?.ciphertext) return null;
   // A sealed letter never changes, and neither does its date.
-  if (stored.capsule) return keepWrappedKey(arriving, stored);
+  if (stored.capsule) {
+    const letterRead = stored.letterRead || arriving.letterRead;
+    return { ...arriving, ...keepWrappedKey(arriving, stored), ...(letterRead && { letterRead }) };
+  }
 
   const known = new Set(stored.mediaRefs.map(({ id }) => id));
   const merged: Memory = {

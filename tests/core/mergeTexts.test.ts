@@ -59,6 +59,13 @@ test.each([
   },
 );
 
+test.each([
+  ['Ann / Bo', 'Anna / Bo', 'Anne / Bo', 'Anna / Bo / Anne'],
+  ['Ann / Bo', 'Anna / Bo', 'Cy', 'Anna / Cy'],
+])('a second clash in %j repeats nothing and brings nothing back', (base, theirs, mine, text) => {
+  expect(mergeTexts([base, theirs, mine], ' / ')).toEqual({ text, clashed: true });
+});
+
 test('whatever is typed, a side that changed nothing gives way exactly', () => {
   const text = fc.string({
     unit: fc.constantFrom('a', 'b', ' ', '.', '\n', '\r', '。', '”', '🌙'),

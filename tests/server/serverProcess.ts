@@ -50,9 +50,10 @@ export async function startServerProcess(env) {
       const code = await lastWordAfter(`Sign-in code for ${contact}:`);
       return call('POST', '/auth/verify', { contact, code });
     },
+    /** Answers with the signal that ended it, if one did. */
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
-      await exited;
+      return (await exited)[1];
     },
   };
 }

@@ -1,7 +1,11 @@
 // Two servers with data folders of their own, on one PostgreSQL, one store and one secret.
+import '../sync/phoneModules';
 import { randomBytes } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { setTimeout as pause } from 'node:timers/promises';
+import { seededRandom } from '@core/random';
+import { dropped } from '../sync/devices';
+import { playThreeDevices } from '../sync/threeDevices';
 import { relayTo } from './relay';
 import { deleting, sampleMemory, samplePhoto, saving } from './sampleRecords';
 import { startServerProcess } from './serverProcess';
@@ -13,24 +17,23 @@ const picture = randomBytes(QUOTA * 0.6);
 (ON_SERVICES ? describe : describe.skip)('two servers', () => {
   let storage, database, store, folders, servers;
 
+  const start = (DATA_DIR) =>
+    startServerProcess({
+      ...storage.env,
+      DATA_DIR,
+      DATABASE_URL: database.url,
+      MEDIA_S3_URL: store.url,
+      MEDIA_QUOTA_GB: String(QUOTA / 1024 ** 3),
+      SERVER_SECRET: 'a-secret-that-both-of-the-servers-share',
+    });
+
   beforeAll(async () => {
     storage = await temporaryStorage();
     database = await relayTo(storage.env.DATABASE_URL);
     store = await relayTo(storage.env.MEDIA_S3_URL);
     folders = [storage.env.DATA_DIR, temporaryFolder()];
     // Both start at once on the empty database.
-    servers = await Promise.all(
-      folders.map((DATA_DIR) =>
-        startServerProcess({
-          ...storage.env,
-          DATA_DIR,
-          DATABASE_URL: database.url,
-          MEDIA_S3_URL: store.url,
-          MEDIA_QUOTA_GB: String(QUOTA / 1024 ** 3),
-          SERVER_SECRET: 'a-secret-that-both-of-the-servers-share',
-        }),
-      ),
-    );
+    servers = await Promise.all(folders.map(start));
   });
   afterAll(async () => {
     await Promise.all(servers.map((server) => server.stop()));
@@ -101,6 +104,34 @@ const picture = randomBytes(QUOTA * 0.6);
     expect((await call('GET', '/backup/media/photo')).status).toBe(500);
     store.mend();
   });
+
+  test.each([1, 2, 3])(
+    'keep three devices whole, while one is killed and the store goes away (seed %i)',
+    async (seed) => {
+      const { token } = await servers[0].signIn(`three${seed}@example.com`);
+      const [random, victim] = [seededRandom(seed), seed % 2];
+      let killWhenAsked = false;
+      let killed;
+      function call(method, path, body) {
+        const at = Math.floor(random() * 2);
+        if (killWhenAsked && at === victim && path === '/backup/memories') {
+          killWhenAsked = false;
+          killed = pause(seed * 3).then(() => servers[victim].stop('SIGKILL'));
+        }
+        return servers[at].send(method, path, body, token).catch(dropped);
+      }
+      await playThreeDevices(seed, { call }, 300, async (step) => {
+        if (step === 60) killWhenAsked = true;
+        if (step === 100) store.cut();
+        if (step === 160) {
+          expect(await killed).toBe('SIGKILL');
+          servers[victim] = await start(folders[victim]);
+        }
+        if (step === 220) store.mend();
+      });
+    },
+    180_000,
+  );
 
   test('outlive the loss of the database in the middle of a query', async () => {
     const calls = await signIn('eve@example.com');

@@ -1,7 +1,8 @@
 import './phoneModules';
 import { syncRecords } from '@/journal/backup/syncRecords';
+import { deleteMemory } from '@/journal/deleteMemory';
 import { revised } from '@/journal/Journal';
-import { sampleCapsule, sampleMemory, sampleReply } from '../server/sampleRecords';
+import { sampleCapsule, sampleMemory, samplePhoto, sampleReply } from '../server/sampleRecords';
 import { startTestServer } from '../server/testServer';
 import { dropped, newPhone, syncInTurn } from './devices';
 
@@ -122,4 +123,18 @@ test('turning backup off stops an upload that is under way', async () => {
     send.mock.calls.length === 0 ? 'everything' : 'deletions',
   );
   expect(await phone.waiting()).toBe(100);
+});
+
+test('deleting one of two versions keeps the photo that they share, whatever their dates', async () => {
+  const photo = samplePhoto();
+  const versions = [
+    sampleMemory({ mediaRefs: [photo] }),
+    sampleMemory({ id: '2019-07-other', date: '2019-07-04', mediaRefs: [photo] }),
+  ];
+  await phone.keepFile(photo, 'picture');
+  for (const version of versions) await phone.journal.put('memory', version);
+  await deleteMemory(phone.journal, versions[0].id);
+  expect(await phone.fileText(photo)).toBe('picture');
+  await deleteMemory(phone.journal, versions[1].id);
+  expect(await phone.fileText(photo)).toBeNull();
 });

@@ -9,5 +9,9 @@ afterAll(() => server.stop());
 
 test.each(SEEDS)(
   'three devices converge, undo no edit of any field and revive nothing (seed %i)',
-  async (seed) => playThreeDevices(seed, await server.signIn(), 200),
+  async (seed) => {
+    // Or a long run would meet the limit on sign-ins.
+    server.clock.now += 1000;
+    await playThreeDevices(seed, await server.signIn(), 200);
+  },
 );

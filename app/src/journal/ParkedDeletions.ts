@@ -61,10 +61,6 @@ export class ParkedDeletions {
     await this.store(this.byFile);
   }
 
-  erase(): Promise<void> {
-    return this.store(new Map());
-  }
-
   private async store(byFile: Map<string, readonly Entry[]>): Promise<void> {
     if (byFile.size > 0) await keyValues.set(this.key, encodeLines([...byFile]));
     else await keyValues.remove(this.key);

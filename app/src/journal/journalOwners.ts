@@ -28,3 +28,17 @@ export async function setOwner(journalId: string, { id, contact }: Account): Pro
     { journalId, accountId: id, contact },
   ]);
 }
+
+/** The journals that this contact kept on this device under other accounts, latest first. */
+export async function earlierJournalIds(account: Account): Promise<string[]> {
+  return ((await storedOwners().read()) ?? [])
+    .filter(({ contact, accountId }) => contact === account.contact && accountId !== account.id)
+    .map(({ journalId }) => journalId)
+    .reverse();
+}
+
+export async function removeOwner(journalId: string): Promise<void> {
+  await storedOwners().change((owners) =>
+    (owners ?? []).filter((one) => one.journalId !== journalId),
+  );
+}

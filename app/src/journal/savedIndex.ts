@@ -17,8 +17,6 @@ export async function loadIndex(journalId: string): Promise<JournalIndex> {
   }
 }
 
-export const removeIndex = (journalId: string): Promise<void> => keyValues.remove(keyOf(journalId));
-
 export function saveIndex(journalId: string, index: JournalIndex): Promise<void> {
   return keyValues.set(keyOf(journalId), encodeLines([index])).catch(logged('store the index'));
 }

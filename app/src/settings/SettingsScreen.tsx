@@ -8,6 +8,7 @@ import { useAccount } from '@/journal/account';
 import { backupStateOf } from '@/journal/backup/runBackups';
 import { useScope, type Scope } from '@/journal/scope';
 import { signOut } from '@/journal/session';
+import { JournalsRow } from '@/journals/JournalsRow';
 import { PermissionRows } from '@/permissions/PermissionRows';
 import { PlanRows } from '@/plan/PlanRows';
 import { ReminderRows } from '@/reminders/ReminderRows';
@@ -66,6 +67,7 @@ export function SettingsScreen(): ReactElement {
         <BackupRows />
         <AiSharingRow />
         <TransferRows />
+        <JournalsRow />
         <SectionHeading>{t('settings.permissions')}</SectionHeading>
         <PermissionRows />
         <SectionHeading>{t('settings.help')}</SectionHeading>

@@ -12,6 +12,8 @@ import { LogScreen } from '@/diagnostics/LogScreen';
 import { InboxScreen } from '@/friends/InboxScreen';
 import { SharedMemoryScreen } from '@/friends/SharedMemoryScreen';
 import { HomeScreen } from '@/home/HomeScreen';
+import { EarlierJournalScreen } from '@/journals/EarlierJournalScreen';
+import { JournalsScreen } from '@/journals/JournalsScreen';
 import { KeepsakeScreen } from '@/life/keepsake/KeepsakeScreen';
 import { PlayListScreen } from '@/life/play/PlayListScreen';
 import { PlayScreen } from '@/life/play/PlayScreen';
@@ -94,6 +96,8 @@ export function Screens({ onboarded }: { onboarded: boolean }): ReactElement {
           <Stack.Screen name="Week" getComponent={() => WeekScreen} />
           <Stack.Screen name="Recap" getComponent={() => RecapScreen} />
           <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+          <Stack.Screen name="Journals" getComponent={() => JournalsScreen} />
+          <Stack.Screen name="EarlierJournal" getComponent={() => EarlierJournalScreen} />
           <Stack.Screen name="Log" getComponent={() => LogScreen} />
           <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
         </>

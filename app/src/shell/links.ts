@@ -36,6 +36,8 @@ export const links: LinkingOptions<Routes> = {
       Week: 'week',
       Recap: { path: 'recap/:year(\\d{4})', parse: { year: Number } },
       Plan: 'plan',
+      Journals: 'journals',
+      EarlierJournal: 'journals/:id',
       Log: 'log',
       SignIn: 'sign-in',
     },

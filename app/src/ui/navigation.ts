@@ -43,6 +43,7 @@ export type Routes = {
   Keepsake: { year: number };
   Week: undefined;
   Journals: undefined;
+  EarlierJournal: { id: string };
   Log: undefined;
   Plan: undefined;
   SignIn: undefined;

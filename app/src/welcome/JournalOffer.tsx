@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { chooseJournal, useSession } from '@/journal/session';
+import { newId } from '@/platform/ids';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -13,6 +14,8 @@ export function JournalOffer(): ReactElement | null {
   const choose = useAction(chooseJournal);
   if (!offer) return null;
   const { account, journalId } = offer;
+  // A server that has gone back in time may return the very account that this journal began under.
+  const freshId = (): string => (journalId === account.id ? newId() : account.id);
   return (
     <Screen title={t('welcome.offer.title')} leave="none" scroll>
       <EmptyState
@@ -21,7 +24,7 @@ export function JournalOffer(): ReactElement | null {
         <Button mode="contained" onPress={() => choose.run(account, journalId)}>
           {t('welcome.offer.keep')}
         </Button>
-        <Button onPress={() => choose.run(account, account.id)}>{t('welcome.offer.fresh')}</Button>
+        <Button onPress={() => choose.run(account, freshId())}>{t('welcome.offer.fresh')}</Button>
         <ErrorText>{choose.error}</ErrorText>
       </EmptyState>
     </Screen>

@@ -20,6 +20,11 @@ process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED ??= 'true';
 const ANSWER_MS = 10_000;
 const SILENT_TRANSFER_MS = 120_000;
 const DELETIONS_AT_ONCE = 32;
+const PUT_TRIES = 3;
+const WORTH_ANOTHER_TRY = [500, 502, 503, 504];
+
+/** Its failures are thrown, and reported by whoever catches them. */
+const quiet = (): void => undefined;
 
 const promptly = (): { abortSignal: AbortSignal } => ({
   abortSignal: AbortSignal.timeout(ANSWER_MS),
@@ -43,6 +48,7 @@ export class BucketShelf implements Shelf {
       region: MEDIA_S3_REGION,
       defaultsMode: 'legacy',
       forcePathStyle: true,
+      logger: { debug: quiet, info: quiet, warn: quiet, error: quiet },
       useFipsEndpoint: false,
       useDualstackEndpoint: false,
       // Many stores refuse the newer checksums.
@@ -88,9 +94,18 @@ export class BucketShelf implements Shelf {
 
   // One request holds the largest file, so a broken one leaves no parts behind.
   async put(folder: string, key: string, { path, bytes }: Draft): Promise<void> {
-    const stream = createReadStream(path);
-    const input = { ...this.object(folder, key), Body: stream, ContentLength: bytes };
-    await this.client.send(new PutObjectCommand(input)).finally(() => stream.destroy());
+    // The client cannot send a stream twice, and a store's hiccup should not cost a phone its upload.
+    for (let tries = 1; ; tries++) {
+      const stream = createReadStream(path);
+      const input = { ...this.object(folder, key), Body: stream, ContentLength: bytes };
+      try {
+        return void (await this.client.send(new PutObjectCommand(input)));
+      } catch (error) {
+        if (tries === PUT_TRIES || !WORTH_ANOTHER_TRY.includes(statusOf(error) ?? 500)) throw error;
+      } finally {
+        stream.destroy();
+      }
+    }
   }
 
   async read(folder: string, key: string): ReturnType<Shelf['read']> {

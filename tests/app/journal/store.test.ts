@@ -3,6 +3,20 @@ import { overviewOf } from '@core/overview';
 import { installBrowserStorage } from '../../fakes/browserStorage';
 import { bodiesIn, disk, forgetIndex, launch, memoryOn } from './launch';
 
+/** Answers with a function that makes room again. */
+function fillDisk(platform) {
+  if (platform === 'phone') {
+    disk.beforeStep = (step) => {
+      if (step === 'write') throw new Error('ENOSPC');
+    };
+    return () => (disk.beforeStep = () => {});
+  }
+  const put = jest.spyOn(IDBObjectStore.prototype, 'put').mockImplementation(() => {
+    throw new Error('QuotaExceededError');
+  });
+  return () => put.mockRestore();
+}
+
 describe.each(['phone', 'browser'])('the journal on %s storage', (platform) => {
   const opened = [];
   const open = async (id?) => (opened.push(await launch(platform, id)), opened.at(-1));
@@ -45,6 +59,22 @@ describe.each(['phone', 'browser'])('the journal on %s storage', (platform) => {
     expect((await journal.folder('records').read('month-2024-03')).text).not.toContain('secret');
     expect(await journal.entry('memory', '2024-03-a')).toMatchObject({ value: null });
     expect(overviewOf(journal.index).pending).toBe(1);
+  });
+
+  test('deletes on a full disk, and the deletion outlasts a relaunch and reaches its file', async () => {
+    const journal = await open();
+    for (const name of ['a', 'b', 'c']) await journal.put('memory', memoryOn('2024-03-01', name));
+    const makeRoom = fillDisk(platform);
+    await expect(journal.put('memory', memoryOn('2024-03-01', 'd'))).rejects.toThrow();
+    for (const id of ['2024-03-a', '2024-03-c']) await journal.remove('memory', id);
+    expect([await bodiesIn(journal), await bodiesIn(await open())]).toEqual([['b'], ['b']]);
+    expect(overviewOf(journal.index).months.get('2024-03').count).toBe(1);
+
+    makeRoom();
+    const later = await open();
+    await forgetIndex();
+    expect((await later.folder('records').read('month-2024-03')).text).not.toContain('"body":"a"');
+    expect(await bodiesIn(await open())).toEqual(['b']);
   });
 
   test('loses none of many simultaneous writes', async () => {

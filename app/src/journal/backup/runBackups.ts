@@ -10,7 +10,7 @@ import { sendMedia, type MediaLeft } from './syncMedia';
 import { syncRecords } from './syncRecords';
 
 /** Lets a save's animation finish, and folds quick edits into one request. */
-const AFTER_CHANGE_MS = 800;
+const AFTER_CHANGE_MS = 1000;
 const BETWEEN_SYNCS_MS = 5 * 60_000;
 
 export interface BackupState extends MediaLeft {

@@ -93,3 +93,10 @@ export function openFolder(path: string): Folder {
   folders.set(path, folder);
   return folder;
 }
+
+/** Removes a folder with all that is in it or below it, media too. */
+export async function eraseFolder(path: string): Promise<void> {
+  const directory = new Directory(Paths.document, path);
+  if (directory.exists) directory.delete();
+  for (const other of folders.keys()) if (`${other}/`.startsWith(`${path}/`)) folders.delete(other);
+}

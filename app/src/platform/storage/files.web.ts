@@ -46,3 +46,14 @@ export function openFolder(path: string): Folder {
   folders.set(path, folder);
   return folder;
 }
+
+export async function eraseFolder(path: string): Promise<void> {
+  const stores = ['files', 'listings', 'media'] as const;
+  const erasing = (await browserDatabase()).transaction(stores, 'readwrite');
+  const inside = IDBKeyRange.bound(`${path}/`, `${path}/\uffff`);
+  await Promise.all([
+    erasing.done,
+    erasing.objectStore('listings').delete(path),
+    ...stores.map((store) => erasing.objectStore(store).delete(inside)),
+  ]);
+}

@@ -4,6 +4,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 export const keyValues = {
   get: (key: string): Promise<string | null> => AsyncStorage.getItem(key),
   set: (key: string, value: string): Promise<void> => AsyncStorage.setItem(key, value),
-  keys: (): Promise<readonly string[]> => AsyncStorage.getAllKeys(),
   remove: (key: string): Promise<void> => AsyncStorage.removeItem(key),
+  keys: (): Promise<readonly string[]> => AsyncStorage.getAllKeys(),
 };
