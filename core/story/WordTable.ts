@@ -11,13 +11,21 @@ export function numberOf(word: string): number {
   return numbers.get(word) ?? 0;
 }
 
+/** A table that is asked less often than this is not worth its room. */
+const WORTH_KEEPING = 2000;
+
 /** Remembers what `lookUp` says of each word. */
 export class WordTable<T extends object | string | null> {
-  private readonly known = new Array<T | undefined>(MOST_NUMBERED).fill(undefined);
+  private known: (T | undefined)[] | undefined;
+  private asked = 0;
 
   constructor(private readonly lookUp: (word: string) => T) {}
 
   get(number: number, word: string): T {
+    if (!this.known) {
+      if (++this.asked < WORTH_KEEPING) return this.lookUp(word);
+      this.known = new Array<T | undefined>(MOST_NUMBERED).fill(undefined);
+    }
     let found = this.known[number];
     if (found === undefined) {
       found = this.lookUp(word);
