@@ -1,7 +1,5 @@
-// Search is a scan of folded text: quicker to start than any index, and it matches inside words.
+// Search is a scan of folded words, so it matches inside them and needs no spaces between them.
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
-import { wordsOf } from './memories';
-import type { Memory } from './records';
 
 export const MAX_QUERY_LENGTH = 200;
 const BEFORE_MATCH = 40;
@@ -83,21 +81,11 @@ export function termsOf(query: string): string[] {
   return [...new Set(words)].sort((a, b) => b.length - a.length);
 }
 
-export interface Searchable {
-  memory: Memory;
-  folded: string;
-}
-
-export function searchable(memory: Memory): Searchable {
-  const parts = [memory.question, memory.title, wordsOf(memory)];
-  return { memory, folded: fold(parts.filter(Boolean).join('\n')) };
-}
-
-type Searcher = (terms: readonly string[]) => readonly Searchable[];
-
 /** Finds the items that hold every term. As a query grows, only its earlier results are scanned. */
-export function searcherOf(items: readonly Searchable[]): Searcher {
-  const earlier: { terms: readonly string[]; found: readonly Searchable[] }[] = [];
+export function searcherOf<Item extends { folded: string }>(
+  items: readonly Item[],
+): (terms: readonly string[]) => readonly Item[] {
+  const earlier: { terms: readonly string[]; found: readonly Item[] }[] = [];
   return (terms) => {
     const isImplied = (old: string): boolean => terms.some((term) => term.includes(old));
     while (earlier.at(-1)?.terms.every(isImplied) === false) earlier.pop();

@@ -1,15 +1,20 @@
 import fc from 'fast-check';
 import { buildMemory } from '@core/memories';
-import { excerptAround, fold, highlight, searchable, searcherOf, termsOf } from '@core/search';
+import { excerptAround, fold, highlight, searcherOf, termsOf } from '@core/search';
+import { readSearchLines, searchLineOf } from '@core/searchLines';
 
 const seeded = { seed: 5, numRuns: 300 };
-const item = (fields) =>
-  searchable(
-    buildMemory(
-      { id: '2024-03-a', kind: 'text', date: '2024-03-09', createdOn: '2024-03-09', ...fields },
-      new Date(0),
+const item = (fields) => ({
+  ...fields,
+  ...readSearchLines(
+    searchLineOf(
+      buildMemory(
+        { id: '2024-03-a', kind: 'text', date: '2024-03-09', createdOn: '2024-03-09', ...fields },
+        new Date(0),
+      ),
     ),
-  );
+  )[0],
+});
 const finds = (body, query) => searcherOf([item({ body })])(termsOf(query)).length === 1;
 const marked = (text, query) =>
   highlight(text, termsOf(query))
@@ -125,10 +130,20 @@ test('earlier queries never change what a query finds', () => {
           const expected = bodies.filter((body) =>
             query.split(' ').every((part) => body.includes(part)),
           );
-          expect(search(termsOf(query)).map(({ memory }) => memory.body)).toEqual(expected);
+          expect(search(termsOf(query)).map(({ body }) => body)).toEqual(expected);
         }
       },
     ),
+    seeded,
+  );
+});
+
+test("a memory's line finds what its whole text would", () => {
+  fc.assert(
+    fc.property(words, fc.constantFrom(' ', '\n', '\t', '\u00a0'), word, (parts, gap, query) => {
+      const text = parts.join(gap);
+      expect(finds(text, query)).toBe(termsOf(query).every((term) => fold(text).includes(term)));
+    }),
     seeded,
   );
 });

@@ -1,4 +1,4 @@
-import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_QUERY_LENGTH } from '@core/search';
 import { typingStyle } from '@/platform/display/typingStyle';
@@ -24,6 +24,7 @@ function Search(): ReactElement {
   const years = useSearchableYears();
   // The filter goes with its year's last memory.
   if (chosenYear !== null && !years.includes(chosenYear)) setYear(null);
+  const canClear = useDeferredValue(query !== '');
   const clear = useCallback(() => {
     setQuery('');
     input.current?.focus();
@@ -49,7 +50,7 @@ function Search(): ReactElement {
           ]}
           onChangeText={setQuery}
         />
-        {query ? <ClearButton onPress={clear} /> : null}
+        {canClear ? <ClearButton onPress={clear} /> : null}
       </View>
       <YearFilter years={years} year={chosenYear} onChange={setYear} />
       <Results query={query} year={chosenYear} />

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { yearOf } from '@core/days';
 import { useJournal } from '@/journal/store';
@@ -27,7 +27,10 @@ export const YearFilter = memo(function YearFilter({
   year,
   onChange,
 }: Props): ReactElement | null {
+  // The field and the first answer come before a row of buttons.
+  const isDrawn = useDeferredValue(true, false);
   if (years.length < 2 && year === null) return null;
+  if (!isDrawn) return <View style={styles.row} />;
   return (
     <View style={styles.row}>
       <Button
@@ -45,7 +48,7 @@ export const YearFilter = memo(function YearFilter({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 16 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 16, minHeight: 52 },
   all: { borderRadius: 12 },
   years: { flexShrink: 1 },
 });

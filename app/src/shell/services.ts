@@ -6,6 +6,7 @@ import { perScope, type Scope } from '@/journal/scope';
 import { announceLapse } from '@/plan/announceLapse';
 import { runTranscriptions } from '@/recording/transcription/runTranscriptions';
 import { runReminders } from '@/reminders/runReminders';
+import { keepSearchFiles } from '@/search/searchFiles';
 import { clearLeftovers } from '@/transfer/leftovers';
 import { countActivity } from '@/ui/activity';
 
@@ -25,5 +26,6 @@ export const startServices = perScope((scope) => {
   runFriendSync(scope);
   announceLapse(scope);
   eraseOutdatedReplies(scope);
+  keepSearchFiles(scope);
   clearLeftovers(scope);
 });

@@ -12,7 +12,7 @@ import { errorsIn, withoutMedia } from '@/memories/form';
 import { readNeighbourhood } from '@/memories/neighbours';
 import { saveDraft } from '@/memories/saveDraft';
 import { keepMediaFile } from '@/platform/storage/mediaFiles';
-import { loadSearchables } from '@/search/searchables';
+import { loadSearchables } from '@/search/searchFiles';
 import { disk } from '../../fakes/fileSystem';
 import { memoryOn } from '../journal/launch';
 import { scope } from '../scope';
@@ -207,7 +207,7 @@ test('search follows edits and deletions, reads only the changed file, and skips
   await put('2019-12-31', 'first');
   await put('2024-03-09', 'walk');
   await put('2024-03-09', 'letter', { kind: 'capsule', body: '', capsule });
-  const texts = async () => (await loadSearchables(scope.journal)).map(({ folded }) => folded);
+  const texts = async () => (await loadSearchables(scope)).map(({ folded }) => folded.trim());
   expect(await texts()).toEqual(['walk', 'first']);
   await elsewhere({ body: 'Run' });
   const reads = jest.spyOn(scope.journal.files, 'entries');
