@@ -12,14 +12,13 @@ import { useProgress, type Step } from './progress';
 export function PastScreen(): ReactElement {
   const [progress, change] = useProgress();
   const isRead = progress !== undefined;
-  const begin = useLatest(() => change({ step: progress?.step ?? 'people' }));
-  useEffect(() => void (isRead && begin()), [isRead, begin]);
-  const onMade = useLatest((ids: string[]) =>
-    change({ memoryIds: [...(progress?.memoryIds ?? []), ...ids] }),
-  );
+  const begin = useLatest(() => {
+    if (progress && !progress.step) change({ step: 'people', beganAt: new Date().toISOString() });
+  });
+  useEffect(begin, [isRead, begin]);
 
   function turnTo(step: Step | null): void {
-    change(step ? { step } : { step, answered: true, memoryIds: [] });
+    change(step ? { step } : { step, answered: true });
     if (!step) replaceWith('Play');
   }
 
@@ -29,7 +28,7 @@ export function PastScreen(): ReactElement {
     case 'homes':
       return <HomesStep turnTo={turnTo} />;
     case 'photos':
-      return <PhotosStep ids={progress.memoryIds} onMade={onMade} turnTo={turnTo} />;
+      return <PhotosStep since={progress.beganAt} turnTo={turnTo} />;
     default:
       return <Screen title={t('past.title')} leave="close" />;
   }

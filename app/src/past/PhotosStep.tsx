@@ -52,17 +52,11 @@ const DayRow = memo(function DayRow({ memory, line, onType }: RowProps): ReactEl
   );
 });
 
-interface Props extends StepProps {
-  /** The memories made so far. */
-  ids: readonly string[];
-  onMade: (ids: string[]) => void;
-}
-
-export function PhotosStep({ ids, onMade, turnTo }: Props): ReactElement {
+export function PhotosStep({ since, turnTo }: StepProps & { since: string }): ReactElement {
   const scope = useScope();
   const today = useToday();
   const access = usePermission('photos');
-  const { memories, lines, type, save } = useLines(ids);
+  const { memories, lines, type, save } = useLines(since);
   const onType = useLatest(type);
   const [refusals, setRefusals] = useState<string[]>([]);
   const [undated, setUndated] = useState<PickedMedia[]>([]);
@@ -74,7 +68,7 @@ export function PhotosStep({ ids, onMade, turnTo }: Props): ReactElement {
     const days = byDayTaken(usable, today);
     const waiting = usable.filter(({ takenOn }) => !takenOn || !days.has(takenOn));
     setUndated((before) => [...before, ...waiting]);
-    await placePhotos(scope, days, onMade).finally(() =>
+    await placePhotos(scope, days).finally(() =>
       release(picks.filter((pick) => !waiting.includes(pick))),
     );
   });
@@ -86,7 +80,7 @@ export function PhotosStep({ ids, onMade, turnTo }: Props): ReactElement {
 
   async function place(pick: PickedMedia, day: Day): Promise<void> {
     if (!(await confirmDay(scope, day))) return;
-    await placePhotos(scope, new Map([[day, [pick]]]), onMade);
+    await placePhotos(scope, new Map([[day, [pick]]]));
     drop(pick);
   }
 
@@ -105,7 +99,7 @@ export function PhotosStep({ ids, onMade, turnTo }: Props): ReactElement {
   useEffect(() => leave, [leave]);
 
   return (
-    <StepFrame step="photos" isEmpty={ids.length === 0} settle={settle} turnTo={turnTo}>
+    <StepFrame step="photos" isEmpty={!memories?.length} settle={settle} turnTo={turnTo}>
       <FlatList
         data={memories}
         extraData={lines}

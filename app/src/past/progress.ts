@@ -1,6 +1,5 @@
 // How far "Build your past" has come on this device.
 import { z } from 'zod';
-import { memoryIdSchema } from '@core/records';
 import { useNoted } from '@/journal/useNoted';
 
 export const STEPS = ['people', 'homes', 'photos'] as const;
@@ -11,13 +10,13 @@ const progressSchema = z.object({
   step: z.enum(STEPS).nullable(),
   /** Finished or declined, so that it is not offered again. */
   answered: z.boolean(),
-  /** The memories made of photos, each of which has room for a line. */
-  memoryIds: z.array(memoryIdSchema),
+  /** Photos that were placed since then have room for a line. */
+  beganAt: z.string(),
 });
 
 type Progress = z.infer<typeof progressSchema>;
 
-const NOT_BEGUN: Progress = { step: null, answered: false, memoryIds: [] };
+const NOT_BEGUN: Progress = { step: null, answered: false, beganAt: '' };
 
 /** Undefined until it has been read. */
 export function useProgress(): [Progress | undefined, (change: Partial<Progress>) => void] {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { localDay, monthOf } from '@core/days';
 import { versionOf } from '@core/journalIndex';
-import { compareMemories } from '@core/memories';
 import type { Memory } from '@core/records';
 import { editSchema, saveEdit, useEdit } from '@/journal/edits';
 import { useScope } from '@/journal/scope';
@@ -18,13 +18,24 @@ interface Lines {
   save: () => Promise<void>;
 }
 
-/** The words of these memories, edited all on one screen. */
-export function useLines(ids: readonly string[]): Lines {
+/** The words of the photos and videos that were placed `since` an instant, all on one screen. */
+export function useLines(since: string): Lines {
   const { journal } = useScope();
-  const index = useJournal((state) => state.index);
-  const memories = useRead('lines', ids.join() + versionOf(index, ''), async () => {
-    const found = await Promise.all(ids.map((id) => journal.memory(id)));
-    return found.flatMap((memory) => memory ?? []).sort(compareMemories);
+  const { index, overview } = useJournal();
+  const firstDay = localDay(new Date(since));
+  const months = [...overview.months].flatMap(([month, { backdated }]) =>
+    month >= monthOf(firstDay) || Object.keys(backdated).some((day) => day >= firstDay)
+      ? month
+      : [],
+  );
+  const memories = useRead(since, versionOf(index, ''), async () => {
+    const read = await Promise.all(months.map((month) => journal.memoriesIn(month)));
+    return read
+      .flat()
+      .filter(
+        ({ createdAt, mediaRefs }) =>
+          createdAt >= since && mediaRefs.some(({ source }) => source !== 'recorded'),
+      );
   });
   const saved = Object.fromEntries(memories?.map(({ id, body }) => [id, body]) ?? []);
   const edit = useEdit('past-lines', draftSchema, { lines: saved });
