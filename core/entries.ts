@@ -17,6 +17,12 @@ export interface Base {
   value: Value;
 }
 
+/** What is left of a version that was replaced: a checksum of each field that changed. */
+export interface Trace {
+  change: string;
+  sums: Record<string, number>;
+}
+
 /** Something that a merge did, which the user has yet to hear of. */
 export type Notice =
   | { kind: 'clash'; keptBoth: boolean }
@@ -43,6 +49,8 @@ export interface Entry<T extends RecordType = RecordType> {
   lineage?: string[];
   /** While a change waits: the versions that another device may have begun from, oldest first. */
   bases?: Base[];
+  /** Of the last few versions that the server had before this one, oldest first. */
+  traces?: Trace[];
   /** This device's latest change that added words or media. */
   wrote?: string;
   /** It waits only because the server lost it. */
@@ -64,6 +72,9 @@ const envelopeSchema = z.looseObject({
   change: z.string().nullable(),
   lineage: z.array(z.string()).optional(),
   bases: z.array(z.object({ change: z.string().nullable(), value: valueSchema })).optional(),
+  traces: z
+    .array(z.object({ change: z.string(), sums: z.record(z.string(), z.number()) }))
+    .optional(),
   letter: letterSchema.optional(),
   imported: z.object({ sum: z.number(), version: z.string() }).optional(),
 });

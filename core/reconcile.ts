@@ -3,10 +3,11 @@ import { dequal } from 'dequal/lite';
 import { BACKUP_LIMITS, type Revision } from './api/backup';
 import type { Base, Entry, Notice } from './entries';
 import { descendsFrom, lineageAfter } from './lineage';
-import { additionsTo, addsTo, commonPart } from './merge/additions';
+import { additionsTo, addsTo, commonPart, sharedContent } from './merge/additions';
 import { mergeMemories, mergeRecords } from './merge/records';
 import { mergeWithoutBase } from './merge/withoutBase';
 import type { Memory } from './records';
+import { baseFromTraces, tracesAfter } from './traces';
 import { edited } from './versions';
 
 interface Surroundings {
@@ -18,7 +19,8 @@ function inStep({ record, rev, lineage }: Revision, before?: Entry): Entry {
   const { type, id, data: value } = record;
   const entry = { type, id, value, rev, change: null, lineage };
   if (value) {
-    return { ...before, ...entry, sent: undefined, bases: undefined, backedUpBefore: undefined };
+    const settled = { sent: undefined, bases: undefined, backedUpBefore: undefined };
+    return { ...before, ...entry, ...settled, traces: before && tracesAfter(before, value) };
   }
   return { ...entry, notice: before?.notice?.kind === 'rescued' ? before.notice : undefined };
 }
@@ -75,11 +77,17 @@ function combineWithoutBase(mine: Entry, { record, lineage }: Revision): Combine
 function combine(mine: Entry, theirs: Revision, thisYear: number): Combined {
   const [here, there] = [mine.value!, theirs.record.data!];
   if (dequal(here, there)) return { value: here };
-  const base = sharedBase(mine, theirs);
-  if (!base) return combineWithoutBase(mine, theirs);
-  const { merged, clashes } = mergeRecords(mine.type, [base.value, there, here], thisYear);
+  const kept = sharedBase(mine, theirs);
+  const guess =
+    mine.type === 'memory' && !kept ? sharedContent(there as Memory, here as Memory) : {};
+  const found = kept
+    ? { base: kept.value, isGuessed: false }
+    : baseFromTraces(mine, there, theirs.lineage, guess);
+  if (!found) return combineWithoutBase(mine, theirs);
+  const { merged, clashes } = mergeRecords(mine.type, [found.base, there, here], thisYear);
   const keptBoth = clashes.some(({ kind }) => kind === 'words');
-  return { value: merged, notice: clashes.length > 0 ? { kind: 'clash', keptBoth } : undefined };
+  const isToBeTold = clashes.length > 0 || (found.isGuessed && !('sourceIds' in here));
+  return { value: merged, notice: isToBeTold ? { kind: 'clash', keptBoth } : undefined };
 }
 
 function merge(mine: Entry, theirs: Revision, { newId, thisYear }: Surroundings): Entry[] {

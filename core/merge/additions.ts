@@ -13,11 +13,10 @@ export function additionsTo(base: Memory, edited: Memory): Memory {
   };
 }
 
-/** A base from which each of two versions only adds, so that merging on it drops nothing of either. */
-export function commonPart(one: Memory, other: Memory): Memory {
+/** The sentences and media that two versions have in common. */
+export function sharedContent(one: Memory, other: Memory): Partial<Memory> {
   const known = new Set(other.mediaRefs.map(({ id }) => id));
   return {
-    ...one,
     title: sentencesShared(one.title, other.title),
     body: sentencesShared(one.body, other.body),
     transcript: sentencesShared(one.transcript ?? '', other.transcript ?? '') || null,
@@ -25,6 +24,12 @@ export function commonPart(one: Memory, other: Memory): Memory {
     songId: one.songId === other.songId ? one.songId : null,
   };
 }
+
+/** A base from which each of two versions only adds, so that merging on it drops nothing of either. */
+export const commonPart = (one: Memory, other: Memory): Memory => ({
+  ...one,
+  ...sharedContent(one, other),
+});
 
 export function addsTo(base: Memory, edited: Memory): boolean {
   const { title, body, transcript, mediaRefs } = additionsTo(base, edited);

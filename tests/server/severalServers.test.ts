@@ -120,7 +120,7 @@ const picture = randomBytes(QUOTA * 0.6);
         }
         return servers[at].send(method, path, body, token).catch(dropped);
       }
-      await playThreeDevices(seed, { call }, 300, async (step) => {
+      async function meanwhile(step) {
         if (step === 60) killWhenAsked = true;
         if (step === 100) store.cut();
         if (step === 160) {
@@ -128,7 +128,8 @@ const picture = randomBytes(QUOTA * 0.6);
           servers[victim] = await start(folders[victim]);
         }
         if (step === 220) store.mend();
-      });
+      }
+      await playThreeDevices(seed, { call }, { steps: 300, meanwhile });
     },
     180_000,
   );

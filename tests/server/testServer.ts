@@ -1,5 +1,7 @@
 // The real server in this process, on a temporary folder and with a clock that the test moves.
 import { randomUUID } from 'node:crypto';
+import { cpSync } from 'node:fs';
+import { join } from 'node:path';
 import { runAccountCommand } from '@server/account/command';
 import { createServer } from '@server/createServer';
 import { temporaryStorage } from './storage';
@@ -9,6 +11,7 @@ export const DAY = 86_400_000;
 export async function startTestServer(env = {}) {
   const storage = await temporaryStorage();
   const clock = { now: Date.parse('2026-03-14T12:00:00Z') };
+  const database = join(storage.env.DATA_DIR, 'journal.db');
   const printed = [];
   const start = () =>
     createServer({
@@ -60,6 +63,10 @@ export async function startTestServer(env = {}) {
       await whileStopped();
       Object.assign(self, await start());
     },
+
+    /** For SQLite, whose database is a file. */
+    keepCopy: () => self.restart(() => cpSync(database, `${database}.copy`)),
+    putCopyBack: () => self.restart(() => cpSync(`${database}.copy`, database)),
 
     async stop() {
       await self.server.close();

@@ -130,6 +130,14 @@ export class Edits {
     }
   }
 
+  /** Where the server lost versions, something removed may return, but no words are lost. */
+  checkWords(record) {
+    const { edits = [], owed = new Map() } = this.ledgers.get(record.id) ?? {};
+    if (!('body' in record)) return;
+    expect(numbersIn(record, 'E')).toEqual(expect.arrayContaining(edits));
+    expect(numbersIn(record, 'w')).toEqual(expect.arrayContaining([...owed.keys()]));
+  }
+
   private write(ledger, name, current, n, value, read, path?) {
     const seen = numbersIn(current, 'E');
     const unseen = (ledger.writes.get(name)?.latest ?? []).filter((one) => !seen.includes(one.n));

@@ -1,15 +1,13 @@
 // A signed-in scope, against a server that is out of reach, goes back or starts anew.
 import './phoneModules';
 import { randomUUID } from 'node:crypto';
-import { cpSync } from 'node:fs';
-import { join } from 'node:path';
 import { changeAccount, refreshAccount, rememberAccount } from '@/journal/account';
 import { openScope } from '@/journal/scope';
 import { ServerFailure } from '@/platform/server/failure';
 import { disk } from '../fakes/fileSystem';
 import { startTestServer } from '../server/testServer';
 
-let server, user, journalId, scope, isOnline, putBack;
+let server, user, journalId, scope, isOnline;
 
 /** As signing in does, with the account as the server has it. */
 async function enter() {
@@ -29,9 +27,7 @@ beforeEach(async () => {
   [user, journalId, isOnline] = [await server.signIn(), randomUUID(), true];
   await user.call('PATCH', '/account', { aiConsent: true });
   await enter();
-  const database = join(server.context.settings.DATA_DIR, 'journal.db');
-  await server.restart(() => cpSync(database, `${database}.copy`));
-  putBack = () => server.restart(() => cpSync(`${database}.copy`, database));
+  await server.keepCopy();
 });
 afterEach(() => (scope.end(), server.stop()));
 
@@ -48,7 +44,7 @@ describe.each(['backupOn', 'aiConsent'])('%s', (choice) => {
     ['elsewhere', () => elsewhere(false).then(afterASync)],
   ])('turned off %s stays off when the server goes back', async (_, turnOff) => {
     await turnOff();
-    await putBack();
+    await server.putCopyBack();
     await enter();
     expect(here()).toBe(false);
     expect(await afterASync()).toEqual([false, false]);

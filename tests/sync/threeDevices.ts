@@ -17,7 +17,11 @@ const TYPES = ['memory', 'person', 'avatar', 'homes', 'chat', 'summary'];
 const EDITED = ['memory', 'memory', 'memory', 'person', 'avatar', 'homes'];
 
 /** `meanwhile(step)` may disturb the servers. It has put them right by the last step. */
-export async function playThreeDevices(seed, user, steps, meanwhile = async (_step) => {}) {
+export async function playThreeDevices(
+  seed,
+  user,
+  { steps = 200, meanwhile = async (_step) => {}, serverGoesBack = false } = {},
+) {
   const random = seededRandom(seed);
   const phones = [await newPhone(user), await newPhone(user), await newPhone(user)];
   const edits = new Edits(random);
@@ -126,8 +130,9 @@ export async function playThreeDevices(seed, user, steps, meanwhile = async (_st
       .map(([id]) => id)
       .sort(),
   );
-  for (const record of records) edits.check(record);
-  for (const ref of records.flatMap(({ mediaRefs = [] }) => mediaRefs)) {
+  for (const record of records) edits[serverGoesBack ? 'checkWords' : 'check'](record);
+  // A file that another device removed, and that came back with its record, may be nowhere.
+  for (const ref of serverGoesBack ? [] : records.flatMap(({ mediaRefs = [] }) => mediaRefs)) {
     await phones[3].server.fetchMedia(ref);
     expect(await phones[3].fileText(ref)).toBe(ref.id);
   }

@@ -25,9 +25,9 @@ export function revised<T extends RecordType>(
 
 /** One person's journal on this device. A write resolves only once it is stored. */
 export class Journal {
-  readonly files: RecordFiles;
   /** Copies of the files that were found damaged. */
   readonly damaged: Folder;
+  private readonly files: RecordFiles;
   private readonly listeners = new Set<() => void>();
   private readonly stopWatching: () => void;
   private indexTimer: ReturnType<typeof setTimeout> | undefined;

@@ -210,7 +210,7 @@ test('search follows edits and deletions, reads only the changed file, and skips
   const texts = async () => (await loadSearchables(scope)).map(({ folded }) => folded.trim());
   expect(await texts()).toEqual(['walk', 'first']);
   await elsewhere({ body: 'Run' });
-  const reads = jest.spyOn(scope.journal.files, 'entries');
+  const reads = jest.spyOn(scope.journal, 'entriesIn');
   expect(await texts()).toEqual(['run', 'first']);
   expect(reads).not.toHaveBeenCalledWith('month-2019-12');
   await scope.journal.remove('memory', ID);
