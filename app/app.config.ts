@@ -29,10 +29,10 @@ const config: ExpoConfig = {
     package: 'app.pixeljournal.diary',
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0076ab' },
     // Expo's template and the libraries add these for features that the app does not use.
+    // WRITE_EXTERNAL_STORAGE stays: up to Android 9, the picker takes no photo without it.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },

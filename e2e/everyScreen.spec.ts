@@ -28,6 +28,7 @@ const PATHS = [
   '/places',
   '/write',
   '/capsule',
+  '/capsules',
   '/person',
   '/past',
   '/plan',

@@ -79,6 +79,7 @@ describe('recorded speech gives its words to an independent recognizer', () => {
   test.each([
     ['android', 'camera.mp4', '-ar 48000 -ac 2 -c:a aac', 'aac'],
     ['ios', 'camera.mov', '-ar 44100 -c:a aac', 'aac'],
+    ['ios', 'long.mov', '-af apad=whole_dur=301 -c:a aac', 'aac'],
     ['android', 'uncompressed.mov', '-ar 48000 -ac 2 -c:a pcm_s24be', 'pcm_s16le'],
     ['android', 'browser.mp4', '-c:a libopus', 'opus'],
     ['ios', 'two-tracks.mp4', '-map 0 -map 1 -map 1 -ar 48000 -c:a:0 ac3 -c:a:1 aac', 'aac'],

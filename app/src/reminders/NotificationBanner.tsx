@@ -21,7 +21,11 @@ export function NotificationBanner(): ReactElement | null {
     <View
       role="status"
       testID="notification"
-      style={[styles.row, { backgroundColor: colors.amberTint }]}>
+      style={[
+        styles.row,
+        styles.banner,
+        { backgroundColor: colors.amberTint, borderColor: colors.secondary },
+      ]}>
       <Pressable
         role="button"
         style={({ pressed }) => [styles.row, styles.message, pressed && styles.pressed]}
@@ -29,7 +33,7 @@ export function NotificationBanner(): ReactElement | null {
         <Icon source="bell-ring-outline" size={22} color={colors.secondary} />
         <View style={styles.words}>
           <Text variant="titleSmall">{shown.title}</Text>
-          <Hint numberOfLines={2}>{shown.body}</Hint>
+          <Hint>{shown.body}</Hint>
         </View>
       </Pressable>
       <IconAction
@@ -43,6 +47,7 @@ export function NotificationBanner(): ReactElement | null {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  banner: { borderTopWidth: 1 },
   message: { flex: 1, gap: 12, paddingLeft: 16, paddingVertical: 8 },
   words: { flex: 1 },
   pressed: { opacity: 0.7 },

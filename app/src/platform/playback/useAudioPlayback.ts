@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { logged } from '../log';
 import { claimPlayback } from './playback';
 
 const PROGRESS_EVERY_MS = 250;
@@ -27,7 +28,7 @@ export function useAudioPlayback(uri: string, allowed: boolean): AudioPlayback {
     if (!didJustFinish) return;
     // A phone's player stays at the end, and Android's would start again when rewound.
     player.pause();
-    void player.seekTo(0);
+    player.seekTo(0).catch(logged('rewind a recording'));
   }, [player, didJustFinish]);
   return {
     playing,
@@ -35,7 +36,7 @@ export function useAudioPlayback(uri: string, allowed: boolean): AudioPlayback {
     position: currentTime,
     duration,
     async play() {
-      // Speech recognition leaves iOS in its recording mode, where playback is faint.
+      // Whoever taps Play wants to hear it, whatever iOS's silent switch says.
       await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
       player.play();
     },

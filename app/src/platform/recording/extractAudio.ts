@@ -3,6 +3,7 @@
 import { Platform } from 'react-native';
 import { File, FileMode, type Directory, type FileHandle } from 'expo-file-system';
 import {
+  AdtsOutputFormat,
   AudioSampleSink,
   AudioSampleSource,
   CustomSource,
@@ -30,6 +31,8 @@ import { takeTurns } from '../turns';
 
 /** A recognizer takes many minutes over this much. */
 const LONGEST_SECONDS = 3600;
+/** An M4A's index is held in memory. Longer AAC goes as a bare stream, which has none. */
+const LONGEST_M4A_SECONDS = 300;
 /** The most that is held at once, of what is read and of what is written. */
 const PIECE_BYTES = 2 ** 18;
 
@@ -44,7 +47,8 @@ export interface Sound {
 type Pause = () => Promise<void>;
 
 /** Null for a codec that this system's recognizer may not read. */
-function containerFor(codec: AudioCodec | null): OutputFormat | null {
+function containerFor(codec: AudioCodec | null, seconds: number): OutputFormat | null {
+  if (codec === 'aac' && seconds > LONGEST_M4A_SECONDS) return new AdtsOutputFormat();
   if (codec === 'aac') return new Mp4OutputFormat({ fastStart: false });
   if (PCM_AUDIO_CODECS.some((pcm) => pcm === codec)) return new WavOutputFormat();
   const isOgg = codec === 'opus' || codec === 'vorbis';
@@ -112,7 +116,7 @@ async function writeSound(
 async function readableTrack(input: Input): Promise<[InputAudioTrack, OutputFormat] | null> {
   const tracks = await input.getAudioTracks();
   for (const track of tracks) {
-    const format = containerFor(await track.getCodec());
+    const format = containerFor(await track.getCodec(), await track.computeDuration());
     if (format) return [track, format];
   }
   if (tracks.length > 0) throw new TypeError('The recognizer cannot read this sound');
