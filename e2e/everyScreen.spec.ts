@@ -18,6 +18,7 @@ const PATHS = [
   '/daily',
   '/life',
   '/life/2021',
+  '/recap/2021',
   '/people',
   '/chat',
   '/search',

@@ -4,11 +4,13 @@ import { dayNumber, toDay, yearOf, type Day } from '../days';
 import type { Move } from '../homes';
 import { compareText } from '../memories';
 import type { Person } from '../records';
+import { gistOf } from '../story/gist';
 import { kinWords, owningWords } from '../story/lexicon';
+import { sentencesOf } from '../story/sentences';
 import type { Thread, ToldMemory } from '../story/story';
 import type { Motif } from '../story/vocabulary';
 import { threadWeightOf } from '../story/weight';
-import { EASY_LENGTH, wordsIn } from '../story/words';
+import { EASY_LENGTH, parse, wordsIn } from '../story/words';
 import { departedIn } from './departed';
 import { statesOutright } from './outright';
 
@@ -28,7 +30,7 @@ const OUTINGS = [
 export type NamedMotif = (typeof EVENTS)[number] | (typeof OUTINGS)[number];
 
 export type Topic =
-  | { kind: 'arrival' | 'farewell' | 'thread'; name: string }
+  | { kind: 'arrival' | 'farewell' | 'thread' | 'words'; name: string }
   | { kind: 'motif'; motif: NamedMotif }
   | { kind: 'move'; move: Move };
 
@@ -51,8 +53,19 @@ export interface TopicSources {
 const MOST_TOPICS = 3;
 /** A topic this much lighter than the first would only dilute it. */
 const SHARE_OF_FIRST = 0.55;
+/** In characters. */
+const FEW_WORDS = 30;
 const SAME_OCCASION_DAYS = 14;
-const WEIGHT = { farewell: 12, family: 8, partner: 8, pet: 8, friend: 4, move: 7, outing: 2 };
+const WEIGHT = {
+  farewell: 12,
+  family: 8,
+  partner: 8,
+  pet: 8,
+  friend: 4,
+  move: 7,
+  words: 6.8,
+  outing: 2,
+};
 
 const isAmong = <T extends Motif>(list: readonly T[], motif: Motif | null): motif is T =>
   list.includes(motif as T);
@@ -103,6 +116,15 @@ function ofMemory(one: ToldMemory, cast: readonly Person[]): Candidate | Candida
     : { ...told, topic: { kind: 'motif', motif }, about: [motif] };
 }
 
+/** A turning point with no name of its own goes by the user's few words for it. */
+function ofWords({ memory, tone, isEvent, sentence, weight }: ToldMemory): Candidate[] {
+  const [opening = ''] = sentencesOf(sentence);
+  const tellsIt = opening === sentence || gistOf(parse(opening)).isEvent;
+  if (!isEvent || tone === 'heavy' || !tellsIt || opening.length > FEW_WORDS) return [];
+  const topic = { kind: 'words', name: opening.replace(/[.。]$/, '') } as const;
+  return [{ topic, day: memory.date, weight: Math.min(weight, WEIGHT.words), about: ['words'] }];
+}
+
 function ofPerson(person: Person, year: number): Candidate[] {
   const { id, name, kind, startDate, endDate, inMemory } = person;
   if (inMemory && endDate && yearOf(endDate) === year) {
@@ -133,6 +155,7 @@ export function topicsOf({ year, told, threads, cast, move }: TopicSources): Top
   const candidates: Candidate[] = [
     ...cast.flatMap((person) => ofPerson(person, year)),
     ...told.flatMap((one) => (one === moved && move ? [] : ofMemory(one, cast))),
+    ...told.filter(({ motif }) => !isAmong(EVENTS, motif)).flatMap(ofWords),
     ...threads.filter(({ strength }) => strength >= SHARE_OF_FIRST * strongest).map(ofThread),
   ];
   if (move) {

@@ -57,6 +57,7 @@ describe('among 120 ordinary evenings', () => {
 
 test.each([
   ['Moved into the new flat.', 'A new home'],
+  ['Quit my job. No plan.', '“Quit my job”'],
   ['Sam moved in today.', '1 memory'],
   ['Sadly Aunt Bea passed away.', 'Goodbye to Aunt Bea'],
   ['We lost Dad today.', 'Goodbye to Dad'],
@@ -146,4 +147,9 @@ test('Play gets every star, then more for a fuller year, up to eight', () => {
     expect.arrayContaining([memories[0].body, memories[1].body, 'Grandpa Joe died this morning.']),
   );
   expect(picks(starring(11))).toHaveLength(11);
+});
+
+test('words that look like a template stay words', () => {
+  const body = '{{when}} {{text}} $t(common.ok) $& <b>';
+  expect(told({ memories: [memory('2023-05-01', body)] })[1]).toBe(`May 1 · “${body}”`);
 });

@@ -50,6 +50,8 @@ function describeTopic(topic: Topic, isAlone: boolean): string {
       return isAlone ? t('summary.arrival', { name: topic.name }) : topic.name;
     case 'thread':
       return topic.name;
+    case 'words':
+      return t('common.quoted', { text: topic.name });
     case 'motif':
       return t(`summary.topics.${topic.motif}`);
     case 'move':
