@@ -15,7 +15,8 @@ const AFTER_PERSON = setOf(`said says came called rang told asked laughed made b
 const BEFORE_THING = setOf('in at on the a an into through near');
 const NEVER_A_NAME = setOf(`i god christmas easter monday tuesday wednesday thursday friday saturday
   sunday january february march july september october november december he she we they it you this
-  that who what someone somebody everyone everybody nobody then and but mr mrs ms dr sir lord lady`);
+  that who what someone somebody everyone everybody nobody then and but mr mrs ms dr sir lord
+  lady captain doctor professor king queen`);
 
 interface Tally {
   name: string;

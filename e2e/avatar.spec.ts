@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { button, dialog, expect, signIn, signUp, test } from './support/app';
+import { button, dialog, expect, field, signIn, signUp, test } from './support/app';
 
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
@@ -23,6 +23,10 @@ test('a look and its hats by year are saved', async ({ page, server }) => {
   await signUp(page, server);
   const before = await openStill(page);
 
+  await field(page, 'Year of birth').fill('19');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('four digits');
+  await field(page, 'Year of birth').fill('1990');
   await openPart(page, 'Hair');
   await radio(page, 'Braids').click();
   await radio(page, 'Auburn').click();
@@ -41,6 +45,7 @@ test('a look and its hats by year are saved', async ({ page, server }) => {
 
   await page.goto('/avatar');
   await expect(preview(page)).toHaveAccessibleName(/Braids, Hoodie, Crown$/);
+  await expect(field(page, 'Year of birth')).toHaveValue('1990');
   await openPart(page, 'Extras');
   await expect(page.getByRole('checkbox', { checked: true })).toContainText([
     'Freckles',

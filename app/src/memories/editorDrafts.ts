@@ -96,7 +96,7 @@ export async function handToEditor(
 }
 
 export const draftFromMemory = (scope: Scope, memory: Memory): Promise<string> =>
-  handToEditor(scope, formOf(memory));
+  handToEditor(scope, { ...formOf(memory), question: memory.question });
 
 interface Unfinished {
   draft: EditorDraft;
