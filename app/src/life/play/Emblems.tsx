@@ -23,11 +23,11 @@ export function Emblem({ told }: { told: ToldMemory }): ReactElement {
   );
 }
 
-/** An episode at a glance. A sorrow is not put on show ahead of its day. */
+/** An episode at a glance. One with a sorrow has none: its happy days would not stand for it. */
 export function Emblems({ slides }: { slides: Slide[] }): ReactElement | null {
-  const shown = slides.flatMap(({ told }) => (told?.motif && told.tone !== 'heavy' ? told : []));
+  const shown = slides.flatMap(({ told }) => (told?.motif ? told : []));
   const different = [...new Map(shown.map((told) => [told.motif, told])).values()];
-  if (different.length === 0) return null;
+  if (different.length === 0 || slides.some(({ tone }) => tone === 'heavy')) return null;
   return (
     <View style={styles.row}>
       {different.slice(0, MOST_IN_A_ROW).map((told) => (

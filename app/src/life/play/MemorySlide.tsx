@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import type { ToldMemory } from '@core/story/story';
+import type { Thread, ToldMemory } from '@core/story/story';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { PixelText } from '@/ui/PixelText';
@@ -9,14 +9,15 @@ import { useJournalTheme } from '@/ui/theme';
 import { UserText } from '@/ui/UserText';
 import { quotationOf } from '@/world/chapter/episodes';
 import { Emblem } from './Emblems';
+import { useIsRoomy } from './Plate';
 import { SlideMedia } from './SlideMedia';
 
-const ROOMY_HEIGHT = 700;
 /** In letters. */
 const LONGEST = { large: 160, medium: 420 };
 
 interface Props {
   told: ToldMemory;
+  thread?: Thread;
   date: string;
   playing: boolean;
   /** Where given, a heavy memory stays folded until it is asked for. */
@@ -24,12 +25,12 @@ interface Props {
 }
 
 /** A memory in the user's own words: an instant print, or for a heavy one a card the colour of dusk. */
-export function MemorySlide({ told, date, playing, onUnfold }: Props): ReactElement {
+export function MemorySlide({ told, thread, date, playing, onUnfold }: Props): ReactElement {
   const { colors } = useJournalTheme();
   const { memory } = told;
   const isHeavy = told.tone === 'heavy';
   const [isFolded, setFolded] = useState(isHeavy && !!onUnfold);
-  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT && memory.mediaRefs.length === 0;
+  const isRoomy = useIsRoomy() && memory.mediaRefs.length === 0;
   const [paper, color, borderColor] = isHeavy
     ? [colors.sceneInk, colors.onScene, colors.outline]
     : [colors.onScene, colors.sceneInk, colors.sceneInk];
@@ -87,6 +88,11 @@ export function MemorySlide({ told, date, playing, onUnfold }: Props): ReactElem
               {t('common.quoted', { text: words })}
             </UserText>
           ) : null}
+          {thread && (
+            <Text variant="labelLarge" style={{ color }}>
+              {t('play.thread', { word: thread.word, count: thread.days })}
+            </Text>
+          )}
         </>
       )}
     </View>

@@ -1,8 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { PixelText } from '@/ui/PixelText';
 import { useJournalTheme } from '@/ui/theme';
+
+export const YEAR_SIZE = 88;
+const ROOMY_HEIGHT = 700;
+const TIGHT_SHARE = 0.75;
+
+/** Whether the screen has sky to spare for large lettering and pictures. */
+export const useIsRoomy = (): boolean => useWindowDimensions().height >= ROOMY_HEIGHT;
 
 interface Props {
   title: string;
@@ -15,14 +22,15 @@ interface Props {
 /** A heading and a few lines on a dark board, which can be read against any sky. */
 export function Plate({ title, size = 36, subtitle, lines = [], children }: Props): ReactElement {
   const { colors } = useJournalTheme();
+  const share = useIsRoomy() ? 1 : TIGHT_SHARE;
   const ink = [styles.centred, { color: colors.onScene }];
   return (
     <View style={[styles.plate, { backgroundColor: colors.sceneInk, borderColor: colors.onScene }]}>
-      <PixelText role="heading" size={size} style={ink}>
+      <PixelText role="heading" size={size * share} style={ink}>
         {title}
       </PixelText>
       {subtitle ? (
-        <PixelText size={28} style={ink}>
+        <PixelText size={28 * share} style={ink}>
           {subtitle}
         </PixelText>
       ) : null}
@@ -39,7 +47,7 @@ export function Plate({ title, size = 36, subtitle, lines = [], children }: Prop
 const styles = StyleSheet.create({
   plate: {
     maxWidth: '100%',
-    minWidth: 220,
+    minWidth: 260,
     paddingHorizontal: 20,
     paddingVertical: 16,
     gap: 6,

@@ -19,12 +19,13 @@ import { Controls } from './Controls';
 import { Dissolve } from './Dissolve';
 import { EventPlate } from './EventPlate';
 import { MemorySlide } from './MemorySlide';
+import { useIsRoomy } from './Plate';
 import { Progress } from './Progress';
 import { SkyCard } from './SkyCard';
-import { useSlides } from './useSlides';
+import { cueOf, useSlides } from './useSlides';
 
-/** Art pixels at the bottom that belong to the walkers and their signposts. */
-const WALK_HEIGHT = 68;
+/** Art pixels at the bottom that belong to the walkers, and where there is room to their signposts. */
+const WALK_HEIGHT = { roomy: 68, tight: 44 };
 
 interface Props {
   slides: Slide[];
@@ -47,6 +48,7 @@ function Episode(props: Props & { size: StageSize }): ReactElement {
   const { slides, isReady, showing, years = [], onShow, size, dateOf = formatDay } = props;
   const { colors } = useJournalTheme();
   const { top } = useSafeAreaInsets();
+  const walkHeight = WALK_HEIGHT[useIsRoomy() ? 'roomy' : 'tight'];
   const [paused, setPaused] = useState(false);
   // A memory that has been unfolded plays its recording while the walk waits.
   const [unfolded, setUnfolded] = useState<Slide>();
@@ -65,6 +67,8 @@ function Episode(props: Props & { size: StageSize }): ReactElement {
   const { card, backdrop, told } = slide;
   const year = yearOf(slide.day);
   const isOver = card === 'today';
+  // Unwritten years share one card, whose number turns.
+  const showsYear = card === 'title' || !!slide.isUnwritten;
 
   const turnsSlides = isSlideShow || years.length < 2;
   function skip(direction: 1 | -1): void {
@@ -85,6 +89,7 @@ function Episode(props: Props & { size: StageSize }): ReactElement {
     return (
       <MemorySlide
         told={told}
+        thread={slide.thread}
         date={dateOf(slide.day)}
         playing={isWatched && (!paused || unfolded === slide)}
         onUnfold={props.foldsHeavy ? () => (setPaused(true), setUnfolded(slide)) : undefined}
@@ -103,7 +108,11 @@ function Episode(props: Props & { size: StageSize }): ReactElement {
       {isWatched && !paused && !isOver && <KeepAwake />}
       <Stage isScreenWalk walk={walk} size={size} clock={clock} {...backdrop}>
         {change && (
-          <Dissolve walk={walk} from={slides[change - 1]!.backdrop} at={walk.stops[change]!.from} />
+          <Dissolve
+            walk={walk}
+            from={slides[change - 1]!.backdrop}
+            at={cueOf(walk.stops[change]!)}
+          />
         )}
         <Curtain opens closedAt={closedAt} />
         {!isReady && !paused && (
@@ -117,16 +126,19 @@ function Episode(props: Props & { size: StageSize }): ReactElement {
           label={String(year)}
         />
         <Controls
-          year={card === 'title' || card === 'moving' || isOver ? null : year}
+          year={showsYear || card === 'moving' || isOver ? null : year}
           paused={paused}
           canGoOn={!isOver && (isReady || !turnsSlides)}
           onPause={pause}
           onSkip={skip}
         />
-        <MemorialStars walk={walk} clock={clock} />
+        <View>
+          <View style={styles.stars}>
+            <MemorialStars walk={walk} clock={clock} />
+          </View>
+        </View>
         <View aria-live={slide.stayMs > 0 || paused ? 'polite' : 'off'} style={styles.cards}>
-          {/* Passing years share one card, whose number turns. */}
-          <SkyCard key={`${showing} ${card === 'title' || index}`} slide={slide} size={size}>
+          <SkyCard key={`${showing} ${showsYear || index}`} slide={slide} size={size}>
             {contentOf()}
           </SkyCard>
         </View>
@@ -134,7 +146,7 @@ function Episode(props: Props & { size: StageSize }): ReactElement {
           role="button"
           aria-label={t('play.skipAhead')}
           disabled={isOver || !isReady}
-          style={{ height: WALK_HEIGHT * size.scale }}
+          style={{ height: walkHeight * size.scale }}
           onPress={() => turn(1) || onShow(placeOf(slide) + 1)}
         />
       </View>
@@ -159,5 +171,6 @@ export function Show(props: Props): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   overlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  stars: { position: 'absolute', left: 0, right: 0 },
   cards: { flex: 1 },
 });

@@ -58,7 +58,7 @@ export function SkyCard({ slide, size, children }: Props): ReactElement {
       <Animated.View testID={`slide-${card}`} style={!reducedMotion && ENTRANCES[tone]}>
         <View testID={card === 'memory' ? `tone-${tone}` : undefined} style={styles.card}>
           <Balloons slide={slide} size={size} />
-          <InBar>{children}</InBar>
+          {card === 'memory' ? children : <InBar>{children}</InBar>}
         </View>
       </Animated.View>
     </ScrollView>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Image } from 'expo-image';
 import { Icon } from 'react-native-paper';
+import { LIMITS } from '@core/limits';
 import { seededRandom } from '@core/random';
 import type { MediaRef, Memory } from '@core/records';
 import { locateMedia } from '@/journal/locateMedia';
@@ -13,10 +14,11 @@ import { t } from '@/strings';
 import { useMediaLocation } from '@/ui/media/useMediaLocation';
 import { useJournalTheme } from '@/ui/theme';
 import { recordingOf } from '@/world/chapter/episodes';
+import { useIsRoomy } from './Plate';
 
 const MOST_PHOTOS = 2;
 /** Of the window's height. */
-const PICTURE_SHARE = 0.27;
+const PICTURE_SHARE = { roomy: 0.27, tight: 0.22 };
 const random = seededRandom(3);
 /** A pattern that says "voice", and fills as it is heard. It is not the recording's own shape. */
 const BARS = Array.from({ length: 24 }, () => 6 + 4 * Math.floor(random() * 6));
@@ -29,7 +31,7 @@ interface Props {
 
 function Voice({ media, uri, playing, ink }: Props & { uri: string }): ReactElement {
   const muted = usePreferences((state) => !state.playSound);
-  const heard = useShowVoice({ uri, playing, muted }) / (media.durationSec || Infinity);
+  const heard = useShowVoice({ uri, playing, muted }) / (media.durationSec || LIMITS.dailySeconds);
   return (
     <View
       accessible
@@ -55,7 +57,7 @@ function Voice({ media, uri, playing, ink }: Props & { uri: string }): ReactElem
 
 function Piece({ media, playing, ink }: Props): ReactElement | null {
   const { colors } = useJournalTheme();
-  const height = useWindowDimensions().height * PICTURE_SHARE;
+  const height = useWindowDimensions().height * PICTURE_SHARE[useIsRoomy() ? 'roomy' : 'tight'];
   const muted = usePreferences((state) => !state.playSound);
   const scope = useScope();
   const { location } = useMediaLocation(() => locateMedia(scope, media));

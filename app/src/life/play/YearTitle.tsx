@@ -5,7 +5,7 @@ import { t } from '@/strings';
 import type { Life, Slide } from '@/world/chapter/episodes';
 import { namesOf } from '../summary/recapWords';
 import { Emblems } from './Emblems';
-import { Plate } from './Plate';
+import { Plate, YEAR_SIZE } from './Plate';
 
 interface Props {
   life: Life;
@@ -23,7 +23,7 @@ export function YearTitle({ life, slide, slides, headline }: Props): ReactElemen
   return (
     <Plate
       title={String(year)}
-      size={88}
+      size={YEAR_SIZE}
       subtitle={headline}
       lines={[
         home && (home.name || t(`places.names.${home.place}`)),

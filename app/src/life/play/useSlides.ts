@@ -6,7 +6,7 @@ import { useLatest } from '@/async/useLatest';
 import type { Slide } from '@/world/chapter/episodes';
 import type { Stop, Walk } from '@/world/chapter/plan';
 import { planWalk } from '@/world/chapter/planWalk';
-import { stopAt } from '@/world/chapter/readings';
+import { approachOf, isPassing } from '@/world/chapter/readings';
 import { openingX } from '@/world/places/scenery';
 import type { Clock } from '@/world/render/clock';
 import { useSceneClock } from '@/world/render/useSceneClock';
@@ -39,6 +39,9 @@ interface Playback {
   turn: (direction: 1 | -1) => boolean;
   skipToEnd: () => void;
 }
+
+/** When a stop's card comes up. It then stays while the party walks on towards the next. */
+export const cueOf = (stop: Stop): number => (isPassing(stop) ? stop.from : approachOf(stop));
 
 /** Its title, unless only a greeting shows who was there in its first year. */
 function openingStill({ stops }: Walk, slides: Slide[]): number {
@@ -78,14 +81,14 @@ export function useSlides({ slides, showing, size, paused, playing, onEnd }: Set
   }
   const closedAt = stays ? Infinity : endAt;
   useAlarm(clock, closedAt, onEnd);
-  const time = useMoment(
-    clock,
-    stops.map(({ from }) => from),
+  const time = useMoment(clock, stops.map(cueOf));
+  const index = Math.max(
+    0,
+    stops.findLastIndex((one) => cueOf(one) <= time),
   );
-  const stop = stopAt(walk, time);
-  const index = stops.indexOf(stop);
+  const stop = stops[index]!;
 
-  const goTo = ({ from, stillAt }: Stop): void => seek(clock.running ? from : stillAt);
+  const goTo = (next: Stop): void => seek(clock.running ? cueOf(next) : next.stillAt);
   const turn = (direction: 1 | -1): boolean => {
     const next = stops[index + direction];
     if (next) goTo(next);
@@ -96,9 +99,10 @@ export function useSlides({ slides, showing, size, paused, playing, onEnd }: Set
   const still = isSlideShow && playing && !(stays && stop === stops.at(-1)) ? stop : undefined;
   useEffect(() => {
     if (!still) return;
-    const { from, arriveAt, to, stayMs } = still;
-    const ms =
-      to === arriveAt ? STILL_MS.passed : Math.max(STILL_MS.least, arriveAt - from + stayMs);
+    const { from, arriveAt, stayMs } = still;
+    const ms = isPassing(still)
+      ? STILL_MS.passed
+      : Math.max(STILL_MS.least, arriveAt - from + stayMs);
     const timer = setTimeout(advance, ms);
     return () => clearTimeout(timer);
   }, [still, advance]);

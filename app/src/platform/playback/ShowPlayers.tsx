@@ -1,5 +1,5 @@
 // Players with no controls of their own, for a show that starts, pauses and silences them.
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEventListener } from 'expo';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
@@ -30,7 +30,9 @@ export function ShowFilm(props: Props & { onError: () => void }): ReactElement {
   const { uri, playing, muted, onError } = props;
   const player = useVideoPlayer(uri, (created) => (created.muted = muted));
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
-  useEffect(() => direct(player, playing, muted), [player, playing, muted]);
+  const [hasEnded, setEnded] = useState(false);
+  useEventListener(player, 'playToEnd', () => setEnded(true));
+  useEffect(() => direct(player, playing && !hasEnded, muted), [player, playing, hasEnded, muted]);
   return (
     <VideoView
       player={player}
@@ -47,15 +49,17 @@ export function ShowFilm(props: Props & { onError: () => void }): ReactElement {
 /** Plays a voice once, and returns the seconds that have been heard. */
 export function useShowVoice({ uri, playing, muted }: Props): number {
   const player = useAudioPlayer(uri, { updateInterval: 250 });
-  const { currentTime } = useAudioPlayerStatus(player);
+  const { currentTime, didJustFinish } = useAudioPlayerStatus(player);
+  const [hasEnded, setEnded] = useState(false);
+  if (didJustFinish && !hasEnded) setEnded(true);
   useEffect(() => {
     // Speech recognition leaves iOS in its recording mode, where playback is faint.
     setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false }).catch(
       logged('set the audio mode'),
     );
   }, []);
-  useEffect(() => direct(player, playing, muted), [player, playing, muted]);
-  return currentTime;
+  useEffect(() => direct(player, playing && !hasEnded, muted), [player, playing, hasEnded, muted]);
+  return hasEnded ? Infinity : currentTime;
 }
 
 const styles = StyleSheet.create({ film: { width: '100%', height: '100%' } });

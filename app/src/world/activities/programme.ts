@@ -33,7 +33,7 @@ const STOPS_BETWEEN = 5;
 /** The first comes early, since few people watch a whole year. */
 const STOPS_BEFORE_FIRST = 3;
 
-function askedFor({ motif, tone, company }: Halt): ActivityName | undefined {
+export function askedFor({ motif, tone, company }: Halt): ActivityName | undefined {
   const activity = motif ? AFTER_MOTIF[motif] : undefined;
   const suits = activity && (tone === 'bright' || UNCEREMONIOUS.includes(activity));
   return suits && canDo(activity, company) ? activity : undefined;

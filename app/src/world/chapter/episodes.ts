@@ -6,8 +6,8 @@ import type { PlaceId } from '@core/looks';
 import { wordsOf } from '@core/memories';
 import type { Avatar, Homes, MediaRef, Memory, Person } from '@core/records';
 import { hemisphereIn } from '@core/seasons';
-import type { ToldMemory, YearStory } from '@core/story/story';
-import { withActivities } from '../activities/programme';
+import type { Thread, ToldMemory, YearStory } from '@core/story/story';
+import { askedFor, withActivities } from '../activities/programme';
 import { avatarRole, Turns } from './company';
 import type { Halt, Role } from './plan';
 import { tellingOf } from './telling';
@@ -35,6 +35,10 @@ export interface Slide extends Halt {
   /** Those whom its card names. */
   people: Person[];
   told?: ToldMemory;
+  /** What the memory stands for, where it is the peak of a thread. */
+  thread?: Thread;
+  /** A greeting in a year that is only passed through. */
+  isUnwritten?: boolean;
   move?: Move;
 }
 
@@ -54,7 +58,7 @@ const LEGS = { firstYear: 50, year: 17, short: 16, usual: 36 };
 const YEARS_PER_TURN = 5;
 /** A memory this short is shown whole. */
 const CARD_LETTERS = 280;
-/** The ending does not cheer this soon after a heavy day. */
+/** An ending does not cheer if its episode held a sorrow, or this soon after one that was not shown. */
 const QUIET_DAYS = 7;
 
 /** What a card quotes: always the user's exact words. */
@@ -123,23 +127,18 @@ class Programme {
     return tellingOf({ story, people, today }, past, this.turns);
   }
 
-  tell(halt: Halt): void {
-    const { signpost, arrivals, farewells = [], activity, company } = halt;
+  tell(halt: Halt, more?: Partial<Slide>): void {
+    const { signpost, arrivals, farewells = [], activity } = halt;
     const told = signpost?.told;
     if (told) {
       const least = halt.tone === 'heavy' ? halt.stayMs : 0;
-      this.add('memory', halt, [], { told, stayMs: Math.max(least, stayFor(told)) });
-    } else if (arrivals) this.add('hello', halt, arrivals);
-    else if (activity)
-      this.add(
-        'activity',
-        halt,
-        company.map(({ id }) => id),
-      );
+      this.add('memory', halt, [], { ...more, told, stayMs: Math.max(least, stayFor(told)) });
+    } else if (arrivals) this.add('hello', halt, arrivals, more);
+    else if (activity) this.add('activity', halt);
     else {
       const isRemembered = (id: string): boolean =>
         this.life.people.some((person) => person.id === id && person.inMemory);
-      this.add(farewells.every(isRemembered) ? 'inMemory' : 'goodbye', halt, farewells);
+      this.add(farewells.every(isRemembered) ? 'inMemory' : 'goodbye', halt, farewells, more);
     }
   }
 
@@ -154,7 +153,8 @@ class Programme {
     const midsummer = toDay(year, hemisphereIn(homes, year, zone) === 'north' ? 7 : 1, 15);
     const day = midsummer < today ? midsummer : today;
     const greetings = this.haltsOf({ year, memories: [], threads: [], picks: [] }, []);
-    for (const halt of greetings) if (halt.day! <= day) this.tell(halt);
+    const greet = (halt: Halt): void => this.tell(halt, { isUnwritten: true });
+    greetings.filter((halt) => halt.day! <= day).forEach(greet);
 
     const before = this.slides.at(-1);
     const halt = this.haltOn(day, 'evening', { leg: LEGS.year }, year % YEARS_PER_TURN === 0);
@@ -164,7 +164,7 @@ class Programme {
       // The van has taken everyone away, and they come back on foot.
       stayMs: before?.move ? STAY_MS.settle : 0,
     });
-    for (const later of greetings) if (later.day! > day) this.tell(later);
+    greetings.filter((later) => later.day! > day).forEach(greet);
   }
 
   /** A moving day, but only where the user stated both homes. */
@@ -179,21 +179,23 @@ class Programme {
   end(day: Day, told: readonly ToldMemory[] = []): void {
     const since = addDays(day, -QUIET_DAYS);
     const hushed =
-      !!this.slides.at(-1)?.hushed ||
+      this.slides.some((slide) => slide.hushed) ||
       told.some(({ tone, memory }) => tone === 'heavy' && memory.date >= since);
     this.add('today', this.haltOn(day, 'evening', { leg: LEGS.usual, stayMs: 1, hushed }));
   }
 }
 
-/** At most one activity a year, after the weightiest memory that has one. */
+/** At most one activity a year: the one that the words of its weightiest memory ask for. */
 function withOneActivity(halts: readonly Halt[], year: number): Halt[] {
   const lively = withActivities(halts, year);
-  const weightBefore = (halt: Halt): number =>
-    lively[lively.indexOf(halt) - 1]?.signpost?.told?.weight ?? 0;
   const [best] = lively
-    .filter((halt) => halt.activity && weightBefore(halt) > 0)
-    .sort((a, b) => weightBefore(b) - weightBefore(a));
-  return lively.filter((halt) => !halt.activity || halt === best);
+    .flatMap((halt, at) => {
+      const before = lively[at - 1];
+      const told = before?.signpost?.told;
+      return told && halt.activity && halt.activity === askedFor(before) ? { halt, told } : [];
+    })
+    .sort((a, b) => b.told.weight - a.told.weight);
+  return lively.filter((halt) => !halt.activity || halt === best?.halt);
 }
 
 interface Choice {
@@ -204,11 +206,13 @@ interface Choice {
 }
 
 export function writtenYear(life: Life, story: YearStory, choice: Choice = {}): Slide[] {
-  const { year, picks, memories } = story;
+  const { year, picks, memories, threads } = story;
   const programme = new Programme(life);
   const chosen = picks.filter(({ memory }) => !choice.without?.includes(memory.id));
   programme.open(toDay(year, 1, 1));
-  for (const halt of withOneActivity(programme.haltsOf(story, chosen), year)) programme.tell(halt);
+  for (const halt of withOneActivity(programme.haltsOf(story, chosen), year)) {
+    programme.tell(halt, { thread: threads.find(({ peak }) => peak === halt.signpost?.told) });
+  }
   if (choice.alone || year === yearOf(life.today)) {
     programme.end(lastDayIn(year, life.today), memories);
   } else programme.leave(year);

@@ -79,10 +79,13 @@ export function planWalk(route: Route): Walk {
     const leg = index > 0 ? legTo(halt, staging) : isPassed(halt) ? (halt.leg ?? 0) : 0;
     const isHeavy = halt.tone === 'heavy' && !isPassed(halt);
 
+    const isEmptied = index > 0 && procession.members.length === 0;
     procession.gather(party, ({ id }): Mark => {
       const [x, y] = marks.get(id)!;
       // Someone new waits by the road ahead.
       if (halt.arrivals?.includes(id)) return [Math.max(x + leg, width - WINGS), y];
+      // After a van has taken everyone, they come back in file.
+      if (isEmptied) return [x - signpostX + TO_SIGNPOST + WINGS, y];
       return [index > 0 ? WINGS : x - (halt.activity || isPassed(halt) ? 0 : WALK_IN), y];
     });
     procession.advance(leg, marks, isHeavy);
