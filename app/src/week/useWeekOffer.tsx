@@ -41,7 +41,7 @@ export function useWeekOffer(): ReactElement | null {
       testID="week-offer"
       art={<SettingOut week={week} />}
       title={t('play.week.title')}
-      lines={[t('play.week.offer', { days: daysOf(week), memories })]}
+      lines={[daysOf(week), memories]}
       actions={[
         { label: t('play.week.notNow'), onPress: () => note(week.last) },
         { label: t('play.week.watch'), onPress: () => (note(week.last), goTo('Week')) },

@@ -15,7 +15,9 @@ import { TOUR_SCRIPTS, TOUR_YEAR, type TourCard } from './tourScripts';
 
 /** In art pixels. A short window, or a card with much to read, gets the least. */
 const HEIGHT = { least: 92, most: 128 };
-const TALL_WINDOW = 780;
+const WINDOW = { short: 640, tall: 780 };
+/** In a short window the pixels are smaller too, so that the words show under the scene. */
+const SHORT_SHARE = 0.8;
 /** A first look at the world is by daylight, whatever the hour. */
 const SKY: SkyState = { light: 'day', progress: 0.7, moonPhase: 0 };
 
@@ -51,9 +53,13 @@ interface Props {
 
 /** Only the card in view is painted, and only once its words are up. */
 export function TourScene({ card, width, isShown }: Props): ReactElement {
-  const isRoomy = useWindowDimensions().height >= TALL_WINDOW && card !== 'research';
-  const height = HEIGHT[isRoomy ? 'most' : 'least'];
-  const size = useMemo(() => ({ ...stageFilling(width, 0), height }), [width, height]);
+  const windowHeight = useWindowDimensions().height;
+  const height = HEIGHT[windowHeight >= WINDOW.tall && card !== 'research' ? 'most' : 'least'];
+  const { scale } = stageFilling(windowHeight < WINDOW.short ? width * SHORT_SHARE : width, 0);
+  const size = useMemo(
+    () => ({ width: Math.ceil(width / scale), height, scale }),
+    [width, height, scale],
+  );
   const isPainted = useDeferredValue(isShown, false);
   const backgroundColor = toHex(SKY_PALETTES[SKY.light].bands[3]!);
   return (
