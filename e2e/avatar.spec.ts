@@ -77,8 +77,7 @@ test('a shuffled look is dropped only after a question', async ({ page, server }
   await button(page, 'Back').click();
   await button(dialog(page), 'Discard').click();
   await expect(preview(page)).toBeHidden();
-  await page.goto('/avatar');
-  expect(await drawing(page)).toBe(before);
+  expect(await openStill(page)).toBe(before);
 });
 
 test('every part can be chosen on a small dark screen', async ({ anotherPhone, server }) => {

@@ -1,15 +1,4 @@
-import {
-  button,
-  byId,
-  dialog,
-  expect,
-  field,
-  openTab,
-  signUp,
-  test,
-  text,
-  typeMemory,
-} from './support/app';
+import { button, expect, openTab, signUp, test, typeMemory } from './support/app';
 
 const strip = (page) => page.getByTestId('walk-strip');
 const pictureOf = async (page) => (await strip(page).screenshot()).toString('base64');
