@@ -11,7 +11,7 @@ import { MEMORY_SIGNPOST } from '@/world/motifs/signpost';
 import { STAGE } from '@/world/places/place';
 import { SIGNPOST_ROW } from '@/world/stage/signposts';
 import { ActivitySheet } from './ActivitySheet';
-import { Invitation } from './Invitation';
+import { Invitations } from './Invitations';
 import { MemoryListSheet } from './MemoryListSheet';
 import { signpostHeading } from './signpostWords';
 import { Caption } from './stage/Caption';
@@ -79,7 +79,7 @@ export const Chapter = memo(function Chapter(props: Props): ReactElement {
 
   return (
     <View testID={viewed ? `chapter-${year}` : undefined} style={styles.page}>
-      <Stage {...{ walk, place, size, year, clock }} isScreenWalk={viewed && focused}>
+      <Stage {...{ walk, place, size, year, clock }} isScreenWalk={viewed && focused} waiting={!viewed}>
         {viewed && <Targets walk={walk} taps={taps} />}
         {story && <Curtain {...chapter.curtain} />}
       </Stage>
@@ -102,7 +102,7 @@ export const Chapter = memo(function Chapter(props: Props): ReactElement {
                 onPress={() => setOpened('more')}
               />
             </View>
-            {story?.memories.length === 0 && <Invitation year={year} />}
+            {story && <Invitations year={year} isUnwritten={story.memories.length === 0} />}
             <MemorialStars walk={walk} clock={clock} onOpen={openPerson} />
             <Caption walk={walk} clock={clock} size={size} taps={taps} />
           </ScrollView>

@@ -22,6 +22,8 @@ interface Props {
   clock: Clock;
   /** Set where the stage takes the place of the strip, as its screen's walk. */
   isScreenWalk?: boolean;
+  /** Set for a still that waits out of sight. */
+  waiting?: boolean;
   children?: ReactNode;
 }
 
@@ -33,6 +35,7 @@ export function Stage({
   size,
   clock,
   isScreenWalk,
+  waiting,
   children,
 }: Props): ReactElement {
   const surroundings = useSurroundings(place, year, size);
@@ -56,7 +59,7 @@ export function Stage({
       clock={clock}
       testID={isScreenWalk ? 'walk-strip' : undefined}
       style={{ backgroundColor: toHex(SKY_PALETTES[sky.light].bands[3]!) }}>
-      <Projector film={film} />
+      <Projector film={film} waiting={waiting} />
       <SceneTags scenery={`stage-${place}`} season={season} sky={isScreenWalk ? sky : undefined} />
       {children}
     </Scene>

@@ -9,6 +9,7 @@ import { reelOf } from './reel';
 import { placed } from './scale';
 import { useScene } from './Scene';
 import { boxAround, slicesOf } from './slices';
+import { SliceImage } from './SliceImage';
 import { SliceView } from './SliceView';
 import { Stepped } from './Stepped';
 import type { Part } from './take';
@@ -54,13 +55,14 @@ function Slices({ part: { pictures, cutouts, repeat } }: Props): ReactNode {
     copiesOf(-from, length, room).map((at) => at + from);
   const lefts = repeat ? copies(seen.x, picture.width, seen.width) : [0];
   const tops = repeat === 'both' ? copies(seen.y, picture.height, seen.height) : [0];
+  const Drawn = repeat ? SliceImage : SliceView;
   return slicesOf(picture).flatMap((slice) =>
     lefts.flatMap((left) =>
       tops.flatMap((top) => {
         const [x, y] = [left + slice.x, top + slice.y];
         const isAcross = x < seen.x + seen.width && x + slice.width > seen.x;
         if (!isAcross || y >= seen.y + seen.height || y + slice.height <= seen.y) return [];
-        return <SliceView key={`${x} ${y}`} slice={slice} x={x} y={y} scale={scale} />;
+        return <Drawn key={`${x} ${y}`} slice={slice} x={x} y={y} scale={scale} />;
       }),
     ),
   );

@@ -1,24 +1,22 @@
 // A phone plays a film a take at a time: each thing in it is a view that keyframes move.
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TICK_MS, type Film } from './film';
+import { paintFrame, TICK_MS } from './film';
 import { PartView } from './PartView';
+import type { ProjectorProps } from './projection';
 import { useScene } from './Scene';
+import { SliceImage } from './SliceImage';
+import { slicesOf } from './slices';
 import { takeOf } from './take';
 import { useTime } from './useTime';
 
 /** A take runs on for this long, in case JavaScript is busy when the next is due. */
 const SPARE_MS = 500;
 
-interface Props {
-  /** Keep the same function between renders: a new one starts a new take. */
-  film: Film;
-  /** Whole seconds. A longer take wakes JavaScript less often, and holds more pictures. */
-  takeMs?: number;
-}
+/** A still stays over the film that takes its place for this long, while the land's images load. */
+const HANDOVER_MS = 300;
 
-/** Fills its scene with a film, at the time on the scene's clock. */
-export function Projector({ film, takeMs = 2000 }: Props): ReactElement {
+function Takes({ film, takeMs = 2000 }: ProjectorProps): ReactElement[] {
   const { width, height, clock } = useScene();
   const startOf = (time: number): number => Math.floor(time / takeMs) * takeMs;
   const time = useTime(clock, (now) => startOf(now) + takeMs);
@@ -28,12 +26,37 @@ export function Projector({ film, takeMs = 2000 }: Props): ReactElement {
     () => takeOf(film, { width, height }, from, ticks),
     [film, width, height, from, ticks],
   );
+  return parts.map((part) => <PartView key={part.id} part={part} from={from} />);
+}
+
+/** Fills its scene with a film, at the time on the scene's clock. */
+export function Projector({ film, takeMs, waiting }: ProjectorProps): ReactElement {
+  const { width, height, scale, clock } = useScene();
+  const at = clock.running ? 0 : clock.at;
+  const fresh = useMemo(
+    () => (waiting ? paintFrame(film(at), width, height) : undefined),
+    [waiting, film, at, width, height],
+  );
+  const [still, setStill] = useState(fresh);
+  if (fresh && fresh !== still) setStill(fresh);
+  useEffect(() => {
+    if (waiting || !still) return;
+    const timer = setTimeout(() => setStill(undefined), HANDOVER_MS);
+    return () => clearTimeout(timer);
+  }, [waiting, still]);
   return (
-    <View aria-hidden collapsable={false} style={[StyleSheet.absoluteFill, styles.screen]}>
-      {parts.map((part) => (
-        <PartView key={part.id} part={part} from={from} />
-      ))}
-    </View>
+    <>
+      <View aria-hidden collapsable={false} style={[StyleSheet.absoluteFill, styles.screen]}>
+        {!waiting && <Takes film={film} takeMs={takeMs} />}
+      </View>
+      {still && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.screen]}>
+          {slicesOf(still).map((slice) => (
+            <SliceImage glanced key={slice.x} slice={slice} x={slice.x} y={slice.y} scale={scale} />
+          ))}
+        </View>
+      )}
+    </>
   );
 }
 

@@ -1,10 +1,10 @@
 // A browser pays for every animated element, so there a scene is one canvas that a worker paints.
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { closeCanvas, feed, openCanvas } from './canvasFeed';
-import type { Film } from './film';
+import type { ProjectorProps } from './projection';
 import { useScene } from './Scene';
 
-export function Projector({ film }: { film: Film; takeMs?: number }): ReactElement {
+export function Projector({ film }: ProjectorProps): ReactElement {
   const { width, height, clock } = useScene();
   const holder = useRef<HTMLDivElement>(null);
   const scene = useRef(0);

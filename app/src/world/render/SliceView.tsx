@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { placed } from './scale';
 import type { Slice } from './slices';
 
-interface Props {
+export interface SliceProps {
   slice: Slice;
   /** Where its top left corner goes, in art pixels. */
   x: number;
@@ -12,7 +12,7 @@ interface Props {
   scale: number;
 }
 
-export const SliceView = memo(function SliceView({ slice, x, y, scale }: Props): ReactElement {
+export const SliceView = memo(function SliceView({ slice, x, y, scale }: SliceProps): ReactElement {
   const { width, height, paths } = slice;
   return (
     // A phone's Svg cuts its own size down to whole points, so a View gives it the size.

@@ -31,7 +31,9 @@ function lay(pictures: readonly Pixels[]): Reel {
     return { x, y };
   });
   const paths = [...outlines].map(([fill, outline]) => ({ fill, outline }));
-  const sheet = { x: 0, y: 0, width: columns * window.width, height: rows * window.height, paths };
+  const rectangles = pictures.flatMap(slicesOf).reduce((sum, slice) => sum + slice.rectangles, 0);
+  const [width, height] = [columns * window.width, rows * window.height];
+  const sheet = { x: 0, y: 0, width, height, paths, rectangles };
   return { window, sheet, cells };
 }
 

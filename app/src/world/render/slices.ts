@@ -3,7 +3,7 @@ import { CLEAR, toHex, type Colour } from '../pixels/colour';
 import type { Pixels } from '../pixels/Pixels';
 
 /** Android keeps a bitmap for each Svg, so a wide picture is cut up and shown only in part. */
-const SLICE_WIDTH = 128;
+const SLICE_WIDTH = 64;
 
 export interface Box {
   x: number;
@@ -16,6 +16,7 @@ export interface Box {
 export interface Slice extends Box {
   /** Each outline is relative, so that a move before it puts it anywhere. */
   paths: { fill: string; outline: string }[];
+  rectangles: number;
 }
 
 export function boxAround(boxes: readonly Box[]): Box {
@@ -79,6 +80,7 @@ export function slicesOf(picture: Pixels): Slice[] {
       if (colours.length === 0) continue;
       slices.push({
         ...boxAround(colours.map(([, rectangles]) => boxAround(rectangles))),
+        rectangles: colours.reduce((sum, [, boxes]) => sum + boxes.length, 0),
         paths: colours.map(([colour, boxes]) => ({
           fill: toHex(colour),
           outline: outlineOf(boxes),

@@ -33,8 +33,8 @@ export interface SkyPlan {
   backdrop: Pixels;
   disc: Disc;
   clouds: Cloud[];
-  /** Sheets of stars that dim by turns. */
-  twinkles: Pixels[];
+  /** One still sheet, by night. A phone keeps a bitmap of it, so only the sparkles twinkle. */
+  stars?: Pixels;
   sparkles: { x: number; y: number }[];
 }
 
@@ -110,25 +110,18 @@ function planStars(
   width: number,
   horizon: number,
   { stars }: SkyCharacter,
-): Pick<SkyPlan, 'twinkles' | 'sparkles'> {
+): Pick<SkyPlan, 'stars' | 'sparkles'> {
   const random = seededRandom(11);
   const area = width * horizon * stars;
   const clearing = disc.radius + 2;
-  const twinkles = [0, 1].map(() =>
-    scatterStars(new Pixels(width, horizon), area / 260, random).oval(
-      disc.x,
-      disc.y,
-      clearing,
-      clearing,
-      CLEAR,
-    ),
-  );
-  const count = Math.min(4, Math.round(2 + area / 5000));
+  const sheet = scatterStars(new Pixels(width, horizon), area / 150, random);
+  sheet.oval(disc.x, disc.y, clearing, clearing, CLEAR);
+  const count = Math.min(7, Math.round(3 + area / 5000));
   const sparkles = Array.from({ length: count }, (_, index) => ({
     x: Math.round(((index + random() * 0.7) / count) * width),
-    y: between(random, 1, Math.round(horizon * 0.55)),
+    y: between(random, 1, Math.round(horizon * 0.7)),
   })).filter(({ x, y }) => Math.hypot(x + 2 - disc.x, y + 2 - disc.y) > clearing + 3);
-  return { twinkles, sparkles };
+  return { stars: sheet, sparkles };
 }
 
 export function planSky(
@@ -166,7 +159,7 @@ export function planSky(
     },
     disc,
     clouds: planClouds(state.light, character, width, horizon, size),
-    ...(night ? planStars(disc, width, horizon, character) : { twinkles: [], sparkles: [] }),
+    ...(night ? planStars(disc, width, horizon, character) : { sparkles: [] }),
   };
 }
 

@@ -8,7 +8,6 @@ import { SHOOTING_STAR, SPARKLE } from '../sky/stars';
 import { DEPTHS } from './depths';
 
 const SPARKLE_MS = 320;
-const TWINKLE = { frameMs: 425, opacities: [1, 1, 1, 1, 1, 0.6, 0.25, 0.6] };
 const SHOOTING = { everyMs: 53_000, from: 17_000, forMs: 700 };
 
 export interface Sky {
@@ -46,13 +45,9 @@ function stageSky(state: SkyState, size: Size, from: Viewpoint): Sky {
       depth: DEPTHS.fixtures + index,
     })),
   ];
-  const { frameMs, opacities } = TWINKLE;
+  if (plan.stars) still.push({ id: 'stars', pixels: plan.stars, x: 0, y: 0, depth: DEPTHS.stars });
   const film: Film = (time) => [
     ...still,
-    ...plan.twinkles.map((pixels, index) => {
-      const opacity = opacities[frameIndex(time + index * 4 * frameMs, frameMs, opacities.length)];
-      return { id: `stars ${index}`, pixels, x: 0, y: 0, depth: DEPTHS.stars, opacity };
-    }),
     ...plan.sparkles.map(({ x, y }, index) => {
       const pixels = frameOf(SPARKLE, time + index * SPARKLE_MS, SPARKLE_MS + index * 37);
       return { id: `sparkle ${index}`, pixels, x, y, depth: DEPTHS.stars };

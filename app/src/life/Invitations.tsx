@@ -4,14 +4,14 @@ import { Text } from 'react-native-paper';
 import { toDay, yearOf } from '@core/days';
 import { residenceIn } from '@core/homes';
 import { useJournal } from '@/journal/store';
+import { usePastOffer } from '@/past/usePastOffer';
 import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { goTo } from '@/ui/navigation';
 import { useJournalTheme } from '@/ui/theme';
 
-/** What to do about a year with no signpost. */
-export function Invitation({ year }: { year: number }): ReactElement {
+function FirstMemory({ year }: { year: number }): ReactElement {
   const { colors } = useJournalTheme();
   const today = useToday();
   const hasHome = useJournal(({ homes }) => !!homes && !!residenceIn(homes, year));
@@ -38,7 +38,15 @@ export function Invitation({ year }: { year: number }): ReactElement {
   );
 }
 
+/** One at a time, so that the sky stays a sky: a new user's past first, then an unwritten year. */
+export function Invitations({ year, isUnwritten }: { year: number; isUnwritten: boolean }): ReactElement | null {
+  const pastOffer = usePastOffer();
+  if (pastOffer) return <View style={styles.offer}>{pastOffer}</View>;
+  return isUnwritten ? <FirstMemory year={year} /> : null;
+}
+
 const styles = StyleSheet.create({
+  offer: { marginHorizontal: 8 },
   card: { marginHorizontal: 8, padding: 10, gap: 8, borderRadius: 12 },
   words: { textAlign: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 4 },
