@@ -17,8 +17,8 @@ const signpost = { kind: 'text', memories: [{ id: 'a', date: '2023-02-03' }] };
 const walk = planWalk({
   avatar: { id: 'avatar', name: null, species: 'human', look: STARTING_LOOK, hat: 'beanie' },
   halts: [
-    { month: 2, company, signpost, stayMs: 1000 },
-    { month: 3, company, activity: 'tag', stayMs: 0 },
+    { day: '2023-02-03', company, signpost, stayMs: 1000 },
+    { day: '2023-03-03', company, activity: 'tag', stayMs: 0 },
   ],
   width: SIZE.width,
   startX: 230,

@@ -6,11 +6,46 @@ import type { PersonPose } from '@/world/figures/poses';
 import { CLEAR } from '@/world/pixels/colour';
 import { Pixels } from '@/world/pixels/Pixels';
 import { DIRT, GRASS } from '@/world/places/terrain/ground';
-import { drawSignpost } from '@/world/props/signpost';
 import { drawCloud } from '@/world/sky/clouds';
 import { drawSun } from '@/world/sky/discs';
 import { SKY_PALETTES } from '@/world/sky/palettes';
 import { writePng } from './sheet';
+
+/** Smaller than a chapter's, so that it stands beside the avatar. */
+const SIGNPOST = [
+  '.......oo.......',
+  '.ooooooppoooooo.',
+  'olllllllllllllbo',
+  'olbbbbbbbbbbbbso',
+  ...[
+    'wwwwwwwwww',
+    'wttttttttw',
+    'wwwwwwwwww',
+    'wttttttwww',
+    'wwwwwwwwww',
+    'wttttwwwww',
+    'wwwwwwwwww',
+  ].map((page) => `olb${page}bso`),
+  'olbbbbbbbbbbbbso',
+  'obssssssssssssso',
+  '.oooooooooooooo.',
+  '......oddo......',
+  ...Array<string>(5).fill('......opdo......'),
+  '....G.opdo.G....',
+  '....gGopdoGg....',
+];
+const WOOD = {
+  o: 0x4a2a1c,
+  l: 0xf6d596,
+  b: 0xe2b06a,
+  s: 0xb97f44,
+  p: 0x94602f,
+  d: 0x6b4024,
+  g: 0x4f9a45,
+  G: 0x7cc356,
+  w: 0xfffaf0,
+  t: 0x0f7fb0,
+};
 
 /** Android masks an adaptive icon down to the middle two thirds of its picture. */
 const FULL = 64;
@@ -39,7 +74,7 @@ function drawEmblem(): Pixels {
     .rect(0, GROUND, FULL, 1, GRASS.light)
     .rect(0, GROUND + 3, FULL, 5, DIRT.base)
     .rect(0, GROUND + 3, FULL, 1, DIRT.shade)
-    .draw(36, GROUND - 18, drawSignpost('text'))
+    .draw(36, GROUND - 18, Pixels.fromRows(SIGNPOST, WOOD))
     .draw(9, GROUND - 33, drawWalker('wave'));
 }
 

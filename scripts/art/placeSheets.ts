@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { toDay } from '@core/days';
 import { PLACES, STARTING_LOOK, STARTING_PLACE, type PlaceId } from '@core/looks';
 import { SEASONS, type Season } from '@core/seasons';
 import { skyAt, type SkyState } from '@core/sky';
@@ -35,7 +36,7 @@ function drawWalk(
 ): Pixels {
   const walk = planWalk({
     avatar: { id: 'avatar', name: null, species: 'human', look: STARTING_LOOK, hat: 'beanie' },
-    halts: [{ month: MONTHS[season], company: [], stayMs: 1000 }],
+    halts: [{ day: toDay(2020, MONTHS[season], 1), company: [], stayMs: 1000 }],
     width: view.width,
     startX,
     ending: 'stay',

@@ -79,7 +79,10 @@ export const Chapter = memo(function Chapter(props: Props): ReactElement {
 
   return (
     <View testID={viewed ? `chapter-${year}` : undefined} style={styles.page}>
-      <Stage {...{ walk, place, size, year, clock }} isScreenWalk={viewed && focused} waiting={!viewed}>
+      <Stage
+        {...{ walk, place, size, year, clock }}
+        isScreenWalk={viewed && focused}
+        waiting={!viewed}>
         {viewed && <Targets walk={walk} taps={taps} />}
         {story && <Curtain {...chapter.curtain} />}
       </Stage>

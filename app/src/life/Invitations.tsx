@@ -39,7 +39,13 @@ function FirstMemory({ year }: { year: number }): ReactElement {
 }
 
 /** One at a time, so that the sky stays a sky: a new user's past first, then an unwritten year. */
-export function Invitations({ year, isUnwritten }: { year: number; isUnwritten: boolean }): ReactElement | null {
+export function Invitations({
+  year,
+  isUnwritten,
+}: {
+  year: number;
+  isUnwritten: boolean;
+}): ReactElement | null {
   const pastOffer = usePastOffer();
   if (pastOffer) return <View style={styles.offer}>{pastOffer}</View>;
   return isUnwritten ? <FirstMemory year={year} /> : null;

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import { PLACES } from '@core/looks';
 import { scope } from '../scope';
 import { openMyLife, pass, PHONE } from './myLife';
 
@@ -24,7 +25,8 @@ function census(node, total = { views: 0, megabytes: 0, images: 0 }, parent = un
     total.views += isImage ? VIEWS_IN_AN_IMAGE : 1;
     total.images += Number(isImage);
     // An Svg fills the view around it.
-    const held = one.type === 'RNSVGSvgView' ? parent : one.props.renderToHardwareTextureAndroid && one;
+    const held =
+      one.type === 'RNSVGSvgView' ? parent : one.props.renderToHardwareTextureAndroid && one;
     if (held) {
       const { width, height } = StyleSheet.flatten(held.props.style);
       total.megabytes += (4 * width * height * PHONE.scale ** 2) / 2 ** 20;
@@ -34,7 +36,10 @@ function census(node, total = { views: 0, megabytes: 0, images: 0 }, parent = un
   return total;
 }
 
-it.each(process.env.SHOW_COUNTS ? require('@core/looks').PLACES : ['lakeCabin', 'office'])(
+/** The places with the most views and the most bitmaps. `PLACES=all` counts every one. */
+const HEAVIEST = ['cityPark', 'forest', 'office'];
+
+it.each(process.env.PLACES === 'all' ? PLACES : HEAVIEST)(
   'keeps to 1,200 native views and 60 MB of bitmaps with eight walkers by night in the %s',
   async (place) => {
     const bright = (motif) => ({ body: 'With Walkera and Walkerb.', motif, tone: 'bright' });
@@ -51,10 +56,12 @@ it.each(process.env.SHOW_COUNTS ? require('@core/looks').PLACES : ['lakeCabin', 
       for (const { props } of screen.queryAllByTestId(/^season-/)) seen.add(props.testID);
     }
     const most = (name) => Math.max(...counts.map((count) => count[name]));
-    if (process.env.SHOW_COUNTS) process.stderr.write(`COUNT ${place} ${most('views')} ${most('megabytes')}\n`);
+    if (process.env.PLACES) process.stdout.write(`${place}: ${most('views')} views, ${most('megabytes').toFixed(1)} MB\n`);
     // Snow, the turn of a season, a wedding and its dance, with both neighbouring years waiting.
     expect([...seen].slice(0, 2)).toEqual(['season-winter', 'season-spring']);
-    expect(screen.getAllByTestId(`stage-${place}`, { includeHiddenElements: true })).toHaveLength(3);
+    expect(screen.getAllByTestId(`stage-${place}`, { includeHiddenElements: true })).toHaveLength(
+      3,
+    );
     expect(Math.min(...counts.map(({ images }) => images))).toBeGreaterThan(4);
     expect(most('views')).toBeLessThanOrEqual(1200);
     expect(most('megabytes')).toBeLessThanOrEqual(60);

@@ -23,7 +23,10 @@ export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** `memories` are `[month and day, fields]`. The whole company has been there for years. */
 export async function openMyLife({ place, hour, memories }) {
-  jest.useFakeTimers({ now: new Date(2027, 0, 6, hour), doNotFake: ['queueMicrotask', 'nextTick'] });
+  jest.useFakeTimers({
+    now: new Date(2027, 0, 6, hour),
+    doNotFake: ['queueMicrotask', 'nextTick'],
+  });
   // The tabs library logs whenever it has no layout.
   jest.spyOn(console, 'log').mockImplementation(() => {});
   useClock.setState({ now: new Date(), today: '2027-01-06', foreground: true });
@@ -31,7 +34,11 @@ export async function openMyLife({ place, hour, memories }) {
 
   const filling = (async () => {
     const { journal } = await openTestScope(expect.getState().currentTestName.replace(/\W/g, ''));
-    await journal.put('avatar', { id: 'avatar', look: STARTING_LOOK, hatsByYear: { 2000: 'straw' } });
+    await journal.put('avatar', {
+      id: 'avatar',
+      look: STARTING_LOOK,
+      hatsByYear: { 2000: 'straw' },
+    });
     await journal.put('homes', { id: 'homes', currentPlace: place, residences: [] });
     for (const { id, species, look } of fullCompany()) {
       const kind = species === 'human' ? 'friend' : species;
@@ -49,8 +56,14 @@ export async function openMyLife({ place, hour, memories }) {
   render(
     <PaperProvider theme={buildTheme(false, 1)} settings={{ icon: () => null }}>
       <NavigationContainer>
-        <Tab.Navigator tabBar={() => <TabBar current="Life" />} screenOptions={{ headerShown: false }}>
-          <Tab.Screen name="Life" component={MyLifeScreen} initialParams={{ section: 'life', year: YEAR }} />
+        <Tab.Navigator
+          tabBar={() => <TabBar current="Life" />}
+          screenOptions={{ headerShown: false }}>
+          <Tab.Screen
+            name="Life"
+            component={MyLifeScreen}
+            initialParams={{ section: 'life', year: YEAR }}
+          />
         </Tab.Navigator>
       </NavigationContainer>
     </PaperProvider>,

@@ -1,4 +1,4 @@
-import { ACTIVITY_NAMES, type ActivityName, type Role } from '../chapter/plan';
+import { type ActivityName, type Role } from '../chapter/plan';
 import { congaLine, danceParty, theWave } from './celebrations';
 import { highFives, tag } from './games';
 import { groupPhoto, picnic } from './gatherings';
@@ -22,9 +22,6 @@ export const ACTIVITIES: Record<ActivityName, { needs: Need; script: Script }> =
   campfireNap: { needs: 'pet', script: campfireNap },
 };
 
-/** Visits every activity once, in an order that mixes the pets' with the people's. */
-const MIXING_STRIDE = 7;
-
 export function canDo(activity: ActivityName, company: readonly Role[]): boolean {
   const people = company.filter(({ species }) => species === 'human').length;
   return {
@@ -34,18 +31,6 @@ export function canDo(activity: ActivityName, company: readonly Role[]): boolean
     twoPeople: people >= 2,
     pet: company.length > people,
   }[ACTIVITIES[activity].needs];
-}
-
-/** One that suits the company and has not been done this year, if any is left. */
-export function chooseActivity(
-  company: readonly Role[],
-  year: number,
-  done: readonly ActivityName[],
-): ActivityName | undefined {
-  const open = ACTIVITY_NAMES.map(
-    (_, index) => ACTIVITY_NAMES[(index * MIXING_STRIDE) % ACTIVITY_NAMES.length]!,
-  ).filter((activity) => canDo(activity, company) && !done.includes(activity));
-  return open[year % open.length];
 }
 
 export function perform(activity: ActivityName | 'movingDay', troupe: Troupe): number {

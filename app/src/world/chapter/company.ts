@@ -75,9 +75,4 @@ export class Turns {
     this.turn++;
     return company.map((person) => roleOf(person, yearOf(day)));
   }
-
-  next(present: readonly Person[], change: boolean): Role[] {
-    const undated = present.map((person) => ({ ...person, endDate: null, ended: false }));
-    return this.on(undated, '9999-01-01', { change });
-  }
 }

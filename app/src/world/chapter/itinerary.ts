@@ -43,8 +43,8 @@ function weightyOf({ memories, picks }: YearStory): Set<ToldMemory> {
 function withEmptyMonths(halts: readonly Halt[], year: number, lastMonth: number): Halt[] {
   return halts.flatMap((halt, index) => {
     const next = halts[index + 1];
-    const first = monthNumberOf(halt.day!) + 1;
-    const last = next ? monthNumberOf(next.day!) - 1 : lastMonth;
+    const first = monthNumberOf(halt.day) + 1;
+    const last = next ? monthNumberOf(next.day) - 1 : lastMonth;
     const company = halt.company.filter(({ id }) => !halt.farewells?.includes(id));
     const months = Array.from({ length: last - first + 1 }, (_, step): Halt => {
       return { day: toDay(year, first + step, 1), company, leg: MONTH_LEG, stayMs: 0 };

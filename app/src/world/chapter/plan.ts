@@ -8,8 +8,8 @@ import type { ToldMemory } from '@core/story/story';
 import type { Motif, Tone } from '@core/story/vocabulary';
 import type { PetPose } from '../figures/petPoses';
 import type { PersonPose } from '../figures/poses';
+import type { SignpostKind } from '../motifs/emblems/kinds';
 import type { PropArt } from '../props/propArt';
-import type { SignpostKind } from '../props/signpost';
 import type { Camera } from '../render/camera';
 import type { Key } from '../render/timeline';
 
@@ -79,8 +79,7 @@ export type Weather = 'rain' | 'snow' | 'storm';
 
 /** A point of the walk. With nothing to do there and no stay, the party passes without stopping. */
 export interface Halt {
-  day?: Day;
-  month?: number;
+  day: Day;
   /** The avatar from here on, where its hat or age changes on the way. */
   avatar?: Role;
   /** Everyone but the avatar. */
@@ -104,7 +103,6 @@ export interface Halt {
 }
 
 export interface Stop extends Halt {
-  day: Day;
   /** 1 for January. */
   month: number;
   /** When the party sets out for it. */

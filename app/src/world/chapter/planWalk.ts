@@ -1,5 +1,5 @@
 // Turns a list of halts into every step that the party takes.
-import { monthNumberOf, toDay } from '@core/days';
+import { monthNumberOf } from '@core/days';
 import type { PlaceId } from '@core/looks';
 import { seasonOf, type Hemisphere } from '@core/seasons';
 import { perform } from '../activities/catalogue';
@@ -71,7 +71,7 @@ export function planWalk(route: Route): Walk {
 
   const stops = halts.map((halt, index): Stop => {
     avatar = halt.avatar ?? avatar;
-    const day = halt.day ?? toDay(2000, halt.month ?? 1, 1);
+    const { day } = halt;
     const from = procession.time;
     const party = [avatar, ...halt.company];
     const staging = stagingOf({ halt, party, signpostX, width });
@@ -106,7 +106,7 @@ export function planWalk(route: Route): Walk {
       procession.waitUntil(Math.max(troupe.time, arriveAt + halt.stayMs, stillAt + 1));
     }
     const { time: to, cameraX } = procession;
-    return { ...halt, day, month: monthNumberOf(day), from, arriveAt, stillAt, to, cameraX };
+    return { ...halt, month: monthNumberOf(day), from, arriveAt, stillAt, to, cameraX };
   });
 
   const { members } = procession;

@@ -2,7 +2,7 @@ import { wordsOf } from '@core/memories';
 import type { Memory } from '@core/records';
 import type { ToldMemory } from '@core/story/story';
 import { excerpt } from '@core/text';
-import type { SignpostKind } from '../props/signpost';
+import type { SignpostKind } from '../motifs/emblems/kinds';
 import type { Signpost } from './plan';
 
 const CAPTION_LENGTH = 280;
@@ -13,17 +13,14 @@ export function signpostKindOf({ kind, mediaRefs }: Memory): SignpostKind {
   return visual.type === 'photo' ? 'photo' : 'video';
 }
 
-export function signpostFor(memories: Memory[]): Signpost {
-  return { kind: memories.length > 1 ? 'group' : signpostKindOf(memories[0]!), memories };
-}
-
 export function signpostOf(all: readonly ToldMemory[]): Signpost {
   // A run that is only walked past does not put a sorrow on show.
   const lighter = all.filter(({ tone }) => tone !== 'heavy');
   const told = (lighter.length > 0 ? lighter : all).reduce((best, one) =>
     one.weight > best.weight ? one : best,
   );
-  return { ...signpostFor(all.map(({ memory }) => memory)), told };
+  const kind = all.length > 1 ? 'group' : signpostKindOf(told.memory);
+  return { kind, memories: all.map(({ memory }) => memory), told };
 }
 
 /** A memory as short as a Daily 20 is read out whole, and a longer one by its carrying sentence. */

@@ -69,11 +69,11 @@ function hush(halts: Halt[], { memories }: YearStory): Halt[] {
   for (const { memory, tone, motif } of memories) {
     if (tone === 'heavy') quieten(memory.date, motif === 'loss');
   }
-  for (const halt of halts) if (halt.farewells && isHeavy(halt)) quieten(halt.day!, true);
+  for (const halt of halts) if (halt.farewells && isHeavy(halt)) quieten(halt.day, true);
   return halts.map((halt, index) => {
     const hushed =
       [index - 1, index, index + 1].some((at) => isHeavy(halts[at])) ||
-      quietDays.has(dayNumber(halt.day!));
+      quietDays.has(dayNumber(halt.day));
     return hushed ? { ...halt, hushed, tone: isHeavy(halt) ? 'heavy' : 'plain' } : halt;
   });
 }

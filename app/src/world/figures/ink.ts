@@ -1,19 +1,28 @@
 // The dark lines of a figure, each tinted by the colour that it borders.
-import { CLEAR, mix, type Colour } from '../pixels/colour';
+import { channels, CLEAR, mix, rgb, type Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 
 const INK = 0x1a1024;
 
-function inkedBy(share: number): (colour: Colour) => Colour {
+/** Only a hue shows through an outline, and on a phone each of its colours costs a view. */
+function hueOf(colour: Colour): Colour {
+  const [red, green, blue] = channels(colour).map((level) => 40 + 88 * Math.floor(level / 86));
+  return rgb(red!, green!, blue!);
+}
+
+function inkedBy(
+  share: number,
+  tintOf = (colour: Colour): Colour => colour,
+): (colour: Colour) => Colour {
   const known = new Map<Colour, Colour>();
   return (colour) => {
     let inked = known.get(colour);
-    if (inked === undefined) known.set(colour, (inked = mix(colour, INK, share)));
+    if (inked === undefined) known.set(colour, (inked = mix(tintOf(colour), INK, share)));
     return inked;
   };
 }
 
-const outlineOf = inkedBy(0.76);
+const outlineOf = inkedBy(0.76, hueOf);
 const creaseOf = inkedBy(0.42);
 
 function neighbourOf({ cells, width }: Pixels, offset: number): Colour {

@@ -2,9 +2,8 @@
 import type { Motif } from '@core/story/vocabulary';
 import { channels, isGlowing, mix, rgb, type Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
-import type { SignpostKind } from '../props/signpost';
 import { centred, drawEmblem } from './emblem';
-import { KIND_EMBLEMS } from './emblems/kinds';
+import { KIND_EMBLEMS, type SignpostKind } from './emblems/kinds';
 import { inked, painted, PAINTS } from './paints';
 
 export const MEMORY_SIGNPOST = { width: 26, height: 48 } as const;

@@ -1,7 +1,6 @@
 // In react-native-svg each colour is a native view and each picture a bitmap, which a screenful of
 // land and snow cannot afford. expo-image takes the same paths as one view, and needs no bitmap.
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Image } from 'expo-image';
 import { placed } from './scale';
 import type { Slice } from './slices';
@@ -29,15 +28,12 @@ export const SliceImage = memo(function SliceImage(
 ): ReactElement {
   const { slice, x, y, scale, glanced } = props;
   return (
-    <View
+    <Image
+      source={addressOf(slice)}
+      contentFit="fill"
+      cachePolicy="none"
       renderToHardwareTextureAndroid={!glanced && slice.rectangles > MANY_RECTANGLES}
-      style={placed({ x, y, width: slice.width, height: slice.height }, scale)}>
-      <Image
-        source={addressOf(slice)}
-        contentFit="fill"
-        cachePolicy="none"
-        style={StyleSheet.absoluteFill}
-      />
-    </View>
+      style={placed({ x, y, width: slice.width, height: slice.height }, scale)}
+    />
   );
 });

@@ -116,7 +116,7 @@ function planStars(
   const clearing = disc.radius + 2;
   const sheet = scatterStars(new Pixels(width, horizon), area / 150, random);
   sheet.oval(disc.x, disc.y, clearing, clearing, CLEAR);
-  const count = Math.min(7, Math.round(3 + area / 5000));
+  const count = Math.min(5, Math.round(3 + area / 5000));
   const sparkles = Array.from({ length: count }, (_, index) => ({
     x: Math.round(((index + random() * 0.7) / count) * width),
     y: between(random, 1, Math.round(horizon * 0.7)),

@@ -51,9 +51,10 @@ export function climateFilm(walk: Walk, surroundings: Surroundings): Film {
     const turn = turnAt(turns, time);
     const before = turns[turns.indexOf(turn) - 1];
     const share = (time - turn.from) / TURN_MS;
-    const weather = spell ? weatherAt(spell, landIn(turn.season).fallDepth, time, groundX) : [];
-    if (!before || share >= 1) return [...inSeason(turn.season), ...weather];
+    const { fallDepth, beamsAt } = landIn(turn.season);
+    const air = [...beamsAt(groundX), ...(spell ? weatherAt(spell, fallDepth, time, groundX) : [])];
+    if (!before || share >= 1) return [...inSeason(turn.season), ...air];
     const leaving = faded(inSeason(before.season), 3 - 3 * share);
-    return [...leaving, ...faded(inSeason(turn.season), 1.5 * share, 1), ...weather];
+    return [...leaving, ...faded(inSeason(turn.season), 1.5 * share, 1), ...air];
   };
 }

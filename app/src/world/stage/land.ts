@@ -23,6 +23,8 @@ export interface Surroundings extends Size {
 export interface Land {
   /** `groundX` is the ground position of the scene's left edge. */
   at: (time: number, groundX: number) => Cutout[];
+  /** The lamplight that lies over the walkers. */
+  beamsAt: (groundX: number) => Cutout[];
   /** What falls all season long, and the depth at which anything falls. */
   fall?: Fall;
   fallDepth: number;
@@ -96,22 +98,18 @@ export function landOf(surroundings: Surroundings, size: SceneSize, season: Seas
         }
       });
     });
-    if (beams) {
-      const place = { x: 0 - groundX, y: height - beams.height, depth: DEPTHS.beams };
-      cutouts.push({
-        id: `${season} beams`,
-        pixels: beams,
-        ...place,
-        opacity: BEAM_OPACITY,
-        repeat: 'across',
-      });
-    }
     return cutouts;
+  };
+
+  const beamsAt: Land['beamsAt'] = (groundX) => {
+    if (!beams) return [];
+    const place = { x: 0 - groundX, y: height - beams.height, depth: DEPTHS.beams };
+    return [{ id: 'beams', pixels: beams, ...place, opacity: BEAM_OPACITY, repeat: 'across' }];
   };
 
   const indoors = layers.findIndex((layer) => layer.indoors);
   const fallDepth = indoors < 0 ? DEPTHS.falls : depthOf(indoors) - DEPTH_STEP;
-  return { at, fall: seasonalFall(place, { season, night }), fallDepth };
+  return { at, beamsAt, fall: seasonalFall(place, { season, night }), fallDepth };
 }
 
 /** Falling things hang in the air over the ground, so a walk passes through them. */

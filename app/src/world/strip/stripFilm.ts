@@ -85,6 +85,7 @@ export function stripFilm(stroll: Stroll): Film {
     return [
       ...skyFilm(time),
       ...land.at(time, groundX),
+      ...land.beamsAt(groundX),
       ...(land.fall ? [fallAt('fall', land.fall, land.fallDepth, time, groundX)] : []),
       ...pauses.flatMap((pause) => leftOf(pause, time, groundX)),
       ...figureCutouts(avatarAt(time), night, 0),

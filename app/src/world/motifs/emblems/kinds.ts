@@ -1,4 +1,4 @@
-import type { SignpostKind } from '../../props/signpost';
+export type SignpostKind = 'text' | 'voice' | 'video' | 'photo' | 'capsule' | 'group';
 
 /** For a memory with no motif. */
 export const KIND_EMBLEMS: Record<SignpostKind, string> = {
