@@ -85,6 +85,8 @@ test("the phone's keyframes show the film's frames all through a take", async ({
   await page.clock.install({ time: 0 });
   await open(page);
   await page.clock.pauseAt(3_600_000);
+  // The test sets each animation's time, so none may run ahead by the real clock.
+  await page.addStyleTag({ content: '* { animation-play-state: paused !important }' });
   for (const instant of await instantsOf(page)) {
     const time = Math.floor(instant / 2000) * 2000 + 100;
     await page.evaluate((shown) => window.show(shown), {
@@ -97,7 +99,6 @@ test("the phone's keyframes show the film's frames all through a take", async ({
       await page.clock.runFor(603);
       const moving = await page.evaluate((elapsed) => {
         for (const animation of document.getAnimations()) {
-          animation.pause();
           animation.currentTime = elapsed;
         }
         return document.getAnimations().length;

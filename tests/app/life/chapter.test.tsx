@@ -56,7 +56,10 @@ it.each(process.env.PLACES === 'all' ? PLACES : HEAVIEST)(
       for (const { props } of screen.queryAllByTestId(/^season-/)) seen.add(props.testID);
     }
     const most = (name) => Math.max(...counts.map((count) => count[name]));
-    if (process.env.PLACES) process.stdout.write(`${place}: ${most('views')} views, ${most('megabytes').toFixed(1)} MB\n`);
+    if (process.env.PLACES)
+      process.stdout.write(
+        `${place}: ${most('views')} views, ${most('megabytes').toFixed(1)} MB\n`,
+      );
     // Snow, the turn of a season, a wedding and its dance, with both neighbouring years waiting.
     expect([...seen].slice(0, 2)).toEqual(['season-winter', 'season-spring']);
     expect(screen.getAllByTestId(`stage-${place}`, { includeHiddenElements: true })).toHaveLength(

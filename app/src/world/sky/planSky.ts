@@ -33,7 +33,7 @@ export interface SkyPlan {
   backdrop: Pixels;
   disc: Disc;
   clouds: Cloud[];
-  /** One still sheet, by night. A phone keeps a bitmap of it, so only the sparkles twinkle. */
+  /** One still sheet, by night. The sparkles twinkle over it. */
   stars?: Pixels;
   sparkles: { x: number; y: number }[];
 }
