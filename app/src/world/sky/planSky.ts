@@ -30,7 +30,6 @@ export interface SkyPlan {
   wash: Colour[];
   /** What keeps still over the wash, from back to front. The last is the sun or the moon. */
   fixtures: Fixture[];
-  backdrop: Pixels;
   disc: Disc;
   clouds: Cloud[];
   /** One still sheet, by night. The sparkles twinkle over it. */
@@ -128,7 +127,7 @@ export function planSky(
   state: SkyState,
   width: number,
   height: number,
-  { place, hemisphere }: Viewpoint = { place: 'city', hemisphere: 'north' },
+  { place, hemisphere }: Viewpoint,
 ): SkyPlan {
   const size = height <= STRIP.height ? LOW : TALL;
   const horizon = Math.max(height - size.land, LOW.land);
@@ -151,17 +150,8 @@ export function planSky(
   return {
     wash,
     fixtures,
-    get backdrop() {
-      const backdrop = new Pixels(width, height);
-      wash.forEach((colour, y) => backdrop.rect(0, y, width, 1, colour));
-      for (const { x, y, pixels } of fixtures) backdrop.draw(x, y, pixels);
-      return backdrop;
-    },
     disc,
     clouds: planClouds(state.light, character, width, horizon, size),
     ...(night ? planStars(disc, width, horizon, character) : { sparkles: [] }),
   };
 }
-
-export const drawSky = (state: SkyState, width: number, height: number): Pixels =>
-  planSky(state, width, height).backdrop;

@@ -45,7 +45,15 @@ function stageSky(state: SkyState, size: Size, from: Viewpoint): Sky {
       depth: DEPTHS.fixtures + index,
     })),
   ];
-  if (plan.stars) still.push({ id: 'stars', pixels: plan.stars, x: 0, y: 0, depth: DEPTHS.stars, repeat: 'across' });
+  if (plan.stars)
+    still.push({
+      id: 'stars',
+      pixels: plan.stars,
+      x: 0,
+      y: 0,
+      depth: DEPTHS.stars,
+      repeat: 'across',
+    });
   const film: Film = (time) => [
     ...still,
     ...plan.sparkles.map(({ x, y }, index) => {
