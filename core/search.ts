@@ -1,5 +1,6 @@
 // Search is a scan of folded words, so it matches inside them and needs no spaces between them.
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
+import { runOn } from './text';
 
 export const MAX_QUERY_LENGTH = 200;
 const BEFORE_MATCH = 40;
@@ -30,6 +31,10 @@ const TYPED_AS = {
   '\u05e0': '\u05df',
   '\u05e4': '\u05e3',
   '\u05e6': '\u05e5',
+  // Pairs that a Yiddish keyboard has as one letter.
+  '\u05d5\u05d5': '\u05f0',
+  '\u05d5\u05d9': '\u05f1',
+  '\u05d9\u05d9': '\u05f2',
   ...Object.fromEntries(
     Array.from({ length: 10 }, (_, digit) => [
       digit,
@@ -45,6 +50,7 @@ const IGNORED = [
   '\\u0300-\\u036f', // accents
   '\\u0591-\\u05bd\\u05bf\\u05c1\\u05c2\\u05c4\\u05c5\\u05c7', // Hebrew points
   '\\u0640\\u064b-\\u065f\\u0670', // Arabic vowels, hamzas and the stretching line
+  '\\u0610-\\u061a\\u06d6-\\u06dc\\u06df-\\u06e8\\u06ea-\\u06ed', // Arabic honorifics and reciting marks
   '\\u00ad\\u061c\\u200b-\\u200f\\u202a-\\u202e\\u2060\\u2066-\\u2069\\ufe0e\\ufe0f', // invisible
 ].join('');
 const REPLACED = new RegExp(`[${IGNORED}${[...PLAIN.keys()].join('')}]`, 'g');
@@ -143,7 +149,7 @@ function unfoldedOffset(text: string, foldedOffset: number): number {
   return low;
 }
 
-/** One line of the text around the first of `terms` that it holds, else its start. */
+/** The text around the first of `terms` that it holds, else its start. */
 export function excerptAround(text: string, terms: readonly string[]): string {
   const folded = fold(text);
   const term = terms.find((one) => folded.includes(one)) ?? '';
@@ -157,5 +163,5 @@ export function excerptAround(text: string, terms: readonly string[]): string {
   let after = text.slice(to, last);
   if (first > 0) before = `…${before.replace(/^\S*\s+|^[\udc00-\udfff]/, '')}`;
   if (last < text.length) after = `${after.replace(/\s+\S*$|[\ud800-\udbff]$/, '')}…`;
-  return (before + text.slice(from, to) + after).replace(/\s+/g, ' ').trim();
+  return runOn(before + text.slice(from, to) + after);
 }

@@ -12,9 +12,24 @@ function firstGraphemes(text: string, limit: number): string {
   return text;
 }
 
-/** The start of a text on one line, cut at a word where that loses little. */
+/** Paragraphs run on, except where the next one runs the other way and so needs a line of its own. */
+export function runOn(text: string): string {
+  let direction: Direction | null = null;
+  return text
+    .split('\n')
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .filter(Boolean)
+    .reduce((joined, paragraph) => {
+      const before = direction;
+      direction = directionOf(paragraph) ?? before;
+      const gap = before && before !== direction ? '\n' : ' ';
+      return joined ? joined + gap + paragraph : paragraph;
+    }, '');
+}
+
+/** The start of a text, run on and cut at a word where that loses little. */
 export function excerpt(text: string, limit: number): string {
-  const line = firstGraphemes(text.trim(), limit * 2).replace(/\s+/g, ' ');
+  const line = runOn(firstGraphemes(text.trim(), limit * 2));
   const start = firstGraphemes(line, limit);
   if (start === line) return line;
   const lastSpace = start.lastIndexOf(' ');

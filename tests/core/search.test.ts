@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { buildMemory } from '@core/memories';
 import { excerptAround, fold, highlight, searcherOf, termsOf } from '@core/search';
 import { readSearchLines, searchLineOf } from '@core/searchLines';
+import { excerpt } from '@core/text';
 
 const seeded = { seed: 5, numRuns: 300 };
 const item = (fields) => ({
@@ -75,6 +76,9 @@ test.each([
   ['می روم', 'می\u200cروم'],
   ['سال ۱۴۰۲', '1402'],
   ['שְׁלוֹמִי', 'שלום'],
+  ['װאַסער', 'וואסער'],
+  ['ٱلۡحَمۡدُ', 'الحمد'],
+  ['ﻻ خانۀ', 'لا خانه'],
   ['she said “never again”', '"never again"'],
   ['Straße nach Łódź', 'strasse lodz'],
   ['ΟΔΥΣΣΕΎΣ', 'οδυσσευς'],
@@ -167,11 +171,11 @@ test('an excerpt is a short piece of the text with the match marked in it', () =
   fc.assert(
     fc.property(words, fc.nat(), fc.constantFrom(' ', ''), (parts, at, gap) => {
       const [text, query] = [parts.join(gap), parts[at % parts.length]];
-      const excerpt = excerptAround(text, termsOf(query));
-      expect(text).toContain(excerpt.replace(/^…|…$/g, ''));
-      expect(excerpt.length).toBeLessThanOrEqual(132);
-      expect(excerpt).not.toMatch(/\p{Surrogate}/u);
-      expect(marked(excerpt, query).some((span) => fold(span).includes(termsOf(query)[0]))).toBe(
+      const shown = excerptAround(text, termsOf(query));
+      expect(text).toContain(shown.replace(/^…|…$/g, ''));
+      expect(shown.length).toBeLessThanOrEqual(132);
+      expect(shown).not.toMatch(/\p{Surrogate}/u);
+      expect(marked(shown, query).some((span) => fold(span).includes(termsOf(query)[0]))).toBe(
         true,
       );
     }),
@@ -179,7 +183,13 @@ test('an excerpt is a short piece of the text with the match marked in it', () =
   );
 });
 
+test('in an excerpt, only a paragraph that runs the other way keeps its own line', () => {
+  const text = 'Lovely day!\n\nTea.\n:)\nامروز خوب بود!\n  خیلی!';
+  for (const shown of [excerptAround(text, ['tea']), excerpt(text, 100)])
+    expect(shown).toBe('Lovely day! Tea. :)\nامروز خوب بود! خیلی!');
+});
+
 test('an excerpt reaches a match at the end of the longest text', () => {
-  const excerpt = excerptAround(`${'e\u0301te\u0301 '.repeat(33_000)}Parmazan.`, ['parmazan']);
-  expect(excerpt).toMatch(/^…(e\u0301te\u0301 )+Parmazan\.$/);
+  const shown = excerptAround(`${'e\u0301te\u0301 '.repeat(33_000)}Parmazan.`, ['parmazan']);
+  expect(shown).toMatch(/^…(e\u0301te\u0301 )+Parmazan\.$/);
 });

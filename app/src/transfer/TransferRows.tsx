@@ -1,34 +1,50 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useScope, useScoped } from '@/journal/scope';
+import { KeepAwake } from '@/platform/display/keepAwake';
 import { t } from '@/strings';
+import { confirm } from '@/ui/messages';
 import { OptionRow } from '@/ui/OptionRow';
 import { exportJournal } from './exportJournal';
 import { importJournal } from './importJournal';
-import { transfersOf, type Direction } from './runTransfer';
+import { stopTransfer, transfersOf, type Direction } from './runTransfer';
+
+const ROWS = {
+  export: { icon: 'export-variant', begin: exportJournal },
+  import: { icon: 'import', begin: importJournal },
+} as const;
+
+function TransferRow({ direction }: { direction: Direction }): ReactElement {
+  const scope = useScope();
+  const state = useScoped(transfersOf, (transfers) => transfers[direction]);
+  const isRunning = typeof state === 'number';
+  const { icon, begin } = ROWS[direction];
+  async function offerToStop(): Promise<void> {
+    const question = { title: t(`transfer.${direction}StopQuestion`), action: t('transfer.stop') };
+    if (await confirm(question)) stopTransfer(scope, direction);
+  }
+  return (
+    <>
+      <OptionRow
+        title={t(`transfer.${direction}`)}
+        description={
+          isRunning
+            ? t(`transfer.${direction}Progress`, { percent: state })
+            : (state ?? t(`transfer.${direction}Hint`))
+        }
+        icon={icon}
+        onPress={() => (isRunning ? offerToStop() : begin(scope))}
+      />
+      {isRunning && <KeepAwake />}
+    </>
+  );
+}
 
 export function TransferRows(): ReactElement {
-  const scope = useScope();
-  const transfers = useScoped(transfersOf);
-  const describe = (direction: Direction): string => {
-    const state = transfers[direction];
-    if (typeof state === 'number') return t(`transfer.${direction}Progress`, { percent: state });
-    return state ?? t(`transfer.${direction}Hint`);
-  };
   return (
     <View aria-live="polite">
-      <OptionRow
-        title={t('transfer.export')}
-        description={describe('export')}
-        icon="export-variant"
-        onPress={() => exportJournal(scope)}
-      />
-      <OptionRow
-        title={t('transfer.import')}
-        description={describe('import')}
-        icon="import"
-        onPress={() => importJournal(scope)}
-      />
+      <TransferRow direction="export" />
+      <TransferRow direction="import" />
     </View>
   );
 }

@@ -13,9 +13,9 @@ export class ImportReport {
     Placement['outcome'],
     number
   >;
-  private unread = 0;
-  private incomplete = 0;
-  private readonly problems: string[] = [];
+  private readonly problems = { unread: 0, incomplete: 0 };
+  /** Lost entries are listed first, so that a thousand missing photos hide none of them. */
+  private readonly listed = { unread: [] as string[], incomplete: [] as string[] };
 
   /** Notes whatever was wrong with a row. `file` names it within a zip. */
   note(finding: Finding, file?: string): void {
@@ -24,8 +24,7 @@ export class ImportReport {
       if (gaps.length > 0) this.lacking(Object(finding.arrival.value).date, gaps);
       return;
     }
-    this.unread++;
-    this.list(() => {
+    this.list('unread', () => {
       const row = t(`transfer.place.${unit}`, { at });
       const place = [file, row, finding.date && formatDay(finding.date)].filter(Boolean).join(', ');
       const cause = t(`transfer.fault.${finding.fault}`);
@@ -35,15 +34,13 @@ export class ImportReport {
 
   /** A memory arrived without these. */
   lacking(date: Day, gaps: Gap[]): void {
-    this.incomplete++;
-    this.list(() =>
+    this.list('incomplete', () =>
       t('transfer.problem', { place: formatDay(date), cause: describeGaps(gaps).join(' ') }),
     );
   }
 
   unreadFile(file: string, cause: string): void {
-    this.unread++;
-    this.list(() => t('transfer.problem', { place: file, cause }));
+    this.list('unread', () => t('transfer.problem', { place: file, cause }));
   }
 
   hasChanges(): boolean {
@@ -53,7 +50,7 @@ export class ImportReport {
 
   summary(): string {
     const { added, updated, beside, known } = this.counts;
-    const { unread, incomplete } = this;
+    const { unread, incomplete } = this.problems;
     const others = Object.entries({ updated, beside, known, incomplete, unread }) as [
       'updated',
       number,
@@ -68,13 +65,14 @@ export class ImportReport {
 
   /** Empty where nothing went wrong. */
   details(): string {
-    const unlisted = this.unread + this.incomplete - this.problems.length;
+    const listed = [...this.listed.unread, ...this.listed.incomplete].slice(0, PROBLEMS_LISTED);
+    const unlisted = this.problems.unread + this.problems.incomplete - listed.length;
     const more = unlisted > 0 ? [t('transfer.moreProblems', { count: unlisted })] : [];
-    return [...this.problems, ...more].join('\n');
+    return [...listed, ...more].join('\n\n');
   }
 
-  private list(describe: () => string): void {
-    if (this.problems.length < PROBLEMS_LISTED) this.problems.push(describe());
+  private list(kind: 'unread' | 'incomplete', describe: () => string): void {
+    if (++this.problems[kind] <= PROBLEMS_LISTED) this.listed[kind].push(describe());
   }
 }
 

@@ -1,11 +1,11 @@
 // Kept outside the screen, so that an import or export carries on while the user looks around.
-import { storePerScope, type Scope } from '@/journal/scope';
+import { Refusal } from '@core/transfer/rows';
+import { perScope, storePerScope, type Scope } from '@/journal/scope';
+import { logFailure } from '@/platform/log';
+import { t } from '@/strings';
 import { showingActivity } from '@/ui/activity';
 import { describeError } from '@/ui/describeError';
 import { inform } from '@/ui/messages';
-import { logFailure } from '@/platform/log';
-import { t } from '@/strings';
-import { Refusal } from '@core/transfer/rows';
 import { Stopped, workUntil, type Work } from './work';
 
 export type Direction = 'import' | 'export';
@@ -15,6 +15,11 @@ export const transfersOf = storePerScope<Record<Direction, number | string | nul
   import: null,
   export: null,
 });
+
+const stoppingIn = perScope(() => new Set<Direction>());
+
+export const stopTransfer = (scope: Scope, direction: Direction): void =>
+  void stoppingIn(scope).add(direction);
 
 /**
  * Runs one transfer in each direction at a time, until its scope ends, and tells the user if it
@@ -30,7 +35,9 @@ export async function runTransfer(
   const show = (state: number | string | null): void => {
     if (transfers.getState()[direction] !== state) transfers.setState({ [direction]: state });
   };
-  const work = workUntil(scope.signal, (share) => show(Math.floor(share * 100)));
+  stoppingIn(scope).delete(direction);
+  const isStopped = (): boolean => scope.signal.aborted || stoppingIn(scope).has(direction);
+  const work = workUntil(isStopped, (share) => show(Math.floor(share * 100)));
   let outcome: string | null = null;
   show(0);
   try {

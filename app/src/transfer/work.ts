@@ -12,13 +12,13 @@ export interface Work {
   progress(share: number): void;
 }
 
-export function workUntil(signal: AbortSignal, progress: Work['progress']): Work {
+export function workUntil(isStopped: () => boolean, progress: Work['progress']): Work {
   const turn = takeTurns();
   return {
     progress,
     async pause() {
       await turn();
-      if (signal.aborted) throw new Stopped();
+      if (isStopped()) throw new Stopped();
     },
   };
 }

@@ -3,6 +3,7 @@ import { configure, Reader, ZipReader, ZipWriter, type FileEntry } from '@zip.js
 import { Refusal, type Source } from '@core/transfer/rows';
 import { logFailure } from '@/platform/log';
 import type { PickedDocument, WritePiece } from '@/platform/documents/document';
+import { streamOf } from '@/platform/streamOf';
 
 configure({ useWebWorkers: false });
 
@@ -17,20 +18,7 @@ export async function writeZip(
 ): Promise<void> {
   // Media is compressed already, and deflating text would cost a phone more than it saves.
   const zip = new ZipWriter(new WritableStream<Uint8Array>({ write }), { level: 0 });
-  await fill(async (path, pieces) => {
-    const source = (async function* () {
-      yield* pieces;
-    })();
-    const stream = new ReadableStream<Uint8Array>({
-      async pull(controller) {
-        const next = await source.next();
-        if (next.done) controller.close();
-        else controller.enqueue(next.value);
-      },
-      cancel: async () => void (await source.return()),
-    });
-    await zip.add(path, stream);
-  });
+  await fill(async (path, pieces) => void (await zip.add(path, streamOf(pieces))));
   await zip.close();
 }
 

@@ -83,9 +83,9 @@ test("Day One's JSON alone says what is missing, its zip adds that, and later JS
   expect(report.summary()).toBe(
     "Imported 2 memories. 2 have parts missing. 1 item couldn't be read.",
   );
-  expect(report.details().split('\n')).toEqual([
-    'Apr 17, 2024: 1 photo is missing or damaged. 1 video is missing or damaged. 1 recording is missing or damaged.',
+  expect(report.details().split('\n\n')).toEqual([
     'Entry 2: it has no date.',
+    'Apr 17, 2024: 1 photo is missing or damaged. 1 video is missing or damaged. 1 recording is missing or damaged.',
     "Feb 2, 2020: No time zone was given, so this device's decided the day.",
   ]);
   await importInto(journal, await zipOf({ 'Journal.json': dayOne(PICNIC), ...MEDIA }));

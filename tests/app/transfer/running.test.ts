@@ -6,7 +6,7 @@ import { mediaPath } from '@/journal/mediaPaths';
 import { writeMediaFile } from '@/platform/storage/mediaFiles';
 import { exportJournal } from '@/transfer/exportJournal';
 import { importJournal } from '@/transfer/importJournal';
-import { transfersOf } from '@/transfer/runTransfer';
+import { stopTransfer, transfersOf } from '@/transfer/runTransfer';
 import { useMessages } from '@/ui/messages';
 import { disk } from '../../fakes/fileSystem';
 import { openTestScope } from '../scope';
@@ -97,6 +97,20 @@ test('an import stores nothing more once its scope has ended', async () => {
   disk.beforeStep = (step) => step === 'move' && scope.end();
   await importJournal(scope);
   expect([told, Object.keys(scope.journal.index)]).toEqual([[], ['month-2020-01']]);
+});
+
+test('an import that the user stopped says what arrived, and the same file brings the rest', async () => {
+  const table = 'date,text\n2020-01-01,One\n2020-02-01,Two\n2020-03-01,Three';
+  const outcomeOf = async (beforeStep) => {
+    disk.beforeStep = beforeStep;
+    pick(table);
+    await importJournal(scope);
+    return transfersOf(scope).getState().import;
+  };
+  expect(await outcomeOf((step) => step === 'move' && stopTransfer(scope, 'import'))).toBe(
+    'Imported 1 memory.',
+  );
+  expect(await outcomeOf(() => {})).toBe('Imported 2 memories. 1 was already here.');
 });
 
 test('timers run while one long video is exported and imported', async () => {

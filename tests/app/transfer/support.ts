@@ -17,7 +17,11 @@ export const newJournal = async () => (
 );
 afterAll(() => opened.forEach((journal) => journal.close()));
 
-export const newWork = (signal = new AbortController().signal) => workUntil(signal, () => {});
+export const newWork = () =>
+  workUntil(
+    () => false,
+    () => {},
+  );
 
 async function collect(fill) {
   const pieces = [];

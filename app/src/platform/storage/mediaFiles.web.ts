@@ -1,3 +1,4 @@
+import { streamOf } from '../streamOf';
 import { thumbnailPath } from '../thumbnails/thumbnail';
 import { browserDatabase } from './browserDatabase';
 
@@ -25,10 +26,9 @@ export async function writeMediaFile(
   mimeType: string,
   chunks: AsyncIterable<Uint8Array>,
 ): Promise<void> {
-  // Blobs live outside the page's heap, and the browser spills them to disk.
-  const parts: Blob[] = [];
-  for await (const chunk of chunks) parts.push(new Blob([chunk as Uint8Array<ArrayBuffer>]));
-  await store(path, new Blob(parts, { type: mimeType }));
+  // A blob made from a stream goes to disk as it grows, whereas one made of parts stays in memory.
+  const headers = { 'content-type': mimeType };
+  await store(path, await new Response(streamOf(chunks), { headers }).blob());
 }
 
 export async function mediaFileUri(path: string): Promise<string | null> {
