@@ -6,7 +6,7 @@ import { isPartOfName } from '../story/names';
 import { listed } from '../story/phrases';
 import type { Thread } from '../story/story';
 import { LIFE_EVENTS, type Motif } from '../story/vocabulary';
-import { numberedWordsIn, withoutPossessive, wordsIn } from '../story/words';
+import { numbersIn, withoutPossessive, wordsIn } from '../story/words';
 import { fillerWords, monthNames, patternFor, termsOf } from './relevance';
 
 export interface Intent {
@@ -27,11 +27,10 @@ const wordsFor = (kind: (typeof KINDS)[number]): string[] =>
   LANGUAGES.flatMap(({ questions }) => listed(questions[kind]));
 
 function eventIn(message: string): { motif: Motif; said: string[] } | undefined {
-  const asked = numberedWordsIn(message);
   for (const { book } of lexicons()) {
-    for (const { meaning, from, to } of book.findIn(asked)) {
+    for (const { meaning, from, to } of book.findIn(numbersIn(message))) {
       if (meaning.motif && meaning.kind !== 'hint' && LIFE_EVENTS.includes(meaning.motif))
-        return { motif: meaning.motif, said: asked.words.slice(from, to) };
+        return { motif: meaning.motif, said: wordsIn(message).slice(from, to) };
     }
   }
   return undefined;

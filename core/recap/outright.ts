@@ -1,7 +1,8 @@
 import { cluesIn, lexiconFor } from '../story/clues';
 import { selfWords, wordsBeforeDeeds } from '../story/lexicon';
 import type { Motif } from '../story/vocabulary';
-import { isClauseBreak, parse } from '../story/words';
+import { parse } from '../story/words';
+import { breaksClause, numberOf } from '../story/WordTable';
 
 /** Tells "Moved into the flat" and "We have moved" from "Sam moved in". */
 function isWritersDeed(words: string[], at: number): boolean {
@@ -10,7 +11,7 @@ function isWritersDeed(words: string[], at: number): boolean {
     .slice(0, at)
     .filter((word) => !wordsBeforeDeeds().has(word))
     .at(-1);
-  return doer === undefined || selfWords().has(doer) || isClauseBreak(doer);
+  return doer === undefined || selfWords().has(doer) || breaksClause(numberOf(doer));
 }
 
 /** Whether a text says that this event took place. A move must be the writer's own. */

@@ -1,36 +1,32 @@
 // A year holds some 150,000 words, and each is looked up in several lists. Looking it up by a
 // number is several times quicker than by its letters.
-const MOST_NUMBERED = 1 << 15;
-const numbers = new Map<string, number>();
-export const numberedWords = [''];
+const CLAUSE_BREAKS = [...',;:()?–—'];
+const spellings = ['', ...CLAUSE_BREAKS];
+const numbers = new Map(spellings.map((word, number) => [word, number]));
 
-/** Zero once the numbers have run out. */
 export function numberOf(word: string): number {
-  if (!numbers.has(word) && numberedWords.length < MOST_NUMBERED)
-    numbers.set(word, numberedWords.push(word) - 1);
-  return numbers.get(word) ?? 0;
+  let number = numbers.get(word);
+  if (number === undefined) numbers.set(word, (number = spellings.push(word) - 1));
+  return number;
 }
 
-/** A table that is asked less often than this is not worth its room. */
-const WORTH_KEEPING = 2000;
+export const spellingOf = (number: number): string => spellings[number]!;
+
+export const breaksClause = (number: number): boolean => number <= CLAUSE_BREAKS.length;
 
 /** Remembers what `lookUp` says of each word. */
-export class WordTable<T extends object | string | null> {
-  private known: (T | undefined)[] | undefined;
-  private asked = 0;
+export class WordTable<T extends object | string | number | null> {
+  private readonly known: (T | undefined)[] = [];
 
   constructor(private readonly lookUp: (word: string) => T) {}
 
-  get(number: number, word: string): T {
-    if (!this.known) {
-      if (++this.asked < WORTH_KEEPING) return this.lookUp(word);
-      this.known = new Array<T | undefined>(MOST_NUMBERED).fill(undefined);
-    }
-    let found = this.known[number];
-    if (found === undefined) {
-      found = this.lookUp(word);
-      if (number > 0) this.known[number] = found;
-    }
-    return found;
+  get(number: number): T {
+    const found = number < this.known.length ? this.known[number] : undefined;
+    return found === undefined ? this.learn(number) : found;
+  }
+
+  private learn(number: number): T {
+    while (this.known.length < spellings.length) this.known.push(undefined);
+    return (this.known[number] = this.lookUp(spellingOf(number)));
   }
 }

@@ -1,7 +1,7 @@
 // A few words mean what their question makes them mean. Longer ones often ignore it.
 import type { Gist } from './gist';
 import { LANGUAGES, lexicons } from './lexicon';
-import { lengthOf, numberedWordsIn, type Sentence } from './words';
+import { lengthOf, numbersIn, type Sentence } from './words';
 
 /** In words. */
 const FRAGMENT = 6;
@@ -15,7 +15,7 @@ const isFragment = (sentences: readonly Sentence[]): boolean =>
 /** The kinds of cue in a question, such as `wish` in "What are you looking forward to?". */
 export const cuesOfQuestion = (question: string): string[] =>
   lexicons().flatMap(({ book }) =>
-    book.findIn(numberedWordsIn(question)).map(({ meaning }) => meaning.kind),
+    book.findIn(numbersIn(question)).map(({ meaning }) => meaning.kind),
   );
 
 /** "Our wedding" has not happened if it is looked forward to, and whoever is missed gets no balloons. */

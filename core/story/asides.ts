@@ -2,22 +2,24 @@
 import type { Clue } from './clues';
 import { kinWords, owningWords, selfWords } from './lexicon';
 import { LIFE_EVENTS } from './vocabulary';
-import { isClauseBreak, withoutPossessive, type Sentence } from './words';
+import { withoutPossessive, type Sentence } from './words';
+import { breaksClause } from './WordTable';
 
 /** In words. */
 const SENTENCE = { bare: 10, short: 20 };
 const REACH = 4;
 
 /** The clue's words, with the few that lead up to them in their clause. */
-function wordsUpTo({ from, to }: Clue, words: string[]): string[] {
+function wordsUpTo({ from, to }: Clue, { words, numbers }: Sentence): string[] {
   let start = from;
-  while (start > 0 && from - start < REACH && !isClauseBreak(words[start - 1]!)) start--;
+  while (start > 0 && from - start < REACH && !breaksClause(numbers[start - 1]!)) start--;
   return words.slice(start, to);
 }
 
-function isOwn(clue: Clue, { words }: Sentence): boolean {
+function isOwn(clue: Clue, sentence: Sentence): boolean {
+  const { words } = sentence;
   if (words.length <= SENTENCE.bare) return true;
-  const near = wordsUpTo(clue, words);
+  const near = wordsUpTo(clue, sentence);
   const kinAt = near.findIndex((word) => kinWords().has(withoutPossessive(word)));
   if (kinAt >= 0) return kinAt === 0 || near.slice(0, kinAt).some((one) => owningWords().has(one));
   const { motif } = clue.cue;
@@ -28,10 +30,12 @@ function isOwn(clue: Clue, { words }: Sentence): boolean {
 
 /** Such an event still says a little of what the entry is about. */
 export function withoutAsides(clues: Clue[], sentences: readonly Sentence[]): Clue[] {
-  return clues.flatMap((clue): Clue | Clue[] => {
+  const kept: Clue[] = [];
+  for (const clue of clues) {
     const { kind, motif } = clue.cue;
     if ((kind !== 'event' && kind !== 'milestone') || isOwn(clue, sentences[clue.sentence]!))
-      return clue;
-    return motif ? { ...clue, cue: { kind: 'sure', motif } } : [];
-  });
+      kept.push(clue);
+    else if (motif) kept.push({ ...clue, cue: { kind: 'sure', motif } });
+  }
+  return kept;
 }

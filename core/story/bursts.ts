@@ -47,14 +47,15 @@ function usesIn({ times }: Word, first: number, last: number): number {
 }
 
 /** Strongest first, one for each word at most. */
-export function* burstsIn({ words, byMemory, elsewhere }: Usage): Generator<void, Burst[]> {
+export function* burstsIn(usage: Usage): Generator<void, Burst[]> {
+  const { byMemory, elsewhere } = usage;
   // Long memories hold more of every word, so a stretch is measured in words.
   const sizeBefore = [0];
-  for (const used of byMemory) sizeBefore.push(sizeBefore.at(-1)! + used.length);
+  for (const { used } of byMemory) sizeBefore.push(sizeBefore.at(-1)! + used.length);
   const wholeSize = sizeBefore.at(-1)! + elsewhere.size;
 
   const bursts: Burst[] = [];
-  const recurring = words.filter(({ at }) => at.length >= FEWEST_DAYS);
+  const recurring = usage.wordsIn(FEWEST_DAYS);
   const leastScore = leastScoreAmong(recurring.length);
   for (const [at, word] of recurring.entries()) {
     if (at % WORDS_A_STEP === 0) yield;

@@ -1,14 +1,13 @@
 // The cues of a text that still stand once idioms, denials and plans are allowed for.
 import { emojiBook, lexicons, turningPointBook, type Cue, type Lexicon } from './lexicon';
 import type { Match } from './phrases';
-import { HAS_EMOJI, isClauseBreak, isPlainWord, type Sentence } from './words';
+import { HAS_EMOJI, isPlainWord, type Sentence } from './words';
+import { breaksClause } from './WordTable';
 
 /** In words. */
 const REACH = { denial: 3, undoing: 3, wish: 7, otherTime: 12 };
 const UNDERSTOOD = 0.5;
 const FOREIGN = 0.25;
-/** Cues that say nothing themselves, and change how their neighbours are taken. */
-const FRAMES = new Set<Cue['kind']>(['idiom', 'denial', 'undoing', 'wish', 'otherTime', 'turn']);
 /** Only frames this near are looked at, so a sentence that runs for pages costs no more a word. */
 const NEAR = 16;
 
@@ -22,39 +21,48 @@ export interface Clue {
   to: number;
 }
 
+/** What a word of a sentence may be, as bits. */
+const [TURN, IDIOM] = [1, 2];
+
+interface Setting {
+  words: Int32Array;
+  roles: number[];
+  frames: { kind: keyof typeof REACH; from: number; to: number }[];
+}
+
 /** Whether a frame's effect carries from one place in a sentence to a later one. */
-function reaches(from: number, to: number, reach: number, { words, turns }: Setting): boolean {
+function reaches(from: number, to: number, reach: number, { words, roles }: Setting): boolean {
   if (from > to || to - from > reach) return false;
-  for (let at = from; at < to; at++) if (turns.has(at) || isClauseBreak(words[at]!)) return false;
+  for (let at = from; at < to; at++)
+    if (roles[at]! & TURN || breaksClause(words[at]!)) return false;
   return true;
 }
 
-interface Setting {
-  words: string[];
-  turns: Set<number>;
-  /** The words that lie inside an idiom. */
-  idioms: Set<number>;
-  frames: Match<Cue>[];
-}
+const hasReach = (kind: Cue['kind']): kind is keyof typeof REACH =>
+  kind === 'denial' || kind === 'undoing' || kind === 'wish' || kind === 'otherTime';
 
-function settingOf(matches: Match<Cue>[], words: string[]): Setting {
-  const setting: Setting = { words, turns: new Set(), idioms: new Set(), frames: [] };
+/** Such cues say nothing themselves, and change how their neighbours are taken. */
+const isFrame = ({ kind }: Cue): boolean => kind === 'turn' || kind === 'idiom' || hasReach(kind);
+
+function settingOf(matches: Match<Cue>[], words: Int32Array): Setting {
+  const roles = new Array<number>(words.length).fill(0);
   for (const { meaning, from, to } of matches) {
-    if (meaning.kind === 'turn') setting.turns.add(from);
-    if (meaning.kind === 'idiom') for (let at = from; at < to; at++) setting.idioms.add(at);
+    if (meaning.kind === 'turn') roles[from]! |= TURN;
+    if (meaning.kind === 'idiom') for (let at = from; at < to; at++) roles[at]! |= IDIOM;
   }
-  setting.frames = matches.filter(
-    ({ meaning, from }) => meaning.kind in REACH && !setting.idioms.has(from),
-  );
-  return setting;
+  const frames: Setting['frames'] = [];
+  for (const { meaning, from, to } of matches) {
+    const { kind } = meaning;
+    if (hasReach(kind) && !(roles[from]! & IDIOM)) frames.push({ kind, from, to });
+  }
+  return { words, roles, frames };
 }
 
 function standingOf(match: Match<Cue>, setting: Setting, first: number): Clue['standing'] {
   let standing: Clue['standing'] = 'holds';
   for (let at = first; at < setting.frames.length; at++) {
-    const { meaning, from, to } = setting.frames[at]!;
+    const { kind, from, to } = setting.frames[at]!;
     if (from > match.to + NEAR) break;
-    const kind = meaning.kind as keyof typeof REACH;
     const isBefore = reaches(to, match.from, REACH[kind], setting);
     const isAfter = reaches(match.to, from, REACH[kind], setting);
     if (kind === 'denial' ? isBefore : kind === 'undoing' && isAfter) return 'denied';
@@ -68,18 +76,19 @@ function standingOf(match: Match<Cue>, setting: Setting, first: number): Clue['s
 function addClues(
   clues: Clue[],
   matches: Match<Cue>[],
-  words: string[],
+  words: Int32Array,
   sentence: number,
   seen: Set<object>,
 ): void {
   let setting: Setting | undefined;
   let first = 0;
   for (const match of matches) {
-    if (FRAMES.has(match.meaning.kind) || seen.has(match.phrase)) continue;
+    if (isFrame(match.meaning) || seen.has(match.phrase)) continue;
     setting ??= settingOf(matches, words);
     // The last word decides, so "my baby sister died" outlasts the idiom inside it.
-    if (setting.idioms.has(match.to - 1)) continue;
-    while ((setting.frames[first]?.from ?? Infinity) < match.from - NEAR) first++;
+    if (setting.roles[match.to - 1]! & IDIOM) continue;
+    while (first < setting.frames.length && setting.frames[first]!.from < match.from - NEAR)
+      first++;
     const standing = standingOf(match, setting, first);
     if (standing === 'holds') seen.add(match.phrase);
     clues.push({ cue: match.meaning, standing, sentence, from: match.from, to: match.to });
@@ -104,10 +113,9 @@ export const hasForeignSentence = (sentences: readonly Sentence[], lexicon: Lexi
 export function cluesIn(sentences: readonly Sentence[], lexicon: Lexicon | undefined): Clue[] {
   const seen = new Set<object>();
   const clues: Clue[] = [];
-  sentences.forEach((sentence, at) => {
-    const { text, words } = sentence;
-    addClues(clues, (lexicon?.book ?? turningPointBook()).findIn(sentence), words, at, seen);
-    if (HAS_EMOJI.test(text)) addClues(clues, emojiBook().findIn(sentence), words, at, seen);
+  sentences.forEach(({ text, numbers }, at) => {
+    addClues(clues, (lexicon?.book ?? turningPointBook()).findIn(numbers), numbers, at, seen);
+    if (HAS_EMOJI.test(text)) addClues(clues, emojiBook().findIn(numbers), numbers, at, seen);
   });
   return clues;
 }

@@ -137,7 +137,8 @@ export function gistOf(sentences: readonly Sentence[]): Gist {
   }
 
   const fitting = holding.filter(
-    ({ cue: { motif } }) => tone !== 'heavy' || !motif || [...SOMBRE, ...SOBER].includes(motif),
+    ({ cue: { motif } }) =>
+      tone !== 'heavy' || !motif || SOMBRE.includes(motif) || SOBER.includes(motif),
   );
   const motif = likeliestMotif(fitting, enoughForMotif);
   const isEvent = fitting.some(

@@ -7,6 +7,7 @@ import { TURNING_POINTS } from './languages/turningPoints';
 import { listed, PhraseBook } from './phrases';
 import { MOTIFS, type Motif } from './vocabulary';
 import { isPlainWord, type Sentence } from './words';
+import { numberOf, spellingOf } from './WordTable';
 
 export const LANGUAGES: Language[] = [ENGLISH];
 
@@ -31,7 +32,10 @@ const books = new Map<Cues, { book: PhraseBook<Cue>; unfiled: [string | undefine
 /** Files a language's lists one at a time, from wherever an earlier caller left off. */
 function* filing(cues: Cues): Generator<void, PhraseBook<Cue>> {
   if (!books.has(cues)) {
-    const lists: [string | undefined, Cue][] = KINDS.map((kind) => [cues[kind], { kind }]);
+    const lists: [string | undefined, Cue][] = KINDS.map((kind) => [
+      cues[kind],
+      { kind, motif: undefined },
+    ]);
     for (const motif of MOTIFS)
       for (const kind of STRENGTHS) lists.push([cues.motifs[motif]?.[kind], { kind, motif }]);
     books.set(cues, { book: new PhraseBook<Cue>(cues), unfiled: lists });
@@ -56,18 +60,19 @@ const commonWordsOf = ({ common, formsOf }: Language): string[] => listed(common
 
 function lexiconOf(language: Language): Lexicon {
   const book = bookOf(language);
-  const evidence = new Map<string, number>();
-  for (const word of [...book.words, ...commonWordsOf(language)]) evidence.set(word, 1);
-  for (const word of listed(language.grammar)) evidence.set(word, 1.5);
-  for (const word of listed(language.shared)) evidence.set(word, 0.6);
+  const evidence = new Map<number, number>();
+  for (const word of [...book.words, ...commonWordsOf(language).map(numberOf)])
+    evidence.set(word, 1);
+  for (const word of listed(language.grammar)) evidence.set(numberOf(word), 1.5);
+  for (const word of listed(language.shared)) evidence.set(numberOf(word), 0.6);
 
   function shareOf(sentences: readonly Sentence[]): number {
     let [sum, count] = [0, 0];
-    for (const { text, words } of sentences) {
-      for (let at = 0; at < words.length; at++) {
-        const word = words[at]!;
+    for (const { text, numbers } of sentences) {
+      for (let at = 0; at < numbers.length; at++) {
+        const word = spellingOf(numbers[at]!);
         if (!isPlainWord(word)) continue;
-        const known = evidence.get(word) ?? (language.spelling.test(word) ? 0.8 : 0);
+        const known = evidence.get(numbers[at]!) ?? (language.spelling.test(word) ? 0.8 : 0);
         // A name belongs to no language, and a sentence may open with one.
         const isName = !known && at > 0 && /^[a-z]/.test(word) && !text.includes(word);
         sum += known;

@@ -147,8 +147,8 @@ export function namedIn(
     person.startDate <= memory.date && memory.date <= (person.endDate ?? memory.date);
 
   for (const sentence of sentences) {
-    for (let at = 0; at < sentence.words.length; at++) {
-      const names = startingWith.get(sentence.numbers[at]!, sentence.words[at]!);
+    for (let at = 0; at < sentence.numbers.length; at++) {
+      const names = startingWith.get(sentence.numbers[at]!);
       const found = names && namesAt(sentence, at, names);
       if (!found?.length) continue;
       // Of two with one name, it means whoever was there at the time.

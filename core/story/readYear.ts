@@ -11,7 +11,7 @@ import type { StorySources, ToldMemory, YearStory } from './story';
 import { threadsOf } from './threads';
 import { Usage } from './usage';
 import { picksOf, threadWeightOf, WEIGHT, weightOf } from './weight';
-import { lengthOf, parse, textOf, numberedWordsIn, type Sentence } from './words';
+import { lengthOf, parse, textOf, numbersIn, type Sentence } from './words';
 
 /** A memory this short is quoted whole. */
 const ONE_BREATH = 140;
@@ -48,9 +48,7 @@ export function* readYear(sources: StorySources): Generator<void, YearStory> {
   yield* prepareLexicons();
   const usage = new Usage();
   const told: ToldMemory[] = [];
-  const lengths: number[] = [];
-  // Keeping every memory's words costs more, in garbage collection, than parsing a few again.
-  const sentencesAt = (place: number): Sentence[] => parse(textOf(told[place]!.memory));
+  const parsed: Sentence[][] = [];
   for (const memory of [...sources.memories].sort(compareMemories)) {
     yield;
     if (yearOf(memory.date) !== year || !mayBeTold(memory, people)) continue;
@@ -60,13 +58,13 @@ export function* readYear(sources: StorySources): Generator<void, YearStory> {
     const who = namedIn(memory, people, sentences).map(({ id }) => id);
     const sentence = quotationOf(text, sentences[carrying]);
     told.push({ memory, who, motif, tone, isEvent, sentence, weight: 0 });
-    lengths.push(lengthOf(sentences));
+    parsed.push(sentences);
     usage.add(sentences);
   }
   for (const memory of elsewhere) {
     yield;
     if (yearOf(memory.date) !== year && mayBeTold(memory, people))
-      usage.addElsewhere(numberedWordsIn(textOf(memory)));
+      usage.addElsewhere(numbersIn(textOf(memory)));
   }
 
   const motifs = counterOf(told.map(({ motif }) => motif));
@@ -74,7 +72,7 @@ export function* readYear(sources: StorySources): Generator<void, YearStory> {
   for (const [place, one] of told.entries()) {
     yield;
     one.weight = weightOf(one, {
-      length: lengths[place]!,
+      length: lengthOf(parsed[place]!),
       rarity: usage.rarityOf(place),
       likeEvents: one.isEvent ? events(one.motif) : 0,
       likeMotifs: motifs(one.motif),
@@ -89,12 +87,12 @@ export function* readYear(sources: StorySources): Generator<void, YearStory> {
       if (one.isEvent) continue;
       const names = (each: Sentence): boolean =>
         namedIn(one.memory, people, [each]).includes(person);
-      one.sentence = quotationOf(textOf(one.memory), sentencesAt(place).find(names));
+      one.sentence = quotationOf(textOf(one.memory), parsed[place]!.find(names));
     }
   }
 
   const isName = (word: string): boolean => isPartOfName(word, people);
-  const found = yield* threadsOf(usage, told, sentencesAt, isName);
+  const found = yield* threadsOf(usage, told, parsed, isName);
   const threads = found.map(({ sentence, ...thread }, rank) => {
     const { peak } = thread;
     const isFirst = found.findIndex((other) => other.peak === peak) === rank;

@@ -13,6 +13,7 @@ import {
   wordsIn,
   type Sentence,
 } from './words';
+import { numberOf } from './WordTable';
 
 const MOST_THREADS = 8;
 const CANDIDATES = 24;
@@ -31,9 +32,6 @@ function strengthOf({ word, first, last, score }: Burst, marksThings: boolean): 
   const everyday = commonWords().has(word.text) ? 0.7 : 1;
   return score * (0.2 + 0.8 * thing) * (1 + Math.log(peak) / 2) * everyday;
 }
-
-const holds = (sentence: Sentence, word: string): boolean =>
-  sentence.words.some((one) => withoutPossessive(one) === word);
 
 function commonest(items: string[]): [item: string, share: number] {
   const counts = new Map<string, number>();
@@ -82,7 +80,7 @@ export interface Found extends Omit<Thread, 'sentence'> {
 export function* threadsOf(
   usage: Usage,
   told: ToldMemory[],
-  sentencesAt: (place: number) => readonly Sentence[],
+  sentences: readonly Sentence[][],
   isName: (word: string) => boolean,
 ): Generator<void, Found[]> {
   const { marksThings } = usage;
@@ -104,8 +102,9 @@ export function* threadsOf(
     if (days.length < FEWEST_DAYS || isEcho) continue;
     taken.push(new Set(places));
 
+    const forms = [word.text, `${word.text}'s`].map(numberOf);
     const saying = (place: number): Sentence[] =>
-      sentencesAt(place).filter((sentence) => holds(sentence, word.text));
+      sentences[place]!.filter(({ numbers }) => forms.some((form) => numbers.includes(form)));
     const fervour = (step: number): number =>
       word.times[first + step]! + told[places[step]!]!.weight / 10;
     const peak =
