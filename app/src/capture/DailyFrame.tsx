@@ -5,6 +5,7 @@ import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/ErrorText';
+import { InBar } from '@/ui/InBar';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { changeDraft } from './captureDrafts';
@@ -50,9 +51,12 @@ export function DailyFrame({
         </Button>
       }>
       <ErrorText>{error}</ErrorText>
-      <ModeSwitch current={draft.mode} locked={locked} />
-      <DayChoice date={date} onChange={moveTo} />
-      <Question question={draft.question} date={date} onChange={ask} />
+      {/* Under large text, the field and the shutter keep their room. */}
+      <InBar>
+        <ModeSwitch current={draft.mode} locked={locked} />
+        <DayChoice date={date} onChange={moveTo} />
+        <Question question={draft.question} date={date} onChange={ask} />
+      </InBar>
       {children}
       {!locked && hasContent(draft) && !isKept(draft) && (
         <Notice icon="content-save-alert-outline" text={t('capture.notKept')} />

@@ -5,6 +5,7 @@ import { isCaptured, isStreakAtStake } from '@core/streaks';
 import { useJournal } from '@/journal/store';
 import { useEveningBefore, useToday } from '@/platform/clock';
 import { haptics } from '@/platform/display/haptics';
+import { ignoreSecondTap } from '@/platform/display/secondTap';
 import { t } from '@/strings';
 import { formatWeekday } from '@/ui/dates';
 import { goTo, type CaptureMode } from '@/ui/navigation';
@@ -18,6 +19,7 @@ function ModeButton({ mode, folded }: { mode: CaptureMode; folded: boolean }): R
   const label = t(`capture.modes.${mode}`);
   const open = (): void => {
     haptics.tap();
+    ignoreSecondTap();
     goTo('Daily', mode === 'speak' ? { mode, atOnce: true } : { mode });
   };
   return (

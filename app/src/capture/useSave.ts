@@ -11,6 +11,9 @@ import { hasContent, type CaptureDraft } from './draft';
 import { lastSaveOf } from './lastSave';
 import { saveCapture } from './saveCapture';
 
+/** Home draws the memory first. */
+const ERASE_DELAY_MS = 100;
+
 interface Saving {
   save: () => void;
   error: string | null;
@@ -32,17 +35,16 @@ export function useSave(opened: CaptureDraft, finish?: () => Promise<void>): Sav
       saving.current = false;
       return;
     }
-    const lastSave = lastSaveOf(scope);
-    const writing = saveCapture(scope.journal, draft);
-    lastSave.setState(({ attempts }) => ({ attempts: attempts + 1 }));
-    const memory = await writing;
+    const memory = await saveCapture(scope.journal, draft);
     haptics.success();
     ignoreSecondTap();
     closeDraft(scope, draft);
-    lastSave.setState({ memory, tone: null });
+    lastSaveOf(scope).setState({ memory, tone: null });
     goTo('Tabs', { screen: 'Home' });
     // If this fails, the next launch finds the memory and does it again.
-    eraseDraft(scope, draft, memory.mediaRefs).catch(logged('erase a draft'));
+    const erase = (): void =>
+      void eraseDraft(scope, draft, memory.mediaRefs).catch(logged('erase a draft'));
+    setTimeout(erase, ERASE_DELAY_MS);
   }
 
   function save(): void {

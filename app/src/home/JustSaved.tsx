@@ -15,11 +15,12 @@ import { t } from '@/strings';
 import { Hint } from '@/ui/Hint';
 import { notifyError } from '@/ui/messages';
 import { useJournalTheme } from '@/ui/theme';
+import { signpostKindOf } from '@/world/chapter/signposts';
 import { drawFace } from '@/world/motifs/signpost';
 import { Picture } from '@/world/render/Picture';
 import { nearestScale } from '@/world/render/scale';
 import { plantSignpost } from '@/world/strip/planting';
-import { OnceSettled } from './OnceSettled';
+import { After } from './After';
 
 /** The avatar's part waits until Home has drawn the memory. */
 const PLANTING_DELAY_MS = 200;
@@ -29,9 +30,8 @@ function Signpost({ memory }: { memory: Memory }): ReactElement {
   const { colors } = useJournalTheme();
   const people = useJournal((contents) => contents.people);
   const [isChoosing, setIsChoosing] = useState(false);
-  const reading = readMemory(memory, people);
-  const { motif, tone } = reading;
-  const { id, kind, starred = false } = memory;
+  const { motif, tone } = readMemory(memory, people);
+  const { id, starred = false } = memory;
   const plant = useLatest(() => {
     lastSaveOf(scope).setState({ tone });
     plantSignpost(memory);
@@ -46,14 +46,13 @@ function Signpost({ memory }: { memory: Memory }): ReactElement {
         aria-label={t('memories.labels.changeEmblem', { emblem })}
         style={({ pressed }) => [styles.emblem, pressed && styles.pressed]}
         onPress={() => setIsChoosing(true)}>
-        <Picture pixels={drawFace({ kind, motif, quiet })} scale={nearestScale(2)} />
+        <Picture
+          pixels={drawFace({ kind: signpostKindOf(memory), motif, quiet })}
+          scale={nearestScale(2)}
+        />
         <View style={styles.words}>
           <Text variant="titleSmall">
-            {quiet
-              ? t('home.saved.quiet')
-              : motif
-                ? t('home.saved.withEmblem', { emblem })
-                : t('home.saved.plain')}
+            {quiet ? t('home.saved.quiet') : motif ? emblem : t('home.saved.plain')}
           </Text>
           <Hint variant="bodySmall">{t(motif ? 'home.saved.change' : 'home.saved.choose')}</Hint>
         </View>
@@ -89,9 +88,9 @@ export function JustSaved(): ReactElement | null {
   if (!saved) return null;
   return (
     <View testID="just-saved" style={[styles.row, { backgroundColor: colors.background }]}>
-      <OnceSettled key={saved.id} afterMs={PLANTING_DELAY_MS}>
+      <After key={saved.id} ms={PLANTING_DELAY_MS}>
         <Following saved={saved} />
-      </OnceSettled>
+      </After>
     </View>
   );
 }

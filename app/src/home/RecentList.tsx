@@ -11,6 +11,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { MemoryCard } from '@/ui/MemoryCard';
 import { MissedDays } from './MissedDays';
 import { Today } from './Today';
+import { useIsResting } from './useIsResting';
 import { useRecentMemories } from './useRecentMemories';
 
 type Row = Memory | { id: string; missed: Day[] };
@@ -32,6 +33,7 @@ function NoMemories(): ReactElement {
 /** Memories back from the end of `year`, or from today under today's card. */
 export function RecentList({ year }: { year: number | null }): ReactElement {
   const today = useToday();
+  const isResting = useIsResting();
   const { memories, showMore } = useRecentMemories(year);
   const missed = useJournal(
     useShallow(({ overview }) => (year === null ? missedDays(overview, today) : [])),
@@ -42,10 +44,11 @@ export function RecentList({ year }: { year: number | null }): ReactElement {
       data={memories && withGap(memories, missed)}
       renderItem={renderRow}
       initialNumToRender={3}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={20}
+      windowSize={isResting ? 1 : 5}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={year === null ? Today : null}
+      ListHeaderComponent={year === null ? <Today isResting={isResting} /> : null}
       ListEmptyComponent={memories && NoMemories}
       onEndReached={showMore}
     />

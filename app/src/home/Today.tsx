@@ -6,19 +6,19 @@ import { useScoped } from '@/journal/scope';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { goTo } from '@/ui/navigation';
+import { After } from './After';
 import { HomeNotices } from './HomeNotices';
 import { JustSaved } from './JustSaved';
 import { Offers } from './Offers';
-import { OnceSettled } from './OnceSettled';
 import { OnThisDay } from './OnThisDay';
 import { Progress } from './Progress';
 import { UnsavedWork } from './UnsavedWork';
 
-/** After a Save, the signpost has its moment first. */
-const OFFER_DELAY_MS = 700;
+/** A launch, or a new memory's signpost, has its moment first. */
+const OFFER_DELAY_MS = 400;
 
 /** The top of Home. */
-export function Today(): ReactElement {
+export function Today({ isResting }: { isResting: boolean }): ReactElement {
   // After a heavy memory, Home has nothing to celebrate or suggest.
   const isQuiet = useScoped(lastSaveOf, ({ memory, tone }) => memory !== null && tone === 'heavy');
   return (
@@ -47,7 +47,11 @@ export function Today(): ReactElement {
           {t('common.capsule')}
         </Button>
       </View>
-      <OnceSettled afterMs={OFFER_DELAY_MS}>{!isQuiet && <Offers />}</OnceSettled>
+      {!isResting && !isQuiet && (
+        <After ms={OFFER_DELAY_MS}>
+          <Offers />
+        </After>
+      )}
       <OnThisDay />
     </View>
   );

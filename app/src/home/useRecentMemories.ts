@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import type { Month } from '@core/days';
 import { versionOf } from '@core/journalIndex';
 import type { Memory } from '@core/records';
+import { useLatest } from '@/async/useLatest';
 import { useJournal } from '@/journal/store';
 import { useRead } from '@/journal/useRead';
 
@@ -46,5 +47,6 @@ export function useRecentMemories(year: number | null): RecentMemories {
     pages.forEach((page, at) => held.set(versions[at]!, page));
     return pages.flat();
   });
-  return { memories, showMore: () => setPaging({ year, wanted: (memories?.length ?? 0) + PAGE }) };
+  const showMore = useLatest(() => setPaging({ year, wanted: (memories?.length ?? 0) + PAGE }));
+  return { memories, showMore };
 }

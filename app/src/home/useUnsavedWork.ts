@@ -13,6 +13,9 @@ import { t } from '@/strings';
 import { formatRecentDay } from '@/ui/dates';
 import { goTo } from '@/ui/navigation';
 
+/** A launch or a Save is drawn first. */
+const READ_DELAY_MS = 150;
+
 export interface Unsaved {
   key: string;
   icon: string;
@@ -70,7 +73,10 @@ export function useUnsavedWork(): Unsaved[] {
   const [seen, setSeen] = useState({ captures, writes });
   if (focused && (captures !== seen.captures || writes !== seen.writes))
     setSeen({ captures, writes });
-  const others = useLoaded('unsaved work', () => readOthers(scope), { version: `${seen.writes}` });
+  const others = useLoaded('unsaved work', () => readOthers(scope), {
+    version: `${seen.writes}`,
+    delayMs: READ_DELAY_MS,
+  });
   return [
     ...(seen.captures ?? []).map((draft) => describeCapture(draft, today)),
     ...(others.value ?? []),

@@ -15,6 +15,7 @@ import { PillCard } from './PillCard';
 import { useJournalTheme } from './theme';
 
 const EXCERPT_LENGTH = 280;
+const MOST_PARAGRAPHS = 4;
 
 /** Such as "Video, 0:20 · 3 photos". */
 function describeContents({ kind, mediaRefs, songId, starred }: Memory): string {
@@ -32,9 +33,16 @@ function describeContents({ kind, mediaRefs, songId, starred }: Memory): string 
   return parts.join(' · ');
 }
 
+/** Paragraphs stay apart, since each runs in the direction of its own script. */
+const openingOf = (text: string): string =>
+  (text.match(/\S.*/g) ?? [])
+    .slice(0, MOST_PARAGRAPHS)
+    .map((paragraph, at) => excerpt(paragraph, EXCERPT_LENGTH / (at ? 2 : 1)))
+    .join('\n');
+
 function firstWords({ body, transcript }: Memory): string | null {
-  if (body) return excerpt(body, EXCERPT_LENGTH);
-  return transcript && t('common.quoted', { text: excerpt(transcript, EXCERPT_LENGTH) });
+  if (body) return openingOf(body);
+  return transcript && t('common.quoted', { text: openingOf(transcript) });
 }
 
 interface Props {
@@ -118,5 +126,5 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 4, justifyContent: 'center' },
   beside: { width: '32%', aspectRatio: 1, alignSelf: 'flex-start' },
   voiceRoom: { width: 48, height: 48 },
-  voice: { position: 'absolute', top: 31, right: 16 },
+  voice: { position: 'absolute', top: '50%', right: 16, marginTop: -18 },
 });
