@@ -6,9 +6,10 @@ import { mediaPath } from '@/journal/mediaPaths';
 import { mediaFileUri } from '@/platform/storage/mediaFiles';
 import { importInto } from './transfer/support';
 
-const FIXTURES = join(__dirname, '../fixtures/format-1');
+const FORMATS = [1, 2];
+const fixture = (format, ...path) => join(__dirname, `../fixtures/format-${format}`, ...path);
 
-async function expectTheSampleLife(journal) {
+async function expectTheSampleLife(journal, format) {
   expect(await journal.memoriesIn('')).toMatchObject([
     {
       date: '2025-12-31',
@@ -31,25 +32,32 @@ async function expectTheSampleLife(journal) {
     { text: 'Which café?' },
     { role: 'past' },
   ]);
+  if (format >= 2) {
+    const [memory] = await journal.memoriesIn('2026');
+    expect(memory).toMatchObject({ starred: true, tone: 'bright', question: 'Sample question?' });
+    expect(await journal.all('avatar')).toMatchObject([{ birthYear: 1990 }]);
+    expect(await journal.all('homes')).toMatchObject([{ currentName: 'Sample home' }]);
+    expect(await journal.all('person')).toMatchObject([{ otherNames: ['Sample pup'] }]);
+  }
   expect((await journal.damaged.list()).size).toBe(0);
   journal.close();
 }
 
-test('a journal of format 1 opens whole', async () => {
-  const folder = new Directory(Paths.document, 'journals/kept/records');
+test.each(FORMATS)('a journal of format %i opens whole', async (format) => {
+  const folder = new Directory(Paths.document, `journals/kept${format}/records`);
   folder.create({ intermediates: true });
-  for (const name of readdirSync(join(FIXTURES, 'journal'))) {
-    new File(folder, name).writeNow(readFileSync(join(FIXTURES, 'journal', name)));
+  for (const name of readdirSync(fixture(format, 'journal'))) {
+    new File(folder, name).writeNow(readFileSync(fixture(format, 'journal', name)));
   }
-  await expectTheSampleLife(await Journal.open('kept'));
+  await expectTheSampleLife(await Journal.open(`kept${format}`), format);
 });
 
-test('an export of format 1 imports whole', async () => {
-  const zip = new Uint8Array(readFileSync(join(FIXTURES, 'export.zip')));
-  const journal = await Journal.open('imported');
+test.each(FORMATS)('an export of format %i imports whole', async (format) => {
+  const zip = new Uint8Array(readFileSync(fixture(format, 'export.zip')));
+  const journal = await Journal.open(`imported${format}`);
   const report = await importInto(journal, zip);
   const [{ mediaRefs }] = await journal.memoriesIn('2025');
   expect(report.details()).toBe('');
   expect(await mediaFileUri(mediaPath(journal, mediaRefs[0]))).not.toBeNull();
-  await expectTheSampleLife(journal);
+  await expectTheSampleLife(journal, format);
 });
