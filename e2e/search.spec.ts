@@ -1,3 +1,4 @@
+import { addDays } from '@core/days';
 import {
   button,
   byId,
@@ -56,4 +57,24 @@ test('search finds words as they are typed, by year, offline and after an edit',
   await button(page, 'Delete').click();
   await button(dialog(page), 'Delete').click();
   await expect(count).toHaveText('2 memories');
+});
+
+test('results scroll on to the oldest, whichever keyboard typed the word', async ({
+  page,
+  server,
+}) => {
+  await signUp(page, server);
+  const days = Array.from({ length: 45 }, (_, at) => addDays('2024-01-01', at));
+  await importEntries(
+    page,
+    days.map((date) => ({ date, body: 'کتاب خریدیم!' })),
+  );
+  await page.goto('/search');
+  await field(page, 'Search memories').fill('كتاب،');
+  await expect(byId(page, 'result-count')).toHaveText('45 memories');
+  await expect(text(page, 'کتاب خریدیم!').first()).toHaveCSS('direction', 'rtl');
+  await expect(async () => {
+    await byId(page, 'memory-card').last().scrollIntoViewIfNeeded();
+    await expect(text(page, 'Jan 1, 2024')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [50] });
 });

@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
+import { fileOf, readableMemories } from '@core/entries';
 import { versionOf } from '@core/journalIndex';
 import type { Memory } from '@core/records';
 import { searcherOf } from '@core/search';
 import { dateOf, idOf, type Searchable } from '@core/searchLines';
+import type { Journal } from '@/journal/Journal';
 import { perScope, useScope, type Scope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
 import { useRead } from '@/journal/useRead';
@@ -37,6 +39,14 @@ function searcherFor(scope: Scope, version: string, year: number | null): Promis
   return last.searcher!;
 }
 
+/** Neighbouring results often share a file, which is read once. */
+async function readMemories(journal: Journal, ids: string[]): Promise<Memory[]> {
+  const files = [...new Set(ids.map((id) => fileOf('memory', id)))];
+  const entries = (await Promise.all(files.map((file) => journal.entriesIn(file)))).flat();
+  const byId = new Map(entries.map((entry) => [entry.id, entry]));
+  return readableMemories(ids.flatMap((id) => byId.get(id) ?? []));
+}
+
 /** Undefined until there is a first answer. Only the `most` that can be shown are read in full. */
 export function useResults(
   terms: readonly string[],
@@ -51,9 +61,7 @@ export function useResults(
     const search = await searcherFor(scope, version, year);
     if (terms.length === 0) return undefined;
     const found = search(terms);
-    const memories = await Promise.all(
-      found.slice(0, most).map((item) => journal.memory(idOf(item))),
-    );
-    return { terms, count: found.length, memories: memories.filter((memory) => memory !== null) };
+    const memories = await readMemories(journal, found.slice(0, most).map(idOf));
+    return { terms, count: found.length, memories };
   });
 }
