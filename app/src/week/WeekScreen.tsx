@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { yearOf } from '@core/days';
+import { addDays, yearOf } from '@core/days';
 import { storyOf } from '@core/story/readYear';
 import type { Week } from '@core/week';
 import { Emblems } from '@/life/play/Emblems';
@@ -8,12 +8,9 @@ import { EndPlate } from '@/life/play/EndPlate';
 import { Plate } from '@/life/play/Plate';
 import { Show } from '@/life/play/Show';
 import { useLife } from '@/life/play/useLife';
+import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
-import { Button } from '@/ui/Button';
 import { formatWeekday } from '@/ui/dates';
-import { EmptyState } from '@/ui/EmptyState';
-import { replaceWith } from '@/ui/navigation';
-import { Screen } from '@/ui/Screen';
 import { useJournalTheme } from '@/ui/theme';
 import { someDays } from '@/world/chapter/episodes';
 import { daysOf, useWeek } from './useWeek';
@@ -29,6 +26,7 @@ function WeekWalk({ week }: { week: Week }): ReactElement {
     return someDays(life, stories, first, last);
   }, [life, week]);
   const count = new Set(week.memories.map(({ date }) => date)).size;
+  const notYet = t('play.week.empty');
   return (
     <Show
       isReady
@@ -37,11 +35,13 @@ function WeekWalk({ week }: { week: Week }): ReactElement {
       showing={showing}
       dateOf={formatWeekday}
       onShow={() => setShowing(showing + 1)}
-      titleOf={() => <Plate title={t('play.week.title')} size={56} lines={[daysOf(week)]} />}
+      titleOf={() => (
+        <Plate title={t('play.week.title')} size={56} lines={[count > 0 ? daysOf(week) : notYet]} />
+      )}
       endingOf={(replay) => (
         <EndPlate
-          title={t('play.week.end')}
-          lines={[t('play.week.daysWritten', { count })]}
+          title={t(count > 0 ? 'play.week.end' : 'play.week.emptyTitle')}
+          lines={[count > 0 ? t('play.week.daysWritten', { count }) : notYet]}
           onReplay={replay}>
           <Emblems slides={slides} />
         </EndPlate>
@@ -53,15 +53,11 @@ function WeekWalk({ week }: { week: Week }): ReactElement {
 export function WeekScreen(): ReactElement {
   const { colors } = useJournalTheme();
   const week = useWeek();
-  if (week) return <WeekWalk week={week} />;
-  if (week === undefined) return <View style={{ flex: 1, backgroundColor: colors.sceneInk }} />;
-  return (
-    <Screen title={t('play.week.title')} scroll>
-      <EmptyState title={t('play.week.emptyTitle')} message={t('play.week.empty')}>
-        <Button mode="contained" onPress={() => replaceWith('Daily')}>
-          {t('play.week.add')}
-        </Button>
-      </EmptyState>
-    </Screen>
+  const today = useToday();
+  const unwritten = useMemo(
+    () => ({ first: addDays(today, -6), last: today, memories: [] }),
+    [today],
   );
+  if (week === undefined) return <View style={{ flex: 1, backgroundColor: colors.sceneInk }} />;
+  return <WeekWalk week={week ?? unwritten} />;
 }
