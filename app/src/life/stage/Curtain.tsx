@@ -4,8 +4,11 @@ import type { Film } from '@/world/render/film';
 import { Projector } from '@/world/render/Projector';
 import { useScene } from '@/world/render/Scene';
 import { washOf } from '@/world/stage/land';
+import { useMoment } from './useMoment';
 
 const FADE_MS = 450;
+/** It is mounted this long before it falls, and costs nothing for the rest of the walk. */
+const READY_MS = 1000;
 
 interface Props {
   opens: boolean;
@@ -24,5 +27,8 @@ export function Curtain({ opens, closedAt }: Props): ReactElement | null {
       return [{ id: 'curtain', pixels, x: 0, y: 0, depth: 0, opacity, repeat: 'both' }];
     };
   }, [opens, closedAt, sceneInk]);
-  return clock.running ? <Projector film={film} /> : null;
+  const fallsAt = closedAt - FADE_MS - READY_MS;
+  const time = useMoment(clock, [FADE_MS, fallsAt]);
+  const isDown = (opens && time < FADE_MS) || time >= fallsAt;
+  return clock.running && isDown ? <Projector film={film} /> : null;
 }

@@ -19,14 +19,15 @@ export interface Taps {
   onWalker: (role: Role) => void;
 }
 
-/** In this time a signpost moves by a third of its width. */
-const GLANCE_MS = 500;
+const GLANCE_MS = 1000;
+/** The farthest that a signpost gets from its button between two glances. */
+const DRIFT = 12;
 const THUMB = 44;
 /** Only the board is a target, since walkers stand before the post. */
 const BOARD_HEIGHT = 26;
 const BOARD_FOOT = SIGNPOST_ROW - MEMORY_SIGNPOST.height + BOARD_HEIGHT;
 const SIZES = {
-  signpost: { width: MEMORY_SIGNPOST.width, height: BOARD_HEIGHT },
+  signpost: { width: MEMORY_SIGNPOST.width + DRIFT, height: BOARD_HEIGHT },
   human: { width: 14, height: 32 },
   dog: { width: 22, height: 15 },
   cat: { width: 22, height: 15 },

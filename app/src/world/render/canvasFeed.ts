@@ -1,12 +1,12 @@
 // The page's side of a browser's renderer: it looks ahead in a film, and posts what it sees.
 import type { Pixels } from '../pixels/Pixels';
-import { REPEATS, type Order } from './canvasProtocol';
+import { CUTOUT_LENGTH, REPEATS, type Order } from './canvasProtocol';
 import { timeOn, type Clock } from './clock';
 import { serialOf, tickAt, TICK_MS, visibleIn, type Cutout, type Film, type Size } from './film';
 
 /** The walk goes on through a pause of the main thread that is this long. */
 const AHEAD_MS = 2000;
-const FEED_MS = 400;
+const FEED_MS = 700;
 /** One helping stops here, so that drawing new poses never costs the page a frame. */
 const HELPING_MS = 4;
 const PAUSE_MS = 20;
@@ -42,8 +42,9 @@ function postPhoto(address: string, pixels: Pixels): void {
 }
 
 /** Adds to `orders` the pictures that the worker has not had yet. */
-function flatten(cutouts: Cutout[], orders: Order[]): number[] {
-  const numbers: number[] = [];
+function flatten(cutouts: Cutout[], orders: Order[]): Float32Array {
+  const numbers = new Float32Array(cutouts.length * CUTOUT_LENGTH);
+  let at = 0;
   for (const { pixels, x, y, opacity = 1, repeat, photo } of cutouts) {
     const picture = serialOf(pixels);
     if (!posted.has(pixels)) {
@@ -53,7 +54,11 @@ function flatten(cutouts: Cutout[], orders: Order[]): number[] {
       collected.register(pixels, picture);
       if (photo) postPhoto(photo, pixels);
     }
-    numbers.push(picture, x, y, opacity, REPEATS.indexOf(repeat));
+    numbers[at++] = picture;
+    numbers[at++] = x;
+    numbers[at++] = y;
+    numbers[at++] = opacity;
+    numbers[at++] = REPEATS.indexOf(repeat);
   }
   return numbers;
 }
@@ -71,7 +76,7 @@ export const closeCanvas = (scene: number): void => post([{ type: 'close', scene
 export function feed(scene: number, film: Film, size: Size, clock: Clock): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let next = -Infinity;
-  let last: number[] = [];
+  let last: Float32Array = new Float32Array();
 
   const serve = (isFirst: boolean): void => {
     const [began, now] = [performance.now(), timeOn(clock)];

@@ -12,4 +12,4 @@ export type Order =
   | { type: 'forget'; picture: number }
   /** Drops the frames that wait. Time in the frames that follow counts from `time`, which is now. */
   | { type: 'start'; scene: number; width: number; height: number; time: number }
-  | { type: 'frames'; scene: number; frames: { time: number; cutouts: number[] }[] };
+  | { type: 'frames'; scene: number; frames: { time: number; cutouts: Float32Array }[] };

@@ -13,7 +13,7 @@ interface Picture {
 
 interface Frame {
   time: number;
-  cutouts: number[];
+  cutouts: Float32Array;
   /** Held here, since the page may forget a picture while its frame still waits. */
   pictures: Picture[];
 }
@@ -51,7 +51,7 @@ function paint({ context, width, height }: Scene, frame: Frame): void {
   context.imageSmoothingEnabled = false;
   frame.pictures.forEach((picture, index) => {
     const { art, photo } = picture;
-    const [x, y, opacity, repeat] = frame.cutouts.slice(index * CUTOUT_LENGTH + 1);
+    const [x, y, opacity, repeat] = frame.cutouts.subarray(index * CUTOUT_LENGTH + 1);
     context.setTransform(detail, 0, 0, detail, x! * detail, y! * detail);
     context.globalAlpha = opacity!;
     if (!repeat) return context.drawImage(photo ?? art, 0, 0, art.width, art.height);
@@ -93,7 +93,7 @@ function obey(order: Order): void {
 function direct(scene: Scene, order: Extract<Order, { type: 'start' | 'frames' | 'close' }>): void {
   if (order.type === 'frames') {
     for (const { time, cutouts } of order.frames) {
-      const serials = cutouts.filter((_, at) => at % CUTOUT_LENGTH === 0);
+      const serials = [...cutouts].filter((_, at) => at % CUTOUT_LENGTH === 0);
       scene.waiting.push({ time, cutouts, pictures: serials.map((at) => pictures.get(at)!) });
     }
   } else if (order.type === 'start') {

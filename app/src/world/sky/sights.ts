@@ -163,14 +163,13 @@ export const SIGHTS = {
       ] as const) {
         for (let rise = 0; rise < pixels.height; rise++) {
           const y = pixels.height - 1 - rise;
-
-          pixels.rect(
-            sky.width * across + rise * lean,
-            y,
-            2 + rise / 8,
-            1,
-            sheer(0xc8d4ff, y < 16 ? 0.05 : y < 32 ? 0.1 : 0.16, y),
-          );
+          const left = Math.floor(sky.width * across + rise * lean);
+          const colour = sheer(0xc8d4ff, y < 32 ? 0.1 : 0.16, y);
+          // The beam thins out into the dark, where a flat top would show on a tall sky.
+          for (let x = left; x < left + 2 + rise / 8; x++) {
+            const isSparse = x % 2 === 0 && y % 2 === 0;
+            if (y >= 26 || (y >= 12 ? (x + y) % 2 === 0 : isSparse)) pixels.dot(x, y, colour);
+          }
         }
       }
     }),

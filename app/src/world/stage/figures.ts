@@ -28,12 +28,22 @@ const shadowOf = (radius: number): Pixels =>
   new Pixels(2 * radius + 1, 3).oval(radius, 1, radius, 1, SHADOW.colour);
 const SHADOWS = { human: shadowOf(7), dog: shadowOf(9), cat: shadowOf(7) };
 
-const appearances = new WeakMap<Role, string>();
-const poses = new RecentlyUsed<Pixels[]>(160);
+const appearances = new WeakMap<Role, Map<string, Pixels[]>>();
+/** By appearance, and then by pose, so that the same person is drawn once for all their years. */
+const wardrobes = new RecentlyUsed<Map<string, Pixels[]>>(24);
+
+function framesOf(role: Role, pose: string): Pixels[] {
+  let poses = appearances.get(role);
+  if (!poses) {
+    poses = wardrobes.obtain(JSON.stringify({ ...role, id: 0, name: 0 }), () => new Map());
+    appearances.set(role, poses);
+  }
+  if (!poses.has(pose)) poses.set(pose, []);
+  return poses.get(pose)!;
+}
 
 function pictureOf({ role, pose, facing, elapsed }: Figure, night: boolean): Pixels {
-  if (!appearances.has(role)) appearances.set(role, JSON.stringify({ ...role, id: 0, name: 0 }));
-  const drawn = poses.obtain(`${pose} ${facing} ${night} ${appearances.get(role)}`, () => []);
+  const drawn = framesOf(role, `${pose} ${facing} ${night}`);
   const { frames, frameMs } = timingOf(role, pose);
   const frame = frameIndex(elapsed, frameMs, frames);
   if (drawn[frame]) return drawn[frame];
