@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { button, byId, dialog, expect, field, signIn, signUp, test, text } from './support/app';
 import { attach, photoFile } from './support/media';
+import { storedNames } from './support/stored';
 
 const row = (within, name) => within.getByRole('group', { name, exact: true });
 
@@ -46,24 +47,7 @@ async function syncUntil(page, testId, count) {
   }).toPass({ timeout: 20_000 });
 }
 
-/** The names of texts and files in the browser's database. */
-const storedOn = (page, namePart) =>
-  page.evaluate(async (part) => {
-    const done = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const keys = [];
-    for (const { name } of await indexedDB.databases()) {
-      const database = await done(indexedDB.open(name));
-      for (const store of ['files', 'media'].filter((at) =>
-        database.objectStoreNames.contains(at),
-      )) {
-        keys.push(...(await done(database.transaction(store).objectStore(store).getAllKeys())));
-      }
-      database.close();
-    }
-    return keys.filter((key) => key.includes(part));
-  }, namePart);
-const receivedOn = (page) => storedOn(page, '/received');
+const receivedOn = (page) => storedNames(page, '/received');
 
 test('acceptance 9: a memory with 3 photos and a song is announced, read, and gone once revoked', async ({
   page: ana,
@@ -94,7 +78,7 @@ test('acceptance 9: a memory with 3 photos and a song is announced, read, and go
   await expect(ben.getByText('Kites')).toHaveCount(0);
   await button(ben, 'Accept').click();
   await expect.poll(() => receivedOn(ben)).toHaveLength(4);
-  await expect.poll(() => storedOn(ben, 'sunny-day.preview')).toHaveLength(1);
+  await expect.poll(() => storedNames(ben, 'sunny-day.preview')).toHaveLength(1);
 
   await ben.route('**/{shares,friends,songs}{,/**}', (route) => route.abort());
   await ben.reload();

@@ -21,3 +21,21 @@ export function everythingStored(page) {
     return parts.join('\n');
   });
 }
+
+/** The names of texts and files in the browser's database. */
+export const storedNames = (page, namePart) =>
+  page.evaluate(async (part) => {
+    const done = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const keys = [];
+    for (const { name } of await indexedDB.databases()) {
+      const database = await done(indexedDB.open(name));
+      for (const store of ['files', 'media'].filter((at) =>
+        database.objectStoreNames.contains(at),
+      )) {
+        keys.push(...(await done(database.transaction(store).objectStore(store).getAllKeys())));
+      }
+      database.close();
+    }
+    return keys.filter((key) => key.includes(part));
+  }, namePart);

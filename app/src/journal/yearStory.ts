@@ -1,19 +1,27 @@
-// A year's story is read when it is first asked for, and kept until its memories or people change.
+// A year's story is read once, and kept until its memories or people change: a few in memory, and
+// every past year in a file, since reading a long one takes far longer than opening it.
 import { useMemo } from 'react';
-import type { Month } from '@core/days';
+import { checksumOf } from '@core/checksum';
+import { yearOf, type Month } from '@core/days';
 import { versionOf, type JournalIndex } from '@core/journalIndex';
+import { decodeLines, encodeLines } from '@core/lineFile';
 import { overviewOf } from '@core/overview';
 import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { Person } from '@core/records';
 import { backgroundMonths, backgroundOf } from '@core/story/background';
+import { packStory, READER_VERSION, unpackStory, type PackedStory } from '@core/story/packedStory';
 import { readYear } from '@core/story/readYear';
 import type { YearStory } from '@core/story/story';
+import { useClock } from '@/platform/clock';
 import { inSlices } from '@/platform/inSlices';
+import { logged } from '@/platform/log';
+import { keepDerivedFiles } from './derivedFiles';
 import type { Journal } from './Journal';
-import { useScope } from './scope';
+import { useScope, type Scope } from './scope';
 import { useJournal } from './store';
 import { useRead } from './useRead';
 
+const FOLDER = 'stories';
 /** A chapter, its neighbours and what Play is showing, so memory stays flat in any journal. */
 const STORIES_KEPT = 6;
 
@@ -23,7 +31,7 @@ interface Kept {
   story?: YearStory;
 }
 
-const shelves = new WeakMap<Journal, RecentlyUsed<Kept>>();
+const recentStories = new WeakMap<Journal, RecentlyUsed<Kept>>();
 
 const monthsCompared = (index: JournalIndex, year: number): Month[] =>
   backgroundMonths(overviewOf(index).months, year);
@@ -36,12 +44,32 @@ const versionFor = (index: JournalIndex, year: number, people: readonly Person[]
     people.map((person) => ({ ...person, look: null })),
   ]);
 
+const fileNameOf = (year: number, version: string): string =>
+  `${year}_${checksumOf(version, READER_VERSION).toString(36)}`;
+
+async function readPacked(journal: Journal, name: string): Promise<PackedStory | undefined> {
+  const stored = await journal.folder(FOLDER).read(name);
+  const lines = stored && decodeLines(stored.text);
+  return lines?.intact ? (lines.values[0] as PackedStory) : undefined;
+}
+
 async function read(journal: Journal, year: number, people: readonly Person[]): Promise<YearStory> {
-  const periods = [String(year), ...monthsCompared(journal.index, year)];
-  const [memories = [], ...others] = await Promise.all(
-    periods.map((period) => journal.memoriesIn(period)),
+  const { index } = journal;
+  const name = fileNameOf(year, versionFor(index, year, people));
+  const [memories, packed] = await Promise.all([
+    journal.memoriesIn(String(year)),
+    readPacked(journal, name).catch(logged('open a stored story')),
+  ]);
+  if (packed && journal.index === index) return unpackStory(packed, memories);
+  const others = await Promise.all(
+    monthsCompared(index, year).map((month) => journal.memoriesIn(month)),
   );
   return inSlices(readYear({ year, memories, people, elsewhere: backgroundOf(others.flat()) }));
+}
+
+function keptStory(journal: Journal, year: number, version: string): Kept | undefined {
+  const kept = recentStories.get(journal)?.get(String(year));
+  return kept?.version === version ? kept : undefined;
 }
 
 /** The same object for as long as nothing that it tells has changed. */
@@ -50,24 +78,40 @@ export function readStory(
   year: number,
   people: readonly Person[],
 ): Promise<YearStory> {
-  const { index } = journal;
-  const shelf = shelves.get(journal) ?? new RecentlyUsed<Kept>(STORIES_KEPT);
-  shelves.set(journal, shelf);
-  const version = versionFor(index, year, people);
-  let kept = shelf.get(String(year));
-  if (kept?.version !== version) {
-    const isUnwritten = versionOf(index, String(year)) === '';
-    const reading = isUnwritten
-      ? Promise.resolve({ year, memories: [], threads: [], picks: [] })
-      : read(journal, year, people);
-    const fresh: Kept = (kept = { version, reading });
-    // Whoever asked is told of a failure, and the next to ask starts again.
-    reading.then(
-      (story) => (fresh.story = story),
-      () => (fresh.version = ''),
-    );
-  }
-  return shelf.set(String(year), kept).reading;
+  const version = versionFor(journal.index, year, people);
+  const kept = keptStory(journal, year, version);
+  if (kept) return kept.reading;
+  const isUnwritten = versionOf(journal.index, String(year)) === '';
+  const reading = isUnwritten
+    ? Promise.resolve({ year, memories: [], threads: [], picks: [] })
+    : read(journal, year, people);
+  const fresh: Kept = { version, reading };
+  // Whoever asked is told of a failure, and the next to ask starts again.
+  reading.then(
+    (story) => (fresh.story = story),
+    () => (fresh.version = ''),
+  );
+  if (!recentStories.has(journal)) recentStories.set(journal, new RecentlyUsed(STORIES_KEPT));
+  return recentStories.get(journal)!.set(String(year), fresh).reading;
+}
+
+/** This year changes daily, so it is read only when it is asked for. */
+export function keepStoryFiles(scope: Scope): void {
+  const { journal } = scope;
+  keepDerivedFiles(scope, FOLDER, () => {
+    const { index, overview, people } = scope.contents.getState();
+    const years = new Set([...overview.months.keys()].reverse().map(yearOf));
+    years.delete(yearOf(useClock.getState().today));
+    return [...years].map((year) => {
+      const version = versionFor(index, year, people);
+      const story = (): Promise<YearStory> =>
+        keptStory(journal, year, version)?.reading ?? read(journal, year, people);
+      return {
+        name: fileNameOf(year, version),
+        make: async () => encodeLines([packStory(await story())]),
+      };
+    });
+  });
 }
 
 /** Undefined until the year has been read. After a change, the last story stays until the next. */
@@ -79,6 +123,5 @@ export function useYearStory(year: number, wanted = true): YearStory | undefined
   const latest = useRead(`${year} ${wanted}`, version, async (from) =>
     wanted ? readStory(from, year, people) : undefined,
   );
-  const kept = wanted ? shelves.get(journal)?.get(String(year)) : undefined;
-  return (kept?.version === version && kept.story) || latest;
+  return (wanted && keptStory(journal, year, version)?.story) || latest;
 }

@@ -1,6 +1,5 @@
 // A file for each year holds its memories' folded words, so that a search reads ten small files and
-// not the journal. Each is named for the state of the records that it was made from, and is made
-// again when they change. None is backed up or exported.
+// not the journal.
 import { checksumOf } from '@core/checksum';
 import { readableMemories } from '@core/entries';
 import { filesHolding } from '@core/journalIndex';
@@ -11,14 +10,13 @@ import {
   searchLineOf,
   type Searchable,
 } from '@core/searchLines';
+import { keepDerivedFiles } from '@/journal/derivedFiles';
 import type { Journal } from '@/journal/Journal';
 import { perScope, type Scope } from '@/journal/scope';
-import { startTask } from '@/journal/task';
 import { logged } from '@/platform/log';
-import type { Folder } from '@/platform/storage/folder';
 import { takeTurns } from '@/platform/turns';
 
-const AFTER_MS = 1000;
+const FOLDER = 'search';
 
 interface SearchFile {
   name: string;
@@ -26,7 +24,6 @@ interface SearchFile {
   memoryCount: number;
 }
 
-const folderOf = (journal: Journal): Folder => journal.folder('search');
 const yearOfFile = (file: string): string => file.slice(0, 'month-YYYY'.length);
 
 function searchFilesOf({ index }: Journal): SearchFile[] {
@@ -58,26 +55,14 @@ async function makeText(
   return lines.sort().reverse().join('');
 }
 
-/** Keeps the files true to the journal, so that a deleted word is soon gone from them too. */
 export function keepSearchFiles(scope: Scope): void {
-  const { journal, contents } = scope;
-  const folder = folderOf(journal);
-  async function work(shouldYield: () => boolean): Promise<void> {
-    const wanted = searchFilesOf(journal);
-    const stored = [...(await folder.list()).keys()];
-    for (const name of stored)
-      if (!wanted.some((file) => file.name === name)) await folder.remove(name);
-    const turn = takeTurns();
-    for (const file of wanted.filter(({ name }) => !stored.includes(name))) {
-      const text = await makeText(journal, file, turn);
-      if (scope.signal.aborted) return;
-      await folder.write(file.name, text);
-      if (shouldYield()) return;
-    }
-  }
-  const task = startTask(scope, { name: 'keep the search files', work });
-  task.wakeOn(contents, ({ index }) => index, AFTER_MS);
-  task.wake(AFTER_MS);
+  const { journal } = scope;
+  keepDerivedFiles(scope, FOLDER, () =>
+    searchFilesOf(journal).map((file) => ({
+      name: file.name,
+      make: () => makeText(journal, file, takeTurns()),
+    })),
+  );
 }
 
 /** From the records themselves, where the file is yet to be made or is damaged. */
@@ -86,7 +71,7 @@ async function readSearchFile(
   file: SearchFile,
   turn: () => Promise<void>,
 ): Promise<Searchable[]> {
-  const stored = await folderOf(journal).read(file.name).catch(logged('read a search file'));
+  const stored = await journal.folder(FOLDER).read(file.name).catch(logged('read a search file'));
   const items = readSearchLines(stored?.text ?? '');
   return items.length === file.memoryCount
     ? items

@@ -3,6 +3,7 @@ import { eraseOutdatedReplies } from '@/chat/eraseOutdatedReplies';
 import { runFriendSync } from '@/friends/sync/syncFriends';
 import { backupStateOf, runBackups } from '@/journal/backup/runBackups';
 import { perScope, type Scope } from '@/journal/scope';
+import { keepStoryFiles } from '@/journal/yearStory';
 import { announceLapse } from '@/plan/announceLapse';
 import { runTranscriptions } from '@/recording/transcription/runTranscriptions';
 import { runReminders } from '@/reminders/runReminders';
@@ -27,5 +28,6 @@ export const startServices = perScope((scope) => {
   announceLapse(scope);
   eraseOutdatedReplies(scope);
   keepSearchFiles(scope);
+  keepStoryFiles(scope);
   clearLeftovers(scope);
 });

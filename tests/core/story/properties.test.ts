@@ -5,6 +5,7 @@ import { excerptsFor, sourceHashOf } from '@core/chat/excerpts';
 import { intentOf } from '@core/chat/intent';
 import { addDays } from '@core/days';
 import { recapOf } from '@core/recap/recap';
+import { packStory, unpackStory } from '@core/story/packedStory';
 import { storyOf } from '@core/story/readYear';
 import { sentencesOf } from '@core/story/sentences';
 import { textOf } from '@core/story/words';
@@ -124,4 +125,19 @@ test('what leaves the device is of that year, and within the limits of a request
         chatRequestSchema.safeParse({ year: 2023, message: 'x', excerpts }).error,
       ).toBeUndefined();
   });
+});
+
+test('a story that was packed and stored opens as it was read', () => {
+  const expectSameAgain = (sources) => {
+    const story = storyOf(sources);
+    const stored = JSON.parse(JSON.stringify(packStory(story)));
+    expect(unpackStory(stored, sources.memories)).toEqual(story);
+  };
+  for (const life of [ALLOTMENT_YEAR, SPANISH_YEAR]) expectSameAgain(life);
+  fc.assert(
+    fc.property(planned, (plans) =>
+      expectSameAgain({ year: 2023, memories: journalOf(plans).memories, people }),
+    ),
+    { seed: 7, numRuns: 30 },
+  );
 });
