@@ -4,7 +4,8 @@ import { groupPhoto } from './groupPhoto';
 import type { KeptYear } from './tableau';
 import { LOOP, yearLoop } from './yearLoop';
 
-const SCALES = { loop: 3, photo: 6 };
+/** Compressing is most of the time that a loop takes, and grows with the square of its scale. */
+const SCALES = { loop: 2, photo: 6 };
 
 export interface Keepsake {
   name: string;

@@ -51,14 +51,16 @@ function paintCopy(frame: Pixels, { pixels, opacity = 1 }: Cutout, x: number, y:
   const [left, right] = [Math.max(0, -x), Math.min(pixels.width, frame.width - x)];
   const bottom = Math.min(pixels.height, frame.height - y);
   const [from, to] = [pixels.cells, frame.cells];
+  // The bundler looks an import up at each use, which here would be once a pixel.
+  const [clear, blend] = [CLEAR, mix];
   for (let row = Math.max(0, -y); row < bottom; row++) {
     const [source, target] = [row * pixels.width, (y + row) * frame.width + x];
     for (let column = left; column < right; column++) {
       const colour = from[source + column]!;
-      if (colour === CLEAR) continue;
+      if (colour === clear) continue;
       const under = to[target + column]!;
       if (opacity === 1) to[target + column] = colour;
-      else if (under !== CLEAR) to[target + column] = mix(under, colour, opacity);
+      else if (under !== clear) to[target + column] = blend(under, colour, opacity);
     }
   }
 }
