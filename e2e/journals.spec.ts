@@ -74,6 +74,6 @@ test('a journal with backup off is continued with backup off', async ({ page, se
   const sent = await deleteAccountAndReturn(page, server, contact, 'Continue that journal');
   await openTab(page, 'Settings');
   await expect(status(page)).toHaveText('Off. Your journal is only on this device.');
-  expect(sent.join()).toContain('"backupOn":false');
+  await expect.poll(() => sent.join()).toContain('"backupOn":false');
   expect(sent.join()).not.toContain('Pancakes');
 });

@@ -40,7 +40,7 @@ describe.each(['backupOn', 'aiConsent'])('%s', (choice) => {
   }
 
   test.each([
-    ['here', () => changeAccount(scope, { [choice]: false })],
+    ['here', () => changeAccount(scope, { [choice]: false }).then(afterASync)],
     ['elsewhere', () => elsewhere(false).then(afterASync)],
   ])('turned off %s stays off when the server goes back', async (_, turnOff) => {
     await turnOff();
@@ -52,6 +52,7 @@ describe.each(['backupOn', 'aiConsent'])('%s', (choice) => {
 
   test('stays off under a new account that takes the journal up, until it is turned on', async () => {
     await changeAccount(scope, { [choice]: false });
+    await afterASync();
     await user.call('DELETE', '/account');
     user = await server.signIn(user.account.contact);
     await enter();
@@ -71,6 +72,12 @@ describe.each(['backupOn', 'aiConsent'])('%s', (choice) => {
     expect(await afterASync()).toEqual([false, false]);
   });
 
+  test('is turned off at once, though the server never answers', async () => {
+    scope.server.call = () => new Promise(() => {});
+    await changeAccount(scope, { [choice]: false });
+    expect(here()).toBe(false);
+  });
+
   test('is turned off on a full disk', async () => {
     disk.beforeStep = () => {
       throw new Error('ENOSPC');
@@ -83,6 +90,7 @@ describe.each(['backupOn', 'aiConsent'])('%s', (choice) => {
 
   test('follows when the user turns it on again elsewhere', async () => {
     await changeAccount(scope, { [choice]: false });
+    await afterASync();
     await elsewhere(true);
     expect(await afterASync()).toEqual([true, true]);
   });

@@ -88,5 +88,6 @@ export async function changeAccount(scope: Scope, body: AccountChange): Promise<
       off.map((choice) => [choice, { since: known[choice]?.since ?? 0, unsent: true }]),
     ),
   }));
-  await inTurn(scope, () => tellServer(scope, body)).catch(logged('tell the server of a choice'));
+  // Nothing waits for this. If it fails, the next refresh tells the server.
+  inTurn(scope, () => tellServer(scope, body)).catch(logged('tell the server of a choice'));
 }

@@ -28,7 +28,7 @@ export interface BackupServer {
 
 /** Enough for a megabyte on a poor connection. */
 const timeoutMs = 120_000;
-const BEFORE_A_DIALOG_MS = 5000;
+const BEFORE_A_DIALOG_MS = 2500;
 const mediaRoute = (ref: MediaRef): string => `/backup/media/${cloudKeyOf(ref)}`;
 
 export function backupServerFor({ journal, server }: Scope): BackupServer {
