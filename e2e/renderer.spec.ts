@@ -1,5 +1,5 @@
 // Both halves of the renderer against the film that they play. The phone's half runs here through
-// the web builds of react-native-svg, Reanimated and expo-linear-gradient.
+// the web builds of react-native-svg, Reanimated, expo-linear-gradient and expo-image.
 import { expect, test } from '@playwright/test';
 import { build } from 'esbuild';
 import { PNG } from 'pngjs';
@@ -80,6 +80,13 @@ for (const half of ['phone', 'browser']) {
     }
   });
 }
+
+test("a phone's waiting still is the film's frame too", async ({ page }) => {
+  await open(page);
+  const shown = { half: 'phone', ...SETTINGS[0], time: 0, running: false, waiting: true };
+  await page.evaluate((still) => window.show(still), shown);
+  await expect.poll(async () => wrongPixels(page, await look(page), 0)).toBe(0);
+});
 
 test("the phone's keyframes show the film's frames all through a take", async ({ page }) => {
   await page.clock.install({ time: 0 });

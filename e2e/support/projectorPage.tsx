@@ -29,7 +29,7 @@ let [film, clock, showings] = [undefined, undefined, 0];
 
 Object.assign(window, {
   stops: walk.stops.map(({ from, stillAt }) => ({ from, stillAt })),
-  show({ half, place, light, time, running }) {
+  show({ half, place, light, time, running, waiting }) {
     const Projector = half === 'phone' ? PhoneProjector : BrowserProjector;
     const sky = { light, progress: 0.5, moonPhase: 0.4 };
     film = stageFilm({ walk, place, year: 2023, hemisphere: 'north', sky, ...SIZE });
@@ -37,7 +37,7 @@ Object.assign(window, {
     flushSync(() =>
       root.render(
         <Scene key={showings++} testID="scene" {...SIZE} scale={2} clock={clock}>
-          <Projector film={film} />
+          <Projector film={film} waiting={waiting} />
         </Scene>,
       ),
     );
