@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Day } from '@core/days';
 import { useScope } from '@/journal/scope';
@@ -20,6 +20,8 @@ export function Question({ question, date, onChange }: Props): ReactElement {
   const scope = useScope();
   const isToday = date === useToday();
   const [putAside, setPutAside] = useState<string | null>(null);
+  // The field below is ready a frame sooner without the buttons.
+  const hasButtons = useDeferredValue(true, false);
   const open = isToday
     ? t('capture.question.open')
     : t('capture.question.openFor', { weekday: formatWeekday(date) });
@@ -37,10 +39,12 @@ export function Question({ question, date, onChange }: Props): ReactElement {
         {question ?? open}
       </PixelText>
       <View style={styles.actions}>
-        <Button onPress={next}>
-          {t(question ? 'capture.question.another' : 'capture.question.ask')}
-        </Button>
-        {question && <Button onPress={drop}>{t('capture.question.none')}</Button>}
+        {hasButtons && (
+          <Button onPress={next}>
+            {t(question ? 'capture.question.another' : 'capture.question.ask')}
+          </Button>
+        )}
+        {hasButtons && question && <Button onPress={drop}>{t('capture.question.none')}</Button>}
       </View>
     </View>
   );
@@ -49,5 +53,5 @@ export function Question({ question, date, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   question: { marginBottom: -14 },
   heading: { textAlign: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', minHeight: 44 },
 });

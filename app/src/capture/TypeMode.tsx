@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { limitEdit } from '@core/limitEdit';
 import { LIMITS } from '@core/limits';
@@ -42,6 +42,8 @@ export function TypeMode({ draft }: { draft: CaptureDraft }): ReactElement {
   const adding = usePhotos(draft);
   const keepWriting = useAction(async () => isSaving() || goOnInEditor(scope, draft));
   const used = countGraphemes(text);
+  // The field is ready a frame sooner without the row beneath it.
+  const hasFooter = useDeferredValue(true, false);
 
   function change(typed: string): void {
     if (isSaving()) return;
@@ -78,17 +80,19 @@ export function TypeMode({ draft }: { draft: CaptureDraft }): ReactElement {
           onChangeText={change}
           onSelectionChange={() => setCaret(null)}
         />
-        <View style={styles.footer}>
-          <PhotoButtons adding={adding} />
-          <Hint
-            aria-label={t('capture.counterLabel', { used, limit: LIMIT })}
-            style={[styles.counter, used >= LIMIT && { color: colors.secondary }]}>
-            {t('capture.counter', { used, limit: LIMIT })}
-          </Hint>
-          <Button icon="text-long" disabled={adding.busy} onPress={() => void keepWriting.run()}>
-            {t('capture.keepWriting')}
-          </Button>
-        </View>
+        {hasFooter && (
+          <View style={styles.footer}>
+            <PhotoButtons adding={adding} />
+            <Hint
+              aria-label={t('capture.counterLabel', { used, limit: LIMIT })}
+              style={[styles.counter, used >= LIMIT && { color: colors.secondary }]}>
+              {t('capture.counter', { used, limit: LIMIT })}
+            </Hint>
+            <Button icon="text-long" disabled={adding.busy} onPress={() => void keepWriting.run()}>
+              {t('capture.keepWriting')}
+            </Button>
+          </View>
+        )}
         {used >= LIMIT && <Hint role="status">{t('capture.full')}</Hint>}
         <Photos draft={draft} adding={adding} />
       </View>

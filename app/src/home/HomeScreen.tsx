@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { yearOf } from '@core/days';
+import '@/capture/preload';
 import { FriendsButton } from '@/friends/FriendsButton';
 import { useJournal } from '@/journal/store';
 import { useToday } from '@/platform/clock';
