@@ -29,13 +29,6 @@ export function castBetween(people: readonly Person[], first: Day, last: Day): P
 export const castIn = (people: readonly Person[], year: number, from = 1, to = 12): Person[] =>
   castBetween(people, toDay(year, from, 1), toDay(year, to, 31));
 
-/** Those who have a star in the night sky on this day. */
-export const rememberedOn = (people: readonly Person[], day: Day): Person[] =>
-  people.filter((person) => {
-    const lastDay = lastDayOf(person);
-    return person.inMemory && lastDay !== null && lastDay <= day;
-  });
-
 export interface Life {
   /** Every month that holds a memory. */
   months: Iterable<Month>;

@@ -5,7 +5,7 @@ import { isCaptured, isStreakAtStake } from '@core/streaks';
 import { useJournal } from '@/journal/store';
 import { useEveningBefore, useToday } from '@/platform/clock';
 import { haptics } from '@/platform/display/haptics';
-import { ignoreSecondTap } from '@/platform/display/secondTap';
+import { ignoreSecondTap } from '@/platform/display/quirks';
 import { t } from '@/strings';
 import { formatWeekday } from '@/ui/dates';
 import { goTo, type CaptureMode } from '@/ui/navigation';

@@ -5,7 +5,7 @@ import { LIMITS } from '@core/limits';
 import { countGraphemes } from '@core/text';
 import { useScope, type Scope } from '@/journal/scope';
 import { handToEditor } from '@/memories/editorDrafts';
-import { typingStyle } from '@/platform/display/typingStyle';
+import { typingStyle } from '@/platform/display/quirks';
 import { logged } from '@/platform/log';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useScope } from '@/journal/scope';
 import { confirmDay } from '@/memories/confirmDay';
 import { haptics } from '@/platform/display/haptics';
-import { ignoreSecondTap } from '@/platform/display/secondTap';
+import { ignoreSecondTap } from '@/platform/display/quirks';
 import { logFailure, logged } from '@/platform/log';
 import { describeError } from '@/ui/describeError';
 import { goTo } from '@/ui/navigation';

@@ -13,7 +13,7 @@ import { packStory, READER_VERSION, unpackStory, type PackedStory } from '@core/
 import { readYear } from '@core/story/readYear';
 import type { YearStory } from '@core/story/story';
 import { useClock } from '@/platform/clock';
-import { inSlices } from '@/platform/inSlices';
+import { inSlices } from '@/platform/turns';
 import { logged } from '@/platform/log';
 import { keepDerivedFiles } from './derivedFiles';
 import type { Journal } from './Journal';

@@ -10,7 +10,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { coveredStyle } from '@/platform/display/coveredStyle';
+import { coveredStyle } from '@/platform/display/quirks';
 import { COLUMN_WIDTH } from '@/ui/theme';
 import { MemoryPage } from './MemoryPage';
 import type { Neighbourhood } from './neighbours';

@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { ignoreSecondTap } from '@/platform/display/secondTap';
+import { ignoreSecondTap } from '@/platform/display/quirks';
 import { navigator, replaceWith } from '@/ui/navigation';
 
 /** Leaves the editor for the memory's viewer: the one beneath if it came from there. */

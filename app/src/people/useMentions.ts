@@ -5,7 +5,7 @@ import { namedIn } from '@core/story/names';
 import { useLatest } from '@/async/useLatest';
 import { useScope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
-import { inSlices } from '@/platform/inSlices';
+import { inSlices } from '@/platform/turns';
 import { notifyError } from '@/ui/messages';
 
 const PAGE = 12;

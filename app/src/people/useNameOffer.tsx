@@ -7,7 +7,7 @@ import { useLoaded } from '@/async/useLoaded';
 import { useScope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
 import { useNoted } from '@/journal/useNoted';
-import { inSlices } from '@/platform/inSlices';
+import { inSlices } from '@/platform/turns';
 import { t } from '@/strings';
 import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';

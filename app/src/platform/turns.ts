@@ -15,3 +15,15 @@ export function takeTurns(): () => Promise<void> {
     sliceBegan = performance.now();
   };
 }
+
+/** Runs work that yields after each small step, without holding up the screen. */
+export async function inSlices<T>(steps: Generator<unknown, T>): Promise<T> {
+  for (;;) {
+    const until = performance.now() + SLICE_MS;
+    do {
+      const step = steps.next();
+      if (step.done) return step.value;
+    } while (performance.now() < until);
+    await nextTurn();
+  }
+}

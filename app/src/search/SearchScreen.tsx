@@ -1,7 +1,7 @@
 import { memo, useCallback, useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_QUERY_LENGTH } from '@core/search';
-import { typingStyle } from '@/platform/display/typingStyle';
+import { typingStyle } from '@/platform/display/quirks';
 import { t } from '@/strings';
 import { IconAction } from '@/ui/IconAction';
 import { Screen } from '@/ui/Screen';

@@ -8,7 +8,7 @@ import { ScopeContext } from '@/journal/scope';
 import { useSession, watchSession } from '@/journal/session';
 import { runClock } from '@/platform/clock';
 import { watchNetwork } from '@/platform/server/connection';
-import { textScale } from '@/platform/display/textScale';
+import { textScale } from '@/platform/display/quirks';
 import { FailureGuard } from '@/ui/FailureGuard';
 import { dismissMessages } from '@/ui/messages';
 import { buildTheme, COLUMN_WIDTH } from '@/ui/theme';

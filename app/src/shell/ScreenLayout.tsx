@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
-import { coveredStyle } from '@/platform/display/coveredStyle';
+import { coveredStyle } from '@/platform/display/quirks';
 import { FailureGuard } from '@/ui/FailureGuard';
 
 /** Wraps every screen and tab. */

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomNavigation, TouchableRipple } from 'react-native-paper';
-import { coveredStyle } from '@/platform/display/coveredStyle';
+import { coveredStyle } from '@/platform/display/quirks';
 import { t } from '@/strings';
 import { useBarTheme } from '@/ui/InBar';
 import { navigator, type TabRoutes } from '@/ui/navigation';

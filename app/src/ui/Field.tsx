@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { typingStyle } from '@/platform/display/typingStyle';
+import { typingStyle } from '@/platform/display/quirks';
 import { ErrorText } from './ErrorText';
 import { Hint } from './Hint';
 import { useJournalTheme } from './theme';

@@ -8,7 +8,7 @@ import {
   useTabNavigation,
 } from 'react-native-paper-tabs';
 import { useLatest } from '@/async/useLatest';
-import { markCurrentTab } from '@/platform/display/currentTab';
+import { markCurrentTab } from '@/platform/display/quirks';
 import { useBarTheme } from './InBar';
 
 interface Props<Key extends string> {

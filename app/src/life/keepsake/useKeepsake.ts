@@ -3,7 +3,7 @@ import { fromByteArray } from 'base64-js';
 import { placeIn } from '@core/homes';
 import { hemisphereIn } from '@core/seasons';
 import type { YearStory } from '@core/story/story';
-import { inSlices } from '@/platform/inSlices';
+import { inSlices } from '@/platform/turns';
 import { useLife } from '../play/useLife';
 import { makeGroupPhoto, makeLoop, type Keepsake, type Making } from './keepsakes';
 

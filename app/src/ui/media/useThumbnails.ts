@@ -32,9 +32,3 @@ export function useThumbnails(refs: readonly MediaRef[]): ReadonlyMap<string, Th
   }, [find, subject, online]);
   return found;
 }
-
-/** The URI of one small picture. Undefined while it is being made, and where there can be none. */
-export function useThumbnail(ref: MediaRef | undefined): string | undefined {
-  const thumbnails = useThumbnails(ref ? [ref] : []);
-  return ref && thumbnails.get(ref.id)?.uri;
-}

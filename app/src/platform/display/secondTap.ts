@@ -1,2 +1,0 @@
-/** On a phone the screen that slides away still takes the second half of a double tap. */
-export function ignoreSecondTap(): void {}

@@ -1,2 +1,0 @@
-/** A phone scales text by itself. */
-export const textScale = (): number => 1;

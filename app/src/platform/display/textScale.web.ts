@@ -1,3 +1,0 @@
-/** react-native-web sets text in pixels, which would ignore the browser's font size setting. */
-export const textScale = (): number =>
-  parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
