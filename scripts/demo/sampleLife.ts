@@ -134,15 +134,13 @@ function samplePeople(first: number): Person[] {
 function sampleMemory(date: Day, words: string, marks = ''): Memory {
   const has = (mark: keyof typeof MARKS): boolean => marks.includes(MARKS[mark]);
   const id = `sample-${date}`;
-  const mediaRefs = (['photo', 'film', 'voice'] as const)
-    .filter(has)
-    .map((name): MediaRef => ({
-      ...MEDIA[name],
-      id,
-      localId: null,
-      installId: null,
-      cloudKey: null,
-    }));
+  const mediaRefs = (['photo', 'film', 'voice'] as const).filter(has).map((name): MediaRef => ({
+    ...MEDIA[name],
+    id,
+    localId: null,
+    installId: null,
+    cloudKey: null,
+  }));
   return buildMemory(
     {
       id: memoryIdFor(date, id),
