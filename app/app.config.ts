@@ -12,7 +12,7 @@ const config: ExpoConfig = {
   name: 'Pixel Journal Diary',
   slug: 'pixel-journal-diary',
   scheme: 'pixeljournal',
-  version: '1.0.0',
+  version: '2.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -1,7 +1,7 @@
-import { readDraft } from '@/places/homeDrafts';
+import { readDraft } from '@/places/placesForm';
 
 const read = (start, end) =>
-  readDraft({ id: 'home', place: 'beach', start, end }, { earliest: 1900, latest: 2026 });
+  readDraft({ id: 'home', place: 'beach', name: '', start, end }, { earliest: 1900, latest: 2026 });
 
 test.each([
   ['2019', '2021', 2021],
