@@ -1,11 +1,11 @@
 // A year's story is read once, and kept until its memories or people change: a few in memory, and
-// every past year in a file, since reading a long one takes far longer than opening it.
+// past years in files, since reading a long one takes far longer than opening it.
 import { useMemo } from 'react';
 import { checksumOf } from '@core/checksum';
 import { yearOf, type Month } from '@core/days';
 import { versionOf, type JournalIndex } from '@core/journalIndex';
 import { decodeLines, encodeLines } from '@core/lineFile';
-import { overviewOf } from '@core/overview';
+import { overviewOf, type Overview } from '@core/overview';
 import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { Person } from '@core/records';
 import { backgroundMonths, backgroundOf } from '@core/story/background';
@@ -19,11 +19,14 @@ import { keepDerivedFiles } from './derivedFiles';
 import type { Journal } from './Journal';
 import { useScope, type Scope } from './scope';
 import { useJournal } from './store';
+import type { Task } from './task';
 import { useRead } from './useRead';
 
 const FOLDER = 'stories';
 /** A chapter, its neighbours and what Play is showing, so memory stays flat in any journal. */
 const STORIES_KEPT = 6;
+/** The chapter is drawn first. */
+const STORE_AFTER_MS = 1000;
 
 interface Kept {
   version: string;
@@ -32,9 +35,14 @@ interface Kept {
 }
 
 const recentStories = new WeakMap<Journal, RecentlyUsed<Kept>>();
+const keepers = new WeakMap<Journal, Task>();
+/** Each year's version is asked for often, and the overview costs as much as the whole index. */
+const overviews = new WeakMap<JournalIndex, Overview>();
 
-const monthsCompared = (index: JournalIndex, year: number): Month[] =>
-  backgroundMonths(overviewOf(index).months, year);
+function monthsCompared(index: JournalIndex, year: number): Month[] {
+  if (!overviews.has(index)) overviews.set(index, overviewOf(index));
+  return backgroundMonths(overviews.get(index)!.months, year);
+}
 
 /** How someone looks is no part of the story. */
 const versionFor = (index: JournalIndex, year: number, people: readonly Person[]): string =>
@@ -88,30 +96,37 @@ export function readStory(
   const fresh: Kept = { version, reading };
   // Whoever asked is told of a failure, and the next to ask starts again.
   reading.then(
-    (story) => (fresh.story = story),
+    (story) => {
+      fresh.story = story;
+      keepers.get(journal)?.wake(STORE_AFTER_MS);
+    },
     () => (fresh.version = ''),
   );
   if (!recentStories.has(journal)) recentStories.set(journal, new RecentlyUsed(STORIES_KEPT));
   return recentStories.get(journal)!.set(String(year), fresh).reading;
 }
 
-/** This year changes daily, so it is read only when it is asked for. */
+/**
+ * Stores a past year once it has been looked at or has changed, as by an import. So a launch reads
+ * none. This year changes daily, and is never stored.
+ */
 export function keepStoryFiles(scope: Scope): void {
   const { journal } = scope;
-  keepDerivedFiles(scope, FOLDER, () => {
+  const atLaunch = scope.contents.getState();
+  const task = keepDerivedFiles(scope, FOLDER, () => {
     const { index, overview, people } = scope.contents.getState();
     const years = new Set([...overview.months.keys()].reverse().map(yearOf));
     years.delete(yearOf(useClock.getState().today));
     return [...years].map((year) => {
       const version = versionFor(index, year, people);
-      const story = (): Promise<YearStory> =>
-        keptStory(journal, year, version)?.reading ?? read(journal, year, people);
-      return {
-        name: fileNameOf(year, version),
-        make: async () => encodeLines([packStory(await story())]),
-      };
+      const kept = keptStory(journal, year, version);
+      const hasChanged = version !== versionFor(atLaunch.index, year, atLaunch.people);
+      const make = async (): Promise<string> =>
+        encodeLines([packStory(await (kept?.reading ?? read(journal, year, people)))]);
+      return { name: fileNameOf(year, version), make: kept || hasChanged ? make : undefined };
     });
   });
+  keepers.set(journal, task);
 }
 
 /** Undefined until the year has been read. After a change, the last story stays until the next. */

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { versionOf } from '@core/journalIndex';
 import { newNameIn } from '@core/newNames';
+import type { Memory } from '@core/records';
 import { mayBeTold } from '@core/story/mayBeTold';
+import { textOf } from '@core/story/words';
 import { useLoaded } from '@/async/useLoaded';
 import { useScope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
@@ -13,11 +15,20 @@ import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 
 const MONTHS_READ = 2;
-const MEMORIES_READ = 60;
+/** Two months of full Daily 20s. */
+const CHARACTERS_READ = 17_000;
 /** Leaves the moments after a Save to the Save. */
 const PAUSE_MS = 1000;
 
 const namesSchema = z.array(z.string());
+
+/** No fewer than a week's, however long they are. */
+function latestWithin(memories: Memory[], characters: number): Memory[] {
+  let [count, size] = [0, 0];
+  while (count < memories.length && (count < 7 || size < characters))
+    size += textOf(memories.at(-++count)!).length;
+  return memories.slice(memories.length - count);
+}
 
 /** "Add Sam to your walk?" Either answer is the last word on that name. */
 export function useNameOffer(): ReactElement | null {
@@ -33,7 +44,7 @@ export function useNameOffer(): ReactElement | null {
     async () => {
       if (offered === undefined) return null;
       const read = await Promise.all(months.map((month) => scope.journal.memoriesIn(month)));
-      const recent = read.flat().slice(-MEMORIES_READ);
+      const recent = latestWithin(read.flat(), CHARACTERS_READ);
       return inSlices(
         newNameIn(
           recent.filter((memory) => mayBeTold(memory, people)),

@@ -20,9 +20,9 @@ async function relaunch() {
 beforeEach(async () => {
   useClock.setState({ foreground: true });
   await openTestScope(randomUUID());
+  keepStoryFiles(scope);
   await scope.journal.put('memory', memoryOn('2021-03-01', 'a', { body: 'Adopted a puppy!' }));
   await scope.journal.put('memory', memoryOn('2021-09-01', 'b', { body: 'A quiet day.' }));
-  keepStoryFiles(scope);
   await eventually(async () => expect(await names()).toHaveLength(1));
 });
 afterEach(() => {
@@ -51,4 +51,18 @@ test('a damaged one costs only the time to read the year', async () => {
   await stories().write(name, (await stories().read(name)).text.replace('2021-03-a', '2021-03-z'));
   await relaunch();
   expect(await quotations()).toEqual(['Adopted a puppy!', 'A quiet day.']);
+});
+
+test('a launch reads no year, and one that is then looked at is stored', async () => {
+  await stories().remove((await names())[0]);
+  await relaunch();
+  const readYear = jest.spyOn(reader, 'readYear');
+  jest.useFakeTimers();
+  keepStoryFiles(scope);
+  await jest.advanceTimersByTimeAsync(60_000);
+  jest.useRealTimers();
+  expect(readYear).not.toHaveBeenCalled();
+  await quotations();
+  await eventually(async () => expect(await names()).toHaveLength(1));
+  expect(readYear).toHaveBeenCalledTimes(1);
 });
