@@ -66,18 +66,25 @@ test('a look and its hats by year are saved', async ({ page, server }) => {
 
 test('a shuffled look is dropped only after a question', async ({ page, server }) => {
   await signUp(page, server);
-  const before = await openStill(page);
-  await button(page, 'Shuffle').click();
-  await expect.poll(() => drawing(page)).not.toBe(before);
-  const shuffled = await drawing(page);
+  await page.goto('/avatar');
+  // A picture would also hold the Shuffle button, which fades after a tap.
+  const look = () => preview(page).getAttribute('aria-label');
+  const before = await look();
+  await expect(async () => {
+    await button(page, 'Shuffle').click();
+    await expect(preview(page)).not.toHaveAccessibleName(before, { timeout: 2000 });
+  }).toPass();
+  const shuffled = await look();
 
   await button(page, 'Back').click();
   await button(dialog(page), 'Cancel').click();
-  await expect.poll(() => drawing(page)).toBe(shuffled);
+  await expect(dialog(page)).toHaveCount(0);
+  await expect(preview(page)).toHaveAccessibleName(shuffled);
   await button(page, 'Back').click();
   await button(dialog(page), 'Discard').click();
   await expect(preview(page)).toBeHidden();
-  expect(await openStill(page)).toBe(before);
+  await page.goto('/avatar');
+  await expect(preview(page)).toHaveAccessibleName(before);
 });
 
 test('every part can be chosen on a small dark screen', async ({ anotherPhone, server }) => {
