@@ -81,7 +81,7 @@ test('with reduced motion the strip is a still, in which a tap shows a wave', as
   await page.goto('/');
   const blank = 2000;
   await expect.poll(async () => (await pictureOf(page)).length).toBeGreaterThan(blank);
-  expect(await isMoving(page)).toBe(false);
+  await expect.poll(() => isMoving(page)).toBe(false);
   const standing = await pictureOf(page);
   await strip(page).click();
   await expect.poll(() => pictureOf(page)).not.toBe(standing);
