@@ -81,7 +81,8 @@ test("the browser's Back and the app's both work after a reload", async ({ page,
   await button(page, 'Places').click();
   await expect(page).toHaveURL(/\/places$/);
   await page.reload();
-  await expect(button(page, 'Back')).toBeVisible();
+  // The navigator listens to the browser only once the first screen's effects have run.
+  await expect(page.getByTestId('place-painted').first()).toBeAttached();
   await page.goBack();
   await expect(button(page, 'Export journal')).toBeVisible();
   await page.goto('/achievements');
