@@ -124,7 +124,7 @@ test('a server that is put back to when backup was on gets no private memory', a
     await whileStopped(copy, DATA_DIR);
     await page.goto(`${server.url}/settings`);
     await expect(status(page)).toHaveText(/^Off. The cloud copy remains/);
-    expect(sent.join()).toContain('"backupOn":false');
+    await expect.poll(() => sent.join()).toContain('"backupOn":false');
     expect(sent.join()).not.toContain('For my eyes only');
   } finally {
     await server.stop();
