@@ -52,7 +52,7 @@ test('sending again says so, and the first code still works after a restart', as
   await expect(text(page, `on its way to ${contact}`)).toBeVisible();
   await tryCode(page, code);
   await expect(button(page, 'Shuffle')).toBeVisible();
-  expect(await page.evaluate(() => localStorage.getItem('sign-in'))).toBeNull();
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('sign-in'))).toBeNull();
 });
 
 test('a dead code says to ask for another, and a restart keeps the address', async ({

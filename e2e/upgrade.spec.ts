@@ -92,7 +92,7 @@ test('every queue of the first release goes through', async ({ page, oldServer }
   await expect.poll(() => sent).toContain('POST /shares/1caf90f1455a428dbe55c49a5471e110/revoke');
   await expect.poll(() => sent).toContain('POST /shares');
   await backUp(page);
-  expect(sent).toContain('PUT /backup/media/8945b2a127de40ab8ccca223f6aa2dcf');
+  await expect.poll(() => sent).toContain('PUT /backup/media/8945b2a127de40ab8ccca223f6aa2dcf');
 
   // Its second wording reached the server with no answer, which is no clash with the third.
   await page.goto('/');
