@@ -161,10 +161,15 @@ async function twoHomes(page, server) {
 
 test('with reduced motion a chapter is a still', async ({ page, server }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.addInitScript(() => {
+    window.moved = [];
+    for (const type of ['transitionrun', 'animationstart'])
+      addEventListener(type, ({ target }) => window.moved.push(target.outerHTML), true);
+  });
   await twoHomes(page, server);
   await expect(month(page)).toHaveAttribute('aria-valuetext', 'June, 1 memory');
   await expect(byId(page, 'signpost-caption')).toContainText('First swim');
   await month(page).press('ArrowRight');
   await expect(month(page)).toHaveAttribute('aria-valuetext', 'July, 0 memories');
-  expect(await page.evaluate(() => document.getAnimations().length)).toBe(0);
+  expect(await page.evaluate(() => [...window.moved, ...document.getAnimations()])).toEqual([]);
 });

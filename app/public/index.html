@@ -18,6 +18,12 @@
       #root {
         display: flex;
       }
+      /* Libraries slide things with CSS, such as the line under the top tabs, and never ask. */
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition: none !important;
+        }
+      }
     </style>
   </head>
   <body>
