@@ -18,7 +18,7 @@ export const breaksClause = (number: number): boolean => number <= CLAUSE_BREAKS
 export class WordTable<T extends object | string | number | null> {
   private readonly known: (T | undefined)[] = [];
 
-  constructor(private readonly lookUp: (word: string) => T) {}
+  constructor(private readonly lookUp: (word: string, number: number) => T) {}
 
   get(number: number): T {
     const found = number < this.known.length ? this.known[number] : undefined;
@@ -27,6 +27,6 @@ export class WordTable<T extends object | string | number | null> {
 
   private learn(number: number): T {
     while (this.known.length < spellings.length) this.known.push(undefined);
-    return (this.known[number] = this.lookUp(spellingOf(number)));
+    return (this.known[number] = this.lookUp(spellingOf(number), number));
   }
 }

@@ -7,7 +7,7 @@ import { TURNING_POINTS } from './languages/turningPoints';
 import { listed, PhraseBook } from './phrases';
 import { MOTIFS, type Motif } from './vocabulary';
 import { isPlainWord, type Sentence } from './words';
-import { numberOf, spellingOf } from './WordTable';
+import { spellingOf, WordTable } from './WordTable';
 
 export const LANGUAGES: Language[] = [ENGLISH];
 
@@ -60,19 +60,24 @@ const commonWordsOf = ({ common, formsOf }: Language): string[] => listed(common
 
 function lexiconOf(language: Language): Lexicon {
   const book = bookOf(language);
-  const evidence = new Map<number, number>();
-  for (const word of [...book.words, ...commonWordsOf(language).map(numberOf)])
-    evidence.set(word, 1);
-  for (const word of listed(language.grammar)) evidence.set(numberOf(word), 1.5);
-  for (const word of listed(language.shared)) evidence.set(numberOf(word), 0.6);
+  const common = new Set(commonWordsOf(language));
+  const [grammar, shared] = [new Set(listed(language.grammar)), new Set(listed(language.shared))];
+  /** Null for a number or a mark. */
+  const evidence = new WordTable((word, number) => {
+    if (!isPlainWord(word)) return null;
+    if (shared.has(word)) return 0.6;
+    if (grammar.has(word)) return 1.5;
+    if (common.has(word) || book.words.has(number)) return 1;
+    return language.spelling.test(word) ? 0.8 : 0;
+  });
 
   function shareOf(sentences: readonly Sentence[]): number {
     let [sum, count] = [0, 0];
     for (const { text, numbers } of sentences) {
       for (let at = 0; at < numbers.length; at++) {
+        const known = evidence.get(numbers[at]!);
+        if (known === null) continue;
         const word = spellingOf(numbers[at]!);
-        if (!isPlainWord(word)) continue;
-        const known = evidence.get(numbers[at]!) ?? (language.spelling.test(word) ? 0.8 : 0);
         // A name belongs to no language, and a sentence may open with one.
         const isName = !known && at > 0 && /^[a-z]/.test(word) && !text.includes(word);
         sum += known;

@@ -90,7 +90,7 @@ function phrasesBefore<T>(shelf: Shelf<T>, second: number): Phrase<T>[] {
 /** Finds any number of phrases with one look-up a word. */
 export class PhraseBook<T> {
   private readonly byFirstWord = new Map<number, Shelf<T>>();
-  private readonly shelves = new WordTable((word) => this.byFirstWord.get(numberOf(word)) ?? null);
+  private readonly shelves = new WordTable((_, number) => this.byFirstWord.get(number) ?? null);
   private readonly choices = new Map<string, ReadonlySet<number>>();
   /** Every word of every phrase. */
   readonly words = new Set<number>();

@@ -10,6 +10,8 @@ const SHORTENED_TITLE =
 const SHORTENED_NAME = /^[A-Z][a-z]{1,3}(?:[mnh]l|[bg]t|[hw]d|nj)$/;
 /** A given name follows these titles, so a short word there has more to come. */
 const KNIGHT = /\b(?:Sir|Dame) [A-Z][a-z]{1,3}$/;
+/** Nearly every sentence does, and no short form. */
+const ENDS_IN_PLAIN_WORD = / (?!(?:vs|cf|viz|approx)$)[a-z]+$/;
 const CARRIES_ON = /^ ["'“‘(]?[\p{Ll}\d,]/u;
 const OPENS_WITH_CAPITAL = /^[\s"'“‘(¡¿]*\p{Lu}/u;
 
@@ -24,6 +26,7 @@ function endsSentence(text: string, start: number, at: number, ending: string): 
     return false;
   if (ending !== '.') return true;
   const before = text.slice(Math.max(start, at - 9), at);
+  if (ENDS_IN_PLAIN_WORD.test(before)) return true;
   if (KNIGHT.test(before)) return false;
   const word = LAST_WORD.exec(before)?.[0] ?? '';
   return ![ABBREVIATION, SHORTENED_TITLE, SHORTENED_NAME].some((short) => short.test(word));

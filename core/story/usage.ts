@@ -39,12 +39,12 @@ const UNJUDGED = -0.5;
 const [NO_SUBJECT, ARTICLE, OWNING] = [0, -1, -2];
 
 /** The number of the word under which a form is counted, or else what kind of small word it is. */
-const subjects: WordTable<number> = new WordTable((form) => {
+const subjects: WordTable<number> = new WordTable((form, number) => {
   if (owningWords().has(form)) return OWNING;
   if (articles().has(form)) return ARTICLE;
   const word = withoutPossessive(form);
   if (word !== form) return subjects.get(numberOf(word));
-  return isAboutSomething(word) ? numberOf(word) : NO_SUBJECT;
+  return isAboutSomething(word) ? number : NO_SUBJECT;
 });
 
 export class Usage {

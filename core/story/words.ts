@@ -54,9 +54,9 @@ const numbersOfPiece = (piece: string): number[] =>
 
 // A journal says the same few thousand words again and again. Finding them here by two hashes of
 // their letters spares cutting out, folding and hashing a new string for each, which was most of the cost.
-const SLOTS = 1 << 15;
+const SLOTS = 1 << 16;
 /** For each slot: the two hashes, and the word's number if the piece is one word. */
-const slots = new Int32Array(3 * SLOTS);
+const slots = new Int32Array(3 * (SLOTS + 1));
 /** The words of a piece that is not. */
 const compounds = new Map<number, number[]>();
 
@@ -95,7 +95,9 @@ function gather(text: string, from: number, to: number, count: number): number {
       second = (Math.imul(second, 0x2c1b3c6d) + code) | 0;
     }
     if (at > start) {
-      const slot = 3 * ((first ^ (first >>> 15)) & (SLOTS - 1));
+      let slot = 3 * ((first ^ (first >>> 15)) & (SLOTS - 1));
+      // A piece may lie in the next slot instead, so that two common ones need not take turns.
+      if (slots[slot + 1] !== second && slots[slot + 1] !== 0) slot += 3;
       if (slots[slot] !== first || slots[slot + 1] !== second)
         fillSlot(slot, first, second, text.slice(start, at));
       const number = slots[slot + 2]!;

@@ -1,5 +1,5 @@
 // A year's story is read once, and kept until its memories or people change: a few in memory, and
-// past years in files, since reading a long one takes far longer than opening it.
+// all in files, since reading a long one takes far longer than opening it.
 import { useMemo } from 'react';
 import { checksumOf } from '@core/checksum';
 import { yearOf, type Month } from '@core/days';
@@ -12,7 +12,6 @@ import { backgroundMonths, backgroundOf } from '@core/story/background';
 import { packStory, READER_VERSION, unpackStory, type PackedStory } from '@core/story/packedStory';
 import { readYear } from '@core/story/readYear';
 import type { YearStory } from '@core/story/story';
-import { useClock } from '@/platform/clock';
 import { inSlices } from '@/platform/turns';
 import { logged } from '@/platform/log';
 import { keepDerivedFiles } from './derivedFiles';
@@ -106,17 +105,13 @@ export function readStory(
   return recentStories.get(journal)!.set(String(year), fresh).reading;
 }
 
-/**
- * Stores a past year once it has been looked at or has changed, as by an import. So a launch reads
- * none. This year changes daily, and is never stored.
- */
+/** Stores a year once it has been looked at, or changed by a Save or an import. A launch reads none. */
 export function keepStoryFiles(scope: Scope): void {
   const { journal } = scope;
   const atLaunch = scope.contents.getState();
   const task = keepDerivedFiles(scope, FOLDER, () => {
     const { index, overview, people } = scope.contents.getState();
     const years = new Set([...overview.months.keys()].reverse().map(yearOf));
-    years.delete(yearOf(useClock.getState().today));
     return [...years].map((year) => {
       const version = versionFor(index, year, people);
       const kept = keptStory(journal, year, version);

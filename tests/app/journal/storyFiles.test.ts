@@ -37,6 +37,17 @@ test('a past year opens after a launch without being read again', async () => {
   expect(readYear).not.toHaveBeenCalled();
 });
 
+test('this year is read after a Save, so its chapter need not wait at the next launch', async () => {
+  const { today } = useClock.getState();
+  await scope.journal.put('memory', memoryOn(today, 'c', { body: 'Soup.' }));
+  await eventually(async () => expect(await names()).toHaveLength(2));
+  await relaunch();
+  const readYear = jest.spyOn(reader, 'readYear');
+  const { memories } = await readStory(scope.journal, Number(today.slice(0, 4)), []);
+  expect(memories).toMatchObject([{ sentence: 'Soup.' }]);
+  expect(readYear).not.toHaveBeenCalled();
+});
+
 test('a stored story is not used once its year has changed, and is replaced', async () => {
   const [before] = await names();
   await scope.journal.remove('memory', '2021-03-a');
