@@ -20,7 +20,11 @@ export function backgroundMonths(
   counts: ReadonlyMap<Month, { count: number }>,
   year: number,
 ): Month[] {
-  const others = [...counts].filter(([month]) => yearOf(month) !== year);
+  const all = [...counts].filter(([month]) => yearOf(month) !== year);
+  // Each new month would change the choice, and so have every year of a long journal read again.
+  const latest = Math.max(...[...counts.keys()].map(yearOf));
+  const settled = all.filter(([month]) => yearOf(month) < latest);
+  const others = settled.length >= MONTHS.most ? settled : all;
   const perMonth = others.reduce((sum, [, { count }]) => sum + count, 1) / (others.length + 1);
   // In whole steps, so that one more memory seldom changes the choice.
   const wanted = MONTHS.fewest * Math.ceil(MEMORIES / perMonth / MONTHS.fewest);

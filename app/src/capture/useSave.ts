@@ -4,8 +4,9 @@ import { confirmDay } from '@/memories/confirmDay';
 import { haptics } from '@/platform/display/haptics';
 import { ignoreSecondTap } from '@/platform/display/quirks';
 import { logFailure, logged } from '@/platform/log';
+import { aheadOfLongWork } from '@/platform/turns';
 import { describeError } from '@/ui/describeError';
-import { goTo } from '@/ui/navigation';
+import { goHome } from '@/ui/navigation';
 import { closeDraft, eraseDraft, latest } from './captureDrafts';
 import { hasContent, type CaptureDraft } from './draft';
 import { lastSaveOf } from './lastSave';
@@ -35,12 +36,12 @@ export function useSave(opened: CaptureDraft, finish?: () => Promise<void>): Sav
       saving.current = false;
       return;
     }
-    const memory = await saveCapture(scope.journal, draft);
+    const memory = await aheadOfLongWork(saveCapture(scope.journal, draft));
     haptics.success();
     ignoreSecondTap();
     closeDraft(scope, draft);
     lastSaveOf(scope).setState({ memory, tone: null });
-    goTo('Tabs', { screen: 'Home' });
+    goHome();
     // If this fails, the next launch finds the memory and does it again.
     const erase = (): void =>
       void eraseDraft(scope, draft, memory.mediaRefs).catch(logged('erase a draft'));

@@ -12,6 +12,7 @@ import { formatShortDay } from '@/ui/dates';
 import { EmptyState } from '@/ui/EmptyState';
 import { confirm, notifyError } from '@/ui/messages';
 import { goTo } from '@/ui/navigation';
+import { RowGap, UNDER_HEADER } from '@/ui/RowGap';
 import { useJournalTheme } from '@/ui/theme';
 import { UserText } from '@/ui/UserText';
 import { Picture } from '@/world/render/Picture';
@@ -98,6 +99,8 @@ export function Thread({ year, turns }: { year: number; turns: Turn[] | undefine
       ListHeaderComponent={turns?.length ? <ClearButton year={year} /> : null}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.thread}
+      ItemSeparatorComponent={RowGap}
+      ListHeaderComponentStyle={UNDER_HEADER}
       ListEmptyComponent={
         empty ? (
           <EmptyState title={t('chat.emptyTitle', { year })} message={t('chat.emptyMessage')} />
@@ -108,7 +111,7 @@ export function Thread({ year, turns }: { year: number; turns: Turn[] | undefine
 }
 
 const styles = StyleSheet.create({
-  thread: { padding: 16, gap: 12 },
+  thread: { padding: 16 },
   turn: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, maxWidth: '92%' },
   sources: { flexDirection: 'row', flexWrap: 'wrap' },
   clear: { alignSelf: 'center' },

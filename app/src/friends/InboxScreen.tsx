@@ -11,6 +11,7 @@ import { IconAction } from '@/ui/IconAction';
 import { notifyError } from '@/ui/messages';
 import { OfflineNotice } from '@/ui/Notice';
 import { SectionHeading } from '@/ui/OptionRow';
+import { RowGap, UNDER_HEADER } from '@/ui/RowGap';
 import { Screen } from '@/ui/Screen';
 import { FriendCodeSection } from './FriendCodeSection';
 import { FriendRow } from './FriendRow';
@@ -82,6 +83,8 @@ export function InboxScreen(): ReactElement {
         renderItem={({ item }) => item}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
+        ItemSeparatorComponent={RowGap}
+        ListHeaderComponentStyle={UNDER_HEADER}
         ListHeaderComponent={OfflineNotice}
         ListEmptyComponent={
           <EmptyState title={t('friends.empty.title')} message={t('friends.empty.message')} />
@@ -94,8 +97,8 @@ export function InboxScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: 16, paddingTop: 8, gap: 12 },
+  list: { padding: 16, paddingTop: 8 },
   // The list has margins of its own.
   heading: { marginHorizontal: -16, marginTop: -16, marginBottom: -8 },
-  footer: { margin: -16, marginTop: -8 },
+  footer: { margin: -16, marginTop: 4 },
 });

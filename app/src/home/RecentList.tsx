@@ -9,10 +9,13 @@ import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { EmptyState } from '@/ui/EmptyState';
 import { MemoryCard } from '@/ui/MemoryCard';
+import { RowGap, UNDER_HEADER } from '@/ui/RowGap';
 import { MissedDays } from './MissedDays';
 import { Today } from './Today';
 import { useIsResting } from './useIsResting';
 import { useRecentMemories } from './useRecentMemories';
+
+const FIRST_ROWS = 3;
 
 type Row = Memory | { id: string; missed: Day[] };
 
@@ -26,6 +29,10 @@ function withGap(memories: Memory[], missed: Day[]): Row[] {
   return [...memories.slice(0, at), { id: 'missed', missed }, ...memories.slice(at)];
 }
 
+/** A screenful, and as far as the missed days, from which Daily 20 can be opened too. */
+const opening = (rows: Row[]): Row[] =>
+  rows.slice(0, Math.max(FIRST_ROWS, rows.findIndex((row) => 'missed' in row) + 2));
+
 function NoMemories(): ReactElement {
   return <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')} />;
 }
@@ -38,21 +45,24 @@ export function RecentList({ year }: { year: number | null }): ReactElement {
   const missed = useJournal(
     useShallow(({ overview }) => (year === null ? missedDays(overview, today) : [])),
   );
+  const rows = memories && withGap(memories, missed);
   return (
     <FlatList
       testID="recent-memories"
-      data={memories && withGap(memories, missed)}
+      data={rows && isResting ? opening(rows) : rows}
       renderItem={renderRow}
-      initialNumToRender={3}
+      initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={20}
-      windowSize={isResting ? 1 : 5}
+      windowSize={5}
       contentContainerStyle={styles.list}
+      ItemSeparatorComponent={RowGap}
+      ListHeaderComponentStyle={UNDER_HEADER}
       ListHeaderComponent={year === null ? <Today isResting={isResting} /> : null}
       ListEmptyComponent={memories && NoMemories}
-      onEndReached={showMore}
+      onEndReached={isResting ? undefined : showMore}
     />
   );
 }
 
-const styles = StyleSheet.create({ list: { padding: 18, paddingTop: 16, gap: 14 } });
+const styles = StyleSheet.create({ list: { padding: 18, paddingTop: 16 } });

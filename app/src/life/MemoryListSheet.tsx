@@ -4,6 +4,7 @@ import type { Memory } from '@core/records';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
 import { MemoryCard } from '@/ui/MemoryCard';
+import { RowGap } from '@/ui/RowGap';
 import { Sheet } from '@/ui/Sheet';
 
 interface Props {
@@ -23,6 +24,7 @@ export function MemoryListSheet({ title, memories, onDismiss }: Props): ReactEle
         data={memories}
         initialNumToRender={6}
         contentContainerStyle={styles.list}
+        ItemSeparatorComponent={RowGap}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <MemoryCard memory={item} />}
       />
@@ -30,4 +32,4 @@ export function MemoryListSheet({ title, memories, onDismiss }: Props): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingHorizontal: 16, paddingBottom: 4, gap: 12 } });
+const styles = StyleSheet.create({ list: { paddingHorizontal: 16, paddingBottom: 4 } });

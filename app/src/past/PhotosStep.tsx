@@ -21,6 +21,7 @@ import { Field } from '@/ui/Field';
 import { PictureTile } from '@/ui/media/CardPictures';
 import { confirm, notifyError } from '@/ui/messages';
 import { Notice } from '@/ui/Notice';
+import { RowGap, UNDER_HEADER } from '@/ui/RowGap';
 import { placePhotos } from './placePhotos';
 import { StepFrame, StepHeading, type StepProps } from './StepFrame';
 import { UndatedPhoto } from './UndatedPhoto';
@@ -107,6 +108,8 @@ export function PhotosStep({ since, turnTo }: StepProps & { since: string }): Re
         initialNumToRender={6}
         windowSize={5}
         contentContainerStyle={styles.page}
+        ItemSeparatorComponent={RowGap}
+        ListHeaderComponentStyle={UNDER_HEADER}
         renderItem={({ item }) => (
           <DayRow memory={item} line={lines[item.id] ?? ''} onType={onType} />
         )}
@@ -145,7 +148,7 @@ export function PhotosStep({ since, turnTo }: StepProps & { since: string }): Re
 }
 
 const styles = StyleSheet.create({
-  page: { padding: 16, gap: 12 },
+  page: { padding: 16 },
   header: { gap: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   picture: { width: 80, height: 80 },

@@ -14,6 +14,7 @@ import { MemoryCard } from '@/ui/MemoryCard';
 import { notifyError } from '@/ui/messages';
 import { goTo, goToLife, type ScreenProps } from '@/ui/navigation';
 import { OptionRow } from '@/ui/OptionRow';
+import { RowGap, UNDER_HEADER } from '@/ui/RowGap';
 import { Screen } from '@/ui/Screen';
 import { useJournalTheme } from '@/ui/theme';
 import { UserText } from '@/ui/UserText';
@@ -95,11 +96,14 @@ function Page({ person }: { person: Person }): ReactElement {
       initialNumToRender={3}
       windowSize={5}
       contentContainerStyle={styles.list}
+      ItemSeparatorComponent={RowGap}
+      ListHeaderComponentStyle={UNDER_HEADER}
       ListHeaderComponent={<Overview person={person} />}
       ListEmptyComponent={isSearching ? null : <Hint>{t('people.page.none')}</Hint>}
       ListFooterComponent={
         isSearching ? <ActivityIndicator aria-label={t('memories.media.loading')} /> : null
       }
+      ListFooterComponentStyle={styles.footer}
       onEndReached={showMore}
     />
   );
@@ -128,7 +132,8 @@ export function PersonPage({ route: { params } }: ScreenProps<'PersonPage'>): Re
 }
 
 const styles = StyleSheet.create({
-  list: { padding: 16, gap: 14 },
+  list: { padding: 16 },
+  footer: { marginTop: 14 },
   overview: { gap: 12 },
   card: { padding: 16, gap: 8, borderRadius: 18 },
   flush: { padding: 0, paddingVertical: 4 },

@@ -3,6 +3,16 @@ import { nextTurn } from './nextTurn';
 /** Half a frame. */
 const SLICE_MS = 8;
 
+let awaited: Promise<unknown> = Promise.resolve();
+
+/** Long work waits for this, where each of its steps would otherwise wait for a slice of that. */
+export function aheadOfLongWork<T>(work: Promise<T>): Promise<T> {
+  awaited = Promise.allSettled([awaited, work]).then(nextTurn);
+  return work;
+}
+
+const giveWay = (): Promise<unknown> => nextTurn().then(() => awaited);
+
 /**
  * A phone reads and writes files synchronously, so a chain of promises never lets the screen draw.
  * Await the returned function in each pass of a long loop. It waits only once a slice is used up.
@@ -11,7 +21,7 @@ export function takeTurns(): () => Promise<void> {
   let sliceBegan = performance.now();
   return async () => {
     if (performance.now() - sliceBegan < SLICE_MS) return;
-    await nextTurn();
+    await giveWay();
     sliceBegan = performance.now();
   };
 }
@@ -24,6 +34,6 @@ export async function inSlices<T>(steps: Generator<unknown, T>): Promise<T> {
       const step = steps.next();
       if (step.done) return step.value;
     } while (performance.now() < until);
-    await nextTurn();
+    await giveWay();
   }
 }

@@ -6,6 +6,7 @@ import { useLatest } from '@/async/useLatest';
 import { t } from '@/strings';
 import { EmptyState } from '@/ui/EmptyState';
 import { Hint } from '@/ui/Hint';
+import { RowGap } from '@/ui/RowGap';
 import { ResultCard } from './ResultCard';
 import { useResults, type Found } from './useResults';
 
@@ -49,6 +50,7 @@ const ResultList = memo(function ResultList({
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
+        ItemSeparatorComponent={RowGap}
         ListEmptyComponent={
           <EmptyState
             title={t('search.noneTitle')}
@@ -86,5 +88,5 @@ export function Results({ query, year }: { query: string; year: number | null })
 
 const styles = StyleSheet.create({
   count: { paddingHorizontal: 18, paddingVertical: 4 },
-  list: { padding: 18, paddingTop: 4, gap: 14 },
+  list: { padding: 18, paddingTop: 4 },
 });

@@ -71,7 +71,12 @@ export function Screens({ onboarded }: { onboarded: boolean }): ReactElement {
       {onboarded ? (
         <>
           <Stack.Screen name="Tabs" component={TabScreens} />
-          <Stack.Screen name="Daily" getComponent={() => DailyScreen} />
+          {/* Home keeps its layout underneath, and so is back at once after Save. */}
+          <Stack.Screen
+            name="Daily"
+            getComponent={() => DailyScreen}
+            options={{ detachPreviousScreen: false }}
+          />
           {/* A swipe there turns to the neighbouring memory. */}
           <Stack.Screen
             name="Memory"

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import {
+  ActivityIndicator,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { Icon, Text } from 'react-native-paper';
 import { haptics } from '@/platform/display/haptics';
 import { useJournalTheme } from './theme';
 
@@ -18,7 +25,7 @@ interface Props {
   children: string;
 }
 
-/** A Material button whose label wraps under large text, where Paper's would be cut short. */
+/** A Material button. Paper's cuts its label short under large text, and its ripple delays a Save. */
 export function Button({
   mode = 'text',
   icon,
@@ -41,17 +48,17 @@ export function Button({
   }[mode] as [string | undefined, string];
   const color = disabled ? colors.onSurfaceDisabled : (textColor ?? ink);
   return (
-    <TouchableRipple
-      borderless
+    <Pressable
       role="button"
       aria-label={children}
       aria-busy={loading}
       disabled={disabled}
-      style={[
+      style={({ pressed }) => [
         styles.button,
         { backgroundColor: fill && disabled ? colors.surfaceDisabled : fill },
         mode === 'outlined' && { borderWidth: 1, borderColor: colors.outline },
         style,
+        pressed && styles.pressed,
       ]}
       onPress={() => {
         if (mode === 'contained') haptics.tap();
@@ -70,12 +77,13 @@ export function Button({
           {children}
         </Text>
       </View>
-    </TouchableRipple>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   button: { borderRadius: 22, maxWidth: '100%' },
+  pressed: { opacity: 0.7 },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

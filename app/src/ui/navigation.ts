@@ -82,6 +82,12 @@ export function goBack(): void {
   if (navigator.canGoBack()) navigator.goBack();
 }
 
+/** Naming the tab costs a second render of every navigator, so it is named only to change it. */
+export function goHome(): void {
+  const { routes, index = 0 } = navigator.getRootState().routes[0]?.state ?? {};
+  goTo('Tabs', routes?.[index]?.name === 'Home' ? undefined : { screen: 'Home' });
+}
+
 export function goToLife(section: LifeSection, year?: number): void {
   goTo('Tabs', { screen: 'Life', params: { section, year } });
 }

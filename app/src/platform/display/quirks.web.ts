@@ -1,7 +1,7 @@
 import type { View } from 'react-native';
 
-/** Keeps a view's layout and scroll position, while it is not painted or reached by Tab. */
-export const coveredStyle = { visibility: 'hidden' };
+/** Keeps a view's styles, layout and scroll position, while it is not painted or reached by Tab. */
+export const coveredStyle = { contentVisibility: 'hidden' };
 
 /** The tabs library sets `accessibilityState`, which react-native-web drops. Its tabs come first. */
 export function markCurrentTab(tabs: View, count: number, current: number): void {
