@@ -3,11 +3,14 @@ import { PLACES, type PlaceId } from '@core/looks';
 import { seededRandom } from '@core/random';
 import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { Season } from '@core/seasons';
-import { moonlit, starlit } from '../pixels/light';
+import { starlit } from '../pixels/light';
 import type { Pixels } from '../pixels/Pixels';
+import { withCloudscape } from '../sky/cloudscape';
 import { PLACE_ART } from './catalogue';
 import { STAGE, STRIP, TILE_WIDTH, type Layer, type Mover } from './place';
-import { isSnowy } from './surroundings';
+import { groundOf, isSnowy } from './surroundings';
+import { glowWorms } from './terrain/lights';
+import { nightfall } from './terrain/nightfall';
 import { settleSnow } from './terrain/seasonal';
 import { Tile } from './Tile';
 
@@ -37,7 +40,7 @@ export interface PaintedPlace {
   beams?: Pixels;
 }
 
-export const BEAM_OPACITY = 0.22;
+export const BEAM_OPACITY = 0.24;
 
 const HEIGHTS = { stage: STAGE.height, strip: STRIP.height };
 
@@ -47,11 +50,14 @@ function paintLayer(
   height: number,
   { season, night }: Setting,
 ): { tile: Pixels; beams?: Pixels } {
-  const tile = new Tile(height + (layer.headroom ?? 0), season);
+  const tile = new Tile(height + (layer.headroom ?? 0), season, night);
   layer.paint(tile, night, seededRandom(layer.speed * 1000 + height));
   const holdsSnow = layer.speed > 0.125 && !layer.water && !layer.indoors;
   if (holdsSnow && isSnowy(place, season)) settleSnow(tile);
-  return { tile: night ? tile.recoloured(moonlit) : tile, beams: tile.beams };
+  const isMeadow = layer.speed === 1 && groundOf(place, season) === 'grass';
+  if (isMeadow && night && season === 'summer')
+    glowWorms(tile, [Math.round(height * 0.6), Math.round(height * 0.84)]);
+  return { tile: night ? tile.recoloured(nightfall) : tile, beams: tile.beams };
 }
 
 const isOut = ({ seasons }: Mover, season: Season): boolean => seasons?.includes(season) ?? true;
@@ -60,7 +66,7 @@ function paintMovers(movers: Mover[] = [], { season, night }: Setting): PaintedM
   return movers
     .filter((mover) => isOut(mover, season))
     .map((mover) => {
-      const light = mover.alive ? starlit : moonlit;
+      const light = mover.alive ? starlit : nightfall;
       const frames = mover.frames(night, season);
       return {
         ...mover,
@@ -80,6 +86,9 @@ export function sceneryOf(place: PlaceId, size: SceneSize, setting: Setting): Pa
   return complete.obtain(`${key},${setting.year}`, () => {
     const shared = withoutPassersBy.obtain(key, () => {
       const tiles = layers.map((layer) => paintLayer(place, layer, HEIGHTS[size], setting));
+      const farthest = tiles[0]!;
+      if (size === 'stage')
+        farthest.tile = withCloudscape(farthest.tile, place, setting.season, setting.night);
       return {
         beams: tiles.at(-1)!.beams,
         layers: layers.map(({ speed, water, indoors, movers }, depth) => ({

@@ -13,6 +13,8 @@ export interface SkyCharacter {
   clouds: readonly CloudKind[];
   /** How many stars show, from 0 to 1. */
   stars: number;
+  /** One stands over it in spring. */
+  rainbows?: boolean;
   byDay?: Sight;
   byNight: Sight;
 }
@@ -28,9 +30,9 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   grassland: {
     day: [0x3c88d4, 0x8cc4e8, 0xfcf0c0],
     afterglow: 0x68406c,
-    clouds: ['raft', 'raft', 'raft'],
+    clouds: ['raft', 'heap'],
     stars: 1,
-    byDay: 'thunderhead',
+    rainbows: true,
     byNight: 'milkyWay',
   },
   city: {
@@ -44,7 +46,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   bridge: {
     day: [0x4c88c8, 0x9cc8e8, 0xf0f4f4],
     afterglow: 0x58508c,
-    clouds: ['wisp', 'raft', 'raft'],
+    clouds: ['heap', 'wisp'],
     stars: 0.5,
     byDay: 'fog',
     byNight: 'fog',
@@ -54,13 +56,13 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x246488,
     clouds: ['wisp', 'heap'],
     stars: 0.9,
-    byDay: 'cloudBank',
+    rainbows: true,
     byNight: 'cross',
   },
   snowyPeaks: {
     day: [0x2460c8, 0x5ca0ec, 0xd0e8fc],
     afterglow: 0x285480,
-    clouds: ['wisp', 'wisp', 'raft'],
+    clouds: ['wisp', 'heap'],
     stars: 1,
     byNight: 'aurora',
   },
@@ -75,9 +77,9 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   countryside: {
     day: [0x3890e8, 0x80ccf8, 0xf4f8dc],
     afterglow: 0x413d80,
-    clouds: ['heap', 'heap', 'heap', 'raft'],
+    clouds: ['heap', 'heap', 'raft'],
     stars: 0.9,
-    byDay: 'rainbow',
+    rainbows: true,
     byNight: 'plough',
   },
   office: {
@@ -99,7 +101,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   campusGreen: {
     day: [0x4480d4, 0x98c0f0, 0xfce8d4],
     afterglow: 0x54407c,
-    clouds: ['flock', 'flock', 'heap'],
+    clouds: ['flock', 'heap'],
     stars: 0.6,
     byNight: 'orion',
   },
@@ -108,7 +110,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x604488,
     clouds: ['heap', 'heap', 'flock'],
     stars: 0.6,
-    byDay: 'cloudBank',
+    rainbows: true,
     byNight: 'orion',
   },
   cityPark: {
@@ -116,7 +118,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x78488c,
     clouds: ['heap', 'wisp', 'heap'],
     stars: 0.4,
-    byDay: 'rainbow',
+    rainbows: true,
     byNight: 'comet',
   },
   lakeCabin: {

@@ -34,35 +34,30 @@ export function drawCloud(
   return cloud;
 }
 
-/** Mares' tails: thin streaks that slant. */
-const drawWisp: typeof drawCloud = (width, height, { top, body }, random) => {
+/** Mares' tails: thin streaks that taper at both ends. */
+const drawWisp: typeof drawCloud = (width, height, { top, belly }) => {
   const cloud = new Pixels(width, height);
-  for (let y = height >> 1; y < height; y++) {
-    const length = Math.round(width * (0.25 + random() * 0.4));
-    cloud.rect(
-      (width - length) * ((height - y) / height) * 2 - 2,
-      y,
-      length,
-      1,
-      y % 2 ? body : top,
-    );
+  for (const [start, share, y] of [
+    [0.3, 0.7, height - 6],
+    [0, 0.62, height - 2],
+  ] as const) {
+    const [x, length] = [Math.round(width * start), Math.round(width * share)];
+    cloud
+      .rect(x + length * 0.4, y - 1, length * 0.35, 1, top)
+      .rect(x + 3, y, length - 3, 1, top)
+      .rect(x, y + 1, length * 0.7, 1, belly);
   }
   return cloud;
 };
 
-/** A mackerel sky: rows of small puffs. */
-const drawFlock: typeof drawCloud = (width, height, { top, belly }, random) => {
-  const cloud = new Pixels(width, height);
-  for (let y = 0; y < height - 2; y += 4) {
-    for (let x = between(random, 0, 9); x < width - 7; x += between(random, 8, 12)) {
-      const length = between(random, 4, 7);
-      cloud
-        .rect(x + 1, y, length - 2, 1, top)
-        .rect(x, y + 1, length, 1, top)
-        .rect(x + 1, y + 2, length - 1, 1, belly);
-    }
-  }
-  return cloud;
+/** A small cloud with a smaller one in tow. */
+const drawFlock: typeof drawCloud = (width, height, tones, random) => {
+  const part = (share: number): Pixels =>
+    drawCloud(Math.round(width * share), Math.max(4, Math.round(height * share)), tones, random);
+  const [leader, follower] = [part(0.6), part(0.38)];
+  return new Pixels(width, height)
+    .draw(0, 0, leader)
+    .draw(width - follower.width, height - follower.height, follower);
 };
 
 const drawRaft: typeof drawCloud = (width, height, tones, random) =>

@@ -2,7 +2,6 @@
 import { between, seededRandom } from '@core/random';
 import { mix, type Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
-import { drawCloud } from './clouds';
 import type { SkyPalette } from './palettes';
 
 export interface Fixture {
@@ -36,29 +35,6 @@ function band(
   return { pixels, x: 0, y };
 }
 
-/** `towers` are the place across the sky, the width and the height of each cloud. */
-const banked =
-  (towers: number[][]) =>
-  (sky: Backdrop): Fixture =>
-    band(sky, 64, -4, (pixels, sheer) => {
-      const random = seededRandom(5);
-      const tones = {
-        top: sheer(sky.cloud.top, 0.8, 48),
-        body: sheer(sky.cloud.belly, 0.7, 48),
-        belly: sheer(sky.cloud.belly, 0.7, 48),
-      };
-      for (const [across, width, height] of towers as [number, number, number][]) {
-        for (let rise = height; rise > 8; rise -= 9) {
-          const wide = Math.round(width * (1.1 - (0.6 * rise) / height));
-          pixels.draw(
-            across * sky.width - wide / 2 + between(random, -4, 4),
-            64 - rise,
-            drawCloud(wide, 20, tones, random),
-          );
-        }
-      }
-    });
-
 /** Stars at `points`, which go across and then down, joined by a faint line. */
 const constellation =
   (points: number[]) =>
@@ -76,15 +52,6 @@ const constellation =
     });
 
 export const SIGHTS = {
-  cloudBank: banked([
-    [0.1, 60, 36],
-    [0.55, 44, 20],
-    [0.95, 64, 30],
-  ]),
-  thunderhead: banked([
-    [0.2, 84, 62],
-    [0.9, 50, 24],
-  ]),
   plough: constellation([2, 12, 13, 8, 21, 11, 30, 14, 32, 23, 45, 24, 48, 13, 30, 14]),
   cross: constellation([22, 4, 19, 15, 8, 13, 29, 17, 19, 15, 15, 31]),
   orion: constellation([12, 18, 6, 4, 21, 6, 18, 16, 15, 17, 12, 18, 9, 31, 25, 29, 18, 16]),
@@ -104,19 +71,6 @@ export const SIGHTS = {
       pixels
         .line(30, 13, 62, 4, sheer(0xffffff, 0.6, 8))
         .stamp(64, 1, ['..w..', 'w.www', 'wwww.', '...w.'], { w: 0xffffff });
-    }),
-
-  rainbow: (sky: Backdrop) =>
-    band(sky, 58, 0, (pixels, sheer) => {
-      [0xff6a6a, 0xffd84a, 0x6ce08c, 0x8c7cf0].forEach((colour, ring) => {
-        for (let y = ring * 2; y < 58; y++) {
-          const reach = (radius: number): number =>
-            Math.round(Math.sqrt(Math.max(0, radius ** 2 - (64 - y) ** 2)));
-          const [outer, inner] = [reach(64.5 - ring * 2), reach(62.5 - ring * 2)];
-          for (const left of [18 - outer, 18 + inner])
-            pixels.rect(left, y, outer - inner, 1, sheer(colour, 0.3, y & 32));
-        }
-      });
     }),
 
   milkyWay: (sky: Backdrop) =>
@@ -176,12 +130,23 @@ export const SIGHTS = {
 
   comet: (sky: Backdrop) =>
     band(sky, 22, Math.round(sky.horizon * 0.48), (pixels, sheer) => {
-      for (let y = 0; y < 9; y++)
-        pixels.line(22, 18, 54 - Math.abs(y - 4) * 2, y, sheer(0x9ce0ff, 0.2, 0));
+      for (let x = 22; x < 58; x++) {
+        const [out, fading] = [x - 22, Math.max(0, x - 44)];
+        const [middle, half] = [18 - out * 0.42, 1.5 + out * 0.09 - fading * 0.3];
+        pixels.rect(
+          x,
+          Math.round(middle - half) + 1,
+          1,
+          Math.round(half * 2),
+          sheer(0x9ce0ff, 0.2, 0),
+        );
+      }
       pixels
         .line(22, 18, 40, 10, sheer(0x9ce0ff, 0.55, 0))
         .line(22, 17, 34, 11, sheer(0x9ce0ff, 0.55, 0))
-        .oval(22, 18, 1, 1, 0xf0fcff);
+        .oval(22, 18, 2, 2, sheer(0x9ce0ff, 0.55, 0))
+        .rect(21, 18, 3, 1, 0xf0fcff)
+        .rect(22, 17, 1, 3, 0xf0fcff);
     }),
 } satisfies Record<string, (sky: Backdrop) => Fixture>;
 

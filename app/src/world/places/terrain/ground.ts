@@ -10,8 +10,8 @@ export const DIRT: Ramp = { light: 0xf3d9a0, base: 0xe2bf84, shade: 0xcba26c, de
 export const STONE: Ramp = { light: 0xd4d3d2, base: 0xa5a8b5, shade: 0x7c8099, deep: 0x555876 };
 export const PACKED_SNOW: Ramp = {
   light: SNOW.base,
-  base: 0xd6e4f8,
-  shade: SNOW.shade,
+  base: 0xcadaf4,
+  shade: 0xb0c4ea,
   deep: SNOW.deep,
 };
 const BLOSSOMS = [0xfffbea, 0xffd94a, 0xff8fab, 0xb79bf5];
@@ -109,7 +109,7 @@ export function flowers(tile: Tile, drifts: number, rows: Span, colours?: readon
   blooms(tile, drifts * IN_FLOWER[tile.season], rows, colours);
 }
 
-/** Flowers so thick that they lie in patches of colour. */
+/** Flowers in clumps of one colour. */
 export function flowerBeds(
   tile: Tile,
   count: number,
@@ -119,11 +119,13 @@ export function flowerBeds(
   const random = seededRandom(count + rows[0]);
   scatter(random, count, rows, (x, y) => {
     const [colour, reach] = [pickOne(random, colours), between(random, 4, 9)];
-    tile.oval(x, y + 1, reach + 1, 1, GRASS.shade).oval(x, y, reach, 1, colour);
-    for (let left = x - reach; left < x + reach; left += 3) {
+    tile.oval(x, y + 1, reach, 1, GRASS.shade);
+    for (let left = x - reach + 1; left < x + reach; left += 4) {
+      const top = y - between(random, 0, 2);
       tile
-        .dot(left, y - between(random, 1, 2), colour)
-        .dot(left + 1, y - between(random, -1, 1), 0xfffbea);
+        .rect(left - 1, top, 3, 1, colour)
+        .rect(left, top - 1, 1, 3, colour)
+        .dot(left, top, 0xfffbea);
     }
   });
 }

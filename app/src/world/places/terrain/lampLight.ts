@@ -1,24 +1,34 @@
 // For night only: light in the shape of its source, on the ground and in the air above it.
 import { channels, CLEAR, glow, isGlowing, mix, rgb, type Colour } from '../../pixels/colour';
-import { moonlit } from '../../pixels/light';
 import { Pixels } from '../../pixels/Pixels';
 import { STRIP } from '../place';
 import type { Tile } from '../Tile';
 import type { Span } from './land';
+import { nightfall } from './nightfall';
 
 export interface Glare {
-  /** What white becomes in the full light. */
-  white: Colour;
+  /** What white becomes in the full light, and at its edge. */
+  white: readonly [Colour, Colour];
   /** The heart of the beam, and its edge. */
   air: readonly [Colour, Colour];
 }
 
-export const WARM: Glare = { white: 0xffd68c, air: [0xffcc58, 0xd08030] };
-export const FIRELIGHT: Glare = { white: 0xffb060, air: [0xffa040, 0xb0582c] };
-export const COLD: Glare = { white: 0xe4f0ff, air: [0xd4e4ff, 0x6078b8] };
+// Yellow over the blue of night mixes to grey, so warm light fades out through rose.
+export const WARM: Glare = { white: [0xffe4a0, 0xf0ac88], air: [0xffb440, 0xf07058] };
+export const FIRELIGHT: Glare = { white: [0xffc070, 0xf08870], air: [0xff8030, 0xe04850] };
+export const COLD: Glare = { white: [0xfffff0, 0xc8d8ff], air: [0xa0d0ff, 0x4070f0] };
 
 type Strength = 0 | 1;
-const SHARES = [0.85, 0.4] as const;
+const SHARES = [0.92, 0.52] as const;
+
+function litBy(white: Colour, share: number, colour: Colour): Colour {
+  const [[red, green, blue], [r, g, b]] = [channels(white), channels(colour)];
+  const full = rgb((r * red) / 255, (g * green) / 255, (b * blue) / 255);
+  return glow(mix(nightfall(colour), full, share));
+}
+
+/** What each colour becomes under each light. There are only as many as the places have paints. */
+const litUnder = new Map<Colour, Map<Colour, Colour>>();
 
 /** Lights a run of painted pixels. They keep their hue, so grass stays green and snow turns gold. */
 function shine(
@@ -29,26 +39,28 @@ function shine(
   glare: Glare,
   level: Strength,
 ): void {
-  const [red, green, blue] = channels(glare.white);
-  let [plain, lit] = [CLEAR, CLEAR];
-  for (let column = Math.round(x); column < Math.round(x + width); column++) {
-    const colour = tile.at(column, y);
+  const { cells, width: stride, height } = tile;
+  if (y < 0 || y >= height) return;
+  const white = glare.white[level];
+  if (!litUnder.has(white)) litUnder.set(white, new Map());
+  const known = litUnder.get(white)!;
+  const end = Math.round(x + width) + stride;
+  for (let column = Math.round(x) + stride; column < end; column++) {
+    const offset = y * stride + (column % stride);
+    const colour = cells[offset]!;
     if (isGlowing(colour)) continue;
-    if (colour !== plain) {
-      const [r, g, b] = channels(colour);
-      const full = rgb((r * red) / 255, (g * green) / 255, (b * blue) / 255);
-      [plain, lit] = [colour, glow(mix(moonlit(colour), full, SHARES[level]))];
-    }
-    tile.dot(column, y, lit);
+    if (!known.has(colour)) known.set(colour, litBy(white, SHARES[level], colour));
+    cells[offset] = known.get(colour)!;
   }
 }
 
 function beam(tile: Tile, x: number, y: number, half: number, glare: Glare, level: Strength): void {
-  tile.beams ??= new Pixels(tile.width, tile.height, true);
-  const reach = Math.round(half);
-  for (let column = Math.round(x) - reach; column <= Math.round(x) + reach; column++) {
-    if (level === 0 || tile.beams.at(column, y) === CLEAR)
-      tile.beams.dot(column, y, glow(glare.air[level]));
+  if (y < 0 || y >= tile.height) return;
+  const { cells, width } = (tile.beams ??= new Pixels(tile.width, tile.height, true));
+  const [middle, reach, air] = [Math.round(x) + width, Math.round(half), glow(glare.air[level])];
+  for (let column = middle - reach; column <= middle + reach; column++) {
+    const offset = y * width + (column % width);
+    if (level === 0 || cells[offset] === CLEAR) cells[offset] = air;
   }
 }
 
@@ -62,8 +74,8 @@ export interface Cone {
   /** How far to the right of the source the patch lies. */
   lean?: number;
   glare?: Glare;
-  /** What the lamp's housing does to the patch: a lantern's bars cut it into panes. */
-  housing?: 'shade' | 'bars' | 'panel';
+  /** The lamp's housing shapes the patch: round, six-sided or square. */
+  housing?: 'shade' | 'lantern' | 'panel';
 }
 
 /** A lamp that shines down. */
@@ -81,22 +93,40 @@ export function coneOfLight(
       const out = Math.abs(row) / (rows + 0.5);
       const outline = {
         shade: Math.sqrt(1 - out ** 2),
-        bars: 1 - out * 0.5,
+        lantern: 1 - out ** 1.5 * 0.6,
         panel: 1 + (row / rows) * 0.15,
       };
-      const half = Math.round(reach * size * outline[housing]);
-      const bar = housing === 'bars' && depth > 3 ? Math.abs(row) * 2 : half + 1;
-      const [middle, y] = [x + lean, ground + row];
-      const pane = Math.min(half, bar - 2);
-      shine(tile, middle - pane, y, pane * 2 + 1, glare, level);
-      for (const left of [middle - half, middle + bar + 1])
-        shine(tile, left, y, half - bar, glare, level);
-      if (row >= 0) beam(tile, middle, y, half, glare, level);
+      // Long and short rows in turn feather the edge.
+      const half = Math.round(reach * size * outline[housing]) + (row & 1 ? 1 : -1);
+      shine(tile, x + lean - half, ground + row, half * 2 + 1, glare, level);
+      if (level && row >= 0) beam(tile, x + lean, ground + row, half * 0.85, glare, level);
     }
     for (let row = y; row < ground; row++) {
       const share = (row - y) / (ground - y);
-      beam(tile, x + lean * share, row, 1 + (reach * size - 1) * share, glare, level);
+      const [middle, half] = [x + lean * share, 1 + (reach * size - 1) * share];
+      // The heart of the beam narrows to nothing, so that it washes out nobody's face.
+      beam(
+        tile,
+        middle,
+        row,
+        level ? half * 0.85 : half * Math.min(1, 1.6 - share * 1.6),
+        glare,
+        level,
+      );
+      if (level && row < ground - depth)
+        shine(tile, middle - half * 0.85, row, half * 1.7, glare, level);
     }
+  }
+  halo(tile, x, y - 1, depth > 3 ? 6 : 3, glare);
+}
+
+function halo(tile: Tile, x: number, y: number, radius: number, glare: Glare): void {
+  for (const [level, reach] of [
+    [0, Math.round(radius * 0.65)],
+    [1, radius],
+  ] as const) {
+    for (let row = -reach; row <= reach; row++)
+      beam(tile, x, y + row, Math.sqrt(reach ** 2 - row ** 2 + reach / 2), glare, level);
   }
 }
 
@@ -124,10 +154,12 @@ export function spillOfLight(
     const [middle, half] = [x + width / 2 + out * slant, width / 2 + out * 0.45];
     const level = out > (bottom - top) * 0.68 ? 1 : 0;
     beam(tile, middle - 0.5, y, half - 0.5, WARM, 1);
-    if (y < top || (barred && out === Math.floor((bottom - top) * 0.4))) continue;
-    const bar = barred ? 0.6 : 0;
+    if (y < top) continue;
+    const isBar = barred && out === Math.floor((bottom - top) * 0.4);
+    const bar = isBar ? half : barred ? 0.6 : 0;
     shine(tile, middle - half, y, half - bar, WARM, level);
     shine(tile, middle + bar, y, half - bar, WARM, level);
+    shine(tile, middle - half - 3 - (y & 1) * 2, y, half * 2 + 6 + (y & 1) * 4, WARM, 1);
   }
 }
 
@@ -147,23 +179,21 @@ export function firelight(tile: Tile, x: number, foot: number, reach: number): v
   }
 }
 
-/** A paper lantern: a ball of light around it, and dapples through the leaves on the `ground`. */
+/** A paper lantern: a ball of light on the leaves around it, and a soft patch on the `ground`. */
 export function lanternGlow(tile: Tile, x: number, y: number, ground: number): void {
-  for (const [level, radius] of [
-    [0, 7],
-    [1, 12],
-  ] as const) {
-    for (let row = -radius; row <= radius; row++)
-      beam(tile, x, y + row, Math.sqrt(radius ** 2 - row ** 2 + radius), WARM, level);
+  halo(tile, x, y, 8, WARM);
+  for (let row = -10; row <= 10; row++) {
+    const half = Math.sqrt(110 - row ** 2) + (row & 1);
+    shine(tile, x - half, y + row, half * 2, WARM, 1);
   }
-  for (let dapple = 0; dapple < 16; dapple++) {
-    const out = Math.sqrt(dapple / 16);
-    const left = Math.round(x + Math.cos(dapple * 2.4) * out * 20);
-    const top = Math.round(ground + Math.sin(dapple * 2.4) * out * 7);
-    const [half, level] = dapple < 7 ? [3, 0 as const] : [2, 1 as const];
-    for (const row of [0, 1]) {
-      shine(tile, left - half + row, top + row, half * 2, WARM, level);
-      beam(tile, left + row, top + row, half - 1, WARM, level);
+  for (const [level, wide, deep] of [
+    [0, 10, 3],
+    [1, 19, 7],
+  ] as const) {
+    for (let row = -deep; row <= deep; row++) {
+      const half = wide * Math.sqrt(1 - (row / (deep + 1)) ** 2) + (row & 1 ? 2 : -1);
+      shine(tile, x - half, ground + row, half * 2, WARM, level);
+      beam(tile, x, ground + row, half - 1, WARM, level);
     }
   }
 }

@@ -1,6 +1,8 @@
+import { seededRandom } from '@core/random';
 import { channels, CLEAR, glow, isGlowing, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import type { Tile } from '../Tile';
+import { scatter, type Span } from './land';
 import { coneOfLight, lanternGlow } from './lampLight';
 
 export const LAMP = glow(0xffd36b);
@@ -52,7 +54,7 @@ export function lanternPost(
   tile.rect(x, top, 2, height + 1, 0x633f32).rect(x, top, 1, height, 0x8a5a3a);
   tile.rect(x, top + 1, 7, 1, 0x633f32);
   if (night)
-    coneOfLight(tile, { x: x + 5, y: top + 7, ground: foot + 8, reach: 22, housing: 'bars' });
+    coneOfLight(tile, { x: x + 5, y: top + 7, ground: foot + 8, reach: 22, housing: 'lantern' });
   const palette = { k: 0x3f2a2c, ...glass(night) };
   tile.stamp(x + 3, top + 2, ['..k..', '.kkk.', 'kgGgk', 'kgGgk', 'kgggk', '.kkk.'], palette);
 }
@@ -66,6 +68,16 @@ export function moonRim(tile: Tile, bottom: number, colour: Colour = 0x5468a8): 
     if (isGlowing(cells[offset]!) || below === CLEAR) continue;
     if (cells[offset - width] === CLEAR) cells[offset] = glow(colour);
   }
+}
+
+const GLOW_WORM = { heart: glow(0xf4ffa8), aura: glow(0x78b060) };
+
+/** For summer nights: sparks over the grass. */
+export function glowWorms(tile: Tile, rows: Span): void {
+  scatter(seededRandom(rows[0]), 26, rows, (x, y) => {
+    if (x % 3 === 0) tile.rect(x - 1, y, 3, 1, GLOW_WORM.aura).rect(x, y - 1, 1, 3, GLOW_WORM.aura);
+    tile.dot(x, y, GLOW_WORM.heart);
+  });
 }
 
 const BULBS = [0xffd36b, 0xff7d6b, 0x8ff0d0];

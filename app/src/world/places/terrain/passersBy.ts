@@ -18,26 +18,25 @@ const PALETTE = {
   s: 0xe8b48c,
   S: 0x9a6440,
   c: 0xd8a468,
-  h: 0x7c9cc8,
   H: 0x5c74a8,
   L: LAMP,
 };
 
 const DRAWINGS = {
   balloon: `
-    ....hhwwwhh....
-    ..hhhwwwwwhhH..
-    .hhhwwwwwwwhHH.
-    hhhhwwwwwwwhhHH
-    hhhwwwwwwwwwhHH
-    mmmmmmmmmmmmmmm
-    hhhwwwwwwwwwhHH
-    .hhhwwwwwwwhHH.
-    .hhhwwwwwwwhHH.
-    ..hhhwwwwwhHH..
-    ...hhwwwwwHH...
-    ....hhwwwHH....
-    .....HHHHH.....
+    ....rLLrLLq....
+    ..rrLLrrrLLqq..
+    .rrLLLrrrLLoqq.
+    rrrLLrrrrrLoqqq
+    rrrLLrrrrrLoqqq
+    rrrLLrrrrrLoqqq
+    wwwwwwwwwwwwmmm
+    .ttbbtttttbbHH.
+    .rrrLLrrrLoqqq.
+    ..rrLLrrrLoqq..
+    ...rrLrrrLqq...
+    ....rLLrLoq....
+    .....qqqqq.....
     .....k.L.k.....
     ......k.k......
     ......ccS......
@@ -179,8 +178,13 @@ export function passerBy(who: keyof typeof DRAWINGS, x: number, foot: number): M
 export const passing = (foot: number, ...who: (keyof typeof DRAWINGS)[]): Mover[] =>
   who.map((one, index) => passerBy(one, 40 + index * 70, foot));
 
+/** Clears the landmarks, on which it would seem to have landed. */
+const BALLOON_LIFT = 7;
+
 /** Four take turns, so that with three on the ground no pair comes back for twelve years. */
 export const overhead = (foot: number, birdColour: Colour = 0xffffff): Mover[] => [
-  ...passing(foot, 'balloon', 'geese', 'biplane'),
+  passerBy('balloon', 62, foot - BALLOON_LIFT),
+  passerBy('geese', 110, foot),
+  passerBy('biplane', 180, foot),
   birds(70, foot - 6, birdColour),
 ];

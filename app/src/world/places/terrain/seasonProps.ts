@@ -1,5 +1,7 @@
 // One small thing for each season, to stand beside a path.
 import type { Season } from '@core/seasons';
+import { glow } from '../../pixels/colour';
+import { starlit } from '../../pixels/light';
 import { STRIP } from '../place';
 import type { Tile } from '../Tile';
 import { stand } from './drawing';
@@ -26,6 +28,15 @@ const PALETTE = {
   P: BLOSSOM.light,
   v: GRASS.shade,
   u: GRASS.deep,
+};
+
+/** `e` is where a pumpkin is carved, which shows only when its candle is lit. */
+const BY_DAY = { ...PALETTE, e: PALETTE.O };
+const BY_NIGHT = {
+  ...Object.fromEntries(Object.entries(PALETTE).map(([letter, day]) => [letter, starlit(day)])),
+  y: glow(0xd8a840),
+  Y: glow(0xe8cc68),
+  e: glow(0xfff4a0),
 };
 
 const PROPS: Record<Season, string> = {
@@ -64,10 +75,10 @@ const PROPS: Record<Season, string> = {
     ......u............
     ...oOOqOoq.........
     ..oOOoOOoqq....u...
-    .oOOoOOOoqoq.yYYyo.
+    .oOeeoOeeqoq.yYYyo.
     .oOOoOOOoqoqyYYyYyo
-    .oOOoOOooqoqyYyyYyo
-    ..ooqoooqqqqyyyoyoo
+    .oOeoeeoeqoqyYyyYyo
+    ..ooeeeeqqqqyyyoyoo
     yo.qqqqqqqoy.ooooo.`,
   winter: `
     .....KKKK......
@@ -100,5 +111,5 @@ const SMALL_PROPS: Record<Season, string> = {
 /** Tulips, sunflowers, pumpkins or a snowman at each of `spots`, in the size that suits the tile. */
 export function seasonProps(tile: Tile, foot: number, spots: readonly number[]): void {
   const drawing = (tile.height > STRIP.height ? PROPS : SMALL_PROPS)[tile.season];
-  for (const x of spots) stand(tile, x, foot, drawing, PALETTE);
+  for (const x of spots) stand(tile, x, foot, drawing, tile.night ? BY_NIGHT : BY_DAY);
 }

@@ -1,0 +1,93 @@
+// The season's far clouds. They lie behind a place's farthest land, so they turn with it.
+import { PLACES, type PlaceId } from '@core/looks';
+import { between, seededRandom } from '@core/random';
+import type { Season } from '@core/seasons';
+import { glow, mix } from '../pixels/colour';
+import { Pixels } from '../pixels/Pixels';
+import { STAGE } from '../places/place';
+import { isIndoors, isSnowy } from '../places/surroundings';
+import { SKY_CHARACTERS } from './characters';
+import { cumulus, rainbow, stratus, type CloudBox, type CloudTones } from './cloudForms';
+
+interface Cloudscape {
+  heaps: CloudBox[];
+  layers: CloudBox[];
+  day: CloudTones;
+  night: CloudTones;
+}
+
+/** Rows above the stage that the highest cloud needs. */
+const HEADROOM = 14;
+const HORIZON = 70;
+/** By night, clouds keep below the moon of the lowest stage. */
+const BELOW_MOON = 24;
+
+// Nothing tall stands between columns 70 and 135, where a preview has its sun.
+// prettier-ignore
+const CLOUDSCAPES: Record<Season | 'snowy', Cloudscape> = {
+  spring: {
+    heaps: [[6, HORIZON, 84, 46], [116, HORIZON, 84, 42], [196, HORIZON, 70, 36]],
+    layers: [[176, 18, 52, 10], [16, 12, 52, 10]],
+    day: [0xfffafc, 0xfde0ec, 0xe0c4e8],
+    night: [0x8c74b8, 0x64549c, 0x4c4488],
+  },
+  summer: {
+    heaps: [[24, HORIZON, 104, 74], [122, HORIZON, 80, 42], [196, HORIZON, 84, 58]],
+    layers: [],
+    day: [0xfffef4, 0xecf0f8, 0xc0d0f0],
+    night: [0x5878b8, 0x3c5498, 0x304080],
+  },
+  autumn: {
+    heaps: [],
+    layers: [[22, 14, 84, 12], [108, 28, 92, 12], [14, 38, 96, 10], [196, 10, 70, 10], [206, 34, 80, 10], [84, 50, 130, 12]],
+    day: [0xfff4d4, 0xfcd8a4, 0xecb098],
+    night: [0xa86c80, 0x74487c, 0x503870],
+  },
+  winter: {
+    heaps: [],
+    layers: [[20, 16, 76, 8], [112, 32, 88, 8], [30, 42, 100, 7], [200, 24, 80, 8]],
+    day: [0xf8f8ff, 0xdce0f4, 0xbcc0e4],
+    night: [0x6878b4, 0x485490, 0x384078],
+  },
+  snowy: {
+    heaps: [[20, HORIZON, 150, 56], [124, HORIZON, 130, 46], [200, HORIZON, 120, 52]],
+    layers: [[26, 4, 96, 15], [118, 20, 84, 13], [204, 8, 84, 14]],
+    day: [0xdce4f4, 0xb4c0e0, 0x98a4d0],
+    night: [0x8490c4, 0x566098, 0x3c447c],
+  },
+};
+
+/** `land` is the farthest tile of a stage, already in the light of the hour. */
+export function withCloudscape(
+  land: Pixels,
+  place: PlaceId,
+  season: Season,
+  night: boolean,
+): Pixels {
+  const isGrey = isSnowy(place, season) || (season === 'winter' && place === 'beach');
+  const { heaps, layers, ...palettes } = CLOUDSCAPES[isGrey ? 'snowy' : season];
+  const { day, afterglow, rainbows } = SKY_CHARACTERS[place];
+  const sky = new Pixels(land.width, Math.max(land.height, STAGE.height + HEADROOM), true);
+  // Over the office's roof there is less sky, and its clouds ride higher by day.
+  const top = sky.height - STAGE.height - (isIndoors(place) && !night ? 16 : 0);
+  const random = seededRandom(PLACES.indexOf(place) + 1);
+  const hazed = (share: number): CloudTones => {
+    const [light, body, shade] = palettes[night ? 'night' : 'day'].map((tone) =>
+      glow(mix(tone, night ? afterglow : day[1], share)),
+    );
+    return [light!, body!, shade!];
+  };
+
+  if (rainbows && season === 'spring' && !night) rainbow(sky, 52, top + HORIZON - 4, 64);
+  for (const [x, foot, width, height] of layers) {
+    if (night && foot - height < BELOW_MOON - 8) continue;
+    stratus(sky, random, [x + between(random, -8, 8), top + foot, width, height], hazed(0.05));
+  }
+  for (const [x, foot, width, height] of heaps) {
+    const middle = x + between(random, -10, 10);
+    // In the dark a heap would pass for a hill, so it settles into a low band.
+    if (night) stratus(sky, random, [middle, top + 46 - (height >> 2), width * 0.6, 9], hazed(0.1));
+    else cumulus(sky, random, [middle, top + foot, width, height], hazed(0.1));
+  }
+  return sky.draw(0, sky.height - land.height, land);
+}
