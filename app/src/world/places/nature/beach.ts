@@ -44,14 +44,14 @@ const beam = (x: number, y: number, length: number): Mover => {
     x: x - length,
     y: y - spread,
     frameMs: 380,
-    opacity: 0.62,
+    opacity: 0.7,
     frames: (night) =>
       paintFrames(night ? 8 : 0, length * 2 + 1, spread * 2 + 1, (frame, step) => {
         const swing = Math.cos(((step + 0.5) * Math.PI) / 4) / 0.93;
         const reach = Math.abs(swing) * length;
         for (const [width, colour] of [
-          [1, glow(0xc8a050)],
-          [0.45, LAMP_CORE],
+          [1, glow(0x70b8d8)],
+          [0.5, LAMP_CORE],
         ] as const) {
           for (let row = -spread; row <= spread; row++) {
             // Each row starts where the wedge has widened to it, and frays at its own length.
@@ -198,7 +198,7 @@ const stage: Layer[] = [
             slant: (hut - 1) * 0.5,
           });
         wallGlow(tile, 191, 82, 34, 12);
-        coneOfLight(tile, { x: 111, y: 79, ground: 106, reach: 17, housing: 'panel' });
+        coneOfLight(tile, { x: 111, y: 79, ground: 106, reach: 17 });
         wallGlow(tile, 111, 76, 13, 9);
       }
       stringLights(tile, night, 147, 64, 228, 66);

@@ -8,7 +8,7 @@ import { flipbook, sprite, stand } from '../terrain/drawing';
 import { flowers, GRASS, meadow, verge } from '../terrain/ground';
 import { spillOfLight } from '../terrain/lampLight';
 import { along, hills, rolling, scatter } from '../terrain/land';
-import { moonRim, stringLights, under, wallGlow } from '../terrain/lights';
+import { lanternPost, moonRim, stringLights, under, wallGlow } from '../terrain/lights';
 import { smoke } from '../terrain/movers';
 import { overhead, passing } from '../terrain/passersBy';
 import { isWinter, SNOW, turf } from '../terrain/seasonal';
@@ -136,6 +136,7 @@ const stage: Layer[] = [
       flowers(tile, 12, [116, 118], [0xcc4440, 0xfffaf0]);
 
       if (night) moonRim(tile, 78);
+      lanternPost(tile, night, 24, 98, 28);
       stringLights(tile, night, 131, 64, 194, 72);
       if (!night) return;
       spillOfLight(tile, { x: 93, width: 7, sill: 96, rows: [97, 116] });

@@ -105,7 +105,7 @@ const stage: Layer[] = [
       trail(tile, random, [101, 114], inSeason(tile, TRACK));
       superbloom(tile, 36, [94, 99]);
       superbloom(tile, 22, [116, 118]);
-      for (const x of [58, 222]) desertWillow(tile, x, 94, 40);
+      for (const x of [36, 222]) desertWillow(tile, x, 94, 40);
       adobe(tile, night, 72, 96);
       luminarias(tile, night, 73, 122, 73);
       luminarias(tile, night, 77, 104, 57);

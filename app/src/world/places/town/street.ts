@@ -2,7 +2,7 @@
 import { between, type Random } from '@core/random';
 import { mix, type Colour } from '../../pixels/colour';
 import { rowsOf, stand } from '../terrain/drawing';
-import { COLD, coneOfLight, WARM } from '../terrain/lampLight';
+import { coneOfLight, WARM } from '../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../terrain/lights';
 import { isWinter, litter, SNOW, snowbank } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
@@ -52,7 +52,7 @@ const LAMPS = {
     large:
       '...k... ..kik.. .kiikk. kkkkkkk .kgwgk. .kwwgk. .kgwak. ..kkk.. ...k... ...k... .kkkkk.',
     small: '.k. kkk gwg gwg .k.',
-    housing: 'bars',
+    housing: 'lantern',
     glare: WARM,
   },
   globe: {
@@ -65,7 +65,7 @@ const LAMPS = {
     large: '..iiiiiii.. kkkkkkkkkkk .wwww.wwww.',
     small: 'kkkkk ww.ww',
     housing: 'panel',
-    glare: COLD,
+    glare: WARM,
   },
 } as const;
 

@@ -105,12 +105,12 @@ function paintQuay(tile: Tile, night: boolean, random: Random): void {
   const colours = harbourColours(night);
   for (const x of [21, 149]) stand(tile, x, 94, LIFEBUOY, colours);
   stand(tile, 166, 97, SPYGLASS, colours);
-  if (!night) for (const x of [77, 237]) stand(tile, x, 85, GULL, colours);
+  if (!night) for (const x of [66, 237]) stand(tile, x, 85, GULL, colours);
   for (const x of [100, 190]) {
     leafyTree(tile, x, 95, 34);
     tile.rect(x - 5, 93, 11, 5, 0x8a6248).rect(x - 6, 92, 13, 1, PLANKS);
   }
-  seasonProps(tile, 98, [40, 230]);
+  seasonProps(tile, 98, [76, 230]);
   for (const x of [8, 128, 214]) lampPost(tile, night, x, 97, 27);
 }
 
@@ -128,7 +128,7 @@ function underway(x: number, y: number, drawing: string, drift: number): Mover {
 }
 
 export const bridge: Place = {
-  previewX: 0,
+  previewX: -16,
   stage: [
     {
       speed: 0.125,

@@ -107,7 +107,7 @@ function paintPavement(tile: Tile, night: boolean, random: Random): void {
     leafyTree(tile, x, 96, 44);
     tile.rect(x - 5, 94, 11, 4, IRON_LIGHT).rect(x - 6, 93, 13, 1, KERB);
   }
-  seasonProps(tile, 98, [64, 184]);
+  seasonProps(tile, 98, [114, 184]);
   for (const x of [32, 110, 206]) lampPost(tile, night, x, 97, 38, 'tube');
   tile.rect(178, 66, 2, 31, IRON).rect(178, 72, 1, 25, IRON_LIGHT);
   for (const x of [44, 240])

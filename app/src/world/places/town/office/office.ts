@@ -1,10 +1,10 @@
 import type { Random } from '@core/random';
-import { glow } from '../../../pixels/colour';
+import { channels, glow, isGlowing, rgb, type Colour } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover, Place } from '../../place';
 import { flipbook, paintFrames, rowsOf, stand } from '../../terrain/drawing';
 import { coneOfLight, spotlight } from '../../terrain/lampLight';
-import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import { LAMP, LAMP_CORE, relight } from '../../terrain/lights';
 import { overhead } from '../../terrain/passersBy';
 import { isWinter } from '../../terrain/seasonal';
 import { seasonProps } from '../../terrain/seasonProps';
@@ -26,6 +26,7 @@ import {
   SMALL_PALM,
   WATER_COOLER,
 } from './furniture';
+import { garland } from './garlands';
 import { HEADROOM, paintRoof, paintSkyline, paintTreetops } from './outside';
 import {
   board,
@@ -45,6 +46,13 @@ const PANELS = 0x5aa8a0;
 const ROOF = 21;
 const CEILING = 27;
 
+/** The room between its lamps: brighter than the night outside, and violet beside their gold. */
+function afterHours(colour: Colour): Colour {
+  if (isGlowing(colour)) return colour;
+  const [red, green, blue] = channels(colour);
+  return glow(rgb(10 + red * 0.48, 8 + green * 0.44, 48 + blue * 0.56));
+}
+
 function paintWall(tile: Tile, night: boolean, random: Random): void {
   tile.rect(0, CEILING, tile.width, 76 - CEILING, PLASTER.base);
   tile.rect(0, 76, tile.width, 16, PANELS).rect(0, 75, tile.width, 1, OFFICE.W);
@@ -56,8 +64,8 @@ function paintWall(tile: Tile, night: boolean, random: Random): void {
     .rect(0, 92, tile.width, 3, FLOOR_SHADE);
   windowBank(tile, { x: 2, top: 31, height: 40, paneWidth: 24, blinds: [0, 5, 0] });
   windowBank(tile, { x: 130, top: 31, height: 40, paneWidth: 24, blinds: [7, 0, 0] });
-  wallClock(tile, 104, 36, 5);
-  planningBoard(tile, 84, 44);
+  wallClock(tile, 96, 39, 5);
+  planningBoard(tile, 84, 46);
   for (const y of [42, 53, 64]) shelfOfFiles(tile, random, 215, y, y === 42 ? 22 : 34, 7);
   tile.stamp(
     241,
@@ -69,10 +77,12 @@ function paintWall(tile: Tile, night: boolean, random: Random): void {
   filingCabinet(tile, 226, 93, 3);
   stand(tile, 84, 92, COPIER, OFFICE);
   stand(tile, 114, 92, WATER_COOLER, OFFICE);
+  garland(tile, CEILING + 1);
   if (night) {
     for (const y of [44, 55, 66]) tile.rect(216, y, y === 44 ? 20 : 32, 1, LAMP);
     spotlight(tile, { x: 104, y: CEILING + 1, ground: 92, reach: 33 });
     spotlight(tile, { x: 232, y: CEILING + 1, ground: 92, reach: 24 });
+    relight(tile, afterHours);
   }
   for (const x of [104, 232]) tile.rect(x - 3, CEILING, 7, 1, LAMP_CORE);
   paintRoof(tile, night, ROOF);
@@ -95,10 +105,10 @@ function paintDesks(tile: Tile, night: boolean): void {
     ...(night && { y: floodlit(OFFICE.y), w: floodlit(OFFICE.w) }),
   };
 
-  for (const x of [16, 136, 182]) {
+  for (const x of [16, 120, 196]) {
     tile.rect(x + 1, 95, 42, 2, FLOOR_SHADE);
     stand(tile, x, 95, DESK, night ? { ...OFFICE, y: LAMP } : OFFICE);
-    stand(tile, x + 14, 97, CHAIR, x === 136 ? { ...OFFICE, r: OFFICE.y, R: OFFICE.w } : OFFICE);
+    stand(tile, x + 14, 97, CHAIR, x === 120 ? { ...OFFICE, r: OFFICE.y, R: OFFICE.w } : OFFICE);
     const lamp = { x: x + 21, y: 48, ground: 103, reach: 27 };
     if (night) {
       coneOfLight(tile, lamp);
@@ -107,9 +117,10 @@ function paintDesks(tile: Tile, night: boolean): void {
     tile.rect(x + 21, CEILING, 1, 42 - CEILING, OFFICE.k);
     tile.stamp(x + 16, 42, rowsOf(PENDANT), shade);
   }
-  for (const x of [62, 236]) stand(tile, x, 96, PALM, OFFICE);
+  for (const x of [62, 240]) stand(tile, x, 96, PALM, OFFICE);
   if (isWinter(tile)) stand(tile, 106, 97, COAT_STAND, OFFICE);
   else seasonProps(tile, 97, [100]);
+  if (night) relight(tile, afterHours);
 }
 
 function paintSmallWall(tile: Tile, night: boolean, random: Random): void {
@@ -191,9 +202,9 @@ const coolerBubble: Mover = {
 };
 
 export const office: Place = {
-  previewX: 160,
+  previewX: 126,
   stage: [
-    { speed: 0.125, headroom: HEADROOM, paint: paintSkyline, passersBy: overhead(-8) },
+    { speed: 0.125, headroom: HEADROOM, paint: paintSkyline, passersBy: overhead(-10) },
     { speed: 0.25, paint: (tile) => paintTreetops(tile, 70, 12) },
     { speed: 0.5, indoors: true, paint: paintWall, movers: [coolerBubble] },
     {

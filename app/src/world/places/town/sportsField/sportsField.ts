@@ -1,12 +1,12 @@
 import type { Random } from '@core/random';
 import { channels, glow, isGlowing, mix, rgb, type Colour } from '../../../pixels/colour';
-import { moonlit, starlit } from '../../../pixels/light';
 import type { Mover, Place } from '../../place';
 import { FAR_LEAVES, leafyTree, treeLine } from '../../terrain/broadleaves';
 import { paintFrames, sprite, stand } from '../../terrain/drawing';
 import { verge } from '../../terrain/ground';
 import { hills, rolling, streaks } from '../../terrain/land';
 import { LAMP, relight, under } from '../../terrain/lights';
+import { nightfall } from '../../terrain/nightfall';
 import { passing } from '../../terrain/passersBy';
 import { litter, snowbank, turfColour } from '../../terrain/seasonal';
 import { seasonProps } from '../../terrain/seasonProps';
@@ -80,12 +80,12 @@ const PODIUM = `
 function matchLit(colour: Colour): Colour {
   if (isGlowing(colour)) return colour;
   const [red, green, blue] = channels(colour);
-  return glow(rgb(2 + red * 0.76, 8 + green * 0.8, 26 + blue * 0.78));
+  return glow(rgb(red * 0.86, 4 + green * 0.88, 20 + blue * 0.84));
 }
 
 /** At the edge of that light. */
 const spillLit = (colour: Colour): Colour =>
-  isGlowing(colour) ? colour : glow(mix(moonlit(colour), matchLit(colour), 0.12));
+  isGlowing(colour) ? colour : glow(mix(nightfall(colour), matchLit(colour), 0.55));
 
 function paintPitch(tile: Tile, top: number, bottom: number): void {
   for (let y = top; y < bottom; y++) {
@@ -97,7 +97,6 @@ function paintPitch(tile: Tile, top: number, bottom: number): void {
 function paintGround(tile: Tile, night: boolean, random: Random): void {
   grandstand(tile, night, random, { x: 4, foot: 72, width: 99, tiers: 3, seat: 2 });
   terrace(tile, random, { x: 168, foot: 72, width: 64, tiers: 2, seat: 2 });
-  if (night) relight(tile, starlit);
   scoreboard(tile, 118, 38, 74);
   paintPitch(tile, 77, 97);
   hoardings(tile, 72, 4);
@@ -130,7 +129,7 @@ function paintTrack(tile: Tile, night: boolean, random: Random): void {
   snowbank(tile, 94, 4);
   snowbank(tile, 114, 4);
   verge(tile, random, 2);
-  seasonProps(tile, 96, [104, 166]);
+  seasonProps(tile, 96, [100, 212]);
   for (const x of [6, 34]) stand(tile, x, 96, HURDLE, KIT);
   for (const x of [66, 76, 86, 240]) stand(tile, x, 94, CONE, KIT);
   stand(tile, 190, 94, PODIUM, KIT);

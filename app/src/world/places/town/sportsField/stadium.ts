@@ -121,8 +121,8 @@ export function floodlight(
       x,
       y: top + height,
       ground,
-      reach: bulb * 17,
-      lean: bulb * 18,
+      reach: bulb * 14,
+      lean: bulb * 4,
       glare: COLD,
       housing: 'panel',
     });
@@ -130,7 +130,7 @@ export function floodlight(
   tile
     .rect(x, top, 1, foot - top, STEEL)
     .rect(x + 1, top + 1, bulb - 1, foot - top - 1, IRON_LIGHT);
-  tile.rect(left, top, width, height, night ? glow(0xa8c0f0) : IRON_LIGHT);
+  tile.rect(left, top, width, height, night ? glow(0x6c8cd8) : IRON_LIGHT);
   for (let lamp = 0; lamp < 8; lamp++) {
     tile.rect(
       left + 1 + (lamp % 4) * (bulb + 1),

@@ -1,0 +1,41 @@
+// The staff hang something along the ceiling for each season.
+import type { Season } from '@core/seasons';
+import { glow } from '../../../pixels/colour';
+import { rowsOf } from '../../terrain/drawing';
+import { BLOSSOM, GINKGO, MAPLE } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
+
+const SWAG = 32;
+
+const GARLANDS: Record<Season, { cord: number; charm: string; colours: number[] }> = {
+  spring: {
+    cord: 0x72bc58,
+    charm: '.aaa. aawaa .aaa. .a.a.',
+    colours: [BLOSSOM.shade, BLOSSOM.base],
+  },
+  summer: {
+    cord: 0x566285,
+    charm: 'aaaaa aaaaa .aaa. .aaa. ..a..',
+    colours: [0xe4503c, 0xffcd3c, 0x3f84d8, 0x38b0a0],
+  },
+  autumn: {
+    cord: 0x8a5a3a,
+    charm: '..a.. aaaaa .aaa. aaaaa ..a..',
+    colours: [MAPLE.base, MAPLE.shade, GINKGO.base],
+  },
+  winter: {
+    cord: 0x2f7a50,
+    charm: '..a.. .awa. .aaa. ..a..',
+    colours: [0xff5a5a, 0xffd36b, 0x6fd8ff].map(glow),
+  },
+};
+
+export function garland(tile: Tile, y: number): void {
+  const { cord, charm, colours } = GARLANDS[tile.season];
+  const rows = rowsOf(charm);
+  const rowAt = (x: number): number => y + Math.round(4 * Math.sin(((x % SWAG) / SWAG) * Math.PI));
+  for (let x = 0; x < tile.width; x++)
+    tile.rect(x, rowAt(x), 1, tile.season === 'winter' ? 2 : 1, cord);
+  for (let x = 4; x < tile.width; x += 8)
+    tile.stamp(x - 2, rowAt(x) + 1, rows, { a: colours[(x >> 3) % colours.length]!, w: 0xfff4c2 });
+}
