@@ -85,6 +85,15 @@ describe.each(SCENES)('%s as a %s', (place, size) => {
   });
 });
 
+test.each(PLACES)('the sky over the %s has other clouds in each season', (place) => {
+  const skies = SEASONS.map((season) => {
+    const { tile } = sceneryOf(place, 'stage', { season, night: false, year: 2024 }).layers[0];
+    const high = tile.crop(0, 0, TILE_WIDTH, tile.height - STAGE.height + 30);
+    return high.cells.map((colour) => Number(colour === CLEAR)).join('');
+  });
+  expect(new Set(skies).size).toBe(SEASONS.length);
+});
+
 test.each(['desert', 'grassland', 'beach', 'office'] as const)(
   'no snow lies in the %s',
   (place) => {

@@ -32,7 +32,7 @@ const CLOUDSCAPES: Record<Season | 'snowy', Cloudscape> = {
     night: [0x8c74b8, 0x64549c, 0x4c4488],
   },
   summer: {
-    heaps: [[24, HORIZON, 104, 74], [122, HORIZON, 80, 42], [196, HORIZON, 84, 58]],
+    heaps: [[22, HORIZON, 92, 74], [124, HORIZON, 66, 34], [196, HORIZON, 84, 58]],
     layers: [],
     day: [0xfffef4, 0xecf0f8, 0xc0d0f0],
     night: [0x5878b8, 0x3c5498, 0x304080],
