@@ -160,7 +160,7 @@ test.each([
 
 test('a high five reaches the front edge on every body', () => {
   for (const body of BODIES) {
-    expect(paintedColumns(draw({ ...PLAIN, body }, 'highFive', 2), 15)).toContain(
+    expect(paintedColumns(draw({ ...PLAIN, body }, 'highFive', 2), 11)).toContain(
       PERSON_FRAME.width - 1,
     );
   }

@@ -125,7 +125,9 @@ it.each([
   ['butterflies', 'forest', 'flowers', 'planter'],
   ['butterflies', 'desert', 'planter', 'flowers'],
   ['campfireNap', 'city', 'fire bowl', 'tent'],
-  ['campfireNap', 'office', 'camp lantern', 'campfire'],
+  ['campfireNap', 'office', 'camp lantern', 'bonfire'],
+  ['butterflies', 'city', 'hedge', 'flowers'],
+  ['picnic', 'beach', 'basket', 'hedge'],
 ])('gives %s in the %s props that suit it', (activity, place, brought, absent) => {
   const { cues } = walkOf([{ day, company: companyOf(0, 1), activity, stayMs: 0 }], { place });
   const props = cues.map(({ art }) => art.name);

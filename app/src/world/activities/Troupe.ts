@@ -1,12 +1,12 @@
 import { isBaby } from '../chapter/company';
-import { clearOf, LANES, line, type Mark } from '../chapter/formations';
+import { clearOf, LANES, type Mark } from '../chapter/formations';
 import { lastToFinish, type Performer } from '../chapter/Performer';
-import type { Cue, Facing, Span } from '../chapter/plan';
+import type { Cue, Span } from '../chapter/plan';
 import type { GroundKind } from '../places/surroundings';
 import type { PropArt } from '../props/propArt';
 import type { Key } from '../render/timeline';
 
-export const DEPTH = { floor: 1, backdrop: 2, air: 200 } as const;
+export const DEPTH = { screen: 0, floor: 1, backdrop: 2, air: 200 } as const;
 
 interface Venue {
   width: number;
@@ -55,12 +55,6 @@ export class Troupe {
         const [x, y] = taken[index]!;
         return performer.go(this.middle + x, y).faceTowards(this.middle);
       });
-  }
-
-  /** Puts onlookers in the far lane, out of the way, with the first of them at `x`. */
-  lineUp(onlookers: readonly Performer[], x: number, facing: Facing, spacing = 17): void {
-    const marks = line(onlookers.length, [x, LANES.far - 1], spacing, facing);
-    for (const onlooker of this.send(onlookers, marks)) onlooker.face(facing);
   }
 
   /** Sends the pets to the front lane, once the people have their places. */

@@ -3,6 +3,7 @@ import { paceOf } from '../chapter/Performer';
 import { CONFETTI, NOTES } from '../props/effects';
 import { BUNTING, DANCE_FLOOR, LIGHTING_RIG, MARACAS, MIRROR_BALL, SPEAKER } from '../props/party';
 import { STAND, STAND_WAVE } from '../props/stand';
+import { screenOff } from './sidelines';
 import { DEPTH, row, type Troupe } from './Troupe';
 
 const BAR_MS = 1600;
@@ -10,8 +11,8 @@ const BAR_MS = 1600;
 export function danceParty(troupe: Troupe): number {
   const { people, pets, middle } = troupe;
   const setUpAt = troupe.time;
-  troupe.send(people, row(people.length, people.length > 4 ? 20 : 24, LANES.back + 1));
-  troupe.seatPets(people.length > 1 ? [20, -20] : [26, -26]);
+  troupe.send(people, row(people.length, people.length > 4 ? 20 : 26, LANES.back));
+  troupe.seatPets(people.length > 3 ? [20, -20] : people.length > 1 ? [42, -42] : [26, -26]);
   const start = troupe.ready();
   const end = start + 4 * BAR_MS;
 
@@ -29,16 +30,16 @@ export function danceParty(troupe: Troupe): number {
   const span = [setUpAt, end + 300] as const;
   troupe.set(DANCE_FLOOR, span, [0, 119], DEPTH.floor);
   troupe.set(LIGHTING_RIG, span, [0, 101], DEPTH.backdrop);
-  troupe.set(MIRROR_BALL, span, [0, 75], DEPTH.backdrop + 1);
+  troupe.set(MIRROR_BALL, span, [0, 64], DEPTH.backdrop + 1);
   for (const side of [-1, 1]) {
     troupe.set(SPEAKER, span, [side * 56, 102]);
-    troupe.set(NOTES, [start, end], [side * 46, 76], DEPTH.air);
+    troupe.set(NOTES, [start, end], [side * 42, 72], DEPTH.air);
   }
   return start + 1250;
 }
 
-const SEAT_Y = 110;
-const WAVE = { passes: 3, risingMs: 200, upMs: 640, height: 7 };
+const SEAT_Y = 107;
+const WAVE = { passes: 3, risingMs: 200, upMs: 640, height: 8 };
 
 export function theWave(troupe: Troupe): number {
   const { people, middle } = troupe;
@@ -53,15 +54,15 @@ export function theWave(troupe: Troupe): number {
 
   for (let pass = start; pass < end - 1; pass += passMs) {
     for (const fan of fans) {
-      fan.until(pass + crestAt(fan.x - middle) - WAVE.upMs / 2 - WAVE.risingMs, 'sit');
+      fan.until(pass + crestAt(fan.x - middle) - WAVE.upMs / 2 - WAVE.risingMs, 'watch');
       fan
         .play('idle', WAVE.risingMs)
         .leap('cheer', WAVE.upMs, WAVE.height)
         .play('idle', WAVE.risingMs);
     }
   }
-  for (const fan of fans) fan.until(end, 'sit');
-  troupe.set(STAND, [setUpAt, troupe.time + 300], [0, 115], DEPTH.backdrop);
+  for (const fan of fans) fan.until(end, 'watch');
+  troupe.set(STAND, [setUpAt, troupe.time + 300], [0, 112], DEPTH.backdrop);
   return start + passMs + crestAt(fans[fans.length >> 1]!.x - middle);
 }
 
@@ -71,7 +72,9 @@ export function congaLine(troupe: Troupe): number {
   const { people, pets } = troupe;
   const setUpAt = troupe.time;
   const headX = Math.round(((people.length - 1) * CONGA.spacing - CONGA.parade) / 2) - 3;
-  const dancers = troupe.send(people, line(people.length, [headX, LANES.back - 2], CONGA.spacing));
+  // With pets in front, the line steps back to keep its kicks in sight.
+  const lane = pets.length > 0 ? LANES.back - 5 : LANES.back;
+  const dancers = troupe.send(people, line(people.length, [headX, lane], CONGA.spacing));
   troupe.seatPets([headX - 8, headX - 42]);
   for (const performer of troupe.everyone) performer.face('right');
   const start = troupe.ready();
@@ -80,7 +83,7 @@ export function congaLine(troupe: Troupe): number {
   for (const direction of [1, -1, 1]) {
     const inOrder = direction > 0 ? [...dancers].reverse() : dancers;
     // On turning round, the line steps so that the new leader is the furthest back.
-    inOrder.forEach((dancer, rank) => dancer.play('clap', 360, dancer.x, LANES.back - 2 + rank));
+    inOrder.forEach((dancer, rank) => dancer.play('clap', 360, dancer.x, lane + rank));
     const from = troupe.ready();
     const [x, y] = [inOrder[0]!.x + direction * 13, inOrder[0]!.y - 12];
     troupe.move(
@@ -96,8 +99,9 @@ export function congaLine(troupe: Troupe): number {
   }
 
   const end = troupe.time;
-  troupe.set(BUNTING, [setUpAt, end + 300], [0, 100], DEPTH.backdrop);
-  troupe.set(CONFETTI, [start, end], [0, 84], DEPTH.backdrop);
-  troupe.set(NOTES, [start, end], [44, 76], DEPTH.air);
+  screenOff(troupe, setUpAt, end + 300);
+  troupe.set(BUNTING, [setUpAt, end + 300], [0, 98], DEPTH.backdrop);
+  troupe.set(CONFETTI, [start, end], [0, 88], DEPTH.backdrop);
+  troupe.set(NOTES, [start, end], [48, 84], DEPTH.air);
   return start + 360 + 1300;
 }

@@ -1,66 +1,80 @@
 import { LANES, type Mark } from '../chapter/formations';
 import { paceOf, type Performer } from '../chapter/Performer';
-import { BURST, DUST, SPARK } from '../props/effects';
-import { row, type Troupe } from './Troupe';
+import { BURST, DUST, STARTLE } from '../props/effects';
+import { mirroredProp } from '../props/propArt';
+import { Gallery, screenOff } from './sidelines';
+import type { Troupe } from './Troupe';
 
 /** Two figures this far apart meet palm to palm. */
-const REACH = 29;
-const FIVE = { ms: 1000, slapMs: 500, height: 13, least: 2, most: 3 };
-const SIDELINES: Mark[] = [
-  [38, LANES.far],
-  [-38, LANES.far],
-  [56, LANES.far + 1],
-  [-56, LANES.far + 1],
+const REACH = 30;
+const FIVE = { ms: 1000, slapMs: 250, height: 20, hop: 3, rounds: 4, echoMs: 250 };
+/** The middle of each pair, for one pair, two and three. */
+const PAIRS: Mark[][] = [
+  [[0, LANES.middle + 2]],
+  [
+    [-30, LANES.middle],
+    [30, LANES.middle],
+  ],
+  [
+    [0, LANES.front + 1],
+    [-39, LANES.far + 1],
+    [39, LANES.far + 1],
+  ],
 ];
 
-/** The avatar meets one friend at a time, and the others applaud from the sides. */
+/** A child jumps to reach a grown hand. */
+const hopOf = ({ role }: Performer): number =>
+  role.species === 'human' && role.age === 'child' ? 3 * FIVE.hop : FIVE.hop;
+
+/** Everyone pairs off, and one who is left over cheers them on. */
 export function highFives(troupe: Troupe): number {
-  const { avatar, people, middle } = troupe;
-  const [left, y] = [middle - (REACH >> 1), LANES.front - 2];
-  const friends = people.slice(1);
-  avatar.go(left, y).face('right');
-  friends[0]!.go(left + REACH, y).face('left');
-  const waiting = troupe.send(friends.slice(1), SIDELINES).filter(({ x }) => x > middle);
-  troupe.seatPets([46, -46]);
+  const { people, middle } = troupe;
+  const setUpAt = troupe.time;
+  const spots = PAIRS[(people.length >> 1) - 1]!;
+  const pairs = spots.map(([x, y], rank) => {
+    const pair = troupe.send(people.slice(rank * 2, rank * 2 + 2), [
+      [x - REACH / 2, y],
+      [x + REACH / 2, y],
+    ]);
+    return pair.map((one) => one.faceTowards(middle + x));
+  });
+  const odd = troupe.send(people.slice(spots.length * 2), [
+    spots.length > 1 ? [0, LANES.far - 2] : [44, LANES.back],
+  ]);
+  troupe.seatPets(spots.length > 1 ? [54, -54] : [-44, 54]);
   const start = troupe.ready();
 
-  const turns = [friends[0]!, ...waiting].slice(0, FIVE.most);
-  while (turns.length < FIVE.least) turns.push(friends[0]!);
-  turns.forEach((friend, turn) => {
-    const before = turns[turn - 1] ?? friend;
-    if (before !== friend) {
-      before.go(friend.x, friend.y, 'run').face('left');
-      friend.until(avatar.time, 'clap').go(left + REACH, y, 'run');
+  pairs.forEach((pair, rank) => {
+    const [x, y] = spots[rank]!;
+    for (let round = 0; round < FIVE.rounds; round++) {
+      const from = start + rank * FIVE.echoMs + round * (FIVE.ms + 250);
+      for (const one of pair) {
+        one.until(from).play('highFive', FIVE.slapMs);
+        one.leap('highFive', FIVE.ms - FIVE.slapMs, hopOf(one), 0, from).play('smile', 250);
+      }
+      const span = [from + FIVE.slapMs, from + FIVE.ms] as const;
+      troupe.move(BURST, span, [{ at: from, x: middle + x, y: y - FIVE.height }], y - 1);
     }
-    const from = Math.max(avatar.time, friend.time);
-    for (const one of [avatar, friend])
-      one.until(from).play('highFive', FIVE.ms).play('smile', 400);
-    troupe.flash(BURST, [from + FIVE.slapMs, from + FIVE.slapMs + 400], middle, y - FIVE.height);
   });
   const end = troupe.time;
-  for (const person of people) person.until(end, 'clap');
-  return start + FIVE.slapMs + 150;
+  for (const one of odd) one.until(end, 'cheer');
+  screenOff(troupe, setUpAt, end + 300);
+  return start + 800;
 }
 
-const TAG = { rounds: 3, edge: 52, touch: 24, caughtAt: 30 };
+const TAG = { rounds: 3, edge: 52, touch: 24, caughtAt: 30, lane: LANES.front + 2 };
 
 /** One runs, the other follows with an arm out and gains on them, and then they change over. */
 export function tag(troupe: Troupe): number {
   const { people, pets, middle } = troupe;
   let [chaser, runner] = people as [Performer, Performer];
-  const onlookers = people.slice(2);
+  const setUpAt = troupe.time;
   const lead = TAG.touch + 12;
-  chaser.go(middle - TAG.edge, LANES.front).face('right');
-  runner.go(chaser.x + lead, LANES.front).face('left');
-  const sideline = row(
-    onlookers.length + pets.length,
-    20,
-    LANES.far - 1,
-    onlookers.length > 2 ? 0 : -22,
-  );
-  troupe.send(pets, sideline.splice(0, pets.length));
-  troupe.send(onlookers, sideline);
-  const start = troupe.ready();
+  chaser.go(middle - TAG.edge, TAG.lane).face('right');
+  runner.go(chaser.x + lead, TAG.lane).face('left');
+  const gallery = new Gallery(troupe, [...people.slice(2), ...pets], -34);
+  const start = troupe.time;
+  for (const player of [chaser, runner]) player.until(start);
   const catches: number[] = [];
 
   for (let round = 0; round < TAG.rounds; round++) {
@@ -73,7 +87,10 @@ export function tag(troupe: Troupe): number {
     runner.until(caughtAt - Math.abs(touchX - runner.x) / paceOf('run'));
     runner.go(middle + direction * TAG.edge, runner.y, 'run').faceTowards(middle);
     runner.leap('jump', 600, 4);
-    troupe.flash(SPARK, [caughtAt - 60, caughtAt + 300], touchX - direction * 7, chaser.y - 9);
+    // It is left where the runner was heading, clear of both faces.
+    const startle = direction > 0 ? STARTLE : mirroredProp(STARTLE);
+    const ahead = { at: caughtAt, x: touchX + direction * 19, y: runner.y - 12 };
+    troupe.move(startle, [caughtAt - 200, caughtAt + 160], [ahead], runner.y - 1);
     troupe.flash(
       DUST,
       [caughtAt - 300, caughtAt + 200],
@@ -82,9 +99,10 @@ export function tag(troupe: Troupe): number {
     );
     chaser.go(middle + direction * (TAG.edge - lead), chaser.y, 'run').play('point', 500);
     catches.push(caughtAt);
-    for (const onlooker of onlookers) onlooker.until(caughtAt - 300).play('clap', 1100);
+    gallery.cheer([caughtAt - 500, caughtAt + 800]);
     [chaser, runner] = [runner, chaser];
   }
-  troupe.ready();
+  gallery.close([setUpAt, troupe.time]);
+  screenOff(troupe, setUpAt, troupe.ready() + 300);
   return Math.max(start, catches[0]! - 10);
 }

@@ -1,9 +1,10 @@
 import { HEARTS, FLASH } from '../props/effects';
 import { ANTS, BASKET, blanket, SPREAD } from '../props/picnic';
 import { COUNTDOWN, snapshotFrame, TRIPOD } from '../props/photo';
-import { LANES } from '../chapter/formations';
+import { LANES, type Mark } from '../chapter/formations';
 import { BUILDS } from '../figures/builds';
 import type { Performer } from '../chapter/Performer';
+import { screenOff } from './sidelines';
 import { DEPTH, ring, row, type Troupe } from './Troupe';
 
 const PICNIC_MS = 7000;
@@ -12,8 +13,8 @@ const BITE_MS = 3000;
 export function picnic(troupe: Troupe): number {
   const { people, middle, ground } = troupe;
   const laidAt = troupe.time;
-  troupe.send(people, ring(people.length, 22, 16, LANES.back - 1));
-  troupe.seatPets(people.length > 1 ? [30, -30] : [26, -44]);
+  troupe.send(people, ring(people.length, 21, 17, LANES.back - (people.length > 4 ? 3 : 0)));
+  troupe.seatPets(people.length > 3 ? [27, -27] : people.length > 1 ? [46, -27] : [26, -44]);
   const start = troupe.time;
   const end = start + PICNIC_MS;
   people.forEach((person, index) => {
@@ -23,6 +24,7 @@ export function picnic(troupe: Troupe): number {
 
   const span = [laidAt, end + 300] as const;
   troupe.set(blanket(people.length > 2 ? 126 : 84), span, [0, 118], DEPTH.floor);
+  screenOff(troupe, ...span);
   troupe.set(BASKET, span, [0, 106]);
   troupe.set(SPREAD, [start, end], [0, 116]);
   troupe.set(HEARTS, [start + 3000, start + 5400], [0, 84], DEPTH.air);
@@ -63,7 +65,9 @@ export function groupPhoto(troupe: Troupe): number {
     row(standing.length, spacing, seated.length > 0 ? standingY : LANES.back, x),
   );
   troupe.send(seated, front.splice(firstSeat, seated.length));
-  troupe.send(pets, front);
+  const flank = (standing.length * spacing) / 2 + 3;
+  const beside = pets.map((_, rank): Mark => [x + (rank ? flank : -flank), seatedY]);
+  troupe.send(pets, seated.length > 0 ? front : beside);
   for (const performer of troupe.everyone) performer.face('right');
   const start = troupe.ready();
   const shotAt = start + COUNTDOWN.length * COUNT_MS;
@@ -76,7 +80,10 @@ export function groupPhoto(troupe: Troupe): number {
   for (const person of standing) person.until(shotAt - COUNT_MS).until(end, 'smile');
   for (const person of seated) person.until(end, 'sit');
 
-  const frame = snapshotFrame(2 * Math.min(50, Math.max(standing.length, inFront) * 11 + 18));
+  const frame = snapshotFrame(
+    2 * Math.min(50, Math.max(standing.length, inFront) * 11 + (pets.length > 0 ? 28 : 18)),
+  );
+  screenOff(troupe, setUpAt, end + 300);
   troupe.set(TRIPOD, [setUpAt, end + 300], [51, LANES.front]);
   troupe.move(frame, [shotAt, end], [{ at: shotAt, x: middle + x, y: 119 }]);
   troupe.move(

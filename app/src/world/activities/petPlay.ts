@@ -3,8 +3,8 @@ import { isBaby } from '../chapter/company';
 import { LANES, type Mark } from '../chapter/formations';
 import {
   BALL,
+  BONFIRE,
   BUTTERFLIES,
-  CAMPFIRE,
   FIRE_BOWL,
   FIRELIGHT,
   FLOWERS,
@@ -15,7 +15,8 @@ import {
 } from '../props/outdoors';
 import { mirroredProp } from '../props/propArt';
 import type { Key } from '../render/timeline';
-import { arc, DEPTH, ring, row, type Troupe } from './Troupe';
+import { Gallery, screenOff } from './sidelines';
+import { arc, DEPTH, ring, type Troupe } from './Troupe';
 
 const THROW = { ms: 1200, letGoMs: 800, flightMs: 1100, bounceMs: 400 };
 const THROWS = [50, 42];
@@ -24,12 +25,14 @@ const MOUTH = { x: 12, y: -8 };
 export function fetchBall(troupe: Troupe): number {
   const { avatar, people, pets, middle } = troupe;
   const fetcher = pets.find(({ role }) => role.species === 'dog') ?? pets[0]!;
+  const setUpAt = troupe.time;
   const homeX = middle - 18;
-  avatar.go(middle - 48, LANES.middle + 3).face('right');
+  avatar.go(middle - 48, LANES.front + 1).face('right');
   fetcher.go(homeX, LANES.front).face('left');
   const onlookers = [...people.slice(1), ...pets.filter((pet) => pet !== fetcher)];
-  troupe.lineUp(onlookers, Math.min(20, 72 - onlookers.length * 16), 'left', 16);
-  const start = troupe.ready();
+  const gallery = new Gallery(troupe, onlookers, 26, 'left');
+  const start = troupe.time;
+  fetcher.until(start);
 
   for (const distance of THROWS) {
     const from = fetcher.time;
@@ -51,30 +54,33 @@ export function fetchBall(troupe: Troupe): number {
 
     const bounce: Mark = [ballX - 12, groundY];
     const flight: Key[] = [
-      ...arc([letGoAt, landAt], [avatar.x + 11, avatar.y - 17], bounce, 44),
+      ...arc([letGoAt, landAt], [avatar.x + 11, avatar.y - 17], bounce, 58),
       ...arc([landAt, restAt], bounce, [ballX, groundY], 8),
       { at: pickedAt, x: ballX, y: groundY },
       { at: pickedAt, x: ballX - 2 * MOUTH.x, y: groundY + MOUTH.y },
       { at: backAt, x: homeX - MOUTH.x, y: groundY + MOUTH.y },
     ];
     troupe.move(BALL, [letGoAt, backAt + 400], flight);
-    troupe.flash(HEARTS, [backAt, backAt + 800], homeX - 4, groundY - 20);
+    troupe.flash(HEARTS, [backAt, backAt + 800], homeX + 22, groundY - 2);
+    gallery.cheer([landAt - 600, backAt]);
   }
-  return start + THROW.letGoMs + 340;
+  gallery.close([setUpAt, troupe.time]);
+  screenOff(troupe, setUpAt, troupe.time + 300);
+  return start + THROW.letGoMs + 520;
 }
 
-const CHASE = [24, 46, 14, 2, 36];
+const CHASE = [18, 36, 10, -2, 28];
 const POUNCE = { crouchMs: 400, leapMs: 400, height: 8, distance: 10 };
 
 export function butterflies(troupe: Troupe): number {
   const { people, pets, middle, ground } = troupe;
   const setUpAt = troupe.time;
-  troupe.send(people, row(people.length, 19, LANES.far - 1, people.length > 3 ? 0 : -28));
+  const gallery = new Gallery(troupe, people, -34, 'right');
   troupe.send(pets, [
-    [-8, LANES.front + 1],
-    [-34, LANES.front - 1],
+    [-8, LANES.front + 2],
+    [-34, LANES.front],
   ]);
-  const start = troupe.ready();
+  const start = troupe.time;
 
   const leaps: number[] = [];
   const flights = pets.map((pet, index) => {
@@ -96,18 +102,21 @@ export function butterflies(troupe: Troupe): number {
   });
 
   const end = troupe.time + 600;
-  people.forEach((person, index) => person.until(end, index % 3 ? 'idle' : 'point'));
+  for (const leap of leaps.slice(0, CHASE.length).filter((_, turn) => turn % 2 === 0))
+    gallery.cheer([leap - 400, leap + 500]);
+  gallery.close([setUpAt, end]);
+  screenOff(troupe, setUpAt, end + 300);
   const span = [setUpAt, end] as const;
   BUTTERFLIES.forEach((butterfly, index) => {
     const wandering = Array.from({ length: 9 }, (_, turn) => ({
       at: setUpAt + ((end - setUpAt) * turn) / 8,
-      x: middle + 22 + 30 * Math.sin(turn * 0.9 + index * 2.4),
-      y: 60 + 6 * Math.cos(turn * 2.3 + index),
+      x: middle + 32 + 22 * Math.sin(turn * 0.9 + index * 2.4),
+      y: (people.length > 3 ? 58 : 84) + 6 * Math.cos(turn * 2.3 + index),
     }));
     troupe.move(butterfly, span, flights[index] ?? wandering, DEPTH.air, 300);
   });
   const bed = ground === 'grass' ? FLOWERS : PLANTER;
-  for (const x of [-48, 48]) troupe.set(bed, span, [x, 114], LANES.back);
+  for (const x of [-55, 55]) troupe.set(bed, span, [x, 118], LANES.back);
   return leaps[0]!;
 }
 
@@ -117,8 +126,8 @@ export function campfireNap(troupe: Troupe): number {
   const { people, pets, middle, ground } = troupe;
   const isWild = ['grass', 'sand', 'snow'].includes(ground);
   const setUpAt = troupe.time;
-  troupe.send(people, ring(people.length, 24, 16, LANES.back));
-  troupe.seatPets([36, -36]);
+  troupe.send(people, ring(people.length, 24, 16, LANES.back - 2));
+  troupe.seatPets([34, -34]);
   const start = troupe.time;
   const end = start + NAP_MS;
   for (const person of people) {
@@ -127,21 +136,22 @@ export function campfireNap(troupe: Troupe): number {
     if (!isByFire || isBaby(person.role)) continue;
     const side = Math.sign(person.x - middle);
     const stick = side < 0 ? TOASTING_STICK : mirroredProp(TOASTING_STICK);
-    troupe.set(stick, [start, end], [side * 9, person.y - 3], LANES.middle + 1);
+    troupe.set(stick, [start, end], [side * 10, person.y - 3], LANES.middle + 1);
   }
   pets.forEach((pet, index) => {
     const asleepAt = start + 700 + index * 600;
     pet.until(asleepAt).until(end - 500, 'sleep');
     // In a full ring, snores would rise over someone's face.
     if (people.length > 4) return;
-    const above: Mark = [pet.x - middle + (pet.facing === 'left' ? 16 : -12), pet.y];
+    const above: Mark = [pet.x - middle + (pet.facing === 'left' ? 21 : -14), pet.y];
     troupe.set(SNORES, [asleepAt + 300, end - 500], above, DEPTH.air);
   });
 
   const span = [setUpAt, end + 300] as const;
-  if (ground !== 'floor') troupe.set(FIRELIGHT, span, [0, 118], DEPTH.floor);
+  screenOff(troupe, ...span);
+  if (ground !== 'floor') troupe.set(FIRELIGHT, span, [0, 116], DEPTH.floor);
   if (isWild || ground === 'floor')
     troupe.set(TENT, span, [people.length > 1 ? 0 : 34, 96], DEPTH.backdrop);
-  troupe.set(isWild ? CAMPFIRE : ground === 'floor' ? LANTERN : FIRE_BOWL, span, [0, 111]);
+  troupe.set(isWild ? BONFIRE : ground === 'floor' ? LANTERN : FIRE_BOWL, span, [0, 111]);
   return start + 3400;
 }

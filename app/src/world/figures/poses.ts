@@ -34,6 +34,8 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   highFive: [250],
   throw: [200],
   clap: [180],
+  watch: [600],
+  root: [220],
   point: [400],
   cheer: [200],
   smile: [500],

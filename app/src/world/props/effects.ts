@@ -51,38 +51,40 @@ export const SNORES: PropArt = {
     }).map(outlined),
 };
 
+/** A comic strip's star, for where two hands meet. */
+function star(radius: number, turn: number): Pixels {
+  const picture = new Pixels(23, 23);
+  for (let y = -10; y <= 10; y++) {
+    for (let x = -10; x <= 10; x++) {
+      const spike = Math.abs((((Math.atan2(y, x) / Math.PI) * 4 + 8 + turn) % 1) - 0.5) * 2;
+      const share = Math.hypot(x, y) / (radius * (0.55 + 0.45 * spike));
+      if (share <= 1) picture.dot(11 + x, 11 + y, share < 0.6 ? WHITE : glow(0xffd23f));
+    }
+  }
+  return outlined(picture);
+}
+
 export const BURST: PropArt = {
   name: 'burst',
-  frameMs: 100,
-  paint: () =>
-    paintFrames(4, 23, 23, (frame, step) => {
-      for (let ray = 0; ray < 8; ray++) {
-        const angle = (ray * Math.PI) / 4;
-        const at = (radius: number): [number, number] => [
-          11 + Math.round(Math.cos(angle) * radius),
-          11 + Math.round(Math.sin(angle) * radius),
-        ];
-        for (let radius = 3 + step * 2; radius <= Math.min(10, 8 + step); radius++) {
-          frame.rect(...at(radius), 2, 2, glow(ray % 2 ? 0xffe14d : 0xffffff));
-        }
-      }
-      frame.oval(11, 11, Math.max(0, 3 - step), Math.max(0, 3 - step), WHITE);
-    }),
+  frameMs: 200,
+  paint: () => [star(10.5, 0), star(9.5, 0.5)],
 };
 
-export const SPARK = stillProp('spark', () =>
-  Pixels.fromRows(rowsOf('y...w...y .y..w..y. ......... ww.....ww ......... .y..w..y. y...w...y'), {
-    y: glow(0xffe14d),
-    w: WHITE,
-  }),
+export const STARTLE = stillProp('startle', () =>
+  outlined(
+    new Pixels(13, 17)
+      .oval(6, 7, 5, 6, WHITE)
+      .rect(2, 12, 3, 2, WHITE)
+      .dot(1, 14, WHITE)
+      .rect(5, 3, 3, 5, glow(0xe8434f))
+      .rect(5, 9, 3, 2, glow(0xe8434f)),
+  ),
 );
 
 export const DUST = stillProp('dust', () =>
-  new Pixels(16, 14)
-    .oval(11, 10, 3, 3, 0xf4ecdc)
-    .oval(4, 11, 2, 2, 0xf4ecdc)
-    .rect(5, 0, 9, 1, WHITE)
-    .rect(2, 4, 9, 1, WHITE),
+  outlined(
+    new Pixels(18, 9).oval(12, 4, 4, 3, 0xd8d0c8).oval(11, 3, 3, 2, WHITE).oval(3, 6, 2, 1, WHITE),
+  ),
 );
 
 export const CONFETTI: PropArt = {

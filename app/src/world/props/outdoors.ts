@@ -15,15 +15,16 @@ export const BALL = stillProp('ball', () =>
 );
 
 const WINGS = `
-  .............|.............
-  .aaa.....aaa.|....a...a....
-  .awaa.k.aawa.|...aaakaaa...
-  .aaaaakaaaaa.|...awakawa...
-  ..aaaakaaaa..|....aakaa....
-  ...bbbkbbb...|.....bkb.....
-  ..bbb.k.bbb..|....bbkbb....
-  ..bb.....bb..|.............
-  .............|.............`;
+  ...............|...............
+  ..aa..k.k..aa..|......k.k......
+  .aaaa..k..aaaa.|...aa..k..aa...
+  .awaaa.k.aaawa.|...awa.k.awa...
+  .aawaaakaaawaa.|...aaaakaaaa...
+  ..aaaaakaaaaa..|....aaakaaa....
+  ....bbbkbbb....|.....bbkbb.....
+  ...bbwbkbwbb...|....bbbkbbb....
+  ...bbb...bbb...|....bb...bb....
+  ...............|...............`;
 
 export const BUTTERFLIES: PropArt[] = [0xffa53a, 0x5cc8ff, 0xff7fc0].map((colour, index) => ({
   name: `butterfly ${index}`,
@@ -40,18 +41,18 @@ export const BUTTERFLIES: PropArt[] = [0xffa53a, 0x5cc8ff, 0xff7fc0].map((colour
 const FLOWER = rowsOf('.ppp. ppypp .ppp. ..g.. g.g.. .gg.g ..gg. ..g.. ..g..');
 
 function flowersIn(bed: Pixels): Pixels {
-  [1, 4, 2, 5].forEach((top, index) => {
-    const petals = [0xffffff, FESTIVE[0]!, FESTIVE[4]!, FESTIVE[0]!][index]!;
-    bed.stamp(1 + index * 7, top, FLOWER, { p: petals, y: 0xffd23f, g: 0x4fae4a });
+  [3, 1, 4].forEach((top, index) => {
+    const petals = [0xffffff, FESTIVE[0]!, FESTIVE[4]!][index]!;
+    bed.stamp(1 + index * 6, top, FLOWER, { p: petals, y: 0xffd23f, g: 0x4fae4a });
   });
   return bed;
 }
 
-export const FLOWERS = stillProp('flowers', () => outlined(flowersIn(new Pixels(30, 10))));
+export const FLOWERS = stillProp('flowers', () => outlined(flowersIn(new Pixels(19, 11))));
 
 /** For ground on which nothing grows. */
 export const PLANTER = stillProp('planter', () =>
-  outlined(flowersIn(new Pixels(30, 17)).rect(2, 10, 26, 6, 0xc8663c).rect(1, 10, 28, 2, 0xe88a58)),
+  outlined(flowersIn(new Pixels(19, 17)).rect(3, 10, 13, 6, 0xc8663c).rect(2, 10, 15, 2, 0xe88a58)),
 );
 
 const FLAMES = `
@@ -66,6 +67,21 @@ const FLAMES = `
   ..rooywyyoor.|.rooyywyyorr.|.rroyywyyoor.
   ..royywwyyor.|.royywwwyyor.|.rooywwwyyor.
   ...oywwwwyo..|..oyywwwyyo..|..ooywwwyoo..`;
+const TALL_FLAMES = `
+  .......r.......|.....r.........|..........r....
+  .......rr......|........r......|......r........
+  ..r...rrr......|.......rr...r..|......rr.......
+  ......rorr..r..|......rrrr.....|..r..rrrr......
+  .....rroor.....|..r..rroor.....|.....roorr..r..
+  ..r..rooorr.r..|..rr.rooorr....|....rrooor.rr..
+  ..rrrrooyorrr..|..rrrooyoor.r..|..r.rooyoorrr..
+  .rrorooyyoorrr.|.rroooyyoorrr..|..rrrooyyooorr.
+  .rooooyyyyoorr.|.roooyyyyooorr.|.rroooyyyyooor.
+  rrooyyywyyooorr|rrooyywyyyooorr|rroooyyywyyoorr
+  rooyyywwwyyyoor|rooyyywwyyyyoor|rooyyyywwyyyoor
+  rooyywwwwwyyoor|rooyywwwwwyyoor|rooyywwwwwyyoor
+  .royywwwwwyyor.|.royywwwwwyyor.|.royywwwwwyyor.
+  ..ooywwwwwyoo..|..ooywwwwwyoo..|..ooywwwwwyoo..`;
 const HEARTH = rowsOf(`
   ...BBbb.......bbBB...
   ..sBbbbbbb.bbbbbbBs..
@@ -80,22 +96,25 @@ const BOWL = rowsOf(`
   ......s.......s......
   .....s.........s.....`);
 
-function fireOn(name: string, hearth: readonly string[]): PropArt {
+function fireOn(name: string, hearth: readonly string[], blaze: string): PropArt {
   const paint = (): Pixels[] => {
     const heat = { r: glow(0xe8502e), o: glow(0xff9433), y: glow(0xffd84d), w: glow(0xfff7cf) };
-    const flames = flipbook(FLAMES, heat);
+    const flames = flipbook(blaze, heat);
+    const { width, height } = flames[0]!;
     const wood = { B: 0xe0b070, b: 0x8a5a3a, d: 0x5a3528, s: 0x7d8298, S: 0xb9bfd0 };
-    return paintFrames(flames.length, 21, 16, (frame, step) => {
-      frame.draw(0, 9, outlined(new Pixels(21, 7).stamp(0, 1, hearth, wood)));
-      frame.draw(4, hearth === BOWL ? -1 : 1, flames[step]!);
+    return paintFrames(flames.length, 21, height + 5, (frame, step) => {
+      frame.draw(0, height - 2, outlined(new Pixels(21, 7).stamp(0, 1, hearth, wood)));
+      frame.draw((21 - width) / 2, hearth === BOWL ? 0 : 1, flames[step]!);
     });
   };
   return { name, frameMs: 140, paint };
 }
 
-export const CAMPFIRE = fireOn('campfire', HEARTH);
+export const CAMPFIRE = fireOn('campfire', HEARTH, FLAMES);
+/** For a whole party to sit around. */
+export const BONFIRE = fireOn('bonfire', HEARTH, TALL_FLAMES);
 /** For paving and boards. */
-export const FIRE_BOWL = fireOn('fire bowl', BOWL);
+export const FIRE_BOWL = fireOn('fire bowl', BOWL, TALL_FLAMES);
 
 /** For camping indoors. */
 export const LANTERN = stillProp('camp lantern', () =>
@@ -121,16 +140,14 @@ export const TOASTING_STICK: PropArt = {
     }).map(outlined),
 };
 
-/** Thins out from the fire, so that the ground shows through. */
+/** Its rim is broken into strokes, so that the ground shows through. */
 export const FIRELIGHT = stillProp('firelight', () => {
-  const pool = new Pixels(57, 13);
-  for (let y = 0; y < pool.height; y++) {
-    for (let x = y % 2; x < pool.width; x += 2) {
-      const distance = Math.hypot((x - 28) / 28, (y - 6) / 6.5);
-      if (distance < (y % 2 ? 0.6 : 1)) pool.dot(x, y, glow(distance < 0.45 ? 0xffc060 : 0xe09a4c));
-    }
+  const pool = new Pixels(57, 13).oval(28, 6, 21, 5, glow(0xf0b470));
+  for (let y = 0; y < pool.height; y += 2) {
+    const reach = Math.round(28 * Math.sqrt(1 - ((y - 6) / 6.6) ** 2));
+    pool.rect(28 - reach, y, reach * 2 + 1, 1, glow(0xf0b470));
   }
-  return pool;
+  return pool.oval(28, 6, 15, 3, glow(0xffd488));
 });
 
 export const TENT = stillProp('tent', () => {
@@ -141,7 +158,7 @@ export const TENT = stillProp('tent', () => {
     tent.rect(peak - reach, y, reach + 1, 1, 0x4fb8a0).rect(peak + 1, y, reach, 1, 0x2f8a80);
     const door = Math.round((y - 11) * 0.4);
     if (door < 0) continue;
-    tent.rect(peak - door - 1, y, door * 2 + 3, 1, 0xbdf0d8);
+    tent.rect(peak - door - 1, y, door * 2 + 3, 1, 0x2a6c70);
     tent.rect(peak - door, y, door * 2 + 1, 1, 0x22384a);
   }
   return outlined(tent.rect(peak, 1, 1, 2, 0xc98a45));

@@ -24,13 +24,32 @@ export const DANCE_FLOOR: PropArt = {
 
 const FACETS = [0xffffff, 0xb9c6e8, 0x7f8cc0, 0xdfe8ff].map(glow);
 
-/** Two towers and a beam with lamps, from which the mirror ball hangs. */
+const GLINTS = [
+  [4, 5],
+  [26, 13],
+  [25, 4],
+] as const;
+const RAYS = [0x8450c8, 0xa870e0, 0x8450c8, 0xf088c8].map(glow);
+
+/** Rays that fan out from the mirror ball. They are pale enough for dark hair to show. */
+function backcloth(): Pixels {
+  const cloth = new Pixels(108, 58);
+  cloth.cells.forEach((_, offset) => {
+    const angle = Math.atan2(Math.floor(offset / cloth.width) - 12, (offset % cloth.width) - 54);
+    cloth.cells[offset] = RAYS[Math.round((angle / Math.PI + 1) * 12 + 1) % RAYS.length]!;
+  });
+  return cloth;
+}
+
+/** Two towers and a beam with lamps, from which a backcloth and the mirror ball hang. */
 export const LIGHTING_RIG: PropArt = {
   name: 'lighting rig',
   frameMs: BEAT_MS,
-  paint: () =>
-    paintFrames(2, 118, 64, (rig, step) => {
+  paint: () => {
+    const cloth = backcloth();
+    return paintFrames(2, 118, 64, (rig, step) => {
       const [steel, brace] = [0xc9d0e4, 0x6d7490];
+      rig.draw(5, 5, cloth);
       for (const x of [1, 113])
         rig
           .rect(x, 1, 4, 62, brace)
@@ -42,27 +61,26 @@ export const LIGHTING_RIG: PropArt = {
       [14, 32, 81, 99].forEach((x, lamp) => {
         rig.rect(x, 5, 6, 4, 0x3c3a52).rect(x, 9, 6, 2, glow(FESTIVE[(lamp + step * 2) % 5]!));
       });
-    }).map(outlined),
+    }).map(outlined);
+  },
 };
 
 export const MIRROR_BALL: PropArt = {
   name: 'mirror ball',
   frameMs: BEAT_MS / 2,
   paint: () =>
-    paintFrames(3, 61, 30, (frame, step) => {
+    paintFrames(3, 31, 19, (frame, step) => {
       const ball = new Pixels(19, 19).oval(9, 9, 8, 8, 0);
       ball.cells.forEach((colour, offset) => {
         const [x, y] = [(offset % 19) >> 1, Math.floor(offset / 19) >> 1];
         if (colour !== CLEAR) ball.cells[offset] = FACETS[(x + y * 3 + step + ((x * y) % 3)) % 4]!;
       });
-      for (let ray = 0; ray < 7; ray++) {
-        const angle = ((ray + step / 3) / 6.7) * Math.PI;
-        for (let radius = 12; radius < 29; radius += 4) {
-          const [x, y] = [Math.cos(angle) * radius, Math.sin(angle) * radius * 0.7];
-          frame.rect(30 + x, 9 + y, 2, 2, glow(FESTIVE[ray % FESTIVE.length]!));
-        }
-      }
-      frame.draw(21, 0, outlined(ball));
+      const [x, y] = GLINTS[step]!;
+      frame.draw(6, 0, outlined(ball));
+      frame
+        .rect(x - 3, y, 7, 1, FACETS[0]!)
+        .rect(x, y - 3, 1, 7, FACETS[0]!)
+        .rect(x - 1, y - 1, 3, 3, FACETS[0]!);
     }),
 };
 
@@ -79,20 +97,22 @@ export const SPEAKER: PropArt = {
 };
 
 export const BUNTING = stillProp('bunting', () => {
-  const width = 121;
-  const string = new Pixels(width, 50);
-  const sag = (x: number): number => 2 + Math.round(9 * Math.sin((x / (width - 1)) * Math.PI));
-  for (let x = 0; x < width; x++) string.dot(x, sag(x), 0xfffaf0);
-  for (let flag = 0; flag < 14; flag++) {
+  const [width, height] = [125, 54];
+  const string = new Pixels(width, height);
+  const sag = (x: number): number => 3 + Math.round(7 * Math.sin((x / (width - 1)) * Math.PI));
+  for (let x = 2; x < width - 2; x++) string.dot(x, sag(x), 0xfffaf0);
+  for (let flag = 0; flag < 11; flag++) {
     const colour = FESTIVE[flag % FESTIVE.length]!;
-    [2, 4, 6, 6, 4, 2].forEach((length, column) => {
-      const x = flag * 8 + 5 + column;
-      string.rect(x, sag(x) + 1, 1, length, column < 4 ? colour : mix(colour, INK, 0.25));
+    [2, 4, 6, 8, 9, 8, 6, 4, 2].forEach((length, column) => {
+      const x = flag * 10 + 8 + column;
+      string.rect(x, sag(x) + 1, 1, length, column < 6 ? colour : mix(colour, INK, 0.2));
     });
   }
-  for (const x of [0, width - 2])
-    string.rect(x, 0, 1, 50, 0xe0b070).rect(x + 1, 0, 1, 50, 0x8a5a3a);
-  return string;
+  for (const x of [1, width - 3]) {
+    for (let y = 1; y < height - 1; y++)
+      string.rect(x, y, 2, 1, y % 6 < 3 ? 0xfffaf0 : FESTIVE[0]!);
+  }
+  return outlined(string);
 });
 
 export const MARACAS: PropArt = {

@@ -15,40 +15,70 @@ const PASS_MS = FRAMES * FRAME_MS;
 const crestAt = (x: number): number => CREST.leadMs + (x + 50) * CREST.msPerPixel;
 export const STAND_WAVE = { passMs: PASS_MS, crestAt };
 
-const SEATED = rowsOf('..hhh.. .hhhhh. .heses. ..sss.. .ccccc. .ccccc. .ccccc.');
-const ARMS_UP = rowsOf(
-  's.....s c.....c c.hhh.c chhhhhc chesesc c.sss.c .ccccc. .ccccc. .ccccc. .ppppp. .pp.pp. .pp.pp. .pp.pp.',
-);
-const TIERS = [26, 40];
+const SEATED = rowsOf('.hhhhh. hhhhhhh hsesesh .sssss. ..sss.. .ccccc. ccccccc scccccs');
+const ARMS_UP = rowsOf(`
+  s.......s
+  c.hhhhh.c
+  chhhhhhhc
+  chseseshc
+  c.sssss.c
+  cc.ses.cc
+  .ccccccc.
+  ..ccccc..
+  ..ccccc..
+  ..ppppp..
+  ..pp.pp..
+  ..pp.pp..
+  ..pp.pp..
+  ..pp.pp..`);
+const TIERS = [29, 43];
+const [WALL, SHADED_WALL, SEAT, SEAT_LIGHT] = [0xc4dcf4, 0x9cb8e4, 0x3f8ce0, 0x7cc0f8];
+const [CANVAS, STRIPE] = [0xfffaf0, 0xe8434f];
+
+function paintCanopy(stand: Pixels): void {
+  for (let x = 1; x < WIDTH - 1; x++) {
+    const [across, cloth] = [(x + 2) % 8, ((x + 2) >> 3) % 2 ? CANVAS : STRIPE];
+    const top = 8 + Math.max(0, 3 - Math.min(x - 1, WIDTH - 2 - x));
+    stand.rect(x, top, 1, (across === 0 || across === 7 ? 13 : 14) - top, cloth);
+  }
+}
+
+function paintFrontRow(stand: Pixels): void {
+  for (let x = 4; x < WIDTH - 10; x += 13) {
+    stand.rect(x + 1, 54, 10, 1, SEAT_LIGHT).rect(x, 55, 12, 10, SEAT_LIGHT);
+    stand.rect(x, 64, 12, 3, SEAT).rect(x + 5, 67, 2, 3, SHADED_WALL);
+  }
+  stand.rect(1, 70, WIDTH - 2, 5, SHADED_WALL).rect(1, 70, WIDTH - 2, 2, CANVAS);
+}
 
 function paintStand(stand: Pixels, step: number): void {
-  stand.rect(1, 14, WIDTH - 2, 52, 0x394a7a);
+  stand.rect(2, 12, WIDTH - 4, 58, WALL).rect(2, 12, WIDTH - 4, 5, SHADED_WALL);
+  paintFrontRow(stand);
   const random = seededRandom(3);
   TIERS.forEach((floor, tier) => {
-    for (let x = 3 + tier * 4; x < WIDTH - 8; x += 8) {
+    for (let x = 4 + tier * 4; x < WIDTH - 10; x += 9) {
       const colours = {
-        h: pickOne(random, Object.values(HAIR_TONES).slice(1, 6)).base,
-        s: pickOne(random, Object.values(SKIN_TONES)).base,
-        c: pickOne(random, [0xe8434f, 0xfffaf0, 0xffd23f]),
-        p: 0x8fa8e0,
+        h: pickOne(random, Object.values(HAIR_TONES).slice(0, 6)).base,
+        s: pickOne(random, Object.values(SKIN_TONES)).light,
+        c: pickOne(random, [STRIPE, STRIPE, 0xf0a020]),
+        p: 0x394a7a,
         e: INK,
       };
       const away = Math.abs((step + 0.5) * FRAME_MS - crestAt(x + 3 - WIDTH / 2));
       const rise = 1 - away / CREST.halfWidthMs;
-      if (rise > 0) stand.stamp(x, floor - 9 - Math.round(rise * 5), ARMS_UP, colours);
+      if (rise > 0) stand.stamp(x - 1, floor - 11 - Math.round(rise * 3), ARMS_UP, colours);
       else stand.stamp(x, floor - SEATED.length, SEATED, colours);
     }
-    stand.rect(1, floor, WIDTH - 2, 4, 0x2f7fd0).rect(1, floor, WIDTH - 2, 1, 0x7cc0f8);
+    stand.rect(1, floor, WIDTH - 2, 3, SEAT).rect(1, floor, WIDTH - 2, 1, CANVAS);
   });
-  [2, 41, 81, 120].forEach((x, flag) => {
-    stand.rect(x, 1, 1, 13, 0xd5dbe8);
+  paintCanopy(stand);
+  [6, 41, 81, 117].forEach((x, flag) => {
+    stand.rect(x, 1, 1, 7, 0xd5dbe8);
     for (let row = 0; row < 5; row++) {
       const length = 7 - 3 * Math.abs(row - 2) + ((step + flag) % 2);
       stand.rect(flag < 2 ? x + 1 : x - length, 1 + row, length, 1, FESTIVE[flag]!);
     }
   });
-  stand.rect(1, 66, WIDTH - 2, 6, 0x2f7fd0).rect(1, 66, WIDTH - 2, 4, 0x7cc0f8);
-  for (const x of [4, 42, 80, 118]) stand.rect(x, 72, 2, 3, 0x9aa3c0);
 }
 
 export const STAND: PropArt = {

@@ -53,6 +53,26 @@ const followingThrough = (arm: Arm): Stance => ({
   sideOn: true,
 });
 
+const ON_A_BENCH: Stance = {
+  arms: [
+    [9, 28, 12, 30],
+    [21, 28, 21, 30],
+  ],
+  legs: [
+    [15, 34, 14, 37],
+    [20, 34, 19, 37],
+  ],
+  dip: 3,
+  seated: true,
+};
+const slapping = (arm: Arm, face: Face): Stance =>
+  withFarArm(arm, {
+    legs: [[11, 34, 8, 34, 'toeDown'], ASTRIDE[1]],
+    lean: 1,
+    headLean: -3,
+    face,
+  });
+
 export const GESTURES = {
   idle: [STILL, STILL, STILL, EXHALED, EXHALED, EXHALED, { ...EXHALED, face: 'blink' }, STILL],
   wave: [waving(25, 18), waving(27, 18), waving(28, 20), waving(27, 18)],
@@ -138,10 +158,10 @@ export const GESTURES = {
     { arms: [NEAR_ON_HIP, FAR_ON_HIP], legs: ASTRIDE, dip: 1, headLean: -1, face: 'glad' },
   ],
   highFive: [
-    withFarArm([24, 26, 25, 22, 'open'], { dip: 1 }),
-    withFarArm([25, 23, 26, 17, 'open'], { lean: -1, face: 'glad' }),
-    withFarArm([25, 22, 27, 17, 'open'], { lean: 1, dip: -1, face: 'laugh' }),
-    withFarArm([25, 23, 27, 18, 'open'], { lean: 1, face: 'laugh' }),
+    withFarArm([25, 23, 26, 16, 'open'], { lean: -1, dip: 1, face: 'glad' }),
+    slapping([25, 21, 27, 13, 'open'], 'glad'),
+    slapping([25, 21, 27, 12, 'open'], 'laugh'),
+    slapping([25, 21, 27, 13, 'open'], 'laugh'),
   ],
   throw: [
     { arms: [NEAR_DOWN, [22, 27, 24, 24, 'ball']], legs: STANDING, farArmInFront: true },
@@ -169,6 +189,21 @@ export const GESTURES = {
       ],
       legs: STANDING,
       face: 'laugh',
+    },
+  ],
+  watch: [{ ...ON_A_BENCH, face: 'glad' }, ON_A_BENCH],
+  root: [
+    {
+      ...ON_A_BENCH,
+      arms: [ON_A_BENCH.arms[0], [24, 23, 27, 16]],
+      face: 'laugh',
+      farArmInFront: true,
+    },
+    {
+      ...ON_A_BENCH,
+      arms: [ON_A_BENCH.arms[0], [24, 25, 27, 20]],
+      face: 'glad',
+      farArmInFront: true,
     },
   ],
   point: [0, 1].map((reach) =>
