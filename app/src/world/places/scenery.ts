@@ -9,7 +9,7 @@ import { withCloudscape } from '../sky/cloudscape';
 import { PLACE_ART } from './catalogue';
 import { STAGE, STRIP, TILE_WIDTH, type Layer, type Mover } from './place';
 import { groundOf, isSnowy } from './surroundings';
-import { glowWorms } from './terrain/lights';
+import { glowWorms, relight } from './terrain/lights';
 import { nightfall } from './terrain/nightfall';
 import { settleSnow } from './terrain/seasonal';
 import { Tile } from './Tile';
@@ -57,7 +57,8 @@ function paintLayer(
   const isMeadow = layer.speed === 1 && groundOf(place, season) === 'grass';
   if (isMeadow && night && season === 'summer')
     glowWorms(tile, [Math.round(height * 0.6), Math.round(height * 0.84)]);
-  return { tile: night ? tile.recoloured(nightfall) : tile, beams: tile.beams };
+  if (night) relight(tile, nightfall);
+  return { tile, beams: tile.beams };
 }
 
 const isOut = ({ seasons }: Mover, season: Season): boolean => seasons?.includes(season) ?? true;

@@ -117,6 +117,15 @@ export const under = (light: Light, night: boolean, picture: Pixels): Pixels =>
   night ? picture.recoloured(light) : picture;
 
 /** Puts all that is painted so far under `light`. */
-export function relight(tile: Pixels, light: Light): void {
-  tile.cells.set(tile.recoloured(light).cells);
+export function relight({ cells }: Pixels, light: Light): void {
+  const known = new Map<Colour, Colour>();
+  // In place and a run at a time, since most of a tile is clear or flat.
+  for (let start = 0, end = 0, size = cells.length; start < size; start = end) {
+    const colour = cells[start]!;
+    while (++end < size && cells[end] === colour);
+    if (isGlowing(colour)) continue;
+    let lit = known.get(colour);
+    if (lit === undefined) known.set(colour, (lit = light(colour)));
+    for (let offset = start; offset < end; offset++) cells[offset] = lit;
+  }
 }
