@@ -102,6 +102,6 @@ export function congaLine(troupe: Troupe): number {
   screenOff(troupe, setUpAt, end + 300);
   troupe.set(BUNTING, [setUpAt, end + 300], [0, 98], DEPTH.backdrop);
   troupe.set(CONFETTI, [start, end], [0, 88], DEPTH.backdrop);
-  troupe.set(NOTES, [start, end], [48, 84], DEPTH.air);
+  troupe.set(NOTES, [start, end], [-44, 76], DEPTH.backdrop);
   return start + 360 + 1300;
 }
