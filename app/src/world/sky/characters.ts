@@ -62,7 +62,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   snowyPeaks: {
     day: [0x2460c8, 0x5ca0ec, 0xd0e8fc],
     afterglow: 0x285480,
-    clouds: ['wisp', 'heap'],
+    clouds: ['heap', 'wisp'],
     stars: 1,
     byNight: 'aurora',
   },

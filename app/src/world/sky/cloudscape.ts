@@ -34,7 +34,7 @@ const CLOUDSCAPES: Record<Season | 'snowy', Cloudscape> = {
   summer: {
     heaps: [[22, HORIZON, 92, 74], [124, HORIZON, 66, 34], [196, HORIZON, 84, 58]],
     layers: [],
-    day: [0xfffef4, 0xecf0f8, 0xc0d0f0],
+    day: [0xffffff, 0xe8eefc, 0xb8ccf0],
     night: [0x5878b8, 0x3c5498, 0x304080],
   },
   autumn: {
@@ -78,8 +78,9 @@ export function withCloudscape(
     return [light!, body!, shade!];
   };
 
-  if (rainbows && season === 'spring' && !night) rainbow(sky, 52, top + HORIZON - 4, 64);
-  for (const [x, foot, width, height] of layers) {
+  const hasRainbow = rainbows && season === 'spring' && !night;
+  if (hasRainbow) rainbow(sky, 52, top + HORIZON - 4, 64);
+  for (const [x, foot, width, height] of hasRainbow ? [] : layers) {
     if (night && foot - height < BELOW_MOON - 8) continue;
     stratus(sky, random, [x + between(random, -8, 8), top + foot, width, height], hazed(0.05));
   }
@@ -87,7 +88,7 @@ export function withCloudscape(
     const middle = x + between(random, -10, 10);
     // In the dark a heap would pass for a hill, so it settles into a low band.
     if (night) stratus(sky, random, [middle, top + 46 - (height >> 2), width * 0.6, 9], hazed(0.1));
-    else cumulus(sky, random, [middle, top + foot, width, height], hazed(0.1));
+    else cumulus(sky, random, [middle, top + foot, width, height], hazed(0.03));
   }
   return sky.draw(0, sky.height - land.height, land);
 }

@@ -88,7 +88,9 @@ function planClouds(
 ): Cloud[] {
   const random = seededRandom(7);
   const room = Math.min(horizon, CEILING);
-  return (light === 'night' ? (['heap'] as const) : clouds).map((kind, index) => {
+  // A tall sky has the season's far clouds as well, so fewer drift over it.
+  const most = size === TALL ? (light === 'night' ? 0 : 2) : clouds.length;
+  return (light === 'night' ? (['raft'] as const) : clouds).slice(0, most).map((kind, index) => {
     // Lower clouds are farther away: smaller and slower.
     const far = light === 'night' ? 0.7 : index / clouds.length;
     const [wide, high] = [size.cloudWidth, size.cloudHeight].map((full) =>
@@ -97,8 +99,8 @@ function planClouds(
     const pixels = CLOUDS[kind](wide!, high!, SKY_PALETTES[light].cloud, random);
     return {
       pixels,
-      x: Math.round((light === 'night' ? 0.96 : CLOUD_STARTS[index]!) * (width - pixels.width)),
-      y: Math.round(horizon - room * (0.98 - far * 0.4)),
+      x: Math.round(CLOUD_STARTS[index]! * (width - pixels.width)),
+      y: Math.round(horizon - room * (0.98 - far * (size === TALL ? 0.3 : 0.66))),
       pixelsPerSecond: 1.8 - far * 1.1,
     };
   });

@@ -66,7 +66,7 @@ export const SIGHTS = {
     }),
 
   contrail: (sky: Backdrop) =>
-    band(sky, 24, Math.round(sky.horizon * 0.42), (pixels, sheer) => {
+    band(sky, 24, Math.round(sky.horizon * 0.32), (pixels, sheer) => {
       for (const y of [20, 22]) pixels.line(0, y, 30, 12 + (y >> 1) - 10, sheer(0xffffff, 0.3, 8));
       pixels
         .line(30, 13, 62, 4, sheer(0xffffff, 0.6, 8))

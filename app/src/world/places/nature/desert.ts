@@ -82,7 +82,7 @@ const stage: Layer[] = [
       hills(tile, rolling(random, 86, 3, 4), 94, sand.light, sand.base);
       streaks(tile, random, 30, [84, 91], [4, 9], [sand.shade]);
       for (const [x, foot] of [
-        [52, 83],
+        [66, 83],
         [92, 85],
         [140, 82],
         [204, 84],

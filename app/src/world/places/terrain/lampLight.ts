@@ -14,7 +14,7 @@ export interface Glare {
 }
 
 // Yellow over the blue of night mixes to grey, so warm light fades out through rose.
-export const WARM: Glare = { white: [0xffe4a0, 0xf0ac88], air: [0xffb440, 0xf07058] };
+export const WARM: Glare = { white: [0xffeca8, 0xf0ac88], air: [0xffcc58, 0xf07058] };
 export const FIRELIGHT: Glare = { white: [0xffc070, 0xf08870], air: [0xff8030, 0xe04850] };
 export const COLD: Glare = { white: [0xfffff0, 0xc8d8ff], air: [0xa0d0ff, 0x4070f0] };
 
@@ -23,7 +23,7 @@ const SHARES = [0.92, 0.52] as const;
 
 function litBy(white: Colour, share: number, colour: Colour): Colour {
   const [[red, green, blue], [r, g, b]] = [channels(white), channels(colour)];
-  const full = rgb((r * red) / 255, (g * green) / 255, (b * blue) / 255);
+  const full = rgb((r * red) / 240, (g * green) / 240, (b * blue) / 240);
   return glow(mix(nightfall(colour), full, share));
 }
 
@@ -99,7 +99,7 @@ export function coneOfLight(
       // Long and short rows in turn feather the edge.
       const half = Math.round(reach * size * outline[housing]) + (row & 1 ? 1 : -1);
       shine(tile, x + lean - half, ground + row, half * 2 + 1, glare, level);
-      if (level && row >= 0) beam(tile, x + lean, ground + row, half * 0.85, glare, level);
+      if (row >= 0) beam(tile, x + lean, ground + row, half * 0.85, glare, level);
     }
     for (let row = y; row < ground; row++) {
       const share = (row - y) / (ground - y);
@@ -109,7 +109,7 @@ export function coneOfLight(
         tile,
         middle,
         row,
-        level ? half * 0.85 : half * Math.min(1, 1.6 - share * 1.6),
+        level ? half * 0.85 : half * Math.min(1, 1.9 - share * 2.4),
         glare,
         level,
       );

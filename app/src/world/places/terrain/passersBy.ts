@@ -178,12 +178,9 @@ export function passerBy(who: keyof typeof DRAWINGS, x: number, foot: number): M
 export const passing = (foot: number, ...who: (keyof typeof DRAWINGS)[]): Mover[] =>
   who.map((one, index) => passerBy(one, 40 + index * 70, foot));
 
-/** Clears the landmarks, on which it would seem to have landed. */
-const BALLOON_LIFT = 7;
-
 /** Four take turns, so that with three on the ground no pair comes back for twelve years. */
 export const overhead = (foot: number, birdColour: Colour = 0xffffff): Mover[] => [
-  passerBy('balloon', 62, foot - BALLOON_LIFT),
+  passerBy('balloon', 62, foot),
   passerBy('geese', 110, foot),
   passerBy('biplane', 180, foot),
   birds(70, foot - 6, birdColour),

@@ -176,7 +176,7 @@ export const cityPark: Place = {
         wheelLegs(tile, 100, 36, 32);
       },
       movers: [bigWheel(100, 36, 23)],
-      passersBy: overhead(14),
+      passersBy: overhead(16),
     },
     { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 69, 7) },
     {

@@ -180,10 +180,10 @@ export function bigWheel(x: number, y: number, radius: number): Mover {
         Math.round(middle + Math.sin(turn * 2 * Math.PI) * reach),
       ];
       for (let bit = 0; bit < radius * 8; bit++)
-        frame.dot(...spot(bit / (radius * 8), radius), night ? glow(0xf27ac0) : WHITE);
+        frame.dot(...spot(bit / (radius * 8), radius), night ? glow(0xf27ac0) : 0x7868b8);
       for (let spoke = 0; spoke < spokes; spoke++) {
         const [left, top] = spot((spoke + step / 5) / spokes, radius);
-        frame.line(middle, middle, left, top, night ? glow(0x7a70d0) : 0xe0ecf8);
+        frame.line(middle, middle, left, top, night ? glow(0x7a70d0) : 0x9c94d8);
         const cabin = radius > 12 ? ['.rrr.', 'rgggr', 'rrrrr', '.rrr.'] : ['', '.rrr.', '.rgr.'];
         frame.stamp(
           left - 2,

@@ -204,7 +204,7 @@ const coolerBubble: Mover = {
 export const office: Place = {
   previewX: 126,
   stage: [
-    { speed: 0.125, headroom: HEADROOM, paint: paintSkyline, passersBy: overhead(-10) },
+    { speed: 0.125, headroom: HEADROOM, paint: paintSkyline, passersBy: overhead(-16) },
     { speed: 0.25, paint: (tile) => paintTreetops(tile, 70, 12) },
     { speed: 0.5, indoors: true, paint: paintWall, movers: [coolerBubble] },
     {
