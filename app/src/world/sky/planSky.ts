@@ -88,7 +88,9 @@ function planClouds(
 ): Cloud[] {
   const random = seededRandom(7);
   const room = Math.min(horizon, CEILING);
-  return (light === 'night' ? (['raft'] as const) : clouds).map((kind, index) => {
+  // A tall sky has the season's far clouds as well, so fewer drift over it.
+  const most = size === TALL ? (light === 'night' ? 0 : 2) : clouds.length;
+  return (light === 'night' ? (['raft'] as const) : clouds).slice(0, most).map((kind, index) => {
     // Lower clouds are farther away: smaller and slower.
     const far = light === 'night' ? 0.7 : index / clouds.length;
     const [wide, high] = [size.cloudWidth, size.cloudHeight].map((full) =>
@@ -98,7 +100,7 @@ function planClouds(
     return {
       pixels,
       x: Math.round(CLOUD_STARTS[index]! * (width - pixels.width)),
-      y: Math.round(horizon - room * (0.94 - far * 0.62)),
+      y: Math.round(horizon - room * (0.98 - far * (size === TALL ? 0.3 : 0.66))),
       pixelsPerSecond: 1.8 - far * 1.1,
     };
   });
