@@ -96,7 +96,8 @@ test('it can be skipped and resumed, and asks for the day of a photo that has no
   await button(page, 'Add it').click();
   await field(page, 'Jul 4, 1998').fill('The lake');
 
-  await page.reload();
+  await page.goto('/');
+  await byId(page, 'unsaved').filter({ hasText: 'The lake' }).click();
   await expect(field(page, 'Jul 4, 1998')).toHaveValue('The lake');
   await button(page, 'Play').click();
   await expect(page).toHaveURL('/play');

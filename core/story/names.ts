@@ -97,6 +97,16 @@ export function isPartOfName(word: string, people: readonly Person[]): boolean {
   );
 }
 
+/** The folded text of every memory that names this person holds one of these. */
+export function tracesOf(id: string, people: readonly Person[]): string[] {
+  const { byFirstWord, unspaced } = directoryFor(people);
+  const isTheirs = ({ person }: { person: Person }): boolean => person.id === id;
+  return [
+    ...[...byFirstWord].flatMap(([word, names]) => (names.some(isTheirs) ? word : [])),
+    ...unspaced.filter(isTheirs).map(({ folded }) => folded.split(/\s/)[0]!),
+  ];
+}
+
 /** Before a relative, it makes them somebody else's. */
 export const marksAnothers = (word: string): boolean =>
   lists().others.has(word) || word.endsWith("'s");

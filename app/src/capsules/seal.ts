@@ -79,8 +79,3 @@ export async function openCapsule(scope: Scope, id: string): Promise<boolean> {
   });
   return opened;
 }
-
-export async function hasCapsuleDraft({ drafts }: Scope): Promise<boolean> {
-  const draft = await drafts.read(CAPSULE_DRAFT, capsuleDraftSchema);
-  return Boolean(draft && (draft.title + draft.body).trim());
-}

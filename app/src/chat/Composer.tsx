@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 import { LIMITS } from '@core/limits';
-import { useDraft } from '@/journal/drafts';
 import { useScope } from '@/journal/scope';
 import { t } from '@/strings';
 import { Field } from '@/ui/Field';
@@ -10,9 +8,8 @@ import { IconAction } from '@/ui/IconAction';
 import { Notice, OfflineNotice } from '@/ui/Notice';
 import { useAction } from '@/ui/useAction';
 import { askPast } from './askPast';
+import { useQuestionDraft } from './questionDraft';
 import { Suggestions } from './Suggestions';
-
-const draftSchema = z.string();
 
 export function Composer({
   year,
@@ -22,7 +19,7 @@ export function Composer({
   asked: readonly string[];
 }): ReactElement {
   const scope = useScope();
-  const draft = useDraft(`chat-${year}`, draftSchema);
+  const draft = useQuestionDraft(year);
   const [isTouched, setIsTouched] = useState(false);
   // The app may have closed between storing a question and erasing its draft.
   const typed = !isTouched && draft.value?.trim() === asked.at(-1) ? '' : (draft.value ?? '');

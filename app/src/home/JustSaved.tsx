@@ -21,6 +21,7 @@ import { Picture } from '@/world/render/Picture';
 import { nearestScale } from '@/world/render/scale';
 import { plantSignpost } from '@/world/strip/planting';
 import { After } from './After';
+import { EMBLEMS_HEIGHT, LikelyEmblems } from './LikelyEmblems';
 
 /** The avatar's part waits until Home has drawn the memory. */
 const PLANTING_DELAY_MS = 200;
@@ -41,30 +42,33 @@ function Signpost({ memory }: { memory: Memory }): ReactElement {
   const quiet = tone === 'heavy';
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label={t('memories.labels.changeEmblem', { emblem })}
-        style={({ pressed }) => [styles.emblem, pressed && styles.pressed]}
-        onPress={() => setIsChoosing(true)}>
-        <Picture
-          pixels={drawFace({ kind: signpostKindOf(memory), motif, quiet })}
-          scale={nearestScale(2)}
-        />
-        <View style={styles.words}>
-          <Text variant="titleSmall">
-            {quiet ? t('home.saved.quiet') : motif ? emblem : t('home.saved.plain')}
-          </Text>
-          <Hint variant="bodySmall">{t(motif ? 'home.saved.change' : 'home.saved.choose')}</Hint>
-        </View>
-      </Pressable>
-      <Pressable
-        role="checkbox"
-        aria-label={t('memories.labels.star')}
-        aria-checked={starred}
-        style={({ pressed }) => [styles.star, pressed && styles.pressed]}
-        onPress={() => void label(scope.journal, id, { starred: !starred }).catch(notifyError)}>
-        <Icon source={starred ? 'star' : 'star-outline'} size={28} color={colors.secondary} />
-      </Pressable>
+      <View style={styles.row}>
+        <Pressable
+          role="button"
+          aria-label={t('memories.labels.changeEmblem', { emblem })}
+          style={({ pressed }) => [styles.emblem, pressed && styles.pressed]}
+          onPress={() => setIsChoosing(true)}>
+          <Picture
+            pixels={drawFace({ kind: signpostKindOf(memory), motif, quiet })}
+            scale={nearestScale(2)}
+          />
+          <View style={styles.words}>
+            <Text variant="titleSmall">
+              {quiet ? t('home.saved.quiet') : motif ? emblem : t('home.saved.plain')}
+            </Text>
+            <Hint variant="bodySmall">{t('home.saved.all')}</Hint>
+          </View>
+        </Pressable>
+        <Pressable
+          role="checkbox"
+          aria-label={t('memories.labels.star')}
+          aria-checked={starred}
+          style={({ pressed }) => [styles.star, pressed && styles.pressed]}
+          onPress={() => void label(scope.journal, id, { starred: !starred }).catch(notifyError)}>
+          <Icon source={starred ? 'star' : 'star-outline'} size={28} color={colors.secondary} />
+        </Pressable>
+      </View>
+      <LikelyEmblems memory={memory} shown={motif} />
       {isChoosing && <EmblemSheet memory={memory} onDismiss={() => setIsChoosing(false)} />}
     </>
   );
@@ -87,7 +91,7 @@ export function JustSaved(): ReactElement | null {
   );
   if (!saved) return null;
   return (
-    <View testID="just-saved" style={[styles.row, { backgroundColor: colors.background }]}>
+    <View testID="just-saved" style={[styles.card, { backgroundColor: colors.background }]}>
       <After key={saved.id} ms={PLANTING_DELAY_MS}>
         <Following saved={saved} />
       </After>
@@ -96,7 +100,8 @@ export function JustSaved(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 52, borderRadius: 12 },
+  card: { minHeight: 52 + EMBLEMS_HEIGHT, borderRadius: 12 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   emblem: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 8 },
   words: { flex: 1 },
   star: { width: 52, height: 52, alignItems: 'center', justifyContent: 'center' },

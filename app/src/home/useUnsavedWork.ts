@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
 import { useLoaded } from '@/async/useLoaded';
-import { hasCapsuleDraft } from '@/capsules/seal';
 import { captureDraftsOf, unsavedIn, useDraftsLoaded } from '@/capture/captureDrafts';
 import { dateOf, isKept, type CaptureDraft } from '@/capture/draft';
 import { MODE_ICONS } from '@/capture/modes';
@@ -12,22 +11,19 @@ import { useToday } from '@/platform/clock';
 import { t } from '@/strings';
 import { formatRecentDay } from '@/ui/dates';
 import { goTo } from '@/ui/navigation';
+import type { Unsaved } from '@/ui/unsaved';
+import { unsavedForm } from './unsavedForms';
 
 /** A launch or a Save is drawn first. */
 const READ_DELAY_MS = 150;
 
-export interface Unsaved {
+interface Work extends Unsaved {
   key: string;
-  icon: string;
-  title: string;
-  /** Its first words, or whatever else tells it from the others. */
-  detail: string;
   /** False where it lasts only while the app is open. */
   isKept: boolean;
-  open: () => void;
 }
 
-function describeCapture(draft: CaptureDraft, today: string): Unsaved {
+function describeCapture(draft: CaptureDraft, today: string): Work {
   const { id, mode, words } = draft;
   const date = dateOf(draft, today);
   return {
@@ -40,9 +36,9 @@ function describeCapture(draft: CaptureDraft, today: string): Unsaved {
   };
 }
 
-async function readOthers(scope: Scope): Promise<Unsaved[]> {
-  const [edits, hasLetter] = await Promise.all([unsavedDrafts(scope), hasCapsuleDraft(scope)]);
-  const work: Unsaved[] = edits.map(({ key, words, params, ...draft }) => ({
+async function readOthers(scope: Scope): Promise<Work[]> {
+  const [edits, names] = await Promise.all([unsavedDrafts(scope), scope.drafts.names()]);
+  const work: Work[] = edits.map(({ key, words, params, ...draft }) => ({
     key,
     icon: 'text-long',
     title: t('id' in params ? 'home.unsaved.edit' : 'home.unsaved.write'),
@@ -50,14 +46,15 @@ async function readOthers(scope: Scope): Promise<Unsaved[]> {
     isKept: draft.isKept,
     open: () => goTo('Write', params),
   }));
-  if (!hasLetter) return work;
-  // A letter's words are a secret from the start.
-  const letter = { key: 'letter', icon: 'email-outline', title: t('home.unsaved.letter') };
-  return [...work, { ...letter, detail: '', isKept: true, open: () => goTo('Capsule') }];
+  for (const key of names) {
+    const form = await unsavedForm(scope, key);
+    if (form) work.push({ ...form, key, isKept: scope.drafts.isKept(key) });
+  }
+  return work;
 }
 
 /** All that the user has begun and not saved. It rests while they type on another screen. */
-export function useUnsavedWork(): Unsaved[] {
+export function useUnsavedWork(): Work[] {
   const scope = useScope();
   const today = useToday();
   const focused = useIsFocused();

@@ -26,6 +26,10 @@ function merged<Form extends object>({ base, ...typed }: Kept<Form>, saved: Form
   return mergeFields(began, saved, { ...began, ...typed }).merged;
 }
 
+/** Whether a form would open on this draft with anything to save. */
+export const wouldChange = <Form extends object>(kept: Kept<Form>, saved: Form): boolean =>
+  !dequal(merged(kept, saved), saved);
+
 export interface Edit<Form> {
   /** Until then, a change would replace the draft. */
   isReady: boolean;

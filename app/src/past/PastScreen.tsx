@@ -1,19 +1,22 @@
 import { useEffect, type ReactElement } from 'react';
 import { useLatest } from '@/async/useLatest';
 import { t } from '@/strings';
-import { replaceWith } from '@/ui/navigation';
+import { replaceWith, type ScreenProps } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { HomesStep } from './HomesStep';
 import { PeopleStep } from './PeopleStep';
 import { PhotosStep } from './PhotosStep';
-import { useProgress, type Step } from './progress';
+import { STEPS, useProgress, type Step } from './progress';
 
 /** "Build your past". The step follows from what is stored, so it resumes where it was left. */
-export function PastScreen(): ReactElement {
+export function PastScreen({ route }: ScreenProps<'Past'>): ReactElement {
   const [progress, change] = useProgress();
   const isRead = progress !== undefined;
   const begin = useLatest(() => {
-    if (progress && !progress.step) change({ step: 'people', beganAt: new Date().toISOString() });
+    if (!progress) return;
+    const asked = STEPS.find((step) => step === route.params?.step);
+    if (asked) change({ step: asked, beganAt: progress.beganAt || new Date().toISOString() });
+    else if (!progress.step) change({ step: 'people', beganAt: new Date().toISOString() });
   });
   useEffect(begin, [isRead, begin]);
 

@@ -5,6 +5,7 @@ import { useJournal } from '@/journal/store';
 import { PersonBasics } from '@/people/PersonBasics';
 import { Portrait } from '@/people/Portrait';
 import { QuickLook } from '@/people/QuickLook';
+import { IN_PAST } from '@/people/personDraft';
 import { usePersonEditor } from '@/people/usePersonEditor';
 import { t } from '@/strings';
 import { Button } from '@/ui/Button';
@@ -39,7 +40,7 @@ function Company(): ReactElement | null {
 
 export function PeopleStep({ turnTo }: StepProps): ReactElement {
   const isAlone = useJournal((state) => state.people.length === 0);
-  const editor = usePersonEditor('past', undefined, { start: '' });
+  const editor = usePersonEditor(IN_PAST, undefined, { start: '' });
   const [tries, setTries] = useState(0);
   const { name, start } = editor.form;
   const isBegun = name !== '' || start !== '';

@@ -3,10 +3,14 @@ import { localDay, monthOf } from '@core/days';
 import { versionOf } from '@core/journalIndex';
 import type { Memory } from '@core/records';
 import { editSchema, saveEdit, useEdit } from '@/journal/edits';
-import { useScope } from '@/journal/scope';
+import { useScope, type Scope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
 import { useRead } from '@/journal/useRead';
+import { t } from '@/strings';
+import { goTo } from '@/ui/navigation';
+import type { Unsaved } from '@/ui/unsaved';
 
+const DRAFT = 'past-lines';
 const draftSchema = editSchema(z.object({ lines: z.record(z.string(), z.string()) }));
 
 interface Lines {
@@ -38,7 +42,7 @@ export function useLines(since: string): Lines {
       );
   });
   const saved = Object.fromEntries(memories?.map(({ id, body }) => [id, body]) ?? []);
-  const edit = useEdit('past-lines', draftSchema, { lines: saved });
+  const edit = useEdit(DRAFT, draftSchema, { lines: saved });
   const { lines } = edit.form;
 
   async function write(): Promise<void> {
@@ -55,4 +59,15 @@ export function useLines(since: string): Lines {
     type: (id, line) => edit.change({ lines: { ...lines, [id]: line } }),
     save: async () => (memories && edit.isChanged ? edit.save(write) : undefined),
   };
+}
+
+export async function unsavedLines({ drafts, journal }: Scope): Promise<Unsaved | null> {
+  const kept = await drafts.read(DRAFT, draftSchema);
+  for (const [id, detail] of Object.entries(kept?.lines ?? {})) {
+    const memory = detail !== kept?.base?.lines?.[id] && (await journal.memory(id));
+    if (!memory || memory.body === detail.trim()) continue;
+    const open = (): void => goTo('Past', { step: 'photos' });
+    return { icon: 'image-text', title: t('home.unsaved.lines'), detail, open };
+  }
+  return null;
 }

@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { checksumOf } from '@core/checksum';
 import type { Person } from '@core/records';
 import { useLatest } from '@/async/useLatest';
 import { ChoicePage } from '@/avatar/ChoicePage';
@@ -22,6 +21,7 @@ import { PersonDetails } from './PersonDetails';
 import { randomLooks, speciesOf } from './personForm';
 import { Portrait } from './Portrait';
 import { QuickLook } from './QuickLook';
+import { subjectOf } from './personDraft';
 import { usePersonEditor } from './usePersonEditor';
 
 function confirmRemoval({ name }: Person): Promise<boolean> {
@@ -46,11 +46,7 @@ function confirmDiscarding(): Promise<boolean | null> {
 function PersonForm({ person, name = '' }: { person?: Person; name?: string }): ReactElement {
   const { colors } = useJournalTheme();
   const { journal, signal } = useScope();
-  const editor = usePersonEditor(
-    person?.id ?? (name ? `new-${checksumOf(name, 0)}` : 'new'),
-    person,
-    { name },
-  );
+  const editor = usePersonEditor(subjectOf(person, name), person, { name });
   const [dressing, setDressing] = useState(false);
   const [refusals, setRefusals] = useState(0);
   const isDone = useRef(false);

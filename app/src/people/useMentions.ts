@@ -1,11 +1,14 @@
 import { useEffect, useState } from 'react';
+import { monthOf, type Month } from '@core/days';
 import { versionOf } from '@core/journalIndex';
 import type { Memory, Person } from '@core/records';
-import { namedIn } from '@core/story/names';
+import { dateOf } from '@core/searchLines';
+import { namedIn, tracesOf } from '@core/story/names';
 import { useLatest } from '@/async/useLatest';
-import { useScope } from '@/journal/scope';
+import { useScope, type Scope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
 import { inSlices } from '@/platform/turns';
+import { loadSearchables } from '@/search/searchFiles';
 import { notifyError } from '@/ui/messages';
 
 const PAGE = 12;
@@ -26,9 +29,18 @@ function* naming(id: string, people: Person[], memories: Memory[]): Generator<vo
   return found;
 }
 
+/** Search's small files rule out most of a long journal without reading it. */
+async function monthsThatMayName(scope: Scope, id: string, people: Person[]): Promise<Set<Month>> {
+  const traces = tracesOf(id, people);
+  const likely = (await loadSearchables(scope)).filter(({ folded }) =>
+    traces.some((trace) => folded.includes(trace)),
+  );
+  return new Set(likely.map((memory) => monthOf(dateOf(memory))));
+}
+
 /** The memories that name someone, as they are found. It reads back only as far as is scrolled to. */
 export function useMentions(id: string): Mentions {
-  const { journal } = useScope();
+  const scope = useScope();
   const { index, overview, people } = useJournal();
   const [wanted, setWanted] = useState(PAGE);
   const [shown, setShown] = useState({ memories: [] as Memory[], isSearching: true });
@@ -44,13 +56,17 @@ export function useMentions(id: string): Mentions {
 
   const search = useLatest(async (signal: AbortSignal) => {
     let memories: Memory[] = [];
+    let likely: Set<Month> | undefined;
     for (const month of [...overview.months.keys()].reverse()) {
       if (memories.length >= wanted) break;
+      if (likely?.has(month) === false) continue;
       const version = names + versionOf(index, month);
       if (searched.get(month)?.version !== version) {
-        const found = await inSlices(naming(id, people, await journal.memoriesIn(month)));
+        const found = await inSlices(naming(id, people, await scope.journal.memoriesIn(month)));
         searched.set(month, { version, found });
       }
+      if (searched.get(month)!.found.length === 0)
+        likely ??= await monthsThatMayName(scope, id, people);
       if (signal.aborted) return;
       const soFar = (memories = [...memories, ...searched.get(month)!.found]);
       // The list never shrinks under the reader while a later search catches up.

@@ -3,22 +3,14 @@ import { yearOf } from '@core/days';
 import { checkPerson, type PersonFaults } from '@core/people';
 import { earliestPlausibleYear } from '@core/plausible';
 import type { Person } from '@core/records';
-import { editSchema, saveEdit, useEdit, type Edit } from '@/journal/edits';
+import { saveEdit, useEdit, type Edit } from '@/journal/edits';
 import { useScope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
 import { useToday } from '@/platform/clock';
 import { newId } from '@/platform/ids';
 import { t } from '@/strings';
-import {
-  formOf,
-  personFormSchema,
-  personOf,
-  plainLooks,
-  speciesOf,
-  type PersonForm,
-} from './personForm';
-
-const draftSchema = editSchema(personFormSchema);
+import { personDraftName, personDraftSchema } from './personDraft';
+import { formOf, personOf, plainLooks, speciesOf, type PersonForm } from './personForm';
 
 export interface PersonEditor extends Omit<Edit<PersonForm>, 'save'> {
   look: Person['look'];
@@ -31,7 +23,7 @@ export interface PersonEditor extends Omit<Edit<PersonForm>, 'save'> {
 
 /** Edits `person`, or adds someone whose form begins with `given`. */
 export function usePersonEditor(
-  draftName: string,
+  subject: string,
   person: Person | undefined,
   given?: Partial<PersonForm>,
 ): PersonEditor {
@@ -56,8 +48,8 @@ export function usePersonEditor(
     ...given,
   };
   const edit = useEdit(
-    `person-${draftName}`,
-    draftSchema,
+    personDraftName(subject),
+    personDraftSchema,
     person ? formOf(person, blank) : blank,
     (typed) => !person && people.some(({ id }) => id === typed.id),
   );

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { yearOf } from '@core/days';
-import { findOverlap, openHomeOf, type Overlap } from '@core/homes';
+import { findOverlap, type Overlap } from '@core/homes';
 import { LIMITS } from '@core/limits';
-import { inAgreement, stayingAt } from '@core/moves';
+import { stayingAt } from '@core/moves';
 import { withOptional } from '@core/optionalFields';
 import { earliestPlausibleYear } from '@core/plausible';
 import type { Homes, Residence } from '@core/records';
 import type { YearRange } from '@core/typedTime';
-import { editSchema, saveEdit, useEdit, type Edit } from '@/journal/edits';
+import { saveEdit, useEdit, type Edit } from '@/journal/edits';
 import { useScope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
 import { useToday } from '@/platform/clock';
@@ -15,16 +15,8 @@ import { newId } from '@/platform/ids';
 import { t } from '@/strings';
 import { inform } from '@/ui/messages';
 import { askAboutMove } from './askAboutMove';
-import {
-  chosenAbode,
-  formOf,
-  placesFormSchema,
-  readDraft,
-  type HomeDraft,
-  type PlacesForm,
-} from './placesForm';
-
-const draftSchema = editSchema(placesFormSchema);
+import { agreedHomes, PLACES_DRAFT, placesDraftSchema } from './placesDraft';
+import { chosenAbode, formOf, readDraft, type HomeDraft, type PlacesForm } from './placesForm';
 
 export interface Places {
   edit: Edit<PlacesForm>;
@@ -45,11 +37,9 @@ export function usePlaces(): Places {
   const stored = useJournal((state) => state.homes);
   const usual = useJournal(({ overview }) => earliestPlausibleYear(overview.months.keys()));
   const thisYear = yearOf(useToday());
-  // An import or a merge may have left a present home that is not the current place.
-  const agreed =
-    stored && inAgreement(stored, () => `before-${openHomeOf(stored)!.id}`.slice(0, 80));
+  const agreed = agreedHomes(stored);
   const saved = formOf(agreed);
-  const edit = useEdit('places', draftSchema, saved);
+  const edit = useEdit(PLACES_DRAFT, placesDraftSchema, saved);
   const [saveTried, setSaveTried] = useState(false);
 
   const { form } = edit;

@@ -35,8 +35,10 @@ export type Routes = {
   /** Edits person `id`, or adds one, called `name` if given. */
   Person: { id?: string; name?: string } | undefined;
   PersonPage: { id: string };
-  Past: undefined;
-  Recap: { year: number };
+  /** Resumes where it was left, or at `step`. */
+  Past: { step: 'people' | 'photos' } | undefined;
+  /** `editing` opens the headline's dialog. */
+  Recap: { year: number; editing?: boolean };
   /** Every year, or `year` alone. `without` holds the ids of unticked memories, with commas. */
   Play: { year?: number; without?: string } | undefined;
   PlayList: { year: number };
@@ -84,7 +86,7 @@ export function goBack(): void {
 
 /** Naming the tab costs a second render of every navigator, so it is named only to change it. */
 export function goHome(): void {
-  const { routes, index = 0 } = navigator.getRootState().routes[0]?.state ?? {};
+  const { routes, index = 0 } = navigator.getRootState()?.routes[0]?.state ?? {};
   goTo('Tabs', routes?.[index]?.name === 'Home' ? undefined : { screen: 'Home' });
 }
 

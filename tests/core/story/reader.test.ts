@@ -1,4 +1,8 @@
 import fc from 'fast-check';
+import { fold } from '@core/search';
+import { backgroundMonths } from '@core/story/background';
+import { likelyMotifs } from '@core/story/likelyMotifs';
+import { tracesOf } from '@core/story/names';
 import { readMemory } from '@core/story/reading';
 import { sentencesOf } from '@core/story/sentences';
 import { memory, person } from './lives';
@@ -77,4 +81,38 @@ test('sentences lose nothing but the spaces between them', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('the emblems offered are the reader’s, then others in the words, and sober on a heavy day', () => {
+  const offered = (body, fields = {}) => likelyMotifs(memory('2023-06-01', body, fields));
+  const evening = 'Cooked pasta. Watched a film.';
+  expect(offered(evening)).toEqual(['cooking', 'meal', 'film', 'hug', 'walk']);
+  expect(offered(evening, { motif: 'film' })).toEqual(offered(evening));
+  expect(offered('Biscuit died. We had cake.')).toEqual([
+    'loss',
+    'illness',
+    'parting',
+    'quarrel',
+    'hug',
+  ]);
+});
+
+test.each([
+  ['Grandpa Joe', 'Rang GRANDAD.'],
+  ['Mum', 'Mom’s birthday.'],
+  ['Zoë Hill', "Zoe's here."],
+  ['王 小明', '今天和王 小明吃饭'],
+])('a memory that names %s holds a trace that search can find', (name, body) => {
+  const people = [person(name, 'family', '2000-01-01')];
+  expect(read(body, {}, people).who).toEqual([people[0].id]);
+  const words = fold(body).split(' ');
+  const isThere = (trace) => words.some((word) => word.includes(trace));
+  expect(tracesOf(people[0].id, people).some(isThere)).toBe(true);
+});
+
+test('a new month leaves a long journal’s years judged against the same months', () => {
+  const monthAt = (at) => `${2020 + Math.floor(at / 12)}-${`${(at % 12) + 1}`.padStart(2, '0')}`;
+  const first = (length) =>
+    new Map(Array.from({ length }, (_, at) => [monthAt(at), { count: 30 }]));
+  expect(backgroundMonths(first(60), 2021)).toEqual(backgroundMonths(first(49), 2021));
 });

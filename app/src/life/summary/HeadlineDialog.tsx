@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { z } from 'zod';
-import { useDraft } from '@/journal/drafts';
 import { useScope } from '@/journal/scope';
 import { useJournal } from '@/journal/store';
 import { t } from '@/strings';
@@ -9,10 +7,10 @@ import { Field } from '@/ui/Field';
 import { Hint } from '@/ui/Hint';
 import { Sheet } from '@/ui/Sheet';
 import { useAction } from '@/ui/useAction';
+import { useHeadlineDraft } from './headlineDraft';
 
 /** As much as the plate in a chapter's sky can hold. */
 const LONGEST_HEADLINE = 70;
-const draftSchema = z.string();
 
 export function HeadlineDialog({
   year,
@@ -23,7 +21,7 @@ export function HeadlineDialog({
 }): ReactElement {
   const { journal } = useScope();
   const saved = useJournal((state) => state.avatar?.headlinesByYear?.[year] ?? '');
-  const draft = useDraft(`headline-${year}`, draftSchema);
+  const draft = useHeadlineDraft(year);
   const typed = draft.value ?? saved;
   const finish = useAction(async (headline: string) => {
     if (headline !== saved) {

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useRoute } from '@react-navigation/native';
 import { toDay, yearOf } from '@core/days';
 import { directionOf } from '@core/text';
 import { useToday } from '@/platform/clock';
@@ -24,7 +25,8 @@ import { useRecap, type YearRecap } from './useRecap';
 const FEWEST_CHARTED = 12;
 
 function Heading({ recap: { title, headline, facts } }: { recap: YearRecap }): ReactElement {
-  const [editing, setEditing] = useState(false);
+  const { params } = useRoute<ScreenProps<'Recap'>['route']>();
+  const [editing, setEditing] = useState(!!params.editing);
   const home = describeHome(facts);
   const count = t('common.memories', { count: facts.memories.length });
   return (
