@@ -1,10 +1,16 @@
 import { PLACES } from '@core/looks';
+import { SEASONS } from '@core/seasons';
 import { skyAt } from '@core/sky';
+import { channels } from '@/world/pixels/colour';
+import { sceneryOf } from '@/world/places/scenery';
 import { moonRoad } from '@/world/sky/moonRoad';
 import { SKY_PALETTES } from '@/world/sky/palettes';
 import { planSky } from '@/world/sky/planSky';
+import { turnsOf } from '@/world/stage/climate';
+import { paintStage } from '@/world/stage/stageFilm';
+import { walkOf, YEAR } from './walks';
 
-const HERE = { place: 'beach', hemisphere: 'north' } as const;
+const HERE = { place: 'beach', hemisphere: 'north', season: 'summer' } as const;
 const at = (hour, minute = 0) => skyAt(new Date(2027, 0, 6, hour, minute));
 const nightOf = (moonPhase, progress = 0.5) => ({ light: 'night', progress, moonPhase }) as const;
 
@@ -41,8 +47,8 @@ test.each([
 ] as const)(
   'at phase %d in the %s, the moon is lit on the left: %s, and on the right: %s',
   (phase, hemisphere, left, right) => {
-    const { fixtures, disc } = planSky(nightOf(phase), 130, 120, { ...HERE, hemisphere });
-    const { pixels, x, y } = fixtures.at(-1);
+    const { luminary, disc } = planSky(nightOf(phase), 130, 120, { ...HERE, hemisphere });
+    const { pixels, x, y } = luminary;
     const isLit = (offset) =>
       Object.values(SKY_PALETTES.night.disc).includes(pixels.at(disc.x + offset - x, disc.y - y));
     expect([isLit(-5), isLit(5)]).toEqual([left, right]);
@@ -52,6 +58,41 @@ test.each([
 test.each([13, 23])('at %i:00 no two places have the same sky', (hour) => {
   const skies = PLACES.map((place) => planSky(at(hour), 130, 185, { ...HERE, place }).wash.join());
   expect(new Set(skies).size).toBe(PLACES.length);
+});
+
+test.each([13, 23])('at %i:00 each season has its own colours and its own sun or moon', (hour) => {
+  const skies = SEASONS.map((season) => planSky(at(hour), 130, 185, { ...HERE, season }));
+  expect(new Set(skies.map(({ wash }) => wash.join())).size).toBe(SEASONS.length);
+  const middles = skies.map(({ luminary }) => luminary.pixels.cells.join());
+  expect(new Set(middles).size).toBe(SEASONS.length);
+});
+
+test('the sky turns with the walk, a little in each frame', () => {
+  const walk = walkOf(
+    ['08-20', '09-10'].map((day) => ({ day: `${YEAR}-${day}`, company: [], stayMs: 2000 })),
+  );
+  const staging = { ...HERE, walk, year: YEAR, sky: at(13), width: 130, height: 185 };
+  const { from } = turnsOf(walk, 'north')[1];
+  const blues = Array.from(
+    { length: 14 },
+    (_, step) => channels(paintStage(staging, from + (step - 1) * 100).at(0, 0))[2],
+  );
+  const whole = Math.abs(blues.at(-1) - blues[0]);
+  const steps = blues.slice(1).map((blue, step) => Math.abs(blue - blues[step]));
+  expect(whole).toBeGreaterThan(20);
+  expect(Math.max(...steps)).toBeLessThan(whole / 4);
+});
+
+test('the far clouds take the colours of dawn and dusk', () => {
+  const tiles = ([undefined, 'dawn', 'dusk'] as const).map((twilight) =>
+    sceneryOf('beach', 'stage', {
+      season: 'summer',
+      night: false,
+      twilight,
+      year: YEAR,
+    }).layers[0].tile.cells.join(),
+  );
+  expect(new Set(tiles).size).toBe(3);
 });
 
 test('the moon is mirrored straight below itself, unless it is new', () => {

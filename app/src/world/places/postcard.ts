@@ -2,7 +2,6 @@ import type { Season } from '@core/seasons';
 import type { Pixels } from '../pixels/Pixels';
 import { paintFrame } from '../render/film';
 import { fallAt, landOf, type Surroundings } from '../stage/land';
-import { skyOver } from '../stage/skyFilm';
 import { PLACE_ART } from './catalogue';
 import type { SceneSize } from './scenery';
 
@@ -13,8 +12,8 @@ export function drawPostcard(
   size: SceneSize = 'stage',
   groundX = PLACE_ART[view.place].previewX,
 ): Pixels {
-  const { at, fall, fallDepth } = landOf(view, size, season);
-  const cutouts = [...skyOver(view, view.sky, view).film(0), ...at(0, groundX)];
+  const { at, skyFilm, fall, fallDepth } = landOf(view, size, season);
+  const cutouts = [...skyFilm(0), ...at(0, groundX)];
   if (fall) cutouts.push(fallAt('fall', fall, fallDepth, 0, groundX));
   return paintFrame(cutouts, view.width, view.height);
 }

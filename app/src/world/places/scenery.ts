@@ -5,7 +5,7 @@ import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { Season } from '@core/seasons';
 import { starlit } from '../pixels/light';
 import type { Pixels } from '../pixels/Pixels';
-import { withCloudscape } from '../sky/cloudscape';
+import { withCloudscape, type Twilight } from '../sky/cloudscape';
 import { PLACE_ART } from './catalogue';
 import { STAGE, STRIP, TILE_WIDTH, type Layer, type Mover } from './place';
 import { groundOf, isSnowy } from './surroundings';
@@ -19,6 +19,8 @@ export type SceneSize = 'stage' | 'strip';
 export interface Setting {
   season: Season;
   night: boolean;
+  /** Colours a stage's far clouds. */
+  twilight?: Twilight;
   /** Chooses the passers-by. */
   year: number;
 }
@@ -40,7 +42,7 @@ export interface PaintedPlace {
   beams?: Pixels;
 }
 
-export const BEAM_OPACITY = 0.24;
+export const BEAM_OPACITY = 0.17;
 
 const HEIGHTS = { stage: STAGE.height, strip: STRIP.height };
 
@@ -82,14 +84,26 @@ const complete = new RecentlyUsed<PaintedPlace>(12);
 
 /** The same setting gives the same objects, and all years share their tiles. Draw on none of them. */
 export function sceneryOf(place: PlaceId, size: SceneSize, setting: Setting): PaintedPlace {
-  const key = [place, size, setting.season, setting.night].join();
+  const key = [
+    place,
+    size,
+    setting.season,
+    setting.night,
+    size === 'stage' ? setting.twilight : '',
+  ].join();
   const layers = PLACE_ART[place][size];
   return complete.obtain(`${key},${setting.year}`, () => {
     const shared = withoutPassersBy.obtain(key, () => {
       const tiles = layers.map((layer) => paintLayer(place, layer, HEIGHTS[size], setting));
       const farthest = tiles[0]!;
       if (size === 'stage')
-        farthest.tile = withCloudscape(farthest.tile, place, setting.season, setting.night);
+        farthest.tile = withCloudscape(
+          farthest.tile,
+          place,
+          setting.season,
+          setting.night,
+          setting.twilight,
+        );
       return {
         beams: tiles.at(-1)!.beams,
         layers: layers.map(({ speed, water, indoors, movers }, depth) => ({

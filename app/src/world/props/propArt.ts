@@ -1,3 +1,4 @@
+import type { Colour } from '../pixels/colour';
 import type { Pixels } from '../pixels/Pixels';
 
 /** Painted only when it is shown. Frames are equal-sized, in day colours, and play in a loop. */
@@ -5,6 +6,8 @@ export interface PropArt {
   name: string;
   frameMs: number;
   paint: () => Pixels[];
+  /** How night changes its colours, if not as it does a figure's. */
+  nightLight?: (colour: Colour) => Colour;
 }
 
 export function stillProp(name: string, paint: () => Pixels): PropArt {

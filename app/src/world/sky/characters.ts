@@ -16,7 +16,8 @@ export interface SkyCharacter {
   /** One stands over it in spring. */
   rainbows?: boolean;
   byDay?: Sight;
-  byNight: Sight;
+  /** From spring to winter. */
+  byNight: readonly [Sight, Sight, Sight, Sight];
 }
 
 export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
@@ -25,7 +26,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x74407c,
     clouds: ['wisp', 'wisp'],
     stars: 1,
-    byNight: 'milkyWay',
+    byNight: ['plough', 'milkyWay', 'comet', 'orion'],
   },
   grassland: {
     day: [0x3c88d4, 0x8cc4e8, 0xfcf0c0],
@@ -33,15 +34,14 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['raft', 'heap'],
     stars: 1,
     rainbows: true,
-    byNight: 'milkyWay',
+    byNight: ['cross', 'milkyWay', 'comet', 'orion'],
   },
   city: {
     day: [0x4884d4, 0x94bcec, 0xf0dcdc],
     afterglow: 0x8c4880,
     clouds: ['heap', 'raft'],
     stars: 0.25,
-    byDay: 'contrail',
-    byNight: 'searchlights',
+    byNight: ['searchlights', 'cross', 'searchlights', 'orion'],
   },
   bridge: {
     day: [0x4c88c8, 0x9cc8e8, 0xf0f4f4],
@@ -49,7 +49,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['heap', 'wisp'],
     stars: 0.5,
     byDay: 'fog',
-    byNight: 'fog',
+    byNight: ['fog', 'cross', 'comet', 'orion'],
   },
   beach: {
     day: [0x1c8ce4, 0x58c8f4, 0xd4fcf4],
@@ -57,14 +57,14 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['wisp', 'heap'],
     stars: 0.9,
     rainbows: true,
-    byNight: 'cross',
+    byNight: ['cross', 'milkyWay', 'comet', 'cassiopeia'],
   },
   snowyPeaks: {
     day: [0x2460c8, 0x5ca0ec, 0xd0e8fc],
     afterglow: 0x285480,
     clouds: ['heap', 'wisp'],
     stars: 1,
-    byNight: 'aurora',
+    byNight: ['plough', 'milkyWay', 'cassiopeia', 'aurora'],
   },
   forest: {
     day: [0x3890c8, 0x84d0dc, 0xe8f8d4],
@@ -72,7 +72,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['heap', 'flock', 'heap'],
     stars: 0.8,
     byDay: 'fog',
-    byNight: 'comet',
+    byNight: ['comet', 'scorpion', 'cassiopeia', 'aurora'],
   },
   countryside: {
     day: [0x3890e8, 0x80ccf8, 0xf4f8dc],
@@ -80,15 +80,14 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['heap', 'heap', 'raft'],
     stars: 0.9,
     rainbows: true,
-    byNight: 'plough',
+    byNight: ['plough', 'milkyWay', 'comet', 'orion'],
   },
   office: {
     day: [0x4c80c8, 0x98c0e8, 0xdce8f4],
     afterglow: 0x68487c,
     clouds: ['raft', 'wisp'],
     stars: 0.3,
-    byDay: 'contrail',
-    byNight: 'searchlights',
+    byNight: ['plough', 'searchlights', 'cassiopeia', 'orion'],
   },
   sportsField: {
     day: [0x2884e8, 0x68bcf8, 0xc8ecfc],
@@ -96,14 +95,14 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['flock', 'heap', 'heap'],
     stars: 0.4,
     byDay: 'contrail',
-    byNight: 'plough',
+    byNight: ['plough', 'searchlights', 'cassiopeia', 'orion'],
   },
   campusGreen: {
     day: [0x4480d4, 0x98c0f0, 0xfce8d4],
     afterglow: 0x54407c,
     clouds: ['flock', 'heap'],
     stars: 0.6,
-    byNight: 'orion',
+    byNight: ['plough', 'scorpion', 'cassiopeia', 'orion'],
   },
   neighborhood: {
     day: [0x4494e8, 0x90d0fc, 0xfce8e8],
@@ -111,7 +110,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['heap', 'heap', 'flock'],
     stars: 0.6,
     rainbows: true,
-    byNight: 'orion',
+    byNight: ['plough', 'scorpion', 'comet', 'orion'],
   },
   cityPark: {
     day: [0x448ce0, 0x9cccf8, 0xf0e4fc],
@@ -119,7 +118,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['heap', 'wisp', 'heap'],
     stars: 0.4,
     rainbows: true,
-    byNight: 'comet',
+    byNight: ['comet', 'searchlights', 'cassiopeia', 'orion'],
   },
   lakeCabin: {
     day: [0x3078cc, 0x7cbcec, 0xe4f4f8],
@@ -127,6 +126,6 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['wisp', 'raft', 'heap'],
     stars: 1,
     byDay: 'fog',
-    byNight: 'milkyWay',
+    byNight: ['plough', 'milkyWay', 'comet', 'aurora'],
   },
 };

@@ -41,18 +41,25 @@ export function stratus(
   [light, body, shade]: CloudTones,
 ): void {
   const half = width >> 1;
+  const peak = between(random, -half >> 2, half >> 2);
   const billows: [x: number, radius: number][] = [];
-  for (let out = 10 - half; out < half - 8; out += between(random, 7, 12)) {
-    const fullness = (1 - Math.abs(out / half) ** 1.4) * (0.65 + random() * 0.35);
-    billows.push([x + out, Math.max(1, Math.round((height / 2) * fullness))]);
+  for (let out = 8 - half; out < half - 8;) {
+    const fullness = (1 - Math.abs(out - peak) / (half + 6)) * (0.7 + random() * 0.4);
+    const radius = Math.max(1, Math.round((height / 2) * fullness));
+    billows.push([x + out, radius]);
+    out += radius + between(random, 3, 6);
   }
-  for (const [left, radius] of billows)
-    sky.oval(left, foot - radius - 1, radius + 5, radius, light);
-  for (const [left, radius] of billows)
-    sky.oval(left + 2, foot - radius + 1, radius + 5, radius - 1, body);
-  sky.rect(x - half, foot - 1, width - 4, 1, body).rect(x - half + 5, foot, width, 1, shade);
-  for (const [left, radius] of billows) sky.oval(left + 3, foot, radius + 1, radius >> 2, shade);
-  sky.rect(x - between(random, 0, half >> 1), foot + 3, half, 1, body);
+  // The tallest lie behind, so that each smaller billow shows its lit edge against them.
+  billows.sort((a, b) => b[1] - a[1]);
+  for (const [left, radius] of billows) {
+    sky.oval(left, foot - radius - 1, radius + 3, radius, light);
+    sky.oval(left + 1, foot - radius + (radius >> 2), radius + 2, radius - 1, body);
+  }
+  sky.rect(x - half + 2, foot - 2, width - 10, 2, body).rect(x - half - 3, foot - 1, 8, 1, light);
+  for (const [left, radius] of billows) sky.oval(left + 3, foot - 1, radius + 3, 1, shade);
+  sky.rect(x - half + 6, foot, width - 4, 1, shade);
+  const trail = x + between(random, -half, 0);
+  sky.rect(trail + 4, foot + 3, half >> 1, 1, body).rect(trail, foot + 4, half - 6, 1, shade);
 }
 
 const SPECTRUM = [0xf8a8b8, 0xfcd0a0, 0xfcf0b0, 0xb0ecc0, 0x9cd0f8, 0xb8b0f4];

@@ -16,6 +16,13 @@ interface Cloudscape {
   night: CloudTones;
 }
 
+export type Twilight = 'dawn' | 'dusk';
+
+const LOW_SUN: Record<Twilight, CloudTones> = {
+  dawn: [0xfff0d8, 0xfcc8c0, 0xd0a4d0],
+  dusk: [0xffd098, 0xe88c9c, 0x9c64a8],
+};
+
 /** Rows above the stage that the highest cloud needs. */
 const HEADROOM = 14;
 const HORIZON = 70;
@@ -39,9 +46,9 @@ const CLOUDSCAPES: Record<Season | 'snowy', Cloudscape> = {
   },
   autumn: {
     heaps: [],
-    layers: [[22, 14, 84, 12], [108, 28, 92, 12], [14, 38, 96, 10], [196, 10, 70, 10], [206, 34, 80, 10], [84, 50, 130, 12]],
-    day: [0xfff4d4, 0xfcd8a4, 0xecb098],
-    night: [0xa86c80, 0x74487c, 0x503870],
+    layers: [[22, 16, 72, 15], [112, 30, 76, 14], [10, 42, 80, 12], [196, 12, 64, 13], [206, 38, 80, 12], [84, 56, 120, 14]],
+    day: [0xfffae8, 0xffd8ac, 0xe8a090],
+    night: [0xb87478, 0x7c486c, 0x583460],
   },
   winter: {
     heaps: [],
@@ -51,9 +58,9 @@ const CLOUDSCAPES: Record<Season | 'snowy', Cloudscape> = {
   },
   snowy: {
     heaps: [[20, HORIZON, 150, 56], [124, HORIZON, 130, 46], [200, HORIZON, 120, 52]],
-    layers: [[26, 4, 96, 15], [118, 20, 84, 13], [204, 8, 84, 14]],
-    day: [0xdce4f4, 0xb4c0e0, 0x98a4d0],
-    night: [0x8490c4, 0x566098, 0x3c447c],
+    layers: [[22, 8, 72, 14], [122, 22, 68, 13], [204, 10, 76, 14]],
+    day: [0xd8d8f0, 0xacb0dc, 0x9094c8],
+    night: [0x6884b8, 0x40588c, 0x2c4070],
   },
 };
 
@@ -63,6 +70,7 @@ export function withCloudscape(
   place: PlaceId,
   season: Season,
   night: boolean,
+  twilight?: Twilight,
 ): Pixels {
   const isGrey = isSnowy(place, season) || (season === 'winter' && place === 'beach');
   const { heaps, layers, ...palettes } = CLOUDSCAPES[isGrey ? 'snowy' : season];
@@ -72,13 +80,17 @@ export function withCloudscape(
   const top = sky.height - STAGE.height - (isIndoors(place) && !night ? 16 : 0);
   const random = seededRandom(PLACES.indexOf(place) + 1);
   const hazed = (share: number): CloudTones => {
-    const [light, body, shade] = palettes[night ? 'night' : 'day'].map((tone) =>
-      glow(mix(tone, night ? afterglow : day[1], share)),
+    const [light, body, shade] = palettes[night ? 'night' : 'day'].map((tone, at) =>
+      glow(
+        twilight
+          ? mix(tone, LOW_SUN[twilight][at]!, 0.85)
+          : mix(tone, night ? afterglow : day[1], share),
+      ),
     );
     return [light!, body!, shade!];
   };
 
-  const hasRainbow = rainbows && season === 'spring' && !night;
+  const hasRainbow = rainbows && season === 'spring' && !night && !twilight;
   if (hasRainbow) rainbow(sky, 52, top + HORIZON - 4, 64);
   for (const [x, foot, width, height] of hasRainbow ? [] : layers) {
     if (night && foot - height < BELOW_MOON - 8) continue;

@@ -28,11 +28,11 @@ function eachAround(disc: Disc, reach: number, visit: (dx: number, dy: number) =
 
 function halo(sky: Pixels, disc: Disc, colour: Colour, strength: number): void {
   const plain = sky.at(disc.x, disc.y);
+  const [inner, outer] = [mix(plain, colour, strength), mix(plain, colour, strength / 2.4)];
   eachAround(disc, disc.radius * 1.85 + 0.5, (x, y) => {
     const distance = (Math.hypot(x - disc.x, y - disc.y) - 0.5) / disc.radius;
-    if (distance < 1.28) sky.dot(x, y, mix(plain, colour, strength));
-    else if (distance < 1.55 || (x + y) % 2 === 0)
-      sky.dot(x, y, mix(plain, colour, strength / 2.4));
+    if (distance < 1.28) sky.dot(x, y, inner);
+    else if (distance < 1.55 || (x + y) % 2 === 0) sky.dot(x, y, outer);
   });
 }
 
@@ -54,8 +54,12 @@ export function drawMoon(sky: Pixels, disc: Disc, tones: SkyPalette['disc'], pha
   eachAround(disc, reach, (x, y) => {
     const [across, down] = [(x - disc.x) / reach, (y - disc.y) / reach];
     const sunward = (phase < 0.5 ? across : -across) / Math.sqrt(1 - down ** 2);
+    if (sunward <= shadowEdge) {
+      sky.dot(x, y, dark);
+      return;
+    }
     const pitted = CRATERS.some((pit) => Math.hypot(across - pit.x, down - pit.y) < pit.size);
     const lit = pitted ? tones.rim : Math.hypot(across, down) > 0.78 ? tones.core : tones.body;
-    sky.dot(x, y, sunward > shadowEdge ? lit : dark);
+    sky.dot(x, y, lit);
   });
 }

@@ -1,7 +1,7 @@
 // The sky as data: a still backdrop, and the things that move over it.
 import { between, seededRandom } from '@core/random';
 import type { PlaceId } from '@core/looks';
-import type { Hemisphere } from '@core/seasons';
+import { SEASONS, type Hemisphere, type Season } from '@core/seasons';
 import type { Light, SkyState } from '@core/sky';
 import { CLEAR, mix, type Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
@@ -9,6 +9,7 @@ import { STRIP } from '../places/place';
 import { SKY_CHARACTERS, type SkyCharacter } from './characters';
 import { CLOUDS } from './clouds';
 import { drawMoon, drawSun, type Disc } from './discs';
+import { MOODS, type Mood } from './moods';
 import { SKY_PALETTES } from './palettes';
 import { SIGHTS, type Fixture } from './sights';
 import { scatterStars } from './stars';
@@ -23,14 +24,18 @@ export interface Cloud {
 export interface Viewpoint {
   place: PlaceId;
   hemisphere: Hemisphere;
+  season: Season;
 }
 
 export interface SkyPlan {
   /** A colour for each row of the scene. */
   wash: Colour[];
-  /** What keeps still over the wash, from back to front. The last is the sun or the moon. */
-  fixtures: Fixture[];
+  /** As wide as the scene. */
+  sight?: Fixture;
+  /** The sun or the moon. */
+  luminary: Fixture;
   disc: Disc;
+  /** These and the stars are the same in every season. */
   clouds: Cloud[];
   /** One still sheet, by night. The sparkles twinkle over it. */
   stars?: Pixels;
@@ -39,7 +44,7 @@ export interface SkyPlan {
 
 /** `land` is about how much of the scene's foot a place covers. */
 const LOW = { land: 19, radius: 4, cloudWidth: 23, cloudHeight: 7, bands: 7 };
-const TALL = { land: 54, radius: 8, cloudWidth: 38, cloudHeight: 12, bands: 18 };
+const TALL = { land: 54, radius: 8, cloudWidth: 38, cloudHeight: 12, bands: 26 };
 /** Shares of the width, from the highest cloud down. A still sky leaves the noon sun clear. */
 const CLOUD_STARTS = [0.06, 0.46, 1, 0.15];
 /** Words are written on a tall stage's sky, so nothing climbs higher over the horizon than this. */
@@ -52,30 +57,48 @@ function colourAlong(stops: readonly Colour[], share: number): Colour {
 }
 
 /** `share` runs from 0, overhead, to 1 at the horizon. */
-function skyColour(light: Light, { day, afterglow }: SkyCharacter, share: number): Colour {
+function skyColour(light: Light, character: SkyCharacter, mood: Mood, share: number): Colour {
   const common = colourAlong(SKY_PALETTES[light].bands, share);
-  if (light === 'night') return mix(common, afterglow, share ** 3);
-  return mix(common, colourAlong(day, share), light === 'day' ? 1 : 0.15);
+  if (light === 'night') {
+    const own = mix(common, character.afterglow, share ** 3);
+    return mix(own, colourAlong(mood.night, share), 0.65);
+  }
+  const day = mix(colourAlong(character.day, share), colourAlong(mood.day, share), mood.strength);
+  return mix(common, day, light === 'day' ? 1 : 0.2);
 }
 
 /** The sun climbs from the land at dawn. The moon keeps high, so that it is never hidden. */
-function placeDisc(state: SkyState, width: number, horizon: number, radius: number): Disc {
-  const highest = Math.max(radius + 3, horizon - CEILING);
-  const climb = state.light === 'night' ? radius : (horizon - highest) * 0.68;
+function placeDisc(
+  state: SkyState,
+  mood: Mood,
+  width: number,
+  horizon: number,
+  size: typeof LOW,
+): Disc {
+  const night = state.light === 'night';
+  const top = Math.max(size.radius + 3, horizon - CEILING);
+  const lowest = top + (night ? size.radius : (horizon - top) * 0.68);
+  const highest = night ? top : top + (horizon - top) * mood.sunDrop;
   const x = Math.round(width * (0.56 + 0.32 * state.progress));
-  const y = Math.round(highest + climb * (1 - Math.sin(Math.PI * state.progress)));
-  return { x, y, radius };
+  const y = Math.round(lowest - (lowest - highest) * Math.sin(Math.PI * state.progress));
+  return { x, y, radius: size.radius + (night || size === LOW ? 0 : mood.sunSwell) };
 }
 
 /** Seen from the south, the moon is upside down. */
-function paintDisc(state: SkyState, disc: Disc, behind: Colour, hemisphere: Hemisphere): Fixture {
+function paintDisc(
+  state: SkyState,
+  mood: Mood,
+  disc: Disc,
+  behind: Colour,
+  hemisphere: Hemisphere,
+): Fixture {
   const reach = disc.radius * 2 + 1;
   const pixels = new Pixels(reach * 2 + 1, reach * 2 + 1).dot(reach, reach, behind);
   const [centred, tones] = [{ ...disc, x: reach, y: reach }, SKY_PALETTES[state.light].disc];
   if (state.light === 'night') {
-    drawMoon(pixels, centred, tones, state.moonPhase);
+    drawMoon(pixels, centred, mood.moon ?? tones, state.moonPhase);
     if (hemisphere === 'south') pixels.cells.reverse();
-  } else drawSun(pixels, centred, tones);
+  } else drawSun(pixels, centred, (state.light === 'day' && mood.sun) || tones);
   return { pixels, x: disc.x - reach, y: disc.y - reach };
 }
 
@@ -129,29 +152,27 @@ export function planSky(
   state: SkyState,
   width: number,
   height: number,
-  { place, hemisphere }: Viewpoint,
+  { place, hemisphere, season }: Viewpoint,
 ): SkyPlan {
   const size = height <= STRIP.height ? LOW : TALL;
   const horizon = Math.max(height - size.land, LOW.land);
   const character = SKY_CHARACTERS[place];
+  const mood = MOODS[season];
   const night = state.light === 'night';
   const bands = Array.from({ length: size.bands }, (_, band) =>
-    skyColour(state.light, character, band / (size.bands - 1)),
+    skyColour(state.light, character, mood, band / (size.bands - 1)),
   );
   const wash = Array.from(
     { length: height },
     (_, y) => bands[Math.floor((y * size.bands) / horizon)] ?? bands.at(-1)!,
   );
-  const disc = placeDisc(state, width, horizon, size.radius);
-  const sight = size === TALL && (night ? character.byNight : character.byDay);
+  const disc = placeDisc(state, mood, width, horizon, size);
+  const sight = night ? character.byNight[SEASONS.indexOf(season)] : character.byDay;
   const { cloud } = SKY_PALETTES[state.light];
-  const fixtures = [
-    ...(sight ? [SIGHTS[sight]({ width, horizon, wash, cloud })] : []),
-    paintDisc(state, disc, wash[disc.y]!, hemisphere),
-  ];
   return {
     wash,
-    fixtures,
+    sight: sight && size === TALL ? SIGHTS[sight]({ width, horizon, wash, cloud }) : undefined,
+    luminary: paintDisc(state, mood, disc, wash[disc.y]!, hemisphere),
     disc,
     clouds: planClouds(state.light, character, width, horizon, size),
     ...(night ? planStars(disc, width, horizon, character) : { sparkles: [] }),

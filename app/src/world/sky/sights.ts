@@ -55,6 +55,10 @@ export const SIGHTS = {
   plough: constellation([2, 12, 13, 8, 21, 11, 30, 14, 32, 23, 45, 24, 48, 13, 30, 14]),
   cross: constellation([22, 4, 19, 15, 8, 13, 29, 17, 19, 15, 15, 31]),
   orion: constellation([12, 18, 6, 4, 21, 6, 18, 16, 15, 17, 12, 18, 9, 31, 25, 29, 18, 16]),
+  cassiopeia: constellation([2, 8, 12, 21, 22, 14, 33, 24, 44, 9]),
+  scorpion: constellation([
+    44, 3, 47, 10, 45, 17, 47, 10, 35, 12, 28, 20, 25, 29, 15, 33, 6, 29, 9, 21,
+  ]),
 
   fog: (sky: Backdrop) =>
     band(sky, 34, 4, (pixels, sheer) => {
@@ -81,11 +85,11 @@ export const SIGHTS = {
         const middle = sky.width * (0.62 - (0.6 * y) / height) + Math.sin(y / 9) * 3;
         const fullness = Math.min(1, y / 30);
         for (const [reach, share] of [
-          [20, 0.1],
-          [9, 0.22],
+          [20, 0.13],
+          [9, 0.3],
         ] as const) {
           const half = Math.round(reach * fullness * (0.6 + random() * 0.5));
-          pixels.rect(middle - half, y, half * 2, 1, sheer(0xa890f0, share, y & ~31));
+          pixels.rect(middle - half, y, half * 2, 1, sheer(0xb8b0ff, share, y & ~31));
         }
         pixels.dot(middle + (random() - random()) * 18, y, y % 3 ? 0x8c90d8 : 0xe0dcff);
       }
@@ -94,17 +98,20 @@ export const SIGHTS = {
   aurora: (sky: Backdrop) =>
     band(sky, 64, Math.round(sky.horizon * 0.26), (pixels, sheer) => {
       const random = seededRandom(4);
-      for (let x = 0; x < sky.width; x += 2) {
-        const hem = Math.round(52 - x * 0.1 + Math.sin(x / 13) * 7 + Math.sin(x / 5) * 2);
-        const tall = (16 + random() * 9) * (0.9 + Math.sin(x / 19 + 1) * 0.35);
-        for (const [length, colour, share] of [
-          [1.3, 0x9060e0, 0.2],
-          [0.85, 0x30d0b0, 0.24],
-          [0.45, 0x40f0a8, 0.45],
-          [0.14, 0x90ffc0, 0.7],
+      for (let x = 0; x < sky.width; x++) {
+        const hem = Math.round(48 - x * 0.06 + Math.sin(x / 15 + 2) * 7 + Math.sin(x / 6) * 1.5);
+        // Folds of the curtain are brighter and taller, and single rays stand out of them.
+        const fold = 0.75 + Math.sin(x / 7) * 0.2 + Math.sin(x / 19 + 1) * 0.2;
+        const tall = (20 + random() * 5 + (x % 3 ? 0 : 4)) * fold;
+        for (const [length, below, colour, share] of [
+          [1.4, 0, 0x9060e0, 0.14],
+          [1, 3, 0x40b0d0, 0.18],
+          [0.65, 1, 0x30e0b0, 0.3],
+          [0.35, 0, 0x40f0a8, 0.48],
+          [0.12, 0, 0xa0ffd0, fold > 0.7 ? 0.75 : 0.48],
         ] as const) {
           const rows = Math.ceil(tall * length);
-          pixels.rect(x, hem - rows, 2, rows, sheer(colour, share, 32));
+          pixels.rect(x, hem - rows, 1, rows + below, sheer(colour, share, 32));
         }
       }
     }),

@@ -1,4 +1,4 @@
-// The land under a walk, as its seasons turn and its weather comes and goes.
+// The land and sky of a walk, as its seasons turn and its weather comes and goes.
 import { seasonOf, type Hemisphere, type Season } from '@core/seasons';
 import type { Walk } from '../chapter/plan';
 import { groundXAt } from '../render/camera';
@@ -38,6 +38,9 @@ export function climateFilm(walk: Walk, surroundings: Surroundings): Film {
   const landIn = (season: Season): Land =>
     (lands[season] ??= landOf(surroundings, 'stage', season));
 
+  // One season's stars and clouds serve the whole walk, so that a turn swaps no pictures of them.
+  let skyFilm: Film | undefined;
+
   return (time) => {
     const groundX = groundXAt(walk.camera, time);
     const spell = spellAt(time);
@@ -52,9 +55,10 @@ export function climateFilm(walk: Walk, surroundings: Surroundings): Film {
     const before = turns[turns.indexOf(turn) - 1];
     const share = (time - turn.from) / TURN_MS;
     const { fallDepth, beamsAt } = landIn(turn.season);
+    skyFilm ??= landIn(turn.season).skyFilm;
     const air = [...beamsAt(groundX), ...(spell ? weatherAt(spell, fallDepth, time, groundX) : [])];
-    if (!before || share >= 1) return [...inSeason(turn.season), ...air];
+    if (!before || share >= 1) return skyFilm(time).concat(inSeason(turn.season), air);
     const leaving = faded(inSeason(before.season), 3 - 3 * share);
-    return [...leaving, ...faded(inSeason(turn.season), 1.5 * share, 1), ...air];
+    return skyFilm(time).concat(leaving, faded(inSeason(turn.season), 1.5 * share, 1), air);
   };
 }

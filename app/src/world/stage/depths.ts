@@ -2,7 +2,8 @@
 export const DEPTHS = {
   wash: -200,
   stars: -190,
-  fixtures: -180,
+  sight: -180,
+  luminary: -170,
   clouds: -150,
   overcast: -130,
   lightning: -120,

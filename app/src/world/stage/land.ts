@@ -6,7 +6,7 @@ import type { SkyState } from '@core/sky';
 import { Pixels } from '../pixels/Pixels';
 import { STAGE, STRIP, TILE_WIDTH } from '../places/place';
 import { BEAM_OPACITY, sceneryOf, type PaintedMover, type SceneSize } from '../places/scenery';
-import { frameOf, type Cutout, type Size } from '../render/film';
+import { frameOf, type Cutout, type Film, type Size } from '../render/film';
 import { moonRoad } from '../sky/moonRoad';
 import { seasonalFall, type Fall } from '../weather/falls';
 import { DEPTHS } from './depths';
@@ -21,8 +21,10 @@ export interface Surroundings extends Size {
 }
 
 export interface Land {
-  /** `groundX` is the ground position of the scene's left edge. */
+  /** The land and the season's sky. `groundX` is the ground position of the scene's left edge. */
   at: (time: number, groundX: number) => Cutout[];
+  /** The stars and drifting clouds, which are alike in every season. */
+  skyFilm: Film;
   /** The lamplight that lies over the walkers. */
   beamsAt: (groundX: number) => Cutout[];
   /** What falls all season long, and the depth at which anything falls. */
@@ -58,10 +60,11 @@ function moverAt(
 export function landOf(surroundings: Surroundings, size: SceneSize, season: Season): Land {
   const { place, year, sky, width, height } = surroundings;
   const night = sky.light === 'night';
-  const { layers, beams } = sceneryOf(place, size, { season, night, year });
+  const twilight = sky.light === 'dawn' || sky.light === 'dusk' ? sky.light : undefined;
+  const { layers, beams } = sceneryOf(place, size, { season, night, twilight, year });
   const top = height - (size === 'stage' ? STAGE : STRIP).height;
   const depthOf = (layer: number): number => DEPTHS.land + layer * LAYER_DEPTH;
-  const { disc } = skyOver(surroundings, sky, surroundings);
+  const { disc, backdrop, film: skyFilm } = skyOver(surroundings, sky, surroundings, season);
 
   const still: Cutout[] = layers.flatMap(({ water }, index) => {
     const key = [sky.light, sky.moonPhase, disc.x, water].join();
@@ -71,7 +74,7 @@ export function landOf(surroundings: Surroundings, size: SceneSize, season: Seas
   });
 
   const at: Land['at'] = (time, groundX) => {
-    const cutouts = [...still];
+    const cutouts = backdrop.concat(still);
     layers.forEach(({ tile, speed, movers }, index) => {
       const id = `${season} ${index}`;
       const [shift, depth] = [0 - Math.floor(groundX * speed), depthOf(index)];
@@ -109,7 +112,7 @@ export function landOf(surroundings: Surroundings, size: SceneSize, season: Seas
 
   const indoors = layers.findIndex((layer) => layer.indoors);
   const fallDepth = indoors < 0 ? DEPTHS.falls : depthOf(indoors) - DEPTH_STEP;
-  return { at, beamsAt, fall: seasonalFall(place, { season, night }), fallDepth };
+  return { at, skyFilm, beamsAt, fall: seasonalFall(place, { season, night }), fallDepth };
 }
 
 /** Falling things hang in the air over the ground, so a walk passes through them. */

@@ -6,9 +6,14 @@ import type { Cutout } from '../render/film';
 const painted = new RecentlyUsed<Pixels[]>(120);
 
 /** The frames of the prop called `name`, painted once, in the light of the hour. */
-export const lit = (name: string, night: boolean, paint: () => Pixels[]): Pixels[] =>
+export const lit = (
+  name: string,
+  night: boolean,
+  paint: () => Pixels[],
+  light = lamplit,
+): Pixels[] =>
   painted.obtain(`${name} ${night}`, () =>
-    paint().map((frame) => (night ? frame.recoloured(lamplit) : frame)),
+    paint().map((frame) => (night ? frame.recoloured(light) : frame)),
   );
 
 /** A picture with the middle of its bottom row at `x`, `y`. */

@@ -1,4 +1,5 @@
 import { RecentlyUsed } from '@core/RecentlyUsed';
+import type { Season } from '@core/seasons';
 import type { SkyState } from '@core/sky';
 import { Pixels } from '../pixels/Pixels';
 import { frameIndex, frameOf, type Cutout, type Film, type Size } from '../render/film';
@@ -11,6 +12,9 @@ const SPARKLE_MS = 320;
 const SHOOTING = { everyMs: 53_000, from: 17_000, forMs: 700 };
 
 export interface Sky {
+  /** What turns with the season. */
+  backdrop: Cutout[];
+  /** What lies over it all year: stars and drifting clouds. */
   film: Film;
   disc: Disc;
 }
@@ -37,14 +41,15 @@ function stageSky(state: SkyState, size: Size, from: Viewpoint): Sky {
   const plan = planSky(state, size.width, size.height, from);
   const wash = new Pixels(1, size.height);
   wash.cells.set(plan.wash);
-  const still: Cutout[] = [
-    { id: 'wash', pixels: wash, x: 0, y: 0, depth: DEPTHS.wash, repeat: 'across' },
-    ...plan.fixtures.map((fixture, index) => ({
-      id: `fixture ${index}`,
-      ...fixture,
-      depth: DEPTHS.fixtures + index,
-    })),
+  const { season } = from;
+  const backdrop: Cutout[] = [
+    { id: `${season} wash`, pixels: wash, x: 0, y: 0, depth: DEPTHS.wash, repeat: 'across' },
+    { id: `${season} luminary`, ...plan.luminary, depth: DEPTHS.luminary },
   ];
+  // A phone draws what repeats as an image, which takes fewer views than its paths would.
+  if (plan.sight)
+    backdrop.push({ id: `${season} sight`, ...plan.sight, depth: DEPTHS.sight, repeat: 'across' });
+  const still: Cutout[] = [];
   if (plan.stars)
     still.push({
       id: 'stars',
@@ -63,13 +68,18 @@ function stageSky(state: SkyState, size: Size, from: Viewpoint): Sky {
     ...(state.light === 'night' ? shootingStarAt(size, time) : []),
     ...plan.clouds.map((cloud, index) => cloudAt(cloud, index, size.width, time)),
   ];
-  return { film, disc: plan.disc };
+  return { backdrop, film, disc: plan.disc };
 }
 
-const skies = new RecentlyUsed<Sky>(6);
+const skies = new RecentlyUsed<Sky>(12);
 
 /** The sky of `state` over a scene of any size. */
-export function skyOver(size: Size, state: SkyState, { place, hemisphere }: Viewpoint): Sky {
+export function skyOver(
+  size: Size,
+  state: SkyState,
+  { place, hemisphere }: Omit<Viewpoint, 'season'>,
+  season: Season,
+): Sky {
   const key = [
     state.light,
     state.progress,
@@ -78,6 +88,7 @@ export function skyOver(size: Size, state: SkyState, { place, hemisphere }: View
     size.height,
     place,
     hemisphere,
+    season,
   ];
-  return skies.obtain(key.join(), () => stageSky(state, size, { place, hemisphere }));
+  return skies.obtain(key.join(), () => stageSky(state, size, { place, hemisphere, season }));
 }

@@ -9,7 +9,6 @@ import type { Surroundings } from './land';
 import { lit, standing } from './lit';
 import { cuesAt, figuresAt, postsAt } from './onStage';
 import { signpostCutouts, type Photos } from './signposts';
-import { skyOver } from './skyFilm';
 
 export interface Staging extends Surroundings {
   walk: Walk;
@@ -20,14 +19,16 @@ export function stageFilm({ walk, photos, ...surroundings }: Staging): Film {
   const { width, height, sky } = surroundings;
   const night = sky.light === 'night';
   const top = height - STAGE.height;
-  const skyFilm = skyOver(surroundings, sky, surroundings).film;
-  const landFilm = climateFilm(walk, surroundings);
+  const sceneryFilm = climateFilm(walk, surroundings);
   return (time) => [
-    ...skyFilm(time),
-    ...landFilm(time),
+    ...sceneryFilm(time),
     ...postsAt(walk, time, width).flatMap((post) => signpostCutouts(post, top, night, photos)),
     ...cuesAt(walk, time).map(({ cue: { art, from, depth }, index, x, y, opacity }) => {
-      const pixels = frameOf(lit(art.name, night, art.paint), time - from, art.frameMs);
+      const pixels = frameOf(
+        lit(art.name, night, art.paint, art.nightLight),
+        time - from,
+        art.frameMs,
+      );
       // At one depth, ids are compared as text, and a later cue lies over an earlier one.
       const id = `cue ${String(index).padStart(4, '0')}`;
       return { ...standing(id, pixels, x, top + y, Math.round(depth)), opacity };

@@ -11,7 +11,6 @@ import { figureCutouts, type Figure } from '../stage/figures';
 import { fallAt, landOf, type Surroundings } from '../stage/land';
 import { lit, standing } from '../stage/lit';
 import { figuresAt } from '../stage/onStage';
-import { skyOver } from '../stage/skyFilm';
 import { PLANTING_MS, SIGNPOST_REACH, walkedBy, type Pause } from './pauses';
 
 export interface Stroll extends Surroundings {
@@ -52,7 +51,6 @@ function postOf({ from, post }: Pause, x: number, time: number, night: boolean):
 export function stripFilm(stroll: Stroll): Film {
   const { season, avatar, x, sky, pauses = [], isStill } = stroll;
   const night = sky.light === 'night';
-  const skyFilm = skyOver(stroll, sky, stroll).film;
   const land = landOf(stroll, 'strip', season);
 
   const avatarAt = (time: number): Figure => {
@@ -83,7 +81,7 @@ export function stripFilm(stroll: Stroll): Film {
   return (time) => {
     const groundX = groundAfter(walkedBy(pauses, time));
     return [
-      ...skyFilm(time),
+      ...land.skyFilm(time),
       ...land.at(time, groundX),
       ...land.beamsAt(groundX),
       ...(land.fall ? [fallAt('fall', land.fall, land.fallDepth, time, groundX)] : []),
