@@ -199,7 +199,6 @@ const stage: Layer[] = [
           });
         wallGlow(tile, 191, 82, 34, 12);
         coneOfLight(tile, { x: 111, y: 79, ground: 106, reach: 17 });
-        wallGlow(tile, 111, 76, 13, 9);
       }
       stringLights(tile, night, 147, 64, 228, 66);
     },

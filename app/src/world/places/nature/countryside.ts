@@ -34,11 +34,11 @@ import { CROPS, FAR_CROPS, FAR_HEDGE, HEDGE, patchwork } from './fields';
 
 function fence(tile: Tile, from: number, to: number, foot: number, height: number): void {
   for (const rail of height > 5 ? [height - 2, height - 5] : [height - 2]) {
-    tile.rect(from, foot - rail, to - from, 1, 0xe3dcd6);
+    tile.rect(from, foot - rail, to - from, 1, 0xb88450);
   }
   for (let x = from; x <= to; x += height + 1) {
-    tile.rect(x, foot - height + 1, 1, height, 0xfffaf0);
-    if (height > 5) tile.rect(x + 1, foot - height + 1, 1, height, 0xb0aec0);
+    tile.rect(x, foot - height + 1, 1, height, 0xd8a868);
+    if (height > 5) tile.rect(x + 1, foot - height + 1, 1, height, 0x7c5438);
   }
 }
 

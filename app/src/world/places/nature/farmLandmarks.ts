@@ -251,6 +251,8 @@ export const SMALL_COTTAGE = `
   ..wggwwBBwggmn.
   ..vpvwwBBwvpvn.`;
 
+const SANDSTONE = { light: 0xf0d0a0, base: 0xd8ac80, shade: 0xa8806c };
+
 /** The tower alone, with the hub of its sails at `x`, `hub`. */
 export function millTower(
   tile: Tile,
@@ -264,11 +266,12 @@ export function millTower(
   tile.oval(x, hub + 1, cap + 1, cap + 1, PAINT.shade).oval(x - 1, hub, cap, cap - 1, PAINT.base);
   for (let row = cap; row <= height; row++) {
     const reach = cap + Math.round((row - cap) / 7);
-    tile.rect(x - reach, hub + row, reach * 2 + 1, 1, WHITEWASH.shade);
-    if (row > cap)
-      tile
-        .rect(x - reach, hub + row, Math.round(reach * 1.6), 1, WHITEWASH.base)
-        .rect(x - reach, hub + row, reach, 1, WHITEWASH.light);
+    tile.rect(x - reach, hub + row, reach * 2 + 1, 1, SANDSTONE.shade);
+    if (row === cap) continue;
+    tile
+      .rect(x - reach, hub + row, Math.round(reach * 1.6), 1, SANDSTONE.base)
+      .rect(x - reach + 1, hub + row, reach - 1, 1, SANDSTONE.light);
+    if (row % 3 === 0) tile.rect(x - reach + (row % 5), hub + row, 2, 1, SANDSTONE.shade);
   }
   const size = Math.ceil(cap * 0.7);
   tile
@@ -294,7 +297,7 @@ export const sails = (x: number, hub: number, length: number): Mover => ({
             const [out, aside] = [x * cos + y * sin, y * cos - x * sin];
             if (out < length * 0.26 || out > length || aside < 0 || aside > length / 4) continue;
             const slat = length > 12 && Math.floor(out / 2.5) % 2 === 0;
-            frame.dot(middle + x, middle + y, slat ? 0xe6cf9f : WHITEWASH.light);
+            frame.dot(middle + x, middle + y, slat ? 0xc08c60 : WHITEWASH.light);
           }
         }
         frame.line(

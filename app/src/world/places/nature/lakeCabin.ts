@@ -188,8 +188,7 @@ const stage: Layer[] = [
       seasonProps(tile, 98, [26, 132]);
       for (const x of [18, 44, 180]) reeds(tile, random, x, 92);
       for (const [x, size] of [
-        [33, 4],
-        [39, 2],
+        [190, 2],
         [196, 3],
       ] as const)
         boulder(tile, x, 94, size, STONE);

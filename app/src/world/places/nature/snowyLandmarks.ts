@@ -46,7 +46,8 @@ export function chalet(tile: Tile, night: boolean, x: number, foot: number): voi
   const { g, G } = glass(night);
   chimney(tile, x + 13, foot - 45, 14);
 
-  tile.rect(x - 23, foot - 14, 47, 15, 0xfff3dc).rect(x + 20, foot - 14, 4, 15, SNOW.shade);
+  tile.rect(x - 23, foot - 14, 47, 15, 0xf8dcac).rect(x + 20, foot - 14, 4, 15, 0xd0ac94);
+  tile.rect(x - 23, foot - 2, 47, 3, 0x9c94a8);
   logWall(tile, x - 23, foot - 26, 47, 12);
   gable(tile, x, foot - 41, 16, 2, TIMBER);
   for (let column = -32; column <= 32; column++) {
@@ -55,6 +56,7 @@ export function chalet(tile: Tile, night: boolean, x: number, foot: number): voi
     tile
       .rect(x + column, top, 1, depth, column > 0 ? roof.base : roof.light)
       .dot(x + column, top + depth - 1, roof.shade);
+    if (isWinter(tile)) tile.dot(x + column, top - 1, SNOW.deep);
     if (isWinter(tile) && Math.abs(column) > 23 && column % 3 === 0)
       tile.rect(x + column, top + depth, 1, 3 + (column & 1) * 2, SNOW.shade);
   }

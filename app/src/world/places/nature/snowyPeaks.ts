@@ -57,7 +57,7 @@ const travelling = (drawing: string, x: number, y: number, drift: number): Mover
 });
 
 function cableway(tile: Tile, cable: number, foot: number, pylons: number[]): void {
-  tile.rect(0, cable, tile.width, 1, STEEL);
+  tile.rect(0, cable, tile.width, 1, 0x7c88b0);
   const spread = Math.round((foot - cable) / 9);
   for (const x of pylons) {
     tile.rect(x - spread, cable - 1, spread * 2 + 1, 1, STEEL);

@@ -7,19 +7,39 @@ import type { Span } from './land';
 import { nightfall } from './nightfall';
 
 export interface Glare {
-  /** What white becomes in the full light, and at its edge. */
-  white: readonly [Colour, Colour];
+  /** What white becomes in the full light, at its edge, and in the faint ring beyond. */
+  white: readonly [Colour, Colour, Colour];
+  /** How far each of those replaces the moon's light. */
+  shares: readonly [number, number, number];
   /** The heart of the beam, and its edge. */
   air: readonly [Colour, Colour];
 }
 
-// Yellow over the blue of night mixes to grey, so warm light fades out through rose.
-export const WARM: Glare = { white: [0xffeca8, 0xf0ac88], air: [0xffcc58, 0xf07058] };
-export const FIRELIGHT: Glare = { white: [0xffc070, 0xf08870], air: [0xff8030, 0xe04850] };
-export const COLD: Glare = { white: [0xfffff0, 0xc8d8ff], air: [0xa0d0ff, 0x4070f0] };
+// Yellow over the blue of night mixes to grey, so warm light fades out through rose. Its air has
+// little blue in it, so it warms a face and does not pale it.
+export const WARM: Glare = {
+  white: [0xfff0b8, 0xf8c098, 0xe8a0a0],
+  shares: [0.9, 0.56, 0.26],
+  air: [0xffb428, 0xff7030],
+};
+export const FIRELIGHT: Glare = {
+  white: [0xffd088, 0xf89c78, 0xe88890],
+  shares: [0.9, 0.52, 0.26],
+  air: [0xff8020, 0xf04830],
+};
+// These two fall where there is light already, so even their faint rings are bright.
+export const COLD: Glare = {
+  white: [0xfffff0, 0xe8f0f8, 0xd0dcf8],
+  shares: [1, 0.88, 0.72],
+  air: [0xf0faff, 0xa8d0ff],
+};
+export const INDOORS: Glare = {
+  white: [0xfff4d0, 0xecd0ac, 0xd0b0a4],
+  shares: [1, 1, 1],
+  air: [0xffd060, 0xffa040],
+};
 
-type Strength = 0 | 1;
-const SHARES = [0.92, 0.52] as const;
+type Strength = 0 | 1 | 2;
 
 function litBy(white: Colour, share: number, colour: Colour): Colour {
   const [[red, green, blue], [r, g, b]] = [channels(white), channels(colour)];
@@ -49,13 +69,13 @@ function shine(
     const offset = y * stride + (column % stride);
     const colour = cells[offset]!;
     if (isGlowing(colour)) continue;
-    if (!known.has(colour)) known.set(colour, litBy(white, SHARES[level], colour));
+    if (!known.has(colour)) known.set(colour, litBy(white, glare.shares[level], colour));
     cells[offset] = known.get(colour)!;
   }
 }
 
 function beam(tile: Tile, x: number, y: number, half: number, glare: Glare, level: Strength): void {
-  if (y < 0 || y >= tile.height) return;
+  if (level === 2 || y < 0 || y >= tile.height) return;
   const { cells, width } = (tile.beams ??= new Pixels(tile.width, tile.height, true));
   const [middle, reach, air] = [Math.round(x) + width, Math.round(half), glow(glare.air[level])];
   for (let column = middle - reach; column <= middle + reach; column++) {
@@ -85,8 +105,9 @@ export function coneOfLight(
 ): void {
   const depth = Math.min(9, Math.round(reach / (tile.height > STRIP.height ? 2.8 : 4)));
   for (const [level, size] of [
-    [0, 0.62],
-    [1, 1],
+    [0, 0.52],
+    [1, 0.84],
+    [2, 1.12],
   ] as const) {
     const rows = Math.round(depth * size);
     for (let row = -rows; row <= rows; row++) {
@@ -101,20 +122,14 @@ export function coneOfLight(
       shine(tile, x + lean - half, ground + row, half * 2 + 1, glare, level);
       if (row >= 0) beam(tile, x + lean, ground + row, half * 0.85, glare, level);
     }
+    if (level === 2) break;
     for (let row = y; row < ground; row++) {
       const share = (row - y) / (ground - y);
       const [middle, half] = [x + lean * share, 1 + (reach * size - 1) * share];
       // The heart of the beam narrows to nothing, so that it washes out nobody's face.
-      beam(
-        tile,
-        middle,
-        row,
-        level ? half * 0.85 : half * Math.min(1, 1.9 - share * 2.4),
-        glare,
-        level,
-      );
+      beam(tile, middle, row, level ? half : half * Math.min(1, 1.9 - share * 2.4), glare, level);
       if (level && row < ground - depth)
-        shine(tile, middle - half * 0.85, row, half * 1.7, glare, level);
+        shine(tile, middle - half, row, half * 2, glare, share < 0.5 ? 1 : 2);
     }
   }
   halo(tile, x, y - 1, depth > 3 ? 6 : 3, glare);
@@ -152,22 +167,23 @@ export function spillOfLight(
   for (let y = sill; y < bottom; y++) {
     const out = Math.max(0, y - top);
     const [middle, half] = [x + width / 2 + out * slant, width / 2 + out * 0.45];
-    const level = out > (bottom - top) * 0.68 ? 1 : 0;
+    const level = out > (bottom - top) * 0.6 ? 1 : 0;
     beam(tile, middle - 0.5, y, half - 0.5, WARM, 1);
     if (y < top) continue;
     const isBar = barred && out === Math.floor((bottom - top) * 0.4);
     const bar = isBar ? half : barred ? 0.6 : 0;
     shine(tile, middle - half, y, half - bar, WARM, level);
     shine(tile, middle + bar, y, half - bar, WARM, level);
-    shine(tile, middle - half - 3 - (y & 1) * 2, y, half * 2 + 6 + (y & 1) * 4, WARM, 1);
+    shine(tile, middle - half - 3 - (y & 1) * 2, y, half * 2 + 6 + (y & 1) * 4, WARM, 2);
   }
 }
 
 /** An open fire, whose light goes out in tongues along the ground and in a dome above it. */
 export function firelight(tile: Tile, x: number, foot: number, reach: number): void {
   for (const [level, size] of [
-    [0, 0.55],
-    [1, 1],
+    [0, 0.42],
+    [1, 0.75],
+    [2, 1.05],
   ] as const) {
     const [wide, deep] = [reach * size, Math.round(reach * size * 0.36)];
     for (let row = -Math.round(wide * 0.8); row <= deep; row++) {
@@ -187,13 +203,14 @@ export function lanternGlow(tile: Tile, x: number, y: number, ground: number): v
     shine(tile, x - half, y + row, half * 2, WARM, 1);
   }
   for (const [level, wide, deep] of [
-    [0, 10, 3],
-    [1, 19, 7],
+    [0, 8, 3],
+    [1, 14, 5],
+    [2, 20, 7],
   ] as const) {
     for (let row = -deep; row <= deep; row++) {
       const half = wide * Math.sqrt(1 - (row / (deep + 1)) ** 2) + (row & 1 ? 2 : -1);
       shine(tile, x - half, ground + row, half * 2, WARM, level);
-      beam(tile, x, ground + row, half - 1, WARM, level);
+      if (level) beam(tile, x, ground + row, half - 1, WARM, level);
     }
   }
 }
@@ -202,7 +219,8 @@ export function lanternGlow(tile: Tile, x: number, y: number, ground: number): v
 export function spotlight(tile: Tile, { x, y, ground, reach }: Cone): void {
   for (let row = y; row < ground; row++) {
     const half = 2 + reach * ((row - y) / (ground - y)) ** 0.7;
-    shine(tile, x - half * 0.75, row, half * 1.5, WARM, 0);
-    shine(tile, x - half, row, half * 2, WARM, 1);
+    shine(tile, x - half * 0.55, row, half * 1.1, INDOORS, 0);
+    shine(tile, x - half * 0.85, row, half * 1.7, INDOORS, 1);
+    shine(tile, x - half * 1.15, row, half * 2.3, INDOORS, 2);
   }
 }

@@ -34,8 +34,10 @@ export function wall(
 
 /** A tiled roof that draws in by `inset` on each side on its way up to the ridge. */
 export function roof(tile: Tile, { x, top, width, height }: Box, inset: number, tiles: Ramp): void {
-  const tones = roofing(tile, tiles);
+  const upper = roofing(tile, tiles);
   for (let row = 0; row < height; row++) {
+    // Snow slides off the lowest courses, which keeps the roof apart from a white sky and garden.
+    const tones = row > height * 0.62 ? tiles : upper;
     const margin = Math.round(inset * (1 - row / (height - 1)));
     const [left, length] = [x + margin, width - margin * 2];
     const seam = row % 3 === 2;

@@ -25,7 +25,7 @@ export function paving(
   random: Random,
   { top, courses, slab, colour: dry }: Paving,
 ): void {
-  const colour = isWinter(tile) ? mix(dry, SNOW.base, 0.66) : dry;
+  const colour = isWinter(tile) ? mix(dry, 0xa8b8e0, 0.6) : dry;
   const joint = mix(colour, 0x50486e, 0.16);
   const worn = mix(colour, 0xfff6dc, 0.2);
   let y = top;

@@ -1,6 +1,6 @@
 import { between, pickOne, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
-import { glow, type Colour } from '../../../pixels/colour';
+import { CLEAR, glow, type Colour } from '../../../pixels/colour';
 import type { Mover, Place } from '../../place';
 import { crown, FAR_LEAVES, leafyTree } from '../../terrain/broadleaves';
 import { sprite, stand } from '../../terrain/drawing';
@@ -52,6 +52,10 @@ function paintFarShore(
     from: 84,
     to: 130,
   });
+  if (night)
+    scatter(seededRandom(rise), rise * 5, [shore - (rise >> 1), shore - 3], (x, y) => {
+      if (tile.at(x, y - 2) !== CLEAR) tile.dot(x, y, glow(0xdcb46e));
+    });
   const headland = rolling(random, shore - rise * 0.3, rise * 0.25, 3);
   hills(tile, headland, shore, turfColour(tile, 0x8cd098), turfColour(tile, 0x5cac94));
   along(random, [6, 16], (x) => crown(tile, x, headland(x) + 1, 3, 2, FAR_LEAVES));

@@ -96,7 +96,7 @@ function paintWalk(tile: Tile, night: boolean, random: Random): void {
   if (!isWinter(tile)) for (const y of [97, 115]) tile.rect(0, y, tile.width, 1, 0xf2e6d0);
   verge(tile, random, 3);
   flowers(tile, 5, [94, 96]);
-  seasonProps(tile, 97, [50, 150]);
+  seasonProps(tile, 97, [110, 150]);
   bench(tile, 76, 97);
 
   stand(tile, 24, 96, BICYCLE, PROPS);

@@ -19,12 +19,13 @@ const CABIN = 0xec6a6a;
 
 /** Centred on `x`. Every measure is a multiple of `size`. */
 export function bandstand(tile: Tile, night: boolean, x: number, foot: number, size: 2 | 5): void {
-  const [white, grey] = night ? [floodlit(WHITE), floodlit(STONE.base)] : [WHITE, STONE.base];
-  const roof = roofing(tile, CANOPY);
+  const [white, grey] = night ? [floodlit(WHITE), floodlit(STONE.base)] : [WHITE, CANOPY.shade];
+  const snowy = roofing(tile, CANOPY);
   const [reach, floor, eaves, rise] = [size * 4, foot - size, foot - size * 6, size * 3];
   for (const post of [-0.7, 0, 0.7])
     tile.rect(x + Math.round(post * reach), eaves, 1, floor - eaves, grey);
   tile.rect(x - reach, eaves, reach * 2 + 1, size >> 1, night ? AMBER : CANOPY.deep);
+  tile.rect(x - reach, floor - size, reach * 2 + 1, size, CANOPY.shade);
   for (let column = -reach; column <= reach; column += 2)
     tile.rect(x + column, floor - size, 1, size, white);
   tile.rect(x - reach, floor - size - 1, reach * 2 + 1, 1, white);
@@ -49,6 +50,7 @@ export function bandstand(tile: Tile, night: boolean, x: number, foot: number, s
   for (let row = 0; row < rise; row++) {
     const share = (row + 1) / rise;
     const half = Math.round((reach + size * 0.8) * (share * 0.45 + share ** 3 * 0.55));
+    const roof = share > 0.7 ? CANOPY : snowy;
     const [y, panel] = [eaves - rise + row, Math.round(half * 0.4)];
     tile
       .rect(x - half, y, half, 1, roof.light)
@@ -107,7 +109,7 @@ export function footbridge(
 export function fountain(tile: Tile, night: boolean, x: number, foot: number, size: 2 | 5): void {
   const [light, base, shade] = night
     ? [glow(0xb4e4f4), glow(0x6ca4d0), glow(0x44689f)]
-    : [0xfff6e4, 0xdcd0c4, 0x9c98b0];
+    : [0xfcecd0, 0xd4b498, 0x907c90];
   const stem = size >> 1;
   tile
     .rect(x - stem + 1, foot - size * 7, stem * 2 - 1, size * 7, base)

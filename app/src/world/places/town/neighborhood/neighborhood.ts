@@ -145,6 +145,10 @@ function picketFence(tile: Tile, from: number, to: number, foot: number, height:
   const picket = height > 5 ? 2 : 1;
   for (const y of picket > 1 ? [foot - 2, foot - height + 3] : [foot - 2])
     tile.rect(from, y, to - from, 1, TRIM_SHADE);
+  // Without their shadows, white pickets are lost in the snow.
+  if (isWinter(tile))
+    for (let x = from; x <= to; x += picket * 2)
+      tile.rect(x + picket, foot - height + 1, 1, height, 0x7484b4);
   for (let x = from; x <= to; x += picket * 2)
     tile.rect(x, foot - height + 1, picket, height - 1, TRIM).dot(x, foot - height, TRIM);
 }

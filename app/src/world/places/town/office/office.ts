@@ -3,7 +3,7 @@ import { channels, glow, isGlowing, rgb, type Colour } from '../../../pixels/col
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover, Place } from '../../place';
 import { flipbook, paintFrames, rowsOf, stand } from '../../terrain/drawing';
-import { coneOfLight, spotlight } from '../../terrain/lampLight';
+import { coneOfLight, INDOORS, spotlight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE, relight } from '../../terrain/lights';
 import { overhead } from '../../terrain/passersBy';
 import { isWinter } from '../../terrain/seasonal';
@@ -46,11 +46,11 @@ const PANELS = 0x5aa8a0;
 const ROOF = 21;
 const CEILING = 27;
 
-/** The room between its lamps: brighter than the night outside, and violet beside their gold. */
+/** The room between its lamps: warm, against the blue night in its windows. */
 function afterHours(colour: Colour): Colour {
   if (isGlowing(colour)) return colour;
   const [red, green, blue] = channels(colour);
-  return glow(rgb(10 + red * 0.48, 8 + green * 0.44, 48 + blue * 0.56));
+  return glow(rgb(12 + red * 0.66, 6 + green * 0.58, 26 + blue * 0.6));
 }
 
 function paintWall(tile: Tile, night: boolean, random: Random): void {
@@ -109,7 +109,7 @@ function paintDesks(tile: Tile, night: boolean): void {
     tile.rect(x + 1, 95, 42, 2, FLOOR_SHADE);
     stand(tile, x, 95, DESK, night ? { ...OFFICE, y: LAMP } : OFFICE);
     stand(tile, x + 14, 97, CHAIR, x === 120 ? { ...OFFICE, r: OFFICE.y, R: OFFICE.w } : OFFICE);
-    const lamp = { x: x + 21, y: 48, ground: 103, reach: 27 };
+    const lamp = { x: x + 21, y: 48, ground: 103, reach: 27, glare: INDOORS };
     if (night) {
       coneOfLight(tile, lamp);
       spotlight(tile, { ...lamp, ground: 95 });
@@ -153,7 +153,7 @@ function paintSmallDesks(tile: Tile, night: boolean): void {
     stand(tile, x, 38, SMALL_DESK, night ? { ...OFFICE, y: LAMP, l: LAMP } : OFFICE);
   }
   for (const x of [18, 60, 146, 214]) {
-    const lamp = { x, y: 13, ground: 40, reach: 14 };
+    const lamp = { x, y: 13, ground: 40, reach: 14, glare: INDOORS };
     if (night) for (const shine of [coneOfLight, spotlight]) shine(tile, lamp);
     tile
       .rect(x, 0, 1, 10, OFFICE.k)

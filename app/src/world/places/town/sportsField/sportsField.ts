@@ -8,7 +8,7 @@ import { hills, rolling, streaks } from '../../terrain/land';
 import { LAMP, relight, under } from '../../terrain/lights';
 import { nightfall } from '../../terrain/nightfall';
 import { passing } from '../../terrain/passersBy';
-import { litter, snowbank, turfColour } from '../../terrain/seasonal';
+import { isWinter, litter, snowbank, turfColour } from '../../terrain/seasonal';
 import { seasonProps } from '../../terrain/seasonProps';
 import type { Tile } from '../../Tile';
 import { flag } from '../flag';
@@ -85,7 +85,10 @@ function matchLit(colour: Colour): Colour {
 
 /** At the edge of that light. */
 const spillLit = (colour: Colour): Colour =>
-  isGlowing(colour) ? colour : glow(mix(nightfall(colour), matchLit(colour), 0.55));
+  isGlowing(colour) ? colour : glow(mix(nightfall(colour), matchLit(colour), 0.35));
+
+const standLit = (colour: Colour): Colour =>
+  isGlowing(colour) ? colour : glow(mix(nightfall(colour), matchLit(colour), 0.7));
 
 function paintPitch(tile: Tile, top: number, bottom: number): void {
   for (let y = top; y < bottom; y++) {
@@ -98,6 +101,7 @@ function paintGround(tile: Tile, night: boolean, random: Random): void {
   grandstand(tile, night, random, { x: 4, foot: 72, width: 99, tiers: 3, seat: 2 });
   terrace(tile, random, { x: 168, foot: 72, width: 64, tiers: 2, seat: 2 });
   scoreboard(tile, 118, 38, 74);
+  if (night) relight(tile, standLit);
   paintPitch(tile, 77, 97);
   hoardings(tile, 72, 4);
   tile
@@ -129,7 +133,8 @@ function paintTrack(tile: Tile, night: boolean, random: Random): void {
   snowbank(tile, 94, 4);
   snowbank(tile, 114, 4);
   verge(tile, random, 2);
-  seasonProps(tile, 96, [100, 212]);
+  if (isWinter(tile)) seasonProps(tile, 96, [100, 212]);
+  else for (const x of [96, 106]) stand(tile, x, 94, CONE, KIT);
   for (const x of [6, 34]) stand(tile, x, 96, HURDLE, KIT);
   for (const x of [66, 76, 86, 240]) stand(tile, x, 94, CONE, KIT);
   stand(tile, 190, 94, PODIUM, KIT);
@@ -184,7 +189,7 @@ export const sportsField: Place = {
       speed: 0.25,
       paint: (tile, _night, random) => {
         treeLine(tile, random, 62, 7);
-        for (const x of [20, 110, 162, 240]) leafyTree(tile, x, 72, 38, FAR_LEAVES);
+        for (const x of [20, 82, 134, 190, 240]) leafyTree(tile, x, 72, 48, FAR_LEAVES);
       },
     },
     {

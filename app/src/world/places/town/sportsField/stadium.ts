@@ -16,7 +16,7 @@ export const AWAY = 0xe4503c;
 export const GOLD = 0xffcd3c;
 export const STEEL = 0xaab6d0;
 const NAVY = 0x28427e;
-const NET_SHADOW = 0x347a54;
+const [NET, NET_SHADOW] = [0xb4c8d4, 0x3c6470];
 const SKINS = [0xf6cfa8, 0xe0a878, 0xa86c44];
 const HAIR = [IRON, 0x8a5638, GOLD];
 const SEATS = 0x3c4670;
@@ -121,7 +121,7 @@ export function floodlight(
       x,
       y: top + height,
       ground,
-      reach: bulb * 14,
+      reach: bulb * 17,
       lean: bulb * 4,
       glare: COLD,
       housing: 'panel',
@@ -130,7 +130,7 @@ export function floodlight(
   tile
     .rect(x, top, 1, foot - top, STEEL)
     .rect(x + 1, top + 1, bulb - 1, foot - top - 1, IRON_LIGHT);
-  tile.rect(left, top, width, height, night ? glow(0x6c8cd8) : IRON_LIGHT);
+  tile.rect(left, top, width, height, night ? glow(0xb8d4ff) : IRON_LIGHT);
   for (let lamp = 0; lamp < 8; lamp++) {
     tile.rect(
       left + 1 + (lamp % 4) * (bulb + 1),
@@ -144,10 +144,17 @@ export function floodlight(
 
 export function goal(tile: Tile, x: number, foot: number, width: number, height: number): void {
   const top = foot - height;
-  tile.rect(x, top, width, height - 2, NET_SHADOW);
-  for (let column = 3; column < width - 1; column += 3)
-    tile.rect(x + column, top, 1, height - 2, STEEL);
-  for (let row = 3; row < height - 1; row += 3) tile.rect(x, top + row, width, 1, STEEL);
+  const depth = height >> 2;
+  tile.rect(x, top, width, height - depth, NET_SHADOW);
+  for (let row = 0; row < height; row++) {
+    // The side nets run forward from the back of the goal to the feet of the posts.
+    const side = row < height - depth ? width : height - row;
+    for (let column = 0; column < width; column++) {
+      const isCord = (column + row) % 4 === 0 || (column - row) % 4 === 0;
+      if (isCord && Math.min(column, width - 1 - column) <= side)
+        tile.dot(x + column, top + row, NET);
+    }
+  }
   const post = height > 10 ? 2 : 1;
   tile
     .rect(x, top, width, post, CHALK)
