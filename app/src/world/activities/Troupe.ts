@@ -110,12 +110,12 @@ export function row(count: number, spacing: number, y: number, centre = 0): Mark
   ]);
 }
 
-/** Marks on both sides of something in the middle, each a little nearer than the one inside it. */
-export function ring(count: number, inner: number, spacing: number, y: number): Mark[] {
-  return Array.from({ length: count }, (_, index) => [
-    (index % 2 ? 1 : -1) * (inner + (index >> 1) * spacing),
-    y + (index >> 1) * 2,
-  ]);
+/** Marks in pairs, to the left and right of something in the middle. */
+export function facingPairs(count: number, rightSide: readonly Mark[]): Mark[] {
+  return Array.from({ length: count }, (_, index) => {
+    const [x, y] = rightSide[index >> 1]!;
+    return [index % 2 ? x : -x, y];
+  });
 }
 
 /** The path of something thrown from one point to another. */

@@ -1,4 +1,4 @@
-import { LANES, line } from '../chapter/formations';
+import { LANES, line, type Mark } from '../chapter/formations';
 import { paceOf } from '../chapter/Performer';
 import { CONFETTI, NOTES } from '../props/effects';
 import { BUNTING, DANCE_FLOOR, LIGHTING_RIG, MARACAS, MIRROR_BALL, SPEAKER } from '../props/party';
@@ -7,12 +7,24 @@ import { screenOff } from './sidelines';
 import { DEPTH, row, type Troupe } from './Troupe';
 
 const BAR_MS = 1600;
+/** Four at the back, and two in front of the gaps between them. */
+const CROWDED_FLOOR: Mark[] = [
+  [-14, 103],
+  [14, 103],
+  [-43, 103],
+  [43, 103],
+  [28, 118],
+  [-28, 118],
+];
 
 export function danceParty(troupe: Troupe): number {
   const { people, pets, middle } = troupe;
   const setUpAt = troupe.time;
-  troupe.send(people, row(people.length, people.length > 4 ? 20 : 26, LANES.back));
-  troupe.seatPets(people.length > 3 ? [20, -20] : people.length > 1 ? [42, -42] : [26, -26]);
+  const isCrowd = people.length > 4;
+  troupe.send(people, isCrowd ? CROWDED_FLOOR : row(people.length, 26, LANES.back + 2));
+  troupe.seatPets(
+    isCrowd ? [0, -52] : people.length > 3 ? [54, -54] : people.length > 1 ? [46, -46] : [26, -26],
+  );
   const start = troupe.ready();
   const end = start + 4 * BAR_MS;
 
@@ -102,6 +114,6 @@ export function congaLine(troupe: Troupe): number {
   screenOff(troupe, setUpAt, end + 300);
   troupe.set(BUNTING, [setUpAt, end + 300], [0, 98], DEPTH.backdrop);
   troupe.set(CONFETTI, [start, end], [0, 88], DEPTH.backdrop);
-  troupe.set(NOTES, [start, end], [-44, 76], DEPTH.backdrop);
+  troupe.set(NOTES, [start, end], people.length > 3 ? [-22, 56] : [-48, 94], DEPTH.backdrop);
   return start + 360 + 1300;
 }

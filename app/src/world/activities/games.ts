@@ -2,12 +2,12 @@ import { LANES, type Mark } from '../chapter/formations';
 import { paceOf, type Performer } from '../chapter/Performer';
 import { BURST, DUST, STARTLE } from '../props/effects';
 import { mirroredProp } from '../props/propArt';
-import { Gallery, screenOff } from './sidelines';
+import { Gallery, makeGarden, screenOff } from './sidelines';
 import type { Troupe } from './Troupe';
 
 /** Two figures this far apart meet palm to palm. */
 const REACH = 30;
-const FIVE = { ms: 1000, slapMs: 250, height: 20, hop: 3, rounds: 4, echoMs: 250 };
+const FIVE = { ms: 1000, slapMs: 250, height: 22, hop: 3, rounds: 4, echoMs: 250 };
 /** The middle of each pair, for one pair, two and three. */
 const PAIRS: Mark[][] = [
   [[0, LANES.middle + 2]],
@@ -89,12 +89,12 @@ export function tag(troupe: Troupe): number {
     runner.leap('jump', 600, 4);
     // It is left where the runner was heading, clear of both faces.
     const startle = direction > 0 ? STARTLE : mirroredProp(STARTLE);
-    const ahead = { at: caughtAt, x: touchX + direction * 19, y: runner.y - 12 };
-    troupe.move(startle, [caughtAt - 200, caughtAt + 160], [ahead], runner.y - 1);
+    const ahead = { at: caughtAt, x: touchX + direction * 22, y: runner.y - 12 };
+    troupe.move(startle, [caughtAt - 200, caughtAt + 60], [ahead], runner.y - 1);
     troupe.flash(
-      DUST,
+      direction > 0 ? DUST : mirroredProp(DUST),
       [caughtAt - 300, caughtAt + 200],
-      touchX - direction * (TAG.touch + 20),
+      touchX - direction * (TAG.touch + 19),
       chaser.y,
     );
     chaser.go(middle + direction * (TAG.edge - lead), chaser.y, 'run').play('point', 500);
@@ -103,6 +103,6 @@ export function tag(troupe: Troupe): number {
     [chaser, runner] = [runner, chaser];
   }
   gallery.close([setUpAt, troupe.time]);
-  screenOff(troupe, setUpAt, troupe.ready() + 300);
+  makeGarden(troupe, setUpAt, troupe.ready() + 300);
   return Math.max(start, catches[0]! - 10);
 }

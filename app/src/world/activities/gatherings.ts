@@ -4,16 +4,27 @@ import { COUNTDOWN, snapshotFrame, TRIPOD } from '../props/photo';
 import { LANES, type Mark } from '../chapter/formations';
 import { BUILDS } from '../figures/builds';
 import type { Performer } from '../chapter/Performer';
-import { screenOff } from './sidelines';
-import { DEPTH, ring, row, type Troupe } from './Troupe';
+import { makeGarden, screenOff } from './sidelines';
+import { DEPTH, facingPairs, row, type Troupe } from './Troupe';
 
 const PICNIC_MS = 7000;
 const BITE_MS = 3000;
+/** Around the basket. More than four sit along the back of the blanket and at its front corners. */
+const FEW: Mark[] = [
+  [21, 105],
+  [42, 108],
+];
+const MANY: Mark[] = [
+  [13, 99],
+  [35, 100],
+  [52, 116],
+];
 
 export function picnic(troupe: Troupe): number {
   const { people, middle, ground } = troupe;
   const laidAt = troupe.time;
-  troupe.send(people, ring(people.length, 21, 17, LANES.back - (people.length > 4 ? 3 : 0)));
+  const isCrowd = people.length > 4;
+  troupe.send(people, facingPairs(people.length, isCrowd ? MANY : FEW));
   troupe.seatPets(people.length > 3 ? [27, -27] : people.length > 1 ? [46, -27] : [26, -44]);
   const start = troupe.time;
   const end = start + PICNIC_MS;
@@ -23,11 +34,11 @@ export function picnic(troupe: Troupe): number {
   });
 
   const span = [laidAt, end + 300] as const;
-  troupe.set(blanket(people.length > 2 ? 126 : 84), span, [0, 118], DEPTH.floor);
-  screenOff(troupe, ...span);
-  troupe.set(BASKET, span, [0, 106]);
-  troupe.set(SPREAD, [start, end], [0, 116]);
-  troupe.set(HEARTS, [start + 3000, start + 5400], [0, 84], DEPTH.air);
+  troupe.set(blanket(people.length > 2 ? 128 : 84), span, [0, 119], DEPTH.floor);
+  makeGarden(troupe, ...span);
+  troupe.set(BASKET, span, [0, isCrowd ? 111 : 107]);
+  troupe.set(SPREAD, [start, end], [0, isCrowd ? 118 : 116]);
+  troupe.set(HEARTS, [start + 3000, start + 5400], [0, isCrowd ? 74 : 84], DEPTH.air);
   const march = [
     { at: start + 1000, x: middle + 40, y: 119 },
     { at: end, x: middle + 14 },

@@ -15,8 +15,8 @@ import {
 } from '../props/outdoors';
 import { mirroredProp } from '../props/propArt';
 import type { Key } from '../render/timeline';
-import { Gallery, screenOff } from './sidelines';
-import { arc, DEPTH, ring, type Troupe } from './Troupe';
+import { Gallery, makeGarden } from './sidelines';
+import { arc, DEPTH, facingPairs, type Troupe } from './Troupe';
 
 const THROW = { ms: 1200, letGoMs: 800, flightMs: 1100, bounceMs: 400 };
 const THROWS = [50, 42];
@@ -27,7 +27,7 @@ export function fetchBall(troupe: Troupe): number {
   const fetcher = pets.find(({ role }) => role.species === 'dog') ?? pets[0]!;
   const setUpAt = troupe.time;
   const homeX = middle - 18;
-  avatar.go(middle - 48, LANES.front + 1).face('right');
+  avatar.go(middle - 50, LANES.front + 2).face('right');
   fetcher.go(homeX, LANES.front).face('left');
   const onlookers = [...people.slice(1), ...pets.filter((pet) => pet !== fetcher)];
   const gallery = new Gallery(troupe, onlookers, 26, 'left');
@@ -65,7 +65,7 @@ export function fetchBall(troupe: Troupe): number {
     gallery.cheer([landAt - 600, backAt]);
   }
   gallery.close([setUpAt, troupe.time]);
-  screenOff(troupe, setUpAt, troupe.time + 300);
+  makeGarden(troupe, setUpAt, troupe.time + 300);
   return start + THROW.letGoMs + 520;
 }
 
@@ -84,7 +84,7 @@ export function butterflies(troupe: Troupe): number {
 
   const leaps: number[] = [];
   const flights = pets.map((pet, index) => {
-    const flight: Key[] = [{ at: setUpAt, x: pet.x + 30, y: pet.y - 20 }];
+    const flight: Key[] = [{ at: setUpAt, x: pet.x + 30, y: pet.y - 12 }];
     pet.face('right').until(start + 400 + index * 500);
     for (const spot of CHASE) {
       const x = middle + spot - index * 30;
@@ -92,10 +92,10 @@ export function butterflies(troupe: Troupe): number {
       pet.go(x - direction * POUNCE.distance, pet.y, 'run').faceTowards(x);
       const crouchAt = pet.time;
       pet.play('pounce', POUNCE.crouchMs);
-      flight.push({ at: pet.time, x: x + direction * 8, y: pet.y - 12 });
+      flight.push({ at: pet.time, x: x + direction * 8, y: pet.y - 9 });
       leaps.push(pet.time + POUNCE.leapMs / 2 - 20);
       pet.leap('pounce', POUNCE.leapMs, POUNCE.height, direction * POUNCE.distance, crouchAt);
-      flight.push({ at: pet.time, x: x + direction * 14, y: pet.y - 20 });
+      flight.push({ at: pet.time, x: x + direction * 17, y: pet.y - 18 });
       pet.play('sit', 300);
     }
     return flight;
@@ -105,15 +105,22 @@ export function butterflies(troupe: Troupe): number {
   for (const leap of leaps.slice(0, CHASE.length).filter((_, turn) => turn % 2 === 0))
     gallery.cheer([leap - 400, leap + 500]);
   gallery.close([setUpAt, end]);
-  screenOff(troupe, setUpAt, end + 300);
+  makeGarden(troupe, setUpAt, end + 300);
   const span = [setUpAt, end] as const;
+  // The pets chase the last ones, since the orange one is lost against a golden coat.
   BUTTERFLIES.forEach((butterfly, index) => {
     const wandering = Array.from({ length: 9 }, (_, turn) => ({
       at: setUpAt + ((end - setUpAt) * turn) / 8,
       x: middle + 32 + 22 * Math.sin(turn * 0.9 + index * 2.4),
       y: (people.length > 3 ? 58 : 84) + 6 * Math.cos(turn * 2.3 + index),
     }));
-    troupe.move(butterfly, span, flights[index] ?? wandering, DEPTH.air, 300);
+    troupe.move(
+      butterfly,
+      span,
+      flights[BUTTERFLIES.length - 1 - index] ?? wandering,
+      DEPTH.air,
+      300,
+    );
   });
   const bed = ground === 'grass' ? FLOWERS : PLANTER;
   for (const x of [-55, 55]) troupe.set(bed, span, [x, 118], LANES.back);
@@ -121,13 +128,23 @@ export function butterflies(troupe: Troupe): number {
 }
 
 const NAP_MS = 7000;
+/** The first two toast marshmallows. */
+const FIRESIDE: Mark[] = [
+  [24, 105],
+  [46, 108],
+];
+const FULL_FIRESIDE: Mark[] = [
+  [24, 106],
+  [42, 99],
+  [54, 118],
+];
 
 export function campfireNap(troupe: Troupe): number {
   const { people, pets, middle, ground } = troupe;
   const isWild = ['grass', 'sand', 'snow'].includes(ground);
   const setUpAt = troupe.time;
-  troupe.send(people, ring(people.length, 24, 16, LANES.back - 2));
-  troupe.seatPets([34, -34]);
+  troupe.send(people, facingPairs(people.length, people.length > 4 ? FULL_FIRESIDE : FIRESIDE));
+  troupe.seatPets(people.length > 3 ? [28, -28] : [50, -30]);
   const start = troupe.time;
   const end = start + NAP_MS;
   for (const person of people) {
@@ -141,14 +158,14 @@ export function campfireNap(troupe: Troupe): number {
   pets.forEach((pet, index) => {
     const asleepAt = start + 700 + index * 600;
     pet.until(asleepAt).until(end - 500, 'sleep');
-    // In a full ring, snores would rise over someone's face.
-    if (people.length > 4) return;
-    const above: Mark = [pet.x - middle + (pet.facing === 'left' ? 21 : -14), pet.y];
+    // Anywhere else, snores would rise over someone's face.
+    if (people.length > 3 || pet.x < middle + 40) return;
+    const above: Mark = [pet.x - middle + 2, pet.y - 11];
     troupe.set(SNORES, [asleepAt + 300, end - 500], above, DEPTH.air);
   });
 
   const span = [setUpAt, end + 300] as const;
-  screenOff(troupe, ...span);
+  makeGarden(troupe, ...span);
   if (ground !== 'floor') troupe.set(FIRELIGHT, span, [0, 116], DEPTH.floor);
   if (isWild || ground === 'floor')
     troupe.set(TENT, span, [people.length > 1 ? 0 : 34, 96], DEPTH.backdrop);

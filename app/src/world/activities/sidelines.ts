@@ -2,17 +2,23 @@
 import { isBaby, isHuman } from '../chapter/company';
 import type { Performer } from '../chapter/Performer';
 import type { Facing, Pose, Span } from '../chapter/plan';
-import { HEDGE, parkBench } from '../props/park';
+import { HEDGE, LAWN, parkBench } from '../props/park';
 import { DEPTH, row, type Troupe } from './Troupe';
 
 /** Feet dangle over the ground, which lifts every face clear of the players in front. */
-const BENCH = { foot: 99, dangling: 95, seat: 91, spacing: 19, widest: 112 };
+const BENCH = { foot: 97, dangling: 93, seat: 89, spacing: 22, widest: 116 };
 
 const hasLongLegs = ({ role }: Performer): boolean => isHuman(role) && !isBaby(role);
 
 /** Paving comes with shops and traffic, in which small props are lost. */
 export function screenOff(troupe: Troupe, from: number, to: number): void {
   if (troupe.ground === 'paving') troupe.set(HEDGE, [from, to], [0, 97], DEPTH.screen);
+}
+
+/** On paving, a hedge and a lawn for what belongs on grass. */
+export function makeGarden(troupe: Troupe, from: number, to: number): void {
+  screenOff(troupe, from, to);
+  if (troupe.ground === 'paving') troupe.set(LAWN, [from, to], [0, 119], DEPTH.screen);
 }
 
 /** Onlookers side by side on a bench, as near to `centre` as there is room for. */
@@ -27,8 +33,8 @@ export class Gallery {
     facing?: Facing,
   ) {
     const spacing = Math.min(BENCH.spacing, Math.floor(BENCH.widest / onlookers.length));
-    this.width = onlookers.length * spacing + 12;
-    const room = Math.max(0, (BENCH.widest + 12 - this.width) >> 1);
+    this.width = onlookers.length * spacing + 8;
+    const room = Math.max(0, (BENCH.widest + 8 - this.width) >> 1);
     this.centre = Math.max(-room, Math.min(room, centre));
     const marks = row(onlookers.length, spacing, 0, troupe.middle + this.centre);
     // The small sit at the ends, where no raised arm hides them.

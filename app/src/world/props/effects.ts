@@ -81,9 +81,30 @@ export const STARTLE = stillProp('startle', () =>
   ),
 );
 
+/** Streaks of speed and kicked-up dust, behind someone who runs to the right. */
 export const DUST = stillProp('dust', () =>
-  outlined(
-    new Pixels(18, 9).oval(12, 4, 4, 3, 0xd8d0c8).oval(11, 3, 3, 2, WHITE).oval(3, 6, 2, 1, WHITE),
+  new Pixels(18, 18).stamp(
+    0,
+    0,
+    rowsOf(`
+      .......wwwwwwwwww.
+      ..........ddddddd.
+      ..................
+      ..................
+      ..ww.wwwwwwwwww...
+      .......dddddddd...
+      ..................
+      ..................
+      ........wwwwwwww..
+      ...........ddddd..
+      ..................
+      ..........www.....
+      ....ww...wwwww.ww.
+      ...wwwd.wwwwwdwwww
+      ....dd.wwwdwwwwwwd
+      ww.....dwwwwwdwwdd
+      dd......ddddddddd.`),
+    { w: WHITE, d: 0xa89088 },
   ),
 );
 

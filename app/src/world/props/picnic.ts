@@ -3,14 +3,14 @@ import { Pixels } from '../pixels/Pixels';
 import { flipbook, sprite } from '../places/terrain/drawing';
 import { INK, stillProp, type PropArt } from './propArt';
 
-const GINGHAM = [0xfffaf0, 0xf59a9a, 0xdc3c4c];
+const GINGHAM = [0xfffaf0, 0xfcc4bc, 0xec7878];
 
 export function blanket(width: number): PropArt {
   return stillProp(`blanket ${width}`, () => {
-    const height = 18;
+    const height = 23;
     const cloth = new Pixels(width, height + 2);
     for (let y = 0; y < height; y++) {
-      const inset = 1 + Math.floor((height - 1 - y) / 2);
+      const inset = 1 + Math.floor((height - 1 - y) / 3);
       for (let x = inset; x < width - inset; x++) {
         const column = Math.floor(((x - inset) * Math.round(width / 12) * 2) / (width - 2 * inset));
         cloth.dot(x, y + 1, GINGHAM[((column + 1) % 2) + ((Math.floor(y / 3) + 1) % 2)]!);

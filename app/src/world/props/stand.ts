@@ -33,6 +33,7 @@ const ARMS_UP = rowsOf(`
   ..pp.pp..`);
 const TIERS = [29, 43];
 const [WALL, SHADED_WALL, SEAT, SEAT_LIGHT] = [0xc4dcf4, 0x9cb8e4, 0x3f8ce0, 0x7cc0f8];
+const [UNDER_CANOPY, DEEP_SHADE] = [0x7c98d4, 0x5c70b0];
 const [CANVAS, STRIPE] = [0xfffaf0, 0xe8434f];
 
 function paintCanopy(stand: Pixels): void {
@@ -48,11 +49,16 @@ function paintFrontRow(stand: Pixels): void {
     stand.rect(x + 1, 54, 10, 1, SEAT_LIGHT).rect(x, 55, 12, 10, SEAT_LIGHT);
     stand.rect(x, 64, 12, 3, SEAT).rect(x + 5, 67, 2, 3, SHADED_WALL);
   }
-  stand.rect(1, 70, WIDTH - 2, 5, SHADED_WALL).rect(1, 70, WIDTH - 2, 2, CANVAS);
+  stand.rect(1, 70, WIDTH - 2, 5, SEAT).rect(1, 70, WIDTH - 2, 1, CANVAS);
+  for (let x = 3; x < WIDTH - 8; x += 8) {
+    const colours = { f: (x >> 3) % 2 ? 0xffd23f : STRIPE };
+    stand.stamp(x, 71, ['fffffff', '.fffff.', '..fff..', '...f...'], colours);
+  }
 }
 
 function paintStand(stand: Pixels, step: number): void {
   stand.rect(2, 12, WIDTH - 4, 58, WALL).rect(2, 12, WIDTH - 4, 5, SHADED_WALL);
+  stand.rect(2, 12, WIDTH - 4, 34, UNDER_CANOPY).rect(2, 12, WIDTH - 4, 5, DEEP_SHADE);
   paintFrontRow(stand);
   const random = seededRandom(3);
   TIERS.forEach((floor, tier) => {
@@ -60,10 +66,11 @@ function paintStand(stand: Pixels, step: number): void {
       const colours = {
         h: pickOne(random, Object.values(HAIR_TONES).slice(0, 6)).base,
         s: pickOne(random, Object.values(SKIN_TONES)).light,
-        c: pickOne(random, [STRIPE, STRIPE, 0xf0a020]),
+        c: pickOne(random, [STRIPE, STRIPE, 0xffd23f, CANVAS]),
         p: 0x394a7a,
         e: INK,
       };
+      stand.rect(x, floor - 7, 7, 1, SEAT_LIGHT).rect(x - 1, floor - 6, 8, 6, SEAT_LIGHT);
       const away = Math.abs((step + 0.5) * FRAME_MS - crestAt(x + 3 - WIDTH / 2));
       const rise = 1 - away / CREST.halfWidthMs;
       if (rise > 0) stand.stamp(x - 1, floor - 11 - Math.round(rise * 3), ARMS_UP, colours);
