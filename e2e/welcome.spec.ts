@@ -44,8 +44,10 @@ test('sign-in explains a bad contact, being offline and a wrong code, then works
 
   await field(page, 'Email or phone').fill('+1 (202) 555-0143');
   await context.setOffline(true);
-  await button(page, 'Send code').click();
+  // The banner is up before the request has left.
+  await Promise.all([page.waitForEvent('requestfailed'), button(page, 'Send code').click()]);
   await expect(text(page, "You're offline")).toBeVisible();
+  await expect(button(page, 'Send code')).toHaveAttribute('aria-busy', 'false');
   await context.setOffline(false);
   await button(page, 'Send code').click();
 
