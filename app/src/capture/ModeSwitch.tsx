@@ -4,7 +4,7 @@ import { Icon, Text } from 'react-native-paper';
 import { t } from '@/strings';
 import type { CaptureMode } from '@/ui/navigation';
 import { useJournalTheme } from '@/ui/theme';
-import { MODE_ICONS, MODES, switchMode } from './modes';
+import { MODE_ICONS, MODES, captureBy } from './modes';
 
 /** Paper's segmented buttons are lower than a thumb needs, and slow Type's opening. */
 export const ModeSwitch = memo(function ModeSwitch({
@@ -29,7 +29,7 @@ export const ModeSwitch = memo(function ModeSwitch({
             pressed && { backgroundColor: colors.surfaceVariant },
             mode === current && { backgroundColor: colors.secondaryContainer },
           ]}
-          onPress={() => switchMode(mode)}>
+          onPress={() => captureBy(mode)}>
           <Icon source={MODE_ICONS[mode]} size={18} color={colors.onSurface} />
           <Text variant="labelLarge">{t(`capture.modes.${mode}`)}</Text>
         </Pressable>

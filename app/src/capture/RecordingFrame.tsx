@@ -4,7 +4,7 @@ import type { Recorder } from '@/recording/useRecorder';
 import { t } from '@/strings';
 import { DailyFrame } from './DailyFrame';
 import type { CaptureDraft } from './draft';
-import { switchMode } from './modes';
+import { captureBy } from './modes';
 import { moveOutOfCache } from './takes';
 import { useSave } from './useSave';
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export const TYPE_INSTEAD = [
-  { label: t('capture.typeInstead'), onPress: (): void => switchMode('type') },
+  { label: t('capture.typeInstead'), onPress: (): void => captureBy('type') },
 ];
 
 /** Save also ends a recording that is still running. */

@@ -9,5 +9,5 @@ export const MODE_ICONS: Record<CaptureMode, string> = {
 };
 
 /** From within Daily 20. */
-export const switchMode = (mode: CaptureMode): void =>
+export const captureBy = (mode: CaptureMode): void =>
   navigator.setParams({ mode, draft: undefined });
