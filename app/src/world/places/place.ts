@@ -1,7 +1,6 @@
 // What a place is made of. All measures are art pixels, with y counted down from the scene's top.
 import type { Random } from '@core/random';
 import type { Season } from '@core/seasons';
-import type { Colour } from '../pixels/colour';
 import type { Pixels } from '../pixels/Pixels';
 import type { Tile } from './Tile';
 
@@ -49,8 +48,6 @@ export interface Layer {
 export interface Place {
   stage: Layer[];
   strip: Layer[];
-  /** Indoors, the day colour that fills a screen taller than the stage. */
-  ceiling?: Colour;
   /** The left edge of the part of the stage that best names the place in a preview. */
   previewX: number;
 }

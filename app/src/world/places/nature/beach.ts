@@ -141,7 +141,7 @@ const stage: Layer[] = [
       if (isWinter(tile)) streaks(tile, random, 60, [62, 80], [2, 7], [0xffffff]);
     },
     water: [60, 80],
-    passersBy: overhead(24),
+    passersBy: overhead(24, ['paraglider', 'biplane', 'geese']),
   },
   {
     speed: 0.25,
@@ -168,15 +168,25 @@ const stage: Layer[] = [
       streaks(tile, random, 70, [94, 116], [4, 11], [sand.light, sand.light, sand.shade]);
       fillBelow(tile, rolling(random, 118, 2, 5), 120, sand.shade);
       for (const x of [26, 150, 240]) tile.oval(x, 98, 12, 1, sand.shade);
-      for (const x of [28, 138, 244]) tamarisk(tile, x, 93, 10);
+      for (const x of [244]) tamarisk(tile, x, 93, 10);
       palm(tile, 18, 97, 46, 11);
       palm(tile, 12, 96, 31, -9);
       palm(tile, 148, 97, 48, -8);
       palm(tile, 230, 96, 40, -5);
       for (const [x, drawing] of ON_THE_SAND[tile.season]) stand(tile, x, 98, drawing, palette);
       dunes(tile, 7, [95, 98]);
-      if (tile.season === 'autumn') seasonProps(tile, 99, [80, 226]);
-      stand(tile, 100, 97, LIFEGUARD_TOWER, palette);
+      if (tile.season === 'autumn') seasonProps(tile, 99, [226]);
+      const tower = under(starlit, night, sprite(LIFEGUARD_TOWER, palette));
+      if (night)
+        spillOfLight(tile, {
+          x: 106,
+          width: 10,
+          sill: 98,
+          rows: [100, 111],
+          slant: 0.5,
+          barred: true,
+        });
+      tile.draw(100, 98 - tower.height, tower);
 
       HUT_PAINTS.forEach((paint, hut) =>
         stand(tile, 163 + hut * 20, 96, HUT, { ...palette, ...paint }),
@@ -198,7 +208,6 @@ const stage: Layer[] = [
             slant: (hut - 1) * 0.5,
           });
         wallGlow(tile, 191, 82, 34, 12);
-        coneOfLight(tile, { x: 111, y: 79, ground: 106, reach: 17 });
       }
       stringLights(tile, night, 147, 64, 228, 66);
     },

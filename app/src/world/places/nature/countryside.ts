@@ -7,7 +7,7 @@ import { leafyTree } from '../terrain/broadleaves';
 import { flipbook, sprite, stand } from '../terrain/drawing';
 import { flowers, GRASS, meadow, verge } from '../terrain/ground';
 import { spillOfLight } from '../terrain/lampLight';
-import { along, hills, rolling, scatter } from '../terrain/land';
+import { along, hills, rolling } from '../terrain/land';
 import { lanternPost, moonRim, stringLights, under, wallGlow } from '../terrain/lights';
 import { smoke } from '../terrain/movers';
 import { overhead, passing } from '../terrain/passersBy';
@@ -85,7 +85,7 @@ const stage: Layer[] = [
       if (night) moonRim(tile, 62);
       for (const x of [2, 140]) stand(tile, x, ridge(x + 11) + 2, VILLAGE, farmPalette(night));
     },
-    passersBy: overhead(22, 0x4a5478),
+    passersBy: overhead(22, ['balloon', 'geese', 'biplane'], 0x4a5478),
   },
   {
     speed: 0.25,
@@ -104,13 +104,14 @@ const stage: Layer[] = [
     paint: (tile, night, random) => {
       const { light, base } = turf(tile, GRASS);
       hills(tile, rolling(random, 82, 2, 2), 94, light, base);
-      tile.oval(44, 86, 32, 8, light).oval(46, 88, 32, 8, base);
-      for (const x of [12, 144, 186]) leafyTree(tile, x, 85, 34);
-      millTower(tile, night, 44, 51, 29);
-      scatter(random, 9, [85, 88], (x, y) => tile.draw(x, y - 3, sheep(night)));
+      tile.oval(27, 84, 32, 8, light).oval(29, 86, 32, 8, base);
+      for (const x of [144, 186]) leafyTree(tile, x, 85, 34);
+      millTower(tile, night, 27, 48, 29);
+      for (const x of [112, 124, 160, 204, 216]) tile.draw(x, 82 + (x % 3), sheep(night));
+      if (night) wallGlow(tile, 27, 66, 12, 17);
       if (night) moonRim(tile, 86, 0x4a6c9c);
     },
-    movers: [sails(44, 51, 19)],
+    movers: [{ ...sails(27, 48, 19), alive: true }],
     passersBy: [tractor(150, 80), ...passing(89, 'rider', 'cyclist')],
   },
   {
@@ -122,21 +123,20 @@ const stage: Layer[] = [
       barn(tile, night, 96, 96);
       appleTree(tile, 236, 95, 46);
       stand(tile, 186, 96, COTTAGE, thatched(tile, palette));
-      stand(tile, 54, 93, SCARECROW, palette);
+      stand(tile, 172, 93, SCARECROW, palette);
       for (const [x, foot] of [
         [132, 97],
         [142, 97],
         [137, 91],
       ] as const)
         stand(tile, x, foot, HAY_BALE, palette);
-      seasonProps(tile, 98, tile.season === 'winter' ? [166] : [154, 170]);
-      fence(tile, -16, 65, 97, 8);
-      seasonProps(tile, 99, [36]);
+      seasonProps(tile, 98, [153]);
+      fence(tile, -34, 2, 97, 8);
       verge(tile, random, 4);
       flowers(tile, 12, [116, 118], [0xcc4440, 0xfffaf0]);
 
       if (night) moonRim(tile, 78);
-      lanternPost(tile, night, 24, 98, 28);
+      lanternPost(tile, night, 248, 98, 28);
       stringLights(tile, night, 131, 64, 194, 72);
       if (!night) return;
       spillOfLight(tile, { x: 93, width: 7, sill: 96, rows: [97, 116] });
@@ -152,8 +152,8 @@ const stage: Layer[] = [
     movers: [
       smoke(213, 70, 18),
       {
-        x: 8,
-        y: 89,
+        x: 20,
+        y: 88,
         frameMs: 1700,
         alive: true,
         frames: (night) => flipbook(COW, farmPalette(night)),

@@ -37,18 +37,17 @@ const FAR_MESAS: Butte[] = [
   [224, 52, 4, 7],
 ];
 const BUTTES: Butte[] = [
-  [20, 22, 30, 34],
-  [54, 36, 7, 21],
+  [-8, 26, 28, 30],
+  [108, 34, 26, 20],
   [166, 30, 42, 27],
-  [154, 42, 8, 16],
-  [238, 48, 9, 14],
+  [154, 44, 14, 14],
 ];
 const SMALL_BUTTES: Butte[] = [
   [14, 15, 18, 9],
-  [35, 18, 2, 7],
+  [31, 19, 7, 5],
   [128, 17, 26, 7],
   [206, 14, 10, 10],
-  [220, 19, 3, 6],
+  [215, 19, 7, 5],
 ];
 
 const stage: Layer[] = [
@@ -59,13 +58,13 @@ const stage: Layer[] = [
       bands(tile, random, [67, 76], [0xeccbbd, 0xf2cfae]);
       if (night) moonRim(tile, 66);
     },
-    passersBy: overhead(22, 0x5a4058),
+    passersBy: overhead(22, ['eagle', 'biplane', 'balloon'], 0x5a4058),
   },
   {
     speed: 0.25,
     paint: (tile, night, random) => {
       for (const rock of BUTTES) butte(tile, random, rock, 73, inSeason(tile, RED_ROCK));
-      arch(tile, 120, 72, 17, inSeason(tile, RED_ROCK));
+      arch(tile, 54, 72, 19, inSeason(tile, RED_ROCK));
       bands(tile, random, [72, 86], [inSeason(tile, RED_ROCK).light, inSeason(tile, SAND).base]);
       superbloom(tile, 30, [73, 80]);
       scatter(random, 22, [73, 78], (x, y) =>
@@ -82,7 +81,7 @@ const stage: Layer[] = [
       hills(tile, rolling(random, 86, 3, 4), 94, sand.light, sand.base);
       streaks(tile, random, 30, [84, 91], [4, 9], [sand.shade]);
       for (const [x, foot] of [
-        [66, 83],
+        [32, 85],
         [92, 85],
         [140, 82],
         [204, 84],
@@ -105,7 +104,7 @@ const stage: Layer[] = [
       trail(tile, random, [101, 114], inSeason(tile, TRACK));
       superbloom(tile, 36, [94, 99]);
       superbloom(tile, 22, [116, 118]);
-      for (const x of [36, 222]) desertWillow(tile, x, 94, 40);
+      for (const x of [140, 222]) desertWillow(tile, x, 94, 40);
       adobe(tile, night, 72, 96);
       luminarias(tile, night, 73, 122, 73);
       luminarias(tile, night, 77, 104, 57);
@@ -113,7 +112,7 @@ const stage: Layer[] = [
       for (const x of [2, 132, 146]) scrub(tile, x, 97, 7);
       if (tile.season === 'autumn') seasonProps(tile, 99, [104]);
       stand(tile, 186, 96, CAMPER, palette);
-      saguaro(tile, 12, 96, 46);
+      saguaro(tile, 13, 96, 38);
       saguaro(tile, 160, 96, 40);
       saguaro(tile, 240, 95, 27);
       for (const [x, size] of [

@@ -69,31 +69,43 @@ export function butte(
   }
 }
 
-/** A span of rock standing on `foot`, with the sky showing through it. */
+/** A fin of rock that the wind has worn through: one heavy shoulder, a thin span and a waisted leg. */
 export function arch(tile: Tile, x: number, foot: number, radius: number, tones: Ramp): void {
-  const rise = Math.round(radius * 1.5);
+  const rise = Math.round(radius * 1.7);
+  const edge = (outline: readonly number[], row: number): number => {
+    const at = (row / rise) * (outline.length - 1);
+    const [below, above] = [outline[Math.floor(at)]!, outline[Math.ceil(at)]!];
+    return x + Math.round((below + (above - below) * (at % 1)) * radius);
+  };
   for (let row = 0; row <= rise; row++) {
-    const height = row / (rise + 0.5);
-    const outer = Math.round(
-      radius * (1 - height ** 4) ** 0.5 + Math.max(0, 4 - row) + (row % 5 === 3 ? 1 : 0),
-    );
-    const hole = row / (rise * 0.76);
-    const inner = hole < 1 ? Math.round(radius * 0.55 * Math.sqrt(1 - hole ** 3)) : -1;
-    for (let column = -outer; column <= outer; column++) {
-      const fromHole = Math.abs(column - 1) - inner;
-      if (fromHole <= 0 && row > 1) continue;
-      let colour = row % 5 === 2 ? tones.shade : tones.base;
-      if (column < 2 - outer || row === rise) colour = tones.light;
-      else if (column > outer - 3) colour = tones.shade;
-      else if (
-        tile.at(x + column, foot - row + 1) === CLEAR ||
-        (column < 0 && inner > 0 && fromHole < 3)
-      )
-        colour = tones.deep;
-      tile.dot(x + column, foot - row, colour);
-    }
+    const [left, holeLeft, holeRight, right] = ARCH.map((outline) => edge(outline, row)) as [
+      number,
+      number,
+      number,
+      number,
+    ];
+    const y = foot - row;
+    tile.rect(left, y, right - left, 1, tones.base).rect(right - 2, y, 2, 1, tones.shade);
+    tile.rect(left, y, row > rise - 2 ? right - left - 2 : 2 + ((row >> 2) % 3), 1, tones.light);
+    if (holeRight <= holeLeft) continue;
+    const shadow = Math.round((holeLeft - left) * 0.42) + ((row >> 1) % 2);
+    tile
+      .rect(holeLeft - shadow, y - 1, holeRight - holeLeft + shadow, 2, tones.shade)
+      .rect(holeLeft - 1, y, 1, 1, tones.deep);
+  }
+  for (let row = 2; row <= rise; row++) {
+    const [from, to] = [edge(ARCH[1], row), edge(ARCH[2], row)];
+    tile.rect(from, foot - row, to - from, 1, CLEAR);
   }
 }
+
+/** From the foot up, in radii: the left side, both sides of the hole, and the right side. */
+const ARCH = [
+  [-1.6, -1.3, -1.15, -1.12, -0.98, -1.02, -0.9, -0.84, -0.66, -0.6, -0.3],
+  [0, -0.2, -0.34, -0.4, -0.38, -0.3, -0.2, -0.06, 0.2, 0.2, 0.2],
+  [0.2, 0.55, 0.7, 0.78, 0.74, 0.7, 0.62, 0.48, 0.2, 0.2, 0.2],
+  [1.5, 1.2, 1.04, 0.98, 1.06, 1.08, 1, 0.94, 0.8, 0.55, 0.05],
+] as const;
 
 export function saguaro(tile: Tile, x: number, foot: number, height: number): void {
   const { light, base, shade, deep } = CACTUS;

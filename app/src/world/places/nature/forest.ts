@@ -38,6 +38,8 @@ const MISTY: Leaves = {
   haze: 0.34,
 };
 const DEEP_WOOD: Ramp = { light: 0x4f9c6c, base: 0x357f62, shade: 0x28665a, deep: 0x1f5250 };
+/** Snow in the shade of the wood, which must not vie with the snow in front. */
+const SHADED_SNOW = [0x78a4b8, 0x487890] as const;
 const LOAM: Ramp = { light: 0xd9b27a, base: 0xb98f62, shade: 0x9c7352, deep: 0x633f32 };
 
 /** `poses` lists the frames of the drawing in the order that they play. */
@@ -60,6 +62,18 @@ const SMALL_FALLS: Falls = { x: 84, top: 17, foot: 34 };
 
 /** Trunks in the mist, under an unbroken roof of leaves. */
 function farWood(tile: Tile, random: Random, [top, bottom]: Span, size: number): void {
+  if (isWinter(tile)) {
+    pineLine(tile, random, rolling(random, top + 2, 2, 3), bottom, [size, size * 2], 0x4c6c98);
+    pineLine(
+      tile,
+      random,
+      rolling(random, top + size * 2, 2, 4),
+      bottom,
+      [size, size * 2],
+      0x345478,
+    );
+    return;
+  }
   const { deep, shade } = leavesOf(tile, MISTY, 0);
   bands(
     tile,
@@ -81,7 +95,7 @@ const stage: Layer[] = [
       pineLine(tile, random, rolling(random, 57, 4, 3), 70, [6, 11], 0x66a8b0);
       if (night) moonRim(tile, 56);
     },
-    passersBy: overhead(18),
+    passersBy: overhead(18, ['eagle', 'geese', 'paraglider']),
   },
   {
     speed: 0.25,
@@ -92,17 +106,14 @@ const stage: Layer[] = [
     paint: (tile, night, random) => {
       fillBelow(tile, rolling(random, 87, 1.5, 5), 94, turfColour(tile, DEEP_WOOD.light));
       for (const [x, height] of [
-        [4, 40],
-        [44, 58],
-        [122, 62],
-        [138, 44],
+        [126, 62],
         [176, 66],
         [222, 42],
       ] as const)
-        pine(tile, x, 89, height, DEEP_WOOD);
-      for (const x of [68, 98]) pine(tile, x, 44, 20 + (x % 7), DEEP_WOOD);
+        pine(tile, x, 89, height, DEEP_WOOD, SHADED_SNOW);
+      pine(tile, 100, 46, 24, DEEP_WOOD, SHADED_SNOW);
       cliff(tile, FALLS);
-      for (const x of [24, 146, 200, 240]) bush(tile, x, 90, 8, DEEP_WOOD);
+      for (const x of [146, 200, 240]) bush(tile, x, 90, 8, DEEP_WOOD);
       if (night) moonRim(tile, 60, 0x3f6890);
     },
     movers: [waterfall(FALLS)],
@@ -123,10 +134,10 @@ const stage: Layer[] = [
       oak(tile, 196, 96, 56);
       tile.oval(196, 72, 3, 5, palette.k!);
       stand(tile, 152, 98, FALLEN_LOG, palette);
-      if (isWinter(tile)) seasonProps(tile, 98, [52, 216]);
+      if (isWinter(tile)) seasonProps(tile, 98, [216]);
       else {
-        for (const x of [50, 212]) stand(tile, x, 98, TOADSTOOLS, palette);
-        for (const x of [2, 124, 178, 234]) stand(tile, x, 98, FERN, palette);
+        for (const x of [0, 212]) stand(tile, x, 98, TOADSTOOLS, palette);
+        for (const x of [124, 178, 234]) stand(tile, x, 98, FERN, palette);
       }
       bush(tile, 248, 96, 8, OAK_LEAVES);
       verge(tile, random, 4, turf(tile, MOSS));
@@ -138,12 +149,12 @@ const stage: Layer[] = [
       });
       if (night) moonRim(tile, 60, 0x4a7c94);
       for (const [x, y] of [
-        [7, 57],
+        [8, 57],
         [54, 58],
-        [180, 64],
-        [212, 63],
+        [178, 64],
+        [216, 63],
       ] as const)
-        hangLantern(tile, night, x, y);
+        hangLantern(tile, night, x, y, 'red');
       if (night) wallGlow(tile, 30, 73, 17, 12);
     },
     movers: [

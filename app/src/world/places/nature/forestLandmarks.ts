@@ -4,8 +4,8 @@ import { glow, type Ramp } from '../../pixels/colour';
 import type { Palette } from '../../pixels/Pixels';
 import { crown } from '../terrain/broadleaves';
 import { glass } from '../terrain/lights';
-import { GINKGO, SNOW } from '../terrain/seasonal';
-import { BARK } from '../terrain/trees';
+import { GINKGO, isWinter, SNOW } from '../terrain/seasonal';
+import { BARK, foliage } from '../terrain/trees';
 import type { Tile } from '../Tile';
 
 export const OAK_LEAVES: Ramp = {
@@ -69,6 +69,22 @@ function trunk(
   }
 }
 
+const DRY_LEAVES: Ramp = { light: 0xb88458, base: 0x946044, shade: 0x6c443c, deep: 0x48303c };
+
+/** An oak holds its dry leaves all winter, and they hold a thick cap of snow. */
+function snowyCrown(tile: Tile, x: number, y: number, radiusX: number, radiusY: number): void {
+  foliage(tile, seededRandom(x), x, y, radiusX, radiusY, DRY_LEAVES);
+  for (let column = -radiusX - 1; column <= radiusX + 1; column++) {
+    const dome = Math.sqrt(1 - (column / (radiusX + 1.5)) ** 2);
+    const top = y - Math.round((radiusY + 2) * dome);
+    const depth = Math.round(radiusY * dome * (0.7 + 0.25 * Math.abs(Math.sin(column * 0.4)))) + 1;
+    tile
+      .rect(x + column, top, 1, depth + 1, SNOW.deep)
+      .rect(x + column, top, 1, depth, SNOW.shade)
+      .rect(x + column, top, 1, depth - 1 - Math.max(0, column >> 2), SNOW.light);
+  }
+}
+
 /** A wide tree whose crown is several masses of leaves. */
 export function oak(tile: Tile, x: number, foot: number, height: number): void {
   const random = seededRandom(x);
@@ -98,7 +114,9 @@ export function oak(tile: Tile, x: number, foot: number, height: number): void {
     [0.3, 0.68, 0.21, 0.14],
     [-0.3, 0.69, 0.22, 0.15],
   ] as const) {
-    crown(tile, x + scaled(across), foot - scaled(up), scaled(wide), scaled(tall), OAK_LEAVES, x);
+    const mass = [x + scaled(across), foot - scaled(up), scaled(wide), scaled(tall)] as const;
+    if (isWinter(tile)) snowyCrown(tile, ...mass);
+    else crown(tile, ...mass, OAK_LEAVES, x);
   }
 }
 

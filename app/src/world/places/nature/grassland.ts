@@ -6,7 +6,7 @@ import { stand } from '../terrain/drawing';
 import { flowerBeds, lawn, trail, tuft, verge } from '../terrain/ground';
 import { spillOfLight } from '../terrain/lampLight';
 import { along, bands, boulder, hills, rolling, scatter, streaks } from '../terrain/land';
-import { hangLantern, lanternPost, moonRim, stringLights, wallGlow } from '../terrain/lights';
+import { hangLantern, moonRim, stringLights, wallGlow } from '../terrain/lights';
 import { MOONLIT_SNOW, mountain, type MountainTones } from '../terrain/mountains';
 import { fireflies } from '../terrain/movers';
 import { overhead, passing } from '../terrain/passersBy';
@@ -64,7 +64,7 @@ const stage: Layer[] = [
       bands(tile, random, [66, 78], [farPlain(tile, 0.7).shade, farPlain(tile, 0.55).base]);
       if (night) moonRim(tile, 66, 0x5468a8);
     },
-    passersBy: overhead(20),
+    passersBy: overhead(20, ['eagle', 'balloon', 'biplane']),
   },
   {
     speed: 0.25,
@@ -88,7 +88,7 @@ const stage: Layer[] = [
         [farPlain(tile, 0.35).shade, farPlain(tile, 0.35).light],
       );
     },
-    movers: [elephants(96, 75)],
+    movers: [elephants(91, 76)],
   },
   {
     speed: 0.5,
@@ -98,14 +98,14 @@ const stage: Layer[] = [
       hills(tile, rolling(random, 79, 2, 3), 94, grass.light, grass.base);
       streaks(tile, random, 50, [81, 92], [4, 12], [grass.shade, grass.light]);
       if (tile.season === 'spring') flowerBeds(tile, 20, [82, 90], WILDFLOWERS);
-      tile.oval(128, 85, 29, 3, RED_EARTH.light);
-      for (let x = 106; x < 150; x += 7)
+      tile.oval(116, 85, 29, 3, RED_EARTH.light);
+      for (let x = 94; x < 138; x += 7)
         tile.line(x, 84 + (x % 2), x + 4, 86 - (x % 2), RED_EARTH.shade);
       if (pool)
         tile
-          .oval(128, 85, pool, 2, 0x62b8dc)
-          .rect(118, 84, 9, 1, 0xc4ecfa)
-          .rect(131, 86, 6, 1, 0xc4ecfa);
+          .oval(116, 85, pool, 2, 0x62b8dc)
+          .rect(106, 84, 9, 1, 0xc4ecfa)
+          .rect(119, 86, 6, 1, 0xc4ecfa);
       for (const [x, foot, size] of [
         [238, 76, 9],
         [228, 82, 8],
@@ -134,20 +134,19 @@ const stage: Layer[] = [
       if (tile.season === 'spring')
         for (const y of [96, 116]) flowerBeds(tile, 10, [y, y + 2], WILDFLOWERS);
       for (const [x, y] of [
-        [16, 57],
-        [56, 60],
+        [18, 57],
+        [60, 60],
       ] as const)
         hangLantern(tile, night, x, y);
 
       if (night) moonRim(tile, 80);
-      lanternPost(tile, night, 104, 97, 30);
       if (night) {
         wallGlow(tile, 205, 88, 18, 8);
         spillOfLight(tile, { x: 201, width: 9, sill: 94, rows: [97, 113] });
       }
       stringLights(tile, night, 178, 64, 205, 76);
     },
-    movers: [giraffe(70, 96), fireflies(4, 64, 32)],
+    movers: [giraffe(67, 96), fireflies(4, 64, 32)],
   },
 ];
 

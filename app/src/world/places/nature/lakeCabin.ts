@@ -136,7 +136,7 @@ const stage: Layer[] = [
     },
     water: [62, 90],
     movers: [shimmer(14, 65, 16)],
-    passersBy: overhead(16),
+    passersBy: overhead(16, ['eagle', 'geese', 'biplane']),
   },
   {
     speed: 0.25,
@@ -185,19 +185,19 @@ const stage: Layer[] = [
       stand(tile, 117, 96, WOODPILE, palette);
 
       leafyTree(tile, 250, 95, 48);
-      seasonProps(tile, 98, [26, 132]);
+      seasonProps(tile, 98, [132]);
       for (const x of [18, 44, 180]) reeds(tile, random, x, 92);
       for (const [x, size] of [
         [190, 2],
         [196, 3],
       ] as const)
         boulder(tile, x, 94, size, STONE);
-      for (const x of [54, 234]) bush(tile, x, 96, 7, GRASS);
+      for (const x of [234]) bush(tile, x, 96, 7, GRASS);
       verge(tile, random, 4);
       flowers(tile, 7, [96, 98], WILDFLOWERS);
       flowers(tile, 8, [116, 118], WILDFLOWERS);
       if (night) moonRim(tile, 80);
-      for (const x of [16, 164]) lanternPost(tile, night, x, 97, 32);
+      for (const x of [6, 164]) lanternPost(tile, night, x, 97, 32);
       if (night) {
         for (const [x, slant] of [
           [64, -0.7],
@@ -280,4 +280,4 @@ const strip: Layer[] = [
   },
 ];
 
-export const lakeCabin: Place = { stage, strip, previewX: 14 };
+export const lakeCabin: Place = { stage, strip, previewX: -10 };

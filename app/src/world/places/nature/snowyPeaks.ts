@@ -7,7 +7,7 @@ import { flipbook, stand } from '../terrain/drawing';
 import { flowerBeds, flowers, GRASS, meadow, STONE, verge } from '../terrain/ground';
 import { spillOfLight } from '../terrain/lampLight';
 import { along, boulder, hills, rolling, streaks, type Contour } from '../terrain/land';
-import { lanternPost, moonRim, stringLights, under, wallGlow } from '../terrain/lights';
+import { glass, lanternPost, moonRim, stringLights, under, wallGlow } from '../terrain/lights';
 import { MOONLIT_SNOW, mountainRange, type MountainTones } from '../terrain/mountains';
 import { smoke, UNFROZEN } from '../terrain/movers';
 import { overhead, passerBy, passing } from '../terrain/passersBy';
@@ -70,6 +70,25 @@ function cableway(tile: Tile, cable: number, foot: number, pylons: number[]): vo
   }
 }
 
+/** A cable that sags from the valley up to a station on the peak at `x`. */
+function summitLift(tile: Tile, night: boolean, x: number): void {
+  for (let out = 0; out < 76; out++) {
+    const y = Math.round(28 + out * 0.84 - out ** 2 * 0.0034);
+    tile.dot(x - out, y, night ? glow(RIM) : 0x30344e);
+  }
+  const station = [
+    '..rrrrrrr..',
+    'rrrrrrrrrrr',
+    '.kwwwwwwwk.',
+    '.kggwggwgk.',
+    '.kwwwwwwwk.',
+    'kkkkkkkkkkk',
+    '..k.k..k...',
+    '...k...k...',
+  ];
+  tile.stamp(x - 2, 24, station, { r: 0xd8483c, w: 0xfff3dc, k: STEEL, ...glass(night) });
+}
+
 /** Larches stand among the spruces, and turn gold in autumn. */
 function conifer(tile: Tile, x: number, foot: number, height: number): void {
   pine(tile, x, foot, height, tile.season === 'autumn' && x % 3 !== 1 ? GINKGO : SPRUCE);
@@ -116,14 +135,15 @@ const stage: Layer[] = [
         80,
         night ? MOONLIT : SUNLIT,
       );
+      for (const x of [56, 180]) summitLift(tile, night, x);
     },
-    passersBy: overhead(14, 0x4a5478),
+    movers: [travelling(GONDOLA, 21, 50, 0), travelling(GONDOLA, 145, 50, 0)],
+    passersBy: overhead(14, ['eagle', 'paraglider', 'helicopter'], 0x4a5478),
   },
   {
     speed: 0.25,
     paint: (tile, night, random) => {
       pineLine(tile, random, rolling(random, 74, 3, 4), 82, [3, 7], 0x56789e, 0x7d9cbc);
-      cableway(tile, 50, 76, [22, 150]);
       alp(tile, rolling(random, 75, 3, 3), 90, 0xa0cc90, 0x78a888);
       if (night) moonRim(tile, 48, RIM);
       for (const [x, foot] of [
@@ -134,7 +154,6 @@ const stage: Layer[] = [
       ] as const)
         stand(tile, x, foot, HAMLET, alpinePalette(night, tile.season));
     },
-    movers: [travelling(GONDOLA, 34, 50, 4), travelling(GONDOLA, 162, 50, 4)],
   },
   {
     speed: 0.5,
@@ -164,7 +183,7 @@ const stage: Layer[] = [
         if (tile.season === 'spring') flowerBeds(tile, 12, [y, y + 2], CROCUSES);
       }
       for (const [x, height] of [
-        [6, 44],
+        [2, 32],
         [132, 50],
         [146, 34],
         [232, 40],
@@ -173,13 +192,13 @@ const stage: Layer[] = [
         tile.oval(x + 3, 97, height >> 2, 1, turf(tile, GRASS).shade);
         conifer(tile, x, 96, height);
       }
-      for (const x of [52, 214]) leafyTree(tile, x, 94, 30);
+      for (const x of [214]) leafyTree(tile, x, 94, 30);
       chalet(tile, night, 92, 96);
       if (isWinter(tile)) {
         igloo(tile, night, 198, 96, 17);
         seasonProps(tile, 98, [28]);
-        stand(tile, 56, 97, SKIS, palette);
-        stand(tile, 152, 98, SLED, palette);
+        stand(tile, 160, 97, SKIS, palette);
+        stand(tile, 176, 99, SLED, palette);
       } else {
         for (const x of [32, 196])
           tile.draw(x, 87, under(starlit, night, flipbook(COW, farmPalette(night))[x >> 7]!));

@@ -12,6 +12,8 @@ import { ICE } from '../terrain/water';
 import type { Tile } from '../Tile';
 
 const CRAG: Ramp = { light: 0xbcc4b8, base: 0x8e9ca0, shade: 0x667888, deep: 0x44546c };
+/** Wet and dark, so that ice and snow stand out from it. */
+const WINTER_CRAG: Ramp = { light: 0x686c94, base: 0x545880, shade: 0x44486c, deep: 0x343858 };
 export const MOSS: Ramp = { light: 0x7fb34c, base: 0x55a548, shade: 0x2f7a48, deep: 0x1c5042 };
 
 /** `x` is the middle of the water. All other measures are shares of the drop. */
@@ -25,8 +27,9 @@ export function cliff(tile: Tile, { x, top, foot }: Falls): void {
   const random = seededRandom(x);
   const drop = foot - top;
   const course = Math.max(3, Math.round(drop / 7));
+  const rock = isWinter(tile) ? WINTER_CRAG : CRAG;
   const moss = turf(tile, MOSS);
-  tile.rect(x - drop * 0.3, top + 1, drop * 0.6, drop, CRAG.deep);
+  tile.rect(x - drop * 0.3, top + 1, drop * 0.6, drop, rock.deep);
   // Buttresses of rock, from the tall ones at the back to the low ones in front.
   for (let y = top - (course >> 1); y < foot - 2; y += course + between(random, 1, course >> 1)) {
     for (const side of [-1, 1]) {
@@ -36,23 +39,26 @@ export function cliff(tile: Tile, { x, top, foot }: Falls): void {
         const left = side < 0 ? x - out - width : x + out + 1;
         const head =
           y + between(random, -course >> 1, course >> 1) + Math.round(out ** 2 / (drop * 2));
-        const [mossy, peak] = [random() < 0.6, between(random, 1, width >> 1)];
+        const [mossy, peak] = [
+          random() < (isWinter(tile) ? 0.22 : 0.6),
+          between(random, 1, width >> 1),
+        ];
         for (let column = 0; column < width; column++) {
           const crest = head + Math.floor(Math.abs(column - peak) ** 2 / (width * 1.2));
           const face =
             column === 0
-              ? CRAG.light
+              ? rock.light
               : column <= peak + 1
-                ? CRAG.base
+                ? rock.base
                 : column < width - 2
-                  ? CRAG.shade
-                  : CRAG.deep;
+                  ? rock.shade
+                  : rock.deep;
           tile
             .rect(left + column, crest, 1, foot - crest, face)
-            .dot(left + column, crest, CRAG.light);
+            .dot(left + column, crest, rock.light);
           if (mossy && crest < foot)
             tile
-              .rect(left + column, crest, 1, 1 + ((column * 5) % 3), moss.base)
+              .rect(left + column, crest, 1, isWinter(tile) ? 2 : 1 + ((column * 5) % 3), moss.base)
               .dot(left + column, crest - 1, moss.light);
         }
         out += width - 1;
@@ -64,6 +70,7 @@ export function cliff(tile: Tile, { x, top, foot }: Falls): void {
     [0.56, 0.5],
     [-0.62, 0.95],
   ] as const) {
+    if (isWinter(tile)) break;
     bush(
       tile,
       x + Math.round(drop * across),
@@ -75,7 +82,7 @@ export function cliff(tile: Tile, { x, top, foot }: Falls): void {
   const [wide, deep] = [Math.round(drop * 0.62), Math.round(drop / 11)];
   const [rim, pool] = isWinter(tile) ? [ICE[0]!, ICE[2]!] : [0x8fdcf0, 0x3fa4d4];
   tile.oval(x, foot + 1, wide, deep, pool).oval(x, foot, wide >> 1, deep - 1, rim);
-  for (const side of [-1, 1]) boulder(tile, x + side * (wide - 1), foot + deep, deep + 1, CRAG);
+  for (const side of [-1, 1]) boulder(tile, x + side * (wide - 1), foot + deep, deep + 1, rock);
 }
 
 /** In winter it hangs as ice, and keeps still. */
@@ -91,7 +98,7 @@ export function waterfall({ x, top, foot }: Falls): Mover {
     const frozen = season === 'winter';
     const [white, pale, blue] = night
       ? [glow(0xc4e0f8), glow(0x7caae0), glow(0x4a78bc)]
-      : [0xffffff, 0xb4ecfa, frozen ? 0x8cc4ec : 0x5cc0e8];
+      : [0xffffff, 0xb4ecfa, frozen ? 0x74d0f0 : 0x5cc0e8];
     return paintFrames(frozen ? 1 : 4, middle * 2 + 1, drop + 3, (frame, step) => {
       for (const [from, to, narrow, wide] of sheets) {
         for (let row = from; row < to; row++) {
@@ -103,7 +110,7 @@ export function waterfall({ x, top, foot }: Falls): Mover {
             const beat = (row + strand * strand * 5 + 16 - step * 4) % 16;
             const icicle = 0.55 + ((column * column * 7 + column + 9) % 5) / 9;
             if (frozen && fallen > icicle) continue;
-            const streak = frozen ? column % 3 === 0 : beat < 2 + fallen * 6;
+            const streak = frozen ? column % 5 === 0 && fallen < 0.5 : beat < 2 + fallen * 6;
             const lit = Math.abs(column) === half || strand % 3 === 0;
             frame.dot(middle + column, row, row === from + 1 || streak ? white : lit ? pale : blue);
           }

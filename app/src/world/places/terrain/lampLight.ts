@@ -3,6 +3,7 @@ import { channels, CLEAR, glow, isGlowing, mix, rgb, type Colour } from '../../p
 import { Pixels } from '../../pixels/Pixels';
 import { STRIP } from '../place';
 import type { Tile } from '../Tile';
+import { patchOf, type Housing, type Strength } from './lampPatches';
 import type { Span } from './land';
 import { nightfall } from './nightfall';
 
@@ -27,6 +28,26 @@ export const FIRELIGHT: Glare = {
   shares: [0.9, 0.52, 0.26],
   air: [0xff8020, 0xf04830],
 };
+export const GASLIGHT: Glare = {
+  white: [0xf4ffc0, 0xc0e0a8, 0x98c0b0],
+  shares: [0.9, 0.6, 0.28],
+  air: [0xe8f880, 0x90d890],
+};
+export const PEARL: Glare = {
+  white: [0xfff4f0, 0xe0d0f0, 0xb8b0e8],
+  shares: [0.86, 0.56, 0.28],
+  air: [0xffe8d8, 0xd0b0f0],
+};
+export const ELECTRIC: Glare = {
+  white: [0xc8f8ff, 0x90d0f0, 0x80a8e8],
+  shares: [0.9, 0.62, 0.3],
+  air: [0xb0f0ff, 0x60b0f8],
+};
+export const RED_PAPER: Glare = {
+  white: [0xffb0a8, 0xf08098, 0xc878b0],
+  shares: [0.92, 0.62, 0.3],
+  air: [0xff7058, 0xf04068],
+};
 // These two fall where there is light already, so even their faint rings are bright.
 export const COLD: Glare = {
   white: [0xfffff0, 0xe8f0f8, 0xd0dcf8],
@@ -38,8 +59,6 @@ export const INDOORS: Glare = {
   shares: [1, 1, 1],
   air: [0xffd060, 0xffa040],
 };
-
-type Strength = 0 | 1 | 2;
 
 function litBy(white: Colour, share: number, colour: Colour): Colour {
   const [[red, green, blue], [r, g, b]] = [channels(white), channels(colour)];
@@ -94,43 +113,36 @@ export interface Cone {
   /** How far to the right of the source the patch lies. */
   lean?: number;
   glare?: Glare;
-  /** The lamp's housing shapes the patch: round, six-sided or square. */
-  housing?: 'shade' | 'lantern' | 'panel';
+  housing?: Housing;
 }
 
-/** A lamp that shines down. */
-export function coneOfLight(
+/** The patch that a lamp lays on the ground, and on the feet of whoever stands there. */
+export function patchOfLight(
   tile: Tile,
-  { x, y, ground, reach, lean = 0, glare = WARM, housing = 'shade' }: Cone,
+  { x, ground, reach, lean = 0, glare = WARM, housing = 'hood' }: Omit<Cone, 'y'>,
 ): void {
-  const depth = Math.min(9, Math.round(reach / (tile.height > STRIP.height ? 2.8 : 4)));
-  for (const [level, size] of [
-    [0, 0.52],
-    [1, 0.84],
-    [2, 1.12],
-  ] as const) {
-    const rows = Math.round(depth * size);
-    for (let row = -rows; row <= rows; row++) {
-      const out = Math.abs(row) / (rows + 0.5);
-      const outline = {
-        shade: Math.sqrt(1 - out ** 2),
-        lantern: 1 - out ** 1.5 * 0.6,
-        panel: 1 + (row / rows) * 0.15,
-      };
-      // Long and short rows in turn feather the edge.
-      const half = Math.round(reach * size * outline[housing]) + (row & 1 ? 1 : -1);
-      shine(tile, x + lean - half, ground + row, half * 2 + 1, glare, level);
-      if (row >= 0) beam(tile, x + lean, ground + row, half * 0.85, glare, level);
-    }
-    if (level === 2) break;
-    for (let row = y; row < ground; row++) {
-      const share = (row - y) / (ground - y);
-      const [middle, half] = [x + lean * share, 1 + (reach * size - 1) * share];
-      // The heart of the beam narrows to nothing, so that it washes out nobody's face.
-      beam(tile, middle, row, level ? half : half * Math.min(1, 1.9 - share * 2.4), glare, level);
-      if (level && row < ground - depth)
-        shine(tile, middle - half, row, half * 2, glare, share < 0.5 ? 1 : 2);
-    }
+  const depth = depthOfPatch(tile, reach);
+  for (const [left, row, width, level] of patchOf(housing, reach, depth))
+    shine(tile, x + lean + left, ground + row, width, glare, level);
+  for (let row = -depth; row <= 0; row++)
+    beam(tile, x + lean, ground + row, reach * (0.6 + (row / depth) * 0.2), glare, 1);
+}
+
+const depthOfPatch = (tile: Tile, reach: number): number =>
+  Math.min(9, Math.round(reach / (tile.height > STRIP.height ? 2.8 : 4)));
+
+/** A lamp that shines down. */
+export function coneOfLight(tile: Tile, cone: Cone): void {
+  const { x, y, ground, reach, lean = 0, glare = WARM } = cone;
+  const depth = depthOfPatch(tile, reach);
+  patchOfLight(tile, cone);
+  for (let row = y; row < ground; row++) {
+    const share = (row - y) / (ground - y);
+    const [middle, half] = [x + lean * share, 1 + (reach * 0.7 - 1) * share];
+    // The heart of the beam narrows to nothing, so that it washes out nobody's face.
+    beam(tile, middle, row, half * 0.6 * Math.min(1, 1.9 - share * 2.4), glare, 0);
+    beam(tile, middle, row, half, glare, 1);
+    if (row < ground - depth) shine(tile, middle - half, row, half * 2, glare, share < 0.5 ? 1 : 2);
   }
   halo(tile, x, y - 1, depth > 3 ? 6 : 3, glare);
 }
@@ -195,24 +207,14 @@ export function firelight(tile: Tile, x: number, foot: number, reach: number): v
   }
 }
 
-/** A paper lantern: a ball of light on the leaves around it, and a soft patch on the `ground`. */
-export function lanternGlow(tile: Tile, x: number, y: number, ground: number): void {
-  halo(tile, x, y, 8, WARM);
-  for (let row = -10; row <= 10; row++) {
-    const half = Math.sqrt(110 - row ** 2) + (row & 1);
-    shine(tile, x - half, y + row, half * 2, WARM, 1);
+/** A paper lantern: a ball of light on the leaves around it, and a star on the `ground`. */
+export function lanternGlow(tile: Tile, x: number, y: number, ground: number, glare: Glare): void {
+  halo(tile, x, y, 7, glare);
+  for (let row = -9; row <= 9; row++) {
+    const half = Math.sqrt(90 - row ** 2) + (row & 1);
+    shine(tile, x - half, y + row, half * 2, glare, 1);
   }
-  for (const [level, wide, deep] of [
-    [0, 8, 3],
-    [1, 14, 5],
-    [2, 20, 7],
-  ] as const) {
-    for (let row = -deep; row <= deep; row++) {
-      const half = wide * Math.sqrt(1 - (row / (deep + 1)) ** 2) + (row & 1 ? 2 : -1);
-      shine(tile, x - half, ground + row, half * 2, WARM, level);
-      if (level) beam(tile, x, ground + row, half - 1, WARM, level);
-    }
-  }
+  patchOfLight(tile, { x, ground, reach: 20, glare, housing: 'star' });
 }
 
 /** Lights all that stands between a lamp and the `ground`, such as a desk or a wall. */

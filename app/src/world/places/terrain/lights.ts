@@ -3,7 +3,7 @@ import { channels, CLEAR, glow, isGlowing, type Colour } from '../../pixels/colo
 import type { Pixels } from '../../pixels/Pixels';
 import type { Tile } from '../Tile';
 import { scatter, type Span } from './land';
-import { coneOfLight, lanternGlow } from './lampLight';
+import { coneOfLight, lanternGlow, RED_PAPER, WARM } from './lampLight';
 
 export const LAMP = glow(0xffd36b);
 export const LAMP_CORE = glow(0xfff4c2);
@@ -102,10 +102,26 @@ export function stringLights(
   }
 }
 
+const PAPERS = {
+  amber: { glare: WARM, lit: glass(true), unlit: { g: 0xffb04a, G: 0xffd98a } },
+  red: {
+    glare: RED_PAPER,
+    lit: { g: glow(0xff6860), G: glow(0xffc8a0) },
+    unlit: { g: 0xe8503c, G: 0xff9070 },
+  },
+};
+
 /** A paper lantern on a cord tied at `x`, `y`, over the stage's path. */
-export function hangLantern(tile: Tile, night: boolean, x: number, y: number): void {
-  const palette = { k: 0x3f2a2c, ...(night ? glass(true) : { g: 0xffb04a, G: 0xffd98a }) };
-  if (night) lanternGlow(tile, x, y + 7, 104);
+export function hangLantern(
+  tile: Tile,
+  night: boolean,
+  x: number,
+  y: number,
+  paper: keyof typeof PAPERS = 'amber',
+): void {
+  const { glare, lit, unlit } = PAPERS[paper];
+  const palette = { k: 0x3f2a2c, ...(night ? lit : unlit) };
+  if (night) lanternGlow(tile, x, y + 7, 105, glare);
   tile.rect(x, y, 1, 4, palette.k);
   tile.stamp(x - 2, y + 4, ['.kkk.', 'gGGgg', 'gGGgg', 'ggggg', '.ggg.', '.kkk.'], palette);
 }

@@ -57,6 +57,40 @@ const DRAWINGS = {
     ......w...w...w.w.....w..|.............ww.ww....w..
     .......w.w.....w.........|......ww.ww....w.........
     ........w................|........w................`,
+  airliner: `
+    bb................
+    bbb...............
+    .bwwwwwwwwwwwwwww.
+    .wwwLwLwLwLwLwwwkw
+    ...mmmmHHHHmmmmmm.
+    ......HHHH........
+    .....HHr..........`,
+  helicopter: `
+    .....kkkkkkkkkkkkk|........mkkkkkm...
+    k..........k......|...........k......
+    .y.......yyyyLL...|ky.......yyyyLL...
+    kyyyyyyyyyyyyLLL..|.yyyyyyyyyyyyLLL..
+    ........oooooooo..|........oooooooo..
+    ..........k..k....|..........k..k....
+    ........kkkkkkkk..|........kkkkkkkk..`,
+  paraglider: `
+    ....ooyyyoo....
+    ..rrooyyyoorr..
+    .rrro.....orrr.
+    qqm.........mqq
+    ...m.......m...
+    ....m.....m....
+    .....m...m.....
+    ......msm......
+    ......bbb......
+    .......kkk.....`,
+  eagle: `
+    kk...........kk|...............
+    .kSS.......SSk.|...............
+    ..SSSS.w.SSSS..|...SSS.w.SSS...
+    ....SSSwySS....|.kSSSSSwySSSSk.
+    ......SSS......|kk....SSS....kk
+    ......www......|......www......`,
   cyclist: `
     .......rr.....|.......rr.....
     .......ss.....|.......ss.....
@@ -150,6 +184,10 @@ const PACES: Record<keyof typeof DRAWINGS, [drift: number, frameMs: number]> = {
   balloon: [2, 1000],
   biplane: [9, 260],
   geese: [6, 380],
+  airliner: [8, 1000],
+  helicopter: [7, 160],
+  paraglider: [3, 1000],
+  eagle: [5, 700],
   cyclist: [20, 220],
   runner: [15, 200],
   dogWalker: [-5, 340],
@@ -162,6 +200,9 @@ const PACES: Record<keyof typeof DRAWINGS, [drift: number, frameMs: number]> = {
   dolphins: [7, 420],
 };
 
+/** These have no lamps to fly by. */
+const DAY_FLIERS: readonly string[] = ['balloon', 'biplane', 'geese', 'paraglider', 'eagle'];
+
 export function passerBy(who: keyof typeof DRAWINGS, x: number, foot: number): Mover {
   const [drift, frameMs] = PACES[who];
   return {
@@ -170,18 +211,24 @@ export function passerBy(who: keyof typeof DRAWINGS, x: number, foot: number): M
     drift,
     frameMs,
     alive: true,
-    frames: () =>
-      flipbook(DRAWINGS[who], PALETTE).map((frame) => (drift < 0 ? frame.mirrored() : frame)),
+    frames: (night) =>
+      night && DAY_FLIERS.includes(who)
+        ? []
+        : flipbook(DRAWINGS[who], PALETTE).map((frame) => (drift < 0 ? frame.mirrored() : frame)),
   };
 }
 
 export const passing = (foot: number, ...who: (keyof typeof DRAWINGS)[]): Mover[] =>
   who.map((one, index) => passerBy(one, 40 + index * 70, foot));
 
+type Flier = keyof typeof DRAWINGS;
+
 /** Four take turns, so that with three on the ground no pair comes back for twelve years. */
-export const overhead = (foot: number, birdColour: Colour = 0xffffff): Mover[] => [
-  passerBy('balloon', 62, foot),
-  passerBy('geese', 110, foot),
-  passerBy('biplane', 180, foot),
+export const overhead = (
+  foot: number,
+  fliers: readonly [Flier, Flier, Flier],
+  birdColour: Colour = 0xffffff,
+): Mover[] => [
+  ...fliers.map((flier, index) => passerBy(flier, [62, 76, 180][index]!, foot)),
   birds(70, foot - 6, birdColour),
 ];

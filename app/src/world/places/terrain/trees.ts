@@ -15,8 +15,9 @@ export function pine(
   foot: number,
   height: number,
   tones: Ramp = NEEDLES,
+  snowTones: readonly [lit: Colour, shaded: Colour] = [SNOW.light, SNOW.shade],
 ): void {
-  const snow = isWinter(tile) && ([SNOW.light, SNOW.shade] as const);
+  const snow = isWinter(tile) && snowTones;
   const trunk = Math.round(height / 10);
   const girth = Math.ceil(height / 18);
   const crown = height - trunk;
@@ -63,7 +64,7 @@ export function pineLine(
   base: Colour,
   light: Colour = base,
 ): void {
-  const lit = isWinter(tile) ? mix(light, SNOW.light, 0.7) : light;
+  const lit = isWinter(tile) ? mix(light, SNOW.light, light === base ? 0.22 : 0.7) : light;
   fillBelow(tile, contour, bottom, base);
   along(random, [3, 4 + (heights[1] >> 2)], (x) => {
     const height = between(random, ...heights);

@@ -1,12 +1,11 @@
 // Paving and the things that stand on it.
 import { between, type Random } from '@core/random';
-import { mix, type Colour } from '../../pixels/colour';
+import { glow, mix, type Colour } from '../../pixels/colour';
 import { rowsOf, stand } from '../terrain/drawing';
-import { coneOfLight, WARM } from '../terrain/lampLight';
-import { LAMP, LAMP_CORE } from '../terrain/lights';
+import { coneOfLight, ELECTRIC, GASLIGHT, PEARL, WARM } from '../terrain/lampLight';
 import { isWinter, litter, SNOW, snowbank } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
-import { AMBER, streetlit } from './lighting';
+import { streetlit } from './lighting';
 
 export const IRON = 0x2c3350;
 export const IRON_LIGHT = 0x566285;
@@ -48,24 +47,36 @@ export function paving(
 
 /** Each head, large and small, with the patch of light that it makes. */
 const LAMPS = {
-  lantern: {
+  gas: {
     large:
       '...k... ..kik.. .kiikk. kkkkkkk .kgwgk. .kwwgk. .kgwak. ..kkk.. ...k... ...k... .kkkkk.',
     small: '.k. kkk gwg gwg .k.',
     housing: 'lantern',
+    glare: GASLIGHT,
+  },
+  hood: {
+    large: '...kkk... ..kiikk.. .kiikkkk. kkkkkkkkk ..gwwwg.. ...gwg...',
+    small: '.kkk. kkkkk .gwg.',
+    housing: 'hood',
+    glare: WARM,
+  },
+  harbour: {
+    large: '..kkk.. .k...k. .kkkkk. kgwkwgk kkkkkkk kgwkwgk .kkkkk. ...k...',
+    small: '.k. kkk gwg kkk',
+    housing: 'star',
     glare: WARM,
   },
   globe: {
     large: '..ggg.. .gwwgg. gwwwwgg gwwwggg ggwggga .gggga. ..kkk.. ...k...',
     small: '.g. gwg .g. .k.',
-    housing: 'shade',
-    glare: WARM,
+    housing: 'globe',
+    glare: PEARL,
   },
   tube: {
     large: '..iiiiiii.. kkkkkkkkkkk .wwww.wwww.',
     small: 'kkkkk ww.ww',
-    housing: 'panel',
-    glare: WARM,
+    housing: 'tubes',
+    glare: ELECTRIC,
   },
 } as const;
 
@@ -76,14 +87,14 @@ export function lampPost(
   x: number,
   foot: number,
   height: number,
-  kind: keyof typeof LAMPS = 'lantern',
+  kind: keyof typeof LAMPS = 'gas',
 ): void {
   const top = foot - height;
   const small = height < 24;
   const { housing, glare, ...heads } = LAMPS[kind];
   const head = rowsOf(small ? heads.small : heads.large);
   const glass = night
-    ? { g: LAMP, w: LAMP_CORE, a: AMBER }
+    ? { g: glow(mix(glare.air[0], 0xffffff, 0.3)), w: glow(glare.white[0]), a: glow(glare.air[1]) }
     : { g: 0xcfe9f2, w: 0xfffbea, a: 0xcfe9f2 };
   const palette = { k: IRON, i: IRON_LIGHT, ...glass };
   const [y, ground] = [top + (head.length >> 1) + 1, foot + (small ? 1 : 8)];

@@ -110,12 +110,12 @@ function paintQuay(tile: Tile, night: boolean, random: Random): void {
   for (const x of [21, 149]) stand(tile, x, 94, LIFEBUOY, colours);
   stand(tile, 166, 97, SPYGLASS, colours);
   if (!night) for (const x of [66, 237]) stand(tile, x, 85, GULL, colours);
-  for (const x of [100, 190]) {
+  for (const x of [190]) {
     leafyTree(tile, x, 95, 34);
     tile.rect(x - 5, 93, 11, 5, 0x8a6248).rect(x - 6, 92, 13, 1, PLANKS);
   }
-  seasonProps(tile, 98, [76, 230]);
-  for (const x of [8, 128, 214]) lampPost(tile, night, x, 97, 27);
+  seasonProps(tile, 98, [92, 228]);
+  for (const x of [8, 128, 214]) lampPost(tile, night, x, 97, 27, 'harbour');
 }
 
 function underway(x: number, y: number, drawing: string, drift: number): Mover {
@@ -137,7 +137,7 @@ export const bridge: Place = {
     {
       speed: 0.125,
       paint: (tile, night, random) => paintFarShore(tile, night, random, 68, 22),
-      passersBy: overhead(14),
+      passersBy: overhead(14, ['airliner', 'helicopter', 'geese']),
     },
     {
       speed: 0.25,
@@ -147,7 +147,7 @@ export const bridge: Place = {
       },
       water: [69, 92],
       passersBy: [
-        underway(76, 64, FERRY, 6),
+        underway(92, 66, FERRY, 6),
         underway(140, 70, YACHT, -2),
         passerBy('dolphins', 60, 80),
       ],
@@ -155,7 +155,7 @@ export const bridge: Place = {
     {
       speed: 0.5,
       paint: (tile, night) =>
-        suspensionBridge(tile, night, { x: 56, top: 5, deck: 56, waterline: 82, leg: 4 }),
+        suspensionBridge(tile, night, { x: 70, top: 5, deck: 56, waterline: 82, leg: 4 }),
       movers: [underway(0, 51, CARS, 14)],
     },
     { speed: 1, paint: paintQuay },
@@ -181,7 +181,7 @@ export const bridge: Place = {
         tile.rect(0, 36, tile.width, 1, 0xfffcf2).rect(0, 38, tile.width, 1, IRON_LIGHT);
         for (let x = 0; x < tile.width; x += 8) tile.rect(x, 36, 1, 3, 0xfffcf2);
         for (const x of [70, 124, 214]) leafyTree(tile, x, 39, 14);
-        for (const x of [12, 140]) lampPost(tile, night, x, 40, 13);
+        for (const x of [12, 140]) lampPost(tile, night, x, 40, 13, 'harbour');
       },
     },
   ],

@@ -26,7 +26,7 @@ export interface Bridge {
 
 function paintCables(tile: Tile, night: boolean, { x, top, deck, leg }: Bridge, steel: Ramp): void {
   const cableRow = (column: number): number => {
-    const fromMiddle = Math.abs((column % SPAN) - SPAN / 2) / (SPAN / 2 - leg);
+    const fromMiddle = Math.abs((column % SPAN) - SPAN / 2) / (SPAN / 2 - 1);
     return Math.round(deck - leg - 1 - (deck - top - leg - 3) * Math.min(1, fromMiddle) ** 2);
   };
   for (let column = 0; column < tile.width; column++) {
@@ -53,34 +53,30 @@ function paintDeck(tile: Tile, night: boolean, { deck, leg }: Bridge, steel: Ram
   }
 }
 
+/** Seen from the shore, a tower's far leg only just shows behind the near one. */
+function paintFarLeg(tile: Tile, { x, top, deck, waterline, leg }: Bridge, steel: Ramp): void {
+  const left = x + leg + 1;
+  tile.rect(left, top + 2, leg - 1, waterline - leg - top - 2, steel.shade);
+  if (leg === 2) return;
+  tile.rect(left + 2, top + 2, 1, waterline - leg - top - 2, steel.deep);
+  for (let y = top + 3; y < waterline - leg * 2; y += (deck - top) >> 2)
+    tile.line(x, y, left, y + 1, steel.deep).rect(x, y + 1, leg + 1, 3, steel.deep);
+}
+
 function paintTower(tile: Tile, night: boolean, bridge: Bridge, steel: Ramp): void {
   const { x, top, deck, waterline, leg } = bridge;
-  const storey = Math.round((deck - top) / (leg > 2 ? 4 : 3));
-  for (let y = top + 2; y < deck - leg - 2; y += storey) {
+  const pier = waterline - leg - 1;
+  const storey = (deck - top) >> 1;
+  // It steps out as it goes down.
+  for (let y = top, half = leg >> 1; y < pier; y += storey, half += leg >> 2) {
     tile
-      .rect(x - leg, y, leg * 2, leg, steel.base)
-      .rect(x - leg, y + leg - 1, leg * 2, 1, steel.deep);
-    if (leg > 2)
-      tile.stamp(x - leg, y + 1, ['.s.ss.s.', '.s.ss.s.', '', 'd......d'], {
-        s: steel.shade,
-        d: steel.deep,
-      });
+      .rect(x - half, y, half * 2 + 1, pier - y, steel.base)
+      .rect(x - half, y, 1, pier - y, steel.light)
+      .rect(x + half, y, 1, pier - y, steel.shade)
+      .rect(x - half, y, half * 2, 1, steel.light);
+    if (leg > 2) tile.rect(x, y + 3, 1, Math.min(storey, pier - y) - 5, steel.shade);
   }
-  const [braceTop, pier] = [deck + leg * 2 - 1, waterline - leg - 1];
-  tile
-    .line(x - leg, braceTop, x + leg - 1, pier - 1, steel.shade)
-    .line(x + leg - 1, braceTop, x - leg, pier - 1, steel.shade);
-  for (const left of [x - leg * 2, x + leg]) {
-    tile
-      .rect(left, top, leg, pier - top, steel.base)
-      .rect(left + leg - 1, top, 1, pier - top, steel.shade);
-    if (leg > 2) {
-      tile.rect(left, top, 1, pier - top, steel.light).rect(left + 1, top - 2, 2, 2, steel.shade);
-      for (let y = top + 1; y < pier; y += storey)
-        tile.rect(left - 1, y, leg + 2, 1, steel.light).rect(left, y + 1, leg, 1, steel.shade);
-    }
-    if (night) tile.rect(left + (leg >> 2), top - leg + 1, leg >> 1, 1, BEACON);
-  }
+  tile.rect(x - 1, top - 2, 3, 2, steel.shade).dot(x, top - 3, night ? BEACON : steel.deep);
   const [left, width] = [x - leg * 3 + 1, leg * 6 - 2];
   tile
     .rect(left, pier, width, leg + 1, STONE.base)
@@ -93,13 +89,13 @@ function paintTower(tile: Tile, night: boolean, bridge: Bridge, steel: Ramp): vo
     const colour = night ? (row % 2 ? steel.base : steel.light) : 0x8a5a80;
     const sway = [0, 1, -1][row % 3]!;
     if (row % 4 !== 3)
-      for (const side of [-2, 1])
-        tile.rect(x + side * leg + sway, waterline + row, leg - (row > leg * 2 ? 1 : 0), 1, colour);
+      tile.rect(x - leg + sway, waterline + row, leg * 2 + 2 - (row >> 1), 1, colour);
   }
 }
 
 export function suspensionBridge(tile: Tile, night: boolean, bridge: Bridge): void {
   const steel = night ? LIT_STEEL : STEEL;
+  for (const x of [bridge.x, bridge.x + SPAN]) paintFarLeg(tile, { ...bridge, x }, steel);
   paintCables(tile, night, bridge, steel);
   paintDeck(tile, night, bridge, steel);
   for (const x of [bridge.x, bridge.x + SPAN]) paintTower(tile, night, { ...bridge, x }, steel);

@@ -87,7 +87,7 @@ function paintQuad(tile: Tile, night: boolean, random: Random): void {
 
   leafyTree(tile, 120, 87, 46);
   leafyTree(tile, 242, 87, 50);
-  for (const x of [24, 38, 76, 90, 142, 214]) bush(tile, x, HALL_FOOT + 2, 5, GRASS);
+  for (const x of [142, 214]) bush(tile, x, HALL_FOOT + 2, 5, GRASS);
 }
 
 function paintWalk(tile: Tile, night: boolean, random: Random): void {
@@ -96,12 +96,12 @@ function paintWalk(tile: Tile, night: boolean, random: Random): void {
   if (!isWinter(tile)) for (const y of [97, 115]) tile.rect(0, y, tile.width, 1, 0xf2e6d0);
   verge(tile, random, 3);
   flowers(tile, 5, [94, 96]);
-  seasonProps(tile, 97, [110, 150]);
-  bench(tile, 76, 97);
+  seasonProps(tile, 97, [110, 170]);
+  bench(tile, 44, 97);
 
-  stand(tile, 24, 96, BICYCLE, PROPS);
-  stand(tile, 212, 96, BICYCLE, { ...PROPS, t: MAROON });
-  for (const x of [8, 104, 190]) {
+  stand(tile, 84, 96, BICYCLE, PROPS);
+  stand(tile, 194, 96, BICYCLE, { ...PROPS, t: MAROON });
+  for (const x of [70, 146, 226]) {
     lampPost(tile, night, x, 97, 36);
     stand(
       tile,
@@ -133,12 +133,12 @@ const bell: Mover = {
 };
 
 export const campusGreen: Place = {
-  previewX: 4,
+  previewX: -52,
   stage: [
     {
       speed: 0.125,
       paint: (tile, night, random) => paintSpires(tile, night, random, 68, 4),
-      passersBy: overhead(16),
+      passersBy: overhead(16, ['geese', 'biplane', 'airliner']),
     },
     { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 70, 7) },
     {

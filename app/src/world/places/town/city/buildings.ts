@@ -38,10 +38,6 @@ function shopfront(tile: Tile, night: boolean, x: number, width: number, cloth: 
   tile
     .rect(x + 3, SHOP_TOP + 15, width - 14, 2, cloth)
     .rect(x + width - 9, SHOP_TOP + 14, 5, 3, cloth);
-  for (let ware = 0; ware * 5 < width - 18; ware++) {
-    const colour = night ? LAMP : [RED, STONE, WALLS.ochre][ware % 3]!;
-    tile.rect(x + 5 + ware * 5, SHOP_TOP + 11 + (ware % 2), 3, 3 - (ware % 2), colour);
-  }
   awning(tile, night, x, SHOP_TOP + 2, width, 5, cloth);
 }
 
@@ -98,14 +94,6 @@ export function block(tile: Tile, night: boolean, random: Random, spec: Block): 
     }
   }
   shopfront(tile, night, x, width, spec.cloth);
-}
-
-export function fireEscape(tile: Tile, x: number, top: number): void {
-  for (let y = top; y < SHOP_TOP - 1; y += 10) {
-    tile.rect(x, y, 17, 1, IRON).rect(x, y - 3, 17, 1, IRON);
-    for (let bar = 0; bar <= 16; bar += 4) tile.rect(x + bar, y - 3, 1, 3, IRON);
-    if (y + 11 < SHOP_TOP) tile.line(x + 3, y, x + 13, y + 10, IRON);
-  }
 }
 
 const WATER_TANK = [

@@ -15,7 +15,6 @@ import {
   block,
   cafeSign,
   cinema,
-  fireEscape,
   NEON_BLUE,
   NEON_PINK,
   RED,
@@ -46,7 +45,7 @@ const TOWERS: Tower[] = [
   { x: 226, top: 40, width: 19, wall: 0x8f9cd0, crown: 'mast' },
 ];
 
-const TALL_TOWERS: Tower[] = TOWERS.map((tower) => ({ ...tower, top: tower.top * 2 - 46 }));
+const TALL_TOWERS: Tower[] = TOWERS.map((tower) => ({ ...tower, top: tower.top * 2 - 48 }));
 const SMALL_TOWERS: Tower[] = TOWERS.map((tower) => ({
   ...tower,
   top: Math.round(tower.top * 0.5) - (tower.crown === 'spire' ? 3 : 6),
@@ -62,19 +61,23 @@ const BLOCKS: Block[] = [
   { x: 226, top: 60, bays: 2, wall: WALLS.mint, cloth: RED, roof: 'gable' },
 ];
 
+/** The shops stand this far back, which leaves the tram a clear road behind it. */
+const SETBACK = 12;
+
 function paintStreet(tile: Tile, night: boolean, random: Random): void {
   tile.rect(0, 78, tile.width, 12, IRON_LIGHT);
   for (const x of [179, 253]) leafyTree(tile, x, 89, 24);
   for (const spec of BLOCKS) block(tile, night, random, spec);
   cinema(tile, night, 68);
-  fireEscape(tile, 3, 60);
   waterTank(tile, 15, 49);
   waterTank(tile, 206, 59);
   cafeSign(tile, night, 125, 59);
   tile
-    .rect(0, STREET_LEVEL - 1, tile.width, 1, IRON_LIGHT)
-    .rect(0, STREET_LEVEL, tile.width, 8, ASPHALT);
-  tile.rect(0, 93, tile.width, 1, IRON_LIGHT);
+    .rect(0, STREET_LEVEL, tile.width, 2, SLABS)
+    .rect(0, STREET_LEVEL + 2, tile.width, 18, ASPHALT)
+    .rect(0, STREET_LEVEL + 2, tile.width, 1, IRON);
+  for (const y of [13, 15]) tile.rect(0, STREET_LEVEL + y, tile.width, 1, 0x9498b0);
+  for (let x = 0; x < tile.width; x += 16) tile.rect(x, STREET_LEVEL + 7, 7, 1, 0x8084a0);
 }
 
 function marqueeBulbs(night: boolean): Pixels[] {
@@ -103,15 +106,14 @@ function paintPavement(tile: Tile, night: boolean, random: Random): void {
     .rect(0, 117, tile.width, 1, 0x8f8aa0)
     .rect(0, 118, tile.width, 2, ASPHALT);
   for (let x = 140; x < 176; x += 8) tile.rect(x, 118, 5, 2, KERB);
-  for (const x of [6, 138, 226]) {
+  for (const x of [222]) {
     leafyTree(tile, x, 96, 44);
     tile.rect(x - 5, 94, 11, 4, IRON_LIGHT).rect(x - 6, 93, 13, 1, KERB);
   }
-  seasonProps(tile, 98, [114, 184]);
-  for (const x of [32, 110, 206]) lampPost(tile, night, x, 97, 38, 'tube');
+  seasonProps(tile, 98, [0]);
+  for (const x of [46, 146, 250]) lampPost(tile, night, x, 97, 32, 'tube');
   tile.rect(178, 66, 2, 31, IRON).rect(178, 72, 1, 25, IRON_LIGHT);
-  for (const x of [44, 240])
-    tile.stamp(x, 89, HYDRANT, { l: 0xf2766a, r: RED, d: 0x9c2c48, s: KERB });
+  for (const x of [196]) tile.stamp(x, 89, HYDRANT, { l: 0xf2766a, r: RED, d: 0x9c2c48, s: KERB });
   tile.oval(92, 111, 6, 2, 0x8f8aa0).oval(92, 111, 4, 1, 0xa8a2b2);
 }
 
@@ -163,7 +165,7 @@ export const city: Place = {
           widths: [8, 14],
           colour: 0xa4c4ea,
         }),
-      passersBy: overhead(14),
+      passersBy: overhead(14, ['helicopter', 'airliner', 'geese']),
     },
     {
       speed: 0.25,
@@ -172,10 +174,11 @@ export const city: Place = {
     },
     {
       speed: 0.5,
+      headroom: SETBACK,
       paint: paintStreet,
       movers: [
-        { x: 68, y: 65, frames: marqueeBulbs, frameMs: 220 },
-        { x: 96, y: 72, frames: tram, frameMs: 1000, drift: -14 },
+        { x: 68, y: 65 - SETBACK, frames: marqueeBulbs, frameMs: 220 },
+        { x: 80, y: 72, frames: tram, frameMs: 1000, drift: -14 },
       ],
       passersBy: [
         { x: 30, y: 85, frames: taxi, frameMs: 1000, drift: 26 },

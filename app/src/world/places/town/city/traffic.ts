@@ -1,6 +1,6 @@
 import { Pixels, type Palette } from '../../../pixels/Pixels';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
-import { AMBER, BEACON, streetlit } from '../lighting';
+import { AMBER, BEACON, floodlit } from '../lighting';
 import { IRON } from '../street';
 
 const TRAM = [
@@ -69,9 +69,9 @@ function paintwork(night: boolean): Palette {
     k: IRON,
     s: 0xb8b4c4,
     c: 0xfff4e0,
-    l: 0xf2766a,
-    r: 0xdc3f44,
-    d: 0x9c2c48,
+    l: 0x70e0a0,
+    r: 0x24b070,
+    d: 0x187858,
     y: 0xffcd3c,
     o: 0xdc962c,
     g: night ? LAMP : 0x7ab8e0,
@@ -86,7 +86,7 @@ const vehicle =
   (rows: readonly string[]) =>
   (night: boolean): Pixels[] => {
     const body = Pixels.fromRows(rows, paintwork(night));
-    return [night ? body.recoloured(streetlit) : body];
+    return [night ? body.recoloured(floodlit) : body];
   };
 
 export const tram = vehicle(TRAM);

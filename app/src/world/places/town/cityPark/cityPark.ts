@@ -34,10 +34,8 @@ const PROPS = {
 };
 
 const SKYLINE: Tower[] = [
-  { x: 3, top: 38, width: 13, wall: 0x8f9cd0, crown: 'mast' },
-  { x: 45, top: 35, width: 13, wall: 0xe8d0b0, crown: 'spire' },
-  { x: 66, top: 34, width: 12, wall: 0x2a7aa8, crown: 'slant' },
-  { x: 122, top: 36, width: 14, wall: 0x8f9cd0, crown: 'flat' },
+  { x: 2, top: 40, width: 11, wall: 0x8f9cd0, crown: 'mast' },
+  { x: 50, top: 38, width: 13, wall: 0x8f9cd0, crown: 'spire' },
   { x: 146, top: 40, width: 13, wall: 0xe8d0b0, crown: 'dome' },
   { x: 176, top: 30, width: 9, wall: 0x8f9cd0, crown: 'mast' },
   { x: 204, top: 38, width: 13, wall: 0xe8d0b0, crown: 'spire' },
@@ -90,8 +88,14 @@ const BALLOONS = `
 
 function wheelLegs(tile: Tile, x: number, y: number, length: number): void {
   for (const side of [-1, 1]) {
-    for (let thick = 0; thick < length / 20; thick++)
-      tile.line(x + thick, y, x + thick + side * (length >> 2), y + length, 0x7c8cb8);
+    for (let thick = 0; thick < length / 14; thick++)
+      tile.line(
+        x + thick,
+        y,
+        x + thick + side * (length >> 2),
+        y + length,
+        thick ? 0x4c5890 : 0x8c9cd0,
+      );
   }
 }
 
@@ -117,14 +121,14 @@ function pond(
 function paintGardens(tile: Tile, night: boolean, random: Random): void {
   lawn(tile, random, [76, 98]);
   litter(tile, 90, [79, 92]);
-  pond(tile, night, random, 152, 83, 42, 8);
-  footbridge(tile, night, 152, 82, 28);
-  if (night) spillOfLight(tile, { x: 12, width: 37, sill: 86, rows: [86, 93] });
-  bandstand(tile, night, 30, 86, 5);
-  leafyTree(tile, 102, 82, 34);
+  pond(tile, night, random, 102, 84, 40, 8);
+  footbridge(tile, night, 100, 83, 28);
+  if (night) spillOfLight(tile, { x: 7, width: 37, sill: 86, rows: [86, 93] });
+  bandstand(tile, night, 25, 86, 5);
+  leafyTree(tile, 160, 82, 34);
   leafyTree(tile, 204, 86, 46);
   leafyTree(tile, 240, 83, 36, GRASS);
-  for (const x of [4, 57, 114, 190]) bush(tile, x, x < 100 ? 87 : 84, 6, GRASS);
+  for (const x of [178, 226]) bush(tile, x, 84, 6, GRASS);
 }
 
 function gravel(tile: Tile, random: Random, top: number, depth: number): void {
@@ -141,10 +145,11 @@ function paintPath(tile: Tile, night: boolean, random: Random): void {
   for (let x = 0; x < tile.width; x += 8)
     tile.stamp(x, 115, ['..kkkk..', '.k....k.', 'k......k', 'k......k', 'k......k'], { k: IRON });
   flowers(tile, 8, [93, 95]);
-  seasonProps(tile, 97, [28, 184]);
-  for (const x of [112, 244]) lampPost(tile, night, x, 97, 32, 'globe');
-  fountain(tile, night, 80, 97, 5);
-  bench(tile, 0, 97);
+  seasonProps(tile, 97, [190]);
+  for (const x of [132, 248]) lampPost(tile, night, x, 97, 32, 'globe');
+  fountain(tile, night, 164, 97, 5);
+  lampPost(tile, night, 66, 97, 26, 'globe');
+  bench(tile, 104, 99);
   tile.draw(212, 84, under(streetlit, night, sprite(CART, PROPS)));
   for (let tier = 0; tier < 3; tier++)
     awning(tile, night, 218 - tier * 3, 78 + tier * 2, 7 + tier * 6, 3, PROPS.r);
@@ -168,24 +173,26 @@ export const cityPark: Place = {
       paint: (tile, night, random) => {
         hazyTowers(tile, night, random, {
           base: 66,
-          heights: [12, 24],
+          heights: [10, 20],
           widths: [8, 12],
           colour: 0xaccaec,
+          from: 136,
+          to: 320,
         });
-        skyscrapers(tile, night, random, { towers: SKYLINE, base: 66, haze: 0.45 });
-        wheelLegs(tile, 100, 36, 32);
+        skyscrapers(tile, night, random, { towers: SKYLINE, base: 66, haze: 0.6 });
+        wheelLegs(tile, 98, 28, 40);
       },
-      movers: [bigWheel(100, 36, 23)],
-      passersBy: overhead(16),
+      movers: [bigWheel(98, 28, 23)],
+      passersBy: overhead(0, ['biplane', 'geese', 'helicopter']),
     },
     { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 69, 7) },
     {
       speed: 0.5,
       paint: paintGardens,
-      movers: [{ ...bobbing(124, 82, SWAN), seasons: UNFROZEN }],
+      movers: [{ ...bobbing(92, 83, SWAN), seasons: UNFROZEN }],
       passersBy: passing(92, 'runner', 'dogWalker', 'cyclist'),
     },
-    { speed: 1, paint: paintPath, movers: [fountainSpray(80, 97, 5), bobbing(224, 72, BALLOONS)] },
+    { speed: 1, paint: paintPath, movers: [fountainSpray(164, 97, 5), bobbing(224, 72, BALLOONS)] },
   ],
   strip: [
     {

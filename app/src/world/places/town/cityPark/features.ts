@@ -1,5 +1,5 @@
 // The park's bandstand, fountain, footbridge and big wheel.
-import { glow, ramp, type Ramp } from '../../../pixels/colour';
+import { CLEAR, glow, ramp, type Ramp } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
 import { paintFrames } from '../../terrain/drawing';
@@ -15,7 +15,7 @@ import { AMBER, floodlit, streetlit, tonesUnder } from '../lighting';
 export const WHITE = 0xfffcf2;
 const CANOPY = ramp(0x38a098);
 const GOLD = 0xffcd3c;
-const CABIN = 0xec6a6a;
+const CABIN = ['..kkk..', '.rrrrr.', 'rggrggr', 'rggrggr', 'rrrrrrr', '.kkkkk.'];
 
 /** Centred on `x`. Every measure is a multiple of `size`. */
 export function bandstand(tile: Tile, night: boolean, x: number, foot: number, size: 2 | 5): void {
@@ -109,7 +109,7 @@ export function footbridge(
 export function fountain(tile: Tile, night: boolean, x: number, foot: number, size: 2 | 5): void {
   const [light, base, shade] = night
     ? [glow(0xb4e4f4), glow(0x6ca4d0), glow(0x44689f)]
-    : [0xfcecd0, 0xd4b498, 0x907c90];
+    : [0xc0c8e4, 0x7880b0, 0x4c507c];
   const stem = size >> 1;
   tile
     .rect(x - stem + 1, foot - size * 7, stem * 2 - 1, size * 7, base)
@@ -174,27 +174,29 @@ export function fountainSpray(x: number, foot: number, size: 2 | 5): Mover {
 /** It looks the same once each spoke has reached the next, so a few frames make it spin. */
 export function bigWheel(x: number, y: number, radius: number): Mover {
   const middle = radius + 3;
-  const spokes = radius > 12 ? 12 : 8;
+  const spokes = 8;
   const frames = (night: boolean): Pixels[] =>
     paintFrames(5, middle * 2 + 1, middle * 2 + 2, (frame, step) => {
       const spot = (turn: number, reach: number): [number, number] => [
         Math.round(middle + Math.cos(turn * 2 * Math.PI) * reach),
         Math.round(middle + Math.sin(turn * 2 * Math.PI) * reach),
       ];
-      for (let bit = 0; bit < radius * 8; bit++)
-        frame.dot(...spot(bit / (radius * 8), radius), night ? glow(0xf27ac0) : 0x7868b8);
+      const large = radius > 12;
+      const rim = night ? glow(0xf27ac0) : 0xd84870;
+      const inner = radius - (large ? 2 : 1);
+      frame.oval(middle, middle, radius, radius, rim).oval(middle, middle, inner, inner, CLEAR);
       for (let spoke = 0; spoke < spokes; spoke++) {
         const [left, top] = spot((spoke + step / 5) / spokes, radius);
-        frame.line(middle, middle, left, top, night ? glow(0x7a70d0) : 0x9c94d8);
-        const cabin = radius > 12 ? ['.rrr.', 'rgggr', 'rrrrr', '.rrr.'] : ['', '.rrr.', '.rgr.'];
+        frame.line(middle, middle, left, top, night ? glow(0x7a70d0) : 0x6860a8);
+        const cabin = large ? CABIN : ['', '..rrr..', '..rgr..'];
         frame.stamp(
-          left - 2,
+          left - 3,
           top - 1,
           cabin,
-          night ? { r: AMBER, g: LAMP_CORE } : { r: CABIN, g: WHITE },
+          night ? { r: AMBER, g: LAMP_CORE, k: rim } : { r: GOLD, g: 0x6860a8, k: rim },
         );
       }
-      frame.oval(middle, middle, 1, 1, night ? LAMP_CORE : GOLD);
+      frame.oval(middle, middle, large ? 2 : 1, large ? 2 : 1, night ? LAMP_CORE : GOLD);
     });
   return { x: x - middle, y: y - middle, frameMs: 420, frames };
 }

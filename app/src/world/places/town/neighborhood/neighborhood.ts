@@ -131,7 +131,7 @@ function paintGardens(tile: Tile, night: boolean, random: Random): void {
   porchHouse(tile, night, 84);
   turretHouse(tile, night, 190);
   treeHouse(tile, night, 156, 54);
-  for (const x of [4, 35, 79, 143, 192, 226]) bush(tile, x, HOUSE_FOOT + 2, 5, GRASS);
+  for (const x of [143, 192, 226]) bush(tile, x, HOUSE_FOOT + 2, 5, GRASS);
   if (night) {
     stringLights(tile, night, 140, 60, 157, 57);
     stringLights(tile, night, 172, 57, 190, 58);
@@ -169,24 +169,22 @@ function paintPavement(tile: Tile, night: boolean, random: Random): void {
   tile.rect(0, 117, tile.width, 1, TRIM_SHADE).rect(0, 118, tile.width, 2, 0x5c607c);
   if (!isWinter(tile))
     HOPSCOTCH.forEach(([across, down], square) => {
-      const [x, y] = [104 + across, 101 + down];
+      const [x, y] = [124 + across, 101 + down];
       tile
         .rect(x, y, 8, 5, [0xf0a0b8, 0x94bce8, 0xf0cc70][square % 3]!)
         .rect(x + 1, y + 1, 6, 3, PAVEMENT);
     });
   for (const [from, to] of [
     [-36, 8],
-    [76, 104],
-    [124, 148],
+    [136, 172],
   ] as const)
     picketFence(tile, from, to, 96, 9);
-  for (let x = 180; x < 200; x += 7) bush(tile, x, 96, 6, GRASS);
   flowers(tile, 10, [114, 115], [TRIM, PROPS.y, PROPS.p]);
-  seasonProps(tile, 97, [42, 128]);
-  stand(tile, 28, 96, MAILBOX, PROPS);
-  stand(tile, 206, 96, MAILBOX, { ...PROPS, b: PROPS.r, B: PROPS.R, r: PROPS.y });
-  stand(tile, 156, 96, WAGON, PROPS);
-  for (const x of [14, 92, 180]) lampPost(tile, night, x, 97, 30);
+  seasonProps(tile, 97, [200]);
+  stand(tile, 30, 98, MAILBOX, PROPS);
+  stand(tile, 190, 96, MAILBOX, { ...PROPS, b: PROPS.r, B: PROPS.R, r: PROPS.y });
+  stand(tile, 226, 98, WAGON, PROPS);
+  for (const x of [81, 180, 250]) lampPost(tile, night, x, 97, 32, 'hood');
 }
 
 function sprinkler(x: number, foot: number, height: number): Mover {
@@ -224,16 +222,16 @@ export const neighborhood: Place = {
     {
       speed: 0.125,
       paint: (tile, night, random) => paintHillside(tile, night, random, 55, 4),
-      passersBy: overhead(18),
+      passersBy: overhead(18, ['airliner', 'geese', 'biplane']),
     },
     { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 72, 6), movers: [kite] },
     {
       speed: 0.5,
       paint: paintGardens,
       movers: [smoke(95, 41, 14), fireflies(144, 62, 26)],
-      passersBy: passing(92, 'dogWalker', 'cyclist', 'runner'),
+      passersBy: passing(93, 'cyclist', 'runner', 'dogWalker'),
     },
-    { speed: 1, paint: paintPavement, movers: [sprinkler(68, 95, 14)] },
+    { speed: 1, paint: paintPavement, movers: [sprinkler(154, 95, 14)] },
   ],
   strip: [
     {
@@ -263,7 +261,7 @@ export const neighborhood: Place = {
           picketFence(tile, x, x + 22, 39, 4);
           tile.stamp(x + 28, 33, ['..r', 'bbb', 'BBB', '.d.', '.d.', '.d.', '.d.'], PROPS);
           seasonProps(tile, 39, [x + 36]);
-          lampPost(tile, night, x + 50, 40, 14);
+          lampPost(tile, night, x + 50, 40, 14, 'hood');
         }
       },
       movers: [sprinkler(94, 39, 7)],

@@ -1,11 +1,11 @@
-// The staff hang something along the ceiling for each season.
+// The staff hang something across the windows for each season.
 import type { Season } from '@core/seasons';
 import { glow } from '../../../pixels/colour';
 import { rowsOf } from '../../terrain/drawing';
 import { BLOSSOM, GINKGO, MAPLE } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 
-const SWAG = 32;
+const SWAG = 40;
 
 const GARLANDS: Record<Season, { cord: number; charm: string; colours: number[] }> = {
   spring: {
@@ -30,12 +30,15 @@ const GARLANDS: Record<Season, { cord: number; charm: string; colours: number[] 
   },
 };
 
-export function garland(tile: Tile, y: number): void {
+export function garland(tile: Tile, left: number, width: number, y: number): void {
   const { cord, charm, colours } = GARLANDS[tile.season];
   const rows = rowsOf(charm);
   const rowAt = (x: number): number => y + Math.round(4 * Math.sin(((x % SWAG) / SWAG) * Math.PI));
-  for (let x = 0; x < tile.width; x++)
-    tile.rect(x, rowAt(x), 1, tile.season === 'winter' ? 2 : 1, cord);
-  for (let x = 4; x < tile.width; x += 8)
-    tile.stamp(x - 2, rowAt(x) + 1, rows, { a: colours[(x >> 3) % colours.length]!, w: 0xfff4c2 });
+  for (let x = 0; x < width; x++)
+    tile.rect(left + x, rowAt(x), 1, tile.season === 'winter' ? 2 : 1, cord);
+  for (let x = 4; x < width; x += 8)
+    tile.stamp(left + x - 2, rowAt(x) + 1, rows, {
+      a: colours[(x >> 3) % colours.length]!,
+      w: 0xfff4c2,
+    });
 }

@@ -2,24 +2,21 @@ import type { Random } from '@core/random';
 import { channels, glow, isGlowing, rgb, type Colour } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover, Place } from '../../place';
-import { flipbook, paintFrames, rowsOf, stand } from '../../terrain/drawing';
-import { coneOfLight, INDOORS, spotlight } from '../../terrain/lampLight';
+import { flipbook, paintFrames, stand } from '../../terrain/drawing';
+import { coneOfLight, ELECTRIC, INDOORS, patchOfLight, spotlight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE, relight } from '../../terrain/lights';
 import { overhead } from '../../terrain/passersBy';
 import { isWinter } from '../../terrain/seasonal';
 import { seasonProps } from '../../terrain/seasonProps';
 import type { Tile } from '../../Tile';
-import { floodlit } from '../lighting';
 import { hazyTowers } from '../skyline';
 import {
   CHAIR,
   COAT_STAND,
-  COPIER,
   DESK,
-  FAN,
+  FLOOR_LAMP,
   OFFICE,
   PALM,
-  PENDANT,
   SMALL_COOLER,
   SMALL_DESK,
   SMALL_FAN,
@@ -27,7 +24,8 @@ import {
   WATER_COOLER,
 } from './furniture';
 import { garland } from './garlands';
-import { HEADROOM, paintRoof, paintSkyline, paintTreetops } from './outside';
+import { HEADROOM, paintHall, TRANSOM, WINDOW_MIDDLES, WINDOW_REACH } from './hall';
+import { paintSkyline, paintTreetops } from './outside';
 import {
   board,
   brickwork,
@@ -42,9 +40,6 @@ import {
 const BOARDS = 0xb98a64;
 const FLOOR_SHADE = 0x8a6450;
 const PANELS = 0x5aa8a0;
-/** The row of the roof's top, and of the ceiling under it. */
-const ROOF = 21;
-const CEILING = 27;
 
 /** The room between its lamps: warm, against the blue night in its windows. */
 function afterHours(colour: Colour): Colour {
@@ -54,38 +49,22 @@ function afterHours(colour: Colour): Colour {
 }
 
 function paintWall(tile: Tile, night: boolean, random: Random): void {
-  tile.rect(0, CEILING, tile.width, 76 - CEILING, PLASTER.base);
-  tile.rect(0, 76, tile.width, 16, PANELS).rect(0, 75, tile.width, 1, OFFICE.W);
-  for (let x = 0; x < tile.width; x += 8) tile.rect(x, 76, 1, 14, OFFICE.t);
-  brickwork(tile, random, 210, CEILING, 44, 90 - CEILING);
-  tile
-    .rect(0, CEILING, tile.width, 2, PLASTER.shade)
-    .rect(0, 90, tile.width, 2, OFFICE.W)
-    .rect(0, 92, tile.width, 3, FLOOR_SHADE);
-  windowBank(tile, { x: 2, top: 31, height: 40, paneWidth: 24, blinds: [0, 5, 0] });
-  windowBank(tile, { x: 130, top: 31, height: 40, paneWidth: 24, blinds: [7, 0, 0] });
-  wallClock(tile, 96, 39, 5);
-  planningBoard(tile, 84, 46);
-  for (const y of [42, 53, 64]) shelfOfFiles(tile, random, 215, y, y === 42 ? 22 : 34, 7);
-  tile.stamp(
-    241,
-    36,
-    ['.GGg.', 'GGggg', 'gWWsg', 'gWWsh', 'G.WW.', 'g...g', 'g...h', 'G....', 'h....'],
-    OFFICE,
-  );
-  filingCabinet(tile, 215, 93, 4);
-  filingCabinet(tile, 226, 93, 3);
-  stand(tile, 84, 92, COPIER, OFFICE);
-  stand(tile, 114, 92, WATER_COOLER, OFFICE);
-  garland(tile, CEILING + 1);
-  if (night) {
-    for (const y of [44, 55, 66]) tile.rect(216, y, y === 44 ? 20 : 32, 1, LAMP);
-    spotlight(tile, { x: 104, y: CEILING + 1, ground: 92, reach: 33 });
-    spotlight(tile, { x: 232, y: CEILING + 1, ground: 92, reach: 24 });
-    relight(tile, afterHours);
+  const row = (onStage: number): number => HEADROOM + onStage;
+  paintHall(tile, random);
+  wallClock(tile, 21, row(6), 9);
+  planningBoard(tile, 1, row(38));
+  for (const y of [42, 53, 64]) shelfOfFiles(tile, random, 134, row(y), 30, 7);
+  for (const x of [138, 149]) filingCabinet(tile, x, row(93), 3);
+  for (const x of WINDOW_MIDDLES)
+    garland(tile, x - WINDOW_REACH, WINDOW_REACH * 2 + 1, TRANSOM + 2);
+  for (const x of [21, 149]) {
+    if (night) spotlight(tile, { x, y: row(28), ground: row(70), reach: 17 });
+    tile.stamp(x - 4, row(24), ['...kkk...', '.kkkkkkk.', 'kkkkkkkkk', '..LLLLL..'], {
+      ...OFFICE,
+      L: LAMP_CORE,
+    });
   }
-  for (const x of [104, 232]) tile.rect(x - 3, CEILING, 7, 1, LAMP_CORE);
-  paintRoof(tile, night, ROOF);
+  if (night) relight(tile, afterHours);
 }
 
 function floorboards(tile: Tile, top: number): void {
@@ -99,27 +78,28 @@ function floorboards(tile: Tile, top: number): void {
 
 function paintDesks(tile: Tile, night: boolean): void {
   floorboards(tile, 94);
-  const shade = {
-    ...OFFICE,
-    L: LAMP_CORE,
-    ...(night && { y: floodlit(OFFICE.y), w: floodlit(OFFICE.w) }),
-  };
-
-  for (const x of [16, 120, 196]) {
+  for (const x of [76, 196]) {
     tile.rect(x + 1, 95, 42, 2, FLOOR_SHADE);
+    if (night) patchOfLight(tile, { x: x + 20, ground: 104, reach: 21, glare: ELECTRIC });
     stand(tile, x, 95, DESK, night ? { ...OFFICE, y: LAMP } : OFFICE);
-    stand(tile, x + 14, 97, CHAIR, x === 120 ? { ...OFFICE, r: OFFICE.y, R: OFFICE.w } : OFFICE);
-    const lamp = { x: x + 21, y: 48, ground: 103, reach: 27, glare: INDOORS };
-    if (night) {
-      coneOfLight(tile, lamp);
-      spotlight(tile, { ...lamp, ground: 95 });
-    }
-    tile.rect(x + 21, CEILING, 1, 42 - CEILING, OFFICE.k);
-    tile.stamp(x + 16, 42, rowsOf(PENDANT), shade);
+    stand(tile, x + 14, 97, CHAIR, x > 128 ? { ...OFFICE, r: OFFICE.y, R: OFFICE.w } : OFFICE);
   }
-  for (const x of [62, 240]) stand(tile, x, 96, PALM, OFFICE);
-  if (isWinter(tile)) stand(tile, 106, 97, COAT_STAND, OFFICE);
-  else seasonProps(tile, 97, [100]);
+  for (const x of [24, 168]) {
+    if (night)
+      coneOfLight(tile, {
+        x: x + 5,
+        y: 75,
+        ground: 104,
+        reach: 20,
+        glare: INDOORS,
+        housing: 'star',
+      });
+    stand(tile, x, 96, FLOOR_LAMP, { ...OFFICE, L: LAMP_CORE, ...(night && { y: LAMP }) });
+  }
+  stand(tile, 2, 96, PALM, OFFICE);
+  stand(tile, 128, 96, WATER_COOLER, OFFICE);
+  if (isWinter(tile)) stand(tile, 146, 97, COAT_STAND, OFFICE);
+  else seasonProps(tile, 97, [144]);
   if (night) relight(tile, afterHours);
 }
 
@@ -193,25 +173,21 @@ function liveChart(x: number, y: number, width: number, height: number): Mover {
   return { x, y, frameMs: 600, frames };
 }
 
-const coolerBubble: Mover = {
-  x: 117,
-  y: 72,
-  frameMs: 240,
-  frames: () =>
-    paintFrames(8, 3, 6, (frame, step) => frame.rect(step % 2, 5 - step, 2, 1, glow(0xd8f4ff))),
-};
-
 export const office: Place = {
-  previewX: 126,
+  previewX: 0,
   stage: [
-    { speed: 0.125, headroom: HEADROOM, paint: paintSkyline, passersBy: overhead(-16) },
-    { speed: 0.25, paint: (tile) => paintTreetops(tile, 70, 12) },
-    { speed: 0.5, indoors: true, paint: paintWall, movers: [coolerBubble] },
+    {
+      speed: 0.125,
+      paint: paintSkyline,
+      passersBy: overhead(4, ['airliner', 'helicopter', 'geese']),
+    },
+    { speed: 0.25, paint: (tile) => paintTreetops(tile, 70, 9) },
+    { speed: 0.5, indoors: true, paint: paintWall, headroom: HEADROOM },
     {
       speed: 1,
       indoors: true,
       paint: paintDesks,
-      movers: [fan(60, CEILING, FAN), liveChart(28, 72, 16, 8)],
+      movers: [liveChart(88, 72, 16, 8)],
     },
   ],
   strip: [

@@ -35,7 +35,6 @@ export function windowBank(tile: Tile, { x, top, height, paneWidth, blinds }: Gl
   blinds.forEach((drop, pane) => {
     const left = x + 1 + pane * (paneWidth + 1);
     tile.rect(left, top + 1, paneWidth, height - 2, CLEAR);
-    if (height > 30) tile.rect(left, top + 11, paneWidth, 1, steel);
     if (isWinter(tile))
       for (let row = 0; row < height / 12; row++)
         tile

@@ -1,14 +1,15 @@
 import type { Random } from '@core/random';
 import { channels, glow, isGlowing, mix, rgb, type Colour } from '../../../pixels/colour';
 import type { Mover, Place } from '../../place';
-import { FAR_LEAVES, leafyTree, treeLine } from '../../terrain/broadleaves';
+import { treeLine } from '../../terrain/broadleaves';
 import { paintFrames, sprite, stand } from '../../terrain/drawing';
 import { verge } from '../../terrain/ground';
+import { COLD, coneOfLight, patchOfLight } from '../../terrain/lampLight';
 import { hills, rolling, streaks } from '../../terrain/land';
 import { LAMP, relight, under } from '../../terrain/lights';
 import { nightfall } from '../../terrain/nightfall';
 import { passing } from '../../terrain/passersBy';
-import { isWinter, litter, snowbank, turfColour } from '../../terrain/seasonal';
+import { isWinter, litter, SNOW, snowbank, turfColour } from '../../terrain/seasonal';
 import { seasonProps } from '../../terrain/seasonProps';
 import type { Tile } from '../../Tile';
 import { flag } from '../flag';
@@ -97,26 +98,41 @@ function paintPitch(tile: Tile, top: number, bottom: number): void {
   }
 }
 
-function paintGround(tile: Tile, night: boolean, random: Random): void {
-  grandstand(tile, night, random, { x: 4, foot: 72, width: 99, tiers: 3, seat: 2 });
-  terrace(tile, random, { x: 168, foot: 72, width: 64, tiers: 2, seat: 2 });
-  scoreboard(tile, 118, 38, 74);
+function paintStands(tile: Tile, night: boolean, random: Random): void {
+  for (const x of [50, 178]) floodlight(tile, night, x, 4, 62, 2);
+  grandstand(tile, night, random, { x: 60, foot: 60, width: 99, tiers: 3, seat: 2 });
+  terrace(tile, random, { x: 188, foot: 60, width: 56, tiers: 2, seat: 2 });
+  scoreboard(tile, 4, 26, 62);
+  hoardings(tile, 60, 4);
   if (night) relight(tile, standLit);
-  paintPitch(tile, 77, 97);
-  hoardings(tile, 72, 4);
-  tile
-    .rect(0, 85, tile.width, 1, CHALK)
-    .line(110, 85, 103, 92, CHALK)
-    .line(164, 85, 171, 92, CHALK)
-    .rect(103, 92, 69, 1, CHALK);
-  litter(tile, 60, [80, 94]);
-  goal(tile, 117, 86, 40, 19);
-  tile
-    .rect(243, 60, 2, 25, GOLD)
-    .rect(233, 58, 22, 2, GOLD)
-    .rect(233, 36, 1, 22, GOLD)
-    .rect(254, 36, 1, 22, GOLD)
-    .rect(242, 78, 4, 8, HOME);
+}
+
+/** The mown bands widen as they come nearer. */
+const MOWN_BANDS = [65, 67, 70, 74, 79, 85, 92];
+
+function paintGround(tile: Tile, night: boolean): void {
+  MOWN_BANDS.forEach((y, band) => {
+    const far = mix(TURF[band % 2]!, 0xb4dcb4, (6 - band) * 0.05);
+    tile.rect(
+      0,
+      y,
+      tile.width,
+      97 - y,
+      isWinter(tile) ? [SNOW.base, SNOW.shade][band % 2]! : turfColour(tile, far),
+    );
+  });
+  const chalk = isWinter(tile) ? SNOW.deep : CHALK;
+  tile.rect(0, 68, tile.width, 1, chalk);
+  for (const x of [98, 226]) {
+    tile.line(x - 27, 86, x - 33, 92, chalk).line(x + 27, 86, x + 33, 92, chalk);
+    tile.rect(x - 33, 92, 67, 1, chalk).rect(x - 27, 86, 55, 1, chalk);
+    goal(tile, x - 19, 87, 39, 16);
+  }
+  for (const x of [22, 162]) {
+    for (let turn = 0; turn < 6.3; turn += 0.05)
+      tile.dot(Math.round(x + Math.cos(turn) * 18), Math.round(80 + Math.sin(turn) * 5), chalk);
+    tile.line(x + 4, 68, x - 5, 95, chalk);
+  }
   if (night) relight(tile, matchLit);
 }
 
@@ -133,12 +149,13 @@ function paintTrack(tile: Tile, night: boolean, random: Random): void {
   snowbank(tile, 94, 4);
   snowbank(tile, 114, 4);
   verge(tile, random, 2);
-  if (isWinter(tile)) seasonProps(tile, 96, [100, 212]);
-  else for (const x of [96, 106]) stand(tile, x, 94, CONE, KIT);
-  for (const x of [6, 34]) stand(tile, x, 96, HURDLE, KIT);
-  for (const x of [66, 76, 86, 240]) stand(tile, x, 94, CONE, KIT);
-  stand(tile, 190, 94, PODIUM, KIT);
-  for (const x of [0, 128]) floodlight(tile, night, x + 26, 8, 96, 2);
+  if (isWinter(tile)) seasonProps(tile, 96, [4, 212]);
+  else for (const x of [4, 12, 240]) stand(tile, x, 94, CONE, KIT);
+  stand(tile, 140, 96, HURDLE, KIT);
+  stand(tile, 176, 94, PODIUM, KIT);
+  if (night)
+    for (const x of [86, 190])
+      patchOfLight(tile, { x, ground: 105, reach: 44, glare: COLD, housing: 'panel' });
   if (night) relight(tile, spillLit);
 }
 
@@ -168,14 +185,16 @@ function bouncingBall(x: number, foot: number, height: number, rows: string[]): 
 }
 
 export const sportsField: Place = {
-  previewX: 84,
+  previewX: 0,
   stage: [
     {
       speed: 0.125,
-      paint: (tile, _night, random) =>
-        hills(tile, rolling(random, 54, 6, 2), 74, 0xa8d4dc, 0x80b4d8),
+      paint: (tile, _night, random) => {
+        hills(tile, rolling(random, 44, 5, 2), 66, 0xa8d4dc, 0x80b4d8);
+        treeLine(tile, random, 56, 5);
+      },
       passersBy: [
-        ...passing(14, 'biplane', 'balloon', 'geese'),
+        ...passing(14, 'biplane', 'helicopter', 'airliner'),
         {
           x: 136,
           y: 8,
@@ -187,19 +206,13 @@ export const sportsField: Place = {
     },
     {
       speed: 0.25,
-      paint: (tile, _night, random) => {
-        treeLine(tile, random, 62, 7);
-        for (const x of [20, 82, 134, 190, 240]) leafyTree(tile, x, 72, 48, FAR_LEAVES);
-      },
+      paint: paintStands,
+      movers: [flag(109, 19, 9, AWAY), ticker(9, 45, 28)],
     },
     {
       speed: 0.5,
       paint: paintGround,
-      movers: [
-        flag(53, 25, 9, AWAY),
-        ticker(123, 57, 28),
-        bouncingBall(90, 92, 14, ['.WkW.', 'WWWWk', 'kWkWs', 'WWWss', '.ksk.']),
-      ],
+      movers: [bouncingBall(68, 92, 14, ['.WkW.', 'WWWWk', 'kWkWs', 'WWWss', '.ksk.'])],
       passersBy: passing(92, 'runner', 'dogWalker', 'hare'),
     },
     { speed: 1, paint: paintTrack },
@@ -230,7 +243,19 @@ export const sportsField: Place = {
           tile.stamp(x + 30, 35, ['.o.', '.W.', 'oor'], KIT);
         litter(tile, 30, [39, 42]);
         snowbank(tile, 37, 2);
-        for (const x of [2, 80, 132, 210]) floodlight(tile, night, x, 8, 39, 1);
+        for (const x of [2, 80, 132, 210]) {
+          if (night)
+            coneOfLight(tile, {
+              x,
+              y: 13,
+              ground: 41,
+              reach: 17,
+              lean: 4,
+              glare: COLD,
+              housing: 'panel',
+            });
+          floodlight(tile, night, x, 8, 39, 1);
+        }
       },
     },
   ],

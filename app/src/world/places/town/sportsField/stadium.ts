@@ -1,11 +1,10 @@
 import { pickOne, type Random } from '@core/random';
-import { glow, type Colour } from '../../../pixels/colour';
+import { glow } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
 import { paintFrames, rowsOf } from '../../terrain/drawing';
-import { COLD, coneOfLight } from '../../terrain/lampLight';
 import { LAMP } from '../../terrain/lights';
-import { isWinter } from '../../terrain/seasonal';
+import { isWinter, turfColour } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { BEACON } from '../lighting';
 import { IRON, IRON_LIGHT } from '../street';
@@ -16,16 +15,15 @@ export const AWAY = 0xe4503c;
 export const GOLD = 0xffcd3c;
 export const STEEL = 0xaab6d0;
 const NAVY = 0x28427e;
-const [NET, NET_SHADOW] = [0xb4c8d4, 0x3c6470];
 const SKINS = [0xf6cfa8, 0xe0a878, 0xa86c44];
 const HAIR = [IRON, 0x8a5638, GOLD];
 const SEATS = 0x3c4670;
 
 /** Sitting, cheering, and holding up a scarf. `c` is their team's colour. */
 const FANS = [
-  '....... ..hhh.. .hhhhh. .sksks. ..sss.. .cWWWc. .ccccc. .ccccc.',
-  '....... s.hhh.s shhhhhs csksksc c.sss.c .cWWWc. .ccccc. .ccccc.',
-  'cWcWcWc s.hhh.s shhhhhs csksksc c.sss.c .ccccc. .ccccc. .ccccc.',
+  '..... .hhh. .sss. .sss. ccWcc ccccc',
+  's...s shhhs csssc .sss. .cWc. .ccc.',
+  'cWcWc shhhs csssc .sss. .ccc. .ccc.',
 ].map(rowsOf);
 const SMALL_FANS = ['.. ss cc', '.. ss cc', 'cW ss cc'].map(rowsOf);
 
@@ -44,7 +42,7 @@ export function terrace(
   random: Random,
   { x, foot, width, tiers, seat }: Stand,
 ): number {
-  const [rise, gap, fans] = seat === 2 ? [9, 8, FANS] : [3, 3, SMALL_FANS];
+  const [rise, gap, fans] = seat === 2 ? [7, 6, FANS] : [3, 3, SMALL_FANS];
   for (let tier = tiers - 1; tier >= 0; tier--) {
     const y = foot - (tier + 1) * rise;
     tile.rect(x, y, width, rise, SEATS);
@@ -61,11 +59,10 @@ export function terrace(
           s: skin,
           h: isWinter(tile) ? shirt : hair,
           c: shirt,
-          k: IRON,
           W: CHALK,
         });
     }
-    if (seat === 2) tile.rect(x, y + rise - 1, width, 1, STEEL);
+    if (seat === 2) tile.rect(x, y + rise - 1, width, 1, IRON_LIGHT);
   }
   const top = foot - tiers * rise;
   tile.rect(x, top, 1, foot - top, CHALK).rect(x + width - 1, top, 1, foot - top, STEEL);
@@ -105,6 +102,16 @@ export function grandstand(tile: Tile, night: boolean, random: Random, stand: St
   }
 }
 
+const FLARE = [
+  [-14, 0],
+  [14, 0],
+  [0, -9],
+  [-9, -7],
+  [9, -7],
+  [-9, 7],
+  [9, 7],
+] as const;
+
 export function floodlight(
   tile: Tile,
   night: boolean,
@@ -115,17 +122,9 @@ export function floodlight(
 ): void {
   const [width, height] = [(bulb + 1) * 4 + 1, (bulb + 1) * 2 + 1];
   const left = x - (width >> 1);
-  if (night) {
-    const ground = foot + bulb * 5 - 1 - (bulb === 1 ? 2 : 0);
-    coneOfLight(tile, {
-      x,
-      y: top + height,
-      ground,
-      reach: bulb * 17,
-      lean: bulb * 4,
-      glare: COLD,
-      housing: 'panel',
-    });
+  if (night && bulb === 2) {
+    for (const [across, up] of FLARE)
+      tile.line(x, top + 3, x + across, top + 3 + up, glow(0x8cb0e8));
   }
   tile
     .rect(x, top, 1, foot - top, STEEL)
@@ -142,19 +141,26 @@ export function floodlight(
   }
 }
 
+/** Open at the front, with the grass showing through its net. */
 export function goal(tile: Tile, x: number, foot: number, width: number, height: number): void {
   const top = foot - height;
   const depth = height >> 2;
-  tile.rect(x, top, width, height - depth, NET_SHADOW);
-  for (let row = 0; row < height; row++) {
-    // The side nets run forward from the back of the goal to the feet of the posts.
-    const side = row < height - depth ? width : height - row;
-    for (let column = 0; column < width; column++) {
-      const isCord = (column + row) % 4 === 0 || (column - row) % 4 === 0;
-      if (isCord && Math.min(column, width - 1 - column) <= side)
-        tile.dot(x + column, top + row, NET);
-    }
+  const [net, shadow] = isWinter(tile)
+    ? [0x6878a8, 0xb4c4e8]
+    : [0xdcf0dc, turfColour(tile, 0x3c9048)];
+  const [left, right, back] = [x + depth + 1, x + width - depth - 2, foot - depth - 1];
+  for (let row = 0; row <= depth; row++)
+    tile.rect(left - row, back + row, right - left + 1 + row * 2, 1, shadow);
+  for (let column = left; column <= right; column += 3) tile.rect(column, top, 1, back - top, net);
+  for (let y = back; y > top + 1; y -= 3) {
+    tile.rect(left, y, right - left, 1, net);
+    const drop = Math.round((depth * (y - top)) / (back - top));
+    tile.line(left, y, x, y + drop, net).line(right, y, x + width - 1, y + drop, net);
   }
+  tile
+    .rect(x - 1, top - 1, width + 2, 1, NAVY)
+    .rect(x - 1, top, 1, height, NAVY)
+    .rect(x + width, top, 1, height, NAVY);
   const post = height > 10 ? 2 : 1;
   tile
     .rect(x, top, width, post, CHALK)
@@ -163,13 +169,9 @@ export function goal(tile: Tile, x: number, foot: number, width: number, height:
 }
 
 export function hoardings(tile: Tile, y: number, height: number): void {
-  const colours: Colour[] = [HOME, CHALK, AWAY, GOLD];
-  for (let board = 0; board < 16; board++) {
-    tile.rect(board * 16, y, 16, height, colours[board % 4]!);
-    if (height < 4) continue;
-    const mark = board % 2 ? ['.m..mmm.mm', 'mmm.mm.mmm'] : ['mm.mm.mm..', '.mm.mm.mm.'];
-    tile.stamp(board * 16 + 3, y + 1, mark, { m: board % 2 ? NAVY : CHALK });
-  }
+  tile.rect(0, y, tile.width, height, HOME);
+  for (let x = 0; x < tile.width; x += 32)
+    tile.rect(x + 6, y + 1, 14, height >> 1, x % 64 ? GOLD : CHALK);
   tile.rect(0, y + height, tile.width, 1, NAVY);
 }
 
