@@ -5,6 +5,7 @@ import { STAGE, STRIP, TILE_WIDTH } from '@/world/places/place';
 import { drawPostcard } from '@/world/places/postcard';
 import { openingX, sceneryOf } from '@/world/places/scenery';
 import { groundOf } from '@/world/places/surroundings';
+import { passerBy } from '@/world/places/terrain/passersBy';
 import { SNOW } from '@/world/places/terrain/seasonal';
 import { seasonalFall } from '@/world/weather/falls';
 
@@ -131,3 +132,20 @@ test.each(PLACES)(
     }
   },
 );
+
+test.each([
+  ['geese', false],
+  ['balloon', false],
+  ['airliner', true],
+] as const)('the %s can be seen by day (by night: %s)', (flier, byNight) => {
+  const { frames } = passerBy(flier, 0, 20);
+  expect(frames(false, 'summer')).not.toHaveLength(0);
+  expect(frames(true, 'summer').length > 0).toBe(byNight);
+});
+
+test('the office is one room from its floor to the top of a tall screen', () => {
+  const { layers } = sceneryOf('office', 'stage', SETTINGS[0]);
+  const { tile } = layers.find(({ indoors }) => indoors);
+  expect(tile.height).toBeGreaterThan(200);
+  expect(tile.crop(0, 0, 1, tile.height - STAGE.height + 90).cells.includes(CLEAR)).toBe(false);
+});

@@ -25,7 +25,7 @@ const SURROUNDINGS: Record<PlaceId, { ground: GroundKind; climate: Climate }> = 
 
 export const climateOf = (place: PlaceId): Climate => SURROUNDINGS[place].climate;
 
-export const isIndoors = (place: PlaceId): boolean => SURROUNDINGS[place].ground === 'floor';
+const isIndoors = (place: PlaceId): boolean => SURROUNDINGS[place].ground === 'floor';
 
 export const isSnowy = (place: PlaceId, season: Season): boolean =>
   season === 'winter' && ['temperate', 'alpine'].includes(climateOf(place));

@@ -5,7 +5,7 @@ import type { Season } from '@core/seasons';
 import { glow, mix } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { STAGE } from '../places/place';
-import { isIndoors, isSnowy } from '../places/surroundings';
+import { isSnowy } from '../places/surroundings';
 import { SKY_CHARACTERS } from './characters';
 import { cumulus, rainbow, stratus, type CloudBox, type CloudTones } from './cloudForms';
 
@@ -76,8 +76,7 @@ export function withCloudscape(
   const { heaps, layers, ...palettes } = CLOUDSCAPES[isGrey ? 'snowy' : season];
   const { day, afterglow, rainbows } = SKY_CHARACTERS[place];
   const sky = new Pixels(land.width, Math.max(land.height, STAGE.height + HEADROOM), true);
-  // Over the office's roof there is less sky, and its clouds ride higher by day.
-  const top = sky.height - STAGE.height - (isIndoors(place) && !night ? 16 : 0);
+  const top = sky.height - STAGE.height;
   const random = seededRandom(PLACES.indexOf(place) + 1);
   const hazed = (share: number): CloudTones => {
     const [light, body, shade] = palettes[night ? 'night' : 'day'].map((tone, at) =>

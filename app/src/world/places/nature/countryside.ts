@@ -8,7 +8,7 @@ import { flipbook, sprite, stand } from '../terrain/drawing';
 import { flowers, GRASS, meadow, verge } from '../terrain/ground';
 import { spillOfLight } from '../terrain/lampLight';
 import { along, hills, rolling } from '../terrain/land';
-import { lanternPost, moonRim, stringLights, under, wallGlow } from '../terrain/lights';
+import { lanternPost, moonRim, under, wallGlow } from '../terrain/lights';
 import { smoke } from '../terrain/movers';
 import { overhead, passing } from '../terrain/passersBy';
 import { isWinter, SNOW, turf } from '../terrain/seasonal';
@@ -137,7 +137,6 @@ const stage: Layer[] = [
 
       if (night) moonRim(tile, 78);
       lanternPost(tile, night, 248, 98, 28);
-      stringLights(tile, night, 131, 64, 194, 72);
       if (!night) return;
       spillOfLight(tile, { x: 93, width: 7, sill: 96, rows: [97, 116] });
       wallGlow(tile, 96, 86, 25, 13);

@@ -37,8 +37,7 @@ const FAR_MESAS: Butte[] = [
   [224, 52, 4, 7],
 ];
 const BUTTES: Butte[] = [
-  [-8, 26, 28, 30],
-  [108, 34, 26, 20],
+  [-14, 24, 30, 36],
   [166, 30, 42, 27],
   [154, 44, 14, 14],
 ];
@@ -64,7 +63,7 @@ const stage: Layer[] = [
     speed: 0.25,
     paint: (tile, night, random) => {
       for (const rock of BUTTES) butte(tile, random, rock, 73, inSeason(tile, RED_ROCK));
-      arch(tile, 54, 72, 19, inSeason(tile, RED_ROCK));
+      arch(tile, 49, 72, 18, inSeason(tile, RED_ROCK));
       bands(tile, random, [72, 86], [inSeason(tile, RED_ROCK).light, inSeason(tile, SAND).base]);
       superbloom(tile, 30, [73, 80]);
       scatter(random, 22, [73, 78], (x, y) =>
@@ -81,7 +80,6 @@ const stage: Layer[] = [
       hills(tile, rolling(random, 86, 3, 4), 94, sand.light, sand.base);
       streaks(tile, random, 30, [84, 91], [4, 9], [sand.shade]);
       for (const [x, foot] of [
-        [32, 85],
         [92, 85],
         [140, 82],
         [204, 84],
@@ -104,7 +102,7 @@ const stage: Layer[] = [
       trail(tile, random, [101, 114], inSeason(tile, TRACK));
       superbloom(tile, 36, [94, 99]);
       superbloom(tile, 22, [116, 118]);
-      for (const x of [140, 222]) desertWillow(tile, x, 94, 40);
+      for (const x of [144, 234]) desertWillow(tile, x, 94, 40);
       adobe(tile, night, 72, 96);
       luminarias(tile, night, 73, 122, 73);
       luminarias(tile, night, 77, 104, 57);

@@ -102,9 +102,9 @@ export function arch(tile: Tile, x: number, foot: number, radius: number, tones:
 /** From the foot up, in radii: the left side, both sides of the hole, and the right side. */
 const ARCH = [
   [-1.6, -1.3, -1.15, -1.12, -0.98, -1.02, -0.9, -0.84, -0.66, -0.6, -0.3],
-  [0, -0.2, -0.34, -0.4, -0.38, -0.3, -0.2, -0.06, 0.2, 0.2, 0.2],
-  [0.2, 0.55, 0.7, 0.78, 0.74, 0.7, 0.62, 0.48, 0.2, 0.2, 0.2],
-  [1.5, 1.2, 1.04, 0.98, 1.06, 1.08, 1, 0.94, 0.8, 0.55, 0.05],
+  [-0.5, -0.52, -0.44, -0.46, -0.34, -0.3, -0.16, 0, 0.2, 0.2, 0.2],
+  [0.6, 0.66, 0.76, 0.8, 0.7, 0.68, 0.64, 0.5, 0.2, 0.2, 0.2],
+  [1.5, 1.2, 1.1, 1.02, 1.12, 1.1, 1.04, 1.02, 0.86, 0.7, 0.3],
 ] as const;
 
 export function saguaro(tile: Tile, x: number, foot: number, height: number): void {

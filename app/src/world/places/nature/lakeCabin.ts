@@ -184,7 +184,7 @@ const stage: Layer[] = [
       logCabin(tile, night, 56, 96);
       stand(tile, 117, 96, WOODPILE, palette);
 
-      leafyTree(tile, 250, 95, 48);
+      leafyTree(tile, 246, 95, 48);
       seasonProps(tile, 98, [132]);
       for (const x of [18, 44, 180]) reeds(tile, random, x, 92);
       for (const [x, size] of [
@@ -197,7 +197,7 @@ const stage: Layer[] = [
       flowers(tile, 7, [96, 98], WILDFLOWERS);
       flowers(tile, 8, [116, 118], WILDFLOWERS);
       if (night) moonRim(tile, 80);
-      for (const x of [6, 164]) lanternPost(tile, night, x, 97, 32);
+      for (const x of [16, 164]) lanternPost(tile, night, x, 97, 32);
       if (night) {
         for (const [x, slant] of [
           [64, -0.7],

@@ -69,7 +69,7 @@ export function squalls(tile: Tile, horizon: number): void {
         tones,
         random,
       );
-      for (let streak = size * 2; streak < cloud.width - size; streak += 3)
+      for (let streak = size * 2; streak < cloud.width - size; streak += 6)
         tile.line(x + streak, belly, x + streak - size, horizon, 0x9cb0cc);
       tile.draw(x, belly - cloud.height + 1, cloud);
     });

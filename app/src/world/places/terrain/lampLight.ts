@@ -14,6 +14,8 @@ export interface Glare {
   shares: readonly [number, number, number];
   /** The heart of the beam, and its edge. */
   air: readonly [Colour, Colour];
+  /** How far the light's own colour covers the ground's, or blue on wood would be grey. */
+  stain?: number;
 }
 
 // Yellow over the blue of night mixes to grey, so warm light fades out through rose. Its air has
@@ -29,30 +31,41 @@ export const FIRELIGHT: Glare = {
   air: [0xff8020, 0xf04830],
 };
 export const GASLIGHT: Glare = {
-  white: [0xf4ffc0, 0xc0e0a8, 0x98c0b0],
+  white: [0xe4ffc8, 0xb0e0b0, 0x90c0b8],
   shares: [0.9, 0.6, 0.28],
   air: [0xe8f880, 0x90d890],
+  stain: 0.25,
 };
 export const PEARL: Glare = {
-  white: [0xfff4f0, 0xe0d0f0, 0xb8b0e8],
+  white: [0xf0ecff, 0xd0c8f8, 0xb0a8e8],
   shares: [0.86, 0.56, 0.28],
   air: [0xffe8d8, 0xd0b0f0],
+  stain: 0.3,
 };
 export const ELECTRIC: Glare = {
   white: [0xc8f8ff, 0x90d0f0, 0x80a8e8],
   shares: [0.9, 0.62, 0.3],
   air: [0xb0f0ff, 0x60b0f8],
+  stain: 0.2,
+};
+export const SCREEN: Glare = {
+  white: [0x88c8ff, 0x7098f0, 0x8878d0],
+  shares: [0.9, 0.8, 0.6],
+  air: [0x80d0ff, 0x4890f8],
+  stain: 0.5,
 };
 export const RED_PAPER: Glare = {
-  white: [0xffb0a8, 0xf08098, 0xc878b0],
+  white: [0xff9c98, 0xe86890, 0xb060a8],
   shares: [0.92, 0.62, 0.3],
   air: [0xff7058, 0xf04068],
+  stain: 0.3,
 };
 // These two fall where there is light already, so even their faint rings are bright.
 export const COLD: Glare = {
   white: [0xfffff0, 0xe8f0f8, 0xd0dcf8],
   shares: [1, 0.88, 0.72],
   air: [0xf0faff, 0xa8d0ff],
+  stain: 0.3,
 };
 export const INDOORS: Glare = {
   white: [0xfff4d0, 0xecd0ac, 0xd0b0a4],
@@ -60,10 +73,10 @@ export const INDOORS: Glare = {
   air: [0xffd060, 0xffa040],
 };
 
-function litBy(white: Colour, share: number, colour: Colour): Colour {
+function litBy(white: Colour, share: number, stain: number, colour: Colour): Colour {
   const [[red, green, blue], [r, g, b]] = [channels(white), channels(colour)];
   const full = rgb((r * red) / 240, (g * green) / 240, (b * blue) / 240);
-  return glow(mix(nightfall(colour), full, share));
+  return glow(mix(nightfall(colour), mix(full, white, stain), share));
 }
 
 /** What each colour becomes under each light. There are only as many as the places have paints. */
@@ -88,7 +101,8 @@ function shine(
     const offset = y * stride + (column % stride);
     const colour = cells[offset]!;
     if (isGlowing(colour)) continue;
-    if (!known.has(colour)) known.set(colour, litBy(white, glare.shares[level], colour));
+    if (!known.has(colour))
+      known.set(colour, litBy(white, glare.shares[level], glare.stain ?? 0, colour));
     cells[offset] = known.get(colour)!;
   }
 }
@@ -124,7 +138,7 @@ export function patchOfLight(
   const depth = depthOfPatch(tile, reach);
   for (const [left, row, width, level] of patchOf(housing, reach, depth))
     shine(tile, x + lean + left, ground + row, width, glare, level);
-  for (let row = -depth; row <= 0; row++)
+  for (let row = -depth; row <= depth >> 1; row++)
     beam(tile, x + lean, ground + row, reach * (0.6 + (row / depth) * 0.2), glare, 1);
 }
 
@@ -207,14 +221,17 @@ export function firelight(tile: Tile, x: number, foot: number, reach: number): v
   }
 }
 
-/** A paper lantern: a ball of light on the leaves around it, and a star on the `ground`. */
-export function lanternGlow(tile: Tile, x: number, y: number, ground: number, glare: Glare): void {
+/** A hanging lantern: a ball of light on the leaves around it, and its patch on the `ground`. */
+export function lanternGlow(
+  tile: Tile,
+  { x, y, ground, reach, glare = WARM, housing }: Cone,
+): void {
   halo(tile, x, y, 7, glare);
   for (let row = -9; row <= 9; row++) {
     const half = Math.sqrt(90 - row ** 2) + (row & 1);
     shine(tile, x - half, y + row, half * 2, glare, 1);
   }
-  patchOfLight(tile, { x, ground, reach: 20, glare, housing: 'star' });
+  patchOfLight(tile, { x, ground, reach, glare, housing });
 }
 
 /** Lights all that stands between a lamp and the `ground`, such as a desk or a wall. */

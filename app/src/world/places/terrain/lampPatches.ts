@@ -31,9 +31,18 @@ const FIGURES = {
   },
   /** A fan from a hood that opens toward the path. */
   hood: (across, down) => fading(Math.max(Math.abs(across) / (0.62 + down * 0.36), down * 0.98)),
-  /** A pointed star, from the holes of a punched or pleated shade. */
-  star: (across, down) =>
-    fading(Math.hypot(across, down) / (0.74 + 0.26 * Math.cos(Math.atan2(down, across) * 8))),
+  /** Six petals, from the pleats of a paper shade. */
+  rosette: (across, down) =>
+    fading(Math.hypot(across, down) / (0.82 + 0.18 * Math.cos(Math.atan2(down, across) * 6))),
+  /** Four panes behind the cross of a cage. */
+  cage: (across, down) => {
+    const out = Math.abs(across) + Math.abs(down) * 0.8;
+    if (out >= 1) return undefined;
+    return Math.abs(across) < 0.05 || Math.abs(down) < 0.05 ? 2 : out < 0.72 ? 0 : 1;
+  },
+  /** An oblong that fades as it comes nearer. */
+  screen: (across, down) =>
+    Math.abs(across + down * 0.14) > 0.72 ? undefined : fading(0.55 + down * 0.44),
   /** A grid, like the bank of lamps on a mast. */
   panel: (across, down) => {
     const x = Math.abs(across + down * 0.16);

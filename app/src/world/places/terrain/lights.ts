@@ -103,13 +103,14 @@ export function stringLights(
 }
 
 const PAPERS = {
-  amber: { glare: WARM, lit: glass(true), unlit: { g: 0xffb04a, G: 0xffd98a } },
+  amber: { housing: 'cage', glare: WARM, lit: glass(true), unlit: { g: 0xffb04a, G: 0xffd98a } },
   red: {
+    housing: 'rosette',
     glare: RED_PAPER,
     lit: { g: glow(0xff6860), G: glow(0xffc8a0) },
     unlit: { g: 0xe8503c, G: 0xff9070 },
   },
-};
+} as const;
 
 /** A paper lantern on a cord tied at `x`, `y`, over the stage's path. */
 export function hangLantern(
@@ -119,9 +120,9 @@ export function hangLantern(
   y: number,
   paper: keyof typeof PAPERS = 'amber',
 ): void {
-  const { glare, lit, unlit } = PAPERS[paper];
+  const { housing, glare, lit, unlit } = PAPERS[paper];
   const palette = { k: 0x3f2a2c, ...(night ? lit : unlit) };
-  if (night) lanternGlow(tile, x, y + 7, 105, glare);
+  if (night) lanternGlow(tile, { x, y: y + 7, ground: 103, reach: 18, glare, housing });
   tile.rect(x, y, 1, 4, palette.k);
   tile.stamp(x - 2, y + 4, ['.kkk.', 'gGGgg', 'gGGgg', 'ggggg', '.ggg.', '.kkk.'], palette);
 }

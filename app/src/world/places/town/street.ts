@@ -63,7 +63,7 @@ const LAMPS = {
   harbour: {
     large: '..kkk.. .k...k. .kkkkk. kgwkwgk kkkkkkk kgwkwgk .kkkkk. ...k...',
     small: '.k. kkk gwg kkk',
-    housing: 'star',
+    housing: 'cage',
     glare: WARM,
   },
   globe: {

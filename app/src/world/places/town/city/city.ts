@@ -53,8 +53,8 @@ const SMALL_TOWERS: Tower[] = TOWERS.map((tower) => ({
 }));
 
 const BLOCKS: Block[] = [
-  { x: 0, top: 50, bays: 3, wall: WALLS.brick, cloth: TEAL },
-  { x: 33, top: 60, bays: 3, wall: WALLS.ochre, cloth: RED, roof: 'mansard' },
+  { x: 2, top: 50, bays: 3, wall: WALLS.brick, cloth: TEAL },
+  { x: 35, top: 60, bays: 3, wall: WALLS.ochre, cloth: RED, roof: 'mansard' },
   { x: 118, top: 60, bays: 3, wall: WALLS.mint, cloth: WALLS.ochre },
   { x: 151, top: 50, bays: 2, wall: WALLS.brick, cloth: TEAL, roof: 'gable' },
   { x: 184, top: 60, bays: 4, wall: WALLS.ochre, cloth: TEAL },
@@ -111,7 +111,7 @@ function paintPavement(tile: Tile, night: boolean, random: Random): void {
     tile.rect(x - 5, 94, 11, 4, IRON_LIGHT).rect(x - 6, 93, 13, 1, KERB);
   }
   seasonProps(tile, 98, [0]);
-  for (const x of [46, 146, 250]) lampPost(tile, night, x, 97, 32, 'tube');
+  for (const x of [38, 156, 250]) lampPost(tile, night, x, 97, 32, 'tube');
   tile.rect(178, 66, 2, 31, IRON).rect(178, 72, 1, 25, IRON_LIGHT);
   for (const x of [196]) tile.stamp(x, 89, HYDRANT, { l: 0xf2766a, r: RED, d: 0x9c2c48, s: KERB });
   tile.oval(92, 111, 6, 2, 0x8f8aa0).oval(92, 111, 4, 1, 0xa8a2b2);

@@ -35,7 +35,7 @@ const PROPS = {
 
 const SKYLINE: Tower[] = [
   { x: 2, top: 40, width: 11, wall: 0x8f9cd0, crown: 'mast' },
-  { x: 50, top: 38, width: 13, wall: 0x8f9cd0, crown: 'spire' },
+  { x: 55, top: 38, width: 13, wall: 0x8f9cd0, crown: 'spire' },
   { x: 146, top: 40, width: 13, wall: 0xe8d0b0, crown: 'dome' },
   { x: 176, top: 30, width: 9, wall: 0x8f9cd0, crown: 'mast' },
   { x: 204, top: 38, width: 13, wall: 0xe8d0b0, crown: 'spire' },
@@ -121,14 +121,13 @@ function pond(
 function paintGardens(tile: Tile, night: boolean, random: Random): void {
   lawn(tile, random, [76, 98]);
   litter(tile, 90, [79, 92]);
-  pond(tile, night, random, 102, 84, 40, 8);
-  footbridge(tile, night, 100, 83, 28);
-  if (night) spillOfLight(tile, { x: 7, width: 37, sill: 86, rows: [86, 93] });
-  bandstand(tile, night, 25, 86, 5);
-  leafyTree(tile, 160, 82, 34);
+  pond(tile, night, random, 100, 86, 36, 6);
+  footbridge(tile, night, 99, 86, 21);
+  if (night) spillOfLight(tile, { x: 12, width: 37, sill: 86, rows: [86, 93] });
+  bandstand(tile, night, 30, 86, 5);
   leafyTree(tile, 204, 86, 46);
   leafyTree(tile, 240, 83, 36, GRASS);
-  for (const x of [178, 226]) bush(tile, x, 84, 6, GRASS);
+  for (const x of [226]) bush(tile, x, 84, 6, GRASS);
 }
 
 function gravel(tile: Tile, random: Random, top: number, depth: number): void {
@@ -145,11 +144,10 @@ function paintPath(tile: Tile, night: boolean, random: Random): void {
   for (let x = 0; x < tile.width; x += 8)
     tile.stamp(x, 115, ['..kkkk..', '.k....k.', 'k......k', 'k......k', 'k......k'], { k: IRON });
   flowers(tile, 8, [93, 95]);
-  seasonProps(tile, 97, [190]);
-  for (const x of [132, 248]) lampPost(tile, night, x, 97, 32, 'globe');
-  fountain(tile, night, 164, 97, 5);
-  lampPost(tile, night, 66, 97, 26, 'globe');
-  bench(tile, 104, 99);
+  seasonProps(tile, 97, [2]);
+  for (const x of [70, 138, 244]) lampPost(tile, night, x, 97, 30, 'globe');
+  fountain(tile, night, 163, 97, 5);
+  bench(tile, 186, 99);
   tile.draw(212, 84, under(streetlit, night, sprite(CART, PROPS)));
   for (let tier = 0; tier < 3; tier++)
     awning(tile, night, 218 - tier * 3, 78 + tier * 2, 7 + tier * 6, 3, PROPS.r);
@@ -180,19 +178,19 @@ export const cityPark: Place = {
           to: 320,
         });
         skyscrapers(tile, night, random, { towers: SKYLINE, base: 66, haze: 0.6 });
-        wheelLegs(tile, 98, 28, 40);
+        wheelLegs(tile, 98, 27, 40);
       },
-      movers: [bigWheel(98, 28, 23)],
-      passersBy: overhead(0, ['biplane', 'geese', 'helicopter']),
+      movers: [bigWheel(98, 27, 23)],
+      passersBy: overhead(-2, ['helicopter', 'geese', 'biplane']),
     },
-    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 69, 7) },
+    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 66, 7) },
     {
       speed: 0.5,
       paint: paintGardens,
-      movers: [{ ...bobbing(92, 83, SWAN), seasons: UNFROZEN }],
+      movers: [{ ...bobbing(94, 85, SWAN), seasons: UNFROZEN }],
       passersBy: passing(92, 'runner', 'dogWalker', 'cyclist'),
     },
-    { speed: 1, paint: paintPath, movers: [fountainSpray(164, 97, 5), bobbing(224, 72, BALLOONS)] },
+    { speed: 1, paint: paintPath, movers: [fountainSpray(163, 97, 5), bobbing(224, 72, BALLOONS)] },
   ],
   strip: [
     {

@@ -8,7 +8,7 @@ import { flowers, GRASS, lawn } from '../../terrain/ground';
 import { along, hills, rolling } from '../../terrain/land';
 import { LAMP, moonRim, stringLights } from '../../terrain/lights';
 import { fireflies, smoke } from '../../terrain/movers';
-import { overhead, passing } from '../../terrain/passersBy';
+import { overhead, passerBy } from '../../terrain/passersBy';
 import { isWinter, litter, turf, turfColour } from '../../terrain/seasonal';
 import { seasonProps } from '../../terrain/seasonProps';
 import type { Tile } from '../../Tile';
@@ -180,10 +180,10 @@ function paintPavement(tile: Tile, night: boolean, random: Random): void {
   ] as const)
     picketFence(tile, from, to, 96, 9);
   flowers(tile, 10, [114, 115], [TRIM, PROPS.y, PROPS.p]);
-  seasonProps(tile, 97, [200]);
+  seasonProps(tile, 97, [206]);
   stand(tile, 30, 98, MAILBOX, PROPS);
   stand(tile, 190, 96, MAILBOX, { ...PROPS, b: PROPS.r, B: PROPS.R, r: PROPS.y });
-  stand(tile, 226, 98, WAGON, PROPS);
+  stand(tile, 138, 99, WAGON, PROPS);
   for (const x of [81, 180, 250]) lampPost(tile, night, x, 97, 32, 'hood');
 }
 
@@ -229,7 +229,11 @@ export const neighborhood: Place = {
       speed: 0.5,
       paint: paintGardens,
       movers: [smoke(95, 41, 14), fireflies(144, 62, 26)],
-      passersBy: passing(93, 'cyclist', 'runner', 'dogWalker'),
+      passersBy: [
+        passerBy('cyclist', 40, 93),
+        passerBy('runner', 140, 93),
+        passerBy('dogWalker', 180, 93),
+      ],
     },
     { speed: 1, paint: paintPavement, movers: [sprinkler(154, 95, 14)] },
   ],

@@ -5,7 +5,7 @@ import { rowsOf } from '../../terrain/drawing';
 import { BLOSSOM, GINKGO, MAPLE } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 
-const SWAG = 40;
+const SWAG = 36;
 
 const GARLANDS: Record<Season, { cord: number; charm: string; colours: number[] }> = {
   spring: {

@@ -3,7 +3,7 @@ import { channels, glow, isGlowing, rgb, type Colour } from '../../../pixels/col
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover, Place } from '../../place';
 import { flipbook, paintFrames, stand } from '../../terrain/drawing';
-import { coneOfLight, ELECTRIC, INDOORS, patchOfLight, spotlight } from '../../terrain/lampLight';
+import { coneOfLight, INDOORS, patchOfLight, SCREEN, spotlight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE, relight } from '../../terrain/lights';
 import { overhead } from '../../terrain/passersBy';
 import { isWinter } from '../../terrain/seasonal';
@@ -51,10 +51,8 @@ function afterHours(colour: Colour): Colour {
 function paintWall(tile: Tile, night: boolean, random: Random): void {
   const row = (onStage: number): number => HEADROOM + onStage;
   paintHall(tile, random);
-  wallClock(tile, 21, row(6), 9);
   planningBoard(tile, 1, row(38));
   for (const y of [42, 53, 64]) shelfOfFiles(tile, random, 134, row(y), 30, 7);
-  for (const x of [138, 149]) filingCabinet(tile, x, row(93), 3);
   for (const x of WINDOW_MIDDLES)
     garland(tile, x - WINDOW_REACH, WINDOW_REACH * 2 + 1, TRANSOM + 2);
   for (const x of [21, 149]) {
@@ -65,6 +63,7 @@ function paintWall(tile: Tile, night: boolean, random: Random): void {
     });
   }
   if (night) relight(tile, afterHours);
+  wallClock(tile, 21, row(6), 9, night ? glow(0xf8e4b8) : OFFICE.W);
 }
 
 function floorboards(tile: Tile, top: number): void {
@@ -80,11 +79,12 @@ function paintDesks(tile: Tile, night: boolean): void {
   floorboards(tile, 94);
   for (const x of [76, 196]) {
     tile.rect(x + 1, 95, 42, 2, FLOOR_SHADE);
-    if (night) patchOfLight(tile, { x: x + 20, ground: 104, reach: 21, glare: ELECTRIC });
+    if (night)
+      patchOfLight(tile, { x: x + 20, ground: 104, reach: 22, glare: SCREEN, housing: 'screen' });
     stand(tile, x, 95, DESK, night ? { ...OFFICE, y: LAMP } : OFFICE);
     stand(tile, x + 14, 97, CHAIR, x > 128 ? { ...OFFICE, r: OFFICE.y, R: OFFICE.w } : OFFICE);
   }
-  for (const x of [24, 168]) {
+  for (const x of [26, 176]) {
     if (night)
       coneOfLight(tile, {
         x: x + 5,
@@ -92,14 +92,14 @@ function paintDesks(tile: Tile, night: boolean): void {
         ground: 104,
         reach: 20,
         glare: INDOORS,
-        housing: 'star',
+        housing: 'hood',
       });
     stand(tile, x, 96, FLOOR_LAMP, { ...OFFICE, L: LAMP_CORE, ...(night && { y: LAMP }) });
   }
-  stand(tile, 2, 96, PALM, OFFICE);
+  stand(tile, 5, 96, PALM, OFFICE);
   stand(tile, 128, 96, WATER_COOLER, OFFICE);
-  if (isWinter(tile)) stand(tile, 146, 97, COAT_STAND, OFFICE);
-  else seasonProps(tile, 97, [144]);
+  if (isWinter(tile)) stand(tile, 152, 97, COAT_STAND, OFFICE);
+  else seasonProps(tile, 97, [148]);
   if (night) relight(tile, afterHours);
 }
 
@@ -179,7 +179,7 @@ export const office: Place = {
     {
       speed: 0.125,
       paint: paintSkyline,
-      passersBy: overhead(4, ['airliner', 'helicopter', 'geese']),
+      passersBy: overhead(-12, ['airliner', 'helicopter', 'geese']),
     },
     { speed: 0.25, paint: (tile) => paintTreetops(tile, 70, 9) },
     { speed: 0.5, indoors: true, paint: paintWall, headroom: HEADROOM },

@@ -1,6 +1,6 @@
 // The office's back wall: its windows, and what hangs between them.
 import { between, pickOne, type Random } from '@core/random';
-import { CLEAR, ramp } from '../../../pixels/colour';
+import { CLEAR, ramp, type Colour } from '../../../pixels/colour';
 import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { OFFICE } from './furniture';
@@ -90,9 +90,23 @@ export function planningBoard(tile: Tile, x: number, y: number): void {
   tile.rect(x + 33, y + 4, 4, 1, red).rect(x + 36, y + 4, 1, 4, red);
 }
 
-export function wallClock(tile: Tile, x: number, y: number, radius: number): void {
-  tile.oval(x, y, radius, radius, dark).oval(x, y, radius - 1, radius - 1, white);
-  tile.line(x, y, x, y - radius + 2, dark).line(x, y, x + (radius >> 1), y, red);
+export function wallClock(
+  tile: Tile,
+  x: number,
+  y: number,
+  radius: number,
+  face: Colour = white,
+): void {
+  tile.oval(x, y, radius, radius, dark).oval(x, y, radius - 1, radius - 1, face);
+  if (radius > 5)
+    for (const [across, down] of [
+      [0, -1],
+      [1, 0],
+      [0, 1],
+      [-1, 0],
+    ] as const)
+      tile.dot(x + across * (radius - 2), y + down * (radius - 2), steel);
+  tile.line(x, y, x, y - Math.ceil(radius * 0.5), dark).line(x, y, x + (radius >> 1), y, red);
 }
 
 export function shelfOfFiles(

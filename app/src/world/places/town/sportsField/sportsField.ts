@@ -8,7 +8,7 @@ import { COLD, coneOfLight, patchOfLight } from '../../terrain/lampLight';
 import { hills, rolling, streaks } from '../../terrain/land';
 import { LAMP, relight, under } from '../../terrain/lights';
 import { nightfall } from '../../terrain/nightfall';
-import { passing } from '../../terrain/passersBy';
+import { passerBy, passing } from '../../terrain/passersBy';
 import { isWinter, litter, SNOW, snowbank, turfColour } from '../../terrain/seasonal';
 import { seasonProps } from '../../terrain/seasonProps';
 import type { Tile } from '../../Tile';
@@ -99,7 +99,7 @@ function paintPitch(tile: Tile, top: number, bottom: number): void {
 }
 
 function paintStands(tile: Tile, night: boolean, random: Random): void {
-  for (const x of [50, 178]) floodlight(tile, night, x, 4, 62, 2);
+  for (const x of [51, 174]) floodlight(tile, night, x, 9, 62, 2);
   grandstand(tile, night, random, { x: 60, foot: 60, width: 99, tiers: 3, seat: 2 });
   terrace(tile, random, { x: 188, foot: 60, width: 56, tiers: 2, seat: 2 });
   scoreboard(tile, 4, 26, 62);
@@ -149,9 +149,9 @@ function paintTrack(tile: Tile, night: boolean, random: Random): void {
   snowbank(tile, 94, 4);
   snowbank(tile, 114, 4);
   verge(tile, random, 2);
-  if (isWinter(tile)) seasonProps(tile, 96, [4, 212]);
+  if (isWinter(tile)) seasonProps(tile, 96, [128]);
   else for (const x of [4, 12, 240]) stand(tile, x, 94, CONE, KIT);
-  stand(tile, 140, 96, HURDLE, KIT);
+  stand(tile, 152, 96, HURDLE, KIT);
   stand(tile, 176, 94, PODIUM, KIT);
   if (night)
     for (const x of [86, 190])
@@ -194,14 +194,16 @@ export const sportsField: Place = {
         treeLine(tile, random, 56, 5);
       },
       passersBy: [
-        ...passing(14, 'biplane', 'helicopter', 'airliner'),
+        passerBy('biplane', 40, 6),
         {
-          x: 136,
-          y: 8,
+          x: 63,
+          y: 2,
           frameMs: 1000,
           drift: 3,
           frames: (night) => [under(streetlit, night, sprite(BLIMP, KIT))],
         },
+        passerBy('airliner', 110, 6),
+        passerBy('helicopter', 180, 6),
       ],
     },
     {

@@ -17,11 +17,11 @@ export const STEEL = 0xaab6d0;
 const NAVY = 0x28427e;
 const SKINS = [0xf6cfa8, 0xe0a878, 0xa86c44];
 const HAIR = [IRON, 0x8a5638, GOLD];
-const SEATS = 0x3c4670;
+const SEATS = 0x4c5888;
 
 /** Sitting, cheering, and holding up a scarf. `c` is their team's colour. */
 const FANS = [
-  '..... .hhh. .sss. .sss. ccWcc ccccc',
+  '..... .hhh. .sss. .sss. ccccc ccccc',
   's...s shhhs csssc .sss. .cWc. .ccc.',
   'cWcWc shhhs csssc .sss. .ccc. .ccc.',
 ].map(rowsOf);
@@ -47,14 +47,14 @@ export function terrace(
     const y = foot - (tier + 1) * rise;
     tile.rect(x, y, width, rise, SEATS);
     for (let column = 2 + (tier % 2) * (gap >> 1); column < width - gap; column += gap) {
-      const shirt = column < width * 0.62 ? 0x5ca8f0 : AWAY;
+      const shirt = column < width * 0.36 ? 0x5ca8f0 : AWAY;
       const [skin, hair, fan] = [
         pickOne(random, SKINS),
         pickOne(random, HAIR),
-        pickOne(random, [fans[0]!, ...fans]),
+        pickOne(random, [fans[0]!, fans[0]!, fans[0]!, ...fans]),
       ];
       // In the cold, hats in the team's colour.
-      if (random() < 0.9)
+      if (random() < 0.96)
         tile.stamp(x + column, y, fan, {
           s: skin,
           h: isWinter(tile) ? shirt : hair,
@@ -102,16 +102,6 @@ export function grandstand(tile: Tile, night: boolean, random: Random, stand: St
   }
 }
 
-const FLARE = [
-  [-14, 0],
-  [14, 0],
-  [0, -9],
-  [-9, -7],
-  [9, -7],
-  [-9, 7],
-  [9, 7],
-] as const;
-
 export function floodlight(
   tile: Tile,
   night: boolean,
@@ -122,10 +112,11 @@ export function floodlight(
 ): void {
   const [width, height] = [(bulb + 1) * 4 + 1, (bulb + 1) * 2 + 1];
   const left = x - (width >> 1);
-  if (night && bulb === 2) {
-    for (const [across, up] of FLARE)
-      tile.line(x, top + 3, x + across, top + 3 + up, glow(0x8cb0e8));
-  }
+  if (night && bulb === 2)
+    tile
+      .oval(x, top + 3, 12, 8, glow(0x344878))
+      .oval(x, top + 3, 9, 6, glow(0x5c7cb8))
+      .rect(x - 16, top + 3, 33, 1, glow(0x8cb0e8));
   tile
     .rect(x, top, 1, foot - top, STEEL)
     .rect(x + 1, top + 1, bulb - 1, foot - top - 1, IRON_LIGHT);
