@@ -90,6 +90,11 @@ describe('people stay inside the frame with both eyes in sight', () => {
     expect(faultsOf(looks, (index) => [EVERY_FRAME[index % EVERY_FRAME.length]!])).toEqual([]);
   });
 
+  test('with the broadest back in every frame', () => {
+    const look: Dressed = { ...PLAIN, body: 'broad', extras: ['backpack'] };
+    expect(faultsOf([look], () => EVERY_FRAME)).toEqual([]);
+  });
+
   test('with every hat on every hair at the top of a jump', () => {
     const looks = HATS.flatMap((hat) => HAIR_STYLES.map((hair) => ({ ...PLAIN, hat, hair })));
     expect(faultsOf(looks, () => [['jump', 2]])).toEqual([]);

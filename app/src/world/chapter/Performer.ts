@@ -1,7 +1,7 @@
 import { PERSON_POSES } from '../figures/poses';
 import type { Actor, Clip, Facing, Pose, Role } from './plan';
 
-export type Gait = 'walk' | 'stride' | 'trudge' | 'run' | 'chase' | 'conga';
+export type Gait = 'walk' | 'stride' | 'trudge' | 'run' | 'chase' | 'flee' | 'scatter' | 'conga';
 
 /** Art pixels a millisecond at which the feet do not slide. Pets keep the same paces. */
 export const paceOf = (gait: Gait): number =>
@@ -14,6 +14,8 @@ const UNTIMED: readonly Pose[] = [
   'trudge',
   'run',
   'chase',
+  'flee',
+  'scatter',
   'idle',
   'sit',
   'sleep',
@@ -22,6 +24,13 @@ const UNTIMED: readonly Pose[] = [
   'clap',
   'bow',
 ];
+/** What a pet does at the same pace, where it has no such gait. */
+const PET_GAITS: Partial<Record<Gait, Gait>> = {
+  trudge: 'walk',
+  conga: 'walk',
+  flee: 'run',
+  scatter: 'stride',
+};
 /** Just out of sight, on the left. */
 export const WINGS = -18;
 const ROUNDING_MS = 1e-6;
@@ -44,9 +53,8 @@ export class Performer implements Actor {
     return this.role.species === 'human' ? 'idle' : 'sit';
   }
 
-  /** A pet has no sad walk, but keeps the same pace. */
   able(gait: Gait): Pose {
-    return gait === 'trudge' && this.role.species !== 'human' ? 'walk' : gait;
+    return this.role.species === 'human' ? gait : (PET_GAITS[gait] ?? gait);
   }
 
   appear(time: number, x: number, y: number): this {
@@ -93,6 +101,11 @@ export class Performer implements Actor {
     const distance = Math.abs(x - this.x) || Math.abs(y - this.y);
     const chosen = gait ?? (distance > FARTHEST_STROLL ? 'run' : 'stride');
     return this.faceTowards(x).play(this.able(chosen), distance / paceOf(chosen), x, y);
+  }
+
+  /** Steps into a lane before going along it, so as to pass others clear of their faces. */
+  goByLane(x: number, y: number): this {
+    return this.go(this.x, y).go(x, y);
   }
 
   /** Holds a pose `height` above the ground, as on a saddle. */

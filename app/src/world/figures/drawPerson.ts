@@ -20,6 +20,12 @@ const GROUND_ROW = PERSON_FRAME.height - 1;
 
 const blank = (): Pixels => new Pixels(PERSON_FRAME.width, PERSON_FRAME.height);
 
+/** How far ahead of the hips a row of a side-on torso lies. */
+function slantAt(row: number, pitch = 0): number {
+  const atShoulders = 2 + pitch;
+  return Math.max(0, atShoulders - Math.floor((Math.max(0, row) * atShoulders) / 6));
+}
+
 /** Everything between the hair that hangs behind and the head. */
 function addBody(figure: Pixels, look: Look, stance: Stance, build: Build): void {
   const { onBack, onFront } = wardrobeOf(look);
@@ -29,7 +35,7 @@ function addBody(figure: Pixels, look: Look, stance: Stance, build: Build): void
       const cutAbove = build.torsoCuts.filter((cut) => cut < row).length;
       const y = TORSO_TOP + shoulderDrop(stance, build) + row - cutAbove;
       if (build.torsoCuts.includes(row) || y >= GROUND_ROW) return;
-      const slant = stance.sideOn ? Math.max(0, 2 - Math.floor(Math.max(0, row) / 3)) : 0;
+      const slant = stance.sideOn ? slantAt(row, stance.pitch) : 0;
       figure.stamp(figure.width / 2 + (stance.lean ?? 0) + slant + left, y, [letters], colours);
     });
   };

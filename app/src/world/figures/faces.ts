@@ -63,6 +63,17 @@ export const FACES = {
     ............mm
   `,
   ),
+  squeal: sprite(
+    6,
+    `
+    .........we...we
+    .........we...we
+    .
+    ...........MMMM
+    ...........MttM
+    ............MM
+  `,
+  ),
   bite: sprite(
     6,
     `

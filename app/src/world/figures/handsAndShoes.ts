@@ -2,7 +2,7 @@ import type { Palette } from '../pixels/Pixels';
 import { sprite } from './sprite';
 import { lettered, LEATHER, TRIM } from './tones';
 
-/** L l wood, B bread, g lettuce, i iron, b a book's cover, T a tennis ball, and TRIM. */
+/** L l wood, B bread, g lettuce, i iron, b a book's cover, T a tennis ball, P ice cream, and TRIM. */
 export const PROPS: Palette = {
   ...TRIM,
   ...lettered('LlnN', LEATHER),
@@ -11,6 +11,7 @@ export const PROPS: Palette = {
   i: 0x8f97ad,
   b: 0x3c6fd0,
   T: 0xd8f03c,
+  P: 0xff8fb8,
 };
 
 /** The wrist is in column 2. */
@@ -41,12 +42,76 @@ export const HANDS = {
     ..ss
   `,
   ),
-  sandwich: sprite(
+  spread: sprite(
     -3,
     `
-    .BBBBL
-    grgrgg
-    .BBBBL
+    ..S
+    ..s.SSS
+    ..sSs
+    ..sssSS
+    ..zss
+    ...zsSS
+  `,
+  ),
+  sandwich: sprite(
+    -4,
+    `
+    .BBBBBB
+    BBBBBBBL
+    gggggggg
+    .rryyrr
+    BBBBBBBL
+    .LssLLL
+    ..zs
+  `,
+  ),
+  melon: sprite(
+    -4,
+    `
+    grrrrrrrg
+    gwrerrewg
+    gwrrrrrwg
+    .gwwrwwg
+    ..ggggg
+    ..ss
+  `,
+  ),
+  cone: sprite(
+    -7,
+    `
+    ..PPP
+    .PwPPP
+    .PPPPP
+    .wwwwv
+    .wwwvv
+    .BLBLB
+    ..BLB
+    ..ssB
+    ..zs
+  `,
+  ),
+  mallowOut: sprite(
+    -5,
+    `
+    .......wwww
+    .......wwww
+    .......wwwB
+    ......LBBBB
+    ....LL
+    ..ss
+    ..zs
+  `,
+  ),
+  mallowUp: sprite(
+    -7,
+    `
+    .wwww
+    .wwww
+    .wwwB
+    .BBBB
+    ...L
+    ...L
+    ...L
     ..ss
     ..zs
   `,

@@ -57,7 +57,7 @@ function drawLimb(joints: readonly Point[], { thickness, materialAt }: LimbStyle
 }
 
 export function drawArm(look: Look, stance: Stance, side: Side, build: Build): Pixels {
-  const { arms, lean = 0, sideOn } = stance;
+  const { arms, lean = 0, sideOn, pitch = 0 } = stance;
   const dip = shoulderDrop(stance, build);
   const { sleeves, sleeveLength, sleeveStripes } = OUTFIT_ART[look.outfit];
   const [elbowX, elbowY, handX, handY, hand = 'fist'] = arms[side === 'near' ? 0 : 1];
@@ -68,7 +68,7 @@ export function drawArm(look: Look, stance: Stance, side: Side, build: Build): P
     SHOULDER_ROW + dip + Math.round((y - SHOULDER_ROW) * build.arms);
   const wrist: Point = [handX + reach, rowOf(handY)];
   const shoulder: Point = [
-    SHOULDERS[sideOn ? 'sideOn' : 'square'][side] + girth + lean,
+    SHOULDERS[sideOn ? 'sideOn' : 'square'][side] + girth + lean + pitch,
     SHOULDER_ROW + dip,
   ];
   const skin = SKIN_TONES[look.skin];

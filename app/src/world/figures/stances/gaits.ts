@@ -90,20 +90,53 @@ const RUN = RUN_LEG.map((_, frame): Stance => ({
   sideOn: true,
 }));
 
-const KICKS: Partial<Record<number, Leg>> = {
-  5: [15, 34, 16, 35],
-  6: [19, 33, 23, 34, 'toeUp'],
-  7: [17, 33, 21, 35, 'toeUp'],
-};
-const CONGA = WALK.map(({ legs, dip }, frame): Stance => ({
+/** Never both under the body, so that any one frame is a run. */
+const SPRINT_LEG: Leg[] = [
+  [17, 32, 21, 34, 'toeUp'],
+  [17, 33, 18, 37],
+  [16, 33, 15, 37],
+  [8, 34, 3, 33, 'toeDown'],
+  [8, 34, 3, 31, 'toeDown'],
+  [9, 35, 4, 32, 'toeDown'],
+];
+const SPRINT = SPRINT_LEG.map((_, frame): Omit<Stance, 'arms'> => ({
+  legs: legsAt(SPRINT_LEG, frame),
+  lean: -3,
+  pitch: 3,
+  headLean: 5,
+  dip: [0, 1, 1][frame % 3],
+  sideOn: true,
+}));
+const CHASE = SPRINT.map((step, frame): Stance => ({
+  ...step,
   arms: [
-    [14, 27, 21, 27],
-    [23, 25, 26, 25],
+    [12, 25, 9, frame < 3 ? 27 : 25],
+    [25, 27, 29, 26, 'spread'],
   ],
-  legs: [KICKS[frame] ?? legs[0], legs[1]],
+  face: 'glad',
+  farArmInFront: true,
+}));
+const FLEE = SPRINT.map((step, frame): Stance => ({
+  ...step,
+  arms: [
+    frame < 3 ? [12, 26, 8, 23, 'open'] : [12, 25, 9, 27],
+    frame < 3 ? [26, 28, 30, 26] : [27, 26, 31, 21, 'open'],
+  ],
+  face: 'squeal',
+}));
+
+/** One hand on the shoulder ahead and the other swung back, so that no arm crosses the chest. */
+export const CONGA_HOLD: Stance['arms'] = [
+  [12, 27, 13, 29],
+  [23, 27, 28, 25, 'open'],
+];
+const CONGA = WALK.map(({ legs, dip }): Stance => ({
+  arms: CONGA_HOLD,
+  legs,
   dip,
-  headLean: frame > 5 ? -1 : 0,
-  face: frame > 4 ? 'laugh' : 'glad',
+  headLean: 1,
+  face: 'glad',
+  sideOn: true,
 }));
 
 export const GAITS = {
@@ -111,14 +144,9 @@ export const GAITS = {
   stride: WALK,
   trudge: WALK.map((step): Stance => ({ ...step, dip: 1, headDip: 1, face: 'sad' })),
   run: RUN,
-  chase: RUN.map((step): Stance => ({
-    ...step,
-    arms: [
-      [10, 25, 8, 27],
-      [24, 26, 28, 26, 'open'],
-    ],
-    farArmInFront: true,
-  })),
+  chase: CHASE,
+  flee: FLEE,
+  scatter: FLEE,
   conga: CONGA,
   carry: WALK.map((step): Stance => ({ ...step, arms: CRADLING })),
   push: WALK.map((step): Stance => ({ ...step, arms: CRADLING, lean: 1 })),

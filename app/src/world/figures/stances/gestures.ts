@@ -16,6 +16,8 @@ import {
   type Stance,
 } from './stance';
 import type { Face } from '../faces';
+import type { Hand } from '../handsAndShoes';
+import { CONGA_HOLD } from './gaits';
 
 const waving = (handX: number, handY: number): Stance => ({
   arms: [NEAR_DOWN, [25, 23, handX, handY, 'open']],
@@ -29,6 +31,13 @@ const eating = (arm: Arm, face: Face): Stance => ({
   face,
   farArmInFront: true,
 });
+/** Held out, brought to an open mouth, bitten and enjoyed. `x` and `y` are the wrist at the bite. */
+const meal = (food: Hand, x: number, y: number): Stance[] => [
+  eating([23, 28, 25, y, food], 'glad'),
+  eating([23, 28, x + 2, y, food], 'squeal'),
+  { ...eating([23, 28, x, y, food], 'blink'), headDip: 1 },
+  eating([23, 28, 25, y + 1, food], 'laugh'),
+];
 const reaching = (spread: number, handY: number): Stance['arms'] => [
   [6, 22, 5 - spread, handY, 'open'],
   [24, 22, 25 + spread, handY, 'open'],
@@ -77,12 +86,30 @@ export const GESTURES = {
   idle: [STILL, STILL, STILL, EXHALED, EXHALED, EXHALED, { ...EXHALED, face: 'blink' }, STILL],
   wave: [waving(25, 18), waving(27, 18), waving(28, 20), waving(27, 18)],
   sit: [SITTING, SITTING, { ...SITTING, headDip: 1 }, { ...SITTING, headDip: 1, face: 'blink' }],
-  eat: [
-    eating([22, 28, 24, 26, 'sandwich'], 'calm'),
-    eating([23, 27, 21, 24, 'sandwich'], 'bite'),
-    eating([23, 27, 20, 24, 'sandwich'], 'blink'),
-    eating([22, 28, 24, 26, 'sandwich'], 'laugh'),
-  ],
+  eat: meal('sandwich', 20, 26),
+  eatMelon: meal('melon', 18, 27),
+  lick: meal('cone', 22, 27),
+  nibble: meal('mallowUp', 22, 30),
+  brown: [27, 26].map((y, beat) => eating([22, 28, 23, y, 'mallowOut'], beat ? 'glad' : 'keen')),
+  yawn: [0, 1].map((spread): Stance => ({
+    ...SITTING,
+    arms: reaching(spread, 16 - spread),
+    lean: 0,
+    face: spread ? 'asleep' : 'squeal',
+    farArmInFront: true,
+  })),
+  congaKick: (
+    [
+      [19, 33, 24, 34, 'toeUp'],
+      [19, 32, 24, 32, 'toeUp'],
+    ] satisfies Leg[]
+  ).map((leg): Stance => ({
+    arms: [[10, 26, 7, 28], CONGA_HOLD[1]],
+    legs: [leg, [15, 34, 14, 37]],
+    lean: -1,
+    face: 'laugh',
+    sideOn: true,
+  })),
   jump: [
     { arms: [[8, 27, 6, 28], FAR_DOWN], legs: CROUCHED, dip: 2 },
     {

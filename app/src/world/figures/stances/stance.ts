@@ -33,6 +33,8 @@ export interface Stance {
   seated?: boolean;
   /** Turned to the way ahead, and leaning into it. */
   sideOn?: boolean;
+  /** How much further the shoulders are thrown ahead of the hips, side on. */
+  pitch?: number;
   /** Only the head shows. */
   inBed?: boolean;
 }
