@@ -1,7 +1,7 @@
 // What makes a corner to play in: something calm behind the players, and a seat for onlookers.
 import { between, seededRandom } from '@core/random';
 import { outlined } from '../figures/ink';
-import { mix, type Colour } from '../pixels/colour';
+import { CLEAR, mix, type Colour } from '../pixels/colour';
 import { lamplit } from '../pixels/light';
 import { Pixels } from '../pixels/Pixels';
 import { nightfall } from '../places/terrain/nightfall';
@@ -9,7 +9,7 @@ import { stillProp, type PropArt } from './propArt';
 
 const BOX = { light: 0xb4e084, base: 0x80c46c, shade: 0x5ca864, deep: 0x448c60 };
 const PETALS = [0xfff4f0, 0xffb4cc];
-const TURF = { light: 0xb0e080, base: 0x9cd474, shade: 0x7cbc68 };
+const TURF = { light: 0xb0e080, base: 0x9cd474, shade: 0x7cbc68, verge: 0x74b464 };
 
 /** Between the land and the figures, so that it recedes and dark hair still shows against it. */
 const inShadow = (colour: Colour): Colour => mix(nightfall(colour), lamplit(colour), 0.22);
@@ -53,13 +53,16 @@ function paintLawn(): Pixels {
   for (const y of [5, 14]) lawn.rect(0, y, width, y > 5 ? 5 : 4, TURF.light);
   for (let x = 3; x < width - 6; x += 5)
     lawn.stamp(x, between(random, 2, height - 4), ['g.g', '.g.'], { g: TURF.shade });
-  lawn.rect(0, 0, width, 2, TURF.shade);
+  lawn.rect(0, 0, width, 2, TURF.verge);
   for (const x of [0, width - 1]) lawn.rect(x, 0, 1, height, 0xf0e8dc);
   return lawn;
 }
 
-/** Lies at the foot of the hedge. */
-export const LAWN: PropArt = { ...stillProp('lawn', paintLawn), nightLight: inShadow };
+/** Lies at the foot of the hedge. At night only its verge does, so that lamplight on the paving shows. */
+export const LAWN: PropArt = {
+  ...stillProp('lawn', paintLawn),
+  nightLight: (colour) => (colour === TURF.verge ? inShadow(colour) : CLEAR),
+};
 
 const SLATS = { light: 0xe4f0fc, base: 0xd0e0f4, shade: 0xb0c4e4, iron: 0x4c5c84 };
 
