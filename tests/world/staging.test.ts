@@ -7,6 +7,8 @@ import { headCorner } from '@/world/figures/drawPerson';
 import { drawRole, timingOf } from '@/world/figures/drawRole';
 import { randomLook } from '@/world/figures/randomLook';
 import { CLEAR } from '@/world/pixels/colour';
+import { FLASH } from '@/world/props/effects';
+import { LAWN } from '@/world/props/park';
 import { frameIndex } from '@/world/render/film';
 import { figuresAt } from '@/world/stage/onStage';
 import { paintStage } from '@/world/stage/stageFilm';
@@ -111,6 +113,34 @@ it.each(ACTIVITY_NAMES)(
     }
   },
 );
+
+const GLANCE_MS = 130;
+
+it.each(ACTIVITY_NAMES)('shows every face of the largest company all through %s', (activity) => {
+  const faults = [1, 2, 3].flatMap((seed) => {
+    const company = companyOf(ROOM.people, ROOM.pets, seed);
+    const walk = walkOf([{ day, company, activity, stayMs: 0 }]);
+    // The camera's flash whitens the whole stage.
+    const cues = walk.cues.filter(({ art }) => art !== FLASH);
+    const { arriveAt, to } = walk.stops[0];
+    const times = Array.from(
+      { length: (to - arriveAt) / GLANCE_MS },
+      (_, glance) => arriveAt + glance * GLANCE_MS,
+    );
+    return times.flatMap((time) =>
+      hiddenFaces({ ...walk, cues }, time).map(
+        (fault) => `${fault} at ${time} ms with seed ${seed}`,
+      ),
+    );
+  });
+  expect(faults).toEqual([]);
+});
+
+it('leaves the paving in sight at night, where the lamps light it', () => {
+  const [lawn] = LAWN.paint();
+  const { cells } = lawn.recoloured(LAWN.nightLight).crop(0, 2, lawn.width, lawn.height - 2);
+  expect(new Set(cells)).toEqual(new Set([CLEAR]));
+});
 
 it('allows no conga alone and no fetch without a pet', () => {
   expect(ACTIVITY_NAMES.filter((activity) => canDo(activity, []))).toEqual(['picnic']);

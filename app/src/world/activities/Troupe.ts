@@ -15,6 +15,7 @@ interface Venue {
 }
 
 const FADE_MS = 300;
+const FAN = { from: 4, spacing: 20, edge: 10 };
 
 /** The party and the stage, as a script directs them. Its marks count `x` from the middle. */
 export class Troupe {
@@ -55,6 +56,19 @@ export class Troupe {
         const [x, y] = taken[index]!;
         return performer.go(this.middle + x, y).faceTowards(this.middle);
       });
+  }
+
+  /** Opens up a long line, so that people can leave it for other lanes without hiding a face. */
+  fanOut(): void {
+    if (this.people.length <= FAN.from) return;
+    const ranked = [...this.people].sort((a, b) => a.x - b.x);
+    const left = ranked[0]!.x;
+    ranked.forEach((person, rank) => {
+      const x = Math.min(left + rank * FAN.spacing, this.width - FAN.edge);
+      person.go(Math.max(person.x, x), person.y, 'run');
+    });
+    const openAt = lastToFinish(ranked);
+    for (const person of ranked) person.until(openAt);
   }
 
   /** Sends the pets to the front lane, once the people have their places. */

@@ -1,24 +1,24 @@
 import { LANES, type Mark } from '../chapter/formations';
 import { paceOf, type Performer } from '../chapter/Performer';
 import { BURST, DUST, STARTLE } from '../props/effects';
-import { mirroredProp } from '../props/propArt';
-import { Gallery, makeGarden, screenOff } from './sidelines';
-import type { Troupe } from './Troupe';
+import { mirroredProp, type PropArt } from '../props/propArt';
+import { makeGarden, screenOff } from './sidelines';
+import { row, type Troupe } from './Troupe';
 
 /** Two figures this far apart meet palm to palm. */
 const REACH = 30;
-const FIVE = { ms: 1000, slapMs: 250, height: 22, hop: 3, rounds: 4, echoMs: 250 };
+const FIVE = { ms: 1000, slapMs: 250, height: 22, hop: 3, rounds: 4, echoMs: 80 };
 /** The middle of each pair, for one pair, two and three. */
 const PAIRS: Mark[][] = [
   [[0, LANES.middle + 2]],
   [
-    [-30, LANES.middle],
-    [30, LANES.middle],
+    [-36, LANES.back],
+    [36, LANES.back],
   ],
   [
-    [0, LANES.front + 1],
-    [-39, LANES.far + 1],
-    [39, LANES.far + 1],
+    [-40, LANES.far - 2],
+    [0, LANES.front + 2],
+    [40, LANES.far - 2],
   ],
 ];
 
@@ -31,17 +31,18 @@ export function highFives(troupe: Troupe): number {
   const { people, middle } = troupe;
   const setUpAt = troupe.time;
   const spots = PAIRS[(people.length >> 1) - 1]!;
-  const pairs = spots.map(([x, y], rank) => {
-    const pair = troupe.send(people.slice(rank * 2, rank * 2 + 2), [
-      [x - REACH / 2, y],
-      [x + REACH / 2, y],
-    ]);
-    return pair.map((one) => one.faceTowards(middle + x));
-  });
-  const odd = troupe.send(people.slice(spots.length * 2), [
-    spots.length > 1 ? [0, LANES.far - 2] : [44, LANES.back],
+  const marks = spots.flatMap(([x, y]): Mark[] => [
+    [x - REACH / 2, y],
+    [x + REACH / 2, y],
   ]);
-  troupe.seatPets(spots.length > 1 ? [54, -54] : [-44, 54]);
+  const spare: Mark = spots.length > 1 ? [0, LANES.front + 2] : [44, LANES.back];
+  troupe.fanOut();
+  const placed = troupe.send(people, [...marks, spare]);
+  const odd = people.length % 2 ? placed.splice(2, 1) : [];
+  const pairs = spots.map(([x], rank) =>
+    placed.slice(rank * 2, rank * 2 + 2).map((one) => one.faceTowards(middle + x)),
+  );
+  troupe.seatPets(spots.length > 2 ? [48, -48] : spots.length > 1 ? [36, -36] : [-44, 54]);
   const start = troupe.ready();
 
   pairs.forEach((pair, rank) => {
@@ -62,47 +63,80 @@ export function highFives(troupe: Troupe): number {
   return start + 800;
 }
 
-const TAG = { rounds: 3, edge: 52, touch: 24, caughtAt: 30, lane: LANES.front + 2 };
+const TAG = {
+  rounds: 6,
+  edge: 53,
+  /** Between the two while they run, and at the touch. */
+  lead: 33,
+  touch: 27,
+  petGap: 25,
+  spacing: 25,
+  lanes: { near: LANES.front + 2, far: LANES.far - 2 },
+};
 
-/** One runs, the other follows with an arm out and gains on them, and then they change over. */
+const MID_JUMP_MS = 300;
+/** By then the people have run past the place where a second pet crosses their lane. */
+const PATH_CLEAR_MS = 2000;
+
+/** Two chase each other to and fro in front, and everyone else scatters along the back. */
 export function tag(troupe: Troupe): number {
   const { people, pets, middle } = troupe;
-  let [chaser, runner] = people as [Performer, Performer];
+  const { edge, lead, touch, petGap, lanes } = TAG;
   const setUpAt = troupe.time;
-  const lead = TAG.touch + 12;
-  chaser.go(middle - TAG.edge, TAG.lane).face('right');
-  runner.go(chaser.x + lead, TAG.lane).face('left');
-  const gallery = new Gallery(troupe, [...people.slice(2), ...pets], -34);
-  const start = troupe.time;
-  for (const player of [chaser, runner]) player.until(start);
-  const catches: number[] = [];
+  troupe.fanOut();
+  const byPlace = [...people].sort((a, b) => b.x - a.x);
+  let [chaser, runner] = byPlace as [Performer, Performer];
+  const [escort, ...otherPets] = [...pets].sort((a, b) => b.x - a.x);
+  const others = [...byPlace.slice(2), ...otherPets];
+  const spacing = Math.min(TAG.spacing, Math.floor(84 / Math.max(1, others.length - 1)));
+  const room = 2 * (edge + 2) - (others.length - 1) * spacing;
+  const marks = row(others.length, -spacing, lanes.far, middle + (Math.min(room, 48) >> 1));
+  chaser.goByLane(middle + edge, lanes.near);
+  runner.goByLane(chaser.x - lead, lanes.near);
+  escort?.go(runner.x - petGap, lanes.near);
+  others.forEach((one, rank) => {
+    const [x, y] = marks[rank]!;
+    if (one.role.species === 'human') one.goByLane(x, y);
+    else
+      one
+        .go(x)
+        .until(setUpAt + PATH_CLEAR_MS)
+        .go(x, y, 'run');
+  });
+  for (const one of troupe.everyone) one.face('left');
+  const start = troupe.ready();
+  const petRoom = escort ? petGap : 0;
+  const run = 2 * edge - lead - petRoom;
+  const lungeMs = (lead - touch) / paceOf('chase');
+  const runMs = run / paceOf('flee');
+  const scatter = Math.min(room, 48, Math.floor(runMs * paceOf('scatter')));
 
   for (let round = 0; round < TAG.rounds; round++) {
-    const direction = round % 2 ? -1 : 1;
-    const from = Math.max(chaser.time, runner.time);
-    const touchX = middle + direction * TAG.caughtAt;
-    chaser.until(from).go(touchX - direction * TAG.touch, chaser.y, 'chase');
-    const caughtAt = chaser.time;
-    // The runner is slow off the mark, by just enough to be caught in full stride.
-    runner.until(caughtAt - Math.abs(touchX - runner.x) / paceOf('run'));
-    runner.go(middle + direction * TAG.edge, runner.y, 'run').faceTowards(middle);
-    runner.leap('jump', 600, 4);
-    // It is left where the runner was heading, clear of both faces.
-    const startle = direction > 0 ? STARTLE : mirroredProp(STARTLE);
-    const ahead = { at: caughtAt, x: touchX + direction * 22, y: runner.y - 12 };
-    troupe.move(startle, [caughtAt - 200, caughtAt + 60], [ahead], runner.y - 1);
-    troupe.flash(
-      direction > 0 ? DUST : mirroredProp(DUST),
-      [caughtAt - 300, caughtAt + 200],
-      touchX - direction * (TAG.touch + 19),
-      chaser.y,
-    );
-    chaser.go(middle + direction * (TAG.edge - lead), chaser.y, 'run').play('point', 500);
-    catches.push(caughtAt);
-    gallery.cheer([caughtAt - 500, caughtAt + 800]);
+    const way = round % 2 ? 1 : -1;
+    const from = troupe.time;
+    const [chaserX, toX] = [chaser.x, middle + (way > 0 ? edge : petRoom - edge)];
+    runner.go(toX, runner.y, 'flee');
+    const caughtAt = runner.time + lungeMs;
+    runner.play('jump', lungeMs, toX, runner.y, runner.time - MID_JUMP_MS);
+    // Whoever was caught is still in the air as the other makes off.
+    const setOutAt = caughtAt - Math.abs(toX - way * touch - chaserX) / paceOf('chase');
+    chaser.play('jump', setOutAt - from, chaserX, chaser.y, from - MID_JUMP_MS);
+    chaser.go(toX - way * touch, chaser.y, 'chase');
+    escort?.until(way > 0 ? setOutAt : from).go(escort.x + way * run, escort.y, 'run');
+    for (const one of others) one.go(one.x + way * scatter, one.y, 'scatter');
+    for (const one of others) one.until(caughtAt, one.role.species === 'human' ? 'jump' : 'sit');
+    troupe.ready();
+
+    const towards = (art: PropArt): PropArt => (way > 0 ? art : mirroredProp(art));
+    const trail = [
+      { at: setOutAt, x: chaserX - way * 21, y: chaser.y },
+      { at: caughtAt, x: chaser.x - way * 21 },
+    ];
+    troupe.move(towards(DUST), [setOutAt + 150, caughtAt], trail, lanes.near - 1);
+    const ahead = { at: caughtAt, x: runner.x + way * 16, y: runner.y - 13 };
+    troupe.move(towards(STARTLE), [caughtAt - 250, caughtAt], [ahead], lanes.far - 1);
     [chaser, runner] = [runner, chaser];
   }
-  gallery.close([setUpAt, troupe.time]);
-  makeGarden(troupe, setUpAt, troupe.ready() + 300);
-  return Math.max(start, catches[0]! - 10);
+  makeGarden(troupe, setUpAt, troupe.time + 300);
+  return start + runMs * 0.6;
 }

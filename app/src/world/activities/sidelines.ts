@@ -41,7 +41,7 @@ export class Gallery {
     const small = onlookers.filter((onlooker) => !hasLongLegs(onlooker));
     const tall = onlookers.filter(hasLongLegs).sort((a, b) => a.x - b.x);
     [...small.slice(1), ...tall, ...small.slice(0, 1)].forEach((onlooker, rank) => {
-      onlooker.go(marks[rank]![0], hasLongLegs(onlooker) ? BENCH.dangling : BENCH.seat);
+      onlooker.goByLane(marks[rank]![0], hasLongLegs(onlooker) ? BENCH.dangling : BENCH.seat);
       if (facing) onlooker.face(facing);
       else onlooker.faceTowards(troupe.middle + (hasLongLegs(onlooker) ? this.centre + 1 : 0));
     });

@@ -10,10 +10,10 @@ export const DANCE_FLOOR: PropArt = {
   name: 'dance floor',
   frameMs: BEAT_MS,
   paint: () =>
-    paintFrames(2, 109, 19, (frame, step) => {
-      frame.rect(0, 0, 109, 19, INK);
-      for (let row = 0; row < 3; row++) {
-        for (let column = 0; column < 9; column++) {
+    paintFrames(2, 121, 25, (frame, step) => {
+      frame.rect(0, 0, 121, 25, INK);
+      for (let row = 0; row < 4; row++) {
+        for (let column = 0; column < 10; column++) {
           const colour = FESTIVE[(column + row * 2) % FESTIVE.length]!;
           const isLit = (column + row + step) % 2 === 0;
           frame.rect(1 + column * 12, 1 + row * 6, 11, 5, isLit ? glow(colour) : 0x4a3a78);
