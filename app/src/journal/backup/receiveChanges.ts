@@ -1,5 +1,7 @@
+import type { Page } from '@core/api/backup';
 import type { Journal } from '../Journal';
 import type { BackupServer } from './backupServer';
+import { oneAhead } from './oneAhead';
 import { movePosition, type Position } from './position';
 import { storeRevisions } from './storeRevisions';
 
@@ -11,7 +13,16 @@ export interface Outcome {
   merged: boolean;
 }
 
-/** Each page is stored before the next is asked for, so an interrupted restore goes on from there. */
+async function* pagesAfter(server: BackupServer, from: Position): AsyncGenerator<Page, void> {
+  let page = await server.pageAfter(from.after, from.mark);
+  yield page;
+  while (page.remaining > 0) {
+    page = await server.pageAfter(page.revisions.at(-1)!.rev, page.mark);
+    yield page;
+  }
+}
+
+/** The position moves only once a page is stored, so an interrupted restore goes on from there. */
 export async function receiveChanges(
   journal: Journal,
   server: BackupServer,
@@ -20,8 +31,8 @@ export async function receiveChanges(
 ): Promise<Outcome> {
   let position = from;
   let merged = false;
-  for (let done = 0, more = true; more;) {
-    const { mark, revisions, remaining } = await server.pageAfter(position.after, position.mark);
+  let done = 0;
+  for await (const { mark, revisions, remaining } of oneAhead(pagesAfter(server, from))) {
     position = await movePosition(journal, position, { mark });
     if (revisions.length > 0) {
       if (await storeRevisions(journal, revisions)) merged = true;
@@ -29,7 +40,6 @@ export async function receiveChanges(
       done += revisions.length;
       onProgress?.(done, done + remaining);
     }
-    more = remaining > 0;
   }
   return { position: await movePosition(journal, position, { restored: true }), merged };
 }

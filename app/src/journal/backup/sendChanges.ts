@@ -4,6 +4,7 @@ import type { FileDigest } from '@core/journalIndex';
 import { markedSent } from '@core/versions';
 import type { Journal } from '../Journal';
 import type { BackupServer } from './backupServer';
+import { oneAhead } from './oneAhead';
 import { movePosition, type Position } from './position';
 import type { Outcome } from './receiveChanges';
 import { storeRevisions } from './storeRevisions';
@@ -48,6 +49,11 @@ async function markSent(journal: Journal, round: Entry[], sending: Sending): Pro
   return leaving;
 }
 
+async function* markedRounds(journal: Journal, sending: Sending): AsyncGenerator<Entry[], void> {
+  for await (const round of waitingRounds(journal, sending))
+    yield markSent(journal, round, sending);
+}
+
 /** Only the record goes. An opened capsule's letter, and earlier versions, stay on this device. */
 function changeOf({ type, id, value, rev, change, lineage }: Entry): Change {
   return { record: { type, id, data: value }, baseRev: rev, changeId: change!, lineage };
@@ -90,11 +96,11 @@ export async function sendChanges(
     outcome.position = await movePosition(journal, outcome.position, { after });
   }
 
-  for await (const round of waitingRounds(journal, sending)) {
+  for await (const round of oneAhead(markedRounds(journal, sending))) {
     const answers: Revision[] = [];
     let { mark } = outcome.position;
     try {
-      for (const changes of requestsFor(await markSent(journal, round, sending))) {
+      for (const changes of requestsFor(round)) {
         if (allowed() !== sending) return outcome;
         const answer = await server.send(changes, mark);
         mark = answer.mark;

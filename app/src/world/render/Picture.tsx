@@ -1,14 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Pixels } from '../pixels/Pixels';
+import type { PictureProps } from './projection';
 import { slicesOf } from './slices';
 import { SliceView } from './SliceView';
-
-interface PictureProps {
-  /** Keep the same object between renders: a new one is traced again. */
-  pixels: Pixels;
-  scale: number;
-}
 
 /** A still drawing that takes its place in ordinary layout. */
 export const Picture = memo(function Picture({ pixels, scale }: PictureProps): ReactElement {

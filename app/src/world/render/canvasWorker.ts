@@ -1,6 +1,6 @@
 // Paints every scene of a browser's page on time, whatever its main thread is doing.
-import { CLEAR } from '../pixels/colour';
 import { CUTOUT_LENGTH, REPEATS, type Order } from './canvasProtocol';
+import { imageDataOf } from './imageData';
 
 /** Canvas pixels to an art pixel while a photo is in view. */
 const PHOTO_DETAIL = 4;
@@ -31,11 +31,8 @@ interface Scene {
 const pictures = new Map<number, Picture>();
 const scenes = new Map<number, Scene>();
 
-function artOf(cells: Int32Array, width: number, height: number): OffscreenCanvas {
-  const image = new ImageData(width, height);
-  const bytes = new DataView(image.data.buffer);
-  cells.forEach((colour, at) => colour !== CLEAR && bytes.setInt32(at * 4, (colour << 8) | 255));
-  const art = new OffscreenCanvas(width, height);
+function artOf(image: ImageData): OffscreenCanvas {
+  const art = new OffscreenCanvas(image.width, image.height);
   art.getContext('2d')!.putImageData(image, 0, 0);
   return art;
 }
@@ -73,7 +70,7 @@ function play(scene: Scene): void {
 
 function obey(order: Order): void {
   if (order.type === 'picture') {
-    pictures.set(order.picture, { art: artOf(order.cells, order.width, order.height) });
+    pictures.set(order.picture, { art: artOf(imageDataOf(order)) });
   } else if (order.type === 'photo') {
     const picture = pictures.get(order.picture)!;
     picture.photo = order.photo;

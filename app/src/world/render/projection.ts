@@ -1,4 +1,5 @@
 // What both halves of the renderer are asked to show.
+import type { Pixels } from '../pixels/Pixels';
 import type { Film } from './film';
 
 export interface ProjectorProps {
@@ -8,4 +9,10 @@ export interface ProjectorProps {
   takeMs?: number;
   /** For a stopped scene that waits out of sight. A phone then draws it as one picture. */
   waiting?: boolean;
+}
+
+export interface PictureProps {
+  /** Keep the same object between renders: a new one is drawn again. */
+  pixels: Pixels;
+  scale: number;
 }
