@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { achievementsOf } from '@core/achievements';
 import type { Day } from '@core/days';
@@ -23,6 +23,8 @@ export function AchievementsScreen(): ReactElement {
   const { bestStreak, ranks, badges } = useMemo(() => achievementsOf(overview), [overview]);
   const written = countMemoryDays(overview);
   const figures = { current: useStreak(), best: bestStreak, written };
+  // The figures and the calendar fill the screen, so what lies below them can follow.
+  const showsAwards = useDeferredValue(true, false);
   return (
     <Screen title={t('achievements.title')}>
       <ScrollView tabIndex={0}>
@@ -35,28 +37,32 @@ export function AchievementsScreen(): ReactElement {
           ))}
         </View>
         <StreakCalendar overview={overview} today={today} />
-        <SectionHeading>{t('achievements.ranks')}</SectionHeading>
-        {ranks.map(({ id, days, earnedOn }) => (
-          <AwardRow
-            key={id}
-            id={id}
-            description={
-              days === 0
-                ? t('achievements.rankFirst')
-                : `${t('achievements.rankDays', { count: days })} · ${earnedOn ? earned(earnedOn) : t('achievements.toGo', { count: days - written })}`
-            }
-            isEarned={written >= days}
-          />
-        ))}
-        <SectionHeading>{t('achievements.badges')}</SectionHeading>
-        {badges.map(({ id, earnedOn }) => (
-          <AwardRow
-            key={id}
-            id={id}
-            description={`${t(`achievements.badge.${id}.how`)} · ${earnedOn ? earned(earnedOn) : t('achievements.notYet')}`}
-            isEarned={!!earnedOn}
-          />
-        ))}
+        {showsAwards && (
+          <>
+            <SectionHeading>{t('achievements.ranks')}</SectionHeading>
+            {ranks.map(({ id, days, earnedOn }) => (
+              <AwardRow
+                key={id}
+                id={id}
+                description={
+                  days === 0
+                    ? t('achievements.rankFirst')
+                    : `${t('achievements.rankDays', { count: days })} · ${earnedOn ? earned(earnedOn) : t('achievements.toGo', { count: days - written })}`
+                }
+                isEarned={written >= days}
+              />
+            ))}
+            <SectionHeading>{t('achievements.badges')}</SectionHeading>
+            {badges.map(({ id, earnedOn }) => (
+              <AwardRow
+                key={id}
+                id={id}
+                description={`${t(`achievements.badge.${id}.how`)} · ${earnedOn ? earned(earnedOn) : t('achievements.notYet')}`}
+                isEarned={!!earnedOn}
+              />
+            ))}
+          </>
+        )}
       </ScrollView>
     </Screen>
   );

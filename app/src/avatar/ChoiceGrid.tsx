@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useLatest } from '@/async/useLatest';
 import { t } from '@/strings';
 import { COLUMN_WIDTH, useJournalTheme } from '@/ui/theme';
-import type { Pixels } from '@/world/pixels/Pixels';
+import { Pixels } from '@/world/pixels/Pixels';
 import { scaleToFit } from '@/world/render/scale';
 import { ChoiceTile, TILE_BORDER } from './ChoiceTile';
 
@@ -50,6 +50,11 @@ export function ChoiceGrid<Id extends string>({
   // One lasting callback, so that a choice renders only the tiles that it changes.
   const choose = useLatest((id: string) => onChoose(id as Id));
 
+  // A form is on screen sooner with its tiles empty for a frame.
+  const isDrawn = useDeferredValue(true, false);
+  const first = isDrawn ? undefined : pictureOf(ids[0]!);
+  const blank = first && new Pixels(first.width, first.height);
+
   const single = chosen === null || typeof chosen === 'string';
   return (
     <View style={styles.section}>
@@ -64,7 +69,7 @@ export function ChoiceGrid<Id extends string>({
         style={styles.grid}
         onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || undefined)}>
         {ids.map((id) => {
-          const pixels = pictureOf(id);
+          const pixels = blank ?? pictureOf(id);
           const room = Math.min(tileWidth - TILE_BORDER * 2, pixels.width * largestScale);
           return (
             <ChoiceTile

@@ -162,9 +162,13 @@ export class Journal {
     items: readonly Item[],
     change: (item: Item, stored: ReadonlyMap<string, Entry>) => Entry | readonly Entry[],
   ): Promise<void> {
-    for (const [file, inFile] of groupByFile(items, (item) => item)) {
-      await this.files.edit(file, (stored) => inFile.flatMap((item) => change(item, stored)));
-    }
+    if (items.length === 0) return;
+    await this.files.edit(
+      [...groupByFile(items, (item) => item)].map(([file, inFile]) => [
+        file,
+        (stored) => inFile.flatMap((item) => change(item, stored)),
+      ]),
+    );
   }
 
   remove(type: RecordType, id: string): Promise<void> {

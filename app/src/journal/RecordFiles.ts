@@ -17,6 +17,9 @@ interface Loaded {
   damagedText?: string;
 }
 
+/** Gives the entries that take the place of their namesakes. */
+type Change = (current: ReadonlyMap<string, Entry>) => readonly Entry[];
+
 export class RecordFiles {
   private readonly cache = new RecentlyUsed<Loaded>(CACHED_FILES);
 
@@ -52,33 +55,42 @@ export class RecordFiles {
 
   async entries(file: string): Promise<readonly Entry[]> {
     const loaded = await this.load(file, this.index[file]?.stamp);
-    return loaded.damagedText === undefined ? loaded.entries : this.edit(file, () => []);
+    if (loaded.damagedText === undefined) return loaded.entries;
+    return this.folder.exclusively(async () =>
+      this.editLocked(file, (await this.folder.list()).get(file), () => []),
+    );
   }
 
-  /** Stores the entries that `change` returns in place of their namesakes, in one atomic write. */
-  edit(
-    file: string,
-    change: (current: ReadonlyMap<string, Entry>) => readonly Entry[],
-  ): Promise<readonly Entry[]> {
+  /** Each file in turn gets one atomic write. */
+  edit(edits: readonly (readonly [file: string, change: Change])[]): Promise<void> {
     return this.folder.exclusively(async () => {
-      let loaded = await this.loadRepairing(file, (await this.folder.list()).get(file));
-      const byId = new Map(loaded.entries.map((entry) => [entry.id, entry]));
-      const changed = change(byId);
-      for (const entry of changed) byId.set(entry.id, entry);
-      try {
-        if (changed.length > 0) loaded = await this.replace(file, loaded, [...byId.values()]);
-      } catch (error) {
-        if (!isDiskFull(error) || !loaded.stamp || changed.some(({ value }) => value)) throw error;
-        await this.parked.add(file, changed);
-        this.cache.delete(file);
-        loaded = await this.load(file, loaded.stamp);
-      }
-      if (loaded.stamp && loaded.stamp !== this.index[file]?.stamp) {
-        this.index = { ...this.index, [file]: digestFile(loaded.entries, loaded.stamp) };
-        this.onChange();
-      }
-      return loaded.entries;
+      const stamps = await this.folder.list();
+      for (const [file, change] of edits) await this.editLocked(file, stamps.get(file), change);
     });
+  }
+
+  private async editLocked(
+    file: string,
+    stamp: string | undefined,
+    change: Change,
+  ): Promise<readonly Entry[]> {
+    let loaded = await this.loadRepairing(file, stamp);
+    const byId = new Map(loaded.entries.map((entry) => [entry.id, entry]));
+    const changed = change(byId);
+    for (const entry of changed) byId.set(entry.id, entry);
+    try {
+      if (changed.length > 0) loaded = await this.replace(file, loaded, [...byId.values()]);
+    } catch (error) {
+      if (!isDiskFull(error) || !loaded.stamp || changed.some(({ value }) => value)) throw error;
+      await this.parked.add(file, changed);
+      this.cache.delete(file);
+      loaded = await this.load(file, loaded.stamp);
+    }
+    if (loaded.stamp && loaded.stamp !== this.index[file]?.stamp) {
+      this.index = { ...this.index, [file]: digestFile(loaded.entries, loaded.stamp) };
+      this.onChange();
+    }
+    return loaded.entries;
   }
 
   private async load(file: string, stamp: string | undefined): Promise<Loaded> {

@@ -17,10 +17,14 @@ function createFolder(path: string): Folder {
       const listing = (await listings.get(path)) ?? new Map<string, string>();
       if (file) listing.set(name, file.stamp);
       else listing.delete(name);
-      await listings.put(listing, path);
+      const listed = listings.put(listing, path);
+      // Otherwise it would wait to hear that nothing more is coming.
+      writing.commit();
+      await listed;
     };
     const key = `${path}/${name}`;
-    await Promise.all([writing.done, file ? files.put(file, key) : files.delete(key), relist()]);
+    // The listing is asked for first, so that it arrives while the text is being copied.
+    await Promise.all([writing.done, relist(), file ? files.put(file, key) : files.delete(key)]);
     otherTabs.postMessage(name);
   }
 
