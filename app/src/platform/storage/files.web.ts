@@ -23,8 +23,7 @@ function createFolder(path: string): Folder {
       await listed;
     };
     const key = `${path}/${name}`;
-    // The listing is asked for first, so that it arrives while the text is being copied.
-    await Promise.all([writing.done, relist(), file ? files.put(file, key) : files.delete(key)]);
+    await Promise.all([writing.done, file ? files.put(file, key) : files.delete(key), relist()]);
     otherTabs.postMessage(name);
   }
 
