@@ -6,7 +6,7 @@ import type { Tile } from '../../Tile';
 import { OFFICE } from './furniture';
 
 /** The hall rises this far above the stage, and its rows count from there. */
-export const HEADROOM = 96;
+export const HEADROOM = 140;
 export const WINDOW_MIDDLES = [85, 213] as const;
 export const WINDOW_REACH = 36;
 export const TRANSOM = HEADROOM + 14;
