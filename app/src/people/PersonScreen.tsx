@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '@core/records';
 import { useLatest } from '@/async/useLatest';
@@ -49,6 +49,8 @@ function PersonForm({ person, name = '' }: { person?: Person; name?: string }): 
   const editor = usePersonEditor(subjectOf(person, name), person, { name });
   const [dressing, setDressing] = useState(false);
   const [refusals, setRefusals] = useState(0);
+  // A new person's basics and look fill the screen, so what lies below them can follow.
+  const showsDetails = useDeferredValue(editor.isReady) || !!person;
   const isDone = useRef(false);
   const { form, look, wear } = editor;
 
@@ -124,7 +126,7 @@ function PersonForm({ person, name = '' }: { person?: Person; name?: string }): 
                 <DraftNotice edit={editor} />
                 <PersonBasics editor={editor} />
                 {!person && <QuickLook editor={editor} />}
-                <PersonDetails editor={editor} />
+                {showsDetails && <PersonDetails editor={editor} />}
                 {person && (
                   <Button textColor={colors.error} onPress={() => void finish.run('remove')}>
                     {t('people.remove')}

@@ -22,8 +22,9 @@ export interface Glare {
 // little blue in it, so it warms a face and does not pale it.
 export const WARM: Glare = {
   white: [0xfff0b8, 0xf8c098, 0xe8a0a0],
-  shares: [0.9, 0.56, 0.26],
+  shares: [0.64, 0.42, 0.22],
   air: [0xffb428, 0xff7030],
+  stain: 0.3,
 };
 export const FIRELIGHT: Glare = {
   white: [0xffd088, 0xf89c78, 0xe88890],
@@ -31,32 +32,32 @@ export const FIRELIGHT: Glare = {
   air: [0xff8020, 0xf04830],
 };
 export const GASLIGHT: Glare = {
-  white: [0xe4ffc8, 0xb0e0b0, 0x90c0b8],
-  shares: [0.9, 0.6, 0.28],
+  white: [0xf8f8c0, 0xd8e0b0, 0xa8c0b8],
+  shares: [0.56, 0.38, 0.2],
   air: [0xe8f880, 0x90d890],
   stain: 0.25,
 };
 export const PEARL: Glare = {
   white: [0xf0ecff, 0xd0c8f8, 0xb0a8e8],
-  shares: [0.86, 0.56, 0.28],
+  shares: [0.5, 0.38, 0.22],
   air: [0xffe8d8, 0xd0b0f0],
   stain: 0.3,
 };
 export const ELECTRIC: Glare = {
   white: [0xc8f8ff, 0x90d0f0, 0x80a8e8],
-  shares: [0.9, 0.62, 0.3],
+  shares: [0.62, 0.44, 0.24],
   air: [0xb0f0ff, 0x60b0f8],
   stain: 0.2,
 };
 export const SCREEN: Glare = {
   white: [0x88c8ff, 0x7098f0, 0x8878d0],
-  shares: [0.9, 0.8, 0.6],
+  shares: [0.56, 0.44, 0.34],
   air: [0x80d0ff, 0x4890f8],
   stain: 0.5,
 };
 export const RED_PAPER: Glare = {
   white: [0xff9c98, 0xe86890, 0xb060a8],
-  shares: [0.92, 0.62, 0.3],
+  shares: [0.52, 0.36, 0.2],
   air: [0xff7058, 0xf04068],
   stain: 0.3,
 };
