@@ -6,6 +6,25 @@ import { startServer } from './server';
 
 export { expect };
 
+const CANCELLED = /ERR_ABORTED|interrupted by another navigation/;
+
+/**
+ * A screen that closes steps back in the browser's history a moment later, and the browser then
+ * cancels whatever it was loading. So a cancelled address is entered once more, as a user would.
+ */
+function loadsPastClosingScreens(context) {
+  return context.on('page', (page) => {
+    for (const action of ['goto', 'reload']) {
+      const load = page[action].bind(page);
+      page[action] = (...given) =>
+        load(...given).catch((error) => {
+          if (!CANCELLED.test(error.message)) throw error;
+          return load(...given);
+        });
+    }
+  });
+}
+
 export const test = base.extend({
   server: [
     async ({}, use) => {
@@ -16,12 +35,13 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
   baseURL: ({ server }, use) => use(server.url),
+  context: ({ context }, use) => use(loadsPastClosingScreens(context)),
   /** Opens a page with storage of its own, like a second phone. */
   anotherPhone: async ({ browser, baseURL }, use) => {
     const contexts = [];
     await use(async (options = {}) => {
       contexts.push(await browser.newContext({ ...PHONE, baseURL, ...options }));
-      return contexts.at(-1).newPage();
+      return loadsPastClosingScreens(contexts.at(-1)).newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
