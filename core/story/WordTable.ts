@@ -1,6 +1,6 @@
 // A year holds some 150,000 words, and each is looked up in several lists. Looking it up by a
 // number is several times quicker than by its letters.
-const CLAUSE_BREAKS = [...',;:()?–—'];
+export const CLAUSE_BREAKS = [...',;:()?–—'];
 const spellings = ['', ...CLAUSE_BREAKS];
 const numbers = new Map(spellings.map((word, number) => [word, number]));
 
@@ -14,19 +14,22 @@ export const spellingOf = (number: number): string => spellings[number]!;
 
 export const breaksClause = (number: number): boolean => number <= CLAUSE_BREAKS.length;
 
-/** Remembers what `lookUp` says of each word. */
-export class WordTable<T extends object | string | number | null> {
-  private readonly known: (T | undefined)[] = [];
+/** A map from words by their numbers, which is quicker to read than a `Map`. */
+export class WordTable<T> {
+  private readonly values: (T | undefined)[] = [undefined];
 
-  constructor(private readonly lookUp: (word: string, number: number) => T) {}
-
-  get(number: number): T {
-    const found = number < this.known.length ? this.known[number] : undefined;
-    return found === undefined ? this.learn(number) : found;
+  get(number: number): T | undefined {
+    return number < this.values.length ? this.values[number] : undefined;
   }
 
-  private learn(number: number): T {
-    while (this.known.length < spellings.length) this.known.push(undefined);
-    return (this.known[number] = this.lookUp(spellingOf(number), number));
+  /** The first place from `at` on whose word it has, or else the end. */
+  nextIn(numbers: readonly number[], at: number): number {
+    while (at < numbers.length && this.get(numbers[at]!) === undefined) at++;
+    return at;
+  }
+
+  set(number: number, value: T): T {
+    while (this.values.length < number) this.values.push(undefined);
+    return (this.values[number] = value);
   }
 }

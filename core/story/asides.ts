@@ -3,29 +3,29 @@ import type { Clue } from './clues';
 import { kinWords, owningWords, selfWords } from './lexicon';
 import { LIFE_EVENTS } from './vocabulary';
 import { withoutPossessive, type Sentence } from './words';
-import { breaksClause } from './WordTable';
+import { breaksClause, spellingOf } from './WordTable';
 
 /** In words. */
 const SENTENCE = { bare: 10, short: 20 };
 const REACH = 4;
 
 /** The clue's words, with the few that lead up to them in their clause. */
-function wordsUpTo({ from, to }: Clue, { words, numbers }: Sentence): string[] {
+function wordsUpTo({ from, to }: Clue, { numbers }: Sentence): string[] {
   let start = from;
   while (start > 0 && from - start < REACH && !breaksClause(numbers[start - 1]!)) start--;
-  return words.slice(start, to);
+  return numbers.slice(start, to).map(spellingOf);
 }
 
 function isOwn(clue: Clue, sentence: Sentence): boolean {
-  const { words } = sentence;
-  if (words.length <= SENTENCE.bare) return true;
+  const { length } = sentence.numbers;
+  if (length <= SENTENCE.bare) return true;
   const near = wordsUpTo(clue, sentence);
   const kinAt = near.findIndex((word) => kinWords().has(withoutPossessive(word)));
   if (kinAt >= 0) return kinAt === 0 || near.slice(0, kinAt).some((one) => owningWords().has(one));
   const { motif } = clue.cue;
   const isOfSelf = near.some((word) => selfWords().has(word)) || clue.from === 0;
   if (motif === 'loss' || !isOfSelf) return false;
-  return words.length <= SENTENCE.short || (!!motif && LIFE_EVENTS.includes(motif));
+  return length <= SENTENCE.short || (!!motif && LIFE_EVENTS.includes(motif));
 }
 
 /** Such an event still says a little of what the entry is about. */

@@ -27,15 +27,24 @@ function bestStretch(
   rate: number,
   rise: number,
 ): { first: number; last: number } {
-  const [perUse, perWord] = [Math.log(rise), (rise - 1) * rate];
+  // Each word of the stretch costs 1, so the sums are whole numbers, which need no memory.
+  const perUse = Math.round(Math.log(rise) / ((rise - 1) * rate));
   const best = { first: 0, last: 0 };
-  let [most, sum, first] = [-Infinity, 0, 0];
+  let most = 0;
+  let sum = 0;
+  let first = 0;
   for (let last = 0; last < at.length; last++) {
     const place = at[last]!;
-    if (last > 0) sum -= perWord * (sizeBefore[place]! - sizeBefore[at[last - 1]! + 1]!);
-    if (sum <= 0) [sum, first] = [0, last];
-    sum += perUse * capped(times[last]!) - perWord * (sizeBefore[place + 1]! - sizeBefore[place]!);
-    if (sum > most) [most, best.first, best.last] = [sum, first, last];
+    if (last > 0) sum -= sizeBefore[place]! - sizeBefore[at[last - 1]! + 1]!;
+    if (sum <= 0) {
+      sum = 0;
+      first = last;
+    }
+    sum += perUse * capped(times[last]!) - (sizeBefore[place + 1]! - sizeBefore[place]!);
+    if (last > 0 && sum <= most) continue;
+    most = sum;
+    best.first = first;
+    best.last = last;
   }
   return best;
 }
@@ -44,6 +53,26 @@ function usesIn({ times }: Word, first: number, last: number): number {
   let uses = 0;
   for (let at = first; at <= last; at++) uses += capped(times[at]!);
   return uses;
+}
+
+function burstOf(word: Word, sizeBefore: number[], wholeSize: number): Burst | undefined {
+  const allUses = usesIn(word, 0, word.at.length - 1) + word.usesElsewhere;
+  let best: Burst | undefined;
+  for (const rise of RISES) {
+    // The whole journal's rate includes the stretch, so half of it stands for the usual one.
+    const { first, last } = bestStretch(word, sizeBefore, allUses / wholeSize / 2, rise * 2);
+    if (last - first + 1 < FEWEST_DAYS) continue;
+    const uses = usesIn(word, first, last);
+    const size = sizeBefore[word.at[last]! + 1]! - sizeBefore[word.at[first]!]!;
+    const expected = (allUses * size) / wholeSize;
+    if (uses <= expected) continue;
+    const outside = allUses - uses;
+    const score =
+      surprise(uses, expected) +
+      (outside > 0 ? surprise(outside, allUses - expected) : allUses - expected);
+    if (!best || score > best.score) best = { word, first, last, score };
+  }
+  return best;
 }
 
 /** Strongest first, one for each word at most. */
@@ -57,24 +86,10 @@ export function* burstsIn(usage: Usage): Generator<void, Burst[]> {
   const bursts: Burst[] = [];
   const recurring = usage.wordsIn(FEWEST_DAYS);
   const leastScore = leastScoreAmong(recurring.length);
-  for (const [at, word] of recurring.entries()) {
+  for (let at = 0; at < recurring.length; at++) {
     if (at % WORDS_A_STEP === 0) yield;
-    const allUses = usesIn(word, 0, word.at.length - 1) + word.usesElsewhere;
-    let best: Burst | undefined;
-    for (const rise of RISES) {
-      // The whole journal's rate includes the stretch, so half of it stands for the usual one.
-      const { first, last } = bestStretch(word, sizeBefore, allUses / wholeSize / 2, rise * 2);
-      const uses = usesIn(word, first, last);
-      const size = sizeBefore[word.at[last]! + 1]! - sizeBefore[word.at[first]!]!;
-      const expected = (allUses * size) / wholeSize;
-      if (last - first + 1 < FEWEST_DAYS || uses <= expected) continue;
-      const outside = allUses - uses;
-      const score =
-        surprise(uses, expected) +
-        (outside > 0 ? surprise(outside, allUses - expected) : allUses - expected);
-      if (score > (best?.score ?? leastScore)) best = { word, first, last, score };
-    }
-    if (best) bursts.push(best);
+    const burst = burstOf(recurring[at]!, sizeBefore, wholeSize);
+    if (burst && burst.score > leastScore) bursts.push(burst);
   }
   return bursts.sort((a, b) => b.score - a.score);
 }

@@ -23,15 +23,16 @@ export interface Clue {
 
 /** What a word of a sentence may be, as bits. */
 const [TURN, IDIOM] = [1, 2];
+/** For each word of the sentence that is being read. */
+const roles: number[] = [];
 
 interface Setting {
-  words: Int32Array;
-  roles: number[];
+  words: readonly number[];
   frames: { kind: keyof typeof REACH; from: number; to: number }[];
 }
 
 /** Whether a frame's effect carries from one place in a sentence to a later one. */
-function reaches(from: number, to: number, reach: number, { words, roles }: Setting): boolean {
+function reaches(from: number, to: number, reach: number, { words }: Setting): boolean {
   if (from > to || to - from > reach) return false;
   for (let at = from; at < to; at++)
     if (roles[at]! & TURN || breaksClause(words[at]!)) return false;
@@ -44,8 +45,8 @@ const hasReach = (kind: Cue['kind']): kind is keyof typeof REACH =>
 /** Such cues say nothing themselves, and change how their neighbours are taken. */
 const isFrame = ({ kind }: Cue): boolean => kind === 'turn' || kind === 'idiom' || hasReach(kind);
 
-function settingOf(matches: Match<Cue>[], words: Int32Array): Setting {
-  const roles = new Array<number>(words.length).fill(0);
+function settingOf(matches: Match<Cue>[], words: readonly number[]): Setting {
+  for (let at = 0; at < words.length; at++) roles[at] = 0;
   for (const { meaning, from, to } of matches) {
     if (meaning.kind === 'turn') roles[from]! |= TURN;
     if (meaning.kind === 'idiom') for (let at = from; at < to; at++) roles[at]! |= IDIOM;
@@ -55,7 +56,7 @@ function settingOf(matches: Match<Cue>[], words: Int32Array): Setting {
     const { kind } = meaning;
     if (hasReach(kind) && !(roles[from]! & IDIOM)) frames.push({ kind, from, to });
   }
-  return { words, roles, frames };
+  return { words, frames };
 }
 
 function standingOf(match: Match<Cue>, setting: Setting, first: number): Clue['standing'] {
@@ -76,7 +77,7 @@ function standingOf(match: Match<Cue>, setting: Setting, first: number): Clue['s
 function addClues(
   clues: Clue[],
   matches: Match<Cue>[],
-  words: Int32Array,
+  words: readonly number[],
   sentence: number,
   seen: Set<object>,
 ): void {
@@ -86,7 +87,7 @@ function addClues(
     if (isFrame(match.meaning) || seen.has(match.phrase)) continue;
     setting ??= settingOf(matches, words);
     // The last word decides, so "my baby sister died" outlasts the idiom inside it.
-    if (setting.roles[match.to - 1]! & IDIOM) continue;
+    if (roles[match.to - 1]! & IDIOM) continue;
     while (first < setting.frames.length && setting.frames[first]!.from < match.from - NEAR)
       first++;
     const standing = standingOf(match, setting, first);

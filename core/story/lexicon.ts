@@ -1,4 +1,4 @@
-// The word lists, made ready to search when the first memory is read.
+// The word lists, made ready to search ahead of time, or else when the first memory is read.
 import { allAtOnce } from '../allAtOnce';
 import { EMOJI } from './languages/emoji';
 import { ENGLISH } from './languages/english';
@@ -53,7 +53,11 @@ const bookOf = (cues: Cues): PhraseBook<Cue> => allAtOnce(filing(cues));
 /** For a caller that cannot spare the time for all of the lists at once. */
 export function* prepareLexicons(): Generator<void> {
   for (const language of LANGUAGES) yield* filing(language);
-  lexicons();
+  for (const words of [lexicons, commonWords, grammarWords, kinWords]) {
+    words();
+    yield;
+  }
+  for (const { book } of lexicons()) yield* book.sortShelves();
 }
 
 const commonWordsOf = ({ common, formsOf }: Language): string[] => listed(common).flatMap(formsOf);
@@ -62,22 +66,26 @@ function lexiconOf(language: Language): Lexicon {
   const book = bookOf(language);
   const common = new Set(commonWordsOf(language));
   const [grammar, shared] = [new Set(listed(language.grammar)), new Set(listed(language.shared))];
+  const evidence = new WordTable<number | null>();
+
   /** Null for a number or a mark. */
-  const evidence = new WordTable((word, number) => {
+  function evidenceOf(word: string, number: number): number | null {
     if (!isPlainWord(word)) return null;
     if (shared.has(word)) return 0.6;
     if (grammar.has(word)) return 1.5;
     if (common.has(word) || book.words.has(number)) return 1;
     return language.spelling.test(word) ? 0.8 : 0;
-  });
+  }
 
   function shareOf(sentences: readonly Sentence[]): number {
-    let [sum, count] = [0, 0];
+    let sum = 0;
+    let count = 0;
     for (const { text, numbers } of sentences) {
       for (let at = 0; at < numbers.length; at++) {
-        const known = evidence.get(numbers[at]!);
+        const number = numbers[at]!;
+        const word = spellingOf(number);
+        const known = evidence.get(number) ?? evidence.set(number, evidenceOf(word, number));
         if (known === null) continue;
-        const word = spellingOf(numbers[at]!);
         // A name belongs to no language, and a sentence may open with one.
         const isName = !known && at > 0 && /^[a-z]/.test(word) && !text.includes(word);
         sum += known;

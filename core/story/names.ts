@@ -4,7 +4,7 @@ import { fold } from '../search';
 import { kinWords, LANGUAGES, once } from './lexicon';
 import { listed } from './phrases';
 import { parse, textOf, UNSPACED, withoutPossessive, wordsIn, type Sentence } from './words';
-import { WordTable } from './WordTable';
+import { numberOf, WordTable } from './WordTable';
 
 const lists = once(() => {
   const all = LANGUAGES.map(({ names }) => names);
@@ -31,7 +31,7 @@ interface Name {
 interface Directory {
   /** Longest first. */
   byFirstWord: Map<string, Name[]>;
-  startingWith: WordTable<Name[] | null>;
+  startingWith: WordTable<Name[]>;
   /** Names that are looked for anywhere, longest first. */
   unspaced: { person: Person; folded: string }[];
 }
@@ -49,9 +49,7 @@ function shortFormsOf(words: string[]): string[] {
 function directoryOf(people: readonly Person[]): Directory {
   const directory: Directory = {
     byFirstWord: new Map(),
-    startingWith: new WordTable(
-      (word) => directory.byFirstWord.get(withoutPossessive(word)) ?? null,
-    ),
+    startingWith: new WordTable(),
     unspaced: [],
   };
   const add = (person: Person, words: string[]): void => {
@@ -74,8 +72,10 @@ function directoryOf(people: readonly Person[]): Directory {
   const isTaken = (form: string): boolean =>
     !!directory.byFirstWord.get(form)?.some(({ words }) => words.length === 1);
   for (const [person, form] of shortForms.filter(([, one]) => !isTaken(one))) add(person, [form]);
-  for (const names of directory.byFirstWord.values())
+  for (const [word, names] of directory.byFirstWord) {
     names.sort((a, b) => b.words.length - a.words.length);
+    for (const form of [word, `${word}'s`]) directory.startingWith.set(numberOf(form), names);
+  }
   directory.unspaced.sort((a, b) => b.folded.length - a.folded.length);
   return directory;
 }
@@ -116,13 +116,12 @@ export const isWordForPerson = (word: string): boolean =>
   kinWords().has(word) || lists().titles.has(word);
 
 /** Tells "Will came" from "I will", "Will it rain?" and "in May". */
-function isUsedAsName({ text, words }: Sentence, at: number): boolean {
+function isUsedAsName(sentence: Sentence, at: number): boolean {
   const { plainBefore, plainAfter, months, monthBefore } = lists();
-  const [before = '', word, after = ''] = [
-    words[at - 1],
-    withoutPossessive(words[at]!),
-    words[at + 1],
-  ];
+  const { text } = sentence;
+  const before = sentence.wordAt(at - 1);
+  const word = withoutPossessive(sentence.wordAt(at));
+  const after = sentence.wordAt(at + 1);
   if (!text.includes(word[0]!.toUpperCase() + word.slice(1)) || plainBefore.has(before))
     return false;
   if (months.has(word) && (monthBefore.has(before) || /^\d/.test(before) || /^\d/.test(after)))
@@ -131,14 +130,13 @@ function isUsedAsName({ text, words }: Sentence, at: number): boolean {
 }
 
 function namesAt(sentence: Sentence, at: number, names: Name[]): Name[] {
-  const { words } = sentence;
   const fitting = names.filter((name) =>
-    name.words.every((word, step) => word === withoutPossessive(words[at + step] ?? '')),
+    name.words.every((word, step) => word === withoutPossessive(sentence.wordAt(at + step))),
   );
   const longest = fitting.filter((name) => name.words.length === fitting[0]!.words.length);
-  const [name] = longest;
+  const name = longest[0];
   if (!name || name.words.length > 1) return longest;
-  const before = words[at - 1] ?? '';
+  const before = sentence.wordAt(at - 1);
   const isAnothers = name.isRelative && marksAnothers(before);
   const isPlainWord = lists().plain.has(name.words[0]!) && !isUsedAsName(sentence, at);
   return isAnothers || isPlainWord ? [] : longest;
@@ -157,10 +155,10 @@ export function namedIn(
     person.startDate <= memory.date && memory.date <= (person.endDate ?? memory.date);
 
   for (const sentence of sentences) {
-    for (let at = 0; at < sentence.numbers.length; at++) {
-      const names = startingWith.get(sentence.numbers[at]!);
-      const found = names && namesAt(sentence, at, names);
-      if (!found?.length) continue;
+    const { numbers } = sentence;
+    for (let at = 0; (at = startingWith.nextIn(numbers, at)) < numbers.length; at++) {
+      const found = namesAt(sentence, at, startingWith.get(numbers[at]!)!);
+      if (found.length === 0) continue;
       // Of two with one name, it means whoever was there at the time.
       for (const { person } of found.some(isThere) ? found.filter(isThere) : found)
         named.add(person);

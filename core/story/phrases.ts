@@ -4,7 +4,8 @@
 import { breaksClause, numberOf, WordTable } from './WordTable';
 
 const LONGEST_GAP = 3;
-const NO_WORDS = new Set<number>();
+/** In phrases on one shelf. */
+const CROWDED = 3;
 
 export interface Notation {
   classes: Record<string, string>;
@@ -36,8 +37,10 @@ export interface Match<T> {
 
 export const listed = (list: string): string[] => list.split(/[\s,]+/).filter(Boolean);
 
+const bitOf = (word: number): number => 1 << (word % 30);
+
 /** Where the places end if they match from `at`, else -1. */
-function endOf(places: Place[], step: number, words: Int32Array, at: number): number {
+function endOf(places: Place[], step: number, words: readonly number[], at: number): number {
   if (step === places.length) return at;
   const place = places[step]!;
   const isOver = at >= words.length;
@@ -49,16 +52,22 @@ function endOf(places: Place[], step: number, words: Int32Array, at: number): nu
     }
     return -1;
   }
-  const fits = !isOver && place.bits & (1 << words[at]!) && place.words.has(words[at]!);
+  const fits = !isOver && place.bits & bitOf(words[at]!) && place.words.has(words[at]!);
   const end = fits ? endOf(places, step + 1, words, at + 1) : -1;
   return end < 0 && place.mark === '?' ? endOf(places, step + 1, words, at) : end;
+}
+
+interface Sorted<T> {
+  bySecond: Map<number, Phrase<T>[]>;
+  /** Those that any word may follow. */
+  open: Phrase<T>[];
 }
 
 /** The phrases that begin with one word. */
 interface Shelf<T> {
   all: Phrase<T>[];
-  /** Made when first needed: by second word, and those that any word may follow. */
-  sorted: { bySecond: Map<number, Phrase<T>[]>; open: Phrase<T>[] } | undefined;
+  /** Made when first needed. */
+  sorted: Sorted<T> | undefined;
 }
 
 /** The words that may come next, or undefined if any may. */
@@ -70,72 +79,79 @@ function wordsThatOpen([place, ...rest]: Place[]): ReadonlySet<number> | undefin
 }
 
 /** "The" and "my" begin dozens of phrases, of which the next word rules out nearly all. */
+function sortedOf<T>(all: Phrase<T>[]): Sorted<T> {
+  const seconds = all.map(({ rest }) => wordsThatOpen(rest));
+  const open = all.filter((_, at) => !seconds[at]);
+  const bySecond = new Map<number, Phrase<T>[]>();
+  all.forEach((phrase, at) =>
+    seconds[at]?.forEach((word) => {
+      if (!bySecond.has(word)) bySecond.set(word, open.slice());
+      bySecond.get(word)!.push(phrase);
+    }),
+  );
+  return { bySecond, open };
+}
+
 function phrasesBefore<T>(shelf: Shelf<T>, second: number): Phrase<T>[] {
-  if (!shelf.sorted) {
-    const seconds = shelf.all.map(({ rest }) => wordsThatOpen(rest));
-    const open = shelf.all.filter((_, at) => !seconds[at]);
-    const bySecond = new Map<number, Phrase<T>[]>();
-    shelf.all.forEach((phrase, at) =>
-      seconds[at]?.forEach((word) => {
-        if (!bySecond.has(word)) bySecond.set(word, open.slice());
-        bySecond.get(word)!.push(phrase);
-      }),
-    );
-    shelf.sorted = { bySecond, open };
-  }
-  const { bySecond, open } = shelf.sorted;
+  const { bySecond, open } = (shelf.sorted ??= sortedOf(shelf.all));
   return (bySecond.size > 0 && bySecond.get(second)) || open;
 }
 
 /** Finds any number of phrases with one look-up a word. */
 export class PhraseBook<T> {
-  private readonly byFirstWord = new Map<number, Shelf<T>>();
-  private readonly shelves = new WordTable((_, number) => this.byFirstWord.get(number) ?? null);
-  private readonly choices = new Map<string, ReadonlySet<number>>();
+  private readonly shelves = new WordTable<Shelf<T>>();
+  private readonly crowded: Shelf<T>[] = [];
+  private readonly places = new Map<string, Place>();
   /** Every word of every phrase. */
   readonly words = new Set<number>();
 
   constructor(private readonly notation: Notation) {}
 
-  private wordsFor(choice: string): ReadonlySet<number> {
-    const known = this.choices.get(choice);
-    if (known) return known;
-    const words = new Set<number>();
-    for (const one of choice.split('|')) {
-      const forms = one.startsWith('@')
-        ? this.wordsFor(listed(this.notation.classes[one.slice(1)]!).join('|'))
-        : (one.endsWith('+') ? this.notation.formsOf(one.slice(0, -1)) : [one]).map(numberOf);
-      for (const form of forms) words.add(form);
-    }
-    for (const word of words) this.words.add(word);
-    this.choices.set(choice, words);
-    return words;
+  private wordsFor(choice: string): number[] {
+    if (choice.startsWith('@'))
+      return [...this.placeFor(listed(this.notation.classes[choice.slice(1)]!).join('|')).words];
+    const forms = choice.endsWith('+') ? this.notation.formsOf(choice.slice(0, -1)) : [choice];
+    return forms.map(numberOf);
   }
 
   private placeFor(text: string): Place {
-    if (text === '~' || text === '$') return { mark: text, words: NO_WORDS, bits: 0 };
-    const mark = text.endsWith('?') ? '?' : '';
-    const words = this.wordsFor(mark ? text.slice(0, -1) : text);
-    let bits = 0;
-    for (const word of words) bits |= 1 << word;
-    return { mark, words, bits };
+    let place = this.places.get(text);
+    if (place) return place;
+    const last = text.at(-1);
+    const mark = last === '?' || last === '~' || last === '$' ? last : '';
+    const choices = mark ? text.slice(0, -1) : text;
+    const words = choices ? choices.split('|').flatMap((one) => this.wordsFor(one)) : [];
+    place = { mark, words: new Set(words), bits: 0 };
+    for (let at = 0; at < words.length; at++) {
+      this.words.add(words[at]!);
+      place.bits |= bitOf(words[at]!);
+    }
+    this.places.set(text, place);
+    return place;
   }
 
   add(list: string | undefined, meaning: T): void {
     for (const text of list?.split(',') ?? []) {
-      const opensClause = text.includes('^');
-      const [first, ...others] = listed(text.replace('^', ''));
-      if (!first) continue;
-      const phrase = { meaning, opensClause, rest: others.map((other) => this.placeFor(other)) };
-      for (const word of this.wordsFor(first)) {
-        const filed = this.byFirstWord.get(word);
-        if (filed) filed.all.push(phrase);
-        else this.byFirstWord.set(word, { all: [phrase], sorted: undefined });
-      }
+      const rest = (text.match(/[^\s^]+/g) ?? []).map((one) => this.placeFor(one));
+      const phrase = { meaning, opensClause: text.includes('^'), rest };
+      rest.shift()?.words.forEach((word) => {
+        const shelf = this.shelves.get(word);
+        if (!shelf) this.shelves.set(word, { all: [phrase], sorted: undefined });
+        else if (shelf.all.push(phrase) === CROWDED) this.crowded.push(shelf);
+      });
     }
   }
 
-  findIn(words: Int32Array): Match<T>[] {
+  /** Does in small steps the slow part of what the first searches would. */
+  *sortShelves(): Generator<void> {
+    while (this.crowded.length > 0) {
+      const shelf = this.crowded.pop()!;
+      shelf.sorted ??= sortedOf(shelf.all);
+      yield;
+    }
+  }
+
+  findIn(words: readonly number[]): Match<T>[] {
     const matches: Match<T>[] = [];
     for (let from = 0; from < words.length; from++) {
       const shelf = this.shelves.get(words[from]!);

@@ -11,33 +11,35 @@ const SHORTENED_NAME = /^[A-Z][a-z]{1,3}(?:[mnh]l|[bg]t|[hw]d|nj)$/;
 /** A given name follows these titles, so a short word there has more to come. */
 const KNIGHT = /\b(?:Sir|Dame) [A-Z][a-z]{1,3}$/;
 /** Nearly every sentence does, and no short form. */
-const ENDS_IN_PLAIN_WORD = / (?!(?:vs|cf|viz|approx)$)[a-z]+$/;
-const CARRIES_ON = /^ ["'“‘(]?[\p{Ll}\d,]/u;
-const OPENS_WITH_CAPITAL = /^[\s"'“‘(¡¿]*\p{Lu}/u;
+const AFTER_PLAIN_WORD = /(?<= (?!(?:vs|cf|viz|approx)\.)[a-z]{1,8})\./y;
+const CARRIES_ON = / ["'“‘(]?[\p{Ll}\d,]/uy;
+const OPENS_WITH_CAPITAL = /[\s"'“‘(¡¿]{0,5}\p{Lu}/uy;
+
+function isAt(pattern: RegExp, text: string, at: number): boolean {
+  pattern.lastIndex = at;
+  return pattern.test(text);
+}
 
 function endsSentence(text: string, start: number, at: number, ending: string): boolean {
   if (ending[0] === '\n') return true;
-  const end = at + ending.length;
   // Someone who opens sentences with a capital has not opened one here.
-  if (
-    CARRIES_ON.test(text.slice(end, end + 3)) &&
-    OPENS_WITH_CAPITAL.test(text.slice(start, start + 6))
-  )
+  if (isAt(CARRIES_ON, text, at + ending.length) && isAt(OPENS_WITH_CAPITAL, text, start))
     return false;
-  if (ending !== '.') return true;
+  if (ending !== '.' || isAt(AFTER_PLAIN_WORD, text, at)) return true;
   const before = text.slice(Math.max(start, at - 9), at);
-  if (ENDS_IN_PLAIN_WORD.test(before)) return true;
   if (KNIGHT.test(before)) return false;
   const word = LAST_WORD.exec(before)?.[0] ?? '';
-  return ![ABBREVIATION, SHORTENED_TITLE, SHORTENED_NAME].some((short) => short.test(word));
+  return !(ABBREVIATION.test(word) || SHORTENED_TITLE.test(word) || SHORTENED_NAME.test(word));
 }
 
 /** Where each sentence of a text ends. In doubt, a sentence goes on. */
 export function sentenceEndsIn(text: string): number[] {
   const ends: number[] = [];
-  for (const { index, 0: ending } of text.matchAll(ENDING))
-    if (endsSentence(text, ends.at(-1) ?? 0, index, ending)) ends.push(index + ending.length);
-  return [...ends, text.length];
+  let start = 0;
+  for (let found; (found = ENDING.exec(text));)
+    if (endsSentence(text, start, found.index, found[0])) ends.push((start = ENDING.lastIndex));
+  ends.push(text.length);
+  return ends;
 }
 
 /** The sentences of a text, each exactly as it was written. */

@@ -7,9 +7,9 @@ import type { Usage } from './usage';
 import {
   EASY_LENGTH,
   isPlainWord,
+  numbersIn,
   spelledIn,
   UNSPACED,
-  withoutPossessive,
   wordsIn,
   type Sentence,
 } from './words';
@@ -43,11 +43,11 @@ function commonest(items: string[]): [item: string, share: number] {
 const opensName = (word: string): boolean => articles().has(word) || owningWords().has(word);
 
 /** "the allotment", "my knee", "driving lesson" or "Lisbon", as it is most often written. */
-function nameOf(word: string, sentences: Sentence[]): string {
+function nameOf(word: string, forms: number[], sentences: Sentence[]): string {
   if (UNSPACED.test(word)) return word;
   const uses = sentences.flatMap(({ text }) => {
     const spelled = spelledIn(text);
-    const at = spelled.findIndex((one) => withoutPossessive(wordsIn(one)[0] ?? '') === word);
+    const at = spelled.findIndex((one) => forms.includes(numbersIn(one)[0]!));
     return at < 0 ? [] : [{ spelled, at }];
   });
   const usualAt = (step: number): string[] => {
@@ -112,7 +112,7 @@ export function* threadsOf(
     const choices = saying(peak);
     const sample = [choices[0]!, ...places.slice(0, SENTENCES_SAMPLED).map((at) => saying(at)[0]!)];
     threads.push({
-      word: nameOf(word.text, sample),
+      word: nameOf(word.text, forms, sample),
       from: days[0]!,
       to: days.at(-1)!,
       days: days.length,

@@ -1,7 +1,7 @@
 // Which words each memory uses, for what is rare in a journal and what fills a stretch of it.
 import { articles, commonWords, grammarWords, owningWords } from './lexicon';
 import { isPlainWord, withoutPossessive, type Sentence } from './words';
-import { numberOf, WordTable } from './WordTable';
+import { numberOf, spellingOf, WordTable } from './WordTable';
 
 /** A word that one memory keeps coming back to counts for more, but not for every time. */
 const MOST_TIMES = 4;
@@ -34,36 +34,27 @@ interface Tally extends Omit<Word, 'at' | 'times'> {
 export const isAboutSomething = (word: string): boolean =>
   isPlainWord(word) && (word.length > 2 || word >= '\u30a1') && !grammarWords().has(word);
 
-/** A fraction, so that an engine stores the field as one from the start. */
-const UNJUDGED = -0.5;
-const [NO_SUBJECT, ARTICLE, OWNING] = [0, -1, -2];
+/** Rarity is kept in these parts, since whole numbers need no memory. */
+const RARITY_PARTS = 2 ** 16;
 
-/** The number of the word under which a form is counted, or else what kind of small word it is. */
-const subjects: WordTable<number> = new WordTable((form, number) => {
-  if (owningWords().has(form)) return OWNING;
-  if (articles().has(form)) return ARTICLE;
-  const word = withoutPossessive(form);
-  if (word !== form) return subjects.get(numberOf(word));
-  return isAboutSomething(word) ? number : NO_SUBJECT;
+const tallyOf = (text: string): Tally => ({
+  text,
+  asThing: 0,
+  asOwned: 0,
+  usesElsewhere: 0,
+  memories: 0,
+  memoriesElsewhere: 0,
+  uses: 0,
+  rarity: -1,
+  recurring: null,
 });
+
+/** Stand for the small words, which are not counted. */
+const [NO_SUBJECT, ARTICLE, OWNING] = [tallyOf(''), tallyOf(''), tallyOf('')];
 
 export class Usage {
   private readonly all: Tally[] = [];
-  private readonly tallies = new WordTable((text): Tally => {
-    const tally = {
-      text,
-      asThing: 0,
-      asOwned: 0,
-      usesElsewhere: 0,
-      memories: 0,
-      memoriesElsewhere: 0,
-      uses: 0,
-      rarity: UNJUDGED,
-      recurring: null,
-    };
-    this.all.push(tally);
-    return tally;
-  });
+  private readonly tallies = new WordTable<Tally>();
   /** The distinct words of each of the year's memories, and how often it uses each. */
   readonly byMemory: { used: Tally[]; times: number[] }[] = [];
   /** The memories of other years, and the sum of their distinct words. */
@@ -74,27 +65,40 @@ export class Usage {
     return this.all.filter(({ asThing }) => asThing > 0).length > this.all.length / 50;
   }
 
-  private count(parts: readonly Pick<Sentence, 'numbers'>[], marks: number): Tally[] {
-    const used: Tally[] = [];
-    let before = NO_SUBJECT;
-    for (const { numbers } of parts) {
-      for (let at = 0; at < numbers.length; at++) {
-        const subject = subjects.get(numbers[at]!);
-        if (subject > NO_SUBJECT) {
-          const tally = this.tallies.get(subject);
-          if (tally.uses++ === 0) used.push(tally);
-          if (before === ARTICLE) tally.asThing += marks;
-          else if (before === OWNING) tally.asOwned += marks;
-        }
-        before = subject;
-      }
+  /** A possessive is counted under its word. */
+  private firstTally(number: number): Tally {
+    const form = spellingOf(number);
+    if (isAboutSomething(form) && !form.endsWith("'s")) {
+      this.all.push(tallyOf(form));
+      return this.all.at(-1)!;
     }
-    return used;
+    if (owningWords().has(form)) return OWNING;
+    if (articles().has(form)) return ARTICLE;
+    return form.endsWith("'s") ? this.tallyFor(numberOf(withoutPossessive(form))) : NO_SUBJECT;
+  }
+
+  private tallyFor(number: number): Tally {
+    return this.tallies.get(number) ?? this.tallies.set(number, this.firstTally(number));
+  }
+
+  /** Adds to `used` the words that the memory has not used before. */
+  private count(numbers: readonly number[], marks: number, used: Tally[]): void {
+    let before = NO_SUBJECT;
+    for (let at = 0; at < numbers.length; at++) {
+      const tally = this.tallyFor(numbers[at]!);
+      if (tally.text !== '') {
+        if (tally.uses++ === 0) used.push(tally);
+        if (before === ARTICLE) tally.asThing += marks;
+        else if (before === OWNING) tally.asOwned += marks;
+      }
+      before = tally;
+    }
   }
 
   /** In date order. */
   add(sentences: readonly Sentence[]): void {
-    const used = this.count(sentences, 1);
+    const used: Tally[] = [];
+    for (const { numbers } of sentences) this.count(numbers, 1, used);
     const times = used.map((tally) => {
       const { uses } = tally;
       tally.memories++;
@@ -104,8 +108,9 @@ export class Usage {
     this.byMemory.push({ used, times });
   }
 
-  addElsewhere(numbers: Int32Array): void {
-    const used = this.count([{ numbers }], 0);
+  addElsewhere(numbers: readonly number[]): void {
+    const used: Tally[] = [];
+    this.count(numbers, 0, used);
     for (const tally of used) {
       tally.memoriesElsewhere++;
       tally.usesElsewhere += capped(tally.uses);
@@ -135,14 +140,14 @@ export class Usage {
   /** From 0 for a memory whose words the journal uses daily, to 1 where it uses them nowhere else. */
   rarityOf(place: number): number {
     const { used } = this.byMemory[place]!;
-    let sum = 0;
-    for (const tally of used) sum += tally.rarity === UNJUDGED ? this.judge(tally) : tally.rarity;
-    return sum / (used.length + 1);
+    const sum = used.reduce((all, one) => all + (one.rarity < 0 ? this.judge(one) : one.rarity), 0);
+    return sum / RARITY_PARTS / (used.length + 1);
   }
 
   private judge(tally: Tally): number {
     const scale = Math.log(this.byMemory.length + this.elsewhere.memories + 1);
     const rarity = 1 - Math.log(tally.memories + tally.memoriesElsewhere) / scale;
-    return (tally.rarity = rarity * rarity * (commonWords().has(tally.text) ? 0.5 : 1));
+    const everyday = commonWords().has(tally.text) ? 0.5 : 1;
+    return (tally.rarity = Math.round(rarity * rarity * everyday * RARITY_PARTS));
   }
 }

@@ -9,6 +9,7 @@ import { overviewOf, type Overview } from '@core/overview';
 import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { Person } from '@core/records';
 import { backgroundMonths, backgroundOf } from '@core/story/background';
+import { prepareLexicons } from '@core/story/lexicon';
 import { packStory, READER_VERSION, unpackStory, type PackedStory } from '@core/story/packedStory';
 import { readYear } from '@core/story/readYear';
 import type { YearStory } from '@core/story/story';
@@ -18,7 +19,7 @@ import { keepDerivedFiles } from './derivedFiles';
 import type { Journal } from './Journal';
 import { useScope, type Scope } from './scope';
 import { useJournal } from './store';
-import type { Task } from './task';
+import { startTask, type Task } from './task';
 import { useRead } from './useRead';
 
 const FOLDER = 'stories';
@@ -26,6 +27,8 @@ const FOLDER = 'stories';
 const STORIES_KEPT = 6;
 /** The chapter is drawn first. */
 const STORE_AFTER_MS = 1000;
+/** Home is drawn first. */
+const PREPARE_AFTER_MS = 1500;
 
 interface Kept {
   version: string;
@@ -103,6 +106,12 @@ export function readStory(
   );
   if (!recentStories.has(journal)) recentStories.set(journal, new RecentlyUsed(STORIES_KEPT));
   return recentStories.get(journal)!.set(String(year), fresh).reading;
+}
+
+/** Otherwise the first Save or chapter would stop to do it. */
+export function prepareReading(scope: Scope): void {
+  const work = (): Promise<void> => inSlices(prepareLexicons());
+  startTask(scope, { name: 'prepare the word lists', work }).wake(PREPARE_AFTER_MS);
 }
 
 /** Stores a year once it has been looked at, or changed by a Save or an import. A launch reads none. */

@@ -3,7 +3,7 @@ import { eraseOutdatedReplies } from '@/chat/eraseOutdatedReplies';
 import { runFriendSync } from '@/friends/sync/syncFriends';
 import { backupStateOf, runBackups } from '@/journal/backup/runBackups';
 import { perScope, type Scope } from '@/journal/scope';
-import { keepStoryFiles } from '@/journal/yearStory';
+import { keepStoryFiles, prepareReading } from '@/journal/yearStory';
 import { announceLapse } from '@/plan/announceLapse';
 import { runTranscriptions } from '@/recording/transcription/runTranscriptions';
 import { runReminders } from '@/reminders/runReminders';
@@ -28,6 +28,7 @@ export const startServices = perScope((scope) => {
   announceLapse(scope);
   eraseOutdatedReplies(scope);
   keepSearchFiles(scope);
+  prepareReading(scope);
   keepStoryFiles(scope);
   clearLeftovers(scope);
 });
