@@ -4,6 +4,7 @@ import { dequal } from 'dequal/lite';
 import { checksumOf } from '@core/checksum';
 import type { Entry } from '@core/entries';
 import { decodeLines, encodeLines } from '@core/lineFile';
+import { oneAtATime } from '@core/fewAtOnce';
 import { logged } from '@/platform/log';
 import { keyValues } from '@/platform/storage/keyValues';
 import { spendReserve } from '@/platform/storage/reserve';
@@ -15,6 +16,8 @@ interface Contents {
 
 export class ParkedDeletions {
   private readonly key: string;
+  /** Several files are edited at once, and all share the one stored value. */
+  private readonly inTurn = oneAtATime();
   private byFile = new Map<string, readonly Entry[]>();
 
   constructor(journalId: string) {
@@ -42,23 +45,27 @@ export class ParkedDeletions {
     };
   }
 
-  async add(file: string, markers: readonly Entry[]): Promise<void> {
-    await this.load();
-    const all = withLatest(this.byFile.get(file) ?? [], markers);
-    const next = new Map(this.byFile).set(file, all);
-    await this.store(next).catch(async (error: unknown) => {
-      if (!(await spendReserve())) throw error;
-      await this.store(next);
+  add(file: string, markers: readonly Entry[]): Promise<void> {
+    return this.inTurn(async () => {
+      await this.load();
+      const all = withLatest(this.byFile.get(file) ?? [], markers);
+      const next = new Map(this.byFile).set(file, all);
+      await this.store(next).catch(async (error: unknown) => {
+        if (!(await spendReserve())) throw error;
+        await this.store(next);
+      });
     });
   }
 
   /** Once the file itself holds them. */
-  async clear(file: string): Promise<void> {
+  clear(file: string): Promise<void> {
     const written = this.byFile.get(file);
-    await this.load();
-    // Another tab may have parked more meanwhile.
-    if (dequal(this.byFile.get(file), written)) this.byFile.delete(file);
-    await this.store(this.byFile);
+    return this.inTurn(async () => {
+      await this.load();
+      // Another tab may have parked more meanwhile.
+      if (dequal(this.byFile.get(file), written)) this.byFile.delete(file);
+      await this.store(this.byFile);
+    });
   }
 
   private async store(byFile: Map<string, readonly Entry[]>): Promise<void> {

@@ -1,5 +1,6 @@
 // Reads and writes a journal's files, and keeps the index true to them.
 import { isEntry, type Entry } from '@core/entries';
+import { eachFewAtOnce } from '@core/fewAtOnce';
 import { digestFile, type FileDigest, type JournalIndex } from '@core/journalIndex';
 import { decodeLines, encodeLines } from '@core/lineFile';
 import { RecentlyUsed } from '@core/RecentlyUsed';
@@ -9,6 +10,8 @@ import type { ParkedDeletions } from './ParkedDeletions';
 
 /** Enough for a chapter and its two neighbours, so that memory stays flat in any journal. */
 const CACHED_FILES = 48;
+/** Enough that a store need not wait for each file before it hears of the next. */
+const FILES_AT_ONCE = 16;
 
 interface Loaded {
   stamp: string;
@@ -61,11 +64,13 @@ export class RecordFiles {
     );
   }
 
-  /** Each file in turn gets one atomic write. */
+  /** Each file gets one atomic write. After a failure, any of the others may have had theirs. */
   edit(edits: readonly (readonly [file: string, change: Change])[]): Promise<void> {
     return this.folder.exclusively(async () => {
       const stamps = await this.folder.list();
-      for (const [file, change] of edits) await this.editLocked(file, stamps.get(file), change);
+      await eachFewAtOnce(edits, FILES_AT_ONCE, ([file, change]) =>
+        this.editLocked(file, stamps.get(file), change),
+      );
     });
   }
 

@@ -77,6 +77,19 @@ describe.each(['phone', 'browser'])('the journal on %s storage', (platform) => {
     expect(await bodiesIn(await open())).toEqual(['b']);
   });
 
+  test('keeps every deletion of one edit that spans files on a full disk', async () => {
+    const journal = await open();
+    const memories = ['01', '02', '03'].map((month) => memoryOn(`2024-${month}-01`, 'a'));
+    for (const memory of memories) await journal.put('memory', memory);
+    const makeRoom = fillDisk(platform);
+    await journal.editMany(
+      memories.map(({ id }) => ({ type: 'memory', id })),
+      ({ type, id }, stored) => ({ ...stored.get(id), type, value: null }),
+    );
+    expect([await bodiesIn(journal), await bodiesIn(await open())]).toEqual([[], []]);
+    makeRoom();
+  });
+
   test('loses none of many simultaneous writes', async () => {
     const journal = await open();
     const names = Array.from({ length: 20 }, (_, at) => `m${at + 10}`);

@@ -1,5 +1,6 @@
 // Files follow their records: the server says which it lacks, and whichever device has one sends it.
 import { cloudKeyOf } from '@core/api/backup';
+import { eachFewAtOnce } from '@core/fewAtOnce';
 import { LIMITS } from '@core/limits';
 import type { MediaRef } from '@core/records';
 import { logFailure, logged } from '@/platform/log';
@@ -24,19 +25,6 @@ export interface MediaLeft {
 
 const readableUri = (journal: Journal, ref: MediaRef): Promise<string | undefined> =>
   localMediaFile(journal, ref).then(({ uri }) => uri, logged('find a file'));
-
-/** Stops at the first failure, but only once the work under way has ended. */
-async function eachFewAtOnce<T>(items: T[], work: (item: T) => Promise<void>): Promise<void> {
-  let next = 0;
-  const failures: unknown[] = [];
-  async function worker(): Promise<void> {
-    while (next < items.length && failures.length === 0) {
-      await work(items[next++]!).catch((error: unknown) => failures.push(error));
-    }
-  }
-  await Promise.all(Array.from({ length: AT_ONCE }, worker));
-  if (failures.length > 0) throw failures[0];
-}
 
 export async function sendMedia(
   journal: Journal,
@@ -75,7 +63,7 @@ export async function sendMedia(
     }
   }
 
-  await eachFewAtOnce(awaited, async ({ cloudKey, memoryId }) => {
+  await eachFewAtOnce(awaited, AT_ONCE, async ({ cloudKey, memoryId }) => {
     if (shouldStop()) return;
     const reason = await send(cloudKey, memoryId);
     if (reason) left[reason]++;
@@ -104,7 +92,7 @@ export async function fetchCloudOnlyMedia(
     for (const ref of mediaIn(entries)) refs.set(ref.id, ref);
   }
   let done = 0;
-  await eachFewAtOnce([...refs.values()], async (ref) => {
+  await eachFewAtOnce([...refs.values()], AT_ONCE, async (ref) => {
     if (!(await readableUri(journal, ref))) await fetchIfThere(server, ref);
     onProgress(++done, refs.size);
   });

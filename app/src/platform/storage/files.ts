@@ -1,6 +1,7 @@
 // A phone's writes are not atomic, so each goes to a temporary file that is then renamed to
 // `<name>.<stamp>.jsonl`. The highest stamp is the file; anything else is a leftover.
 import { Directory, File, Paths } from 'expo-file-system';
+import { oneAtATime } from '@core/fewAtOnce';
 import { logFailure } from '../log';
 import type { Folder } from './folder';
 
@@ -14,16 +15,6 @@ function discard(file: File): void {
     // The next launch sweeps it up, and the write that made it obsolete has already succeeded.
     logFailure('remove an outdated file', error);
   }
-}
-
-/** Runs each piece of work once the one before it has ended, however that ended. */
-function oneAtATime(): Folder['exclusively'] {
-  let last: Promise<unknown> = Promise.resolve();
-  return (work) => {
-    const result = last.then(work);
-    last = Promise.allSettled([result]);
-    return result;
-  };
 }
 
 function createFolder(path: string): Folder {

@@ -6,25 +6,48 @@ const folders = new Map<string, Folder>();
 function createFolder(path: string): Folder {
   const otherTabs = new BroadcastChannel(path);
 
-  async function replace(name: string, file: StampedText | null): Promise<void> {
+  /** What the next transaction will write. Null removes a file. */
+  let next: { changes: Map<string, StampedText | null>; stored: Promise<void> } | undefined;
+  let latest: Promise<unknown> = Promise.resolve();
+
+  async function store(changes: ReadonlyMap<string, StampedText | null>): Promise<void> {
+    next = undefined;
     const database = await browserDatabase();
     const writing = database.transaction(['files', 'listings'], 'readwrite', {
       durability: 'strict',
     });
     const files = writing.objectStore('files');
     const listings = writing.objectStore('listings');
+    const written = [...changes].map(async ([name, file]) =>
+      file ? files.put(file, `${path}/${name}`) : files.delete(`${path}/${name}`),
+    );
     const relist = async (): Promise<void> => {
-      const listing = (await listings.get(path)) ?? new Map<string, string>();
-      if (file) listing.set(name, file.stamp);
-      else listing.delete(name);
+      const [listing = new Map<string, string>()] = await Promise.all([
+        listings.get(path),
+        ...written,
+      ]);
+      for (const [name, file] of changes) {
+        if (file) listing.set(name, file.stamp);
+        else listing.delete(name);
+      }
       const listed = listings.put(listing, path);
       // Otherwise it would wait to hear that nothing more is coming.
       writing.commit();
       await listed;
     };
-    const key = `${path}/${name}`;
-    await Promise.all([writing.done, file ? files.put(file, key) : files.delete(key), relist()]);
-    otherTabs.postMessage(name);
+    await Promise.all([writing.done, relist()]);
+    otherTabs.postMessage(null);
+  }
+
+  /** Each transaction waits for the disk, so the changes that come meanwhile share the next. */
+  function replace(name: string, file: StampedText | null): Promise<void> {
+    if (!next) {
+      const changes = new Map<string, StampedText | null>();
+      next = { changes, stored: latest.then(() => store(changes)) };
+      latest = Promise.allSettled([next.stored]);
+    }
+    next.changes.set(name, file);
+    return next.stored;
   }
 
   return {
