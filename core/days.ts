@@ -1,18 +1,12 @@
 // A day is a calendar date, `YYYY-MM-DD`, with no time zone: travel and clock changes move nothing.
-import { z } from 'zod';
 
 export type Day = string;
 /** `YYYY-MM`. */
 export type Month = string;
 
-const FIRST_YEAR = 1000;
-const LAST_YEAR = 9999;
 const DAY_MS = 86_400_000;
 /** The hour at which a late evening is over. */
 const NIGHT_ENDS = 4;
-
-export const daySchema = z.iso.date().refine((day) => yearOf(day) >= FIRST_YEAR);
-export const yearSchema = z.int().min(FIRST_YEAR).max(LAST_YEAR);
 
 export const yearOf = (day: Day | Month): number => Number(day.slice(0, 4));
 export const monthOf = (day: Day): Month => day.slice(0, 7);
@@ -42,13 +36,6 @@ export const addDays = (day: Day, count: number): Day => dayFromNumber(dayNumber
 /** Until 04:00, the day whose evening it still is. */
 export const eveningBefore = (now: Date): Day | null =>
   now.getHours() < NIGHT_ENDS ? addDays(localDay(now), -1) : null;
-
-/** Reads a date typed year first, with any separator. Null if it is not a real date. */
-export function readTypedDay(text: string): Day | null {
-  const parts = /^(\d{4})(?:[-/. ]+(\d\d?)[-/. ]+(\d\d?)|(\d\d)(\d\d))$/.exec(text.trim());
-  const [year, month, day] = parts?.slice(1).filter(Boolean).map(Number) ?? [];
-  return (parts && daySchema.safeParse(toDay(year!, month!, day!)).data) ?? null;
-}
 
 /** December 31, or `today` in a year that has not reached it. */
 export const lastDayIn = (year: number, today: Day): Day =>

@@ -1,5 +1,4 @@
 // The names of every avatar part and place. Journals store them, so none may be renamed or removed.
-import { z } from 'zod';
 
 export const BODIES = ['slim', 'medium', 'broad'] as const;
 export const SKINS = [
@@ -120,27 +119,23 @@ export const PLACES = [
   'lakeCabin',
 ] as const;
 
-export const hatSchema = z.enum(HATS);
-export const placeSchema = z.enum(PLACES);
+export type Hat = (typeof HATS)[number];
+export type PlaceId = (typeof PLACES)[number];
 
-export const lookSchema = z.object({
-  body: z.enum(BODIES),
-  skin: z.enum(SKINS),
-  hair: z.enum(HAIR_STYLES),
-  hairColour: z.enum(HAIR_COLOURS),
-  outfit: z.enum(OUTFITS),
-  outfitColour: z.enum(OUTFIT_COLOURS),
-  glasses: z.enum(GLASSES),
-  extras: z.array(z.enum(EXTRAS)).max(EXTRAS.length),
-});
-export const dogLookSchema = z.object({ shape: z.enum(DOG_SHAPES), coat: z.enum(COATS) });
-export const catLookSchema = z.object({ shape: z.enum(CAT_SHAPES), coat: z.enum(COATS) });
+export type Look = {
+  body: (typeof BODIES)[number];
+  skin: (typeof SKINS)[number];
+  hair: (typeof HAIR_STYLES)[number];
+  hairColour: (typeof HAIR_COLOURS)[number];
+  outfit: (typeof OUTFITS)[number];
+  outfitColour: (typeof OUTFIT_COLOURS)[number];
+  glasses: (typeof GLASSES)[number];
+  extras: (typeof EXTRAS)[number][];
+};
 
-export type Hat = z.infer<typeof hatSchema>;
-export type PlaceId = z.infer<typeof placeSchema>;
-export type Look = z.infer<typeof lookSchema>;
+type Coated<Shape> = { shape: Shape; coat: (typeof COATS)[number] };
 /** No dog shares a shape with a cat, so the shape also tells the species. */
-export type PetLook = z.infer<typeof dogLookSchema> | z.infer<typeof catLookSchema>;
+export type PetLook = Coated<(typeof DOG_SHAPES)[number]> | Coated<(typeof CAT_SHAPES)[number]>;
 
 export const STARTING_LOOK: Look = {
   body: 'medium',

@@ -2,9 +2,9 @@
 // An optional field is absent until it is first set, and is cleared with null, false or an empty
 // value. So a client that does not know a field cannot be mistaken for one that cleared it.
 import { z } from 'zod';
-import { daySchema, yearSchema } from './days';
+import { daySchema, yearSchema } from './dayInput';
 import { LIMITS } from './limits';
-import { catLookSchema, dogLookSchema, hatSchema, lookSchema, placeSchema } from './looks';
+import { catLookSchema, dogLookSchema, hatSchema, lookSchema, placeSchema } from './lookSchemas';
 import { MOTIFS, TONES } from './story/vocabulary';
 
 /** Safe as a file name, a URL segment and a secure-store key. */

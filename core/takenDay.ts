@@ -1,5 +1,6 @@
 // The day on which a photo or video was taken, as its own file records it.
-import { daySchema, localDay, readTypedDay, type Day } from './days';
+import { localDay, type Day } from './days';
+import { daySchema, readTypedDay } from './dayInput';
 
 /** Gives fewer bytes than asked for at the end of the file. */
 export type ReadBytes = (offset: number, length: number) => Promise<Uint8Array>;

@@ -1,5 +1,6 @@
 // Years and rough days as people type them.
-import { readTypedDay, type Day } from './days';
+import { type Day } from './days';
+import { readTypedDay } from './dayInput';
 
 export interface YearRange {
   earliest: number;

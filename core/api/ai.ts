@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { daySchema, yearOf, yearSchema } from '../days';
+import { yearOf } from '../days';
+import { daySchema, yearSchema } from '../dayInput';
 import { LIMITS } from '../limits';
 
 export const AI_LIMITS = { excerpts: 40, excerptLength: 600, earlierQuestions: 3 } as const;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema } from '../days';
+import { daySchema } from '../dayInput';
 
 /** The body of `POST /capsules/wrap`, and the answer to `POST /capsules/unwrap`. */
 export const capsuleKeySchema = z.object({ key: z.base64().min(24).max(88), openAt: daySchema });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema } from '../days';
+import { daySchema } from '../dayInput';
 import { LIMITS } from '../limits';
 import { idSchema, mediaRefSchema, memoryIdSchema, type Memory } from '../records';
 

@@ -66,7 +66,7 @@ function gather(
   // A piece may lie in the next slot instead, so that two common ones need not take turns.
   if (slots[slot + 1] !== second && slots[slot + 1] !== 0) slot += 3;
   if (slots[slot] !== first || slots[slot + 1] !== second)
-    fillSlot(slot, first, second, slice.call(text, from, to));
+    fillSlot(slot, first, second, text.slice(from, to));
   const number = slots[slot + 2]!;
   if (number > 0) gathered[count++] = number;
   else count = gatherAll(count, compounds.get(slot)!);
@@ -78,16 +78,13 @@ function gatherAll(count: number, numbers: number[]): number {
   return count;
 }
 
-// An engine has many kinds of string, and compiles again for each new one that it asks for a method.
-const { charCodeAt, slice } = String.prototype;
-
 export function numbersBetween(text: string, from: number, to: number): number[] {
   let count = 0;
   let start = from;
   let first = 0;
   let second = 1;
   for (let at = from; at <= to; at++) {
-    let code = at < to ? charCodeAt.call(text, at) : 0;
+    let code = at < to ? text.charCodeAt(at) : 0;
     if (code < SMALL_A || code > SMALL_Z) {
       const ending = code < endings.length ? endings[code]! : 0;
       if (ending !== 0) {

@@ -1,12 +1,6 @@
 import fc from 'fast-check';
-import {
-  addDays,
-  dayNumber,
-  eveningBefore,
-  localDay,
-  localInstant,
-  readTypedDay,
-} from '@core/days';
+import { addDays, dayNumber, eveningBefore, localDay, localInstant } from '@core/days';
+import { readTypedDay } from '@core/dayInput';
 
 test.each([
   ['2024-03-09', '2024-03-09'],

@@ -7,7 +7,6 @@ import {
   HAIR_COLOURS,
   HAIR_STYLES,
   HATS,
-  lookSchema,
   OUTFIT_COLOURS,
   OUTFITS,
   SKINS,
@@ -15,6 +14,7 @@ import {
   type Hat,
   type Look,
 } from '@core/looks';
+import { lookSchema } from '@core/lookSchemas';
 import { seededRandom } from '@core/random';
 import { drawPerson, headCorner } from '@/world/figures/drawPerson';
 import { PERSON_FRAME, PERSON_POSES, type PersonPose } from '@/world/figures/poses';

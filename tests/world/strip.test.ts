@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { planting, plantingOf, walkedBy, waving } from '@/world/strip/pauses';
+import { planting, walkedBy, waving } from '@/world/strip/pauses';
+import { plantingOf } from '@/world/strip/planting';
 import { stripFilm } from '@/world/strip/stripFilm';
 import { figuresAt } from '@/world/stage/onStage';
 import { visibleIn } from '@/world/render/film';

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { addDays, localDay, readTypedDay, type Day } from '@core/days';
+import { addDays, localDay, type Day } from '@core/days';
+import { readTypedDay } from '@core/dayInput';
 import { LIMITS } from '@core/limits';
 import { useDraft } from '@/journal/drafts';
 import { useScope } from '@/journal/scope';

@@ -1,6 +1,7 @@
 // An unsaved capture, and the rules for its day and its takes.
 import { z } from 'zod';
-import { daySchema, eveningBefore, localDay, type Day } from '@core/days';
+import { eveningBefore, localDay, type Day } from '@core/days';
+import { daySchema } from '@core/dayInput';
 import { memoryIdFor } from '@core/memories';
 import { mediaRefSchema, memoryIdSchema, type MediaRef } from '@core/records';
 import { newId } from '@/platform/ids';

@@ -1,4 +1,5 @@
-import { daySchema, eveningBefore, localDay } from '@core/days';
+import { eveningBefore, localDay } from '@core/days';
+import { daySchema } from '@core/dayInput';
 import type { Scope } from '@/journal/scope';
 import type { Routes } from '@/ui/navigation';
 import { captureDraftsOf, unsavedIn } from './captureDrafts';

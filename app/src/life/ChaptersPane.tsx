@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
-import { yearOf, yearSchema } from '@core/days';
+import { yearOf } from '@core/days';
+import { yearSchema } from '@core/dayInput';
 import { useScope } from '@/journal/scope';
 import { useChapterYears, useJournal } from '@/journal/store';
 import { useToday } from '@/platform/clock';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { readTypedDay } from '@core/days';
+import { readTypedDay } from '@core/dayInput';
 import type { MediaRef } from '@core/records';
 import { useLatest } from '@/async/useLatest';
 import { useScope } from '@/journal/scope';

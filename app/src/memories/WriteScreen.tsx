@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { readTypedDay } from '@core/days';
+import { readTypedDay } from '@core/dayInput';
 import { useScope } from '@/journal/scope';
 import { useRead } from '@/journal/useRead';
 import { t } from '@/strings';

@@ -1,7 +1,8 @@
 // Each memory being written or edited has a draft of its own, so that none replaces another.
 import { dequal } from 'dequal';
 import { z } from 'zod';
-import { daySchema, localDay, readTypedDay, type Day } from '@core/days';
+import { localDay, type Day } from '@core/days';
+import { daySchema, readTypedDay } from '@core/dayInput';
 import { memoryIdFor } from '@core/memories';
 import { mergeFields } from '@core/merge/fields';
 import {

@@ -1,6 +1,7 @@
 // What the editor holds, and when that makes a memory.
 import { z } from 'zod';
-import { readTypedDay, type Day } from '@core/days';
+import { type Day } from '@core/days';
+import { readTypedDay } from '@core/dayInput';
 import { LIMITS } from '@core/limits';
 import { idSchema, mediaRefSchema, type MediaRef, type Memory } from '@core/records';
 import { t } from '@/strings';

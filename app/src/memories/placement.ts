@@ -1,5 +1,6 @@
 // Decides, with the user where it is not plain, on which day picked media goes.
-import { readTypedDay, type Day } from '@core/days';
+import { type Day } from '@core/days';
+import { readTypedDay } from '@core/dayInput';
 import type { PickedMedia } from '@/platform/library/mediaPicker';
 import { t } from '@/strings';
 import { formatDay } from '@/ui/dates';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { readTypedDay } from '@core/days';
+import { readTypedDay } from '@core/dayInput';
 import { LIMITS } from '@core/limits';
 import { useScope } from '@/journal/scope';
 import { useClock } from '@/platform/clock';

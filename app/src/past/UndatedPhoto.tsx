@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Image } from 'expo-image';
-import { readTypedDay, type Day } from '@core/days';
+import { type Day } from '@core/days';
+import { readTypedDay } from '@core/dayInput';
 import { useToday } from '@/platform/clock';
 import type { PickedMedia } from '@/platform/library/mediaPicker';
 import { t } from '@/strings';

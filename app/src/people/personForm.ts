@@ -1,15 +1,7 @@
 // The form keeps a look for each species, so that trying another kind loses nothing.
 import { z } from 'zod';
-import {
-  CAT_SHAPES,
-  catLookSchema,
-  COATS,
-  DOG_SHAPES,
-  dogLookSchema,
-  lookSchema,
-  STARTING_LOOK,
-  type Look,
-} from '@core/looks';
+import { CAT_SHAPES, COATS, DOG_SHAPES, STARTING_LOOK, type Look } from '@core/looks';
+import { catLookSchema, dogLookSchema, lookSchema } from '@core/lookSchemas';
 import { withOptional } from '@core/optionalFields';
 import type { PersonFacts } from '@core/people';
 import { pickOne } from '@core/random';

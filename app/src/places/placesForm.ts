@@ -1,7 +1,8 @@
 // The homes as they are being typed, and what stands in the way of saving them.
 import { z } from 'zod';
 import type { Abode } from '@core/homes';
-import { placeSchema, STARTING_PLACE, type PlaceId } from '@core/looks';
+import { STARTING_PLACE, type PlaceId } from '@core/looks';
+import { placeSchema } from '@core/lookSchemas';
 import { withOptional } from '@core/optionalFields';
 import { formerPlaceSchema, idSchema, type Homes, type Residence } from '@core/records';
 import { readOptionalYear, readYear, type YearProblem, type YearRange } from '@core/typedTime';

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { daySchema, yearOf } from '@core/days';
+import { yearOf } from '@core/days';
+import { daySchema } from '@core/dayInput';
 import { readMemory } from '@core/story/reading';
 import type { Week } from '@core/week';
 import { useJournal } from '@/journal/store';

@@ -1,5 +1,5 @@
 // Paints every scene of a browser's page on time, whatever its main thread is doing.
-import { CUTOUT_LENGTH, REPEATS, type Order } from './canvasProtocol';
+import { CUTOUT_LENGTH, REPEATS, type PaintingOrder } from './canvasProtocol';
 import { imageDataOf } from './imageData';
 
 /** Canvas pixels to an art pixel while a photo is in view. */
@@ -68,7 +68,7 @@ function play(scene: Scene): void {
   if (next) scene.timer = setTimeout(() => play(scene), Math.ceil(next.time - now));
 }
 
-function obey(order: Order): void {
+export function obey(order: PaintingOrder): void {
   if (order.type === 'picture') {
     pictures.set(order.picture, { art: artOf(imageDataOf(order)) });
   } else if (order.type === 'photo') {
@@ -87,7 +87,10 @@ function obey(order: Order): void {
   }
 }
 
-function direct(scene: Scene, order: Extract<Order, { type: 'start' | 'frames' | 'close' }>): void {
+function direct(
+  scene: Scene,
+  order: Extract<PaintingOrder, { type: 'start' | 'frames' | 'close' }>,
+): void {
   if (order.type === 'frames') {
     for (const { time, cutouts } of order.frames) {
       const serials = [...cutouts].filter((_, at) => at % CUTOUT_LENGTH === 0);
@@ -102,5 +105,3 @@ function direct(scene: Scene, order: Extract<Order, { type: 'start' | 'frames' |
   }
   play(scene);
 }
-
-addEventListener('message', ({ data }: MessageEvent<Order[]>) => data.forEach(obey));

@@ -7,15 +7,11 @@ import { useToday } from '@/platform/clock';
 import type { Role } from '../chapter/plan';
 import { STRIP } from '../places/place';
 import type { Clock } from '../render/clock';
-import { Projector } from '../render/Projector';
 import { Scene } from '../render/Scene';
 import { SceneTags } from '../stage/SceneTags';
 import { useSurroundings } from '../stage/useSurroundings';
 import type { Pause } from './pauses';
-import { stripFilm } from './stripFilm';
-
-/** A phone can hold all of the strip's few pictures, and so leave JavaScript asleep for long. */
-const TAKE_MS = 10_000;
+import { StripProjector } from './StripProjector';
 
 interface Props extends ViewProps {
   avatar: Role;
@@ -38,13 +34,13 @@ export function Stroll(props: Props): ReactElement {
   const surroundings = useSurroundings(place, yearOf(today), size);
   const season = seasonOf(today, surroundings.hemisphere);
   const isStill = !scene.clock.running;
-  const film = useMemo(
-    () => stripFilm({ ...surroundings, season, avatar, x, pauses, isStill }),
+  const stroll = useMemo(
+    () => ({ ...surroundings, season, avatar, x, pauses, isStill }),
     [surroundings, season, avatar, x, pauses, isStill],
   );
   return (
     <Scene {...scene} height={STRIP.height}>
-      <Projector film={film} takeMs={TAKE_MS} />
+      <StripProjector stroll={stroll} />
       {isScreenWalk && (
         <SceneTags scenery={`strip-${place}`} season={season} sky={surroundings.sky} />
       )}

@@ -1,13 +1,7 @@
 // What the strip's avatar stops for, as parts written on ground that stands still.
-import { castBetween } from '@core/chapters';
-import { yearOf } from '@core/days';
-import type { Memory, Person } from '@core/records';
-import { mayBeTold } from '@core/story/mayBeTold';
-import { readMemory } from '@core/story/reading';
-import { isHuman, roleOf } from '../chapter/company';
+import { isHuman } from '../chapter/company';
 import { lastToFinish, Performer, WINGS } from '../chapter/Performer';
 import type { Actor, Role } from '../chapter/plan';
-import { signpostKindOf } from '../chapter/signposts';
 import { PERSON_POSES, type PersonPose } from '../figures/poses';
 import type { SignpostFace } from '../motifs/signpost';
 import { STRIP } from '../places/place';
@@ -32,7 +26,6 @@ export type Start = Pick<Pause, 'from' | 'walkedMs'>;
 export const SIGNPOST_REACH = 22;
 const FIRST_PASSER = SIGNPOST_REACH + 24;
 const PASSER_SPACING = 18;
-const MOST_PASSERS = 4;
 const GREETING_MS = { glad: 1300, quiet: 2200 };
 
 const msOf = (pose: PersonPose, repeats: number): number =>
@@ -49,20 +42,6 @@ export interface Planting {
   post: NonNullable<Pause['post']>;
   isBright: boolean;
   visitors: Role[];
-}
-
-export function plantingOf(memory: Memory, people: readonly Person[]): Planting {
-  const { id, date, starred } = memory;
-  const { who, motif, tone } = readMemory(memory, people);
-  // At a loss, someone who is named may be the one lost.
-  const mayCome = motif !== 'loss' && mayBeTold(memory, people);
-  const named = castBetween(people, date, date).filter((one) => mayCome && who.includes(one.id));
-  const face = { kind: signpostKindOf(memory), motif, quiet: tone === 'heavy', starred };
-  return {
-    post: { memoryId: id, face },
-    isBright: tone === 'bright',
-    visitors: named.slice(0, MOST_PASSERS).map((person) => roleOf(person, yearOf(date))),
-  };
 }
 
 /** Those who were named come up the road, greet the avatar at `x`, and go on their way. */

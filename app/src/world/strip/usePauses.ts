@@ -4,8 +4,8 @@ import { useLatest } from '@/async/useLatest';
 import { useJournal } from '@/journal/store';
 import { timeOn, type Clock } from '../render/clock';
 import { useSceneClock } from '../render/useSceneClock';
-import { planting, plantingOf, walkedBy, waving, type Pause, type Start } from './pauses';
-import { onPlanting } from './planting';
+import { planting, walkedBy, waving, type Pause, type Start } from './pauses';
+import { onPlanting, plantingOf } from './planting';
 import { groundAfter } from './stripFilm';
 
 /** More than anyone makes before the first has scrolled away. */
