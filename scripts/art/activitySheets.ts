@@ -81,13 +81,22 @@ const STOPS: Partial<Halt>[] = [
   }),
 ];
 
-/** Each activity with a small company and with the largest, and every kind of stop with the largest. */
+type Activity = NonNullable<Halt['activity']>;
+
+/** With a small company, and with the largest. */
+const stripsOf = (activity: Activity): Pixels[][] => [
+  filmStrip({ activity }, sampleCompany(2, 1), 'city', FRAMES - 1),
+  filmStrip({ activity }, sampleCompany(5, 2), 'beach', FRAMES - 1),
+];
+
+export const activitySheet = (activity: Activity): Pixels => contactSheet(stripsOf(activity));
+
+/** Each activity, and every kind of stop with the largest company. */
 export function writeActivitySheets(folder: string): void {
   const overview = [...ACTIVITY_NAMES, 'movingDay' as const].flatMap((activity) => {
-    const small = filmStrip({ activity }, sampleCompany(2, 1), 'city', FRAMES - 1);
-    const large = filmStrip({ activity }, sampleCompany(5, 2), 'beach', FRAMES - 1);
-    writePng(join(folder, 'activities', `${activity}.png`), contactSheet([small, large]), 2);
-    return [small[0]!, large[0]!];
+    const strips = stripsOf(activity);
+    writePng(join(folder, 'activities', `${activity}.png`), contactSheet(strips), 2);
+    return strips.map(([still]) => still!);
   });
   writePng(join(folder, 'activities.png'), contactSheet(inRows(overview, 4)), 3);
   const stops = STOPS.flatMap((stop) => filmStrip(stop, sampleCompany(5, 2), 'grassland'));
