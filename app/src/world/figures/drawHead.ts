@@ -21,6 +21,8 @@ import { wardrobeOf } from './wardrobe';
 export const HEAD = { width: 22, height: 29, skullTop: 10 };
 const DARK_SKIN = 120;
 const SKULL_COLUMNS = { first: 4, last: 17 };
+/** Laughing eyes are too wide for a pair of lenses. */
+const BEHIND_GLASSES: Partial<Record<Face, Face>> = { laugh: 'glad', whoop: 'squeal' };
 
 /** Hair is gone above a hat's brim, and swells back to its full width below it. */
 function tuckedUnder({ top, rows }: Sprite, brim: number): Sprite {
@@ -52,8 +54,7 @@ function paintHead(look: Look, hat: HatArt | undefined, face: Face): Pixels {
   if (hat)
     add({ ...hat.art, top: hat.art.top - (hat.fit === 'perches' ? height : 0) }, hat.colours);
   shadeBrow(head, look);
-  // Laughing eyes are too wide for a pair of lenses.
-  add(FACES[face === 'laugh' && look.glasses !== 'none' ? 'glad' : face]);
+  add(FACES[look.glasses === 'none' ? face : (BEHIND_GLASSES[face] ?? face)]);
   if (look.extras.includes('earrings')) add(EARRINGS);
   if (look.extras.includes('sunglasses')) add(SUNGLASSES.art, SUNGLASSES.colours);
   else if (look.glasses !== 'none') {
