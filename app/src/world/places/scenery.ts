@@ -6,10 +6,12 @@ import type { Season } from '@core/seasons';
 import { starlit } from '../pixels/light';
 import type { Pixels } from '../pixels/Pixels';
 import { withCloudscape, type Twilight } from '../sky/cloudscape';
+import { horizonAtNight } from '../sky/skyColour';
 import { PLACE_ART } from './catalogue';
 import { STAGE, STRIP, TILE_WIDTH, type Layer, type Mover } from './place';
 import { groundOf, isSnowy } from './surroundings';
-import { glowWorms, relight } from './terrain/lights';
+import { glowWorms } from './terrain/lights';
+import { beamsOf, fallNight } from './terrain/nightPass';
 import { nightfall } from './terrain/nightfall';
 import { settleSnow } from './terrain/seasonal';
 import { Tile } from './Tile';
@@ -42,7 +44,7 @@ export interface PaintedPlace {
   beams?: Pixels;
 }
 
-export const BEAM_OPACITY = 0.17;
+export const BEAM_OPACITY = 0.27;
 
 const HEIGHTS = { stage: STAGE.height, strip: STRIP.height };
 
@@ -59,8 +61,9 @@ function paintLayer(
   const isMeadow = layer.speed === 1 && groundOf(place, season) === 'grass';
   if (isMeadow && night && season === 'summer')
     glowWorms(tile, [Math.round(height * 0.6), Math.round(height * 0.84)]);
-  if (night) relight(tile, nightfall);
-  return { tile, beams: tile.beams };
+  if (!night) return { tile };
+  fallNight(tile, layer, horizonAtNight(place, season));
+  return { tile, beams: layer.speed === 1 ? beamsOf(tile) : undefined };
 }
 
 const isOut = ({ seasons }: Mover, season: Season): boolean => seasons?.includes(season) ?? true;

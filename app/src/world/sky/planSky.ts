@@ -3,7 +3,7 @@ import { between, seededRandom } from '@core/random';
 import type { PlaceId } from '@core/looks';
 import { SEASONS, type Hemisphere, type Season } from '@core/seasons';
 import type { Light, SkyState } from '@core/sky';
-import { CLEAR, mix, type Colour } from '../pixels/colour';
+import { CLEAR, type Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { STRIP } from '../places/place';
 import { SKY_CHARACTERS, type SkyCharacter } from './characters';
@@ -12,6 +12,7 @@ import { drawMoon, drawSun, type Disc } from './discs';
 import { MOODS, type Mood } from './moods';
 import { SKY_PALETTES } from './palettes';
 import { SIGHTS, type Fixture } from './sights';
+import { skyColour } from './skyColour';
 import { scatterStars } from './stars';
 
 export interface Cloud {
@@ -49,23 +50,6 @@ const TALL = { land: 54, radius: 8, cloudWidth: 38, cloudHeight: 12, bands: 26 }
 const CLOUD_STARTS = [0.06, 0.46, 1, 0.15];
 /** Words are written on a tall stage's sky, so nothing climbs higher over the horizon than this. */
 const CEILING = 90;
-
-/** The colour at `share` of the way through `stops`. */
-function colourAlong(stops: readonly Colour[], share: number): Colour {
-  const at = share * (stops.length - 1);
-  return mix(stops[Math.floor(at)]!, stops[Math.ceil(at)]!, at % 1);
-}
-
-/** `share` runs from 0, overhead, to 1 at the horizon. */
-function skyColour(light: Light, character: SkyCharacter, mood: Mood, share: number): Colour {
-  const common = colourAlong(SKY_PALETTES[light].bands, share);
-  if (light === 'night') {
-    const own = mix(common, character.afterglow, share ** 3);
-    return mix(own, colourAlong(mood.night, share), 0.65);
-  }
-  const day = mix(colourAlong(character.day, share), colourAlong(mood.day, share), mood.strength);
-  return mix(common, day, light === 'day' ? 1 : 0.2);
-}
 
 /** The sun climbs from the land at dawn. The moon keeps high, so that it is never hidden. */
 function placeDisc(

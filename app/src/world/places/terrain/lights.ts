@@ -1,9 +1,9 @@
 import { seededRandom } from '@core/random';
-import { channels, CLEAR, glow, isGlowing, type Colour } from '../../pixels/colour';
+import { CLEAR, glow, isGlowing, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import type { Tile } from '../Tile';
 import { scatter, type Span } from './land';
-import { coneOfLight, lanternGlow, RED_PAPER, WARM } from './lampLight';
+import { castLight, coneOfLight, lanternGlow, RED_PAPER, WARM } from './lampLight';
 
 export const LAMP = glow(0xffd36b);
 export const LAMP_CORE = glow(0xfff4c2);
@@ -12,34 +12,9 @@ export const LAMP_CORE = glow(0xfff4c2);
 export const glass = (night: boolean): { g: Colour; G: Colour } =>
   night ? { g: LAMP, G: LAMP_CORE } : { g: 0x7fc4e8, G: 0xd9f3ff };
 
-// Lit pixels share two short ramps, dark to bright, because each colour costs a path to draw.
-const LAMPLIGHT = [0x3a2630, 0x5c3a36, 0x7d5240, 0xa06e4a, 0xc08f5c, 0xdcb47c].map(glow);
-const HALF_LIGHT = [0x3a2630, 0x4a3c46, 0x5c5050, 0x74605f, 0x857078].map(glow);
-const LIT_RED = [0x5c2a38, 0x8f3a3c].map(glow);
-
 /** For night only: warms a wall around its lit windows, keeping its texture. */
 export function wallGlow(tile: Tile, x: number, y: number, radiusX: number, radiusY: number): void {
-  for (let row = -radiusY; row <= radiusY; row++) {
-    for (let column = -radiusX; column <= radiusX; column++) {
-      // Dashes two pixels long feather each ring into the next.
-      const feather = ((column >> 1) + row) & 1 ? 0.1 : 0;
-      const distance = Math.sqrt((column / radiusX) ** 2 + (row / radiusY) ** 2) + feather;
-      const colour = tile.at(x + column, y + row);
-      if (distance >= 1.02 || colour === CLEAR || isGlowing(colour)) continue;
-      const [red, green, blue] = channels(colour);
-      const brightness = (red * 0.45 + green * 0.35 + blue * 0.2) / 256;
-      const tones = distance < 0.7 ? LAMPLIGHT : HALF_LIGHT;
-      const levels = distance < 0.4 ? 6 : 4.9;
-      const level = Math.floor(brightness * levels);
-      // Red paint would turn brown on the amber ramps.
-      const isRed = red > 150 && red > green * 2.2;
-      tile.dot(
-        x + column,
-        y + row,
-        isRed ? LIT_RED[level > 1 && distance < 0.7 ? 1 : 0]! : tones[level]!,
-      );
-    }
-  }
+  castLight(tile, { x, y, radiusX: radiusX * 1.25, radiusY: radiusY * 1.25, strength: 0.5 });
 }
 
 /** A lantern hung from a post. At night it lights the ground, so paint that first. */
@@ -54,9 +29,9 @@ export function lanternPost(
   tile.rect(x, top, 2, height + 1, 0x633f32).rect(x, top, 1, height, 0x8a5a3a);
   tile.rect(x, top + 1, 7, 1, 0x633f32);
   if (night)
-    coneOfLight(tile, { x: x + 5, y: top + 7, ground: foot + 8, reach: 22, housing: 'lantern' });
+    coneOfLight(tile, { x: x + 5, y: top + 6, ground: foot + 8, reach: 22, housing: 'lantern' });
   const palette = { k: 0x3f2a2c, ...glass(night) };
-  tile.stamp(x + 3, top + 2, ['..k..', '.kkk.', 'kgGgk', 'kgGgk', 'kgggk', '.kkk.'], palette);
+  tile.stamp(x + 3, top + 2, ['..k..', 'kkkkk', 'gGGGg', 'gGGGg', 'ggGgg', '.kkk.'], palette);
 }
 
 /** For night only: moonlight along the top of every shape above row `bottom`. */

@@ -1,21 +1,18 @@
 import { channels, isGlowing, rgb, type Colour } from '../../pixels/colour';
-import { moonlit } from '../../pixels/light';
 
-const RICHNESS = 1.4;
-const BRIGHTNESS = 1.1;
-
-/** Land under the moon. Its hues are deepened, or sand, paving and paths would all turn one grey. */
+/** Land under the moon: deep blue in its shadows and silver in its lights, with a hint of its hue. */
 export function nightfall(colour: Colour): Colour {
   if (isGlowing(colour)) return colour;
-  const [red, green, blue] = channels(moonlit(colour));
-  const grey = (red + green + blue) / 3;
-  const spread = Math.max(red, green, blue) - Math.min(red, green, blue);
-  const drabness = Math.max(0, 1 - spread / 70);
-  const deepened = (level: number): number =>
-    level * BRIGHTNESS + (level - grey) * (RICHNESS - 1) * drabness;
+  const [red, green, blue] = channels(colour);
+  const brightness = 0.3 * red + 0.55 * green + 0.15 * blue;
+  const value = (brightness / 255) ** 1.3;
+  // Snow, blossom and autumn leaves keep more of themselves, or night would hide the season.
+  const snow = Math.max(0, Math.min(red, green, blue) - 200) * (blue >= red ? 0.9 : 0.3);
+  const blossom = blue > green ? Math.max(0, Math.min(red - 200, red - green, 50)) : 0;
+  const warmth = Math.max(0, red - blue - 80) + Math.max(0, red - green - 40) * 0.6;
   return rgb(
-    deepened(red) - 10 * drabness,
-    deepened(green) - 2 * drabness,
-    deepened(blue) + 16 * drabness,
+    10 + value * 72 + (red - brightness) * 0.3 + snow + blossom * 0.8 + warmth * 0.2,
+    14 + value * 92 + (green - brightness) * 0.5 + snow + blossom * 0.2,
+    44 + value * 128 + (blue - brightness) * 0.36 + snow * 0.9 + blossom * 0.2,
   );
 }

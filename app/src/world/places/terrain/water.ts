@@ -1,7 +1,8 @@
 import { between, type Random } from '@core/random';
-import { CLEAR, glow, mix, type Colour } from '../../pixels/colour';
+import { CLEAR, glow, isGlowing, mix, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import { bands, scatter, streaks, type Span } from './land';
+import { nightfall } from './nightfall';
 
 /** Open water, with `depths` running from the far edge to the near one. */
 export function water(tile: Pixels, random: Random, rows: Span, depths: readonly Colour[]): void {
@@ -26,6 +27,51 @@ export function reflect(
       if (colour === CLEAR) continue;
       if (!tinted.has(colour)) tinted.set(colour, mix(colour, tint, 0.5));
       tile.dot(x, shore + row, tinted.get(colour)!);
+    }
+  }
+}
+
+export interface Mirror {
+  /** The first row of water, and how many rows the image reaches down. */
+  shore: number;
+  depth: number;
+  /** Rows of height for each row of the image. */
+  squash?: number;
+  /** How far the image covers the water's own colour at the shore. */
+  strength?: number;
+  columns?: Span;
+  /** Which colours are water, if banks or boats are painted already. */
+  only?: readonly Colour[];
+}
+
+const SWAY = [0, 0, 1, 0, -1, 0, 1, 2, 0, -1, -2, 0];
+
+/** Mirrors what stands above the shore in water that is already painted. Lamps stay bright in it. */
+export function mirror(tile: Pixels, options: Mirror): void {
+  const { shore, depth, squash = 1, strength = 0.62, columns = [0, tile.width], only } = options;
+  const { cells, width, height } = tile;
+  const clear = CLEAR;
+  for (let row = 0; row < Math.min(depth, height - shore); row++) {
+    const source = (shore - 1 - Math.floor(row * squash)) * width;
+    if (source < 0) return;
+    const share = strength * (1 - Math.floor((row * 3) / depth) * 0.2);
+    const sway = SWAY[row % SWAY.length]! + width;
+    // Ripples cut more of the image away as it comes nearer.
+    const gap = row % 2 ? (row / depth) * 17 : 0;
+    let [image, under, blended] = [clear, clear, clear];
+    for (let x = columns[0] + width; x < columns[1] + width; x++) {
+      const offset = (shore + row) * width + (x % width);
+      const above = cells[source + ((x + sway) % width)]!;
+      const below = cells[offset]!;
+      if (above === clear || below === clear || (x + row * 11) % 32 < gap) continue;
+      if (above !== image || below !== under) {
+        image = above;
+        under = below;
+        if (only && !only.includes(below)) blended = below;
+        else if (isGlowing(above)) blended = glow(mix(nightfall(below), above, share + 0.1));
+        else blended = mix(below, above, share);
+      }
+      cells[offset] = blended;
     }
   }
 }

@@ -1,0 +1,56 @@
+import type { Glare } from './glares';
+
+const FAINTEST = 0.03;
+
+/** How much light has reached each pixel of a wrapping tile, and from which kind of lamp the most. */
+export class LightField {
+  /** The offsets that any light has reached. */
+  readonly reached: number[] = [];
+  readonly glares: Glare[] = [];
+  /** Both stay empty until the first light, since most tiles have none. */
+  strengths = new Float32Array(0);
+  glareIndexes = new Uint8Array(0);
+
+  constructor(
+    private readonly width: number,
+    private readonly height: number,
+  ) {}
+
+  /** Light that is at its `peak` at `middle`, and gone `half` to each side. */
+  addRow(middle: number, y: number, half: number, peak: number, glare: Glare): void {
+    const { width, height, reached, glares } = this;
+    if (y < 0 || y >= height || peak < FAINTEST) return;
+    if (this.strengths.length === 0) {
+      this.strengths = new Float32Array(width * height);
+      this.glareIndexes = new Uint8Array(width * height);
+    }
+    if (!glares.includes(glare)) glares.push(glare);
+    const { strengths, glareIndexes } = this;
+    const index = glares.indexOf(glare);
+    const start = Math.floor(y) * width;
+    for (let x = Math.ceil(middle - half * 0.9), last = middle + half * 0.9; x <= last; x++) {
+      const out = (x - middle) / half;
+      const strength = peak * (1 - out * out) * (1 - out * out);
+      const offset = start + ((x + width) % width);
+      const before = strengths[offset]!;
+      if (before === 0) reached.push(offset);
+      if (strength > before) glareIndexes[offset] = index;
+      // Each light adds less where it is bright already, so that many together do not burn out.
+      strengths[offset] = before + strength / (1 + before * 1.5);
+    }
+  }
+
+  addOval(
+    x: number,
+    y: number,
+    radiusX: number,
+    radiusY: number,
+    peak: number,
+    glare: Glare,
+  ): void {
+    for (let row = Math.ceil(y - radiusY); row < y + radiusY; row++) {
+      const fullness = 1 - ((row - y) / radiusY) ** 2;
+      this.addRow(x, row, radiusX * Math.sqrt(fullness), peak * fullness * fullness, glare);
+    }
+  }
+}

@@ -1,0 +1,160 @@
+// Turns a tile that was painted in day colours to night: bloom, lamplight, moonlit edges and haze.
+import { channels, CLEAR, glow, isGlowing, mix, rgb, type Colour } from '../../pixels/colour';
+import { Pixels } from '../../pixels/Pixels';
+import { STRIP, type Layer } from '../place';
+import type { Tile } from '../Tile';
+import { ELECTRIC, NEON, WARM, type Glare } from './glares';
+import { nightfall } from './nightfall';
+
+/** How far each depth fades into the horizon, and how brightly the moon catches its edges. */
+const DEPTHS: Record<Layer['speed'], { haze: number; rim: number }> = {
+  0.125: { haze: 0.22, rim: 0.2 },
+  0.25: { haze: 0.14, rim: 0.24 },
+  0.5: { haze: 0.06, rim: 0.28 },
+  1: { haze: 0, rim: 0.3 },
+};
+const MOONLIGHT = 0xa8c4ff;
+/** A beam has one opacity, so its fringe fades by coming nearer to the colour of the night. */
+const NIGHT_AIR = 0x68487c;
+const STEPS = 6;
+/** A longer run of a bright colour is a lit surface, and not a lamp. */
+const WIDEST_SOURCE = 20;
+
+function glareOfSource(colour: Colour): Glare | undefined {
+  const [red, green, blue] = channels(colour);
+  if (red < 240) return green >= 240 && blue > 200 ? ELECTRIC : undefined;
+  return blue > green + 20 ? NEON : WARM;
+}
+
+/** Every bright glowing pixel lights what is round it. */
+function bloom({ cells, width, light }: Tile, reach: number): void {
+  const [clear, glowing] = [CLEAR, glow(0)];
+  for (let start = 0, size = cells.length; start < size; start++) {
+    const colour = cells[start]!;
+    if (colour < glowing || colour === clear) continue;
+    let end = start + 1;
+    while (cells[end] === colour) end++;
+    const length = end - start;
+    const glare = length <= WIDEST_SOURCE && glareOfSource(colour);
+    // Every other row of a pane is enough.
+    if (glare && (cells[start - width] !== colour || Math.floor(start / width) % 2)) {
+      const [x, y] = [(start % width) + (length - 1) / 2, Math.floor(start / width)];
+      light.addOval(x, y, reach + length / 2, reach, Math.min(0.24, 0.09 + length * 0.04), glare);
+    }
+    start = end - 1;
+  }
+}
+
+/** `colour` at each step of a light, from its fringe to its heart. */
+function stepsUnder({ white, shares, stain = 0 }: Glare, colour: Colour): Colour[] {
+  const [red, green, blue] = channels(colour);
+  const dark = nightfall(colour);
+  return Array.from({ length: STEPS }, (_, step) => {
+    const out = Math.min(2, (STEPS - 1 - step) / 2);
+    const [inner, outer] = [Math.floor(out), Math.ceil(out)];
+    const tint = mix(white[inner]!, white[outer]!, out % 1);
+    const share =
+      (shares[inner]! + (shares[outer]! - shares[inner]!) * (out % 1)) * (step ? 1 : 0.5);
+    const [r, g, b] = channels(tint);
+    if (isGlowing(colour)) {
+      // What is lit already can only grow brighter.
+      const lift = (own: number, added: number): number =>
+        own + Math.max(0, added - own) * share * 0.4;
+      return glow(rgb(lift(red, r), lift(green, g), lift(blue, b)));
+    }
+    const full = rgb((red * r) / 215, (green * g) / 225, (blue * b) / 235);
+    // Dark things take less of the stain, so that a lamp's own iron stays crisp.
+    const paleness = Math.min(1, (red + green + blue) / 420);
+    return glow(mix(dark, mix(full, tint, stain * paleness * paleness), share));
+  });
+}
+
+/** What each colour becomes under each light. There are only as many as the places have paints. */
+const litUnder = new WeakMap<Glare, Map<Colour, Colour[]>>();
+
+function layLamplight({ cells, light }: Tile): void {
+  const { reached, strengths, glares, glareIndexes } = light;
+  const known = glares.map((glare) => {
+    if (!litUnder.has(glare)) litUnder.set(glare, new Map());
+    return litUnder.get(glare)!;
+  });
+  const clear = CLEAR;
+  for (let at = 0; at < reached.length; at++) {
+    const offset = reached[at]!;
+    const colour = cells[offset]!;
+    if (colour === clear) continue;
+    // Pale pixels catch light from farther off, so each step's edge follows the texture under it.
+    const catches = 0.5 + ((colour >> 8) & 255) / 380;
+    const step = Math.floor(strengths[offset]! * catches * STEPS - 0.4);
+    if (step < 0) continue;
+    const index = glareIndexes[offset]!;
+    let steps = known[index]!.get(colour);
+    if (!steps) known[index]!.set(colour, (steps = stepsUnder(glares[index]!, colour)));
+    cells[offset] = steps[step < STEPS ? step : STEPS - 1]!;
+  }
+}
+
+function layMoonlight({ cells, width }: Tile, horizon: Colour, haze: number, rim: number): void {
+  const known = new Map<Colour, readonly [body: Colour, edge: Colour]>();
+  const [clear, glowing] = [CLEAR, glow(0)];
+  let [previous, body, edge] = [clear, clear, clear];
+  for (let offset = 0, size = cells.length; offset < size; offset++) {
+    const colour = cells[offset]!;
+    if (colour === clear || colour >= glowing) continue;
+    if (colour !== previous) {
+      let tones = known.get(colour);
+      if (!tones) {
+        const dark = mix(nightfall(colour), horizon, haze);
+        known.set(colour, (tones = [dark, mix(dark, MOONLIGHT, rim)]));
+      }
+      previous = colour;
+      body = tones[0];
+      edge = tones[1];
+    }
+    const isEdge =
+      (cells[offset - width] === clear && cells[offset + width] !== clear) ||
+      (cells[offset + 1] === clear && cells[offset - 1] !== clear);
+    cells[offset] = isEdge ? edge : body;
+  }
+}
+
+/** Close to a lamp the air outshines whatever lies behind it. */
+function layHalos({ cells, air }: Tile): void {
+  const tones = air.glares.map(({ air: [heart, edge] }) =>
+    [mix(NIGHT_AIR, edge, 0.25), mix(NIGHT_AIR, edge, 0.55), mix(edge, heart, 0.3)].map(glow),
+  );
+  for (const offset of air.reached) {
+    const step = Math.min(2, Math.floor((air.strengths[offset]! - 0.85) / 0.15));
+    if (step >= 0 && cells[offset] === CLEAR)
+      cells[offset] = tones[air.glareIndexes[offset]!]![step]!;
+  }
+}
+
+export function fallNight(tile: Tile, { speed, indoors }: Layer, horizon: Colour): void {
+  if (!indoors) bloom(tile, speed >= 0.5 && tile.height > STRIP.height ? 5 : 2.5);
+  layLamplight(tile);
+  const { haze, rim } = indoors ? { haze: 0, rim: 0 } : DEPTHS[speed];
+  layMoonlight(tile, horizon, haze, rim);
+  layHalos(tile);
+}
+
+/** The light in a tile's air, as a picture. */
+export function beamsOf({ air, width, height }: Tile): Pixels | undefined {
+  if (air.reached.length === 0) return undefined;
+  const beams = new Pixels(width, height, true);
+  const tones = air.glares.map(({ air: [heart, edge] }) =>
+    [
+      mix(NIGHT_AIR, edge, 0.35),
+      mix(NIGHT_AIR, edge, 0.7),
+      edge,
+      mix(edge, heart, 0.5),
+      heart,
+      mix(heart, 0xffffff, 0.4),
+    ].map(glow),
+  );
+  for (const offset of air.reached) {
+    const step = Math.min(STEPS - 1, Math.floor(air.strengths[offset]! * STEPS - 0.6));
+    if (step >= 0) beams.cells[offset] = tones[air.glareIndexes[offset]!]![step]!;
+  }
+  return beams;
+}
