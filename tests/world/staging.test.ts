@@ -8,7 +8,6 @@ import { drawRole, timingOf } from '@/world/figures/drawRole';
 import { randomLook } from '@/world/figures/randomLook';
 import { CLEAR } from '@/world/pixels/colour';
 import { FLASH } from '@/world/props/effects';
-import { LAWN } from '@/world/props/park';
 import { frameIndex } from '@/world/render/film';
 import { figuresAt } from '@/world/stage/onStage';
 import { paintStage } from '@/world/stage/stageFilm';
@@ -136,10 +135,13 @@ it.each(ACTIVITY_NAMES)('shows every face of the largest company all through %s'
   expect(faults).toEqual([]);
 });
 
-it('leaves the paving in sight at night, where the lamps light it', () => {
-  const [lawn] = LAWN.paint();
-  const { cells } = lawn.recoloured(LAWN.nightLight).crop(0, 2, lawn.width, lawn.height - 2);
-  expect(new Set(cells)).toEqual(new Set([CLEAR]));
+it('leaves the near ground clear of haze, so that lamplight shows on it', () => {
+  const walk = walkOf([{ day, company: companyOf(1, 0), activity: 'tag', stayMs: 0 }]);
+  const hazed = { ...walk, cues: walk.cues.filter(({ art }) => art.name.startsWith('haze')) };
+  const rowsOf = (shown, top: number) =>
+    paintStage({ walk: shown, ...SETTING }, walk.stops[0].stillAt).crop(0, top, 130, 20).cells;
+  expect(rowsOf(hazed, 70)).not.toEqual(rowsOf({ ...walk, cues: [] }, 70));
+  expect(rowsOf(hazed, 100)).toEqual(rowsOf({ ...walk, cues: [] }, 100));
 });
 
 it('allows no conga alone and no fetch without a pet', () => {
@@ -156,8 +158,8 @@ it.each([
   ['butterflies', 'desert', 'planter', 'flowers'],
   ['campfireNap', 'city', 'fire bowl', 'tent'],
   ['campfireNap', 'office', 'camp lantern', 'bonfire'],
-  ['butterflies', 'city', 'hedge', 'flowers'],
-  ['picnic', 'beach', 'basket', 'hedge'],
+  ['butterflies', 'city', 'planter', 'flowers'],
+  ['picnic', 'beach', 'basket', 'dusk'],
 ])('gives %s in the %s props that suit it', (activity, place, brought, absent) => {
   const { cues } = walkOf([{ day, company: companyOf(0, 1), activity, stayMs: 0 }], { place });
   const props = cues.map(({ art }) => art.name);

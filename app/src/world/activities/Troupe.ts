@@ -6,7 +6,7 @@ import type { GroundKind } from '../places/surroundings';
 import type { PropArt } from '../props/propArt';
 import type { Key } from '../render/timeline';
 
-export const DEPTH = { screen: 0, floor: 1, backdrop: 2, air: 200 } as const;
+export const DEPTH = { veil: -3, screen: 0, floor: 1, backdrop: 2, air: 200 } as const;
 
 interface Venue {
   width: number;

@@ -2,24 +2,30 @@
 import { isBaby, isHuman } from '../chapter/company';
 import type { Performer } from '../chapter/Performer';
 import type { Facing, Pose, Span } from '../chapter/plan';
-import { HEDGE, LAWN, parkBench } from '../props/park';
+import { STAGE } from '../places/place';
+import { parkBench } from '../props/park';
+import { DUSK, HAZE } from '../props/veils';
 import { DEPTH, row, type Troupe } from './Troupe';
 
 /** Feet dangle over the ground, which lifts every face clear of the players in front. */
 const BENCH = { foot: 97, dangling: 93, seat: 89, spacing: 22, widest: 116 };
 
+const DUSK_FALL_MS = 700;
+
 const hasLongLegs = ({ role }: Performer): boolean => isHuman(role) && !isBaby(role);
 
-/** Paving comes with shops and traffic, in which small props are lost. */
-export function screenOff(troupe: Troupe, from: number, to: number): void {
-  if (troupe.ground === 'paving') troupe.set(HEDGE, [from, to], [0, 97], DEPTH.screen);
+/** Pales the land behind the players' heads, so that they stand out against any place. */
+export function haze(troupe: Troupe, span: Span): void {
+  for (const { art, foot } of HAZE) troupe.set(art, span, [0, foot], DEPTH.veil);
 }
 
-/** On paving, a hedge and a lawn for what belongs on grass. */
-export function makeGarden(troupe: Troupe, from: number, to: number): void {
-  screenOff(troupe, from, to);
-  if (troupe.ground === 'paving') troupe.set(LAWN, [from, to], [0, 119], DEPTH.screen);
+/** Brings evening down on the land and sky, for whatever gives its own light. */
+export function dusk(troupe: Troupe, span: Span): void {
+  troupe.move(DUSK, span, [{ at: span[0], x: 0, y: STAGE.height - 1 }], DEPTH.veil, DUSK_FALL_MS);
 }
+
+export const screenOff = (troupe: Troupe, from: number, to: number): void => haze(troupe, [from, to]);
+export const makeGarden = screenOff;
 
 /** Onlookers side by side on a bench, as near to `centre` as there is room for. */
 export class Gallery {

@@ -1,11 +1,16 @@
 import type { Colour } from '../pixels/colour';
 import type { Pixels } from '../pixels/Pixels';
 
-/** Painted only when it is shown. Frames are equal-sized, in day colours, and play in a loop. */
+/**
+ * Painted only when it is shown. Frames are equal-sized, in day colours, and play in a loop.
+ * One that is a single pixel wide is a wash across the whole stage.
+ */
 export interface PropArt {
   name: string;
   frameMs: number;
   paint: () => Pixels[];
+  /** For light, smoke and shadow, through which the scene shows. */
+  opacity?: number;
   /** How night changes its colours, if not as it does a figure's. */
   nightLight?: (colour: Colour) => Colour;
 }

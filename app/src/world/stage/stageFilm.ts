@@ -31,7 +31,9 @@ export function stageFilm({ walk, photos, ...surroundings }: Staging): Film {
       );
       // At one depth, ids are compared as text, and a later cue lies over an earlier one.
       const id = `cue ${String(index).padStart(4, '0')}`;
-      return { ...standing(id, pixels, x, top + y, Math.round(depth)), opacity };
+      const cutout = standing(id, pixels, x, top + y, Math.round(depth));
+      const spread = pixels.width === 1 && ({ x: 0, repeat: 'across' } as const);
+      return { ...cutout, ...spread, opacity: opacity * (art.opacity ?? 1) };
     }),
     ...figuresAt(walk, time).flatMap((figure) => figureCutouts(figure, night, top)),
   ];
