@@ -24,7 +24,8 @@ export function dusk(troupe: Troupe, span: Span): void {
   troupe.move(DUSK, span, [{ at: span[0], x: 0, y: STAGE.height - 1 }], DEPTH.veil, DUSK_FALL_MS);
 }
 
-export const screenOff = (troupe: Troupe, from: number, to: number): void => haze(troupe, [from, to]);
+export const screenOff = (troupe: Troupe, from: number, to: number): void =>
+  haze(troupe, [from, to]);
 export const makeGarden = screenOff;
 
 /** Onlookers side by side on a bench, as near to `centre` as there is room for. */

@@ -1,4 +1,5 @@
 import type { PetLook } from '@core/looks';
+import { CLEAR } from '../pixels/colour';
 import { Pixels, type Palette } from '../pixels/Pixels';
 import { CATS } from './cats';
 import { COAT_ART, type Coat } from './coats';
@@ -39,7 +40,7 @@ const WALK = TROT.map((paw, frame): Gait => {
   return { fore: [paw, opposite], hind: [opposite, paw], dip: frame % 2 ? [-1, -1] : [0, 0] };
 });
 
-const GAITS: Record<Exclude<PetPose, 'sit' | 'sleep'>, Gait[]> = {
+const GAITS: Record<Exclude<PetPose, 'sit' | 'paw' | 'beg' | 'sleep'>, Gait[]> = {
   walk: WALK,
   stride: WALK,
   run: [
@@ -69,6 +70,19 @@ function paletteOf({ fur, pale, eye = TRIM.e! }: Coat, pose: PetPose): Palette {
     t: asleep || pose === 'walk' || pose === 'stride' ? pale[1] : 0xf0687c,
     ...(asleep ? { o: fur.base, i: lid, e: lid, l: lid } : { o: eye, i: eye, l: fur.base }),
   };
+}
+
+/** Of a seated pet: the row of its shoulders, and the columns that its forelegs stand in. */
+const SHOULDER_ROW = 13;
+const FORELEGS = 5;
+
+/** A foreleg held out from the shoulder at column `x`, with its pad showing. */
+function raisedLeg(x: number, [forward, lift]: Paw, palette: Palette): Pixels {
+  const leg = new Pixels(PET_FRAME.width, PET_FRAME.height);
+  const [pawX, pawY] = [x + forward, SHOULDER_ROW - lift];
+  leg.line(x, SHOULDER_ROW + 1, pawX, pawY + 1, palette.g!);
+  leg.line(x, SHOULDER_ROW, pawX, pawY, palette.f!);
+  return leg.stamp(pawX, pawY - 1, ['bb', 'bp', 'bB'], palette);
 }
 
 /** One frame of a dog or cat facing right. Frames past the pose's last wrap round. */
@@ -110,6 +124,20 @@ export function drawPet(look: PetLook, pose: PetPose, frame: number): Pixels {
     const { body, head } = shape.seated;
     const pet = paint(tail, shape.seated.tail).draw(0, 0, paint(body, [0, 0]));
     return outlined(pet.draw(0, 0, paint(shape.head, [head[0], head[1] + (step > 1 ? 1 : 0)])));
+  }
+
+  if (pose === 'paw' || pose === 'beg') {
+    const { body, head } = shape.seated;
+    const chest = body.left + Math.max(...body.rows.map(({ length }) => length));
+    const pet = paint(tail, shape.seated.tail).draw(0, 0, paint(body, [0, 0]));
+    if (pose === 'beg') {
+      pet.rect(chest - FORELEGS, SHOULDER_ROW + 3, FORELEGS, PAW_ROW, CLEAR);
+      pet.draw(0, 0, raisedLeg(chest - 2, [4, step ? -1 : 2], palette));
+    }
+    pet.draw(0, 0, paint(shape.head, [head[0] - 1, head[1]]));
+    const reach: Paw = pose === 'paw' ? [28 - chest, 3 + step] : [5, step ? 2 : -1];
+    overlay(pet, raisedLeg(chest - 4, reach, palette));
+    return outlined(pet);
   }
 
   const { legs } = shape;

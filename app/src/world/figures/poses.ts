@@ -1,6 +1,7 @@
 import { DOINGS } from './stances/doings';
 import { GAITS } from './stances/gaits';
 import { GESTURES } from './stances/gestures';
+import { PLAYING } from './stances/playing';
 import type { Stance } from './stances/stance';
 
 export const PERSON_FRAME = { width: 32, height: 40 } as const;
@@ -12,7 +13,7 @@ export interface PoseTiming {
   pixelsPerFrame: number;
 }
 
-const DRAWN = { ...GAITS, ...GESTURES, ...DOINGS };
+const DRAWN = { ...GAITS, ...GESTURES, ...DOINGS, ...PLAYING };
 export type PersonPose = keyof typeof DRAWN;
 export const STANCES: Record<PersonPose, readonly Stance[]> = DRAWN;
 
@@ -55,6 +56,22 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   farewell: [1200],
   hug: [700],
   sulk: [900],
+  taunt: [220],
+  lunge: [200],
+  startle: [120],
+  windUp: [150],
+  slap: [200],
+  hooray: [200],
+  lowFive: [300],
+  pointUp: [350],
+  giggle: [160],
+  sitPoint: [350],
+  sitCheer: [220],
+  toastMallow: [600],
+  munch: [350],
+  cocoa: [700],
+  stretch: [450],
+  nod: [1000],
   shiver: [120],
   lie: [1000],
   sitHold: [700],
