@@ -26,7 +26,7 @@ export function hazyTowers(tile: Tile, night: boolean, random: Random, row: Row)
   for (let x = from; x < to;) {
     const width = between(random, ...widths);
     const top = base - between(random, ...heights);
-    tile.rect(x, top, width, base - top, wall).rect(x, top, 1, base - top, sunny);
+    tile.rect(x, top, width, base - top, wall).rect(x + width - 2, top, 2, base - top, sunny);
     const crown = between(random, 0, 3);
     if (crown < 2) tile.rect(x + 2, top - 2, width - 4, 2, wall);
     if (crown === 0) tile.rect(x + (width >> 1), top - 5, 1, 3, wall);
@@ -55,20 +55,26 @@ function paintCrown(tile: Tile, night: boolean, tower: Tower, shade: Colour): vo
     let y = top;
     for (let reach = half - 2; reach > 0; reach -= 2) {
       y -= 3;
-      tile.rect(middle - reach, y, reach, 3, night ? LAMP : wall);
-      tile.rect(middle, y, reach + 1, 3, night ? WARM_OFFICE : shade);
+      tile.rect(middle - reach, y, reach, 3, night ? WARM_OFFICE : shade);
+      tile.rect(middle, y, reach + 1, 3, night ? LAMP : wall);
       for (let slit = 1 - reach; slit < reach; slit += 2) tile.dot(middle + slit, y + 2, shade);
     }
     tile.rect(middle, y - half + 2, 1, half - 2, night ? LAMP_CORE : shade);
   } else if (crown === 'slant') {
     for (let column = 0; column < width; column++) {
-      const rise = (width - column) >> 1;
-      tile.rect(x + column, top - rise, 1, rise, column < width * 0.7 ? wall : shade);
+      const rise = (column + 1) >> 1;
+      tile.rect(
+        x + column,
+        top - rise,
+        1,
+        rise,
+        column < width - Math.ceil(width * 0.7) ? shade : wall,
+      );
       tile.dot(x + column, top - rise - 1, night ? glow(0x7fe8f0) : 0xeaf6ff);
     }
   } else if (crown === 'dome') {
     tile.oval(middle, top, half - 1, half, night ? glow(0xc76fc0) : 0x66ada8);
-    tile.oval(middle - 1, top - 1, half - 3, half - 2, night ? glow(0xf29ad6) : 0x96d2bf);
+    tile.oval(middle + 1, top - 1, half - 3, half - 2, night ? glow(0xf29ad6) : 0x96d2bf);
     tile.rect(middle, top - half - 3, 1, 3, shade);
   } else {
     tile.rect(x + 2, top - 2, width - 5, 2, shade);
@@ -95,16 +101,17 @@ export function skyscrapers(
     const banded = crown === 'slant' || crown === 'flat';
     const lamp = crown === 'slant' ? COOL_OFFICE : WARM_OFFICE;
     paintCrown(tile, night, { ...tower, wall }, shade);
-    tile.rect(x, top, face, height, wall).rect(x + face, top, width - face, height, shade);
+    const front = x + width - face;
+    tile.rect(front, top, face, height, wall).rect(x, top, width - face, height, shade);
     if (crown === 'slant') {
       for (let y = top + 4; y < base - face; y += 13) {
-        tile.line(x, y + face - 1, x + face - 1, y, light);
-        tile.line(x, y + face - 2, x + face - 2, y, light);
+        tile.line(front, y + face - 1, front + face - 1, y, light);
+        tile.line(front, y + face - 2, front + face - 2, y, light);
       }
-    } else tile.rect(x, top, face, 1, light);
-    tile.rect(x, top, 1, height, light);
+    } else tile.rect(front, top, face, 1, light);
+    tile.rect(x + width - 1, top, 1, height, light);
     for (let y = top + 2; y < base - 2; y += 3) {
-      if (banded) tile.rect(x + 2, y, face - 2, 1, shade);
+      if (banded) tile.rect(front, y, face - 2, 1, shade);
       for (let column = x + 2; column < x + width - 1; column += banded ? 3 : 2) {
         const roll = random();
         const colour = night && roll < 0.36 ? lamp : shade;

@@ -1,189 +1,203 @@
-// The high street: flats over shops, and a cinema.
-import type { Random } from '@core/random';
-import { glow, ramp, type Colour } from '../../../pixels/colour';
+// The cinema's neighbours: a tenement over a bookshop, a café, the metro and a hotel.
+import { glow } from '../../../pixels/colour';
+import { leafyTree } from '../../terrain/broadleaves';
+import { shade } from '../../terrain/daylight';
+import { rowsOf, stand } from '../../terrain/drawing';
+import { castLight, NEON } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
-import { isWinter, SNOW, turfColour } from '../../terrain/seasonal';
+import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { AMBER, paneColour, streetlit } from '../lighting';
 import { awning, IRON } from '../street';
 
-export const STONE = 0xfff4e0;
-const GLASS = 0x4a6ea0;
-const GLINT = 0x9fd0ee;
-const LEAF = 0x4f9e52;
-export const RED = 0xd9484a;
-export const TEAL = 0x2f9490;
-export const NEON_PINK = glow(0xff6fb0);
-export const NEON_BLUE = glow(0x6ff0f0);
-export const WALLS = { brick: 0xc2614c, ochre: 0xedb866, mint: 0x76b5a6, plum: 0x9c76ac } as const;
+import {
+  BRASS,
+  BRICK,
+  cornice,
+  CREAM,
+  frontage,
+  LILAC,
+  OCHRE,
+  RED,
+  sash,
+  shop,
+  shopLight,
+  SLATE,
+  STREET_LEVEL,
+  TEAL,
+} from './facades';
+import { letter, NEON_BLUE, NEON_PINK } from './signs';
 
-export interface Block {
-  x: number;
-  top: number;
-  bays: number;
-  wall: Colour;
-  cloth: Colour;
-  roof?: 'mansard' | 'gable';
-}
+const WATER_TANK = `
+  ......k......
+  ....kkbbb....
+  ..kkkbbbbbb..
+  kkkkbbbbbbbbb
+  .ddddddddddd.
+  .dsswswwlwll.
+  .dsswswwlwll.
+  .kkkkkkkkkkk.
+  .dsswswwlwll.
+  .dsswswwlwll.
+  .kkkkkkkkkkk.
+  ..kk.....kk..
+  ..k.kk.kk.k..
+  ..k...k...k..
+  ..k.kk.kk.k..`;
 
-const SHOP_TOP = 73;
-export const STREET_LEVEL = 90;
+const BOOKS = `
+  GGGGLGGGGGGGGGGGGGGGLGGGG
+  grbgtygwbrgggtwrgbbygrtgg
+  grbwtygwbrtggtwrybbygrtwg
+  nnnnnnnnnnnnnnnnnnnnnnnnn
+  ggggggggggggggggggggggggg
+  gbbbgggwwgwwgggrrrgggtttg
+  gbwbgggwwnwwgggrwrggyyyyg
+  gbbbgggwwnwwgggrrrggbbbbg
+  nnnnnnnnnnnnnnnnnnnnnnnnn`;
 
-function shopfront(tile: Tile, night: boolean, x: number, width: number, cloth: Colour): void {
-  const glass = night ? AMBER : GLINT;
-  tile.rect(x, SHOP_TOP, width, 1, STONE).rect(x + 2, SHOP_TOP + 4, width - 4, 13, IRON);
-  tile
-    .rect(x + 3, SHOP_TOP + 7, width - 14, 7, glass)
-    .rect(x + width - 9, SHOP_TOP + 7, 5, 6, glass);
-  tile
-    .rect(x + 3, SHOP_TOP + 15, width - 14, 2, cloth)
-    .rect(x + width - 9, SHOP_TOP + 14, 5, 3, cloth);
-  awning(tile, night, x, SHOP_TOP + 2, width, 5, cloth);
-}
+const DINERS = `
+  GGGGGGLGGGGGGGkGGGGGGLGGGGG
+  GGGGGLLLGGGGGGkGGGGGLLLGGGG
+  gkkgggggggnngGkgggggggggkkg
+  gksgggggggsnggkggpggggggskg
+  gksgggggggsnggkgpppgyyggssg
+  gbbbgwggwrrrggkgwwwgyygtttg
+  gbbwwwwwwwrrggknnnnnnnntttg
+  gbbbggkggrrrggknnnnnnnnnnng
+  gkkkggkggkkkggknnnnnnnnnnng`;
 
-export function block(tile: Tile, night: boolean, random: Random, spec: Block): void {
-  const { x, top, bays, roof } = spec;
-  const wall = ramp(spec.wall);
-  const width = bays * 9 + 6;
-  tile.rect(x, top, width, STREET_LEVEL - top, wall.base);
-  if (roof === 'mansard') {
-    for (let row = 0; row < 8; row++) {
-      tile.rect(
-        x + (row >> 1),
-        top - 1 - row,
-        width - (row >> 1) * 2,
-        1,
-        isWinter(tile) && row > 1 ? SNOW.base : row % 3 === 1 ? IRON : GLASS,
-      );
-    }
-    for (let bay = 0; bay < bays; bay++) {
-      const palette = { s: STONE, g: paneColour(GLINT, night, random) };
-      tile.stamp(x + 5 + bay * 9, top - 6, ['.sss.', 'sgggs', 'sgggs', 'sgggs', 'sgggs'], palette);
-    }
-  }
-  tile
-    .rect(x, top, 1, STREET_LEVEL - top, wall.light)
-    .rect(x + width - 2, top, 2, STREET_LEVEL - top, wall.shade);
-  if (roof === 'gable') {
-    for (let step = 0; step * 8 < width - 4; step++) {
-      tile.rect(x + step * 4, top - step * 3, width - step * 8, 3, wall.base);
-      tile.rect(x + step * 4, top - step * 3 - 1, width - step * 8, 1, STONE);
-      if (step) tile.rect(x + step * 4, top - step * 3 + 2, width - step * 8, 1, wall.base);
-    }
-    tile
-      .oval(x + (width >> 1), top - 3, 2, 2, STONE)
-      .oval(x + (width >> 1), top - 3, 1, 1, night ? LAMP : GLASS);
-  } else {
-    tile.rect(x - 1, top - 1, width + 2, 2, STONE).rect(x, top + 1, width, 1, wall.shade);
-    for (let column = 1; column < width; column += 4) tile.dot(x + column, top + 1, STONE);
-  }
-  for (let y = top + 4; y + 8 <= SHOP_TOP; y += 10) {
-    for (let bay = 0; bay < bays; bay++) {
-      const left = x + 5 + bay * 9;
-      const pane = paneColour(GLASS, night, random, 0.7);
-      tile
-        .rect(left, y, 5, 1, wall.shade)
-        .rect(left, y + 1, 5, 5, pane)
-        .rect(left - 1, y + 6, 7, 1, STONE);
-      if (!night) tile.rect(left, y + 1, 3, 1, GLINT).rect(left, y + 2, 2, 1, GLINT);
-      tile.rect(left, y + 3, 5, 1, wall.light).rect(left, y + 7, 6, 1, wall.shade);
-      const boxed = random() < 0.4;
-      if (isWinter(tile)) tile.rect(left - 1, y + 5, 7, 2, SNOW.light);
-      else if (boxed)
-        tile.stamp(left, y + 4, ['.r..r', 'ggrgg'], { r: RED, g: turfColour(tile, LEAF) });
-    }
-  }
-  shopfront(tile, night, x, width, spec.cloth);
-}
+const LOAVES = `
+  GGGGGLGGGGGGGGGGGGGGLGGGGG
+  gggggggggggggggggggggggggg
+  gyyygyyyggyggyggggrgggyyyg
+  gnnngnnnggyggygggpppggnnng
+  wwwwwwwwwwwwwwwwwwwwwwwwww
+  ggggrgggggggggggggggggyygg
+  gggwwwgggyygyygggpgpgyyyyg
+  ggpppppggnngnngggngngnnnng
+  wwwwwwwwwwwwwwwwwwwwwwwwww`;
 
-const WATER_TANK = [
-  '......k......',
-  '....kkkkk....',
-  '..kggggkkkk..',
-  'kkkkkkkkkkkkk',
-  '.llwlwwwswss.',
-  '.llwlwwwswss.',
-  '.kkkkkkkkkkk.',
-  '.llwlwwwswss.',
-  '.llwlwwwswss.',
-  '.kkkkkkkkkkk.',
-  '..kk.....kk..',
-  '..k.kk.kk.k..',
-  '..k...k...k..',
-  '..k.kk.kk.k..',
-];
-
-export function waterTank(tile: Tile, x: number, roof: number): void {
-  const wood = ramp(WALLS.brick);
-  const palette = { k: IRON, g: GLASS, l: WALLS.ochre, w: wood.light, s: wood.shade };
-  tile.stamp(x, roof - WATER_TANK.length, WATER_TANK, palette);
-}
-
-const STAR = [
-  '....p....',
-  '...ppp...',
-  'ppppwpppp',
-  '.ppwwwpp.',
-  '..ppwpp..',
-  '.ppp.ppp.',
-  '.p.....p.',
-];
-
-/** 48 wide. Its marquee's bulbs are a mover. */
-export function cinema(tile: Tile, night: boolean, x: number): void {
-  const wall = ramp(WALLS.plum);
-  const tube = night ? NEON_BLUE : STONE;
-  [52, 48, 44].forEach((top, step) => {
-    tile.rect(
-      x + step * 7,
-      top,
-      48 - step * 14,
-      STREET_LEVEL - top,
-      step === 1 ? wall.light : wall.base,
-    );
-    tile.rect(x + step * 7, top, 48 - step * 14, 1, tube);
+function fireEscape(tile: Tile, x: number, floors: readonly number[]): void {
+  floors.forEach((y, floor) => {
+    shade(tile, x - 2, y + 1, 20, 2);
+    tile.rect(x, y, 21, 1, IRON).rect(x, y - 3, 21, 1, isWinter(tile) ? SNOW.light : IRON);
+    for (let bar = 0; bar < 21; bar += 4) tile.rect(x + bar, y - 2, 1, 2, IRON);
+    if (floor === floors.length - 1) return;
+    for (let step = 0; step < 12; step++)
+      tile.rect(x + 4 + step, y + step, 1 + (step % 2) * 2, 1, IRON);
   });
-  for (const rib of [3, 10, 37, 44]) tile.rect(x + rib, 55, 1, 9, night ? NEON_PINK : wall.shade);
-  tile.rect(x + 18, 38, 13, 27, IRON).rect(x + 20, 36, 9, 2, IRON);
-  const star = night ? { p: NEON_PINK, w: LAMP_CORE } : { p: WALLS.ochre, w: STONE };
-  for (const y of [39, 47, 55]) tile.stamp(x + 20, y, STAR, star);
-  tile
-    .rect(x - 1, 64, 50, 11, night ? streetlit(RED) : RED)
-    .rect(x + 2, 67, 44, 5, night ? LAMP_CORE : STONE);
-  tile.stamp(x + 7, 68, ['kkk.kkkkk.kk.kkkkkk.kkk.kkkkk.kkkk', '', '.....rrrr.rrrrrr.rr.rrrrrrr'], {
+}
+
+export function tenement(tile: Tile): void {
+  const [x, top, width] = [-5, 24, 38];
+  const { light: l, shade: w, deep: s } = OCHRE;
+  stand(tile, 8, top - 1, WATER_TANK, {
     k: IRON,
-    r: RED,
+    b: roofing(tile, SLATE).light,
+    d: BRICK.deep,
+    l,
+    w,
+    s,
   });
-  tile.rect(x, 75, 48, 2, wall.shade).rect(x + 12, 77, 24, 13, IRON);
-  for (const door of [13, 19, 25, 31]) tile.rect(x + door, 78, 4, 10, night ? LAMP : GLINT);
-  for (const poster of [3, 38]) {
-    tile.rect(x + poster, 78, 7, 9, STONE).rect(x + poster + 1, 79, 5, 7, poster < 9 ? TEAL : RED);
-    tile.oval(x + poster + 3, 82, 1, 1, night ? LAMP : WALLS.ochre);
-  }
+  frontage(tile, x, top, width, BRICK);
+  cornice(tile, x, top, width, TEAL);
+  sash(tile, 0, 30, { room: 'blind', isHome: true });
+  sash(tile, 11, 30, { room: 'bare', isHome: false });
+  sash(tile, 22, 30, { room: 'curtained', isHome: true, hasBox: true });
+  sash(tile, 0, 42, { room: 'bare', isHome: false });
+  sash(tile, 11, 42, { room: 'curtained', isHome: true });
+  sash(tile, 22, 42, { room: 'cat', isHome: true });
+  fireEscape(tile, -2, [39, 51]);
+  shop(tile, x, width, TEAL, BOOKS);
+  tile.rect(x, 53, width, 9, TEAL.deep).rect(x - 1, 53, width + 2, 1, roofing(tile, TEAL).light);
+  letter(tile, 15, 55, 'BOOKS', tile.night ? LAMP : BRASS);
+  if (tile.night) shopLight(tile, x, width);
 }
 
-const CUP = [
-  '...w..w......',
-  '..w..w.......',
-  '...w..w......',
-  '.............',
-  'ccccccccc....',
-  'c.......cccc.',
-  'c.......c..c.',
-  'c.......cccc.',
-  '.c.....c.....',
-  'ccccccccccc..',
-];
+export function cafe(tile: Tile): void {
+  const [x, top, width] = [125, 40, 40];
+  const slate = roofing(tile, SLATE);
+  for (const stack of [x + 5, x + 29]) {
+    tile.rect(stack, top - 15, 5, 6, BRICK.base).rect(stack + 4, top - 15, 1, 6, BRICK.light);
+    tile.rect(stack - 1, top - 16, 7, 1, CREAM.base);
+  }
+  for (let row = 0; row < 10; row++) {
+    const [y, inset] = [top - 1 - row, row >> 1];
+    const tones = row > 3 ? slate : SLATE;
+    tile.rect(x + inset, y, width - inset * 2, 1, row % 3 === 2 ? tones.shade : tones.base);
+    tile.rect(x + width - inset - 3, y, 3, 1, tones.light);
+  }
+  for (const bay of [8, 18, 28]) {
+    const g = tile.night && bay !== 18 ? LAMP : 0x4870a4;
+    stand(tile, x + bay - 2, top - 1, '..sss.. .sssss. dssggs. dssggs. dssggs. dssggs.', {
+      s: CREAM.light,
+      g,
+      d: SLATE.deep,
+    });
+  }
+  frontage(tile, x, top, width, OCHRE);
+  cornice(tile, x, top, width);
+  for (const bay of [4, 17, 30])
+    sash(tile, x + bay, 45, {
+      room: 'curtained',
+      isHome: bay !== 30,
+      hasBox: true,
+      shutters: TEAL,
+    });
+  shop(tile, x, width, RED, DINERS);
+  awning(tile, tile.night, x + 1, 57, width - 1, 6, TEAL.base);
+  shade(tile, x, 63, width, 1);
+  if (tile.night) shopLight(tile, x, width);
+}
 
-export function cafeSign(tile: Tile, night: boolean, x: number, roof: number): void {
-  tile.rect(x + 3, roof - 3, 1, 3, IRON).rect(x + 15, roof - 3, 1, 3, IRON);
+/** A gap in the street, where the skyline shows over a tree and the stairs down to the trains. */
+export function metro(tile: Tile): void {
+  const { night } = tile;
+  tile.rect(165, 68, 46, 9, CREAM.shade).rect(165, 67, 46, 1, roofing(tile, CREAM).base);
+  leafyTree(tile, 199, STREET_LEVEL, 34);
+  tile.rect(173, 63, 19, 14, night ? glow(0xa06848) : TEAL.deep);
+  for (let step = 0; step < 4; step++)
+    tile.rect(178 - step, 70 + step * 2, 9 + step * 2, 1, night ? LAMP : SLATE.base);
+  if (night) castLight(tile, { x: 182, y: 70, radiusX: 28, radiusY: 20, strength: 0.7 });
+  for (const x of [171, 192]) {
+    tile.rect(x, 55, 2, 22, TEAL.shade).rect(x + 1, 55, 1, 22, TEAL.base);
+    tile.stamp(x - 1, 50, rowsOf('.oo. ooOo oooo .oo.'), {
+      o: night ? LAMP : 0xffb068,
+      O: LAMP_CORE,
+    });
+  }
+  tile.rect(170, 54, 25, 9, TEAL.shade).rect(171, 55, 23, 7, night ? glow(RED.base) : RED.base);
+  letter(tile, 182, 56, 'METRO', night ? LAMP_CORE : CREAM.light);
+}
+
+export function hotel(tile: Tile): void {
+  const [x, top, width] = [211, 30, 39];
+  for (let step = 3; step > 0; step--) {
+    const [left, y] = [x + step * 5, top - step * 4];
+    tile.rect(left, y, width - step * 10, 4 * step, LILAC.base);
+    tile.rect(left - 1, y, width - step * 10 + 2, 1, CREAM.light);
+  }
+  frontage(tile, x, top, width, LILAC);
+  for (const left of [x - 1, x + width - 5]) tile.rect(left, top, 6, 1, CREAM.light);
   tile
-    .rect(x, roof - 17, 19, 14, night ? NEON_PINK : STONE)
-    .rect(x + 1, roof - 16, 17, 12, night ? IRON : TEAL);
-  tile.stamp(
-    x + 4,
-    roof - 15,
-    CUP,
-    night ? { c: NEON_BLUE, w: LAMP_CORE } : { c: STONE, w: GLINT },
+    .oval(x + 19, top - 4, 3, 3, CREAM.light)
+    .oval(x + 19, top - 4, 2, 2, tile.night ? LAMP : 0x4870a4);
+  for (const y of [33, 45])
+    for (const bay of [6, 17, 28])
+      sash(tile, x + bay, y, {
+        room: (bay + y) % 3 ? 'blind' : 'bare',
+        isHome: (bay + y) % 4 > 1,
+        hasBox: y > 40,
+      });
+  shop(tile, x, width, SLATE, LOAVES);
+  awning(tile, tile.night, x, 57, width, 6, RED.base);
+  for (let row = 0; row < 30; row++)
+    shade(tile, x + width - Math.min(9, row + 1), top - 2 + row, Math.min(9, row + 1));
+  if (tile.night)
+    castLight(tile, { x, y: 39, radiusX: 16, radiusY: 22, strength: 0.6, glare: NEON });
+  tile.rect(x - 4, 22, 9, 33, tile.night ? NEON_PINK : CREAM.light).rect(x - 3, 23, 7, 31, IRON);
+  [...'HOTEL'].forEach((character, place) =>
+    letter(tile, x, 24 + place * 6, character, tile.night ? NEON_BLUE : BRASS),
   );
+  if (tile.night) shopLight(tile, x, width);
 }

@@ -1,95 +1,121 @@
-import { Pixels, type Palette } from '../../../pixels/Pixels';
-import { LAMP, LAMP_CORE } from '../../terrain/lights';
-import { AMBER, BEACON, floodlit } from '../lighting';
+import { glow } from '../../../pixels/colour';
+import { lamplit } from '../../../pixels/light';
+import type { Palette } from '../../../pixels/Pixels';
+import type { Mover } from '../../place';
+import { rowsOf, sprite } from '../../terrain/drawing';
+import { LAMP, LAMP_CORE, under } from '../../terrain/lights';
+import { BEACON } from '../lighting';
 import { IRON } from '../street';
 
-const TRAM = [
-  '......................kkkkkkk.......................',
-  '........................k.k.........................',
-  '.......................k...k........................',
-  '......................k.....k.......................',
-  '.......................k...k........................',
-  '............sssssssssssskkkssssssssssss.............',
-  '....cccccccccccccccccccccccccccccccccccccccccccc....',
-  '..ssssssssssssssssssssssssssssssssssssssssssssssss..',
-  '..rrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrrr..',
-  '.cwwgckkkkkcwwwggcwwwggcwwwggcwwwggcwwwgckkkkkcwwgc.',
-  '.cwggckwkwkcwwgggcwwgggcwwgggcwwgggcwwggckwkwkcwggc.',
-  '.cgpgckgkgkcggppgcgggggcgppggcggppgcggggckgkgkcgggc.',
-  '.cgpgckgkgkcggppgcgggggcgppggcggppgcggggckgkgkcgggc.',
-  '.cpppckgkgkcgppppcgggggcppppgcgppppcggggckgkgkcgggc.',
-  'cccccckgkgkcccccccccccccccccccccccccccccckgkgkcccccc',
-  'llllllkkkkkllllllllllllllllllllllllllllllkkkkkllllll',
-  'hhrrrrkrkrkrrrrrrrrrrrrrryyrrrrrrrrrrrrrrkrkrkrrrrrt',
-  'hhrrrrkrkrkrryyyyyyyyyyryrryryyyyyyyyyyrrkrkrkrrrrrt',
-  'rrrrrrkrkrkrrrrrrrrrrrrrryyrrrrrrrrrrrrrrkrkrkrrrrrr',
-  'ddddddkkkkkddddddddddddddddddddddddddddddkkkkkdddddd',
-  'kkkk....kkskkkskk..kkkkkkkkkkkkkk..kkskkkskk....kkkk',
-  '.........kkk.kkk....................kkk.kkk.........',
-];
+export const TRAM = `
+  ..............................kkk.....
+  ...........................kkk........
+  ........................kkk...........
+  ...........ssssssssssskkkss...........
+  .......cccccccccccccccccccccccc.......
+  ...cccccccccccccccccccccccccccccccc...
+  .ssssssssssssssssssssssssssssssssssss.
+  ..dddddddddddddddddddddddddddddddddd..
+  ..cwwgcdwwgdcwwggcwwggcwwggcdwwgdcwgc.
+  ..cwggcdwggdcwgggcwgggcwgggcdwggdcggc.
+  ..cgkkcdgggdcgkkgcggggcgddgcdgggdcggc.
+  ..cgffcdgggdcgfkgcggggcgfdgcdgggdcggc.
+  ..cgffcdgggdcgffgcgkkgcgffgcdgggdcggc.
+  ..ckkkcdgggdcrrrrcgfkgckkkkcdgggdcggc.
+  .ccccccdgggdccccccccccccccccdgggdccccc
+  .lllllldddddlllllllllllllllldddddlllll
+  .yyyyyydooodyyyyyyyyyyyyyyyydooodyyyyy
+  hhyyyyydoyodyyddddyddyddddyydoyodyyyyt
+  hhyyyyydoyodyyyyyyyddyyyyyyydoyodyyyyt
+  .yyyyyydooodyyyyyyyyyyyyyyyydooodyyyyy
+  .oooooodddddoooooooooooooooodddddooooo
+  kkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkk
+  .k.....kkkssskkkkkkkkkkkkssskkk.....k.
+  ........kksksk..........ksksk.........
+  .........kkkk............kkk..........`;
 
-const SMALL_TRAM = [
-  '...........kkk..........',
-  '............k...........',
-  '..cccccccccccccccccccc..',
-  '.rrrrrrrrrrrrrrrrrrrrrr.',
-  '.gcwgcwgcwgcwgcwgcwgcgc.',
-  '.gcggcggcggcggcggcggcgc.',
-  'llllllllllllllllllllllll',
-  'hrrrrrrrrrrrrrrrrrrrrrrt',
-  'dddddddddddddddddddddddd',
-  '...kk.kk........kk.kk...',
-];
+export const SMALL_TRAM = `
+  ......ssssssssss......
+  ..cccccccccccccccccc..
+  .dddddddddddddddddddd.
+  .cwgcwgcwgcwgcwgcwgcc.
+  .cggcggcggcggcggcggcc.
+  .llllllllllllllllllll.
+  hyyyyyyyyyyyyyyyyyyyyt
+  .oooooooooooooooooooo.
+  ...kkk..........kkk...`;
 
-const TAXI = [
-  '............hhh............',
-  '........yyyyyyyyyy.........',
-  '.......ywwggywwgggy........',
-  '......ywgpggywgpgggy.......',
-  '.....yggpppgygpppgggy......',
-  '.yyyyyyyyyyyyyyyyyyyyyyyyy.',
-  'tyyykckckckckckckckckyyyyhh',
-  'yyyyyyyyyyyyoyyyyyyyyyyyyyy',
-  'sooookkkoooooooooookkkoooss',
-  '....kkskk.........kkskk....',
-  '.....kkk...........kkk.....',
-];
+export const SALOON = `
+  ........cccccccccc........
+  .......cwwggcwwgggc.......
+  ......cwggggcwgkkggc......
+  .....cgggggccggffgggc.....
+  ..rrrrrrrrrrrrrrrrrrrrrr..
+  .rrrrrrrrrsrrrrrrrrrrrrrrh
+  trrrrrrrrrrrrrrrrrrrrrrrrh
+  .dddkkkkddddddddddkkkkddd.
+  ssskksskkddddddddkksskksss
+  ...kksskk........kksskk...
+  ....kkkk..........kkkk....`;
 
-const SMALL_TAXI = [
-  '.....h......',
-  '...yyyyy....',
-  '..ywgywgy...',
-  'tyyyyyyyyyyh',
-  'ookkooookkoo',
-  '..kk....kk..',
-];
+export const VAN = `
+  .cccccccccccccccccccc.....
+  cccccccccccccccccccccc....
+  cccccrcrcccccccwwggcwgc...
+  ccccrrrrrccccccwgkkcggc...
+  cccccrrrcccccccggffcgggc..
+  ccccccrccccccccgkkkcgggc..
+  bbbbbbbbbbbbbbbbbbbbbbbbb.
+  bbbbbbbbbbbbbbbbsbbbbbbbbh
+  tbbbbbbbbbbbbbbbbbbbbbbbbh
+  bbbbkkkkbbbbbbbbbkkkkbbbb.
+  ssskksskkbbbbbbbkksskkssss
+  ...kksskk.......kksskk....
+  ....kkkk.........kkkk.....`;
 
-function paintwork(night: boolean): Palette {
-  return {
-    k: IRON,
-    s: 0xb8b4c4,
-    c: 0xfff4e0,
-    l: 0x70e0a0,
-    r: 0x24b070,
-    d: 0x187858,
-    y: 0xffcd3c,
-    o: 0xdc962c,
-    g: night ? LAMP : 0x7ab8e0,
-    w: night ? LAMP_CORE : 0xc8ecfa,
-    p: night ? AMBER : 0x45608f,
-    h: LAMP_CORE,
-    t: BEACON,
-  };
-}
+export const SCOOTER = `
+  .......rrr.......
+  .......rff.......
+  .yyyy...ff.......
+  .yooy..ccc...k...
+  .yyyy..ccccffbh..
+  .kkkk..ccc...b...
+  ..bbkkkkkkk..bb..
+  .bbbbbbb..k..bb..
+  tbbbbbbbbbkkbbbb.
+  ..kskk......kksk.
+  ..kkk........kkk.`;
 
-const vehicle =
-  (rows: readonly string[]) =>
-  (night: boolean): Pixels[] => {
-    const body = Pixels.fromRows(rows, paintwork(night));
-    return [night ? body.recoloured(floodlit) : body];
-  };
+export const SMALL_CAR = `
+  ...ccccc....
+  ..cwgcwgc...
+  trrrrrrrrrrh
+  ddkkddddkkdd
+  ..kk....kk..`;
 
-export const tram = vehicle(TRAM);
-export const smallTram = vehicle(SMALL_TRAM);
-export const taxi = vehicle(TAXI);
-export const smallTaxi = vehicle(SMALL_TAXI);
+const paintwork = (night: boolean): Palette => ({
+  k: IRON,
+  s: 0xb0a8c0,
+  c: night ? 0xb89ca0 : 0xfff4e0,
+  l: 0xffe478,
+  y: night ? 0xf8a828 : 0xffc030,
+  o: 0xe08c28,
+  d: 0x8c3838,
+  r: 0xe4503c,
+  b: 0x48b8b0,
+  f: 0xe0a078,
+  g: night ? LAMP : 0x5c94cc,
+  w: night ? LAMP_CORE : 0xc8ecfa,
+  h: LAMP_CORE,
+  t: BEACON,
+});
+
+export const vehicle = (drawing: string, x: number, foot: number, drift: number): Mover => ({
+  x,
+  y: foot - rowsOf(drawing).length + 1,
+  drift,
+  frameMs: 1000,
+  frames: (night) => [
+    under((colour) => glow(lamplit(colour)), night, sprite(drawing, paintwork(night))),
+  ],
+});

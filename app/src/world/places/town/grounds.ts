@@ -1,0 +1,76 @@
+// The ground of the grander places: dressed stone, and the hedge that closes the stage.
+import { between, seededRandom, type Random } from '@core/random';
+import type { Season } from '@core/seasons';
+import { mix, type Colour, type Ramp } from '../../pixels/colour';
+import { shade } from '../terrain/daylight';
+import { rowsOf } from '../terrain/drawing';
+import { along } from '../terrain/land';
+import { isWinter, SNOW, tinted } from '../terrain/seasonal';
+import type { Tile } from '../Tile';
+
+interface Flagstones {
+  top: number;
+  /** The height of each course, from far to near. */
+  courses: readonly number[];
+  /** Must divide the tile's width. */
+  slab: 8 | 16 | 32 | 64;
+  tones: Ramp;
+}
+
+/** Slabs of uneven colour with sunlit edges, which darken toward the viewer. */
+export function flagstones(tile: Tile, random: Random, spec: Flagstones): void {
+  const { top, courses, slab } = spec;
+  const dry = isWinter(tile) ? tinted(spec.tones, 0xa8b8e0, 0.5) : spec.tones;
+  let y = top;
+  courses.forEach((height, course) => {
+    const {
+      light,
+      base,
+      shade: joint,
+    } = tinted(dry, dry.deep, (course / courses.length) ** 2 * 0.45);
+    const faces = [base, base, mix(base, light, 0.55), mix(base, joint, 0.3)];
+    for (let x = (course * slab * 3) / 8 + 3, end = x + tile.width; x < end; x += slab) {
+      const face = faces[between(random, 0, 3)]!;
+      for (let row = 0; row < height - 1; row++)
+        tile.rect(x - row, y + row, slab, 1, face).dot(x - row, y + row, joint);
+      if (height > 3) tile.rect(x + (slab >> 1), y, slab >> 1, 1, light);
+    }
+    y += height;
+    tile.rect(0, y - 1, tile.width, 1, joint);
+  });
+}
+
+/** By day, a shadow on level ground. It leans left as it comes nearer, away from the sun. */
+export function groundShadow(tile: Tile, x: number, y: number, width: number, rows: number): void {
+  if (!tile.night) for (let row = 0; row < rows; row++) shade(tile, x - row * 2, y + row, width);
+}
+
+const SPRAY = rowsOf(`
+  ....ll.l...
+  ..lbbllbl..
+  .bbbbbbbll.
+  bbsbbsbbbbl
+  sssbssbbsbb
+  sdssssssssb
+  ddsddsdssds
+  ddddddddddd`);
+
+const BOX: Ramp = { light: 0x5c9c50, base: 0x35744a, shade: 0x245446, deep: 0x18383c };
+const HEDGES: Record<Season, readonly [leaves: Ramp, bloom: Colour]> = {
+  spring: [{ ...BOX, light: 0x84b858 }, 0xffa8cc],
+  summer: [BOX, 0xfff0c8],
+  autumn: [{ light: 0xd8843c, base: 0x9c4838, shade: 0x68303c, deep: 0x3c2238 }, 0xffc040],
+  winter: [BOX, 0xe4503c],
+};
+
+export function hedgeFringe(tile: Tile): void {
+  const random = seededRandom(11);
+  const [{ light: l, base: b, shade: s, deep: d }, bloom] = HEDGES[tile.season];
+  tile.rect(0, 117, tile.width, 3, d);
+  along(random, [6, 9], (x) => {
+    const y = 114 + Math.round(Math.sin((x * Math.PI) / 32 + 4) * 1.6) + between(random, 0, 1);
+    tile.stamp(x, y, SPRAY, { l, b, s, d });
+    if (isWinter(tile)) tile.oval(x + 5, y + 1, 5, 1, SNOW.shade).oval(x + 6, y, 4, 1, SNOW.light);
+    if (x % 3 === 0) tile.stamp(x + 3, y + 2, ['xx...', 'xx...', '....x'], { x: bloom });
+  });
+}
