@@ -7,7 +7,9 @@ import type { Span } from './land';
 /** Only the sky lights a shadow, so it is bluer as well as darker. */
 export function inShade(colour: Colour): Colour {
   const [red, green, blue] = channels(colour);
-  return rgb(red * 0.7, green * 0.74 + 2, blue * 0.76 + 26);
+  // Warm ground keeps its red, or it would turn grey.
+  const warmth = Math.max(0, Math.min(30, red - green));
+  return rgb(red * 0.7 + warmth * 0.6, green * 0.75, blue * 0.76 + 24 - warmth * 0.2);
 }
 
 const shadesOn = new WeakMap<Pixels, Map<Colour, Colour>>();

@@ -3,6 +3,7 @@ import { between, pickOne, type Random } from '@core/random';
 import { CLEAR, type Colour, type Ramp } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import { TILE_WIDTH } from '../place';
+import { contactShade } from './daylight';
 
 /** The row of a skyline or an edge at each column. */
 export type Contour = (x: number) => number;
@@ -27,7 +28,7 @@ export function fillBelow(tile: Pixels, contour: Contour, bottom: number, colour
   }
 }
 
-/** Hills whose slopes catch the light where they face left. */
+/** Hills whose slopes catch the light where they face right. */
 export function hills(
   tile: Pixels,
   contour: Contour,
@@ -37,7 +38,7 @@ export function hills(
 ): void {
   fillBelow(tile, contour, bottom, base);
   for (let x = 0; x < tile.width; x++) {
-    const facing = contour(x - 9) + contour(x - 5) - contour(x + 1) - contour(x + 5);
+    const facing = contour(x + 9) + contour(x + 5) - contour(x - 1) - contour(x - 5);
     tile.rect(x, contour(x), 1, Math.max(1, Math.min(5, 2 + Math.round(facing / 2))), light);
   }
 }
@@ -93,11 +94,17 @@ export function bands(
   });
 }
 
+/** A stone with a sunlit top, a face toward the sun and a face away from it. */
 export function boulder(tile: Pixels, x: number, foot: number, size: number, tones: Ramp): void {
+  contactShade(tile, x - 1, foot, size + 1);
   for (let row = 0; row <= size; row++) {
-    const reach = Math.round(size * Math.sqrt(1 - (row / (size + 0.6)) ** 2));
-    tile.rect(x - reach, foot - row, reach * 2 + 1, 1, row === 0 ? tones.deep : tones.shade);
-    if (row > 0) tile.rect(x - reach, foot - row, Math.ceil(reach * 1.1 + row / 3), 1, tones.base);
-    if (row > size * 0.55) tile.rect(x - reach, foot - row, reach + 1, 1, tones.light);
+    const share = row / (size + 0.6);
+    const [left, right] = [1 - share ** 1.5 * 0.95, 1 - share ** 3 * 0.75].map((reach) =>
+      Math.round(size * reach),
+    ) as [number, number];
+    const edge = Math.round(size * (0.2 - share * 0.7));
+    tile.rect(x - left, foot - row, left + right + 1, 1, row === 0 ? tones.deep : tones.shade);
+    if (row > 0) tile.rect(x + edge, foot - row, right - edge + 1, 1, tones.base);
+    if (share > 0.55) tile.rect(x + edge + 1, foot - row, right - edge, 1, tones.light);
   }
 }

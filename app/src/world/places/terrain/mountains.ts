@@ -30,7 +30,7 @@ function crag(random: Random, rows: number, pace: (stretch: number) => number): 
   return offsets.map(Math.round);
 }
 
-/** A peak lit from the left, with a zigzag spine, gullies on both faces and a ragged snow line. */
+/** A peak lit from the right. Spurs fall from its spine, each with a face in the other light. */
 export function mountain(
   tile: Pixels,
   random: Random,
@@ -40,24 +40,54 @@ export function mountain(
 ): void {
   const rows = foot - top;
   const flank = (stretch: number): number =>
-    slope * (stretch % 2 ? 1 + random() : 0.5 + random() / 2);
+    slope * (stretch % 2 ? 1 + random() : 0.4 + random() / 2);
   const [left, right] = [crag(random, rows, flank), crag(random, rows, flank)];
   const spine = crag(random, rows, (stretch) =>
-    stretch % 2 ? 0.6 + random() : -0.4 - random() / 2,
+    stretch % 2 ? -0.5 - random() : 0.4 + random() / 2,
   );
-  const snowLine = crag(random, 48, (stretch) => (stretch % 2 ? 1.1 : -1.1));
-  const gullies = crag(random, rows, (stretch) => (stretch % 2 ? 0.8 : -0.6));
+  const fringe = Math.min(0.8, snow / 12);
+  const snowLine = crag(random, 48, (stretch) => (stretch % 2 ? fringe : -fringe));
+  const [highest, lowest] = [Math.min(...snowLine), Math.max(...snowLine)];
+
+  /** Snow lies lower in a gully, by `drift` rows. */
+  const face = (row: number, from: number, to: number, tone: number, drift = 0): void => {
+    const [first, last] = [
+      Math.max(-left[row]!, Math.round(from)),
+      Math.min(right[row]!, Math.round(to)),
+    ];
+    const below = row - snow - drift;
+    const colour = (below < highest ? tones.snow : tones.rock)[tone]!;
+    tile.rect(x + first, top + row, last - first + 1, 1, colour);
+    if (below < highest || below >= lowest) return;
+    for (let column = first; column <= last; column++)
+      if (below < snowLine[(column + 480) % 48]!)
+        tile.dot(x + column, top + row, tones.snow[tone]!);
+  };
+
   for (let row = 0; row < rows; row++) {
-    for (let column = -left[row]!; column <= right[row]!; column++) {
-      const fromSpine = column - spine[row]!;
-      // Gullies fan out from the summit and widen as they fall, each ending in a wedge.
-      const fan = (Math.abs(column - gullies[row]!) / ((row + 3) * slope)) * 2.7 + 0.3;
-      const fall = (row + Math.floor(fan) * 7 + (fromSpine > 0 ? 5 : 0)) % 17;
-      const inGully = row > 3 && fan % 1 < Math.min(0.5, fall / 26, (17 - fall) / 8);
-      const tone = fromSpine <= 0 ? (inGully ? 1 : 0) : inGully ? 2 : 3;
-      const edge = snow + snowLine[(column + 480) % 48]! * Math.min(0.7, snow / 14);
-      const white = row < edge + (inGully ? snow / 4 : 0);
-      tile.dot(x + column, top + row, (white ? tones.snow : tones.rock)[tone]);
+    face(row, -left[row]!, spine[row]!, 3);
+    face(row, spine[row]!, right[row]!, 0);
+  }
+  const spurs = Math.round((rows * rows * slope) / 85);
+  for (let spur = 0; spur < spurs; spur++) {
+    const start = Math.round(3 + (rows - 6) * (spur / spurs) ** 0.7);
+    const side = spur % 2 ? 1 : -1;
+    const out = ((spur * 0.382) % 1) * 0.85;
+    const origin = spine[start]! + out * ((side > 0 ? right : left)[start]! * side - spine[start]!);
+    const length = Math.min(rows - start, between(random, 7, 11) + (start >> 2));
+    const lean = side * slope * (0.25 + out * 0.7);
+    const ridge = crag(random, length, (stretch) => lean + (stretch % 2 ? 0.55 : -0.45) * side);
+    for (let step = 0; step < length; step++) {
+      const [row, crest] = [start + step, origin + ridge[step]!];
+      const width = Math.min(step * 0.6, (length - step) * 0.9);
+      const drift = spur % 3 ? snow / 3 : -snow / 3;
+      if (side > 0) {
+        face(row, crest - width, crest, 1, drift);
+        if (width > 2.5) face(row, crest - width * 0.35, crest, 3, drift);
+      } else {
+        face(row, crest - width, crest, 2);
+        if (width > 1.5) face(row, crest + 1, crest + width * 0.5, 1, drift);
+      }
     }
   }
 }

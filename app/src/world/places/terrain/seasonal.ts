@@ -27,7 +27,7 @@ export function turfColour({ season }: Tile, summer: Colour): Colour {
   if (season === 'summer') return summer;
   const [, green] = channels(summer);
   if (season === 'winter') return green > 205 ? SNOW.light : green > 170 ? SNOW.base : SNOW.shade;
-  const [tint, share] = season === 'spring' ? [0xb4f078, 0.3] : [0xd89c44, 0.6];
+  const [tint, share] = season === 'spring' ? [0xb4f078, 0.3] : [0xe0a040, 0.52];
   return mix(summer, mix(tint, 0x504038, Math.max(0, 200 - green) / 160), share);
 }
 
@@ -77,23 +77,17 @@ export function litter(tile: Tile, count: number, rows: Span): void {
   const random = seededRandom(rows[0]);
   if (tile.season === 'summer') return;
   if (tile.season === 'winter') {
-    scatter(random, count / 14, rows, (x, y) => {
+    scatter(random, count / 40, rows, (x, y) => {
       for (let step = 0; step < 6; step++) tile.rect(x + step * 4, y + (step % 2), 2, 1, SNOW.deep);
     });
     return;
   }
   const autumn = tile.season === 'autumn';
   const colours = autumn ? [MAPLE.base, MAPLE.shade, GINKGO.base] : [BLOSSOM.light, BLOSSOM.base];
-  scatter(random, count / (autumn ? 3 : 5), rows, (x, y) => {
-    for (let leaf = 0; leaf < 4; leaf++) {
+  scatter(random, count / (autumn ? 6 : 9), rows, (x, y) => {
+    for (let leaf = 0; leaf < 5; leaf++) {
       const [left, top] = [x + between(random, -5, 5), y + between(random, -1, 1)];
-      tile.rect(
-        left,
-        top,
-        autumn ? 2 + ((leaf >> 1) % 2) : 1 + (leaf % 2),
-        1,
-        pickOne(random, colours),
-      );
+      tile.rect(left, top, autumn ? 2 : 1 + (leaf % 2), 1, pickOne(random, colours));
     }
   });
 }
