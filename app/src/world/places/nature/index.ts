@@ -1,4 +1,4 @@
-import { beach } from './beach';
+import { beach } from './beach/beach';
 import { countryside } from './countryside';
 import { desert } from './desert';
 import { forest } from './forest';

@@ -1,0 +1,69 @@
+// Large things are drawn as flat shapes, which is shorter than rows of letters and suits any size.
+import { CLEAR, type Colour, type Ramp } from '../../pixels/colour';
+import { Pixels, type Palette } from '../../pixels/Pixels';
+import { withShadow } from '../terrain/daylight';
+import type { Tile } from '../Tile';
+
+type Point = [x: number, y: number];
+
+/** A material's four tones as the letters `l`, `b`, `s` and `d`. */
+export const lettered = ({ light, base, shade, deep }: Ramp): Palette => ({
+  l: light,
+  b: base,
+  s: shade,
+  d: deep,
+});
+
+function polygon(picture: Pixels, corners: Point[], colour: Colour, inlaid: boolean): void {
+  const { cells, width, height } = picture;
+  const crossings: number[][] = [];
+  corners.forEach((corner, at) => {
+    const next = corners[(at + 1) % corners.length]!;
+    const [[x1, y1], [x2, y2]] = corner[1] < next[1] ? [corner, next] : [next, corner];
+    for (let y = Math.max(0, y1); y < y2 && y < height; y++)
+      (crossings[y] ??= []).push(Math.round(x1 + ((x2 - x1) * (y + 0.5 - y1)) / (y2 - y1)));
+  });
+  crossings.forEach((row, y) => {
+    row.sort((a, b) => a - b);
+    for (let pair = 0; pair < row.length; pair += 2) {
+      const end = y * width + Math.min(width, row[pair + 1]!);
+      for (let at = y * width + Math.max(0, row[pair]!); at < end; at++)
+        if (!inlaid || cells[at] !== CLEAR) cells[at] = colour;
+    }
+  });
+}
+
+/**
+ * The first line is the size. Each other line is a shape: a palette letter (a dot clears), a mark,
+ * and `x,y` pairs. With no mark the pairs are a polygon's corners, and `+` keeps that polygon inside
+ * what is already drawn. `/` joins them with a line, `#` takes the corners and sizes of boxes, and
+ * `@` the centres and radii of ovals.
+ */
+export function carve(drawing: string, palette: Palette, size = 1): Pixels {
+  const [extent, ...shapes] = drawing
+    .trim()
+    .split('\n')
+    .map((line) => line.trim().split(' '));
+  const pointOf = (pair: string): Point => {
+    const comma = pair.indexOf(',');
+    return [Math.round(+pair.slice(0, comma) * size), Math.round(+pair.slice(comma + 1) * size)];
+  };
+  const picture = new Pixels(...pointOf(extent![0]!));
+  for (const [brush, ...pairs] of shapes) {
+    const [colour, mark, points] = [palette[brush![0]!] ?? CLEAR, brush![1], pairs.map(pointOf)];
+    if (!mark || mark === '+') polygon(picture, points, colour, mark === '+');
+    else
+      for (let at = 1; at < points.length; at += mark === '/' ? 1 : 2) {
+        const paint = mark === '/' ? 'line' : mark === '#' ? 'rect' : 'oval';
+        picture[paint](...points[at - 1]!, ...points[at]!, colour);
+      }
+  }
+  return picture;
+}
+
+/** Stands a picture on row `foot`, with its shadow by day. */
+export function standUp(tile: Tile, x: number, foot: number, picture: Pixels): void {
+  const paint = (): void => void tile.draw(x, foot - picture.height + 1, picture);
+  if (tile.night) paint();
+  else withShadow(tile, foot, paint);
+}
