@@ -31,7 +31,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   grassland: {
     day: [0x3c88d4, 0x8cc4e8, 0xfcf0c0],
     afterglow: 0x68406c,
-    clouds: ['raft', 'heap'],
+    clouds: ['wisp', 'heap'],
     stars: 1,
     rainbows: true,
     byNight: ['cross', 'milkyWay', 'comet', 'orion'],
@@ -39,7 +39,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   city: {
     day: [0x4884d4, 0x94bcec, 0xf0dcdc],
     afterglow: 0x8c4880,
-    clouds: ['heap', 'raft'],
+    clouds: ['heap', 'wisp'],
     stars: 0.25,
     byNight: ['searchlights', 'cross', 'searchlights', 'orion'],
   },
@@ -77,7 +77,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   countryside: {
     day: [0x3890e8, 0x80ccf8, 0xf4f8dc],
     afterglow: 0x413d80,
-    clouds: ['heap', 'heap', 'raft'],
+    clouds: ['heap', 'heap', 'wisp'],
     stars: 0.9,
     rainbows: true,
     byNight: ['plough', 'milkyWay', 'comet', 'orion'],
@@ -85,7 +85,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   office: {
     day: [0x4c80c8, 0x98c0e8, 0xdce8f4],
     afterglow: 0x68487c,
-    clouds: ['raft', 'wisp'],
+    clouds: ['wisp', 'wisp'],
     stars: 0.3,
     byNight: ['plough', 'searchlights', 'cassiopeia', 'orion'],
   },
@@ -123,7 +123,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   lakeCabin: {
     day: [0x3078cc, 0x7cbcec, 0xe4f4f8],
     afterglow: 0x384888,
-    clouds: ['wisp', 'raft', 'heap'],
+    clouds: ['wisp', 'wisp', 'heap'],
     stars: 1,
     byDay: 'fog',
     byNight: ['plough', 'milkyWay', 'comet', 'aurora'],

@@ -1,65 +1,104 @@
-// The shapes of large, far clouds. They are lit from the upper left.
+// The shapes of clouds. They are lit from the upper right.
 import { between, type Random } from '@core/random';
-import type { Colour } from '../pixels/colour';
-import type { Pixels } from '../pixels/Pixels';
+import { CLEAR, type Colour } from '../pixels/colour';
+import { Pixels } from '../pixels/Pixels';
 
-export type CloudTones = readonly [light: Colour, body: Colour, shade: Colour];
-/** The middle of its foot, and its size. */
-export type CloudBox = readonly [x: number, foot: number, width: number, height: number];
+/** From the sunlit edge to the deepest shade. */
+export type CloudTones = readonly Colour[];
 
-const TIER = 11;
-
-/** Billows in tiers, each wider than the one above and lying over it. */
-export function cumulus(
-  sky: Pixels,
+/** A rounded mass whose upper edge boils up in smaller curls. */
+function billow(
+  cloud: Pixels,
   random: Random,
-  [x, foot, width, height]: CloudBox,
-  [light, body, shade]: CloudTones,
+  [x, y, radiusX, radiusY]: readonly [number, number, number, number],
+  colour: Colour,
 ): void {
-  for (let rise = height - 8; rise > 0; rise -= TIER) {
-    const reach = 5 + (width / 2 - 5) * (1 - rise / height) ** 0.9;
-    const middle = x + between(random, -4, 4);
-    const billows: [x: number, y: number, radius: number][] = [];
-    for (let out = -reach; out <= reach; out += between(random, 8, 13)) {
-      const sag = Math.round((4 * Math.abs(out)) / reach) + between(random, -2, 2);
-      billows.push([Math.round(middle + out), foot - rise + sag, between(random, 6, 9)]);
-    }
-    sky.rect(middle - reach, foot - rise, reach * 1.8, rise, shade);
-    for (const [left, y, radius] of billows) sky.oval(left, y, radius + 1, radius, shade);
-    for (const [left, y, radius] of billows) sky.oval(left - 1, y - 1, radius, radius - 1, body);
-    for (const [left, y, radius] of billows) {
-      if (left < middle + reach * 0.5) sky.oval(left - 2, y - 3, radius - 2, radius - 3, light);
-    }
+  const { round } = Math;
+  cloud.oval(round(x), round(y), round(radiusX * 0.9), round(radiusY * 0.85), colour);
+  if (radiusY < 3.5) return;
+  for (let turn = -0.5 + random() * 0.4; turn < 3.6;) {
+    const curl = Math.min(4.4, radiusY * (0.26 + random() * 0.22));
+    const left = x + Math.cos(turn) * (radiusX - curl * 0.8);
+    const top = y - Math.sin(turn) * (radiusY - curl * 0.7);
+    cloud.oval(round(left), round(top), round(curl * 1.25), round(curl), colour);
+    turn += (curl * 4.6) / (radiusX + radiusY);
   }
 }
 
-/** A long, level cloud with a billowing back and ends that trail away. */
-export function stratus(
-  sky: Pixels,
+/** Rounds off a cloud's flat foot, and draws its ends out into streaks. */
+function trimFoot(cloud: Pixels, random: Random, tones: CloudTones): void {
+  const { width, height } = cloud;
+  const belly = tones.at(-1)!;
+  const rows = height > 14 ? 3 : 2;
+  for (let row = 0; row < rows; row++) {
+    const y = height - rows + row;
+    const [left, right] = [random(), random()].map((roll) =>
+      Math.round(width * (row * 0.11 + (row ? roll * 0.1 : 0))),
+    );
+    cloud.rect(0, y, width, 1, CLEAR).rect(left!, y, width - left! - right!, 1, belly);
+  }
+  cloud.rect(width * 0.72, height - rows, width * 0.28, 1, tones.at(-2)!);
+}
+
+/**
+ * A cloud on a flat foot, built from the top down. Each billow's lit edge stands against the shade
+ * of those behind it. `stretch` is how much wider a billow is than tall.
+ */
+export function cumulus(
+  width: number,
+  height: number,
+  tones: CloudTones,
   random: Random,
-  [x, foot, width, height]: CloudBox,
-  [light, body, shade]: CloudTones,
-): void {
-  const half = width >> 1;
-  const peak = between(random, -half >> 2, half >> 2);
-  const billows: [x: number, radius: number][] = [];
-  for (let out = 8 - half; out < half - 8;) {
-    const fullness = (1 - Math.abs(out - peak) / (half + 6)) * (0.7 + random() * 0.4);
-    const radius = Math.max(1, Math.round((height / 2) * fullness));
-    billows.push([x + out, radius]);
-    out += radius + between(random, 3, 6);
+  stretch = 1.2,
+): Pixels {
+  const cloud = new Pixels(width, height);
+  const size = Math.max(2, Math.min(13, height * 0.36, width / 5 / stretch));
+  const peak = width * (0.34 + random() * 0.32);
+  const last = tones.length - 1;
+  const tiers = Math.max(2, Math.round((height - size * 0.6) / (size * 0.9)));
+  // One flank is steep and the other has a shoulder, or the cloud would be a cone.
+  const [leftCurve, rightCurve] = peak < width / 2 ? [0.6, 1.7] : [1.7, 0.6];
+  for (let tier = 0; tier < tiers; tier++) {
+    const share = tier / (tiers - 1);
+    const y = size + 1 + share * (height - size * 1.3 - 3);
+    const margin = size * stretch * 0.7 + 2;
+    const from = peak - (peak - margin) * share ** leftCurve;
+    const to = peak + (width - margin - peak) * share ** rightCurve;
+    const count = 1 + Math.ceil((to - from) / (size * stretch * 1.3));
+    // The ends of a tier lie behind its middle.
+    const places = Array.from({ length: count }, (_, at) => (count > 1 ? at / (count - 1) : 0.5));
+    for (const place of places.sort((a, b) => Math.abs(b - 0.5) - Math.abs(a - 0.5))) {
+      const out = Math.abs(place - 0.5) * 2;
+      const radius = size * (share ? 0.8 + random() * 0.35 : 0.95) * (1 - out * share * 0.4);
+      const x = from + (to - from) * place + (1 - out) * between(random, -2, 2);
+      const top = y + (share ? (random() - 0.5) * size * 0.5 * (1 - out * share) : 0);
+      const dimness = share * (last - 1.7) + (0.5 - place) * 1.1;
+      const first = Math.max(0, Math.min(last - 1, Math.floor(dimness)));
+      for (let tone = first; tone <= Math.min(last, first + 2); tone++) {
+        const sunk = [0, dimness < 0.5 ? 0.5 : 0.3, 0.85][tone - first]!;
+        const inner = radius * (1 - sunk * 0.3);
+        const left = x - radius * stretch * sunk * 0.38;
+        billow(
+          cloud,
+          random,
+          [left, top + radius * sunk * 0.85, inner * stretch, inner],
+          tones[tone]!,
+        );
+      }
+    }
   }
-  // The tallest lie behind, so that each smaller billow shows its lit edge against them.
-  billows.sort((a, b) => b[1] - a[1]);
-  for (const [left, radius] of billows) {
-    sky.oval(left, foot - radius - 1, radius + 3, radius, light);
-    sky.oval(left + 1, foot - radius + (radius >> 2), radius + 2, radius - 1, body);
-  }
-  sky.rect(x - half + 2, foot - 2, width - 10, 2, body).rect(x - half - 3, foot - 1, 8, 1, light);
-  for (const [left, radius] of billows) sky.oval(left + 3, foot - 1, radius + 3, 1, shade);
-  sky.rect(x - half + 6, foot, width - 4, 1, shade);
-  const trail = x + between(random, -half, 0);
-  sky.rect(trail + 4, foot + 3, half >> 1, 1, body).rect(trail, foot + 4, half - 6, 1, shade);
+  trimFoot(cloud, random, tones);
+  return cloud;
+}
+
+/** A long, low cloud, with a shred of itself drifting below. */
+export function stratus(width: number, height: number, tones: CloudTones, random: Random): Pixels {
+  const body = cumulus(width, height - 3, tones, random, 2.3);
+  const [shred, length] = [Math.round(width * random() * 0.6), Math.round(width * 0.36)];
+  return new Pixels(width, height)
+    .draw(0, 0, body)
+    .rect(shred + length * 0.4, height - 2, length * 0.45, 1, tones.at(-2)!)
+    .rect(shred, height - 1, length, 1, tones.at(-1)!);
 }
 
 const SPECTRUM = [0xf8a8b8, 0xfcd0a0, 0xfcf0b0, 0xb0ecc0, 0x9cd0f8, 0xb8b0f4];

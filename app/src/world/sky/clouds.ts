@@ -1,7 +1,15 @@
 import { between, type Random } from '@core/random';
-import { CLEAR } from '../pixels/colour';
+import { CLEAR, mix } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
+import { cumulus, stratus, type CloudTones } from './cloudForms';
 import type { SkyPalette } from './palettes';
+
+const tonesOf = ({ top, body, belly }: SkyPalette['cloud']): CloudTones => [
+  top,
+  body,
+  mix(body, belly, 0.6),
+  belly,
+];
 
 /** A heap of puffs on a flat belly, tallest a little off centre. */
 export function drawCloud(
@@ -18,7 +26,7 @@ export function drawCloud(
     const x = Math.min(Math.max(Math.round(width * share), radiusX), width - 1 - radiusX);
     const y = Math.round((height - 2) * (1 - rise)) + radiusY;
     cloud.oval(x, y, radiusX, radiusY, body);
-    cloud.oval(x - 1, y - 1, radiusX - 1, radiusY - 1, top);
+    cloud.oval(x + 1, y - 1, radiusX - 1, radiusY - 1, top);
   };
   puff(peak, 1);
   puff(peak + 0.22, 0.66 + random() * 0.12);
@@ -34,34 +42,26 @@ export function drawCloud(
   return cloud;
 }
 
-/** Mares' tails: thin streaks that taper at both ends. */
-const drawWisp: typeof drawCloud = (width, height, { top, belly }) => {
-  const cloud = new Pixels(width, height);
-  for (const [start, share, y] of [
-    [0.3, 0.7, height - 6],
-    [0, 0.62, height - 2],
-  ] as const) {
-    const [x, length] = [Math.round(width * start), Math.round(width * share)];
-    cloud
-      .rect(x + length * 0.4, y - 1, length * 0.35, 1, top)
-      .rect(x + 3, y, length - 3, 1, top)
-      .rect(x, y + 1, length * 0.7, 1, belly);
-  }
-  return cloud;
-};
+/** A cloud of any size: one too small for billows is a heap of puffs. */
+const drawHeap: typeof drawCloud = (width, height, palette, random) =>
+  height < 10
+    ? drawCloud(width, height, palette, random)
+    : cumulus(width, height, tonesOf(palette), random, 1.45);
+
+const drawWisp: typeof drawCloud = (width, height, palette, random) =>
+  height < 10
+    ? drawCloud(Math.round(width * 1.25), 4, palette, random)
+    : stratus(Math.round(width * 1.2), Math.max(11, height - 4), tonesOf(palette), random);
 
 /** A small cloud with a smaller one in tow. */
-const drawFlock: typeof drawCloud = (width, height, tones, random) => {
+const drawFlock: typeof drawCloud = (width, height, palette, random) => {
   const part = (share: number): Pixels =>
-    drawCloud(Math.round(width * share), Math.max(4, Math.round(height * share)), tones, random);
-  const [leader, follower] = [part(0.6), part(0.38)];
-  return new Pixels(width, height)
+    drawHeap(Math.round(width * share), Math.max(4, Math.round(height * share)), palette, random);
+  const [leader, follower] = [part(0.75), part(0.38)];
+  return new Pixels(width + 4, height)
     .draw(0, 0, leader)
-    .draw(width - follower.width, height - follower.height, follower);
+    .draw(width + 4 - follower.width, height - follower.height, follower);
 };
 
-const drawRaft: typeof drawCloud = (width, height, tones, random) =>
-  drawCloud(Math.round(width * 1.25), Math.max(4, height >> 1), tones, random);
-
-export const CLOUDS = { heap: drawCloud, wisp: drawWisp, flock: drawFlock, raft: drawRaft };
+export const CLOUDS = { heap: drawHeap, wisp: drawWisp, flock: drawFlock };
 export type CloudKind = keyof typeof CLOUDS;

@@ -1,68 +1,83 @@
 // The season's far clouds. They lie behind a place's farthest land, so they turn with it.
 import { PLACES, type PlaceId } from '@core/looks';
 import { between, seededRandom } from '@core/random';
-import type { Season } from '@core/seasons';
-import { glow, mix } from '../pixels/colour';
+import { SEASONS, type Season } from '@core/seasons';
+import { mix, type Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { STAGE } from '../places/place';
 import { isSnowy } from '../places/surroundings';
 import { SKY_CHARACTERS } from './characters';
-import { cumulus, rainbow, stratus, type CloudBox, type CloudTones } from './cloudForms';
+import { cumulus, rainbow, stratus } from './cloudForms';
+import { MOODS } from './moods';
+import { skyColour } from './skyColour';
+
+/** The middle of its foot, and its size. */
+type CloudBox = readonly [x: number, foot: number, width: number, height: number];
+type Tones = readonly [light: Colour, body: Colour, half: Colour, shade: Colour, deep: Colour];
 
 interface Cloudscape {
   heaps: CloudBox[];
   layers: CloudBox[];
-  day: CloudTones;
-  night: CloudTones;
+  day: Tones;
+  /** The moonlit edge of a cloud. The rest is the sky's own colour, a little paler. */
+  night: Colour;
 }
 
 export type Twilight = 'dawn' | 'dusk';
 
-const LOW_SUN: Record<Twilight, CloudTones> = {
-  dawn: [0xfff0d8, 0xfcc8c0, 0xd0a4d0],
-  dusk: [0xffd098, 0xe88c9c, 0x9c64a8],
+const LOW_SUN: Record<Twilight, Tones> = {
+  dawn: [0xfff4dc, 0xffd8c4, 0xf4bcc8, 0xd8a8d0, 0xc0a0d8],
+  dusk: [0xffdca0, 0xffac90, 0xe0849c, 0xb06ca8, 0x9060a8],
 };
 
 /** Rows above the stage that the highest cloud needs. */
-const HEADROOM = 14;
+const HEADROOM = 16;
 const HORIZON = 70;
-/** By night, clouds keep below the moon of the lowest stage. */
-const BELOW_MOON = 24;
+/** How much of the sky's colour each tone takes, so that a white landmark shows against its foot. */
+const HAZE = [0, 0.06, 0.14, 0.28, 0.5];
+const MOONLIGHT = [0.56, 0.3, 0.17, 0.09, 0.05];
 
-// Nothing tall stands between columns 70 and 135, where a preview has its sun.
+// The sun and moon keep to the right of a scene, so nothing is tall at the right of either half.
 // prettier-ignore
 const CLOUDSCAPES: Record<Season | 'snowy', Cloudscape> = {
   spring: {
-    heaps: [[6, HORIZON, 84, 46], [116, HORIZON, 84, 42], [196, HORIZON, 70, 36]],
-    layers: [[176, 18, 52, 10], [16, 12, 52, 10]],
-    day: [0xfffafc, 0xfde0ec, 0xe0c4e8],
-    night: [0x8c74b8, 0x64549c, 0x4c4488],
+    heaps: [[112, HORIZON, 110, 40], [200, HORIZON, 100, 32], [10, HORIZON, 116, 58]],
+    layers: [[126, 16, 50, 13]],
+    day: [0xffffff, 0xffeef4, 0xf8d4ec, 0xdcc4f0, 0xc8c0f4],
+    night: 0xe0c0ff,
   },
   summer: {
-    heaps: [[22, HORIZON, 92, 74], [124, HORIZON, 66, 34], [196, HORIZON, 84, 58]],
+    heaps: [[122, HORIZON, 100, 44], [204, HORIZON, 100, 34], [16, HORIZON, 124, 80]],
     layers: [],
-    day: [0xffffff, 0xe8eefc, 0xb8ccf0],
-    night: [0x5878b8, 0x3c5498, 0x304080],
+    day: [0xffffff, 0xf0f4fc, 0xccdcf8, 0xa8c4f0, 0x98bcf0],
+    night: 0xb0dcff,
   },
   autumn: {
-    heaps: [],
-    layers: [[22, 16, 72, 15], [112, 30, 76, 14], [10, 42, 80, 12], [196, 12, 64, 13], [206, 38, 80, 12], [84, 56, 120, 14]],
-    day: [0xfffae8, 0xffd8ac, 0xe8a090],
-    night: [0xb87478, 0x7c486c, 0x583460],
+    heaps: [[70, HORIZON, 130, 30], [200, HORIZON, 130, 28]],
+    layers: [[10, 16, 92, 24], [122, 27, 76, 17], [236, 38, 80, 14], [56, 36, 64, 12]],
+    day: [0xfffce8, 0xffe4b4, 0xfcc49c, 0xe8a49c, 0xd098a8],
+    night: 0xffb898,
   },
   winter: {
     heaps: [],
-    layers: [[20, 16, 76, 8], [112, 32, 88, 8], [30, 42, 100, 7], [200, 24, 80, 8]],
-    day: [0xf8f8ff, 0xdce0f4, 0xbcc0e4],
-    night: [0x6878b4, 0x485490, 0x384078],
+    layers: [[14, 14, 84, 16], [116, 32, 96, 14], [36, 40, 90, 12], [214, 46, 90, 13]],
+    day: [0xffffff, 0xfcece8, 0xdcd8f0, 0xc0c4e8, 0xb0b8e4],
+    night: 0xc0d8ff,
   },
   snowy: {
-    heaps: [[20, HORIZON, 150, 56], [124, HORIZON, 130, 46], [200, HORIZON, 120, 52]],
-    layers: [[22, 8, 72, 14], [122, 22, 68, 13], [204, 10, 76, 14]],
-    day: [0xd8d8f0, 0xacb0dc, 0x9094c8],
-    night: [0x6884b8, 0x40588c, 0x2c4070],
+    heaps: [[116, HORIZON, 130, 42], [204, HORIZON, 120, 34], [14, HORIZON, 140, 62]],
+    layers: [[120, 14, 60, 14]],
+    day: [0xfff0e4, 0xe8d8e8, 0xc0bce4, 0xa0a4d8, 0x949cd4],
+    night: 0xc0d8ff,
   },
 };
+
+/** In the dark a heap would pass for a hill, so every season has these low bands. */
+const NIGHT_LAYERS: CloudBox[] = [
+  [0, 32, 84, 19],
+  [120, 38, 80, 16],
+  [222, 42, 70, 14],
+];
 
 /** `land` is the farthest tile of a stage, already in the light of the hour. */
 export function withCloudscape(
@@ -72,34 +87,25 @@ export function withCloudscape(
   night: boolean,
   twilight?: Twilight,
 ): Pixels {
-  const isGrey = isSnowy(place, season) || (season === 'winter' && place === 'beach');
-  const { heaps, layers, ...palettes } = CLOUDSCAPES[isGrey ? 'snowy' : season];
-  const { day, afterglow, rainbows } = SKY_CHARACTERS[place];
+  const scape = CLOUDSCAPES[isSnowy(place, season) ? 'snowy' : season];
+  const character = SKY_CHARACTERS[place];
   const sky = new Pixels(land.width, Math.max(land.height, STAGE.height + HEADROOM), true);
   const top = sky.height - STAGE.height;
-  const random = seededRandom(PLACES.indexOf(place) + 1);
-  const hazed = (share: number): CloudTones => {
-    const [light, body, shade] = palettes[night ? 'night' : 'day'].map((tone, at) =>
-      glow(
-        twilight
-          ? mix(tone, LOW_SUN[twilight][at]!, 0.85)
-          : mix(tone, night ? afterglow : day[1], share),
-      ),
-    );
-    return [light!, body!, shade!];
-  };
+  const random = seededRandom(PLACES.indexOf(place) * 4 + SEASONS.indexOf(season) + 1);
+  const behind = skyColour(twilight ?? (night ? 'night' : 'day'), character, MOODS[season], 0.66);
+  const tones = night
+    ? MOONLIGHT.map((share) => mix(behind, scape.night, share))
+    : (twilight ? LOW_SUN[twilight] : scape.day).map((tone, at) => mix(tone, behind, HAZE[at]!));
+  const hang = (cloud: Pixels, x: number, foot: number): Pixels =>
+    sky.draw(x + between(random, -8, 8) - cloud.width / 2, top + foot - cloud.height, cloud);
 
-  const hasRainbow = rainbows && season === 'spring' && !night && !twilight;
-  if (hasRainbow) rainbow(sky, 52, top + HORIZON - 4, 64);
-  for (const [x, foot, width, height] of hasRainbow ? [] : layers) {
-    if (night && foot - height < BELOW_MOON - 8) continue;
-    stratus(sky, random, [x + between(random, -8, 8), top + foot, width, height], hazed(0.05));
-  }
-  for (const [x, foot, width, height] of heaps) {
-    const middle = x + between(random, -10, 10);
-    // In the dark a heap would pass for a hill, so it settles into a low band.
-    if (night) stratus(sky, random, [middle, top + 46 - (height >> 2), width * 0.6, 9], hazed(0.1));
-    else cumulus(sky, random, [middle, top + foot, width, height], hazed(0.03));
-  }
+  const hasRainbow = character.rainbows && season === 'spring' && !night && !twilight;
+  if (hasRainbow) rainbow(sky, 62, top + HORIZON - 4, 66);
+  for (const [x, foot, width, height] of night ? NIGHT_LAYERS : hasRainbow ? [] : scape.layers)
+    hang(stratus(width, height, tones.slice(0, 4), random), x, foot);
+  // Dry air builds no towers.
+  const growth = character.clouds.includes('heap') ? 0.85 + random() * 0.2 : 0.62;
+  for (const [x, foot, width, height] of night ? [] : scape.heaps)
+    hang(cumulus(width, Math.round(height * growth), tones, random), x, foot);
   return sky.draw(0, sky.height - land.height, land);
 }

@@ -2,6 +2,7 @@
 import { mix, type Colour } from '../pixels/colour';
 import type { Pixels } from '../pixels/Pixels';
 import type { SkyPalette } from './palettes';
+import { sheerBand, type Backdrop, type Fixture } from './sheer';
 
 export interface Disc {
   x: number;
@@ -10,12 +11,21 @@ export interface Disc {
 }
 
 /** In radii from the moon's centre. */
-const CRATERS = [
-  { x: -0.35, y: -0.35, size: 0.27 },
-  { x: 0.4, y: 0.1, size: 0.2 },
-  { x: -0.1, y: 0.5, size: 0.17 },
-  { x: 0.3, y: -0.55, size: 0.1 },
+const SEAS = [
+  { x: -0.4, y: -0.3, size: 0.26 },
+  { x: 0.25, y: -0.42, size: 0.2 },
+  { x: 0.48, y: 0.12, size: 0.15 },
+  { x: -0.3, y: 0.36, size: 0.15 },
+  { x: 0.14, y: 0.52, size: 0.1 },
 ];
+
+/** Rings from the outermost in: how far each reaches past the disc, and its share of the glow. */
+const AURA = [
+  [27, 0.06],
+  [19, 0.13],
+  [13, 0.23],
+  [8, 0.38],
+] as const;
 
 function eachAround(disc: Disc, reach: number, visit: (dx: number, dy: number) => void): void {
   const limit = Math.ceil(reach);
@@ -26,40 +36,58 @@ function eachAround(disc: Disc, reach: number, visit: (dx: number, dy: number) =
   }
 }
 
-function halo(sky: Pixels, disc: Disc, colour: Colour, strength: number): void {
-  const plain = sky.at(disc.x, disc.y);
-  const [inner, outer] = [mix(plain, colour, strength), mix(plain, colour, strength / 2.4)];
-  eachAround(disc, disc.radius * 1.85 + 0.5, (x, y) => {
-    const distance = (Math.hypot(x - disc.x, y - disc.y) - 0.5) / disc.radius;
-    if (distance < 1.28) sky.dot(x, y, inner);
-    else if (distance < 1.55 || (x + y) % 2 === 0) sky.dot(x, y, outer);
+function halo(sky: Pixels, { x, y, radius }: Disc, colour: Colour, strength: number): void {
+  const plain = sky.at(x, y);
+  for (const [reach, share] of [
+    [1.5, 0.62],
+    [1.22, 1],
+  ] as const) {
+    const ring = Math.round(radius * reach);
+    sky.oval(x, y, ring, ring, mix(plain, colour, strength * share));
+  }
+}
+
+/** The wide, faint light round the sun or moon of a stage. */
+export function auraOf(
+  sky: Backdrop,
+  { x, y, radius }: Disc,
+  colour: Colour,
+  strength: number,
+): Fixture {
+  const reach = radius + AURA[0][0];
+  const top = Math.max(0, y - reach);
+  return sheerBand(sky, top, y + reach + 1 - top, (pixels, sheer) => {
+    for (const [out, share] of AURA)
+      pixels.oval(x, y - top, radius + out, radius + out, sheer(colour, strength * share));
   });
 }
 
+export const SUN_GLOW = 0.7;
+export const MOONLIGHT = 0xb9c4ff;
+export const moonGlow = (phase: number): number => 0.2 - 0.13 * Math.cos(phase * 2 * Math.PI);
+
 export function drawSun(sky: Pixels, disc: Disc, { core, body, rim }: SkyPalette['disc']): void {
   const { x, y, radius } = disc;
-  const inner = Math.round(radius * 0.55);
-  halo(sky, disc, core, 0.55);
+  const inner = Math.round(radius * 0.68);
+  halo(sky, disc, core, SUN_GLOW);
   sky.oval(x, y, radius, radius, rim);
   sky.oval(x, y, radius - 1, radius - 1, body);
-  sky.oval(x - 1, y - 1, inner, inner, core);
+  sky.oval(x, y, inner, inner, core);
 }
 
 /** As seen from the north: lit from the right while it waxes. Its dark side shows faintly. */
 export function drawMoon(sky: Pixels, disc: Disc, tones: SkyPalette['disc'], phase: number): void {
   const shadowEdge = Math.cos(phase * 2 * Math.PI);
-  const dark = mix(sky.at(disc.x, disc.y), 0x8f9bd8, 0.24);
+  const dark = mix(sky.at(disc.x, disc.y), MOONLIGHT, moonGlow(phase) * 0.8);
   const reach = disc.radius + 0.5;
-  halo(sky, disc, 0xb9c4ff, 0.07 + 0.1 * (1 - shadowEdge));
+  halo(sky, disc, MOONLIGHT, moonGlow(phase));
   eachAround(disc, reach, (x, y) => {
     const [across, down] = [(x - disc.x) / reach, (y - disc.y) / reach];
     const sunward = (phase < 0.5 ? across : -across) / Math.sqrt(1 - down ** 2);
-    if (sunward <= shadowEdge) {
-      sky.dot(x, y, dark);
-      return;
-    }
-    const pitted = CRATERS.some((pit) => Math.hypot(across - pit.x, down - pit.y) < pit.size);
-    const lit = pitted ? tones.rim : Math.hypot(across, down) > 0.78 ? tones.core : tones.body;
-    sky.dot(x, y, lit);
+    const lit = (sunward - shadowEdge) * Math.sqrt(1 - down ** 2) * reach;
+    const isSea = SEAS.some((sea) => Math.hypot(across - sea.x, down - sea.y) < sea.size);
+    if (lit <= 0) sky.dot(x, y, dark);
+    else if (isSea || (lit < 1.2 && shadowEdge < 0.6)) sky.dot(x, y, tones.rim);
+    else sky.dot(x, y, lit > 4 || Math.hypot(across, down) > 0.8 ? tones.core : tones.body);
   });
 }

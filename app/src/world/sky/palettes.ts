@@ -17,8 +17,8 @@ export const SKY_PALETTES: Record<Light, SkyPalette> = {
   },
   day: {
     bands: [0x3c9cec, 0x4fadf2, 0x66bdf6, 0x81ccf9, 0x9fdafb, 0xbde7fc, 0xd9f2fb],
-    cloud: { top: 0xffffff, body: 0xeef7ff, belly: 0xc6def5 },
-    disc: { core: 0xfffbd6, body: 0xffee8c, rim: 0xffd451 },
+    cloud: { top: 0xffffff, body: 0xeef5ff, belly: 0xbcd4f4 },
+    disc: { core: 0xffffec, body: 0xfff6b0, rim: 0xffe478 },
   },
   dusk: {
     bands: [0x41479c, 0x6555ad, 0x9660b0, 0xcc6fa3, 0xf2868a, 0xffa974, 0xffcf7d],

@@ -8,10 +8,11 @@ import { Pixels } from '../pixels/Pixels';
 import { STRIP } from '../places/place';
 import { SKY_CHARACTERS, type SkyCharacter } from './characters';
 import { CLOUDS } from './clouds';
-import { drawMoon, drawSun, type Disc } from './discs';
+import { auraOf, drawMoon, drawSun, moonGlow, MOONLIGHT, SUN_GLOW, type Disc } from './discs';
 import { MOODS, type Mood } from './moods';
-import { SKY_PALETTES } from './palettes';
-import { SIGHTS, type Fixture } from './sights';
+import { SKY_PALETTES, type SkyPalette } from './palettes';
+import type { Fixture } from './sheer';
+import { SIGHTS } from './sights';
 import { skyColour } from './skyColour';
 import { scatterStars } from './stars';
 
@@ -31,7 +32,8 @@ export interface Viewpoint {
 export interface SkyPlan {
   /** A colour for each row of the scene. */
   wash: Colour[];
-  /** As wide as the scene. */
+  /** Both are as wide as the scene, and only a stage has them. */
+  aura?: Fixture;
   sight?: Fixture;
   /** The sun or the moon. */
   luminary: Fixture;
@@ -45,9 +47,9 @@ export interface SkyPlan {
 
 /** `land` is about how much of the scene's foot a place covers. */
 const LOW = { land: 19, radius: 4, cloudWidth: 23, cloudHeight: 7, bands: 7 };
-const TALL = { land: 54, radius: 8, cloudWidth: 38, cloudHeight: 12, bands: 26 };
+const TALL = { land: 54, radius: 8, cloudWidth: 42, cloudHeight: 15, bands: 26 };
 /** Shares of the width, from the highest cloud down. A still sky leaves the noon sun clear. */
-const CLOUD_STARTS = [0.06, 0.46, 1, 0.15];
+const CLOUD_STARTS = [0.26, 0.02, 1];
 /** Words are written on a tall stage's sky, so nothing climbs higher over the horizon than this. */
 const CEILING = 90;
 
@@ -68,6 +70,9 @@ function placeDisc(
   return { x, y, radius: size.radius + (night || size === LOW ? 0 : mood.sunSwell) };
 }
 
+const sunOf = ({ light }: SkyState, mood: Mood): SkyPalette['disc'] =>
+  (light === 'day' && mood.sun) || SKY_PALETTES[light].disc;
+
 /** Seen from the south, the moon is upside down. */
 function paintDisc(
   state: SkyState,
@@ -78,26 +83,26 @@ function paintDisc(
 ): Fixture {
   const reach = disc.radius * 2 + 1;
   const pixels = new Pixels(reach * 2 + 1, reach * 2 + 1).dot(reach, reach, behind);
-  const [centred, tones] = [{ ...disc, x: reach, y: reach }, SKY_PALETTES[state.light].disc];
+  const centred = { ...disc, x: reach, y: reach };
   if (state.light === 'night') {
-    drawMoon(pixels, centred, mood.moon ?? tones, state.moonPhase);
+    drawMoon(pixels, centred, mood.moon ?? SKY_PALETTES.night.disc, state.moonPhase);
     if (hemisphere === 'south') pixels.cells.reverse();
-  } else drawSun(pixels, centred, (state.light === 'day' && mood.sun) || tones);
+  } else drawSun(pixels, centred, sunOf(state, mood));
   return { pixels, x: disc.x - reach, y: disc.y - reach };
 }
 
 function planClouds(
   light: Light,
-  { clouds }: SkyCharacter,
+  { clouds, day }: SkyCharacter,
   width: number,
   horizon: number,
   size: typeof LOW,
 ): Cloud[] {
-  const random = seededRandom(7);
+  const random = seededRandom(day[0]);
   const room = Math.min(horizon, CEILING);
   // A tall sky has the season's far clouds as well, so fewer drift over it.
-  const most = size === TALL ? (light === 'night' ? 0 : 2) : clouds.length;
-  return (light === 'night' ? (['raft'] as const) : clouds).slice(0, most).map((kind, index) => {
+  const most = size === TALL ? (light === 'night' ? 0 : 1) : clouds.length;
+  return (light === 'night' ? (['wisp'] as const) : clouds).slice(0, most).map((kind, index) => {
     // Lower clouds are farther away: smaller and slower.
     const far = light === 'night' ? 0.7 : index / clouds.length;
     const [wide, high] = [size.cloudWidth, size.cloudHeight].map((full) =>
@@ -107,7 +112,7 @@ function planClouds(
     return {
       pixels,
       x: Math.round(CLOUD_STARTS[index]! * (width - pixels.width)),
-      y: Math.round(horizon - room * (0.98 - far * (size === TALL ? 0.3 : 0.66))),
+      y: Math.round(horizon - room * (1 - far * 0.66)) + (size === TALL ? 3 : 0),
       pixelsPerSecond: 1.8 - far * 1.1,
     };
   });
@@ -121,8 +126,8 @@ function planStars(
 ): Pick<SkyPlan, 'stars' | 'sparkles'> {
   const random = seededRandom(11);
   const area = width * horizon * stars;
-  const clearing = disc.radius + 2;
-  const sheet = scatterStars(new Pixels(width, horizon), area / 150, random);
+  const clearing = disc.radius + 8;
+  const sheet = scatterStars(new Pixels(width, horizon), area / 95, random);
   sheet.oval(disc.x, disc.y, clearing, clearing, CLEAR);
   const count = Math.min(5, Math.round(3 + area / 5000));
   const sparkles = Array.from({ length: count }, (_, index) => ({
@@ -151,11 +156,17 @@ export function planSky(
     (_, y) => bands[Math.floor((y * size.bands) / horizon)] ?? bands.at(-1)!,
   );
   const disc = placeDisc(state, mood, width, horizon, size);
-  const sight = night ? character.byNight[SEASONS.indexOf(season)] : character.byDay;
-  const { cloud } = SKY_PALETTES[state.light];
+  const sight = night ? character.byNight[SEASONS.indexOf(season)]! : (character.byDay ?? 'cirrus');
+  const backdrop = { width, horizon, wash };
+  const [light, glow] = night
+    ? [MOONLIGHT, moonGlow(state.moonPhase)]
+    : [sunOf(state, mood).core, SUN_GLOW];
   return {
     wash,
-    sight: sight && size === TALL ? SIGHTS[sight]({ width, horizon, wash, cloud }) : undefined,
+    ...(size === TALL && {
+      aura: auraOf(backdrop, disc, light, glow),
+      sight: SIGHTS[sight](backdrop),
+    }),
     luminary: paintDisc(state, mood, disc, wash[disc.y]!, hemisphere),
     disc,
     clouds: planClouds(state.light, character, width, horizon, size),

@@ -1,49 +1,25 @@
-// Large, still things in a sky. Each takes its colours from the wash behind it, so it looks sheer.
+// Large, still things in a sky.
 import { between, seededRandom } from '@core/random';
-import { mix, type Colour } from '../pixels/colour';
-import { Pixels } from '../pixels/Pixels';
-import type { SkyPalette } from './palettes';
+import type { Pixels } from '../pixels/Pixels';
+import { sheerBand, type Backdrop, type Fixture, type Sheer } from './sheer';
 
-export interface Fixture {
-  pixels: Pixels;
-  x: number;
-  y: number;
-}
-
-export interface Backdrop {
-  width: number;
-  horizon: number;
-  wash: readonly Colour[];
-  cloud: SkyPalette['cloud'];
-}
-
-type Sheer = (colour: Colour, share: number, row: number) => Colour;
-
-/** A picture as wide as the sky, whose foot is `above` rows over the horizon. */
-function band(
+/** A picture whose foot is `above` rows over the horizon. */
+const band = (
   sky: Backdrop,
   height: number,
   above: number,
   paint: (pixels: Pixels, sheer: Sheer) => void,
-): Fixture {
-  const y = sky.horizon - above - height;
-  const pixels = new Pixels(sky.width, height);
-  // Looking at the wash only every 16 rows keeps the colours few.
-  paint(pixels, (colour, share, row) =>
-    mix(sky.wash[Math.max(0, y + (row & ~15) + 8)]!, colour, share),
-  );
-  return { pixels, x: 0, y };
-}
+): Fixture => sheerBand(sky, sky.horizon - above - height, height, paint);
 
 /** Stars at `points`, which go across and then down, joined by a faint line. */
 const constellation =
   (points: number[]) =>
   (sky: Backdrop): Fixture =>
-    band(sky, 36, Math.round(sky.horizon * 0.36), (pixels, sheer) => {
+    band(sky, 36, Math.round(sky.horizon * 0.44), (pixels, sheer) => {
       const stars = points.flatMap((x, at) => (at % 2 ? [] : [[x + 10, points[at + 1]!] as const]));
       stars
         .slice(1)
-        .forEach((star, at) => pixels.line(...stars[at]!, ...star, sheer(0x9cacf8, 0.16, 16)));
+        .forEach((star, at) => pixels.line(...stars[at]!, ...star, sheer(0x9cacf8, 0.2)));
       for (const [x, y] of stars)
         pixels
           .rect(x - 1, y, 3, 1, 0x8c9ce8)
@@ -60,100 +36,141 @@ export const SIGHTS = {
     44, 3, 47, 10, 45, 17, 47, 10, 35, 12, 28, 20, 25, 29, 15, 33, 6, 29, 9, 21,
   ]),
 
+  /** Mares' tails, high and thin. */
+  cirrus: (sky: Backdrop) =>
+    band(sky, 44, Math.round(sky.horizon * 0.36), (pixels, sheer) => {
+      const random = seededRandom(sky.wash[0]! & 255);
+      const [faint, dense] = [sheer(0xffffff, 0.13), sheer(0xffffff, 0.26)];
+      for (let x = -14, tail = 0; x < sky.width; x += between(random, 34, 50), tail++) {
+        const y = [24, 40, 32][tail % 3]!;
+        for (let strand = 0; strand < 5; strand++) {
+          const [left, length] = [x + strand * 7 + between(random, -3, 3), between(random, 18, 34)];
+          const top = y - Math.round(strand * 1.6);
+          pixels.rect(left, top, length, 1, faint).rect(left + 6, top - 1, length - 9, 1, faint);
+          if (strand % 2) pixels.rect(left + 8, top, length - 14, 1, dense);
+        }
+      }
+    }),
+
   fog: (sky: Backdrop) =>
     band(sky, 34, 4, (pixels, sheer) => {
       const random = seededRandom(2);
       for (let y = 2; y < 34; y += 4) {
         const [x, reach] = [random() * sky.width, between(random, 20, 30) + y];
-        pixels.oval(Math.round(x), y, reach, 1, sheer(sky.cloud.top, 0.25 + (y >> 4) * 0.25, y));
+        pixels.oval(Math.round(x), y, reach, 1, sheer(0xffffff, 0.16 + (y >> 4) * 0.16));
       }
     }),
 
   contrail: (sky: Backdrop) =>
-    band(sky, 24, Math.round(sky.horizon * 0.32), (pixels, sheer) => {
-      for (const y of [20, 22]) pixels.line(0, y, 30, 12 + (y >> 1) - 10, sheer(0xffffff, 0.3, 8));
-      pixels
-        .line(30, 13, 62, 4, sheer(0xffffff, 0.6, 8))
-        .stamp(64, 1, ['..w..', 'w.www', 'wwww.', '...w.'], { w: 0xffffff });
+    band(sky, 24, Math.round(sky.horizon * 0.36), (pixels, sheer) => {
+      [0.16, 0.3, 0.5, 0.75].forEach((share, stretch) => {
+        const [x, y] = [stretch * 16, 21 - stretch * 4];
+        for (let step = 0; step < 4; step++)
+          pixels.rect(x + step * 4, y - step, 4, stretch < 2 ? 2 : 1, sheer(0xffffff, share));
+      });
+      pixels.stamp(66, 2, ['..w...', 'w.wwww', 'wwww..', '...w..'], { w: 0xffffff });
     }),
 
   milkyWay: (sky: Backdrop) =>
-    band(sky, Math.min(100, sky.horizon), 0, (pixels, sheer) => {
+    band(sky, Math.min(132, sky.horizon), 0, (pixels, sheer) => {
       const random = seededRandom(11);
       const { height } = pixels;
+      const middleAt = (y: number): number => sky.width * (0.06 + 0.56 * (y / height) ** 1.25);
+      const swellAt = (y: number): number => Math.min(1, 0.25 + (y / height) * 1.3);
+      const veils = [
+        sheer(0x7888f8, 0.09),
+        sheer(0x8890ff, 0.19),
+        sheer(0xb098ff, 0.32),
+        sheer(0xe0b0ff, 0.46),
+        sheer(0xffdcf4, 0.62),
+      ];
       for (let y = 0; y < height; y++) {
-        const middle = sky.width * (0.62 - (0.6 * y) / height) + Math.sin(y / 9) * 3;
-        const fullness = Math.min(1, y / 30);
-        for (const [reach, share] of [
-          [20, 0.13],
-          [9, 0.3],
-        ] as const) {
-          const half = Math.round(reach * fullness * (0.6 + random() * 0.5));
-          pixels.rect(middle - half, y, half * 2, 1, sheer(0xb8b0ff, share, y & ~31));
+        const [middle, swell] = [middleAt(y), swellAt(y)];
+        for (let out = -24; out <= 24; out++) {
+          const x = Math.round(middle) + out;
+          const clouds =
+            Math.sin(x * 0.42 + Math.sin(y * 0.31) * 2) * Math.sin(y * 0.37 + x * 0.11);
+          // A lane of dust winds down the middle.
+          const lane = Math.max(
+            0,
+            1 - Math.abs(out - Math.sin(y / 6) * 2.5 - Math.sin(y / 2.3)) / 3,
+          );
+          const glow = (1 - Math.abs(out) / (23 * swell)) * swell * (1 - lane * 0.62);
+          const level = Math.floor(glow * (5.6 + clouds * 1.1) - 0.5 + ((x + y) & 1) * 0.35);
+          if (level >= 0) pixels.dot(x, y, veils[Math.min(4, level)]!);
         }
-        pixels.dot(middle + (random() - random()) * 18, y, y % 3 ? 0x8c90d8 : 0xe0dcff);
+      }
+      const dust = sheer(0xf0e8ff, 0.7);
+      for (let star = 0; star < 70; star++) {
+        const y = between(random, 8, height - 1);
+        pixels.dot(
+          middleAt(y) + (random() - random()) * 22 * swellAt(y),
+          y,
+          star % 4 ? dust : 0xffffff,
+        );
       }
     }),
 
   aurora: (sky: Backdrop) =>
-    band(sky, 64, Math.round(sky.horizon * 0.26), (pixels, sheer) => {
+    band(sky, 70, Math.round(sky.horizon * 0.3), (pixels, sheer) => {
       const random = seededRandom(4);
-      for (let x = 0; x < sky.width; x++) {
-        const hem = Math.round(48 - x * 0.06 + Math.sin(x / 15 + 2) * 7 + Math.sin(x / 6) * 1.5);
-        // Folds of the curtain are brighter and taller, and single rays stand out of them.
+      const veils = (
+        [
+          [1.6, 0, 0x9060e0, 0.1],
+          [1.25, 5, 0x6880e0, 0.17],
+          [0.95, 3, 0x30c0c8, 0.22],
+          [0.65, 2, 0x30e0b0, 0.34],
+          [0.38, 1, 0x40f0a8, 0.52],
+          [0.14, 0, 0x90ffc8, 0.74],
+        ] as const
+      ).map(([length, below, colour, share]) => [length, below, sheer(colour, share)] as const);
+      for (let x = 0, ray = 0; x < sky.width; x++) {
+        const hem = Math.round(54 - x * 0.05 + Math.sin(x / 15 + 2) * 7 + Math.sin(x / 6) * 1.5);
+        // Folds of the curtain are brighter and taller, and rays stand out of them.
         const fold = 0.75 + Math.sin(x / 7) * 0.2 + Math.sin(x / 19 + 1) * 0.2;
-        const tall = (20 + random() * 5 + (x % 3 ? 0 : 4)) * fold;
-        for (const [length, below, colour, share] of [
-          [1.4, 0, 0x9060e0, 0.14],
-          [1, 3, 0x40b0d0, 0.18],
-          [0.65, 1, 0x30e0b0, 0.3],
-          [0.35, 0, 0x40f0a8, 0.48],
-          [0.12, 0, 0xa0ffd0, fold > 0.7 ? 0.75 : 0.48],
-        ] as const) {
-          const rows = Math.ceil(tall * length);
-          pixels.rect(x, hem - rows, 1, rows + below, sheer(colour, share, 32));
+        if (x % 2 === 0) ray = random() * 9;
+        for (const [length, below, veil] of veils.slice(0, fold > 0.6 ? 6 : 5)) {
+          const rows = Math.ceil((19 + ray) * fold * length);
+          pixels.rect(x, hem - rows, 1, rows + below, veil);
         }
       }
     }),
 
   searchlights: (sky: Backdrop) =>
-    band(sky, Math.min(96, sky.horizon), 0, (pixels, sheer) => {
-      for (const [across, lean] of [
-        [0.3, -0.3],
-        [0.36, 0.2],
-      ] as const) {
-        for (let rise = 0; rise < pixels.height; rise++) {
-          const y = pixels.height - 1 - rise;
-          const left = Math.floor(sky.width * across + rise * lean);
-          const colour = sheer(0xc8d4ff, y < 32 ? 0.1 : 0.16, y);
-          // The beam thins out into the dark, where a flat top would show on a tall sky.
-          for (let x = left; x < left + 2 + rise / 8; x++) {
-            const isSparse = x % 2 === 0 && y % 2 === 0;
-            if (y >= 26 || (y >= 12 ? (x + y) % 2 === 0 : isSparse)) pixels.dot(x, y, colour);
-          }
+    band(sky, Math.min(104, sky.horizon), 0, (pixels, sheer) => {
+      for (let y = 0; y < pixels.height; y++) {
+        const rise = pixels.height - 1 - y;
+        // The beam thins out into the dark, where a flat top would show on a tall sky.
+        const share = Math.ceil((y / pixels.height) * 10) * 0.022;
+        const [edge, heart] = [sheer(0xc8d4ff, share), sheer(0xe8ecff, share * 1.7)];
+        for (const [across, lean] of [
+          [0.26, -1 / 4],
+          [0.34, 1 / 4],
+        ] as const) {
+          const [middle, half] = [sky.width * across + rise * lean, 1 + rise / 14];
+          pixels
+            .rect(middle - half, y, half * 2, 1, edge)
+            .rect(middle - half / 2, y, half, 1, heart);
         }
       }
     }),
 
   comet: (sky: Backdrop) =>
-    band(sky, 22, Math.round(sky.horizon * 0.48), (pixels, sheer) => {
-      for (let x = 22; x < 58; x++) {
-        const [out, fading] = [x - 22, Math.max(0, x - 44)];
-        const [middle, half] = [18 - out * 0.42, 1.5 + out * 0.09 - fading * 0.3];
-        pixels.rect(
-          x,
-          Math.round(middle - half) + 1,
-          1,
-          Math.round(half * 2),
-          sheer(0x9ce0ff, 0.2, 0),
-        );
+    band(sky, 34, Math.round(sky.horizon * 0.48), (pixels, sheer) => {
+      for (const [length, spread, share] of [
+        [52, 5.5, 0.08],
+        [42, 3.6, 0.18],
+        [30, 2.2, 0.36],
+        [17, 1.3, 0.66],
+      ] as const) {
+        const veil = sheer(0x9ce8ff, share);
+        for (let out = 0; out < length; out++) {
+          const half = spread * Math.sin(((out + 3) / (length + 3)) ** 0.8 * Math.PI);
+          const middle = 28 - out * 0.34 - out * out * 0.003;
+          pixels.rect(18 + out, Math.round(middle - half), 1, Math.round(half * 2) + 1, veil);
+        }
       }
-      pixels
-        .line(22, 18, 40, 10, sheer(0x9ce0ff, 0.55, 0))
-        .line(22, 17, 34, 11, sheer(0x9ce0ff, 0.55, 0))
-        .oval(22, 18, 2, 2, sheer(0x9ce0ff, 0.55, 0))
-        .rect(21, 18, 3, 1, 0xf0fcff)
-        .rect(22, 17, 1, 3, 0xf0fcff);
+      pixels.oval(18, 28, 2, 2, sheer(0x9ce8ff, 0.5)).oval(18, 28, 1, 1, 0xf0fcff);
     }),
 } satisfies Record<string, (sky: Backdrop) => Fixture>;
 

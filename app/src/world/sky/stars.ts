@@ -2,7 +2,10 @@ import { pickOne, type Random } from '@core/random';
 
 import { Pixels } from '../pixels/Pixels';
 
-const STAR_COLOURS = [0xffffff, 0xfff0c2, 0xbfd0ff];
+/** Most are faint, so that the few bright ones stand before them. */
+const STAR_COLOURS = [
+  0xffffff, 0xffe8b8, 0xa8b8f8, 0x8890d8, 0x6870b8, 0x6870b8, 0x585ca4, 0x585ca4,
+];
 const STARLIGHT = { w: 0xffffff, b: 0xb4c2ff, d: 0x6470bd };
 
 const DOT = ['.....', '.....', '..b..', '.....', '.....'];
@@ -18,12 +21,12 @@ export const SHOOTING_STAR = Pixels.fromRows(
   STARLIGHT,
 );
 
-/** Bright stars on a clear sheet, thinning out toward its foot. */
+/** Stars on a clear sheet, thinning out toward its foot. */
 export function scatterStars(sheet: Pixels, count: number, random: Random): Pixels {
   for (let star = 0; star < count; star++) {
     sheet.dot(
       random() * sheet.width,
-      1 + random() ** 1.15 * (sheet.height - 1),
+      1 + random() ** 1.15 * sheet.height * 0.78,
       pickOne(random, STAR_COLOURS),
     );
   }

@@ -1,8 +1,9 @@
 /** What lies over what. Between `ground` and `beams` a figure's depth is the row that it stands on. */
 export const DEPTHS = {
   wash: -200,
+  aura: -197,
+  sight: -194,
   stars: -190,
-  sight: -180,
   luminary: -170,
   clouds: -150,
   overcast: -130,

@@ -47,8 +47,11 @@ function stageSky(state: SkyState, size: Size, from: Viewpoint): Sky {
     { id: `${season} luminary`, ...plan.luminary, depth: DEPTHS.luminary },
   ];
   // A phone draws what repeats as an image, which takes fewer views than its paths would.
-  if (plan.sight)
-    backdrop.push({ id: `${season} sight`, ...plan.sight, depth: DEPTHS.sight, repeat: 'across' });
+  for (const part of ['aura', 'sight'] as const) {
+    const fixture = plan[part];
+    if (fixture)
+      backdrop.push({ id: `${season} ${part}`, ...fixture, depth: DEPTHS[part], repeat: 'across' });
+  }
   const still: Cutout[] = [];
   if (plan.stars)
     still.push({

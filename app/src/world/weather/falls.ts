@@ -33,7 +33,7 @@ const FALLING = {
   petals: {
     shapes: [['ab'], ['a.', 'ba'], ['ab', '.b']],
     colours: [[0xffe3ee, 0xff9fc4]],
-    density: 24,
+    density: 12,
     slant: 0.75,
     pixelsPerSecond: 9,
   },
@@ -47,11 +47,11 @@ const FALLING = {
       [0xffc247, 0xe07b2c],
       [0xe07b2c, 0xb8412e],
     ],
-    density: 17,
+    density: 9,
     slant: 0.5,
     pixelsPerSecond: 11,
   },
-  flurries: { shapes: FLAKES, colours: SNOW, density: 34, slant: 0.25, pixelsPerSecond: 10 },
+  flurries: { shapes: FLAKES, colours: SNOW, density: 26, slant: 0.25, pixelsPerSecond: 10 },
   snow: {
     shapes: [...FLAKES, ['aa', 'aa'], ['.a.', 'aaa', '.a.']],
     colours: SNOW,
@@ -89,7 +89,7 @@ function paintFall(kind: FallKind, night: boolean): Fall {
   const { shapes, colours, density, slant, pixelsPerSecond }: Falling = FALLING[kind];
   const tile = new Pixels(SIDE, SIDE, true);
   const random = seededRandom(density);
-  const lit = (colour: Colour): Colour => glow(night ? mix(colour, 0x3a4690, 0.35) : colour);
+  const lit = (colour: Colour): Colour => glow(night ? mix(colour, 0x3a4690, 0.45) : colour);
   const count = (SIDE * SIDE * density) / 10_000;
   for (let index = 0; index < count; index++) {
     const [shape, [a, b]] = [pickOne(random, shapes), pickOne(random, colours)];

@@ -23,7 +23,7 @@ export function smoke(x: number, y: number, rise: number): Mover {
           const left = 4 + Math.round(age * age * rise * 0.55 + Math.sin(age * 9) * 1.4);
           const top = rise + 2 - Math.round(age * rise);
           frame.oval(left, top, size + (age > 0.3 ? 1 : 0), size, shade);
-          if (size > 0) frame.oval(left - 1, top - 1, size, size - 1, light);
+          if (size > 0) frame.oval(left + 1, top - 1, size, size - 1, light);
         }
       }),
   };

@@ -8,7 +8,7 @@ import { nightfall } from './nightfall';
 
 /** How far each depth fades into the horizon, and how brightly the moon catches its edges. */
 const DEPTHS: Record<Layer['speed'], { haze: number; rim: number }> = {
-  0.125: { haze: 0.22, rim: 0.2 },
+  0.125: { haze: 0.16, rim: 0.26 },
   0.25: { haze: 0.14, rim: 0.24 },
   0.5: { haze: 0.06, rim: 0.28 },
   1: { haze: 0, rim: 0.3 },

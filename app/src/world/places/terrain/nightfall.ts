@@ -11,8 +11,8 @@ export function nightfall(colour: Colour): Colour {
   const blossom = blue > green ? Math.max(0, Math.min(red - 200, red - green, 50)) : 0;
   const warmth = Math.max(0, red - blue - 80) + Math.max(0, red - green - 40) * 0.6;
   return rgb(
-    10 + value * 72 + (red - brightness) * 0.3 + snow + blossom * 0.8 + warmth * 0.2,
-    14 + value * 92 + (green - brightness) * 0.5 + snow + blossom * 0.2,
-    44 + value * 128 + (blue - brightness) * 0.36 + snow * 0.9 + blossom * 0.2,
+    10 + value * 76 + (red - brightness) * 0.36 + snow + blossom * 0.8 + warmth * 0.26,
+    16 + value * 104 + (green - brightness) * 0.62 + snow * 0.9 + blossom * 0.2 + warmth * 0.04,
+    48 + value * 146 + (blue - brightness) * 0.34 + snow * 0.7 + blossom * 0.2 - warmth * 0.1,
   );
 }
