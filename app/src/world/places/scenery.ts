@@ -44,7 +44,7 @@ export interface PaintedPlace {
   beams?: Pixels;
 }
 
-export const BEAM_OPACITY = 0.27;
+export const BEAM_OPACITY = 0.21;
 
 const HEIGHTS = { stage: STAGE.height, strip: STRIP.height };
 

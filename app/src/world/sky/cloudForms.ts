@@ -72,10 +72,10 @@ export function cumulus(
       const radius = size * (share ? 0.8 + random() * 0.35 : 0.95) * (1 - out * share * 0.4);
       const x = from + (to - from) * place + (1 - out) * between(random, -2, 2);
       const top = y + (share ? (random() - 0.5) * size * 0.5 * (1 - out * share) : 0);
-      const dimness = share * (last - 1.7) + (0.5 - place) * 1.1;
+      const dimness = share * (last - 1.7) + (0.5 - place) * 1.1 + 0.2;
       const first = Math.max(0, Math.min(last - 1, Math.floor(dimness)));
       for (let tone = first; tone <= Math.min(last, first + 2); tone++) {
-        const sunk = [0, dimness < 0.5 ? 0.5 : 0.3, 0.85][tone - first]!;
+        const sunk = [0, dimness < 0.5 ? 0.44 : 0.3, 0.85][tone - first]!;
         const inner = radius * (1 - sunk * 0.3);
         const left = x - radius * stretch * sunk * 0.38;
         billow(
@@ -93,7 +93,7 @@ export function cumulus(
 
 /** A long, low cloud, with a shred of itself drifting below. */
 export function stratus(width: number, height: number, tones: CloudTones, random: Random): Pixels {
-  const body = cumulus(width, height - 3, tones, random, 2.3);
+  const body = cumulus(width, height - 3, tones, random, 1.9);
   const [shred, length] = [Math.round(width * random() * 0.6), Math.round(width * 0.36)];
   return new Pixels(width, height)
     .draw(0, 0, body)

@@ -43,19 +43,19 @@ const CLOUDSCAPES: Record<Season | 'snowy', Cloudscape> = {
   spring: {
     heaps: [[112, HORIZON, 110, 40], [200, HORIZON, 100, 32], [10, HORIZON, 116, 58]],
     layers: [[126, 16, 50, 13]],
-    day: [0xffffff, 0xffeef4, 0xf8d4ec, 0xdcc4f0, 0xc8c0f4],
+    day: [0xffffff, 0xffe8f0, 0xf4c8e8, 0xd0b4ec, 0xb4a8ec],
     night: 0xe0c0ff,
   },
   summer: {
-    heaps: [[122, HORIZON, 100, 44], [204, HORIZON, 100, 34], [16, HORIZON, 124, 80]],
+    heaps: [[122, HORIZON, 100, 44], [204, HORIZON, 100, 34], [10, HORIZON, 124, 76]],
     layers: [],
-    day: [0xffffff, 0xf0f4fc, 0xccdcf8, 0xa8c4f0, 0x98bcf0],
+    day: [0xffffff, 0xe4eefc, 0xbcd4f8, 0x98b8f0, 0x84a8e8],
     night: 0xb0dcff,
   },
   autumn: {
-    heaps: [[70, HORIZON, 130, 30], [200, HORIZON, 130, 28]],
-    layers: [[10, 16, 92, 24], [122, 27, 76, 17], [236, 38, 80, 14], [56, 36, 64, 12]],
-    day: [0xfffce8, 0xffe4b4, 0xfcc49c, 0xe8a49c, 0xd098a8],
+    heaps: [[76, HORIZON, 120, 36], [190, HORIZON, 110, 32]],
+    layers: [[4, 20, 96, 30], [126, 30, 76, 21], [232, 44, 70, 17]],
+    day: [0xfffce8, 0xffe4b4, 0xfcbc94, 0xe0989c, 0xbc84a8],
     night: 0xffb898,
   },
   winter: {
@@ -67,7 +67,7 @@ const CLOUDSCAPES: Record<Season | 'snowy', Cloudscape> = {
   snowy: {
     heaps: [[116, HORIZON, 130, 42], [204, HORIZON, 120, 34], [14, HORIZON, 140, 62]],
     layers: [[120, 14, 60, 14]],
-    day: [0xfff0e4, 0xe8d8e8, 0xc0bce4, 0xa0a4d8, 0x949cd4],
+    day: [0xfff0e4, 0xe4d0e4, 0xb4b0e0, 0x9498d4, 0x8088cc],
     night: 0xc0d8ff,
   },
 };

@@ -1,6 +1,7 @@
 // The sun and the moon, drawn onto a sky that is already painted so that their glow takes its hue.
 import { mix, type Colour } from '../pixels/colour';
 import type { Pixels } from '../pixels/Pixels';
+import { rowsOf } from '../places/terrain/drawing';
 import type { SkyPalette } from './palettes';
 import { sheerBand, type Backdrop, type Fixture } from './sheer';
 
@@ -10,14 +11,25 @@ export interface Disc {
   radius: number;
 }
 
-/** In radii from the moon's centre. */
-const SEAS = [
-  { x: -0.4, y: -0.3, size: 0.26 },
-  { x: 0.25, y: -0.42, size: 0.2 },
-  { x: 0.48, y: 0.12, size: 0.15 },
-  { x: -0.3, y: 0.36, size: 0.15 },
-  { x: 0.14, y: 0.52, size: 0.1 },
-];
+/** The moon's face: `o` is a sea, `-` its shore and `.` the bright highlands. */
+const FACE = rowsOf(`
+  .................
+  .................
+  ....---..........
+  ...-ooo-..---....
+  ..-oooo-.-ooo-...
+  ..-ooo--.-ooo-...
+  .-ooo-....-oo-...
+  .-oo-......--....
+  .-oo-.........-..
+  ..--.....--..-o..
+  ........-oo...-..
+  ...-oo-..oo......
+  ...-ooo..........
+  ....--......--...
+  ........-...o-...
+  .......---.......
+  .................`);
 
 /** Rings from the outermost in: how far each reaches past the disc, and its share of the glow. */
 const AURA = [
@@ -64,7 +76,7 @@ export function auraOf(
 
 export const SUN_GLOW = 0.7;
 export const MOONLIGHT = 0xb9c4ff;
-export const moonGlow = (phase: number): number => 0.2 - 0.13 * Math.cos(phase * 2 * Math.PI);
+export const moonGlow = (phase: number): number => 0.22 - 0.14 * Math.cos(phase * 2 * Math.PI);
 
 export function drawSun(sky: Pixels, disc: Disc, { core, body, rim }: SkyPalette['disc']): void {
   const { x, y, radius } = disc;
@@ -78,16 +90,16 @@ export function drawSun(sky: Pixels, disc: Disc, { core, body, rim }: SkyPalette
 /** As seen from the north: lit from the right while it waxes. Its dark side shows faintly. */
 export function drawMoon(sky: Pixels, disc: Disc, tones: SkyPalette['disc'], phase: number): void {
   const shadowEdge = Math.cos(phase * 2 * Math.PI);
-  const dark = mix(sky.at(disc.x, disc.y), MOONLIGHT, moonGlow(phase) * 0.8);
+  const dark = mix(sky.at(disc.x, disc.y), MOONLIGHT, moonGlow(phase) * 1.3);
   const reach = disc.radius + 0.5;
   halo(sky, disc, MOONLIGHT, moonGlow(phase));
   eachAround(disc, reach, (x, y) => {
     const [across, down] = [(x - disc.x) / reach, (y - disc.y) / reach];
     const sunward = (phase < 0.5 ? across : -across) / Math.sqrt(1 - down ** 2);
     const lit = (sunward - shadowEdge) * Math.sqrt(1 - down ** 2) * reach;
-    const isSea = SEAS.some((sea) => Math.hypot(across - sea.x, down - sea.y) < sea.size);
+    const mark = FACE[Math.floor((down + 1) * 8.5)]?.[Math.floor((across + 1) * 8.5)];
     if (lit <= 0) sky.dot(x, y, dark);
-    else if (isSea || (lit < 1.2 && shadowEdge < 0.6)) sky.dot(x, y, tones.rim);
-    else sky.dot(x, y, lit > 4 || Math.hypot(across, down) > 0.8 ? tones.core : tones.body);
+    else if (mark === 'o' || (lit < 1.1 && shadowEdge < 0.6)) sky.dot(x, y, tones.rim);
+    else sky.dot(x, y, mark === '-' || lit < 2.4 ? tones.body : tones.core);
   });
 }

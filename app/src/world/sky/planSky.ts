@@ -49,7 +49,7 @@ export interface SkyPlan {
 const LOW = { land: 19, radius: 4, cloudWidth: 23, cloudHeight: 7, bands: 7 };
 const TALL = { land: 54, radius: 8, cloudWidth: 42, cloudHeight: 15, bands: 26 };
 /** Shares of the width, from the highest cloud down. A still sky leaves the noon sun clear. */
-const CLOUD_STARTS = [0.26, 0.02, 1];
+const CLOUD_STARTS = [0.38, 0.04, 1];
 /** Words are written on a tall stage's sky, so nothing climbs higher over the horizon than this. */
 const CEILING = 90;
 

@@ -81,8 +81,8 @@ export const SIGHTS = {
         sheer(0x7888f8, 0.09),
         sheer(0x8890ff, 0.19),
         sheer(0xb098ff, 0.32),
-        sheer(0xe0b0ff, 0.46),
-        sheer(0xffdcf4, 0.62),
+        sheer(0xe0b0ff, 0.42),
+        sheer(0xffc8f0, 0.54),
       ];
       for (let y = 0; y < height; y++) {
         const [middle, swell] = [middleAt(y), swellAt(y)];
@@ -95,7 +95,10 @@ export const SIGHTS = {
             0,
             1 - Math.abs(out - Math.sin(y / 6) * 2.5 - Math.sin(y / 2.3)) / 3,
           );
-          const glow = (1 - Math.abs(out) / (23 * swell)) * swell * (1 - lane * 0.62);
+          const glow =
+            (1 - Math.abs(out) / (23 * swell)) *
+            Math.min(swell, 0.3 + (height - y) / 50) *
+            (1 - lane * 0.62);
           const level = Math.floor(glow * (5.6 + clouds * 1.1) - 0.5 + ((x + y) & 1) * 0.35);
           if (level >= 0) pixels.dot(x, y, veils[Math.min(4, level)]!);
         }

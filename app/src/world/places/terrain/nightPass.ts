@@ -139,22 +139,24 @@ export function fallNight(tile: Tile, { speed, indoors }: Layer, horizon: Colour
 }
 
 /** The light in a tile's air, as a picture. */
-export function beamsOf({ air, width, height }: Tile): Pixels | undefined {
+export function beamsOf({ air, cells, width, height }: Tile): Pixels | undefined {
   if (air.reached.length === 0) return undefined;
   const beams = new Pixels(width, height, true);
   const tones = air.glares.map(({ air: [heart, edge] }) =>
-    [
-      mix(NIGHT_AIR, edge, 0.35),
-      mix(NIGHT_AIR, edge, 0.7),
-      edge,
-      mix(edge, heart, 0.5),
-      heart,
-      mix(heart, 0xffffff, 0.4),
-    ].map(glow),
+    [mix(NIGHT_AIR, edge, 0.7), edge, mix(edge, heart, 0.5), heart, mix(heart, 0xffffff, 0.4)].map(
+      glow,
+    ),
   );
   for (const offset of air.reached) {
-    const step = Math.min(STEPS - 1, Math.floor(air.strengths[offset]! * STEPS - 0.6));
-    if (step >= 0) beams.cells[offset] = tones[air.glareIndexes[offset]!]![step]!;
+    const strength = air.strengths[offset]!;
+    // A beam would only dull the lamp that it comes from.
+    if (
+      strength < 0.14 ||
+      (strength > 0.9 && cells[offset] !== CLEAR && glareOfSource(cells[offset]!))
+    )
+      continue;
+    beams.cells[offset] =
+      tones[air.glareIndexes[offset]!]![Math.min(4, Math.floor((strength - 0.14) * 6))]!;
   }
   return beams;
 }
