@@ -36,6 +36,14 @@ export class Pixels {
     return offset < 0 ? CLEAR : this.cells[offset]!;
   }
 
+  /** The offset of the first pixel that is not clear, or the length. Passes over a tile start here. */
+  firstPainted(): number {
+    // A colour's top byte is 0 or 1 and no byte of CLEAR is, so the engine's own search can find it.
+    const bytes = new Uint8Array(this.cells.buffer);
+    const found = [bytes.indexOf(0), bytes.indexOf(1)].filter((at) => at >= 0);
+    return Math.min(bytes.length, ...found) >> 2;
+  }
+
   dot(x: number, y: number, colour: Colour): this {
     const offset = this.offsetOf(x, y);
     if (offset >= 0) this.cells[offset] = colour;
@@ -59,7 +67,12 @@ export class Pixels {
       right = Math.min(stride, right);
     }
     if (right <= left) return this;
-    for (let row = Math.max(0, top) * stride; row < end; row += stride) {
+    const first = top > 0 ? top * stride : 0;
+    if (right - left === 1) {
+      for (let offset = first + left; offset < end; offset += stride) cells[offset] = colour;
+      return this;
+    }
+    for (let row = first; row < end; row += stride) {
       // Calling `fill` costs more than a short loop does.
       if (right - left > 8) cells.fill(colour, row + left, row + right);
       else for (let offset = row + left; offset < row + right; offset++) cells[offset] = colour;
@@ -77,9 +90,16 @@ export class Pixels {
   }
 
   oval(centreX: number, centreY: number, radiusX: number, radiusY: number, colour: Colour): this {
+    const { cells, width, height } = this;
+    const { floor, sqrt } = Math;
+    const x = floor(centreX);
     for (let row = -radiusY; row <= radiusY; row++) {
-      const reach = Math.floor((radiusX + 0.5) * Math.sqrt(1 - (row / (radiusY + 0.5)) ** 2));
-      this.rect(centreX - reach, centreY + row, reach * 2 + 1, 1, colour);
+      const y = floor(centreY + row);
+      if (y < 0 || y >= height) continue;
+      const down = row / (radiusY + 0.5);
+      const reach = floor((radiusX + 0.5) * sqrt(1 - down * down));
+      if (x < reach || x + reach >= width) this.rect(x - reach, y, reach * 2 + 1, 1, colour);
+      else if (reach >= 0) cells.fill(colour, y * width + x - reach, y * width + x + reach + 1);
     }
     return this;
   }
@@ -100,13 +120,24 @@ export class Pixels {
     const first = this.wraps ? 0 : Math.max(0, -left);
     const last = this.wraps ? source.width : Math.min(source.width, width - left);
     const start = (((left + first) % width) + width) % width;
-    for (let row = Math.max(0, -top); row < Math.min(source.height, this.height - top); row++) {
+    const [painted, clear] = [source.cells, CLEAR];
+    const isWhole = left === 0 && source.width === width;
+    const firstRow = isWhole ? Math.floor(source.firstPainted() / width) : 0;
+    for (
+      let row = Math.max(firstRow, -top);
+      row < Math.min(source.height, this.height - top);
+      row++
+    ) {
       const from = row * source.width;
       const to = (top + row) * width;
+      if (isWhole && !painted.subarray(from, from + width).includes(clear)) {
+        cells.set(painted.subarray(from, from + width), to);
+        continue;
+      }
       for (let column = first, at = start; column < last; column++, at++) {
         if (at === width) at = 0;
-        const colour = source.cells[from + column]!;
-        if (colour !== CLEAR) cells[to + at] = colour;
+        const colour = painted[from + column]!;
+        if (colour !== clear) cells[to + at] = colour;
       }
     }
     return this;

@@ -12,15 +12,21 @@ export function channels(colour: Colour): [red: number, green: number, blue: num
   return [(colour >> 16) & 255, (colour >> 8) & 255, colour & 255];
 }
 
+const byte = (value: number): number => (value >= 255 ? 255 : value > 0 ? (value + 0.5) | 0 : 0);
+
 export function rgb(red: number, green: number, blue: number): Colour {
-  const byte = (value: number): number => Math.max(0, Math.min(255, Math.round(value)));
   return (byte(red) << 16) | (byte(green) << 8) | byte(blue);
 }
 
+const blend = (from: number, to: number, share: number): number =>
+  (from & 255) + ((to & 255) - (from & 255)) * share;
+
 export function mix(from: Colour, to: Colour, share: number): Colour {
-  const [r1, g1, b1] = channels(from);
-  const [r2, g2, b2] = channels(to);
-  return rgb(r1 + (r2 - r1) * share, g1 + (g2 - g1) * share, b1 + (b2 - b1) * share);
+  return rgb(
+    blend(from >> 16, to >> 16, share),
+    blend(from >> 8, to >> 8, share),
+    blend(from, to, share),
+  );
 }
 
 export function toHex(colour: Colour): string {

@@ -140,15 +140,15 @@ export const SIGHTS = {
     }),
 
   searchlights: (sky: Backdrop) =>
-    band(sky, Math.min(104, sky.horizon), 0, (pixels, sheer) => {
+    band(sky, Math.min(98, sky.horizon), 0, (pixels, sheer) => {
       for (let y = 0; y < pixels.height; y++) {
         const rise = pixels.height - 1 - y;
         // The beam thins out into the dark, where a flat top would show on a tall sky.
-        const share = Math.ceil((y / pixels.height) * 10) * 0.022;
+        const share = Math.ceil((y / pixels.height) * 10) * 0.024;
         const [edge, heart] = [sheer(0xc8d4ff, share), sheer(0xe8ecff, share * 1.7)];
         for (const [across, lean] of [
-          [0.26, -1 / 4],
-          [0.34, 1 / 4],
+          [0.22, -1 / 5],
+          [0.28, 1 / 5],
         ] as const) {
           const [middle, half] = [sky.width * across + rise * lean, 1 + rise / 14];
           pixels

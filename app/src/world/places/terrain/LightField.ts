@@ -19,7 +19,7 @@ export class LightField {
   /** Light that is at its `peak` at `middle`, and gone `half` to each side. */
   addRow(middle: number, y: number, half: number, peak: number, glare: Glare): void {
     const { width, height, reached, glares } = this;
-    if (y < 0 || y >= height || peak < FAINTEST) return;
+    if (y < 0 || y >= height || half <= 0 || peak < FAINTEST) return;
     if (this.strengths.length === 0) {
       this.strengths = new Float32Array(width * height);
       this.glareIndexes = new Uint8Array(width * height);
@@ -27,11 +27,12 @@ export class LightField {
     if (!glares.includes(glare)) glares.push(glare);
     const { strengths, glareIndexes } = this;
     const index = glares.indexOf(glare);
+    const curve = 1 / (half * half);
     const start = Math.floor(y) * width;
-    for (let x = Math.ceil(middle - half * 0.9), last = middle + half * 0.9; x <= last; x++) {
-      const out = (x - middle) / half;
-      const strength = peak * (1 - out * out) * (1 - out * out);
-      const offset = start + ((x + width) % width);
+    for (let x = Math.ceil(middle - half * 0.86), last = middle + half * 0.86; x <= last; x++) {
+      const fullness = 1 - (x - middle) * (x - middle) * curve;
+      const strength = peak * fullness * fullness;
+      const offset = start + (x < 0 ? x + width : x % width);
       const before = strengths[offset]!;
       if (before === 0) reached.push(offset);
       if (strength > before) glareIndexes[offset] = index;

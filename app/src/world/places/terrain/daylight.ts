@@ -66,7 +66,7 @@ export function withShadow(tile: Pixels, foot: number, paint: () => void, length
 export function sunRim(tile: Pixels, bottom: number, share = 0.35): void {
   const { cells, width } = tile;
   const clear = CLEAR;
-  for (let offset = width; offset < bottom * width; offset++) {
+  for (let offset = Math.max(width, tile.firstPainted()); offset < bottom * width; offset++) {
     const colour = cells[offset]!;
     if (colour === clear || (cells[offset - width] !== clear && cells[offset + 1] !== clear))
       continue;

@@ -109,10 +109,15 @@ export const under = (light: Light, night: boolean, picture: Pixels): Pixels =>
   night ? picture.recoloured(light) : picture;
 
 /** Puts all that is painted so far under `light`. */
-export function relight({ cells }: Pixels, light: Light): void {
+export function relight(picture: Pixels, light: Light): void {
+  const { cells } = picture;
   const known = new Map<Colour, Colour>();
   // In place and a run at a time, since most of a tile is clear or flat.
-  for (let start = 0, end = 0, size = cells.length; start < size; start = end) {
+  for (
+    let start = picture.firstPainted(), end = start, size = cells.length;
+    start < size;
+    start = end
+  ) {
     const colour = cells[start]!;
     while (++end < size && cells[end] === colour);
     if (isGlowing(colour)) continue;

@@ -28,20 +28,25 @@ function glareOfSource(colour: Colour): Glare | undefined {
 
 /** Every bright glowing pixel lights what is round it. */
 function bloom({ cells, width, light }: Tile, reach: number): void {
-  const [clear, glowing] = [CLEAR, glow(0)];
-  for (let start = 0, size = cells.length; start < size; start++) {
+  // A glowing colour's top byte is 1, which the engine's own search finds faster than a loop would.
+  const bytes = new Uint8Array(cells.buffer);
+  const glares = new Map<Colour, Glare | undefined>();
+  for (let at = bytes.indexOf(1); at >= 0;) {
+    const start = at >> 2;
     const colour = cells[start]!;
-    if (colour < glowing || colour === clear) continue;
     let end = start + 1;
     while (cells[end] === colour) end++;
     const length = end - start;
-    const glare = length <= WIDEST_SOURCE && glareOfSource(colour);
-    // Every other row of a pane is enough.
-    if (glare && (cells[start - width] !== colour || Math.floor(start / width) % 2)) {
-      const [x, y] = [(start % width) + (length - 1) / 2, Math.floor(start / width)];
-      light.addOval(x, y, reach + length / 2, reach, Math.min(0.24, 0.09 + length * 0.04), glare);
+    if (!glares.has(colour))
+      glares.set(colour, isGlowing(colour) ? glareOfSource(colour) : undefined);
+    const glare = length <= WIDEST_SOURCE && glares.get(colour);
+    const y = Math.floor(start / width);
+    // Every third row of a pane is enough.
+    if (glare && (cells[start - width] !== colour || y % 3 === 0)) {
+      const x = (start % width) + (length - 1) / 2;
+      light.addOval(x, y, reach + length / 2, reach, Math.min(0.28, 0.11 + length * 0.045), glare);
     }
-    start = end - 1;
+    at = bytes.indexOf(1, end * 4);
   }
 }
 
@@ -94,11 +99,12 @@ function layLamplight({ cells, light }: Tile): void {
   }
 }
 
-function layMoonlight({ cells, width }: Tile, horizon: Colour, haze: number, rim: number): void {
+function layMoonlight(tile: Tile, horizon: Colour, haze: number, rim: number): void {
+  const { cells, width } = tile;
   const known = new Map<Colour, readonly [body: Colour, edge: Colour]>();
   const [clear, glowing] = [CLEAR, glow(0)];
   let [previous, body, edge] = [clear, clear, clear];
-  for (let offset = 0, size = cells.length; offset < size; offset++) {
+  for (let offset = tile.firstPainted(), size = cells.length; offset < size; offset++) {
     const colour = cells[offset]!;
     if (colour === clear || colour >= glowing) continue;
     if (colour !== previous) {

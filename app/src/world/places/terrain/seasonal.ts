@@ -63,8 +63,9 @@ export const roofing = (tile: Tile, tones: Ramp): Ramp =>
 /** Lays snow on all that is open to the sky and thick enough to hold it. */
 export function settleSnow(tile: Pixels): void {
   const { cells, width } = tile;
-  for (let offset = cells.length - width * 3 - 1; offset >= width; offset--) {
-    if (cells[offset - width] !== CLEAR || cells[offset] === CLEAR) continue;
+  const [first, clear] = [Math.max(width, tile.firstPainted()), CLEAR];
+  for (let offset = cells.length - width * 3 - 1; offset >= first; offset--) {
+    if (cells[offset - width] !== clear || cells[offset] === clear) continue;
     if (cells[offset + width] === CLEAR || cells[offset + width * 2] === CLEAR) continue;
     if (cells[offset + width - 1] === CLEAR && cells[offset + width + 1] === CLEAR) continue;
     cells[offset] = SNOW.light;
