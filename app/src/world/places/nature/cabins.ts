@@ -1,187 +1,147 @@
-import type { Colour, Ramp } from '../../pixels/colour';
-import type { Palette } from '../../pixels/Pixels';
+// The houses by the lake, and the things that are left out around them.
+import type { Ramp } from '../../pixels/colour';
 import { stand } from '../terrain/drawing';
-import { STONE } from '../terrain/ground';
-import { glass } from '../terrain/lights';
-import { roofing } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
+import {
+  ATTIC_WINDOW,
+  chimney,
+  DOOR,
+  gabledRoof,
+  housePalette,
+  logWall,
+  RED_ROOF,
+  SHADED_TIMBER,
+  SHUTTERED_WINDOW,
+  TIMBER,
+} from './carpentry';
+import { castLight } from '../terrain/lampLight';
+import { isWinter, SNOW } from '../terrain/seasonal';
 
-export const TIMBER: Ramp = { light: 0xe3a862, base: 0xbd7c43, shade: 0x8a5236, deep: 0x4d2c2b };
-export const RED_ROOF: Ramp = { light: 0xf58a62, base: 0xd9553f, shade: 0xa83a3c, deep: 0x6b2635 };
+const TEAL_ROOF: Ramp = { light: 0x68c0a8, base: 0x30887c, shade: 0x24606a, deep: 0x1b3a4a };
 
-export const housePalette = (night: boolean, roof: Ramp = RED_ROOF): Palette => ({
-  L: TIMBER.light,
-  b: TIMBER.base,
-  s: TIMBER.shade,
-  k: TIMBER.deep,
-  R: roof.light,
-  r: roof.base,
-  q: roof.shade,
-  Q: roof.deep,
-  S: STONE.base,
-  T: STONE.shade,
-  w: 0xfff3dc,
-  t: 0x2f7f78,
-  p: 0xff8fab,
-  v: 0x4f9c48,
-  ...glass(night),
-});
+/** Planks on posts, which go down `legs` rows. */
+export function deck(tile: Tile, x: number, floor: number, width: number, legs: number): void {
+  for (let post = 1; post < width; post += 8)
+    tile.rect(x + post, floor, 2, legs + 1, TIMBER.deep).rect(x + post + 1, floor + 3, 1, legs - 2, TIMBER.shade);
+  tile
+    .rect(x, floor, width, 1, isWinter(tile) ? SNOW.light : TIMBER.light)
+    .rect(x, floor + 1, width, 1, TIMBER.shade);
+}
 
-export const SHUTTERED_WINDOW = `
-  ..kkkkkkkkk..
-  ttkGGgwGggktt
-  ttkGggwgggktt
-  ttkwwwwwwwktt
-  ttkgggwgggktt
-  ttkgggwgggktt
-  ..pvpwvpvwp..
-  ..vkvkkvkkv..
-  ...sssssss...`;
-
-const DOOR = `
-  .kkkkkkk.
-  kkrrrrrkk
-  krkkkkkqk
-  krkGGgkqk
-  krkGggkqk
-  krkkkkkqk
-  krrqrrqqk
-  krrqrrqqk
-  krrqrrwqk
-  krrqrrqqk
-  krrqrrqqk
-  krrqrrqqk
-  kqqqqqqqk`;
-
-const ATTIC_WINDOW = `
-  ..kkk..
-  .kGwgk.
-  kGGwggk
-  kwwwwwk
-  kggwggk
+const PORCH_WINDOW = `
+  kkkkkkk
+  kGGiggk
+  kGgiggk
+  kiiiiik
+  kggiggk
   kkkkkkk`;
 
+/** Its gable is centred on `x`, and its chimney opens 24 right and 37 up. */
+export function logCabin(tile: Tile, x: number, foot: number): void {
+  const palette = housePalette(tile);
+  logWall(tile, [x + 12, foot - 15, 23, 15], SHADED_TIMBER);
+  tile.rect(x + 12, foot - 15, 24, 2, SHADED_TIMBER.deep);
+  logWall(tile, [x - 12, foot - 15, 25, 15], TIMBER);
+  gabledRoof(tile, { x, top: foot - 31, reach: 16, drop: 16, length: 22, tones: RED_ROOF });
+  chimney(tile, x + 21, foot - 37, 11);
+  stand(tile, x - 3, foot - 16, ATTIC_WINDOW, palette);
+  stand(tile, x - 10, foot - 1, DOOR, palette);
+  stand(tile, x - 1, foot - 3, SHUTTERED_WINDOW, palette);
+  for (const left of [16, 25]) stand(tile, x + left, foot - 6, PORCH_WINDOW, palette);
+  if (tile.night) castLight(tile, { x: x + 6, y: foot - 8, radiusX: 38, radiusY: 24, strength: 0.9 });
+}
+
+/** A glass-fronted lodge, centred on `x`. */
+export function aFrame(tile: Tile, x: number, foot: number): void {
+  const palette = housePalette(tile);
+  const { g, G } = palette;
+  gabledRoof(tile, { x, top: foot - 44, reach: 21, drop: 42, length: 12, tones: TEAL_ROOF });
+  for (let row = 0; row < 11; row++) {
+    const [reach, y] = [1 + (row >> 1), foot - 31 + row];
+    tile.rect(x - reach - 1, y, reach * 2 + 3, 2, TIMBER.deep).rect(x - reach, y, reach * 2 + 1, 1, g!);
+    tile.rect(x - reach, y, 2, 1, G!);
+  }
+  tile.rect(x, foot - 31, 1, 11, TIMBER.deep).rect(x - 9, foot - 16, 19, 14, TIMBER.deep);
+  for (const left of [-8, -2, 4])
+    tile.rect(x + left, foot - 15, 5, 12, g!).line(x + left, foot - 11, x + left + 3, foot - 14, G!);
+  tile.stamp(x + 4, foot - 9, ['k...k', 'kkkkk', 'kkkkk', '.kkk.', 'kkkkk', 'kkkkk'], palette);
+  deck(tile, x - 24, foot - 2, 60, 3);
+  tile.rect(x - 6, foot, 13, 1, TIMBER.light).rect(x - 6, foot + 1, 13, 1, TIMBER.shade);
+  if (tile.night) castLight(tile, { x, y: foot - 14, radiusX: 24, radiusY: 26, strength: 0.8 });
+}
+
 export const SMALL_CABIN = `
-  ...............ST....
-  ......QQQQQQQQQSTQ...
-  .....QRQRRRRRRRSTRQ..
-  ....QRkRQrrrrrrrrrrQ.
-  ...QRkbkRQrqrrqrrqrQ.
-  ..QRkbgbkRQrrrrrrrrrQ
-  .QRkbbbbbkRQqqqqqqqqQ
-  QQkLLLLLLLkQQQQQQQQQQ
-  ..kbbkkkbbkssssssssk.
-  ..kLLkrkLLkbGgbbGgbk.
-  ..kbbkrkbbksggssggsk.
-  ..kLLkrkLLkbbbbbbbbk.
-  ..TSSkkkSSTTTTTTTTTT.`;
+  ...............ST.....
+  ......WWWWWWWWWSTW....
+  .....mLWnnnnnnnSTnW...
+  ....mLkLWnnnnnnnnnnn..
+  ...mLkskLWnmnnmnnmnnn.
+  ..mLksGskLWnnnnnnnnnnm
+  .mLksbgbskLmmmmmmmmmmm
+  ..kLLLLLLLLkkkkkkkkkk.
+  ..kbrrbGgbbksGgssGgsk.
+  ..kLrrLggLLksggssggsk.
+  ..kbrrbbbbbkssssssssk.
+  LLLLLLLLLLLLLLLLLLLLLL
+  .k....k....k....k...k.`;
 
 export const SMALL_A_FRAME = `
-  ......Q......
-  .....QRQ.....
-  .....RkrQ....
-  ....QRbrQ....
-  ....RkgkrQ...
-  ...QRGggrQ...
-  ...RkGggkrQ..
-  ..QRLLLLLrQ..
-  ..RkbbbbbkrQ.
-  .QRGgbkbGgrQ.
-  .RkggbkbggkrQ
-  QRbbbbkbbbbrQ
-  LLLLLLLLLLLLL`;
+  ......ttttt......
+  .....kLtttt......
+  .....LkLtttt.....
+  ....kLsLtttt.....
+  ....LkgkLtttt....
+  ...kLGggLtttt....
+  ...LkGggkLtttt...
+  ..kLbbbbbLtttt...
+  ..LkkkkkkkLtttt..
+  .kLGgkggkgLtttt..
+  .LkggkggkgkLtttt.
+  kLkggkggkgkLtttt.
+  LLLLLLLLLLLLLLLLL`;
 
-const logTone = (row: number): Colour => [TIMBER.light, TIMBER.base, TIMBER.shade][row % 3]!;
+export const CANOE = `
+  RR.........................RR
+  qRR...kkkLkkkkkkkkkLkkk...RRr
+  qrRRkksssLsssssssssLssskkRRrr
+  .qrrRRRRRRRRRRRRRRRRRRRRRrrr.
+  .qqrrrrrrrrrrrrrrrrrrrrrwrrr.
+  ..qqqrrrrrrrrrrrrrrrrrrrrrq..
+  ....qqqqqqqqqqqqqqqqqqqqq....`;
 
-export function logWall(tile: Tile, x: number, top: number, width: number, height: number): void {
-  for (let row = 0; row < height; row++) tile.rect(x, top + row, width, 1, logTone(row));
-  for (const end of [x - 1, x + width - 2]) {
-    for (let row = 0; row + 2 < height; row += 3) {
-      tile.stamp(end, top + row, ['kLL', 'kLb', '.kk'], {
-        L: 0xf5d49a,
-        b: TIMBER.light,
-        k: TIMBER.deep,
-      });
-    }
-  }
-}
+export const DECK_CHAIR = `
+  kk............
+  ktw...........
+  kttw..........
+  .kttw.........
+  .ktttw........
+  ..kttLLLLLLL..
+  ..kttssssssk..
+  ...kttwwwwwsw.
+  ...kttttttttt.
+  ..kskkkkkkksk.
+  .ksk.......sk.
+  ksk........sk.`;
 
-/** A log gable under a thick roof edge, widening by `pitch` columns a row. */
-export function gable(
-  tile: Tile,
-  x: number,
-  top: number,
-  rows: number,
-  pitch: number,
-  roof: Ramp,
-): void {
-  const edge = Math.ceil(pitch * 2) + 2;
-  for (let row = 0; row < rows; row++) {
-    const reach = Math.round(row * pitch) + 1;
-    const span = (inset: number, left: Colour, right: Colour): void => {
-      const half = reach - inset;
-      if (half >= 0)
-        tile.rect(x - half, top + row, half + 1, 1, left).rect(x + 1, top + row, half, 1, right);
-    };
-    span(0, roof.deep, roof.deep);
-    if (row > 0) span(Math.ceil(pitch), roof.light, roof.base);
-    span(edge - 1, roof.base, roof.shade);
-    span(edge, TIMBER.deep, TIMBER.deep);
-    span(edge + 1, TIMBER.shade, TIMBER.shade);
-    span(edge + 3, logTone(row), logTone(row));
-  }
-}
+export const STORM_LANTERN = `
+  .kkk.
+  k...k
+  .rrr.
+  rrrrr
+  qGGgq
+  qGggq
+  qgggq
+  rrrrr`;
 
-export function chimney(tile: Tile, x: number, top: number, height: number): void {
-  tile.rect(x, top, 6, height, STONE.base).rect(x + 4, top, 2, height, STONE.shade);
-  for (let row = 3; row < height; row += 2) {
-    tile.rect(x + (row % 4 === 1 ? 0 : 2), top + row, 2, 1, row % 3 ? STONE.shade : STONE.light);
-  }
-  tile.rect(x - 1, top, 8, 1, STONE.light).rect(x - 1, top + 1, 8, 1, STONE.deep);
-}
-
-/** 62 wide and 44 high to the top of its chimney, which is 46 from the left. */
-export function logCabin(tile: Tile, night: boolean, x: number, foot: number): void {
-  const palette = housePalette(night);
-  const eaves = foot - 20;
-  const roof = roofing(tile, RED_ROOF);
-  logWall(tile, x + 3, eaves, 55, 18);
-  tile.rect(x + 2, foot - 2, 57, 3, STONE.shade);
-  for (let stone = 2; stone < 56; stone += 5) tile.rect(x + stone, foot - 2, 4, 2, STONE.base);
-  for (let row = 0; row < 16; row++) {
-    const [y, width] = [eaves - 16 + row, 33 + Math.round(row * 0.7)];
-    tile.rect(x + 18, y, width, 1, row % 3 === 1 ? roof.light : roof.base);
-    if (row % 3 === 0) tile.rect(x + 18, y, width, 1, row % 15 ? roof.shade : roof.deep);
-    else
-      for (let gap = row % 6 > 2 ? 2 : 0; gap < width; gap += 5)
-        tile.dot(x + 18 + gap, y, roof.shade);
-    tile.dot(x + 18 + width, y, roof.deep);
-  }
-  tile.rect(x + 3, eaves, 55, 1, TIMBER.shade).rect(x + 34, eaves, 24, 2, TIMBER.deep);
-  chimney(tile, x + 43, foot - 44, 14);
-  gable(tile, x + 18, eaves - 19, 20, 1, roof);
-  stand(tile, x + 15, eaves - 3, ATTIC_WINDOW, palette);
-  stand(tile, x + 6, foot - 6, SHUTTERED_WINDOW, palette);
-  stand(tile, x + 22, foot - 2, DOOR, palette);
-  stand(tile, x + 39, foot - 6, SHUTTERED_WINDOW, palette);
-  tile.rect(x + 20, foot - 1, 13, 1, TIMBER.light).rect(x + 20, foot, 13, 1, TIMBER.shade);
-}
-
-const TEAL_ROOF: Ramp = { light: 0x5fb5a5, base: 0x2f7f78, shade: 0x24606a, deep: 0x1b3a4a };
-
-/** A glass-fronted boathouse on a deck, centred on `x`. */
-export function aFrame(tile: Tile, night: boolean, x: number, foot: number): void {
-  const { g, G } = glass(night);
-  gable(tile, x, foot - 38, 38, 0.5, roofing(tile, TEAL_ROOF));
-  for (let row = 0; row < 11; row++) {
-    const reach = 1 + (row >> 1);
-    tile
-      .rect(x - reach, foot - 27 + row, reach * 2 + 1, 1, g)
-      .rect(x - reach, foot - 27 + row, 2, 1, G);
-  }
-  tile.rect(x, foot - 27, 1, 11, TIMBER.deep).rect(x - 7, foot - 16, 15, 1, TIMBER.deep);
-  tile.rect(x - 9, foot - 12, 19, 12, TIMBER.deep);
-  for (const left of [-8, -2, 4]) {
-    tile.rect(x + left, foot - 11, 5, 10, g).line(x + left, foot - 7, x + left + 3, foot - 10, G);
-  }
-}
+export const FISHING_HUT = `
+  .........k....
+  ..WWWWWWWkW...
+  .nWWWWWWWWWWW.
+  nnnnnnnnnnnnnn
+  .qqqqqqqqqqqq.
+  .qrwwwrrwwwwr.
+  .qrwkwrrwGgwr.
+  .qrwkwrrwggwr.
+  .qrwkwrrwwwwr.
+  .qrwkwrrrrrrr.
+  kkkkkkkkkkkkkk`;

@@ -1,283 +1,119 @@
-import { between, type Random } from '@core/random';
+import type { Random } from '@core/random';
 import type { Season } from '@core/seasons';
-import { glow, type Colour } from '../../pixels/colour';
+import type { Colour, Ramp } from '../../pixels/colour';
 import type { Layer, Mover, Place } from '../place';
-import { bush, canopy, FAR_LEAVES, leafyTree } from '../terrain/broadleaves';
-import { flipbook, stand } from '../terrain/drawing';
-import { DIRT, flowers, GRASS, meadow, STONE, verge } from '../terrain/ground';
-import { spillOfLight } from '../terrain/lampLight';
-import { boulder, rolling } from '../terrain/land';
-import { LAMP, lanternPost, moonRim, stringLights, wallGlow } from '../terrain/lights';
-import { MOONLIT_SNOW, mountainRange, type MountainTones, type Peak } from '../terrain/mountains';
-import { fireflies, shimmer, smoke, UNFROZEN } from '../terrain/movers';
-import { overhead, passerBy, passing } from '../terrain/passersBy';
-import { isWinter, roofing, turf, turfColour } from '../terrain/seasonal';
-import { seasonProps } from '../terrain/seasonProps';
-import { BARK, pine, pineLine } from '../terrain/trees';
-import { glints, ICE, reflect, water } from '../terrain/water';
+import { leafyTree } from '../terrain/broadleaves';
+import { contactShade, withShadow } from '../terrain/daylight';
+import { stand } from '../terrain/drawing';
+import { flowers, meadow } from '../terrain/ground';
+import { castLight, firelight, spillOfLight } from '../terrain/lampLight';
+
+import { campfire, shimmer, smoke } from '../terrain/movers';
+import { overhead, passerBy } from '../terrain/passersBy';
+
+import { pine } from '../terrain/trees';
 import type { Tile } from '../Tile';
-import {
-  aFrame,
-  housePalette,
-  logCabin,
-  RED_ROOF,
-  SMALL_A_FRAME,
-  SMALL_CABIN,
-  TIMBER,
-} from './cabins';
+import { aFrame, CANOE, deck, DECK_CHAIR, FISHING_HUT, logCabin, SMALL_A_FRAME, SMALL_CABIN, STORM_LANTERN } from './cabins';
+import { housePalette } from './carpentry';
+import { ANGLER, bulrushes, dinghy, HERON, LILIES, sailboat, SWAN_AND_CYGNETS, WATERSIDE } from './lakeLife';
+import { lampStreak, narrowLake, reflectInLake, shingleShore, wideLake } from './lakeWater';
+import { crag, GRANITE, MOSS, resident, shadedBank, spires, SPRUCE } from './undergrowth';
 
-const FAR_RANGE: MountainTones = {
-  rock: [0xb5c9ec, 0xb5c9ec, 0xa3b8e3, 0xa3b8e3],
-  snow: [0xf0f7ff, 0xf0f7ff, 0xd0dff7, 0xd0dff7],
+const BANK: Ramp = { light: 0x74bb4c, base: 0x489c54, shade: 0x2c744c, deep: 0x1a4c48 };
+
+const LUPINS: Partial<Record<Season, readonly [Colour, Colour]>> = { spring: [0xffd0e0, 0xf080b0], summer: [0xa8a0ff, 0x6860d8] };
+
+const skater = (x: number, foot: number): Mover => ({ ...passerBy('skater', x, foot), seasons: ['winter'] });
+
+/** What each season brings to the open water. */
+const OFFSHORE: Record<Season, (tile: Tile) => void> = {
+  spring: (tile) => resident(tile, 8, 89, SWAN_AND_CYGNETS, WATERSIDE),
+  summer: (tile) => {
+    for (const [x, foot] of [[6, 88], [146, 90]] as const) stand(tile, x, foot, LILIES, WATERSIDE);
+  },
+  autumn: (tile) => resident(tile, 10, 89, HERON, WATERSIDE),
+  winter: (tile) => stand(tile, 8, 84, FISHING_HUT, housePalette(tile)),
 };
-const NEAR_RANGE: MountainTones = {
-  rock: [0xa3aed8, 0x8b98cb, 0x7a88c0, 0x6876b0],
-  snow: [0xffffff, 0xe2eafa, 0xcbd8f5, 0xb3c3ec],
-};
-const MOONLIT_RANGE: MountainTones = { ...NEAR_RANGE, snow: MOONLIT_SNOW };
-const WILDFLOWERS = [0xfff3dc, 0xff8fab];
-const LAKE: Record<Season, Colour[]> = {
-  spring: [0x9ce0ee, 0x74cce8, 0x58b8e0, 0x48a4d4],
-  summer: [0x86d2ee, 0x5cbbe8, 0x45a5de, 0x3890d0],
-  autumn: [0x94bcd8, 0x6ca0cc, 0x5088bc, 0x4074ac],
-  winter: ICE,
-};
-const ISLAND_PINES = { light: 0x62a877, base: 0x3f8a6c, shade: 0x2e6d64, deep: 0x255a5c };
 
-const CANOE = `
-  RR..................Rr
-  QRRLLLLkLLLLLLkLLLRRrQ
-  .QrrrrrrrrrrrrrrrrrrQ.
-  ..QqqqqqqqqqqqqqqqqQ..`;
-
-const WOODPILE = `
-  ...kLLkLLk...
-  ...kLbkLbk...
-  .kLLkLLkLLk..
-  .kLbkLbkLbk..
-  kLLkLLkLLkLLk
-  kLbkLbkLbkLbk`;
-
-const SAILBOAT = `
-  .....kr....|.....krr...
-  .....k.....|.....k.....
-  ....wkw....|....wkw....
-  ....wkww...|....wkww...
-  ...wwkww...|...wwkww...
-  ...wwkrrr..|...wwkrrr..
-  ..wwwkwww..|..wwwkwww..
-  .wwwwkwwww.|.wwwwkwwww.
-  .....kg....|.....kG....
-  rrrrrrrrrrr|rrrrrrrrrrr
-  wwqqqqqqqw.|.wqqqqqqqww`;
-
-const sailboat = (x: number, y: number): Mover => ({
-  x,
-  y,
-  frameMs: 500,
-  drift: 2,
-  seasons: UNFROZEN,
-  frames: (night) => flipbook(SAILBOAT, housePalette(night)),
-});
-
-function reeds(tile: Tile, random: Random, x: number, foot: number): void {
-  const tones = isWinter(tile) ? DIRT : turf(tile, GRASS);
-  for (let stem = 0; stem < 5; stem++) {
-    const height = between(random, 5, 10);
-    tile.rect(x + stem * 2, foot - height, 1, height + 1, stem % 2 ? tones.shade : tones.deep);
-    if (height > 6) tile.rect(x + stem * 2, foot - height, 1, 3, BARK.base);
-  }
+function island(tile: Tile): void {
+  for (const [x, height] of [[83, 44], [95, 54], [121, 50]] as const) pine(tile, x, 74, height, SPRUCE);
+  leafyTree(tile, 129, 76, 26);
+  deck(tile, 128, 76, 26, 2);
+  logCabin(tile, 84, 75);
+  for (const block of [[96, 75, 14, 4], [118, 72, 16, 7], [108, 76, 12, 3]] as const) crag(tile, block, GRANITE, MOSS);
+  deck(tile, 66, 75, 31, 3);
+  reflectInLake(tile, [79, 97]);
+  resident(tile, 149, 81, ANGLER, WATERSIDE);
+  OFFSHORE[tile.season](tile);
+  if (tile.night) for (const x of [77, 89, 103, 113]) lampStreak(tile, x, [80, 95]);
 }
 
-function jetty(tile: Tile, x: number, deck: number, width: number, legs: number): void {
-  for (let post = 1; post < width; post += 9) {
-    tile
-      .rect(x + post, deck - 2, 2, legs + 3, TIMBER.deep)
-      .rect(x + post, deck - 2, 2, 1, TIMBER.light);
-  }
-  tile.rect(x, deck, width, 1, TIMBER.light).rect(x, deck + 1, width, 1, TIMBER.shade);
-}
-
-const FAR_PEAKS: Peak[] = [
-  [8, 38, 1.4, 6],
-  [96, 36, 1.3, 8],
-  [150, 39, 1.5, 5],
-  [226, 36, 1.3, 7],
-];
-const NEAR_PEAKS: Peak[] = [
-  [122, 40, 1.3, 5],
-  [80, 30, 1.2, 8],
-  [48, 14, 1.05, 17],
-  [208, 38, 1.4, 6],
-  [180, 19, 1.1, 15],
-];
-
-/** Windows on the far shore, and their lights in the water. */
-function shoreLights(tile: Tile, shore: number, spots: number[]): void {
-  for (const x of spots) {
-    tile.rect(x, shore - 2, 2, 1, LAMP);
-    tile.rect(x - 1, shore + 1, 3, 1, glow(0xa08a68)).rect(x, shore + 3, 2, 1, glow(0xa08a68));
-  }
+function shore(tile: Tile, random: Random): void {
+  const { night, season } = tile;
+  const palette = housePalette(tile);
+  meadow(tile, random);
+  shingleShore(tile, random);
+  flowers(tile, 4, [99, 100], [0xfff3dc, 0xff8fab]);
+  pine(tile, 238, 94, 62, SPRUCE);
+  withShadow(tile, 97, () => aFrame(tile, 212, 96));
+  for (const x of [136, 252]) bulrushes(tile, x, 96);
+  contactShade(tile, 26, 100, 15);
+  stand(tile, 11, 100, CANOE, palette);
+  stand(tile, 4, 101, STORM_LANTERN, palette);
+  stand(tile, 150, 99, DECK_CHAIR, palette);
+  for (const x of [167, 171, 175]) crag(tile, [x, 98, 4, 3], GRANITE);
+  shadedBank(tile, BANK);
+  for (const block of [[84, 114, 15, 7], [97, 117, 8, 4], [226, 114, 13, 7]] as const) crag(tile, block, GRANITE);
+  const petals = LUPINS[season];
+  if (petals) for (const x of [4, 16, 108, 150, 240]) spires(tile, x, 120, petals);
+  if (!night) return;
+  castLight(tile, { x: 10, y: 99, radiusX: 30, radiusY: 12, strength: 0.85, air: 0.3 });
+  firelight(tile, 173, 98, 20);
+  spillOfLight(tile, { x: 204, width: 17, sill: 94, rows: [97, 110] });
 }
 
 const stage: Layer[] = [
   {
     speed: 0.125,
-    paint: (tile, night, random) => {
-      mountainRange(tile, random, FAR_PEAKS, 61, FAR_RANGE);
-      mountainRange(tile, random, NEAR_PEAKS, 61, night ? MOONLIT_RANGE : NEAR_RANGE);
-      pineLine(tile, random, rolling(random, 56, 2.5, 3), 61, [3, 6], 0x6a9fb4);
-      canopy(tile, random, 58, 3);
-      pineLine(tile, random, rolling(random, 60, 1, 5), 61, [1, 3], 0x4a878c, 0x62a494);
-      water(tile, random, [61, 94], LAKE[tile.season]);
-      reflect(tile, 61, 3, LAKE[tile.season][1]!);
-      glints(tile, random, night, 44, [65, 90]);
-      if (night) shoreLights(tile, 61, [26, 62, 104, 110, 156, 196, 238]);
-    },
-    water: [62, 90],
-    movers: [shimmer(14, 65, 16)],
+    paint: (tile, _night, random) => wideLake(tile, random),
+    water: [59, 92],
+    movers: [shimmer(136, 64, 20), sailboat(44, 71), skater(32, 76)],
     passersBy: overhead(16, ['eagle', 'geese', 'biplane']),
   },
-  {
-    speed: 0.25,
-    paint: (tile, _night, random) => {
-      for (const [x, reach] of [
-        [0, 24],
-        [128, 17],
-      ] as const) {
-        for (let offset = 4 - reach; offset < reach - 2; offset += between(random, 4, 6)) {
-          pine(
-            tile,
-            x + offset,
-            66,
-            between(random, 15, 21) - Math.round((Math.abs(offset) * 9) / reach),
-            ISLAND_PINES,
-          );
-        }
-        for (const side of [-0.6, 0.5])
-          leafyTree(tile, x + Math.round(reach * side), 66, 13, FAR_LEAVES);
-        tile
-          .oval(x, 66, reach, 1, turfColour(tile, 0x6fb06c))
-          .rect(x - reach, 67, reach * 2, 1, 0xc9c6a8);
-      }
-      reflect(tile, 68, 9, LAKE[tile.season][2]!, 2);
-    },
-    passersBy: [
-      sailboat(30, 68),
-      { ...passerBy('canoe', 150, 79), seasons: UNFROZEN },
-      ...passing(80, 'skater', 'fox', 'dogWalker').map((mover): Mover => ({
-        ...mover,
-        seasons: ['winter'],
-      })),
-    ],
-  },
-  {
-    speed: 1,
-    paint: (tile, night, random) => {
-      const palette = housePalette(night);
-      jetty(tile, 160, 85, 76, 7);
-      aFrame(tile, night, 212, 85);
-      stand(tile, 150, 90, CANOE, palette);
-      meadow(tile, random);
-      pine(tile, 126, 94, 58);
-      leafyTree(tile, 108, 93, 56);
-      logCabin(tile, night, 56, 96);
-      stand(tile, 117, 96, WOODPILE, palette);
-
-      leafyTree(tile, 246, 95, 48);
-      seasonProps(tile, 98, [132]);
-      for (const x of [18, 44, 180]) reeds(tile, random, x, 92);
-      for (const [x, size] of [
-        [190, 2],
-        [196, 3],
-      ] as const)
-        boulder(tile, x, 94, size, STONE);
-      for (const x of [234]) bush(tile, x, 96, 7, GRASS);
-      verge(tile, random, 4);
-      flowers(tile, 7, [96, 98], WILDFLOWERS);
-      flowers(tile, 8, [116, 118], WILDFLOWERS);
-      if (night) moonRim(tile, 80);
-      for (const x of [16, 164]) lanternPost(tile, night, x, 97, 32);
-      if (night) {
-        for (const [x, slant] of [
-          [64, -0.7],
-          [97, 0.7],
-        ] as const)
-          spillOfLight(tile, { x, width: 9, sill: 88, rows: [98, 111], slant, barred: true });
-        wallGlow(tile, 80, 85, 25, 12);
-        wallGlow(tile, 101, 85, 15, 11);
-        wallGlow(tile, 74, 70, 11, 8);
-        wallGlow(tile, 212, 75, 16, 17);
-      }
-      stringLights(tile, night, 171, 66, 202, 64);
-    },
-    movers: [smoke(102, 52, 20), fireflies(6, 74, 24)],
-  },
+  
+  { speed: 0.5, paint: island, movers: [smoke(108, 38, 18)] },
+  { speed: 1, paint: (tile, _night, random) => shore(tile, random), movers: [campfire(173, 97)] },
 ];
 
 const strip: Layer[] = [
   {
     speed: 0.125,
-    paint: (tile, night, random) =>
-      mountainRange(
-        tile,
-        random,
-        [
-          [20, 17, 1.5, 3],
-          [66, 16, 1.4, 3],
-          [44, 12, 1.3, 6],
-          [128, 15, 1.4, 4],
-          [196, 17, 1.5, 3],
-          [172, 13, 1.3, 5],
-          [232, 16, 1.6, 3],
-        ],
-        28,
-        night ? MOONLIT_RANGE : NEAR_RANGE,
-      ),
+    paint: (tile, _night, random) => narrowLake(tile, random),
+    water: [28, 36],
+    movers: [dinghy(120, 33), skater(120, 33)],
   },
   {
-    speed: 0.25,
-    paint: (tile, night, random) => {
-      pineLine(tile, random, rolling(random, 26, 1.5, 4), 28, [2, 5], 0x3f8580, 0x58a088);
-      water(tile, random, [28, 38], LAKE[tile.season].slice(1));
-      reflect(tile, 28, 2, LAKE[tile.season][2]!);
-      glints(tile, random, night, 22, [30, 35]);
-      if (night) shoreLights(tile, 28, [18, 92, 98, 140, 210]);
+    speed: 0.5,
+    paint: (tile) => {
+      for (const [x, height] of [[84, 19], [92, 23], [99, 15]] as const) pine(tile, x, 30, height, SPRUCE);
+      crag(tile, [90, 28, 14, 3], GRANITE, MOSS);
+      stand(tile, 70, 30, SMALL_CABIN, housePalette(tile));
+      reflectInLake(tile, [31, 37]);
+      if (tile.night) castLight(tile, { x: 80, y: 26, radiusX: 14, radiusY: 8, strength: 0.6 });
     },
-    water: [29, 36],
-    movers: [
-      sailboat(120, 22),
-      shimmer(10, 30, 5),
-      { ...passerBy('skater', 120, 33), seasons: ['winter'] },
-    ],
+    movers: [smoke(86, 18, 8)],
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
-      const palette = housePalette(night, roofing(tile, RED_ROOF));
-      jetty(tile, 152, 33, 38, 3);
-      stand(tile, 174, 33, SMALL_A_FRAME, palette);
       meadow(tile, random);
-      for (const [x, height] of [
-        [34, 17],
-        [64, 22],
-        [72, 15],
-        [222, 20],
-        [230, 14],
-      ] as const)
-        pine(tile, x, 37, height);
-      stand(tile, 39, 37, SMALL_CABIN, palette);
-      for (const x of [84, 198, 248]) leafyTree(tile, x, 37, 17);
-      seasonProps(tile, 38, [24, 140]);
-      for (const x of [6, 106]) boulder(tile, x, 37, 2, STONE);
-      if (!night) return;
-      moonRim(tile, 32);
-      spillOfLight(tile, { x: 51, width: 6, sill: 36, rows: [38, 43], slant: 0.5, barred: true });
-      wallGlow(tile, 50, 34, 12, 4);
-      wallGlow(tile, 180, 30, 9, 6);
+      for (const [x, height] of [[196, 22], [204, 14]] as const) pine(tile, x, 37, height, SPRUCE);
+      stand(tile, 174, 37, SMALL_A_FRAME, housePalette(tile));
+      for (const x of [8, 160]) leafyTree(tile, x, 37, 17);
+      for (const x of [44, 132, 232]) crag(tile, [x, 35, 7, 3], GRANITE, MOSS);
+      if (night) spillOfLight(tile, { x: 177, width: 7, sill: 36, rows: [38, 44] });
     },
-    movers: [smoke(55, 25, 10), fireflies(78, 27, 11)],
   },
 ];
 
-export const lakeCabin: Place = { stage, strip, previewX: -10 };
+export const lakeCabin: Place = { stage, strip, previewX: 0 };

@@ -1,20 +1,20 @@
-// A stream that falls from a notch in a cliff, breaks on a ledge, and falls again into a pool.
+// A stream that leaves a notch in a mossy cliff, breaks on a ledge, and falls again into a pool.
 import { between, seededRandom } from '@core/random';
-import type { Season } from '@core/seasons';
-import { glow, type Ramp } from '../../pixels/colour';
+import { glow, type Colour, type Ramp } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import type { Mover } from '../place';
-import { bush } from '../terrain/broadleaves';
 import { paintFrames } from '../terrain/drawing';
-import { boulder } from '../terrain/land';
-import { isWinter, turf } from '../terrain/seasonal';
-import { ICE } from '../terrain/water';
+import { castLight, ELECTRIC } from '../terrain/lampLight';
+import { UNFROZEN } from '../terrain/movers';
+import { isWinter, tinted } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
+import { crag, MOSS, type Block } from './undergrowth';
 
-const CRAG: Ramp = { light: 0xbcc4b8, base: 0x8e9ca0, shade: 0x667888, deep: 0x44546c };
-/** Wet and dark, so that ice and snow stand out from it. */
-const WINTER_CRAG: Ramp = { light: 0x686c94, base: 0x545880, shade: 0x44486c, deep: 0x343858 };
-export const MOSS: Ramp = { light: 0x7fb34c, base: 0x55a548, shade: 0x2f7a48, deep: 0x1c5042 };
+const WET_ROCK: Ramp = { light: 0xa8b4ac, base: 0x70848c, shade: 0x4a5c74, deep: 0x2c3854 };
+
+type Waters = readonly [foam: Colour, pale: Colour, blue: Colour, deep: Colour];
+const SUNLIT: Waters = [0xffffff, 0xb8f0f8, 0x68cce8, 0x2c94c0];
+const MOONLIT: Waters = [glow(0xc8e4fc), glow(0x80b8e8), glow(0x4c84c8), glow(0x2c549c)];
 
 /** `x` is the middle of the water. All other measures are shares of the drop. */
 export interface Falls {
@@ -23,107 +23,98 @@ export interface Falls {
   foot: number;
 }
 
-export function cliff(tile: Tile, { x, top, foot }: Falls): void {
-  const random = seededRandom(x);
+/** Blocks in fiftieths of the drop, from the lip's middle: those behind the water, and those before it. */
+// prettier-ignore
+const BEHIND: readonly Block[] = [
+  [-17, -1, 17, 24], [7, -6, 22, 30], [22, 7, 16, 24], [-24, 13, 20, 22], [9, 18, 17, 18],
+  [-12, 20, 25, 30], [22, 25, 22, 26], [-29, 30, 18, 21], [11, 35, 16, 16],
+];
+const BEFORE: readonly Block[] = [[-34, 45, 14, 9], [-21, 48, 7, 5], [31, 46, 14, 9]];
+
+/** Each sheet of water: its first and last row, its middle, and half its width at the top and bottom. */
+function sheetsOf({ top, foot }: Falls): (readonly [number, number, number, number, number])[] {
   const drop = foot - top;
-  const course = Math.max(3, Math.round(drop / 7));
-  const rock = isWinter(tile) ? WINTER_CRAG : CRAG;
-  const moss = turf(tile, MOSS);
-  tile.rect(x - drop * 0.3, top + 1, drop * 0.6, drop, rock.deep);
-  // Buttresses of rock, from the tall ones at the back to the low ones in front.
-  for (let y = top - (course >> 1); y < foot - 2; y += course + between(random, 1, course >> 1)) {
-    for (const side of [-1, 1]) {
-      const reach = drop * (0.5 + random() * 0.25);
-      for (let out = Math.round(drop * 0.1 + Math.max(0, y - top) * 0.17); out < reach;) {
-        const width = between(random, course, course * 2);
-        const left = side < 0 ? x - out - width : x + out + 1;
-        const head =
-          y + between(random, -course >> 1, course >> 1) + Math.round(out ** 2 / (drop * 2));
-        const [mossy, peak] = [
-          random() < (isWinter(tile) ? 0.22 : 0.6),
-          between(random, 1, width >> 1),
-        ];
-        for (let column = 0; column < width; column++) {
-          const crest = head + Math.floor(Math.abs(column - peak) ** 2 / (width * 1.2));
-          const face =
-            column === 0
-              ? rock.light
-              : column <= peak + 1
-                ? rock.base
-                : column < width - 2
-                  ? rock.shade
-                  : rock.deep;
-          tile
-            .rect(left + column, crest, 1, foot - crest, face)
-            .dot(left + column, crest, rock.light);
-          if (mossy && crest < foot)
-            tile
-              .rect(left + column, crest, 1, isWinter(tile) ? 2 : 1 + ((column * 5) % 3), moss.base)
-              .dot(left + column, crest - 1, moss.light);
-        }
-        out += width - 1;
-      }
-    }
-  }
-  for (const [across, down] of [
-    [-0.52, 0.3],
-    [0.56, 0.5],
-    [-0.62, 0.95],
-  ] as const) {
-    if (isWinter(tile)) break;
-    bush(
-      tile,
-      x + Math.round(drop * across),
-      top + Math.round(drop * down),
-      Math.round(drop / 6),
-      MOSS,
-    );
-  }
-  const [wide, deep] = [Math.round(drop * 0.62), Math.round(drop / 11)];
-  const [rim, pool] = isWinter(tile) ? [ICE[0]!, ICE[2]!] : [0x8fdcf0, 0x3fa4d4];
-  tile.oval(x, foot + 1, wide, deep, pool).oval(x, foot, wide >> 1, deep - 1, rim);
-  for (const side of [-1, 1]) boulder(tile, x + side * (wide - 1), foot + deep, deep + 1, rock);
+  const ledge = Math.round(drop * 0.38);
+  return [
+    [ledge, drop, -Math.round(drop * 0.02), drop * 0.16, drop * 0.22],
+    [0, ledge, Math.round(drop * 0.06), drop * 0.09, drop * 0.11],
+  ];
 }
 
-/** In winter it hangs as ice, and keeps still. */
-export function waterfall({ x, top, foot }: Falls): Mover {
+/** Spray that boils up where a sheet lands, highest in its middle. */
+function foam(picture: Pixels, x: number, y: number, reach: number, step: number, [white, pale]: Waters): void {
+  const random = seededRandom(step + 7);
+  for (let puff = -reach - 2; puff <= reach + 2; puff += Math.max(2, reach * 0.36)) {
+    const size = Math.round(reach * (0.14 + random() * 0.16));
+    const [left, top] = [Math.round(x + puff), y - Math.round(random() * size * (1.4 - Math.abs(puff) / reach))];
+    picture.oval(left, top + 1, size + 1, Math.max(0, size - 1), pale).oval(left + 1, top, size, Math.max(0, size - 1), white);
+    picture.dot(left + Math.sign(puff) * 3, top - size - between(random, 1, 3), white);
+  }
+}
+
+function pool(tile: Tile, { x, top, foot }: Falls, [white, pale, blue, deep]: Waters): void {
+  const random = seededRandom(x);
+  const [wide, rows] = [Math.round((foot - top) * 0.76), Math.round((foot - top) * 0.16)];
+  const middle = foot + rows - 2;
+  tile.oval(x + 2, middle, wide + 1, rows + 1, WET_ROCK.deep).oval(x + 2, middle, wide, rows, deep);
+  tile.oval(x, middle - 2, Math.round(wide * 0.62), rows - 2, blue);
+  for (let row = 0; row < rows * 1.6; row += 2) {
+    const half = wide * 0.3 - row * 0.6 - (row % 4);
+    tile.rect(x - half + between(random, -2, 2), foot + row + 1, half * 2, 1, row < 2 ? white : pale);
+    for (const side of [-1, 1]) tile.rect(x + side * between(random, wide >> 1, wide - 8), foot + row + 1, 4, 1, row % 4 ? pale : blue);
+  }
+}
+
+/** The rock, the pool and the body of the water, which in winter hangs as ice. */
+export function cliff(tile: Tile, falls: Falls): void {
+  const { x, top, foot } = falls;
   const drop = foot - top;
-  const [middle, ledge] = [Math.round(drop * 0.42), Math.round(drop * 0.42)];
-  // Each sheet of water: its first and last row, and half its width at each.
-  const sheets = [
-    [ledge, drop, drop * 0.17, drop * 0.27],
-    [0, ledge, drop * 0.09, drop * 0.13],
-  ] as const;
-  const frames = (night: boolean, season: Season): Pixels[] => {
-    const frozen = season === 'winter';
-    const [white, pale, blue] = night
-      ? [glow(0xc4e0f8), glow(0x7caae0), glow(0x4a78bc)]
-      : [0xffffff, 0xb4ecfa, frozen ? 0x74d0f0 : 0x5cc0e8];
-    return paintFrames(frozen ? 1 : 4, middle * 2 + 1, drop + 3, (frame, step) => {
-      for (const [from, to, narrow, wide] of sheets) {
-        for (let row = from; row < to; row++) {
-          const fallen = (row - from) / (to - from);
-          const half =
-            Math.round(narrow + (wide - narrow) * Math.sqrt(fallen)) - (row === from ? 1 : 0);
-          for (let column = -half; column <= half; column++) {
-            const strand = Math.round((column / (half + 1)) * wide * 0.8) + 40;
-            const beat = (row + strand * strand * 5 + 16 - step * 4) % 16;
-            const icicle = 0.55 + ((column * column * 7 + column + 9) % 5) / 9;
-            if (frozen && fallen > icicle) continue;
-            const streak = frozen ? column % 5 === 0 && fallen < 0.5 : beat < 2 + fallen * 6;
-            const lit = Math.abs(column) === half || strand % 3 === 0;
-            frame.dot(middle + column, row, row === from + 1 || streak ? white : lit ? pale : blue);
+  const waters = tile.night ? MOONLIT : SUNLIT;
+  const [white, pale, blue, deep] = waters;
+  const scaled = (fiftieths: number): number => Math.round((fiftieths * drop) / 50);
+  const lay = ([left, down, width, height]: Block, rock: Ramp): void =>
+    crag(tile, [x + scaled(left), top + scaled(down), Math.max(4, scaled(width)), scaled(height)], rock, MOSS);
+  tile.rect(x - scaled(12), top + 2, scaled(40), drop - 2, WET_ROCK.deep);
+  for (const block of BEHIND) lay(block, block[1] < 10 ? tinted(WET_ROCK, 0xa0c8d0, 0.2) : WET_ROCK);
+  pool(tile, falls, waters);
+  for (const [from, to, aside, narrow, wide] of sheetsOf(falls)) { const random = seededRandom(to);
+    for (let column = -Math.round(wide); column <= wide; column++) {
+      const out = Math.max(0, (Math.abs(column) - narrow + 1) / (wide - narrow + 1.5));
+      const [lip, strand] = [Math.round(from + (to - from) * out ** 2.5 * 0.8), random()];
+      const [left, length] = [x + aside + column, to - lip];
+      // The water pales as it falls and takes in air.
+      const clear = Math.round(length * (0.2 + strand * 0.6 - column / wide / 5));
+      tile
+        .rect(left, top + lip, 1, length, pale)
+        .rect(left, top + lip, 1, clear, blue)
+        .rect(left, top + lip, 1, clear * (column < 0 ? 0.5 : 0.25), deep)
+        .rect(left, top + lip, 1, 1 + strand ** 2 * drop * 0.07, pale);
+      if (isWinter(tile) && column % 3 === 0)
+        tile.rect(left, top + lip, 2, clear * 0.7, white).rect(left, top + lip, 1, clear * 1.1, white);
+    }
+    if (isWinter(tile)) foam(tile, x + aside, top + to, wide, 0, waters);
+  }
+  for (const block of BEFORE) lay(block, WET_ROCK);
+  if (tile.night) castLight(tile, { x, y: foot - drop * 0.3, radiusX: drop * 0.85, strength: 0.55, glare: ELECTRIC });
+}
+
+/** The streaks and foam that run over the body of the water. */
+export function whiteWater(falls: Falls): Mover {
+  const drop = falls.foot - falls.top;
+  const middle = Math.round(drop * 0.36) + 3;
+  const frames = (night: boolean): Pixels[] => {
+    const waters = night ? MOONLIT : SUNLIT;
+    return paintFrames(3, middle * 2 + 1, drop + 4, (frame, step) => {
+      for (const [from, to, aside, narrow, wide] of sheetsOf(falls)) {
+        for (let column = -Math.floor(narrow); column <= narrow; column += 3) {
+          for (let y = from + ((column * column * 5 + column + step * 5) % 15); y < to - 2; y += 15) {
+            const spread = 1 + ((wide / narrow - 1) * (y - from)) / (to - from);
+            frame.rect(middle + aside + Math.round(column * spread), y, 1, Math.min(5, to - y), waters[0]);
           }
         }
-        const size = drop > 20 ? 2 : 1;
-        for (let puff = -Math.round(wide) - 1; puff <= wide + 2 && !frozen; puff += size + 1) {
-          const heave = (puff + step + 40) % 4;
-          frame
-            .oval(middle + puff, to, size, size - 1, pale)
-            .oval(middle + puff, to - 1 - (heave >> 1), size, heave ? size - 1 : size, white);
-        }
+        foam(frame, middle + aside, to, wide, step, waters);
       }
     });
   };
-  return { x: x - middle, y: top, frameMs: 130, frames };
+  return { x: falls.x - middle, y: falls.top, frameMs: 140, seasons: UNFROZEN, frames };
 }

@@ -1,0 +1,137 @@
+// The animals of the forest, and what grows on its floor.
+import { glow } from '../../pixels/colour';
+import type { Palette } from '../../pixels/Pixels';
+import { isWinter, SNOW } from '../terrain/seasonal';
+import { BARK } from '../terrain/trees';
+import type { Tile } from '../Tile';
+import { MOSS } from './undergrowth';
+
+/** Toadstools are red by day and shine blue at night. */
+export const forestPalette = (tile: Tile): Palette => ({
+  L: 0xeca860,
+  O: 0xc87c44,
+  o: BARK.base,
+  s: BARK.shade,
+  k: 0x30202e,
+  w: 0xfff3dc,
+  m: 0xd2c4b4,
+  F: 0xff9438,
+  f: 0xd85c2c,
+  V: isWinter(tile) ? SNOW.light : MOSS.light,
+  v: isWinter(tile) ? SNOW.shade : MOSS.base,
+  e: glow(0xffd850),
+  r: tile.night ? glow(0x58f0f0) : 0xf0503c,
+  q: tile.night ? glow(0x2c98d0) : 0xa8323c,
+  d: tile.night ? glow(0xdcfffa) : 0xfff3dc,
+});
+
+export const TOADSTOOLS = `
+  .....rrrrr.........
+  ...qrrrrddrr.......
+  ..qrdrrrddrrr......
+  .qqrrrrrrrrrdr.....
+  qqqrrddrrrrrrrr....
+  qqqqqqqqqqqqqqq....
+  ..ssmmmmmmmss..rr..
+  ......mww....qrrdr.
+  ......mww...qqdrrrr
+  .....mmwww...qqqqq.
+  .....mwwww....mw...
+  ....vmwwwwV..vmwV..`;
+
+export const SMALL_TOADSTOOL = `
+  .rrr.
+  qrrdr
+  qqqqq
+  ..w..
+  ..w..`;
+
+export const FALLEN_LOG = `
+  ....vVVV..........vVVVV.......
+  ..svvvvVVVOOOOOOvvvvvvVVOLLL..
+  .sooovvoooooOOOooovvooooLLssL.
+  sooooooosssoooooooooooooLskksL
+  soosssooooooooossssoooooLskksL
+  ssoooooosssssoooooooosssLskksL
+  .ssssssssssssssssssssssssLssL.
+  ..kkkkkkkkkkkkkkkkkkkkkkkkLL..`;
+
+export const SLEEPING_FOX = `
+  ..........k...k.
+  ....FFFFF.FF.FF.
+  ..fFFFFFFfFFFFF.
+  .ffFFFFFFfkFFkF.
+  .fFFFFFwwwwFFww.
+  .ffffffwwwwwkw..`;
+
+export const OWL = `
+  O.......O
+  OLLLLLLLO
+  wwwwLwwww
+  weewLweew
+  wekwLwkew
+  OwwwFwwwO
+  oOLLfLLOo
+  oOwLwLwOo
+  oOLwLwLOo
+  .oOLLLOo.
+  ..F...F..`;
+
+export const STAG = `
+  m..w.....w..w.........
+  m..w.....w..w.........
+  .mmw..w..www..........
+  ...mw.w.ww............
+  ....mww.w.............
+  ..oO.m.w.LO...........
+  ...oLLLLLO............
+  ...LLkLLO.............
+  .LLLLLLLO.............
+  kwwLLLOOO.............
+  .wwwwLOOO.............
+  ....wwLOOLLLLLLLLL..w.
+  ....wwLLLLwLLLwLLLLww.
+  ....wwOLLLLLwLLLwLLw..
+  ....mwOOOLLLLLLLOOOO..
+  .....mOOOOOOOOOOOOOo..
+  ......OOOooooooOOOOo..
+  ......OOsmmmmmssOOo...
+  ......Oo.s....s..Oo...
+  ......O..s....s...Oo..
+  ......O..s.....s..O...
+  ......o..s.....s..o...
+  ......k..k.....k..k...`;
+
+export const FAWN = `
+  ........O..O.
+  ........LLLO.
+  ........LkLLk
+  w.......LLww.
+  wLLLLLLLLw...
+  .LwLLwLLLw...
+  .OLLwLLwOm...
+  .OOooooOO....
+  .O.s...sO....
+  .O.s...s.O...
+  .k.k...k.k...`;
+
+export const SQUIRREL = `
+  .FFF......
+  FFffF..f.f
+  Ff.fF..FFF
+  ..fFF..FkFk
+  ..fF.fFFw..
+  ..fFfFFFoL.
+  ...ffFFwo..
+  ....ffFF...`;
+
+export const SMALL_STAG = `
+  w..w.......
+  .ww........
+  .LLo.......
+  kLLO.......
+  ..wLLLLLLw.
+  ..wOOwOOOO.
+  ...OooooOO.
+  ...Os...sO.
+  ...kk...kk.`;
