@@ -1,7 +1,10 @@
 import { type ActivityName, type Role } from '../chapter/plan';
-import { congaLine, danceParty, theWave } from './celebrations';
+import { congaLine } from './congaLine';
+import { danceParty } from './danceParty';
 import { highFives, tag } from './games';
-import { groupPhoto, picnic } from './gatherings';
+import { groupPhoto } from './groupPhoto';
+import { picnic } from './picnic';
+import { theWave } from './theWave';
 import { movingDay } from './movingDay';
 import { butterflies, campfireNap, fetchBall } from './petPlay';
 import type { Script, Troupe } from './Troupe';

@@ -1,4 +1,5 @@
 import type { Palette } from '../pixels/Pixels';
+import { PARTY_HANDS } from './partyHands';
 import { sprite } from './sprite';
 import { lettered, LEATHER, TRIM } from './tones';
 
@@ -16,6 +17,7 @@ export const PROPS: Palette = {
 
 /** The wrist is in column 2. */
 export const HANDS = {
+  ...PARTY_HANDS,
   fist: sprite(
     0,
     `

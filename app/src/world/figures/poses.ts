@@ -2,6 +2,7 @@ import { DOINGS } from './stances/doings';
 import { GAITS } from './stances/gaits';
 import { GESTURES } from './stances/gestures';
 import { PLAYING } from './stances/playing';
+import { REVELS } from './stances/revels';
 import type { Stance } from './stances/stance';
 
 export const PERSON_FRAME = { width: 32, height: 40 } as const;
@@ -13,7 +14,7 @@ export interface PoseTiming {
   pixelsPerFrame: number;
 }
 
-const DRAWN = { ...GAITS, ...GESTURES, ...DOINGS, ...PLAYING };
+const DRAWN = { ...GAITS, ...GESTURES, ...DOINGS, ...PLAYING, ...REVELS };
 export type PersonPose = keyof typeof DRAWN;
 export const STANCES: Record<PersonPose, readonly Stance[]> = DRAWN;
 
@@ -27,6 +28,26 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   scatter: [120, 3],
   conga: [125, 2],
   congaKick: [300],
+  congaLead: [125, 2],
+  congaLeadKick: [300],
+  disco: [400],
+  sway: [400],
+  twirl: [200],
+  splits: [600],
+  squat: [275],
+  starJump: [2400],
+  skip: [2400],
+  poised: [300],
+  surge: [110],
+  flex: [2400],
+  thumbsUp: [2400],
+  flourish: [2400],
+  sitPeace: [2400],
+  sitWhoop: [2400],
+  sitToast: [450],
+  sitSip: [450],
+  sitGasp: [200],
+  sitLaugh: [180],
   carry: [125, 2],
   push: [125, 2],
   idle: [250],

@@ -1,21 +1,30 @@
 import { outlined } from '../figures/ink';
 import { Pixels } from '../pixels/Pixels';
-import { flipbook, sprite } from '../places/terrain/drawing';
+import { paintFrames, sprite } from '../places/terrain/drawing';
 import { INK, stillProp, type PropArt } from './propArt';
 
-const GINGHAM = [0xfffaf0, 0xfcc4bc, 0xec7878];
+const GINGHAM = [0xfff6ea, 0xf8c0b4, 0xe87870];
+const HEM = 0xc8484f;
 
+/** A checked cloth in perspective, with a hem and tassels. */
 export function blanket(width: number): PropArt {
   return stillProp(`blanket ${width}`, () => {
-    const height = 23;
-    const cloth = new Pixels(width, height + 2);
-    for (let y = 0; y < height; y++) {
-      const inset = 1 + Math.floor((height - 1 - y) / 3);
-      for (let x = inset; x < width - inset; x++) {
-        const column = Math.floor(((x - inset) * Math.round(width / 12) * 2) / (width - 2 * inset));
-        cloth.dot(x, y + 1, GINGHAM[((column + 1) % 2) + ((Math.floor(y / 3) + 1) % 2)]!);
+    const courses = [2, 2, 3, 3, 3, 4, 4].flatMap((rows, course) =>
+      Array<number>(rows).fill(course),
+    );
+    const columns = 2 * Math.round(width / 14) + 1;
+    const cloth = new Pixels(width, courses.length + 5);
+    [0, ...courses, 0].forEach((course, y) => {
+      const inset = 1 + ((courses.length + 1 - y) >> 1);
+      const across = width - 2 * inset;
+      cloth.rect(inset, y + 1, across, 1, HEM);
+      if (y === 0 || y > courses.length) return;
+      for (let x = 2; x < across - 2; x++) {
+        const column = Math.floor(((x - 1.5) * columns) / (across - 4));
+        cloth.dot(inset + x, y + 1, GINGHAM[(column % 2) + (course % 2)]!);
       }
-    }
+    });
+    for (let x = 1; x < width - 1; x += 3) cloth.dot(x, courses.length + 3, GINGHAM[0]!);
     return outlined(cloth);
   });
 }
@@ -75,8 +84,67 @@ export const SPREAD = stillProp('spread', () =>
   ),
 );
 
+export const LONG_SANDWICH = stillProp('long sandwich', () =>
+  outlined(
+    sprite(
+      `
+      .................
+      ...llwllwllwll...
+      ..bllllllllllll..
+      .GgGrrGyyGrrGgGG.
+      ..dbbbbbbbbbbbb..
+      .................`,
+      PALETTE,
+    ),
+  ),
+);
+
+export const CAKE = stillProp('cake', () =>
+  outlined(
+    sprite(
+      `
+      ...............
+      ....r..r..r....
+      ...wwwwwwwww...
+      ...swpwwpwww...
+      ...dbpbbpbbb...
+      ...ppppppppp...
+      ...dbbbbbbbb...
+      .sswwwwwwwwwww.
+      ...............`,
+      PALETTE,
+    ),
+  ),
+);
+
+/** Leans to the right, over whoever sits by its foot. */
+export const PARASOL = stillProp('parasol', () => {
+  const parasol = new Pixels(47, 52);
+  for (const [x, colour] of [
+    [0, PALETTE.b],
+    [1, PALETTE.l],
+  ] as const)
+    parasol.line(22 + x, 12, 15 + x, 50, colour);
+  const panels = [0x38b4b0, PALETTE.w, 0x288890, PALETTE.s];
+  for (let x = -21; x <= 21; x++) {
+    const rim = 15 + Math.round(x / 6);
+    const rise = Math.round(12 * Math.sqrt(1 - (x / 21.5) ** 2));
+    for (let up = -2; up < rise; up++) {
+      const breadth = 21.5 * Math.sqrt(1 - (Math.max(0, up) / 12.2) ** 2);
+      const along = Math.max(0, Math.min(4.99, (x / breadth + 1) * 2.5));
+      if (up === -2 && Math.abs((along % 1) - 0.5) > 0.32) continue;
+      parasol.dot(23 + x, rim - up, panels[(Math.floor(along) % 2) + (up < 0 ? 2 : 0)]!);
+    }
+  }
+  return outlined(parasol.rect(24, 1, 2, 3, PALETTE.l));
+});
+
 export const ANTS: PropArt = {
   name: 'ants',
   frameMs: 160,
-  paint: () => flipbook('kkk..kkk..kkk|kkk..kkk..kkk k.k...k...k.k|.k...k.k...k.', PALETTE),
+  paint: () =>
+    paintFrames(2, 29, 3, (column, step) => {
+      for (let ant = 0; ant < 5; ant++)
+        column.stamp(ant * 6, 0, ['...k', 'kkkk', (ant + step) % 2 ? 'k.k' : '.k.k'], PALETTE);
+    }),
 };

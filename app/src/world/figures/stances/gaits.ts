@@ -125,17 +125,18 @@ const FLEE = SPRINT.map((step, frame): Stance => ({
   face: 'squeal',
 }));
 
-/** One hand on the shoulder ahead and the other swung back, so that no arm crosses the chest. */
+/** Both hands on the shoulders ahead. */
 export const CONGA_HOLD: Stance['arms'] = [
-  [12, 27, 13, 29],
-  [23, 27, 28, 25, 'open'],
+  [20, 28, 26, 26, 'open'],
+  [23, 25, 28, 24],
 ];
-const CONGA = WALK.map(({ legs, dip }): Stance => ({
+const CONGA = WALK.map(({ legs, dip }, frame): Stance => ({
   arms: CONGA_HOLD,
   legs,
   dip,
-  headLean: 1,
-  face: 'glad',
+  lean: -1,
+  headLean: frame < 4 ? 1 : 0,
+  face: frame < 4 ? 'squeal' : 'laugh',
   sideOn: true,
 }));
 

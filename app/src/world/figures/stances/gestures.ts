@@ -7,6 +7,7 @@ import {
   FAR_ON_HIP,
   NEAR_DOWN,
   NEAR_ON_HIP,
+  ON_A_BENCH,
   SITTING,
   STANDING,
   STILL,
@@ -17,7 +18,6 @@ import {
 } from './stance';
 import type { Face } from '../faces';
 import type { Hand } from '../handsAndShoes';
-import { CONGA_HOLD } from './gaits';
 
 const waving = (handX: number, handY: number): Stance => ({
   arms: [NEAR_DOWN, [25, 23, handX, handY, 'open']],
@@ -62,18 +62,6 @@ const followingThrough = (arm: Arm): Stance => ({
   sideOn: true,
 });
 
-const ON_A_BENCH: Stance = {
-  arms: [
-    [9, 28, 12, 30],
-    [21, 28, 21, 30],
-  ],
-  legs: [
-    [15, 34, 14, 37],
-    [20, 34, 19, 37],
-  ],
-  dip: 3,
-  seated: true,
-};
 const slapping = (arm: Arm, face: Face): Stance =>
   withFarArm(arm, {
     legs: [[11, 34, 8, 34, 'toeDown'], ASTRIDE[1]],
@@ -97,18 +85,6 @@ export const GESTURES = {
     lean: 0,
     face: spread ? 'asleep' : 'squeal',
     farArmInFront: true,
-  })),
-  congaKick: (
-    [
-      [19, 33, 24, 34, 'toeUp'],
-      [19, 32, 24, 32, 'toeUp'],
-    ] satisfies Leg[]
-  ).map((leg): Stance => ({
-    arms: [[10, 26, 7, 28], CONGA_HOLD[1]],
-    legs: [leg, [15, 34, 14, 37]],
-    lean: -1,
-    face: 'laugh',
-    sideOn: true,
   })),
   jump: [
     { arms: [[8, 27, 6, 28], FAR_DOWN], legs: CROUCHED, dip: 2 },

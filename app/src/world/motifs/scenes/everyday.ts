@@ -1,5 +1,5 @@
 import { NOTES, SNORES } from '../../props/effects';
-import { SPEAKER } from '../../props/party';
+import { SPEAKER } from '../../props/disco';
 import type { EVERYDAY_EMBLEMS } from '../emblems/everyday';
 import * as art from '../props/home';
 import { STEAM } from '../props/kit';

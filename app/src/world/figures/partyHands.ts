@@ -1,0 +1,11 @@
+// What hands do and hold at a party, in the letters of `PROPS`. The wrist is in column 2.
+import { sprite } from './sprite';
+
+export const PARTY_HANDS = {
+  fingerUp: sprite(-3, '...S ...s ..Sss ..sss ..zs'),
+  thumbUp: sprite(-3, '..S ..s ..sSS ..sss ..zss'),
+  pompom: sprite(-5, '..y.y .yByyy yByByu .yyyuyu yuyuyu .uyuu ..u.u'),
+  maraca: sprite(-8, '..rrr .rwrrr .yyyyy .ggggg ..rrr ...L ...L ...L ..ss ..zs'),
+  maracaTipped: sprite(-7, '...rrr ..ywrrr ..gyyrr ..rggyy ...Lrg ...L ..L ..ss ..zs'),
+  lemonade: sprite(-8, '.....r ....r .wwwrw .wByyw .wByyw .wyyuw .wyuuw ..vvv ..ss ..zs'),
+};
