@@ -50,8 +50,8 @@ const drawHeap: typeof drawCloud = (width, height, palette, random) =>
 
 const drawWisp: typeof drawCloud = (width, height, palette, random) =>
   height < 10
-    ? drawCloud(Math.round(width * 1.25), 4, palette, random)
-    : stratus(Math.round(width * 1.2), Math.max(11, height - 4), tonesOf(palette), random);
+    ? drawCloud(Math.round(width * 1.15), 5, palette, random)
+    : stratus(Math.round(width * 1.1), height, tonesOf(palette), random);
 
 /** A small cloud with a smaller one in tow. */
 const drawFlock: typeof drawCloud = (width, height, palette, random) => {

@@ -41,32 +41,32 @@ const MOONLIGHT = [0.56, 0.3, 0.17, 0.09, 0.05];
 // prettier-ignore
 const CLOUDSCAPES: Record<Season | 'snowy', Cloudscape> = {
   spring: {
-    heaps: [[112, HORIZON, 110, 40], [200, HORIZON, 100, 32], [10, HORIZON, 116, 58]],
-    layers: [[126, 16, 50, 13]],
+    heaps: [[122, HORIZON, 110, 48], [200, HORIZON, 100, 32], [18, HORIZON, 120, 68]],
+    layers: [],
     day: [0xffffff, 0xffe8f0, 0xf4c8e8, 0xd0b4ec, 0xb4a8ec],
     night: 0xe0c0ff,
   },
   summer: {
-    heaps: [[122, HORIZON, 100, 44], [204, HORIZON, 100, 34], [10, HORIZON, 124, 76]],
+    heaps: [[126, HORIZON, 100, 54], [204, HORIZON, 100, 34], [18, HORIZON, 128, 80]],
     layers: [],
     day: [0xffffff, 0xe4eefc, 0xbcd4f8, 0x98b8f0, 0x84a8e8],
     night: 0xb0dcff,
   },
   autumn: {
     heaps: [[76, HORIZON, 120, 36], [190, HORIZON, 110, 32]],
-    layers: [[4, 20, 96, 30], [126, 30, 76, 21], [232, 44, 70, 17]],
+    layers: [[16, 16, 96, 28], [126, 30, 76, 21], [232, 44, 70, 17]],
     day: [0xfffce8, 0xffe4b4, 0xfcbc94, 0xe0989c, 0xbc84a8],
     night: 0xffb898,
   },
   winter: {
     heaps: [],
-    layers: [[14, 14, 84, 16], [116, 32, 96, 14], [36, 40, 90, 12], [214, 46, 90, 13]],
+    layers: [[14, 18, 88, 23], [122, 34, 90, 19], [222, 48, 84, 16]],
     day: [0xffffff, 0xfcece8, 0xdcd8f0, 0xc0c4e8, 0xb0b8e4],
     night: 0xc0d8ff,
   },
   snowy: {
-    heaps: [[116, HORIZON, 130, 42], [204, HORIZON, 120, 34], [14, HORIZON, 140, 62]],
-    layers: [[120, 14, 60, 14]],
+    heaps: [[122, HORIZON, 130, 50], [204, HORIZON, 120, 34], [18, HORIZON, 140, 72]],
+    layers: [],
     day: [0xfff0e4, 0xe4d0e4, 0xb4b0e0, 0x9498d4, 0x8088cc],
     night: 0xc0d8ff,
   },
@@ -101,10 +101,10 @@ export function withCloudscape(
 
   const hasRainbow = character.rainbows && season === 'spring' && !night && !twilight;
   if (hasRainbow) rainbow(sky, 62, top + HORIZON - 4, 66);
-  for (const [x, foot, width, height] of night ? NIGHT_LAYERS : hasRainbow ? [] : scape.layers)
+  for (const [x, foot, width, height] of night ? NIGHT_LAYERS : scape.layers)
     hang(stratus(width, height, tones.slice(0, 4), random), x, foot);
   // Dry air builds no towers.
-  const growth = character.clouds.includes('heap') ? 0.85 + random() * 0.2 : 0.62;
+  const growth = character.clouds.includes('heap') ? 0.88 + random() * 0.14 : 0.62;
   for (const [x, foot, width, height] of night ? [] : scape.heaps)
     hang(cumulus(width, Math.round(height * growth), tones, random), x, foot);
   return sky.draw(0, sky.height - land.height, land);

@@ -35,9 +35,9 @@ export const MOODS: Record<Season, Mood> = {
     sunSwell: 0,
   },
   autumn: {
-    day: [0x3070bc, 0x6cacdc, 0xb8d4dc, 0xffd8a8, 0xffac68],
+    day: [0x3070bc, 0x70a4e0, 0xd4c4e0, 0xffd0a4, 0xffac68],
     night: [0x141038, 0x30205c, 0x6c3c84, 0xe08070],
-    strength: 0.75,
+    strength: 0.82,
     sun: { core: 0xfffce0, body: 0xffeca0, rim: 0xffd478 },
     moon: { core: 0xffecb8, body: 0xffd890, rim: 0xecb470 },
     sunDrop: 0.08,

@@ -45,11 +45,36 @@ export interface SkyPlan {
   sparkles: { x: number; y: number }[];
 }
 
+/**
+ * A cloud's share of the width in a still sky, which leaves the noon sun clear, its rows below the
+ * ceiling, and its size. A smaller cloud is farther away, and slower.
+ */
+type Lane = readonly [across: number, down: number, scale: number];
+
 /** `land` is about how much of the scene's foot a place covers. */
-const LOW = { land: 19, radius: 4, cloudWidth: 23, cloudHeight: 7, bands: 7 };
-const TALL = { land: 54, radius: 8, cloudWidth: 42, cloudHeight: 15, bands: 26 };
-/** Shares of the width, from the highest cloud down. A still sky leaves the noon sun clear. */
-const CLOUD_STARTS = [0.38, 0.04, 1];
+const LOW = {
+  land: 19,
+  radius: 4,
+  cloudWidth: 23,
+  cloudHeight: 7,
+  bands: 7,
+  lanes: [
+    [0.38, 1, 1],
+    [0.06, 6, 0.82],
+    [1, 11, 0.7],
+  ] as Lane[],
+};
+const TALL: typeof LOW = {
+  land: 54,
+  radius: 8,
+  cloudWidth: 46,
+  cloudHeight: 17,
+  bands: 26,
+  lanes: [
+    [0.32, -2, 1],
+    [0.03, -7, 0.46],
+  ],
+};
 /** Words are written on a tall stage's sky, so nothing climbs higher over the horizon than this. */
 const CEILING = 90;
 
@@ -99,21 +124,20 @@ function planClouds(
   size: typeof LOW,
 ): Cloud[] {
   const random = seededRandom(day[0]);
-  const room = Math.min(horizon, CEILING);
-  // A tall sky has the season's far clouds as well, so fewer drift over it.
-  const most = size === TALL ? (light === 'night' ? 0 : 1) : clouds.length;
-  return (light === 'night' ? (['wisp'] as const) : clouds).slice(0, most).map((kind, index) => {
-    // Lower clouds are farther away: smaller and slower.
-    const far = light === 'night' ? 0.7 : index / clouds.length;
+  const night = light === 'night';
+  // A stage has the season's far clouds and its fliers, so these drift only in a sky above both.
+  if (size === TALL && (night || horizon < CEILING)) return [];
+  return (night ? (['wisp'] as const) : clouds).slice(0, size.lanes.length).map((kind, index) => {
+    const [across, down, scale] = size.lanes[night ? 1 : index]!;
     const [wide, high] = [size.cloudWidth, size.cloudHeight].map((full) =>
-      Math.round(full * (1 - far * 0.45)),
+      Math.round(full * scale),
     );
     const pixels = CLOUDS[kind](wide!, high!, SKY_PALETTES[light].cloud, random);
     return {
       pixels,
-      x: Math.round(CLOUD_STARTS[index]! * (width - pixels.width)),
-      y: Math.round(horizon - room * (1 - far * 0.66)) + (size === TALL ? 3 : 0),
-      pixelsPerSecond: 1.8 - far * 1.1,
+      x: Math.round(across * (width - pixels.width)),
+      y: Math.max(0, horizon - CEILING) + down,
+      pixelsPerSecond: 1.8 * scale * scale,
     };
   });
 }

@@ -89,7 +89,7 @@ function layLamplight({ cells, light }: Tile): void {
     const colour = cells[offset]!;
     if (colour === clear) continue;
     // Pale pixels catch light from farther off, so each step's edge follows the texture under it.
-    const catches = 0.5 + ((colour >> 8) & 255) / 380;
+    const catches = 0.64 + ((colour >> 8) & 255) / 480;
     const step = Math.floor(strengths[offset]! * catches * STEPS - 0.4);
     if (step < 0) continue;
     const index = glareIndexes[offset]!;

@@ -11,9 +11,24 @@ export function nightfall(colour: Colour): Colour {
   const blossom = blue > green ? Math.max(0, Math.min(red - 200, red - green, 50)) : 0;
   const warmth = Math.max(0, red - blue - 80) + Math.max(0, red - green - 40) * 0.6;
   const gold = Math.max(0, Math.min(red - 20, green) - blue - 56);
+  const leaf = Math.max(0, Math.min((green - red) * 4, green - blue));
   return rgb(
-    10 + value * 76 + (red - brightness) * 0.36 + snow + blossom * 0.8 + warmth * 0.26 + gold * 0.2,
-    16 + value * 104 + (green - brightness) * 0.62 + snow * 0.9 + blossom * 0.2 + warmth * 0.04,
+    10 +
+      value * 76 +
+      (red - brightness) * 0.36 +
+      snow +
+      blossom * 0.8 +
+      warmth * 0.26 +
+      gold * 0.42 -
+      leaf * 0.15,
+    16 +
+      value * 104 +
+      (green - brightness) * 0.62 +
+      snow * 0.9 +
+      blossom * 0.2 +
+      warmth * 0.04 +
+      gold * 0.1 +
+      leaf * 0.07,
     48 +
       value * 146 +
       (blue - brightness) * 0.34 +

@@ -163,6 +163,6 @@ export const overhead = (
   fliers: readonly [Flier, Flier, Flier],
   birdColour: Colour = 0xffffff,
 ): Mover[] => [
-  ...fliers.map((flier, index) => passerBy(flier, [62, 76, 112][index]!, foot)),
+  ...fliers.map((flier, index) => passerBy(flier, [56, 68, 82][index]!, foot)),
   birds(70, foot - 6, birdColour),
 ];
