@@ -13,6 +13,8 @@ export interface SkyCharacter {
   clouds: readonly CloudKind[];
   /** How many stars show, from 0 to 1. */
   stars: number;
+  /** How tall its far clouds grow, if not to their full height. White peaks need a clear sky. */
+  towers?: number;
   /** One stands over it in spring. */
   rainbows?: boolean;
   byDay?: Sight;
@@ -26,6 +28,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x74407c,
     clouds: ['wisp', 'wisp'],
     stars: 1,
+    towers: 0.6,
     byNight: ['plough', 'milkyWay', 'comet', 'orion'],
   },
   grassland: {
@@ -57,13 +60,14 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['wisp', 'heap'],
     stars: 0.9,
     rainbows: true,
-    byNight: ['cross', 'milkyWay', 'comet', 'cassiopeia'],
+    byNight: ['cross', 'scorpion', 'comet', 'cassiopeia'],
   },
   snowyPeaks: {
     day: [0x2460c8, 0x5ca0ec, 0xd0e8fc],
     afterglow: 0x285480,
     clouds: ['heap', 'wisp'],
     stars: 1,
+    towers: 0.45,
     byNight: ['plough', 'milkyWay', 'cassiopeia', 'aurora'],
   },
   forest: {
@@ -87,6 +91,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x68487c,
     clouds: ['wisp', 'wisp'],
     stars: 0.3,
+    towers: 0.75,
     byNight: ['plough', 'searchlights', 'cassiopeia', 'orion'],
   },
   sportsField: {
@@ -125,6 +130,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x384888,
     clouds: ['wisp', 'wisp', 'heap'],
     stars: 1,
+    towers: 0.5,
     byDay: 'fog',
     byNight: ['plough', 'milkyWay', 'comet', 'aurora'],
   },

@@ -103,8 +103,7 @@ export function withCloudscape(
   if (hasRainbow) rainbow(sky, 62, top + HORIZON - 4, 66);
   for (const [x, foot, width, height] of night ? NIGHT_LAYERS : scape.layers)
     hang(stratus(width, height, tones.slice(0, 4), random), x, foot);
-  // Dry air builds no towers.
-  const growth = character.clouds.includes('heap') ? 0.88 + random() * 0.14 : 0.62;
+  const growth = character.towers ?? 0.88 + random() * 0.14;
   for (const [x, foot, width, height] of night ? [] : scape.heaps)
     hang(cumulus(width, Math.round(height * growth), tones, random), x, foot);
   return sky.draw(0, sky.height - land.height, land);

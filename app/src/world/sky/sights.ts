@@ -15,7 +15,7 @@ const band = (
 const constellation =
   (points: number[]) =>
   (sky: Backdrop): Fixture =>
-    band(sky, 36, Math.round(sky.horizon * 0.44), (pixels, sheer) => {
+    band(sky, 36, Math.round(sky.horizon * 0.48), (pixels, sheer) => {
       const stars = points.flatMap((x, at) => (at % 2 ? [] : [[x + 10, points[at + 1]!] as const]));
       stars
         .slice(1)
@@ -75,7 +75,7 @@ export const SIGHTS = {
     band(sky, Math.min(132, sky.horizon), 0, (pixels, sheer) => {
       const random = seededRandom(11);
       const { height } = pixels;
-      const middleAt = (y: number): number => sky.width * (0.06 + 0.56 * (y / height) ** 1.25);
+      const middleAt = (y: number): number => sky.width * (0.18 + 0.54 * (y / height) ** 1.1);
       const swellAt = (y: number): number => Math.min(1, 0.25 + (y / height) * 1.3);
       const veils = [
         sheer(0x7888f8, 0.09),
@@ -115,7 +115,7 @@ export const SIGHTS = {
     }),
 
   aurora: (sky: Backdrop) =>
-    band(sky, 70, Math.round(sky.horizon * 0.3), (pixels, sheer) => {
+    band(sky, 70, Math.round(sky.horizon * 0.37), (pixels, sheer) => {
       const random = seededRandom(4);
       const veils = (
         [

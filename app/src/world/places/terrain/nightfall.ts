@@ -9,8 +9,11 @@ export function nightfall(colour: Colour): Colour {
   // Snow, blossom and autumn leaves keep more of themselves, or night would hide the season.
   const snow = Math.max(0, Math.min(red, green, blue) - 200) * (blue >= red ? 0.9 : 0.3);
   const blossom = blue > green ? Math.max(0, Math.min(red - 200, red - green, 50)) : 0;
-  const warmth = Math.max(0, red - blue - 80) + Math.max(0, red - green - 40) * 0.6;
-  const gold = Math.max(0, Math.min(red - 20, green) - blue - 56);
+  const warmth = Math.max(0, red - blue - 96) + Math.max(0, red - green - 40) * 0.6;
+  const gold = Math.max(
+    0,
+    Math.min(red - 10, green) - blue - 30 - Math.min(42, Math.abs(red - green) * 1.2),
+  );
   const leaf = Math.max(0, Math.min((green - red) * 4, green - blue));
   return rgb(
     10 +
@@ -18,7 +21,7 @@ export function nightfall(colour: Colour): Colour {
       (red - brightness) * 0.36 +
       snow +
       blossom * 0.8 +
-      warmth * 0.26 +
+      warmth * 0.3 +
       gold * 0.42 -
       leaf * 0.15,
     16 +
