@@ -133,8 +133,7 @@ export function facingPairs(count: number, rightSide: readonly Mark[]): Mark[] {
 }
 
 /** The path of something thrown from one point to another. */
-export function arc([from, to]: Span, start: Mark, end: Mark, height: number): Key[] {
-  const parts = 8;
+export function arc([from, to]: Span, start: Mark, end: Mark, height: number, parts = 8): Key[] {
   return Array.from({ length: parts + 1 }, (_, part) => {
     const share = part / parts;
     return {

@@ -1,12 +1,15 @@
 import { type ActivityName, type Role } from '../chapter/plan';
+import { butterflies } from './butterflies';
+import { campfireNap } from './campfire';
 import { congaLine } from './congaLine';
 import { danceParty } from './danceParty';
-import { highFives, tag } from './games';
+import { fetchBall } from './fetch';
 import { groupPhoto } from './groupPhoto';
-import { picnic } from './picnic';
-import { theWave } from './theWave';
+import { highFives } from './highFives';
 import { movingDay } from './movingDay';
-import { butterflies, campfireNap, fetchBall } from './petPlay';
+import { picnic } from './picnic';
+import { tag } from './tag';
+import { theWave } from './theWave';
 import type { Script, Troupe } from './Troupe';
 
 /** Who has to be there besides the avatar. */

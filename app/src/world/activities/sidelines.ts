@@ -1,18 +1,12 @@
-// What lies behind the action, so that the action reads.
-import { isBaby, isHuman } from '../chapter/company';
+// What lies behind the action, so that the action reads, and those who look on.
+import { isHuman } from '../chapter/company';
 import type { Performer } from '../chapter/Performer';
-import type { Facing, Pose, Span } from '../chapter/plan';
+import type { Pose, Span } from '../chapter/plan';
 import { STAGE } from '../places/place';
-import { parkBench } from '../props/park';
 import { DUSK, HAZE } from '../props/veils';
-import { DEPTH, row, type Troupe } from './Troupe';
-
-/** Feet dangle over the ground, which lifts every face clear of the players in front. */
-const BENCH = { foot: 97, dangling: 93, seat: 89, spacing: 22, widest: 116 };
+import { DEPTH, type Troupe } from './Troupe';
 
 const DUSK_FALL_MS = 700;
-
-const hasLongLegs = ({ role }: Performer): boolean => isHuman(role) && !isBaby(role);
 
 /** Pales the land behind the players' heads, so that they stand out against any place. */
 export function haze(troupe: Troupe, span: Span): void {
@@ -28,51 +22,29 @@ export const screenOff = (troupe: Troupe, from: number, to: number): void =>
   haze(troupe, [from, to]);
 export const makeGarden = screenOff;
 
-/** Onlookers side by side on a bench, as near to `centre` as there is room for. */
-export class Gallery {
-  private readonly width: number;
-  private readonly centre: number;
+type Mood = 'watch' | 'point' | 'cheer' | 'laugh';
 
+/** Onlookers take the standing poses in turn, so that neighbours differ. */
+const REACTIONS: Record<Mood, { standing: Pose[]; seated: Pose; pet: Pose }> = {
+  watch: { standing: ['idle', 'clap'], seated: 'sit', pet: 'sit' },
+  point: { standing: ['pointUp', 'clap'], seated: 'sitPoint', pet: 'paw' },
+  cheer: { standing: ['hooray', 'cheer'], seated: 'sitCheer', pet: 'beg' },
+  laugh: { standing: ['giggle', 'clap'], seated: 'sitCheer', pet: 'beg' },
+};
+
+/** Onlookers where they are, some of them sitting on the ground. */
+export class Audience {
   constructor(
-    private readonly troupe: Troupe,
-    private readonly onlookers: readonly Performer[],
-    centre: number,
-    facing?: Facing,
-  ) {
-    const spacing = Math.min(BENCH.spacing, Math.floor(BENCH.widest / onlookers.length));
-    this.width = onlookers.length * spacing + 8;
-    const room = Math.max(0, (BENCH.widest + 8 - this.width) >> 1);
-    this.centre = Math.max(-room, Math.min(room, centre));
-    const marks = row(onlookers.length, spacing, 0, troupe.middle + this.centre);
-    // The small sit at the ends, where no raised arm hides them.
-    const small = onlookers.filter((onlooker) => !hasLongLegs(onlooker));
-    const tall = onlookers.filter(hasLongLegs).sort((a, b) => a.x - b.x);
-    [...small.slice(1), ...tall, ...small.slice(0, 1)].forEach((onlooker, rank) => {
-      onlooker.goByLane(marks[rank]![0], hasLongLegs(onlooker) ? BENCH.dangling : BENCH.seat);
-      if (facing) onlooker.face(facing);
-      else onlooker.faceTowards(troupe.middle + (hasLongLegs(onlooker) ? this.centre + 1 : 0));
-    });
-  }
+    private readonly standing: readonly Performer[],
+    private readonly seated: readonly Performer[],
+  ) {}
 
-  private hold(time: number, pose: Pose): void {
-    for (const onlooker of this.onlookers)
-      onlooker.until(time, isHuman(onlooker.role) ? pose : 'sit');
-  }
-
-  cheer([from, to]: Span): void {
-    this.hold(from, 'watch');
-    this.hold(to, 'root');
-  }
-
-  /** Keeps everyone seated to the end of `span`, through which the bench stands. */
-  close([from, to]: Span): void {
-    this.hold(to, 'watch');
-    if (this.onlookers.length === 0) return;
-    this.troupe.set(
-      parkBench(this.width),
-      [from, to + 300],
-      [this.centre, BENCH.foot],
-      DEPTH.backdrop,
+  /** Keeps everyone in `mood` until `time`, turned to the column `x`. */
+  react(mood: Mood, time: number, x: number): void {
+    const { standing, seated, pet } = REACTIONS[mood];
+    this.standing.forEach((one, rank) =>
+      one.faceTowards(x).until(time, standing[rank % standing.length]),
     );
+    for (const one of this.seated) one.faceTowards(x).until(time, isHuman(one.role) ? seated : pet);
   }
 }

@@ -81,33 +81,6 @@ export const STARTLE = stillProp('startle', () =>
   ),
 );
 
-/** Streaks of speed and kicked-up dust, behind someone who runs to the right. */
-export const DUST = stillProp('dust', () =>
-  new Pixels(18, 18).stamp(
-    0,
-    0,
-    rowsOf(`
-      .......wwwwwwwwww.
-      ..........ddddddd.
-      ..................
-      ..................
-      ..ww.wwwwwwwwww...
-      .......dddddddd...
-      ..................
-      ..................
-      ........wwwwwwww..
-      ...........ddddd..
-      ..................
-      ..........www.....
-      ....ww...wwwww.ww.
-      ...wwwd.wwwwwdwwww
-      ....dd.wwwdwwwwwwd
-      ww.....dwwwwwdwwdd
-      dd......ddddddddd.`),
-    { w: WHITE, d: 0xa89088 },
-  ),
-);
-
 export const CONFETTI: PropArt = {
   name: 'confetti',
   frameMs: 160,

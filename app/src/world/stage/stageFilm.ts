@@ -5,6 +5,7 @@ import { STAGE } from '../places/place';
 import { frameOf, paintFrame, type Film } from '../render/film';
 import { climateFilm } from './climate';
 import { figureCutouts } from './figures';
+import { firelit, isFirelit } from './firelight';
 import type { Surroundings } from './land';
 import { lit, standing } from './lit';
 import { cuesAt, figuresAt, postsAt } from './onStage';
@@ -20,6 +21,12 @@ export function stageFilm({ walk, photos, ...surroundings }: Staging): Film {
   const night = sky.light === 'night';
   const top = height - STAGE.height;
   const sceneryFilm = climateFilm(walk, surroundings);
+  const figureFilm: Film = (time) =>
+    figuresAt(walk, time).flatMap((figure) => {
+      const [body, ...shadow] = figureCutouts(figure, night, top);
+      const pixels = isFirelit(walk, time) ? firelit(body!.pixels, figure.facing) : body!.pixels;
+      return [{ ...body!, pixels }, ...shadow];
+    });
   return (time) => [
     ...sceneryFilm(time),
     ...postsAt(walk, time, width).flatMap((post) => signpostCutouts(post, top, night, photos)),
@@ -35,7 +42,7 @@ export function stageFilm({ walk, photos, ...surroundings }: Staging): Film {
       const spread = pixels.width === 1 && ({ x: 0, repeat: 'across' } as const);
       return { ...cutout, ...spread, opacity: opacity * (art.opacity ?? 1) };
     }),
-    ...figuresAt(walk, time).flatMap((figure) => figureCutouts(figure, night, top)),
+    ...figureFilm(time),
   ];
 }
 

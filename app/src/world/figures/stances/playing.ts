@@ -36,7 +36,7 @@ export const PLAYING = {
         [25, 25, 25 - beat, 20, 'open'],
       ],
       beat ? KNEE_UP : KICKED_BACK,
-      beat ? 'laugh' : 'squeal',
+      beat ? 'cheeky' : 'whoop',
       { headLean: beat },
     ),
   ),
@@ -64,7 +64,7 @@ export const PLAYING = {
         [10, 33, 7, 35, 'toeDown'],
         [20, 32, 23, 34, 'toeUp'],
       ],
-      'squeal',
+      'gasp',
     ),
   ),
   windUp: BEATS.map((beat) =>

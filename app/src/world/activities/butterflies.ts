@@ -1,0 +1,121 @@
+import type { Mark } from '../chapter/formations';
+import type { Performer } from '../chapter/Performer';
+import type { Span } from '../chapter/plan';
+import { BUTTERFLIES, flowerBedOn } from '../props/garden';
+import type { Key } from '../render/timeline';
+import { spring, SPRING_MS } from './leaps';
+import { Audience, haze } from './sidelines';
+import { DEPTH, type Troupe } from './Troupe';
+
+const LANE = 115;
+const CHASE_MS = 6500;
+const POUNCE = { from: 22, crouchMs: 400, height: 15 };
+const SETTLE = { flightMs: 600, restMs: 2000 };
+/** From a seated pet's feet to the tip of its nose. */
+const NOSE: Mark = [12, -12];
+/** The right side's places for one, two and three, from the outside in. Those in front sit. */
+const KNOTS: Mark[][] = [
+  [],
+  [[48, 107]],
+  [
+    [51, 111],
+    [37, 99],
+  ],
+  [
+    [52, 99],
+    [47, 115],
+    [32, 98],
+  ],
+];
+const SEATED_FROM = 110;
+/** The middle and the reach of each loop that a butterfly flies with nobody after it. */
+const LOOPS = [
+  { x: -4, y: 68, across: 13, down: 6 },
+  { x: -34, y: 57, across: 16, down: 4 },
+  { x: 34, y: 55, across: 16, down: 4 },
+];
+const LOOP_STEP_MS = 300;
+
+function gather(troupe: Troupe): Audience {
+  const { people } = troupe;
+  const onTheRight = people.length >> 1 || 1;
+  const left = KNOTS[people.length - onTheRight]!.map(([x, y]): Mark => [-x, y]);
+  const placed = troupe.send(people, [...left, ...KNOTS[onTheRight]!]);
+  return new Audience(
+    placed.filter(({ y }) => y < SEATED_FROM),
+    placed.filter(({ y }) => y >= SEATED_FROM),
+  );
+}
+
+/** One leap at a butterfly, which dips to tease and is gone at the last. Returns its flight. */
+function pounce(pet: Performer, middle: number, isAlone: boolean): Key[] {
+  const way = Math.sign(middle - pet.x);
+  const { x, time } = pet.faceTowards(middle);
+  pet.play('pounce', POUNCE.crouchMs);
+  const leftAt = pet.time;
+  spring(pet, POUNCE.height, isAlone ? 28 : 12);
+  const escape = x + way * (isAlone ? 34 : 22);
+  const flight = [
+    { at: time, x: x + way * 22, y: LANE - 16 },
+    { at: leftAt, x: x + way * 21, y: LANE - 12 },
+    { at: leftAt + SPRING_MS / 2, x: escape, y: LANE - 29 },
+    { at: pet.time, x: middle + way * 6, y: LANE - 36 },
+  ];
+  pet.go(middle + (isAlone ? way : -way) * POUNCE.from, LANE, 'run');
+  return flight;
+}
+
+function loop(index: number, middle: number, [from, to]: Span): Key[] {
+  const { x, y, across, down } = LOOPS[index]!;
+  return Array.from({ length: 2 + (to - from) / LOOP_STEP_MS }, (_, step) => ({
+    at: from + step * LOOP_STEP_MS,
+    x: middle + x + across * Math.sin(step * 0.4 + index * 2.4),
+    y: y + down * Math.sin(step * 0.8 + index) + (step % 2) * 2,
+  }));
+}
+
+/** The pets leap and miss, until one sits still and the butterfly lands on its nose. */
+export function butterflies(troupe: Troupe): number {
+  const { pets, middle, ground } = troupe;
+  const setUpAt = troupe.time;
+  const audience = gather(troupe);
+  const hunters = troupe.send(pets, [
+    [-POUNCE.from, LANE],
+    [POUNCE.from, LANE],
+  ]);
+  const start = Math.max(...hunters.map(({ time }) => time)) + 300;
+
+  const flight: Key[] = [{ at: setUpAt, x: middle, y: LANE - 34 }];
+  const peaks: number[] = [];
+  let freeAt = start;
+  for (let turn = 0; freeAt < start + CHASE_MS; turn++) {
+    const pet = hunters[turn % hunters.length]!;
+    pet.faceTowards(middle).until(freeAt, 'beg');
+    const peakAt = pet.time + POUNCE.crouchMs + SPRING_MS / 2;
+    flight.push(...pounce(pet, middle, hunters.length === 1));
+    freeAt = pet.time;
+    audience.react('point', peakAt - 200, middle);
+    audience.react(turn % 2 ? 'laugh' : 'cheer', freeAt, middle);
+    peaks.push(peakAt);
+  }
+
+  const host = hunters.at(-1)!;
+  const way = Math.sign(middle - host.x);
+  host.until(freeAt, 'beg').go(middle - way * 8, LANE);
+  const landedAt = freeAt + SETTLE.flightMs;
+  const end = landedAt + SETTLE.restMs;
+  const nose = { x: host.x + way * NOSE[0], y: LANE + NOSE[1] };
+  flight.push({ at: landedAt, ...nose }, { at: end - 300, ...nose });
+  flight.push({ at: end + 300, x: middle, y: LANE - 50 });
+  for (const pet of hunters) pet.faceTowards(middle).until(end, pet === host ? 'sit' : 'beg');
+  audience.react('point', landedAt, middle);
+  audience.react('laugh', end, middle);
+
+  const span = [setUpAt, end + 300] as const;
+  BUTTERFLIES.forEach((butterfly, index) =>
+    troupe.move(butterfly, span, index ? loop(index - 1, middle, span) : flight, DEPTH.air, 300),
+  );
+  troupe.set(flowerBedOn(ground), span, [0, 100], DEPTH.backdrop);
+  haze(troupe, span);
+  return peaks[1]!;
+}

@@ -1,0 +1,95 @@
+import { isBaby } from '../chapter/company';
+import type { Mark } from '../chapter/formations';
+import type { Performer } from '../chapter/Performer';
+import type { Span } from '../chapter/plan';
+import { BIG_TENT, FESTOON, LOG_SEAT, toastingStick } from '../props/camp';
+import { SNORES } from '../props/effects';
+import { BONFIRE, EMBERS, FIRE_BOWL, FIRE_GLOW, LANTERN } from '../props/fires';
+import { mirroredProp } from '../props/propArt';
+import { dusk } from './sidelines';
+import { DEPTH, type Troupe } from './Troupe';
+
+const HEARTH = 110;
+const EVENING = { toastMs: 3400, staggerMs: 350, munchMs: 1500, stretchMs: 900, ms: 10_000 };
+/** The right side's seats for one, two and three. The left is its mirror. */
+const SEATS: Mark[][] = [
+  [],
+  [[30, 108]],
+  [
+    [24, 101],
+    [44, 109],
+  ],
+  [
+    [21, 98],
+    [36, 105],
+    [51, 113],
+  ],
+];
+/** Anyone farther from the fire has a mug instead of a stick. */
+const STICK_REACH = 46;
+const HAND = { ahead: 8, grown: 9, child: 7 };
+const PET_BEDS: Mark[] = [
+  [25, 117],
+  [-25, 117],
+];
+
+/** Toasts a marshmallow over the flames, or keeps warm with a mug, and then nods off. */
+function spendEvening(troupe: Troupe, person: Performer, [from, to]: Span, rank: number): void {
+  const { role, x, y } = person;
+  const away = Math.abs(x - troupe.middle);
+  const side = Math.sign(x - troupe.middle);
+  const hasStick = troupe.ground !== 'floor' && away < STICK_REACH && !isBaby(role);
+  const brownedAt = from + EVENING.toastMs + rank * EVENING.staggerMs;
+  if (hasStick) {
+    const hand = y - HAND[role.species === 'human' && role.age === 'child' ? 'child' : 'grown'];
+    // Those behind the fire hold theirs over it, and those beside it hold theirs to its flank.
+    const [tipX, tipY] = y < HEARTH - 7 ? [5, HEARTH - 25] : [10, HEARTH - 15];
+    const length = away - HAND.ahead - tipX;
+    const stick = toastingStick(length, hand - tipY, brownedAt - person.time);
+    const centre = troupe.middle + side * (tipX + (length >> 1) - 1);
+    const keys = [{ at: from, x: centre, y: hand + 1 }];
+    troupe.move(side < 0 ? stick : mirroredProp(stick), [person.time, brownedAt], keys, y + 1);
+  }
+  person.until(brownedAt, hasStick ? 'toastMallow' : 'cocoa');
+  person.play(hasStick ? 'munch' : 'cocoa', EVENING.munchMs);
+  if (rank % 2 === 0) person.play('stretch', EVENING.stretchMs);
+  person.until(to, 'nod');
+}
+
+export function campfireNap(troupe: Troupe): number {
+  const { people, pets, ground } = troupe;
+  const isWild = ['grass', 'sand', 'snow'].includes(ground);
+  const isIndoors = ground === 'floor';
+  const setUpAt = troupe.time;
+  const onTheLeft = people.length >> 1;
+  const seats = [
+    ...SEATS[onTheLeft]!.map(([x, y]): Mark => [-x, y]),
+    ...SEATS[people.length - onTheLeft]!,
+  ];
+  const sitters = troupe.send(people, seats);
+  troupe.send(pets, PET_BEDS);
+  const start = troupe.time;
+  const end = start + EVENING.ms;
+  const span = [setUpAt, end + 300] as const;
+  const lit = [start - 300, span[1]] as const;
+
+  sitters.forEach((person, rank) => {
+    const { x, y } = person;
+    const seat: Mark = [x - troupe.middle + Math.sign(x - troupe.middle), y - 1];
+    if (!isBaby(person.role)) troupe.set(LOG_SEAT, [person.time - 300, span[1]], seat, DEPTH.backdrop + 1);
+    spendEvening(troupe, person, [start, end], rank);
+  });
+  pets.forEach((pet, rank) => {
+    pet.until(start + 1500 + rank * 900, rank ? 'sit' : 'beg').until(end, 'sleep');
+  });
+  for (const { x, y, clips } of [sitters[0]!, ...sitters.slice(1).slice(-1)])
+    troupe.flash(SNORES, [clips.at(-1)!.from + 200, end], x + 2, y - 31);
+
+  dusk(troupe, span);
+  if (isWild || isIndoors) troupe.set(BIG_TENT, span, [-37, 95], DEPTH.floor);
+  else troupe.set(FESTOON, span, [0, 97], DEPTH.floor);
+  for (const { art, foot } of FIRE_GLOW) troupe.set(art, lit, [0, HEARTH + foot], DEPTH.screen);
+  troupe.set(isWild ? BONFIRE : isIndoors ? LANTERN : FIRE_BOWL, lit, [0, HEARTH + 2], HEARTH - 12);
+  if (!isIndoors) troupe.set(EMBERS, lit, [0, HEARTH - 22], DEPTH.backdrop);
+  return start + 2000;
+}

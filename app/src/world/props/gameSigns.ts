@@ -1,0 +1,136 @@
+// The ball, and the comic-strip signs of a game. They give their own light.
+import { outlined } from '../figures/ink';
+import { glow } from '../pixels/colour';
+import { Pixels } from '../pixels/Pixels';
+import { flipbook, paintFrames, sprite } from '../places/terrain/drawing';
+import { INK, stillProp, type PropArt } from './propArt';
+
+const PAINTS = {
+  w: glow(0xffffff),
+  y: glow(0xffd23f),
+  o: glow(0xff8a2a),
+  r: glow(0xe8364a),
+  d: glow(0xb02040),
+};
+
+const framed = (picture: Pixels): Pixels =>
+  outlined(new Pixels(picture.width + 2, picture.height + 2).draw(1, 1, picture));
+
+/** The size of the one in a thrower's hand. */
+export const BALL = stillProp('ball', () =>
+  framed(
+    sprite('.TTT. TwTTT TTwTg TTwgg .Tgg.', { ...PAINTS, T: glow(0xd8f03c), g: glow(0x8fc02a) }),
+  ),
+);
+
+export const BALL_SHADOW: PropArt = {
+  ...stillProp('ball shadow', () => sprite('.kkk. kkkkk', { k: INK })),
+  opacity: 0.28,
+};
+
+export const TRAIL_DOT = stillProp('trail dot', () => sprite('.o. owo .o.', PAINTS));
+
+/** Points down at whoever is chasing. */
+export const IT_BADGE = stillProp('it badge', () =>
+  framed(
+    sprite(
+      `
+      .rrrrrrrrrrr.
+      rrwwrwwwwwwrr
+      rrwwrrrwwrrrr
+      rrwwrrrwwrrrr
+      rrwwrrrwwrrrr
+      rrwwrrrwwrrrr
+      .ddddrrrdddd.
+      .....drd.....
+      ......d......`,
+      PAINTS,
+    ),
+  ),
+);
+
+export const TAG_SHOUT = stillProp('tag shout', () =>
+  framed(
+    sprite(
+      `
+      ...............wwww..ww
+      ........wwww..ww..ww.ww
+      wwwwww.ww..ww.yy.....yy
+      wwwwww.yy..yy.yy.yyy.yy
+      ..yy...yyyyyy.yy..yy.oo
+      ..yy...yyyyyy.oo..oo...
+      ..yy...oo..oo..oooo..oo
+      ..oo...oo..oo........oo
+      ..oo...................`,
+      PAINTS,
+    ),
+  ),
+);
+
+/** For a touch: a paw on a palm, or a hand on a back. */
+export const SPARK: PropArt = {
+  name: 'spark',
+  frameMs: 160,
+  paint: () =>
+    flipbook(
+      `
+      ......o......|.............
+      ......y......|..o...o...o..
+      ..o..oyo..o..|...y..y..y...
+      ...yoyyyoy...|...oyoyoyo...
+      ...oywwwyo...|....ywwwy....
+      .ooywwwwwyoo.|..oywwwwwyo..
+      oyyywwwwwyyyo|.oyywwwwwyyo.
+      .ooywwwwwyoo.|..oywwwwwyo..
+      ...oywwwyo...|....ywwwy....
+      ...yoyyyoy...|...oyoyoyo...
+      ..o..oyo..o..|...y..y..y...
+      ......y......|..o...o...o..
+      ......o......|.............`,
+      PAINTS,
+    ),
+};
+
+const RAYS = [
+  [0, -1],
+  [0.6, -0.8],
+  [-0.6, -0.8],
+] as const;
+
+/** Lies behind two palms, which meet at its middle, and throws rays up over the heads. */
+export const SLAP: PropArt = {
+  name: 'slap',
+  frameMs: 140,
+  paint: () =>
+    paintFrames(2, 27, 27, (frame, step) => {
+      const [x, y] = [13, 15];
+      for (let row = -8; row <= 8; row++) {
+        for (let column = -8; column <= 8; column++) {
+          const turn = (Math.atan2(row, column) / Math.PI) * 4 + 8 + step / 2;
+          const share = Math.hypot(column, row) / (5 + 6 * Math.abs((turn % 1) - 0.5));
+          const paint = share < 0.66 ? PAINTS.w : PAINTS.y;
+          if (share <= 1) frame.dot(x + column, y + row, paint);
+        }
+      }
+      for (const [across, up] of RAYS) {
+        const at = (reach: number): [number, number] => [x + across * reach, y + up * reach];
+        frame.line(...at(10 + step), ...at(12 + step), PAINTS.y);
+      }
+    }).map((frame) => outlined(frame).recoloured((colour) => (Object.values(PAINTS).includes(colour) ? colour : PAINTS.o))),
+};
+
+/** Kicked up behind someone who runs to the right. */
+export const DUST: PropArt = {
+  name: 'dust',
+  frameMs: 140,
+  paint: () =>
+    flipbook(
+      `
+      ........ww....|.......www....
+      ...ww..wwww...|.ww...wwwww...
+      ..wwwd.wwwwd.w|.dd...wwwwd.ww
+      ...dd.wwwwddww|....ww.wddwwww
+      w......dddd.dd|....dd..d..ddd`,
+      { w: 0xffffff, d: 0xb8a8a8 },
+    ),
+};

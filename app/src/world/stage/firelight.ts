@@ -1,0 +1,32 @@
+// Figures who sit facing a fire.
+import type { Facing, Walk } from '../chapter/plan';
+import { channels, CLEAR, rgb, type Colour } from '../pixels/colour';
+import type { Pixels } from '../pixels/Pixels';
+
+const RIM = 0xf89848;
+
+export const isFirelit = ({ cues }: Walk, time: number): boolean =>
+  cues.some(({ art, from, to }) => art.warmsFigures && from <= time && time < to);
+
+export function warmed(colour: Colour): Colour {
+  const [red, green, blue] = channels(colour);
+  return rgb(14 + red * 1.04, 2 + green * 0.9, blue * 0.72);
+}
+
+const pictures = new WeakMap<Pixels, Pixels>();
+
+/** Warmer all over, with a bright edge just inside the outline on the side that it faces. */
+export function firelit(figure: Pixels, facing: Facing): Pixels {
+  let lit = pictures.get(figure);
+  if (lit) return lit;
+  lit = figure.recoloured(warmed);
+  const [edge, inwards] = facing === 'left' ? [0, 1] : [figure.width - 1, -1];
+  for (let y = 0; y < figure.height; y++) {
+    let x = edge;
+    while (x >= 0 && x < figure.width && figure.at(x, y) === CLEAR) x += inwards;
+    const isInside = [-1, 1].every((step) => figure.at(x + inwards, y + step) !== CLEAR);
+    if (isInside) lit.dot(x + inwards, y, RIM);
+  }
+  pictures.set(figure, lit);
+  return lit;
+}
