@@ -50,8 +50,7 @@ export class Troupe {
   /** Sends performers to marks without crossing, facing the middle. Returns them left to right. */
   send(performers: readonly Performer[], marks: readonly Mark[]): Performer[] {
     const taken = marks.slice(0, performers.length).sort((a, b) => a[0] - b[0]);
-    return [...performers]
-      .sort((a, b) => a.x - b.x)
+    return leftToRight(performers)
       .map((performer, index) => {
         const [x, y] = taken[index]!;
         return performer.go(this.middle + x, y).faceTowards(this.middle);
@@ -115,6 +114,9 @@ export class Troupe {
     this.move(art, span, [{ at: span[0], x: this.middle + x, y }], depth, FADE_MS);
   }
 }
+
+export const leftToRight = (performers: readonly Performer[]): Performer[] =>
+  [...performers].sort((a, b) => a.x - b.x);
 
 /** Marks side by side around `centre`. */
 export function row(count: number, spacing: number, y: number, centre = 0): Mark[] {

@@ -1,49 +1,49 @@
 import type { Mark } from '../chapter/formations';
 import type { Performer } from '../chapter/Performer';
 import type { Span } from '../chapter/plan';
-import { BUTTERFLIES, flowerBedOn } from '../props/garden';
+import { BUTTERFLIES, flowersOn } from '../props/garden';
 import type { Key } from '../render/timeline';
 import { spring, SPRING_MS } from './leaps';
 import { Audience, haze } from './sidelines';
 import { DEPTH, type Troupe } from './Troupe';
 
-const LANE = 115;
+const LANE = 114;
 const CHASE_MS = 6500;
-const POUNCE = { from: 22, crouchMs: 400, height: 15 };
+const POUNCE = { from: 18, crouchMs: 400, height: 12 };
 const SETTLE = { flightMs: 600, restMs: 2000 };
 /** From a seated pet's feet to the tip of its nose. */
-const NOSE: Mark = [12, -12];
-/** The right side's places for one, two and three, from the outside in. Those in front sit. */
+const NOSE: Mark = [11, -12];
+/** The right side's places for one, two and three, from the outside in. All but the last sit. */
 const KNOTS: Mark[][] = [
   [],
-  [[48, 107]],
+  [[47, 106]],
   [
-    [51, 111],
-    [37, 99],
+    [49, 111],
+    [33, 98],
   ],
   [
-    [52, 99],
-    [47, 115],
-    [32, 98],
+    [50, 114],
+    [37, 104],
+    [25, 95],
   ],
 ];
-const SEATED_FROM = 110;
+/** Flowers stand this far inside the innermost of a knot. */
+const FLOWERS = { inset: 18, y: 95 };
 /** The middle and the reach of each loop that a butterfly flies with nobody after it. */
 const LOOPS = [
-  { x: -4, y: 68, across: 13, down: 6 },
-  { x: -34, y: 57, across: 16, down: 4 },
-  { x: 34, y: 55, across: 16, down: 4 },
+  { x: 0, y: 66, across: 9, down: 4 },
+  { x: -30, y: 60, across: 11, down: 3 },
+  { x: 30, y: 58, across: 11, down: 3 },
 ];
 const LOOP_STEP_MS = 300;
 
-function gather(troupe: Troupe): Audience {
-  const { people } = troupe;
-  const onTheRight = people.length >> 1 || 1;
-  const left = KNOTS[people.length - onTheRight]!.map(([x, y]): Mark => [-x, y]);
-  const placed = troupe.send(people, [...left, ...KNOTS[onTheRight]!]);
+function gather(troupe: Troupe, [left, right]: Mark[][]): Audience {
+  const placed = troupe.send(troupe.people, [...left!, ...right!]);
+  const seats = [left!, right!].flatMap((knot) => knot.slice(0, -1));
+  const seated = placed.filter(({ x }) => seats.some(([seat]) => troupe.middle + seat === x));
   return new Audience(
-    placed.filter(({ y }) => y < SEATED_FROM),
-    placed.filter(({ y }) => y >= SEATED_FROM),
+    placed.filter((one) => !seated.includes(one)),
+    seated,
   );
 }
 
@@ -53,13 +53,13 @@ function pounce(pet: Performer, middle: number, isAlone: boolean): Key[] {
   const { x, time } = pet.faceTowards(middle);
   pet.play('pounce', POUNCE.crouchMs);
   const leftAt = pet.time;
-  spring(pet, POUNCE.height, isAlone ? 28 : 12);
-  const escape = x + way * (isAlone ? 34 : 22);
+  spring(pet, POUNCE.height, isAlone ? 32 : 16);
+  const escape = x + way * (isAlone ? 32 : 24);
   const flight = [
     { at: time, x: x + way * 22, y: LANE - 16 },
     { at: leftAt, x: x + way * 21, y: LANE - 12 },
-    { at: leftAt + SPRING_MS / 2, x: escape, y: LANE - 29 },
-    { at: pet.time, x: middle + way * 6, y: LANE - 36 },
+    { at: leftAt + SPRING_MS / 2, x: escape, y: LANE - 25 },
+    { at: pet.time, x: middle + way * 6, y: LANE - 32 },
   ];
   pet.go(middle + (isAlone ? way : -way) * POUNCE.from, LANE, 'run');
   return flight;
@@ -76,9 +76,14 @@ function loop(index: number, middle: number, [from, to]: Span): Key[] {
 
 /** The pets leap and miss, until one sits still and the butterfly lands on its nose. */
 export function butterflies(troupe: Troupe): number {
-  const { pets, middle, ground } = troupe;
+  const { people, pets, middle, ground } = troupe;
   const setUpAt = troupe.time;
-  const audience = gather(troupe);
+  const onTheLeft = people.length >> 1;
+  const knots = [
+    KNOTS[onTheLeft]!.map(([x, y]): Mark => [-x, y]),
+    KNOTS[people.length - onTheLeft]!,
+  ];
+  const audience = gather(troupe, knots);
   const hunters = troupe.send(pets, [
     [-POUNCE.from, LANE],
     [POUNCE.from, LANE],
@@ -115,7 +120,10 @@ export function butterflies(troupe: Troupe): number {
   BUTTERFLIES.forEach((butterfly, index) =>
     troupe.move(butterfly, span, index ? loop(index - 1, middle, span) : flight, DEPTH.air, 300),
   );
-  troupe.set(flowerBedOn(ground), span, [0, 100], DEPTH.backdrop);
+  knots.forEach((knot, side) => {
+    const inside = Math.abs(knot.at(-1)?.[0] ?? 54) - FLOWERS.inset;
+    troupe.set(flowersOn(ground), span, [side ? inside : -inside, FLOWERS.y], DEPTH.backdrop);
+  });
   haze(troupe, span);
   return peaks[1]!;
 }

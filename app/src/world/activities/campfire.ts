@@ -22,15 +22,15 @@ const SEATS: Mark[][] = [
   [
     [21, 98],
     [36, 105],
-    [51, 113],
+    [50, 113],
   ],
 ];
 /** Anyone farther from the fire has a mug instead of a stick. */
 const STICK_REACH = 46;
 const HAND = { ahead: 8, grown: 9, child: 7 };
 const PET_BEDS: Mark[] = [
-  [25, 117],
-  [-25, 117],
+  [25, 116],
+  [-25, 116],
 ];
 
 /** Toasts a marshmallow over the flames, or keeps warm with a mug, and then nods off. */
@@ -86,7 +86,7 @@ export function campfireNap(troupe: Troupe): number {
     troupe.flash(SNORES, [clips.at(-1)!.from + 200, end], x + 2, y - 31);
 
   dusk(troupe, span);
-  if (isWild || isIndoors) troupe.set(BIG_TENT, span, [-37, 95], DEPTH.floor);
+  if (isWild || isIndoors) troupe.set(BIG_TENT, span, [-39, 94], DEPTH.floor);
   else troupe.set(FESTOON, span, [0, 97], DEPTH.floor);
   for (const { art, foot } of FIRE_GLOW) troupe.set(art, lit, [0, HEARTH + foot], DEPTH.screen);
   troupe.set(isWild ? BONFIRE : isIndoors ? LANTERN : FIRE_BOWL, lit, [0, HEARTH + 2], HEARTH - 12);

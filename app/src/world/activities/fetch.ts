@@ -6,36 +6,37 @@ import { spring, SPRING_MS } from './leaps';
 import { Audience, haze } from './sidelines';
 import { arc, DEPTH, type Troupe } from './Troupe';
 
-const LANE = 115;
-const MARKS = { thrower: 47, home: 23, takeOff: -25 };
+const LANE = 114;
+const MARKS = { thrower: 43, home: 18, takeOff: -31 };
 const THROW = { ms: 1200, letGoMs: 800 };
 /** How high each throw goes, and the leap that meets it. */
 const THROWS = [
-  { height: 40, leap: 16 },
-  { height: 46, leap: 20 },
+  { height: 40, leap: 13 },
+  { height: 46, leap: 16 },
 ];
-const LEAP_LENGTH = 20;
+const LEAP_LENGTH = 16;
 const FUSS_MS = 900;
 const HAND: Mark = [-11, -18];
 const MOUTH: Mark = [11, -6];
-const TRAIL = { dots: 14, lingerMs: 1300 };
-/** From the right, every other one sits, so that no raised arm is at a neighbour's face. */
-const BANK = { centre: -3, spacing: 21, width: 64, standing: 98, seated: 102 };
-const SPARE_PET: Mark = [-4, 105];
+const TRAIL = { dots: 14, lingerMs: 1700 };
+/** Onlookers' places, taken in this order. They leave the air over the catch clear. */
+const BANK: Mark[] = [
+  [17, 96],
+  [-4, 98],
+  [-20, 95],
+  [53, 96],
+  [33, 95],
+];
+const SEAT = BANK[1]!;
+const SPARE_PET = { beside: [-24, 97], inFront: [8, 104] } satisfies Record<string, Mark>;
 
 function lineTheBank(troupe: Troupe, friends: readonly Performer[], pets: Performer[]): Audience {
-  const spacing = Math.min(BANK.spacing, BANK.width / Math.max(1, friends.length - 1));
-  const isSeated = (rank: number): boolean => rank % 2 === 1;
-  const marks = friends.map((_, rank): Mark => [
-    BANK.centre + Math.round((rank - (friends.length - 1) / 2) * spacing),
-    isSeated(rank) ? BANK.seated : BANK.standing,
-  ]);
-  const placed = troupe.send(friends, marks);
-  const besideThem: Mark = [(marks[0]?.[0] ?? 20) - 20, BANK.seated];
-  troupe.send(pets, [friends.length > 3 ? SPARE_PET : besideThem]);
+  const placed = troupe.send(friends, BANK);
+  troupe.send(pets, [friends.length > 2 ? SPARE_PET.inFront : SPARE_PET.beside]);
+  const seated = placed.filter(({ y }) => y === SEAT[1]);
   return new Audience(
-    placed.filter((_, rank) => !isSeated(rank)),
-    [...placed.filter((_, rank) => isSeated(rank)), ...pets],
+    placed.filter((friend) => !seated.includes(friend)),
+    [...seated, ...pets],
   );
 }
 

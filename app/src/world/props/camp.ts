@@ -21,7 +21,7 @@ export const LOG_SEAT = stillProp('log seat', () =>
   ),
 );
 
-const BROWNING = [0xfffaf0, 0xffecc0, 0xf8cc80, 0xe09c48];
+const BROWNING = [0xfffaf0, 0xffe0a0, 0xf0b860, 0xd08438];
 
 /** Held at its lower left end. The marshmallow, `length` on and `rise` up, browns over `ms`. */
 export function toastingStick(length: number, rise: number, ms: number): PropArt {
@@ -40,11 +40,11 @@ const INSIDE = [0xffe9a0, 0xffc060, 0xe88840].map(glow);
 
 /** A ridge tent with its flaps tied back and a lamp inside, its door towards the fire. */
 export const BIG_TENT = stillProp('tent', () => {
-  const [width, height, peak, ridge] = [52, 42, 32, 16];
+  const [width, height, peak, ridge] = [48, 44, 27, 11];
   const tent = new Pixels(width, height);
   for (let y = 6; y < height - 1; y++) {
     const reach = Math.round((y - 6) * 0.52);
-    const back = peak - ridge - Math.round(reach * 0.8);
+    const back = peak - ridge - Math.round(reach * 0.74);
     if (y > 7) tent.rect(back, y, peak - back, 1, CANVAS.shade).dot(back + 8, y, CANVAS.base);
     tent.rect(peak - reach, y, reach + 1, 1, CANVAS.base).rect(peak + 1, y, reach, 1, CANVAS.lit);
     tent.dot(peak - reach, y, CANVAS.seam);

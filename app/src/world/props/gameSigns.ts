@@ -28,7 +28,7 @@ export const BALL_SHADOW: PropArt = {
   opacity: 0.28,
 };
 
-export const TRAIL_DOT = stillProp('trail dot', () => sprite('.o. owo .o.', PAINTS));
+export const TRAIL_DOT = stillProp('trail dot', () => sprite('.kk. kwwk kwwk .kk.', { ...PAINTS, k: glow(0x4c4478) }));
 
 /** Points down at whoever is chasing. */
 export const IT_BADGE = stillProp('it badge', () =>
@@ -67,28 +67,42 @@ export const TAG_SHOUT = stillProp('tag shout', () =>
   ),
 );
 
-/** For a touch: a paw on a palm, or a hand on a back. */
+/** For a hand that lands on a back. */
 export const SPARK: PropArt = {
   name: 'spark',
   frameMs: 160,
   paint: () =>
     flipbook(
       `
-      ......o......|.............
-      ......y......|..o...o...o..
-      ..o..oyo..o..|...y..y..y...
-      ...yoyyyoy...|...oyoyoyo...
-      ...oywwwyo...|....ywwwy....
-      .ooywwwwwyoo.|..oywwwwwyo..
-      oyyywwwwwyyyo|.oyywwwwwyyo.
-      .ooywwwwwyoo.|..oywwwwwyo..
-      ...oywwwyo...|....ywwwy....
-      ...yoyyyoy...|...oyoyoyo...
-      ..o..oyo..o..|...y..y..y...
-      ......y......|..o...o...o..
-      ......o......|.............`,
+      ....y....|.........
+      ....y....|.y.....y.
+      ...ywy...|..yyyyy..
+      ..ywwwy..|..ywwwy..
+      yywwwwwyy|..ywwwy..
+      ..ywwwy..|..ywwwy..
+      ...ywy...|..yyyyy..
+      ....y....|.y.....y.
+      ....y....|.........`,
       PAINTS,
-    ),
+    ).map(framed),
+};
+
+/** Stands over a paw that meets a palm. */
+export const TWINKLE: PropArt = {
+  name: 'twinkle',
+  frameMs: 200,
+  paint: () =>
+    flipbook(
+      `
+      ...y...|.......
+      ...y...|...y...
+      ..ywy..|..ywy..
+      yywwwyy|.ywwwy.
+      ..ywy..|..ywy..
+      ...y...|...y...
+      ...y...|.......`,
+      PAINTS,
+    ).map(framed),
 };
 
 const RAYS = [
@@ -107,16 +121,16 @@ export const SLAP: PropArt = {
       for (let row = -8; row <= 8; row++) {
         for (let column = -8; column <= 8; column++) {
           const turn = (Math.atan2(row, column) / Math.PI) * 4 + 8 + step / 2;
-          const share = Math.hypot(column, row) / (5 + 6 * Math.abs((turn % 1) - 0.5));
-          const paint = share < 0.66 ? PAINTS.w : PAINTS.y;
+          const share = Math.hypot(column, row) / (5.4 + 6.4 * Math.abs((turn % 1) - 0.5));
+          const paint = share < 0.74 ? PAINTS.w : PAINTS.y;
           if (share <= 1) frame.dot(x + column, y + row, paint);
         }
       }
       for (const [across, up] of RAYS) {
         const at = (reach: number): [number, number] => [x + across * reach, y + up * reach];
-        frame.line(...at(10 + step), ...at(12 + step), PAINTS.y);
+        frame.line(...at(11 + step), ...at(12 + step), PAINTS.y);
       }
-    }).map((frame) => outlined(frame).recoloured((colour) => (Object.values(PAINTS).includes(colour) ? colour : PAINTS.o))),
+    }).map(outlined),
 };
 
 /** Kicked up behind someone who runs to the right. */

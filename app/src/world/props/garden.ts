@@ -7,16 +7,16 @@ import { flipbook, rowsOf } from '../places/terrain/drawing';
 import { INK, stillProp, type PropArt } from './propArt';
 
 const WINGS = `
-  ...............|...............|...............
-  .aaa..k.k..aaa.|......k.k......|.aaa..k.k..aaa.
-  .awaa..k..aawa.|...aa..k..aa...|.awaa..k..aawa.
-  .aabba.k.abbaa.|...awa.k.awa...|.aabba.k.abbaa.
-  ..abbbakabbba..|...abbakabba...|..abbbakabbba..
-  ...aaaakaaaa...|....aaakaaa....|...aaaakaaaa...
-  ...dbbakabbd...|....dbakabd....|...dbbakabbd...
-  ...dwd.k.dwd...|....dd.k.dd....|...dwd.k.dwd...
-  ....d.....d....|...............|....d.....d....
-  ...............|...............|...............`;
+  .............|.............
+  .aaa.....aaa.|.............
+  .awaa...aawa.|...aa...aa...
+  .aabbakabbaa.|...awakawa...
+  ..abbakabba..|...abbkbba...
+  ...aaakaaa...|....aakaa....
+  ..dbbakabbd..|....dbkbd....
+  ..dwd...dwd..|....d...d....
+  ...d.....d...|.............
+  .............|.............`;
 
 /** The first is the one that the pets chase, in a blue that shows against every coat. */
 export const BUTTERFLIES: PropArt[] = [0x2cb4ff, 0xff5cb0, 0xff9020, 0xffdc30].map(
@@ -34,8 +34,8 @@ export const BUTTERFLIES: PropArt[] = [0x2cb4ff, 0xff5cb0, 0xff9020, 0xffdc30].m
   }),
 );
 
-const DAISY = rowsOf('.pPp. ppypP .ppp.');
-const CUP = rowsOf('p.P.P ppPPP .ppP.');
+const DAISY = rowsOf('.pPP. ppyPP ppypp .ppp.');
+const CUP = rowsOf('p.P.P ppPPP pppPP .ppP.');
 const SPIKE = rowsOf('..P.. ..pP. .pP.. ..pP. .ppP.');
 
 interface Planting {
@@ -43,7 +43,7 @@ interface Planting {
   leaves: [light: Colour, base: Colour, shade: Colour];
   blooms: [rows: string[], colour: Colour][];
   /** For ground on which nothing grows. */
-  isBoxed?: boolean;
+  isPotted?: boolean;
 }
 
 const MEADOW: Planting = {
@@ -53,10 +53,9 @@ const MEADOW: Planting = {
     [DAISY, 0xfff4f0],
     [CUP, 0xf04858],
     [SPIKE, 0x9c6cf0],
-    [DAISY, 0xff8cc0],
   ],
 };
-const PLANTER: Planting = { ...MEADOW, name: 'planter', isBoxed: true };
+const PLANTER: Planting = { ...MEADOW, name: 'planter', isPotted: true };
 const PLANTINGS: Record<GroundKind, Planting> = {
   grass: MEADOW,
   paving: PLANTER,
@@ -83,37 +82,34 @@ const PLANTINGS: Record<GroundKind, Planting> = {
 
 /** The column of each stem, and how tall it is. */
 const STEMS = [
-  [4, 7],
-  [10, 11],
-  [16, 8],
-  [22, 12],
-  [28, 8],
-  [34, 11],
-  [40, 7],
+  [4, 6],
+  [9, 10],
+  [14, 5],
 ] as const;
-const BED = { width: 45, height: 22, box: 5 };
+const CLUMP = { width: 19, height: 22, pot: 6 };
 
-function paintBed({ leaves: [light, base, shade], blooms, isBoxed }: Planting): Pixels {
-  const bed = new Pixels(BED.width, BED.height);
-  const soil = BED.height - 2 - (isBoxed ? BED.box - 1 : 0);
-  for (const [x, height] of STEMS) {
-    bed.oval(x, soil - 1, 3, 1 + (height >> 2), shade).rect(x, soil - height, 1, height, base);
-    bed.stamp(x - 3, soil - 4, ['l.....l', 'bl...lb', '.bl.lb.', '..b.b..'], { l: light, b: base });
-  }
-  bed.rect(0, soil + 1, BED.width, BED.height, CLEAR);
+function paintClump({ leaves: [light, base, shade], blooms, isPotted }: Planting): Pixels {
+  const clump = new Pixels(CLUMP.width, CLUMP.height);
+  const soil = CLUMP.height - 2 - (isPotted ? CLUMP.pot : 0);
+  clump.oval(9, soil - 1, 7, 3, shade).rect(0, soil + 1, CLUMP.width, CLUMP.height, CLEAR);
   STEMS.forEach(([x, height], index) => {
     const [rows, colour] = blooms[index % blooms.length]!;
-    const petals = { p: colour, P: mix(colour, 0xffffff, 0.4), y: 0xffd23f };
-    bed.stamp(x - 2, soil - height - 2, rows, petals);
+    clump.rect(x, soil - height, 1, height, base);
+    clump.stamp(x - 2, soil - 3, ['l...l', 'bl.lb', '.b.b.'], { l: light, b: base });
+    clump.stamp(x - 2, soil - height - 3, rows, {
+      p: colour,
+      P: mix(colour, 0xffffff, 0.4),
+      y: 0xffd23f,
+    });
   });
-  if (!isBoxed) return bed;
-  const box = new Pixels(BED.width, BED.box + 2).rect(2, 1, BED.width - 4, BED.box, 0xa86840);
-  box.rect(1, 1, BED.width - 2, 1, 0xe0a468).rect(2, 2, BED.width - 4, 1, 0x7c4834);
-  for (let x = 8; x < BED.width - 4; x += 7) box.rect(x, 3, 1, BED.box - 2, 0x7c4834);
-  return bed.draw(0, BED.height - box.height, outlined(box));
+  if (isPotted) {
+    clump.rect(4, soil + 1, 11, CLUMP.pot, 0xc8663c).rect(4, soil + 1, 3, CLUMP.pot, 0x9c4838);
+    clump.rect(3, soil + 1, 13, 2, 0xe88a58);
+  }
+  return outlined(clump);
 }
 
-export function flowerBedOn(ground: GroundKind): PropArt {
+export function flowersOn(ground: GroundKind): PropArt {
   const planting = PLANTINGS[ground];
-  return stillProp(planting.name, () => paintBed(planting));
+  return stillProp(planting.name, () => paintClump(planting));
 }
