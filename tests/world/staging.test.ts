@@ -9,6 +9,7 @@ import { randomLook } from '@/world/figures/randomLook';
 import { CLEAR } from '@/world/pixels/colour';
 import { FLASH } from '@/world/props/effects';
 import { frameIndex } from '@/world/render/film';
+import { isFirelit, warmed } from '@/world/stage/firelight';
 import { figuresAt } from '@/world/stage/onStage';
 import { paintStage } from '@/world/stage/stageFilm';
 import { avatar, personOf, slidingClips, walkOf, YEAR } from './walks';
@@ -44,6 +45,7 @@ function hiddenFaces(walk, time: number) {
       role.species === 'human'
         ? [headX + 9, headY + 16, 7, 4]
         : [15, pose === 'sleep' ? 12 : 5, 7, 6];
+    const inLight = (colour) => (isFirelit(walk, time) ? warmed(colour) : colour);
     let [painted, seen] = [0, 0];
     for (let row = top; row < top + height; row++) {
       for (let column = left; column < left + width; column++) {
@@ -52,7 +54,7 @@ function hiddenFaces(walk, time: number) {
         painted++;
         seen += Number(
           stage.at(x - figure.width / 2 + across, y - figure.height + 1 + row) ===
-            figure.at(column, row),
+            inLight(figure.at(column, row)),
         );
       }
     }
@@ -155,7 +157,7 @@ it('allows no conga alone and no fetch without a pet', () => {
 
 it.each([
   ['butterflies', 'forest', 'flowers', 'planter'],
-  ['butterflies', 'desert', 'planter', 'flowers'],
+  ['butterflies', 'desert', 'dune flowers', 'flowers'],
   ['campfireNap', 'city', 'fire bowl', 'tent'],
   ['campfireNap', 'office', 'camp lantern', 'bonfire'],
   ['butterflies', 'city', 'planter', 'flowers'],

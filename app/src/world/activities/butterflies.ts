@@ -1,7 +1,7 @@
 import type { Mark } from '../chapter/formations';
 import type { Performer } from '../chapter/Performer';
 import type { Span } from '../chapter/plan';
-import { BUTTERFLIES, flowersOn } from '../props/garden';
+import { BUTTERFLIES, flowersOn, GLITTER } from '../props/garden';
 import type { Key } from '../render/timeline';
 import { spring, SPRING_MS } from './leaps';
 import { Audience, haze } from './sidelines';
@@ -9,7 +9,7 @@ import { DEPTH, type Troupe } from './Troupe';
 
 const LANE = 114;
 const CHASE_MS = 6500;
-const POUNCE = { from: 18, crouchMs: 400, height: 12 };
+const POUNCE = { from: 18, crouchMs: 400, height: 13 };
 const SETTLE = { flightMs: 600, restMs: 2000 };
 /** From a seated pet's feet to the tip of its nose. */
 const NOSE: Mark = [11, -12];
@@ -18,22 +18,29 @@ const KNOTS: Mark[][] = [
   [],
   [[47, 106]],
   [
-    [49, 111],
-    [33, 98],
+    [48, 113],
+    [34, 96],
   ],
   [
-    [50, 114],
-    [37, 104],
-    [25, 95],
+    [49, 114],
+    [35, 104],
+    [24, 94],
   ],
 ];
-/** Flowers stand this far inside the innermost of a knot. */
-const FLOWERS = { inset: 18, y: 95 };
+/** Flowers stand where a side has room for them, clear of the leaps. */
+const FLOWER_BEDS: Mark[][] = [
+  [
+    [33, 95],
+    [51, 100],
+  ],
+  [[29, 94]],
+];
+const GLITTER_LAGS_MS = [140, 260, 380];
 /** The middle and the reach of each loop that a butterfly flies with nobody after it. */
 const LOOPS = [
-  { x: 0, y: 66, across: 9, down: 4 },
-  { x: -30, y: 60, across: 11, down: 3 },
-  { x: 30, y: 58, across: 11, down: 3 },
+  { x: -2, y: 66, across: 12, down: 4 },
+  { x: -44, y: 70, across: 7, down: 4 },
+  { x: 48, y: 66, across: 7, down: 3 },
 ];
 const LOOP_STEP_MS = 300;
 
@@ -54,11 +61,11 @@ function pounce(pet: Performer, middle: number, isAlone: boolean): Key[] {
   pet.play('pounce', POUNCE.crouchMs);
   const leftAt = pet.time;
   spring(pet, POUNCE.height, isAlone ? 32 : 16);
-  const escape = x + way * (isAlone ? 32 : 24);
+  const escape = x + way * (isAlone ? 30 : 21);
   const flight = [
     { at: time, x: x + way * 22, y: LANE - 16 },
     { at: leftAt, x: x + way * 21, y: LANE - 12 },
-    { at: leftAt + SPRING_MS / 2, x: escape, y: LANE - 25 },
+    { at: leftAt + SPRING_MS / 2, x: escape, y: LANE - 29 },
     { at: pet.time, x: middle + way * 6, y: LANE - 32 },
   ];
   pet.go(middle + (isAlone ? way : -way) * POUNCE.from, LANE, 'run');
@@ -120,9 +127,13 @@ export function butterflies(troupe: Troupe): number {
   BUTTERFLIES.forEach((butterfly, index) =>
     troupe.move(butterfly, span, index ? loop(index - 1, middle, span) : flight, DEPTH.air, 300),
   );
+  for (const lagMs of GLITTER_LAGS_MS) {
+    const wake = flight.map(({ at, x, y }) => ({ at: at + lagMs, x, y: y! - 3 }));
+    troupe.move(GLITTER, [start, landedAt], wake, DEPTH.backdrop);
+  }
   knots.forEach((knot, side) => {
-    const inside = Math.abs(knot.at(-1)?.[0] ?? 54) - FLOWERS.inset;
-    troupe.set(flowersOn(ground), span, [side ? inside : -inside, FLOWERS.y], DEPTH.backdrop);
+    for (const [x, y] of FLOWER_BEDS[knot.length] ?? [])
+      troupe.set(flowersOn(ground), span, [side ? x : -x, y], DEPTH.backdrop);
   });
   haze(troupe, span);
   return peaks[1]!;

@@ -1,13 +1,12 @@
 import type { Mark } from '../chapter/formations';
 import { paceOf, type Performer } from '../chapter/Performer';
-import { HEARTS } from '../props/effects';
-import { BALL, BALL_SHADOW, TRAIL_DOT } from '../props/gameSigns';
+import { BALL, BALL_SHADOW, HEART, TRAIL_DOT } from '../props/gameSigns';
 import { spring, SPRING_MS } from './leaps';
 import { Audience, haze } from './sidelines';
 import { arc, DEPTH, type Troupe } from './Troupe';
 
 const LANE = 114;
-const MARKS = { thrower: 43, home: 18, takeOff: -31 };
+const MARKS = { thrower: 39, home: 14, takeOff: -32 };
 const THROW = { ms: 1200, letGoMs: 800 };
 /** How high each throw goes, and the leap that meets it. */
 const THROWS = [
@@ -21,22 +20,22 @@ const MOUTH: Mark = [11, -6];
 const TRAIL = { dots: 14, lingerMs: 1700 };
 /** Onlookers' places, taken in this order. They leave the air over the catch clear. */
 const BANK: Mark[] = [
-  [17, 96],
-  [-4, 98],
-  [-20, 95],
-  [53, 96],
-  [33, 95],
+  [-8, 95],
+  [12, 96],
+  [-23, 96],
+  [30, 95],
+  [48, 95],
 ];
-const SEAT = BANK[1]!;
-const SPARE_PET = { beside: [-24, 97], inFront: [8, 104] } satisfies Record<string, Mark>;
+/** Those on this row sit, where the ball comes low. */
+const SEATED_ROW = 96;
+const SPARE_PET: Mark = [54, 116];
 
 function lineTheBank(troupe: Troupe, friends: readonly Performer[], pets: Performer[]): Audience {
   const placed = troupe.send(friends, BANK);
-  troupe.send(pets, [friends.length > 2 ? SPARE_PET.inFront : SPARE_PET.beside]);
-  const seated = placed.filter(({ y }) => y === SEAT[1]);
+  troupe.send(pets, [SPARE_PET]);
   return new Audience(
-    placed.filter((friend) => !seated.includes(friend)),
-    [...seated, ...pets],
+    placed.filter(({ y }) => y !== SEATED_ROW),
+    [...placed.filter(({ y }) => y === SEATED_ROW), ...pets],
   );
 }
 
@@ -86,7 +85,7 @@ export function fetchBall(troupe: Troupe): number {
       const dot = { at, x, y: y! - 2 };
       troupe.move(TRAIL_DOT, [at, at + TRAIL.lingerMs], [dot], DEPTH.backdrop);
     }
-    troupe.flash(HEARTS, [backAt, fetcher.time], avatar.x, LANE - 32);
+    troupe.flash(HEART, [backAt, fetcher.time], homeX + 10, LANE - 15);
     return caughtAt;
   });
   haze(troupe, [setUpAt, troupe.time + 300]);

@@ -14,9 +14,9 @@ const BEAT = { windUpMs: 260, slapMs: 950, joyMs: 160 };
 const HOP = { grown: 4, child: 11 };
 /** The rows above the ground at which palms meet. */
 const PALMS = { high: 27 + HOP.grown, low: 10 };
-const LANES = { roomy: 110, crowded: 100, corner: 114 };
+const LANES = { roomy: 110, crowded: 99, corner: 115 };
 /** How far the line may reach to a side, with that corner empty and with someone in it. */
-const BOUNDS = { open: 48, taken: 31 };
+const BOUNDS = { open: 48, taken: 35 };
 const CORNER = 49;
 
 type Pair = readonly [Performer, Performer];

@@ -27,9 +27,9 @@ type Mood = 'watch' | 'point' | 'cheer' | 'laugh';
 /** Onlookers take the standing poses in turn, so that neighbours differ. */
 const REACTIONS: Record<Mood, { standing: Pose[]; seated: Pose; pet: Pose }> = {
   watch: { standing: ['idle', 'clap'], seated: 'sit', pet: 'sit' },
-  point: { standing: ['pointUp', 'clap'], seated: 'sitPoint', pet: 'paw' },
-  cheer: { standing: ['hooray', 'cheer'], seated: 'sitCheer', pet: 'beg' },
-  laugh: { standing: ['giggle', 'clap'], seated: 'sitCheer', pet: 'beg' },
+  point: { standing: ['pointUp', 'clap'], seated: 'sitPoint', pet: 'sit' },
+  cheer: { standing: ['hooray', 'cheer'], seated: 'sitClap', pet: 'beg' },
+  laugh: { standing: ['giggle', 'clap'], seated: 'sitClap', pet: 'beg' },
 };
 
 /** Onlookers where they are, some of them sitting on the ground. */

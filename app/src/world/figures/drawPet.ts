@@ -44,10 +44,10 @@ const GAITS: Record<Exclude<PetPose, 'sit' | 'paw' | 'beg' | 'sleep'>, Gait[]> =
   walk: WALK,
   stride: WALK,
   run: [
-    bound([3, 0], [-4, 2], [-1, 0]),
-    bound([0, 0], [0, 1], [-1, 1]),
-    bound([-3, 0], [2, 0], [0, 0]),
-    bound([4, 2], [-1, 0], [0, -1]),
+    bound([5, 0], [-4, 3], [-1, 0]),
+    bound([2, 0], [-3, 3], [-2, 1]),
+    bound([-3, 0], [3, 0], [0, 0]),
+    bound([6, 3], [-4, 0], [0, -1]),
   ],
   pounce: [
     bound([3, 0], [0, 0], [0, 3]),

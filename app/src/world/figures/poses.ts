@@ -88,6 +88,7 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   giggle: [160],
   sitPoint: [350],
   sitCheer: [220],
+  sitClap: [180],
   toastMallow: [600],
   munch: [350],
   cocoa: [700],

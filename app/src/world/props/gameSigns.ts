@@ -28,7 +28,24 @@ export const BALL_SHADOW: PropArt = {
   opacity: 0.28,
 };
 
-export const TRAIL_DOT = stillProp('trail dot', () => sprite('.kk. kwwk kwwk .kk.', { ...PAINTS, k: glow(0x4c4478) }));
+export const TRAIL_DOT = stillProp('trail dot', () => sprite('.kk. kwwk kwwk .kk.', { w: glow(0xeaff70), k: glow(0x4c7038) }));
+
+export const HEART: PropArt = {
+  name: 'heart',
+  frameMs: 250,
+  paint: () =>
+    flipbook(
+      `
+      .rr.rr.|.......
+      rwrrrrr|.rr.rr.
+      rrrrrrr|rwrrrrr
+      .rrrrd.|rrrrrrr
+      ..rrd..|.rrrrd.
+      ...d...|..rrd..
+      .......|...d...`,
+      PAINTS,
+    ).map(framed),
+};
 
 /** Points down at whoever is chasing. */
 export const IT_BADGE = stillProp('it badge', () =>
@@ -74,15 +91,15 @@ export const SPARK: PropArt = {
   paint: () =>
     flipbook(
       `
-      ....y....|.........
-      ....y....|.y.....y.
-      ...ywy...|..yyyyy..
+      ....y....|....y....
+      .y..y..y.|....y....
+      ..yywyy..|...ywy...
       ..ywwwy..|..ywwwy..
-      yywwwwwyy|..ywwwy..
+      yywwwwwyy|yywwwwwyy
       ..ywwwy..|..ywwwy..
-      ...ywy...|..yyyyy..
-      ....y....|.y.....y.
-      ....y....|.........`,
+      ..yywyy..|...ywy...
+      .y..y..y.|....y....
+      ....y....|....y....`,
       PAINTS,
     ).map(framed),
 };

@@ -19,20 +19,29 @@ const WINGS = `
   .............|.............`;
 
 /** The first is the one that the pets chase, in a blue that shows against every coat. */
-export const BUTTERFLIES: PropArt[] = [0x2cb4ff, 0xff5cb0, 0xff9020, 0xffdc30].map(
+export const BUTTERFLIES: PropArt[] = [0x2cb4ff, 0xff5cb0, 0xff9020, 0xffd020].map(
   (colour, index) => ({
     name: `butterfly ${index}`,
     frameMs: 110 + index * 15,
-    paint: () =>
-      flipbook(WINGS, {
+    paint: () => {
+      const [open, folded] = flipbook(WINGS, {
         a: glow(colour),
         b: glow(mix(colour, 0xffffff, 0.6)),
         d: glow(mix(colour, 0x50209c, 0.25)),
         w: glow(0xffffff),
         k: INK,
-      }).map(outlined),
+      }).map(outlined);
+      return [open!, open!, folded!];
+    },
   }),
 );
+
+/** Left in the air behind the one that is chased. */
+export const GLITTER: PropArt = {
+  name: 'glitter',
+  frameMs: 180,
+  paint: () => flipbook('.b.|... bwb|.w. .b.|...', { b: glow(0xfff0a0), w: glow(0xffffff) }),
+};
 
 const DAISY = rowsOf('.pPP. ppyPP ppypp .ppp.');
 const CUP = rowsOf('p.P.P ppPPP pppPP .ppP.');

@@ -135,8 +135,17 @@ export const PLAYING = {
       { dip: beat, headLean: -beat },
     ),
   ),
-  sitPoint: BEATS.map((beat) => onTheGround([24, 24, 27, 20 - beat, 'finger'], 'glad')),
+  sitPoint: BEATS.map((beat) => onTheGround([24, 26, 27, 24 - beat, 'finger'], 'glad')),
   sitCheer: BEATS.map((beat) => onTheGround([24, 23, 27, 16 + 2 * beat, 'open'], 'laugh', beat)),
+  sitClap: BEATS.map((beat): Stance => ({
+    ...SITTING,
+ face: 'whoop',
+ farArmInFront: true,
+    arms: [
+      [12, 29, 16 + 3 * beat, 28, 'open'],
+      [23, 28, 24 - 3 * beat, 27, 'open'],
+    ],
+  })),
   toastMallow: (['glad', 'glad', 'keen', 'calm'] as const).map((face) =>
     onALog([ON_THE_KNEE, [21, 28, 23, 27]], face),
   ),
