@@ -15,6 +15,7 @@ interface Venue {
 }
 
 const FADE_MS = 300;
+const FILE_MS = 150;
 const FAN = { from: 4, spacing: 20, edge: 10 };
 
 /** The party and the stage, as a script directs them. Its marks count `x` from the middle. */
@@ -50,11 +51,10 @@ export class Troupe {
   /** Sends performers to marks without crossing, facing the middle. Returns them left to right. */
   send(performers: readonly Performer[], marks: readonly Mark[]): Performer[] {
     const taken = marks.slice(0, performers.length).sort((a, b) => a[0] - b[0]);
-    return leftToRight(performers)
-      .map((performer, index) => {
-        const [x, y] = taken[index]!;
-        return performer.go(this.middle + x, y).faceTowards(this.middle);
-      });
+    return leftToRight(performers).map((performer, index) => {
+      const [x, y] = taken[index]!;
+      return performer.go(this.middle + x, y).faceTowards(this.middle);
+    });
   }
 
   /** Opens up a long line, so that people can leave it for other lanes without hiding a face. */
@@ -68,6 +68,14 @@ export class Troupe {
     });
     const openAt = lastToFinish(ranked);
     for (const person of ranked) person.until(openAt);
+  }
+
+  /** Holds each person back a little after the one ahead, so that a line opens as it sets out. */
+  fileOut(): void {
+    const from = this.time;
+    leftToRight(this.people)
+      .reverse()
+      .forEach((person, rank) => person.until(from + rank * FILE_MS));
   }
 
   /** Sends the pets to the front lane, once the people have their places. */

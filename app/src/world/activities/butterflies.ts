@@ -85,6 +85,7 @@ function loop(index: number, middle: number, [from, to]: Span): Key[] {
 export function butterflies(troupe: Troupe): number {
   const { people, pets, middle, ground } = troupe;
   const setUpAt = troupe.time;
+  troupe.fileOut();
   const onTheLeft = people.length >> 1;
   const knots = [
     KNOTS[onTheLeft]!.map(([x, y]): Mark => [-x, y]),
@@ -95,9 +96,12 @@ export function butterflies(troupe: Troupe): number {
     [-POUNCE.from, LANE],
     [POUNCE.from, LANE],
   ]);
-  const start = Math.max(...hunters.map(({ time }) => time)) + 300;
+  const start = troupe.time;
 
-  const flight: Key[] = [{ at: setUpAt, x: middle, y: LANE - 34 }];
+  const flight: Key[] = [
+    { at: setUpAt, x: middle + 20, y: LANE - 64 },
+    { at: start - 300, x: middle, y: LANE - 42 },
+  ];
   const peaks: number[] = [];
   let freeAt = start;
   for (let turn = 0; freeAt < start + CHASE_MS; turn++) {

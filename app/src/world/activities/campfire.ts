@@ -61,6 +61,7 @@ export function campfireNap(troupe: Troupe): number {
   const isWild = ['grass', 'sand', 'snow'].includes(ground);
   const isIndoors = ground === 'floor';
   const setUpAt = troupe.time;
+  troupe.fileOut();
   const onTheLeft = people.length >> 1;
   const seats = [
     ...SEATS[onTheLeft]!.map(([x, y]): Mark => [-x, y]),
@@ -76,7 +77,8 @@ export function campfireNap(troupe: Troupe): number {
   sitters.forEach((person, rank) => {
     const { x, y } = person;
     const seat: Mark = [x - troupe.middle + Math.sign(x - troupe.middle), y - 1];
-    if (!isBaby(person.role)) troupe.set(LOG_SEAT, [person.time - 300, span[1]], seat, DEPTH.backdrop + 1);
+    if (!isBaby(person.role))
+      troupe.set(LOG_SEAT, [person.time - 300, span[1]], seat, DEPTH.backdrop + 1);
     spendEvening(troupe, person, [start, end], rank);
   });
   pets.forEach((pet, rank) => {

@@ -6,23 +6,23 @@ import { Audience, haze } from './sidelines';
 import { arc, DEPTH, type Troupe } from './Troupe';
 
 const LANE = 114;
-const MARKS = { thrower: 39, home: 14, takeOff: -32 };
+const MARKS = { thrower: 39, home: 14, takeOff: -34 };
 const THROW = { ms: 1200, letGoMs: 800 };
 /** How high each throw goes, and the leap that meets it. */
 const THROWS = [
   { height: 40, leap: 13 },
   { height: 46, leap: 16 },
 ];
-const LEAP_LENGTH = 16;
+const LEAP_LENGTH = 15;
 const FUSS_MS = 900;
 const HAND: Mark = [-11, -18];
 const MOUTH: Mark = [11, -6];
 const TRAIL = { dots: 14, lingerMs: 1700 };
 /** Onlookers' places, taken in this order. They leave the air over the catch clear. */
 const BANK: Mark[] = [
-  [-8, 95],
+  [-7, 95],
   [12, 96],
-  [-23, 96],
+  [-25, 96],
   [30, 95],
   [48, 95],
 ];
@@ -32,7 +32,7 @@ const SPARE_PET: Mark = [54, 116];
 
 function lineTheBank(troupe: Troupe, friends: readonly Performer[], pets: Performer[]): Audience {
   const placed = troupe.send(friends, BANK);
-  troupe.send(pets, [SPARE_PET]);
+  for (const pet of pets) pet.go(troupe.middle + SPARE_PET[0]).go(pet.x, SPARE_PET[1]);
   return new Audience(
     placed.filter(({ y }) => y !== SEATED_ROW),
     [...placed.filter(({ y }) => y === SEATED_ROW), ...pets],
@@ -44,11 +44,13 @@ export function fetchBall(troupe: Troupe): number {
   const { avatar, people, pets, middle } = troupe;
   const fetcher = pets.find(({ role }) => role.species === 'dog') ?? pets[0]!;
   const setUpAt = troupe.time;
+  troupe.fileOut();
   const homeX = middle + MARKS.home;
   const idlePets = pets.filter((pet) => pet !== fetcher);
   const audience = lineTheBank(troupe, people.slice(1), idlePets);
   avatar.go(middle + MARKS.thrower, LANE).face('left');
-  fetcher.go(homeX, LANE).face('right');
+  // It waits a step back, so that another pet can pass in front.
+  fetcher.go(homeX, LANE - 4).face('right');
   const start = Math.max(avatar.time, fetcher.time);
 
   const catches = THROWS.map(({ height, leap }) => {

@@ -16,7 +16,7 @@ const HOP = { grown: 4, child: 11 };
 const PALMS = { high: 27 + HOP.grown, low: 10 };
 const LANES = { roomy: 110, crowded: 99, corner: 115 };
 /** How far the line may reach to a side, with that corner empty and with someone in it. */
-const BOUNDS = { open: 48, taken: 35 };
+const BOUNDS = { open: 50, taken: 35 };
 const CORNER = 49;
 
 type Pair = readonly [Performer, Performer];
@@ -32,7 +32,8 @@ function five(troupe: Troupe, pair: Pair, slapAt: number): void {
     one.faceTowards(x);
     if (!isHuman(one.role)) one.until(slapAt, 'sit').play('paw', BEAT.slapMs);
     else if (isLow) one.until(slapAt + BEAT.slapMs, 'lowFive');
-    else hang(one.until(slapAt, 'windUp'), 'slap', BEAT.slapMs, HOP[isChild(one) ? 'child' : 'grown']);
+    else
+      hang(one.until(slapAt, 'windUp'), 'slap', BEAT.slapMs, HOP[isChild(one) ? 'child' : 'grown']);
   }
   const span = [slapAt + 90, slapAt + BEAT.slapMs - 60] as const;
   const { y } = pair[0];

@@ -78,7 +78,9 @@ export const FESTOON = stillProp('festoon', () => {
     });
   }
   for (const x of [2, width - 4]) {
-    festoon.rect(x, 1, 2, height - 2, 0x502c28).rect(x + Number(x < 60), 1, 1, height - 4, 0xa06438);
+    festoon
+      .rect(x, 1, 2, height - 2, 0x502c28)
+      .rect(x + Number(x < 60), 1, 1, height - 4, 0xa06438);
     festoon.rect(x - 2, height - 4, 6, 4, 0x382438).rect(x - 2, height - 4, 6, 1, 0x7c4830);
   }
   return festoon;

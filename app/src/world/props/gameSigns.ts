@@ -28,7 +28,9 @@ export const BALL_SHADOW: PropArt = {
   opacity: 0.28,
 };
 
-export const TRAIL_DOT = stillProp('trail dot', () => sprite('.kk. kwwk kwwk .kk.', { w: glow(0xeaff70), k: glow(0x4c7038) }));
+export const TRAIL_DOT = stillProp('trail dot', () =>
+  sprite('.kk. kwwk kwwk .kk.', { w: glow(0xeaff70), k: glow(0x4c7038) }),
+);
 
 export const HEART: PropArt = {
   name: 'heart',

@@ -139,8 +139,8 @@ export const PLAYING = {
   sitCheer: BEATS.map((beat) => onTheGround([24, 23, 27, 16 + 2 * beat, 'open'], 'laugh', beat)),
   sitClap: BEATS.map((beat): Stance => ({
     ...SITTING,
- face: 'whoop',
- farArmInFront: true,
+    face: 'whoop',
+    farArmInFront: true,
     arms: [
       [12, 29, 16 + 3 * beat, 28, 'open'],
       [23, 28, 24 - 3 * beat, 27, 'open'],
