@@ -134,14 +134,6 @@ export function row(count: number, spacing: number, y: number, centre = 0): Mark
   ]);
 }
 
-/** Marks in pairs, to the left and right of something in the middle. */
-export function facingPairs(count: number, rightSide: readonly Mark[]): Mark[] {
-  return Array.from({ length: count }, (_, index) => {
-    const [x, y] = rightSide[index >> 1]!;
-    return [index % 2 ? x : -x, y];
-  });
-}
-
 /** The path of something thrown from one point to another. */
 export function arc([from, to]: Span, start: Mark, end: Mark, height: number, parts = 8): Key[] {
   return Array.from({ length: parts + 1 }, (_, part) => {

@@ -85,7 +85,7 @@ export function campfireNap(troupe: Troupe): number {
     pet.until(start + 1500 + rank * 900, rank ? 'sit' : 'beg').until(end, 'sleep');
   });
   for (const { x, y, clips } of [sitters[0]!, ...sitters.slice(1).slice(-1)])
-    troupe.flash(SNORES, [clips.at(-1)!.from + 200, end], x + 2, y - 31);
+    troupe.flash(SNORES, [clips.at(-1)!.from + 200, end], x + (x < troupe.middle ? 7 : 1), y - 30);
 
   dusk(troupe, span);
   if (isWild || isIndoors) troupe.set(BIG_TENT, span, [-39, 94], DEPTH.floor);

@@ -18,10 +18,6 @@ export function dusk(troupe: Troupe, span: Span): void {
   troupe.move(DUSK, span, [{ at: span[0], x: 0, y: STAGE.height - 1 }], DEPTH.veil, DUSK_FALL_MS);
 }
 
-export const screenOff = (troupe: Troupe, from: number, to: number): void =>
-  haze(troupe, [from, to]);
-export const makeGarden = screenOff;
-
 type Mood = 'watch' | 'point' | 'cheer' | 'laugh';
 
 /** Onlookers take the standing poses in turn, so that neighbours differ. */

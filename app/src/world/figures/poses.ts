@@ -87,7 +87,6 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   pointUp: [350],
   giggle: [160],
   sitPoint: [350],
-  sitCheer: [220],
   sitClap: [180],
   toastMallow: [600],
   munch: [350],

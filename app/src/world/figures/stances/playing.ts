@@ -136,7 +136,6 @@ export const PLAYING = {
     ),
   ),
   sitPoint: BEATS.map((beat) => onTheGround([24, 26, 27, 24 - beat, 'finger'], 'glad')),
-  sitCheer: BEATS.map((beat) => onTheGround([24, 23, 27, 16 + 2 * beat, 'open'], 'laugh', beat)),
   sitClap: BEATS.map((beat): Stance => ({
     ...SITTING,
     face: 'whoop',
