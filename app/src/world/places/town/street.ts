@@ -61,7 +61,7 @@ const LAMPS = {
     glare: WARM,
   },
   harbour: {
-    large: '..kkk.. .k...k. .kkkkk. kgwkwgk kkkkkkk kgwkwgk .kkkkk. ...k...',
+    large: '...k... ..kki.. kkkkkii .gwwwg. .gwwwg. .gwwwg. .agwga. .kkkkk. ...k...',
     small: '.k. kkk gwg kkk',
     housing: 'cage',
     glare: WARM,
@@ -112,10 +112,10 @@ export function lampPost(
 const BENCH = [
   '.llllllllllllllllll.',
   '.wwwwwwwwwwwwwwwwww.',
-  '..k..............k..',
+  '..kddddddddddddddk..',
   '.llllllllllllllllll.',
   'kwwwwwwwwwwwwwwwwwwk',
-  'k.k..............k.k',
+  'k.kddddddddddddddk.k',
   'llllllllllllllllllll',
   'wwwwwwwwwwwwwwwwwwww',
   '.k................k.',
@@ -124,8 +124,9 @@ const BENCH = [
 
 export function bench(tile: Tile, x: number, foot: number): void {
   tile.stamp(x, foot - BENCH.length, BENCH, {
-    l: isWinter(tile) ? SNOW.light : 0xd99a56,
+    l: 0xd99a56,
     w: 0x9a5c38,
+    d: 0x5c3838,
     k: IRON,
   });
 }

@@ -1,187 +1,242 @@
-import { between, pickOne, seededRandom, type Random } from '@core/random';
+import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
-import { CLEAR, glow, type Colour } from '../../../pixels/colour';
+import { mix, type Colour } from '../../../pixels/colour';
+import { starlit } from '../../../pixels/light';
 import type { Mover, Place } from '../../place';
-import { crown, FAR_LEAVES, leafyTree } from '../../terrain/broadleaves';
-import { sprite, stand } from '../../terrain/drawing';
-import { along, hills, rolling, scatter } from '../../terrain/land';
-import { LAMP, under } from '../../terrain/lights';
-import { overhead, passerBy } from '../../terrain/passersBy';
-import { isWinter, SNOW, turfColour } from '../../terrain/seasonal';
-import { seasonProps } from '../../terrain/seasonProps';
-import { glints, ICE, water } from '../../terrain/water';
+import { flipbook, paintFrames, sprite, stand } from '../../terrain/drawing';
+import { bands, hills, rolling, scatter, type Span } from '../../terrain/land';
+import { halo } from '../../terrain/lampLight';
+import { under } from '../../terrain/lights';
+import { overhead } from '../../terrain/passersBy';
+import { isWinter, SNOW, snowbank } from '../../terrain/seasonal';
+import { pine } from '../../terrain/trees';
+import { ICE, mirror } from '../../terrain/water';
 import type { Tile } from '../../Tile';
-import { streetlit } from '../lighting';
-import { hazyTowers } from '../skyline';
-import { IRON, IRON_LIGHT, lampPost, paving } from '../street';
+import { skyscrapers } from '../skyline';
+import { lampPost } from '../street';
+import { fireworks } from './fireworks';
 import {
-  CARS,
   FERRY,
-  GULL,
   harbourColours,
-  LIFEBUOY,
-  LIGHTHOUSE,
-  SMALL_CARS,
+  SEA_LIONS,
   SMALL_FERRY,
-  SPYGLASS,
+  SMALL_YACHT,
+  TUG,
+  WHALE,
   YACHT,
 } from './harbour';
-import { suspensionBridge } from './span';
+import { bluff, farHeadland, lighthousePoint } from './headlands';
+import { paintQuay, planks, ropeRail } from './quay';
+import { suspensionBridge, type Bridge } from './span';
+
+const BRIDGE: Bridge = {
+  vanishing: -40,
+  horizon: 60,
+  x: 84,
+  tower: 56,
+  deck: 14,
+  water: -15,
+  breadth: 14,
+};
+const SMALL_BRIDGE: Bridge = {
+  vanishing: -30,
+  horizon: 28,
+  x: 92,
+  tower: 24,
+  deck: 5,
+  water: -6,
+  breadth: 7,
+};
 
 const BAY: Record<Season, Colour[]> = {
-  spring: [0x94d8e8, 0x6cc4e0, 0x50b0d4, 0x409cc8],
-  summer: [0x7cc8e8, 0x52b0de, 0x3a98d0, 0x2c80be],
-  autumn: [0x90b4d0, 0x6498c0, 0x4880b0, 0x38689c],
-  winter: [0xa8c0d8, 0x84a4c8, 0x688cb8, 0x5074a4],
+  spring: [0xb0e0ec, 0x80cce0, 0x58b4d4, 0x409cc4, 0x3484b4],
+  summer: [0x9cd8f0, 0x60bce4, 0x3ca0d8, 0x2c84c4, 0x246cac],
+  autumn: [0xd0ccc8, 0x94b4c8, 0x6498b8, 0x487ca8, 0x386494],
+  winter: [0xb8c8e0, 0x8ca8cc, 0x6c8cbc, 0x5474a8, 0x405c94],
 };
-const PLANKS = 0xd2a878;
 
-function paintFarShore(
-  tile: Tile,
-  night: boolean,
-  random: Random,
-  shore: number,
-  rise: number,
-): void {
-  hills(tile, rolling(random, shore - rise, rise * 0.35, 2), shore, 0x92c0e6, 0x6ea2dc);
-  hazyTowers(tile, night, random, {
-    base: shore,
-    heights: [rise >> 1, rise + 3],
-    widths: [6, 8],
-    colour: 0xa8c4ee,
-    from: 84,
-    to: 130,
-  });
-  if (night)
-    scatter(seededRandom(rise), rise * 5, [shore - (rise >> 1), shore - 3], (x, y) => {
-      if (tile.at(x, y - 2) !== CLEAR) tile.dot(x, y, glow(0xdcb46e));
-    });
-  const headland = rolling(random, shore - rise * 0.3, rise * 0.25, 3);
-  hills(tile, headland, shore, turfColour(tile, 0x8cd098), turfColour(tile, 0x5cac94));
-  along(random, [6, 16], (x) => crown(tile, x, headland(x) + 1, 3, 2, FAR_LEAVES));
-  along(random, [4, 11], (x) => {
-    const y = between(random, Math.min(shore - 2, headland(x) + 1), shore - 2);
-    if (night) tile.dot(x, y + 1, LAMP);
-    else
-      tile.rect(x, y, 3, 1, pickOne(random, [0xd88c80, 0x8090b8])).rect(x, y + 1, 3, 1, 0xf6f0e4);
+const SKYLINE = [
+  [206, 0.6, 'flat'],
+  [219, 1.3, 'spire'],
+  [213, 0.9, 'mast'],
+  [226, 0.8, 'slant'],
+  [232, 0.5, 'flat'],
+] as const;
+
+function paintFarShore(tile: Tile, random: Random, shore: number, rise: number): void {
+  hills(tile, rolling(random, shore - rise * 0.5, rise * 0.25, 2), shore + 1, 0xb0d0ec, 0x98bce4);
+  const towers = SKYLINE.map(([x, height, crown]) => ({
+    x,
+    top: shore - Math.round(height * rise),
+    width: 7,
+    wall: 0xc0c0e0,
+    crown,
+  }));
+  skyscrapers(tile, tile.night, random, { towers, base: shore + 1, haze: 0.5 });
+}
+
+function paintBay(tile: Tile, random: Random, rows: Span): void {
+  const [top, bottom] = rows;
+  const depths = BAY[tile.season];
+  bands(tile, random, rows, depths);
+  scatter(random, (bottom - top) * 2, [top + 3, bottom - 2], (x, y) => {
+    const nearness = (y - top) / (bottom - top);
+    const [band, length] = [Math.floor(nearness * depths.length), 2 + Math.round(nearness * 6)];
+    tile.rect(x, y, length, 1, mix(depths[band]!, 0xffffff, x % 5 ? 0.22 : 0.7));
+    if (nearness > 0.45)
+      tile.rect(x + length - 2, y + 1, length, 1, mix(depths[band]!, 0x183c80, 0.25));
   });
 }
 
-function paintBay(tile: Tile, night: boolean, random: Random, shore: number, bottom: number): void {
-  water(tile, random, [shore, bottom], BAY[tile.season]);
-  glints(tile, random, night, bottom - shore + 8, [shore + 1, bottom - 1]);
-  if (isWinter(tile))
-    scatter(seededRandom(shore), bottom - shore, [shore + 3, bottom - 3], (x, y) => {
-      const reach = 2 + (x % 4) + ((y - shore) >> 3);
-      tile
-        .rect(x - reach, y + 1, reach * 2 + 2, 1, ICE[2]!)
-        .rect(x - reach - 1, y, reach * 2 + 2, 1, SNOW.light)
-        .rect(x - reach + 1, y - 1, reach, 1, SNOW.light);
-    });
-  if (!night) return;
-  along(random, [7, 18], (x) => {
-    const depth = between(random, 2, (bottom - shore) >> 1);
-    for (let row = 0; row < depth; row += 2) {
-      tile.rect(
-        x - (row % 4 ? 1 : 0),
-        shore + row,
-        between(random, 2, 3),
-        1,
-        glow(row < 4 ? 0xd8a860 : 0x8a7468),
-      );
-    }
-  });
-}
+/** Autumn's fog, which rolls in under the deck. */
+const fogBank = (x: number, foot: number, height: number): Mover => ({
+  x,
+  y: foot - height,
+  drift: 1,
+  frameMs: 1000,
+  opacity: 0.55,
+  seasons: ['autumn'],
+  frames: () =>
+    paintFrames(1, 100, height + 1, (frame) => {
+      const random = seededRandom(x);
+      for (let middle = 18; middle < 84; middle += between(random, 9, 15)) {
+        const size = between(random, 1, height >> 2);
+        frame.oval(
+          middle,
+          between(random, size + 1, height - size),
+          between(random, 11, 16),
+          size,
+          0xfffaf4,
+        );
+      }
+    }),
+});
 
-function paintQuay(tile: Tile, night: boolean, random: Random): void {
-  paving(tile, random, { top: 96, courses: [3, 3, 3, 4, 4, 4], slab: 32, colour: PLANKS });
-  tile
-    .rect(0, 95, tile.width, 1, 0x8a6248)
-    .rect(0, 117, tile.width, 3, 0x8a6248)
-    .rect(0, 117, tile.width, 1, 0xecc898);
-  tile.rect(0, 87, tile.width, 1, 0xfffcf2).rect(0, 91, tile.width, 1, 0xc4cfe4);
-  for (let x = 0; x < tile.width; x += 16) {
+function floes(tile: Tile, count: number, rows: Span): void {
+  const random = seededRandom(count);
+  for (let floe = 0; floe < count; floe++) {
+    const [x, y] = [
+      Math.round((floe * tile.width) / count) + between(random, 0, 8),
+      between(random, ...rows),
+    ];
+    const reach = 3 + ((y - rows[0]) >> 1);
     tile
-      .rect(x, 86, 1, 10, 0xfffcf2)
-      .rect(x + 1, 86, 1, 10, 0xc4cfe4)
-      .rect(x + 6, 119, 2, 1, IRON);
+      .rect(x - reach, y + 1, reach * 2, 1, ICE[3]!)
+      .rect(x - reach - 1, y, reach * 2 + 2, 1, SNOW.base);
+    tile.rect(x - reach + 2, y - 1, reach + 2, 1, SNOW.light);
   }
-  const colours = harbourColours(night);
-  for (const x of [21, 149]) stand(tile, x, 94, LIFEBUOY, colours);
-  stand(tile, 166, 97, SPYGLASS, colours);
-  if (!night) for (const x of [66, 237]) stand(tile, x, 85, GULL, colours);
-  for (const x of [190]) {
-    leafyTree(tile, x, 95, 34);
-    tile.rect(x - 5, 93, 11, 5, 0x8a6248).rect(x - 6, 92, 13, 1, PLANKS);
-  }
-  seasonProps(tile, 98, [92, 228]);
-  for (const x of [8, 128, 214]) lampPost(tile, night, x, 97, 27, 'harbour');
 }
 
-function underway(x: number, y: number, drawing: string, drift: number): Mover {
+function sail(tile: Tile, x: number, foot: number, drawing: string, jib: Colour): void {
+  const yacht = sprite(drawing, { ...harbourColours(tile.night), x: jib });
+  tile.draw(x, foot - yacht.height + 1, under(starlit, tile.night, yacht));
+}
+
+function paintStrait(tile: Tile, night: boolean, random: Random): void {
+  paintBay(tile, random, [61, 94]);
+  if (isWinter(tile)) floes(tile, 9, [66, 78]);
+  farHeadland(tile, [
+    [4, 40, 63, 24],
+    [-6, 50, 65, 14],
+    [8, 55, 65, 12],
+  ]);
+
+  suspensionBridge(tile, BRIDGE);
+  farHeadland(tile, [[-2, 49, 66, 14]]);
+  lighthousePoint(tile);
+  mirror(tile, { shore: 82, depth: 6, columns: [130, 214], squash: 2, strength: 0.4 });
+  if (tile.season === 'spring') stand(tile, 109, 76, WHALE, harbourColours(night));
+  if (tile.season === 'autumn') sail(tile, 109, 79, YACHT, 0xc8443c);
+  if (tile.season !== 'summer') return;
+  sail(tile, 108, 77, YACHT, 0xffc83c);
+  sail(tile, 48, 68, SMALL_YACHT, 0xe4503c);
+  sail(tile, 59, 66, SMALL_YACHT, 0x38b0a0);
+}
+
+function paintSmallStrait(tile: Tile, _night: boolean, random: Random): void {
+  paintBay(tile, random, [29, 40]);
+  if (isWinter(tile)) floes(tile, 9, [32, 35]);
+  farHeadland(tile, [
+    [4, 19, 30, 20],
+    [-8, 24, 31, 14],
+  ]);
+
+  suspensionBridge(tile, SMALL_BRIDGE);
+  bluff(
+    tile,
+    [
+      [160, 17, 34, 20],
+      [180, 25, 34, 14],
+    ],
+    [
+      [147, 26, 35, 8],
+      [166, 29, 36, 8],
+      [189, 29, 35, 6],
+    ],
+  );
+  for (const [x, foot] of [
+    [155, 18],
+    [160, 18],
+  ] as const)
+    pine(tile, x, foot, 9);
+  for (const [x, foot, w] of [
+    [158, 23, 0xf8a0b0],
+    [165, 25, 0xffd878],
+  ] as const)
+    stand(tile, x, foot, '..i.. .iii. iiiii wgwgw wwwww', { ...harbourColours(tile.night), w });
+  stand(tile, 179, 25, '.r. rrr khk .W. sWW RRr sWW sWW', harbourColours(tile.night));
+  if (tile.night) halo(tile, 180, 20, 6);
+  if (tile.season === 'summer')
+    for (const x of [62, 118, 214]) sail(tile, x, 34, SMALL_YACHT, 0xffc83c);
+}
+
+function afloat(x: number, y: number, drawing: string, drift?: number): Mover {
   return {
     x,
     y,
     drift,
-    frameMs: 1000,
-    frames: (night) => {
-      const craft = under(streetlit, night, sprite(drawing, harbourColours(night)));
-      return [drift < 0 ? craft.mirrored() : craft];
-    },
+    frameMs: 700,
+    alive: true,
+    frames: (night) => flipbook(drawing, harbourColours(night)),
   };
 }
 
 export const bridge: Place = {
-  previewX: -16,
+  previewX: 0,
   stage: [
     {
       speed: 0.125,
-      paint: (tile, night, random) => paintFarShore(tile, night, random, 68, 22),
-      passersBy: overhead(14, ['airliner', 'helicopter', 'geese']),
+      paint: (tile, _night, random) => paintFarShore(tile, random, 60, 16),
+      movers: [fireworks(44, 2)],
+      passersBy: overhead(14, ['airliner', 'helicopter', 'geese']).map((flier) => ({
+        ...flier,
+        x: 18,
+      })),
     },
     {
       speed: 0.25,
-      paint: (tile, night, random) => {
-        paintBay(tile, night, random, 68, 96);
-        tile.draw(208, 64, under(streetlit, night, sprite(LIGHTHOUSE, harbourColours(night))));
-      },
-      water: [69, 92],
-      passersBy: [
-        underway(92, 66, FERRY, 6),
-        underway(140, 70, YACHT, -2),
-        passerBy('dolphins', 60, 80),
-      ],
-    },
-    {
-      speed: 0.5,
-      paint: (tile, night) =>
-        suspensionBridge(tile, night, { x: 70, top: 5, deck: 56, waterline: 82, leg: 4 }),
-      movers: [underway(0, 51, CARS, 14)],
+      paint: paintStrait,
+      water: [82, 92],
+      movers: [fogBank(-20, 69, 12), afloat(11, 71, SEA_LIONS)],
+      passersBy: [afloat(218, 69, TUG, 4), afloat(216, 67, FERRY, 6)],
     },
     { speed: 1, paint: paintQuay },
   ],
   strip: [
-    { speed: 0.125, paint: (tile, night, random) => paintFarShore(tile, night, random, 29, 9) },
+    { speed: 0.125, paint: (tile, _night, random) => paintFarShore(tile, random, 28, 7) },
     {
       speed: 0.25,
-      paint: (tile, night, random) => paintBay(tile, night, random, 29, 39),
-      water: [30, 37],
-      movers: [underway(90, 29, SMALL_FERRY, 5)],
-    },
-    {
-      speed: 0.5,
-      paint: (tile, night) =>
-        suspensionBridge(tile, night, { x: 36, top: 7, deck: 24, waterline: 35, leg: 2 }),
-      movers: [underway(110, 22, SMALL_CARS, 10)],
+      paint: paintSmallStrait,
+      water: [36, 39],
+      movers: [fogBank(-10, 32, 5), afloat(224, 32, SMALL_FERRY, 5)],
     },
     {
       speed: 1,
       paint: (tile, night, random) => {
-        paving(tile, random, { top: 39, courses: [2, 3], slab: 32, colour: PLANKS });
-        tile.rect(0, 36, tile.width, 1, 0xfffcf2).rect(0, 38, tile.width, 1, IRON_LIGHT);
-        for (let x = 0; x < tile.width; x += 8) tile.rect(x, 36, 1, 3, 0xfffcf2);
-        for (const x of [70, 124, 214]) leafyTree(tile, x, 39, 14);
-        for (const x of [12, 140]) lampPost(tile, night, x, 40, 13, 'harbour');
+        planks(tile, random, 39, [2, 3]);
+        snowbank(tile, 38, 2);
+        ropeRail(tile, 4, 16, 36, 39);
+        for (const x of [68, 132, 196]) lampPost(tile, night, x, 40, 13, 'harbour');
       },
     },
   ],

@@ -1,102 +1,226 @@
-// A suspension bridge of two spans to the tile, in any size.
-import { glow, type Ramp } from '../../../pixels/colour';
-import { STONE } from '../../terrain/ground';
+// A suspension bridge that comes toward the viewer from the far shore on the left, in any size.
+import { glow, mix, type Colour, type Ramp } from '../../../pixels/colour';
+import { castLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import { isWinter, SNOW, tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { AMBER, BEACON } from '../lighting';
+import { BEACON } from '../lighting';
 
-const STEEL: Ramp = { light: 0xff8a5c, base: 0xe4503c, shade: 0xb0343e, deep: 0x742848 };
-const LIT_STEEL: Ramp = {
-  light: glow(0xffa860),
-  base: glow(0xd85a3c),
-  shade: glow(0x92343c),
-  deep: glow(0x52203e),
-};
-const SPAN = 128;
+const STEEL: Ramp = { light: 0xff9460, base: 0xe8503a, shade: 0xac3040, deep: 0x6c2444 };
+const LIT_STEEL: Ramp = { light: 0xffb068, base: 0xe0603c, shade: 0x983440, deep: 0x502044 };
+export const CONCRETE: Ramp = { light: 0xf8e8d0, base: 0xd0bcb0, shade: 0x9488a0, deep: 0x545878 };
+const CARS = [0xfff4e0, 0xffc83c, 0x3f84d8, 0xfff4e0, 0x38b0a0];
 
+/** Heights are those at the near tower, in rows above the horizon. */
 export interface Bridge {
-  /** The middle of the first tower. */
+  /** The column where its lines would meet, and the horizon's row. */
+  vanishing: number;
+  horizon: number;
+  /** The left leg of the near tower. */
   x: number;
-  top: number;
+  tower: number;
   deck: number;
-  waterline: number;
-  /** The width of a tower's leg. */
-  leg: 2 | 4;
+  water: number;
+  /** From one leg to the other. */
+  breadth: number;
 }
 
-function paintCables(tile: Tile, night: boolean, { x, top, deck, leg }: Bridge, steel: Ramp): void {
-  const cableRow = (column: number): number => {
-    const fromMiddle = Math.abs((column % SPAN) - SPAN / 2) / (SPAN / 2 - 1);
-    return Math.round(deck - leg - 1 - (deck - top - leg - 3) * Math.min(1, fromMiddle) ** 2);
-  };
-  for (let column = 0; column < tile.width; column++) {
-    const y = cableRow(column);
-    const hanger = column % 8 === 0 && Math.abs((column % SPAN) - SPAN / 2) < SPAN / 2 - leg;
-    if (hanger) tile.rect(x + column, y, 1, deck - y, night ? steel.deep : steel.light);
-    const fall = Math.max(cableRow(column + 1), cableRow(column + SPAN - 1)) - y;
-    tile.rect(x + column, y, 1, Math.max(1, fall), night ? steel.shade : steel.base);
-    if (leg > 2) tile.dot(x + column, y + Math.max(1, fall), night ? steel.deep : steel.shade);
-    if (night && column % 4 === 0) tile.dot(x + column, y, hanger ? LAMP_CORE : LAMP);
+/** Distances, where the near tower's is 1. */
+const [NEAR_END, FAR_TOWER, FAR_END] = [0.68, 1.9, 3];
+
+const columnAt = ({ vanishing, x }: Bridge, distance: number): number =>
+  Math.round(vanishing + (x - vanishing) / distance);
+const distanceAt = ({ vanishing, x }: Bridge, column: number): number =>
+  (x - vanishing) / (column - vanishing);
+const rowAt = ({ horizon }: Bridge, height: number, distance: number): number =>
+  Math.round(horizon - height / distance);
+
+function steelAt({ night }: Tile, distance: number): Ramp {
+  const far = distance > 1.5 ? 0.14 : distance > 1.2 ? 0.12 : 0;
+  if (!night) return tinted(STEEL, 0xb8c8ec, far);
+  const { light, base, shade, deep } = tinted(LIT_STEEL, 0x383878, far);
+  return { light: glow(light), base: glow(base), shade: glow(shade), deep: glow(deep) };
+}
+
+function cableRow(bridge: Bridge, column: number): number {
+  const distance = distanceAt(bridge, column);
+  const sideSpan = (end: number, tower: number): number =>
+    Math.max(0, (distance - end) / (tower - end)) ** 1.6;
+  const lift =
+    distance < 1
+      ? sideSpan(NEAR_END, 1)
+      : distance > FAR_TOWER
+        ? sideSpan(FAR_END, FAR_TOWER)
+        : 0.06 + 0.94 * ((2 * (distance - 1)) / (FAR_TOWER - 1) - 1) ** 2;
+  return rowAt(bridge, bridge.deck + (bridge.tower - bridge.deck - 1) * lift, distance);
+}
+
+function paintCable(tile: Tile, bridge: Bridge, isFarSide: boolean): void {
+  const tones = [1, 1.3, 2].map((distance) => steelAt(tile, distance));
+  let hanger = 0;
+  for (let column = columnAt(bridge, FAR_END); column < columnAt(bridge, NEAR_END); column++) {
+    const distance = distanceAt(bridge, column);
+    const steel = tones[distance > 1.5 ? 2 : distance > 1.2 ? 1 : 0]!;
+    const [y, next] = [cableRow(bridge, column), cableRow(bridge, column + 1)];
+    const [top, rise] = [Math.min(y, next), Math.max(1, Math.abs(next - y))];
+    if (isFarSide) {
+      const x = column + Math.round(bridge.breadth / distance);
+      if (x < columnAt(bridge, NEAR_END) + 4)
+        tile.rect(x, top, distance < 1 ? 2 : 1, rise, steel.shade);
+      continue;
+    }
+    const isHanger = column >= hanger;
+    if (isHanger) {
+      hanger = column + Math.round(2 + 3 / distance);
+      const rope = tile.night ? steel.deep : mix(steel.light, 0xd8c8e0, 0.25);
+      tile.rect(column, y, 1, rowAt(bridge, bridge.deck, distance) - y, rope);
+    }
+    if (bridge.breadth / distance > 8) tile.rect(column, top + 1, 1, rise, steel.shade);
+    tile.rect(column, top, 1, rise, steel.base);
+    if (isHanger && tile.night) tile.dot(column, top, LAMP_CORE);
   }
 }
 
-function paintDeck(tile: Tile, night: boolean, { deck, leg }: Bridge, steel: Ramp): void {
-  tile.rect(0, deck, tile.width, 1, steel.light).rect(0, deck + 1, tile.width, 1, steel.shade);
-  if (leg === 2) return;
-  tile.rect(0, deck + 1, tile.width, 1, steel.base).rect(0, deck + 6, tile.width, 1, steel.shade);
-  for (let x = 0; x < tile.width; x += 8) {
+function paintDeck(tile: Tile, bridge: Bridge): void {
+  const tones = [1, 2].map((distance) => steelAt(tile, distance));
+  for (let column = columnAt(bridge, FAR_END); column < columnAt(bridge, NEAR_END) + 6; column++) {
+    const distance = distanceAt(bridge, column);
+    const steel = tones[distance > 1.5 ? 1 : 0]!;
+    const y = rowAt(bridge, bridge.deck, distance);
+    const depth = Math.max(2, Math.round((bridge.breadth * 0.42) / distance));
+    tile.rect(column, y, 1, depth + (depth > 3 ? 1 : 0), steel.deep);
+    if (depth > 3) {
+      if (column % 4 === 0) tile.rect(column, y + 2, 1, depth - 2, steel.shade);
+      tile.dot(column, y + 1, steel.base).dot(column, y + depth - 1, steel.shade);
+    } else tile.dot(column, y + 1, steel.shade);
+    tile.dot(column, y, isWinter(tile) && !tile.night ? SNOW.light : steel.light);
+    if (column % 13 === 9 && depth > 2)
+      paintCar(tile, column, y - 1, depth, CARS[column % CARS.length]!);
+  }
+}
+
+function paintCar(tile: Tile, x: number, y: number, size: number, paint: Colour): void {
+  tile.rect(x - size + 1, y, size, 1, paint);
+  if (size > 3) tile.rect(x - size + 2, y - 1, size - 2, 1, mix(paint, 0x2c3350, 0.35));
+  if (tile.night) tile.dot(x, y, LAMP).dot(x - size + 1, y, BEACON);
+}
+
+/** The portals between the legs, as shares of the way from the top down to the deck. */
+const STRUTS = [0.05, 0.26, 0.48, 0.72];
+
+function paintLeg(tile: Tile, bridge: Bridge, distance: number, x: number): void {
+  const steel = steelAt(tile, distance);
+  const [top, deck, foot] = [bridge.tower, bridge.deck, bridge.water].map((height) =>
+    rowAt(bridge, height, distance),
+  ) as [number, number, number];
+  const girth = Math.max(2, Math.round((bridge.breadth * 0.3) / distance));
+  [0, STRUTS[1]!, STRUTS[3]!].forEach((share, step) => {
+    const y = top + Math.round((deck - top) * share);
+    const width = girth + (girth > 3 ? step : girth > 2 ? step >> 1 : 0);
+    const left = x - (width >> 1);
     tile
-      .rect(x, deck + 2, 8, 4, steel.deep)
-      .line(x, deck + 2, x + 3, deck + 5, steel.base)
-      .line(x + 4, deck + 5, x + 7, deck + 2, steel.shade);
-    if (night && x % 16 === 0) tile.rect(x + 3, deck + 2, 2, 1, LAMP);
-  }
+      .rect(left, y, width, foot - y, steel.base)
+      .rect(left, y, Math.ceil(width / 3), foot - y, steel.shade);
+    tile.rect(left + width - 1, y, 1, foot - y, steel.light);
+    if (girth > 3) tile.rect(left, y, width, 1, isWinter(tile) ? SNOW.light : steel.light);
+  });
+  tile.rect(x - 1, top - 1, 2, 1, steel.shade);
+  if (tile.night) tile.dot(x, top - 2, BEACON);
 }
 
-/** Seen from the shore, a tower's far leg only just shows behind the near one. */
-function paintFarLeg(tile: Tile, { x, top, deck, waterline, leg }: Bridge, steel: Ramp): void {
-  const left = x + leg + 1;
-  tile.rect(left, top + 2, leg - 1, waterline - leg - top - 2, steel.shade);
-  if (leg === 2) return;
-  tile.rect(left + 2, top + 2, 1, waterline - leg - top - 2, steel.deep);
-  for (let y = top + 3; y < waterline - leg * 2; y += (deck - top) >> 2)
-    tile.line(x, y, left, y + 1, steel.deep).rect(x, y + 1, leg + 1, 3, steel.deep);
+function paintPortals(tile: Tile, bridge: Bridge, distance: number): void {
+  const steel = steelAt(tile, distance);
+  const [x, width] = [columnAt(bridge, distance), Math.round(bridge.breadth / distance)];
+  const [top, deck] = [rowAt(bridge, bridge.tower, distance), rowAt(bridge, bridge.deck, distance)];
+  const depth = Math.max(1, Math.round(width / 3.4));
+  for (const share of STRUTS) {
+    const y = top + Math.round((deck - top) * share);
+    tile.rect(x, y, width, depth, steel.base);
+    if (depth > 1) tile.rect(x, y + depth - 1, width, 1, steel.deep);
+    if (depth < 4) continue;
+    tile.rect(x, y, width, 1, steel.light).rect(x, y + depth, 4, 1, steel.deep);
+    tile.rect(x + width - 4, y + depth, 4, 1, steel.deep);
+    for (let flute = 4; flute < width - 3; flute += 2)
+      tile.rect(x + flute, y + 1, 1, 2, steel.shade);
+  }
+  const [under, foot] = [deck + depth + 2, rowAt(bridge, bridge.water, distance) - depth];
+  const bay = (foot - under) >> 1;
+  for (let y = under; bay > 2 && y + bay <= foot; y += bay)
+    for (let thick = 0; thick < depth >> 1; thick++)
+      tile
+        .line(x, y + thick, x + width, y + bay - 1 + thick, steel.shade)
+        .line(x + width, y + thick, x, y + bay - 1 + thick, steel.base);
+  paintLeg(tile, bridge, distance, x + width);
 }
 
-function paintTower(tile: Tile, night: boolean, bridge: Bridge, steel: Ramp): void {
-  const { x, top, deck, waterline, leg } = bridge;
-  const pier = waterline - leg - 1;
-  const storey = (deck - top) >> 1;
-  // It steps out as it goes down.
-  for (let y = top, half = leg >> 1; y < pier; y += storey, half += leg >> 2) {
-    tile
-      .rect(x - half, y, half * 2 + 1, pier - y, steel.base)
-      .rect(x - half, y, 1, pier - y, steel.light)
-      .rect(x + half, y, 1, pier - y, steel.shade)
-      .rect(x - half, y, half * 2, 1, steel.light);
-    if (leg > 2) tile.rect(x, y + 3, 1, Math.min(storey, pier - y) - 5, steel.shade);
-  }
-  tile.rect(x - 1, top - 2, 3, 2, steel.shade).dot(x, top - 3, night ? BEACON : steel.deep);
-  const [left, width] = [x - leg * 3 + 1, leg * 6 - 2];
+function paintPier(tile: Tile, bridge: Bridge, distance: number): void {
+  const breadth = Math.round(bridge.breadth / distance);
+  const [height, width] = [Math.max(1, Math.round(breadth / 3)), breadth * 2 + 1];
+  const [x, y] = [
+    columnAt(bridge, distance) - (breadth >> 1),
+    rowAt(bridge, bridge.water, distance) - height,
+  ];
+  tile.rect(x, y, width, height, CONCRETE.base).rect(x, y, width >> 2, height, CONCRETE.shade);
   tile
-    .rect(left, pier, width, leg + 1, STONE.base)
-    .rect(left, pier, width, 1, night ? AMBER : STONE.light);
-  tile
-    .rect(left + width - leg, pier + 1, leg, leg, STONE.shade)
-    .rect(left, waterline - 1, width, 1, STONE.deep);
-  tile.rect(left - 2, waterline, width + 4, 1, 0xeafaff);
-  for (let row = 1; row < leg * 3; row++) {
-    const colour = night ? (row % 2 ? steel.base : steel.light) : 0x8a5a80;
-    const sway = [0, 1, -1][row % 3]!;
-    if (row % 4 !== 3)
-      tile.rect(x - leg + sway, waterline + row, leg * 2 + 2 - (row >> 1), 1, colour);
+    .rect(x, y + height - 1, width, 1, CONCRETE.deep)
+    .rect(x + 1, y, width - 2, 1, CONCRETE.light);
+  if (tile.night)
+    castLight(tile, { x: x + breadth, y, radiusX: breadth * 2.4, radiusY: breadth, strength: 0.7 });
+}
+
+/** A tower's legs in the water that is already painted, broken up by ripples. */
+function paintReflection(tile: Tile, bridge: Bridge, distance: number): void {
+  const steel = steelAt(tile, distance);
+  const [x, breadth] = [columnAt(bridge, distance), Math.round(bridge.breadth / distance)];
+  const [shore, depth] = [
+    rowAt(bridge, bridge.water, distance),
+    Math.round((breadth * 1.2) / distance),
+  ];
+  for (let row = 0; row < depth; row++) {
+    const [y, sway] = [shore + row, [0, 1, 0, -1, 1, -1][row % 6]!];
+    const water = tile.at(x - breadth, y);
+    if (row < depth / 6)
+      tile.rect(x - (breadth >> 1) + sway, y, breadth * 2, 1, mix(water, CONCRETE.deep, 0.6));
+    else if (row % 3 !== 2) {
+      const width = Math.ceil(breadth * (0.5 - (row / depth) * 0.25));
+      const image = tile.night
+        ? row % 3
+          ? steel.base
+          : steel.light
+        : mix(steel.base, water, row % 3 ? 0.4 : 0.22);
+      for (const leg of [x, x + breadth]) tile.rect(leg - (width >> 1) + sway, y, width, 1, image);
+    }
+  }
+  for (const side of [-0.7, 1.3])
+    tile.rect(x + Math.round(breadth * side), shore, breadth >> 1, 1, SNOW.base);
+}
+
+/** For night only: the deck's lamps, drawn out on the water. */
+function lampsInWater(tile: Tile, bridge: Bridge): void {
+  for (const distance of [0.77, 1.12, 1.26, 1.42, 1.58]) {
+    const [x, shore] = [columnAt(bridge, distance), rowAt(bridge, bridge.water, distance) + 2];
+    for (let row = 0; row < -bridge.water / distance; row += 2) {
+      const sway = (row + x) % 3;
+      tile.rect(
+        x - sway,
+        shore + row,
+        2 + sway,
+        1,
+        glow(mix(0xf0a860, 0x34447c, Math.min(0.8, 0.1 + row * distance * 0.07))),
+      );
+    }
   }
 }
 
-export function suspensionBridge(tile: Tile, night: boolean, bridge: Bridge): void {
-  const steel = night ? LIT_STEEL : STEEL;
-  for (const x of [bridge.x, bridge.x + SPAN]) paintFarLeg(tile, { ...bridge, x }, steel);
-  paintCables(tile, night, bridge, steel);
-  paintDeck(tile, night, bridge, steel);
-  for (const x of [bridge.x, bridge.x + SPAN]) paintTower(tile, night, { ...bridge, x }, steel);
+export function suspensionBridge(tile: Tile, bridge: Bridge): void {
+  for (const distance of [FAR_TOWER, 1]) paintReflection(tile, bridge, distance);
+  if (tile.night) lampsInWater(tile, bridge);
+  paintCable(tile, bridge, true);
+  for (const distance of [FAR_TOWER, 1]) paintPortals(tile, bridge, distance);
+  paintDeck(tile, bridge);
+  paintCable(tile, bridge, false);
+  for (const distance of [FAR_TOWER, 1]) {
+    paintLeg(tile, bridge, distance, columnAt(bridge, distance));
+    paintPier(tile, bridge, distance);
+  }
 }
