@@ -20,7 +20,7 @@ interface Flagstones {
 /** Slabs of uneven colour with sunlit edges, which darken toward the viewer. */
 export function flagstones(tile: Tile, random: Random, spec: Flagstones): void {
   const { top, courses, slab } = spec;
-  const dry = isWinter(tile) ? tinted(spec.tones, 0xa8b8e0, 0.5) : spec.tones;
+  const dry = isWinter(tile) ? tinted(spec.tones, 0xb4c4f0, 0.6) : spec.tones;
   let y = top;
   courses.forEach((height, course) => {
     const {
@@ -50,9 +50,7 @@ const SPRAY = rowsOf(`
   ..lbbllbl..
   .bbbbbbbll.
   bbsbbsbbbbl
-  sssbssbbsbb
-  sdssssssssb
-  ddsddsdssds
+  sdsdssdsdsb
   ddddddddddd`);
 
 const BOX: Ramp = { light: 0x5c9c50, base: 0x35744a, shade: 0x245446, deep: 0x18383c };
@@ -66,11 +64,11 @@ const HEDGES: Record<Season, readonly [leaves: Ramp, bloom: Colour]> = {
 export function hedgeFringe(tile: Tile): void {
   const random = seededRandom(11);
   const [{ light: l, base: b, shade: s, deep: d }, bloom] = HEDGES[tile.season];
-  tile.rect(0, 117, tile.width, 3, d);
+  tile.rect(0, 119, tile.width, 1, d);
   along(random, [6, 9], (x) => {
-    const y = 114 + Math.round(Math.sin((x * Math.PI) / 32 + 4) * 1.6) + between(random, 0, 1);
+    const y = 116 + Math.round(Math.sin((x * Math.PI) / 64 + 4.7) * 1.2) + between(random, 0, 1);
     tile.stamp(x, y, SPRAY, { l, b, s, d });
     if (isWinter(tile)) tile.oval(x + 5, y + 1, 5, 1, SNOW.shade).oval(x + 6, y, 4, 1, SNOW.light);
-    if (x % 3 === 0) tile.stamp(x + 3, y + 2, ['xx...', 'xx...', '....x'], { x: bloom });
+    if (x % 3 === 0) tile.stamp(x + 3, y + 1, ['xx...', 'xx...', '....x'], { x: bloom });
   });
 }

@@ -14,7 +14,7 @@ const POSES = {
   child: '.hhh. .hss. ..ss. .cccs sCcc. .Ccc. .t.t. .k.k.',
   seated: '.hhh... .hss... .hss... .ccc... .Cccss. .Ccc... .ttttt. .....t. .....kk',
   reading: '.hhh.... .hss.... .hss..w. .ccc.ww. .Cccsw.. .Ccctt.. .tttttkk',
-  graduate: 'kkkkk .kkky .hssy .hss. .kyk. kkykk kkykk skkks kkkkk kkkkk .t.t.',
+  graduate: 'kkkkk .kkky .hssy .hss. .kyk. kkykk kkykk skkkw kkkkk kkkkk .t.t.',
 } as const;
 
 const LOOKS: readonly (readonly [hair: Colour, skin: Colour, coat: Colour])[] = [

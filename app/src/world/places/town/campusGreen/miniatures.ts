@@ -2,11 +2,12 @@
 import type { Random } from '@core/random';
 import type { Palette } from '../../../pixels/Pixels';
 import { rowsOf } from '../../terrain/drawing';
-import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import { castLight } from '../../terrain/lampLight';
+import { LAMP_CORE } from '../../terrain/lights';
 import type { Tile } from '../../Tile';
-import { floodlit, paneColour, tonesUnder } from '../lighting';
+import { paneColour } from '../lighting';
 import { roof, wall } from '../masonry';
-import { BRICK, COPPER, GLASS, joinery, LIMESTONE, SLATE } from './halls';
+import { BRICK, joinery, LIMESTONE, SLATE } from './stonework';
 
 const SMALL_TOWER = rowsOf(`
   ....y....
@@ -37,70 +38,65 @@ const SMALL_TOWER = rowsOf(`
   .bsgggsB.`);
 
 const SMALL_LIBRARY = rowsOf(`
-  ...............s...............
-  .............ccccC.............
-  ...........ccllccCCC...........
-  ..........ccllcccCCCC..........
-  ..........cllccccCCCC..........
-  .........sssssssssssSS.........
-  ..........sgsgwwwgsgS..........
-  ..........swwwssswwwS..........
-  ........wwwssssssssswww........
-  wwwwwwwwwwwwwwwwwwwwwwwwwwwwwww
-  .sssssSSSSSSSSSSSSSSSSSSSssssS.
-  .sggsSwsdwsdwsdddwsdwsdwsSsggS.
-  .sggsSwsdwsdwsdddwsdwsdwsSsggS.
-  .ssssSwsdwsdwsgggwsdwsdwsSsssS.
-  .sggsSwsdwsdwsgggwsdwsdwsSsggS.
-  .sggsSwsdwsdwsgggwsdwsdwsSsggS.
-  .sssswwwwwwwwwwwwwwwwwwwwwsssS.
-  .sssSSSSSSSSSSSSSSSSSSSSSSSssS.`);
+  ..........y..........
+  .........Ssl.........
+  .......CCccLLL.......
+  ......CCccLLLLc......
+  .....CCCccLLLLcc.....
+  .....CCCccccLLcc.....
+  ....SSSssslllllll....
+  .....SgSsgslglgl.....
+  .....SgSsgslglgl.....
+  SSSSssssssllllllllllS
+  .DSSSSSSSSsssssssssS.
+  .DgSSggSsgggslggllgs.
+  .DgSSggSsgggslggllgs.
+  .DgSSggSsgggslggllgs.
+  SSSSssssssllllllllllS
+  .DSSSSSSSSsssssssssS.
+  .DgSSggSsgggslggllgs.
+  .DgSSggSsgggslggllgs.
+  SSSSssssssllllllllllS`);
 
-function miniature(night: boolean): Palette {
-  const [brick, stone] = [
-    tonesUnder(floodlit, night, BRICK),
-    tonesUnder(floodlit, night, LIMESTONE),
-  ];
-  return {
-    ...joinery(stone.base, night ? LAMP : GLASS),
-    S: stone.shade,
-    d: stone.deep,
-    w: stone.light,
-    b: brick.base,
-    B: brick.shade,
-    l: COPPER.light,
-    c: COPPER.base,
-    C: COPPER.shade,
-  };
+const SMALL_WING = rowsOf(`
+  .....l.....
+  ....sbl....
+  ...sbbbl...
+  ..sbbgbbl..
+  .sbbbbbbbl.
+  sBbbbbbbbbl
+  .Bbsssllbb.
+  .Bbggsggbb.
+  .Bbggsggbb.
+  .Bbsssllbb.
+  .Bbggsggbb.
+  .Bbggsggbb.
+  .Bbsssllbb.
+  .SSSSSSSSS.`);
+
+const miniature = (night: boolean): Palette => ({
+  ...joinery(night),
+
+  b: BRICK.base,
+  B: BRICK.shade,
+});
+
+/** The old hall, with its tower on column `middle`. */
+export function smallHall(tile: Tile, random: Random, middle: number, foot: number): void {
+  const [x, width, colours] = [middle - 16, 33, miniature(tile.night)];
+  roof(tile, { x: x - 1, top: foot - 13, width: width + 2, height: 4 }, 1, SLATE);
+  wall(tile, { x, top: foot - 9, width, height: 9 }, BRICK, 'plain');
+  for (const bay of [-12, -8, 7, 11])
+    for (const y of [foot - 7, foot - 4])
+      tile.rect(middle + bay, y, 2, 2, paneColour(SLATE.shade, tile.night, random, 0.75));
+  for (const wing of [-23, 13])
+    tile.stamp(middle + wing, foot - SMALL_WING.length, SMALL_WING, colours);
+  const dial = tile.night ? LAMP_CORE : LIMESTONE.light;
+  tile.stamp(middle - 4, foot - SMALL_TOWER.length, SMALL_TOWER, { ...colours, w: dial });
+  if (tile.night) castLight(tile, { x: middle, y: foot - 8, radiusX: 18, strength: 0.6 });
 }
 
-export function smallHall(
-  tile: Tile,
-  night: boolean,
-  random: Random,
-  x: number,
-  foot: number,
-  bays: number,
-): void {
-  const width = bays * 4 + 2;
-  roof(tile, { x: x - 1, top: foot - 14, width: width + 2, height: 4 }, 3, SLATE);
-  wall(tile, { x, top: foot - 10, width, height: 10 }, BRICK, 'plain');
-  for (let bay = 0; bay < bays; bay++) {
-    for (const y of [foot - 8, foot - 4]) {
-      tile
-        .rect(x + 2 + bay * 4, y, 2, 2, paneColour(GLASS, night, random, 0.75))
-        .rect(x + 2 + bay * 4, y + 2, 2, 1, LIMESTONE.base);
-    }
-  }
-}
-
-export function smallClockTower(tile: Tile, night: boolean, x: number, foot: number): void {
-  tile.stamp(x - 4, foot - SMALL_TOWER.length, SMALL_TOWER, {
-    ...miniature(night),
-    w: night ? LAMP_CORE : LIMESTONE.light,
-  });
-}
-
-export function smallLibrary(tile: Tile, night: boolean, x: number, foot: number): void {
-  tile.stamp(x - 15, foot - SMALL_LIBRARY.length, SMALL_LIBRARY, miniature(night));
+export function smallLibrary(tile: Tile, x: number, foot: number): void {
+  tile.stamp(x - 10, foot - SMALL_LIBRARY.length, SMALL_LIBRARY, joinery(tile.night));
+  if (tile.night) castLight(tile, { x, y: foot - 5, radiusX: 18, strength: 0.6 });
 }

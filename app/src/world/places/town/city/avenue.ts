@@ -5,8 +5,9 @@ import { crown } from '../../terrain/broadleaves';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP } from '../../terrain/lights';
 import { isWinter, SNOW } from '../../terrain/seasonal';
+import { pine } from '../../terrain/trees';
 import type { Tile } from '../../Tile';
-import { AMBER } from '../lighting';
+import { AMBER, BEACON } from '../lighting';
 import { IRON } from '../street';
 
 import { BRASS, BRICK, CREAM, OCHRE, RED, STREET_LEVEL, TEAL } from './facades';
@@ -81,6 +82,19 @@ function festoon(tile: Tile, y: number, reach: number): void {
   }
 }
 
+function festiveFir(tile: Tile, x: number, foot: number): void {
+  pine(tile, x, foot, 22, undefined, [0x6db35a, 0x246548]);
+  for (let bauble = 0; bauble < 11; bauble++) {
+    const down = 5 + Math.round(bauble * 1.3);
+    tile.dot(
+      x + Math.round(Math.sin(bauble * 2.3) * down * 0.24),
+      foot - 22 + down,
+      bauble % 2 ? LAMP : BEACON,
+    );
+  }
+  tile.stamp(x - 1, foot - 23, ['.x.', 'xxx', '.x.'], { x: LAMP });
+}
+
 export function avenue(tile: Tile): void {
   const { x, y } = VANISHING;
   tile.rect(x - 5, y - 4, 11, 7, 0xa8b8e0);
@@ -106,6 +120,7 @@ export function avenue(tile: Tile): void {
       tile.rect(trunk, foot - size * 2, 1, size * 2, IRON);
       crown(tile, trunk, foot - size * 2 - 2, size, size, undefined, 0);
     }
+  if (isWinter(tile)) festiveFir(tile, x, y + 7);
   if (tile.night) castLight(tile, { x, y: y - 2, radiusX: 24, radiusY: 20, strength: 0.6 });
   festoon(tile, 38, 19);
 }

@@ -1,5 +1,5 @@
 // The cinema's neighbours: a tenement over a bookshop, a café, the metro and a hotel.
-import { glow } from '../../../pixels/colour';
+import { glow, type Ramp } from '../../../pixels/colour';
 import { leafyTree } from '../../terrain/broadleaves';
 import { shade } from '../../terrain/daylight';
 import { rowsOf, stand } from '../../terrain/drawing';
@@ -77,6 +77,11 @@ const LOAVES = `
   ggpppppggnngnngggngngnnnng
   wwwwwwwwwwwwwwwwwwwwwwwwww`;
 
+function fascia(tile: Tile, x: number, width: number, name: string, paint: Ramp): void {
+  tile.rect(x, 55, width, 8, paint.deep).rect(x - 1, 54, width + 2, 1, roofing(tile, paint).light);
+  letter(tile, x + (width >> 1) + 1, 56, name, tile.night ? LAMP : BRASS);
+}
+
 function fireEscape(tile: Tile, x: number, floors: readonly number[]): void {
   floors.forEach((y, floor) => {
     shade(tile, x - 2, y + 1, 20, 2);
@@ -109,13 +114,12 @@ export function tenement(tile: Tile): void {
   sash(tile, 22, 42, { room: 'cat', isHome: true });
   fireEscape(tile, -2, [39, 51]);
   shop(tile, x, width, TEAL, BOOKS);
-  tile.rect(x, 53, width, 9, TEAL.deep).rect(x - 1, 53, width + 2, 1, roofing(tile, TEAL).light);
-  letter(tile, 15, 55, 'BOOKS', tile.night ? LAMP : BRASS);
+  fascia(tile, x, width, 'BOOKS', TEAL);
   if (tile.night) shopLight(tile, x, width);
 }
 
 export function cafe(tile: Tile): void {
-  const [x, top, width] = [125, 40, 40];
+  const [x, top, width] = [124, 40, 41];
   const slate = roofing(tile, SLATE);
   for (const stack of [x + 5, x + 29]) {
     tile.rect(stack, top - 15, 5, 6, BRICK.base).rect(stack + 4, top - 15, 1, 6, BRICK.light);
@@ -171,7 +175,7 @@ export function metro(tile: Tile): void {
 }
 
 export function hotel(tile: Tile): void {
-  const [x, top, width] = [211, 30, 39];
+  const [x, top, width] = [211, 30, 40];
   for (let step = 3; step > 0; step--) {
     const [left, y] = [x + step * 5, top - step * 4];
     tile.rect(left, y, width - step * 10, 4 * step, LILAC.base);
@@ -182,7 +186,7 @@ export function hotel(tile: Tile): void {
   tile
     .oval(x + 19, top - 4, 3, 3, CREAM.light)
     .oval(x + 19, top - 4, 2, 2, tile.night ? LAMP : 0x4870a4);
-  for (const y of [33, 45])
+  for (const y of [32, 43])
     for (const bay of [6, 17, 28])
       sash(tile, x + bay, y, {
         room: (bay + y) % 3 ? 'blind' : 'bare',
@@ -190,14 +194,14 @@ export function hotel(tile: Tile): void {
         hasBox: y > 40,
       });
   shop(tile, x, width, SLATE, LOAVES);
-  awning(tile, tile.night, x, 57, width, 6, RED.base);
+  fascia(tile, x, width, 'BAKERY', SLATE);
   for (let row = 0; row < 30; row++)
     shade(tile, x + width - Math.min(9, row + 1), top - 2 + row, Math.min(9, row + 1));
   if (tile.night)
     castLight(tile, { x, y: 39, radiusX: 16, radiusY: 22, strength: 0.6, glare: NEON });
-  tile.rect(x - 4, 22, 9, 33, tile.night ? NEON_PINK : CREAM.light).rect(x - 3, 23, 7, 31, IRON);
+  tile.rect(x - 4, 20, 9, 33, tile.night ? NEON_PINK : CREAM.light).rect(x - 3, 21, 7, 31, IRON);
   [...'HOTEL'].forEach((character, place) =>
-    letter(tile, x, 24 + place * 6, character, tile.night ? NEON_BLUE : BRASS),
+    letter(tile, x, 22 + place * 6, character, tile.night ? NEON_BLUE : BRASS),
   );
   if (tile.night) shopLight(tile, x, width);
 }

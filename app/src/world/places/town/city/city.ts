@@ -19,9 +19,7 @@ import { paintPavement, SLABS } from './pavement';
 import { SALOON, SCOOTER, SMALL_CAR, SMALL_TRAM, TRAM, VAN, vehicle } from './traffic';
 
 const TOWERS: Tower[] = [
-  { x: 128, top: 18, width: 15, wall: 0x4a90c0, crown: 'slant' },
-  { x: 150, top: 22, width: 13, wall: 0xc0a8c8, crown: 'mast' },
-  { x: 167, top: 36, width: 13, wall: 0x7090c8, crown: 'flat' },
+  { x: 170, top: 38, width: 13, wall: 0x7090c8, crown: 'flat' },
   { x: 184, top: 38, width: 13, wall: 0xc8c0dc, crown: 'dome' },
   { x: 240, top: 14, width: 13, wall: 0x4a90c0, crown: 'slant' },
 ];
@@ -73,9 +71,9 @@ export const city: Place = {
     {
       speed: 0.125,
       paint: distance(70, [24, 42], [8, 14]),
-      passersBy: overhead(8, ['helicopter', 'airliner', 'geese']).map((flier) => ({
+      passersBy: overhead(13, ['helicopter', 'airliner', 'geese']).map((flier) => ({
         ...flier,
-        x: 134,
+        x: 130,
       })),
     },
     {
@@ -89,9 +87,7 @@ export const city: Place = {
       speed: 0.5,
       paint: paintStreet,
       movers: [marqueeBulbs, vehicle(TRAM, 1, 87, -12)],
-      passersBy: [SALOON, VAN, SCOOTER].map((car, at) =>
-        vehicle(car, 132 + at * 4, 89, 22 - at * 2),
-      ),
+      passersBy: [SALOON, VAN, SCOOTER].map((car, at) => vehicle(car, 130 + at, 89, 22 - at * 2)),
     },
     { speed: 1, paint: paintPavement },
   ],

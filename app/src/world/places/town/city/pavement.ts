@@ -98,7 +98,7 @@ export function paintPavement(tile: Tile, night: boolean, random: Random): void 
   tile.rect(0, 90, tile.width, 2, CREAM.light).rect(0, 92, tile.width, 1, SLABS.shade);
   for (let x = 5; x < tile.width; x += 16) tile.rect(x, 90, 1, 2, SLABS.shade);
 
-  stand(tile, 238, 105, MANHOLE, {
+  stand(tile, 232, 106, MANHOLE, {
     d: SLABS.deep,
     s: mix(SLABS.deep, SLABS.shade, 0.4),
     l: SLABS.shade,
@@ -106,8 +106,9 @@ export function paintPavement(tile: Tile, night: boolean, random: Random): void 
 
   if (tile.season === 'spring') puddles(tile);
   litter(tile, 50, [94, 113]);
-  snowbank(tile, 89, 4);
+  snowbank(tile, 91, 4);
   groundShadow(tile, 112, 97, 5, 2);
+  if (night) castLight(tile, { x: 100, y: 90, radiusX: 40, radiusY: 13, strength: 0.5 });
   stand(tile, 112, 97, HYDRANT, {
     l: isWinter(tile) ? SNOW.light : RED.light,
     r: RED.base,
@@ -124,7 +125,7 @@ export function paintPavement(tile: Tile, night: boolean, random: Random): void 
   if (!night) PIGEONS.forEach((pigeon, at) => stand(tile, 88 + at * 10, 96 + at, pigeon, feathers));
   barrow(tile, 198, 98);
   hedgeFringe(tile);
-  for (const x of [68, 160]) {
+  for (const x of [68, 165]) {
     groundShadow(tile, x - 1, 96, 3, 7);
     lampPost(tile, night, x, 96, 46);
   }

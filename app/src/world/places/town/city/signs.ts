@@ -11,7 +11,7 @@ const LETTERS: Record<string, string> = {
   B: 'xx. x.x xx. x.x xx.',
   C: '.xx x.. x.. x.. .xx',
   E: 'xxx x.. xx. x.. xxx',
-  F: 'xxx x.. xx. x.. x..',
+
   H: 'x.x x.x xxx x.x x.x',
   I: 'xxx .x. .x. .x. xxx',
   K: 'x.x x.x xx. x.x x.x',

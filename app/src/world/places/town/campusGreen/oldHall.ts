@@ -1,0 +1,171 @@
+// The old hall: a clock tower over the gate, between two gabled wings.
+import { glow } from '../../../pixels/colour';
+import { shade } from '../../terrain/daylight';
+import { rowsOf, stand } from '../../terrain/drawing';
+import { castLight, spillOfLight } from '../../terrain/lampLight';
+import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
+import { gable } from '../masonry';
+import {
+  BRICK,
+  brickwork,
+  casement,
+  creeper,
+  GILT,
+  HALL_FOOT,
+  joinery,
+  LIMESTONE,
+  quoins,
+  SLATE,
+  stringCourse,
+} from './stonework';
+
+export const GATE = 79;
+const EAVES = 48;
+
+const BELFRY = `
+  ...........yyyy........
+  ...........yyy.........
+  ...........y...........
+  ...........c...........
+  ..........CcL..........
+  ..........CcL..........
+  .........CCcLL.........
+  ........CCccLLL........
+  ......CCCcccLLLcc......
+  .....CCCccccLLLLcc.....
+  .....CCCccccLLLLcc.....
+  ....CCCCccccccccccc....
+  ....SSsssssssllllll....
+  .....DDSSSSSSSSSSs.....
+  .s...SSsskkkkksssl...l.
+  .s...SSskkkykkkssl...l.
+  Ssl..SSskkyyykkssl..Ssl
+  Ssl..SSskkyyykkssl..Ssl
+  Ssl..SSskyyyyykssl..Ssl
+  Ssl..SSskkkykkkssl..Ssl
+  Sslllsssllllllllllllssl
+  SslDsDsDsDsDsDsDsDsDSsl`;
+
+const GATEWAY = `
+  ......sll......
+  ....ssslll.....
+  ...sssDDDlll...
+  ..ssDDkkkDDll..
+  .ssDkkkkkkkDll.
+  .sDkkkkbkkkkDl.
+  SsDkkkbbbkkkDll
+  SsDkkbbbbbkkDll
+  SsDkkttbbbkkDll
+  SsDkktttttkkDll
+  SsDkktttttkkDll
+  SsDkkvvwvvkkDll
+  SsDkkvwwwvkkDll
+  SsDkDDDDDDDkDll
+  SsDDSSSSSSSDDll
+  SsSSSSSSSSSSSll`;
+
+const BANNER = 'yyy mmm mmm mym mmm mmm yyy mmm m.m';
+
+function paintRange(tile: Tile): void {
+  const [x, width, slate] = [40, 78, roofing(tile, SLATE)];
+  for (const stack of [57, 98]) {
+    stand(tile, stack, 38, 'S.l.. SslSl .bBB. .bBB. .bBB. .bBB. bbBBB', {
+      ...joinery(false),
+      b: BRICK.shade,
+      B: BRICK.base,
+    });
+  }
+  for (let row = 0; row < 10; row++) {
+    const tones = row < 7 ? slate : SLATE;
+    tile.rect(
+      x,
+      EAVES - 10 + row,
+      width,
+      1,
+      row === 0 ? tones.light : row % 3 ? tones.base : tones.shade,
+    );
+    for (let column = row * 2; row % 3 === 1 && column < width; column += 7)
+      tile.rect(x + column, EAVES - 10 + row, 3, 1, tones.light);
+  }
+  brickwork(tile, x, EAVES, width, HALL_FOOT - 1);
+  tile.rect(x, EAVES, width, 1, LIMESTONE.base);
+  for (const bay of [55, 62, 92, 99]) {
+    casement(tile, bay, 51, bay === 99 ? 'study' : 'lancet', bay !== 62);
+    casement(tile, bay, 61, 'lancet', bay !== 92);
+  }
+  shade(tile, x, EAVES + 1, width, 2);
+}
+
+function paintWing(tile: Tile, x: number): void {
+  const width = 20;
+  const coping = isWinter(tile) ? SNOW.light : LIMESTONE.light;
+  tile.rect(x - 3, EAVES - 1, 3, HALL_FOOT - EAVES + 1, BRICK.deep);
+  for (let row = 0; row < 13; row++)
+    tile.rect(x + 5 - Math.round(row * 0.75), 35 + row, 6, 1, roofing(tile, SLATE).shade);
+  gable(tile, { x: x - 1, top: 33, width: width + 2, height: 15 }, BRICK.base, [
+    coping,
+    LIMESTONE.base,
+    BRICK.shade,
+  ]);
+  brickwork(tile, x, EAVES, width, HALL_FOOT + 1);
+  quoins(tile, x, EAVES, width, HALL_FOOT + 1);
+  tile
+    .rect(x + 9, 31, 2, 3, coping)
+    .stamp(x + 8, 41, rowsOf('.sl. sGgl sggl .sl.'), joinery(tile.night));
+  shade(tile, x + 1, 53, 2, 18);
+  casement(tile, x + 3, 50, 'bay');
+}
+
+function paintClock(tile: Tile, y: number): void {
+  const ink = tile.night ? glow(0x502838) : 0x302848;
+  tile
+    .oval(GATE - 1, y + 1, 7, 7, BRICK.shade)
+    .oval(GATE, y, 7, 7, GILT)
+    .oval(GATE, y, 6, 6, ink);
+  tile.oval(GATE, y, 5, 5, tile.night ? LAMP_CORE : 0xfffaea);
+  for (const out of [-5, 5])
+    tile.dot(GATE + out, y, LIMESTONE.deep).dot(GATE, y + out, LIMESTONE.deep);
+  tile.rect(GATE, y - 4, 1, 5, ink).rect(GATE, y, 4, 1, ink);
+}
+
+function paintTower(tile: Tile): void {
+  const [x, top, width] = [GATE - 10, 24, 21];
+  for (let y = 38; y < HALL_FOOT - 1; y++) {
+    const reach = Math.min(16, y - 30);
+    shade(tile, x - reach, y, reach);
+  }
+  tile.rect(x - 3, top, 3, HALL_FOOT - top, BRICK.deep);
+  brickwork(tile, x, top, width, HALL_FOOT + 1);
+  quoins(tile, x, top, width, HALL_FOOT + 1);
+  stand(tile, x - 1, top - 1, BELFRY, joinery(false));
+  for (const y of [top, 43]) {
+    stringCourse(tile, x - 1, y, width + 2);
+    tile.rect(x - 4, y, 3, 2, LIMESTONE.deep).rect(x + 2, y + 2, width - 4, 1, BRICK.shade);
+  }
+  paintClock(tile, 34);
+  casement(tile, GATE - 2, 47, 'lancet');
+  for (const side of [-7, 5]) tile.stamp(GATE + side, 47, rowsOf(BANNER), { y: GILT, m: 0x284c98 });
+  const beyond = tile.night
+    ? { b: LAMP_CORE, t: LAMP, v: LAMP, w: LAMP_CORE, k: glow(0xb86840) }
+    : {
+        b: 0xb8e0f8,
+        t: isWinter(tile) ? SNOW.shade : 0x58a058,
+        v: isWinter(tile) ? SNOW.light : 0xb0dc68,
+        w: LIMESTONE.light,
+      };
+  stand(tile, GATE - 7, HALL_FOOT, GATEWAY, { ...joinery(false), ...beyond });
+  if (!tile.night) return;
+  castLight(tile, { x: GATE, y: 28, radiusX: 20, radiusY: 32, strength: 1 });
+  castLight(tile, { x: GATE, y: 66, radiusX: 22, radiusY: 18, strength: 0.6 });
+  spillOfLight(tile, { x: GATE - 4, width: 9, sill: HALL_FOOT, rows: [HALL_FOOT + 1, 90] });
+}
+
+export function oldHall(tile: Tile): void {
+  paintRange(tile);
+  for (const x of [33, 106]) paintWing(tile, x);
+  paintTower(tile);
+  creeper(tile, 53, 1);
+  creeper(tile, 105, -1);
+}

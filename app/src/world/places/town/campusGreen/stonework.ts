@@ -1,0 +1,133 @@
+// The campus's materials, and the windows and creeper that its halls share.
+import { between, seededRandom } from '@core/random';
+import type { Season } from '@core/seasons';
+import { glow, mix, type Ramp } from '../../../pixels/colour';
+import type { Palette } from '../../../pixels/Pixels';
+import { rowsOf } from '../../terrain/drawing';
+import { castLight } from '../../terrain/lampLight';
+import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import { isWinter, SNOW } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
+import { AMBER } from '../lighting';
+
+export const BRICK: Ramp = { light: 0xe89060, base: 0xc46048, shade: 0x944448, deep: 0x5c2c44 };
+export const LIMESTONE: Ramp = { light: 0xfff2d0, base: 0xecd0a0, shade: 0xbc9c8c, deep: 0x806c80 };
+export const SLATE: Ramp = { light: 0x8898c0, base: 0x5c6c9c, shade: 0x485484, deep: 0x303460 };
+export const COPPER: Ramp = { light: 0xa8e8c0, base: 0x58b89c, shade: 0x38888c, deep: 0x285c70 };
+export const PATH: Ramp = { light: 0xf4d8b4, base: 0xe4bc9c, shade: 0xc49c8c, deep: 0x84586c };
+export const MAROON = 0xa02848;
+export const GILT = 0xffc83c;
+/** The row below the halls' lowest. */
+export const HALL_FOOT = 73;
+
+/** `l`, `s`, `S` and `D` are stone from light to deep; `d`, `G` and `g` are glass. */
+export const joinery = (isLit: boolean): Palette => ({
+  l: LIMESTONE.light,
+  s: LIMESTONE.base,
+  S: LIMESTONE.shade,
+  D: LIMESTONE.deep,
+  L: COPPER.light,
+  c: COPPER.base,
+  C: COPPER.shade,
+  y: GILT,
+  k: 0x302848,
+  ...(isLit
+    ? { d: AMBER, G: LAMP_CORE, g: LAMP, p: glow(0x703838) }
+    : { d: 0x28345c, G: 0x90c0e4, g: 0x446498, p: 0x446498 }),
+});
+
+const WINDOWS = {
+  lancet: '..l.. .sdl. sdddl sGggl ssssl sgggl sgggl lllll',
+  study: '..l.. .sdl. sdddl sGpgl sgpgl spppl spppl lllll',
+  bay: `
+    .l.ll.ll.ll.l.
+    SSssssssssslll
+    DDDSSSSSSSSSss
+    SdSddsddsddldl
+    SgSGGsGgsGglGl
+    SgSGgsggsgglgl
+    SSSsssssssslll
+    SgSggsggsgglGl
+    SgSggsgpsgglgl
+    SgSggsppsgglgl
+    SSSsssssssslll
+    DSSsSssSssSlsl
+    SSSsssssssslll
+    SdSddsddsddldl
+    SgSGGsGgsGglGl
+    SgSGgsggsgglgl
+    SgSggsggsgglgl
+    SgSggsggsgglgl
+    SSSlllllllllll
+    DDSSSSSSSSSsss`,
+} as const;
+
+export function casement(
+  tile: Tile,
+  x: number,
+  y: number,
+  kind: keyof typeof WINDOWS,
+  isHome = true,
+): void {
+  const rows = rowsOf(WINDOWS[kind]);
+  const [width, isLit] = [rows[0]!.length, tile.night && isHome];
+  const bars = isLit ? { s: glow(0xb06c48), S: glow(0x784848), l: glow(0xd09058) } : undefined;
+  tile.stamp(x, y, rows, { ...joinery(isLit), ...bars });
+  if (isLit)
+    castLight(tile, {
+      x: x + (width >> 1),
+      y: y + (rows.length >> 1),
+      radiusX: rows.length,
+      strength: 0.35,
+    });
+}
+
+export function brickwork(tile: Tile, x: number, top: number, width: number, foot: number): void {
+  const [pale, dark] = [mix(BRICK.base, BRICK.light, 0.5), mix(BRICK.base, BRICK.shade, 0.5)];
+  tile.rect(x, top, width, foot - top, BRICK.base);
+  for (let y = top + 1; y < foot; y += 2)
+    for (let column = (y * 4) % 9; column < width - 2; column += 9)
+      tile.rect(x + column, y, 2, 1, (y + column) % 3 ? dark : pale);
+  tile.rect(x, foot - 2, width, 2, LIMESTONE.shade).rect(x, foot - 3, width, 1, LIMESTONE.base);
+}
+
+/** The dressed stones up both corners of a wall. */
+export function quoins(tile: Tile, x: number, top: number, width: number, foot: number): void {
+  for (let y = top; y < foot - 2; y += 2) {
+    const length = y % 4 < 2 ? 2 : 1;
+    tile
+      .rect(x, y, length, 2, LIMESTONE.base)
+      .rect(x + width - length, y, length, 2, LIMESTONE.light);
+  }
+}
+
+export function stringCourse(tile: Tile, x: number, y: number, width: number): void {
+  tile.rect(x, y, width, 1, isWinter(tile) ? SNOW.light : LIMESTONE.light);
+  tile.rect(x, y + 1, width, 1, LIMESTONE.shade);
+}
+
+const CREEPER: Record<Season, Palette> = {
+  spring: { l: 0xe0c8ff, b: 0xb090e8, s: 0x5c9858 },
+  summer: { l: 0x9cd060, b: 0x54a04c, s: 0x2c6c48 },
+  autumn: { l: 0xffc048, b: 0xe88030, s: 0x8c3038 },
+  winter: { l: SNOW.light, b: 0x3c7058, s: 0x244c48 },
+};
+
+/** Wisteria in spring, then ivy: it climbs a corner, and spreads to one `side` along the eaves. */
+export function creeper(tile: Tile, x: number, side: 1 | -1): void {
+  const random = seededRandom(x);
+  const spray = (left: number, y: number): void => {
+    tile.stamp(
+      left + between(random, -2, -1),
+      y,
+      ['.bl.', 'sbbl', 'ssb.', '.s..'],
+      CREEPER[tile.season],
+    );
+  };
+  for (let up = 4; up < 26; up += 2) {
+    spray(x, HALL_FOOT - up);
+    if (up % 10 === 4) spray(x + side * 2, HALL_FOOT - up);
+  }
+  for (let out = 2; out < 13; out += 2)
+    spray(x + side * out, HALL_FOOT - 27 + between(random, 0, 1));
+}
