@@ -1,216 +1,211 @@
-import { glow } from '../../../pixels/colour';
-import type { Palette } from '../../../pixels/Pixels';
+// What stands about the office, in the letters of `paints.ts`.
 
-export const OFFICE = {
-  k: 0x30344e,
-  i: 0x596488,
-  m: 0x98a4bc,
-  s: 0xcdd5e0,
-  W: 0xfffcf2,
-  l: 0xf0c488,
-  w: 0xcf965a,
-  d: 0x96603e,
-  r: 0xe25c4c,
-  R: 0xa83c48,
-  y: 0xffd25a,
-  p: 0xff9db4,
-  b: 0x4f9ee0,
-  c: 0xa8e0f8,
-  t: 0x3f9690,
-  G: 0x8cd05e,
-  g: 0x48a052,
-  h: 0x2a7050,
-  e: glow(0x24406e),
-  E: glow(0x8fe0ff),
-} as const satisfies Palette;
+export const MONITOR = `
+  kkkkkkkkkkkkkkkkkk.
+  keeeeeeeeeeeeeeeekyy
+  keEEEeEEEEEeeeeeekyy
+  keeeeeeeeeeeeeeeek..
+  keeeEEEEeEEEEEeeekpp
+  keeeeeeeeeeeeeeeekpp
+  keeeEEeEEEEeeeeeek..
+  keeeeeeeeeeeeeeeek..
+  keEEEEeeeeeeeeeeek..
+  keeeeeeeeeeeeeeeek..
+  kkkkkkkkkkkkkkkkkk..
+  ........ii..........
+  ......iiiiii........`;
 
-export const DESK = `
-  ...........kkkkkkkkkkkkkkkkkk.............
-  ...........keeeeeeeeeeeeeeeeky............
-  ...........keEEEeEEEEEeeeeeeky............
-  ...yyy.....keeeeeeeeeeeeeeeek.............
-  ..yyyyk....keeeEEEEeEEEEEeeekp............
-  .yyyyy.k...keeeeeeeeeeeeeeeekp............
-  ..WW....k..keeeEEeEEEEeeeeeek.............
-  ........k..keeeeeeeeeeeeeeeek........G.G..
-  .......k...keEEEEeeeeeeeeeeek........gGg..
-  ......k....kkkkkkkkkkkkkkkkkk.........g...
-  .....k.............ii..........rrr...WWs..
-  ....kkk..........iiiiii........rrRr..WWs..
-  llllllllllllllllllllllllllllllllllllllllll
-  wwwwwwwwwwwwwwwwwwwwwwwwwwwwwwwwwwwwwwwwww
-  .kk...........................mmmmmmmmmmi.
-  .ik...........................WWWWWWWWWsm.
-  .ik...........................WWWiiiWWWsm.
-  .ik...........................WWWWWWWWWsm.
-  .ik...........................mmmmmmmmmmi.
-  .ik...........................WWWWWWWWWsm.
-  .ik.mWWm......................WWWiiiWWWsm.
-  .ik.immi......................WWWWWWWWWsm.
-  .ik.immi......................WWWWWWWWWsm.
-  .ik.immi......................sssssssssmm.
-  .ik..ii........................k.......k..`;
+export const DESK_LAMP = `
+  ...kkk...
+  ..kyWykk.
+  .kyyyyYks
+  kyyyyYYks
+  .LLLLLL.s
+  ..LLLL..s
+  ........s
+  .......s.
+  .......s.
+  ......s..
+  ....kkkkk`;
 
-export const CHAIR = `
-  ..rrrrrrR..
-  .rrrrrrrRR.
-  .rrrrrrrRR.
-  .rrrrrrrRR.
-  .rrrrrrrRR.
-  ..RRRRRRR..
-  k....k....k
-  k....k....k
-  krrrrrrrRRk
-  .RRRRRRRRR.
-  .....k.....
-  .....m.....
-  .....m.....
-  ..kkkkkkk..
-  .k...k...k.`;
-
-export const PALM = `
-  ........GG.........
-  ..GGG..GGg...GGg...
-  .GGggG.Ggg..GGggg..
-  GGg.hgGGgh.GGgh.gg.
-  Gg...hgGg.Ggh....g.
-  g..GG.hgg.gh.......
-  ..GGgGG.ghh.GGGg...
-  .GGghhgGgh.GGghggg.
-  .Gg...hggGGgh...hgg
-  .g..GG.hggh......hg
-  ...GGggG.h..Ggg...g
-  ..GGh.hggh.Gghgg...
-  ..Gg....hhgh...hg..
-  ..g......hh.....g..
-  .........d.........
-  .........d.........
-  .........d.........
-  .........d.........
-  .....WWWWWWWss.....
-  .....WWWWWWWss.....
-  .....tttttttth.....
-  .....WWWWWWWss.....
-  ......WWWWWss......
-  ......WWWWWss......
-  ......d.....d......`;
-
-export const COAT_STAND = `
-  .....W.......
-  ....yyy......
-  ...yyyyw.....
-  ...WWWWs.d...
-  ..d...d.d....
-  ...d..dd.....
-  ..rrd.d.bb...
-  .rrrrddbbbb..
-  .rrWrRdbWbbi.
-  rrrWrRdbWbbi.
-  rrrrRRdbybbi.
-  rRrrRRdbybbi.
-  rRrrRRdbybii.
-  .RrrRRd.y.ii.
-  .rrrRRd.W....
-  .rrrRRd......
-  ..RRR.d......
-  ......d......
-  ......d......
-  ......d......
-  ..k...d......
-  ..k..ddd..k..
-  .kk.d.d.d.kk.`;
-
-export const WATER_COOLER = `
-  ..ccccb..
-  .cWcccbb.
-  .cWcccbb.
-  .bbbbbbb.
-  .bcbbbbb.
-  .bcbbbbb.
-  .bcbbbbb.
-  .bbbbbbb.
-  ..bbbbb..
-  ...bbb...
-  WWWWWWWsm
-  WWWWWWWsm
-  WiriibWsm
-  WiiiiiWsm
-  WiiWiiWsm
-  WmmmmmWsm
-  WWWWWWWsm
-  WWWWWWWsm
-  WWWWWWWsm
-  WssssWWsm
-  WWWWWWWsm
-  WssssWWsm
-  WWWWWWWsm
-  iiiiiiikk`;
+export const PENDANT = `
+  .....Y.....
+  ....kYk....
+  ..kkTTtkk..
+  .kTTTTtttk.
+  kTTTTTTtttk
+  YYYYYYyyyyy
+  ...LLLLL...
+  ....LLL....`;
 
 export const FLOOR_LAMP = `
-  ...yyyyw...
-  ..yWyyyyw..
-  ..yWyyyyw..
-  .yWyyyyyww.
-  .yyyyyyyww.
-  yyyyyyyywww
-  ...LLLLL...
-  .....k.....
-  .....k.....
-  .....k.....
-  .....k.....
-  .....k.....
-  .....k.....
-  .....k.....
-  .....k.....
-  .....k.....
-  .....k.....
-  .....k.....
-  .....k.....
-  .....k.....
-  ....kkk....
-  ...k.k.k...
-  ..k..k..k..`;
+  ..LLLLL..
+  ..lLLLL..
+  .llLLLLL.
+  .llLLLLL.
+  YYYYyyyyy
+  ....k..Y.
+  ....k..Y.
+  ....k....
+  ....k....
+  ....k....
+  ....k....
+  ....k....
+  ....k....
+  ....k....
+  ....k....
+  ....k....
+  ....k....
+  ....k....
+  ....k....
+  ....k....
+  ....k....
+  ...kYk...
+  ..kYYyk..`;
 
-export const SMALL_DESK = `
-  .....kkkkkkkk.......
-  .yy..kEEeEEek.......
-  y..k.keEEEeek.......
-  ...k.kkkkkkkk....G..
-  ..k.....ii....r..W..
-  llllllllllllllllllll
-  wwwwwwrrrRwwwwwwwwww
-  .k....rrrR....WWWWm.
-  .k....RRRR....WiiWm.
-  .k.....k......WWWWm.
-  .k....k.kk....ssssm.`;
+export const ESPRESSO = `
+  ...kkkkkkk...
+  ..kRrrrrWrk..
+  .kRrrWWWrrrk.
+  .kRrrWkWrrrk.
+  .kmsssssssWk.
+  .kRk.kik.kRkk
+  .kRk..D..kRk.
+  .kRk.BBB.kRk.
+  .kRk.BBBBkRk.
+  .kRk.BB..kRk.
+  kmsssssssssWk`;
 
-export const SMALL_PALM = `
-  .GG.Gg.
-  G.gGh.g
-  .GGgGg.
-  G..h..g
-  ...d...
-  ...d...
-  ..WWs..
-  ..tth..
-  ..WWs..`;
+export const MUGS = `
+  .kkkk..kkkk..............
+  .kWWk..kWWk..............
+  kdDDdkkwYYwk.TTTT..RRRR..
+  kDdWDkkYwWYk.TttTT.RrrRR.
+  kdDDdkkwYYwk.TttTT.RrrRR.
+  .kkkk..kkkk..TTTT..RRRR..
+  wwwwwwwwwwwwwwwwwwwwwwwww
+  DDDDDDDDDDDDDDDDDDDDDDDDD`;
 
-export const SMALL_COOLER = `
-  .ccb.
-  .cbb.
-  .bbb.
-  .bbb.
-  ..b..
-  WWWsm
-  Wrbsm
-  Wiism
-  WWWsm
-  WWWsm
-  WWWsm
-  iiiik`;
+export const WATER_COOLER = `
+  ..BBBBBBB..
+  .BcccccWcB.
+  .BbccccWcB.
+  .BBbbbbbbB.
+  .BbbbbbcbB.
+  .BbbbbbcbB.
+  .BBbbbbbbB.
+  .BbbbbbcbB.
+  ..BbbbbbB..
+  ...BBbBB...
+  .iiiiiiiii.
+  imsWWWWWWWi
+  imsWWWWWWWi
+  imsiriibiWi
+  imsiiiiiiWi
+  imsiiWWiiWi
+  imsiiWWiiWi
+  imsmmmmmmWi
+  imsWWWWWWWi
+  imsWWWWWWWi
+  imsWssssWWi
+  imsWWWWWWWi
+  imsWssssWWi
+  imssssssssi
+  kkkkkkkkkkk`;
 
-export const SMALL_FAN = `
-  ......k......|......k......|......k......
-  ......k......|......k......|......k......
-  dddddkkkddddd|..dddkkkwww..|....wkkkd....
-  ......y......|......y......|......y......`;
+export const PRINTER = `
+  .......WWWWWW.......
+  ......WWsssW........
+  .....iiiiiiiiiiiiii.
+  ....imsssssssssssssi
+  ....imWWWWWWWeEEeWgi
+  ....imWWWWWWWWWWWWWi
+  WWWWimkkkkkkkkkWWWWi
+  iiiiimWWWWWWWWkWWWWi
+  ....imsssssssssssssi
+  ....iiiiiiiiiiiiiiii
+  ....imWWWWWWWWWWWWWi
+  ....imWWWWiiiiWWWWWi
+  ....imsssssssssssssi
+  ....imWWWWWWWWWWWWWi
+  ....imWWWWiiiiWWWWWi
+  ....imsssssssssssssi
+  ....iiiiiiiiiiiiiiii
+  .....kk..........kk.`;
+
+export const MONSTERA = `
+  .........hgGG.........
+  ........hggGGG........
+  ..hgGG..hgh.GG..gGG...
+  .hggGGG.hggGgG.hgGGG..
+  hgg.gGG..hgggh.hggGGG.
+  hgggGg.G..hgh.hgg.Gg.G
+  h.hgggGG...h..hgggGgGG
+  ..hgh.gh...h...hgggg.g
+  ...hhh.hh..h..hhhghh..
+  .....gGGGh.h.h..hh....
+  ....hggGGGhhh.gGGG....
+  ...hgg.gGGGh.hggGGG...
+  ...hgggGg.Gh.hg.gGGG..
+  ...h.hgggGhhhhgggG.G..
+  .....hgh.h.h..hhgggh..
+  ......hh..hh....hhh...
+  ..........hh..........
+  ......DDDDDDDDDD......
+  ......Rrroooooll......
+  .......RRrrrrrr.......
+  .......RrooooWo.......
+  .......Rroooooo.......
+  ........Rroooo........
+  ........RRrrrr........`;
+
+export const NEAR_LEAVES = `
+  ..............g.................
+  .............hg.........gg......
+  ..gg........hhgg......ghhg......
+  ..hhggg.....hkhg.....ghhkh......
+  ...hkhhgg..hhkhg....ghhkhh......
+  ...hhkhhhg.hhkhhg..ghhkhh...ggg.
+  ....hhkhhg.hhkhhg..hhkhh..gghhhg
+  ggg..hhkhhg.hkhh..ghkhh.gghhkkh.
+  hhhggghhkhh.hkhh..hkhh.ghhkkhh..
+  .hkkhhhghkhhhkh.hhkhhhghkkhhh...`;
+
+export const RADIATOR = `
+  .sW.sW.sW.sW.sW.
+  msWmsWmsWmsWmsWi
+  msWkssksskssksW.
+  msWkssksskssksW.
+  msWkssksskssksW.
+  msWkssksskssksW.
+  msWkssksskssksW.
+  mssmssmssmssmssi
+  .mm.mm.mm.mm.mm.
+  .k............k.`;
+
+export const TROPHY = 'YyyyWyY Y.yyy.Y ..Yyy.. ...Y... ..DDD..';
+
+export const BIN = `
+  .W.sW.
+  iWWWWi
+  imimmi
+  iimimi
+  imimmi
+  .iiii.`;
+
+export const CAT = `
+  .o..o....|.o..o....|.o..o....
+  .oooo....|.oooo....|.oooo....
+  ooooll...|ooooll...|ooooll...
+  okookl...|okookl...|odoodl...
+  .oWWo....|.oWWo....|.oWWo....
+  .oWWol...|.oWWol...|.oWWol...
+  .oWoodl..|.oWoodl..|.oWoodl..
+  .ooooool.|.ooooool.|.ooooool.
+  .ooooddl.|.ooooddl.|.ooooddl.
+  .WoWoooo.|.WoWoooo.|.WoWoooo.
+  ......oo.|......oo.|......oo.
+  .......o.|......o..|.......o.
+  .......d.|......d..|.......d.
+  .......o.|.....o...|........o
+  ......W..|....W....|........W`;

@@ -1,213 +1,269 @@
-import type { Random } from '@core/random';
-import { channels, glow, isGlowing, rgb, type Colour } from '../../../pixels/colour';
-import type { Pixels } from '../../../pixels/Pixels';
-import type { Mover, Place } from '../../place';
+import { glow, type Colour } from '../../../pixels/colour';
+import type { Palette, Pixels } from '../../../pixels/Pixels';
+import { STAGE, STRIP, type Mover, type Place } from '../../place';
 import { flipbook, paintFrames, stand } from '../../terrain/drawing';
-import { coneOfLight, INDOORS, patchOfLight, SCREEN, spotlight } from '../../terrain/lampLight';
-import { LAMP, LAMP_CORE, relight } from '../../terrain/lights';
+import { under } from '../../terrain/lights';
 import { overhead } from '../../terrain/passersBy';
-import { isWinter } from '../../terrain/seasonal';
-import { seasonProps } from '../../terrain/seasonProps';
 import type { Tile } from '../../Tile';
-import { hazyTowers } from '../skyline';
+import { shaft, type Pool } from '../lightMap';
+import { centrepiece, garland } from './decorations';
 import {
-  CHAIR,
-  COAT_STAND,
-  DESK,
+  bookcase,
+  coffeeBar,
+  desk,
+  festoon,
+  filingCabinet,
+  hangingPlant,
+  mezzanine,
+  pendant,
+  photograph,
+  planningBoard,
+  poster,
+  trailingIvy,
+} from './fittings';
+import {
+  CAT,
+  DESK_LAMP,
   FLOOR_LAMP,
-  OFFICE,
-  PALM,
-  SMALL_COOLER,
-  SMALL_DESK,
-  SMALL_FAN,
-  SMALL_PALM,
+  MONITOR,
+  MONSTERA,
+  MUGS,
+  NEAR_LEAVES,
+  PRINTER,
+  RADIATOR,
+  TROPHY,
   WATER_COOLER,
 } from './furniture';
-import { garland } from './garlands';
-import { HEADROOM, paintHall, TRANSOM, WINDOW_MIDDLES, WINDOW_REACH } from './hall';
-import { paintSkyline, paintTreetops } from './outside';
 import {
-  board,
-  brickwork,
-  filingCabinet,
-  planningBoard,
-  PLASTER,
-  shelfOfFiles,
-  wallClock,
-  windowBank,
-} from './walls';
+  archedWindow,
+  beam,
+  brickWall,
+  clockWindow,
+  floorboards,
+  glazedTiles,
+  panelling,
+  roof,
+} from './hall';
+import { paintLowSkyline, paintSkyline, paintTreetops } from './outside';
+import { OFFICE } from './paints';
+import { BY_LAMPLIGHT, lightRoom, lightWalls, type LightPlan } from './roomLight';
+import { colleague } from './staff';
 
-const BOARDS = 0xb98a64;
-const FLOOR_SHADE = 0x8a6450;
-const PANELS = 0x5aa8a0;
+/** The roof rises this far above the stage. */
+const HEADROOM = 140;
+const FLOOR = 94;
+const FOOT = FLOOR + 2;
+const DECK = 47;
 
-/** The room between its lamps: warm, against the blue night in its windows. */
-function afterHours(colour: Colour): Colour {
-  if (isGlowing(colour)) return colour;
-  const [red, green, blue] = channels(colour);
-  return glow(rgb(12 + red * 0.66, 6 + green * 0.58, 26 + blue * 0.6));
-}
+const milkGlass = ({ night }: Tile): Colour => glow(night ? 0xffd488 : 0xfffae4);
 
-function paintWall(tile: Tile, night: boolean, random: Random): void {
+const STAGE_LIGHT: LightPlan = {
+  height: STAGE.height,
+  floor: FLOOR,
+  windows: [
+    { glow: [186, 38, 52, 56], patch: [152, 107, 29, 6] },
+    { glow: [62, 42, 30, 48], patch: [42, 106, 20, 5] },
+  ],
+  sunbeams: [
+    [58, 105, 163, 11],
+    [62, 105, 178, 5],
+    [-9, 46, 152, 12],
+    [-9, 30, 168, 4],
+    [72, 104, 47, 9],
+    [72, 104, 60, 4],
+  ],
+  lamps: [
+    ...Array.from({ length: 8 }, (_, swag): Pool => [8 + swag * 32, -4, 18, 5]),
+    [133, -27, 24, 22],
+    [5, -27, 24, 22],
+    [186, 38, 42, 42],
+    [25, 48, 30, 32],
+    [141, 28, 24, 22],
+    [126, 68, 28, 24],
+    [218, 79, 22, 18],
+    [246, 43, 22, 28],
+  ],
+  floorPools: [
+    [28, 103, 32, 7],
+    [126, 103, 32, 7],
+    [202, 104, 38, 8],
+  ],
+  furniture: [
+    [2, 36],
+    [44, 40],
+    [100, 42],
+    [166, 60],
+    [229, 26],
+  ],
+};
+
+function paintHall(tile: Tile): void {
   const row = (onStage: number): number => HEADROOM + onStage;
-  paintHall(tile, random);
-  planningBoard(tile, 1, row(38));
-  for (const y of [42, 53, 64]) shelfOfFiles(tile, random, 134, row(y), 30, 7);
-  for (const x of WINDOW_MIDDLES)
-    garland(tile, x - WINDOW_REACH, WINDOW_REACH * 2 + 1, TRANSOM + 2);
-  for (const x of [21, 149]) {
-    if (night) spotlight(tile, { x, y: row(28), ground: row(70), reach: 17 });
-    tile.stamp(x - 4, row(24), ['...kkk...', '.kkkkkkk.', 'kkkkkkkkk', '..LLLLL..'], {
-      ...OFFICE,
-      L: LAMP_CORE,
-    });
-  }
-  if (night) relight(tile, afterHours);
-  wallClock(tile, 21, row(6), 9, night ? glow(0xf8e4b8) : OFFICE.W);
+  brickWall(tile, row(-2), row(76));
+  roof(tile, row(-7), [54, 182]);
+  panelling(tile, row(76), row(FLOOR));
+  glazedTiles(tile, 97, row(DECK + 5), 44, 32);
+  archedWindow(tile, 62, row(14), row(70), 16);
+  clockWindow(tile, 186, row(38), 36, milkGlass(tile));
+  for (const x of [103, 231]) hangingPlant(tile, x + 4, row(-61), row(-33));
+  for (const x of [133, 5]) pendant(tile, x, row(-61), row(-30));
+  lightWalls(tile, STAGE_LIGHT);
+  festoon(tile, row(-7));
 }
 
-function floorboards(tile: Tile, top: number): void {
-  for (let y = top, course = 0; y < tile.height; y += 3 + (course >> 1), course++) {
-    tile.rect(0, y, tile.width, 9, BOARDS).rect(0, y, tile.width, 1, 0xa47858);
-    for (let x = course * 23; x < tile.width + course * 23; x += 64) {
-      tile.rect(x, y + 1, 26, 8, 0xc4966c).rect(x + 26, y, 1, 9, 0xa47858);
-    }
-  }
-}
-
-function paintDesks(tile: Tile, night: boolean): void {
-  floorboards(tile, 94);
-  for (const x of [76, 196]) {
-    tile.rect(x + 1, 95, 42, 2, FLOOR_SHADE);
-    if (night)
-      patchOfLight(tile, { x: x + 20, ground: 104, reach: 22, glare: SCREEN, housing: 'screen' });
-    stand(tile, x, 95, DESK, night ? { ...OFFICE, y: LAMP } : OFFICE);
-    stand(tile, x + 14, 97, CHAIR, x > 128 ? { ...OFFICE, r: OFFICE.y, R: OFFICE.w } : OFFICE);
-  }
-  for (const x of [26, 176]) {
-    if (night)
-      coneOfLight(tile, {
-        x: x + 5,
-        y: 75,
-        ground: 104,
-        reach: 20,
-        glare: INDOORS,
-        housing: 'hood',
-      });
-    stand(tile, x, 96, FLOOR_LAMP, { ...OFFICE, L: LAMP_CORE, ...(night && { y: LAMP }) });
-  }
-  stand(tile, 5, 96, PALM, OFFICE);
-  stand(tile, 128, 96, WATER_COOLER, OFFICE);
-  if (isWinter(tile)) stand(tile, 152, 97, COAT_STAND, OFFICE);
-  else seasonProps(tile, 97, [148]);
-  if (night) relight(tile, afterHours);
-}
-
-function paintSmallWall(tile: Tile, night: boolean, random: Random): void {
-  tile.rect(0, 0, tile.width, 1, OFFICE.k).rect(0, 1, tile.width, 30, PLASTER.base);
-  tile.rect(0, 30, tile.width, 7, PANELS).rect(0, 37, tile.width, 1, OFFICE.W);
-  for (const x of [2, 130]) {
-    windowBank(tile, {
-      x,
-      top: 2,
-      height: 25,
-      paneWidth: 22,
-      blinds: x === 2 ? [0, 3, 0, 0] : [0, 0, 0, 5],
-    });
-  }
-  wallClock(tile, 112, 7, 3);
-  board(tile, 102, 13, 21, 13);
-  [2, 4, 3, 7].forEach((height, bar) =>
-    tile.rect(112 + bar * 2, 23 - height, 2, height, bar % 2 ? OFFICE.r : OFFICE.b),
+function rug(tile: Tile, x: number, top: number, width: number): void {
+  [OFFICE.R, OFFICE.l, OFFICE.T].forEach((colour, inset) =>
+    shaft(
+      tile,
+      [top + inset, x + 6 + inset * 2, x + width - 6 - inset * 2],
+      [top + 11 - inset, x + inset * 3, x + width - inset * 3],
+      colour,
+    ),
   );
-  tile.stamp(104, 16, ['yy.pp', 'yy.pp', '', 'cc.yy', 'cc.yy'], OFFICE);
-  brickwork(tile, random, 228, 1, 25, 36);
-  for (const y of [12, 20]) shelfOfFiles(tile, random, 231, y, 19, 4);
-  filingCabinet(tile, 235, 38, 2);
-  if (night) for (const x of [112, 240]) spotlight(tile, { x, y: 1, ground: 38, reach: 15 });
+  for (let left = x + 10; left < x + width - 14; left += 8)
+    stand(tile, left, top + 7, '...l... .llrll. lrrWrrl .llrll. ...l...', OFFICE);
 }
 
-function paintSmallDesks(tile: Tile, night: boolean): void {
-  floorboards(tile, 38);
-  for (const x of [8, 50, 136, 160, 204]) {
-    stand(tile, x, 38, SMALL_DESK, night ? { ...OFFICE, y: LAMP, l: LAMP } : OFFICE);
-  }
-  for (const x of [18, 60, 146, 214]) {
-    const lamp = { x, y: 13, ground: 40, reach: 14, glare: INDOORS };
-    if (night) for (const shine of [coneOfLight, spotlight]) shine(tile, lamp);
-    tile
-      .rect(x, 0, 1, 10, OFFICE.k)
-      .stamp(x - 2, 10, ['.yyw.', 'yyyww', '.LLL.'], { ...OFFICE, L: LAMP_CORE });
-  }
-  for (const x of [35, 120, 188, 246]) stand(tile, x, 38, SMALL_PALM, OFFICE);
-  stand(tile, 88, 38, SMALL_COOLER, OFFICE);
+function paintLibrary(tile: Tile): void {
+  bookcase(tile, 101, DECK - 1, 18, 3);
+  trailingIvy(tile, 113, 16, [5, 9, 14]);
+  stand(tile, 103, 17, TROPHY, OFFICE);
+  stand(tile, 138, DECK - 1, FLOOR_LAMP, OFFICE);
+  colleague(tile, 'reader', 120, DECK - 1);
+  stand(tile, 100, 65, MUGS, OFFICE);
+  pendant(tile, 132, DECK + 4, 64);
+  mezzanine(tile, 87, DECK, 60, FOOT);
+  trailingIvy(tile, 141, DECK, [9, 16]);
+  coffeeBar(tile, 114, FOOT, 28);
+  centrepiece(tile, 115, FOOT - 14);
+  colleague(tile, 'barista', 100, FOOT + 1);
 }
 
-function fan(x: number, y: number, drawing: string): Mover {
-  return {
-    x,
-    y,
-    frameMs: 130,
-    seasons: ['summer'],
-    frames: () => flipbook(drawing, OFFICE),
-  };
+function workstation(tile: Tile, x: number, foot: number): void {
+  desk(tile, x, foot, 47);
+  stand(tile, x + 3, foot - 11, MONITOR, OFFICE);
+  colleague(tile, 'coder', x + 24, foot - 12);
+  stand(tile, x + 38, foot - 11, DESK_LAMP, OFFICE);
+}
+
+function paintRoom(tile: Tile): void {
+  floorboards(tile, FLOOR);
+  rug(tile, 182, 100, 43);
+  planningBoard(tile, 3, 48);
+  poster(tile, 4, 18);
+  photograph(tile, 238, 50);
+  garland(tile, 88, 65, 0);
+  garland(tile, 232, 65, 0);
+  pendant(tile, 27, 0, 40);
+  pendant(tile, 247, 0, 38);
+  hangingPlant(tile, 234, 0, 22);
+  stand(tile, 1, FOOT, MONSTERA, OFFICE);
+  colleague(tile, 'presenter', 25, FOOT + 1);
+  stand(tile, 46, FOOT - 1, RADIATOR, OFFICE);
+  stand(tile, 64, FOOT, PRINTER, OFFICE);
+  paintLibrary(tile);
+  workstation(tile, 178, FOOT);
+  colleague(tile, 'typist', 164, FOOT + 1);
+  stand(tile, 229, FOOT, WATER_COOLER, OFFICE);
+  filingCabinet(tile, 242, FOOT);
+  for (const x of [6, 92, 206]) stand(tile, x, STAGE.height - 1, NEAR_LEAVES, OFFICE);
+  lightRoom(tile, STAGE_LIGHT);
+}
+
+const STRIP_FOOT = 38;
+
+const STRIP_LIGHT: LightPlan = {
+  height: STRIP.height,
+  floor: STRIP_FOOT - 2,
+  windows: [22, 112, 186].map((x) => ({ glow: [x, 16, 28, 26], patch: [x - 12, 41, 14, 1] })),
+  sunbeams: [],
+  lamps: [
+    [112, 17, 22, 20],
+    [86, 22, 18, 16],
+    [150, 12, 20, 20],
+    [226, 10, 20, 20],
+    [46, 10, 18, 18],
+  ],
+  floorPools: [
+    [60, 41, 30, 2],
+    [150, 41, 24, 2],
+    [226, 41, 24, 2],
+  ],
+  furniture: [],
+};
+
+function paintLowWall(tile: Tile): void {
+  brickWall(tile, 0, 28);
+  panelling(tile, 26, STRIP_FOOT - 2);
+  beam(tile, -1, 4);
+  for (const x of [22, 186]) archedWindow(tile, x, 6, 26, 14);
+  clockWindow(tile, 112, 18, 17, milkGlass(tile));
+  garland(tile, 40, 53, 2);
+  garland(tile, 132, 36, 2);
+  lightWalls(tile, STRIP_LIGHT);
+}
+
+function paintLowRoom(tile: Tile): void {
+  floorboards(tile, STRIP_FOOT - 2);
+  planningBoard(tile, 208, 9);
+  workstation(tile, 44, STRIP_FOOT);
+  coffeeBar(tile, 135, STRIP_FOOT, 28);
+  centrepiece(tile, 135, STRIP_FOOT - 14);
+  stand(tile, 14, STRIP_FOOT, RADIATOR, OFFICE);
+  stand(tile, 179, STRIP_FOOT, RADIATOR, OFFICE);
+  stand(tile, 245, STRIP_FOOT, WATER_COOLER, OFFICE);
+  for (const x of [154, 226]) pendant(tile, x, 0, 7);
+  lightRoom(tile, STRIP_LIGHT);
 }
 
 /** A monitor's screen, where a chart keeps changing. */
-function liveChart(x: number, y: number, width: number, height: number): Mover {
-  const bar = height > 4 ? 3 : 1;
+function liveChart(x: number, y: number): Mover {
   const frames = (): Pixels[] =>
-    paintFrames(5, width, height, (frame, step) => {
-      frame.rect(0, 0, width, height, OFFICE.e);
-      for (let column = 0; column * bar < width - 1; column++) {
-        const rise = Math.ceil(((((column + step) * 3) % 5) + 1) * ((height - 1) / 5));
-        frame.rect(
-          1 + column * bar,
-          height - rise,
-          Math.max(1, bar - 1),
-          rise,
-          column % 2 ? OFFICE.E : glow(0x8cf0a0),
-        );
+    paintFrames(5, 16, 9, (frame, step) => {
+      frame.rect(0, 0, 16, 9, OFFICE.e);
+      for (let bar = 0; bar < 5; bar++) {
+        const rise = 2 + (((bar + step) * 3) % 5);
+        frame.rect(1 + bar * 3, 8 - rise, 2, rise, bar % 2 ? OFFICE.E : glow(0x8cf0a0));
       }
     });
   return { x, y, frameMs: 600, frames };
 }
 
+/** It sits on row `sill`, and its tail hangs over. */
+const cat = (x: number, sill: number, coat: Palette = {}): Mover => ({
+  x,
+  y: sill - 10,
+  frameMs: 700,
+  frames: (night) =>
+    flipbook(CAT, { ...OFFICE, ...coat }).map((frame) => under(BY_LAMPLIGHT, night, frame)),
+});
+
 export const office: Place = {
-  previewX: 0,
+  previewX: 99,
   stage: [
     {
       speed: 0.125,
       paint: paintSkyline,
-      passersBy: overhead(-12, ['airliner', 'helicopter', 'geese']),
+      passersBy: overhead(-28, ['airliner', 'helicopter', 'geese']),
     },
-    { speed: 0.25, paint: (tile) => paintTreetops(tile, 70, 9) },
-    { speed: 0.5, indoors: true, paint: paintWall, headroom: HEADROOM },
+    { speed: 0.25, paint: (tile) => paintTreetops(tile, 60, 8) },
+    // The walls move with the floor, so that each window keeps its patch of sun.
+    { speed: 1, indoors: true, paint: paintHall, headroom: HEADROOM },
     {
       speed: 1,
       indoors: true,
-      paint: paintDesks,
-      movers: [liveChart(88, 72, 16, 8)],
+      paint: paintRoom,
+      movers: [
+        liveChart(182, 74),
+        cat(50, 70, { o: OFFICE.W, l: OFFICE.W, d: OFFICE.m }),
+        cat(168, -9),
+      ],
     },
   ],
   strip: [
-    {
-      speed: 0.125,
-      paint: (tile, night, random) =>
-        hazyTowers(tile, night, random, {
-          base: 27,
-          heights: [4, 11],
-          widths: [6, 9],
-          colour: 0x8fb0e0,
-        }),
-    },
-    { speed: 0.25, paint: (tile) => paintTreetops(tile, 27, 6) },
-    { speed: 0.5, indoors: true, paint: paintSmallWall },
-    {
-      speed: 1,
-      indoors: true,
-      paint: paintSmallDesks,
-      movers: [fan(54, 1, SMALL_FAN), fan(186, 1, SMALL_FAN), liveChart(56, 29, 6, 2)],
-    },
+    { speed: 0.125, paint: paintLowSkyline },
+    { speed: 0.25, paint: (tile) => paintTreetops(tile, 26, 6) },
+    { speed: 1, indoors: true, paint: paintLowWall },
+    { speed: 1, indoors: true, paint: paintLowRoom, movers: [liveChart(48, 16), cat(176, 26)] },
   ],
 };
