@@ -1,187 +1,113 @@
 import type { Random } from '@core/random';
-import { channels, glow, isGlowing, mix, rgb, type Colour } from '../../../pixels/colour';
-import type { Mover, Place } from '../../place';
-import { treeLine } from '../../terrain/broadleaves';
-import { paintFrames, sprite, stand } from '../../terrain/drawing';
-import { verge } from '../../terrain/ground';
-import { COLD, coneOfLight, patchOfLight } from '../../terrain/lampLight';
-import { hills, rolling, streaks } from '../../terrain/land';
-import { LAMP, relight, under } from '../../terrain/lights';
-import { nightfall } from '../../terrain/nightfall';
-import { passerBy, passing } from '../../terrain/passersBy';
-import { isWinter, litter, SNOW, snowbank, turfColour } from '../../terrain/seasonal';
-import { seasonProps } from '../../terrain/seasonProps';
+import type { Place } from '../../place';
+import { leafyTree, treeLine } from '../../terrain/broadleaves';
+import { shade } from '../../terrain/daylight';
+import { sprite } from '../../terrain/drawing';
+import { COLD } from '../../terrain/lampLight';
+import { hills, rolling } from '../../terrain/land';
+import { under } from '../../terrain/lights';
+import { passerBy } from '../../terrain/passersBy';
+import { litter, snowbank } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { flag } from '../flag';
-import { streetlit } from '../lighting';
-import { IRON } from '../street';
-import {
-  AWAY,
-  CHALK,
-  floodlight,
-  goal,
-  GOLD,
-  grandstand,
-  hoardings,
-  HOME,
-  scoreboard,
-  smallScoreboard,
-  STEEL,
-  terrace,
-  ticker,
-} from './stadium';
-
-const TURF = [0x74d050, 0x58b448] as const;
-const TRACK = 0xd2644c;
-const LANE = 0xf2c4ac;
-const KIT = { W: CHALK, s: STEEL, k: IRON, b: HOME, r: AWAY, y: GOLD, o: 0xff9433, L: LAMP };
+import { beams, dazzle, FLOODLIT, lightGround, mast } from './floodlights';
+import { dribbler, paintPlayers, SHOT_AT_GOAL } from './match';
+import { CLUB } from './paints';
+import { paintPitch } from './pitch';
+import { AWAY_SHIRTS, grandstand, hoardings, HOME_SHIRTS, scoreboard, terrace } from './stands';
+import { paintLanes, paintTrack } from './track';
 
 const BLIMP = `
-  bb......WWWWWWWWWW.....
-  bbb..WWWWWWWWWWWWWWWW..
-  .bbWWWWWWWWWWWWWWWWWWW.
-  ssbbbbbbLbLLbLbLLbbbbbb
-  .bbssWWWWWWWWWWWWWWWss.
-  bbb..ssssssssssssssss..
-  bb......ssssssssss.....
-  ...........kLkLk.......`;
+  NN.........yyyyyyyyyyyy.........
+  NbN....yyyyyyyyyyWWWWyyyyyy.....
+  NbbN.yyyyyyyyyyyyyyyyWWyyyyyy...
+  .NbYyyyyyyyyyyyyyyyyyyyyyyyyyyy.
+  ..YYbbbbbNNNNNNNNNNNNNNNbbbbbbbr
+  NNNNbbbbbNLNLLNLNLLLNLNNbbbbbbbr
+  ..YYNNNNNNNNNNNNNNNNNNNNNNNNNNNR
+  .NNYYYyyyyyyyyyyyyyyyyyyyyyyyYY.
+  NbbN.YYYYYyyyyyyyyyyyyyYYYYYY...
+  NbN....YYYYYYYYYYYYYYYYYYYY.....
+  NN.........YYYYYYYYYYYY.........
+  .............sWLWLWLW...........
+  ..............ssssss............`;
 
-const HURDLE = `
-  WWkkWWkkWWkkWW
-  WWkkWWkkWWkkWW
-  s............s
-  s............s
-  s............s
-  s............s
-  s............s
-  sss........sss`;
+const MASTS = [17, 239];
 
-const CONE = `
-  ..o..
-  ..o..
-  .WWs.
-  .oor.
-  ooorr`;
-
-const PODIUM = `
-  ........yyyyy........
-  .......y.yyo.y.......
-  ........yyyoo........
-  ..........y..........
-  .........yyo.........
-  .......WWWWWWs.......
-  .......WWWbWWs.......
-  WWWWWWWWWbbWWs.......
-  WWWWWWsWWWbWWsWWWWWWs
-  WWssWWsWWWbWWsWWooWWs
-  WWssWWsWWbbbWsWWooWWs
-  WWWWWWsWWWWWWsWWWWWWs`;
-
-/** Under the stadium's cold white lamps. */
-function matchLit(colour: Colour): Colour {
-  if (isGlowing(colour)) return colour;
-  const [red, green, blue] = channels(colour);
-  return glow(rgb(red * 0.86, 4 + green * 0.88, 20 + blue * 0.84));
+function paintHills(tile: Tile, _night: boolean, random: Random): void {
+  hills(tile, rolling(random, 42, 5, 2), 66, 0xa8d4dc, 0x80b4d8);
 }
 
-/** At the edge of that light. */
-const spillLit = (colour: Colour): Colour =>
-  isGlowing(colour) ? colour : glow(mix(nightfall(colour), matchLit(colour), 0.35));
-
-const standLit = (colour: Colour): Colour =>
-  isGlowing(colour) ? colour : glow(mix(nightfall(colour), matchLit(colour), 0.7));
-
-function paintPitch(tile: Tile, top: number, bottom: number): void {
-  for (let y = top; y < bottom; y++) {
-    for (let stripe = 0; stripe < 16; stripe++)
-      tile.rect(stripe * 16 - (y - top), y, 16, 1, turfColour(tile, TURF[stripe % 2]!));
-  }
+function paintTrees(tile: Tile, _night: boolean, random: Random): void {
+  treeLine(tile, random, 53, 5);
+  for (const [x, height] of [
+    [6, 27],
+    [130, 30],
+    [232, 25],
+  ] as const)
+    leafyTree(tile, x, 62, height);
 }
 
-function paintStands(tile: Tile, night: boolean, random: Random): void {
-  for (const x of [51, 174]) floodlight(tile, night, x, 9, 62, 2);
-  grandstand(tile, night, random, { x: 60, foot: 60, width: 99, tiers: 3, seat: 2 });
-  terrace(tile, random, { x: 188, foot: 60, width: 56, tiers: 2, seat: 2 });
-  scoreboard(tile, 4, 26, 62);
-  hoardings(tile, 60, 4);
-  if (night) relight(tile, standLit);
-}
-
-/** The mown bands widen as they come nearer. */
-const MOWN_BANDS = [65, 67, 70, 74, 79, 85, 92];
-
-function paintGround(tile: Tile, night: boolean): void {
-  MOWN_BANDS.forEach((y, band) => {
-    const far = mix(TURF[band % 2]!, 0xb4dcb4, (6 - band) * 0.05);
-    tile.rect(
-      0,
-      y,
-      tile.width,
-      97 - y,
-      isWinter(tile) ? [SNOW.base, SNOW.shade][band % 2]! : turfColour(tile, far),
-    );
-  });
-  const chalk = isWinter(tile) ? SNOW.deep : CHALK;
-  tile.rect(0, 68, tile.width, 1, chalk);
-  for (const x of [98, 226]) {
-    tile.line(x - 27, 86, x - 33, 92, chalk).line(x + 27, 86, x + 33, 92, chalk);
-    tile.rect(x - 33, 92, 67, 1, chalk).rect(x - 27, 86, 55, 1, chalk);
-    goal(tile, x - 19, 87, 39, 16);
-  }
-  for (const x of [22, 162]) {
-    for (let turn = 0; turn < 6.3; turn += 0.05)
-      tile.dot(Math.round(x + Math.cos(turn) * 18), Math.round(80 + Math.sin(turn) * 5), chalk);
-    tile.line(x + 4, 68, x - 5, 95, chalk);
-  }
-  if (night) relight(tile, matchLit);
-}
-
-function paintTrack(tile: Tile, night: boolean, random: Random): void {
-  tile.rect(0, 96, tile.width, 21, TRACK).rect(0, 117, tile.width, 3, turfColour(tile, TURF[1]));
-  streaks(tile, random, 50, [97, 115], [2, 6], [0xdc7458, 0xc45848]);
-  for (const y of [100, 105, 110]) tile.rect(0, y, tile.width, 1, LANE);
-  tile.rect(0, 95, tile.width, 1, CHALK).rect(0, 116, tile.width, 1, CHALK);
-  for (let row = 0; row < 20; row += 2) {
-    for (let square = 0; square < 3; square++)
-      tile.rect(226 + square * 2, 96 + row, 2, 2, (row / 2 + square) % 2 ? CHALK : IRON);
-  }
-  litter(tile, 70, [97, 114]);
-  snowbank(tile, 94, 4);
-  snowbank(tile, 114, 4);
-  verge(tile, random, 2);
-  if (isWinter(tile)) seasonProps(tile, 96, [128]);
-  else for (const x of [4, 12, 240]) stand(tile, x, 94, CONE, KIT);
-  stand(tile, 152, 96, HURDLE, KIT);
-  stand(tile, 176, 94, PODIUM, KIT);
+function paintStadium(tile: Tile, night: boolean): void {
+  for (const x of MASTS) mast(tile, x, 13, 58, 3);
+  grandstand(tile, { x: 38, foot: 57, width: 81, tiers: 3, shirts: HOME_SHIRTS });
+  scoreboard(tile, 139, 32, 58, 2);
+  terrace(tile, { x: 178, foot: 57, width: 49, tiers: 2, shirts: AWAY_SHIRTS });
+  hoardings(tile, 57, 5);
+  paintPitch(tile, { rows: [62, 65, 91, 97], goalHeight: 20 });
+  if (!night) for (let row = 0; row < 5; row++) shade(tile, 34 - row * 2, 62 + row, 84);
+  paintPlayers(tile);
   if (night)
-    for (const x of [86, 190])
-      patchOfLight(tile, { x, ground: 105, reach: 44, glare: COLD, housing: 'panel' });
-  if (night) relight(tile, spillLit);
+    lightGround(
+      tile,
+      57,
+      [
+        [58, 76, 60, 15],
+        [128, 78, 40, 10],
+        [198, 76, 60, 15],
+      ],
+      [
+        [34, 28, 89, 29],
+        [177, 34, 51, 23],
+      ],
+    );
 }
 
-function paintSmallGround(tile: Tile, night: boolean, random: Random): void {
-  for (const x of [8, 140])
-    grandstand(tile, night, random, { x, foot: 30, width: 60, tiers: 3, seat: 1 });
-  smallScoreboard(tile, 92, 14, 31);
-  paintPitch(tile, 32, 39);
-  hoardings(tile, 30, 2);
-  for (const x of [112, 220]) goal(tile, x, 37, 19, 10);
-  if (night) relight(tile, matchLit);
+/** The track lies at the edge of the floodlights' reach, and darkens lane by lane. */
+function lightTrack(tile: Tile, top: number, depth: number): void {
+  lightGround(tile, 0, [
+    [64, top - 8, 150, depth],
+    [192, top - 8, 150, depth],
+  ]);
+  for (const x of MASTS) tile.air.addOval(x, top, 22, 8, 0.24, COLD);
 }
 
-function bouncingBall(x: number, foot: number, height: number, rows: string[]): Mover {
-  const size = rows.length;
-  return {
-    x,
-    y: foot - height - size,
-    frameMs: 100,
-    drift: 9,
-    frames: (night) =>
-      paintFrames(8, size, height + size, (frame, step) => {
-        const top = Math.round(height * (step / 4 - 1) ** 2);
-        frame.stamp(0, top, step % 4 < 2 ? rows : [...rows].reverse(), KIT);
-      }).map((frame) => under(matchLit, night, frame)),
-  };
+function paintLowStadium(tile: Tile, night: boolean): void {
+  for (const x of MASTS) mast(tile, x, 7, 28, 1);
+  grandstand(tile, { x: 46, foot: 26, width: 66, tiers: 3, shirts: HOME_SHIRTS, far: true });
+  scoreboard(tile, 150, 13, 27, 1);
+  terrace(tile, { x: 178, foot: 26, width: 45, tiers: 2, shirts: AWAY_SHIRTS, far: true });
+  hoardings(tile, 26, 2);
+  paintPitch(tile, { rows: [28, 29, 37, 39], goalHeight: 11 });
+  if (night)
+    lightGround(
+      tile,
+      26,
+      [
+        [60, 33, 64, 8],
+        [196, 33, 64, 8],
+      ],
+      [
+        [44, 12, 70, 14],
+        [177, 17, 47, 9],
+      ],
+    );
+}
+
+function paintLowTrack(tile: Tile, night: boolean): void {
+  paintLanes(tile, [39, 41, 44]);
+  litter(tile, 30, [40, 42]);
+  snowbank(tile, 38, 2);
+  if (night) lightTrack(tile, 41, 8);
 }
 
 export const sportsField: Place = {
@@ -189,76 +115,55 @@ export const sportsField: Place = {
   stage: [
     {
       speed: 0.125,
-      paint: (tile, _night, random) => {
-        hills(tile, rolling(random, 44, 5, 2), 66, 0xa8d4dc, 0x80b4d8);
-        treeLine(tile, random, 56, 5);
-      },
+      paint: paintHills,
       passersBy: [
-        passerBy('biplane', 40, 6),
+        passerBy('biplane', 36, -6),
         {
-          x: 63,
-          y: 2,
+          x: 30,
+          y: -35,
           frameMs: 1000,
           drift: 3,
-          frames: (night) => [under(streetlit, night, sprite(BLIMP, KIT))],
+          frames: (night) => [under(FLOODLIT, night, sprite(BLIMP, CLUB))],
         },
-        passerBy('airliner', 110, 6),
-        passerBy('helicopter', 180, 6),
+        passerBy('airliner', 40, -6),
+        passerBy('helicopter', 44, -6),
       ],
     },
-    {
-      speed: 0.25,
-      paint: paintStands,
-      movers: [flag(109, 19, 9, AWAY), ticker(9, 45, 28)],
-    },
+    { speed: 0.25, paint: paintTrees },
     {
       speed: 0.5,
-      paint: paintGround,
-      movers: [bouncingBall(68, 92, 14, ['.WkW.', 'WWWWk', 'kWkWs', 'WWWss', '.ksk.'])],
-      passersBy: passing(92, 'runner', 'dogWalker', 'hare'),
-    },
-    { speed: 1, paint: paintTrack },
-  ],
-  strip: [
-    {
-      speed: 0.25,
-      paint: (tile, _night, random) => treeLine(tile, random, 25, 5),
-    },
-    {
-      speed: 0.5,
-      paint: paintSmallGround,
+      paint: paintStadium,
       movers: [
-        flag(38, 11, 5, AWAY),
-        flag(170, 11, 5, GOLD),
-        ticker(95, 22, 11),
-        bouncingBall(84, 37, 6, ['WW', 'Wk']),
+        ...SHOT_AT_GOAL,
+        beams([
+          { x: 17, y: 16, lands: [84, 22, 118] },
+          { x: 239, y: 16, lands: [84, 138, 234] },
+        ]),
+        dazzle(MASTS, 13, 3),
       ],
     },
     {
       speed: 1,
-      paint: (tile, night) => {
-        tile
-          .rect(0, 38, tile.width, 6, TRACK)
-          .rect(0, 38, tile.width, 1, CHALK)
-          .rect(0, 41, tile.width, 1, LANE);
-        for (let x = 20; x < tile.width; x += 64)
-          tile.stamp(x + 30, 35, ['.o.', '.W.', 'oor'], KIT);
-        litter(tile, 30, [39, 42]);
-        snowbank(tile, 37, 2);
-        for (const x of [2, 80, 132, 210]) {
-          if (night)
-            coneOfLight(tile, {
-              x,
-              y: 13,
-              ground: 41,
-              reach: 17,
-              lean: 4,
-              glare: COLD,
-              housing: 'panel',
-            });
-          floodlight(tile, night, x, 8, 39, 1);
-        }
+      paint: (tile, night, random) => {
+        paintTrack(tile, random);
+        if (night) lightTrack(tile, 98, 14);
       },
     },
+  ],
+  strip: [
+    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 22, 5) },
+    {
+      speed: 0.5,
+      paint: paintLowStadium,
+      movers: [
+        dribbler(120, 36),
+        beams([
+          { x: 17, y: 8, lands: [36, 18, 72] },
+          { x: 239, y: 8, lands: [36, 184, 238] },
+        ]),
+        dazzle(MASTS, 7, 1),
+      ],
+    },
+    { speed: 1, paint: paintLowTrack },
   ],
 };

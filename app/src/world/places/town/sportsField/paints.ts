@@ -1,0 +1,25 @@
+import { glow } from '../../../pixels/colour';
+import type { Palette } from '../../../pixels/Pixels';
+
+export const CLUB = {
+  k: 0x283050,
+  N: 0x2c4488,
+  b: 0x3c78d8,
+  c: 0x90d0f8,
+  i: 0x586490,
+  s: 0xb4c0dc,
+  W: 0xfffcf2,
+  y: 0xffd23c,
+  Y: 0xe09c30,
+  o: 0xff8c34,
+  r: 0xe8503c,
+  R: 0xa83440,
+  p: 0xffa8c0,
+  w: 0xd8a060,
+  d: 0x8c5438,
+  g: 0x48a050,
+  L: glow(0xecdc90),
+} as const satisfies Palette;
+
+export const SKINS = [0xf8d0a8, 0xe4ac7c, 0xb87c50] as const;
+export const HAIR = [0x64444c, 0x8a5034, 0xa84428] as const;
