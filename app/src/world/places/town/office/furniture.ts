@@ -183,7 +183,7 @@ export const RADIATOR = `
   .mm.mm.mm.mm.mm.
   .k............k.`;
 
-export const TROPHY = 'YyyyWyY Y.yyy.Y ..Yyy.. ...Y... ..DDD..';
+export const TROPHY = 'YyyyWyY Y.yyy.Y ..Yyy.. ...y... ..Yyy..';
 
 export const BIN = `
   .W.sW.

@@ -165,7 +165,7 @@ export function terrace(tile: Tile, block: Block): void {
 }
 
 const ADVERTS = [
-  { ground: navy, art: 'bb..bb..bb..bb..bb .bb..bb..bb..bb..b bb..bb..bb..bb..bb' },
+  { ground: navy, art: '.c..bbbbbbbbbbbb.. ccc............... .c..bbbbbbbb......' },
   { ground: blue, art: '.y....y....y....y. yyy..yyy..yyy..yyy .y....y....y....y.' },
 ];
 
