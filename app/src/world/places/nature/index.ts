@@ -1,5 +1,5 @@
 import { beach } from './beach/beach';
-import { countryside } from './countryside';
+import { countryside } from './countryside/countryside';
 import { desert } from './desert';
 import { forest } from './forest';
 import { grassland } from './grassland';

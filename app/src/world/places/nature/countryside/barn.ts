@@ -1,0 +1,149 @@
+// The red barn and its silo.
+import { WOOD } from '../../gardens/plants';
+import { fill, moved, shadeShape, trace, type Outline } from '../../gardens/shapes';
+import { shade } from '../../terrain/daylight';
+import { stand } from '../../terrain/drawing';
+import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
+import { farmPaints, LIME, RED, SLATE, STRAW } from './paints';
+
+const CUPOLA = `
+  ......r.....
+  .kk..kky....
+  .kkk.kk.....
+  ..kkkkk.....
+  ...kkk......
+  ....k.......
+  .kkkkkkk....
+  ....k.......
+  ....sS......
+  ..KssSSS....
+  KKKsssSSSS..
+  .NNnnnnnn...
+  .Nnwkwkww...
+  .Nnwkwkww...
+  .Nnwwwwww...
+  .Nnwwwwww...`;
+
+const HAYLOFT = `
+  wwwwwwwwwwwww
+  wkkkkkkkkkkkw
+  wkgggggggggkw
+  wkgggggggggkw
+  wkgggggggggkw
+  wkgggggggggkw
+  wkgYYgggggYkw
+  wkYYyYYgYYYYw
+  wYyyhyYYYyyYw
+  wwhywwyhwwyww
+  ..y...y...h..`;
+
+const HORSE = `
+  ....d..d....
+  ...kOkkO....
+  ..kkOkwOO...
+  .kkoOOwOO...
+  .kkokOwkO...
+  kkooOOwOO...
+  kkoodOwOO...
+  koooodwwOO..
+  koooodmwwm..
+  oooooodkmk..
+  oooooo.nn...`;
+
+const WINDOW = `
+  wwwww
+  wGwgw
+  wgwgw
+  wwwww
+  wgwgw
+  wwwww`;
+
+const LAMP_HOOD = `
+  ..k..
+  .kKs.
+  kkKKs
+  .gGg.`;
+
+/** Steel hoops bend round the drum, which is lit from the right. */
+export function silo(tile: Tile, x: number, foot: number, height: number, radius: number): void {
+  const top = foot - height + radius;
+  const cap = roofing(tile, SLATE);
+  tile.oval(x, top, radius, radius, SLATE.shade).oval(x + 1, top, radius - 1, radius, cap.base);
+  tile.oval(x + (radius >> 2) + 1, top - (radius >> 1), radius >> 2, radius >> 2, cap.light);
+  const drum = [0x4c5884, 0x6474a0, 0x8498bc, 0xa4b8d0, 0xd0dce0, 0x94a8c8];
+  for (let column = -radius; column <= radius; column++) {
+    const tone = Math.floor(((column + radius) * drum.length) / (radius * 2 + 1));
+    const sag = Math.abs(column) < radius * 0.65 ? 1 : 0;
+    tile.rect(x + column, top + sag, 1, foot - top - sag, drum[tone]!);
+    tile.dot(x + column, top + sag, SLATE.deep);
+    for (let y = top + 6; y < foot - 1; y += 6)
+      tile.dot(x + column, y + sag, drum[tone - 1] ?? SLATE.shade);
+    if (radius > 4) tile.rect(x + column, top + 3 + sag, 1, 2, tone < 2 ? RED.shade : RED.base);
+  }
+}
+
+function slidingDoor(tile: Tile, x: number, top: number, height: number): void {
+  tile.rect(x, top, 10, height, LIME.light);
+  const panel = (height - 3) >> 1;
+  for (const y of [top + 1, top + panel + 2]) {
+    tile.rect(x + 1, y, 8, panel, RED.shade).rect(x + 1, y + 1, 7, panel - 1, RED.base);
+    tile
+      .line(x + 1, y, x + 8, y + panel - 1, LIME.light)
+      .line(x + 8, y, x + 1, y + panel - 1, LIME.light);
+  }
+}
+
+/** Its gable is 43 wide and centred on `x`. The shaded flank runs 15 more to the left. */
+export function barn(tile: Tile, night: boolean, x: number, foot: number): void {
+  const at = (...outline: number[]): Outline => moved(x, foot, outline);
+  const paints = farmPaints(night);
+  const roof = roofing(tile, SLATE);
+  shadeShape(tile, at(-35, -3, 21, 0, 14, 4, -44, 4, -48, 1));
+  stand(tile, x - 13, foot - 56, CUPOLA, paints);
+  fill(tile, at(-34, -32, -21, -32, -21, 0, -34, -3), (column) =>
+    column % 3 ? RED.shade : RED.deep,
+  );
+  shadeShape(tile, at(-34, -31, -21, -29, -21, -24, -34, -26));
+  stand(tile, x - 30, foot - 13, WINDOW, { ...paints, w: LIME.shade });
+  fill(tile, at(-37, -30, -29, -49, -15, -47, -23, -28), (column, y) =>
+    y % 3 === 0 ? roof.shade : (column + (y >> 1) * 3) % 7 ? roof.base : roof.shade,
+  );
+  fill(tile, at(-29, -49, -14, -57, 0, -56, -15, -47), (column, y) =>
+    (column + y * 2) % 6 ? roof.light : roof.base,
+  );
+  trace(tile, at(-23, -28, -37, -30, -29, -49), SLATE.deep);
+
+  fill(tile, at(-21, 0, -21, -30, -14, -46, 0, -54, 14, -46, 21, -30, 21, 0), (column, y) =>
+    column % 4 === 0
+      ? RED.shade
+      : column % 4 === 3 && (y + column * 5) % 17 < 11
+        ? RED.light
+        : RED.base,
+  );
+  shadeShape(tile, at(0, -54, 14, -46, 12, -43, -3, -51));
+  shadeShape(tile, at(14, -46, 21, -30, 18, -29, 11, -44));
+  for (const side of [-21, 20])
+    tile.rect(x + side, foot - 30, 2, 30, side < 0 ? LIME.base : LIME.light);
+  const pitch = [-15, -47, 0, -55, 15, -47];
+  const verge = [isWinter(tile) ? SNOW.light : SLATE.deep, LIME.light, LIME.light, LIME.shade];
+  verge.forEach((colour, depth) => trace(tile, moved(x, foot + depth - 1, pitch), colour));
+  for (const side of [-1, 1])
+    [SLATE.deep, LIME.light, LIME.light].forEach((colour, depth) =>
+      trace(tile, at(side * (24 - depth), -28, side * (16 - depth), -47), colour),
+    );
+  stand(tile, x - 6, foot - 33, HAYLOFT, night ? paints : { ...paints, g: WOOD.deep });
+  tile.rect(x - 1, foot - 48, 3, 2, WOOD.deep).rect(x, foot - 46, 1, 7, STRAW.shade);
+
+  tile.rect(x - 21, foot - 1, 43, 2, LIME.deep);
+  tile.rect(x - 9, foot - 24, 19, 25, night ? paints.g! : WOOD.deep);
+  tile.rect(x - 9, foot - 24, 19, 2, night ? STRAW.shade : 0x281c2c);
+  stand(tile, x - 6, foot - 10, HORSE, paints);
+  tile.rect(x - 9, foot - 9, 19, 10, WOOD.base).rect(x - 9, foot - 9, 19, 1, WOOD.light);
+  for (const y of [-6, -3, 0]) tile.rect(x - 9, foot + y, 19, 1, WOOD.shade);
+  tile.line(x - 8, foot - 1, x + 8, foot - 8, WOOD.light);
+  for (const side of [-18, 9]) slidingDoor(tile, x + side, foot - 24, 25);
+  tile.rect(x - 19, foot - 25, 39, 1, SLATE.deep);
+  shade(tile, x - 19, foot - 24, 1, 23);
+  stand(tile, x - 2, foot - 27, LAMP_HOOD, paints);
+}

@@ -1,0 +1,101 @@
+// The thatched farmhouse.
+import { shrub, WOOD } from '../../gardens/plants';
+import { fill, moved, shadeShape, type Outline } from '../../gardens/shapes';
+import { shade } from '../../terrain/daylight';
+import { stand } from '../../terrain/drawing';
+import { isWinter, roofing } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
+import { farmPaints, LIME, THATCH } from './paints';
+
+const CASEMENT = `
+  ..kkkkkkkkk..
+  BBkGggwGggkBB
+  bBkgggwgggkbB
+  bBkwwwwwwwkbB
+  bBkgggwgggkbB
+  bbkgggwgggkbb
+  .vpvRvpvvRpv.
+  ..ooooooOOO..`;
+
+const DOOR = `
+  ...nnmmm...
+  .nnkkkkkmm.
+  .nkbbbbbkm.
+  nkbBBBBBBkm
+  nkbBGggBBkm
+  nkbBgggBBkm
+  nkbBBBBBBkm
+  nkbBbBbBBkm
+  nkbBbBbBYkm
+  nkbBbBbBBkm
+  nkbBbBbBBkm
+  nkbBbBbBBkm
+  nkbBbBbBBkm
+  NnnnnmmmmmN`;
+
+const DORMER = `
+  .....YYYYY.....
+  ...YYYyyyYYY...
+  ..YyyhhhhhyyY..
+  .yyhhkkkkkhhyY.
+  yyhnkGgwggkmhyy
+  yhnnkggwggkmmhy
+  hhnnkggwggkwwhh
+  .hhhhhhhhhhhhh.`;
+
+const CHIMNEY = `
+  .qR.qR.
+  NNnnmmm
+  .Nnmmw.
+  .NNnmm.
+  .Nnmnw.
+  .Nnmmm.
+  .NNnmw.
+  .Nnmmm.`;
+
+/** 54 wide from `x`. Its chimney's mouth is 42 along and 50 up. */
+export function cottage(tile: Tile, night: boolean, x: number, foot: number): void {
+  const at = (...outline: number[]): Outline => moved(x, foot, outline);
+  const paints = farmPaints(night);
+  const thatch = roofing(tile, THATCH);
+  shadeShape(tile, at(0, -2, 52, 0, 46, 3, -8, 3));
+  tile.rect(x + 2, foot - 22, 8, 22, LIME.shade).rect(x + 10, foot - 22, 42, 23, LIME.light);
+  fill(tile, at(10, -3, 51, -3, 51, 0, 10, 0), (column, y) =>
+    (column + y * 3) % 5 ? LIME.shade : LIME.deep,
+  );
+  for (const post of [2, 10, 51]) tile.rect(x + post, foot - 22, 1, 22, WOOD.shade);
+  tile.line(x + 3, foot - 2, x + 9, foot - 12, WOOD.shade).rect(x + 2, foot - 13, 8, 1, WOOD.shade);
+  for (const left of [11, 38]) stand(tile, x + left, foot - 6, CASEMENT, paints);
+  stand(tile, x + 25, foot, DOOR, paints);
+  shade(tile, x + 2, foot - 20, 50, 4);
+  stand(tile, x + 39, foot - 42, CHIMNEY, paints);
+
+  const tones = [
+    thatch.light,
+    thatch.base,
+    thatch.shade,
+    isWinter(tile) ? thatch.shade : thatch.deep,
+  ];
+  fill(
+    tile,
+    at(-1, -21, 2, -30, 9, -41, 13, -43, 44, -43, 48, -40, 53, -29, 55, -21, 53, -19, 1, -19),
+    (column, y) => {
+      const [across, up] = [column - x, foot - y];
+      if (up < 21) return up === 19 ? THATCH.deep : THATCH.shade;
+      const isHip = across < 8 + (up - 19) / 3;
+      const ridge = 38 + Math.abs((across % 6) - 3) / 1.5;
+      if (up > ridge - 1) return tones[(up > ridge ? 0 : 2) + Number(isHip)]!;
+      const course = (up + ((across * 7) % 3)) % 7;
+      return tones[
+        Number(isHip) + (course === 0 ? 2 : course < 4 && (across + up / 3) % 3 >= 1 ? 0 : 1)
+      ]!;
+    },
+  );
+  stand(tile, x + 23, foot - 25, DORMER, {
+    ...paints,
+    Y: thatch.light,
+    y: thatch.base,
+    h: THATCH.deep,
+  });
+  shrub(tile, x + 4, foot + 1, 6, 0xf06888);
+}
