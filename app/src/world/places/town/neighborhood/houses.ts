@@ -1,193 +1,208 @@
-import { ramp, type Colour } from '../../../pixels/colour';
-import type { Palette } from '../../../pixels/Pixels';
-import { rowsOf } from '../../terrain/drawing';
-import { glass, LAMP, LAMP_CORE } from '../../terrain/lights';
-import { isWinter, SNOW } from '../../terrain/seasonal';
+// The street's two near houses, and the tree house.
+import type { Season } from '@core/seasons';
+import { glow, type Ramp } from '../../../pixels/colour';
+import { WOOD } from '../../gardens/plants';
+import { fill, moved, shadeShape, trace, type Outline, type Surface } from '../../gardens/shapes';
+import { shade } from '../../terrain/daylight';
+import { stand } from '../../terrain/drawing';
+import { castLight } from '../../terrain/lampLight';
+import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { AMBER, floodlit } from '../lighting';
-import { gable, roof, wall } from '../masonry';
+import {
+  BAY_WINDOW,
+  CHIMNEY,
+  DOOR,
+  HOOP,
+  PORTHOLE,
+  SASH,
+  SHUTTERED,
+  TREE_HOUSE,
+  WINDOW_BOX,
+  WREATH,
+} from './joinery';
+import { BLUE, BUTTER, SHINGLES, streetPaints, TILES, TRIM } from './paints';
 
-export const TRIM = 0xfffcf2;
-export const TRIM_SHADE = 0xc4c8dc;
-export const HOUSE_FOOT = 85;
-export const BLUE = ramp(0x4c88b8);
-export const BUTTER = ramp(0xf4cc64);
-export const ROSE = ramp(0xee9c98);
-export const TILES = ramp(0xcc5840);
-export const SHINGLES = ramp(0x5c6490);
-export const GREEN_DOOR = 0x2f8a78;
+const boards =
+  (tones: Ramp): Surface =>
+  (_, y) =>
+    y % 3 === 0 ? tones.shade : y % 3 === 1 ? tones.light : tones.base;
+const scales =
+  (tones: Ramp): Surface =>
+  (x, y) => {
+    const across = (x + Math.floor(y / 3) * 2) % 4;
+    return y % 3 === 2 && across > 0
+      ? tones.shade
+      : y % 3 === 0 && across === 2
+        ? tones.light
+        : tones.base;
+  };
 
-const WINDOW = rowsOf(`
-  ..WWWWWWWWW..
-  ssWGGgWGggWss
-  ssWGggWgggWss
-  ssWWWWWWWWWss
-  ssWcggWggcWss
-  ssWcggWggcWss
-  ssWcggWggcWss
-  .WWWWWWWWWWW.`);
+const BULBS = [0xff6858, 0xffe070, 0x70f0b0, 0x80c0ff];
 
-const DOOR = rowsOf(`
-  WWWWWWWWW..
-  WsssssssW.k
-  WsGggggsW.L
-  WsgggggsW.L
-  WsssssssW..
-  WsssssssW..
-  WsssssLsW..
-  WsssssssW..
-  WsssssssW..
-  WsssssssW..
-  WsssssssW..
-  WsssssssW..
-  WWWWWWWWW..`);
-
-const PORTHOLE = ['.WWW.', 'WGggW', 'WgggW', 'WgggW', '.WWW.'];
-const HOOP = [
-  'WWWWWWWWW',
-  'WWrrrrrWW',
-  'WWrWWWrWW',
-  'WWrWWWrWW',
-  'WrrrrrrrW',
-  '..W.W.W..',
-  '...W.W...',
-];
-
-const fittings = (night: boolean, paint: Colour): Palette => ({
-  ...glass(night),
-  W: TRIM,
-  s: paint,
-  c: night ? AMBER : 0xd9f3ff,
-  k: SHINGLES.deep,
-  L: night ? LAMP_CORE : BUTTER.base,
-  r: TILES.base,
-});
-
-function chimney(tile: Tile, x: number, top: number): void {
-  wall(tile, { x, top, width: 5, height: 12 }, TILES, 'plain');
-  tile.rect(x - 1, top - 1, 7, 1, TRIM_SHADE);
-}
-
-function frontDoor(tile: Tile, night: boolean, x: number, paint: Colour): void {
-  for (let row = 0; row < 10; row++)
-    tile.rect(
-      x - (row >> 2),
-      HOUSE_FOOT + row,
-      9 + (row >> 2) * 2,
-      1,
-      row % 3 === 2 ? TRIM_SHADE : night && row < 5 ? floodlit(TRIM) : TRIM,
-    );
-
-  const porchLight = night && { W: floodlit(TRIM), s: floodlit(paint) };
-  tile.stamp(x, HOUSE_FOOT - DOOR.length, DOOR, { ...fittings(night, paint), ...porchLight });
-}
-
-/** Two storeys, gable to the street, with a garage: 70 wide. */
-export function gabledHouse(tile: Tile, night: boolean, x: number): void {
-  const parts = fittings(night, SHINGLES.shade);
-  chimney(tile, x + 31, 39);
-  wall(tile, { x: x + 42, top: 68, width: 26, height: HOUSE_FOOT - 68 }, BLUE, 'boards');
-  roof(tile, { x: x + 36, top: 60, width: 35, height: 8 }, 4, SHINGLES);
-  tile.rect(x + 45, 72, 20, 13, TRIM);
-  for (let y = 75; y < HOUSE_FOOT; y += 3) tile.rect(x + 46, y, 18, 1, TRIM_SHADE);
-  for (let pane = 0; pane < 4; pane++) tile.rect(x + 47 + pane * 4, 73, 3, 2, SHINGLES.base);
-  tile.stamp(x + 51, 63, HOOP, parts).rect(x + 44, HOUSE_FOOT, 22, 10, TRIM_SHADE);
-  wall(tile, { x, top: 52, width: 42, height: HOUSE_FOOT - 52 }, BLUE, 'boards');
-  gable(tile, { x: x - 4, top: 35, width: 50, height: 20 }, BLUE.base, [
-    ...(isWinter(tile)
-      ? [SNOW.light, SNOW.base, SHINGLES.deep]
-      : [SHINGLES.deep, SHINGLES.base, SHINGLES.base]),
-    TRIM,
-    BLUE.shade,
-  ]);
-  tile.rect(x, 55, 1, 30, TRIM).rect(x, 54, 42, 1, TRIM).rect(x, 68, 42, 1, TRIM);
-  tile.stamp(x + 18, 45, PORTHOLE, parts);
-  for (const [left, y] of [
-    [5, 58],
-    [23, 58],
-    [23, 72],
-  ] as const)
-    tile.stamp(x + left, y, WINDOW, parts);
-  frontDoor(tile, night, x + 7, TILES.base);
-}
-
-/** A bungalow with a dormer and a porch: 56 wide. */
-export function porchHouse(tile: Tile, night: boolean, x: number): void {
-  const parts = fittings(night, GREEN_DOOR);
-  chimney(tile, x + 9, 42);
-  wall(tile, { x: x + 2, top: 67, width: 52, height: HOUSE_FOOT - 67 }, BUTTER, 'boards');
-  roof(tile, { x: x - 3, top: 47, width: 62, height: 20 }, 11, TILES);
-  tile.rect(x + 20, 53, 17, 11, BUTTER.base).rect(x + 37, 55, 2, 9, TILES.deep);
-  gable(tile, { x: x + 17, top: 45, width: 23, height: 10 }, BUTTER.base, [
-    TILES.deep,
-    TILES.light,
-    TRIM,
-  ]);
-  tile.stamp(x + 22, 55, WINDOW, parts);
-  frontDoor(tile, night, x + 24, GREEN_DOOR);
-  for (const left of [6, 38]) tile.stamp(x + left, 71, WINDOW, parts);
-  tile.rect(x - 2, 67, 60, 1, TRIM);
-  for (const left of [0, 36]) {
-    tile.rect(x + left, 80, 20, 1, TRIM).rect(x + left, 84, 20, 1, TRIM_SHADE);
-    for (let post = 0; post <= 20; post += 2)
-      tile.rect(x + left + post, post % 20 ? 80 : 68, 1, post % 20 ? 4 : 17, TRIM);
+/** In winter, coloured bulbs from one corner to the next. */
+function fairyLights(tile: Tile, path: Outline): void {
+  if (!isWinter(tile)) return;
+  for (let at = 2; at < path.length; at += 2) {
+    const [x, y, toX, toY] = path.slice(at - 2, at + 2) as [number, number, number, number];
+    const count = Math.round(Math.hypot(toX - x, toY - y) / 4);
+    for (let bulb = 0; bulb < count; bulb++) {
+      const [colour, share] = [BULBS[bulb % BULBS.length]!, (bulb + 0.5) / count];
+      tile.rect(
+        x + (toX - x) * share,
+        y + (toY - y) * share,
+        1,
+        2,
+        tile.night ? glow(colour) : colour,
+      );
+    }
   }
-  if (night)
-    for (let bulb = 1; bulb < 56; bulb += 3)
-      tile.dot(x + bulb, 68 + Number(bulb % 9 !== 1), bulb % 2 ? LAMP : LAMP_CORE);
 }
 
-/** A tall house with a turret: 46 wide. */
-export function turretHouse(tile: Tile, night: boolean, x: number): void {
-  const parts = fittings(night, TRIM_SHADE);
-  wall(tile, { x, top: 56, width: 34, height: HOUSE_FOOT - 56 }, ROSE, 'boards');
-  roof(tile, { x: x - 3, top: 43, width: 44, height: 13 }, 8, SHINGLES);
-  wall(tile, { x: x + 29, top: 49, width: 17, height: HOUSE_FOOT - 49 }, ROSE, 'plain');
-  roof(tile, { x: x + 27, top: 33, width: 21, height: 16 }, 10, SHINGLES);
-  tile
-    .rect(x + 37, 30, 1, 3, SHINGLES.deep)
-    .rect(x + 28, 56, 1, 29, ROSE.shade)
-    .rect(x - 1, 56, 30, 1, TRIM);
-  for (const y of [49, 66]) tile.rect(x + 28, y, 19, 1, TRIM);
-  for (const y of [54, 71]) tile.stamp(x + 31, y, WINDOW, parts);
-  tile.stamp(x + 8, 59, WINDOW, parts).stamp(x + 13, 47, PORTHOLE, parts);
-  frontDoor(tile, night, x + 10, SHINGLES.base);
-  gable(tile, { x: x + 6, top: 67, width: 17, height: 5 }, TRIM, [SHINGLES.deep, SHINGLES.base]);
+/** A gable's roof edge and white boards, with their shadow on the wall. */
+function bargeboards(
+  tile: Tile,
+  x: number,
+  peak: number,
+  reach: number,
+  rise: number,
+  roof: Ramp,
+): void {
+  const pitch = [-reach, rise, 0, 0, reach, rise];
+  shadeShape(tile, moved(x, peak + 4, [0, 0, reach - 3, rise - 3, reach - 3, rise, -1, 3]));
+  const snow = isWinter(tile) ? [SNOW.light, SNOW.base] : [roof.deep, roof.base];
+  [...snow, roof.deep, TRIM.light, TRIM.light, TRIM.shade].forEach((colour, depth) =>
+    trace(tile, moved(x, peak + depth - 2, pitch), colour),
+  );
+  fairyLights(tile, moved(x, peak + 3, pitch));
 }
 
-const TREE_HOUSE = rowsOf(`
-  .......rrr.......
-  .....rrrrrRR.....
-  ...rrrrrrrrRRR...
-  .rrrrrrrrrrrRRRR.
-  RRRRRRRRRRRRRRRRR
-  ..ddddddddddddd..
-  ..lllllllllllld..
-  ..wkkkwwwGggwwd..
-  ..lkkklllggglld..
-  ..wkkkwwwgggwwd..
-  ..lkkklllllllld..
-  lllllllllllllllll
-  ddddddddddddddddd
-  ..l...l.......l..
-  ..lllll.......l..
-  ..l...l.......l..
-  ..l...l.......l..
-  ..lllll.......l..
-  ..l...l.......l..
-  ..l...l.......l..
-  ..lllll......kkk.
-  ..l...l.....k...k
-  ..l...l.....k...k
-  ..lllll.....k...k
-  ..l...l......kkk.`);
+function steps(tile: Tile, x: number, top: number, width: number, count: number): void {
+  for (let step = 0; step < count; step++)
+    tile
+      .rect(x - step, top + step * 2, width + step * 2, 2, TRIM.shade)
+      .rect(x - step, top + step * 2, width + step * 2, 1, TRIM.light);
+}
 
-export function treeHouse(tile: Tile, night: boolean, x: number, top: number): void {
-  tile.stamp(x, top, TREE_HOUSE, {
-    ...fittings(night, TRIM),
-    R: TILES.shade,
-    l: BUTTER.base,
-    w: BUTTER.shade,
-    d: TILES.deep,
+/** What hangs from the porch. */
+const PORCH_HANGINGS: Partial<Record<Season, string>> = {
+  spring: '..k.. .k.k. pvypv vpvvp .ooO. u.d.v',
+  summer: 'rrrwBBB .r.w.B.',
+  autumn: '..k.. .www. .kwk. wwwww .wwm. .w.m.',
+};
+
+function porch(tile: Tile, night: boolean, x: number, foot: number): void {
+  const paints = streetPaints(night);
+  shadeShape(tile, moved(x, foot, [3, -26, 29, -26, 29, -5, 20, -5, 3, -17]));
+  stand(tile, x + 12, foot - 5, DOOR, paints);
+  if (isWinter(tile)) stand(tile, x + 14, foot - 12, WREATH, paints);
+  tile.rect(x + 1, foot - 4, 29, 5, TRIM.deep).rect(x, foot - 4, 30, 1, TRIM.light);
+  for (const from of [1, 23]) {
+    tile.rect(x + from, foot - 11, 8, 1, TRIM.light);
+    for (let post = 1; post < 8; post += 2) tile.rect(x + from + post, foot - 10, 1, 6, TRIM.base);
+  }
+  for (const post of [1, 9, 23])
+    tile
+      .rect(x + post, foot - 26, 1, 22, TRIM.shade)
+      .rect(x + post + 1, foot - 26, 1, 22, TRIM.light);
+  steps(tile, x + 11, foot - 2, 12, 2);
+  fill(tile, moved(x, foot, [-2, -27, 3, -32, 29, -32, 29, -27]), scales(roofing(tile, SHINGLES)));
+  tile.rect(x - 2, foot - 27, 32, 1, SHINGLES.deep).rect(x - 1, foot - 26, 31, 2, TRIM.light);
+  const hanging = PORCH_HANGINGS[tile.season];
+  if (hanging)
+    for (const left of [3, 24])
+      stand(tile, x + left, foot - (tile.season === 'summer' ? 23 : 19), hanging, paints);
+  fairyLights(tile, moved(x, foot, [-1, -24, 30, -24]));
+}
+
+/** 58 wide from `x`, with its door 17 along.  */
+export function victorian(tile: Tile, night: boolean, x: number, foot: number): void {
+  const at = (...outline: number[]): Outline => moved(x, foot, outline);
+  const paints = streetPaints(night);
+  shadeShape(tile, at(0, -2, 56, 0, 50, 4, -10, 4, -8, 0));
+  fill(tile, at(4, -46, 30, -46, 30, 0, 4, 0), boards(BUTTER));
+  tile.rect(x + 4, foot - 46, 1, 42, TRIM.base);
+  stand(tile, x + 10, foot - 34, SHUTTERED, paints);
+  shade(tile, x + 4, foot - 46, 26, 2);
+  shade(tile, x + 26, foot - 46, 4, 15);
+  fill(tile, at(1, -47, 10, -60, 42, -60, 42, -47), scales(roofing(tile, SHINGLES)));
+  trace(tile, at(42, -61, 10, -61, 1, -47, 30, -47), SHINGLES.deep);
+  shadeShape(tile, at(22, -48, 35, -60, 42, -60, 30, -48));
+  stand(tile, x + 11, foot - 57, CHIMNEY, paints);
+  porch(tile, night, x, foot);
+
+  fill(tile, at(30, -48, 54, -48, 54, 0, 30, 0), boards(BUTTER));
+  fill(tile, at(29, -48, 42, -64, 55, -48), scales(TILES));
+  tile.rect(x + 30, foot - 48, 25, 1, TRIM.light).rect(x + 30, foot - 47, 25, 1, BUTTER.deep);
+  for (const corner of [30, 54]) tile.rect(x + corner, foot - 47, 1, 45, TRIM.light);
+  stand(tile, x + 39, foot - 50, PORTHOLE, paints);
+  bargeboards(tile, x + 42, foot - 66, 15, 18, SHINGLES);
+  for (const left of [33, 44]) stand(tile, x + left, foot - 32, SASH, paints);
+  fill(tile, at(30, -3, 54, -3, 54, 0, 30, 0), (column, y) =>
+    (column + y * 2) % 4 ? TILES.shade : TILES.deep,
+  );
+  const roof = roofing(tile, SHINGLES);
+  stand(tile, x + 31, foot - 5, BAY_WINDOW, { ...paints, T: roof.light, t: roof.base });
+  if (!night) return;
+  castLight(tile, { x: x + 17, y: foot - 16, radiusX: 22, strength: 0.9 });
+  castLight(tile, { x: x + 40, y: foot - 26, radiusX: 32, radiusY: 42, strength: 0.55 });
+}
+
+/** 74 wide from `x`, with its door 24 along and its chimney's mouth 10 along and 47 up. */
+export function bungalow(tile: Tile, night: boolean, x: number, foot: number): void {
+  const at = (...outline: number[]): Outline => moved(x, foot, outline);
+  const paints = streetPaints(night);
+  const roof = scales(roofing(tile, TILES));
+  shadeShape(tile, at(0, -2, 48, 0, 42, 3, -9, 3));
+  fill(tile, at(46, -24, 72, -24, 72, 0, 46, 0), boards(BLUE));
+  tile.rect(x + 50, foot - 18, 21, 19, TRIM.light);
+  for (let y = foot - 17; y < foot; y += 4) tile.rect(x + 51, y, 19, 1, TRIM.shade);
+  for (let pane = 52; pane < 69; pane += 6) tile.rect(x + pane, foot - 16, 5, 2, paints.g!);
+  shade(tile, x + 46, foot - 23, 27, 3);
+  fill(tile, at(40, -34, 68, -34, 75, -24, 40, -24), roof);
+  trace(tile, at(40, -35, 68, -35, 75, -24, 46, -24), TILES.deep);
+  fairyLights(tile, at(50, -23, 75, -23));
+
+  stand(tile, x + 7, foot - 37, CHIMNEY, paints);
+  fill(tile, at(1, 0, 1, -29, 24, -46, 47, -29, 47, 0), boards(BLUE));
+  fill(tile, at(5, -31, 24, -46, 43, -31), (column) => (column % 3 ? BLUE.shade : BLUE.deep));
+  tile.rect(x + 2, foot - 30, 45, 1, TRIM.light).rect(x + 2, foot - 29, 45, 1, BLUE.deep);
+  for (const corner of [1, 47]) tile.rect(x + corner, foot - 29, 1, 27, TRIM.light);
+  stand(tile, x + 21, foot - 33, PORTHOLE, paints);
+  bargeboards(tile, x + 24, foot - 47, 27, 19, TILES);
+  for (const left of [3, 31])
+    stand(tile, x + left, foot - 10, SHUTTERED, { ...paints, T: BLUE.deep, t: SHINGLES.deep });
+  tile.rect(x + 1, foot - 2, 47, 3, TRIM.deep);
+  stand(tile, x + 19, foot - 3, DOOR, {
+    ...paints,
+    R: BUTTER.light,
+    r: BUTTER.base,
+    q: BUTTER.deep,
   });
+  for (const left of [5, 33])
+    stand(
+      tile,
+      x + left,
+      foot - 8,
+      WINDOW_BOX,
+      isWinter(tile) ? { ...paints, p: SNOW.light, y: SNOW.light } : paints,
+    );
+  shade(tile, x + 16, foot - 21, 15, 3);
+  fill(tile, at(16, -21, 19, -26, 29, -26, 32, -21), roof);
+  tile.rect(x + 16, foot - 21, 17, 1, TRIM.light);
+  stand(tile, x + 55, foot - 17, HOOP, paints);
+  steps(tile, x + 19, foot - 2, 11, 2);
+  if (night) castLight(tile, { x: x + 24, y: foot - 10, radiusX: 26, strength: 0.7 });
+}
+
+/** Built round a trunk at `x`, with its floor on row `deck` and a ladder down to `foot`. */
+export function treeHouse(tile: Tile, night: boolean, x: number, deck: number, foot: number): void {
+  const roof = roofing(tile, TILES);
+  shade(tile, x - 6, deck + 1, 13, 5);
+  for (const side of [-1, 1])
+    for (const thick of [0, 1])
+      tile.line(x + side * 13, deck + thick, x + side * 4, deck + 9 + thick, WOOD.shade);
+  stand(tile, x - 19, deck, TREE_HOUSE, { ...streetPaints(night), R: roof.light, r: roof.base });
+  for (let y = deck + 10; y < foot - 2; y += 4)
+    tile.rect(x - 2, y, 6, 1, 0xf0c888).rect(x - 2, y + 1, 6, 1, WOOD.deep);
+  if (night) castLight(tile, { x, y: deck - 2, radiusX: 36, strength: 0.75 });
 }

@@ -1,39 +1,39 @@
-// The houses as the strip shows them.
+// The houses of the strip and of the next street.
 import { rowsOf } from '../../terrain/drawing';
 import { glass } from '../../terrain/lights';
 import { roofing } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { BLUE, BUTTER, GREEN_DOOR, ROSE, SHINGLES, TILES, TRIM, TRIM_SHADE } from './houses';
+import { BLUE, BUTTER, ROSE, SHINGLES, TILES, TRIM } from './paints';
 
 const SMALL_HOUSES = [
   `
-  .........R..................
-  .......RRrRR.cc.............
-  .....RRrrWrrRRc.............
-  ...RRrrWWbWWrrRR............
-  .RRrrWWbbgbbWWrrRR..........
-  RrrWWbbbbbbbbbWWrrR.........
-  ..lllllllllllllBB...........
-  ..bbGggbbbbGggbBB...........
-  ..llgggllllggglBBrrrrrrrr...
-  ..bbWWWbbbbWWWbBBrrrrrrrrr..
-  ..lllllllllllllBBRRRRRRRRRR.
-  ..bbdddbbbbGggbBBbbbbbbbbB..
-  ..lldddllllggglBBbWWWWWWWB..
-  ..bbdddbbbbWWWbBBbSSSSSSSB..
-  ..lldddllllllllBBbWWWWWWWB..`,
+  ..................R.........
+  .............cc.RRrRR.......
+  .............cRRrrWrrRR.....
+  ............RRrrWWbWWrrRR...
+  ..........RRrrWWbbgbbWWrrRR.
+  .........RrrWWbbbbbbbbbWWrrR
+  ...........BBlllllllllllll..
+  ...........BBbggGbbbbggGbb..
+  ...rrrrrrrrBBlgggllllgggll..
+  ..rrrrrrrrrBBbWWWbbbbWWWbb..
+  .RRRRRRRRRRBBlllllllllllll..
+  ..BbbbbbbbbBBbggGbbbbdddbb..
+  ..BWWWWWWWbBBlggglllldddll..
+  ..BSSSSSSSbBBbWWWbbbbdddbb..
+  ..BWWWWWWWbBBlllllllldddll..`,
   `
-  ......cc................
-  ....rrccrrrrrrrrrrrr....
-  ...rrrrrrrrWWrrrrrrRR...
-  ..rrrrrrrrWggWrrrrrRRR..
-  .rrrrrrrrrWggWrrrrrrRRR.
+  ................cc......
+  ....rrrrrrrrrrrrccrr....
+  ...RRrrrrrrWWrrrrrrrr...
+  ..RRRrrrrrWggWrrrrrrrr..
+  .RRRrrrrrrWggWrrrrrrrrr.
   RRRRRRRRRRRRRRRRRRRRRRRR
   .WBBBBBBWBBBBBBWBBBBBBW.
-  .WbGgggbWbdddbbWbGgggbW.
-  .WlgggglWldddllWlgggglW.
-  .WWWWWWWWbdddbbWWWWWWWW.
-  .WlWlWlWWldddllWlWlWlWW.`,
+  .WbgggGbWbbdddbWbgggGbW.
+  .WlgggglWlldddlWlgggglW.
+  .WWWWWWWWbbdddbWWWWWWWW.
+  .WWlWlWlWlldddlWWlWlWlW.`,
 ].map(rowsOf);
 
 export function smallHouse(
@@ -45,17 +45,17 @@ export function smallHouse(
 ): void {
   const rows = SMALL_HOUSES[number % 2]!;
   const boards = [BLUE, BUTTER, ROSE][number % 3]!;
-  const top = roofing(tile, boards === BUTTER ? TILES : SHINGLES);
+  const top = roofing(tile, boards === BUTTER ? SHINGLES : TILES);
   tile.stamp(x, foot - rows.length, rows, {
     ...glass(night),
-    W: TRIM,
-    S: TRIM_SHADE,
+    W: TRIM.light,
+    S: TRIM.shade,
     l: boards.light,
     b: boards.base,
     B: boards.shade,
     r: top.base,
     R: top.deep,
     c: TILES.shade,
-    d: boards === BLUE ? TILES.base : GREEN_DOOR,
+    d: boards === BLUE ? TILES.base : SHINGLES.base,
   });
 }

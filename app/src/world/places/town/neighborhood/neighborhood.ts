@@ -1,53 +1,52 @@
 import { between, pickOne, type Random } from '@core/random';
-import { glow } from '../../../pixels/colour';
-import type { Pixels } from '../../../pixels/Pixels';
-import type { Mover, Place } from '../../place';
-import { bush, leafyTree, treeLine } from '../../terrain/broadleaves';
-import { flipbook, paintFrames, stand } from '../../terrain/drawing';
-import { flowers, GRASS, lawn } from '../../terrain/ground';
+import type { Season } from '@core/seasons';
+import { type Colour, type Ramp } from '../../../pixels/colour';
+import { border, greatTree, hedge, shrub } from '../../gardens/plants';
+import { fill, shadeOval } from '../../gardens/shapes';
+import type { Place } from '../../place';
+import { leafyTree, treeLine } from '../../terrain/broadleaves';
+import { haze, shade } from '../../terrain/daylight';
+import { stand } from '../../terrain/drawing';
+import { GRASS, lawn, PACKED_SNOW } from '../../terrain/ground';
+import { castLight, spillOfLight } from '../../terrain/lampLight';
 import { along, hills, rolling } from '../../terrain/land';
-import { LAMP, moonRim, stringLights } from '../../terrain/lights';
-import { fireflies, smoke } from '../../terrain/movers';
-import { overhead, passerBy } from '../../terrain/passersBy';
+import { LAMP, stringLights } from '../../terrain/lights';
+import { smoke } from '../../terrain/movers';
+import { overhead, passing } from '../../terrain/passersBy';
 import { isWinter, litter, turf, turfColour } from '../../terrain/seasonal';
-import { seasonProps } from '../../terrain/seasonProps';
 import type { Tile } from '../../Tile';
-import { gable } from '../masonry';
-import { IRON, lampPost, paving } from '../street';
+import { lampPost, paving } from '../street';
 import {
-  gabledHouse,
-  HOUSE_FOOT,
-  porchHouse,
-  treeHouse,
-  TRIM,
-  TRIM_SHADE,
-  turretHouse,
-} from './houses';
+  BY_THE_STEPS,
+  CAR,
+  LEMONADE_SELLER,
+  MAILBOX,
+  ON_THE_LAWN,
+  SLEDGE,
+  swing,
+} from './gardenLife';
+import { bungalow, treeHouse, victorian } from './houses';
 import { smallHouse } from './miniatures';
+import { streetPaints, TRIM } from './paints';
 
-const PAVEMENT = 0xdcd4c8;
-const PROPS = {
-  W: TRIM,
-  s: TRIM_SHADE,
-  k: IRON,
-  r: 0xe4503c,
-  R: 0xa83440,
-  b: 0x3f84d8,
-  B: 0x2c5ca8,
-  y: 0xffcd3c,
-  p: 0xff8fab,
-  d: 0x8a5a3a,
+const PAVEMENT = 0xe4d4c0;
+const BRICKS: Ramp = { light: 0xe8a880, base: 0xd08868, shade: 0xb06c5c, deep: 0x804c50 };
+const BORDER_FLOWERS: Record<Season, Colour[]> = {
+  spring: [0xfff080, 0xffffff],
+  summer: [0x90a8f8, 0xf8a0d0],
+  autumn: [0xc878d8, 0xf8a838],
+  winter: [0xd83848],
 };
 
 const WATER_TOWER = `
   ......s......
-  ...lllllss...
-  .lllllllssss.
-  llllllllsssss
+  ...sslllll...
+  .sssslllllll.
+  sssssllllllll
   rrrrrrrrrrrrr
-  llllllllsssss
-  .lllllllssss.
-  ..sslllssss..
+  sssssllllllll
+  .sssslllllll.
+  ..sssslllss..
   ..s...s...s..
   ..s...s...s..
   ..sssssssss..
@@ -60,182 +59,136 @@ const WATER_TOWER = `
   s.....s.....s
   s.....s.....s`;
 
-const MAILBOX = `
-  ......rr.
-  ......rr.
-  .bbbbbkB.
-  bbbbbbkBB
-  bWWbbbBBB
-  BBBBBBBBB
-  ....dd...
-  ....dd...
-  ....dd...
-  ....dd...
-  ....dd...
-  ....dd...
-  ....dd...`;
-
-const WAGON = `
-  .....yyy.......k
-  ....yybyy.....k.
-  rrrrrrrrrrrr.k..
-  rrWWWWWWWrrRk...
-  RRRRRRRRRRRR....
-  .kWk....kWk.....
-  .kkk....kkk.....`;
-
-const KITE = `
-  .......r...|........r..
-  ......rry..|.......rry.
-  .....rrryy.|......rrryy
-  .....bbbWW.|......bbbWW
-  ......bbW..|.......bbW.
-  ......bW...|.......bW..
-  ......W....|......W....
-  .....W.....|......W....
-  ...pW......|.....pW....
-  ..W........|....W......
-  .yW........|..yW.......
-  W..........|.W.........`;
-
 function paintHillside(tile: Tile, night: boolean, random: Random, y: number, size: number): void {
   const ridge = rolling(random, y, size * 1.5, 2);
   if (size > 2)
-    stand(tile, 66, ridge(72) + 1, WATER_TOWER, {
-      l: 0xe4f0f8,
-      s: 0xa4bcdc,
-      r: night ? glow(0xc85a6a) : 0xe0a0a4,
-    });
-  hills(tile, ridge, y + size * 7, turfColour(tile, 0xb8dcbc), turfColour(tile, 0x98c8b4));
-  along(random, [size * 3, size * 5], (x) => {
+    stand(tile, 234, ridge(240) + 1, WATER_TOWER, { l: 0xa8c4e4, s: 0x7890c0, r: 0xe07888 });
+  hills(tile, ridge, y + size * 7, turfColour(tile, 0xb0d8bc), turfColour(tile, 0x90c0b4));
+  along(random, [size * 3, size * 6], (x) => {
     const top = ridge(x) + between(random, 1, size * 2);
-    tile.oval(x + size * 2 + 1, top + 1, size >> 1, size >> 1, 0x7cb4a4);
-    tile.rect(x, top, size + 2, size - 1, 0xf2ecdc);
-    gable(
+    tile.oval(x + size * 2 + 1, top + 1, size >> 1, size >> 1, 0x74aca4);
+    tile.rect(x, top, size + 2, size - 1, 0xe8e4dc);
+    fill(
       tile,
-      { x: x - 1, top: top - size + 1, width: size + 4, height: size - 1 },
-      pickOne(random, [0xd0948c, 0x8c9cc0]),
-      [],
+      [x - 1, top - 1, x + 1, top - size + 1, x + size, top - size + 1, x + size + 2, top - 1],
+      pickOne(random, [0xc89498, 0x8498bc]),
     );
     tile.rect(x + 2, top + (size >> 2), size >> 1, 1, night ? LAMP : 0x8c9cc0);
   });
 }
 
-function paintGardens(tile: Tile, night: boolean, random: Random): void {
-  lawn(tile, random, [HOUSE_FOOT - 2, 97]);
-  litter(tile, 70, [HOUSE_FOOT + 1, 94]);
-  leafyTree(tile, 248, 86, 44);
-  leafyTree(tile, 164, 87, 56);
-  leafyTree(tile, 72, 84, 54);
-  gabledHouse(tile, night, 6);
-  porchHouse(tile, night, 84);
-  turretHouse(tile, night, 190);
-  treeHouse(tile, night, 156, 54);
-  for (const x of [143, 192, 226]) bush(tile, x, HOUSE_FOOT + 2, 5, GRASS);
-  if (night) {
-    stringLights(tile, night, 140, 60, 157, 57);
-    stringLights(tile, night, 172, 57, 190, 58);
-    stringLights(tile, night, 6, 54, 27, 54);
-    stringLights(tile, night, 27, 54, 48, 54);
-    moonRim(tile, 70);
-  }
+function paintNextStreet(tile: Tile, night: boolean, random: Random): void {
+  const grass = turf(tile, GRASS);
+  tile.rect(0, 69, tile.width, 12, grass.light).rect(0, 73, tile.width, 3, 0xc4bcc8);
+  [34, 86, 126, 178, 226].forEach((x, number) => {
+    leafyTree(tile, x - 8, 70, between(random, 15, 20));
+    smallHouse(tile, night, x, 71, number + 2);
+  });
+  if (!night) haze(tile, [10, 76], 0xc0dcec, 0.36);
 }
 
 function picketFence(tile: Tile, from: number, to: number, foot: number, height: number): void {
-  const picket = height > 5 ? 2 : 1;
-  for (const y of picket > 1 ? [foot - 2, foot - height + 3] : [foot - 2])
-    tile.rect(from, y, to - from, 1, TRIM_SHADE);
-  // Without their shadows, white pickets are lost in the snow.
-  if (isWinter(tile))
-    for (let x = from; x <= to; x += picket * 2)
-      tile.rect(x + picket, foot - height + 1, 1, height, 0x7484b4);
-  for (let x = from; x <= to; x += picket * 2)
-    tile.rect(x, foot - height + 1, picket, height - 1, TRIM).dot(x, foot - height, TRIM);
+  const girth = height > 5 ? 2 : 1;
+  shade(tile, from - 2, foot, to - from + 1, girth);
+  for (const y of girth > 1 ? [foot - 2, foot - height + 3] : [foot - 2])
+    tile.rect(from, y, to - from, 1, TRIM.deep);
+  for (let x = from; x <= to; x += girth + 1) {
+    tile.rect(x, foot - height + 1, girth, height - 1, isWinter(tile) ? TRIM.deep : TRIM.shade);
+    tile.rect(x + girth - 1, foot - height, 1, height, TRIM.light);
+  }
 }
 
+/** Each square's place in the game. */
 const HOPSCOTCH = [
   [0, 2],
   [8, 2],
-  [16, 0],
-  [16, 5],
+  [18, 0],
+  [14, 4],
   [24, 2],
-  [32, 0],
-  [32, 5],
+  [34, 0],
+  [30, 4],
 ] as const;
 
-function paintPavement(tile: Tile, night: boolean, random: Random): void {
-  lawn(tile, random, [94, 118]);
-  paving(tile, random, { top: 98, courses: [7, 8], slab: 32, colour: PAVEMENT });
-  tile.rect(0, 117, tile.width, 1, TRIM_SHADE).rect(0, 118, tile.width, 2, 0x5c607c);
+function hopscotch(tile: Tile, x: number, y: number): void {
+  HOPSCOTCH.forEach(([across, down], square) =>
+    fill(
+      tile,
+      [3, 0, 9, 0, 6, 3, 0, 3].map((measure, at) => measure + (at % 2 ? y + down : x + across)),
+      [0xf4a8b8, 0xa0c4e8, 0xf4d478][square % 3]!,
+    ),
+  );
+}
+
+function gardenPath(
+  tile: Tile,
+  x: number,
+  reach: number,
+  { light, base, shade: joint }: Ramp,
+): void {
+  fill(tile, [x - reach, 90, x + reach, 90, x + reach + 2, 99, x - reach - 3, 99], (column, y) =>
+    y % 2 && (column + y) % 6 ? base : (column + y * 2) % 6 ? light : joint,
+  );
+}
+
+function paintStreet(tile: Tile, night: boolean, random: Random): void {
+  const paints = streetPaints(night);
+  lawn(tile, random, [87, 120]);
+  hedge(tile, 76, 87);
+  paving(tile, random, { top: 100, courses: [6, 8], slab: 16, colour: PAVEMENT });
+  litter(tile, 40, [90, 98]);
+  for (const x of [82, 182]) gardenPath(tile, x, 5, isWinter(tile) ? PACKED_SNOW : BRICKS);
+  tile.rect(207, 90, 24, 10, 0xa8a8bc).rect(206, 95, 26, 5, 0xb8b4c4);
+  if (tile.season === 'spring' || tile.season === 'summer') hopscotch(tile, 126, 103);
   if (!isWinter(tile))
-    HOPSCOTCH.forEach(([across, down], square) => {
-      const [x, y] = [124 + across, 101 + down];
-      tile
-        .rect(x, y, 8, 5, [0xf0a0b8, 0x94bce8, 0xf0cc70][square % 3]!)
-        .rect(x + 1, y + 1, 6, 3, PAVEMENT);
-    });
-  for (const [from, to] of [
-    [-36, 8],
-    [136, 172],
-  ] as const)
-    picketFence(tile, from, to, 96, 9);
-  flowers(tile, 10, [114, 115], [TRIM, PROPS.y, PROPS.p]);
-  seasonProps(tile, 97, [206]);
-  stand(tile, 30, 98, MAILBOX, PROPS);
-  stand(tile, 190, 96, MAILBOX, { ...PROPS, b: PROPS.r, B: PROPS.R, r: PROPS.y });
-  stand(tile, 138, 99, WAGON, PROPS);
-  for (const x of [81, 180, 250]) lampPost(tile, night, x, 97, 32, 'hood');
-}
+    for (const patch of [
+      [14, 102, 17, 2],
+      [2, 106, 7, 1],
+      [26, 106, 5, 1],
+    ] as const)
+      shadeOval(tile, patch, 3);
 
-function sprinkler(x: number, foot: number, height: number): Mover {
-  const width = height * 2 + 1;
-  const frames = (night: boolean): Pixels[] =>
-    paintFrames(night ? 0 : 8, width, height + 1, (frame, step) => {
-      const lean = Math.sin((step * Math.PI) / 4) * 0.5;
-      for (const jet of [-0.45, 0, 0.45]) {
-        for (let drop = 1; drop < height + 3; drop++) {
-          if (drop > height / 2 && (drop + 8 - step) % 4 === 0) continue;
-          const flight = drop / height;
-          frame.dot(
-            height + (lean + jet) * drop * 0.85,
-            height - height * (1 - (flight * 1.3 - 1) ** 2),
-            drop % 3 ? 0xd9f3ff : 0x7fd0f5,
-          );
-        }
-      }
-      frame.rect(height - 1, height, 3, 1, PROPS.y);
-    });
-  return { x: x - height, y: foot - height, frameMs: 170, seasons: ['summer'], frames };
-}
+  greatTree(tile, { x: 30, foot: 93, fork: 52, radius: 27 });
+  treeHouse(tile, night, 29, 62, 93);
+  if (isWinter(tile)) stand(tile, 3, 99, SLEDGE, paints);
+  victorian(tile, night, 65, 91);
+  stringLights(tile, night, 42, 50, 68, 49);
+  bungalow(tile, night, 158, 91);
+  for (const x of [101, 114]) shrub(tile, x, 94, 6, 0xf890c0);
+  for (const x of [166, 198]) shrub(tile, x, 93, 5, 0x98b0f8);
+  shadeOval(tile, [216, 97, 12, 1]);
+  stand(tile, 209, 97, CAR, streetPaints(false));
+  shadeOval(tile, [136, 96, 12, 1]);
+  stand(tile, 127, 95, ON_THE_LAWN[tile.season], paints);
+  if (tile.season === 'summer' && !night) stand(tile, 134, 88, LEMONADE_SELLER, paints);
+  stand(tile, 66, 96, BY_THE_STEPS[tile.season], paints);
+  picketFence(tile, 242, 254, 98, 8);
+  stand(tile, 154, 99, MAILBOX, { ...paints, B: paints.R!, b: paints.q!, r: paints.y! });
+  lampPost(tile, night, 237, 100, 30, 'gas');
 
-const kite: Mover = {
-  x: 112,
-  y: 25,
-  frameMs: 450,
-  seasons: ['spring', 'autumn'],
-  frames: (night) => (night ? [] : flipbook(KITE, PROPS)),
-};
+  border(tile, BORDER_FLOWERS);
+  if (!night) return;
+  for (const x of [76, 176]) spillOfLight(tile, { x, width: 12, sill: 90, rows: [92, 112] });
+  castLight(tile, { x: 138, y: 88, radiusX: 26, strength: 0.55 });
+  castLight(tile, { x: 219, y: 84, radiusX: 24, strength: 0.35 });
+  castLight(tile, { x: 44, y: 98, radiusX: 40, radiusY: 15, strength: 0.5 });
+  castLight(tile, { x: 96, y: 100, radiusX: 36, radiusY: 13, strength: 0.55 });
+}
 
 export const neighborhood: Place = {
-  previewX: 6,
+  previewX: 0,
   stage: [
     {
       speed: 0.125,
-      paint: (tile, night, random) => paintHillside(tile, night, random, 55, 4),
-      passersBy: overhead(18, ['airliner', 'geese', 'biplane']),
+      paint: (tile, night, random) => paintHillside(tile, night, random, 49, 4),
+      passersBy: overhead(20, ['airliner', 'geese', 'biplane']),
     },
-    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 72, 6), movers: [kite] },
+    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 63, 5) },
     {
       speed: 0.5,
-      paint: paintGardens,
-      movers: [smoke(95, 41, 14), fireflies(144, 62, 26)],
-      passersBy: [
-        passerBy('cyclist', 40, 93),
-        passerBy('runner', 140, 93),
-        passerBy('dogWalker', 180, 93),
-      ],
+      paint: paintNextStreet,
+      passersBy: passing(75, 'cyclist', 'runner', 'dogWalker'),
     },
-    { speed: 1, paint: paintPavement, movers: [sprinkler(154, 95, 14)] },
+    { speed: 1, paint: paintStreet, movers: [smoke(168, 44, 12), swing(14, 63, 26)] },
   ],
   strip: [
     {
@@ -247,28 +200,28 @@ export const neighborhood: Place = {
     },
     {
       speed: 0.5,
-      paint: (tile, night, random) => {
+      paint: (tile, night) => {
         tile.rect(0, 35, tile.width, 4, turf(tile, GRASS).base);
         [4, 46, 88, 132, 172, 216].forEach((x, number) => {
-          leafyTree(tile, x + 34, 35, 14 + (number % 3) * 3);
+          leafyTree(tile, x + 34, 35, 16 + (number % 3) * 3);
           smallHouse(tile, night, x, 36, number);
+          if (night) castLight(tile, { x: x + 14, y: 32, radiusX: 17, radiusY: 11, strength: 0.6 });
         });
       },
-      movers: [smoke(53, 25, 9), smoke(186, 22, 9)],
+      movers: [smoke(62, 25, 9), smoke(186, 22, 9)],
     },
     {
       speed: 1,
       paint: (tile, night, random) => {
         paving(tile, random, { top: 40, courses: [4], slab: 16, colour: PAVEMENT });
         tile.rect(0, 38, tile.width, 2, turf(tile, GRASS).shade);
-        for (const x of [24, 110, 196]) {
-          picketFence(tile, x, x + 22, 39, 4);
-          tile.stamp(x + 28, 33, ['..r', 'bbb', 'BBB', '.d.', '.d.', '.d.', '.d.'], PROPS);
-          seasonProps(tile, 39, [x + 36]);
-          lampPost(tile, night, x + 50, 40, 14, 'hood');
+        for (const x of [28, 112, 196]) {
+          picketFence(tile, x, x + 18, 39, 4);
+          stand(tile, x + 24, 39, '..r BBB bbb .w. .w. .w.', streetPaints(night));
+          shrub(tile, x - 4, 38, 3, 0xf890c0);
+          lampPost(tile, night, x + 54, 40, 14, 'gas');
         }
       },
-      movers: [sprinkler(94, 39, 7)],
     },
   ],
 };

@@ -1,0 +1,130 @@
+// Doors, windows and other parts of the houses, in the letters of `streetPaints`.
+
+export const SASH = `
+  wwwwwwww
+  nccGgccw
+  ncGgggcw
+  ncggggcw
+  nwwwwwww
+  ncggggcw
+  ncgggGcw
+  nggggggw
+  nggggggw
+  wwwwwwww
+  .NNNNNN.`;
+
+export const SHUTTERED = `
+  ...wwwwwwwww...
+  tTTnGggwGggwtTT
+  tttnGggwgggwttt
+  tTTnwwwwwwwwtTT
+  tttngggwgggwttt
+  tTTngggwgggwtTT
+  tttngggwgggwttt
+  ..wwwwwwwwwww..
+  ...NNNNNNNNN...`;
+
+export const PORTHOLE = `
+  ..www..
+  .wGwgw.
+  wGgwggw
+  wwwwwww
+  nggwggw
+  .ngwgw.
+  ..nnn..`;
+
+/** A cat keeps watch from its middle pane. */
+export const BAY_WINDOW = `
+  ....tttTTTTTTTTTTTT....
+  ..tttttttttttttttTTTT..
+  .tttttttttttttttttTTTT.
+  kkkkkkkkkkkkkkkkkkkkkkk
+  .nnnnnwwwwwwwwwwwwwwww.
+  .nggnwcccGGgggcccwGggw.
+  .nggnwccGGgggggccwGggw.
+  .nggnwcGGgggggggcwgggw.
+  .nggnwcgggggggggcwgggw.
+  .nnnnwcggkgggkggcwwwww.
+  .nggnwgggkkkkkgggwgggw.
+  .nggnwgggkykykgggwgggw.
+  .nggnwgggkkkkkgggwgggw.
+  .nggnwggggkkkggkgwgggw.
+  .nggnwgggkkkkkgkgwgggw.
+  .nggnwgggkkkkkkggwgggw.
+  nnnnnwwwwwwwwwwwwwwwwww
+  .NNNNnnnnnnnnnnnnnnnnn.
+  .nnnnmmmmmmmmmmmmmwwww.
+  ..NNnnmmmmmmmmmmmmmmm..`;
+
+export const DOOR = `
+  nwwwwwwwwww
+  nQQQQQQQQQw
+  nqrrrrrrrRw
+  nqrGggggrRw
+  nqrGggggrRw
+  nqrgggggrRw
+  nqrgggggrRw
+  nqrrrrrrrRw
+  nqrrrrrrrRw
+  nqrrrrrryRw
+  nqrqqrqqrRw
+  nqrqRrqRrRw
+  nqrqRrqRrRw
+  nqrqRrqRrRw
+  nqrrrrrrrRw
+  nqqqqqqqqqw`;
+
+export const WREATH = `
+  ..vVV..
+  .vu.uV.
+  vy...yV
+  uv...vv
+  .uvyvv.
+  ..www..`;
+
+export const CHIMNEY = `
+  .N..N..
+  nnmmwww
+  .QQqqq.
+  .QqrRR.
+  .Qqqrq.
+  .QqrRR.
+  .Qqrqr.
+  .QqrRR.
+  .Qqqrq.
+  .QqrRR.`;
+
+export const TREE_HOUSE = `
+  ...........................kyyyy....
+  ...........................kyyyyyy..
+  ...........................kyyy.....
+  ...........QQQQQQQQQQQQQQQQk........
+  ..........QqrrRrrRrrRrrRrrRRQ.......
+  .........QqrrRrrRrrRrrRrrRRRRQ......
+  ........QqqrrrrrrrrrrrrrrrrrRRQ.....
+  .......QqqrRrrRrrRrrRrrRrrRrrRRQ....
+  ......QQQQQQQQQQQQQQQQQQQQQQQQQQQ...
+  .........kddkddddddddddddddddd......
+  .........kddkoooooooooooooooOo......
+  .........dooddOkkkkkOOOkkkkkOO......
+  .........doodOOkGgwgkOOkgggkOO......
+  .........kddkookggwgkookgggkoo......
+  .........doodOOkwwwwkOOkgggkOO......
+  .OOOOOOOOdoodOOkggwgkOOkgggkOOOOOOO.
+  .d..d..d.kddkoowwwwwwookgggkoo.d..o.
+  .o..o..o.doodOOOOOOOOOOkgggkOO.o..O.
+  .o..o..o.doodOOOOOOOOOOkgggkOO.o..O.
+  OOOOOOOOOOOOOOOOOOOOOOOOOOOOOOOOOOOO
+  kddkdddddddddkdddddddddddkdddddddkdd`;
+
+export const WINDOW_BOX = 'pvyvpvvpvyv vuvvuvpvuvv .ddoooooOO.';
+
+export const HOOP = `
+  nwwwwwwwwww
+  nwwwwwwwwww
+  nwwrrrrrwww
+  nwwrwwwrwww
+  nwwrwwwrwww
+  nnAaaaaaAnn
+  ...N.N.N...
+  ....NNN....`;
