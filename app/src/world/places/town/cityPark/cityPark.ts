@@ -1,166 +1,169 @@
-import type { Random } from '@core/random';
-import type { Ramp } from '../../../pixels/colour';
-import { Pixels } from '../../../pixels/Pixels';
-import type { Mover, Place } from '../../place';
-import { bush, leafyTree, treeLine } from '../../terrain/broadleaves';
-import { flipbook, sprite } from '../../terrain/drawing';
-import { DIRT, flowers, GRASS, lawn, PACKED_SNOW } from '../../terrain/ground';
-import { spillOfLight } from '../../terrain/lampLight';
-import { streaks, type Span } from '../../terrain/land';
-import { LAMP, LAMP_CORE, under } from '../../terrain/lights';
-import { UNFROZEN } from '../../terrain/movers';
-import { overhead, passing } from '../../terrain/passersBy';
-import { BLOSSOM, isWinter, litter, turf } from '../../terrain/seasonal';
-import { seasonProps } from '../../terrain/seasonProps';
-import { glints, ICE } from '../../terrain/water';
+import { between, seededRandom, type Random } from '@core/random';
+import type { Season } from '@core/seasons';
+import type { Colour, Ramp } from '../../../pixels/colour';
+import { border, CHERRY_LEAVES, greatTree, WOOD } from '../../gardens/plants';
+import { shadeOval } from '../../gardens/shapes';
+import type { Place } from '../../place';
+import { leafyTree, treeLine } from '../../terrain/broadleaves';
+import { stand } from '../../terrain/drawing';
+import { flowers, GRASS, lawn } from '../../terrain/ground';
+import { castLight } from '../../terrain/lampLight';
+import { along, rolling } from '../../terrain/land';
+import { overhead } from '../../terrain/passersBy';
+import { isWinter, litter, turf } from '../../terrain/seasonal';
+import { foliage } from '../../terrain/trees';
 import type { Tile } from '../../Tile';
-import { streetlit } from '../lighting';
-import { hazyTowers, skyscrapers, type Tower } from '../skyline';
-import { awning, bench, IRON, lampPost } from '../street';
-import { bandstand, bigWheel, footbridge, fountain, fountainSpray, WHITE } from './features';
+import { hazyTowers } from '../skyline';
+import { bench, lampPost } from '../street';
+import { carousel, gallopers, smallCarousel } from './carousel';
+import { CART, READER, REEDS } from './drawings';
+import { fountain, fountainSpray } from './fountain';
+import { bigWheel, steppedTower, wheelLegs, type SteppedTower } from './horizon';
+import { archBridge, lampTrail, onTheLake, openWater, reflections } from './lake';
+import { parkPaints, SANDSTONE } from './paints';
 
-const GRAVEL: Ramp = { ...DIRT, light: 0xf8eed4, base: 0xecdcb8, shade: DIRT.base };
-const PROPS = {
-  W: WHITE,
-  s: 0xc4cfe4,
-  k: IRON,
-  r: 0xe8484c,
-  y: 0xffcd3c,
-  b: 0x4f9ee0,
-  p: BLOSSOM.shade,
-  o: 0xff9433,
-
-  f: 0xa8e0f5,
+const SETTS: Ramp = { light: 0xf4dcb8, base: 0xe8c8a4, shade: 0xd8b094, deep: 0xbc9488 };
+const FROSTED_SETTS: Ramp = { light: 0xd8e0f4, base: 0xc4d0ec, shade: 0xb4c0e4, deep: 0x9ca8d4 };
+const BEDDING: Record<Season, Colour[]> = {
+  spring: [0xff7890, 0xffe060, 0xffffff],
+  summer: [0xf85860, 0xffa8c8],
+  autumn: [0xffc040, 0xe86840],
+  winter: [0xd83848],
 };
 
-const SKYLINE: Tower[] = [
-  { x: 2, top: 40, width: 11, wall: 0x8f9cd0, crown: 'mast' },
-  { x: 55, top: 38, width: 13, wall: 0x8f9cd0, crown: 'spire' },
-  { x: 146, top: 40, width: 13, wall: 0xe8d0b0, crown: 'dome' },
-  { x: 176, top: 30, width: 9, wall: 0x8f9cd0, crown: 'mast' },
-  { x: 204, top: 38, width: 13, wall: 0xe8d0b0, crown: 'spire' },
-  { x: 232, top: 40, width: 14, wall: 0x2a7aa8, crown: 'slant' },
+const ICE_CREAM = { T: 0xffb8cc, t: 0xf888b0, b: 0xb85888 };
+const COCOA = { T: WOOD.light, t: WOOD.base, b: WOOD.shade, p: WOOD.shade };
+
+const SKYLINE: SteppedTower[] = [
+  {
+    x: 12,
+    wall: 0xb8c8e8,
+    blocks: [
+      [7, 36],
+      [5, 30],
+    ],
+  },
+  {
+    x: 31,
+    wall: 0xf0dcc8,
+    blocks: [
+      [9, 38],
+      [7, 23],
+      [5, 16],
+      [3, 12],
+    ],
+    spire: 6,
+  },
+  {
+    x: 52,
+    wall: 0xe0b8b8,
+    blocks: [
+      [8, 41],
+      [6, 31],
+      [4, 27],
+    ],
+    spire: 4,
+  },
+  { x: 68, wall: 0xb8c8e8, blocks: [[6, 42]] },
+  {
+    x: 122,
+    wall: 0xb8c8e8,
+    blocks: [
+      [7, 40],
+      [4, 35],
+    ],
+  },
+  {
+    x: 194,
+    wall: 0xf0dcc8,
+    blocks: [
+      [7, 46],
+      [5, 40],
+    ],
+  },
 ];
 
-const SWAN = `
-  ......WW..|..........
-  ......Wko.|......WW..
-  ......W...|......Wko.
-  W.WW..W...|W.WW..W...
-  WWWsWWWW..|WWWsWWWW..
-  .WssWWW...|.WssWWW...
-  f.fff..ff.|.ff..fff..`;
-
-const CART = `
-  .........k.........
-  .........k.........
-  .........k....pp...
-  .........k....pW...
-  ..sss....k....oo...
-  .WWWWWWWWWWWWWWWW..
-  kbbbbbbbbbbbbbbbbkk
-  .WWWWWWppWWWWWWWs..
-  .WWWWWWooWWkkkWWs..
-  .WWWWWWoWWkWsWkWs..
-  .bbbbbbbbbksyskbb..
-  ..k.......k.s.k....
-  ..k........kkk.....`;
-
-const BALLOONS = `
-  ....yyy......|.....yyy.....
-  ...yWyyy.....|....yWyyy....
-  .rrryyyybbb..|.rrryyyyybbb.
-  rWrrryybWbbb.|rWrrryyybWbbb
-  rrrrr.sbbbbb.|rrrrr.s.bbbbb
-  .rrr..s.bbb..|.rrr..s..bbb.
-  ...s..s..s...|...s..s..s...
-  ....s.s.s....|....s.s.s....
-  ....s.s.s....|....s.s.s....
-  .....sss.....|.....sss.....
-  ......s......|......s......
-  ......s......|......s......
-  ......s......|......s......
-  ......s......|......s......
-  ......s......|......s......
-  ......s......|......s......
-  ......s......|......s......
-  ......s......|......s......`;
-
-function wheelLegs(tile: Tile, x: number, y: number, length: number): void {
-  for (const side of [-1, 1]) {
-    for (let thick = 0; thick < length / 14; thick++)
-      tile.line(
-        x + thick,
-        y,
-        x + thick + side * (length >> 2),
-        y + length,
-        thick ? 0x4c5890 : 0x8c9cd0,
-      );
+/** Setts in courses that deepen as they come nearer. */
+function promenade(tile: Tile, random: Random, top: number, courses: readonly number[]): void {
+  const { light, base, shade, deep } = isWinter(tile) ? FROSTED_SETTS : SETTS;
+  tile.rect(0, top, tile.width, 1, SANDSTONE.light).rect(0, top + 1, tile.width, tile.height, deep);
+  let y = top + 2;
+  for (const depth of courses) {
+    tile.rect(0, y, tile.width, depth, shade);
+    const length = depth > 3 ? 16 : 8;
+    for (let x = (y * 5) % length, end = x + tile.width; x < end; x += length) {
+      const colour = random() < 0.25 ? light : base;
+      for (let row = 0; row < depth - 1; row++) tile.rect(x - row, y + row, length - 1, 1, colour);
+    }
+    y += depth;
   }
+  litter(tile, (y - top) * 3, [top + 1, y - 2]);
 }
 
-function pond(
-  tile: Tile,
-  night: boolean,
-  random: Random,
-  x: number,
-  y: number,
-  radiusX: number,
-  radiusY: number,
-): void {
-  const [shallow, deep] = isWinter(tile) ? [ICE[1]!, ICE[2]!] : [0x7cc8e8, 0x52b0de];
+/** Bare, it would only tangle with the bridge's lamps, so winter leaves it to the tree line. */
+function bankTree(tile: Tile, x: number): void {
+  const leaves = CHERRY_LEAVES[tile.season];
+  if (!leaves) return;
+  tile.rect(x, 62, 2, 9, WOOD.deep);
+  foliage(tile, seededRandom(x), x, 56, 13, 10, leaves);
+}
+
+function paintLake(tile: Tile, night: boolean, random: Random): void {
+  const grass = turf(tile, GRASS);
+  openWater(tile, [70, 98]);
   tile
-    .oval(x, y - 1, radiusX + 1, radiusY, turf(tile, GRASS).deep)
-    .oval(x, y, radiusX, radiusY, shallow)
-    .oval(x, y + 1, radiusX - 4, radiusY - 1, deep);
-  const ripples = new Pixels(Math.round(radiusX * 1.4), tile.height);
-  glints(ripples, random, night, radiusY * 8, [y - (radiusY >> 1), y + (radiusY >> 1)]);
-  tile.draw(x - radiusX * 0.7, 0, ripples);
+    .rect(50, 69, 218, 5, grass.base)
+    .rect(50, 69, 218, 1, grass.light)
+    .rect(50, 74, 218, 1, grass.deep);
+  for (const x of [8, 56, 92]) bankTree(tile, x);
+  archBridge(tile, night, 32, 75, 29);
+  for (const x of [1, 63]) tile.oval(x, 73, 8, 1, grass.base).rect(x - 6, 72, 12, 1, grass.light);
+
+  reflections(tile, random, [75, 96]);
+  if (night) for (const x of [13, 51]) lampTrail(tile, x, 79);
 }
 
-function paintGardens(tile: Tile, night: boolean, random: Random): void {
-  lawn(tile, random, [76, 98]);
-  litter(tile, 90, [79, 92]);
-  pond(tile, night, random, 100, 86, 36, 6);
-  footbridge(tile, night, 99, 86, 21);
-  if (night) spillOfLight(tile, { x: 12, width: 37, sill: 86, rows: [86, 93] });
-  bandstand(tile, night, 30, 86, 5);
-  leafyTree(tile, 204, 86, 46);
-  leafyTree(tile, 240, 83, 36, GRASS);
-  for (const x of [226]) bush(tile, x, 84, 6, GRASS);
+/** The near bank, which is low where the lake is widest. */
+function nearBank(tile: Tile, random: Random): void {
+  const grass = turf(tile, GRASS);
+  const ripple = rolling(random, 0, 0.8, 7);
+  lawn(tile, random, [96, 100]);
+  for (let x = 0; x < tile.width; x++) {
+    const top =
+      93 - Math.round(7 * Math.min(1, Math.max(0, Math.min(x - 56, 256 - x) / 16))) + ripple(x);
+    tile.rect(x, top, 1, 98 - top, grass.base).rect(x, top, 1, 2, grass.light);
+  }
+  along(random, [6, 14], (x) =>
+    tile.rect(x, between(random, 95, 97), between(random, 2, 5), 1, grass.shade),
+  );
+  flowers(tile, 4, [94, 96]);
+  stand(tile, 3, 94, REEDS, { d: WOOD.shade, v: isWinter(tile) ? WOOD.light : grass.deep });
 }
 
-function gravel(tile: Tile, random: Random, top: number, depth: number): void {
-  const { light, base, shade } = isWinter(tile) ? PACKED_SNOW : GRAVEL;
-  const rows: Span = [top + 2, top + depth - 2];
-  tile.rect(0, top, tile.width, depth, base).rect(0, top, tile.width, 1, shade);
-  streaks(tile, random, depth * 4, rows, [1, 4], [shade, light]);
-  litter(tile, depth * 7, rows);
-}
+function paintPromenade(tile: Tile, night: boolean, random: Random): void {
+  const paints = parkPaints(night);
+  nearBank(tile, random);
+  promenade(tile, random, 98, [2, 3, 3, 4, 4, 4]);
+  carousel(tile, night, 94, 97);
+  greatTree(tile, { x: 154, foot: 93, fork: 62, radius: 25 });
+  if (!isWinter(tile))
+    for (const patch of [
+      [140, 101, 20, 2],
+      [126, 105, 6, 1],
+      [148, 105, 7, 1],
+    ] as const)
+      shadeOval(tile, patch, 3);
+  bench(tile, 127, 98);
+  if (!night) stand(tile, 131, 97, READER, paints);
+  lampPost(tile, night, 171, 99, 28, 'gas');
+  fountain(tile, night, 201, 98, 5);
+  shadeOval(tile, [238, 99, 11, 1]);
+  stand(tile, 230, 98, CART, { ...paints, ...(isWinter(tile) ? COCOA : ICE_CREAM) });
 
-function paintPath(tile: Tile, night: boolean, random: Random): void {
-  lawn(tile, random, [92, 120]);
-  gravel(tile, random, 97, 18);
-  for (let x = 0; x < tile.width; x += 8)
-    tile.stamp(x, 115, ['..kkkk..', '.k....k.', 'k......k', 'k......k', 'k......k'], { k: IRON });
-  flowers(tile, 8, [93, 95]);
-  seasonProps(tile, 97, [2]);
-  for (const x of [70, 138, 244]) lampPost(tile, night, x, 97, 30, 'globe');
-  fountain(tile, night, 163, 97, 5);
-  bench(tile, 186, 99);
-  tile.draw(212, 84, under(streetlit, night, sprite(CART, PROPS)));
-  for (let tier = 0; tier < 3; tier++)
-    awning(tile, night, 218 - tier * 3, 78 + tier * 2, 7 + tier * 6, 3, PROPS.r);
-  if (night) tile.stamp(213, 85, ['a..b.......b..a'], { a: LAMP, b: LAMP_CORE });
-}
-
-function bobbing(x: number, y: number, drawing: string): Mover {
-  return {
-    x,
-    y,
-    frameMs: 650,
-    frames: (night) => flipbook(drawing, PROPS).map((frame) => under(streetlit, night, frame)),
-  };
+  border(tile, BEDDING);
+  if (!night) return;
+  castLight(tile, { x: 240, y: 90, radiusX: 22, strength: 0.65 });
+  castLight(tile, { x: 160, y: 66, radiusX: 40, strength: 0.7 });
 }
 
 export const cityPark: Place = {
@@ -171,26 +174,23 @@ export const cityPark: Place = {
       paint: (tile, night, random) => {
         hazyTowers(tile, night, random, {
           base: 66,
-          heights: [10, 20],
+          heights: [13, 24],
           widths: [8, 12],
-          colour: 0xaccaec,
-          from: 136,
-          to: 320,
+          colour: 0xb4d0ec,
         });
-        skyscrapers(tile, night, random, { towers: SKYLINE, base: 66, haze: 0.6 });
-        wheelLegs(tile, 98, 27, 40);
+        for (const tower of SKYLINE) steppedTower(tile, random, 64, tower);
+        wheelLegs(tile, 228, 28, 38);
       },
-      movers: [bigWheel(98, 27, 23)],
-      passersBy: overhead(-2, ['helicopter', 'geese', 'biplane']),
+      movers: [bigWheel(228, 28, 20)],
+      passersBy: overhead(28, ['balloon', 'geese', 'biplane']),
     },
-    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 66, 7) },
+    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 60, 7) },
+    { speed: 0.5, paint: paintLake, movers: [onTheLake(18, 80)] },
     {
-      speed: 0.5,
-      paint: paintGardens,
-      movers: [{ ...bobbing(94, 85, SWAN), seasons: UNFROZEN }],
-      passersBy: passing(92, 'runner', 'dogWalker', 'cyclist'),
+      speed: 1,
+      paint: paintPromenade,
+      movers: [gallopers(94, 97), fountainSpray(201, 98, 5)],
     },
-    { speed: 1, paint: paintPath, movers: [fountainSpray(163, 97, 5), bobbing(224, 72, BALLOONS)] },
   ],
   strip: [
     {
@@ -198,36 +198,47 @@ export const cityPark: Place = {
       paint: (tile, night, random) => {
         hazyTowers(tile, night, random, {
           base: 30,
-          heights: [8, 16],
+          heights: [8, 15],
           widths: [6, 9],
-          colour: 0x9cbce8,
+          colour: 0xa8c4ec,
         });
-        wheelLegs(tile, 116, 17, 13);
+        for (const x of [30, 112, 226])
+          steppedTower(tile, random, 30, {
+            x,
+            wall: 0xf0dcc8,
+            blocks: [
+              [4, 15],
+              [2, 11],
+            ],
+            spire: 3,
+          });
+        wheelLegs(tile, 150, 15, 15);
       },
-      movers: [bigWheel(116, 17, 9)],
+      movers: [bigWheel(150, 15, 9)],
     },
-    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 31, 4) },
+    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 28, 3) },
     {
       speed: 0.5,
       paint: (tile, night, random) => {
-        lawn(tile, random, [33, 39]);
-        pond(tile, night, random, 160, 36, 20, 2);
-        footbridge(tile, night, 160, 35, 12);
-        for (const x of [24, 214]) bandstand(tile, night, x, 36, 2);
-        for (const x of [46, 136, 188, 236]) leafyTree(tile, x, 35, 16 + (x % 3) * 2);
-        leafyTree(tile, 2, 35, 18);
+        openWater(tile, [32, 40]);
+        for (const x of [36, 196]) {
+          archBridge(tile, night, x, 34, 14);
+          for (const side of [-17, 17]) leafyTree(tile, x + side, 33, 13);
+        }
+        reflections(tile, random, [34, 39]);
       },
     },
     {
       speed: 1,
       paint: (tile, night, random) => {
-        tile.rect(0, 38, tile.width, 1, turf(tile, GRASS).shade);
-        gravel(tile, random, 39, 5);
-        seasonProps(tile, 39, [44, 122, 204]);
-        for (const x of [60, 186]) lampPost(tile, night, x, 40, 14, 'globe');
-        for (const x of [90, 244]) fountain(tile, night, x, 40, 2);
+        tile.rect(0, 38, tile.width, 1, turf(tile, GRASS).base);
+        promenade(tile, random, 39, [3]);
+        smallCarousel(tile, night, 88, 39);
+        for (const x of [122, 236]) leafyTree(tile, x, 38, 22);
+        for (const x of [4, 138]) lampPost(tile, night, x, 40, 14, 'gas');
+        fountain(tile, night, 166, 40, 2);
       },
-      movers: [fountainSpray(90, 40, 2), fountainSpray(244, 40, 2)],
+      movers: [fountainSpray(166, 40, 2)],
     },
   ],
 };

@@ -1,0 +1,171 @@
+// The carousel, and its horses.
+import { glow, mix, type Colour, type Ramp } from '../../../pixels/colour';
+import type { Pixels } from '../../../pixels/Pixels';
+import { shadeOval } from '../../gardens/shapes';
+import type { Mover } from '../../place';
+import { paintFrames, sprite, stand } from '../../terrain/drawing';
+import { castLight, patchOfLight } from '../../terrain/lampLight';
+import { LAMP, LAMP_CORE, under } from '../../terrain/lights';
+import { isWinter, SNOW } from '../../terrain/seasonal';
+import type { Tile } from '../../Tile';
+import { CREAM, GOLD, parkPaints, SCARLET, TEAL } from './paints';
+
+const PENNANT = '.ktTT... .ktTTTT. .kttT... .k...... .y...... hyL..... .h......';
+
+const RIDER = '.hhh. hhhhh hssss hsksk .sss. .ttts .ttt. .ttt. .kkk. ...k. ...k.';
+
+const HORSE = `
+  ...........w....
+  .........hywww..
+  ........hywkwww.
+  ........hywwwwwn
+  .......hywwn.nn.
+  .hy.wrrrwwwn....
+  hy.wwrrrwwwwww..
+  hy.wwyyywwwn.w..
+  h..nwnnnnwn..h..
+  ..nw.....nw.....
+  .nw.......nw....
+  .h.........h....`;
+
+/** The tone of something round, `share` of the way from its middle to its sunny right edge. */
+const turned = (tones: Ramp, share: number): Colour =>
+  share < -0.8 ? tones.deep : share < -0.3 ? tones.shade : share < 0.35 ? tones.base : tones.light;
+/** Which of `count` panels round a drum shows at `share`. They narrow toward its edges. */
+const panelAt = (share: number, count: number): number =>
+  (Math.asin(share) / Math.PI + 0.5) * count;
+const bulge = (share: number, depth: number): number =>
+  Math.round(Math.sqrt(1 - share * share) * depth);
+
+function canopy(tile: Tile, x: number, eaves: number, radius: number, rise: number): void {
+  for (let row = 0; row <= rise; row++) {
+    const fall = row / rise;
+    const reach = Math.round(radius * (fall * 0.5 + fall ** 2.2 * 0.5));
+    for (let column = -reach; column <= reach; column++) {
+      const share = column / (reach + 0.6);
+      const stripe = Math.floor(panelAt(share, radius > 15 ? 11 : 7));
+      const isSnowed = isWinter(tile) && fall < 0.62 + (stripe % 2) * 0.14;
+      tile.dot(
+        x + column,
+        eaves - rise + row,
+        turned(isSnowed ? SNOW : stripe % 2 ? SCARLET : CREAM, share),
+      );
+    }
+  }
+}
+
+/** 59 wide, centred on `x`. Its horses are the `gallopers` mover. */
+export function carousel(tile: Tile, night: boolean, x: number, foot: number): void {
+  const [radius, eaves, floor] = [28, foot - 42, foot - 7];
+  const bulb = night ? LAMP_CORE : GOLD.light;
+  shadeOval(tile, [x - 7, foot - 1, radius + 2, 4]);
+  tile.oval(x, floor, radius, 3, 0xb87858).oval(x - 1, floor - 1, radius - 5, 2, 0x8c5450);
+  for (let column = -23; column <= 23; column++) {
+    const share = column / 23.5;
+    const panel = panelAt(share, 7) % 1;
+    const wall = night
+      ? glow(mix(0xd86848, 0x782850, Math.abs(Math.round(share * 3)) / 3))
+      : share < -0.3
+        ? 0x482850
+        : 0x68305c;
+    const isPilaster = panel < 0.11;
+    tile.rect(x + column, eaves, 1, floor - eaves - 1, isPilaster ? GOLD.deep : wall);
+    if (panel > 0.3 && panel < 0.8 && Math.abs(share) < 0.85)
+      tile.rect(
+        x + column,
+        eaves + (panel > 0.4 && panel < 0.7 ? 14 : 15),
+        1,
+        4,
+        night ? glow(0xf8a850) : 0x886898,
+      );
+  }
+  for (const pole of [-27, 26]) {
+    tile.rect(x + pole, eaves, 2, floor - eaves + 1, CREAM.light);
+    for (let y = eaves; y < floor; y += 4)
+      tile.rect(x + pole, y + 1, 1, 2, SCARLET.shade).rect(x + pole + 1, y, 1, 2, SCARLET.base);
+  }
+  for (const pole of [-16, 0, 16])
+    tile.rect(x + pole, eaves, 1, floor - eaves + 2, night ? LAMP : GOLD.base);
+  canopy(tile, x, eaves, radius - 1, 19);
+  for (let column = -radius - 1; column <= radius + 1; column++) {
+    const share = column / (radius + 1.6);
+    const [left, top, panel] = [x + column, eaves - 1 + bulge(share, 2), panelAt(share, 11)];
+    const swag = Math.round(Math.sin((panel % 1) * Math.PI) * 2.4);
+    tile.rect(left, eaves, 1, 2, turned(Math.floor(panel) % 2 ? SCARLET : CREAM, share));
+    tile.rect(left, top, 1, 7, turned(GOLD, share)).rect(left, top + 1, 1, 5, turned(TEAL, share));
+    tile.rect(left, top + 7, 1, 1 + swag, turned(Math.floor(panel) % 2 ? SCARLET : CREAM, share));
+    if (Math.abs(column) > radius) continue;
+    const deck = floor + bulge(share, 4);
+    tile
+      .rect(left, deck - 1, 1, 5, turned(SCARLET, share - 0.3))
+      .dot(left, deck - 1, turned(GOLD, share));
+    tile.dot(left, deck + 4, SCARLET.deep);
+    if (column % 4 === 0) tile.dot(left, deck + 1, bulb);
+  }
+  for (let panel = 1; panel < 10; panel++) {
+    const share = Math.sin(((panel + 0.5) / 11 - 0.5) * Math.PI);
+    const [left, y] = [Math.round(x + share * (radius + 1)), eaves + 2 + bulge(share, 2)];
+    tile.oval(left, y, 1, 1, night ? LAMP : GOLD.base).dot(left, y, bulb);
+  }
+  stand(tile, x - 1, eaves - 19, PENNANT, parkPaints(night));
+  if (!night) return;
+  for (const share of [-0.9, -0.42, 0.42, 0.9])
+    for (const fall of [0.3, 0.45, 0.6, 0.75, 0.9])
+      tile.dot(
+        x + Math.round(share * radius * (fall * 0.5 + fall ** 2.2 * 0.5)),
+        eaves - 19 + fall * 19,
+        LAMP,
+      );
+  castLight(tile, { x, y: eaves + 14, radiusX: 46, radiusY: 44, strength: 0.85 });
+  patchOfLight(tile, { x, ground: foot + 6, reach: 32, housing: 'globe' });
+}
+
+/** Three horses that rise and fall in turn on the poles of the carousel at `x`, `foot`. */
+export const gallopers = (x: number, foot: number): Mover => ({
+  x: x - 23,
+  y: foot - 29,
+  frameMs: 340,
+  frames: (night): Pixels[] => {
+    const paints = parkPaints(night);
+    const lit = (picture: Pixels): Pixels => under(glow, night, picture);
+    const horses = [TEAL.base, SCARLET.base, TEAL.base].map((saddle) =>
+      lit(sprite(HORSE, { ...paints, r: saddle })),
+    );
+    return paintFrames(4, 48, 21, (frame, step) =>
+      horses.forEach((horse, index) => {
+        const top = 5 + [4, 2, 0, 2][(step + index * 2) % 4]!;
+        frame.draw(index * 16, top, horse);
+        if (index === 1) frame.draw(20, top - 4, lit(sprite(RIDER, paints)));
+      }),
+    );
+  },
+});
+
+/** As the strip shows it. */
+export function smallCarousel(tile: Tile, night: boolean, x: number, foot: number): void {
+  canopy(tile, x, foot - 14, 12, 8);
+  stand(
+    tile,
+    x - 13,
+    foot,
+    `hhhhhhhhhhyyyyyyyyyyyyyyyyy
+     bbLbbbLbttLtttttLtttLTTTLTT
+     qnnqqnnrrwwrrwwrrwwRRwwRRww
+     .n.eeeyeeeeeeyeeeeeeyeee.w.
+     .q.eeeyeeeeeeyeweeeeyeee.r.
+     .n.eeeyeweeeeywwweeeyewe.w.
+     .q.eeeywwweywrwweeeeywww.r.
+     .n.ywtwweeeewewweywtwwee.w.
+     .q.ewewweeeeeyeeeewewwee.r.
+     .n.eeeyeeeeeeyeeeeeeyeee.w.
+     hhhhhhhhhhyyyyyyyyyyyyyyyyy
+     qqLqqqLqqrLrrrrrLrrrLrrrLrr`,
+    { ...parkPaints(night), e: 0x68305c },
+  );
+  tile
+    .rect(x - 12, foot - 13, 25, 2, TEAL.base)
+    .stamp(x, foot - 26, ['ktT', 'kt', 'k', 'y'], parkPaints(night));
+  if (!night) return;
+  castLight(tile, { x, y: foot - 8, radiusX: 22, radiusY: 18 });
+  patchOfLight(tile, { x, ground: foot + 2, reach: 15 });
+}
