@@ -7,7 +7,6 @@ import { headCorner } from '@/world/figures/drawPerson';
 import { drawRole, timingOf } from '@/world/figures/drawRole';
 import { randomLook } from '@/world/figures/randomLook';
 import { CLEAR } from '@/world/pixels/colour';
-import { FLASH } from '@/world/props/effects';
 import { frameIndex } from '@/world/render/film';
 import { isFirelit, warmed } from '@/world/stage/firelight';
 import { figuresAt } from '@/world/stage/onStage';
@@ -121,17 +120,13 @@ it.each(ACTIVITY_NAMES)('shows every face of the largest company all through %s'
   const faults = [1, 2, 3].flatMap((seed) => {
     const company = companyOf(ROOM.people, ROOM.pets, seed);
     const walk = walkOf([{ day, company, activity, stayMs: 0 }]);
-    // The camera's flash whitens the whole stage.
-    const cues = walk.cues.filter(({ art }) => art !== FLASH);
     const { arriveAt, to } = walk.stops[0];
     const times = Array.from(
       { length: (to - arriveAt) / GLANCE_MS },
       (_, glance) => arriveAt + glance * GLANCE_MS,
     );
     return times.flatMap((time) =>
-      hiddenFaces({ ...walk, cues }, time).map(
-        (fault) => `${fault} at ${time} ms with seed ${seed}`,
-      ),
+      hiddenFaces(walk, time).map((fault) => `${fault} at ${time} ms with seed ${seed}`),
     );
   });
   expect(faults).toEqual([]);
@@ -144,6 +139,12 @@ it('leaves the near ground clear of haze, so that lamplight shows on it', () => 
     paintStage({ walk: shown, ...SETTING }, walk.stops[0].stillAt).crop(0, top, 130, 20).cells;
   expect(rowsOf(hazed, 70)).not.toEqual(rowsOf({ ...walk, cues: [] }, 70));
   expect(rowsOf(hazed, 100)).toEqual(rowsOf({ ...walk, cues: [] }, 100));
+});
+
+it('warms the party only while the campfire burns', () => {
+  const walk = walkOf([{ day, company: companyOf(1, 1), activity: 'campfireNap', stayMs: 0 }]);
+  const times = [0, walk.stops[0].stillAt, walk.endAt];
+  expect(times.map((time) => isFirelit(walk, time))).toEqual([false, true, false]);
 });
 
 it('allows no conga alone and no fetch without a pet', () => {

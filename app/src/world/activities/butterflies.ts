@@ -1,7 +1,8 @@
 import type { Mark } from '../chapter/formations';
 import type { Performer } from '../chapter/Performer';
 import type { Span } from '../chapter/plan';
-import { BUTTERFLIES, flowersOn, GLITTER } from '../props/garden';
+import { HEART } from '../props/gameSigns';
+import { BUTTERFLIES, flowersOn } from '../props/garden';
 import type { Key } from '../render/timeline';
 import { spring, SPRING_MS } from './leaps';
 import { Audience, haze } from './sidelines';
@@ -23,8 +24,8 @@ const KNOTS: Mark[][] = [
   ],
   [
     [49, 114],
-    [35, 104],
-    [24, 94],
+    [36, 105],
+    [28, 95],
   ],
 ];
 /** Flowers stand where a side has room for them, clear of the leaps. */
@@ -35,11 +36,10 @@ const FLOWER_BEDS: Mark[][] = [
   ],
   [[29, 94]],
 ];
-const GLITTER_LAGS_MS = [140, 260, 380];
 /** The middle and the reach of each loop that a butterfly flies with nobody after it. */
 const LOOPS = [
-  { x: -2, y: 66, across: 12, down: 4 },
-  { x: -44, y: 70, across: 7, down: 4 },
+  { x: 0, y: 64, across: 9, down: 4 },
+  { x: -48, y: 68, across: 7, down: 4 },
   { x: 48, y: 66, across: 7, down: 3 },
 ];
 const LOOP_STEP_MS = 300;
@@ -127,14 +127,12 @@ export function butterflies(troupe: Troupe): number {
   audience.react('point', landedAt, middle);
   audience.react('laugh', end, middle);
 
+  troupe.flash(HEART, [landedAt + 300, end - 300], host.x, LANE - 21);
+
   const span = [setUpAt, end + 300] as const;
   BUTTERFLIES.forEach((butterfly, index) =>
     troupe.move(butterfly, span, index ? loop(index - 1, middle, span) : flight, DEPTH.air, 300),
   );
-  for (const lagMs of GLITTER_LAGS_MS) {
-    const wake = flight.map(({ at, x, y }) => ({ at: at + lagMs, x, y: y! - 3 }));
-    troupe.move(GLITTER, [start, landedAt], wake, DEPTH.backdrop);
-  }
   knots.forEach((knot, side) => {
     for (const [x, y] of FLOWER_BEDS[knot.length] ?? [])
       troupe.set(flowersOn(ground), span, [side ? x : -x, y], DEPTH.backdrop);

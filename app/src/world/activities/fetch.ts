@@ -50,7 +50,10 @@ export function fetchBall(troupe: Troupe): number {
   const audience = lineTheBank(troupe, people.slice(1), idlePets);
   avatar.go(middle + MARKS.thrower, LANE).face('left');
   // It waits a step back, so that another pet can pass in front.
-  fetcher.go(homeX, LANE - 4).face('right');
+  fetcher
+    .go(homeX)
+    .go(homeX, LANE - 4)
+    .face('right');
   const start = Math.max(avatar.time, fetcher.time);
 
   const catches = THROWS.map(({ height, leap }) => {

@@ -1,16 +1,17 @@
 import { isBaby, isHuman } from '../chapter/company';
 import type { Performer } from '../chapter/Performer';
+import type { Span } from '../chapter/plan';
 import { SLAP, TWINKLE } from '../props/gameSigns';
 import { hang } from './leaps';
 import { haze } from './sidelines';
-import { leftToRight, type Troupe } from './Troupe';
+import { DEPTH, leftToRight, type Troupe } from './Troupe';
 
 /** Two figures this far apart meet palm to palm. */
 const REACH = 26;
 /** As many as can stand a whole reach apart, clear of the stage's sides. */
 const ROOMY = 4;
 const TURNS = 7;
-const BEAT = { windUpMs: 260, slapMs: 950, joyMs: 160 };
+const BEAT = { windUpMs: 260, slapMs: 1000, joyMs: 140 };
 const HOP = { grown: 4, child: 11 };
 /** The rows above the ground at which palms meet. */
 const PALMS = { high: 27 + HOP.grown, low: 10 };
@@ -19,10 +20,30 @@ const LANES = { roomy: 110, crowded: 99, corner: 115 };
 const BOUNDS = { open: 50, taken: 35 };
 const CORNER = 49;
 
+const SPARKS = [
+  [-11, 6],
+  [11, 6],
+] as const;
+const LINGER_MS = 350;
+
 type Pair = readonly [Performer, Performer];
 
 const isSmall = ({ role }: Performer): boolean => !isHuman(role) || isBaby(role);
 const isChild = ({ role }: Performer): boolean => role.species === 'human' && role.age === 'child';
+
+/** A star behind the palms, and small ones that fly up from it and outlast it. */
+function burst(troupe: Troupe, [from, to]: Span, x: number, ground: number): void {
+  const y = ground - PALMS.high;
+  troupe.move(SLAP, [from, to], [{ at: from, x, y: y + 10 }], ground - 1);
+  for (const [across, up] of SPARKS) {
+    const keys = [
+      { at: from, x, y },
+      { at: from + 200, x: x + across, y: y - up },
+      { at: to + LINGER_MS, x: x + across * 1.4, y: y - up - 3 },
+    ];
+    troupe.move(TWINKLE, [from, to + LINGER_MS], keys, DEPTH.backdrop);
+  }
+}
 
 /** Whoever meets a pet or a baby kneels to it. */
 function five(troupe: Troupe, pair: Pair, slapAt: number): void {
@@ -38,7 +59,7 @@ function five(troupe: Troupe, pair: Pair, slapAt: number): void {
   const span = [slapAt + 90, slapAt + BEAT.slapMs - 60] as const;
   const { y } = pair[0];
   if (isLow) troupe.move(TWINKLE, span, [{ at: slapAt, x, y: y - PALMS.low - 2 }], y + 1);
-  else troupe.move(SLAP, span, [{ at: slapAt, x, y: y - PALMS.high + 11 }], y - 1);
+  else burst(troupe, span, x, y);
 }
 
 /** The gaps of a line across which hands meet in one turn: every other one, if there is room. */

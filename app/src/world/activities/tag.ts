@@ -25,10 +25,10 @@ const SIDES: { reach: number; people: Refuge[]; pet: Refuge }[] = [
   { reach: 27, people: [], pet: [51, 114, 26] },
   { reach: 27, people: [[50, 106, 27]], pet: [50, 116, 20] },
   {
-    reach: 23,
+    reach: 22,
     people: [
-      [52, 108, 4],
-      [37, 94, 12],
+      [53, 108, 5],
+      [38, 97, 13],
     ],
     pet: [45, 116, 19],
   },
@@ -99,7 +99,7 @@ export function tag(troupe: Troupe): number {
     const [fromX, setOutAt] = [chaser.x, from + HEAD_START_MS];
     const caughtAt = setOutAt + run / paceOf('chase');
     runner.go(runner.x + way * run, LANE, 'flee').until(caughtAt, 'startle');
-    hang(runner, 'startle', TOUCH_MS, 3);
+    hang(runner, 'startle', TOUCH_MS, 2);
     chaser.faceTowards(runner.x).play('lunge', HEAD_START_MS);
     chaser.go(fromX + way * run, LANE, 'chase').play('lunge', TOUCH_MS);
     for (const side of [left, right]) keepAway(side, way, chaser.time);

@@ -1,10 +1,9 @@
 // Signs that float over the figures. They give their own light, so night leaves them bright.
-import { between, seededRandom } from '@core/random';
 import { outlined } from '../figures/ink';
 import { glow } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { paintFrames, rowsOf } from '../places/terrain/drawing';
-import { FESTIVE, stillProp, type PropArt } from './propArt';
+import { stillProp, type PropArt } from './propArt';
 
 const WHITE = glow(0xffffff);
 
@@ -80,23 +79,3 @@ export const STARTLE = stillProp('startle', () =>
       .rect(5, 9, 3, 2, glow(0xe8434f)),
   ),
 );
-
-export const CONFETTI: PropArt = {
-  name: 'confetti',
-  frameMs: 160,
-  paint: () =>
-    paintFrames(6, 120, 36, (frame, step) => {
-      const random = seededRandom(7);
-      for (let piece = 0; piece < 14; piece++) {
-        const [x, y] = [piece * 8 + between(random, 1, 6), between(random, 0, 17)];
-        const turned = (step + piece) % 2;
-        for (const fall of [0, 18]) {
-          const top = (y + fall + step * 3) % 36;
-          frame.rect(x + turned, top, 2 - turned, 1 + turned, glow(FESTIVE[piece % 5]!));
-        }
-      }
-    }),
-};
-
-/** Covers the widest and tallest stage. */
-export const FLASH = stillProp('flash', () => new Pixels(200, 360).rect(0, 0, 200, 360, WHITE));

@@ -124,30 +124,18 @@ export const TWINKLE: PropArt = {
     ).map(framed),
 };
 
-const RAYS = [
-  [0, -1],
-  [0.6, -0.8],
-  [-0.6, -0.8],
-] as const;
-
-/** Lies behind two palms, which meet at its middle, and throws rays up over the heads. */
+/** Lies behind two palms, which meet at its middle. */
 export const SLAP: PropArt = {
   name: 'slap',
   frameMs: 140,
   paint: () =>
-    paintFrames(2, 27, 27, (frame, step) => {
-      const [x, y] = [13, 15];
-      for (let row = -8; row <= 8; row++) {
-        for (let column = -8; column <= 8; column++) {
+    paintFrames(2, 21, 21, (frame, step) => {
+      for (let row = -9; row <= 9; row++) {
+        for (let column = -9; column <= 9; column++) {
           const turn = (Math.atan2(row, column) / Math.PI) * 4 + 8 + step / 2;
-          const share = Math.hypot(column, row) / (5.4 + 6.4 * Math.abs((turn % 1) - 0.5));
-          const paint = share < 0.74 ? PAINTS.w : PAINTS.y;
-          if (share <= 1) frame.dot(x + column, y + row, paint);
+          const share = Math.hypot(column, row) / (5.6 + 7.4 * Math.abs((turn % 1) - 0.5));
+          if (share <= 1) frame.dot(10 + column, 10 + row, share < 0.74 ? PAINTS.w : PAINTS.y);
         }
-      }
-      for (const [across, up] of RAYS) {
-        const at = (reach: number): [number, number] => [x + across * reach, y + up * reach];
-        frame.line(...at(11 + step), ...at(12 + step), PAINTS.y);
       }
     }).map(outlined),
 };

@@ -18,8 +18,8 @@ const WINGS = `
   ...d.....d...|.............
   .............|.............`;
 
-/** The first is the one that the pets chase, in a blue that shows against every coat. */
-export const BUTTERFLIES: PropArt[] = [0x2cb4ff, 0xff5cb0, 0xff9020, 0xffd020].map(
+/** The first is the one that the pets chase, in a pink that shows against every coat and ground. */
+export const BUTTERFLIES: PropArt[] = [0xff48a8, 0xff9020, 0x2cb4ff, 0xffd020].map(
   (colour, index) => ({
     name: `butterfly ${index}`,
     frameMs: 110 + index * 15,
@@ -35,13 +35,6 @@ export const BUTTERFLIES: PropArt[] = [0x2cb4ff, 0xff5cb0, 0xff9020, 0xffd020].m
     },
   }),
 );
-
-/** Left in the air behind the one that is chased. */
-export const GLITTER: PropArt = {
-  name: 'glitter',
-  frameMs: 180,
-  paint: () => flipbook('.b.|... bwb|.w. .b.|...', { b: glow(0xfff0a0), w: glow(0xffffff) }),
-};
 
 const DAISY = rowsOf('.pPP. ppyPP ppypp .ppp.');
 const CUP = rowsOf('p.P.P ppPPP pppPP .ppP.');

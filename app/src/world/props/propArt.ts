@@ -11,6 +11,7 @@ export interface PropArt {
   paint: () => Pixels[];
   /** For light, smoke and shadow, through which the scene shows. */
   opacity?: number;
+  nightOpacity?: number;
   /** Whether the party is firelit for as long as it shows. */
   warmsFigures?: boolean;
   /** How night changes its colours, if not as it does a figure's. */

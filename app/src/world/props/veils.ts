@@ -46,9 +46,9 @@ function paintDusk(): Pixels {
   return wash;
 }
 
-/** At night the land is dark already, so it only takes on the night's own blue. */
+/** At night the land is dark already, and its lamps should still shine. */
 export const DUSK: PropArt = {
   ...stillProp('dusk', paintDusk),
   opacity: 0.66,
-  nightLight: (colour) => mix(colour, 0x242c68, 0.7),
+  nightOpacity: 0.25,
 };

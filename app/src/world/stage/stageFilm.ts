@@ -40,7 +40,8 @@ export function stageFilm({ walk, photos, ...surroundings }: Staging): Film {
       const id = `cue ${String(index).padStart(4, '0')}`;
       const cutout = standing(id, pixels, x, top + y, Math.round(depth));
       const spread = pixels.width === 1 && ({ x: 0, repeat: 'across' } as const);
-      return { ...cutout, ...spread, opacity: opacity * (art.opacity ?? 1) };
+      const density = (night ? art.nightOpacity : undefined) ?? art.opacity ?? 1;
+      return { ...cutout, ...spread, opacity: opacity * density };
     }),
     ...figureFilm(time),
   ];
