@@ -61,8 +61,8 @@ const STAGE_LIGHT: LightPlan = {
   height: STAGE.height,
   floor: FLOOR,
   windows: [
-    { glow: [186, 38, 52, 56], patch: [152, 107, 29, 6] },
-    { glow: [62, 42, 30, 48], patch: [42, 106, 20, 5] },
+    { glow: [186, 38, 64, 56], patch: [152, 107, 29, 6] },
+    { glow: [50, 46, 46, 48], patch: [42, 106, 20, 5] },
   ],
   sunbeams: [
     [58, 105, 163, 11],
@@ -77,8 +77,8 @@ const STAGE_LIGHT: LightPlan = {
     [133, -27, 24, 22],
     [5, -27, 24, 22],
     [186, 38, 42, 42],
-    [25, 48, 30, 32],
-    [141, 28, 24, 22],
+    [25, 50, 32, 34],
+    [136, 28, 34, 26],
     [126, 68, 28, 24],
     [218, 79, 22, 18],
     [246, 43, 22, 28],
@@ -97,16 +97,43 @@ const STAGE_LIGHT: LightPlan = {
   ],
 };
 
+const row = (onStage: number): number => HEADROOM + onStage;
+
+function paintLibrary(tile: Tile): void {
+  bookcase(tile, 101, row(DECK - 1), 18, 3);
+  trailingIvy(tile, 113, row(16), [5, 9, 14]);
+  stand(tile, 103, row(17), TROPHY, OFFICE);
+  stand(tile, 138, row(DECK - 1), FLOOR_LAMP, OFFICE);
+  colleague(tile, 'reader', 120, row(DECK - 1));
+  stand(tile, 100, row(65), MUGS, OFFICE);
+  pendant(tile, 132, row(DECK + 4), row(64));
+  mezzanine(tile, 87, row(DECK), 60, row(FOOT));
+  trailingIvy(tile, 141, row(DECK), [9, 16]);
+}
+
+/** These belong to the wall's tile, since a second tall and crowded tile costs a phone megabytes. */
+function hangThings(tile: Tile): void {
+  planningBoard(tile, 3, row(48));
+  poster(tile, 4, row(18));
+  photograph(tile, 238, row(50));
+  garland(tile, 88, 65, row(0));
+  garland(tile, 232, 65, row(0));
+  pendant(tile, 27, row(0), row(40));
+  pendant(tile, 247, row(0), row(38));
+  hangingPlant(tile, 234, row(0), row(22));
+  for (const x of [107, 235]) hangingPlant(tile, x, row(-61), row(-33));
+  for (const x of [133, 5]) pendant(tile, x, row(-61), row(-30));
+}
+
 function paintHall(tile: Tile): void {
-  const row = (onStage: number): number => HEADROOM + onStage;
   brickWall(tile, row(-2), row(76));
   roof(tile, row(-7), [54, 182]);
   panelling(tile, row(76), row(FLOOR));
   glazedTiles(tile, 97, row(DECK + 5), 44, 32);
   archedWindow(tile, 62, row(14), row(70), 16);
   clockWindow(tile, 186, row(38), 36, milkGlass(tile));
-  for (const x of [103, 231]) hangingPlant(tile, x + 4, row(-61), row(-33));
-  for (const x of [133, 5]) pendant(tile, x, row(-61), row(-30));
+  hangThings(tile);
+  paintLibrary(tile);
   lightWalls(tile, STAGE_LIGHT);
   festoon(tile, row(-7));
 }
@@ -124,21 +151,6 @@ function rug(tile: Tile, x: number, top: number, width: number): void {
     stand(tile, left, top + 7, '...l... .llrll. lrrWrrl .llrll. ...l...', OFFICE);
 }
 
-function paintLibrary(tile: Tile): void {
-  bookcase(tile, 101, DECK - 1, 18, 3);
-  trailingIvy(tile, 113, 16, [5, 9, 14]);
-  stand(tile, 103, 17, TROPHY, OFFICE);
-  stand(tile, 138, DECK - 1, FLOOR_LAMP, OFFICE);
-  colleague(tile, 'reader', 120, DECK - 1);
-  stand(tile, 100, 65, MUGS, OFFICE);
-  pendant(tile, 132, DECK + 4, 64);
-  mezzanine(tile, 87, DECK, 60, FOOT);
-  trailingIvy(tile, 141, DECK, [9, 16]);
-  coffeeBar(tile, 114, FOOT, 28);
-  centrepiece(tile, 115, FOOT - 14);
-  colleague(tile, 'barista', 100, FOOT + 1);
-}
-
 function workstation(tile: Tile, x: number, foot: number): void {
   desk(tile, x, foot, 47);
   stand(tile, x + 3, foot - 11, MONITOR, OFFICE);
@@ -149,19 +161,13 @@ function workstation(tile: Tile, x: number, foot: number): void {
 function paintRoom(tile: Tile): void {
   floorboards(tile, FLOOR);
   rug(tile, 182, 100, 43);
-  planningBoard(tile, 3, 48);
-  poster(tile, 4, 18);
-  photograph(tile, 238, 50);
-  garland(tile, 88, 65, 0);
-  garland(tile, 232, 65, 0);
-  pendant(tile, 27, 0, 40);
-  pendant(tile, 247, 0, 38);
-  hangingPlant(tile, 234, 0, 22);
   stand(tile, 1, FOOT, MONSTERA, OFFICE);
   colleague(tile, 'presenter', 25, FOOT + 1);
   stand(tile, 46, FOOT - 1, RADIATOR, OFFICE);
   stand(tile, 64, FOOT, PRINTER, OFFICE);
-  paintLibrary(tile);
+  coffeeBar(tile, 114, FOOT, 28);
+  centrepiece(tile, 115, FOOT - 14);
+  colleague(tile, 'barista', 100, FOOT + 1);
   workstation(tile, 178, FOOT);
   colleague(tile, 'typist', 164, FOOT + 1);
   stand(tile, 229, FOOT, WATER_COOLER, OFFICE);
@@ -244,7 +250,7 @@ export const office: Place = {
     {
       speed: 0.125,
       paint: paintSkyline,
-      passersBy: overhead(-28, ['airliner', 'helicopter', 'geese']),
+      passersBy: overhead(-33, ['airliner', 'helicopter', 'geese']),
     },
     { speed: 0.25, paint: (tile) => paintTreetops(tile, 60, 8) },
     // The walls move with the floor, so that each window keeps its patch of sun.
