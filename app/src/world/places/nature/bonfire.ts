@@ -1,3 +1,4 @@
+import type { Season } from '@core/seasons';
 import { glow } from '../../pixels/colour';
 import type { Mover } from '../place';
 import { flipbook, stand } from '../terrain/drawing';
@@ -31,17 +32,20 @@ const FLAMES = `
   .roywwyor.|.roywwyor.|.roywwyor.`;
 const FIRE = { r: glow(0xe8442c), o: glow(0xff9433), y: glow(0xffd84d), w: glow(0xfff7cf) };
 
+/** Every night, and in the cold half of the year by day too. */
+const isLit = (night: boolean, season: Season): boolean =>
+  night || season === 'autumn' || season === 'winter';
+
 /** Logs laid in a ring of stones, and by night the light of the `bonfire` in it. */
 export function hearth(tile: Tile, x: number, foot: number): void {
+  if (!isLit(tile.night, tile.season)) return;
   stand(tile, x - 8, foot, HEARTH, { ...STONES, ...LOGS });
   if (tile.night) firelight(tile, x, foot + 2, 25);
 }
 
-/** Lit every night, and in the cold half of the year by day too. */
 export const bonfire = (x: number, foot: number): Mover => ({
   x: x - 5,
   y: foot - 14,
   frameMs: 150,
-  frames: (night, season) =>
-    night || season === 'autumn' || season === 'winter' ? flipbook(FLAMES, FIRE) : [],
+  frames: (night, season) => (isLit(night, season) ? flipbook(FLAMES, FIRE) : []),
 });

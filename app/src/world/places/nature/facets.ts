@@ -1,5 +1,5 @@
 // Large things are drawn as flat shapes, which is shorter than rows of letters and suits any size.
-import { CLEAR, type Colour, type Ramp } from '../../pixels/colour';
+import { CLEAR, isGlowing, mix, type Colour, type Ramp } from '../../pixels/colour';
 import { Pixels, type Palette } from '../../pixels/Pixels';
 import { withShadow } from '../terrain/daylight';
 import type { Tile } from '../Tile';
@@ -57,6 +57,23 @@ export function carve(drawing: string, palette: Palette, size = 1): Pixels {
         const paint = mark === '/' ? 'line' : mark === '#' ? 'rect' : 'oval';
         picture[paint](...points[at - 1]!, ...points[at]!, colour);
       }
+  }
+  return picture;
+}
+
+/** Darkens a picture's rim, most on the side away from the sun, so that it stands clear of the land. */
+export function edged(picture: Pixels, ink: Colour): Pixels {
+  const { cells, width } = picture;
+  const isOpen = (at: number): boolean => (cells[at] ?? CLEAR) === CLEAR;
+  const inked = new Map<number, Colour>();
+  for (let at = 0; at < cells.length; at++) {
+    const colour = cells[at]!;
+    if (colour === CLEAR || isGlowing(colour)) continue;
+    const isShaded = at % width === 0 || isOpen(at - 1) || isOpen(at + width);
+    if (!isShaded && (at + 1) % width && !isOpen(at + 1) && !isOpen(at - width)) continue;
+    const key = isShaded ? colour : -colour;
+    if (!inked.has(key)) inked.set(key, mix(colour, ink, isShaded ? 0.6 : 0.42));
+    cells[at] = inked.get(key)!;
   }
   return picture;
 }

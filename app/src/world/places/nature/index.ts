@@ -1,8 +1,8 @@
 import { beach } from './beach/beach';
 import { countryside } from './countryside/countryside';
-import { desert } from './desert';
+import { desert } from './desert/desert';
 import { forest } from './forest';
-import { grassland } from './grassland';
+import { grassland } from './grassland/grassland';
 import { lakeCabin } from './lakeCabin';
 import { snowyPeaks } from './snowyPeaks';
 

@@ -2,21 +2,22 @@ import type { Season } from '@core/seasons';
 import { mix } from '../../../pixels/colour';
 import { starlit } from '../../../pixels/light';
 import type { Pixels } from '../../../pixels/Pixels';
-import type { Layer, Mover, Place } from '../../place';
-import { withShadow } from '../../terrain/daylight';
-import { flipbook, sprite, stand } from '../../terrain/drawing';
+import type { Layer, Place } from '../../place';
+import { sprite, stand } from '../../terrain/drawing';
 import { castLight, spillOfLight } from '../../terrain/lampLight';
 import { streaks } from '../../terrain/land';
 import { stringLights, under, wallGlow } from '../../terrain/lights';
-import { birds, UNFROZEN } from '../../terrain/movers';
-import { passerBy, passing } from '../../terrain/passersBy';
+import { birds } from '../../terrain/movers';
+import { passerBy } from '../../terrain/passersBy';
 import { isWinter } from '../../terrain/seasonal';
 import { glints, water } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { bonfire, hearth } from '../bonfire';
-import { carve, standUp } from '../facets';
+import { carve, edged, standUp } from '../facets';
+import { warmShadows } from '../warmShadows';
+import { crab, dolphin, gulls } from './animals';
 import { beam, lighthouseRock, smallLighthouseRock } from './lighthouse';
-import { palm, type Palm } from './palms';
+import { palm, palmShadow, type Palm } from './palms';
 import {
   BAR,
   beachPalette,
@@ -31,11 +32,10 @@ import {
   SANDMAN,
   SEALS,
   SMALL_BAR,
-  SMALL_PARASOL,
   SURFBOARDS,
   TURTLE,
 } from './props';
-import { breaker, foredune, SEAS, shoreline, strand } from './shore';
+import { breaker, foredune, SANDS, SEAS, shoreline, strand } from './shore';
 
 const HUT_PAINTS = [
   { c: 0xf05a4c, d: 0xb0344c },
@@ -67,40 +67,6 @@ function farSea(tile: Tile, horizon: number, size: number): void {
     .draw(236, horizon - island.height + 5 * size, island.mirrored());
 }
 
-const GULLS = `
-  K...........K..........|.......................
-  .nw.......wn...........|.......................
-  ..nww...wwn............|...nwww.wwwn...........
-  ....nwwwn..............|.Knn.nwwwn.nnK.........
-  .....mwy...............|......mwy.....K.......K
-  ................nww.wwn|...............nw...wn.
-  ...............K..nwn.K|.................nwn...`;
-
-const gulls = (x: number, y: number): Mover => ({
-  x,
-  y,
-  frameMs: 420,
-  drift: 4,
-  frames: (night) => (night ? [] : flipbook(GULLS, beachPalette(night))),
-});
-
-const CRAB = `
-  rr.....rr|.r.....r.
-  r..k.k..r|rr.k.k.rr
-  .rrrrRRr.|.rrrrRRr.
-  ..qrrrq..|.qqrrrqq.
-  .q.q.q.q.|..q...q..`;
-
-const crab = (x: number, y: number): Mover => ({
-  x,
-  y,
-  frameMs: 240,
-  drift: -3,
-  alive: true,
-  seasons: UNFROZEN,
-  frames: (night) => flipbook(CRAB, beachPalette(night)),
-});
-
 type Visitor = readonly [x: number, foot: number, picture: Pixels];
 
 /** Turtles hatch in spring, bathers come in summer, then the fishing boat, and seals in winter. */
@@ -118,7 +84,7 @@ function visitors(season: Season, night: boolean): Visitor[] {
     }
     case 'summer':
       return [
-        [91, 95, carve(PARASOL, palette)],
+        [88, 96, carve(PARASOL, palette)],
         [19, 95, sprite(SANDCASTLE, palette)],
       ];
     case 'autumn': {
@@ -144,7 +110,7 @@ const stage: Layer[] = [
       water(tile, random, [52, 76], SEAS[tile.season].slice(0, 4));
       glints(tile, random, night, 26, [53, 70]);
       if (isWinter(tile)) streaks(tile, random, 30, [54, 70], [2, 5], [0xdcdcec]);
-      else stand(tile, 47, 58, SAILBOAT, beachPalette(night));
+      else stand(tile, 49, 56, SAILBOAT, beachPalette(night));
     },
     water: [52, 72],
     passersBy: [
@@ -158,7 +124,7 @@ const stage: Layer[] = [
     speed: 0.25,
     paint: (tile) => lighthouseRock(tile, 64, 63),
     movers: [beam(94, 9, 64)],
-    passersBy: passing(69, 'dolphins', 'canoe'),
+    passersBy: [dolphin(29, 69), passerBy('canoe', 110, 69)],
   },
   {
     speed: 0.5,
@@ -170,19 +136,16 @@ const stage: Layer[] = [
     paint: (tile, night, random) => {
       const palette = beachPalette(night);
       strand(tile, random, 86);
-      withShadow(
-        tile,
-        91,
-        () => {
-          for (const tree of PALMS) palm(tile, tree);
-          HUT_PAINTS.forEach((paint, hut) =>
-            tile.draw(209 + hut * 22, 63, carve(HUT, { ...palette, ...paint })),
-          );
-          tile.draw(130, 48, carve(BAR, palette));
-        },
-        night ? 0.03 : 0.19,
+      const sand = SANDS[tile.season];
+      for (const tree of PALMS) {
+        if (!night) palmShadow(tile, tree, mix(sand.shade, sand.deep, 0.7));
+        palm(tile, tree);
+      }
+      HUT_PAINTS.forEach((paint, hut) =>
+        standUp(tile, 209 + hut * 22, 91, edged(carve(HUT, { ...palette, ...paint }), paint.d)),
       );
-      standUp(tile, 177, 94, carve(SURFBOARDS, palette));
+      standUp(tile, 130, 91, edged(carve(BAR, palette), palette.j!));
+      standUp(tile, 177, 94, edged(carve(SURFBOARDS, palette), palette.t!));
       for (const [x, foot, picture] of visitors(tile.season, night))
         standUp(tile, x, foot, under(starlit, night, picture));
       hearth(tile, 75, 94);
@@ -201,6 +164,7 @@ const stage: Layer[] = [
       ] as const)
         tile.stamp(x, y, ['.ww.', 'mwRw', 'SSS.'], palette);
       foredune(tile, 9);
+      warmShadows(tile, SANDS[tile.season]);
       if (!night) return;
       spillOfLight(tile, { x: 140, width: 34, sill: 90, rows: [92, 108] });
       castLight(tile, { x: 157, y: 76, radiusX: 40, radiusY: 26, strength: 0.7 });
@@ -237,16 +201,17 @@ const strip: Layer[] = [
       strand(tile, random, 36);
       for (const tree of SMALL_PALMS) palm(tile, tree);
       const visitor = {
-        spring: () => sprite(TURTLE, palette),
-        summer: () => sprite(SMALL_PARASOL, palette),
+        spring: () => sprite(HATCHLING, palette),
+        summer: () => carve(PARASOL, palette, 0.5),
         autumn: () => carve(FISHING_BOAT, palette, 0.5),
         winter: () => sprite(DRIFTWOOD, palette),
       }[tile.season]();
-      for (const x of [44, 230]) standUp(tile, x, 38, visitor);
+      for (const x of [44, 230]) standUp(tile, x, 38, under(starlit, night, visitor));
       standUp(tile, 112, 38, sprite(SMALL_BAR, palette));
       for (const hut of [0, 1, 2])
         standUp(tile, 168 + hut * 11, 38, carve(HUT, { ...palette, ...HUT_PAINTS[hut % 2] }, 0.45));
       foredune(tile, 2);
+      warmShadows(tile, SANDS[tile.season]);
       if (night) {
         spillOfLight(tile, { x: 115, width: 11, sill: 38, rows: [39, 44] });
         wallGlow(tile, 120, 33, 11, 7);

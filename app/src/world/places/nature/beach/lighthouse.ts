@@ -4,7 +4,7 @@ import { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
 import { paintFrames, sprite } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';
-import { LAMP_CORE, under } from '../../terrain/lights';
+import { LAMP, LAMP_CORE, under } from '../../terrain/lights';
 import type { Tile } from '../../Tile';
 import { carve, lettered } from '../facets';
 import { FRONDS } from './palms';
@@ -123,8 +123,9 @@ function inTheSea(tile: Tile, x: number, foot: number, size: number): void {
 export function lighthouseRock(tile: Tile, x: number, foot: number): void {
   inTheSea(tile, x, foot, 1);
   tile.draw(x + 23, foot - 60, under(starlit, tile.night, tower(tile.night)));
-  if (tile.night)
-    castLight(tile, { x: x + 38, y: foot - 19, radiusX: 24, radiusY: 13, strength: 0.6 });
+  if (!tile.night) return;
+  for (const row of [3, 5, 7]) tile.rect(x + 24 + row, foot + row, 11 - row, 1, LAMP);
+  castLight(tile, { x: x + 38, y: foot - 19, radiusX: 24, radiusY: 13, strength: 0.6 });
 }
 
 export function smallLighthouseRock(tile: Tile, x: number, foot: number): void {

@@ -1,9 +1,10 @@
 import type { Season } from '@core/seasons';
-import type { Ramp } from '../../../pixels/colour';
+import type { Colour, Ramp } from '../../../pixels/colour';
 import { rowsOf } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
 import type { Tile } from '../../Tile';
+import { carve } from '../facets';
 
 export const FRONDS: Record<Season, Ramp> = {
   spring: { light: 0xc8ee64, base: 0x68c04c, shade: 0x349058, deep: 0x1e6050 },
@@ -57,6 +58,16 @@ function fairyLights(tile: Tile, x: number, y: number, width: number): void {
 }
 
 export type Palm = readonly [x: number, foot: number, height: number, lean: number];
+
+const SHADOW = `
+  66,17
+  s 30,0 35,0 39,7 35,7
+  s 37,7 45,5 54,5 60,7 51,7 44,8 55,9 61,12 51,11 42,10 47,13 48,16 42,13 37,11 32,14 25,16 28,12 32,10 22,11 14,13 20,9 30,8 23,7 15,7 22,5 30,5`;
+
+/** The crown's shadow is drawn whole, because its thin fronds would break into specks. */
+export function palmShadow(tile: Tile, [x, foot]: Palm, colour: Colour): void {
+  tile.draw(x - 30, foot + 1, carve(SHADOW, { s: colour }));
+}
 
 export function palm(tile: Tile, [x, foot, height, lean]: Palm): void {
   const girth = height / 16 + 1;

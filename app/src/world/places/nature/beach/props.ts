@@ -28,8 +28,8 @@ export const beachPalette = (night: boolean): Palette => ({
   L: night ? LAMP_CORE : 0xffd24d,
   h: night ? LAMP : 0xd9f3ff,
   // The inside of the bar.
-  i: night ? LAMP : BARK.shade,
-  I: night ? LAMP_CORE : BARK.deep,
+  i: night ? LAMP : BARK.base,
+  I: night ? LAMP_CORE : BARK.shade,
   ...glass(night),
 });
 
@@ -37,7 +37,7 @@ export const BAR = `
   54,44
   i# 7,18 40,14
   I# 7,18 40,5
-  o# 9,27 13,1 34,27 11,1
+  k# 9,27 13,1 34,27 11,1
   v# 10,24 1,3 18,24 1,3 41,24 1,3
   r# 13,24 2,3 38,25 2,2
   T# 16,25 1,2 35,24 2,3
@@ -258,12 +258,3 @@ export const SMALL_BAR = `
   ..ttTtTTtTTtTTT..
   ..ttTtTTtTTtTTT..
   ..kkkkkkkkkkkkk..`;
-
-export const SMALL_PARASOL = `
-  ...rwr...
-  .wrrwrrw.
-  wwrwwwrmm
-  ....o....
-  ....o....
-  ....o....
-  .TwToTw..`;
