@@ -27,7 +27,7 @@ export function flagstones(tile: Tile, random: Random, spec: Flagstones): void {
       light,
       base,
       shade: joint,
-    } = tinted(dry, dry.deep, (course / courses.length) ** 2 * 0.45);
+    } = tinted(dry, dry.deep, (course / courses.length) ** 2 * 0.6);
     const faces = [base, base, mix(base, light, 0.55), mix(base, joint, 0.3)];
     for (let x = (course * slab * 3) / 8 + 3, end = x + tile.width; x < end; x += slab) {
       const face = faces[between(random, 0, 3)]!;
@@ -68,7 +68,7 @@ export function hedgeFringe(tile: Tile): void {
   along(random, [6, 9], (x) => {
     const y = 116 + Math.round(Math.sin((x * Math.PI) / 64 + 4.7) * 1.2) + between(random, 0, 1);
     tile.stamp(x, y, SPRAY, { l, b, s, d });
-    if (isWinter(tile)) tile.oval(x + 5, y + 1, 5, 1, SNOW.shade).oval(x + 6, y, 4, 1, SNOW.light);
+    if (isWinter(tile)) tile.rect(x + 2, y + 1, 8, 1, SNOW.shade).rect(x + 3, y, 7, 1, SNOW.light);
     if (x % 3 === 0) tile.stamp(x + 3, y + 1, ['xx...', 'xx...', '....x'], { x: bloom });
   });
 }

@@ -68,29 +68,3 @@ export function gable(
     }
   });
 }
-
-/** The upper half of an oval whose base is centred on `x`, `foot`, with ribs. */
-export function dome(
-  tile: Tile,
-  x: number,
-  foot: number,
-  radius: number,
-  height: number,
-  tones: Ramp,
-): void {
-  for (let row = 0; row < height; row++) {
-    const reach = Math.round(radius * Math.sqrt(1 - ((row + 0.5) / height) ** 2));
-    const y = foot - 1 - row;
-    tile
-      .rect(x - reach, y, reach * 2 + 1, 1, tones.shade)
-      .rect(x - reach, y, Math.ceil(reach * 1.5), 1, tones.base);
-    tile.rect(x - Math.round(reach * 0.8), y, Math.round(reach * 0.6), 1, tones.light);
-    if (radius > 8)
-      for (const rib of [-0.5, 0, 0.5])
-        tile.dot(
-          x + Math.round(reach * rib * 1.3),
-          y,
-          rib < 0 ? tones.base : rib > 0 ? tones.deep : tones.shade,
-        );
-  }
-}

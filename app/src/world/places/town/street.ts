@@ -2,7 +2,7 @@
 import { between, type Random } from '@core/random';
 import { glow, mix, type Colour } from '../../pixels/colour';
 import { rowsOf, stand } from '../terrain/drawing';
-import { coneOfLight, ELECTRIC, GASLIGHT, PEARL, WARM } from '../terrain/lampLight';
+import { coneOfLight, GASLIGHT, PEARL, WARM } from '../terrain/lampLight';
 import { isWinter, litter, SNOW, snowbank } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
 import { streetlit } from './lighting';
@@ -71,12 +71,6 @@ const LAMPS = {
     small: '.g. gwg .g. .k.',
     housing: 'globe',
     glare: PEARL,
-  },
-  tube: {
-    large: '..iiiiiii.. kkkkkkkkkkk .wwww.wwww.',
-    small: 'kkkkk ww.ww',
-    housing: 'tubes',
-    glare: ELECTRIC,
   },
 } as const;
 

@@ -157,7 +157,7 @@ function paintSmallStrait(tile: Tile, _night: boolean, random: Random): void {
   paintBay(tile, random, [29, 40]);
   if (isWinter(tile)) floes(tile, 9, [32, 35]);
   farHeadland(tile, [
-    [4, 19, 30, 20],
+    [9, 18, 30, 22],
     [-8, 24, 31, 14],
   ]);
 
@@ -175,8 +175,8 @@ function paintSmallStrait(tile: Tile, _night: boolean, random: Random): void {
     ],
   );
   for (const [x, foot] of [
-    [155, 18],
-    [160, 18],
+    [155, 20],
+    [161, 19],
   ] as const)
     pine(tile, x, foot, 9);
   for (const [x, foot, w] of [
@@ -218,7 +218,7 @@ export const bridge: Place = {
       paint: paintStrait,
       water: [82, 92],
       movers: [fogBank(-20, 69, 12), afloat(11, 71, SEA_LIONS)],
-      passersBy: [afloat(218, 69, TUG, 4), afloat(216, 67, FERRY, 6)],
+      passersBy: [afloat(218, 74, TUG, 4), afloat(216, 71, FERRY, 6)],
     },
     { speed: 1, paint: paintQuay },
   ],

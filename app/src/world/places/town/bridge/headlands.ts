@@ -46,7 +46,7 @@ export function farHeadland(tile: Tile, spurs: readonly Spur[]): void {
     spur(
       tile,
       hill,
-      tinted(SLOPES[tile.season], isWinter(tile) ? 0x8898cc : 0x9cbce4, 0.55 - at * 0.1),
+      tinted(SLOPES[tile.season], isWinter(tile) ? 0x6c7cb8 : 0x9cbce4, 0.55 - at * 0.1),
       0.5,
     );
     const [x, , foot, reach] = hill;

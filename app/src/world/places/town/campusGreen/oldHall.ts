@@ -1,5 +1,6 @@
 // The old hall: a clock tower over the gate, between two gabled wings.
 import { glow } from '../../../pixels/colour';
+import type { Palette } from '../../../pixels/Pixels';
 import { shade } from '../../terrain/daylight';
 import { rowsOf, stand } from '../../terrain/drawing';
 import { castLight, spillOfLight } from '../../terrain/lampLight';
@@ -147,7 +148,7 @@ function paintTower(tile: Tile): void {
   paintClock(tile, 34);
   casement(tile, GATE - 2, 47, 'lancet');
   for (const side of [-7, 5]) tile.stamp(GATE + side, 47, rowsOf(BANNER), { y: GILT, m: 0x284c98 });
-  const beyond = tile.night
+  const beyond: Palette = tile.night
     ? { b: LAMP_CORE, t: LAMP, v: LAMP, w: LAMP_CORE, k: glow(0xb86840) }
     : {
         b: 0xb8e0f8,
