@@ -13,7 +13,7 @@ export interface SkyCharacter {
   clouds: readonly CloudKind[];
   /** How many stars show, from 0 to 1. */
   stars: number;
-  /** How tall its far clouds grow, if not to their full height. White peaks need a clear sky. */
+  /** How tall its far clouds grow, if not to their full height. Pale landmarks need a clear sky. */
   towers?: number;
   /** One stands over it in spring. */
   rainbows?: boolean;
@@ -36,7 +36,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x68406c,
     clouds: ['wisp', 'heap'],
     stars: 1,
-    rainbows: true,
+    towers: 0.75,
     byNight: ['cross', 'milkyWay', 'comet', 'orion'],
   },
   city: {
@@ -44,6 +44,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x8c4880,
     clouds: ['heap', 'wisp'],
     stars: 0.25,
+    towers: 0.7,
     byNight: ['searchlights', 'cross', 'searchlights', 'orion'],
   },
   bridge: {
@@ -52,7 +53,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['heap', 'wisp'],
     stars: 0.5,
     byDay: 'fog',
-    byNight: ['fog', 'cross', 'comet', 'orion'],
+    byNight: ['plough', 'fog', 'comet', 'orion'],
   },
   beach: {
     day: [0x1c8ce4, 0x58c8f4, 0xd4fcf4],
@@ -83,6 +84,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x413d80,
     clouds: ['heap', 'heap', 'wisp'],
     stars: 0.9,
+    towers: 0.7,
     rainbows: true,
     byNight: ['plough', 'milkyWay', 'comet', 'orion'],
   },
@@ -97,10 +99,9 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   sportsField: {
     day: [0x2884e8, 0x68bcf8, 0xc8ecfc],
     afterglow: 0x405898,
-    clouds: ['flock', 'heap', 'heap'],
+    clouds: ['wisp', 'heap', 'heap'],
     stars: 0.4,
-    byDay: 'contrail',
-    byNight: ['plough', 'searchlights', 'cassiopeia', 'orion'],
+    byNight: ['searchlights', 'searchlights', 'searchlights', 'searchlights'],
   },
   campusGreen: {
     day: [0x4480d4, 0x98c0f0, 0xfce8d4],
@@ -122,6 +123,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x78488c,
     clouds: ['heap', 'wisp', 'heap'],
     stars: 0.4,
+    towers: 0.55,
     rainbows: true,
     byNight: ['comet', 'searchlights', 'cassiopeia', 'orion'],
   },

@@ -50,7 +50,7 @@ const drawHeap: typeof drawCloud = (width, height, palette, random) =>
 
 const drawWisp: typeof drawCloud = (width, height, palette, random) =>
   height < 10
-    ? drawCloud(Math.round(width * 1.15), 5, palette, random)
+    ? drawCloud(width, Math.max(5, height - 1), palette, random)
     : stratus(Math.round(width * 1.1), height, tonesOf(palette), random);
 
 /** A small cloud with a smaller one in tow. */

@@ -61,22 +61,13 @@ export const SIGHTS = {
       }
     }),
 
-  contrail: (sky: Backdrop) =>
-    band(sky, 24, Math.round(sky.horizon * 0.36), (pixels, sheer) => {
-      [0.16, 0.3, 0.5, 0.75].forEach((share, stretch) => {
-        const [x, y] = [stretch * 16, 21 - stretch * 4];
-        for (let step = 0; step < 4; step++)
-          pixels.rect(x + step * 4, y - step, 4, stretch < 2 ? 2 : 1, sheer(0xffffff, share));
-      });
-      pixels.stamp(66, 2, ['..w...', 'w.wwww', 'wwww..', '...w..'], { w: 0xffffff });
-    }),
-
   milkyWay: (sky: Backdrop) =>
     band(sky, Math.min(132, sky.horizon), 0, (pixels, sheer) => {
       const random = seededRandom(11);
       const { height } = pixels;
-      const middleAt = (y: number): number => sky.width * (0.18 + 0.54 * (y / height) ** 1.1);
-      const swellAt = (y: number): number => Math.min(1, 0.25 + (y / height) * 1.3);
+      const middleAt = (y: number): number =>
+        sky.width * 0.56 - (y * 0.5 + y * y * 0.004) * (sky.width / height) * 0.9;
+      const swellAt = (y: number): number => Math.min(1, 0.4 + (y / height) * 1.5);
       const veils = [
         sheer(0x7888f8, 0.09),
         sheer(0x8890ff, 0.19),
@@ -86,8 +77,9 @@ export const SIGHTS = {
       ];
       for (let y = 0; y < height; y++) {
         const [middle, swell] = [middleAt(y), swellAt(y)];
-        for (let out = -24; out <= 24; out++) {
+        for (let out = -30; out <= 30; out++) {
           const x = Math.round(middle) + out;
+          if (x < 0) continue;
           const clouds =
             Math.sin(x * 0.42 + Math.sin(y * 0.31) * 2) * Math.sin(y * 0.37 + x * 0.11);
           // A lane of dust winds down the middle.
@@ -96,7 +88,7 @@ export const SIGHTS = {
             1 - Math.abs(out - Math.sin(y / 6) * 2.5 - Math.sin(y / 2.3)) / 3,
           );
           const glow =
-            (1 - Math.abs(out) / (23 * swell)) *
+            (1 - Math.abs(out) / (30 * swell)) *
             Math.min(swell, 0.3 + (height - y) / 50) *
             (1 - lane * 0.62);
           const level = Math.floor(glow * (5.6 + clouds * 1.1) - 0.5 + ((x + y) & 1) * 0.35);
@@ -107,7 +99,7 @@ export const SIGHTS = {
       for (let star = 0; star < 70; star++) {
         const y = between(random, 8, height - 1);
         pixels.dot(
-          middleAt(y) + (random() - random()) * 22 * swellAt(y),
+          middleAt(y) + (random() - random()) * 28 * swellAt(y),
           y,
           star % 4 ? dust : 0xffffff,
         );

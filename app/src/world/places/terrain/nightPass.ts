@@ -44,7 +44,7 @@ function bloom({ cells, width, light }: Tile, reach: number): void {
     // Every third row of a pane is enough.
     if (glare && (cells[start - width] !== colour || y % 3 === 0)) {
       const x = (start % width) + (length - 1) / 2;
-      light.addOval(x, y, reach + length / 2, reach, Math.min(0.28, 0.11 + length * 0.045), glare);
+      light.addOval(x, y, reach + length / 2, reach, Math.min(0.24, 0.1 + length * 0.04), glare);
     }
     at = bytes.indexOf(1, end * 4);
   }

@@ -17,15 +17,15 @@ export function nightfall(colour: Colour): Colour {
   const leaf = Math.max(0, Math.min((green - red) * 4, green - blue));
   return rgb(
     10 +
-      value * 76 +
+      value * 80 +
       (red - brightness) * 0.36 +
       snow +
       blossom * 0.8 +
-      warmth * 0.3 +
+      warmth * 0.4 +
       gold * 0.42 -
       leaf * 0.15,
     16 +
-      value * 104 +
+      value * 110 +
       (green - brightness) * 0.62 +
       snow * 0.9 +
       blossom * 0.2 +
@@ -33,11 +33,11 @@ export function nightfall(colour: Colour): Colour {
       gold * 0.1 +
       leaf * 0.07,
     48 +
-      value * 146 +
+      value * 154 +
       (blue - brightness) * 0.34 +
-      snow * 0.7 +
+      snow * 0.6 +
       blossom * 0.2 -
-      warmth * 0.1 -
+      warmth * 0.16 -
       gold * 0.42,
   );
 }
