@@ -2,19 +2,20 @@ import { glow, type Ramp } from '../../pixels/colour';
 import type { Palette } from '../../pixels/Pixels';
 import { stand } from '../terrain/drawing';
 import { castLight } from '../terrain/lampLight';
-import { isWinter, SNOW } from '../terrain/seasonal';
+import { SNOW } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
 import {
   ATTIC_WINDOW,
   chimney,
   DOOR,
-  
   gabledRoof,
   housePalette,
   logWall,
   SHADED_TIMBER,
   SHUTTERED_WINDOW,
-  stonework, TIMBER } from './carpentry';
+  stonework,
+  TIMBER,
+} from './carpentry';
 
 const SLATE: Ramp = { light: 0xb47c68, base: 0x8c5450, shade: 0x643c48, deep: 0x3c2838 };
 
@@ -49,7 +50,6 @@ const WOODPILE = `
   kLbkLbkLb`;
 
 function balcony(tile: Tile, x: number, floor: number, reach: number, palette: Palette): void {
-  
   tile.rect(x - reach, floor - 4, reach * 2 + 1, 6, TIMBER.deep);
   for (let rail = -reach; rail < reach; rail += 3)
     tile.stamp(x + rail, floor - 3, ['LL', 'b.', 'Lb'], palette);
@@ -61,7 +61,7 @@ function balcony(tile: Tile, x: number, floor: number, reach: number, palette: P
 /** Its front is centred on `x`, and its chimney opens 16 right and 47 up. */
 export function chalet(tile: Tile, x: number, foot: number): void {
   const palette = villagePalette(tile);
-  
+
   tile.rect(x + 20, foot - 15, 10, 15, 0xd8bcac).rect(x + 20, foot - 15, 10, 2, 0xa88c98);
   logWall(tile, [x + 20, foot - 32, 10, 17], SHADED_TIMBER);
   tile.rect(x + 20, foot - 32, 11, 3, SHADED_TIMBER.deep);
@@ -78,7 +78,7 @@ export function chalet(tile: Tile, x: number, foot: number): void {
   stand(tile, x - 3, foot - 1, DOOR, palette);
   tile.rect(x - 5, foot, 11, 1, palette.w!).rect(x - 6, foot + 1, 13, 1, palette.T!);
   stand(tile, x + 22, foot, WOODPILE, palette);
- if (tile.night) castLight(tile, { x, y: foot - 20, radiusX: 38, radiusY: 38, strength: 0.85 });
+  if (tile.night) castLight(tile, { x, y: foot - 20, radiusX: 38, radiusY: 38, strength: 0.85 });
 }
 
 /** A dome of snow blocks. At night the lamp inside shines through the joints. */
@@ -96,7 +96,11 @@ export function igloo(tile: Tile, x: number, foot: number, radius: number): void
     for (let column = -reach; column <= reach; column++) {
       const onJoint =
         row % course === course - 1 || (column + radius + stagger) % (course * 2) === 0;
-      tile.dot(x + column, foot - row, onJoint ? joint : column > -reach / 3 ? SNOW.light : SNOW.shade);
+      tile.dot(
+        x + column,
+        foot - row,
+        onJoint ? joint : column > -reach / 3 ? SNOW.light : SNOW.shade,
+      );
     }
   }
   const door = radius >> 2;
@@ -114,7 +118,9 @@ export function igloo(tile: Tile, x: number, foot: number, radius: number): void
 
 /** A stone railway from side to side, with arches down to row `foot`. */
 export function viaduct(tile: Tile, deck: number, foot: number, bay: number): void {
-  const [light, base, shade] = tile.night ? [glow(0x98a4d8), glow(0x6874b0), glow(0x404c88)] : [0xfff0d4, 0xe4ccb0, 0xa490a0];
+  const [light, base, shade] = tile.night
+    ? [glow(0x98a4d8), glow(0x6874b0), glow(0x404c88)]
+    : [0xfff0d4, 0xe4ccb0, 0xa490a0];
   const radius = (bay - 4) / 2;
   tile.rect(0, deck, tile.width, 3, base);
   for (let x = 0; x < tile.width; x += bay) {
@@ -225,17 +231,3 @@ export const SKIS = `
   r.r.s.B.B
   r.r.s.B.B
   mmmmmmmmm`;
-
-export const FOUNTAIN = `
-  ................LLb.
-  ................Lbs.
-  ...........LLLLLLbs.
-  ...........Gssssbbs.
-  ...........G....bbs.
-  ...........G....bbs.
-  .LLsssssssGGGssssbsL
-  LbbLGBBGBBBGBBBGBBbL
-  LbkLLLLLLLLLLLLLLLLb
-  LbbLbbbsssbbbbbssbbs
-  .LLsssssssssssssssk.
-  ...TSS........TSS...`;

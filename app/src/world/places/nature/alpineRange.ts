@@ -8,14 +8,14 @@ import { massif, MOONLIT_RANGE, type RangeTones } from './massif';
 
 const SUNLIT: RangeTones = {
   rock: [0xb8b0c8, 0x908cb8, 0x6870a8, 0x505894],
-  snow: [0xfffcf4, 0xd4d8f4, 0x9cb0e8, 0x7888cc],
+  snow: [0xfffcf4, 0xd4d8f4, 0x8498dc, 0x7080c8],
   haze: 0xa4c8ec,
 };
 const SNOW_LINE: Record<Season, number> = { spring: 42, summer: 32, autumn: 37, winter: 56 };
 
 // prettier-ignore
 const stageRange = massif([
-  { ridge: [70, 62, 92, 42, 100, 38, 108, 28, 113, 26, 122, 35, 130, 38, 150, 60], spine: [26, 112, 36, 109, 48, 114, 74, 108] },
+  { ridge: [70, 62, 92, 44, 104, 42, 116, 34, 122, 32, 130, 38, 150, 60], spine: [32, 121, 40, 119, 48, 123, 74, 118] },
   { ridge: [150, 62, 168, 46, 178, 38, 184, 37, 196, 46, 216, 62], spine: [37, 182, 48, 179, 74, 186] },
   { ridge: [112, 66, 130, 42, 138, 32, 146, 21, 150, 20, 156, 30, 163, 35, 172, 50, 190, 66], spine: [20, 149, 30, 146, 42, 151, 74, 142] },
   { ridge: [180, 68, 200, 46, 210, 36, 216, 24, 224, 17, 232, 16, 238, 25, 248, 31, 258, 44, 280, 62], spine: [16, 228, 28, 224, 40, 230, 74, 220] },
@@ -40,10 +40,11 @@ function cableCar(tile: Tile, x: number, y: number): void {
   for (const out of [32]) {
     const top = cable(out);
     tile.rect(x - out - 3, top, 7, 1, steel).rect(x - out - 1, top + 7, 3, 1, steel);
-    for (const side of [-3, 3]) tile.line(x - out, top, x - out + side, top + 18, steel);
+    for (const side of [-3, 3]) tile.line(x - out, top, x - out + side, top + 26, steel);
   }
   stand(tile, x - 2, y + 5, STATION, palette);
- tile.draw(x - 75, cable(65) - 4, sprite(STATION, palette).mirrored());
+  tile.rect(x - 74, cable(65) + 2, 11, 12, palette.T!);
+  tile.draw(x - 75, cable(65) - 4, sprite(STATION, palette).mirrored());
   for (const out of [17, 46]) stand(tile, x - out - 4, cable(out) + 8, GONDOLA, palette);
 }
 

@@ -22,7 +22,9 @@ const TEAL_ROOF: Ramp = { light: 0x68c0a8, base: 0x30887c, shade: 0x24606a, deep
 /** Planks on posts, which go down `legs` rows. */
 export function deck(tile: Tile, x: number, floor: number, width: number, legs: number): void {
   for (let post = 1; post < width; post += 8)
-    tile.rect(x + post, floor, 2, legs + 1, TIMBER.deep).rect(x + post + 1, floor + 3, 1, legs - 2, TIMBER.shade);
+    tile
+      .rect(x + post, floor, 2, legs + 1, TIMBER.deep)
+      .rect(x + post + 1, floor + 3, 1, legs - 2, TIMBER.shade);
   tile
     .rect(x, floor, width, 1, isWinter(tile) ? SNOW.light : TIMBER.light)
     .rect(x, floor + 1, width, 1, TIMBER.shade);
@@ -48,7 +50,8 @@ export function logCabin(tile: Tile, x: number, foot: number): void {
   stand(tile, x - 10, foot - 1, DOOR, palette);
   stand(tile, x - 1, foot - 3, SHUTTERED_WINDOW, palette);
   for (const left of [16, 25]) stand(tile, x + left, foot - 6, PORCH_WINDOW, palette);
-  if (tile.night) castLight(tile, { x: x + 6, y: foot - 8, radiusX: 38, radiusY: 24, strength: 0.9 });
+  if (tile.night)
+    castLight(tile, { x: x + 6, y: foot - 8, radiusX: 38, radiusY: 24, strength: 0.9 });
 }
 
 /** A glass-fronted lodge, centred on `x`. */
@@ -58,12 +61,16 @@ export function aFrame(tile: Tile, x: number, foot: number): void {
   gabledRoof(tile, { x, top: foot - 44, reach: 21, drop: 42, length: 12, tones: TEAL_ROOF });
   for (let row = 0; row < 11; row++) {
     const [reach, y] = [1 + (row >> 1), foot - 31 + row];
-    tile.rect(x - reach - 1, y, reach * 2 + 3, 2, TIMBER.deep).rect(x - reach, y, reach * 2 + 1, 1, g!);
+    tile
+      .rect(x - reach - 1, y, reach * 2 + 3, 2, TIMBER.deep)
+      .rect(x - reach, y, reach * 2 + 1, 1, g!);
     tile.rect(x - reach, y, 2, 1, G!);
   }
   tile.rect(x, foot - 31, 1, 11, TIMBER.deep).rect(x - 9, foot - 16, 19, 14, TIMBER.deep);
   for (const left of [-8, -2, 4])
-    tile.rect(x + left, foot - 15, 5, 12, g!).line(x + left, foot - 11, x + left + 3, foot - 14, G!);
+    tile
+      .rect(x + left, foot - 15, 5, 12, g!)
+      .line(x + left, foot - 11, x + left + 3, foot - 14, G!);
   tile.stamp(x + 4, foot - 9, ['k...k', 'kkkkk', 'kkkkk', '.kkk.', 'kkkkk', 'kkkkk'], palette);
   deck(tile, x - 24, foot - 2, 60, 3);
   tile.rect(x - 6, foot, 13, 1, TIMBER.light).rect(x - 6, foot + 1, 13, 1, TIMBER.shade);
@@ -101,13 +108,13 @@ export const SMALL_A_FRAME = `
   LLLLLLLLLLLLLLLLL`;
 
 export const CANOE = `
-  RR.........................RR
-  qRR...kkkLkkkkkkkkkLkkk...RRr
-  qrRRkksssLsssssssssLssskkRRrr
-  .qrrRRRRRRRRRRRRRRRRRRRRRrrr.
-  .qqrrrrrrrrrrrrrrrrrrrrrwrrr.
-  ..qqqrrrrrrrrrrrrrrrrrrrrrq..
-  ....qqqqqqqqqqqqqqqqqqqqq....`;
+  RR......................RR
+  qRR...kkLkkkkkkkkLkk...RRr
+  qrRRkkssLssssssssLsskkRRrr
+  .qrrRRRRRRRRRRRRRRRRRRrrr.
+  .qqrrrrrrrrrrrrrrrrrrwrrr.
+  ..qqqrrrrrrrrrrrrrrrrrrq..
+  ....qqqqqqqqqqqqqqqqqq....`;
 
 export const DECK_CHAIR = `
   kk............
@@ -123,15 +130,24 @@ export const DECK_CHAIR = `
   .ksk.......sk.
   ksk........sk.`;
 
-export const STORM_LANTERN = `
-  .kkk.
-  k...k
+export const MOORING_LAMP = `
+  ..k..
   .rrr.
-  rrrrr
-  qGGgq
-  qGggq
-  qgggq
-  rrrrr`;
+  qrrrR
+  wGGGw
+  wGGgw
+  wGggw
+  qrrrr
+  .kkk.
+  .ksb.
+  .ksb.
+  .www.
+  .wLw.
+  .ksb.
+  .ksb.
+  .ksb.
+  .ksb.
+  kkssb`;
 
 export const FISHING_HUT = `
   .........k....

@@ -13,6 +13,7 @@ export const SHADED_TIMBER: Ramp = {
   deep: 0x3a222c,
 };
 export const RED_ROOF: Ramp = { light: 0xf88c5c, base: 0xd8503c, shade: 0xa4343c, deep: 0x642438 };
+const SNOWY_ROOF: Ramp = { ...SNOW, base: 0xd8e4f8, deep: 0x7488c4 };
 const FIELDSTONE: Ramp = { light: 0xd8d2c8, base: 0xa8a4b0, shade: 0x7a7894, deep: 0x4e4c6c };
 
 /** `W`, `n` and `m` are roofs, and `p`, `y` and `v` window boxes: all white in winter. */
@@ -37,7 +38,9 @@ export function housePalette(tile: Tile): Palette {
     y: 0xffa0b8,
     v: 0x3c9448,
     // Glazing bars are white by day, and dark against a lit room.
-    ...(tile.night ? { ...glass(true), i: TIMBER.base } : { g: 0x3c6c9c, G: 0xa8dcf4, i: 0xfff3dc }),
+    ...(tile.night
+      ? { ...glass(true), i: TIMBER.base }
+      : { g: 0x3c6c9c, G: 0xa8dcf4, i: 0xfff3dc }),
     ...(isWinter(tile) && { p: SNOW.light, y: SNOW.light, v: SNOW.shade }),
   };
 }
@@ -88,7 +91,7 @@ export interface Roof {
 /** A log gable in the shade of a shingled roof. Paint the walls first, to take that shade. */
 export function gabledRoof(tile: Tile, { x, top, reach, drop, length, tones }: Roof): void {
   const [pitch, snowy] = [reach / drop, isWinter(tile)];
-  const slope = snowy ? SNOW : tones;
+  const slope = snowy ? SNOWY_ROOF : tones;
   const board = Math.ceil(pitch * 1.6) + 1;
   for (let row = 0; row <= drop; row++) {
     const [y, half] = [top + row, Math.round(row * pitch)];
@@ -107,8 +110,8 @@ export function gabledRoof(tile: Tile, { x, top, reach, drop, length, tones }: R
     span(board, TIMBER.deep);
     span(board + Math.ceil(pitch * 1.5), TIMBER.shade);
     span(board + Math.ceil(pitch * 3.5), logTone(TIMBER, y));
- }
- tile.rect(x + reach, top + drop, length + 1, 1, tones.deep);
+  }
+  tile.rect(x + reach, top + drop, length + 1, 1, tones.deep);
   for (let column = -reach; column <= reach; column++) {
     const y = top + Math.floor(Math.abs(column) / pitch);
     const thickness = Math.ceil((snowy ? 3 : 1) / Math.min(1, pitch));
@@ -118,7 +121,9 @@ export function gabledRoof(tile: Tile, { x, top, reach, drop, length, tones }: R
       tile.rect(x + column, y, 1, column % 8 ? 3 : 5, SNOW.shade);
   }
   if (!snowy) return;
-  tile.rect(x, top - 2, length, 2, SNOW.light).rect(x + reach, top + drop - 1, length, 1, SNOW.shade);
+  tile
+    .rect(x, top - 2, length, 2, SNOW.light)
+    .rect(x + reach, top + drop - 1, length, 1, SNOW.shade);
   for (let icicle = 2; icicle < length; icicle += 3)
     tile.rect(x + reach + icicle, top + drop, 1, 2 + (icicle & 1) * 2, SNOW.shade);
 }

@@ -65,24 +65,34 @@ export const SLEEPING_FOX = `
   .ffffffwwwwwkw..`;
 
 export const OWL = `
-  O.......O
-  OLLLLLLLO
-  wwwwLwwww
-  weewLweew
-  wekwLwkew
-  OwwwFwwwO
-  oOLLfLLOo
-  oOwLwLwOo
-  oOLwLwLOo
-  .oOLLLOo.
-  ..F...F..`;
+  .o.......o.
+  .ooOOOOOoo.
+  .OwwwOwwwO.
+  .wekwOwkew.
+  .OeewFweeO.
+  ..OwwfwwO..
+  .oOLLLLLOo.
+  ooOLwLwLOoo
+  soOwLwLwOos
+  .soLwLwLos.
+  ..soLLLos..
+  ...F.s.F...`;
+
+export const STUMP = `
+  ..VVVVVVV..
+  .VVVVVVVVV.
+  .vvVvvVVvv.
+  .kssoosOOs.
+  .ksksosOos.
+  .kskooooOs.
+  kksksosooOs`;
 
 export const STAG = `
-  m..w.....w..w.........
-  m..w.....w..w.........
-  .mmw..w..www..........
-  ...mw.w.ww............
-  ....mww.w.............
+  m...m...w...w.........
+  m...m...w...w.........
+  .m..m...w..w..........
+  ..mmm...www...........
+  ....m...w.............
   ..oO.m.w.LO...........
   ...oLLLLLO............
   ...LLkLLO.............

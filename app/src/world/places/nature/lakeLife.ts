@@ -9,7 +9,7 @@ import { UNFROZEN } from '../terrain/movers';
 import { isWinter, turf } from '../terrain/seasonal';
 import { BARK } from '../terrain/trees';
 import type { Tile } from '../Tile';
-import { MOSS } from './undergrowth';
+import { MOSS, resident } from './undergrowth';
 
 export const WATERSIDE: Palette = {
   k: 0x2c3048,
@@ -28,20 +28,25 @@ export const WATERSIDE: Palette = {
   g: 0xc8f4f4,
 };
 
-export const ANGLER = `
-  ..........sss...
-  ..yy....ss...m..
-  .yyyy..s.....m..
-  ..ff..s......m..
-  .rrr.s.......m..
-  .rrrf........m..
-  .rrr.........m..
-  .bbbbb.......m..
-  ....bb.......m..
-  ....kkk......m..
-  .............m..
-  .............r..
-  ...........ggwgg`;
+const ANGLER = `
+  ..yy...
+  .yyyy..
+  yyyyyy.
+  ..ff...
+  .rrrr..
+  .rrrrf.
+  .rrr...
+  .bbbbb.
+  ....bb.
+  ....kkk`;
+
+/** Sits on the end of a jetty whose planks are on row `deck`. */
+export function angler(tile: Tile, x: number, deck: number): void {
+  const { s, w, r, g } = WATERSIDE;
+  tile.line(x + 5, deck - 3, x + 14, deck - 11, s!).rect(x + 15, deck - 11, 1, 15, w!);
+  tile.rect(x + 13, deck + 5, 5, 1, g!).dot(x + 15, deck + 4, r!);
+  resident(tile, x, deck + 1, ANGLER, WATERSIDE);
+}
 
 export const HERON = `
   .....kkw....
@@ -115,7 +120,9 @@ function boat(drawing: string, x: number, foot: number): Mover {
     drift: 2,
     alive: true,
     seasons: UNFROZEN,
-    frames: (night) => [sprite(drawing, { k: k!, w: w!, m: m!, r: r!, ...(night && { g: glow(0xffd36b) }) })],
+    frames: (night) => [
+      sprite(drawing, { k: k!, w: w!, m: m!, r: r!, ...(night && { g: glow(0xffd36b) }) }),
+    ],
   };
 }
 
@@ -129,6 +136,9 @@ export function bulrushes(tile: Tile, x: number, foot: number): void {
     const [root, height] = [x + stem, between(random, 9, 13) - Math.abs(stem)];
     const tip = root + (stem % 2 ? stem : stem / 2);
     tile.line(root, foot, tip, foot - height, stem % 2 ? tones.base : tones.deep);
-    if (stem % 2 === 0) tile.rect(tip, foot - height - 3, 2, 4, BARK.shade).rect(tip + 1, foot - height - 3, 1, 3, BARK.light);
+    if (stem % 2 === 0)
+      tile
+        .rect(tip, foot - height - 3, 2, 4, BARK.shade)
+        .rect(tip + 1, foot - height - 3, 1, 3, BARK.light);
   }
 }

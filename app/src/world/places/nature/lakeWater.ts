@@ -1,7 +1,7 @@
 // The lake, the range that it mirrors, and its near shore.
 import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
-import { CLEAR, glow, isGlowing, mix, type Colour } from '../../pixels/colour';
+import { channels, CLEAR, glow, isGlowing, mix, type Colour } from '../../pixels/colour';
 import { along, bands, rolling, scatter, streaks, type Span } from '../terrain/land';
 import { nightfall } from '../terrain/nightfall';
 import { isWinter, SNOW } from '../terrain/seasonal';
@@ -14,10 +14,10 @@ import { GRANITE } from './undergrowth';
 
 const RANGE: RangeTones = {
   rock: [0xc4b4d8, 0x9894cc, 0x6478bc, 0x4c60a8],
-  snow: [0xfffcf4, 0xdcdcf4, 0xa8bcec, 0x8494d0],
+  snow: [0xfffcf4, 0xdcdcf4, 0x90a4e0, 0x8494d0],
   haze: 0x88b8e8,
 };
-const SNOW_LINE: Record<Season, number> = { spring: 33, summer: 26, autumn: 29, winter: 40 };
+const SNOW_LINE: Record<Season, number> = { spring: 33, summer: 26, autumn: 29, winter: 36 };
 const LAKE: Record<Season, Colour[]> = {
   spring: [0x8ce0e4, 0x60ccdc, 0x44b4d4, 0x3498c4],
   summer: [0x70dce0, 0x40c4d8, 0x28a4cc, 0x2084bc],
@@ -73,7 +73,9 @@ function openWater(tile: Tile, random: Random, rows: Span, squash: number): void
   const [shore, foot] = rows;
   const tones = LAKE[tile.season];
   bands(tile, random, rows, tones);
-  stillImage(tile, rows, squash, (colour) => inWater(colour, tones[3]!, isWinter(tile) ? 0.5 : 0.4));
+  stillImage(tile, rows, squash, (colour) =>
+    inWater(colour, tones[3]!, isWinter(tile) ? 0.42 : 0.32),
+  );
   const gleam = isWinter(tile) ? SNOW.base : 0xb8ecf0;
   along(random, [10, 24], (x) => tile.rect(x, shore, between(random, 8, 18), 1, gleam));
   streaks(tile, random, (foot - shore) * 0.6, [shore + 6, foot - 3], [5, 14], tones.slice(0, 2));
@@ -86,7 +88,9 @@ function farWoods(tile: Tile): readonly [far: Colour, near: Colour, lit: Colour]
 
 export function wideLake(tile: Tile, random: Random): void {
   const [far, near, lit] = farWoods(tile);
-  const slopes = through([0, 49, 30, 55, 60, 55, 100, 48, 150, 54, 190, 55, 230, 48, 256, 49]);
+  const slopes = through([
+    0, 49, 24, 55, 50, 55, 84, 44, 110, 44, 150, 54, 190, 55, 230, 48, 256, 49,
+  ]);
   stageRange(tile, tile.night ? MOONLIT_RANGE : RANGE, SNOW_LINE[tile.season]);
   pineLine(tile, random, (x) => slopes(x % tile.width), 58, [2, 4], far);
   pineLine(tile, random, rolling(random, 56, 1.5, 3), 58, [2, 5], near, lit);
@@ -102,8 +106,12 @@ export function narrowLake(tile: Tile, random: Random): void {
 
 /** Mirrors what stands in the lake on a nearer layer, as a dark shape that keeps a hint of its colours. */
 export function reflectInLake(tile: Tile, rows: Span): void {
-  const deeps = mix(LAKE[tile.season][3]!, 0x1c4870, isWinter(tile) ? 0.25 : 0.6);
-  stillImage(tile, rows, 2, (colour) => mix(colour, deeps, 0.7));
+  const water = LAKE[tile.season][3]!;
+  const gloom = mix(water, 0x10305c, isWinter(tile) ? 0.4 : 0.75);
+  // Timber mixed straight into blue would be grey, so most of the image is only its light and dark.
+  stillImage(tile, rows, 2, (colour) =>
+    mix(mix(gloom, water, channels(colour)[1] / 255), colour, 0.2),
+  );
 }
 
 /** For night only: the long, broken streak that a lamp at `x` lays on the water. */
@@ -121,13 +129,20 @@ export function lampStreak(tile: Tile, x: number, [top, bottom]: Span): void {
 /** Cuts coves into the meadow's far edge, and lines them with shingle. */
 export function shingleShore(tile: Tile, random: Random): void {
   const edge = through([0, 94, 14, 95, 60, 96, 110, 96, 140, 94, 165, 91, 240, 91, 256, 94]);
-  const [foam, wet, dry] = isWinter(tile) ? [SNOW.light, SNOW.light, SNOW.base] : [0xe0fcf8, 0xb09c88, 0xe8d4ac];
+  const [foam, wet, dry] = isWinter(tile)
+    ? [SNOW.light, SNOW.light, SNOW.base]
+    : [0xe0fcf8, 0xb09c88, 0xe8d4ac];
   for (let x = 0; x < tile.width; x++) {
     const y = edge(x);
-    tile.rect(x, 86, 1, y - 86, CLEAR).dot(x, y, wet).rect(x, y + 1, 1, 2, dry);
+    tile
+      .rect(x, 86, 1, y - 86, CLEAR)
+      .dot(x, y, wet)
+      .rect(x, y + 1, 1, 2, dry);
     if (x % 29 < 20) tile.dot(x, y - 1, foam);
   }
   scatter(random, 12, [1, 2], (x, down) =>
-    tile.rect(x, edge(x) + down, 3, 1, GRANITE.shade).rect(x + 1, edge(x) + down - 1, 2, 1, GRANITE.light),
+    tile
+      .rect(x, edge(x) + down, 3, 1, GRANITE.shade)
+      .rect(x + 1, edge(x) + down - 1, 2, 1, GRANITE.light),
   );
 }

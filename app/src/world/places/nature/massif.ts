@@ -17,7 +17,7 @@ export interface Summit {
 type Facings = readonly [Colour, Colour, Colour, Colour];
 const [SUNLIT, SLANTED, SHADED, SUNKEN] = [0, 1, 2, 3];
 /** How much further down the snow reaches on each facing. Sunken rock is too steep to hold it. */
-const SNOW_REACH = [0, 5, 2, -9];
+const SNOW_REACH = [0, 5, 2, -28];
 
 export interface RangeTones {
   rock: Facings;
@@ -56,9 +56,12 @@ function carve(relief: Pixels, { ridge, spine }: Summit): void {
   const [left, right, top, foot] = [ridge[0]!, ridge.at(-2)!, spine[0]!, relief.height];
   const summit = edge(top);
   for (let y = top - 1, from = summit, to = summit; y < foot; y++) {
+    const lip = to;
     while (from > left && skyline(from - 1) <= y) from--;
     while (to < right && skyline(to + 1) <= y) to++;
     relief.rect(from, y, edge(y) - from, 1, SHADED).rect(edge(y), y, to - edge(y), 1, SUNLIT);
+    // A darker edge keeps sunlit snow apart from a cloud behind it.
+    relief.rect(lip, y, to - lip + 1, 1, SHADED);
   }
   for (let y = top + 4; y < foot - 8; y += between(random, 7, 11)) {
     const rows = between(random, 9, 13) + ((y - top) >> 2);

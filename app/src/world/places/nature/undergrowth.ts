@@ -3,7 +3,7 @@ import { between, seededRandom } from '@core/random';
 import { mix, type Colour, type Ramp } from '../../pixels/colour';
 import { starlit } from '../../pixels/light';
 import type { Palette } from '../../pixels/Pixels';
-import { sprite } from '../terrain/drawing';
+import { sprite, stand } from '../terrain/drawing';
 import { along, rolling } from '../terrain/land';
 import { under } from '../terrain/lights';
 import { isWinter, SNOW, turf } from '../terrain/seasonal';
@@ -15,13 +15,23 @@ export const SPRUCE: Ramp = { light: 0x58a070, base: 0x2f7860, shade: 0x205458, 
 export const MOSS: Ramp = { light: 0xa8d858, base: 0x62ac48, shade: 0x38804a, deep: 0x205448 };
 
 /** Someone who keeps still, outlined and lit like a mover that is `alive` so as to stand out. */
-export function resident(tile: Tile, x: number, foot: number, drawing: string, palette: Palette): void {
+export function resident(
+  tile: Tile,
+  x: number,
+  foot: number,
+  drawing: string,
+  palette: Palette,
+): void {
   const picture = under(starlit, tile.night, sprite(drawing, palette));
   const outline = picture.recoloured((colour) => mix(colour, 0x241830, 0.72));
   const top = foot - picture.height + 1;
   // The lowest rows go without, or legs would merge.
   const body = outline.crop(0, 0, picture.width, Math.ceil(picture.height * 0.76));
-  tile.draw(x - 1, top, body).draw(x + 1, top, body).draw(x, top - 1, body).draw(x, top, picture);
+  tile
+    .draw(x - 1, top, body)
+    .draw(x + 1, top, body)
+    .draw(x, top - 1, body)
+    .draw(x, top, picture);
 }
 
 export type Block = readonly [left: number, top: number, width: number, height: number];
@@ -46,7 +56,7 @@ export function crag(tile: Tile, [left, top, width, height]: Block, rock: Ramp, 
       .rect(x, brow, 1, Math.max(0, lit), column > width - 3 ? rock.light : rock.base)
       .rect(x, y, 1, brow - y, column < first ? rock.base : rock.light)
       .dot(x, foot - 1, rock.deep);
-    if (height > 12 && column % 9 < 7) {
+    if (height > 15 && column % 9 < 7) {
       const row = seam + (column >> 2) * (tilt ? 1 : -1);
       tile.dot(x, row, rock.deep).dot(x, row + 1, column > corner ? rock.light : rock.base);
     }
@@ -60,18 +70,21 @@ export function crag(tile: Tile, [left, top, width, height]: Block, rock: Ramp, 
   }
 }
 
-/** Fronds that arch out from one root. */
-export function fern(tile: Tile, x: number, foot: number, size: number, tones: Ramp): void {
-  for (const lean of [-1.25, 1.25, -0.7, 0.7, 0.1]) {
-    const [leaf, tip] = lean < 0 ? [tones.shade, tones.base] : [tones.base, tones.light];
-    for (let step = 1; step <= size; step++) {
-      const share = step / size;
-      const left = x + Math.round(lean * size * share ** 1.3);
-      const top = foot - Math.round(size * (share * 1.5 - share ** 2 * (0.4 + Math.abs(lean) * 0.58)));
-      tile.rect(left, top, step < size ? 2 : 1, 1, share > 0.5 ? tip : leaf);
-      if (step % 2) tile.dot(left + (lean < 0 ? 0 : 1), top + 1, leaf);
-    }
-  }
+const FERN = `
+  ..........VV.........
+  .........Vv..........
+  ...VVV..VVvv...VVV...
+  .VVvvvV..Vv..VVvvvVV.
+  V.v.uvvVVVvvVvvu.v..V
+  .....u.vvVvVvv.u.....
+  ..VVVv.uuvvvuu.vVVV..
+  .Vvvvvvv.uvu.vvvvvvV.
+  v.u.u.uvvuuuvvu.u.u.v
+  ........uuuuu........`;
+
+export function fern(tile: Tile, x: number, foot: number): void {
+  const { light, base, shade } = turf(tile, MOSS);
+  stand(tile, x, foot, FERN, { V: light, v: base, u: shade });
 }
 
 const SHADED_SNOW: Ramp = { light: 0xb8c8f0, base: 0x94a8e0, shade: 0x7488cc, deep: 0x5868b0 };
@@ -93,13 +106,23 @@ export function shadedBank(tile: Tile, summer: Ramp): void {
     if (isWinter(tile)) continue;
     along(random, [3, 9], (x) => {
       const y = crest(x);
-      tile.stamp(x, y - 3, x % 2 ? ['..e.', 'e.b.', 'b.be', 'bbbb'] : ['e...', 'b..e', '.b.b', '.bbb'], { e: edge, b: body });
+      tile.stamp(
+        x,
+        y - 3,
+        x % 2 ? ['..e.', 'e.b.', 'b.be', 'bbbb'] : ['e...', 'b..e', '.b.b', '.bbb'],
+        { e: edge, b: body },
+      );
     });
   }
 }
 
 /** A few spikes of flowers, such as lupins or foxgloves. */
-export function spires(tile: Tile, x: number, foot: number, [light, shade]: readonly [Colour, Colour]): void {
+export function spires(
+  tile: Tile,
+  x: number,
+  foot: number,
+  [light, shade]: readonly [Colour, Colour],
+): void {
   const palette = { L: light, s: shade, v: MOSS.base, u: MOSS.shade };
   const spike = ['.L.', '.L.', 'sLL', 'sL.', 'ssL', '.u.', 'vuv', '.u.'];
   for (const [across, rise] of [
