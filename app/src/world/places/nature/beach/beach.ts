@@ -35,7 +35,7 @@ import {
   SURFBOARDS,
   TURTLE,
 } from './props';
-import { breaker, foredune, SANDS, SEAS, shoreline, strand } from './shore';
+import { breaker, foredune, sandOf, SEAS, shoreline, strand } from './shore';
 
 const HUT_PAINTS = [
   { c: 0xf05a4c, d: 0xb0344c },
@@ -136,7 +136,7 @@ const stage: Layer[] = [
     paint: (tile, night, random) => {
       const palette = beachPalette(night);
       strand(tile, random, 86);
-      const sand = SANDS[tile.season];
+      const sand = sandOf(tile);
       for (const tree of PALMS) {
         if (!night) palmShadow(tile, tree, mix(sand.shade, sand.deep, 0.7));
         palm(tile, tree);
@@ -156,7 +156,7 @@ const stage: Layer[] = [
       ] as const)
         tile.stamp(x, y, ['..R..', 'rrRRR', '.qrr.', '.q.r.'], palette);
       for (const [x, y] of [
-        [72, 105],
+        [94, 108],
         [124, 108],
         [146, 106],
         [206, 103],
@@ -164,7 +164,7 @@ const stage: Layer[] = [
       ] as const)
         tile.stamp(x, y, ['.ww.', 'mwRw', 'SSS.'], palette);
       foredune(tile, 9);
-      warmShadows(tile, SANDS[tile.season]);
+      warmShadows(tile, sandOf(tile));
       if (!night) return;
       spillOfLight(tile, { x: 140, width: 34, sill: 90, rows: [92, 108] });
       castLight(tile, { x: 157, y: 76, radiusX: 40, radiusY: 26, strength: 0.7 });
@@ -173,7 +173,7 @@ const stage: Layer[] = [
         spillOfLight(tile, { x, width: 3, sill: 88, rows: [93, 101] });
       }
     },
-    movers: [crab(92, 103), bonfire(75, 94)],
+    movers: [crab(68, 104), bonfire(75, 94)],
   },
 ];
 
@@ -211,7 +211,7 @@ const strip: Layer[] = [
       for (const hut of [0, 1, 2])
         standUp(tile, 168 + hut * 11, 38, carve(HUT, { ...palette, ...HUT_PAINTS[hut % 2] }, 0.45));
       foredune(tile, 2);
-      warmShadows(tile, SANDS[tile.season]);
+      warmShadows(tile, sandOf(tile));
       if (night) {
         spillOfLight(tile, { x: 115, width: 11, sill: 38, rows: [39, 44] });
         wallGlow(tile, 120, 33, 11, 7);

@@ -6,7 +6,7 @@ import { paintFrames, sprite } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE, under } from '../../terrain/lights';
 import type { Tile } from '../../Tile';
-import { carve, lettered } from '../facets';
+import { carve, edged, lettered } from '../facets';
 import { FRONDS } from './palms';
 import { beachPalette } from './props';
 import { foamOf, SEAS } from './shore';
@@ -97,6 +97,7 @@ function tower(night: boolean): Pixels {
       picture.dot(7 + column, 12 + row, paint[tone]!);
     }
   }
+  edged(picture, 0x6c5c8c);
   for (const y of [18, 27]) picture.stamp(7, y, ['kk', 'Gg', 'gg'], palette);
   picture.stamp(6, 36, ['.k.', 'kgk', 'kgk', 'kgk', 'kgk'], palette);
   return picture.draw(1, 0, sprite(LANTERN_ROOM, palette));

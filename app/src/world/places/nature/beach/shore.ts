@@ -16,12 +16,15 @@ export const SEAS: Record<Season, Colour[]> = {
   autumn: [0x28508c, 0x286ca0, 0x2c88a8, 0x3ca4ac, 0x64bcb0, 0xa8d8b8],
   winter: [0x2c4474, 0x34588c, 0x3c749c, 0x5090a8, 0x74b0b8, 0xacd4d0],
 };
-export const SANDS: Record<Season, Ramp> = {
+const SANDS: Record<Season, Ramp> = {
   spring: { light: 0xfff6dc, base: 0xfce6b8, shade: 0xecc898, deep: 0xcca48c },
   summer: { light: 0xfff4cc, base: 0xfde2a4, shade: 0xf0c484, deep: 0xd0a07c },
   autumn: { light: 0xffe4ac, base: 0xf8cc88, shade: 0xe4ac70, deep: 0xbc846c },
   winter: { light: 0xf8ecdc, base: 0xe8d8c0, shade: 0xd0bcac, deep: 0xa898a4 },
 };
+
+/** Autumn's amber would turn to mud under the moon. */
+export const sandOf = ({ season, night }: Tile): Ramp => SANDS[night ? 'winter' : season];
 
 /** The surf shines by night. */
 export const foamOf = (night: boolean): Colour => (night ? glow(0x7cdcec) : 0xffffff);
@@ -49,7 +52,7 @@ export const breaker = (x: number, y: number, height: number): Mover => ({
 
 /** Shallows laced with foam, a scalloped edge, and the wet sand that the last wave left. */
 export function shoreline(tile: Tile, random: Random, [top, bottom]: Span): void {
-  const [sea, sand, foam] = [SEAS[tile.season], SANDS[tile.season], foamOf(tile.night)];
+  const [sea, sand, foam] = [SEAS[tile.season], sandOf(tile), foamOf(tile.night)];
   const lace = tile.night ? glow(0x3c8cb8) : mix(sea[5]!, 0xffffff, 0.6);
   const swing = (bottom - top) / 7;
   const tide = rolling(random, bottom - swing * 2, swing * 0.7, 3);
@@ -75,7 +78,7 @@ export function shoreline(tile: Tile, random: Random, [top, bottom]: Span): void
 
 /** Dry sand below row `top`, rippled by the wind. */
 export function strand(tile: Tile, random: Random, top: number): void {
-  const sand = SANDS[tile.season];
+  const sand = sandOf(tile);
   const depth = tile.height - top;
   const edge = rolling(random, top, depth / 30, 5);
   fillBelow(tile, edge, top + 4, sand.shade);
@@ -108,7 +111,7 @@ const MARRAM: Record<Season, Ramp> = {
 /** The shaded side of the nearest dune, under marram grass and, in spring, sea pinks. */
 export function foredune(tile: Tile, height: number): void {
   const random = seededRandom(height);
-  const sand = SANDS[tile.season];
+  const sand = sandOf(tile);
   const crest = rolling(random, tile.height - height * 0.55, height * 0.35, 3);
   fillBelow(tile, (x) => crest(x + 4) - 2, tile.height, sand.shade);
   fillBelow(tile, crest, tile.height, sand.deep);

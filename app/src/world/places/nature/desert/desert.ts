@@ -77,9 +77,9 @@ const stage: Layer[] = [
       farMesas(tile, 64, 1);
       bands(tile, random, [64, 74], [mix(DUST, 0xc4b4e4, 0.3), DUST]);
     },
-    passersBy: overhead(32, ['balloon', 'biplane', 'eagle'], 0x5a4058).map((flier) => ({
+    passersBy: overhead(29, ['balloon', 'biplane', 'eagle'], 0x5a4058).map((flier) => ({
       ...flier,
-      x: flier.x + 28,
+      x: flier.x + 36,
     })),
   },
   {

@@ -161,6 +161,36 @@ const COATS = {
   P: 0xc83c6c,
 };
 
+const ZEBRA = `
+  ..k.k...............
+  ..wkkk..............
+  .wwwkwk.............
+  .wkwwkwk............
+  wwwkwwkwk...........
+  kkm.kwwkwwkwwkwwkw..
+  kk..mkwkwwkwwkwkwwk.
+  .....wkwwkwwkwwkwkwk
+  .....kwwkwwkwwkwkwwk
+  .....mwmkmmkmmkwwkmk`;
+const ZEBRA_LEGS = `
+  .....kk.m.....m.kk..|......kkm......mkk..
+  .....w..k.....k..w..|......w.k......kw...
+  ....k...m....m...k..|......k.m......mk...
+  ....w....k...k....w.|......w.k......kw...
+  ....k....k...k....k.|......k.k......kk...`;
+
+export const zebra = (x: number, foot: number): Mover => ({
+  x,
+  y: foot - 14,
+  frameMs: 420,
+  drift: -3,
+  alive: true,
+  frames: () => {
+    const [body, legs] = [sprite(ZEBRA, COATS), flipbook(ZEBRA_LEGS, COATS)];
+    return paintFrames(2, 20, 15, (frame, step) => frame.draw(0, 0, body).draw(0, 10, legs[step]!));
+  },
+});
+
 export const EGRET = `
   ..ww...
   yywk...

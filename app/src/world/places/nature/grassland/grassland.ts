@@ -27,6 +27,7 @@ import {
   smallElephant,
   smallGiraffe,
   wildlife,
+  zebra,
 } from './animals';
 import { campPalette, SMALL_TENT, TENT } from './camp';
 import {
@@ -62,9 +63,9 @@ const stage: Layer[] = [
       haze(tile, [40, 63], MIST, 0.65);
       bands(tile, random, [62, 70], [farPlain(tile, 0.65).shade, farPlain(tile, 0.5).base]);
     },
-    passersBy: overhead(32, ['eagle', 'balloon', 'biplane']).map((flier) => ({
+    passersBy: overhead(21, ['eagle', 'balloon', 'biplane']).map((flier) => ({
       ...flier,
-      x: flier.x + 62,
+      x: flier.x + 76,
     })),
   },
   {
@@ -88,7 +89,7 @@ const stage: Layer[] = [
       swathes(tile, random, 22, [74, 91], grass);
       tile.draw(132, 50, edged(carve(KOPJE, lettered(GRANITE)), GRANITE.deep));
       contactShade(tile, 158, 78, 24);
-      for (const x of [138, 162]) shelf(tile, [x, 76, 8], greenery(tile));
+      shelf(tile, [164, 76, 8], greenery(tile));
       rest(tile, 137, 50, wildlife(LION));
       waterhole(tile, 88, 77, 29, 13);
       rest(tile, 60, 76, elephant());
@@ -110,7 +111,7 @@ const stage: Layer[] = [
       if (tile.season === 'autumn') rest(tile, 80, 58, wildlife(EGRET));
     },
     movers: [{ ...shower(66, 52), seasons: ['spring', 'summer', 'winter'] }],
-    passersBy: [passerBy('ostrich', 128, 89), passerBy('hare', 6, 86), passerBy('rider', 140, 88)],
+    passersBy: [zebra(131, 91), passerBy('ostrich', 6, 91), passerBy('rider', 140, 91)],
   },
   {
     speed: 1,
@@ -130,7 +131,7 @@ const stage: Layer[] = [
       rest(tile, 29, 64, wildlife(LEOPARD));
       contactShade(tile, 110, 97, 13);
       standUp(tile, 174, 98, edged(carve(TENT, campPalette(night)), 0x5c3838));
-      if (isWinter(tile)) rest(tile, 28, 97, edged(wildlife(MEERKATS), 0x5c3838));
+      if (isWinter(tile)) rest(tile, 28, 97, wildlife(MEERKATS));
       hearth(tile, 161, 98);
       tussocks(tile, 11);
       hangLantern(tile, night, 10, 53);
