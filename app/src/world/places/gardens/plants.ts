@@ -4,7 +4,7 @@ import type { Season } from '@core/seasons';
 import { mix, type Colour, type Ramp } from '../../pixels/colour';
 
 import { along } from '../terrain/land';
-import { BLOSSOM, isWinter, MAPLE, SNOW } from '../terrain/seasonal';
+import { BLOSSOM, isWinter, MAPLE, SNOW, tinted } from '../terrain/seasonal';
 import { foliage } from '../terrain/trees';
 import type { Tile } from '../Tile';
 import { fill, shadeOval } from './shapes';
@@ -21,10 +21,13 @@ export const CHERRY_LEAVES: Partial<Record<Season, Ramp>> = {
   autumn: MAPLE,
 };
 
+const boxIn = ({ season }: Tile): Ramp =>
+  season === 'winter' ? SNOWED_BOX : season === 'autumn' ? tinted(BOX, 0x786828, 0.4) : BOX;
+
 export function shrub(tile: Tile, x: number, foot: number, radius: number, blossom?: Colour): void {
   const rise = Math.round(radius * 0.7);
   shadeOval(tile, [x - 2, foot + 1, radius + 1, 1]);
-  foliage(tile, seededRandom(x), x, foot - rise, radius, rise, isWinter(tile) ? SNOWED_BOX : BOX);
+  foliage(tile, seededRandom(x), x, foot - rise, radius, rise, boxIn(tile));
   if (!blossom || tile.season === 'autumn' || isWinter(tile)) return;
   for (let head = 0; head < radius; head++) {
     const out = Math.sqrt((head + 0.5) / radius) * 0.85;
@@ -80,11 +83,13 @@ export interface GreatTree {
   /** The row where the trunk parts, just under the crown. */
   fork: number;
   radius: number;
+  /** Its autumn colours, if not red. */
+  autumn?: Ramp;
 }
 
 /** It shades the ground, so paint that first. */
-export function greatTree(tile: Tile, { x, foot, fork, radius }: GreatTree): void {
-  const leaves = CHERRY_LEAVES[tile.season];
+export function greatTree(tile: Tile, { x, foot, fork, radius, autumn }: GreatTree): void {
+  const leaves = (tile.season === 'autumn' && autumn) || CHERRY_LEAVES[tile.season];
   const half = Math.round(radius / 7);
   shadeOval(tile, [x - 6, foot + 2, leaves ? radius - 2 : half * 3, leaves ? 4 : 1], 3);
   for (let y = fork - 1; y <= foot; y++) {
@@ -136,8 +141,11 @@ export function greatTree(tile: Tile, { x, foot, fork, radius }: GreatTree): voi
 /** A clipped evergreen hedge all along the tile. */
 export function hedge(tile: Tile, top: number, foot: number): void {
   const random = seededRandom(top);
-  const [cap, body] = isWinter(tile) ? [SNOW.light, 0x487488] : [BOX.light, BOX.base];
-  const under = isWinter(tile) ? SNOWED_BOX.shade : BOX.shade;
+  const {
+    light: cap,
+    base: body,
+    shade: under,
+  } = isWinter(tile) ? { ...SNOWED_BOX, base: 0x487488 } : boxIn(tile);
   tile.rect(0, top + 1, tile.width, foot - top, body).rect(0, foot - 3, tile.width, 4, under);
   along(random, [4, 7], (x) => {
     tile.oval(x, top + between(random, 1, 2), 3, 1, cap);

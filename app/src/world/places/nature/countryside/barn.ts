@@ -99,7 +99,8 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
   const at = (...outline: number[]): Outline => moved(x, foot, outline);
   const paints = farmPaints(night);
   const roof = roofing(tile, SLATE);
-  shadeShape(tile, at(-35, -3, 21, 0, 14, 4, -44, 4, -48, 1));
+  const flank = isWinter(tile) ? { base: SNOW.shade, shade: SNOW.deep } : SLATE;
+  if (!night) shadeShape(tile, at(-35, -3, 22, 0, 12, 6, -2, 10, -22, 12, -42, 9, -47, 4));
   stand(tile, x - 13, foot - 56, CUPOLA, paints);
   fill(tile, at(-34, -32, -21, -32, -21, 0, -34, -3), (column) =>
     column % 3 ? RED.shade : RED.deep,
@@ -107,7 +108,7 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
   shadeShape(tile, at(-34, -31, -21, -29, -21, -24, -34, -26));
   stand(tile, x - 30, foot - 13, WINDOW, { ...paints, w: LIME.shade });
   fill(tile, at(-37, -30, -29, -49, -15, -47, -23, -28), (column, y) =>
-    y % 3 === 0 ? roof.shade : (column + (y >> 1) * 3) % 7 ? roof.base : roof.shade,
+    y % 3 && (column + (y >> 1) * 3) % 7 ? flank.base : flank.shade,
   );
   fill(tile, at(-29, -49, -14, -57, 0, -56, -15, -47), (column, y) =>
     (column + y * 2) % 6 ? roof.light : roof.base,

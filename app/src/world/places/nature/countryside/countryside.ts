@@ -33,7 +33,7 @@ const WILDFLOWERS: Record<Season, Colour[]> = {
 
 function fence(tile: Tile, from: number, to: number, foot: number, height: number): void {
   const girth = height > 5 ? 2 : 1;
-  const sunlit = isWinter(tile) ? SNOW.light : WOOD.light;
+  const sunlit = isWinter(tile) ? SNOW.light : WOOD.base;
   shade(tile, from - 3, foot + 1, to - from, 1);
   for (let y = foot - height + 1 + girth; y < foot - 1; y += 4)
     tile.rect(from, y, to - from, girth, WOOD.shade).rect(from, y, to - from, 1, sunlit);
@@ -133,6 +133,7 @@ function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
   castLight(tile, { x: 96, y: 72, radiusX: 44, strength: 1 });
   castLight(tile, { x: 94, y: 102, radiusX: 44, radiusY: 13, strength: 0.6 });
   castLight(tile, { x: 38, y: 88, radiusX: 28, radiusY: 20, strength: 0.7 });
+  castLight(tile, { x: 234, y: 85, radiusX: 22, strength: 0.45 });
   spillOfLight(tile, { x: 87, width: 19, sill: 95, rows: [96, 113] });
   castLight(tile, { x: 205, y: 82, radiusX: 38, radiusY: 28, strength: 0.8 });
   castLight(tile, { x: 212, y: 100, radiusX: 44, radiusY: 13, strength: 0.4 });
@@ -141,7 +142,8 @@ function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
 }
 
 function sheep(tile: Tile, night: boolean, x: number, y: number): void {
-  const one = under(starlit, night, sprite(drawings.SHEEP, farmPaints(night)));
+  const fleece = isWinter(tile) && { w: 0xe0ccb0, m: 0xb89c8c, n: LIME.deep };
+  const one = under(starlit, night, sprite(drawings.SHEEP, { ...farmPaints(night), ...fleece }));
   tile.draw(x, y, x % 2 ? one.mirrored() : one);
 }
 
@@ -162,7 +164,7 @@ function paintMillHill(tile: Tile, night: boolean, random: Random): void {
   ] as const)
     sheep(tile, night, x, y);
   if (tile.season === 'autumn')
-    for (const x of [62, 162, 200]) stand(tile, x, 85, drawings.HAY_BALE, farmPaints(night));
+    for (const x of [62, 200]) stand(tile, x, 85, drawings.HAY_BALE, farmPaints(night));
   if (night) castLight(tile, { x: 28, y: 60, radiusX: 22, strength: 0.75 });
 }
 
@@ -203,7 +205,7 @@ const stage: Layer[] = [
     paint: (tile, night, random) => {
       const ridge = rolling(random, 65, 4, 2);
       patchwork(tile, { ridge, depth: 19, slant: -3, haze: 0.15 });
-      stand(tile, 230, ridge(241) + 2, drawings.VILLAGE, farmPaints(night));
+      stand(tile, 230, ridge(241) + 1, drawings.VILLAGE, farmPaints(night));
     },
   },
   {

@@ -3,7 +3,7 @@ import { between, seededRandom } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Colour } from '../../../pixels/colour';
 import { along, type Contour } from '../../terrain/land';
-import { isWinter, SNOW } from '../../terrain/seasonal';
+import { SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 
 /** A crop's colour, then that of its rows. */
@@ -97,11 +97,11 @@ const DRILLS: Record<Season, Crop[]> = {
     [0xf0c858, 0xcc9444],
   ],
   autumn: [
-    [0xe8c078, 0xd8ac68],
-    [0xb07c58, 0xa87454],
-    [0xe0b468, 0xd0a05c],
-    [0xa06c50, 0x94644c],
-    [0xd8a85c, 0xc09050],
+    [0xf8e0a0, 0xf4d488],
+    [0xe0b070, 0xe4b874],
+    [0xfce098, 0xf0cc7c],
+    [0xd4a064, 0xdcac68],
+    [0xf4d080, 0xe8bc6c],
   ],
   winter: [
     [SNOW.shade, SNOW.shade],

@@ -1,7 +1,7 @@
 // The carousel, and its horses.
 import { glow, mix, type Colour, type Ramp } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
-import { shadeOval } from '../../gardens/shapes';
+import { moved, shadeOval, shadeShape } from '../../gardens/shapes';
 import type { Mover } from '../../place';
 import { paintFrames, sprite, stand } from '../../terrain/drawing';
 import { castLight, patchOfLight } from '../../terrain/lampLight';
@@ -59,6 +59,7 @@ export function carousel(tile: Tile, night: boolean, x: number, foot: number): v
   const [radius, eaves, floor] = [28, foot - 42, foot - 7];
   const bulb = night ? LAMP_CORE : GOLD.light;
   shadeOval(tile, [x - 7, foot - 1, radius + 2, 4]);
+  if (!night) shadeShape(tile, moved(x, foot, [-30, 0, 24, 0, 10, 6, -22, 9, -42, 6]));
   tile.oval(x, floor, radius, 3, 0xb87858).oval(x - 1, floor - 1, radius - 5, 2, 0x8c5450);
   for (let column = -23; column <= 23; column++) {
     const share = column / 23.5;

@@ -5,12 +5,13 @@ import { border, CHERRY_LEAVES, greatTree, WOOD } from '../../gardens/plants';
 import { shadeOval } from '../../gardens/shapes';
 import type { Place } from '../../place';
 import { leafyTree, treeLine } from '../../terrain/broadleaves';
+import { shade } from '../../terrain/daylight';
 import { stand } from '../../terrain/drawing';
 import { flowers, GRASS, lawn } from '../../terrain/ground';
 import { castLight } from '../../terrain/lampLight';
 import { along, rolling } from '../../terrain/land';
 import { overhead } from '../../terrain/passersBy';
-import { isWinter, litter, turf } from '../../terrain/seasonal';
+import { GINKGO, isWinter, litter, MAPLE, tinted, turf } from '../../terrain/seasonal';
 import { foliage } from '../../terrain/trees';
 import type { Tile } from '../../Tile';
 import { hazyTowers } from '../skyline';
@@ -19,7 +20,7 @@ import { carousel, gallopers, smallCarousel } from './carousel';
 import { CART, READER, REEDS } from './drawings';
 import { fountain, fountainSpray } from './fountain';
 import { bigWheel, steppedTower, wheelLegs, type SteppedTower } from './horizon';
-import { archBridge, lampTrail, onTheLake, openWater, reflections } from './lake';
+import { archBridge, lampTrail, onTheLake, openWater, ripples } from './lake';
 import { parkPaints, SANDSTONE } from './paints';
 
 const SETTS: Ramp = { light: 0xf4dcb8, base: 0xe8c8a4, shade: 0xd8b094, deep: 0xbc9488 };
@@ -37,7 +38,7 @@ const COCOA = { T: WOOD.light, t: WOOD.base, b: WOOD.shade, p: WOOD.shade };
 const SKYLINE: SteppedTower[] = [
   {
     x: 12,
-    wall: 0xb8c8e8,
+    wall: 0xa4b8e0,
     blocks: [
       [7, 36],
       [5, 30],
@@ -45,7 +46,7 @@ const SKYLINE: SteppedTower[] = [
   },
   {
     x: 31,
-    wall: 0xf0dcc8,
+    wall: 0xdcc4bc,
     blocks: [
       [9, 38],
       [7, 23],
@@ -55,8 +56,8 @@ const SKYLINE: SteppedTower[] = [
     spire: 6,
   },
   {
-    x: 52,
-    wall: 0xe0b8b8,
+    x: 49,
+    wall: 0xd0a4b0,
     blocks: [
       [8, 41],
       [6, 31],
@@ -64,10 +65,10 @@ const SKYLINE: SteppedTower[] = [
     ],
     spire: 4,
   },
-  { x: 68, wall: 0xb8c8e8, blocks: [[6, 42]] },
+  { x: 68, wall: 0xa4b8e0, blocks: [[6, 42]] },
   {
     x: 122,
-    wall: 0xb8c8e8,
+    wall: 0xa4b8e0,
     blocks: [
       [7, 40],
       [4, 35],
@@ -75,7 +76,7 @@ const SKYLINE: SteppedTower[] = [
   },
   {
     x: 194,
-    wall: 0xf0dcc8,
+    wall: 0xdcc4bc,
     blocks: [
       [7, 46],
       [5, 40],
@@ -85,11 +86,11 @@ const SKYLINE: SteppedTower[] = [
 
 /** Setts in courses that deepen as they come nearer. */
 function promenade(tile: Tile, random: Random, top: number, courses: readonly number[]): void {
-  const { light, base, shade, deep } = isWinter(tile) ? FROSTED_SETTS : SETTS;
+  const { light, base, shade: joint, deep } = isWinter(tile) ? FROSTED_SETTS : SETTS;
   tile.rect(0, top, tile.width, 1, SANDSTONE.light).rect(0, top + 1, tile.width, tile.height, deep);
   let y = top + 2;
   for (const depth of courses) {
-    tile.rect(0, y, tile.width, depth, shade);
+    tile.rect(0, y, tile.width, depth, joint);
     const length = depth > 3 ? 16 : 8;
     for (let x = (y * 5) % length, end = x + tile.width; x < end; x += length) {
       const colour = random() < 0.25 ? light : base;
@@ -115,11 +116,12 @@ function paintLake(tile: Tile, night: boolean, random: Random): void {
     .rect(50, 69, 218, 5, grass.base)
     .rect(50, 69, 218, 1, grass.light)
     .rect(50, 74, 218, 1, grass.deep);
-  for (const x of [8, 56, 92]) bankTree(tile, x);
+
+  shade(tile, 60, 75, 200, 2);
   archBridge(tile, night, 32, 75, 29);
   for (const x of [1, 63]) tile.oval(x, 73, 8, 1, grass.base).rect(x - 6, 72, 12, 1, grass.light);
 
-  reflections(tile, random, [75, 96]);
+  ripples(tile, random, [75, 96]);
   if (night) for (const x of [13, 51]) lampTrail(tile, x, 79);
 }
 
@@ -145,8 +147,14 @@ function paintPromenade(tile: Tile, night: boolean, random: Random): void {
   nearBank(tile, random);
   promenade(tile, random, 98, [2, 3, 3, 4, 4, 4]);
   carousel(tile, night, 94, 97);
-  greatTree(tile, { x: 154, foot: 93, fork: 62, radius: 25 });
-  if (!isWinter(tile))
+  greatTree(tile, {
+    x: 154,
+    foot: 93,
+    fork: 62,
+    radius: 25,
+    autumn: tinted(GINKGO, MAPLE.base, 0.3),
+  });
+  if (!isWinter(tile) && !night)
     for (const patch of [
       [140, 101, 20, 2],
       [126, 105, 6, 1],
@@ -182,9 +190,15 @@ export const cityPark: Place = {
         wheelLegs(tile, 228, 28, 38);
       },
       movers: [bigWheel(228, 28, 20)],
-      passersBy: overhead(28, ['balloon', 'geese', 'biplane']),
+      passersBy: overhead(29, ['balloon', 'geese', 'biplane']),
     },
-    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 60, 7) },
+    {
+      speed: 0.25,
+      paint: (tile, _night, random) => {
+        treeLine(tile, random, 60, 7);
+        for (const x of [13, 53, 96]) bankTree(tile, x);
+      },
+    },
     { speed: 0.5, paint: paintLake, movers: [onTheLake(18, 80)] },
     {
       speed: 1,
@@ -205,7 +219,7 @@ export const cityPark: Place = {
         for (const x of [30, 112, 226])
           steppedTower(tile, random, 30, {
             x,
-            wall: 0xf0dcc8,
+            wall: 0xdcc4bc,
             blocks: [
               [4, 15],
               [2, 11],
@@ -225,7 +239,7 @@ export const cityPark: Place = {
           archBridge(tile, night, x, 34, 14);
           for (const side of [-17, 17]) leafyTree(tile, x + side, 33, 13);
         }
-        reflections(tile, random, [34, 39]);
+        ripples(tile, random, [34, 39]);
       },
     },
     {

@@ -27,7 +27,7 @@ export function steppedTower(
 ): void {
   const face = tile.night ? mix(wall, 0x6868b8, 0.6) : wall;
   const [side, pane, ledge] = [
-    mix(face, 0x6878c0, 0.45),
+    mix(face, 0x5868b8, 0.5),
     mix(face, 0x6884c4, 0.4),
     mix(face, 0xfffcf0, 0.5),
   ];
@@ -78,7 +78,7 @@ export function bigWheel(x: number, y: number, radius: number): Mover {
   const cabin = radius > 12 ? CABINS.large : CABINS.small;
   const frames = (night: boolean): Pixels[] =>
     paintFrames(4, middle * 2 + 1, middle * 2 + 4, (frame, step) => {
-      const [rim, strut] = night ? [glow(0xf27ac0), glow(0x6860b8)] : [0xd85878, 0xf0ecf8];
+      const [rim, strut] = night ? [glow(0xf27ac0), glow(0x6860b8)] : [0xb83860, 0x7878b8];
       const paints = night
         ? { r: AMBER, g: LAMP_CORE, k: rim }
         : { r: GOLD.base, g: TEAL.shade, k: rim };

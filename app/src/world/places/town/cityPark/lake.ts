@@ -4,12 +4,13 @@ import type { Season } from '@core/seasons';
 import { glow, mix } from '../../../pixels/colour';
 import { lamplit } from '../../../pixels/light';
 import type { Mover } from '../../place';
+import { shade as darken } from '../../terrain/daylight';
 import { flipbook } from '../../terrain/drawing';
 import { streaks, type Span } from '../../terrain/land';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE, under } from '../../terrain/lights';
 import { isWinter, SNOW } from '../../terrain/seasonal';
-import { mirror } from '../../terrain/water';
+
 import type { Tile } from '../../Tile';
 import { IRON } from '../street';
 import { parkPaints, SANDSTONE } from './paints';
@@ -25,17 +26,10 @@ export function openWater(tile: Tile, [top, bottom]: Span): void {
   });
 }
 
-/** Paint the far bank first. */
-export function reflections(tile: Tile, random: Random, [shore, bottom]: Span): void {
-  mirror(tile, { shore, depth: bottom - shore, squash: 1.4, strength: tile.night ? 0.6 : 0.34 });
-  streaks(
-    tile,
-    random,
-    bottom - shore,
-    [shore + 1, bottom - 1],
-    [3, 8],
-    [isWinter(tile) ? SNOW.light : 0xc0e8f8],
-  );
+/** Light on the water, or the scratches of skates. */
+export function ripples(tile: Tile, random: Random, [top, bottom]: Span): void {
+  const colour = isWinter(tile) ? SNOW.light : 0xb0e0f8;
+  streaks(tile, random, (bottom - top) * 2, [top + 1, bottom - 1], [3, 8], [colour]);
 }
 
 /** One stone arch, centred on `x`, that lands `reach` to either side. */
@@ -59,6 +53,10 @@ export function archBridge(
       riseOf(span, reach * 0.34),
       riseOf(span + parapet * 0.7, reach * 0.43),
     ];
+    // Its image is flat and dark, so that boats stay clear against it.
+    for (let row = opening; row < waterline - deck + parapet; row++)
+      if (row % 4 !== 3 || (column + reach + row * 3) % 11 < 7)
+        darken(tile, left + ((row >> 1) % 2), waterline + row, 1);
     for (let y = deck; y < waterline - opening; y++) {
       const isJoint = y % 3 === 0 || (column + 60 + Math.floor(y / 3) * 3) % 6 === 0;
       const stone =

@@ -118,7 +118,7 @@ function porch(tile: Tile, night: boolean, x: number, foot: number): void {
 export function victorian(tile: Tile, night: boolean, x: number, foot: number): void {
   const at = (...outline: number[]): Outline => moved(x, foot, outline);
   const paints = streetPaints(night);
-  shadeShape(tile, at(0, -2, 56, 0, 50, 4, -10, 4, -8, 0));
+  if (!night) shadeShape(tile, at(0, -2, 55, 0, 38, 11, 20, 15, 12, 12, -10, 12, -13, 8));
   fill(tile, at(4, -46, 30, -46, 30, 0, 4, 0), boards(BUTTER));
   tile.rect(x + 4, foot - 46, 1, 42, TRIM.base);
   stand(tile, x + 10, foot - 34, SHUTTERED, paints);
@@ -152,7 +152,7 @@ export function bungalow(tile: Tile, night: boolean, x: number, foot: number): v
   const at = (...outline: number[]): Outline => moved(x, foot, outline);
   const paints = streetPaints(night);
   const roof = scales(roofing(tile, TILES));
-  shadeShape(tile, at(0, -2, 48, 0, 42, 3, -9, 3));
+  if (!night) shadeShape(tile, at(0, -2, 48, 0, 39, 6, 6, 11, -11, 6));
   fill(tile, at(46, -24, 72, -24, 72, 0, 46, 0), boards(BLUE));
   tile.rect(x + 50, foot - 18, 21, 19, TRIM.light);
   for (let y = foot - 17; y < foot; y += 4) tile.rect(x + 51, y, 19, 1, TRIM.shade);
@@ -196,12 +196,18 @@ export function bungalow(tile: Tile, night: boolean, x: number, foot: number): v
 
 /** Built round a trunk at `x`, with its floor on row `deck` and a ladder down to `foot`. */
 export function treeHouse(tile: Tile, night: boolean, x: number, deck: number, foot: number): void {
-  const roof = roofing(tile, TILES);
+  const roof = roofing(tile, BLUE);
   shade(tile, x - 6, deck + 1, 13, 5);
   for (const side of [-1, 1])
     for (const thick of [0, 1])
       tile.line(x + side * 13, deck + thick, x + side * 4, deck + 9 + thick, WOOD.shade);
-  stand(tile, x - 19, deck, TREE_HOUSE, { ...streetPaints(night), R: roof.light, r: roof.base });
+  stand(tile, x - 19, deck, TREE_HOUSE, {
+    ...streetPaints(night),
+    R: roof.light,
+    r: roof.base,
+    q: roof.shade,
+    Q: SHINGLES.deep,
+  });
   for (let y = deck + 10; y < foot - 2; y += 4)
     tile.rect(x - 2, y, 6, 1, 0xf0c888).rect(x - 2, y + 1, 6, 1, WOOD.deep);
   if (night) castLight(tile, { x, y: deck - 2, radiusX: 36, strength: 0.75 });

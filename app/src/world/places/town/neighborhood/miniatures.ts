@@ -1,9 +1,9 @@
 // The houses of the strip and of the next street.
-import { rowsOf } from '../../terrain/drawing';
+import { rowsOf, stand } from '../../terrain/drawing';
 import { glass } from '../../terrain/lights';
 import { roofing } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { BLUE, BUTTER, ROSE, SHINGLES, TILES, TRIM } from './paints';
+import { BLUE, BUTTER, ROSE, SHINGLES, streetPaints, TILES, TRIM } from './paints';
 
 const SMALL_HOUSES = [
   `
@@ -58,4 +58,18 @@ export function smallHouse(
     c: TILES.shade,
     d: boards === BLUE ? TILES.base : SHINGLES.base,
   });
+}
+
+const SMALL_TREE_HOUSE = `
+  ..ttTTTTT..
+  .tttttTTTT.
+  ..doOOOOO..
+  ..doGgOkO..
+  ..doggOkO..
+  OOOOOOOOOOO
+  .o.o.......
+  .OOO.......`;
+
+export function smallTreeHouse(tile: Tile, night: boolean, x: number, foot: number): void {
+  stand(tile, x - 5, foot, SMALL_TREE_HOUSE, streetPaints(night));
 }

@@ -1,6 +1,6 @@
 import { between, pickOne, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
-import { type Colour, type Ramp } from '../../../pixels/colour';
+import { mix, type Colour, type Ramp } from '../../../pixels/colour';
 import { border, greatTree, hedge, shrub } from '../../gardens/plants';
 import { fill, shadeOval } from '../../gardens/shapes';
 import type { Place } from '../../place';
@@ -15,6 +15,7 @@ import { smoke } from '../../terrain/movers';
 import { overhead, passing } from '../../terrain/passersBy';
 import { isWinter, litter, turf, turfColour } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
+
 import { lampPost, paving } from '../street';
 import {
   BY_THE_STEPS,
@@ -26,7 +27,7 @@ import {
   swing,
 } from './gardenLife';
 import { bungalow, treeHouse, victorian } from './houses';
-import { smallHouse } from './miniatures';
+import { smallHouse, smallTreeHouse } from './miniatures';
 import { streetPaints, TRIM } from './paints';
 
 const PAVEMENT = 0xe4d4c0;
@@ -62,11 +63,20 @@ const WATER_TOWER = `
 function paintHillside(tile: Tile, night: boolean, random: Random, y: number, size: number): void {
   const ridge = rolling(random, y, size * 1.5, 2);
   if (size > 2)
-    stand(tile, 234, ridge(240) + 1, WATER_TOWER, { l: 0xa8c4e4, s: 0x7890c0, r: 0xe07888 });
-  hills(tile, ridge, y + size * 7, turfColour(tile, 0xb0d8bc), turfColour(tile, 0x90c0b4));
+    stand(tile, 234, ridge(240) + 1, WATER_TOWER, {
+      l: 0xc8dcf0,
+      s: 0x7088bc,
+      r: 0xe07888,
+    });
+  if (size > 2 && night)
+    castLight(tile, { x: 240, y: ridge(240) - 12, radiusX: 18, strength: 0.4 });
+  const [sunny, shaded] = isWinter(tile)
+    ? [0xd0dcf4, 0xa8b8e0]
+    : [turfColour(tile, 0xb0d8bc), turfColour(tile, 0x90c0b4)];
+  hills(tile, ridge, y + size * 7, sunny, shaded);
   along(random, [size * 3, size * 6], (x) => {
     const top = ridge(x) + between(random, 1, size * 2);
-    tile.oval(x + size * 2 + 1, top + 1, size >> 1, size >> 1, 0x74aca4);
+    tile.oval(x + size * 2 + 1, top + 1, size >> 1, size >> 1, mix(shaded, 0x386880, 0.35));
     tile.rect(x, top, size + 2, size - 1, 0xe8e4dc);
     fill(
       tile,
@@ -139,7 +149,7 @@ function paintStreet(tile: Tile, night: boolean, random: Random): void {
   for (const x of [82, 182]) gardenPath(tile, x, 5, isWinter(tile) ? PACKED_SNOW : BRICKS);
   tile.rect(207, 90, 24, 10, 0xa8a8bc).rect(206, 95, 26, 5, 0xb8b4c4);
   if (tile.season === 'spring' || tile.season === 'summer') hopscotch(tile, 126, 103);
-  if (!isWinter(tile))
+  if (!isWinter(tile) && !night)
     for (const patch of [
       [14, 102, 17, 2],
       [2, 106, 7, 1],
@@ -203,23 +213,24 @@ export const neighborhood: Place = {
       paint: (tile, night) => {
         tile.rect(0, 35, tile.width, 4, turf(tile, GRASS).base);
         [4, 46, 88, 132, 172, 216].forEach((x, number) => {
-          leafyTree(tile, x + 34, 35, 16 + (number % 3) * 3);
+          leafyTree(tile, x + 34, 35, [16, 24, 19][number % 3]!);
           smallHouse(tile, night, x, 36, number);
+          if (number % 3 === 1) smallTreeHouse(tile, night, x + 34, 31);
           if (night) castLight(tile, { x: x + 14, y: 32, radiusX: 17, radiusY: 11, strength: 0.6 });
         });
       },
-      movers: [smoke(62, 25, 9), smoke(186, 22, 9)],
+      movers: [smoke(62, 25, 9), smoke(232, 25, 9)],
     },
     {
       speed: 1,
       paint: (tile, night, random) => {
         paving(tile, random, { top: 40, courses: [4], slab: 16, colour: PAVEMENT });
         tile.rect(0, 38, tile.width, 2, turf(tile, GRASS).shade);
-        for (const x of [28, 112, 196]) {
+        for (const x of [28, 110, 198]) {
           picketFence(tile, x, x + 18, 39, 4);
           stand(tile, x + 24, 39, '..r BBB bbb .w. .w. .w.', streetPaints(night));
-          shrub(tile, x - 4, 38, 3, 0xf890c0);
-          lampPost(tile, night, x + 54, 40, 14, 'gas');
+
+          lampPost(tile, night, x + 53, 40, 14, 'gas');
         }
       },
     },
