@@ -79,6 +79,9 @@ const NIGHT_LAYERS: CloudBox[] = [
   [222, 42, 70, 14],
 ];
 
+/** Over heaps that are too low to show behind the land. */
+const LONE_LAYER: CloudBox = [134, 20, 62, 19];
+
 /** `land` is the farthest tile of a stage, already in the light of the hour. */
 export function withCloudscape(
   land: Pixels,
@@ -101,9 +104,10 @@ export function withCloudscape(
 
   const hasRainbow = character.rainbows && season === 'spring' && !night && !twilight;
   if (hasRainbow) rainbow(sky, 62, top + HORIZON - 4, 66);
-  for (const [x, foot, width, height] of night ? NIGHT_LAYERS : scape.layers)
-    hang(stratus(width, height, tones.slice(0, 4), random), x, foot);
   const growth = character.towers ?? 0.88 + random() * 0.14;
+  const byDay = scape.layers.length === 0 && growth < 0.65 ? [LONE_LAYER] : scape.layers;
+  for (const [x, foot, width, height] of night ? NIGHT_LAYERS : byDay)
+    hang(stratus(width, height, tones.slice(0, 4), random), x, foot);
   for (const [x, foot, width, height] of night ? [] : scape.heaps)
     hang(cumulus(width, Math.round(height * growth), tones, random), x, foot);
   return sky.draw(0, sky.height - land.height, land);

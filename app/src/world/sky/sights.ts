@@ -67,7 +67,7 @@ export const SIGHTS = {
       const { height } = pixels;
       const middleAt = (y: number): number =>
         sky.width * 0.56 - (y * 0.5 + y * y * 0.004) * (sky.width / height) * 0.9;
-      const swellAt = (y: number): number => Math.min(1, 0.4 + (y / height) * 1.5);
+      const swellAt = (y: number): number => Math.min(1, 0.16 + (y / height) * 2.2);
       const veils = [
         sheer(0x7888f8, 0.09),
         sheer(0x8890ff, 0.19),
@@ -91,7 +91,7 @@ export const SIGHTS = {
             (1 - Math.abs(out) / (30 * swell)) *
             Math.min(swell, 0.3 + (height - y) / 50) *
             (1 - lane * 0.62);
-          const level = Math.floor(glow * (5.6 + clouds * 1.1) - 0.5 + ((x + y) & 1) * 0.35);
+          const level = Math.floor(glow * (5.6 + clouds * 1.1) - 0.3);
           if (level >= 0) pixels.dot(x, y, veils[Math.min(4, level)]!);
         }
       }

@@ -125,7 +125,7 @@ export function bush(
   foliage(tile, seededRandom(x), x, foot - rise, radius, rise, tones);
 }
 
-export const FAR_LEAVES: Leaves = {
+const FAR_LEAVES: Leaves = {
   light: 0x9cd098,
   base: 0x72b488,
   shade: 0x589c80,

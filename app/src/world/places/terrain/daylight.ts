@@ -1,4 +1,4 @@
-// Shadow, sunlight and haze, laid over what is already painted. The sun is at the upper right.
+// Shadow and haze, laid over what is already painted. The sun is at the upper right.
 import { channels, CLEAR, isGlowing, mix, rgb, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import { STRIP } from '../place';
@@ -59,19 +59,6 @@ export function withShadow(tile: Pixels, foot: number, paint: () => void, length
       const offset = row * width + ((column + width) % width);
       if (cells[offset] === before[offset]) shade(tile, column, row, 1);
     }
-  }
-}
-
-/** Sunlight along the top and the right of every shape above row `bottom`. By day only. */
-export function sunRim(tile: Pixels, bottom: number, share = 0.35): void {
-  const { cells, width } = tile;
-  const clear = CLEAR;
-  for (let offset = Math.max(width, tile.firstPainted()); offset < bottom * width; offset++) {
-    const colour = cells[offset]!;
-    if (colour === clear || (cells[offset - width] !== clear && cells[offset + 1] !== clear))
-      continue;
-    if (!isGlowing(colour) && cells[offset - 1] !== clear)
-      cells[offset] = mix(colour, 0xfff4c8, share);
   }
 }
 

@@ -44,18 +44,6 @@ export const ELECTRIC: Glare = {
   air: [0xc8f8ff, 0x60b8f8],
   stain: 0.22,
 };
-export const SCREEN: Glare = {
-  white: [0xa8e0ff, 0x78b0f8, 0x8088e0],
-  shares: [0.8, 0.56, 0.3],
-  air: [0x90d8ff, 0x4890f8],
-  stain: 0.35,
-};
-export const RED_PAPER: Glare = {
-  white: [0xffb888, 0xff7868, 0xd05890],
-  shares: [0.92, 0.64, 0.3],
-  air: [0xff9860, 0xff4858],
-  stain: 0.3,
-};
 export const NEON: Glare = {
   white: [0xffc0e0, 0xff78b8, 0xb860d0],
   shares: [0.9, 0.62, 0.3],
@@ -66,11 +54,5 @@ export const COLD: Glare = {
   white: [0xfffff0, 0xe0f0f0, 0xa8c8f0],
   shares: [1, 0.76, 0.36],
   air: [0xf8fcff, 0xa8d0ff],
-  stain: 0.14,
-};
-export const INDOORS: Glare = {
-  white: [0xfff4c8, 0xffcc90, 0xe8a090],
-  shares: [1, 0.82, 0.44],
-  air: [0xffe070, 0xffa040],
   stain: 0.14,
 };

@@ -2,7 +2,7 @@
 // Lights add up, and are laid on when the tile is finished, so they can be cast in any order.
 import { STRIP } from '../place';
 import type { Tile } from '../Tile';
-import { FIRELIGHT, INDOORS, WARM, type Glare } from './glares';
+import { FIRELIGHT, WARM, type Glare } from './glares';
 import type { Span } from './land';
 
 export * from './glares';
@@ -11,12 +11,8 @@ export * from './glares';
 const POOLS = {
   lantern: [1.3, 1.2, 1],
   globe: [1.45, 1.2, 0.9],
-  tubes: [1.6, 0.95, 0.9],
   hood: [1.15, 1.2, 1.05],
-  rosette: [1.25, 1.1, 0.85],
   cage: [1.3, 1.1, 1],
-  screen: [1, 0.8, 0.6],
-  panel: [1.9, 1.3, 0.85],
 } as const;
 
 export type Housing = keyof typeof POOLS;
@@ -130,12 +126,4 @@ export function lanternGlow(tile: Tile, cone: Cone): void {
   halo(tile, x, y, radius, glare);
   castLight(tile, { x, y, radiusX: radius * 2, strength: 0.35, glare });
   patchOfLight(tile, cone);
-}
-
-/** Lights all that stands between a lamp and the `ground`, such as a desk or a wall. */
-export function spotlight(tile: Tile, { x, y, ground, reach, glare = INDOORS }: Cone): void {
-  for (let row = y; row < ground; row++) {
-    const share = (row - y) / (ground - y);
-    tile.light.addRow(x, row, 4 + reach * 1.5 * share ** 0.7, 1 - share * 0.5, glare);
-  }
 }

@@ -1,9 +1,8 @@
 // Ground and hills. Every shape repeats with the tile, so no seam shows.
 import { between, pickOne, type Random } from '@core/random';
-import { CLEAR, type Colour, type Ramp } from '../../pixels/colour';
+import { CLEAR, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import { TILE_WIDTH } from '../place';
-import { contactShade } from './daylight';
 
 /** The row of a skyline or an edge at each column. */
 export type Contour = (x: number) => number;
@@ -92,19 +91,4 @@ export function bands(
     along(random, [9, 20], (x) => tile.rect(x, y - 1, between(random, 3, 10), 1, colour));
     along(random, [14, 30], (x) => tile.rect(x, y, between(random, 2, 6), 1, colours[index - 1]!));
   });
-}
-
-/** A stone with a sunlit top, a face toward the sun and a face away from it. */
-export function boulder(tile: Pixels, x: number, foot: number, size: number, tones: Ramp): void {
-  contactShade(tile, x - 1, foot, size + 1);
-  for (let row = 0; row <= size; row++) {
-    const share = row / (size + 0.6);
-    const [left, right] = [1 - share ** 1.5 * 0.95, 1 - share ** 3 * 0.75].map((reach) =>
-      Math.round(size * reach),
-    ) as [number, number];
-    const edge = Math.round(size * (0.2 - share * 0.7));
-    tile.rect(x - left, foot - row, left + right + 1, 1, row === 0 ? tones.deep : tones.shade);
-    if (row > 0) tile.rect(x + edge, foot - row, right - edge + 1, 1, tones.base);
-    if (share > 0.55) tile.rect(x + edge + 1, foot - row, right - edge, 1, tones.light);
-  }
 }

@@ -1,9 +1,9 @@
 import { seededRandom } from '@core/random';
-import { CLEAR, glow, isGlowing, type Colour } from '../../pixels/colour';
+import { glow, isGlowing, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import type { Tile } from '../Tile';
 import { scatter, type Span } from './land';
-import { castLight, coneOfLight, lanternGlow, RED_PAPER, WARM } from './lampLight';
+import { castLight, coneOfLight, lanternGlow } from './lampLight';
 
 export const LAMP = glow(0xffd36b);
 export const LAMP_CORE = glow(0xfff4c2);
@@ -32,17 +32,6 @@ export function lanternPost(
     coneOfLight(tile, { x: x + 5, y: top + 6, ground: foot + 8, reach: 22, housing: 'lantern' });
   const palette = { k: 0x3f2a2c, ...glass(night) };
   tile.stamp(x + 3, top + 2, ['..k..', 'kkkkk', 'gGGGg', 'gGGGg', 'ggGgg', '.kkk.'], palette);
-}
-
-/** For night only: moonlight along the top of every shape above row `bottom`. */
-export function moonRim(tile: Tile, bottom: number, colour: Colour = 0x5468a8): void {
-  const { cells, width } = tile;
-  for (let offset = width; offset < bottom * width; offset++) {
-    const below = cells[offset + width]!;
-    // CLEAR has the glow bit too, so this passes over empty cells as well as lamps.
-    if (isGlowing(cells[offset]!) || below === CLEAR) continue;
-    if (cells[offset - width] === CLEAR) cells[offset] = glow(colour);
-  }
 }
 
 const GLOW_WORM = { heart: glow(0xf4ffa8), aura: glow(0x78b060) };
@@ -77,27 +66,10 @@ export function stringLights(
   }
 }
 
-const PAPERS = {
-  amber: { housing: 'cage', glare: WARM, lit: glass(true), unlit: { g: 0xffb04a, G: 0xffd98a } },
-  red: {
-    housing: 'rosette',
-    glare: RED_PAPER,
-    lit: { g: glow(0xff6860), G: glow(0xffc8a0) },
-    unlit: { g: 0xe8503c, G: 0xff9070 },
-  },
-} as const;
-
 /** A paper lantern on a cord tied at `x`, `y`, over the stage's path. */
-export function hangLantern(
-  tile: Tile,
-  night: boolean,
-  x: number,
-  y: number,
-  paper: keyof typeof PAPERS = 'amber',
-): void {
-  const { housing, glare, lit, unlit } = PAPERS[paper];
-  const palette = { k: 0x3f2a2c, ...(night ? lit : unlit) };
-  if (night) lanternGlow(tile, { x, y: y + 7, ground: 103, reach: 18, glare, housing });
+export function hangLantern(tile: Tile, night: boolean, x: number, y: number): void {
+  const palette = { k: 0x3f2a2c, ...(night ? glass(true) : { g: 0xffb04a, G: 0xffd98a }) };
+  if (night) lanternGlow(tile, { x, y: y + 7, ground: 103, reach: 18, housing: 'cage' });
   tile.rect(x, y, 1, 4, palette.k);
   tile.stamp(x - 2, y + 4, ['.kkk.', 'gGGgg', 'gGGgg', 'ggggg', '.ggg.', '.kkk.'], palette);
 }

@@ -106,12 +106,6 @@ const DRAWINGS = {
     rr..ttt.c..bbb.crr|rr..tttc...bbbc.rL
     .rrrrrrrrcrrrrrrc.|.rrrrrcrrrrrrcrrr.
     w.qqqqqqqqqqqqqq.w|.wqqqqqqqqqqqqqqw.`,
-  dolphins: `
-    ......b.........|................|................
-    ....bbbbb.......|.............b..|................
-    ..bbbbmmbbb.....|...........bbbb.|................
-    .bb......mbb....|.........bbbmmbb|....b...........
-    wbw.............|..w.w...wbw....b|..wbbbw......w.w`,
 };
 
 const PACES: Record<keyof typeof DRAWINGS, [drift: number, frameMs: number]> = {
@@ -131,7 +125,6 @@ const PACES: Record<keyof typeof DRAWINGS, [drift: number, frameMs: number]> = {
   ostrich: [16, 220],
   skater: [9, 520],
   canoe: [3, 620],
-  dolphins: [7, 420],
 };
 
 /** These have no lamps to fly by. */

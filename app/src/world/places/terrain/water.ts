@@ -10,27 +10,6 @@ export function water(tile: Pixels, random: Random, rows: Span, depths: readonly
   streaks(tile, random, (rows[1] - rows[0]) * 2, [rows[0] + 1, rows[1] - 1], [3, 9], depths);
 }
 
-/** Mirrors what stands above the `shore` row into the water below, broken up by ripples. */
-export function reflect(
-  tile: Pixels,
-  shore: number,
-  depth: number,
-  tint: Colour,
-  squash = 1,
-): void {
-  const tinted = new Map<Colour, Colour>();
-  for (let row = 0; row < depth; row++) {
-    if (row > depth / 3 && row % 3 === 2) continue;
-    const sway = [0, 1, 0, -1][row % 4]!;
-    for (let x = 0; x < tile.width; x++) {
-      const colour = tile.at(x + sway, shore - 1 - Math.floor(row * squash));
-      if (colour === CLEAR) continue;
-      if (!tinted.has(colour)) tinted.set(colour, mix(colour, tint, 0.5));
-      tile.dot(x, shore + row, tinted.get(colour)!);
-    }
-  }
-}
-
 export interface Mirror {
   /** The first row of water, and how many rows the image reaches down. */
   shore: number;

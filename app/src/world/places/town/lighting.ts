@@ -1,7 +1,7 @@
-// How lamps, windows and floodlights change a town after dark.
+// How lamps and windows change a town after dark.
 import type { Random } from '@core/random';
-import { channels, glow, isGlowing, rgb, type Colour, type Ramp } from '../../pixels/colour';
-import { LAMP, type Light } from '../terrain/lights';
+import { channels, glow, isGlowing, rgb, type Colour } from '../../pixels/colour';
+import { LAMP } from '../terrain/lights';
 
 export const AMBER = glow(0xf0a04b);
 export const BEACON = glow(0xff5a5a);
@@ -13,26 +13,9 @@ export function streetlit(colour: Colour): Colour {
   return glow(rgb(10 + red * 0.68, 10 + green * 0.6, 32 + blue * 0.52));
 }
 
-/** A surface under warm floodlights. */
-export function floodlit(colour: Colour): Colour {
-  if (isGlowing(colour)) return colour;
-  const [red, green, blue] = channels(colour);
-  return glow(rgb(10 + red * 0.9, 6 + green * 0.74, 30 + blue * 0.46));
-}
-
 /** At night, `share` of the windows have someone at home. */
 export function paneColour(day: Colour, night: boolean, random: Random, share = 0.6): Colour {
   const roll = random();
   if (!night || roll > share) return day;
   return roll < share * 0.35 ? AMBER : LAMP;
 }
-
-export const tonesUnder = (light: Light, night: boolean, tones: Ramp): Ramp =>
-  night
-    ? {
-        light: light(tones.light),
-        base: light(tones.base),
-        shade: light(tones.shade),
-        deep: light(tones.deep),
-      }
-    : tones;
