@@ -4,18 +4,21 @@ import { channels, CLEAR, rgb, type Colour } from '../pixels/colour';
 import type { Pixels } from '../pixels/Pixels';
 
 const RIM = 0xf89848;
+const PALE = 140;
 
 export const isFirelit = ({ cues }: Walk, time: number): boolean =>
   cues.some(({ art, from, to }) => art.warmsFigures && from <= time && time < to);
 
+/** Only pale colours, which show it most, since on a phone each new colour costs a view. */
 export function warmed(colour: Colour): Colour {
   const [red, green, blue] = channels(colour);
+  if (Math.min(red, green, blue) < PALE) return colour;
   return rgb(14 + red * 1.04, 2 + green * 0.9, blue * 0.72);
 }
 
 const pictures = new WeakMap<Pixels, Pixels>();
 
-/** Warmer all over, with a bright edge just inside the outline on the side that it faces. */
+/** Warmed, with a bright edge just inside the outline on the side that it faces. */
 export function firelit(figure: Pixels, facing: Facing): Pixels {
   let lit = pictures.get(figure);
   if (lit) return lit;
