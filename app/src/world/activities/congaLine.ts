@@ -1,7 +1,7 @@
 import { isBaby } from '../chapter/company';
-import { line } from '../chapter/formations';
+import { LANES, line } from '../chapter/formations';
 import { paceOf, type Performer } from '../chapter/Performer';
-import { TICKER_TAPE, tetheredBalloons } from '../props/carnival';
+import { DRUMS, TICKER_TAPE, tetheredBalloons } from '../props/carnival';
 import { NOTES } from '../props/effects';
 import { haze } from './sidelines';
 import { DEPTH, type Troupe } from './Troupe';
@@ -33,8 +33,9 @@ function danceBar(
 }
 
 export function congaLine(troupe: Troupe): number {
-  const { people, pets, middle } = troupe;
+  const { people, pets } = troupe;
   const setUpAt = troupe.time;
+  const isLong = people.length > 4;
   const spacing = people.length > 5 ? 17 : 19;
   const length = (people.length - 1) * spacing;
   const petsLength = pets.length * PETS.spacing;
@@ -43,11 +44,16 @@ export function congaLine(troupe: Troupe): number {
   const whole = length + (petsJoin ? petsLength : 0);
   const barsAcross = Math.min(4, Math.floor((FLOOR_WIDTH - whole) / CONGA.steps));
   const headX = Math.round((whole - barsAcross * CONGA.steps) / 2);
-  const lane = petsJoin || pets.length === 0 ? 105 : 101 - Math.max(0, people.length - 2);
+  const lane = isLong
+    ? LANES.far - 1
+    : petsJoin || pets.length === 0
+      ? LANES.back - 1
+      : LANES.far + 1;
+  troupe.fanOut();
   const dancers = troupe.send(people, line(people.length, [headX, lane], spacing));
   const firstPetX = petsJoin
     ? headX - length - PETS.spacing
-    : (petsLength - PETS.spacing - CONGA.steps) / 2;
+    : (petsLength - PETS.spacing - barsAcross * CONGA.steps) / 2;
   troupe.send(pets, line(pets.length, [firstPetX, PETS.row], PETS.spacing));
   if (petsJoin) for (const pet of pets) pet.go(pet.x, lane + people.length);
   const start = troupe.time;
@@ -58,7 +64,7 @@ export function congaLine(troupe: Troupe): number {
     for (const one of troupe.everyone) one.face(way > 0 ? 'right' : 'left');
     // On turning round, the line steps so that the new leader is the furthest back.
     inOrder.forEach((dancer, rank) =>
-      dancer.play('cheer', from - dancer.time, dancer.x, lane + rank),
+      dancer.play('starJump', from - dancer.time, dancer.x, lane + rank),
     );
     troupe.ready();
     const leader = inOrder[0]!;
@@ -70,8 +76,11 @@ export function congaLine(troupe: Troupe): number {
 
   const span = [setUpAt, troupe.time + 300] as const;
   haze(troupe, span);
-  for (const side of [-1, 1])
-    troupe.set(tetheredBalloons(1 + side), span, [side * (middle - 14), 96], DEPTH.backdrop);
-  troupe.set(TICKER_TAPE, [start, span[1]], [0, 76], DEPTH.backdrop);
+  for (const side of [-1, 1]) {
+    // A long line needs the back corners, so it has drums in the front ones.
+    if (isLong) troupe.set(DRUMS, span, [side * 45, PETS.row + 1]);
+    else troupe.set(tetheredBalloons(1 + side), span, [side * 51, 95], DEPTH.backdrop);
+  }
+  troupe.set(TICKER_TAPE, [start, span[1]], [0, 76], DEPTH.floor);
   return start + CONGA.turnMs + STEPS_MS + CONGA.kickMs * 0.6;
 }

@@ -59,7 +59,7 @@ export function danceParty(troupe: Troupe): number {
   const start = troupe.time;
 
   dancers.forEach((dancer, rank) => {
-    // Neighbours are a beat apart, so that one points while the other pumps both fists.
+    // Neighbours are a beat apart, so that one points while the other throws up both hands.
     const beat = start - (rank % 2) * BEAT_MS;
     dancer.face('right').play('disco', start + BAR_MS - dancer.time, dancer.x, dancer.y, beat);
     dancer.face('left').play('disco', BAR_MS / 2, dancer.x, dancer.y, beat);

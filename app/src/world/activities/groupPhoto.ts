@@ -49,7 +49,7 @@ function arrange(troupe: Troupe): Sitting {
   // Among equals those nearest the middle sit, since they have the least way to go.
   const aside = (person: Performer): number => Math.abs(person.x - middle);
   const byHeight = [...people].sort((a, b) => statureOf(b) - statureOf(a) || aside(b) - aside(a));
-  const atBack = Math.min(4, Math.ceil((people.length + pets.length) / 2), people.length - 1);
+  const atBack = Math.min(4, Math.ceil((people.length + pets.length + 1) / 2), people.length - 1);
   const tall = byHeight.slice(0, people.length > mostInOne ? Math.max(3, atBack) : mostInOne);
   const small = byHeight.slice(tall.length);
   const hasTwoRows = small.length > 0;

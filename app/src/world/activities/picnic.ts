@@ -28,10 +28,10 @@ interface Layout {
 const LAYOUTS: Layout[] = [
   { seats: [[-10, 102]], width: 88, basket: [16, 102], cake: [-11, 114], front: [6, 30, -29] },
   { seats: [[-22, 102], [22, 102]], width: 100, basket: [0, 102], cake: [-12, 114], front: [7, 33, -35] },
-  { seats: [[-31, 102], [-6, 99], [28, 100]], width: 112, basket: [-11, 114], cake: [11, 104], front: [11, 37, -38] },
+  { seats: [[-34, 103], [-10, 99], [30, 99]], width: 114, basket: [10, 103], cake: [-13, 114], front: [8, 41, -38] },
   { seats: [[-37, 102], [-13, 98], [13, 98], [37, 102]], width: 120, basket: [-9, 114], front: [12, 37, -33] },
   { seats: [[-45, 114], [-33, 99], [-11, 98], [11, 98], [35, 100]], width: 122, basket: [-2, 114], front: [19, 42, -23] },
-  { seats: [[-46, 114], [-35, 98], [-12, 97], [12, 97], [35, 98], [46, 114]], width: 124, basket: [-2, 108], front: [1, 23, -23] },
+  { seats: [[-46, 114], [-35, 98], [-12, 97], [12, 97], [35, 98], [46, 114]], width: 124, basket: [-1, 106], front: [1, 23, -23] },
 ];
 
 /** A pet snatches the sandwich at `x`, trots back with it, and shows it off. */
@@ -69,7 +69,8 @@ export function picnic(troupe: Troupe): number {
   troupe.seatPets(lairs);
   for (const pet of pets) pet.go(pet.x, FRONT);
 
-  const toastAt = troupe.time + BEATS.course;
+  const seatedAt = troupe.time;
+  const toastAt = seatedAt + BEATS.course;
   const secondsAt = toastAt + BEATS.toast;
   const theftAt = secondsAt + BEATS.course;
   const laughAt = theftAt + BEATS.gasp;
@@ -103,9 +104,10 @@ export function picnic(troupe: Troupe): number {
       [layout.seats[0]![0] + (people.length > 1 ? 15 : -9), 96],
       DEPTH.backdrop,
     );
-  troupe.set(BASKET, span, layout.basket);
-  if (layout.cake) troupe.set(CAKE, span, layout.cake);
-  troupe.flash(LONG_SANDWICH, [laidAt + 300, theftAt], middle + prize, FRONT);
+  const meal = [seatedAt - 300, span[1]] as const;
+  troupe.set(BASKET, meal, layout.basket);
+  if (layout.cake) troupe.set(CAKE, meal, layout.cake);
+  troupe.flash(LONG_SANDWICH, [seatedAt, theftAt], middle + prize, FRONT);
   const atBack = diners.filter(({ y }) => y < FRONT);
   for (const { x, y, facing } of atBack.filter(({ role }) => !isBaby(role))) {
     const way = facing === 'left' ? -1 : 1;
@@ -113,6 +115,6 @@ export function picnic(troupe: Troupe): number {
   }
   const witness = atBack.at(-1)!;
   troupe.flash(STARTLE, [theftAt, laughAt], witness.x + 4, witness.y - 27);
-  troupe.set(HEARTS, [laughAt, end + 300], [witness.x - middle, witness.y - 26], DEPTH.air);
+  troupe.flash(HEARTS, [laughAt, end], witness.x, witness.y - 29);
   return toastAt + 700;
 }

@@ -1,15 +1,25 @@
 import { isBaby, isHuman } from '../chapter/company';
 import type { Performer } from '../chapter/Performer';
 import { PERSON_POSES } from '../figures/poses';
-import { BLEACHER_ROWS, bleachers, crestAt, PASS_MS, wavingCrowd } from '../props/stand';
+import { TICKER_TAPE } from '../props/carnival';
+import {
+  BLEACHER_ROWS,
+  bleachers,
+  crestAt,
+  PASS_MS,
+  roaringCrowd,
+  wavingCrowd,
+} from '../props/stand';
 import { haze } from './sidelines';
 import { DEPTH, row, type Troupe } from './Troupe';
 
-const PASSES = 4;
+const FADE_MS = 300;
+const PASSES = 3;
+const ROAR = { jumps: 4, ms: 500, height: 5 };
 const SURGE_MS = PERSON_POSES.surge.frames * PERSON_POSES.surge.frameMs;
 /** The middle of a surge is spent in the air. */
 const LEAP = { ms: 660, height: 6, petHeight: 4 };
-const SEATS = { most: 5, height: 5, row: 109, rowBehindPets: 101, petRow: 116 };
+const SEATS = { most: 5, height: 5, row: 108, rowBehindPets: 101, petRow: 116 };
 
 const standsToCheer = ({ role }: Performer): boolean => isHuman(role) && !isBaby(role);
 
@@ -34,6 +44,7 @@ function ride(fan: Performer, x: number, origin: number, end: number): void {
 export function theWave(troupe: Troupe): number {
   const { people, pets, everyone, middle } = troupe;
   const setUpAt = troupe.time;
+  const origin = setUpAt + FADE_MS;
   // Pets have seats of their own while there are enough, and otherwise sit in front of the stand.
   const seatedPets = everyone.length <= SEATS.most ? pets : [];
   const count = people.length + seatedPets.length;
@@ -56,13 +67,28 @@ export function theWave(troupe: Troupe): number {
     if (!standsToCheer(fan)) fan.until(troupe.time).go(fan.x, y - SEATS.height);
   }
 
-  const firstPass = Math.ceil((troupe.time - setUpAt) / PASS_MS);
-  const end = setUpAt + (firstPass + PASSES) * PASS_MS + SURGE_MS / 2;
-  for (const fan of everyone) ride(fan.face('right'), fan.x - middle, setUpAt, end);
+  const firstPass = Math.ceil((troupe.time - origin) / PASS_MS);
+  const roarAt = origin + (firstPass + PASSES) * PASS_MS;
+  everyone.forEach((fan, rank) => {
+    ride(fan.face('right'), fan.x - middle, origin, roarAt);
+    const pose = isHuman(fan.role) ? 'roar' : 'beg';
+    fan.play(pose, ((rank % 2) * ROAR.ms) / 2);
+    for (let jump = rank % 2; jump < ROAR.jumps; jump++) fan.leap(pose, ROAR.ms, ROAR.height);
+    fan.until(roarAt + ROAR.jumps * ROAR.ms, pose);
+  });
 
-  const [span, foot] = [[setUpAt, end + 300] as const, y + BLEACHER_ROWS.deck - 1];
+  const [span, foot] = [[setUpAt, troupe.time + FADE_MS] as const, y + BLEACHER_ROWS.deck - 1];
+  const behindRail = { x: middle, y: foot - BLEACHER_ROWS.rail + 1 };
   haze(troupe, span);
-  troupe.set(wavingCrowd(width), span, [0, foot - BLEACHER_ROWS.rail + 1], DEPTH.screen);
+  // The crowd has no fade, so it is there only while the stand is solid.
+  troupe.move(wavingCrowd(width), [origin, roarAt], [{ at: setUpAt, ...behindRail }], DEPTH.screen);
+  troupe.move(
+    roaringCrowd(width),
+    [roarAt, troupe.time],
+    [{ at: roarAt, ...behindRail }],
+    DEPTH.screen,
+  );
+  troupe.set(TICKER_TAPE, [roarAt - FADE_MS, span[1]], [0, behindRail.y], DEPTH.backdrop);
   troupe.set(
     bleachers(
       width,
@@ -73,5 +99,5 @@ export function theWave(troupe: Troupe): number {
     [0, foot],
     DEPTH.screen,
   );
-  return setUpAt + firstPass * PASS_MS + crestAt(seats[count >> 1]![0]);
+  return origin + firstPass * PASS_MS + crestAt(seats[count >> 1]![0]);
 }

@@ -38,6 +38,7 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   starJump: [2400],
   skip: [2400],
   poised: [300],
+  roar: [250],
   surge: [110],
   flex: [2400],
   thumbsUp: [2400],

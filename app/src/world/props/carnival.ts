@@ -65,6 +65,36 @@ export function tetheredBalloons(firstColour: number): PropArt {
   return { name: `tethered balloons ${firstColour}`, frameMs: 600, paint };
 }
 
+const DRUM = rowsOf(`
+  .wwwwwww.
+  wwwwwwwww
+  kwwwwwwwk
+  kkkkkkkkk
+  wdaawaalw
+  dwawawawl
+  ddwaaawal
+  ddaaaaaal
+  .yyyyyyy.
+  .daaaaal.
+  ..daaal..
+  ..daaal..
+  .kkkkkkk.`);
+
+/** A tall drum and a short one, which bounce in turn. */
+export const DRUMS: PropArt = {
+  name: 'drums',
+  frameMs: 250,
+  paint: () =>
+    paintFrames(2, 21, 16, (frame, step) => {
+      [0xe8504f, 0x38b4b0].forEach((a, drum) => {
+        const rows = drum ? DRUM.filter((_, row) => row !== 7 && row !== 11) : DRUM;
+        const [d, l] = [mix(a, INK, 0.3), mix(a, 0xfff3c4, 0.35)];
+        const colours = { a, d, l, w: 0xf8e4b8, k: 0x6c4838, y: FESTIVE[1]! };
+        frame.stamp(1 + drum * 10, 15 - rows.length - ((drum + step) % 2), rows, colours);
+      });
+    }).map(outlined),
+};
+
 const SPARKS = ['..y.. ..y.. yywyy ..y.. ..y..', '..... ..y.. .ywy. ..y.. .....'].map(rowsOf);
 
 export const TWINKLE: PropArt = {

@@ -101,14 +101,24 @@ function riseAt(x: number, time: number): number {
   return share < 1 ? Math.cos((share * Math.PI) / 2) : 0;
 }
 
-export function wavingCrowd(width: number): PropArt {
+type Rise = (x: number, step: number, seat: number) => number;
+
+function crowdOf(name: string, width: number, frames: number, riseOf: Rise): PropArt {
   const count = Math.floor((width - 6) / FAN_SPACING);
   const paint = (): Pixels[] =>
-    paintFrames(FRAMES, width, CROWD_HEIGHT, (crowd, step) => {
+    paintFrames(frames, width, CROWD_HEIGHT, (crowd, step) => {
       for (let seat = 0; seat < count; seat++) {
         const x = Math.round((seat - (count - 1) / 2) * FAN_SPACING);
-        paintFan(crowd, (width >> 1) + x, seat, riseAt(x, (step + 0.5) * FRAME_MS));
+        paintFan(crowd, (width >> 1) + x, seat, riseOf(x, step, seat));
       }
     }).map(farOff);
-  return { name: `waving crowd ${width}`, frameMs: FRAME_MS, paint };
+  return { name: `${name} ${width}`, frameMs: FRAME_MS, paint };
 }
+
+export const wavingCrowd = (width: number): PropArt =>
+  crowdOf('waving crowd', width, FRAMES, (x, step) => riseAt(x, (step + 0.5) * FRAME_MS));
+
+export const roaringCrowd = (width: number): PropArt => ({
+  ...crowdOf('roaring crowd', width, 2, (_, step, seat) => ((step + seat) % 2 ? 1 : 0.75)),
+  frameMs: 2 * FRAME_MS,
+});

@@ -70,7 +70,7 @@ const SURGE = [
 export const REVELS = {
   disco: [
     posed([NEAR_ON_HIP, [24, 20, 27, 12, 'fingerUp']], WIDE, 'whoop', { lean: 1, headLean: -2 }),
-    posed(both([6, 24, 5, 18]), KNEE_UP, 'squeal', { lean: -1 }),
+    posed(both([5, 24, 3, 18], 'open'), KNEE_UP, 'squeal'),
     posed([[6, 20, 3, 12, 'fingerUp'], FAR_ON_HIP], WIDE, 'whoop', { lean: -1, headLean: 2 }),
     posed(both([6, 27, 3, 23]), HEEL_UP, 'laugh', { lean: 1, dip: 1 }),
   ],
@@ -141,6 +141,7 @@ export const REVELS = {
     face: beat ? 'laugh' : 'glad',
     farArmInFront: true,
   })),
+  roar: [SURGE[3]!, posed(both([6, 21, 5, 13], 'pompom'), HEEL_UP, 'squeal')],
   surge: [0, 1, 2, 3, 3, 3, 3, 2, 1, 0].map((step) => SURGE[step]!),
 
   flex: held(posed(both([5, 26, 4, 21]), WIDE, 'wink')),
