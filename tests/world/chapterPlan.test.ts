@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { castBetween, castIn } from '@core/chapters';
 import { dayNumber, monthNumberOf } from '@core/days';
 import { canDo } from '@/world/activities/catalogue';
+import { ROOM } from '@/world/chapter/company';
 import { LANES } from '@/world/chapter/formations';
 import { companyAt } from '@/world/chapter/interludes';
 import { itineraryOf, openingMonth, settingOut, STOPS } from '@/world/chapter/itinerary';
@@ -183,6 +184,19 @@ it('has a picnic at the picnic, and none on a walk home in the snow', () => {
   expect(activitiesAfter('snow')).toEqual([]);
   expect(itineraryOf(tellingFrom([], [{ day: 9, motif: 'snow' }]))[1].weather).toBe('snow');
 });
+
+it.each(['picnic', 'wedding', 'graduation'])(
+  'keeps an activity to those who fit after a %s that names a crowd',
+  (motif) => {
+    const who = [...Array(9).keys()];
+    const people = who.map(() => ({}));
+    const halts = itineraryOf(tellingFrom(people, [{ day: 9, who, motif, tone: 'bright' }]));
+    const at = halts.findIndex(({ activity }) => activity);
+    expect(halts[at - 1].company).toHaveLength(who.length);
+    expect(halts[at].company).toHaveLength(ROOM.people);
+    expect(slidingClips(walkOf(halts))).toEqual([]);
+  },
+);
 
 it('opens on the picture of its cover, with no signpost in sight', () => {
   check(tellings, (telling) => {

@@ -1,6 +1,7 @@
 // Which activities start by themselves, and where.
 import type { Motif } from '@core/story/vocabulary';
-import type { ActivityName, Halt } from '../chapter/plan';
+import { isHuman, ROOM } from '../chapter/company';
+import type { ActivityName, Halt, Role } from '../chapter/plan';
 import { canDo } from './catalogue';
 
 const AFTER_MOTIF: Partial<Record<Motif, ActivityName>> = {
@@ -39,6 +40,15 @@ export function askedFor({ motif, tone, company }: Halt): ActivityName | undefin
   return suits && canDo(activity, company) ? activity : undefined;
 }
 
+/** A memory that names a crowd brings more than an activity has places for. */
+function withRoomToPlay(company: readonly Role[]): Role[] {
+  const players = [
+    ...company.filter(isHuman).slice(0, ROOM.people),
+    ...company.filter((role) => !isHuman(role)).slice(0, ROOM.pets),
+  ];
+  return company.filter((role) => players.includes(role));
+}
+
 /** Adds each activity at most once, after a stop with no heavy memory near it. */
 export function withActivities(halts: readonly Halt[], year: number): Halt[] {
   const isFree = (halt: Halt): boolean =>
@@ -68,6 +78,7 @@ export function withActivities(halts: readonly Halt[], year: number): Halt[] {
 
   return halts.flatMap((halt) => {
     const activity = busy.get(halt);
-    return activity ? [halt, { day: halt.day, company: halt.company, activity, stayMs: 0 }] : halt;
+    if (!activity) return halt;
+    return [halt, { day: halt.day, company: withRoomToPlay(halt.company), activity, stayMs: 0 }];
   });
 }
