@@ -3,6 +3,7 @@ import { LANES, line } from '../chapter/formations';
 import { paceOf, type Performer } from '../chapter/Performer';
 import { DRUMS, TICKER_TAPE, tetheredBalloons } from '../props/carnival';
 import { NOTES } from '../props/effects';
+import type { Key } from '../render/timeline';
 import { haze } from './sidelines';
 import { DEPTH, type Troupe } from './Troupe';
 
@@ -12,26 +13,25 @@ const FLOOR_WIDTH = 94;
 const PETS = { row: 116, spacing: 24 };
 const STEPS_MS = CONGA.steps / paceOf('conga');
 
-/** A few steps and a kick, behind a leader with maracas. */
-function danceBar(
-  inOrder: readonly Performer[],
-  pets: readonly Performer[],
-  way: number,
-  bar: number,
-): void {
-  inOrder.forEach((dancer, rank) => {
-    dancer.play(rank ? 'conga' : 'congaLead', STEPS_MS, dancer.x + way * CONGA.steps);
-    // Neighbours take turns to hop, which makes the line wriggle.
-    dancer.leap(
-      rank ? 'congaKick' : 'congaLeadKick',
-      CONGA.kickMs,
-      (rank + bar) % 2 && !isBaby(dancer.role) ? CONGA.hop : 0,
-    );
-  });
-  for (const pet of pets)
-    pet.go(pet.x + way * CONGA.steps, pet.y, 'conga').play('beg', CONGA.kickMs);
+/** `file` begins with the leader, who has the maraca. */
+function shuffle(file: readonly Performer[], pets: readonly Performer[], way: number): void {
+  const distance = way * CONGA.steps;
+  file.forEach((dancer, rank) =>
+    dancer.play(rank ? 'conga' : 'congaLead', STEPS_MS, dancer.x + distance),
+  );
+  for (const pet of pets) pet.go(pet.x + distance, pet.y, 'conga');
 }
 
+/** Neighbours take turns to hop, which makes the line wriggle. */
+function kick(file: readonly Performer[], pets: readonly Performer[], bar: number): void {
+  file.forEach((dancer, rank) => {
+    const hops = (rank + bar) % 2 === 1 && !isBaby(dancer.role);
+    dancer.leap(rank ? 'congaKick' : 'congaLeadKick', CONGA.kickMs, hops ? CONGA.hop : 0);
+  });
+  for (const pet of pets) pet.play('beg', CONGA.kickMs);
+}
+
+/** A few steps and a kick, across the stage and back. */
 export function congaLine(troupe: Troupe): number {
   const { people, pets } = troupe;
   const setUpAt = troupe.time;
@@ -44,11 +44,8 @@ export function congaLine(troupe: Troupe): number {
   const whole = length + (petsJoin ? petsLength : 0);
   const barsAcross = Math.min(4, Math.floor((FLOOR_WIDTH - whole) / CONGA.steps));
   const headX = Math.round((whole - barsAcross * CONGA.steps) / 2);
-  const lane = isLong
-    ? LANES.far - 1
-    : petsJoin || pets.length === 0
-      ? LANES.back - 1
-      : LANES.far + 1;
+  const hasPetsInFront = pets.length > 0 && !petsJoin;
+  const lane = isLong || hasPetsInFront ? LANES.far - Number(isLong) : LANES.back - 1;
   troupe.fanOut();
   const dancers = troupe.send(people, line(people.length, [headX, lane], spacing));
   const firstPetX = petsJoin
@@ -59,18 +56,22 @@ export function congaLine(troupe: Troupe): number {
   const start = troupe.time;
 
   for (let bar = 0, way = 1; bar < CONGA.bars; way = -way) {
-    const inOrder = way > 0 ? [...dancers].reverse() : dancers;
+    const file = way > 0 ? [...dancers].reverse() : dancers;
     const from = troupe.time + CONGA.turnMs;
     for (const one of troupe.everyone) one.face(way > 0 ? 'right' : 'left');
     // On turning round, the line steps so that the new leader is the furthest back.
-    inOrder.forEach((dancer, rank) =>
+    file.forEach((dancer, rank) =>
       dancer.play('starJump', from - dancer.time, dancer.x, lane + rank),
     );
-    troupe.ready();
-    const leader = inOrder[0]!;
-    const overhead = () => ({ at: leader.time, x: leader.x - way * 12, y: leader.y - 35 });
+    for (const pet of pets) pet.until(from, 'beg');
+    const leader = file[0]!;
+    const overhead = (): Key => ({ at: leader.time, x: leader.x - way * 12, y: leader.y - 35 });
     const path = [overhead()];
-    for (let step = 0; step < barsAcross; step++, bar++) danceBar(inOrder, pets, way, bar);
+    // A line with room for only one bar kicks twice, or it would do little but turn.
+    for (let step = 0; step < Math.max(2, barsAcross); step++) {
+      if (step < barsAcross) shuffle(file, pets, way);
+      kick(file, pets, bar++);
+    }
     troupe.move(NOTES, [from, leader.time], [...path, overhead()], DEPTH.backdrop);
   }
 

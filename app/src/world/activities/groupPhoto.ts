@@ -4,13 +4,15 @@ import type { Pose } from '../chapter/plan';
 import { BUILDS } from '../figures/builds';
 import { STAGE } from '../places/place';
 import { BULB_FLASH, COUNTDOWN, FLASH_HALOS, GLARE, snapshot, TRIPOD } from '../props/photo';
+import type { Key } from '../render/timeline';
 import { DEPTH, row, type Troupe } from './Troupe';
 
 const BEATS = { count: 550, flash: 650, print: 2300, hop: 90, fade: 150 };
 const ROWS = { standing: 95, seated: 107, only: 104, mostInOne: 3, spacing: 21 };
 const CAMERA = { x: 50, foot: 114, bulb: 30 };
-/** For two, three, and four or more side by side. */
-const PRINT_WIDTHS = [74, 94, 110];
+/** For one, two and three side by side, and then for more. */
+const PRINT_WIDTHS = [66, 74, 94];
+const WIDEST_PRINT = 110;
 const JUMP = 7;
 
 interface Shot {
@@ -78,18 +80,22 @@ function arrange(troupe: Troupe): Sitting {
   // They keep to their own lane, in front of everyone, until the last step.
   troupe.send(
     pets,
-    front.map(([x]): Mark => [x, LANES.front + 2]),
+    front.map(([x]): Mark => [x, LANES.front - 1]),
   );
   const placedAt = lastToFinish(people);
   for (const pet of pets) pet.until(placedAt).go(pet.x, ROWS.seated);
   for (const performer of troupe.everyone) performer.face('right');
-  return { standing, seated, width: PRINT_WIDTHS[Math.min(across, 4) - 2]! };
+  return { standing, seated, width: PRINT_WIDTHS[across - 1] ?? WIDEST_PRINT };
 }
 
 /** Counts down, flashes and shows the print. Returns when the print appears. */
-function shoot(troupe: Troupe, { standing, seated, width }: Sitting, shot: Shot): number {
+function shoot(
+  troupe: Troupe,
+  { standing, seated, width }: Sitting,
+  shot: Shot,
+  start: number,
+): number {
   const { middle, pets } = troupe;
-  const start = troupe.time;
   const flashAt = start + COUNTDOWN.length * BEATS.count;
   const printAt = flashAt + BEATS.flash;
   const end = printAt + BEATS.print;
@@ -115,7 +121,7 @@ function shoot(troupe: Troupe, { standing, seated, width }: Sitting, shot: Shot)
   for (const pet of pets) pet.until(flashAt - BEATS.count).until(end, shot.pets);
 
   const [cameraX, bulbY] = [middle + CAMERA.x, CAMERA.foot - CAMERA.bulb];
-  const stay = (x: number, y: number) => [{ at: start, x, y }];
+  const stay = (x: number, y: number): Key[] => [{ at: start, x, y }];
   troupe.move(
     TRIPOD,
     [start - BEATS.fade, printAt + BEATS.fade],
@@ -139,6 +145,10 @@ function shoot(troupe: Troupe, { standing, seated, width }: Sitting, shot: Shot)
 
 export function groupPhoto(troupe: Troupe): number {
   const sitting = arrange(troupe);
-  const [firstPrintAt] = SHOTS.map((shot) => shoot(troupe, sitting, shot));
+  // Two rows take a while to form, so the timer is already running as the last of them settle.
+  const headStart = sitting.seated.length > 0 ? BEATS.count + BEATS.fade : 0;
+  const [firstPrintAt] = SHOTS.map((shot, taken) =>
+    shoot(troupe, sitting, shot, troupe.time - (taken ? 0 : headStart)),
+  );
   return firstPrintAt! + 2 * BEATS.fade;
 }

@@ -92,18 +92,6 @@ export const HANDS = {
     ..zs
   `,
   ),
-  mallowOut: sprite(
-    -5,
-    `
-    .......wwww
-    .......wwww
-    .......wwwB
-    ......LBBBB
-    ....LL
-    ..ss
-    ..zs
-  `,
-  ),
   mallowUp: sprite(
     -7,
     `

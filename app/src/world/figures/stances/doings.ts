@@ -83,8 +83,6 @@ export const DOINGS = {
     farArmInFront: true,
   })),
   lie: [0, 1].map((dip): Stance => ({ ...STILL, dip, face: 'asleep', inBed: true })),
-  sitHold: [0, 1].map((headDip): Stance => ({ ...SITTING, arms: CRADLING, headDip })),
-  doze: [1, 2].map((headDip): Stance => ({ ...SITTING, headDip, face: 'asleep' })),
   read: (['keen', 'keen', 'calm', 'blink'] as const).map((face) =>
     sitting([22, 29, 23, 28, 'book'], face),
   ),

@@ -7,7 +7,6 @@ import {
   FAR_ON_HIP,
   NEAR_DOWN,
   NEAR_ON_HIP,
-  ON_A_BENCH,
   SITTING,
   STANDING,
   STILL,
@@ -77,15 +76,6 @@ export const GESTURES = {
   eat: meal('sandwich', 20, 26),
   eatMelon: meal('melon', 18, 27),
   lick: meal('cone', 22, 27),
-  nibble: meal('mallowUp', 22, 30),
-  brown: [27, 26].map((y, beat) => eating([22, 28, 23, y, 'mallowOut'], beat ? 'glad' : 'keen')),
-  yawn: [0, 1].map((spread): Stance => ({
-    ...SITTING,
-    arms: reaching(spread, 16 - spread),
-    lean: 0,
-    face: spread ? 'asleep' : 'squeal',
-    farArmInFront: true,
-  })),
   jump: [
     { arms: [[8, 27, 6, 28], FAR_DOWN], legs: CROUCHED, dip: 2 },
     {
@@ -192,21 +182,6 @@ export const GESTURES = {
       ],
       legs: STANDING,
       face: 'laugh',
-    },
-  ],
-  watch: [{ ...ON_A_BENCH, face: 'glad' }, ON_A_BENCH],
-  root: [
-    {
-      ...ON_A_BENCH,
-      arms: [ON_A_BENCH.arms[0], [24, 23, 27, 16]],
-      face: 'laugh',
-      farArmInFront: true,
-    },
-    {
-      ...ON_A_BENCH,
-      arms: [ON_A_BENCH.arms[0], [24, 25, 27, 20]],
-      face: 'glad',
-      farArmInFront: true,
     },
   ],
   point: [0, 1].map((reach) =>

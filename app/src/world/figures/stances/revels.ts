@@ -7,7 +7,6 @@ import {
   CROUCHED,
   FAR_ON_HIP,
   NEAR_ON_HIP,
-  ON_A_BENCH,
   posed,
   SITTING,
   STANDING,
@@ -41,6 +40,10 @@ const TIPTOE: Legs = [
 const FLUNG_WIDE: Legs = [
   [9, 33, 5, 34, 'toeDown'],
   [21, 33, 24, 35, 'toeUp'],
+];
+const ON_A_SEAT: Legs = [
+  [15, 34, 14, 37],
+  [20, 34, 19, 37],
 ];
 const HEEL_UP: Legs = [[10, 34, 6, 32, 'toeDown'], STANDING[1]];
 const KNEE_UP: Legs = [STANDING[0], [22, 31, 21, 34]];
@@ -135,12 +138,12 @@ export const REVELS = {
     ),
   ),
 
-  poised: [0, 1].map((beat): Stance => ({
-    ...ON_A_BENCH,
-    arms: both([9, 28, 8, 30 - beat], 'pompom'),
-    face: beat ? 'laugh' : 'glad',
-    farArmInFront: true,
-  })),
+  poised: [0, 1].map((beat) =>
+    posed(both([9, 28, 8, 30 - beat], 'pompom'), ON_A_SEAT, beat ? 'laugh' : 'glad', {
+      dip: 3,
+      seated: true,
+    }),
+  ),
   roar: [SURGE[3]!, posed(both([6, 21, 5, 13], 'pompom'), HEEL_UP, 'squeal')],
   surge: [0, 1, 2, 3, 3, 3, 3, 2, 1, 0].map((step) => SURGE[step]!),
 

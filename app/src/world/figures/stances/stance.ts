@@ -73,18 +73,6 @@ export const SITTING: Stance = {
   lean: -2,
   seated: true,
 };
-export const ON_A_BENCH: Stance = {
-  arms: [
-    [9, 28, 12, 30],
-    [21, 28, 21, 30],
-  ],
-  legs: [
-    [15, 34, 14, 37],
-    [20, 34, 19, 37],
-  ],
-  dip: 3,
-  seated: true,
-};
 
 export const withFarArm = (arm: Arm, rest: Partial<Stance>): Stance => ({
   arms: [NEAR_DOWN, arm],
