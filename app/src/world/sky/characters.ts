@@ -15,6 +15,8 @@ export interface SkyCharacter {
   stars: number;
   /** How tall its far clouds grow, if not to their full height. Pale landmarks need a clear sky. */
   towers?: number;
+  /** An airship flies where a stage's clouds would drift. */
+  airship?: boolean;
   /** One stands over it in spring. */
   rainbows?: boolean;
   byDay?: Sight;
@@ -101,6 +103,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x405898,
     clouds: ['wisp', 'heap', 'heap'],
     stars: 0.4,
+    airship: true,
     byNight: ['searchlights', 'searchlights', 'searchlights', 'searchlights'],
   },
   campusGreen: {

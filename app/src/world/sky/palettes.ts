@@ -12,7 +12,7 @@ export interface SkyPalette {
 export const SKY_PALETTES: Record<Light, SkyPalette> = {
   dawn: {
     bands: [0x5f86d4, 0x7f9ce0, 0xa9abe4, 0xd8b4d8, 0xf8bfbb, 0xffd3a6, 0xffe9b4],
-    cloud: { top: 0xe9d3ec, body: 0xffe2dc, belly: 0xffb9a6 },
+    cloud: { top: 0xfff4e4, body: 0xffdcd4, belly: 0xe0acd0 },
     disc: { core: 0xfffbe0, body: 0xffe98f, rim: 0xffc266 },
   },
   day: {
@@ -22,7 +22,7 @@ export const SKY_PALETTES: Record<Light, SkyPalette> = {
   },
   dusk: {
     bands: [0x41479c, 0x6555ad, 0x9660b0, 0xcc6fa3, 0xf2868a, 0xffa974, 0xffcf7d],
-    cloud: { top: 0xb97fb8, body: 0xf09fa8, belly: 0xffcb94 },
+    cloud: { top: 0xffd4a8, body: 0xf8a4a4, belly: 0x9860ac },
     disc: { core: 0xfff0b8, body: 0xffcf66, rim: 0xff944d },
   },
   night: {

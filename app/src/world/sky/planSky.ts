@@ -118,7 +118,7 @@ function paintDisc(
 
 function planClouds(
   light: Light,
-  { clouds, day }: SkyCharacter,
+  { clouds, day, airship }: SkyCharacter,
   width: number,
   horizon: number,
   size: typeof LOW,
@@ -126,7 +126,7 @@ function planClouds(
   const random = seededRandom(day[0]);
   const night = light === 'night';
   // A stage has the season's far clouds and its fliers, so these drift only in a sky above both.
-  if (size === TALL && (night || horizon < CEILING)) return [];
+  if (size === TALL && (night || airship || horizon < CEILING + 8)) return [];
   return (night ? (['wisp'] as const) : clouds).slice(0, size.lanes.length).map((kind, index) => {
     const [across, down, scale] = size.lanes[night ? 1 : index]!;
     const [wide, high] = [size.cloudWidth, size.cloudHeight].map((full) =>

@@ -91,7 +91,7 @@ export const SIGHTS = {
             (1 - Math.abs(out) / (30 * swell)) *
             Math.min(swell, 0.3 + (height - y) / 50) *
             (1 - lane * 0.62);
-          const level = Math.floor(glow * (5.6 + clouds * 1.1) - 0.3);
+          const level = Math.floor(glow * (5.6 + clouds * 1.1) - 0.5 + ((x + y) & 1) * 0.35);
           if (level >= 0) pixels.dot(x, y, veils[Math.min(4, level)]!);
         }
       }
