@@ -7,9 +7,8 @@ import { headCorner } from '@/world/figures/drawPerson';
 import { drawRole, timingOf } from '@/world/figures/drawRole';
 import { randomLook } from '@/world/figures/randomLook';
 import { CLEAR } from '@/world/pixels/colour';
-import { FLASH } from '@/world/props/effects';
-import { LAWN } from '@/world/props/park';
 import { frameIndex } from '@/world/render/film';
+import { isFirelit, warmed } from '@/world/stage/firelight';
 import { figuresAt } from '@/world/stage/onStage';
 import { paintStage } from '@/world/stage/stageFilm';
 import { avatar, personOf, slidingClips, walkOf, YEAR } from './walks';
@@ -45,6 +44,7 @@ function hiddenFaces(walk, time: number) {
       role.species === 'human'
         ? [headX + 9, headY + 16, 7, 4]
         : [15, pose === 'sleep' ? 12 : 5, 7, 6];
+    const inLight = (colour) => (isFirelit(walk, time) ? warmed(colour) : colour);
     let [painted, seen] = [0, 0];
     for (let row = top; row < top + height; row++) {
       for (let column = left; column < left + width; column++) {
@@ -53,7 +53,7 @@ function hiddenFaces(walk, time: number) {
         painted++;
         seen += Number(
           stage.at(x - figure.width / 2 + across, y - figure.height + 1 + row) ===
-            figure.at(column, row),
+            inLight(figure.at(column, row)),
         );
       }
     }
@@ -120,26 +120,31 @@ it.each(ACTIVITY_NAMES)('shows every face of the largest company all through %s'
   const faults = [1, 2, 3].flatMap((seed) => {
     const company = companyOf(ROOM.people, ROOM.pets, seed);
     const walk = walkOf([{ day, company, activity, stayMs: 0 }]);
-    // The camera's flash whitens the whole stage.
-    const cues = walk.cues.filter(({ art }) => art !== FLASH);
     const { arriveAt, to } = walk.stops[0];
     const times = Array.from(
       { length: (to - arriveAt) / GLANCE_MS },
       (_, glance) => arriveAt + glance * GLANCE_MS,
     );
     return times.flatMap((time) =>
-      hiddenFaces({ ...walk, cues }, time).map(
-        (fault) => `${fault} at ${time} ms with seed ${seed}`,
-      ),
+      hiddenFaces(walk, time).map((fault) => `${fault} at ${time} ms with seed ${seed}`),
     );
   });
   expect(faults).toEqual([]);
 });
 
-it('leaves the paving in sight at night, where the lamps light it', () => {
-  const [lawn] = LAWN.paint();
-  const { cells } = lawn.recoloured(LAWN.nightLight).crop(0, 2, lawn.width, lawn.height - 2);
-  expect(new Set(cells)).toEqual(new Set([CLEAR]));
+it('leaves the near ground clear of haze, so that lamplight shows on it', () => {
+  const walk = walkOf([{ day, company: companyOf(1, 0), activity: 'tag', stayMs: 0 }]);
+  const hazed = { ...walk, cues: walk.cues.filter(({ art }) => art.name.startsWith('haze')) };
+  const rowsOf = (shown, top: number) =>
+    paintStage({ walk: shown, ...SETTING }, walk.stops[0].stillAt).crop(0, top, 130, 20).cells;
+  expect(rowsOf(hazed, 70)).not.toEqual(rowsOf({ ...walk, cues: [] }, 70));
+  expect(rowsOf(hazed, 100)).toEqual(rowsOf({ ...walk, cues: [] }, 100));
+});
+
+it('warms the party only while the campfire burns', () => {
+  const walk = walkOf([{ day, company: companyOf(1, 1), activity: 'campfireNap', stayMs: 0 }]);
+  const times = [0, walk.stops[0].stillAt, walk.endAt];
+  expect(times.map((time) => isFirelit(walk, time))).toEqual([false, true, false]);
 });
 
 it('allows no conga alone and no fetch without a pet', () => {
@@ -153,11 +158,11 @@ it('allows no conga alone and no fetch without a pet', () => {
 
 it.each([
   ['butterflies', 'forest', 'flowers', 'planter'],
-  ['butterflies', 'desert', 'planter', 'flowers'],
+  ['butterflies', 'desert', 'dune flowers', 'flowers'],
   ['campfireNap', 'city', 'fire bowl', 'tent'],
   ['campfireNap', 'office', 'camp lantern', 'bonfire'],
-  ['butterflies', 'city', 'hedge', 'flowers'],
-  ['picnic', 'beach', 'basket', 'hedge'],
+  ['butterflies', 'city', 'planter', 'flowers'],
+  ['picnic', 'beach', 'basket', 'dusk'],
 ])('gives %s in the %s props that suit it', (activity, place, brought, absent) => {
   const { cues } = walkOf([{ day, company: companyOf(0, 1), activity, stayMs: 0 }], { place });
   const props = cues.map(({ art }) => art.name);

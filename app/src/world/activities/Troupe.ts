@@ -6,7 +6,7 @@ import type { GroundKind } from '../places/surroundings';
 import type { PropArt } from '../props/propArt';
 import type { Key } from '../render/timeline';
 
-export const DEPTH = { screen: 0, floor: 1, backdrop: 2, air: 200 } as const;
+export const DEPTH = { veil: -3, screen: 0, floor: 1, backdrop: 2, air: 200 } as const;
 
 interface Venue {
   width: number;
@@ -15,6 +15,7 @@ interface Venue {
 }
 
 const FADE_MS = 300;
+const FILE_MS = 150;
 const FAN = { from: 4, spacing: 20, edge: 10 };
 
 /** The party and the stage, as a script directs them. Its marks count `x` from the middle. */
@@ -50,12 +51,10 @@ export class Troupe {
   /** Sends performers to marks without crossing, facing the middle. Returns them left to right. */
   send(performers: readonly Performer[], marks: readonly Mark[]): Performer[] {
     const taken = marks.slice(0, performers.length).sort((a, b) => a[0] - b[0]);
-    return [...performers]
-      .sort((a, b) => a.x - b.x)
-      .map((performer, index) => {
-        const [x, y] = taken[index]!;
-        return performer.go(this.middle + x, y).faceTowards(this.middle);
-      });
+    return leftToRight(performers).map((performer, index) => {
+      const [x, y] = taken[index]!;
+      return performer.go(this.middle + x, y).faceTowards(this.middle);
+    });
   }
 
   /** Opens up a long line, so that people can leave it for other lanes without hiding a face. */
@@ -69,6 +68,14 @@ export class Troupe {
     });
     const openAt = lastToFinish(ranked);
     for (const person of ranked) person.until(openAt);
+  }
+
+  /** Holds each person back a little after the one ahead, so that a line opens as it sets out. */
+  fileOut(): void {
+    const from = this.time;
+    leftToRight(this.people)
+      .reverse()
+      .forEach((person, rank) => person.until(from + rank * FILE_MS));
   }
 
   /** Sends the pets to the front lane, once the people have their places. */
@@ -116,6 +123,9 @@ export class Troupe {
   }
 }
 
+export const leftToRight = (performers: readonly Performer[]): Performer[] =>
+  [...performers].sort((a, b) => a.x - b.x);
+
 /** Marks side by side around `centre`. */
 export function row(count: number, spacing: number, y: number, centre = 0): Mark[] {
   return Array.from({ length: count }, (_, index) => [
@@ -124,17 +134,8 @@ export function row(count: number, spacing: number, y: number, centre = 0): Mark
   ]);
 }
 
-/** Marks in pairs, to the left and right of something in the middle. */
-export function facingPairs(count: number, rightSide: readonly Mark[]): Mark[] {
-  return Array.from({ length: count }, (_, index) => {
-    const [x, y] = rightSide[index >> 1]!;
-    return [index % 2 ? x : -x, y];
-  });
-}
-
 /** The path of something thrown from one point to another. */
-export function arc([from, to]: Span, start: Mark, end: Mark, height: number): Key[] {
-  const parts = 8;
+export function arc([from, to]: Span, start: Mark, end: Mark, height: number, parts = 8): Key[] {
   return Array.from({ length: parts + 1 }, (_, part) => {
     const share = part / parts;
     return {

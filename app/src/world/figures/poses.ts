@@ -1,6 +1,8 @@
 import { DOINGS } from './stances/doings';
 import { GAITS } from './stances/gaits';
 import { GESTURES } from './stances/gestures';
+import { PLAYING } from './stances/playing';
+import { REVELS } from './stances/revels';
 import type { Stance } from './stances/stance';
 
 export const PERSON_FRAME = { width: 32, height: 40 } as const;
@@ -12,7 +14,7 @@ export interface PoseTiming {
   pixelsPerFrame: number;
 }
 
-const DRAWN = { ...GAITS, ...GESTURES, ...DOINGS };
+const DRAWN = { ...GAITS, ...GESTURES, ...DOINGS, ...PLAYING, ...REVELS };
 export type PersonPose = keyof typeof DRAWN;
 export const STANCES: Record<PersonPose, readonly Stance[]> = DRAWN;
 
@@ -26,6 +28,27 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   scatter: [120, 3],
   conga: [125, 2],
   congaKick: [300],
+  congaLead: [125, 2],
+  congaLeadKick: [300],
+  disco: [400],
+  sway: [400],
+  twirl: [200],
+  splits: [600],
+  squat: [275],
+  starJump: [2400],
+  skip: [2400],
+  poised: [300],
+  roar: [250],
+  surge: [110],
+  flex: [2400],
+  thumbsUp: [2400],
+  flourish: [2400],
+  sitPeace: [2400],
+  sitWhoop: [2400],
+  sitToast: [450],
+  sitSip: [450],
+  sitGasp: [200],
+  sitLaugh: [180],
   carry: [125, 2],
   push: [125, 2],
   idle: [250],
@@ -34,16 +57,11 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   eat: [375],
   eatMelon: [375],
   lick: [375],
-  nibble: [300],
-  brown: [500],
-  yawn: [500],
   jump: [150],
   dance: [200],
   highFive: [250],
   throw: [200],
   clap: [180],
-  watch: [600],
-  root: [220],
   point: [400],
   cheer: [200],
   smile: [500],
@@ -55,10 +73,24 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   farewell: [1200],
   hug: [700],
   sulk: [900],
+  taunt: [220],
+  lunge: [200],
+  startle: [120],
+  windUp: [150],
+  slap: [200],
+  hooray: [200],
+  lowFive: [300],
+  pointUp: [350],
+  giggle: [160],
+  sitPoint: [350],
+  sitClap: [180],
+  toastMallow: [600],
+  munch: [350],
+  cocoa: [700],
+  stretch: [450],
+  nod: [1000],
   shiver: [120],
   lie: [1000],
-  sitHold: [700],
-  doze: [1000],
   read: [600],
   type: [180],
   toast: [350],

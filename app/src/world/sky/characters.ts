@@ -13,6 +13,10 @@ export interface SkyCharacter {
   clouds: readonly CloudKind[];
   /** How many stars show, from 0 to 1. */
   stars: number;
+  /** How tall its far clouds grow, if not to their full height. Pale landmarks need a clear sky. */
+  towers?: number;
+  /** An airship flies where a stage's clouds would drift. */
+  airship?: boolean;
   /** One stands over it in spring. */
   rainbows?: boolean;
   byDay?: Sight;
@@ -26,21 +30,23 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x74407c,
     clouds: ['wisp', 'wisp'],
     stars: 1,
+    towers: 0.6,
     byNight: ['plough', 'milkyWay', 'comet', 'orion'],
   },
   grassland: {
     day: [0x3c88d4, 0x8cc4e8, 0xfcf0c0],
     afterglow: 0x68406c,
-    clouds: ['raft', 'heap'],
+    clouds: ['wisp', 'heap'],
     stars: 1,
-    rainbows: true,
+    towers: 0.75,
     byNight: ['cross', 'milkyWay', 'comet', 'orion'],
   },
   city: {
     day: [0x4884d4, 0x94bcec, 0xf0dcdc],
     afterglow: 0x8c4880,
-    clouds: ['heap', 'raft'],
+    clouds: ['heap', 'wisp'],
     stars: 0.25,
+    towers: 0.7,
     byNight: ['searchlights', 'cross', 'searchlights', 'orion'],
   },
   bridge: {
@@ -49,7 +55,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['heap', 'wisp'],
     stars: 0.5,
     byDay: 'fog',
-    byNight: ['fog', 'cross', 'comet', 'orion'],
+    byNight: ['plough', 'fog', 'comet', 'orion'],
   },
   beach: {
     day: [0x1c8ce4, 0x58c8f4, 0xd4fcf4],
@@ -57,13 +63,14 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['wisp', 'heap'],
     stars: 0.9,
     rainbows: true,
-    byNight: ['cross', 'milkyWay', 'comet', 'cassiopeia'],
+    byNight: ['cross', 'scorpion', 'comet', 'cassiopeia'],
   },
   snowyPeaks: {
     day: [0x2460c8, 0x5ca0ec, 0xd0e8fc],
     afterglow: 0x285480,
     clouds: ['heap', 'wisp'],
     stars: 1,
+    towers: 0.45,
     byNight: ['plough', 'milkyWay', 'cassiopeia', 'aurora'],
   },
   forest: {
@@ -77,25 +84,27 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   countryside: {
     day: [0x3890e8, 0x80ccf8, 0xf4f8dc],
     afterglow: 0x413d80,
-    clouds: ['heap', 'heap', 'raft'],
+    clouds: ['heap', 'heap', 'wisp'],
     stars: 0.9,
+    towers: 0.7,
     rainbows: true,
     byNight: ['plough', 'milkyWay', 'comet', 'orion'],
   },
   office: {
     day: [0x4c80c8, 0x98c0e8, 0xdce8f4],
     afterglow: 0x68487c,
-    clouds: ['raft', 'wisp'],
+    clouds: ['wisp', 'wisp'],
     stars: 0.3,
+    towers: 0.75,
     byNight: ['plough', 'searchlights', 'cassiopeia', 'orion'],
   },
   sportsField: {
     day: [0x2884e8, 0x68bcf8, 0xc8ecfc],
     afterglow: 0x405898,
-    clouds: ['flock', 'heap', 'heap'],
+    clouds: ['wisp', 'heap', 'heap'],
     stars: 0.4,
-    byDay: 'contrail',
-    byNight: ['plough', 'searchlights', 'cassiopeia', 'orion'],
+    airship: true,
+    byNight: ['searchlights', 'searchlights', 'searchlights', 'searchlights'],
   },
   campusGreen: {
     day: [0x4480d4, 0x98c0f0, 0xfce8d4],
@@ -117,14 +126,16 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     afterglow: 0x78488c,
     clouds: ['heap', 'wisp', 'heap'],
     stars: 0.4,
+    towers: 0.55,
     rainbows: true,
     byNight: ['comet', 'searchlights', 'cassiopeia', 'orion'],
   },
   lakeCabin: {
     day: [0x3078cc, 0x7cbcec, 0xe4f4f8],
     afterglow: 0x384888,
-    clouds: ['wisp', 'raft', 'heap'],
+    clouds: ['wisp', 'wisp', 'heap'],
     stars: 1,
+    towers: 0.5,
     byDay: 'fog',
     byNight: ['plough', 'milkyWay', 'comet', 'aurora'],
   },

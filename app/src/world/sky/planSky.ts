@@ -3,15 +3,17 @@ import { between, seededRandom } from '@core/random';
 import type { PlaceId } from '@core/looks';
 import { SEASONS, type Hemisphere, type Season } from '@core/seasons';
 import type { Light, SkyState } from '@core/sky';
-import { CLEAR, mix, type Colour } from '../pixels/colour';
+import { CLEAR, type Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { STRIP } from '../places/place';
 import { SKY_CHARACTERS, type SkyCharacter } from './characters';
 import { CLOUDS } from './clouds';
-import { drawMoon, drawSun, type Disc } from './discs';
+import { auraOf, drawMoon, drawSun, moonGlow, MOONLIGHT, SUN_GLOW, type Disc } from './discs';
 import { MOODS, type Mood } from './moods';
-import { SKY_PALETTES } from './palettes';
-import { SIGHTS, type Fixture } from './sights';
+import { SKY_PALETTES, type SkyPalette } from './palettes';
+import type { Fixture } from './sheer';
+import { SIGHTS } from './sights';
+import { skyColour } from './skyColour';
 import { scatterStars } from './stars';
 
 export interface Cloud {
@@ -30,7 +32,8 @@ export interface Viewpoint {
 export interface SkyPlan {
   /** A colour for each row of the scene. */
   wash: Colour[];
-  /** As wide as the scene. */
+  /** Both are as wide as the scene, and only a stage has them. */
+  aura?: Fixture;
   sight?: Fixture;
   /** The sun or the moon. */
   luminary: Fixture;
@@ -42,30 +45,38 @@ export interface SkyPlan {
   sparkles: { x: number; y: number }[];
 }
 
+/**
+ * A cloud's share of the width in a still sky, which leaves the noon sun clear, its rows below the
+ * ceiling, and its size. A smaller cloud is farther away, and slower.
+ */
+type Lane = readonly [across: number, down: number, scale: number];
+
 /** `land` is about how much of the scene's foot a place covers. */
-const LOW = { land: 19, radius: 4, cloudWidth: 23, cloudHeight: 7, bands: 7 };
-const TALL = { land: 54, radius: 8, cloudWidth: 38, cloudHeight: 12, bands: 26 };
-/** Shares of the width, from the highest cloud down. A still sky leaves the noon sun clear. */
-const CLOUD_STARTS = [0.06, 0.46, 1, 0.15];
+const LOW = {
+  land: 19,
+  radius: 4,
+  cloudWidth: 23,
+  cloudHeight: 7,
+  bands: 7,
+  lanes: [
+    [0.38, 1, 1],
+    [0.06, 6, 0.82],
+    [1, 11, 0.7],
+  ] as Lane[],
+};
+const TALL: typeof LOW = {
+  land: 54,
+  radius: 8,
+  cloudWidth: 46,
+  cloudHeight: 17,
+  bands: 26,
+  lanes: [
+    [0.32, -2, 1],
+    [0.03, -7, 0.46],
+  ],
+};
 /** Words are written on a tall stage's sky, so nothing climbs higher over the horizon than this. */
 const CEILING = 90;
-
-/** The colour at `share` of the way through `stops`. */
-function colourAlong(stops: readonly Colour[], share: number): Colour {
-  const at = share * (stops.length - 1);
-  return mix(stops[Math.floor(at)]!, stops[Math.ceil(at)]!, at % 1);
-}
-
-/** `share` runs from 0, overhead, to 1 at the horizon. */
-function skyColour(light: Light, character: SkyCharacter, mood: Mood, share: number): Colour {
-  const common = colourAlong(SKY_PALETTES[light].bands, share);
-  if (light === 'night') {
-    const own = mix(common, character.afterglow, share ** 3);
-    return mix(own, colourAlong(mood.night, share), 0.65);
-  }
-  const day = mix(colourAlong(character.day, share), colourAlong(mood.day, share), mood.strength);
-  return mix(common, day, light === 'day' ? 1 : 0.2);
-}
 
 /** The sun climbs from the land at dawn. The moon keeps high, so that it is never hidden. */
 function placeDisc(
@@ -84,6 +95,9 @@ function placeDisc(
   return { x, y, radius: size.radius + (night || size === LOW ? 0 : mood.sunSwell) };
 }
 
+const sunOf = ({ light }: SkyState, mood: Mood): SkyPalette['disc'] =>
+  (light === 'day' && mood.sun) || SKY_PALETTES[light].disc;
+
 /** Seen from the south, the moon is upside down. */
 function paintDisc(
   state: SkyState,
@@ -94,37 +108,36 @@ function paintDisc(
 ): Fixture {
   const reach = disc.radius * 2 + 1;
   const pixels = new Pixels(reach * 2 + 1, reach * 2 + 1).dot(reach, reach, behind);
-  const [centred, tones] = [{ ...disc, x: reach, y: reach }, SKY_PALETTES[state.light].disc];
+  const centred = { ...disc, x: reach, y: reach };
   if (state.light === 'night') {
-    drawMoon(pixels, centred, mood.moon ?? tones, state.moonPhase);
+    drawMoon(pixels, centred, mood.moon ?? SKY_PALETTES.night.disc, state.moonPhase);
     if (hemisphere === 'south') pixels.cells.reverse();
-  } else drawSun(pixels, centred, (state.light === 'day' && mood.sun) || tones);
+  } else drawSun(pixels, centred, sunOf(state, mood));
   return { pixels, x: disc.x - reach, y: disc.y - reach };
 }
 
 function planClouds(
   light: Light,
-  { clouds }: SkyCharacter,
+  { clouds, day, airship }: SkyCharacter,
   width: number,
   horizon: number,
   size: typeof LOW,
 ): Cloud[] {
-  const random = seededRandom(7);
-  const room = Math.min(horizon, CEILING);
-  // A tall sky has the season's far clouds as well, so fewer drift over it.
-  const most = size === TALL ? (light === 'night' ? 0 : 2) : clouds.length;
-  return (light === 'night' ? (['raft'] as const) : clouds).slice(0, most).map((kind, index) => {
-    // Lower clouds are farther away: smaller and slower.
-    const far = light === 'night' ? 0.7 : index / clouds.length;
+  const random = seededRandom(day[0]);
+  const night = light === 'night';
+  // A stage has the season's far clouds and its fliers, so these drift only in a sky above both.
+  if (size === TALL && (night || airship || horizon < CEILING + 8)) return [];
+  return (night ? (['wisp'] as const) : clouds).slice(0, size.lanes.length).map((kind, index) => {
+    const [across, down, scale] = size.lanes[night ? 1 : index]!;
     const [wide, high] = [size.cloudWidth, size.cloudHeight].map((full) =>
-      Math.round(full * (1 - far * 0.45)),
+      Math.round(full * scale),
     );
     const pixels = CLOUDS[kind](wide!, high!, SKY_PALETTES[light].cloud, random);
     return {
       pixels,
-      x: Math.round(CLOUD_STARTS[index]! * (width - pixels.width)),
-      y: Math.round(horizon - room * (0.98 - far * (size === TALL ? 0.3 : 0.66))),
-      pixelsPerSecond: 1.8 - far * 1.1,
+      x: Math.round(across * (width - pixels.width)),
+      y: Math.max(0, horizon - CEILING) + down,
+      pixelsPerSecond: 1.8 * scale * scale,
     };
   });
 }
@@ -137,8 +150,8 @@ function planStars(
 ): Pick<SkyPlan, 'stars' | 'sparkles'> {
   const random = seededRandom(11);
   const area = width * horizon * stars;
-  const clearing = disc.radius + 2;
-  const sheet = scatterStars(new Pixels(width, horizon), area / 150, random);
+  const clearing = disc.radius + 8;
+  const sheet = scatterStars(new Pixels(width, horizon), area / 95, random);
   sheet.oval(disc.x, disc.y, clearing, clearing, CLEAR);
   const count = Math.min(5, Math.round(3 + area / 5000));
   const sparkles = Array.from({ length: count }, (_, index) => ({
@@ -167,11 +180,17 @@ export function planSky(
     (_, y) => bands[Math.floor((y * size.bands) / horizon)] ?? bands.at(-1)!,
   );
   const disc = placeDisc(state, mood, width, horizon, size);
-  const sight = night ? character.byNight[SEASONS.indexOf(season)] : character.byDay;
-  const { cloud } = SKY_PALETTES[state.light];
+  const sight = night ? character.byNight[SEASONS.indexOf(season)]! : (character.byDay ?? 'cirrus');
+  const backdrop = { width, horizon, wash };
+  const [light, glow] = night
+    ? [MOONLIGHT, moonGlow(state.moonPhase)]
+    : [sunOf(state, mood).core, SUN_GLOW];
   return {
     wash,
-    sight: sight && size === TALL ? SIGHTS[sight]({ width, horizon, wash, cloud }) : undefined,
+    ...(size === TALL && {
+      aura: auraOf(backdrop, disc, light, glow),
+      sight: SIGHTS[sight](backdrop),
+    }),
     luminary: paintDisc(state, mood, disc, wash[disc.y]!, hemisphere),
     disc,
     clouds: planClouds(state.light, character, width, horizon, size),

@@ -17,7 +17,6 @@ import {
 } from './stance';
 import type { Face } from '../faces';
 import type { Hand } from '../handsAndShoes';
-import { CONGA_HOLD } from './gaits';
 
 const waving = (handX: number, handY: number): Stance => ({
   arms: [NEAR_DOWN, [25, 23, handX, handY, 'open']],
@@ -62,18 +61,6 @@ const followingThrough = (arm: Arm): Stance => ({
   sideOn: true,
 });
 
-const ON_A_BENCH: Stance = {
-  arms: [
-    [9, 28, 12, 30],
-    [21, 28, 21, 30],
-  ],
-  legs: [
-    [15, 34, 14, 37],
-    [20, 34, 19, 37],
-  ],
-  dip: 3,
-  seated: true,
-};
 const slapping = (arm: Arm, face: Face): Stance =>
   withFarArm(arm, {
     legs: [[11, 34, 8, 34, 'toeDown'], ASTRIDE[1]],
@@ -89,27 +76,6 @@ export const GESTURES = {
   eat: meal('sandwich', 20, 26),
   eatMelon: meal('melon', 18, 27),
   lick: meal('cone', 22, 27),
-  nibble: meal('mallowUp', 22, 30),
-  brown: [27, 26].map((y, beat) => eating([22, 28, 23, y, 'mallowOut'], beat ? 'glad' : 'keen')),
-  yawn: [0, 1].map((spread): Stance => ({
-    ...SITTING,
-    arms: reaching(spread, 16 - spread),
-    lean: 0,
-    face: spread ? 'asleep' : 'squeal',
-    farArmInFront: true,
-  })),
-  congaKick: (
-    [
-      [19, 33, 24, 34, 'toeUp'],
-      [19, 32, 24, 32, 'toeUp'],
-    ] satisfies Leg[]
-  ).map((leg): Stance => ({
-    arms: [[10, 26, 7, 28], CONGA_HOLD[1]],
-    legs: [leg, [15, 34, 14, 37]],
-    lean: -1,
-    face: 'laugh',
-    sideOn: true,
-  })),
   jump: [
     { arms: [[8, 27, 6, 28], FAR_DOWN], legs: CROUCHED, dip: 2 },
     {
@@ -216,21 +182,6 @@ export const GESTURES = {
       ],
       legs: STANDING,
       face: 'laugh',
-    },
-  ],
-  watch: [{ ...ON_A_BENCH, face: 'glad' }, ON_A_BENCH],
-  root: [
-    {
-      ...ON_A_BENCH,
-      arms: [ON_A_BENCH.arms[0], [24, 23, 27, 16]],
-      face: 'laugh',
-      farArmInFront: true,
-    },
-    {
-      ...ON_A_BENCH,
-      arms: [ON_A_BENCH.arms[0], [24, 25, 27, 20]],
-      face: 'glad',
-      farArmInFront: true,
     },
   ],
   point: [0, 1].map((reach) =>

@@ -86,3 +86,10 @@ export const CRADLING: Stance['arms'] = [
   [13, 28, 20, 28],
   [22, 27, 24, 27],
 ];
+
+export const posed = (
+  arms: Stance['arms'],
+  legs: Stance['legs'],
+  face: Face,
+  rest: Partial<Stance> = {},
+): Stance => ({ arms, legs, face, farArmInFront: true, ...rest });

@@ -1,297 +1,206 @@
-import { between, seededRandom } from '@core/random';
-import { glow, type Colour } from '../../pixels/colour';
-import { starlit } from '../../pixels/light';
-import type { Layer, Mover, Place } from '../place';
-import { leafyTree } from '../terrain/broadleaves';
-import { flipbook, stand } from '../terrain/drawing';
-import { flowerBeds, flowers, GRASS, meadow, STONE, verge } from '../terrain/ground';
-import { spillOfLight } from '../terrain/lampLight';
-import { along, boulder, hills, rolling, streaks, type Contour } from '../terrain/land';
-import { glass, lanternPost, moonRim, stringLights, under, wallGlow } from '../terrain/lights';
-import { MOONLIT_SNOW, mountainRange, type MountainTones } from '../terrain/mountains';
+import { between, seededRandom, type Random } from '@core/random';
+import type { Season } from '@core/seasons';
+import { type Colour, type Ramp } from '../../pixels/colour';
+import type { Layer, Place } from '../place';
+import { contactShade, withShadow } from '../terrain/daylight';
+import { stand } from '../terrain/drawing';
+import { flowerBeds, flowers, meadow } from '../terrain/ground';
+import { castLight, spillOfLight } from '../terrain/lampLight';
+import { rolling } from '../terrain/land';
+import { lanternPost, stringLights } from '../terrain/lights';
 import { smoke, UNFROZEN } from '../terrain/movers';
-import { overhead, passerBy, passing } from '../terrain/passersBy';
-import { GINKGO, isWinter, SNOW, turf, turfColour } from '../terrain/seasonal';
-import { seasonProps } from '../terrain/seasonProps';
-import { pine, pineLine } from '../terrain/trees';
+import { overhead, passerBy } from '../terrain/passersBy';
+import { isWinter } from '../terrain/seasonal';
+import { pineLine } from '../terrain/trees';
+
 import type { Tile } from '../Tile';
-import { COW, farmPalette } from './farmLandmarks';
+import { chalet, HUT, igloo, SKIS, SMALL_CHALET, viaduct, villagePalette } from './alpineBuildings';
 import {
-  alpinePalette,
-  chalet,
-  CHAPEL,
-  GONDOLA,
-  HAMLET,
-  igloo,
-  SKIER,
-  SKIS,
-  SLED,
-  SMALL_CHALET,
-  SMALL_GONDOLA,
-} from './snowyLandmarks';
+  ALPHORN_PLAYER,
+  CALF,
+  COW,
+  express,
+  farExpress,
+  HAYSTACK,
+  HEADDRESS,
+  HERD,
+  GOAT,
+  KID,
+  MARMOT,
+  skier,
+} from './alpineLife';
+import { highPeaks, lowPeaks } from './alpineRange';
 
-const FAR_RANGE: MountainTones = {
-  rock: [0xc4d6f2, 0xc4d6f2, 0xaec3ea, 0xaec3ea],
-  snow: [0xe8f1fc, 0xe8f1fc, 0xc4d6f2, 0xc4d6f2],
-};
-const SUNLIT: MountainTones = {
-  rock: [0xb4bcd4, 0x949cbe, 0x646c9c, 0x7c88b4],
-  snow: [0xffffff, 0xc9d6ee, 0x8799cc, 0xa9bfe8],
-};
-const MOONLIT: MountainTones = {
-  ...SUNLIT,
-  snow: MOONLIT_SNOW,
-};
-const SPRUCE = { light: 0x3f8a7c, base: 0x2c6b6c, shade: 0x22505e, deep: 0x1b3a4a };
-const CROCUSES = [0xb79bf5, 0xff8fc0, 0xffd94a, 0x8f7cf0];
-const STEEL = 0x4a5478;
-const RIM = 0x8fa5e0;
+import { alp, conifer, DECK, gorge, village } from './alpineValley';
+import { through } from './outlines';
+import { crag, GRANITE, resident, shadedBank, spires } from './undergrowth';
 
-const travelling = (drawing: string, x: number, y: number, drift: number): Mover => ({
-  x,
-  y,
-  drift,
-  frameMs: 600,
-  alive: true,
-  frames: (night) => flipbook(drawing, alpinePalette(night, 'winter')),
-});
+const BANK: Ramp = { light: 0x74bb4c, base: 0x4f9c48, shade: 0x2f7448, deep: 0x1c4c44 };
+const GRAVEL: Ramp = { light: 0xe8d8b8, base: 0xc8b08c, shade: 0xa48c7c, deep: 0x806c6c };
+const CROCUSES = [0xb79bf5, 0xfffbea, 0x8f7cf0];
+const SPIRES: Partial<Record<Season, readonly [Colour, Colour]>> = {
+  spring: [0xd0b8ff, 0x8f7cf0],
+  summer: [0xff8cc0, 0xc8488c],
+  autumn: [0xf07c34, 0xa83c38],
+};
 
-function cableway(tile: Tile, cable: number, foot: number, pylons: number[]): void {
-  tile.rect(0, cable, tile.width, 1, 0x7c88b0);
-  const spread = Math.round((foot - cable) / 9);
-  for (const x of pylons) {
-    tile.rect(x - spread, cable - 1, spread * 2 + 1, 1, STEEL);
-    for (const side of [-1, 1]) tile.line(x, cable - 2, x + side * spread, foot, STEEL);
-    for (let y = cable + 9; y < foot; y += 5) {
-      const reach = Math.round((spread * (y - cable)) / (foot - cable));
-      tile.rect(x - reach, y, reach * 2 + 1, 1, STEEL);
+/** Slabs sunk in the track, larger as they come nearer. */
+function flagstones(tile: Tile): void {
+  const random = seededRandom(65);
+  for (const [y, depth] of [
+    [103, 2],
+    [106, 2],
+    [109, 3],
+  ] as const) {
+    for (let x = y; x < y + tile.width - 12;) {
+      const width = between(random, 6, 9) + depth * 2;
+      const tone = random() < 0.5 ? GRAVEL.light : 0xd0c8bc;
+      if (random() < 0.78)
+        tile
+          .rect(x, y + 1, width - 2, depth, GRAVEL.shade)
+          .rect(x + 2, y, width - 3, 1, tone)
+          .rect(x + 1, y + 1, width - 1, depth - 1, tone);
+      x += width + 2;
     }
-    tile.dot(x, cable - 3, glow(0xff6b5a));
   }
 }
 
-/** A cable that sags from the valley up to a station on the peak at `x`. */
-function summitLift(tile: Tile, night: boolean, x: number): void {
-  for (let out = 0; out < 76; out++) {
-    const y = Math.round(28 + out * 0.84 - out ** 2 * 0.0034);
-    tile.dot(x - out, y, night ? glow(RIM) : 0x30344e);
-  }
-  const station = [
-    '..rrrrrrr..',
-    'rrrrrrrrrrr',
-    '.kwwwwwwwk.',
-    '.kggwggwgk.',
-    '.kwwwwwwwk.',
-    'kkkkkkkkkkk',
-    '..k.k..k...',
-    '...k...k...',
-  ];
-  tile.stamp(x - 2, 24, station, { r: 0xd8483c, w: 0xfff3dc, k: STEEL, ...glass(night) });
-}
+/** What each season brings to the pasture. */
+const PASTURE: Record<Season, (tile: Tile) => void> = {
+  spring: (tile) => {
+    crag(tile, [24, 94, 13, 5], GRANITE);
+    resident(tile, 5, 98, GOAT, HERD);
+    resident(tile, 25, 93, KID, HERD);
+    resident(tile, 200, 99, COW, HERD);
+    resident(tile, 184, 99, CALF, HERD);
+  },
+  summer: (tile) => {
+    resident(tile, 8, 97, COW, HERD);
+    resident(tile, 206, 99, ALPHORN_PLAYER, HERD);
+  },
+  autumn: (tile) => {
+    resident(tile, 8, 97, COW, HERD);
+    resident(tile, 26, 83, HEADDRESS, HERD);
+    for (const [x, foot] of [
+      [200, 97],
+      [213, 99],
+    ] as const)
+      stand(tile, x, foot, HAYSTACK, HERD);
+  },
+  winter: (tile) => {
+    igloo(tile, 20, 96, 13);
+    stand(tile, 212, 99, SKIS, villagePalette(tile));
+  },
+};
 
-/** Larches stand among the spruces, and turn gold in autumn. */
-function conifer(tile: Tile, x: number, foot: number, height: number): void {
-  pine(tile, x, foot, height, tile.season === 'autumn' && x % 3 !== 1 ? GINKGO : SPRUCE);
-}
+function farmyard(tile: Tile, random: Random): void {
+  const { night, season } = tile;
+  meadow(tile, random, GRAVEL);
+  if (!isWinter(tile)) flagstones(tile);
+  flowers(tile, 4, [96, 99], season === 'spring' ? CROCUSES : [0xffd94a, 0xfffbea]);
 
-/** A slope of pasture. Its last snow lies in patches until summer. */
-function alp(tile: Tile, contour: Contour, bottom: number, light: Colour, base: Colour): void {
-  hills(tile, contour, bottom, turfColour(tile, light), turfColour(tile, base));
-  if (tile.season !== 'spring') return;
-  const random = seededRandom(bottom);
-  along(random, [18, 40], (x) => {
-    const [y, reach] = [contour(x) + between(random, 3, 5), between(random, 5, 10)];
-    tile.oval(x + 1, y + 1, reach, 1, SNOW.shade).oval(x, y, reach, 1, SNOW.light);
-  });
+  for (const x of [20, 210]) contactShade(tile, x, 97, 12);
+  for (const [x, foot, height] of [
+    [143, 94, 28],
+    [134, 97, 46],
+    [247, 93, 40],
+  ] as const)
+    conifer(tile, x, foot, height);
+
+  withShadow(tile, 96, () => chalet(tile, 90, 96));
+
+  crag(tile, [230, 94, 11, 6], GRANITE);
+  if (!isWinter(tile)) resident(tile, 232, 94, MARMOT, HERD);
+  PASTURE[season](tile);
+  shadedBank(tile, BANK);
+  for (const block of [
+    [14, 113, 14, 8],
+    [104, 115, 10, 6],
+    [190, 114, 16, 7],
+  ] as const)
+    crag(tile, block, GRANITE);
+  const petals = SPIRES[season];
+  if (petals) for (const x of [2, 114, 160, 208]) spires(tile, x, 120, petals);
+
+  lanternPost(tile, night, 152, 98, 22);
+  if (isWinter(tile))
+    for (const [y, half] of [
+      [68, 5],
+      [77, 8],
+      [86, 11],
+    ] as const)
+      stringLights(tile, night, 134 - half, y, 134 + half, y - 2);
+  if (!night) return;
+  spillOfLight(tile, { x: 84, width: 13, sill: 95, rows: [97, 110] });
+  if (isWinter(tile)) spillOfLight(tile, { x: 19, width: 7, sill: 96, rows: [97, 105] });
 }
 
 const stage: Layer[] = [
   {
     speed: 0.125,
-    paint: (tile, night, random) => {
-      mountainRange(
-        tile,
-        random,
-        [
-          [4, 38, 1.1, 16],
-          [100, 36, 1, 18],
-          [146, 40, 1.2, 14],
-          [232, 35, 1, 16],
-        ],
-        78,
-        FAR_RANGE,
-      );
-      mountainRange(
-        tile,
-        random,
-        [
-          [22, 28, 0.9, 20],
-          [92, 30, 1, 18],
-          [56, 4, 0.66, 34],
-          [126, 38, 1.1, 14],
-          [214, 27, 0.9, 20],
-          [178, 10, 0.74, 30],
-        ],
-        80,
-        night ? MOONLIT : SUNLIT,
-      );
-      for (const x of [56, 180]) summitLift(tile, night, x);
-    },
-    movers: [travelling(GONDOLA, 21, 50, 0), travelling(GONDOLA, 145, 50, 0)],
-    passersBy: overhead(14, ['eagle', 'paraglider', 'helicopter'], 0x4a5478),
+    paint: highPeaks,
+    passersBy: overhead(22, ['eagle', 'paraglider', 'helicopter'], 0x4a5478),
   },
-  {
-    speed: 0.25,
-    paint: (tile, night, random) => {
-      pineLine(tile, random, rolling(random, 74, 3, 4), 82, [3, 7], 0x56789e, 0x7d9cbc);
-      alp(tile, rolling(random, 75, 3, 3), 90, 0xa0cc90, 0x78a888);
-      if (night) moonRim(tile, 48, RIM);
-      for (const [x, foot] of [
-        [22, 77],
-        [42, 75],
-        [150, 77],
-        [196, 76],
-      ] as const)
-        stand(tile, x, foot, HAMLET, alpinePalette(night, tile.season));
-    },
-  },
+  { speed: 0.25, paint: (tile, _night, random) => gorge(tile, random), movers: [express(6, DECK)] },
   {
     speed: 0.5,
-    paint: (tile, night, random) => {
-      const slope = rolling(random, 81, 2, 3);
-      alp(tile, slope, 96, 0xb0dc74, 0x88c064);
-      streaks(tile, random, 26, [85, 92], [5, 14], [turfColour(tile, 0x68a85c)]);
-      if (tile.season === 'spring') flowerBeds(tile, 22, [85, 90], CROCUSES);
-      stand(tile, 176, 80, CHAPEL, alpinePalette(night, tile.season));
-      if (night) moonRim(tile, 86, RIM);
-      along(random, [16, 44], (x) => conifer(tile, x, slope(x) + 2, between(random, 10, 15)));
-    },
+    paint: (tile, _night, random) => village(tile, random),
+    movers: [skier(160, 88)],
     passersBy: [
-      { ...travelling(SKIER, 30, 82, 14), seasons: ['winter'] },
-      ...passing(89, 'hare', 'dogWalker'),
-      { ...passerBy('cyclist', 30, 89), seasons: UNFROZEN },
+      passerBy('hare', 72, 92),
+      passerBy('dogWalker', 92, 92),
+      { ...passerBy('cyclist', 84, 92), seasons: UNFROZEN },
     ],
   },
   {
     speed: 1,
-    paint: (tile, night, random) => {
-      const palette = alpinePalette(night, tile.season);
-      meadow(tile, random);
-      verge(tile, random, 3);
-      for (const y of [95, 116]) {
-        flowers(tile, 5, [y, y + 2]);
-        if (tile.season === 'spring') flowerBeds(tile, 12, [y, y + 2], CROCUSES);
-      }
-      for (const [x, height] of [
-        [2, 32],
-        [132, 50],
-        [146, 34],
-        [232, 40],
-        [244, 26],
-      ] as const) {
-        tile.oval(x + 3, 97, height >> 2, 1, turf(tile, GRASS).shade);
-        conifer(tile, x, 96, height);
-      }
-      for (const x of [214]) leafyTree(tile, x, 94, 30);
-      chalet(tile, night, 92, 96);
-      if (isWinter(tile)) {
-        igloo(tile, night, 198, 96, 17);
-        seasonProps(tile, 98, [28]);
-        stand(tile, 160, 97, SKIS, palette);
-        stand(tile, 176, 99, SLED, palette);
-      } else {
-        for (const x of [32, 196])
-          tile.draw(x, 87, under(starlit, night, flipbook(COW, farmPalette(night))[x >> 7]!));
-      }
-      for (const [x, foot, size] of [
-        [18, 97, 3],
-        [218, 97, 4],
-        [70, 119, 3],
-        [200, 119, 2],
-      ] as const)
-        boulder(tile, x, foot, size, STONE);
-      if (night) moonRim(tile, 88, RIM);
-      lanternPost(tile, night, 170, 97, 28);
-      if (night) {
-        for (const [x, slant] of [
-          [74, -0.6],
-          [101, 0.6],
-        ] as const)
-          spillOfLight(tile, { x, width: 9, sill: 90, rows: [98, 111], slant, barred: true });
-        wallGlow(tile, 92, 71, 22, 11);
-        if (isWinter(tile)) spillOfLight(tile, { x: 192, width: 9, sill: 96, rows: [97, 106] });
-      }
-      for (const x of [67, 92]) stringLights(tile, night, x, 77, x + 25, 77);
-    },
-    movers: [smoke(108, 50, 18)],
+    paint: (tile, _night, random) => farmyard(tile, random),
+    movers: [smoke(106, 49, 18)],
   },
 ];
 
 const strip: Layer[] = [
-  {
-    speed: 0.125,
-    paint: (tile, night, random) => {
-      mountainRange(
-        tile,
-        random,
-        [
-          [8, 18, 1.2, 8],
-          [92, 17, 1.2, 8],
-          [150, 18, 1.3, 8],
-          [214, 16, 1.2, 8],
-        ],
-        34,
-        FAR_RANGE,
-      );
-      mountainRange(
-        tile,
-        random,
-        [
-          [64, 17, 1, 8],
-          [42, 10, 0.85, 13],
-          [120, 13, 1, 10],
-          [182, 11, 0.9, 12],
-          [238, 15, 1.1, 9],
-        ],
-        34,
-        night ? MOONLIT : SUNLIT,
-      );
-    },
-  },
+  { speed: 0.125, paint: lowPeaks },
   {
     speed: 0.25,
     paint: (tile, _night, random) => {
-      pineLine(tile, random, rolling(random, 32, 1.5, 5), 36, [2, 4], 0x56789e, 0x7d9cbc);
-      cableway(tile, 19, 33, [14, 142]);
-      alp(tile, rolling(random, 33, 1.5, 4), 39, 0xa0cc90, 0x78a888);
+      pineLine(tile, random, rolling(random, 26, 1, 5), 37, [1, 3], 0x44789c);
+      viaduct(tile, 27, 37, 8);
+      alp(
+        tile,
+        through([0, 29, 20, 35, 70, 35, 100, 28, 130, 29, 160, 35, 200, 35, 236, 28, 256, 29]),
+        39,
+        [0xb8dc78, 0x84bc6c],
+      );
     },
-    movers: [travelling(SMALL_GONDOLA, 78, 19, 4), travelling(SMALL_GONDOLA, 206, 19, 4)],
+    movers: [farExpress(40, 27)],
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
-      const palette = alpinePalette(night, tile.season);
-      meadow(tile, random);
+      const palette = villagePalette(tile);
+      meadow(tile, random, GRAVEL);
       if (tile.season === 'spring') flowerBeds(tile, 12, [36, 37], CROCUSES);
       for (const [x, height] of [
-        [24, 18],
-        [32, 12],
-        [114, 20],
-        [190, 16],
+        [10, 18],
+        [18, 12],
+        [120, 20],
+        [128, 13],
         [232, 19],
       ] as const)
         conifer(tile, x, 37, height);
-      for (const x of [78, 146]) leafyTree(tile, x, 37, 14);
       stand(tile, 90, 37, SMALL_CHALET, palette);
-      if (isWinter(tile)) igloo(tile, night, 210, 37, 8);
-      seasonProps(tile, 38, [58, 160]);
+      stand(tile, 206, 37, HUT, palette);
+      crag(tile, [66, 34, 8, 4], GRANITE);
+      if (isWinter(tile)) igloo(tile, 160, 36, 7);
+      else resident(tile, 150, 37, CALF, HERD);
       if (!night) return;
-      moonRim(tile, 34, RIM);
-      for (const x of [94, 103])
-        spillOfLight(tile, { x, width: 4, sill: 37, rows: [38, 43], slant: (x - 98) / 8 });
+
+      castLight(tile, { x: 100, y: 31, radiusX: 16, radiusY: 12, strength: 0.8 });
+      spillOfLight(tile, { x: 96, width: 7, sill: 37, rows: [38, 44] });
     },
-    movers: [smoke(105, 26, 10)],
+    movers: [smoke(105, 24, 10)],
   },
 ];
 
-export const snowyPeaks: Place = { stage, strip, previewX: 8 };
+export const snowyPeaks: Place = { stage, strip, previewX: 0 };

@@ -1,6 +1,6 @@
 // Ground and hills. Every shape repeats with the tile, so no seam shows.
 import { between, pickOne, type Random } from '@core/random';
-import { CLEAR, type Colour, type Ramp } from '../../pixels/colour';
+import { CLEAR, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import { TILE_WIDTH } from '../place';
 
@@ -27,7 +27,7 @@ export function fillBelow(tile: Pixels, contour: Contour, bottom: number, colour
   }
 }
 
-/** Hills whose slopes catch the light where they face left. */
+/** Hills whose slopes catch the light where they face right. */
 export function hills(
   tile: Pixels,
   contour: Contour,
@@ -37,7 +37,7 @@ export function hills(
 ): void {
   fillBelow(tile, contour, bottom, base);
   for (let x = 0; x < tile.width; x++) {
-    const facing = contour(x - 9) + contour(x - 5) - contour(x + 1) - contour(x + 5);
+    const facing = contour(x + 9) + contour(x + 5) - contour(x - 1) - contour(x - 5);
     tile.rect(x, contour(x), 1, Math.max(1, Math.min(5, 2 + Math.round(facing / 2))), light);
   }
 }
@@ -91,13 +91,4 @@ export function bands(
     along(random, [9, 20], (x) => tile.rect(x, y - 1, between(random, 3, 10), 1, colour));
     along(random, [14, 30], (x) => tile.rect(x, y, between(random, 2, 6), 1, colours[index - 1]!));
   });
-}
-
-export function boulder(tile: Pixels, x: number, foot: number, size: number, tones: Ramp): void {
-  for (let row = 0; row <= size; row++) {
-    const reach = Math.round(size * Math.sqrt(1 - (row / (size + 0.6)) ** 2));
-    tile.rect(x - reach, foot - row, reach * 2 + 1, 1, row === 0 ? tones.deep : tones.shade);
-    if (row > 0) tile.rect(x - reach, foot - row, Math.ceil(reach * 1.1 + row / 3), 1, tones.base);
-    if (row > size * 0.55) tile.rect(x - reach, foot - row, reach + 1, 1, tones.light);
-  }
 }

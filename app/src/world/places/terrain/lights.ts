@@ -1,9 +1,9 @@
 import { seededRandom } from '@core/random';
-import { channels, CLEAR, glow, isGlowing, type Colour } from '../../pixels/colour';
+import { glow, isGlowing, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import type { Tile } from '../Tile';
 import { scatter, type Span } from './land';
-import { coneOfLight, lanternGlow, RED_PAPER, WARM } from './lampLight';
+import { castLight, coneOfLight, lanternGlow } from './lampLight';
 
 export const LAMP = glow(0xffd36b);
 export const LAMP_CORE = glow(0xfff4c2);
@@ -12,34 +12,9 @@ export const LAMP_CORE = glow(0xfff4c2);
 export const glass = (night: boolean): { g: Colour; G: Colour } =>
   night ? { g: LAMP, G: LAMP_CORE } : { g: 0x7fc4e8, G: 0xd9f3ff };
 
-// Lit pixels share two short ramps, dark to bright, because each colour costs a path to draw.
-const LAMPLIGHT = [0x3a2630, 0x5c3a36, 0x7d5240, 0xa06e4a, 0xc08f5c, 0xdcb47c].map(glow);
-const HALF_LIGHT = [0x3a2630, 0x4a3c46, 0x5c5050, 0x74605f, 0x857078].map(glow);
-const LIT_RED = [0x5c2a38, 0x8f3a3c].map(glow);
-
 /** For night only: warms a wall around its lit windows, keeping its texture. */
 export function wallGlow(tile: Tile, x: number, y: number, radiusX: number, radiusY: number): void {
-  for (let row = -radiusY; row <= radiusY; row++) {
-    for (let column = -radiusX; column <= radiusX; column++) {
-      // Dashes two pixels long feather each ring into the next.
-      const feather = ((column >> 1) + row) & 1 ? 0.1 : 0;
-      const distance = Math.sqrt((column / radiusX) ** 2 + (row / radiusY) ** 2) + feather;
-      const colour = tile.at(x + column, y + row);
-      if (distance >= 1.02 || colour === CLEAR || isGlowing(colour)) continue;
-      const [red, green, blue] = channels(colour);
-      const brightness = (red * 0.45 + green * 0.35 + blue * 0.2) / 256;
-      const tones = distance < 0.7 ? LAMPLIGHT : HALF_LIGHT;
-      const levels = distance < 0.4 ? 6 : 4.9;
-      const level = Math.floor(brightness * levels);
-      // Red paint would turn brown on the amber ramps.
-      const isRed = red > 150 && red > green * 2.2;
-      tile.dot(
-        x + column,
-        y + row,
-        isRed ? LIT_RED[level > 1 && distance < 0.7 ? 1 : 0]! : tones[level]!,
-      );
-    }
-  }
+  castLight(tile, { x, y, radiusX: radiusX * 1.25, radiusY: radiusY * 1.25, strength: 0.5 });
 }
 
 /** A lantern hung from a post. At night it lights the ground, so paint that first. */
@@ -54,20 +29,9 @@ export function lanternPost(
   tile.rect(x, top, 2, height + 1, 0x633f32).rect(x, top, 1, height, 0x8a5a3a);
   tile.rect(x, top + 1, 7, 1, 0x633f32);
   if (night)
-    coneOfLight(tile, { x: x + 5, y: top + 7, ground: foot + 8, reach: 22, housing: 'lantern' });
+    coneOfLight(tile, { x: x + 5, y: top + 6, ground: foot + 8, reach: 22, housing: 'lantern' });
   const palette = { k: 0x3f2a2c, ...glass(night) };
-  tile.stamp(x + 3, top + 2, ['..k..', '.kkk.', 'kgGgk', 'kgGgk', 'kgggk', '.kkk.'], palette);
-}
-
-/** For night only: moonlight along the top of every shape above row `bottom`. */
-export function moonRim(tile: Tile, bottom: number, colour: Colour = 0x5468a8): void {
-  const { cells, width } = tile;
-  for (let offset = width; offset < bottom * width; offset++) {
-    const below = cells[offset + width]!;
-    // CLEAR has the glow bit too, so this passes over empty cells as well as lamps.
-    if (isGlowing(cells[offset]!) || below === CLEAR) continue;
-    if (cells[offset - width] === CLEAR) cells[offset] = glow(colour);
-  }
+  tile.stamp(x + 3, top + 2, ['..k..', 'kkkkk', 'gGGGg', 'gGGGg', 'ggGgg', '.kkk.'], palette);
 }
 
 const GLOW_WORM = { heart: glow(0xf4ffa8), aura: glow(0x78b060) };
@@ -102,27 +66,10 @@ export function stringLights(
   }
 }
 
-const PAPERS = {
-  amber: { housing: 'cage', glare: WARM, lit: glass(true), unlit: { g: 0xffb04a, G: 0xffd98a } },
-  red: {
-    housing: 'rosette',
-    glare: RED_PAPER,
-    lit: { g: glow(0xff6860), G: glow(0xffc8a0) },
-    unlit: { g: 0xe8503c, G: 0xff9070 },
-  },
-} as const;
-
 /** A paper lantern on a cord tied at `x`, `y`, over the stage's path. */
-export function hangLantern(
-  tile: Tile,
-  night: boolean,
-  x: number,
-  y: number,
-  paper: keyof typeof PAPERS = 'amber',
-): void {
-  const { housing, glare, lit, unlit } = PAPERS[paper];
-  const palette = { k: 0x3f2a2c, ...(night ? lit : unlit) };
-  if (night) lanternGlow(tile, { x, y: y + 7, ground: 103, reach: 18, glare, housing });
+export function hangLantern(tile: Tile, night: boolean, x: number, y: number): void {
+  const palette = { k: 0x3f2a2c, ...(night ? glass(true) : { g: 0xffb04a, G: 0xffd98a }) };
+  if (night) lanternGlow(tile, { x, y: y + 7, ground: 103, reach: 18, housing: 'cage' });
   tile.rect(x, y, 1, 4, palette.k);
   tile.stamp(x - 2, y + 4, ['.kkk.', 'gGGgg', 'gGGgg', 'ggggg', '.ggg.', '.kkk.'], palette);
 }
@@ -134,10 +81,15 @@ export const under = (light: Light, night: boolean, picture: Pixels): Pixels =>
   night ? picture.recoloured(light) : picture;
 
 /** Puts all that is painted so far under `light`. */
-export function relight({ cells }: Pixels, light: Light): void {
+export function relight(picture: Pixels, light: Light): void {
+  const { cells } = picture;
   const known = new Map<Colour, Colour>();
   // In place and a run at a time, since most of a tile is clear or flat.
-  for (let start = 0, end = 0, size = cells.length; start < size; start = end) {
+  for (
+    let start = picture.firstPainted(), end = start, size = cells.length;
+    start < size;
+    start = end
+  ) {
     const colour = cells[start]!;
     while (++end < size && cells[end] === colour);
     if (isGlowing(colour)) continue;
