@@ -21,6 +21,11 @@ const changeIdSchema = z.string().regex(/^[\w.-]{1,80}$/);
 const lineageSchema = z.array(changeIdSchema).max(BACKUP_LIMITS.lineage);
 /** A point in a backup's history. A server that does not know it has lost records. */
 export const markSchema = z.string().regex(/^[0-9a-f]{16}\.\d{1,15}$/);
+/** The run of the server that gave it out, and the newest revision at that point. */
+export function partsOfMark(mark: string): [run: string, rev: number] {
+  const [run, rev] = mark.split('.');
+  return [run!, Number(rev)];
+}
 
 const { memory, avatar, homes, person, summary, chat } = RECORD_SCHEMAS;
 

@@ -72,7 +72,30 @@ test('one new memory is all that travels, in either direction', async () => {
   const pageAfter = jest.spyOn(phone.server, 'pageAfter');
   await phone.sync();
   expect(send.mock.calls.flatMap(([changes]) => changes)).toHaveLength(1);
-  expect((await pageAfter.mock.results[0].value).revisions).toEqual([]);
+  expect(pageAfter).not.toHaveBeenCalled();
+});
+
+test('sending a memory also fetches what another device wrote before it', async () => {
+  await tablet.edit(memory.id, { body: 'From the tablet.' });
+  await tablet.sync();
+  await phone.journal.put('memory', sampleMemory({ body: 'New.' }));
+  await phone.sync();
+  expect((await phone.bodies()).sort()).toEqual(['From the tablet.', 'New.']);
+});
+
+test('a change whose receipt could not be stored is settled by the next sync', async () => {
+  await phone.edit(memory.id, { body: 'Second.' });
+  phone.network = (deliver, method) => {
+    if (method === 'PUT')
+      jest.spyOn(phone.journal, 'editMany').mockRejectedValueOnce(new Error('No room'));
+    return deliver();
+  };
+  await expect(phone.sync()).rejects.toThrow('No room');
+  phone.network = (deliver) => deliver();
+  await tablet.sync();
+  await tablet.edit(memory.id, { body: 'Third.' });
+  await syncInTurn(tablet, phone);
+  expect([await phone.bodies(), await phone.waiting()]).toEqual([['Third.'], 0]);
 });
 
 test("an opened capsule's letter is never sent, and outlasts a change from elsewhere", async () => {

@@ -2,6 +2,7 @@
 // database was put back to an earlier day. Revision numbers alone would not show it, since they get
 // used again. So a mark names a revision together with the run of the server that gave it out.
 import { randomBytes } from 'node:crypto';
+import { partsOfMark } from '@core/api/backup';
 import type { Db } from '../db/schema';
 import { Refusal } from '../http/Refusal';
 
@@ -9,14 +10,14 @@ export const newRun = (): string => randomBytes(8).toString('hex');
 
 export async function requireKnownMark(db: Db, accountId: string, mark?: string): Promise<void> {
   if (!mark) return;
-  const [run, rev] = mark.split('.') as [string, string];
+  const [run, rev] = partsOfMark(mark);
   const known = await db
     .selectFrom('backupRuns')
     .select('run')
     .where('accountId', '=', accountId)
     .where('run', '=', run)
-    .where('firstRev', '<=', Number(rev))
-    .where('lastRev', '>=', Number(rev))
+    .where('firstRev', '<=', rev)
+    .where('lastRev', '>=', rev)
     .executeTakeFirst();
   if (!known) throw new Refusal(409, 'backup-reset', 'The backup has to be filled again.');
 }

@@ -1,4 +1,4 @@
-import { BACKUP_LIMITS, type Change, type Revision } from '@core/api/backup';
+import { BACKUP_LIMITS, partsOfMark, type Change, type Revision } from '@core/api/backup';
 import type { Entry } from '@core/entries';
 import type { FileDigest } from '@core/journalIndex';
 import { markedSent } from '@core/versions';
@@ -11,6 +11,16 @@ import { storeRevisions } from './storeRevisions';
 
 /** A paused backup still sends deletions. */
 export type Sending = 'everything' | 'deletions';
+
+interface Sent extends Outcome {
+  /** The server's last answer showed that it holds nothing new to this device. */
+  isLevel: boolean;
+}
+
+interface Answer extends Revision {
+  /** The server took the record as it was sent. */
+  isOwn: boolean;
+}
 
 /** At most three bytes each, so a request stays below the server's limit. */
 const REQUEST_CHARACTERS = BACKUP_LIMITS.requestBytes / 4;
@@ -81,23 +91,23 @@ export async function sendChanges(
   server: BackupServer,
   from: Position,
   allowed: () => Sending,
-): Promise<Outcome> {
+): Promise<Sent> {
   const sending = allowed();
-  const outcome = { position: from, merged: false };
+  const outcome = { position: from, merged: false, isLevel: false };
 
-  async function storeAnswers(answers: Revision[], mark: string | undefined): Promise<void> {
-    // No file may hold a revision that the stored mark does not vouch for.
-    outcome.position = await movePosition(journal, outcome.position, { mark });
-    if (await storeRevisions(journal, answers)) outcome.merged = true;
-    // Where no other device wrote in between, our own revisions need not be fetched back.
-    const own = new Set(answers.map(({ rev }) => rev));
+  async function storeAnswers(answers: Answer[], mark: string | undefined): Promise<void> {
+    // Our own revisions need not be fetched back. Until they are stored, their changes stay queued.
+    const own = new Set(answers.flatMap(({ rev, isOwn }) => (isOwn ? rev : [])));
     let { after } = outcome.position;
     while (own.has(after + 1)) after++;
-    outcome.position = await movePosition(journal, outcome.position, { after });
+    // No file may hold a revision that the stored mark does not vouch for.
+    outcome.position = await movePosition(journal, outcome.position, { mark, after });
+    if (await storeRevisions(journal, answers)) outcome.merged = true;
+    outcome.isLevel = mark !== undefined && after === partsOfMark(mark)[1];
   }
 
   for await (const round of oneAhead(markedRounds(journal, sending))) {
-    const answers: Revision[] = [];
+    const answers: Answer[] = [];
     let { mark } = outcome.position;
     try {
       for (const changes of requestsFor(round)) {
@@ -105,7 +115,7 @@ export async function sendChanges(
         const answer = await server.send(changes, mark);
         mark = answer.mark;
         answer.receipts.forEach(({ rev, record, lineage = [] }, at) =>
-          answers.push({ rev, record: record ?? changes[at]!.record, lineage }),
+          answers.push({ rev, record: record ?? changes[at]!.record, lineage, isOwn: !record }),
         );
       }
     } finally {

@@ -51,6 +51,7 @@ export function syncRecords(
     // A deletion alone must not bring a deleted cloud copy back into being.
     const maySend = allowed() === 'everything' || from.mark !== undefined;
     const sent = maySend ? await sendChanges(journal, server, from, allowed) : undefined;
+    if (sent?.isLevel && !sent.merged && from.restored) return sent.position.mark;
     const received = await receiveChanges(journal, server, sent?.position ?? from, onProgress);
     const { position } = received;
     const hasMore = sent ? sent.merged || received.merged : position.mark !== undefined;
