@@ -1,6 +1,6 @@
 // The cues of a text that still stand once idioms, denials and plans are allowed for.
 import { emojiBook, lexicons, turningPointBook, type Cue, type Lexicon } from './lexicon';
-import type { Match } from './phrases';
+import type { Match, PhraseBook } from './phrases';
 import { HAS_EMOJI, isPlainWord, type Sentence } from './words';
 import { breaksClause } from './WordTable';
 
@@ -21,21 +21,19 @@ export interface Clue {
   to: number;
 }
 
-/** What a word of a sentence may be, as bits. */
-const [TURN, IDIOM] = [1, 2];
-/** For each word of the sentence that is being read. */
-const roles: number[] = [];
-
 interface Setting {
   words: readonly number[];
+  turns: ReadonlySet<number> | undefined;
+  /** The places of the words that are part of an idiom, if any is. */
+  idioms: Set<number> | undefined;
   frames: { kind: keyof typeof REACH; from: number; to: number }[];
 }
 
 /** Whether a frame's effect carries from one place in a sentence to a later one. */
-function reaches(from: number, to: number, reach: number, { words }: Setting): boolean {
+function reaches(from: number, to: number, reach: number, { words, turns }: Setting): boolean {
   if (from > to || to - from > reach) return false;
   for (let at = from; at < to; at++)
-    if (roles[at]! & TURN || breaksClause(words[at]!)) return false;
+    if (turns?.has(words[at]!) || breaksClause(words[at]!)) return false;
   return true;
 }
 
@@ -43,20 +41,22 @@ const hasReach = (kind: Cue['kind']): kind is keyof typeof REACH =>
   kind === 'denial' || kind === 'undoing' || kind === 'wish' || kind === 'otherTime';
 
 /** Such cues say nothing themselves, and change how their neighbours are taken. */
-const isFrame = ({ kind }: Cue): boolean => kind === 'turn' || kind === 'idiom' || hasReach(kind);
+const isFrame = ({ kind }: Cue): boolean => kind === 'idiom' || hasReach(kind);
 
-function settingOf(matches: Match<Cue>[], words: readonly number[]): Setting {
-  for (let at = 0; at < words.length; at++) roles[at] = 0;
-  for (const { meaning, from, to } of matches) {
-    if (meaning.kind === 'turn') roles[from]! |= TURN;
-    if (meaning.kind === 'idiom') for (let at = from; at < to; at++) roles[at]! |= IDIOM;
-  }
+function settingOf(
+  matches: Match<Cue>[],
+  words: readonly number[],
+  turns: Setting['turns'],
+): Setting {
+  let idioms: Setting['idioms'];
+  for (const { meaning, from, to } of matches)
+    if (meaning.kind === 'idiom') for (let at = from; at < to; at++) (idioms ??= new Set()).add(at);
   const frames: Setting['frames'] = [];
   for (const { meaning, from, to } of matches) {
     const { kind } = meaning;
-    if (hasReach(kind) && !(roles[from]! & IDIOM)) frames.push({ kind, from, to });
+    if (hasReach(kind) && !idioms?.has(from)) frames.push({ kind, from, to });
   }
-  return { words, frames };
+  return { words, turns, idioms, frames };
 }
 
 function standingOf(match: Match<Cue>, setting: Setting, first: number): Clue['standing'] {
@@ -72,28 +72,6 @@ function standingOf(match: Match<Cue>, setting: Setting, first: number): Clue['s
       standing = 'elsewhen';
   }
   return standing;
-}
-
-function addClues(
-  clues: Clue[],
-  matches: Match<Cue>[],
-  words: readonly number[],
-  sentence: number,
-  seen: Set<object>,
-): void {
-  let setting: Setting | undefined;
-  let first = 0;
-  for (const match of matches) {
-    if (isFrame(match.meaning) || seen.has(match.phrase)) continue;
-    setting ??= settingOf(matches, words);
-    // The last word decides, so "my baby sister died" outlasts the idiom inside it.
-    if (roles[match.to - 1]! & IDIOM) continue;
-    while (first < setting.frames.length && setting.frames[first]!.from < match.from - NEAR)
-      first++;
-    const standing = standingOf(match, setting, first);
-    if (standing === 'holds') seen.add(match.phrase);
-    clues.push({ cue: match.meaning, standing, sentence, from: match.from, to: match.to });
-  }
 }
 
 export function lexiconFor(sentences: readonly Sentence[]): Lexicon | undefined {
@@ -114,9 +92,27 @@ export const hasForeignSentence = (sentences: readonly Sentence[], lexicon: Lexi
 export function cluesIn(sentences: readonly Sentence[], lexicon: Lexicon | undefined): Clue[] {
   const seen = new Set<object>();
   const clues: Clue[] = [];
+
+  function addClues(book: PhraseBook<Cue>, words: readonly number[], sentence: number): void {
+    const matches = book.findIn(words);
+    let setting: Setting | undefined;
+    let first = 0;
+    for (const match of matches) {
+      if (isFrame(match.meaning) || seen.has(match.phrase)) continue;
+      setting ??= settingOf(matches, words, lexicon?.turns);
+      // The last word decides, so "my baby sister died" outlasts the idiom inside it.
+      if (setting.idioms?.has(match.to - 1)) continue;
+      while (first < setting.frames.length && setting.frames[first]!.from < match.from - NEAR)
+        first++;
+      const standing = standingOf(match, setting, first);
+      if (standing === 'holds') seen.add(match.phrase);
+      clues.push({ cue: match.meaning, standing, sentence, from: match.from, to: match.to });
+    }
+  }
+
   sentences.forEach(({ text, numbers }, at) => {
-    addClues(clues, (lexicon?.book ?? turningPointBook()).findIn(numbers), numbers, at, seen);
-    if (HAS_EMOJI.test(text)) addClues(clues, emojiBook().findIn(numbers), numbers, at, seen);
+    addClues(lexicon?.book ?? turningPointBook(), numbers, at);
+    if (HAS_EMOJI.test(text)) addClues(emojiBook(), numbers, at);
   });
   return clues;
 }

@@ -66,6 +66,22 @@ function brightnessOf({ kind, motif }: Cue): number {
 const sayOf = ({ sentence }: Clue, isLong: boolean): number =>
   isLong && sentence < OPENING ? 2 : 1;
 
+/** The first of those that are worth most, if any is worth anything. */
+function worthiest<T>(
+  scores: Map<T, number>,
+  worthOf: (score: number, key: T) => number,
+): T | undefined {
+  let best: T | undefined;
+  let most = 0;
+  scores.forEach((score, key) => {
+    const worth = worthOf(score, key);
+    if (worth <= most) return;
+    best = key;
+    most = worth;
+  });
+  return best;
+}
+
 function likeliestMotif(clues: Clue[], enough: number): Motif | null {
   const scores = new Map<Motif, number>();
   const isLong = enough > MOTIF_POINTS.event!;
@@ -77,13 +93,9 @@ function likeliestMotif(clues: Clue[], enough: number): Motif | null {
     const points = Math.max(least, MOTIF_POINTS[kind]! * sayOf(clue, isLong));
     scores.set(motif, (scores.get(motif) ?? 0) + points);
   }
-  const ranked = [...scores]
-    .filter(([, score]) => score >= enough)
-    .map(([motif, score]) => ({
-      motif,
-      score: BACKDROPS.includes(motif) ? score / 4 : score * (EMPHASIS[motif] ?? 1),
-    }));
-  return ranked.sort((a, b) => b.score - a.score)[0]?.motif ?? null;
+  const worth = (score: number, motif: Motif): number =>
+    score < enough ? 0 : BACKDROPS.includes(motif) ? score / 4 : score * (EMPHASIS[motif] ?? 1);
+  return worthiest(scores, worth) ?? null;
 }
 
 function carryingSentence(
@@ -102,12 +114,41 @@ function carryingSentence(
     if (subject + feeling > 0)
       scores.set(sentence, (scores.get(sentence) ?? 0) + subject + feeling / 10);
   }
-  const worth = ([at, score]: [number, number]): number =>
-    score * Math.min(1, EASY_LENGTH / sentences[at]!.text.length) ** 0.5;
-  return [...scores].sort((a, b) => worth(b) - worth(a))[0]?.[0];
+  return worthiest(
+    scores,
+    (score, at) => score * Math.min(1, EASY_LENGTH / sentences[at]!.text.length) ** 0.5,
+  );
 }
 
-const sum = (points: number[]): number => points.reduce((total, one) => total + one, 0);
+const suitsHeavy = ({ cue: { motif } }: Clue): boolean =>
+  !motif || SOMBRE.includes(motif) || SOBER.includes(motif);
+
+interface Feelings {
+  heaviness: number;
+  brightness: number;
+  /** The part of the brightness that would do by itself. */
+  gladness: number;
+  isGrave: boolean;
+}
+
+function feelingsIn(clues: Clue[], likeliest: Motif | null): Feelings {
+  const feelings = { heaviness: 0, brightness: 0, gladness: 0, isGrave: likeliest === 'loss' };
+  let hasPastime = false;
+  for (const clue of clues) {
+    const { cue, standing } = clue;
+    if (cue.kind !== 'tears' || !TEARS_OF_JOY.includes(likeliest))
+      feelings.heaviness += heavinessOf(clue);
+    if (standing !== 'holds') continue;
+    const brightness = brightnessOf(cue);
+    // Pastimes alone, however many, do not say that the day was a good one.
+    const isPastime = !!cue.motif && brightness === 1;
+    if (!isPastime || !hasPastime) feelings.brightness += brightness;
+    hasPastime ||= isPastime;
+    if (brightness >= ENOUGH) feelings.gladness += ENOUGH;
+    feelings.isGrave ||= cue.kind === 'grave';
+  }
+  return feelings;
+}
 
 export function gistOf(sentences: readonly Sentence[]): Gist {
   const lexicon = lexiconFor(sentences);
@@ -120,15 +161,7 @@ export function gistOf(sentences: readonly Sentence[]): Gist {
   const enoughForMotif = Math.min(9, Math.max(ENOUGH, length / 40));
 
   const likeliest = likeliestMotif(holding, enoughForMotif);
-  const dark = clues.filter(({ cue }) => cue.kind !== 'tears' || !TEARS_OF_JOY.includes(likeliest));
-  const heaviness = sum(dark.map(heavinessOf));
-  // Pastimes alone, however many, do not say that the day was a good one.
-  const isPastime = ({ cue }: Clue): boolean => !!cue.motif && brightnessOf(cue) === 1;
-  const brightness =
-    sum(holding.filter((clue) => !isPastime(clue)).map(({ cue }) => brightnessOf(cue))) +
-    Number(holding.some(isPastime));
-  const gladness = sum(holding.map(({ cue }) => (brightnessOf(cue) >= ENOUGH ? ENOUGH : 0)));
-  const isGrave = likeliest === 'loss' || holding.some(({ cue }) => cue.kind === 'grave');
+  const { heaviness, brightness, gladness, isGrave } = feelingsIn(clues, likeliest);
 
   let tone: Tone = 'plain';
   if (isGrave || (heaviness >= enough && heaviness > gladness)) tone = 'heavy';
@@ -136,11 +169,8 @@ export function gistOf(sentences: readonly Sentence[]): Gist {
     if (!lexicon || !hasForeignSentence(sentences, lexicon)) tone = 'bright';
   }
 
-  const fitting = holding.filter(
-    ({ cue: { motif } }) =>
-      tone !== 'heavy' || !motif || SOMBRE.includes(motif) || SOBER.includes(motif),
-  );
-  const motif = likeliestMotif(fitting, enoughForMotif);
+  const fitting = tone === 'heavy' ? holding.filter(suitsHeavy) : holding;
+  const motif = tone === 'heavy' ? likeliestMotif(fitting, enoughForMotif) : likeliest;
   const isEvent = fitting.some(
     ({ cue }) => cue.kind === 'milestone' || (cue.kind === 'event' && cue.motif === motif),
   );

@@ -7,13 +7,13 @@ import { TURNING_POINTS } from './languages/turningPoints';
 import { listed, PhraseBook } from './phrases';
 import { MOTIFS, type Motif } from './vocabulary';
 import { isPlainWord, type Sentence } from './words';
-import { spellingOf, WordTable } from './WordTable';
+import { numberOf, spellingOf, WordTable } from './WordTable';
 
 export const LANGUAGES: Language[] = [ENGLISH];
 
 const KINDS = [
   ...['grave', 'sad', 'low', 'glad', 'pleasant', 'tears', 'milestone'],
-  ...['idiom', 'denial', 'undoing', 'wish', 'otherTime', 'turn'],
+  ...['idiom', 'denial', 'undoing', 'wish', 'otherTime'],
 ] as const;
 const STRENGTHS = ['event', 'sure', 'hint'] as const;
 const WORDS_SAMPLED = 24;
@@ -23,6 +23,7 @@ export type Cue =
 
 export interface Lexicon {
   book: PhraseBook<Cue>;
+  turns: ReadonlySet<number>;
   /** How much of the text is in this language. Over 0.5 is enough to go by. */
   shareOf: (sentences: readonly Sentence[]) => number;
 }
@@ -95,7 +96,7 @@ function lexiconOf(language: Language): Lexicon {
     }
     return count && sum / count;
   }
-  return { book, shareOf };
+  return { book, turns: new Set(listed(language.turns).map(numberOf)), shareOf };
 }
 
 export function once<T>(make: () => T): () => T {

@@ -15,6 +15,7 @@ import { lengthOf, parse, textOf, numbersIn, type Sentence } from './words';
 
 /** A memory this short is quoted whole. */
 const ONE_BREATH = 140;
+const WEIGHED_A_STEP = 20;
 
 function quotationOf(text: string, sentence: Sentence | undefined): string {
   return text.length <= ONE_BREATH && !text.includes('\n') ? text : (sentence?.text ?? '');
@@ -69,8 +70,9 @@ export function* readYear(sources: StorySources): Generator<void, YearStory> {
 
   const motifs = counterOf(told.map(({ motif }) => motif));
   const events = counterOf(told.filter(({ isEvent }) => isEvent).map(({ motif }) => motif));
-  for (const [place, one] of told.entries()) {
-    yield;
+  for (let place = 0; place < told.length; place++) {
+    if (place % WEIGHED_A_STEP === 0) yield;
+    const one = told[place]!;
     one.weight = weightOf(one, {
       length: lengthOf(parsed[place]!),
       rarity: usage.rarityOf(place),

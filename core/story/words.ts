@@ -68,4 +68,4 @@ export const lengthOf = (sentences: readonly Sentence[]): number =>
 
 /** A sentence's words and marks with their capitals and accents. */
 export const spelledIn = (text: string): string[] =>
-  text.match(/[\p{L}\p{M}\d]+(?:['’]\p{L}+)?|[^\s\p{L}]/gu) ?? [];
+  text.match(/[\p{L}\p{M}\d]+(?:['’]\p{L}+)?|\S/gu) ?? [];

@@ -83,5 +83,4 @@ export const ENGLISH: Language = {
     next january|february|march|april|may|june|july|august|september|october|november|december,
     in @count|a weeks|months|week|month|days time? $, year|years|months ago, years|year since, last year,
     someday, upcoming, @be soon|coming, used to, when i was young|younger|little|small`,
-  turn: 'but, so, then, because, though, although, and, while, until, when, after, before',
 };

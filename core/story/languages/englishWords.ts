@@ -44,6 +44,7 @@ export const ENGLISH_WORDS: Omit<Language, keyof Cues | 'kin' | 'questions'> = {
     piano pizza sushi yoga gym camping shopping tennis football golf bar pub chat pain son pet mum mama papa date
     job test team star sale table content surprise perfect brilliant fabulous win won best great last see let`,
   spelling: /^[a-z]{2,}(?:ing|[^ae]ed|ly|ness|ful|ght|ous|ship|'s|n't)$|^(?:th|wh)[a-z]+$/,
+  turns: 'but so then because though although and while until when after before',
   articles: 'the',
   owning: 'my our',
   selves: `i i've i'm we we've we're me us my our`,

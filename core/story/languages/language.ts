@@ -38,14 +38,14 @@ export interface Cues extends Notation {
   wish?: string;
   /** Puts the whole clause at another time. */
   otherTime?: string;
-  /** Ends the reach of a denial or a wish. */
-  turn?: string;
 }
 
 /** Single words. */
 export interface Language extends Cues {
   /** Words that are about nothing. */
   grammar: string;
+  /** These end the reach of a denial or a wish. */
+  turns: string;
   /** Words of every day, by which the language is recognised. */
   common: string;
   /** Those of its words that other languages have too. */
