@@ -7,7 +7,7 @@ import { along } from '../terrain/land';
 import { BLOSSOM, isWinter, MAPLE, SNOW, tinted } from '../terrain/seasonal';
 import { foliage } from '../terrain/trees';
 import type { Tile } from '../Tile';
-import { fill, shadeOval } from './shapes';
+import { fill, shadeOval } from '../terrain/shapes';
 
 const OAK: Ramp = { light: 0xbce060, base: 0x68b448, shade: 0x388850, deep: 0x205850 };
 export const BOX: Ramp = { light: 0x7cc058, base: 0x44944c, shade: 0x286c4c, deep: 0x1a4848 };

@@ -9,7 +9,7 @@ import { mirror } from '../terrain/water';
 import type { Tile } from '../Tile';
 import { CHAPEL, HUT, viaduct, villagePalette } from './alpineBuildings';
 import { lampStreak } from './lakeWater';
-import { through } from './outlines';
+import { through } from '../terrain/contours';
 import { SPRUCE } from './undergrowth';
 
 /** The row of the railway. */

@@ -9,7 +9,7 @@ import { pineLine } from '../terrain/trees';
 
 import type { Tile } from '../Tile';
 import { massif, MOONLIT_RANGE, type RangeTones } from './massif';
-import { through } from './outlines';
+import { through } from '../terrain/contours';
 import { GRANITE } from './undergrowth';
 
 const RANGE: RangeTones = {

@@ -4,7 +4,7 @@ import { CLEAR, glow, mix, type Colour } from '../../pixels/colour';
 import { Pixels } from '../../pixels/Pixels';
 import { TILE_WIDTH } from '../place';
 import type { Tile } from '../Tile';
-import { through, type Corners } from './outlines';
+import { through, type Corners } from '../terrain/contours';
 
 export interface Summit {
   /** Its skyline, as columns and rows. */

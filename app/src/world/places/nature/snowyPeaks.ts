@@ -32,7 +32,7 @@ import {
 import { highPeaks, lowPeaks } from './alpineRange';
 
 import { alp, conifer, DECK, gorge, village } from './alpineValley';
-import { through } from './outlines';
+import { through } from '../terrain/contours';
 import { crag, GRANITE, resident, shadedBank, spires } from './undergrowth';
 
 const BANK: Ramp = { light: 0x74bb4c, base: 0x4f9c48, shade: 0x2f7448, deep: 0x1c4c44 };

@@ -8,7 +8,7 @@ import { along, rolling } from '../terrain/land';
 import { under } from '../terrain/lights';
 import { isWinter, SNOW, turf } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
-import { through } from './outlines';
+import { through } from '../terrain/contours';
 
 export const GRANITE: Ramp = { light: 0xd8d4c8, base: 0xa4a4b0, shade: 0x6e7494, deep: 0x444a6c };
 export const SPRUCE: Ramp = { light: 0x58a070, base: 0x2f7860, shade: 0x205458, deep: 0x163848 };

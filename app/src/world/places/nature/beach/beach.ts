@@ -13,7 +13,7 @@ import { isWinter } from '../../terrain/seasonal';
 import { glints, water } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { bonfire, hearth } from '../bonfire';
-import { carve, edged, standUp } from '../facets';
+import { carve, edged, standUp } from '../../terrain/carving';
 import { warmShadows } from '../warmShadows';
 import { crab, dolphin, gulls } from './animals';
 import { beam, lighthouseRock, smallLighthouseRock } from './lighthouse';

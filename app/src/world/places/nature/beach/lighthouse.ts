@@ -6,7 +6,7 @@ import { paintFrames, sprite } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE, under } from '../../terrain/lights';
 import type { Tile } from '../../Tile';
-import { carve, edged, lettered } from '../facets';
+import { carve, edged, lettered } from '../../terrain/carving';
 import { FRONDS } from './palms';
 import { beachPalette } from './props';
 import { foamOf, SEAS } from './shore';

@@ -4,7 +4,7 @@ import { rowsOf } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
 import type { Tile } from '../../Tile';
-import { carve } from '../facets';
+import { carve } from '../../terrain/carving';
 
 export const FRONDS: Record<Season, Ramp> = {
   spring: { light: 0xc8ee64, base: 0x68c04c, shade: 0x349058, deep: 0x1e6050 },

@@ -1,6 +1,6 @@
 // The red barn and its silo.
 import { WOOD } from '../../gardens/plants';
-import { fill, moved, shadeShape, trace, type Outline } from '../../gardens/shapes';
+import { fill, moved, shadeShape, trace, type Outline } from '../../terrain/shapes';
 import { shade } from '../../terrain/daylight';
 import { stand } from '../../terrain/drawing';
 import { isWinter, roofing, SNOW } from '../../terrain/seasonal';

@@ -3,7 +3,7 @@ import type { Season } from '@core/seasons';
 import { mix, type Colour, type Ramp } from '../../../pixels/colour';
 import { starlit } from '../../../pixels/light';
 import { border, greatTree, WOOD } from '../../gardens/plants';
-import { shadeOval } from '../../gardens/shapes';
+import { shadeOval } from '../../terrain/shapes';
 import type { Layer, Mover, Place } from '../../place';
 import { leafyTree } from '../../terrain/broadleaves';
 import { shade } from '../../terrain/daylight';

@@ -1,6 +1,6 @@
 import type { Pixels } from '../../../pixels/Pixels';
 import { WOOD } from '../../gardens/plants';
-import { fill, shadeOval, trace } from '../../gardens/shapes';
+import { fill, shadeOval, trace } from '../../terrain/shapes';
 import type { Mover } from '../../place';
 import { paintFrames } from '../../terrain/drawing';
 import { LAMP } from '../../terrain/lights';

@@ -3,7 +3,7 @@ import type { Ramp } from '../../../pixels/colour';
 import type { Palette } from '../../../pixels/Pixels';
 import { stand } from '../../terrain/drawing';
 import type { Tile } from '../../Tile';
-import { lettered } from '../facets';
+import { lettered } from '../../terrain/carving';
 
 export const CACTUS: Ramp = { light: 0xb0d868, base: 0x58a458, shade: 0x2c7458, deep: 0x1c484c };
 export const AGAVE: Ramp = { light: 0xa8e0c0, base: 0x54ac9c, shade: 0x30747c, deep: 0x24445c };

@@ -11,7 +11,7 @@ import { tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { blades } from '../blades';
 import { bonfire, hearth } from '../bonfire';
-import { carve, edged, lettered, standUp } from '../facets';
+import { carve, edged, lettered, standUp } from '../../terrain/carving';
 import { warmShadows } from '../warmShadows';
 import { burro, coyote, roadrunner, tortoise, tumbleweed } from './animals';
 import { AGAVE, CACTUS, pricklyPear, saguaro } from './cacti';

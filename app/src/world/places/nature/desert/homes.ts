@@ -6,7 +6,7 @@ import { castLight, halo, spillOfLight } from '../../terrain/lampLight';
 import { glass, LAMP, LAMP_CORE } from '../../terrain/lights';
 import { isWinter } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { carve, edged, standUp } from '../facets';
+import { carve, edged, standUp } from '../../terrain/carving';
 
 export const desertPalette = (night: boolean): Palette => ({
   l: 0xfff0d0,

@@ -3,7 +3,7 @@ import type { Season } from '@core/seasons';
 import { CLEAR, glow, type Ramp } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import { SNOW } from '../../terrain/seasonal';
-import { carve, lettered } from '../facets';
+import { carve, lettered } from '../../terrain/carving';
 
 export const RED_ROCK: Record<Season, Ramp> = {
   spring: { light: 0xfcac74, base: 0xe07858, shade: 0xa8506c, deep: 0x743c68 },

@@ -4,7 +4,7 @@ import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
 import { flipbook, paintFrames, sprite } from '../../terrain/drawing';
 import { under } from '../../terrain/lights';
-import { carve, edged } from '../facets';
+import { carve, edged } from '../../terrain/carving';
 
 /** The animals are the sight here, so night dims them no more than it does people. */
 export const inCampLight = (night: boolean, animal: Pixels): Pixels =>

@@ -13,7 +13,7 @@ import { isWinter, tinted } from '../../terrain/seasonal';
 import { mirror } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { bonfire, hearth } from '../bonfire';
-import { carve, edged, lettered, standUp } from '../facets';
+import { carve, edged, lettered, standUp } from '../../terrain/carving';
 import {
   EGRET,
   elephant,

@@ -6,7 +6,7 @@ import { along, rolling, scatter, type Span } from '../../terrain/land';
 import { tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { blades } from '../blades';
-import { carve } from '../facets';
+import { carve } from '../../terrain/carving';
 
 /** The rains bring a flush of green that deepens, ripens to gold, and is straw by winter. */
 const PLAINS: Record<Season, Ramp> = {

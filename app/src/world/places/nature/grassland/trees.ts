@@ -2,7 +2,7 @@ import { between, seededRandom } from '@core/random';
 import type { Season } from '@core/seasons';
 import type { Ramp } from '../../../pixels/colour';
 import type { Tile } from '../../Tile';
-import { carve, lettered } from '../facets';
+import { carve, lettered } from '../../terrain/carving';
 
 /** Spring covers the branches in lilac flowers before the leaves come. */
 const CANOPIES: Record<Season, Ramp> = {

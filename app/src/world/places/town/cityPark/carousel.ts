@@ -1,7 +1,7 @@
 // The carousel, and its horses.
 import { glow, mix, type Colour, type Ramp } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
-import { moved, shadeOval, shadeShape } from '../../gardens/shapes';
+import { moved, shadeOval, shadeShape } from '../../terrain/shapes';
 import type { Mover } from '../../place';
 import { paintFrames, sprite, stand } from '../../terrain/drawing';
 import { castLight, patchOfLight } from '../../terrain/lampLight';

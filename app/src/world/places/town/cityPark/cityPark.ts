@@ -2,7 +2,7 @@ import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import type { Colour, Ramp } from '../../../pixels/colour';
 import { border, CHERRY_LEAVES, greatTree, WOOD } from '../../gardens/plants';
-import { shadeOval } from '../../gardens/shapes';
+import { shadeOval } from '../../terrain/shapes';
 import type { Place } from '../../place';
 import { leafyTree, treeLine } from '../../terrain/broadleaves';
 import { shade } from '../../terrain/daylight';

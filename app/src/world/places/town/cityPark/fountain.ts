@@ -1,6 +1,6 @@
 import { glow } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
-import { shadeOval } from '../../gardens/shapes';
+import { shadeOval } from '../../terrain/shapes';
 import type { Mover } from '../../place';
 import { paintFrames } from '../../terrain/drawing';
 import { castLight, ELECTRIC } from '../../terrain/lampLight';

@@ -2,7 +2,7 @@
 import type { Random } from '@core/random';
 import { CLEAR, glow, mix, type Colour } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
-import { fill } from '../../gardens/shapes';
+import { fill } from '../../terrain/shapes';
 import type { Mover } from '../../place';
 import { paintFrames } from '../../terrain/drawing';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';

@@ -2,7 +2,7 @@
 import type { Season } from '@core/seasons';
 import { glow, type Ramp } from '../../../pixels/colour';
 import { WOOD } from '../../gardens/plants';
-import { fill, moved, shadeShape, trace, type Outline, type Surface } from '../../gardens/shapes';
+import { fill, moved, shadeShape, trace, type Outline, type Surface } from '../../terrain/shapes';
 import { shade } from '../../terrain/daylight';
 import { stand } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';

@@ -2,7 +2,7 @@ import { between, pickOne, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Colour, type Ramp } from '../../../pixels/colour';
 import { border, greatTree, hedge, shrub } from '../../gardens/plants';
-import { fill, shadeOval } from '../../gardens/shapes';
+import { fill, shadeOval } from '../../terrain/shapes';
 import type { Place } from '../../place';
 import { leafyTree, treeLine } from '../../terrain/broadleaves';
 import { haze, shade } from '../../terrain/daylight';

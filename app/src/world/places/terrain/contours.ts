@@ -1,6 +1,6 @@
 // Shapes given by a few corners, for crags and buildings that are drawn and not scattered.
 import { seededRandom } from '@core/random';
-import type { Contour } from '../terrain/land';
+import type { Contour } from './land';
 
 /** Pairs of a position and the line's value there, one after another, with rising positions. */
 export type Corners = readonly number[];

@@ -1,31 +1,33 @@
 // Flat shapes, and the shade that falls across them.
 import type { Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
-import { shade } from '../terrain/daylight';
+import { shade } from './daylight';
 
-/** Corners as x, y, x, y. No row may cross the shape twice. */
+/** Corners as x, y, x, y. `fill` and `shadeShape` bridge any gap within a row. */
 export type Outline = readonly number[];
 
 /** Lets a building be drawn in its own measures. */
 export const moved = (x: number, y: number, outline: Outline): Outline =>
   outline.map((measure, index) => measure + (index % 2 ? y : x));
 
-function eachRow(outline: Outline, visit: (left: number, y: number, width: number) => void): void {
-  const rows = outline.filter((_, index) => index % 2);
-  for (let y = Math.ceil(Math.min(...rows)), last = Math.max(...rows); y <= last; y++) {
-    let left = Infinity;
-    let right = -Infinity;
-    for (let at = 0; at < outline.length; at += 2) {
-      const next = (at + 2) % outline.length;
-      const share = (y - outline[at + 1]!) / (outline[next + 1]! - outline[at + 1]!);
-      if (!(share >= 0 && share <= 1)) continue;
-      const x = Math.round(outline[at]! + (outline[next]! - outline[at]!) * share);
-      if (x < left) left = x;
-      if (x > right) right = x;
+/** Where the outline crosses each row, from left to right, measured `drop` below the row's top. */
+export function crossingsOf(outline: Outline, drop: number): Map<number, number[]> {
+  const rows = new Map<number, number[]>();
+  for (let at = 0; at < outline.length; at += 2) {
+    const next = (at + 2) % outline.length;
+    const [x1, y1, x2, y2] = [outline[at]!, outline[at + 1]!, outline[next]!, outline[next + 1]!];
+    if (y1 === y2) continue;
+    for (let y = Math.ceil(Math.min(y1, y2) - drop); y + drop <= Math.max(y1, y2); y++) {
+      if (!rows.has(y)) rows.set(y, []);
+      rows.get(y)!.push(Math.round(x1 + ((x2 - x1) * (y + drop - y1)) / (y2 - y1)));
     }
-    if (right >= left) visit(left, y, right - left + 1);
   }
+  rows.forEach((row) => row.sort((a, b) => a - b));
+  return rows;
 }
+
+const eachRow = (outline: Outline, visit: (left: number, y: number, width: number) => void): void =>
+  crossingsOf(outline, 0).forEach((row, y) => visit(row[0]!, y, row.at(-1)! - row[0]! + 1));
 
 /** One colour, or one for each pixel. */
 export type Surface = Colour | ((x: number, y: number) => Colour);

@@ -1,8 +1,9 @@
 // Large things are drawn as flat shapes, which is shorter than rows of letters and suits any size.
 import { CLEAR, isGlowing, mix, type Colour, type Ramp } from '../../pixels/colour';
 import { Pixels, type Palette } from '../../pixels/Pixels';
-import { withShadow } from '../terrain/daylight';
 import type { Tile } from '../Tile';
+import { withShadow } from './daylight';
+import { crossingsOf } from './shapes';
 
 type Point = [x: number, y: number];
 
@@ -16,15 +17,8 @@ export const lettered = ({ light, base, shade, deep }: Ramp): Palette => ({
 
 function polygon(picture: Pixels, corners: Point[], colour: Colour, inlaid: boolean): void {
   const { cells, width, height } = picture;
-  const crossings: number[][] = [];
-  corners.forEach((corner, at) => {
-    const next = corners[(at + 1) % corners.length]!;
-    const [[x1, y1], [x2, y2]] = corner[1] < next[1] ? [corner, next] : [next, corner];
-    for (let y = Math.max(0, y1); y < y2 && y < height; y++)
-      (crossings[y] ??= []).push(Math.round(x1 + ((x2 - x1) * (y + 0.5 - y1)) / (y2 - y1)));
-  });
-  crossings.forEach((row, y) => {
-    row.sort((a, b) => a - b);
+  crossingsOf(corners.flat(), 0.5).forEach((row, y) => {
+    if (y < 0 || y >= height) return;
     for (let pair = 0; pair < row.length; pair += 2) {
       const end = y * width + Math.min(width, row[pair + 1]!);
       for (let at = y * width + Math.max(0, row[pair]!); at < end; at++)
@@ -76,6 +70,18 @@ export function edged(picture: Pixels, ink: Colour): Pixels {
     cells[at] = inked.get(key)!;
   }
   return picture;
+}
+
+/** A copy with a line round it, and so two pixels wider and taller. The line takes the hue beside it. */
+export function outlined(picture: Pixels, ink: Colour = 0x241830, share = 0.72): Pixels {
+  const line = picture.recoloured((colour) => mix(colour, ink, share));
+  const framed = new Pixels(picture.width + 2, picture.height + 2);
+  return framed
+    .draw(1, 0, line)
+    .draw(0, 1, line)
+    .draw(2, 1, line)
+    .draw(1, 2, line)
+    .draw(1, 1, picture);
 }
 
 /** Stands a picture on row `foot`, with its shadow by day. */
