@@ -10,10 +10,12 @@ const DUSK_FALL_MS = 700;
 
 /** Pales the land behind the players' heads, so that they stand out against any place. */
 export function haze(troupe: Troupe, span: Span): void {
-  for (const { art, foot } of HAZE) troupe.set(art, span, [0, foot], DEPTH.veil);
+  const isBuilt = troupe.ground === 'paving' || troupe.ground === 'floor';
+  for (const { art, foot } of HAZE[isBuilt ? 'built' : 'open'])
+    troupe.set(art, span, [0, foot], DEPTH.veil);
 }
 
-/** Brings evening down on the land and sky, for whatever gives its own light. */
+/** Brings the place's own night down on it, for whatever gives its own light. */
 export function dusk(troupe: Troupe, span: Span): void {
   troupe.move(DUSK, span, [{ at: span[0], x: 0, y: STAGE.height - 1 }], DEPTH.veil, DUSK_FALL_MS);
 }

@@ -14,6 +14,10 @@ export interface PropArt {
   nightOpacity?: number;
   /** Whether the party is firelit for as long as it shows. */
   warmsFigures?: boolean;
+  /** Whether the land and sky turn to their night as it fades in. */
+  bringsNight?: boolean;
+  /** Whether the place's own animals leave the near ground as it fades in. */
+  clearsGround?: boolean;
   /** How night changes its colours, if not as it does a figure's. */
   nightLight?: (colour: Colour) => Colour;
 }

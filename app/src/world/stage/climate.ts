@@ -24,7 +24,7 @@ export function turnsOf({ stops }: Walk, hemisphere: Hemisphere): Turn[] {
 export const turnAt = (turns: readonly Turn[], time: number): Turn =>
   turns.findLast(({ from }) => from <= time) ?? turns[0]!;
 
-const faded = (cutouts: Cutout[], share: number, nearer = 0): Cutout[] =>
+export const faded = (cutouts: Cutout[], share: number, nearer = 0): Cutout[] =>
   cutouts.map((cutout) => ({
     ...cutout,
     depth: cutout.depth + nearer,

@@ -3,7 +3,7 @@ import type { Walk } from '../chapter/plan';
 import type { Pixels } from '../pixels/Pixels';
 import { STAGE } from '../places/place';
 import { frameOf, paintFrame, type Film } from '../render/film';
-import { climateFilm } from './climate';
+import { backdropFilm } from './backdrop';
 import { figureCutouts } from './figures';
 import { firelit, isFirelit } from './firelight';
 import type { Surroundings } from './land';
@@ -20,7 +20,7 @@ export function stageFilm({ walk, photos, ...surroundings }: Staging): Film {
   const { width, height, sky } = surroundings;
   const night = sky.light === 'night';
   const top = height - STAGE.height;
-  const sceneryFilm = climateFilm(walk, surroundings);
+  const sceneryFilm = backdropFilm(walk, surroundings);
   const figureFilm: Film = (time) =>
     figuresAt(walk, time).flatMap((figure) => {
       const [body, ...shadow] = figureCutouts(figure, night, top);
