@@ -1,10 +1,19 @@
 import { channels, glow, isGlowing, rgb, type Colour } from './colour';
 
-/** Animals and passers-by at night: bright enough to stand out from the land. */
+/** Animals and vehicles at night: darker lines and brighter lights than the land, so they look solid. */
 export function starlit(colour: Colour): Colour {
   if (isGlowing(colour)) return colour;
   const [red, green, blue] = channels(colour);
-  return glow(rgb(14 + red * 0.66, 18 + green * 0.66, 42 + blue * 0.7));
+  const value = (0.3 * red + 0.55 * green + 0.15 * blue) / 255;
+  // Warm coats turn toward rose, since tan under blue light is grey.
+  const warmth = Math.max(0, red - blue - 30);
+  return glow(
+    rgb(
+      4 + red * (0.36 + value * 0.3) + warmth * 0.08,
+      5 + green * (0.36 + value * 0.37) - warmth * 0.1,
+      22 + blue * (0.5 + value * 0.14) + value * 52,
+    ),
+  );
 }
 
 /** People, pets and props at night: only cooled, so that every skin tone stays readable. */

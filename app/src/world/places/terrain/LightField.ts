@@ -1,4 +1,5 @@
 import type { Glare } from './glares';
+import { streakOf } from './pools';
 
 const FAINTEST = 0.03;
 
@@ -16,10 +17,16 @@ export class LightField {
     private readonly height: number,
   ) {}
 
-  /** Light that is at its `peak` at `middle`, and gone `half` to each side. */
-  addRow(middle: number, y: number, half: number, peak: number, glare: Glare): void {
+  /** Lights row `y` from `left` to `right`, as strongly as `strengthAt` says for each column. */
+  addSpan(
+    left: number,
+    right: number,
+    y: number,
+    glare: Glare,
+    strengthAt: (x: number) => number,
+  ): void {
     const { width, height, reached, glares } = this;
-    if (y < 0 || y >= height || half <= 0 || peak < FAINTEST) return;
+    if (y < 0 || y >= height) return;
     if (this.strengths.length === 0) {
       this.strengths = new Float32Array(width * height);
       this.glareIndexes = new Uint8Array(width * height);
@@ -27,20 +34,30 @@ export class LightField {
     if (!glares.includes(glare)) glares.push(glare);
     const { strengths, glareIndexes } = this;
     const index = glares.indexOf(glare);
-    const curve = 1 / (half * half);
     const start = Math.floor(y) * width;
-    for (let x = Math.ceil(middle - half * 0.86), last = middle + half * 0.86; x <= last; x++) {
-      const fullness = 1 - (x - middle) * (x - middle) * curve;
-      const strength = peak * fullness * fullness;
+    for (let x = Math.ceil(left); x <= right; x++) {
+      const strength = strengthAt(x);
+      if (strength < FAINTEST) continue;
       const offset = start + (x < 0 ? x + width : x % width);
       const before = strengths[offset]!;
       if (before === 0) reached.push(offset);
       if (strength > before) glareIndexes[offset] = index;
       // Each light adds less where it is bright already, so that many together do not burn out.
-      strengths[offset] = before + strength / (1 + before * 1.5);
+      strengths[offset] = before + strength / (1 + before * 2.5);
     }
   }
 
+  /** Light that is at its `peak` at `middle`, and gone `half` to each side. */
+  addRow(middle: number, y: number, half: number, peak: number, glare: Glare): void {
+    if (half <= 0 || peak < FAINTEST) return;
+    const curve = 1 / (half * half);
+    this.addSpan(middle - half * 0.86, middle + half * 0.86, y, glare, (x) => {
+      const fullness = 1 - (x - middle) * (x - middle) * curve;
+      return peak * fullness * fullness;
+    });
+  }
+
+  /** A wide, flat one lies on the ground, where its edge breaks into streaks. */
   addOval(
     x: number,
     y: number,
@@ -49,9 +66,13 @@ export class LightField {
     peak: number,
     glare: Glare,
   ): void {
+    const isFlat = radiusX > 14 && radiusX > radiusY * 2.2;
     for (let row = Math.ceil(y - radiusY); row < y + radiusY; row++) {
       const fullness = 1 - ((row - y) / radiusY) ** 2;
-      this.addRow(x, row, radiusX * Math.sqrt(fullness), peak * fullness * fullness, glare);
+      const half = radiusX * Math.sqrt(fullness);
+      const [left, right] = isFlat ? [streakOf(row, -1), streakOf(row, 1)] : [1, 1];
+      const middle = x + (half * (right - left)) / 2;
+      this.addRow(middle, row, (half * (left + right)) / 2, peak * fullness * fullness, glare);
     }
   }
 }

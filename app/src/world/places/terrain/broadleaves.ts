@@ -8,7 +8,19 @@ import { BARK, foliage, LEAVES } from './trees';
 
 const TWIGS = 0x806878;
 
-/** Bare boughs that fill the oval of a crown, with snow along the thicker ones if it lies. */
+interface Limb {
+  x: number;
+  y: number;
+  /** Its angle from upright. */
+  turn: number;
+  length: number;
+  girth: number;
+}
+
+/**
+ * Bare boughs that fill the oval of a crown, tapering from the trunk to the twigs, with snow along
+ * them if it lies.
+ */
 export function boughs(
   tile: Tile,
   x: number,
@@ -19,42 +31,62 @@ export function boughs(
 ): void {
   const random = seededRandom(x * 31 + y);
   const forks = radiusY > 11 ? 3 : radiusY > 5 ? 2 : 1;
-  const grow = (fromX: number, fromY: number, turn: number, length: number, left: number): void => {
-    const toX = Math.round(fromX + (Math.sin(turn) * length * radiusX) / radiusY);
-    const toY = Math.round(fromY - Math.cos(turn) * length);
+  const grow = ({ x: fromX, y: fromY, turn, length, girth }: Limb, left: number): void => {
+    const toX = fromX + (Math.sin(turn) * length * radiusX) / radiusY;
+    const toY = fromY - Math.cos(turn) * length;
     // Boughs bend toward the sky, and their twigs are drawn first, so that they lie behind.
-    for (const side of left > 0 ? [-1, 1] : []) {
-      const onward = turn * 0.75 + side * (0.3 + random() * 0.25);
-      grow(toX, toY, onward, length * (0.64 + random() * 0.14), left - 1);
+    const leader = random() < 0.5 ? -1 : 1;
+    for (const side of left > 0 ? [-leader, leader] : []) {
+      const leads = side === leader;
+      const limb = {
+        x: toX,
+        y: toY,
+        turn: turn * 0.82 + side * ((leads ? 0.22 : 0.56) + random() * 0.2),
+        length: length * (leads ? 0.76 : 0.6),
+        girth: girth * (leads ? 0.7 : 0.52),
+      };
+      grow(limb, left - 1);
     }
-    if (snowy && left > 0 && Math.abs(turn) > 0.4)
-      tile.line(fromX, fromY - 1, toX, toY - 1, SNOW.light);
-    if (left > 2) tile.line(fromX - 1, fromY + 1, toX - 1, toY + 1, BARK.deep);
-    tile.line(fromX, fromY, toX, toY, left > 1 ? BARK.shade : left > 0 ? BARK.deep : TWIGS);
+    const steps = Math.ceil(Math.max(Math.abs(toX - fromX), Math.abs(toY - fromY), 1));
+    const eachStep = (visit: (left: number, top: number, width: number) => void): void => {
+      for (let step = 0; step <= steps; step++) {
+        const share = step / steps;
+        const width = Math.max(1, Math.round(girth * (1 - share * 0.3)));
+        const [middle, row] = [fromX + (toX - fromX) * share, fromY + (toY - fromY) * share];
+        visit(Math.round(middle - (width - 1) / 2), Math.round(row - (width - 1) / 2), width);
+      }
+    };
+    if (snowy && left > 0 && Math.abs(turn) > 0.42)
+      eachStep((from, top, width) =>
+        tile.rect(from, top - Math.min(2, width), width, 2, SNOW.light),
+      );
+    eachStep((from, top, width) => tile.rect(from, top, width, width, left ? BARK.deep : TWIGS));
+    if (girth > 1.6)
+      eachStep((from, top, width) => {
+        tile.rect(from + 1, top, width - 1, width - 1, BARK.shade);
+        if (width > 2) tile.rect(from + width - (width >> 1), top, width >> 1, 1, BARK.base);
+      });
   };
-  const fork = y + Math.round(radiusY * 0.6);
-  if (forks < 3) {
-    for (const turn of [-0.85, 0.05, 0.85])
-      grow(x, fork, turn, radiusY * (0.68 - Math.abs(turn) * 0.2), forks);
-    return;
+  const fork = y + Math.round(radiusY * 0.7);
+  const girth = Math.max(1, radiusY / 5);
+  const limbs =
+    forks < 3
+      ? [
+          [-0.85, 0, 0.55],
+          [0.85, 0.1, 0.55],
+          [0.05, 0, 0.75],
+        ]
+      : [
+          [-1.15, 0, 0.46],
+          [1.1, 0.14, 0.46],
+          [-0.5, 0.24, 0.52],
+          [0.55, 0.34, 0.48],
+          [0.02, 0, 0.68],
+        ];
+  for (const [turn, rise, length] of limbs as [number, number, number][]) {
+    const limb = { x, y: fork - rise * radiusY, turn, length: length * radiusY };
+    grow({ ...limb, girth: girth * (Math.abs(turn) < 0.1 ? 1.3 : 0.9) }, forks);
   }
-  // A large tree's trunk runs on, and puts out a limb to each side in turn.
-  const first = random() < 0.5 ? -1 : 1;
-  const stem = Math.round(radiusY * 0.5);
-  [-0.2, 0.1, 0.5, 0.8, 1].forEach((share, limb) => {
-    const turn = first * (limb % 2 ? -1 : 1) * [1.05, 1, 0.62, 0.5, 0.05][limb]!;
-    grow(
-      x,
-      fork - Math.round(stem * share),
-      turn,
-      radiusY * (0.5 - limb * 0.025),
-      forks - (limb > 1 && radiusY < 20 ? 1 : 0),
-    );
-  });
-  tile.rect(x - 1, fork - (stem >> 1), 3, (stem >> 1) + 2, BARK.shade);
-  tile
-    .rect(x - 1, fork - stem, 2, stem + 2, BARK.shade)
-    .rect(x - 1, fork - stem, 1, stem + 2, BARK.deep);
 }
 
 /** A mass of leaves as the season has it. `tree` is the `x` of the trunk that it belongs to. */

@@ -4,18 +4,10 @@ import { STRIP } from '../place';
 import type { Tile } from '../Tile';
 import { FIRELIGHT, WARM, type Glare } from './glares';
 import type { Span } from './land';
+import { POOLS, type Housing } from './pools';
 
 export * from './glares';
-
-/** How wide, deep and bright a pool each kind of lamp makes. */
-const POOLS = {
-  lantern: [1.3, 1.2, 1],
-  globe: [1.45, 1.2, 0.9],
-  hood: [1.15, 1.2, 1.05],
-  cage: [1.3, 1.1, 1],
-} as const;
-
-export type Housing = keyof typeof POOLS;
+export type { Housing };
 
 export interface Glow {
   x: number;
@@ -56,10 +48,14 @@ export function patchOfLight(
   tile: Tile,
   { x, ground, reach, lean = 0, glare = WARM, housing = 'hood' }: Omit<Cone, 'y'>,
 ): void {
-  const [wide, deep, strength] = POOLS[housing];
+  const { wide, deep, figure } = POOLS[housing];
+  const [middle, half] = [x + lean, reach * wide];
   const depth = Math.min(10, reach / (isStrip(tile) ? 3.2 : 2.3)) * deep;
-  tile.light.addOval(x + lean, ground, reach * wide * 1.15, depth + 1, strength, glare);
-  tile.air.addOval(x + lean, ground - depth * 0.5, reach * 1.1, depth * 1.3 + 2, 0.32, glare);
+  for (let row = -Math.floor(depth); row <= depth; row++)
+    tile.light.addSpan(middle - half, middle + half, ground + row, glare, (column) =>
+      figure((column - middle) / half, row / depth, row),
+    );
+  tile.air.addOval(middle, ground - depth * 0.7, reach * 0.9, depth * 1.3 + 2, 0.27, glare);
 }
 
 /** The ball of light round a lamp's head. */
@@ -76,7 +72,7 @@ export function coneOfLight(tile: Tile, cone: Cone): void {
     const share = (row - y) / (ground - y);
     const [middle, half] = [x + lean * share, 3 + (reach - 3) * share];
     tile.air.addRow(middle, row, half, 0.62 - share * 0.5, glare);
-    tile.light.addRow(middle, row, half * 1.3, 0.5 * Math.min(1, 3 - share * 3), glare);
+    tile.light.addRow(middle, row, half * 1.3, 0.5 * Math.min(1, 2.4 - share * 3), glare);
   }
   halo(tile, x, y - 1, isStrip(tile) ? 6 : 12, glare);
 }
@@ -90,33 +86,42 @@ export interface Opening {
   rows: Span;
   /** How far the fan slants to the right on each row. */
   slant?: number;
-  /** A window's bar casts a line of shadow. */
+  /** A window's bars cast lines of shadow, which part its light into panes. */
   barred?: boolean;
   glare?: Glare;
 }
 
-/** A lit door or window, whose light fans out over the ground and fades as it comes nearer. */
+const PANE = 7;
+
+/** A lit door or window. Its own shape falls on the ground, sharp at the sides and fading outward. */
 export function spillOfLight(tile: Tile, opening: Opening): void {
-  const { x, width, sill, rows, slant = 0, barred, glare = WARM } = opening;
+  const { x, width, sill, rows, slant = -0.45, barred, glare = WARM } = opening;
   const [top, bottom] = rows;
-  const depth = bottom - top + 3;
+  const depth = bottom - top + 1;
+  const panes = barred ? Math.max(2, Math.round(width / PANE)) : 1;
+  const transom = barred && depth > 8 ? Math.round(depth * 0.4) : -1;
   for (let out = 0; out < depth; out++) {
-    const [middle, half] = [x + (width - 1) / 2 + out * slant, width / 2 + out * 0.7];
-    const strength = 1 - out / depth;
-    tile.light.addRow(middle, top + out, half * 1.6 + 7, strength * 0.5, glare);
-    for (const side of barred ? [-0.6, 0.6] : [-0.35, 0.35])
-      tile.light.addRow(middle + side * half, top + out, half * 0.8, strength * 0.5, glare);
+    const [middle, half] = [x + (width - 1) / 2 + out * slant, width / 2 + out * 0.55];
+    const strength = 0.96 - (out / depth) * 0.8;
+    const pane = (half * 2) / panes;
+    if (out !== transom)
+      tile.light.addSpan(middle - half, middle + half, top + out, glare, (column) => {
+        const along = column - middle + half;
+        const isBar = along > pane / 2 && along < half * 2 - pane / 2 && (along + 1) % pane < 2;
+        return isBar ? 0 : strength;
+      });
+    tile.light.addRow(middle, top + out, half + 12, strength * 0.22, glare);
   }
   const [middle, rise] = [x + (width - 1) / 2, Math.max(0, top - sill)];
-  tile.light.addOval(middle, sill - 2, width / 2 + 9, rise + 5, 0.4, glare);
-  tile.air.addOval(middle + slant * 3, top, width / 2 + 9, Math.max(7, rise + 4), 0.36, glare);
+  tile.light.addOval(middle, sill - 3, width / 2 + 8, rise + 4, 0.3, glare);
+  tile.air.addOval(middle + slant * 3, top - 2, width / 2 + 6, Math.max(9, rise + 6), 0.3, glare);
 }
 
-/** An open fire, which lights a ring of ground and a dome of air. */
+/** An open fire, which throws tongues of light along the ground under a dome of air. */
 export function firelight(tile: Tile, x: number, foot: number, reach: number): void {
-  tile.light.addOval(x, foot + 1, reach * 1.4, reach * 0.5, 0.85, FIRELIGHT);
-  const dome = { x, y: foot - reach * 0.2, radiusX: reach, radiusY: reach * 0.85 };
-  castLight(tile, { ...dome, strength: 0.55, air: 0.8, glare: FIRELIGHT });
+  patchOfLight(tile, { x, ground: foot, reach, housing: 'fire', glare: FIRELIGHT });
+  const dome = { x, y: foot - reach * 0.35, radiusX: reach * 1.1, radiusY: reach * 0.8 };
+  castLight(tile, { ...dome, strength: 0.36, air: 0.42, glare: FIRELIGHT });
 }
 
 /** A hanging lantern: a ball of light on all that is near it, and its pool on the `ground`. */

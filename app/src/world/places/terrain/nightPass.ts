@@ -17,12 +17,14 @@ const MOONLIGHT = 0xa8c4ff;
 /** A beam has one opacity, so its fringe fades by coming nearer to the colour of the night. */
 const NIGHT_AIR = 0x68487c;
 const STEPS = 6;
+/** A dimmer glowing colour is something moonlit, which a lamp warms without flattening it. */
+const DIMMEST_SOURCE = 240;
 /** A longer run of a bright colour is a lit surface, and not a lamp. */
 const WIDEST_SOURCE = 20;
 
 function glareOfSource(colour: Colour): Glare | undefined {
   const [red, green, blue] = channels(colour);
-  if (red < 240) return green >= 240 && blue > 200 ? ELECTRIC : undefined;
+  if (red < DIMMEST_SOURCE) return green >= DIMMEST_SOURCE && blue > 200 ? ELECTRIC : undefined;
   return blue > green + 20 ? NEON : WARM;
 }
 
@@ -61,15 +63,18 @@ function stepsUnder({ white, shares, stain = 0 }: Glare, colour: Colour): Colour
     const share =
       (shares[inner]! + (shares[outer]! - shares[inner]!) * (out % 1)) * (step ? 1 : 0.5);
     const [r, g, b] = channels(tint);
+    if (isGlowing(colour) && Math.max(red, green, blue) < DIMMEST_SOURCE)
+      return glow(mix(colour, rgb((red * r) / 150, (green * g) / 165, (blue * b) / 230), share));
     if (isGlowing(colour)) {
-      // What is lit already can only grow brighter.
+      // A source can only grow brighter.
       const lift = (own: number, added: number): number =>
         own + Math.max(0, added - own) * share * 0.4;
       return glow(rgb(lift(red, r), lift(green, g), lift(blue, b)));
     }
-    const full = rgb((red * r) / 215, (green * g) / 225, (blue * b) / 235);
-    // Dark things take less of the stain, so that a lamp's own iron stays crisp.
-    const paleness = Math.min(1, (red + green + blue) / 420);
+    // Dark things take less light and less stain, so that posts, joints and iron stay crisp.
+    const paleness = Math.min(1, (red + green + blue) / 520);
+    const gain = 0.8 + paleness * 0.2;
+    const full = rgb((red * r * gain) / 228, (green * g * gain) / 235, (blue * b) / 235);
     return glow(mix(dark, mix(full, tint, stain * paleness * paleness), share));
   });
 }
@@ -89,7 +94,7 @@ function layLamplight({ cells, light }: Tile): void {
     const colour = cells[offset]!;
     if (colour === clear) continue;
     // Pale pixels catch light from farther off, so each step's edge follows the texture under it.
-    const catches = 0.64 + ((colour >> 8) & 255) / 480;
+    const catches = 0.54 + ((colour >> 8) & 255) / 370;
     const step = Math.floor(strengths[offset]! * catches * STEPS - 0.4);
     if (step < 0) continue;
     const index = glareIndexes[offset]!;

@@ -1,11 +1,11 @@
-import { channels, isGlowing, rgb, type Colour } from '../../pixels/colour';
+import { channels, glow, isGlowing, mix, rgb, type Colour, type Ramp } from '../../pixels/colour';
 
 /** Land under the moon: deep blue in its shadows and silver in its lights, with a hint of its hue. */
 export function nightfall(colour: Colour): Colour {
   if (isGlowing(colour)) return colour;
   const [red, green, blue] = channels(colour);
   const brightness = 0.3 * red + 0.55 * green + 0.15 * blue;
-  const value = (brightness / 255) ** 1.3;
+  const value = (brightness / 255) ** 1.45;
   // Snow, blossom and autumn leaves keep more of themselves, or night would hide the season.
   const snow = Math.max(0, Math.min(red, green, blue) - 200) * (blue >= red ? 0.9 : 0.3);
   const blossom = blue > green ? Math.max(0, Math.min(red - 200, red - green, 50)) : 0;
@@ -16,16 +16,16 @@ export function nightfall(colour: Colour): Colour {
   );
   const leaf = Math.max(0, Math.min((green - red) * 4, green - blue));
   return rgb(
-    10 +
-      value * 80 +
+    9 +
+      value * 88 +
       (red - brightness) * 0.36 +
       snow +
       blossom * 0.8 +
-      warmth * 0.4 +
+      warmth * (0.26 + value * 0.4) +
       gold * 0.42 -
       leaf * 0.15,
-    16 +
-      value * 110 +
+    15 +
+      value * 122 +
       (green - brightness) * 0.62 +
       snow * 0.9 +
       blossom * 0.2 +
@@ -33,11 +33,27 @@ export function nightfall(colour: Colour): Colour {
       gold * 0.1 +
       leaf * 0.07,
     48 +
-      value * 154 +
+      value * 176 +
       (blue - brightness) * 0.34 +
       snow * 0.6 +
       blossom * 0.2 -
-      warmth * 0.16 -
+      warmth * (value * 0.36 - 0.06) -
       gold * 0.42,
   );
+}
+
+/**
+ * Leaves under the moon, in one rich hue. Left to `nightfall`, their pale lights would turn grey and
+ * sink into the tone below.
+ */
+export function moonlitLeaves({ base }: Ramp): Ramp {
+  const middle = nightfall(base);
+  const [red, green, blue] = channels(middle);
+  const lift = Math.min(1.42, 205 / Math.max(red, green, blue));
+  return {
+    light: glow(rgb(red * lift * 0.94 + 10, green * lift + 12, blue * lift * 0.86 + 14)),
+    base: glow(middle),
+    shade: glow(mix(middle, 0x141a58, 0.42)),
+    deep: glow(mix(middle, 0x0a0e38, 0.76)),
+  };
 }

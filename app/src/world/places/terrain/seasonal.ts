@@ -45,7 +45,7 @@ export const turf = (tile: Tile, summer: Ramp): Ramp =>
 export type Leaves = Ramp & { haze?: number };
 
 /** Neighbouring trees turn different colours, each by its `x`. */
-export function leavesOf({ season }: Tile, summer: Leaves, x: number): Ramp {
+export function leavesOf({ season }: Tile, summer: Leaves, x: number): Leaves {
   if (season === 'summer') return summer;
   const first = (x >> 1) % 3 !== 1;
   const tones = {
@@ -53,7 +53,7 @@ export function leavesOf({ season }: Tile, summer: Leaves, x: number): Ramp {
     autumn: first ? MAPLE : GINKGO,
     winter: HOAR_FROST,
   }[season];
-  return summer.haze ? tinted(tones, HAZE, summer.haze) : tones;
+  return summer.haze ? { ...tinted(tones, HAZE, summer.haze), haze: summer.haze } : tones;
 }
 
 /** A roof's tones. Under snow only its eaves keep their colour. */

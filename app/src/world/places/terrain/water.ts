@@ -23,7 +23,9 @@ export interface Mirror {
   only?: readonly Colour[];
 }
 
-const SWAY = [0, 0, 1, 0, -1, 0, 1, 2, 0, -1, -2, 0];
+/** Rows sway together, a pixel at most, so that the image stays one clear shape. */
+const SWAY = [0, 0, 0, 1, 1, 0, 0, 0, -1, -1, 0];
+const RIPPLE = { everyRows: 4, everyColumns: 37 };
 
 /** Mirrors what stands above the shore in water that is already painted. Lamps stay bright in it. */
 export function mirror(tile: Pixels, options: Mirror): void {
@@ -33,16 +35,18 @@ export function mirror(tile: Pixels, options: Mirror): void {
   for (let row = 0; row < Math.min(depth, height - shore); row++) {
     const source = (shore - 1 - Math.floor(row * squash)) * width;
     if (source < 0) return;
-    const share = strength * (1 - Math.floor((row * 3) / depth) * 0.2);
+    const nearness = row / depth;
+    const share = strength * (1 - Math.floor(nearness * 3) * 0.16);
     const sway = SWAY[row % SWAY.length]! + width;
-    // Ripples cut more of the image away as it comes nearer.
-    const gap = row % 2 ? (row / depth) * 17 : 0;
+    // A few thin ripples cut the image, longer as they come nearer.
+    const gap = row % RIPPLE.everyRows === RIPPLE.everyRows - 1 ? 7 + nearness * 18 : 0;
     let [image, under, blended] = [clear, clear, clear];
     for (let x = columns[0] + width; x < columns[1] + width; x++) {
       const offset = (shore + row) * width + (x % width);
       const above = cells[source + ((x + sway) % width)]!;
       const below = cells[offset]!;
-      if (above === clear || below === clear || (x + row * 11) % 32 < gap) continue;
+      if (above === clear || below === clear) continue;
+      if ((x + row * 13) % RIPPLE.everyColumns < gap) continue;
       if (above !== image || below !== under) {
         image = above;
         under = below;
@@ -52,6 +56,33 @@ export function mirror(tile: Pixels, options: Mirror): void {
       }
       cells[offset] = blended;
     }
+  }
+}
+
+const STREAK = [1, 0.7, 1.15, 0.55, 0.9, 0.4];
+
+/** For night only: a lamp's or a window's image, as a streak that wavers and tapers over `rows`. */
+export function lightOnWater(
+  tile: Pixels,
+  x: number,
+  [top, bottom]: Span,
+  width: number,
+  colour: Colour = 0xffc860,
+): void {
+  for (let y = top; y < bottom; y++) {
+    const [row, nearness] = [y - top, (y - top) / (bottom - top)];
+    if (nearness > 0.45 && row % (nearness > 0.7 ? 2 : 3) === 0) continue;
+    const length = Math.max(1, Math.round(width * (1 - nearness * 0.7) * STREAK[row % 6]!));
+    const left = x - (length >> 1) + SWAY[(row * 2) % SWAY.length]!;
+    // The fringe is rosy, since thin yellow over blue is grey.
+    tile.rect(left - 1, y, length + 2, 1, glow(mix(colour, 0x502c78, 0.66)));
+    tile.rect(
+      left,
+      y,
+      length,
+      1,
+      glow(mix(colour, 0xa04868, 0.14 + Math.floor(nearness * 3) * 0.2)),
+    );
   }
 }
 
