@@ -1,6 +1,6 @@
 import type { Mover } from '../../place';
+import { outlined } from '../../terrain/carving';
 import { flipbook, paintFrames, sprite } from '../../terrain/drawing';
-import { UNFROZEN } from '../../terrain/movers';
 import { beachPalette } from './props';
 
 const GULLS = `
@@ -20,45 +20,146 @@ export const gulls = (x: number, y: number): Mover => ({
   frames: (night) => (night ? [] : flipbook(GULLS, beachPalette(night))),
 });
 
-const CRAB = `
-  rr.....rr|.r.....r.
-  r..k.k..r|rr.k.k.rr
-  .rrrrRRr.|.rrrrRRr.
-  ..qrrrq..|.qqrrrqq.
-  .q.q.q.q.|..q...q..`;
+export const CRAB = `
+  .qq.q.......q.qq.
+  qrq.rq.....qr.qRq
+  qrrqRq.k.k.qrqRRq
+  qrrrrq.w.w.qrrrRq
+  .qrrq..q.q..qrrq.
+  ..qq.qqqqqqq.qq..
+  ...qqrrrRRRRqq...
+  ...qrrrrrrrRRq...
+  .qqqrrkrrrkrrqqq.
+  q..qqrrkkkrrqq..q
+  .qq.qqqqqqqqq.qq.
+  .q..q.......q..q.`;
 
-export const crab = (x: number, y: number): Mover => ({
-  x,
-  y,
-  frameMs: 240,
-  drift: -3,
-  alive: true,
-  seasons: UNFROZEN,
-  frames: (night) => flipbook(CRAB, beachPalette(night)),
-});
+export const MACAW = `
+  ..rRR....
+  .rwkrR...
+  aawwrr...
+  akrrrrr..
+  k.rrryyr.
+  ..qryybb.
+  ..qrrbbb.
+  ...qrrbbb
+  ...k.k.rb
+  .......rb
+  ........r`;
+
+export const PELICAN = `
+  .........aww...
+  ........wwwww..
+  ..yyyyyywkwww..
+  yyyyyyyyywwwm..
+  s.RRRRRRRwwm...
+  ...RRRRRmww....
+  .....RRmwwwnnn.
+  .......mwwNnnnnn
+  .......mwwNNNnnn
+  .......mmwwKNNNNK
+  ........mmmmKKKK.
+  .........ss.ss...`;
+
+export const SEAL = `
+  ....NNNnn.....................
+  ...NNNNNnn....................
+  ..NNNNNNNnn...................
+  ..NwkNNNwkn...................
+  ..NkkNNNkkN...................
+  ..NNmmkmmNN...............NN.n
+  ..NmwwkwwmN...............NNnn
+  ...mwkmkwmNN..............KNNN
+  ...KNmmmNNNNnnnnn........KNNn.
+  ..KNNNNNNNNNNNNnnnnnn...KNNN..
+  ..KnmmnNNNNKNNNNNNNnnnnnNNN...
+  ..KnmmnNNNNNNNKKNNNKNNNNNNK...
+  ..KNnmmnNNNNNNNNNNNNNNNNNK....
+  ..KKnnnNNKNNNKNNNNNNNNKKK.....
+  .NNKKnnnNKNNnKKKKKKKKKK.......
+  NNnKKKKKKKKNNnnKKKKK..........`;
+
+export const SEAL_PUP = `
+  ..wwwww........
+  .mwwwwww.......
+  mkwwwkwww......
+  mkwwwkwwwww..ww
+  mwwkwwwwwwwwww.
+  .mmwmmwwwwwwmm.
+  .nmmmmwnwwmmn..
+  nn.nnnnnmmn....`;
+
+export const TURTLE = `
+  .........OOssss...............
+  ......oOOOjssaasj.............
+  .....oOOOOjssssajss......vvV..
+  ....ojjOOjjjssjjjssa...vvvVVV.
+  ...ooOOjjOOOjjsssjjsa.evvwkvVV
+  ..oooOOOjOOOOjssssjss.vvvkkvvv
+  ..joooOjjoOOOjOOOsjOOvvvvvvvvv
+  .jjjjjjjjjjjjjjjjjjjjvvvaaeee.
+  .OsOsOsOsOsOsOssOssOevvaaaa...
+  evveaaaaaaaaevvVVeaaee........
+  vvv.......eevvvVv.............
+  ee......eevvvvve..............`;
+
+export const HATCHLING = `
+  ...Oss..vV.
+  ..oOjssvvkV
+  .ojOOjsvvvv
+  .aaaaaaevv.
+  vv..evV....`;
 
 const DOLPHIN = `
-  ......KK.......
-  .....KKKNNN....
-  ...KKKNNNNNNN..
-  ..KKNNmwwwNkNN.
-  .KKNww..Kwwwmnn
-  .KNw....K......
-  KKw............
-  K.K............`;
-const SPLASH = 'w..w..w .wwwww.';
+  ..........NN..............
+  ..........NNn.............
+  ...........NNnnnmmm.......
+  ........NNNnnnnnnnnmm.....
+  ......NNnnnnnnnnnnnnnm....
+  .....NNnnnnnnnnnnnnnnnm...
+  ....NNnnnmmwwnnnnnnnknn...
+  ...NNnnmww..wNNnwwnnnnnnm.
+  ...Nnnw......NN.wwwwwNNnnn
+  ..NNnw......NN.....wwwww..
+  ..Nnm.....................
+  .NNn......................
+  NNnnn.....................
+  NN.Nnn....................`;
+const SPLASH = `
+  .w.....w.....
+  ...w.....w..w
+  w..ww.w.ww...
+  .w.wwwwwww.w.
+  wwwwwmwmwwwww`;
+/** How far down the dolphin is at each beat, how steeply it dives, and where it breaks the water. */
+const LEAP = [
+  [0, 0, 1],
+  [3, 0.4, 0],
+  [10, 0.8, 17],
+  [22, 0.8, 15],
+  [30, 0, 12],
+  [5, -0.4, 1],
+] as const;
 
 /** Leaps clear of the water on row `foot`, and dives. */
 export const dolphin = (x: number, foot: number): Mover => ({
   x,
-  y: foot - 10,
+  y: foot - 17,
   frameMs: 260,
   drift: 7,
   alive: true,
   frames: (night) => {
-    const [body, splash] = [DOLPHIN, SPLASH].map((drawing) => sprite(drawing, beachPalette(night)));
-    return paintFrames(6, 17, 11, (frame, step) => {
-      frame.draw(2, [1, 0, 3, 8, 11, 6][step]!, body!).draw(step === 3 ? 9 : 0, 9, splash!);
+    const palette = beachPalette(night);
+    const body = outlined(sprite(DOLPHIN, { ...palette, N: 0x5878b0, n: 0x8cacd8 }), 0x182858, 0.8);
+    return paintFrames(LEAP.length, 31, 18, (frame, step) => {
+      const [down, slope, splash] = LEAP[step]!;
+      for (let column = 0; column < body.width; column++)
+        frame.draw(
+          3 + column,
+          down + Math.round((column - 13) * slope),
+          body.crop(column, 0, 1, body.height),
+        );
+      frame.draw(splash, 13, sprite(SPLASH, palette));
     });
   },
 });

@@ -1,39 +1,35 @@
 import type { Season } from '@core/seasons';
 import { mix } from '../../../pixels/colour';
-import { starlit } from '../../../pixels/light';
-import type { Pixels } from '../../../pixels/Pixels';
+import { Pixels, type Palette } from '../../../pixels/Pixels';
 import type { Layer, Place } from '../../place';
+import { carve, edged, outlined, standUp } from '../../terrain/carving';
 import { sprite, stand } from '../../terrain/drawing';
-import { castLight, spillOfLight } from '../../terrain/lampLight';
+import { castLight, halo, spillOfLight } from '../../terrain/lampLight';
 import { streaks } from '../../terrain/land';
-import { stringLights, under, wallGlow } from '../../terrain/lights';
+import { stringLights, wallGlow } from '../../terrain/lights';
 import { birds } from '../../terrain/movers';
 import { passerBy } from '../../terrain/passersBy';
 import { isWinter } from '../../terrain/seasonal';
 import { glints, water } from '../../terrain/water';
 import type { Tile } from '../../Tile';
-import { bonfire, hearth } from '../bonfire';
-import { carve, edged, standUp } from '../../terrain/carving';
+import { nightCoat } from '../nightCoats';
 import { warmShadows } from '../warmShadows';
-import { crab, dolphin, gulls } from './animals';
+import { CRAB, dolphin, gulls, HATCHLING, MACAW, PELICAN, SEAL, SEAL_PUP, TURTLE } from './animals';
 import { beam, lighthouseRock, smallLighthouseRock } from './lighthouse';
 import { palm, palmShadow, type Palm } from './palms';
 import {
   BAR,
   beachPalette,
-  DRIFTWOOD,
+  DECKCHAIR,
   FISHING_BOAT,
-  HATCHLING,
   HUT,
-  PARASOL,
-  PELICAN,
+  LANTERN_POST,
   SAILBOAT,
   SANDCASTLE,
-  SANDMAN,
-  SEALS,
+  SCALLOP,
   SMALL_BAR,
+  STARFISH,
   SURFBOARDS,
-  TURTLE,
 } from './props';
 import { breaker, foredune, sandOf, SEAS, shoreline, strand } from './shore';
 
@@ -42,8 +38,8 @@ const HUT_PAINTS = [
   { c: 0x4c98e8, d: 0x3460b0 },
 ];
 const PALMS: Palm[] = [
-  [7, 91, 62, 21],
-  [197, 91, 54, 19],
+  [6, 90, 63, 19],
+  [226, 86, 56, -7],
 ];
 const SMALL_PALMS: Palm[] = [
   [18, 38, 24, 7],
@@ -70,35 +66,54 @@ function farSea(tile: Tile, horizon: number, size: number): void {
 type Visitor = readonly [x: number, foot: number, picture: Pixels];
 
 /** Turtles hatch in spring, bathers come in summer, then the fishing boat, and seals in winter. */
-function visitors(season: Season, night: boolean): Visitor[] {
-  const palette = beachPalette(night);
+function visitors(season: Season, palette: Palette): Visitor[] {
+  const animal = (drawing: string): Pixels => outlined(sprite(drawing, palette));
   switch (season) {
-    case 'spring': {
-      const hatchling = sprite(HATCHLING, palette);
+    case 'spring':
       return [
-        [99, 93, sprite(TURTLE, palette)],
-        [90, 92, hatchling],
-        [97, 98, hatchling],
-        [110, 99, hatchling],
+        [82, 90, animal(TURTLE)],
+        [68, 93, animal(HATCHLING)],
+        [26, 90, animal(HATCHLING)],
       ];
-    }
     case 'summer':
       return [
-        [88, 96, carve(PARASOL, palette)],
-        [19, 95, sprite(SANDCASTLE, palette)],
+        [82, 92, outlined(carve(SANDCASTLE, palette), palette.j, 0.8)],
+        [65, 94, sprite(CRAB, palette)],
+        [18, 94, carve(DECKCHAIR, palette)],
       ];
     case 'autumn': {
-      const boat = carve(FISHING_BOAT, palette).draw(3, 2, sprite(PELICAN, palette));
-      return [
-        [86, 93, boat],
-        [16, 95, sprite(DRIFTWOOD, palette)],
-      ];
+      const boat = edged(carve(FISHING_BOAT, palette), palette.K!);
+      return [[70, 93, new Pixels(42, 26).draw(0, 9, boat).draw(0, 1, animal(PELICAN).mirrored())]];
     }
     case 'winter':
       return [
-        [89, 93, sprite(SEALS, palette)],
-        [21, 95, sprite(SANDMAN, palette)],
+        [84, 92, animal(SEAL)],
+        [66, 93, animal(SEAL_PUP)],
       ];
+  }
+}
+
+/** The thatched bar and the huts, with a string of bulbs between them. */
+function resort(tile: Tile, palette: Palette): void {
+  const { night } = tile;
+  HUT_PAINTS.forEach((paint, hut) =>
+    standUp(tile, 204 + hut * 27, 89, edged(carve(HUT, { ...palette, ...paint }), paint.d)),
+  );
+  standUp(tile, 131, 89, edged(carve(BAR, palette), palette.j!));
+  tile.draw(153, 68, nightCoat(outlined(sprite(MACAW, palette)), night, 'lamp'));
+  standUp(
+    tile,
+    185,
+    91,
+    nightCoat(edged(carve(SURFBOARDS, palette), palette.K!), night, 'lamp', -1),
+  );
+  stringLights(tile, night, 177, 57, 222, 50);
+  if (!night) return;
+  spillOfLight(tile, { x: 141, width: 34, sill: 88, rows: [90, 108] });
+  castLight(tile, { x: 158, y: 74, radiusX: 40, radiusY: 28, strength: 0.75 });
+  for (const x of [213, 240]) {
+    wallGlow(tile, x + 1, 76, 14, 16);
+    spillOfLight(tile, { x: x - 1, width: 5, sill: 86, rows: [90, 101] });
   }
 }
 
@@ -106,15 +121,15 @@ const stage: Layer[] = [
   {
     speed: 0.125,
     paint: (tile, night, random) => {
-      farSea(tile, 52, 1);
-      water(tile, random, [52, 76], SEAS[tile.season].slice(0, 4));
-      glints(tile, random, night, 26, [53, 70]);
-      if (isWinter(tile)) streaks(tile, random, 30, [54, 70], [2, 5], [0xdcdcec]);
-      else stand(tile, 49, 56, SAILBOAT, beachPalette(night));
+      farSea(tile, 47, 1);
+      water(tile, random, [47, 70], SEAS[tile.season].slice(0, 4));
+      glints(tile, random, night, 16, [48, 62]);
+      if (isWinter(tile)) streaks(tile, random, 20, [49, 64], [3, 6], [0xb8c4dc]);
+      else tile.draw(126, 39, nightCoat(sprite(SAILBOAT, beachPalette(night)), night));
     },
-    water: [52, 72],
+    water: [47, 68],
     passersBy: [
-      gulls(58, 17),
+      gulls(56, 20),
       passerBy('biplane', 120, 16),
       passerBy('paraglider', 130, 24),
       passerBy('geese', 140, 18),
@@ -123,57 +138,40 @@ const stage: Layer[] = [
   {
     speed: 0.25,
     paint: (tile) => lighthouseRock(tile, 64, 63),
-    movers: [beam(94, 9, 64)],
-    passersBy: [dolphin(29, 69), passerBy('canoe', 110, 69)],
+    movers: [beam(94, 9, 96), dolphin(31, 64)],
   },
   {
     speed: 0.5,
-    paint: (tile, _night, random) => shoreline(tile, random, [71, 85]),
-    movers: [breaker(58, 68, 4), breaker(170, 68, 4)],
+    paint: (tile, _night, random) => shoreline(tile, random, [67, 77]),
+    water: [66, 82],
+    movers: [breaker(52, 64, 3), breaker(170, 64, 3)],
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
       const palette = beachPalette(night);
-      strand(tile, random, 86);
+      strand(tile, random, 82);
       const sand = sandOf(tile);
-      for (const tree of PALMS) {
-        if (!night) palmShadow(tile, tree, mix(sand.shade, sand.deep, 0.7));
-        palm(tile, tree);
-      }
-      HUT_PAINTS.forEach((paint, hut) =>
-        standUp(tile, 209 + hut * 22, 91, edged(carve(HUT, { ...palette, ...paint }), paint.d)),
-      );
-      standUp(tile, 130, 91, edged(carve(BAR, palette), palette.j!));
-      standUp(tile, 177, 94, edged(carve(SURFBOARDS, palette), palette.t!));
-      for (const [x, foot, picture] of visitors(tile.season, night))
-        standUp(tile, x, foot, under(starlit, night, picture));
-      hearth(tile, 75, 94);
-      for (const [x, y] of [
-        [112, 106],
-        [168, 104],
-        [232, 107],
-      ] as const)
-        tile.stamp(x, y, ['..R..', 'rrRRR', '.qrr.', '.q.r.'], palette);
-      for (const [x, y] of [
-        [94, 108],
-        [124, 108],
-        [146, 106],
-        [206, 103],
-        [30, 110],
-      ] as const)
-        tile.stamp(x, y, ['.ww.', 'mwRw', 'SSS.'], palette);
+      if (!night) palmShadow(tile, PALMS[0]!, mix(sand.shade, sand.deep, 0.35));
+      for (const tree of PALMS) palm(tile, tree);
+      resort(tile, palette);
+      standUp(tile, 112, 90, carve(LANTERN_POST, palette));
+      for (const [x, foot, picture] of visitors(tile.season, palette))
+        standUp(tile, x, foot, nightCoat(picture, night, 'lamp', x > 64 ? 1 : -1));
       foredune(tile, 9);
-      warmShadows(tile, sandOf(tile));
+      for (const [x, drawing] of [
+        [34, STARFISH],
+        [128, SCALLOP],
+        [146, STARFISH],
+        [218, SCALLOP],
+      ] as const)
+        stand(tile, x, 118, drawing, palette);
+      warmShadows(tile, sand);
       if (!night) return;
-      spillOfLight(tile, { x: 140, width: 34, sill: 90, rows: [92, 108] });
-      castLight(tile, { x: 157, y: 76, radiusX: 40, radiusY: 26, strength: 0.7 });
-      for (const x of [218, 240]) {
-        wallGlow(tile, x + 1, 80, 11, 13);
-        spillOfLight(tile, { x, width: 3, sill: 88, rows: [93, 101] });
-      }
+      halo(tile, 115, 73, 10);
+      castLight(tile, { x: 104, y: 91, radiusX: 64, radiusY: 20, strength: 0.6, air: 0.2 });
+      spillOfLight(tile, { x: 100, width: 16, sill: 86, rows: [86, 106], slant: -0.9 });
     },
-    movers: [crab(68, 104), bonfire(75, 94)],
   },
 ];
 
@@ -187,7 +185,7 @@ const strip: Layer[] = [
       smallLighthouseRock(tile, 71, 27);
     },
     water: [22, 30],
-    movers: [beam(84, 10, 32), birds(140, 10, 0xffffff)],
+    movers: [beam(84, 10, 44), birds(140, 10, 0xffffff)],
   },
   {
     speed: 0.5,
@@ -201,12 +199,12 @@ const strip: Layer[] = [
       strand(tile, random, 36);
       for (const tree of SMALL_PALMS) palm(tile, tree);
       const visitor = {
-        spring: () => sprite(HATCHLING, palette),
-        summer: () => carve(PARASOL, palette, 0.5),
+        spring: () => outlined(sprite(HATCHLING, palette)),
+        summer: () => outlined(carve(SANDCASTLE, palette, 0.45), palette.j),
         autumn: () => carve(FISHING_BOAT, palette, 0.5),
-        winter: () => sprite(DRIFTWOOD, palette),
+        winter: () => outlined(sprite(SEAL_PUP, palette)),
       }[tile.season]();
-      for (const x of [44, 230]) standUp(tile, x, 38, under(starlit, night, visitor));
+      for (const x of [44, 230]) standUp(tile, x, 38, nightCoat(visitor, night));
       standUp(tile, 112, 38, sprite(SMALL_BAR, palette));
       for (const hut of [0, 1, 2])
         standUp(tile, 168 + hut * 11, 38, carve(HUT, { ...palette, ...HUT_PAINTS[hut % 2] }, 0.45));

@@ -1,12 +1,11 @@
 import { glow, mix, type Ramp } from '../../../pixels/colour';
-import { starlit } from '../../../pixels/light';
 import { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
 import { paintFrames, sprite } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';
-import { LAMP, LAMP_CORE, under } from '../../terrain/lights';
 import type { Tile } from '../../Tile';
 import { carve, edged, lettered } from '../../terrain/carving';
+import { nightCoat } from '../nightCoats';
 import { FRONDS } from './palms';
 import { beachPalette } from './props';
 import { foamOf, SEAS } from './shore';
@@ -123,41 +122,43 @@ function inTheSea(tile: Tile, x: number, foot: number, size: number): void {
 /** Its lamp is 30 across and 54 up. */
 export function lighthouseRock(tile: Tile, x: number, foot: number): void {
   inTheSea(tile, x, foot, 1);
-  tile.draw(x + 23, foot - 60, under(starlit, tile.night, tower(tile.night)));
+  tile.draw(x + 23, foot - 60, nightCoat(tower(tile.night), tile.night));
   if (!tile.night) return;
-  for (const row of [3, 5, 7]) tile.rect(x + 24 + row, foot + row, 11 - row, 1, LAMP);
   castLight(tile, { x: x + 38, y: foot - 19, radiusX: 24, radiusY: 13, strength: 0.6 });
 }
 
 export function smallLighthouseRock(tile: Tile, x: number, foot: number): void {
   inTheSea(tile, x, foot, 0.4);
   const picture = sprite(SMALL_LIGHTHOUSE, beachPalette(tile.night));
-  tile.draw(x + 11, foot - 19, under(starlit, tile.night, picture));
+  tile.draw(x + 11, foot - 19, nightCoat(picture, tile.night));
 }
 
-const BEAM = [0x40508c, 0x6874a4, 0xa8a4b0, 0xe8d4a8, 0xfff0b0, 0xfffce0].map(glow);
+const BEAM = [0xfffce8, 0xfff0b0, 0xe0d4b0, 0xa8a8b8, 0x7880b0, 0x505c9c, 0x38447c].map(glow);
 
 /** A wedge of light from a lamp at `x`, `y`, which shortens as it swings toward the eye or away. */
 export function beam(x: number, y: number, length: number): Mover {
-  const spread = Math.round(length / 8);
+  const spread = Math.round(length / 9);
   return {
     x: x - length,
     y: y - spread,
     frameMs: 380,
-    opacity: 0.8,
+    opacity: 0.88,
     frames: (night) =>
       paintFrames(night ? 8 : 0, length * 2 + 1, spread * 2 + 1, (frame, step) => {
         const swing = -Math.cos(((step + 0.5) * Math.PI) / 4) / 0.93;
         const reach = Math.abs(swing) * length;
-        BEAM.forEach((colour, tone) => {
-          const long = reach * (1 - tone * 0.15);
-          for (let out = 3; out < long; out++) {
-            const widening = 1 + (out / reach) * spread * (1.15 - tone * 0.14);
-            const half = Math.floor(widening * Math.min(1, 2.2 * Math.sqrt(1 - out / long)));
-            frame.rect(length + Math.sign(swing) * out, spread - half, 1, half * 2 + 1, colour);
+        for (let row = -spread; row <= spread; row++) {
+          const start = Math.max(2, ((Math.abs(row) - 1.5) / (spread - 1)) * reach);
+          // The heart of the beam carries farthest.
+          const ray = 1 - Math.abs(row) / (spread * 2.2);
+          for (let tone = BEAM.length - 1; tone >= 0; tone--) {
+            const end = Math.round(
+              ((reach * (tone + 1)) / BEAM.length) * (tone > 4 ? 1 : ray * 1.3),
+            );
+            const left = swing < 0 ? length - end : length + Math.round(start);
+            frame.rect(left, spread + row, end - Math.round(start), 1, BEAM[tone]!);
           }
-        });
-        frame.oval(length, spread, spread >> 1, spread >> 2, LAMP_CORE);
+        }
       }),
   };
 }

@@ -1,4 +1,5 @@
 // What stands on the sand.
+import { glow } from '../../../pixels/colour';
 import type { Palette } from '../../../pixels/Pixels';
 import { glass, LAMP, LAMP_CORE } from '../../terrain/lights';
 import { BARK } from '../../terrain/trees';
@@ -24,12 +25,14 @@ export const beachPalette = (night: boolean): Palette => ({
   S: 0xb47c48,
   v: 0x68b04c,
   e: 0x2c6c50,
-  f: 0xd8946c,
+  V: 0xa8dc68,
+  b: 0x3c88e0,
+  B: 0x2854a8,
   L: night ? LAMP_CORE : 0xffd24d,
   h: night ? LAMP : 0xd9f3ff,
   // The inside of the bar.
-  i: night ? LAMP : BARK.base,
-  I: night ? LAMP_CORE : BARK.shade,
+  i: night ? glow(0xe89444) : BARK.base,
+  I: night ? LAMP : BARK.shade,
   ...glass(night),
 });
 
@@ -41,22 +44,18 @@ export const BAR = `
   v# 10,24 1,3 18,24 1,3 41,24 1,3
   r# 13,24 2,3 38,25 2,2
   T# 16,25 1,2 35,24 2,3
-  k@ 28,24 3,2
-  f# 26,24 5,4
-  k# 27,25 1,1 29,25 1,1
-  r# 24,28 9,4
-  w# 26,29 1,1 30,30 1,1 28,28 1,2
   j# 5,18 3,26 46,18 3,26
   O# 7,22 1,22 48,22 1,22
-  T# 6,33 42,10
-  t# 6,33 42,2 6,35 2,8 11,35 1,8 16,35 1,8 21,35 1,8 26,35 1,8 31,35 1,8 36,35 1,8 41,35 1,8
+  s# 6,33 42,10
+  S# 6,33 42,2 6,35 2,8 11,35 1,8 16,35 1,8 21,35 1,8 26,35 1,8 31,35 1,8 36,35 1,8 41,35 1,8
+  T# 6,36 42,3
+  t# 6,39 42,1 6,36 2,3
+  w# 11,37 2,1 19,37 2,1 27,37 2,1 35,37 2,1 43,37 2,1
   k# 6,43 42,1
   o# 3,32 48,1
   a# 3,31 48,1
   y# 14,29 2,2 39,29 3,2
   v# 40,27 1,2 39,27 3,1
-  r# 12,37 6,2 24,37 6,2 36,37 6,2
-  k# 13,39 1,5 16,39 1,5 25,39 1,5 28,39 1,5 37,39 1,5 40,39 1,5
   S 0,20 8,12 19,3 26,0 28,0 35,3 46,12 54,20 51,19 49,22 46,19 43,21 40,19 37,22 34,19 30,21 27,19 24,22 21,19 17,21 14,19 11,22 8,19 5,21 3,19
   s+ 27,0 54,0 54,19 48,17 45,19 41,17 37,19 33,17 29,19 25,17 21,19 17,17 12,18 19,8
   a+ 28,0 54,0 54,18 49,15 46,17 43,14 39,16 36,14 33,15
@@ -92,136 +91,93 @@ export const HUT = `
   j# 1,27 19,1 1,28 2,1 18,28 2,1
   O# 7,28 7,1`;
 
-export const PARASOL = `
-  34,29
-  j/ 17,8 14,27
-  O/ 18,8 15,27
-  r 2,9 6,4 12,1 19,0 26,2 31,7 33,13 28,11 25,13 21,10 16,12 12,9 7,10 5,8
-  w+ 19,0 11,3 6,11 12,11 14,5
-  w+ 19,0 21,5 21,13 28,13 26,6
-  q+ 0,8 7,3 12,1 7,6 6,11 0,11
-  n+ 6,8 12,8 12,12 6,12
-  q+ 12,8 21,9 21,13 12,13
-  m+ 21,10 28,10 28,14 21,14
-  R/ 23,2 27,4 30,8
-  k# 19,0 1,1
-  T 3,25 24,25 21,29 0,29
-  w+ 6,25 9,25 6,29 3,29
-  w+ 18,25 21,25 18,29 15,29
-  q@ 29,25 3,3
-  w@ 30,24 2,2
-  r# 27,24 2,3
-  y# 29,22 2,3
-  T# 30,26 2,2`;
+export const DECKCHAIR = `
+  22,20
+  j/ 4,4 0,19
+  o/ 5,4 1,19
+  j/ 13,6 11,19
+  j/ 2,19 20,13 21,19
+  o/ 3,19 19,14 20,19
+  w 2,1 13,1 15,11 21,12 20,16 9,17 5,12
+  T+ 2,0 5,0 8,12 12,17 9,17 4,12
+  T+ 7,0 9,0 11,11 17,17 14,17 9,11
+  T+ 11,0 14,0 16,11 22,13 20,16 13,11
+  t/ 6,12 7,12
+  t/ 10,11 11,11
+  m/ 8,12 9,12
+  t/ 14,11 15,11
+  o/ 2,0 12,0
+  j/ 1,0 4,12 8,17 8,19
+  o/ 12,0 15,11 21,12
+  j/ 9,17 21,15`;
 
+/** Candles burn in its windows by night. */
 export const SANDCASTLE = `
-  .......krr.......
-  .......krrr......
-  .......k.........
-  .....S.s.a.......
-  .....Sssaa.......
-  .....Ssjsa.......
-  S.s.aSsjsa.S.s.a.
-  SssaaSsssa.Sssaa.
-  .Ssa.Ssssa..Ssa..
-  .SsaSSsSsSsaSsa..
-  .SsaSssjjssaSsa..
-  SSsaSsjjjjsaSsaa.
-  SSSsSSjjjjSsSSssa`;
+  30,28
+  k# 14,2 1,5
+  T 15,2 20,3 15,5
+  s# 10,9 9,12 9,6 11,4
+  .# 11,6 2,1 16,6 2,1
+  S# 10,10 9,1 10,10 2,10 9,6 1,4
+  a# 17,11 2,9 18,6 2,4 13,6 3,1
+  I# 14,12 2,3
+  s# 6,18 18,10
+  .# 9,18 1,1 19,18 1,1
+  a# 7,19 16,1 12,18 2,1 16,18 2,1
+  S# 7,20 16,1 8,24 2,1 19,23 2,1
+  s# 1,16 6,12 0,13 8,3 23,16 6,12 22,13 8,3
+  .# 2,13 1,1 5,13 1,1 24,13 1,1 27,13 1,1
+  S# 1,16 6,1 1,16 2,12 0,13 1,3 23,16 6,1 22,16 2,12 22,13 1,3 0,27 30,1
+  a# 6,17 1,10 6,13 2,3 27,17 2,10 28,13 2,3
+  I# 4,19 1,3 25,19 1,3
+  S# 12,23 6,4 13,22 4,1
+  I# 13,24 4,4 14,23 2,1
+  R# 9,22 2,1 19,25 2,1`;
 
 export const FISHING_BOAT = `
-  40,22
-  j# 22,0 1,13
-  r 23,0 29,2 23,4
-  N/ 22,2 36,8
-  j 4,12 10,10 30,10 37,9 36,14 4,14
-  O# 12,10 2,3 27,10 2,3
-  T 0,8 3,11 10,13 28,13 35,11 40,6 39,14 35,21 6,21 2,16
-  t+ 0,8 4,12 7,18 36,18 40,14 40,22 0,22
-  q+ 0,18 10,19 30,19 40,17 40,22 0,22
-  w/ 0,8 3,11 10,13 28,13 35,11 39,6
-  t/ 7,15 12,16 29,16 36,14
-  w# 33,14 2,1
-  s 13,11 21,11 22,17 19,20 15,18
-  S/ 14,12 20,18
-  S/ 20,12 15,17
-  S/ 17,11 21,15
-  r@ 15,18 1,1 21,18 1,1
-  j# 4,21 5,1 31,21 6,1`;
+  42,17
+  j 3,5 10,3 31,3 39,2 38,8 4,8
+  O# 13,3 3,4 26,3 3,4
+  b 0,1 4,4 11,6 29,6 36,4 42,0 40,9 36,16 7,16 2,10
+  B+ 0,1 3,4 6,11 10,12 34,12 41,8 42,17 0,17
+  q+ 0,13 10,14 32,14 42,12 42,17 0,17
+  w/ 0,1 4,4 11,6 29,6 36,4 41,0
+  w/ 1,2 4,5 11,7 29,7 36,5 41,1
+  y/ 3,7 6,8 11,9 29,9 36,7 39,5
+  B/ 20,10 20,11
+  w@ 29,9 3,3
+  r# 26,8 2,3 31,8 2,3
+  B# 28,8 3,3
+  O/ 17,0 22,8 24,12
+  a 22,10 25,10 27,16 24,17
+  j# 5,16 5,1 32,16 6,1`;
 
-export const PELICAN = `
-  .....ww....
-  ....wkww...
-  yyyyyyww...
-  .RRRRmw....
-  ..RRRmw....
-  ....mwwNN..
-  ....wwKNNN.
-  ....mwKKNNK
-  .....mmKKK.
-  ......s.s..`;
+export const STARFISH = `
+  .....R.....
+  ....rRR....
+  qrrrrRRRRR.
+  .qqrryrRr..
+  ...qrrrr...
+  ..qrq.qrr..
+  ..qq...qq..`;
 
-/** A mother seal and her pup. */
-export const SEALS = `
-  ...KKKKK..........................
-  ..KNNNnnK.........................
-  .KNNNNNnnK........................
-  .KkwNkwNnK........................
-  KNkkNkkNnK........................
-  KmmkmmNNnK..........KK.KK.........
-  .KmmmNNNNnKKKKK.....KnKnK.........
-  .KNnnNNNNNnnnnnKKK..KNNK..NNNNN...
-  .KnmmnNNKNNNNNnnnnKKNNK..NmwwwwN..
-  .KnmmnNNNNNKNNNNKNNNNNK.NmkwwkwwN.
-  .KnnmmnNNNNNNNNNNNNNNK..NmwwkwwwNN
-  ..KnnnnKNNKNNNNNNNNKK..NmwwwwwwwwN
-  .KKKnnnKNNNKKKKKKKK....NmmwwwwwmmN
-  KNNKKKKKKNNNK..........NNnmmnmmnN.`;
+export const SCALLOP = `
+  ..wRwww..
+  .wRwwRwwR
+  RwRwwRwRw
+  qmRmwRwRw
+  .qmRmRRm.
+  ...qRRq..`;
 
-export const TURTLE = `
-  .......jjjjjj...........
-  .....jjOOjssajj.........
-  ....joOOOjssssaj...eeee.
-  ...jojjjjjjjjjjsj.evvvve
-  ..joojOOOjOssjsssjevvwke
-  .jooojoOOjOOsjOssjvvvvve
-  .jjjjjjjjjjjjjjjjevvaae.
-  eevaaaaaaaevvveaaeeeee..
-  evveeeeeeevvvveee.......
-  .ee.....evvvee..........
-  .......eeeee............`;
-
-export const HATCHLING = `
-  .joO.ee
-  jooOjvv
-  ev.ev..`;
-
-export const DRIFTWOOD = `
-  ..o...............o....
-  ...o.....O.......oO....
-  ...oO....o......oO.....
-  .oOOaaaaOOOaaaaOOO.OO..
-  ojoOOooOOOOOooOOOoooo..
-  ooooojjoooooooojoo.....
-  .jjjjjjjjjjjjjjjj......`;
-
-/** A snowman, as a beach can manage one. */
-export const SANDMAN = `
-  ........ww.....
-  ......qrrw.....
-  .....qqrrR.....
-  ....mmwwwww....
-  ....Sssssaa....
-  ....Sskskaa....
-  ....SSsrrRa..j.
-  .j...SSssa...jj
-  jj..ttTTTTT.j..
-  ..jSSsstTaaj...
-  ..SSsskstTaa...
-  .SSsssssstaaa..
-  .SSssskssssaa..
-  .SSSssssssssa..
-  SSSSSSSsssssaa.`;
+export const LANTERN_POST = `
+  13,27
+  j# 10,0 1,27 1,2 12,1
+  O# 11,0 1,27 1,1 12,1
+  j/ 7,3 9,5
+  a# 10,18 2,1 10,20 2,1
+  K# 3,3 1,1 2,4 3,1 0,5 7,1 1,6 5,7
+  y# 2,6 3,6
+  L# 2,7 3,4`;
 
 export const SURFBOARDS = `
   14,24
@@ -234,16 +190,20 @@ export const SURFBOARDS = `
   n/ 8,8 7,14 7,23`;
 
 export const SAILBOAT = `
-  .....kr...
-  ....mkw...
-  ....mkww..
-  ...mmkww..
-  ..mmmkrrr.
-  ..mmmkwww.
-  .nnnnkwwww
-  .....k....
-  qqrrrrrrr.
-  .qqqqqqq..`;
+  .......krr.....
+  .......k.......
+  ......mkw......
+  ......mkww.....
+  .....mmkwww....
+  .....mwkwwww...
+  ....mmwkrrrr...
+  ...mmwwkrrrRR..
+  ...mmwwkwwwww..
+  ..mmwwwkwwwwww.
+  .nnmmmmkmmmmmm.
+  .......k.......
+  qqrrrrrrrrrrRRR
+  .qqqqqqqqqqqq..`;
 
 export const SMALL_BAR = `
   .......Ssa.......
@@ -251,9 +211,9 @@ export const SMALL_BAR = `
   ...SSSssssaaaa...
   .SSSSssSssasaaaa.
   S.SSoSSoSSSsSss.a
-  ..jIIIIkkIIIIIO..
-  ..jiviiffiiriiO..
-  ..jiiirrrriiiiO..
+  ..jIIIIIIIIIIIO..
+  ..jivirioiTiriO..
+  ..jkkkkioikkkkO..
   .aaaaaaaaaaaaaaa.
   ..ttTtTTtTTtTTT..
   ..ttTtTTtTTtTTT..

@@ -4,7 +4,7 @@ import type { Season } from '@core/seasons';
 import { glow, mix, type Colour, type Ramp } from '../../../pixels/colour';
 import type { Mover } from '../../place';
 import { paintFrames } from '../../terrain/drawing';
-import { along, bands, fillBelow, rolling, scatter, type Span } from '../../terrain/land';
+import { along, fillBelow, rolling, type Span } from '../../terrain/land';
 import type { Tile } from '../../Tile';
 import { blades } from '../blades';
 import { FRONDS } from './palms';
@@ -27,7 +27,7 @@ const SANDS: Record<Season, Ramp> = {
 export const sandOf = ({ season, night }: Tile): Ramp => SANDS[night ? 'winter' : season];
 
 /** The surf shines by night. */
-export const foamOf = (night: boolean): Colour => (night ? glow(0x7cdcec) : 0xffffff);
+export const foamOf = (night: boolean): Colour => (night ? glow(0x74c4e4) : 0xffffff);
 
 /** A wave that rises, curls over and spills as it comes in. */
 export const breaker = (x: number, y: number, height: number): Mover => ({
@@ -58,21 +58,24 @@ export function shoreline(tile: Tile, random: Random, [top, bottom]: Span): void
   const tide = rolling(random, bottom - swing * 2, swing * 0.7, 3);
   const edge = (x: number): number =>
     tide(x) + Math.round(Math.abs(Math.sin((x * Math.PI * 11) / tile.width)) * swing);
-  const wet = mix(sand.shade, sand.deep, 0.6);
+  const wet = mix(sand.shade, sand.deep, tile.night ? 0.8 : 0.3);
+  const soaked = mix(wet, sand.deep, 0.7);
   fillBelow(tile, rolling(random, top, swing * 0.6, 4), bottom, sea[4]!);
   for (let x = 0; x < tile.width; x++) {
     const y = edge(x);
     const shallows = tide(x + 9) - Math.round(swing * 1.4);
-    tile.rect(x, shallows, 1, bottom - shallows, sea[5]!).rect(x, y, 1, bottom + 5 - y, wet);
+    tile
+      .rect(x, shallows, 1, bottom - shallows, sea[5]!)
+      .rect(x, y, 1, bottom + swing * 4 + 2 - y, wet);
+    if (swing > 1) tile.rect(x, y, 1, 2, soaked);
     const froth =
       swing > 1 ? 1 + Math.round(Math.abs(Math.sin((x * Math.PI * 23) / tile.width)) * 1.4) : 1;
-    tile.rect(x, y - froth, 1, froth, foam).dot(x, y, sand.deep);
-    if (swing > 1 && x % 32 < 23) tile.dot(x, edge(x + 14) - 6, lace);
+    tile.rect(x, y - froth, 1, froth, foam);
+    if (swing > 1 && x % 64 < 40) tile.dot(x, edge(x + 14) - 6, lace);
   }
   if (swing < 1) return;
   along(random, [9, 17], (x) => {
     tile.rect(x, edge(x) - 4, between(random, 2, 5), 1, lace);
-    tile.rect(x + 3, edge(x + 5) + 2, between(random, 3, 8), 1, mix(wet, sea[5]!, 0.55));
   });
 }
 
@@ -82,23 +85,26 @@ export function strand(tile: Tile, random: Random, top: number): void {
   const depth = tile.height - top;
   const edge = rolling(random, top, depth / 30, 5);
   fillBelow(tile, edge, top + 4, sand.shade);
-  fillBelow(tile, (x) => edge(x + 5) + 1, top + 5, sand.light);
-  bands(
-    tile,
-    random,
-    [top + 3, tile.height],
-    [sand.light, sand.base, sand.base, sand.base, sand.base],
-  );
-  scatter(random, depth >> 1, [top + 5, tile.height - 8], (x, y) => {
-    const length = 3 + ((y - top) >> 2);
-    for (const ripple of depth > 10 ? [0, 1] : [0]) {
-      const [left, row] = [x + ripple * 5, y + ripple * 3];
-      tile
-        .rect(left, row, length, 1, sand.shade)
-        .rect(left + length, row - 1, length >> 1, 1, sand.shade)
-        .rect(left + 1, row - 1, length - 1, 1, sand.light);
-    }
-  });
+  fillBelow(tile, (x) => edge(x + 5) + 1, tile.height, sand.light);
+  const drift = rolling(random, top + depth * 0.2, depth / 16, 3);
+  fillBelow(tile, drift, tile.height, sand.base);
+  if (depth < 10) return;
+  const hollow = mix(sand.base, sand.shade, 0.55);
+  fillBelow(tile, rolling(random, tile.height - 11, 2, 3), tile.height, hollow);
+  // Ripples lengthen as they come nearer.
+  for (const [row, length] of [
+    [0.36, 11],
+    [0.48, 16],
+    [0.6, 22],
+  ] as const)
+    along(random, [length + 14, length + 44], (x) => {
+      for (let step = 0; step < length; step++) {
+        const y = top + depth * row + Math.sin((x + step) / 4.5) * 0.9;
+        tile
+          .dot(x + step, y, hollow)
+          .dot(x + step + 2, y - 1, step % 11 < 7 ? sand.light : sand.base);
+      }
+    });
 }
 
 const MARRAM: Record<Season, Ramp> = {
@@ -114,12 +120,12 @@ export function foredune(tile: Tile, height: number): void {
   const sand = sandOf(tile);
   const crest = rolling(random, tile.height - height * 0.55, height * 0.35, 3);
   fillBelow(tile, (x) => crest(x + 4) - 2, tile.height, sand.shade);
-  fillBelow(tile, crest, tile.height, sand.deep);
-  fillBelow(tile, (x) => crest(x - 6) + 3, tile.height, mix(sand.deep, 0x584c74, 0.35));
-  along(random, [7, 15], (x) => {
+  fillBelow(tile, crest, tile.height, mix(sand.shade, sand.deep, 0.7));
+  fillBelow(tile, (x) => crest(x - 6) + 3, tile.height, mix(sand.deep, 0x584c74, 0.25));
+  along(random, [5, 10], (x) => {
     const rise = tile.height - crest(x);
     if (rise < height * 0.5) return;
-    const size = rise + between(random, 1, 4);
+    const size = rise + between(random, 1, 5);
     blades(tile, x, tile.height, size, MARRAM[tile.season]);
     if (tile.season === 'spring')
       for (const side of [-3, 3])
