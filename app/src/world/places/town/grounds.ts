@@ -45,13 +45,10 @@ export function groundShadow(tile: Tile, x: number, y: number, width: number, ro
   if (!tile.night) for (let row = 0; row < rows; row++) shade(tile, x - row * 2, y + row, width);
 }
 
-const SPRAY = rowsOf(`
-  ....ll.l...
-  ..lbbllbl..
-  .bbbbbbbll.
-  bbsbbsbbbbl
-  sdsdssdsdsb
-  ddddddddddd`);
+const SPRAYS = [
+  '.....ll.l..... ...lbbllbll... ..bbbbbbbbll.. .bbsbbsbbbbbl. bsbssbssbsbbbb sdsdssdsdssbsb dddsdddddsdsds dddddddddddddd dddddddddddddd',
+  '..l..l.... .bll.bll.. bbbbsbbbl. sbsbbsbbbl dsdssdssbs dddddddsdd dddddddddd',
+].map(rowsOf);
 
 const BOX: Ramp = { light: 0x5c9c50, base: 0x35744a, shade: 0x245446, deep: 0x18383c };
 const HEDGES: Record<Season, readonly [leaves: Ramp, bloom: Colour]> = {
@@ -64,11 +61,16 @@ const HEDGES: Record<Season, readonly [leaves: Ramp, bloom: Colour]> = {
 export function hedgeFringe(tile: Tile): void {
   const random = seededRandom(11);
   const [{ light: l, base: b, shade: s, deep: d }, bloom] = HEDGES[tile.season];
-  tile.rect(0, 119, tile.width, 1, d);
-  along(random, [6, 9], (x) => {
-    const y = 116 + Math.round(Math.sin((x * Math.PI) / 64 + 4.7) * 1.2) + between(random, 0, 1);
-    tile.stamp(x, y, SPRAY, { l, b, s, d });
-    if (isWinter(tile)) tile.rect(x + 2, y + 1, 8, 1, SNOW.shade).rect(x + 3, y, 7, 1, SNOW.light);
-    if (x % 3 === 0) tile.stamp(x + 3, y + 1, ['xx...', 'xx...', '....x'], { x: bloom });
+  tile.rect(0, 117, tile.width, 3, d);
+  along(random, [7, 11], (x) => {
+    const kind = between(random, 0, 1);
+    const y = 113 + kind + Math.round(Math.sin((x * Math.PI) / 64 + 5.3) * 1.4);
+    tile.stamp(
+      x,
+      y,
+      SPRAYS[kind]!,
+      isWinter(tile) ? { l: SNOW.light, b: SNOW.shade, s, d } : { l, b, s, d },
+    );
+    if (x % 3 === 0) tile.stamp(x + 3, y + 2, ['.x.', 'xox', '.x.'], { x: bloom, o: 0xffd050 });
   });
 }

@@ -1,14 +1,19 @@
 // Paving and the things that stand on it.
 import { between, type Random } from '@core/random';
-import { glow, mix, type Colour } from '../../pixels/colour';
+import { channels, glow, mix, rgb, type Colour } from '../../pixels/colour';
 import { rowsOf, stand } from '../terrain/drawing';
 import { coneOfLight, GASLIGHT, PEARL, WARM } from '../terrain/lampLight';
 import { isWinter, litter, SNOW, snowbank } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
-import { streetlit } from './lighting';
 
 export const IRON = 0x2c3350;
 export const IRON_LIGHT = 0x566285;
+
+/** What is close to lit windows keeps warm colours and dark outlines. */
+export function byWindowLight(colour: Colour): Colour {
+  const [red, green, blue] = channels(colour);
+  return glow(rgb(red * 0.9, green * 0.76, 12 + blue * 0.68));
+}
 
 interface Paving {
   top: number;
@@ -135,7 +140,7 @@ export function awning(
   height: number,
   colour: Colour,
 ): void {
-  const shown = (day: Colour): Colour => (night ? streetlit(day) : day);
+  const shown = (day: Colour): Colour => (night ? byWindowLight(day) : day);
   const stripe = height > 3 ? 3 : 2;
   for (let column = 0; column < width; column++) {
     const cloth = Math.floor(column / stripe) % 2 ? 0xfff4e0 : colour;

@@ -3,44 +3,33 @@ import { glow } from '../../../pixels/colour';
 import type { Place } from '../../place';
 import { leafyTree, treeLine } from '../../terrain/broadleaves';
 import { withShadow } from '../../terrain/daylight';
-import { stand } from '../../terrain/drawing';
+import { rowsOf } from '../../terrain/drawing';
 import { flowers, GRASS, lawn, verge } from '../../terrain/ground';
 import { hills, rolling } from '../../terrain/land';
 import { overhead } from '../../terrain/passersBy';
-import { isWinter, litter, snowbank, turf } from '../../terrain/seasonal';
+import { litter, snowbank, turf } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { flag } from '../flag';
 import { flagstones } from '../grounds';
-import { bench, IRON, lampPost } from '../street';
+import { IRON, lampPost } from '../street';
+import { fountainSpray } from './fountain';
 import { smallHall, smallLibrary } from './miniatures';
-import { fountainJet, paintQuad } from './quad';
-import { GILT, LIMESTONE, MAROON, PATH } from './stonework';
+import { paintQuad } from './quad';
+import { BRICK, GILT, LIMESTONE, MAROON, PATH } from './stonework';
 
-const PROPS = {
-  k: IRON,
-  m: MAROON,
-  y: GILT,
-  t: 0x2f9fd0,
-  s: 0xd4d3d2,
-  w: 0xfffaea,
-  d: 0x8a5a3a,
-  p: 0xff9db4,
-};
-
-const BICYCLE = `
-  ...........kk.......
-  ....kkk......kdddd..
-  .....t.......tdddd..
-  .....ttttttttt.dd...
-  ..kkktk.....tktkk...
-  .k..t.tk...tk.t..k..
-  k..t..t.k.tk...t..k.
-  k..ttttttt.k...s..k.
-  k......kk..k......k.
-  .k....k.....k....k..
-  ..kkkk.......kkkk...`;
-
-const BOOKS = '.ttttt. .twwww. mmmmmm. mwwwww. .yyyyyy';
+const BANNER = rowsOf(`
+  kkkkkkkk
+  .Mmmmmm.
+  .Myyyym.
+  .Mmmmmm.
+  .Mymmym.
+  .Mymmym.
+  .Mymmym.
+  .Mmyymm.
+  .Mmmmmm.
+  .Mmm.mm.
+  .M....m.`);
+const BANNER_COLOURS = { k: IRON, m: MAROON, M: BRICK.deep, y: GILT };
 
 function paintSpires(tile: Tile, night: boolean, random: Random, foot: number, size: number): void {
   for (let x = 20; x < tile.width; x += between(random, 30, 46)) {
@@ -62,17 +51,15 @@ function paintWalk(tile: Tile, night: boolean, random: Random): void {
   lawn(tile, random, [112, 120]);
   flagstones(tile, random, { top: 96, courses: [3, 3, 4, 4, 5], slab: 16, tones: PATH });
   tile.rect(0, 95, tile.width, 1, LIMESTONE.light);
-  litter(tile, 40, [97, 113]);
+  litter(tile, 24, [97, 113]);
   snowbank(tile, 94, 3);
   verge(tile, random, 6);
   flowers(tile, 3, [116, 117]);
   withShadow(tile, 97, () => {
-    bench(tile, 131, 98);
-    if (!isWinter(tile)) {
-      stand(tile, 142, 93, BOOKS, PROPS);
-      stand(tile, 222, 98, BICYCLE, PROPS);
+    for (const x of [24, 188]) {
+      lampPost(tile, night, x, 97, 40);
+      tile.stamp(x + 1, 71, BANNER, BANNER_COLOURS);
     }
-    for (const x of [29, 186]) lampPost(tile, night, x, 98, 34);
   });
 }
 
@@ -95,7 +82,7 @@ export const campusGreen: Place = {
       })),
     },
     { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 62, 7) },
-    { speed: 0.5, paint: paintQuad, movers: [fountainJet] },
+    { speed: 0.5, paint: paintQuad, movers: [fountainSpray] },
     { speed: 1, paint: paintWalk },
   ],
   strip: [
@@ -122,7 +109,7 @@ export const campusGreen: Place = {
 
         for (const x of [62, 128, 236]) {
           lampPost(tile, night, x, 39, 16);
-          tile.stamp(x + 1, 29, ['mmm', 'mym', 'mmm', 'm.m'], PROPS);
+          tile.stamp(x + 1, 29, ['mmm', 'mym', 'mmm', 'm.m'], BANNER_COLOURS);
         }
       },
     },

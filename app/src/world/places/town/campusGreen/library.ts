@@ -2,7 +2,7 @@
 import { glow, type Colour, type Ramp } from '../../../pixels/colour';
 import { shade } from '../../terrain/daylight';
 import { rowsOf, stand } from '../../terrain/drawing';
-import { castLight } from '../../terrain/lampLight';
+import { castLight, COLD, spillOfLight } from '../../terrain/lampLight';
 import { LAMP } from '../../terrain/lights';
 import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
@@ -39,16 +39,33 @@ function arches(
   height: number,
   width: number,
 ): void {
-  const glass = joinery(tile.night);
   for (let bay = -2; bay <= 2; bay++) {
+    const glass = joinery(tile.night && (height > 8 || (bay + y) % 2 === 0));
     const span = Math.max(1, Math.round(width * Math.cos(bay * 0.52)));
     const left = x + Math.round(Math.sin(bay * 0.52) * radius) - (span >> 1);
     tile.rect(left, y + 1, span, height - 1, glass.g!).rect(left, y + 1, span, 1, glass.d!);
     if (span > 2) tile.rect(left + 1, y, span - 2, 1, glass.d!).rect(left, y + 2, 1, 2, glass.G!);
     if (height > 8)
-      tile.rect(left, y + 5, span, 1, HONEY.shade).rect(left, y + height, span, 1, LIMESTONE.light);
+      tile.rect(left, y + 5, span, 1, HONEY.deep).rect(left, y + height, span, 1, LIMESTONE.light);
   }
 }
+
+const PORCH = `
+  .......l.......
+  .....sssll.....
+  ...sssSSSlll...
+  .sssSSSySSSlll.
+  sssssssslllllll
+  .DDDDDDDDDDDDS.
+  .SsDnnnnnnnDsl.
+  .SsDnkknkknDsl.
+  .SsDnkknkknDsl.
+  .SsDnkknkknDsl.
+  .SsDnkknkknDsl.
+  .SsDnkknkknDsl.
+  .SsDnkknkknDsl.
+  .sssssssllllll.
+  SSSSSSSSSSSSsss`;
 
 export function library(tile: Tile, x: number): void {
   stand(
@@ -81,7 +98,7 @@ export function library(tile: Tile, x: number): void {
       deep: HONEY.deep,
     });
   arches(tile, x, 49, 22, 10, 5);
-  arches(tile, x, 65, 22, 8, 5);
+  arches(tile, x, 65, 22, 5, 3);
   for (let bay = -2.5; bay < 3; bay++) {
     const column = x + Math.round(Math.sin(bay * 0.52) * 22);
     tile.rect(column - 1, 46, 1, 15, bay < 0 ? HONEY.deep : HONEY.shade);
@@ -89,9 +106,11 @@ export function library(tile: Tile, x: number): void {
   }
   for (const y of [45, 61]) ledge(tile, x, y, 22);
   drum(tile, x, HALL_FOOT, 25, 2, LIMESTONE);
+  const hall = tile.night ? { k: LAMP, n: AMBER } : { k: 0x8c4838, n: 0x5c2c34 };
+  stand(tile, x - 7, HALL_FOOT + 1, PORCH, { ...joinery(false), ...hall });
   if (!tile.night) return;
-  castLight(tile, { x, y: 66, radiusX: 38, radiusY: 26, strength: 0.7 });
-  castLight(tile, { x, y: 35, radiusX: 22, radiusY: 16, strength: 0.55 });
+  spillOfLight(tile, { x: x - 3, width: 7, sill: HALL_FOOT, rows: [HALL_FOOT + 2, 90] });
+  castLight(tile, { x: x + 3, y: 24, radiusX: 18, radiusY: 14, strength: 0.6, glare: COLD });
 }
 
 const ARCADE = rowsOf(`
@@ -115,16 +134,8 @@ export function cloister(tile: Tile, x: number, bays: number): void {
     .rect(x, top - 2, width, 1, slate.shade);
   stringCourse(tile, x, top - 1, width);
   const inside = tile.night
-    ? { k: glow(0x985840), n: AMBER, h: LAMP }
+    ? { k: glow(0x603848), n: glow(0xb06848), h: LAMP }
     : { k: 0x504060, n: 0x806878, h: 0x302848 };
   for (let bay = 0; bay < bays; bay++)
     tile.stamp(x + bay * 9, top + 1, ARCADE, { ...joinery(false), L: LIMESTONE.light, ...inside });
-  if (tile.night)
-    castLight(tile, {
-      x: x + width / 2,
-      y: HALL_FOOT,
-      radiusX: width * 0.65,
-      radiusY: 12,
-      strength: 0.45,
-    });
 }

@@ -17,7 +17,7 @@ import {
   HALL_FOOT,
   joinery,
   LIMESTONE,
-  quoins,
+  corners,
   SLATE,
   stringCourse,
 } from './stonework';
@@ -67,7 +67,17 @@ const GATEWAY = `
   SsDDSSSSSSSDDll
   SsSSSSSSSSSSSll`;
 
-const BANNER = 'yyy mmm mmm mym mmm mmm yyy mmm m.m';
+/** The college's arms: an open book on a shield. */
+const ARMS = `
+  yyyyyyyyy
+  ynnnnnnny
+  ynllnllny
+  ynllsllny
+  ynllsllny
+  ynnnsnnny
+  .ynnnnny.
+  ..ynnny..
+  ...yyy...`;
 
 function paintRange(tile: Tile): void {
   const [x, width, slate] = [40, 78, roofing(tile, SLATE)];
@@ -93,8 +103,8 @@ function paintRange(tile: Tile): void {
   brickwork(tile, x, EAVES, width, HALL_FOOT - 1);
   tile.rect(x, EAVES, width, 1, LIMESTONE.base);
   for (const bay of [55, 62, 92, 99]) {
-    casement(tile, bay, 51, bay === 99 ? 'study' : 'lancet', bay !== 62);
-    casement(tile, bay, 61, 'lancet', bay !== 92);
+    casement(tile, bay, 51, bay === 99 ? 'study' : 'lancet', bay === 55 || bay === 99);
+    casement(tile, bay, 61, 'lancet', bay === 62 || bay === 92);
   }
   shade(tile, x, EAVES + 1, width, 2);
 }
@@ -111,7 +121,7 @@ function paintWing(tile: Tile, x: number): void {
     BRICK.shade,
   ]);
   brickwork(tile, x, EAVES, width, HALL_FOOT + 1);
-  quoins(tile, x, EAVES, width, HALL_FOOT + 1);
+  corners(tile, x, EAVES, width, HALL_FOOT + 1);
   tile
     .rect(x + 9, 31, 2, 3, coping)
     .stamp(x + 8, 41, rowsOf('.sl. sGgl sggl .sl.'), joinery(tile.night));
@@ -139,15 +149,14 @@ function paintTower(tile: Tile): void {
   }
   tile.rect(x - 3, top, 3, HALL_FOOT - top, BRICK.deep);
   brickwork(tile, x, top, width, HALL_FOOT + 1);
-  quoins(tile, x, top, width, HALL_FOOT + 1);
+  corners(tile, x, top, width, HALL_FOOT + 1);
   stand(tile, x - 1, top - 1, BELFRY, joinery(false));
   for (const y of [top, 43]) {
     stringCourse(tile, x - 1, y, width + 2);
     tile.rect(x - 4, y, 3, 2, LIMESTONE.deep).rect(x + 2, y + 2, width - 4, 1, BRICK.shade);
   }
   paintClock(tile, 34);
-  casement(tile, GATE - 2, 47, 'lancet');
-  for (const side of [-7, 5]) tile.stamp(GATE + side, 47, rowsOf(BANNER), { y: GILT, m: 0x284c98 });
+  tile.stamp(GATE - 4, 47, rowsOf(ARMS), { ...joinery(false), n: 0x284c98 });
   const beyond: Palette = tile.night
     ? { b: LAMP_CORE, t: LAMP, v: LAMP, w: LAMP_CORE, k: glow(0xb86840) }
     : {
@@ -158,9 +167,9 @@ function paintTower(tile: Tile): void {
       };
   stand(tile, GATE - 7, HALL_FOOT, GATEWAY, { ...joinery(false), ...beyond });
   if (!tile.night) return;
-  castLight(tile, { x: GATE, y: 28, radiusX: 20, radiusY: 32, strength: 1 });
-  castLight(tile, { x: GATE, y: 66, radiusX: 22, radiusY: 18, strength: 0.6 });
-  spillOfLight(tile, { x: GATE - 4, width: 9, sill: HALL_FOOT, rows: [HALL_FOOT + 1, 90] });
+  castLight(tile, { x: GATE, y: 28, radiusX: 20, radiusY: 30, strength: 0.8 });
+  castLight(tile, { x: GATE, y: 66, radiusX: 22, radiusY: 18, strength: 0.4 });
+  spillOfLight(tile, { x: GATE - 4, width: 9, sill: HALL_FOOT, rows: [HALL_FOOT + 1, 96] });
 }
 
 export function oldHall(tile: Tile): void {

@@ -1,197 +1,108 @@
-// The lawn before the halls, and what the students do on it in each season.
-import { seededRandom } from '@core/random';
+// The lawn before the halls, with its paths and beds.
 import type { Season } from '@core/seasons';
 import { mix, type Colour } from '../../../pixels/colour';
-import type { Mover } from '../../place';
 import { bush, leafyTree } from '../../terrain/broadleaves';
-import { contactShade, shade } from '../../terrain/daylight';
-import { flipbook, stand } from '../../terrain/drawing';
+import { shade } from '../../terrain/daylight';
+import { stand } from '../../terrain/drawing';
 import { GRASS } from '../../terrain/ground';
-import { castLight } from '../../terrain/lampLight';
-import { scatter } from '../../terrain/land';
-import { UNFROZEN } from '../../terrain/movers';
-import { GINKGO, isWinter, litter, MAPLE, SNOW, tinted, turf } from '../../terrain/seasonal';
+import { spillOfLight } from '../../terrain/lampLight';
+import { isWinter, litter, SNOW, tinted, turf } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { groundShadow } from '../grounds';
-
+import { bench, IRON } from '../street';
 import { resident } from '../townsfolk';
+import { FOUNTAIN, fountain } from './fountain';
 import { cloister, library } from './library';
 import { GATE, oldHall } from './oldHall';
-import { GILT, HALL_FOOT, joinery, LIMESTONE, PATH, SLATE } from './stonework';
+import { HALL_FOOT, LIMESTONE, MAROON, PATH } from './stonework';
+import { LAWN_EVENTS } from './students';
 
 const LAWN_FOOT = 98;
+const LIBRARY = 214;
+
+/** A path that widens as it comes nearer. */
+function drive(tile: Tile, x: number, narrowest: number, gravel: Colour): void {
+  for (let y = HALL_FOOT; y < LAWN_FOOT; y++) {
+    const half = narrowest + Math.round((y - HALL_FOOT) * 0.25);
+    const isJoint = [2, 5, 9, 14, 20].includes(y - HALL_FOOT);
+    tile.rect(x - half - 1, y, half * 2 + 3, 1, isWinter(tile) ? SNOW.light : LIMESTONE.light);
+    tile.rect(x - half, y, half * 2 + 1, 1, isJoint ? mix(gravel, PATH.deep, 0.18) : gravel);
+  }
+}
 
 function paintLawn(tile: Tile): void {
   const grass = tile.season === 'autumn' ? tinted(GRASS, 0xd8b048, 0.35) : turf(tile, GRASS);
-  const gravel = isWinter(tile) ? SNOW.shade : PATH.base;
-  let y = HALL_FOOT - 3;
-  for (let swath = 0; y < LAWN_FOOT; swath++) {
-    const depth = 2 + (swath >> 1);
-    tile.rect(
-      0,
-      y,
-      tile.width,
-      depth,
-      mix(grass.base, grass.light, (swath % 2 ? 0.4 : 0.8) - swath * 0.05),
-    );
-    y += depth;
+  const gravel = isWinter(tile) ? 0xc0c0e0 : PATH.base;
+  for (let y = HALL_FOOT - 3; y < LAWN_FOOT; y++) {
+    const sunlit = 0.6 - Math.floor((y - HALL_FOOT + 3) / 9) * 0.15;
+    tile.rect(0, y, tile.width, 1, mix(grass.base, grass.light, sunlit));
+    // The mower's stripes lean as the paving does.
+    const stripe = mix(grass.base, grass.light, sunlit + 0.3);
+    for (let x = 0; x < tile.width; x += 32) tile.rect(x - y * 2, y, 16, 1, stripe);
   }
-  for (y = HALL_FOOT; y < LAWN_FOOT; y++) {
-    const half = 5 + Math.round((y - HALL_FOOT) * 0.3);
-    tile
-      .rect(GATE - half - 1, y, half * 2 + 3, 1, grass.shade)
-      .rect(GATE - half, y, half * 2 + 1, 1, gravel);
-    for (let out = (y * 5) % 7; y % 2 && out < half * 2 - 2; out += 7)
-      tile.rect(GATE - half + out, y, 3, 1, mix(gravel, PATH.deep, 0.18));
-  }
-  scatter(seededRandom(2), 46, [HALL_FOOT + 8, 94], (x, row) => {
-    if (Math.abs(x - GATE) > 18)
-      tile.stamp(x, row, ['x.x', '.x.'], { x: mix(grass.base, grass.shade, 0.7) });
-  });
-  litter(tile, 60, [HALL_FOOT + 4, 93]);
-  groundShadow(tile, 30, HALL_FOOT, 96, 4);
-  groundShadow(tile, GATE - 18, HALL_FOOT + 4, 19, 6);
-  groundShadow(tile, 190, HALL_FOOT + 1, 46, 5);
+  tile.oval(FOUNTAIN.x, FOUNTAIN.foot - 4, 27, 7, gravel);
+  drive(tile, GATE, 5, gravel);
+  drive(tile, LIBRARY, 4, gravel);
+  litter(tile, 36, [HALL_FOOT + 6, 93]);
+  groundShadow(tile, 30, HALL_FOOT, 96, 5);
+  groundShadow(tile, GATE - 22, HALL_FOOT + 5, 22, 8);
+  groundShadow(tile, LIBRARY - 24, HALL_FOOT + 1, 46, 6);
   shade(tile, 126, HALL_FOOT - 1, 66, 2);
+  if (!tile.night) return;
+  for (const x of [37, 110])
+    spillOfLight(tile, { x, width: 12, sill: HALL_FOOT, rows: [HALL_FOOT + 2, 86], barred: true });
 }
 
 const BLOOMS: Record<Season, readonly [Colour, Colour]> = {
   spring: [0xff6880, 0xffe060],
-  summer: [0xa888f0, 0xfff4e0],
+  summer: [0xa888f0, 0xf0d8ff],
   autumn: [0xe85838, 0xffb838],
-  winter: [SNOW.light, SNOW.base],
+  winter: [SNOW.base, SNOW.light],
 };
 
-/** Flower beds down both sides of the drive. */
-function borders(tile: Tile): void {
+const BED = `
+  ...ab...ab...ab....
+  .abaagabaagabaagab.
+  gaaggGaaggGaagggaag
+  GgggGGgggGGggggGggg
+  .GGGGGGGGGGGGGGGGG.`;
+
+function flowerBed(tile: Tile, x: number): void {
   const [a, b] = BLOOMS[tile.season];
-  const leaves = { g: isWinter(tile) ? SNOW.deep : GRASS.shade, G: GRASS.deep, a, b };
-  for (const side of [-1, 1])
-    for (let down = 4; down < 22; down += 3) {
-      const x = GATE + side * (9 + Math.round(down * 0.3));
-      stand(
-        tile,
-        x - 2,
-        HALL_FOOT + down,
-        down % 2 ? '.aa.. gaagb Ggggg .GGG.' : '..bb. agbbg Ggggg .GGG.',
-        leaves,
-      );
-    }
+  stand(tile, x, HALL_FOOT + 2, BED, { g: GRASS.shade, G: GRASS.deep, a, b });
 }
 
-const SNOW_SCHOLAR = `
-  .kkkkkkk.
-  ..kkkkky.
-  ..swwww.y
-  ..skwkw..
-  ..swwooo.
-  ..rrrrr..
-  .sswwrww.
-  ssswkrwww
-  ssswwwwww
-  dsswkwwww
-  .dssssww.`;
-
-const FOUNTAIN = `
-  ..........Sl...........
-  ......SSsssslllll......
-  .......DSSssssll.......
-  ..........Sl...........
-  ....SSsssSSslllllll....
-  .SSswwwwwSSslwwwwwwlll.
-  SSwwwWWwwwwwwwwWWWwwwll
-  SSsssswwwwwwwwwwwllllll
-  DSSSssssssssllllllllsss
-  .DDSSSSSSSSsssssssssss.
-  ....DDDDSSSSSSSSSSS....`;
-
-const JET = `
-  ......w.w......|.......w.......
-  .....w.w.w.....|.....ww.ww.....
-  ....w..w..w....|....w..w..w....
-  .......w.......|...w...w...w...
-  ...w...w...w...|.......w.......
-  ...............|...............
-  .w...........w.|..w.........w..
-  .w...........w.|...............
-  ...............|.w...........w.
-  w.............w|.w...........w.`;
-
-export const fountainJet: Mover = {
-  x: 157,
-  y: 71,
-  frameMs: 260,
-  seasons: UNFROZEN,
-  alive: true,
-  frames: () => flipbook(JET, { w: 0xe8faff }),
-};
-
-/** Reading on the grass, graduation, the leaf pile, then a snowman with a degree. */
-const EVENTS: Record<Season, (tile: Tile, x: number) => void> = {
-  spring: (tile, x) => {
-    for (let row = 0; row < 4; row++)
-      tile.rect(x + 3 - row, 86 + row, 23, 1, row % 2 ? 0xfff0e0 : 0xf08090);
-    resident(tile, x + 3, 87, 'reading', 1);
-    resident(tile, x + 15, 87, 'reading', 2, -1);
-  },
-  summer: (tile, x) => {
-    [90, 88, 90].forEach((foot, at) =>
-      resident(tile, x + at * 9, foot, 'graduate', at + 1, at > 1 ? -1 : 1),
-    );
-  },
-  autumn: (tile, x) => {
-    tile
-      .oval(x + 17, 88, 9, 1, MAPLE.deep)
-      .oval(x + 17, 86, 7, 2, MAPLE.shade)
-      .oval(x + 18, 85, 5, 2, MAPLE.base);
-    tile.stamp(x + 13, 82, ['....yy....', '.y.....yy.', '....y.....', 'yy.....y..'], {
-      y: GINKGO.light,
-    });
-    tile.line(x + 4, 83, x + 9, 88, 0x633f32).rect(x + 8, 88, 3, 1, 0x633f32);
-    resident(tile, x, 88, 'standing', 1);
-  },
-  winter: (tile, x) => {
-    groundShadow(tile, x + 12, 89, 8, 2);
-    stand(tile, x + 12, 88, SNOW_SCHOLAR, {
-      k: 0x302848,
-      y: GILT,
-      w: SNOW.light,
-      s: SNOW.deep,
-      d: SLATE.light,
-      r: 0xe4503c,
-      o: 0xf08434,
-    });
-    resident(tile, x + 3, 88, 'skirted', 1);
-  },
-};
+const BICYCLE = `
+  ...........kk.......
+  ....kkk......kdddd..
+  .....t.......tdddd..
+  .....ttttttttt.dd...
+  ..kkktk.....tktkk...
+  .k..t.tk...tk.t..k..
+  k..t..t.k.tk...t..k.
+  k..ttttttt.k...s..k.
+  k......kk..k......k.
+  .k....k.....k....k..
+  ..kkkk.......kkkk...`;
 
 export function paintQuad(tile: Tile): void {
-  leafyTree(tile, 142, HALL_FOOT - 4, 40);
-  leafyTree(tile, 168, HALL_FOOT - 4, 30);
+  leafyTree(tile, 144, HALL_FOOT - 4, 40);
+  leafyTree(tile, 170, HALL_FOOT - 4, 30);
   paintLawn(tile);
   cloister(tile, 125, 8);
   oldHall(tile);
-  library(tile, 214);
-  for (const x of [131, 192]) bush(tile, x, HALL_FOOT + 2, 4);
-  borders(tile);
-  groundShadow(tile, 152, 84, 22, 4);
-  stand(tile, 153, 85, FOUNTAIN, {
-    ...joinery(false),
-    l: LIMESTONE.base,
-    s: LIMESTONE.shade,
-    S: LIMESTONE.deep,
-    D: SLATE.shade,
-    w: isWinter(tile) ? SNOW.shade : 0x58b4e0,
-    W: SNOW.light,
-  });
-  if (!isWinter(tile)) contactShade(tile, 8, 87, 20);
-  leafyTree(tile, 10, 88, 58);
-
-  EVENTS[tile.season](tile, 98);
-  resident(tile, GATE - 1, 87, 'strolling', 4);
-  resident(tile, 200, 87, 'skirted', 0);
-  resident(tile, 208, 87, 'standing', 2, -1);
-  if (!tile.night) return;
-  for (const x of [43, 114]) castLight(tile, { x, y: 77, radiusX: 26, radiusY: 19, strength: 0.5 });
-  castLight(tile, { x: 164, y: 80, radiusX: 18, radiusY: 11, strength: 0.55 });
+  library(tile, LIBRARY);
+  for (const x of [131, 190, 239]) bush(tile, x, HALL_FOOT + 2, 5);
+  for (const x of [52, 88]) flowerBed(tile, x);
+  fountain(tile);
+  if (!isWinter(tile))
+    [30, 40, 44, 42, 44, 36, 24].forEach((width, row) =>
+      groundShadow(tile, 12 - row - (width >> 1), 85 + row, width, 1),
+    );
+  leafyTree(tile, 10, 87, 58);
+  groundShadow(tile, 228, 87, 19, 2);
+  if (isWinter(tile)) bench(tile, 228, 88);
+  else stand(tile, 228, 87, BICYCLE, { k: IRON, t: MAROON, s: LIMESTONE.light, d: 0xc08848 });
+  LAWN_EVENTS[tile.season](tile, 107, 90);
+  resident(tile, 203, 91, { look: 'ginger', pose: 'books' });
 }

@@ -4,8 +4,7 @@ import type { Season } from '@core/seasons';
 import { glow, mix, type Ramp } from '../../../pixels/colour';
 import type { Palette } from '../../../pixels/Pixels';
 import { rowsOf } from '../../terrain/drawing';
-import { castLight } from '../../terrain/lampLight';
-import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import { LAMP_CORE } from '../../terrain/lights';
 import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { AMBER } from '../lighting';
@@ -17,6 +16,8 @@ export const COPPER: Ramp = { light: 0xa8e8c0, base: 0x58b89c, shade: 0x38888c, 
 export const PATH: Ramp = { light: 0xf4d8b4, base: 0xe4bc9c, shade: 0xc49c8c, deep: 0x84586c };
 export const MAROON = 0xa02848;
 export const GILT = 0xffc83c;
+/** Too soft to bloom, so the stone between the panes stays dark. */
+const CANDLELIGHT = glow(0xeec060);
 /** The row below the halls' lowest. */
 export const HALL_FOOT = 73;
 
@@ -32,34 +33,34 @@ export const joinery = (isLit: boolean): Palette => ({
   y: GILT,
   k: 0x302848,
   ...(isLit
-    ? { d: AMBER, G: LAMP_CORE, g: LAMP, p: glow(0x703838) }
+    ? { d: AMBER, G: LAMP_CORE, g: CANDLELIGHT, p: glow(0x703838) }
     : { d: 0x28345c, G: 0x90c0e4, g: 0x446498, p: 0x446498 }),
 });
 
 const WINDOWS = {
-  lancet: '..l.. .sdl. sdddl sGggl ssssl sgggl sgggl lllll',
-  study: '..l.. .sdl. sdddl sGpgl sgpgl spppl spppl lllll',
+  lancet: '.sll. .ddd. .Ggg. .ggg. .sss. .ggg. .ggg. sllll',
+  study: '.sll. .ddd. .Ggg. .gpg. .gpg. .ppp. .ppp. sllll',
   bay: `
-    .l.ll.ll.ll.l.
+    .llllllllllll.
     SSssssssssslll
-    DDDSSSSSSSSSss
-    SdSddsddsddldl
-    SgSGGsGgsGglGl
-    SgSGgsggsgglgl
-    SSSsssssssslll
-    SgSggsggsgglGl
-    SgSggsgpsgglgl
-    SgSggsppsgglgl
-    SSSsssssssslll
-    DSSsSssSssSlsl
-    SSSsssssssslll
-    SdSddsddsddldl
-    SgSGGsGgsGglGl
-    SgSGgsggsgglgl
-    SgSggsggsgglgl
-    SgSggsggsgglgl
-    SSSlllllllllll
-    DDSSSSSSSSSsss`,
+    DDSSSSSSSSSSss
+    SSddsddddsddll
+    SSGgsGGggsGgll
+    SSggsGgggsggll
+    SSggsggggsggll
+    SSggsggggsggll
+    SSggsggggsggll
+    SSssssssssssll
+    DSSSSSSSSSSSss
+    SSssssssssssll
+    SSddsddddsddll
+    SSGgsGGggsGgll
+    SSggsGgggsggll
+    SSggsggggsggll
+    SSggsggggsggll
+    SSggsggggsggll
+    SSllllllllllll
+    DDSSSSSSSSSSss`,
 } as const;
 
 export function casement(
@@ -70,35 +71,24 @@ export function casement(
   isHome = true,
 ): void {
   const rows = rowsOf(WINDOWS[kind]);
-  const [width, isLit] = [rows[0]!.length, tile.night && isHome];
-  const bars = isLit ? { s: glow(0xb06c48), S: glow(0x784848), l: glow(0xd09058) } : undefined;
-  tile.stamp(x, y, rows, { ...joinery(isLit), ...bars });
-  if (isLit)
-    castLight(tile, {
-      x: x + (width >> 1),
-      y: y + (rows.length >> 1),
-      radiusX: rows.length,
-      strength: 0.35,
-    });
+  const isLit = tile.night && isHome;
+  const bars = { s: glow(0x704450), S: glow(0x503450), D: glow(0x382848), l: glow(0x8c5c5c) };
+  tile.stamp(x, y, rows, { ...joinery(isLit), ...(isLit ? bars : undefined) });
 }
 
 export function brickwork(tile: Tile, x: number, top: number, width: number, foot: number): void {
-  const [pale, dark] = [mix(BRICK.base, BRICK.light, 0.5), mix(BRICK.base, BRICK.shade, 0.5)];
+  const [pale, dark] = [mix(BRICK.base, BRICK.light, 0.3), mix(BRICK.base, BRICK.shade, 0.3)];
   tile.rect(x, top, width, foot - top, BRICK.base);
-  for (let y = top + 1; y < foot; y += 2)
-    for (let column = (y * 4) % 9; column < width - 2; column += 9)
-      tile.rect(x + column, y, 2, 1, (y + column) % 3 ? dark : pale);
+  for (let y = top + 1; y < foot; y += 3)
+    for (let column = (y * 4) % 11; column < width - 3; column += 11)
+      tile.rect(x + column, y, 3, 1, (y + column) % 3 ? dark : pale);
   tile.rect(x, foot - 2, width, 2, LIMESTONE.shade).rect(x, foot - 3, width, 1, LIMESTONE.base);
 }
 
-/** The dressed stones up both corners of a wall. */
-export function quoins(tile: Tile, x: number, top: number, width: number, foot: number): void {
-  for (let y = top; y < foot - 2; y += 2) {
-    const length = y % 4 < 2 ? 2 : 1;
-    tile
-      .rect(x, y, length, 2, LIMESTONE.base)
-      .rect(x + width - length, y, length, 2, LIMESTONE.light);
-  }
+/** The shaded and the sunny corner of a wall. */
+export function corners(tile: Tile, x: number, top: number, width: number, foot: number): void {
+  const height = foot - top - 3;
+  tile.rect(x, top, 1, height, BRICK.shade).rect(x + width - 1, top, 1, height, BRICK.light);
 }
 
 export function stringCourse(tile: Tile, x: number, y: number, width: number): void {
@@ -124,10 +114,6 @@ export function creeper(tile: Tile, x: number, side: 1 | -1): void {
       CREEPER[tile.season],
     );
   };
-  for (let up = 4; up < 26; up += 2) {
-    spray(x, HALL_FOOT - up);
-    if (up % 10 === 4) spray(x + side * 2, HALL_FOOT - up);
-  }
-  for (let out = 2; out < 13; out += 2)
-    spray(x + side * out, HALL_FOOT - 27 + between(random, 0, 1));
+  for (let up = 3; up < 27; up += 2) spray(x, HALL_FOOT - up);
+  for (let out = 2; out < 9; out += 2) spray(x + side * out, HALL_FOOT - 26);
 }

@@ -107,13 +107,19 @@ export function avenue(tile: Tile): void {
     if (row % 4 > 1 && row < 12) tile.dot(x, y + row, CREAM.base);
     if (row > 12 && row < 16)
       for (let stripe = -3; stripe <= 3; stripe++)
-        tile.rect(x - 1 + Math.round(stripe * row * 0.3), y + row, 2, 1, CREAM.shade);
+        tile.rect(
+          x - 1 + Math.round(stripe * row * 0.3),
+          y + row,
+          2,
+          1,
+          mix(ASPHALT, CREAM.base, 0.3),
+        );
   }
   for (const flank of SUNNY_SIDE) paintFlank(tile, -1, flank);
   for (const flank of SHADY_SIDE) paintFlank(tile, 1, flank);
   for (const [out, size] of [
-    [6, 3],
-    [13, 5],
+    [6, 2],
+    [10, 4],
   ] as const)
     for (const side of [-1, 1]) {
       const [trunk, foot] = [x + side * out, y + out - 2];

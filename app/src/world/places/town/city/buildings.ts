@@ -1,10 +1,9 @@
-// The cinema's neighbours: a tenement over a bookshop, a café, the metro and a hotel.
-import { glow, type Ramp } from '../../../pixels/colour';
-import { leafyTree } from '../../terrain/broadleaves';
+// The cinema's neighbours: a tenement over a bookshop, a café and a hotel.
+import type { Ramp } from '../../../pixels/colour';
 import { shade } from '../../terrain/daylight';
-import { rowsOf, stand } from '../../terrain/drawing';
+import { stand } from '../../terrain/drawing';
 import { castLight, NEON } from '../../terrain/lampLight';
-import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import { LAMP } from '../../terrain/lights';
 import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { awning, IRON } from '../street';
@@ -22,7 +21,6 @@ import {
   shop,
   shopLight,
   SLATE,
-  STREET_LEVEL,
   TEAL,
 } from './facades';
 import { letter, NEON_BLUE, NEON_PINK } from './signs';
@@ -77,6 +75,21 @@ const LOAVES = `
   ggpppppggnngnngggngngnnnng
   wwwwwwwwwwwwwwwwwwwwwwwwww`;
 
+const COFFEE_SIGN = `
+  ....w..w.....
+  ...w..w......
+  ....w..w.....
+  .............
+  .ccccccccc...
+  .cnnnnnnnccc.
+  .ccccccccc..c
+  .sccrcrccc..c
+  .sccrrrccccc.
+  ..sccrccc....
+  ...sscccc....
+  sssssccccccc.
+  ..k......k...`;
+
 function fascia(tile: Tile, x: number, width: number, name: string, paint: Ramp): void {
   tile.rect(x, 55, width, 8, paint.deep).rect(x - 1, 54, width + 2, 1, roofing(tile, paint).light);
   letter(tile, x + (width >> 1) + 1, 56, name, tile.night ? LAMP : BRASS);
@@ -121,10 +134,14 @@ export function tenement(tile: Tile): void {
 export function cafe(tile: Tile): void {
   const [x, top, width] = [124, 40, 41];
   const slate = roofing(tile, SLATE);
-  for (const stack of [x + 5, x + 29]) {
-    tile.rect(stack, top - 15, 5, 6, BRICK.base).rect(stack + 4, top - 15, 1, 6, BRICK.light);
-    tile.rect(stack - 1, top - 16, 7, 1, CREAM.base);
-  }
+  stand(tile, x + 10, top - 11, COFFEE_SIGN, {
+    k: IRON,
+    ...(tile.night
+      ? { w: NEON_PINK, c: NEON_BLUE, s: NEON_BLUE, n: IRON, r: NEON_PINK }
+      : { w: CREAM.light, c: CREAM.light, s: CREAM.shade, n: BRICK.deep, r: RED.base }),
+  });
+  tile.rect(x + 30, top - 15, 5, 6, BRICK.base).rect(x + 34, top - 15, 1, 6, BRICK.light);
+  tile.rect(x + 29, top - 16, 7, 1, CREAM.base);
   for (let row = 0; row < 10; row++) {
     const [y, inset] = [top - 1 - row, row >> 1];
     const tones = row > 3 ? slate : SLATE;
@@ -151,27 +168,9 @@ export function cafe(tile: Tile): void {
   shop(tile, x, width, RED, DINERS);
   awning(tile, tile.night, x + 1, 57, width - 1, 6, TEAL.base);
   shade(tile, x, 63, width, 1);
-  if (tile.night) shopLight(tile, x, width);
-}
-
-/** A gap in the street, where the skyline shows over a tree and the stairs down to the trains. */
-export function metro(tile: Tile): void {
-  const { night } = tile;
-  tile.rect(165, 68, 46, 9, CREAM.shade).rect(165, 67, 46, 1, roofing(tile, CREAM).base);
-  leafyTree(tile, 199, STREET_LEVEL, 34);
-  tile.rect(173, 63, 19, 14, night ? glow(0xa06848) : TEAL.deep);
-  for (let step = 0; step < 4; step++)
-    tile.rect(178 - step, 70 + step * 2, 9 + step * 2, 1, night ? LAMP : SLATE.base);
-  if (night) castLight(tile, { x: 182, y: 70, radiusX: 28, radiusY: 20, strength: 0.7 });
-  for (const x of [171, 192]) {
-    tile.rect(x, 55, 2, 22, TEAL.shade).rect(x + 1, 55, 1, 22, TEAL.base);
-    tile.stamp(x - 1, 50, rowsOf('.oo. ooOo oooo .oo.'), {
-      o: night ? LAMP : 0xffb068,
-      O: LAMP_CORE,
-    });
-  }
-  tile.rect(170, 54, 25, 9, TEAL.shade).rect(171, 55, 23, 7, night ? glow(RED.base) : RED.base);
-  letter(tile, 182, 56, 'METRO', night ? LAMP_CORE : CREAM.light);
+  if (!tile.night) return;
+  shopLight(tile, x, width);
+  castLight(tile, { x: x + 16, y: 56, radiusX: 40, radiusY: 26, strength: 0.55 });
 }
 
 export function hotel(tile: Tile): void {

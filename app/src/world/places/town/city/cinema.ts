@@ -4,7 +4,7 @@ import { glow, type Colour } from '../../../pixels/colour';
 import type { Mover } from '../../place';
 import { shade } from '../../terrain/daylight';
 import { paintFrames, rowsOf } from '../../terrain/drawing';
-import { castLight, NEON } from '../../terrain/lampLight';
+import { castLight, NEON, spillOfLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
 import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
@@ -83,10 +83,9 @@ function paintLobby(tile: Tile): void {
   const top = MARQUEE + 12;
   tile.rect(LEFT, STREET_LEVEL - 4, WIDTH, 4, TEAL.shade).rect(LEFT, 72, WIDTH, 1, BRASS);
   tile.rect(LEFT + 10, top, WIDTH - 20, STREET_LEVEL - top, RED.deep);
-  for (const door of [11, 16, WIDTH - 20, WIDTH - 15]) {
-    tile.rect(LEFT + door, top + 4, 4, 13, RED.shade);
-    tile.rect(LEFT + door + 1, top + 5, 2, 6, tile.night ? LAMP_CORE : 0xe8a060);
-  }
+  const [curtain, fold] = tile.night ? [glow(0xd87058), glow(0xb85050)] : [RED.shade, RED.base];
+  tile.rect(LEFT + 11, top, WIDTH - 22, STREET_LEVEL - top, curtain);
+  for (let x = 12; x < WIDTH - 11; x += 3) tile.rect(LEFT + x, top, 1, STREET_LEVEL - top, fold);
   shade(tile, LEFT, top, WIDTH, 3);
   tile.stamp(MIDDLE - 4, top + 4, rowsOf(BOX_OFFICE), colours);
   for (const x of [LEFT + 2, LEFT + WIDTH - 9])
@@ -113,7 +112,13 @@ export function cinema(tile: Tile): void {
   paintMarquee(tile);
   paintBlade(tile);
   if (!tile.night) return;
-  castLight(tile, { x: MIDDLE, y: 74, radiusX: 42, radiusY: 21, strength: 0.8 });
+  spillOfLight(tile, {
+    x: LEFT + 8,
+    width: WIDTH - 16,
+    sill: STREET_LEVEL + 3,
+    rows: [STREET_LEVEL + 3, 96],
+    glare: NEON,
+  });
 }
 
 export const marqueeBulbs: Mover = {

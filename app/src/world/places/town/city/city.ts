@@ -10,18 +10,21 @@ import { IRON_LIGHT, lampPost } from '../street';
 import { resident } from '../townsfolk';
 
 import { ASPHALT, avenue } from './avenue';
-import { cafe, hotel, metro, tenement } from './buildings';
+import { cafe, hotel, tenement } from './buildings';
 import { cinema, marqueeBulbs } from './cinema';
 import { CREAM, STREET_LEVEL } from './facades';
 import { landmarkTower } from './landmarkTower';
+import { metro } from './metro';
 import { paintSmallStreet } from './miniatures';
 import { paintPavement, SLABS } from './pavement';
-import { SALOON, SCOOTER, SMALL_CAR, SMALL_TRAM, TRAM, VAN, vehicle } from './traffic';
+import { SMALL_TAXI, SMALL_TRAM, TAXI, TRAM, VAN, vehicle } from './traffic';
 
 const TOWERS: Tower[] = [
-  { x: 170, top: 38, width: 13, wall: 0x7090c8, crown: 'flat' },
-  { x: 184, top: 38, width: 13, wall: 0xc8c0dc, crown: 'dome' },
-  { x: 240, top: 14, width: 13, wall: 0x4a90c0, crown: 'slant' },
+  { x: 25, top: 17, width: 12, wall: 0x7898d0, crown: 'flat' },
+  { x: 115, top: 21, width: 13, wall: 0x90a0d8, crown: 'spire' },
+  { x: 168, top: 33, width: 13, wall: 0x7090c8, crown: 'flat' },
+  { x: 184, top: 37, width: 13, wall: 0xc8c0dc, crown: 'dome' },
+  { x: 241, top: 13, width: 12, wall: 0x4a90c0, crown: 'mast' },
 ];
 
 const SMALL_TOWERS: Tower[] = [
@@ -40,7 +43,7 @@ function paintRoad(tile: Tile): void {
   tile.rect(0, kerb, tile.width, 1, SLABS.deep).rect(0, kerb + 1, tile.width, 10, ASPHALT);
   for (const y of [kerb + 4, kerb + 7])
     tile
-      .rect(0, y, tile.width, 1, mix(ASPHALT, CREAM.light, 0.35))
+      .rect(0, y, tile.width, 1, mix(ASPHALT, CREAM.light, 0.2))
       .rect(0, y + 1, tile.width, 1, IRON_LIGHT);
   groundShadow(tile, 73, STREET_LEVEL, 92, 2);
   groundShadow(tile, 211, STREET_LEVEL, 78, 2);
@@ -54,10 +57,8 @@ function paintStreet(tile: Tile): void {
   tenement(tile);
   cafe(tile);
   cinema(tile);
-  resident(tile, 83, 79, 'skirted', 1);
-  resident(tile, 89, 79, 'child', 2);
-  resident(tile, 109, 79, 'standing', 4, -1);
-  resident(tile, 184, 79, 'strolling', 0);
+  resident(tile, 87, 79, { look: 'blonde', pose: 'popcorn' });
+  resident(tile, 108, 79, { look: 'usher', pose: 'waving', facesLeft: true });
 }
 
 const distance =
@@ -66,7 +67,7 @@ const distance =
     hazyTowers(tile, night, random, { base, heights, widths, colour: 0xb0cced });
 
 export const city: Place = {
-  previewX: 0,
+  previewX: 6,
   stage: [
     {
       speed: 0.125,
@@ -86,8 +87,8 @@ export const city: Place = {
     {
       speed: 0.5,
       paint: paintStreet,
-      movers: [marqueeBulbs, vehicle(TRAM, 1, 87, -12)],
-      passersBy: [SALOON, VAN, SCOOTER].map((car, at) => vehicle(car, 130 + at, 89, 22 - at * 2)),
+      movers: [marqueeBulbs, vehicle(TRAM, 4, 88, -12)],
+      passersBy: [TAXI, VAN].map((car, at) => vehicle(car, 136 + at, 89, 22 - at * 2)),
     },
     { speed: 1, paint: paintPavement },
   ],
@@ -101,7 +102,7 @@ export const city: Place = {
     {
       speed: 0.5,
       paint: paintSmallStreet,
-      movers: [vehicle(SMALL_TRAM, 120, 38, -10), vehicle(SMALL_CAR, 20, 38, 20)],
+      movers: [vehicle(SMALL_TRAM, 120, 38, -10), vehicle(SMALL_TAXI, 20, 38, 20)],
     },
     {
       speed: 1,

@@ -4,7 +4,7 @@ import { glow, mix, type Colour, type Ramp } from '../../../pixels/colour';
 import type { Palette } from '../../../pixels/Pixels';
 import { shade } from '../../terrain/daylight';
 import { rowsOf } from '../../terrain/drawing';
-import { castLight } from '../../terrain/lampLight';
+import { spillOfLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
 import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
@@ -58,7 +58,7 @@ const WINDOW_BOXES: Record<Season, readonly [leaf: Colour, bloom: Colour]> = {
 
 function roomColours(isLit: boolean): Palette {
   return isLit
-    ? { d: AMBER, G: LAMP_CORE, g: LAMP, c: glow(0xe87848), f: AMBER, p: glow(0x502838) }
+    ? { d: AMBER, G: LAMP_CORE, g: LAMP, c: glow(0xe87848), f: glow(0x804038), p: glow(0x502838) }
     : { d: 0x28345c, G: 0x98c8e8, g: 0x4870a4, c: 0xf8e8d8, f: CREAM.base, p: 0xf09838 };
 }
 
@@ -86,22 +86,21 @@ export function sash(tile: Tile, x: number, y: number, spec: Sash): void {
   if (spec.hasBox)
     tile.stamp(x - 1, y + 6, ['.r...r..', 'grgrggrg', 'ggggrggg', '.kgkkkg.'], { g, r, k: IRON });
   else if (isWinter(tile)) tile.rect(x - 1, y + 7, 8, 2, SNOW.light);
-  if (isLit) castLight(tile, { x: x + 3, y: y + 5, radiusX: 8, strength: 0.4 });
 }
 
 /** The colours of shop windows and their goods. `g` is the room behind them. */
 export function shopColours(night: boolean): Palette {
   const lit = (colour: Colour): Colour => (night ? glow(colour) : colour);
   return {
-    g: night ? LAMP : 0x584058,
-    G: night ? LAMP_CORE : 0x7c5c68,
+    g: night ? glow(0xe89850) : 0x584058,
+    G: night ? LAMP : 0x7c5c68,
     L: night ? glow(0xffffff) : 0xffe090,
-    n: lit(0xa86840),
+    n: night ? glow(0x804030) : 0xa86840,
     k: lit(0x402838),
     r: lit(0xe4503c),
     b: lit(0x4890d0),
     t: lit(0x48b090),
-    y: lit(0xf0a848),
+    y: night ? glow(0xffd070) : 0xf0a848,
     w: lit(0xfff4e0),
     p: lit(0xf898b0),
     s: lit(0xf0b890),
@@ -122,11 +121,11 @@ export function shop(tile: Tile, x: number, width: number, paint: Ramp, display:
 
 /** For night only: what a shop's window throws on its own wall and on the street. */
 export function shopLight(tile: Tile, x: number, width: number): void {
-  castLight(tile, {
-    x: x + width / 2,
-    y: STREET_LEVEL - 2,
-    radiusX: width * 0.75,
-    radiusY: 16,
-    strength: 0.7,
+  spillOfLight(tile, {
+    x: x + 4,
+    width: width - 17,
+    sill: STREET_LEVEL,
+    rows: [STREET_LEVEL, STREET_LEVEL + 7],
+    barred: true,
   });
 }

@@ -1,38 +1,36 @@
 import { glow } from '../../../pixels/colour';
-import { lamplit } from '../../../pixels/light';
 import type { Palette } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
 import { rowsOf, sprite } from '../../terrain/drawing';
-import { LAMP, LAMP_CORE, under } from '../../terrain/lights';
-import { BEACON } from '../lighting';
-import { IRON } from '../street';
+import { LAMP, LAMP_CORE } from '../../terrain/lights';
 
 export const TRAM = `
-  ..............................kkk.....
-  ...........................kkk........
-  ........................kkk...........
-  ...........ssssssssssskkkss...........
-  .......cccccccccccccccccccccccc.......
-  ...cccccccccccccccccccccccccccccccc...
-  .ssssssssssssssssssssssssssssssssssss.
-  ..dddddddddddddddddddddddddddddddddd..
-  ..cwwgcdwwgdcwwggcwwggcwwggcdwwgdcwgc.
-  ..cwggcdwggdcwgggcwgggcwgggcdwggdcggc.
-  ..cgkkcdgggdcgkkgcggggcgddgcdgggdcggc.
-  ..cgffcdgggdcgfkgcggggcgfdgcdgggdcggc.
-  ..cgffcdgggdcgffgcgkkgcgffgcdgggdcggc.
-  ..ckkkcdgggdcrrrrcgfkgckkkkcdgggdcggc.
-  .ccccccdgggdccccccccccccccccdgggdccccc
-  .lllllldddddlllllllllllllllldddddlllll
-  .yyyyyydooodyyyyyyyyyyyyyyyydooodyyyyy
-  hhyyyyydoyodyyddddyddyddddyydoyodyyyyt
-  hhyyyyydoyodyyyyyyyddyyyyyyydoyodyyyyt
-  .yyyyyydooodyyyyyyyyyyyyyyyydooodyyyyy
-  .oooooodddddoooooooooooooooodddddooooo
-  kkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkkk
-  .k.....kkkssskkkkkkkkkkkkssskkk.....k.
-  ........kksksk..........ksksk.........
-  .........kkkk............kkk..........`;
+  ...................kkkkkkk..........
+  ......................k.............
+  .....................k.k............
+  ....................k...k...........
+  .........kkkkkkkkkkkkkkkkkk.........
+  ....kkkkksssssssssscccccccckkkkk....
+  ..kksssssccccccccccccccccccccccckk..
+  .kssssssssssssssssssssssssssssssssk.
+  .kkddddddddddddddddddddddddddddddkk.
+  .kwwgcwwgggcwwgggcwwgggcdwwgdcwwgck.
+  .kwggcwkkkgcwggggcwdddgcdwggdcwggck.
+  .kkkgcgffkgcgggggcgffdgcdgggdcgggck.
+  .kffgcgffkgcgkkggcgffdgcdgggdcgggck.
+  .kffgcggfggcgffggcggfdgcdgggdcgggck.
+  .kkkgcgdddgcgrrrgcgkkkgcdgggdcgggck.
+  .kccccccccccccccccccccccdgggdccccck.
+  kklllllllllllllllllllllldddddlllllk.
+  khhrrrrrrrrrrrrrrrrrrrrrdrrrdrrrrrk.
+  hhhrrcccccccrrccrrccccrrdrrcdrrrrlk.
+  khhrrrrrrrrrrrccrrrrrrrrdrrrdrrrrrk.
+  kkrrrrrrrrrrrrrrrrrrrrrrdrrrdrrrrrk.
+  .kddddddddddddddddddddddddddddddddk.
+  kkkkkkkkkkkkkkkkkkkkkkkkssssskkkkkkk
+  .kkk.kkssskkkkkkkkkkkkkkkkssskk.kk..
+  ......ksksk..............ksksk......
+  .......kkk................kkk.......`;
 
 export const SMALL_TRAM = `
   ......ssssssssss......
@@ -41,81 +39,97 @@ export const SMALL_TRAM = `
   .cwgcwgcwgcwgcwgcwgcc.
   .cggcggcggcggcggcggcc.
   .llllllllllllllllllll.
-  hyyyyyyyyyyyyyyyyyyyyt
-  .oooooooooooooooooooo.
+  hrrrrrrrrrrrrrrrrrrrrr
+  .dddddddddddddddddddd.
   ...kkk..........kkk...`;
 
-export const SALOON = `
-  ........cccccccccc........
-  .......cwwggcwwgggc.......
-  ......cwggggcwgkkggc......
-  .....cgggggccggffgggc.....
-  ..rrrrrrrrrrrrrrrrrrrrrr..
-  .rrrrrrrrrsrrrrrrrrrrrrrrh
-  trrrrrrrrrrrrrrrrrrrrrrrrh
-  .dddkkkkddddddddddkkkkddd.
-  ssskksskkddddddddkksskksss
-  ...kksskk........kksskk...
-  ....kkkk..........kkkk....`;
+export const TAXI = `
+  ................kkkkkk................
+  ................khhhhk................
+  ...........kkkkkkkkkkkkkkk............
+  .........kkyyyyyyyyyccccccyk..........
+  ........kyywwggggyywwkkkggyyk.........
+  .......kyywgkkgggyywgkffgggyyk........
+  ......kyyggkffgggyyggkffggggyyk.......
+  ..kkkkyygggkffgggyyggrrrgkgggyykkkkk..
+  .kyyyyyyyyyyyyyyyyyyyyyyyyyyyyccccyyk.
+  kyyyyyyyyyyyyyyssyoyyyyyyyyyyyyyyyyyhh
+  kryyyyyyyyykckckckckckckckckyyyyyyyyhh
+  kryyykkkkkyckckckckckckckckyykkkkkyyok
+  koookkkkkkkooooooooooooooooookkkkkkkok
+  ssskkkssskkkooooooooooooooookkkssskkss
+  .kkkkkscskkkkkkkkkkkkkkkkkkkkkkscskkk.
+  ....kkssskk..................kkssskk..
+  .....kkkkk....................kkkkk...`;
 
+/** The baker's, with a loaf on its side. */
 export const VAN = `
-  .cccccccccccccccccccc.....
-  cccccccccccccccccccccc....
-  ccrrrrrrrrrrcccwwggcwgc...
-  ccrcrccccrcrcccwgkkcggc...
-  ccrccrrrrccrcccggffcgggc..
-  ccrrrrrrrrrrcccgkkkcgggc..
-  bbbbbbbbbbbbbbbbbbbbbbbbb.
-  bbbbbbbbbbbbbbbbsbbbbbbbbh
-  tbbbbbbbbbbbbbbbbbbbbbbbbh
-  bbbbkkkkbbbbbbbbbkkkkbbbb.
-  ssskksskkbbbbbbbkksskkssss
-  ...kksskk.......kksskk....
-  ....kkkk.........kkkk.....`;
+  ..kkkkkkkkkkkkkkkkkkkkkkkkkkk.........
+  .kssccccccccccccccccccccccccckk.......
+  kssccccccccccccccccccccccccccccck.....
+  ksccccccyyyyyyyyccccccswwgggggswck....
+  ksccccyyycyycyycyyccccswkkkkggsggk....
+  kscccyyycyycyycyyyycccsgkfffggsgggk...
+  kscccoyyyyyyyyyyyyocccsgkfkfggsgggk...
+  ksccccooooooooooooccccsggfffgksggggk..
+  ksccccccccccccccccccccsgrrrrfksggggk..
+  kssssssssssssssssssssssssssssssssssskk
+  kbbbbbbbbbbbbbbbbbbbbbBbbbbbbbbbbbbbbk
+  krbbbbbbbbbbbbbbbbbbbbBbccbbbbbbbbbbhh
+  krbbbbbbbbbbbbbbbbbbbbBbbbbbbbbbbbbbhh
+  kbbbbkkkkkbbbbbbbbbbbbBbbbbbkkkkkbbbbk
+  kBBBkkkkkkkBBBBBBBBBBBBBBBBkkkkkkkBBBk
+  ssskkkssskkkBBBBBBBBBBBBBBkkkssskkksss
+  .kkkkkscskkkkkkkkkkkkkkkkkkkkscskkkkk.
+  ....kkssskk................kkssskk....
+  .....kkkkk..................kkkkk.....`;
 
-export const SCOOTER = `
-  .......rrr.......
-  .......rff.......
-  .yyyy...ff.......
-  .yooy..ccc...k...
-  .yyyy..ccccffbh..
-  .kkkk..ccc...b...
-  ..bbkkkkkkk..bb..
-  .bbbbbbb..k..bb..
-  tbbbbbbbbbkkbbbb.
-  ..kskk......kksk.
-  ..kkk........kkk.`;
-
-export const SMALL_CAR = `
-  ...ccccc....
-  ..cwgcwgc...
-  trrrrrrrrrrh
-  ddkkddddkkdd
+export const SMALL_TAXI = `
+  ...yyyyy....
+  ..ywgywgy...
+  ryyyyyyyyyyh
+  ookkooookkoo
   ..kk....kk..`;
 
-const paintwork = (night: boolean): Palette => ({
-  k: IRON,
-  s: 0xb0a8c0,
-  c: night ? 0xb89ca0 : 0xfff4e0,
-  l: 0xffe478,
-  y: night ? 0xf8a828 : 0xffc030,
-  o: 0xe08c28,
-  d: 0x8c3838,
-  r: 0xe4503c,
+const BY_DAY: Palette = {
+  k: 0x2c2844,
+  s: 0xb8acc0,
+  c: 0xfff4e0,
+  l: 0xff8060,
+  r: 0xdc4040,
+  d: 0x882840,
+  y: 0xffc030,
+  o: 0xd88428,
   b: 0x48b8b0,
-  f: 0xe0a078,
-  g: night ? LAMP : 0x5c94cc,
-  w: night ? LAMP_CORE : 0xc8ecfa,
+  B: 0x2c8490,
+  f: 0xf0b890,
+  g: 0x5c94cc,
+  w: 0xc8ecfa,
   h: LAMP_CORE,
-  t: BEACON,
-});
+};
+
+/** Dark coachwork, so that the windows and lamps shine. */
+const BY_NIGHT: Palette = {
+  k: glow(0x141430),
+  s: glow(0x484c84),
+  c: glow(0x7474a8),
+  l: glow(0xc85050),
+  r: glow(0x882848),
+  d: glow(0x501c3c),
+  y: glow(0x98703c),
+  o: glow(0x604038),
+  b: glow(0x286c88),
+  B: glow(0x1c486c),
+  f: glow(0xc07048),
+  g: LAMP,
+  w: LAMP_CORE,
+  h: LAMP_CORE,
+};
 
 export const vehicle = (drawing: string, x: number, foot: number, drift: number): Mover => ({
   x,
   y: foot - rowsOf(drawing).length + 1,
   drift,
   frameMs: 1000,
-  frames: (night) => [
-    under((colour) => glow(lamplit(colour)), night, sprite(drawing, paintwork(night))),
-  ],
+  frames: (night) => [sprite(drawing, night ? BY_NIGHT : BY_DAY)],
 });
