@@ -1,10 +1,14 @@
-// The ground of the grander places: dressed stone, and the hedge that closes the stage.
+// The ground of the grander places: dressed stone, what stands on it, and a hedge.
 import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Colour, type Ramp } from '../../pixels/colour';
+import { starlit } from '../../pixels/light';
+import type { Pixels } from '../../pixels/Pixels';
+import { outlined } from '../terrain/carving';
 import { shade } from '../terrain/daylight';
 import { rowsOf } from '../terrain/drawing';
 import { along } from '../terrain/land';
+import { under, type Light } from '../terrain/lights';
 import { isWinter, SNOW, tinted } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
 
@@ -43,6 +47,18 @@ export function flagstones(tile: Tile, random: Random, spec: Flagstones): void {
 /** By day, a shadow on level ground. It leans left as it comes nearer, away from the sun. */
 export function groundShadow(tile: Tile, x: number, y: number, width: number, rows: number): void {
   if (!tile.night) for (let row = 0; row < rows; row++) shade(tile, x - row * 2, y + row, width);
+}
+
+/** Outlines a picture as the walkers are, and stands its middle on column `x`. */
+export function standOutlined(
+  tile: Tile,
+  x: number,
+  foot: number,
+  picture: Pixels,
+  byNight: Light = starlit,
+): void {
+  const inked = under(byNight, tile.night, outlined(picture, 0x241830, 0.8));
+  tile.draw(x - (inked.width >> 1), foot - inked.height + 1, inked);
 }
 
 const SPRAYS = [

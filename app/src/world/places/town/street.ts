@@ -12,7 +12,7 @@ export const IRON_LIGHT = 0x566285;
 /** What is close to lit windows keeps warm colours and dark outlines. */
 export function byWindowLight(colour: Colour): Colour {
   const [red, green, blue] = channels(colour);
-  return glow(rgb(red * 0.9, green * 0.76, 12 + blue * 0.68));
+  return glow(rgb(red * 0.92, green * 0.83, 14 + blue * 0.76));
 }
 
 interface Paving {

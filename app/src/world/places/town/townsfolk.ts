@@ -1,12 +1,10 @@
 // The people who live in the middle distance, a little over half a walker's height.
-import { outlined } from '../../figures/ink';
 import { mix, ramp } from '../../pixels/colour';
 import { Pixels, type Palette } from '../../pixels/Pixels';
 import { rowsOf } from '../terrain/drawing';
-import { under } from '../terrain/lights';
 import { isWinter } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
-import { groundShadow } from './grounds';
+import { groundShadow, standOutlined } from './grounds';
 import { byWindowLight } from './street';
 
 const HEADS = {
@@ -17,7 +15,7 @@ const HEADS = {
   graduate: '..KKKKK.. kkkkKKKKK y.kkkkk.. yhhssssh. yhsesses. hSsesses. .Sbssss..',
 } as const;
 
-/** Each body is 14 wide. Its head sits on columns 3 to 10, and the rows above `neck` are beside it. */
+/** The head sits on columns 3 to 10, and the rows above `neck` are beside it. */
 const BODIES = {
   popcorn: {
     neck: 1,
@@ -64,12 +62,12 @@ const BODIES = {
   reading: {
     neck: 0,
     rows: `
-      .....Cccwww.www
-      ....Ccccnwwwwwn
-      ....CcCcnnnwnnn
-      ....CCsssnnnnns
-      ....Ctttttttt.k
-      ....tttttttttkk`,
+      .....Ccc.......
+      ....Cccwww.www.
+      ....CcCnwwwwwn.
+      ....CcCnnnwnnn.
+      ....CCssnnnnnsk
+      ....ttttttttttk`,
   },
   gown: {
     neck: 0,
@@ -106,11 +104,12 @@ const BODIES = {
 
 const LOOKS = {
   usher: ['capped', 0x3a2838, 0xf0b890, 0x3c78c8],
-  blonde: ['bobbed', 0xe8b048, 0xffd0b0, 0x38a898],
+  blonde: ['bobbed', 0xe8b048, 0xffd0b0, 0x9868d0],
   ginger: ['cropped', 0xb85430, 0xffd0b0, 0xffc83c],
-  bun: ['bun', 0x382838, 0xc08458, 0xf078a0],
-  dark: ['cropped', 0x382838, 0xd09868, 0x4890e0],
-  graduate: ['graduate', 0x804830, 0xf0b890, 0x4890e0],
+  bun: ['bun', 0x583838, 0xd89c70, 0xf078a0],
+  dark: ['cropped', 0x503038, 0xe0a878, 0x4890e0],
+  graduate: ['graduate', 0x804830, 0xe0a878, 0x4890e0],
+  fairGraduate: ['graduate', 0xe8b048, 0xffd0b0, 0x4890e0],
 } as const;
 
 export interface Resident {
@@ -130,9 +129,9 @@ function coloursOf(look: Resident['look']): Palette {
     e: 0x281c30,
     c,
     C: ramp(c).shade,
-    t: 0x485488,
-    k: 0x343058,
-    K: 0x504c84,
+    t: 0x5870a8,
+    k: 0x343c80,
+    K: 0x4860c0,
     w: 0xfffaf0,
     y: 0xffc83c,
     r: 0xe4503c,
@@ -145,16 +144,10 @@ export function resident(tile: Tile, x: number, foot: number, who: Resident): vo
   const [colours, { neck, rows }] = [coloursOf(who.look), BODIES[who.pose]];
   const [kind] = LOOKS[who.look];
   const [head, body] = [rowsOf(HEADS[kind]), rowsOf(rows)];
-  const collar = 9;
-  const figure = new Pixels(17, collar + body.length - neck + 1);
-  figure.stamp(1, collar - neck, body, colours);
-  if (isWinter(tile)) figure.stamp(5, collar, ['xxxxxx', '.x....', '.x....'], { x: colours.r! });
-  figure.stamp(4, collar - (kind === 'bun' ? 8 : 7), head, colours);
-  const inked = outlined(who.facesLeft ? figure.mirrored() : figure);
+  const collar = 8;
+  const figure = new Pixels(15, collar + body.length - neck).stamp(0, collar - neck, body, colours);
+  if (isWinter(tile)) figure.stamp(4, collar, ['rrrrrr', '.r....', '.r....'], colours);
+  figure.stamp(3, kind === 'bun' ? 0 : 1, head, colours);
   groundShadow(tile, x - 5, foot, 9, 2);
-  tile.draw(
-    x - (inked.width >> 1),
-    foot - inked.height + 1,
-    under(byWindowLight, tile.night, inked),
-  );
+  standOutlined(tile, x, foot, who.facesLeft ? figure.mirrored() : figure, byWindowLight);
 }

@@ -2,8 +2,9 @@ import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Colour } from '../../../pixels/colour';
 import { starlit } from '../../../pixels/light';
+import { beam } from '../../nature/beach/lighthouse';
 import type { Mover, Place } from '../../place';
-import { flipbook, paintFrames, sprite, stand } from '../../terrain/drawing';
+import { flipbook, paintFrames, rowsOf, sprite, stand } from '../../terrain/drawing';
 import { bands, hills, rolling, scatter, type Span } from '../../terrain/land';
 import { halo } from '../../terrain/lampLight';
 import { under } from '../../terrain/lights';
@@ -15,19 +16,11 @@ import type { Tile } from '../../Tile';
 import { skyscrapers } from '../skyline';
 import { lampPost } from '../street';
 import { fireworks } from './fireworks';
-import {
-  FERRY,
-  harbourColours,
-  SEA_LIONS,
-  SMALL_FERRY,
-  SMALL_YACHT,
-  TUG,
-  WHALE,
-  YACHT,
-} from './harbour';
-import { bluff, farHeadland, lighthousePoint } from './headlands';
-import { paintQuay, planks, ropeRail } from './quay';
+import { FERRY, harbourColours, SMALL_FERRY, SMALL_YACHT, TUG, YACHT } from './harbour';
+import { farHeadland, lighthousePoint, nearHeadland } from './headlands';
+import { edgeBeam, mooring, paintQuay, planks } from './quay';
 import { suspensionBridge, type Bridge } from './span';
+import { animal, FLUKES, GULL, seaLions } from './wildlife';
 
 const BRIDGE: Bridge = {
   vanishing: -40,
@@ -79,12 +72,13 @@ function paintBay(tile: Tile, random: Random, rows: Span): void {
   const [top, bottom] = rows;
   const depths = BAY[tile.season];
   bands(tile, random, rows, depths);
-  scatter(random, (bottom - top) * 2, [top + 3, bottom - 2], (x, y) => {
+  // The nearest water lies behind the walkers' heads, so its swell is long and faint.
+  scatter(random, bottom - top + 16, [top + 2, bottom - 4], (x, y) => {
     const nearness = (y - top) / (bottom - top);
-    const [band, length] = [Math.floor(nearness * depths.length), 2 + Math.round(nearness * 6)];
-    tile.rect(x, y, length, 1, mix(depths[band]!, 0xffffff, x % 5 ? 0.22 : 0.7));
-    if (nearness > 0.45)
-      tile.rect(x + length - 2, y + 1, length, 1, mix(depths[band]!, 0x183c80, 0.25));
+    const [band, length] = [Math.floor(nearness * depths.length), 3 + Math.round(nearness * 12)];
+    const crest = mix(depths[band]!, 0xffffff, nearness > 0.45 ? 0.13 : x % 3 ? 0.25 : 0.6);
+    tile.rect(x, y, length, 1, crest);
+    if (nearness > 0.45) tile.rect(x + 3, y - 1, length >> 1, 1, crest);
   });
 }
 
@@ -132,60 +126,57 @@ function sail(tile: Tile, x: number, foot: number, drawing: string, jib: Colour)
   tile.draw(x, foot - yacht.height + 1, under(starlit, tile.night, yacht));
 }
 
-function paintStrait(tile: Tile, night: boolean, random: Random): void {
-  paintBay(tile, random, [61, 94]);
-  if (isWinter(tile)) floes(tile, 9, [66, 78]);
-  farHeadland(tile, [
-    [4, 40, 63, 24],
-    [-6, 50, 65, 14],
-    [8, 55, 65, 12],
-  ]);
+const SPLASH = rowsOf('..f...........f.. f..ff.......ff..f .fffff.....fffff. ...fffffffffff...');
 
+const FLOE = `
+  ....WWWWWWWWWWW....
+  .WWWWWWWWWWWWWWWWW.
+  ssWWWWWWWWWWWWWWWWW
+  iissssWWWWWWWWsssss
+  .iiiiisssssssssiii.
+  ..nnnnnnnnnnnnnn...`;
+
+/** Its sweep begins out to sea, away from the houses. */
+function lighthouseBeam(): Mover {
+  const sweep = beam(198, 40, 46);
+  return {
+    ...sweep,
+    opacity: 0.62,
+    frames: (night, season) => sweep.frames(night, season).map((frame) => frame.mirrored()),
+  };
+}
+
+function paintStrait(tile: Tile, _night: boolean, random: Random): void {
+  paintBay(tile, random, [61, 94]);
+  if (isWinter(tile)) floes(tile, 9, [66, 76]);
+  farHeadland(tile, 11, 65, 1);
   suspensionBridge(tile, BRIDGE);
-  farHeadland(tile, [[-2, 49, 66, 14]]);
   lighthousePoint(tile);
-  mirror(tile, { shore: 82, depth: 6, columns: [130, 214], squash: 2, strength: 0.4 });
-  if (tile.season === 'spring') stand(tile, 109, 76, WHALE, harbourColours(night));
-  if (tile.season === 'autumn') sail(tile, 109, 79, YACHT, 0xc8443c);
-  if (tile.season !== 'summer') return;
-  sail(tile, 108, 77, YACHT, 0xffc83c);
-  sail(tile, 48, 68, SMALL_YACHT, 0xe4503c);
-  sail(tile, 59, 66, SMALL_YACHT, 0x38b0a0);
+  mirror(tile, { shore: 83, depth: 7, columns: [128, 218], squash: 3, strength: 0.3 });
+  seaLions(tile, 1, 88);
+  if (tile.season === 'spring') {
+    animal(tile, 116, 73, FLUKES);
+    tile.stamp(108, 71, SPLASH, harbourColours(tile.night));
+  } else if (isWinter(tile)) {
+    stand(tile, 107, 76, FLOE, { W: SNOW.light, s: SNOW.shade, i: ICE[3]!, n: BAY.winter[4]! });
+    animal(tile, 117, 72, GULL);
+  } else sail(tile, 107, 76, YACHT, tile.season === 'summer' ? 0xffc83c : 0xc8443c);
 }
 
 function paintSmallStrait(tile: Tile, _night: boolean, random: Random): void {
   paintBay(tile, random, [29, 40]);
   if (isWinter(tile)) floes(tile, 9, [32, 35]);
-  farHeadland(tile, [
-    [9, 18, 30, 22],
-    [-8, 24, 31, 14],
-  ]);
-
+  farHeadland(tile, 16, 32, 0.5);
   suspensionBridge(tile, SMALL_BRIDGE);
-  bluff(
-    tile,
-    [
-      [160, 17, 34, 20],
-      [180, 25, 34, 14],
-    ],
-    [
-      [147, 26, 35, 8],
-      [166, 29, 36, 8],
-      [189, 29, 35, 6],
-    ],
-  );
-  for (const [x, foot] of [
-    [155, 20],
-    [161, 19],
-  ] as const)
-    pine(tile, x, foot, 9);
+  for (const x of [157, 162]) pine(tile, x, 18, 9);
+  nearHeadland(tile, 139, 37, 0.5);
   for (const [x, foot, w] of [
-    [158, 23, 0xf8a0b0],
-    [165, 25, 0xffd878],
+    [156, 23, 0xf8a0b0],
+    [163, 25, 0xffd878],
   ] as const)
     stand(tile, x, foot, '..i.. .iii. iiiii wgwgw wwwww', { ...harbourColours(tile.night), w });
-  stand(tile, 179, 25, '.r. rrr khk .W. sWW RRr sWW sWW', harbourColours(tile.night));
-  if (tile.night) halo(tile, 180, 20, 6);
+  stand(tile, 175, 25, '.r. rrr khk .W. sWW RRr sWW sWW', harbourColours(tile.night));
+  if (tile.night) halo(tile, 176, 20, 6);
   if (tile.season === 'summer')
     for (const x of [62, 118, 214]) sail(tile, x, 34, SMALL_YACHT, 0xffc83c);
 }
@@ -217,8 +208,8 @@ export const bridge: Place = {
       speed: 0.25,
       paint: paintStrait,
       water: [82, 92],
-      movers: [fogBank(-20, 69, 12), afloat(11, 71, SEA_LIONS)],
-      passersBy: [afloat(218, 74, TUG, 4), afloat(216, 71, FERRY, 6)],
+      movers: [fogBank(-20, 69, 12), lighthouseBeam()],
+      passersBy: [afloat(224, 71, TUG, 4), afloat(216, 67, FERRY, 6)],
     },
     { speed: 1, paint: paintQuay },
   ],
@@ -234,8 +225,9 @@ export const bridge: Place = {
       speed: 1,
       paint: (tile, night, random) => {
         planks(tile, random, 39, [2, 3]);
+        edgeBeam(tile, 38, 2);
         snowbank(tile, 38, 2);
-        ropeRail(tile, 4, 16, 36, 39);
+        for (const x of [20, 104, 168, 232]) mooring(tile, x, 39, 4);
         for (const x of [68, 132, 196]) lampPost(tile, night, x, 40, 13, 'harbour');
       },
     },

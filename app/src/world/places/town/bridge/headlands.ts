@@ -1,18 +1,26 @@
 // The land at each end of the bridge.
-import { between, seededRandom } from '@core/random';
 import type { Season } from '@core/seasons';
-import { CLEAR, ramp, type Colour, type Ramp } from '../../../pixels/colour';
+import { glow, ramp, type Colour, type Ramp } from '../../../pixels/colour';
+import type { Palette } from '../../../pixels/Pixels';
+import { carve, lettered } from '../../terrain/carving';
 import { shade } from '../../terrain/daylight';
-import { stand } from '../../terrain/drawing';
-import { castLight, halo } from '../../terrain/lampLight';
+import { rowsOf, stand } from '../../terrain/drawing';
+import { castLight, COLD, halo } from '../../terrain/lampLight';
 import { LAMP } from '../../terrain/lights';
+import { moonlitLeaves } from '../../terrain/nightfall';
 import { isWinter, SNOW, tinted } from '../../terrain/seasonal';
 import { pine } from '../../terrain/trees';
 import type { Tile } from '../../Tile';
 import { harbourColours, LIGHTHOUSE } from './harbour';
 import { CONCRETE } from './span';
 
-const ROCK: Ramp = { light: 0xe8bc90, base: 0xb88c78, shade: 0x7c6480, deep: 0x504868 };
+const ROCK: Ramp = { light: 0xf0c498, base: 0xbc8c78, shade: 0x7c6480, deep: 0x4c4468 };
+const MOONLIT_ROCK: Ramp = {
+  light: glow(0x7c88c0),
+  base: glow(0x484c88),
+  shade: glow(0x2c2c60),
+  deep: glow(0x181c44),
+};
 const SLOPES: Record<Season, Ramp> = {
   spring: { light: 0xc0e470, base: 0x84c458, shade: 0x4c9460, deep: 0x347060 },
   summer: { light: 0xa8d060, base: 0x68ac50, shade: 0x3c8058, deep: 0x286050 },
@@ -20,134 +28,132 @@ const SLOPES: Record<Season, Ramp> = {
   winter: { ...SNOW, shade: 0xa8bce4 },
 };
 
-/** Its middle, top and foot, and half its width at the foot. */
-type Spur = readonly [x: number, top: number, foot: number, reach: number];
-
-/** A hill, or with a low `roundness` a crag, lit on the right of a ridge that wanders down it. */
-function spur(tile: Tile, [x, top, foot, reach]: Spur, tones: Ramp, roundness: number): void {
-  const random = seededRandom(x + top);
-  let [ridge, ledge] = [0, 0];
-  for (let y = top; y < foot; y++) {
-    if (y % 2) [ridge, ledge] = [ridge + between(random, -2, 1), between(random, 0, 1)];
-    const half = Math.round(reach * ((y - top + 1) / (foot - top)) ** (1 - roundness)) + ledge;
-    const split = Math.max(-half, ridge * Math.ceil(reach / 16));
-    const sunny = Math.round(half * 0.5) + ridge + ledge * 2;
-    tile
-      .rect(x - half, y, half * 2, 1, tones.shade)
-      .rect(x + split, y, half - split, 1, tones.base);
-    tile.rect(x + Math.max(split, sunny), y, Math.ceil(half * 0.5), 1, tones.light);
-    if (roundness < 0.5 && y > foot - 3)
-      tile.rect(x - half, y, half * 2, 1, y === foot - 1 ? tones.deep : tones.shade);
-  }
+/** Rock is `l`, `b`, `s` and `d`, turf is the same in capitals, and `f` is surf. */
+export function landColours(tile: Tile, haze = 0): Palette {
+  const turf = tinted(SLOPES[tile.season], 0x8cacdc, haze);
+  const { light, base, shade: dim, deep } = tile.night ? moonlitLeaves(turf) : turf;
+  const rock = tile.night ? MOONLIT_ROCK : tinted(ROCK, 0x8cacdc, haze);
+  return { ...lettered(rock), L: light, B: base, S: dim, D: deep, f: SNOW.base };
 }
 
-export function farHeadland(tile: Tile, spurs: readonly Spur[]): void {
-  spurs.forEach((hill, at) => {
-    spur(
-      tile,
-      hill,
-      tinted(SLOPES[tile.season], isWinter(tile) ? 0x6c7cb8 : 0x9cbce4, 0.55 - at * 0.1),
-      0.5,
-    );
-    const [x, , foot, reach] = hill;
-    tile.rect(x - reach, foot - 1, reach * 2, 1, tinted(ROCK, 0x9cbce4, 0.4).shade);
-    for (let house = x - reach + 5; house < x + reach - 5; house += 7) {
-      const y = foot - 3 - (Math.abs(house) % 3);
-      if (tile.at(house, y - 1) !== CLEAR && tile.night) tile.dot(house, y, LAMP);
-    }
-  });
+const FAR_HEADLAND = `
+  56,36
+  S 0,33 7,25 15,14 22,5 28,1 34,1 40,5 45,12 49,22 52,33
+  B+ 27,0 42,0 56,26 40,24 34,17 30,15 31,8
+  L+ 31,0 42,0 50,17 44,14 40,9 35,6
+  B+ 14,13 20,9 21,15 25,21 17,20 12,22
+  D+ 0,33 8,24 10,27 17,25 24,27 30,33
+  S+ 36,15 41,17 46,23 38,24 33,20
+  b 24,35 27,29 33,27 37,24 43,25 47,22 50,27 52,31 55,35
+  s 4,35 8,31 15,30 21,31 27,29 31,28 30,35
+  l 47,22 50,27 52,31 54,34 49,33 47,28
+  l 37,24 41,26 42,32 38,30
+  s 42,25 45,25 46,34 42,34
+  s 33,27 36,26 36,34 32,34
+  d# 3,34 52,1
+  f# 8,35 12,1 27,35 9,1 42,35 14,1`;
+
+/** Its foot is on row `foot`, and the bridge comes ashore on column `x`. */
+export function farHeadland(tile: Tile, x: number, foot: number, size: number): void {
+  const land = carve(FAR_HEADLAND, landColours(tile, 0.3), size);
+  tile.draw(x - Math.round(38 * size), foot - land.height, land);
 }
 
-export function bluff(tile: Tile, hills: readonly Spur[], crags: readonly Spur[]): void {
-  for (const hill of hills) spur(tile, hill, SLOPES[tile.season], 0.58);
-  for (const crag of crags) {
-    const [x, , foot, reach] = crag;
-    spur(tile, crag, ROCK, 0.45);
-    tile
-      .rect(x - reach - 2, foot, reach + 1, 1, SNOW.base)
-      .rect(x + 2, foot, reach + 1, 1, SNOW.base);
-  }
+const POINT = `
+  94,46
+  b 1,44 5,39 9,37 11,29 22,24 80,24 84,28 84,34 88,37 92,44
+  s 1,44 5,39 9,37 11,29 15,28 14,36 11,44
+  l 20,28 25,28 26,35 22,38 21,33
+  s 26,28 35,28 33,36 29,44 22,44 26,37
+  l 39,31 45,31 47,39 43,42 42,36
+  s 47,30 58,28 55,36 52,44 45,44 48,39
+  l 62,27 67,27 68,35 64,37
+  s 68,27 75,27 73,36 70,44 64,44 69,36
+  l 79,25 84,28 84,34 88,37 90,42 84,39 80,33
+  d/ 27,31 27,36 24,41
+  d/ 49,32 49,39 47,42
+  d/ 70,29 70,36 67,41
+  s/ 14,37 20,38
+  s/ 34,38 41,39
+  s/ 56,37 62,38
+  s/ 75,34 80,35
+  s 30,45 33,41 38,40 42,45
+  l 37,40 40,41 43,45 38,44
+  s 72,45 75,40 79,39 83,45
+  l 78,39 81,40 84,45 80,44
+  D 22,14 36,9 60,23 81,24 82,27 75,29 68,28 60,31 53,31 45,34 37,32 29,32 22,28
+  S 22,10 28,6 37,5 46,9 55,16 62,21 80,22 83,26 75,27 68,26 60,29 53,29 45,32 37,30 29,30 22,26
+  B 30,6 37,5 46,9 55,16 62,21 80,22 83,26 75,26 68,25 60,28 53,27 45,30 38,27 31,22
+  L 40,6 46,9 55,16 62,21 80,22 83,26 76,24 66,24 60,26 56,23 48,14
+  L 40,25 50,25 46,28
+  d# 2,43 28,1 43,43 29,1 84,43 8,1
+  f# 0,44 12,1 17,44 13,1 28,45 17,1 44,44 9,1 58,44 14,1 70,45 17,1 85,44 9,1`;
+
+/** The near headland, with its left end on column `x`. */
+export function nearHeadland(tile: Tile, x: number, foot: number, size: number): void {
+  const land = carve(POINT, landColours(tile), size);
+  tile.draw(x, foot - land.height, land);
 }
 
 const HOUSE = `
-  ....L....
-  ...kLL...
-  ..kkwLL..
-  .kkwgwLL.
-  kkwwwwwLL
-  .sssssss.
-  .sgwwgwl.
-  .sgwwgwl.
-  .swwwwwl.
-  .sgwwdwl.
-  .sgwwdwl.`;
+  .....L.....
+  ....kWL....
+  ...kWwWL...
+  ..kWwgwWL..
+  .kWwwgwwWL.
+  kWWWWWWWWWL
+  .dssssssss.
+  .swgwwgggl.
+  .swgwwgggl.
+  .swWwwWWWl.
+  .swwwwwwwl.
+  .swddwgggl.
+  .swddwgggl.
+  .swddwWWWl.
+  .dWWWsssss.`;
 
 function paintedHouse(tile: Tile, x: number, foot: number, paint: Colour): void {
   const { light: l, base: w, shade: s, deep: d } = ramp(paint);
-  const roof = isWinter(tile) ? { k: SNOW.shade, L: SNOW.light } : { k: 0x4c4c78, L: 0x8488b0 };
-  shade(tile, x - 2, foot - 3, 9, 5);
-  stand(tile, x, foot, HOUSE, { ...roof, l, w, s, d, g: tile.night ? LAMP : 0x3c5888 });
-  if (tile.night) castLight(tile, { x: x + 4, y: foot - 2, radiusX: 10, strength: 0.45 });
+  const roof = isWinter(tile) ? { k: SNOW.shade, L: SNOW.light } : { k: 0x3c3c68, L: 0x686c9c };
+  const g = tile.night ? LAMP : 0x3c5888;
+  shade(tile, x - 2, foot - 3, 11, 5);
+  stand(tile, x, foot, HOUSE, { ...roof, l, w, s, d, g, W: 0xfff8e8 });
 }
 
-/** The stone gate through which the deck comes ashore. */
-function gate(tile: Tile, x: number, top: number, foot: number): void {
+/** The stepped pylon through which the deck comes ashore. */
+function pylon(tile: Tile, x: number, top: number, foot: number): void {
   const { light, base, shade: dim, deep } = CONCRETE;
-  tile
-    .rect(x, top, 12, foot - top, base)
-    .rect(x, top, 4, foot - top, dim)
-    .rect(x + 11, top, 1, foot - top, light);
-  tile.rect(x + 2, top - 2, 8, 2, base).rect(x + 2, top - 2, 3, 2, dim);
-  for (const y of [top, top + 16]) tile.rect(x - 1, y, 14, 1, light).rect(x, y + 1, 12, 1, dim);
-  for (const y of [top + 5, top + 21])
-    tile.rect(x + 6, y + 1, 4, 7, deep).rect(x + 7, y, 2, 1, deep);
-  if (tile.night)
-    castLight(tile, { x: x + 6, y: top + 12, radiusX: 16, radiusY: 24, strength: 0.7 });
+  [top, top + 3, top + 20].forEach((y, step) => {
+    const [left, width] = [x + 2 - step, 9 + step * 2];
+    tile.rect(left, y, width, foot - y, base).rect(left, y, 3 + step, foot - y, dim);
+    tile.rect(left + width - 1, y, 1, foot - y, light).rect(left + 3, y, width - 3, 1, light);
+  });
+  for (const flute of [6, 9])
+    tile
+      .rect(x + flute, top + 6, 1, 11, tile.night ? LAMP : deep)
+      .rect(x + flute, top + 23, 1, 7, dim);
+  tile.rect(x - 1, foot - 2, 15, 2, dim).rect(x + 5, foot - 2, 9, 1, light);
 }
 
-function beacon(tile: Tile, x: number, y: number): void {
-  halo(tile, x, y, 12);
-
-  castLight(tile, { x, y: y + 12, radiusX: 20, strength: 0.5 });
-}
+const POPPIES = rowsOf('.oo....yy..oo. oooo.oo...oooo .....oo.......');
 
 /** The stage's near headland, with its houses, its lighthouse and in spring its poppies. */
 export function lighthousePoint(tile: Tile): void {
-  pine(tile, 158, 46, 22);
-  pine(tile, 167, 48, 17);
-  bluff(
-    tile,
-    [
-      [160, 42, 76, 26],
-      [190, 56, 77, 22],
-    ],
-    [],
+  pine(tile, 159, 45, 24);
+  pine(tile, 169, 47, 18);
+  nearHeadland(tile, 126, 83, 1);
+  pylon(tile, 138, 32, 68);
+  [0xf890a8, 0xffd068, 0x68c8c0].forEach((paint, at) =>
+    paintedHouse(tile, 152 + at * 11, 55 + at * 3, paint),
   );
-  gate(tile, 138, 33, 70);
-  [0xf8a0b0, 0xffd878, 0x80d0c0].forEach((paint, at) =>
-    paintedHouse(tile, 154 + at * 9, 53 + at * 4, paint),
-  );
-  stand(tile, 193, 58, LIGHTHOUSE, harbourColours(tile.night));
-  if (tile.night) beacon(tile, 196, 41);
-  bluff(
-    tile,
-    [],
-    [
-      [143, 63, 79, 12],
-      [186, 68, 79, 12],
-      [203, 64, 79, 10],
-      [159, 68, 81, 11],
-      [174, 73, 81, 8],
-      [130, 76, 80, 4],
-    ],
-  );
-  const random = seededRandom(5);
-  for (let drift = 0; tile.season === 'spring' && drift < 16; drift++)
-    tile.rect(
-      between(random, 155, 194),
-      between(random, 63, 66),
-      2,
-      1,
-      drift % 3 ? 0xff8c30 : 0xb090f0,
-    );
+  if (tile.season === 'spring')
+    for (const x of [155, 168])
+      tile.stamp(x, 61 + (x % 2 ? 0 : 2), POPPIES, { o: 0xff8c30, y: 0xffe060 });
+  shade(tile, 188, 60, 12, 2);
+  stand(tile, 193, 60, LIGHTHOUSE, harbourColours(tile.night));
+  if (!tile.night) return;
+  halo(tile, 198, 39, 8);
+  castLight(tile, { x: 145, y: 60, radiusX: 13, radiusY: 30, strength: 0.65 });
+  castLight(tile, { x: 199, y: 52, radiusX: 12, radiusY: 18, strength: 0.6, glare: COLD });
+  castLight(tile, { x: 168, y: 54, radiusX: 26, radiusY: 14, strength: 0.35 });
 }

@@ -1,15 +1,17 @@
-// The boardwalk, with its rope rail and the fishermen's gear.
+// The boardwalk, with its mooring piles and the fishermen's gear.
 import { between, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Ramp } from '../../../pixels/colour';
 import { withShadow } from '../../terrain/daylight';
-import { stand } from '../../terrain/drawing';
+import { sprite } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP } from '../../terrain/lights';
 import { isWinter, litter, SNOW, snowbank, tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
+import { standOutlined } from '../grounds';
 import { lampPost } from '../street';
 import { harbourColours } from './harbour';
+import { animal, PELICAN } from './wildlife';
 
 const TIMBER: Ramp = { light: 0xf0c890, base: 0xd4a070, shade: 0xa07058, deep: 0x5c3c44 };
 const UNDER_THE_BOARDS = 0x182848;
@@ -32,7 +34,6 @@ export function planks(tile: Tile, random: Random, top: number, courses: readonl
         tile.rect(x - row, y + row, 64, 1, face).dot(x - row, y + row, gap);
       tile.rect(x + between(random, 20, 40), y, 20, 1, mix(face, light, 0.6));
       if (height < 4) continue;
-      tile.dot(x + 2, y + 1, gap).dot(x - 4, y + 1, gap);
       tile.rect(
         x + between(random, 6, 44),
         y + height - 3,
@@ -62,23 +63,18 @@ function piling(
   if (isWinter(tile)) tile.rect(x, top - 2, width, 2, SNOW.light);
 }
 
-/** Posts `gap` apart from column `first`, with a rope that sags between them and is lit by night. */
-export function ropeRail(tile: Tile, first: number, gap: number, top: number, foot: number): void {
-  const height = foot - top;
-  for (let x = first; x < first + tile.width; x += gap) {
-    for (let step = 0; step < gap; step++) {
-      const y = top + 1 + Math.round(Math.sin((step / gap) * Math.PI) * height * 0.35);
-      tile.dot(x + step + 1, y, step % 3 ? ROPE : TIMBER.base);
-      if (tile.night && step % 8 === 4) tile.rect(x + step + 1, y + 1, 1, height > 5 ? 2 : 1, LAMP);
-    }
-  }
-  for (let x = first; x < first + tile.width; x += gap) {
-    piling(tile, x - 1, top, foot, height > 5 ? 4 : 2, TIMBER);
-    if (height > 5) tile.rect(x - 1, top + 2, 4, 1, ROPE);
-  }
+/** Two piles lashed together, the taller on the left. */
+export function mooring(tile: Tile, x: number, foot: number, height: number): void {
+  const [width, lashing] = [height > 6 ? 5 : 2, foot - Math.round(height * 0.45)];
+  piling(tile, x, foot - height, foot, width, TIMBER);
+  piling(tile, x + width, foot - Math.round(height * 0.7), foot, width, TIMBER);
+  tile.rect(x, lashing, width * 2, 1, ROPE);
+  if (height > 6)
+    tile.rect(x, lashing + 1, width * 2, 1, TIMBER.base).rect(x, lashing + 2, width * 2, 1, ROPE);
 }
 
-const LIFEBUOY = '..WrrW.. .WWrrWW. rW....Wr rr....rr RW....Wr .ssrrWW. ..sRRs..';
+const LIFEBUOY =
+  '..WrrrW.. .WWrrrWW. WWs...WWW rr.....rr rr.....rr Rr.....rr sWW...WWW .ssRrrWW. ..sRRRs..';
 
 const BARREL = `
   .OOoooolll.
@@ -98,41 +94,70 @@ const KEPT: Record<Season, string> = {
     '.....h..... .....t..... ....WWW.... ...ttttb... ....ttt.... ...WWWWW... ..htttttt.. ...ttbtt... ..WWWWWWW.. .ttbtttthtt',
 };
 
-/** The day's catch, and a cat who has plans for it. */
+/** The day's catch, for which the pelican has plans. */
 const CATCH = `
-  p...p....................
-  ppppp....................
-  pkpkp.......n...n...n....
-  ppWpp...n..sWs.nsW.sWn...
-  .ppp....nsWWWkW.sWWWWkW..
-  .pWpp...oollllllllllllll.
-  ppWpp...OOOOOOOOOOOOOOOO.
-  ppWppp.pOoollllllllllllO.
-  ppWppp.pOOOOOOOOOOOOOOOO.
-  pWpWpppp.oollllllllllll..`;
+  ss..ss......
+  .ssss....WW.
+  ..Ss....WkWW
+  .SssW..SsWW.
+  .SssW..SsW..
+  SSssssWWWWW.
+  .RRRrrrrrr..
+  .RRRrrrrrr..
+  .RRRrrrrrr..
+  ..RRRrrrr...`;
 
-export function paintQuay(tile: Tile, night: boolean, random: Random): void {
-  const colours = { ...harbourColours(night), p: 0xff9848, t: 0x3c8c50, v: 0xb888f0 };
+const SEAT = `
+  .WWWWWWWWWWWWWWWWWWWWWW.
+  .ssssssssssssssssssssss.
+  ..i..................i..
+  .WWWWWWWWWWWWWWWWWWWWWW.
+  .ssssssssssssssssssssss.
+  i.i..................i.i
+  WWWWWWWWWWWWWWWWWWWWWWWW
+  SSSSSSSSSSSSSSSSSSSSSSSS
+  .i....................i.
+  .i....................i.
+  ii....................ii`;
+
+function furnish(tile: Tile): void {
+  const colours = { ...harbourColours(tile.night), p: 0xff9848, v: 0xb888f0 };
+  const gear = (x: number, drawing: string): void =>
+    standOutlined(tile, x, 96, sprite(drawing, colours));
+  mooring(tile, 214, 95, 14);
+  gear(219, LIFEBUOY);
+  gear(98, CATCH);
+  animal(tile, 114, 96, PELICAN);
+  gear(152, SEAT);
+  gear(175, `${KEPT[tile.season]} ${BARREL}`);
+  for (const x of [70, 194]) lampPost(tile, tile.night, x, 96, 32, 'harbour');
+}
+
+/** The beam along the water's edge, `depth` rows thick. */
+export function edgeBeam(tile: Tile, top: number, depth: number): void {
+  tile.rect(0, top, tile.width, depth, TIMBER.shade).rect(0, top, tile.width, 1, TIMBER.light);
+  if (depth < 3) return;
+  tile
+    .rect(0, top + 1, tile.width, 1, TIMBER.base)
+    .rect(0, top + depth - 1, tile.width, 1, mix(TIMBER.shade, TIMBER.deep, 0.5));
+  for (let x = 12; x < tile.width; x += 32) tile.rect(x, top + 1, 1, depth - 1, TIMBER.deep);
+}
+
+/** For night only: lamps let into the beam, which graze the planks. */
+function footlights(tile: Tile): void {
+  for (const x of [20, 126, 238]) {
+    tile.rect(x - 1, 94, 3, 1, LAMP);
+    castLight(tile, { x, y: 95, radiusX: 24, radiusY: 13, strength: 0.6 });
+  }
+}
+
+export function paintQuay(tile: Tile, _night: boolean, random: Random): void {
   planks(tile, random, 95, [3, 3, 4, 4, 4, 5]);
-  tile.rect(0, 93, tile.width, 1, TIMBER.light).rect(0, 94, tile.width, 1, TIMBER.shade);
-  litter(tile, 30, [97, 113]);
-  snowbank(tile, 93, 4);
-  withShadow(
-    tile,
-    96,
-    () => {
-      ropeRail(tile, 6, 32, 86, 96);
-
-      stand(tile, 227, 95, LIFEBUOY, colours);
-      for (const x of [111, 204]) {
-        stand(tile, x, 96, BARREL, colours);
-        stand(tile, x, 89, KEPT[tile.season], colours);
-      }
-      stand(tile, 139, 98, CATCH, colours);
-      for (const x of [70, 182]) lampPost(tile, night, x, 97, 30, 'harbour');
-    },
-    0.4,
-  );
+  edgeBeam(tile, 92, 3);
+  litter(tile, 18, [97, 113]);
+  snowbank(tile, 92, 3);
+  if (tile.night) footlights(tile);
+  withShadow(tile, 96, () => furnish(tile), 0.25);
   const dark = tinted(TIMBER, 0x2c2040, 0.55);
   tile
     .rect(0, 115, tile.width, 1, isWinter(tile) ? SNOW.light : TIMBER.light)
@@ -142,7 +167,4 @@ export function paintQuay(tile: Tile, night: boolean, random: Random): void {
     piling(tile, x + 14, 115, 119, 6, dark);
     tile.dot(x, 116, dark.light).rect(x - 3, 119, 9, 1, mix(UNDER_THE_BOARDS, 0x58b4d4, 0.4));
   }
-  if (night)
-    for (const x of [14, 114, 148, 222])
-      castLight(tile, { x, y: 94, radiusX: 34, radiusY: 12, strength: 0.45 });
 }

@@ -1,15 +1,15 @@
 // A suspension bridge that comes toward the viewer from the far shore on the left, in any size.
-import { glow, mix, type Colour, type Ramp } from '../../../pixels/colour';
+import { glow, mix, type Ramp } from '../../../pixels/colour';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
 import { isWinter, SNOW, tinted } from '../../terrain/seasonal';
+import { lightOnWater } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { BEACON } from '../lighting';
 
 const STEEL: Ramp = { light: 0xff9460, base: 0xe8503a, shade: 0xac3040, deep: 0x6c2444 };
 const LIT_STEEL: Ramp = { light: 0xffb068, base: 0xe0603c, shade: 0x983440, deep: 0x502044 };
 export const CONCRETE: Ramp = { light: 0xf8e8d0, base: 0xd0bcb0, shade: 0x9488a0, deep: 0x545878 };
-const CARS = [0xfff4e0, 0xffc83c, 0x3f84d8, 0xfff4e0, 0x38b0a0];
 
 /** Heights are those at the near tower, in rows above the horizon. */
 export interface Bridge {
@@ -26,7 +26,7 @@ export interface Bridge {
 }
 
 /** Distances, where the near tower's is 1. */
-const [NEAR_END, FAR_TOWER, FAR_END] = [0.68, 1.9, 3];
+const [NEAR_END, FAR_TOWER, FAR_END] = [0.68, 1.9, 2.7];
 
 const columnAt = ({ vanishing, x }: Bridge, distance: number): number =>
   Math.round(vanishing + (x - vanishing) / distance);
@@ -72,12 +72,15 @@ function paintCable(tile: Tile, bridge: Bridge, isFarSide: boolean): void {
     const isHanger = column >= hanger;
     if (isHanger) {
       hanger = column + Math.round(2 + 3 / distance);
-      const rope = tile.night ? steel.deep : mix(steel.light, 0xd8c8e0, 0.25);
+      const rope = tile.night ? steel.shade : mix(steel.base, 0xd8c8e0, 0.35);
       tile.rect(column, y, 1, rowAt(bridge, bridge.deck, distance) - y, rope);
     }
     if (bridge.breadth / distance > 8) tile.rect(column, top + 1, 1, rise, steel.shade);
     tile.rect(column, top, 1, rise, steel.base);
-    if (isHanger && tile.night) tile.dot(column, top, LAMP_CORE);
+    if (isHanger && tile.night) {
+      const size = bridge.breadth / distance > 9 ? 2 : 1;
+      tile.rect(column - size + 1, top - size + 1, size, size, LAMP).dot(column, top, LAMP_CORE);
+    }
   }
 }
 
@@ -94,15 +97,9 @@ function paintDeck(tile: Tile, bridge: Bridge): void {
       tile.dot(column, y + 1, steel.base).dot(column, y + depth - 1, steel.shade);
     } else tile.dot(column, y + 1, steel.shade);
     tile.dot(column, y, isWinter(tile) && !tile.night ? SNOW.light : steel.light);
-    if (column % 13 === 9 && depth > 2)
-      paintCar(tile, column, y - 1, depth, CARS[column % CARS.length]!);
+    // Traffic shows only by its lamps.
+    if (tile.night && column % 7 < 3) tile.dot(column, y - 1, column % 7 ? LAMP_CORE : BEACON);
   }
-}
-
-function paintCar(tile: Tile, x: number, y: number, size: number, paint: Colour): void {
-  tile.rect(x - size + 1, y, size, 1, paint);
-  if (size > 3) tile.rect(x - size + 2, y - 1, size - 2, 1, mix(paint, 0x2c3350, 0.35));
-  if (tile.night) tile.dot(x, y, LAMP).dot(x - size + 1, y, BEACON);
 }
 
 /** The portals between the legs, as shares of the way from the top down to the deck. */
@@ -165,7 +162,13 @@ function paintPier(tile: Tile, bridge: Bridge, distance: number): void {
     .rect(x, y + height - 1, width, 1, CONCRETE.deep)
     .rect(x + 1, y, width - 2, 1, CONCRETE.light);
   if (tile.night)
-    castLight(tile, { x: x + breadth, y, radiusX: breadth * 2.4, radiusY: breadth, strength: 0.7 });
+    castLight(tile, {
+      x: x + breadth,
+      y,
+      radiusX: breadth * 1.6,
+      radiusY: breadth * 0.5,
+      strength: 0.6,
+    });
 }
 
 /** A tower's legs in the water that is already painted, broken up by ripples. */
@@ -176,49 +179,40 @@ function paintReflection(tile: Tile, bridge: Bridge, distance: number): void {
     rowAt(bridge, bridge.water, distance),
     Math.round((breadth * 1.2) / distance),
   ];
-  for (let row = 0; row < depth; row++) {
-    const [y, sway] = [shore + row, [0, 1, 0, -1, 1, -1][row % 6]!];
-    const water = tile.at(x - breadth, y);
-    if (row < depth / 6)
-      tile.rect(x - (breadth >> 1) + sway, y, breadth * 2, 1, mix(water, CONCRETE.deep, 0.6));
-    else if (row % 3 !== 2) {
-      const width = Math.ceil(breadth * (0.5 - (row / depth) * 0.25));
-      const image = tile.night
-        ? row % 3
-          ? steel.base
-          : steel.light
-        : mix(steel.base, water, row % 3 ? 0.4 : 0.22);
-      for (const leg of [x, x + breadth]) tile.rect(leg - (width >> 1) + sway, y, width, 1, image);
-    }
+  for (const leg of [x, x + breadth]) {
+    const width = Math.ceil(breadth * 0.42);
+    if (tile.night) lightOnWater(tile, leg, [shore + 1, shore + depth], width, 0xff9850);
+    else
+      for (let row = 1; row < depth; row++) {
+        const [y, sway] = [shore + row, [0, 0, 1, 0, -1][row % 5]!];
+        if (row > depth / 2 && row % 2) continue;
+        const image = mix(steel.base, tile.at(x - breadth, y), row > depth / 3 ? 0.58 : 0.4);
+        tile.rect(leg - (width >> 1) + sway, y, width, 1, image);
+      }
   }
   for (const side of [-0.7, 1.3])
     tile.rect(x + Math.round(breadth * side), shore, breadth >> 1, 1, SNOW.base);
 }
 
-/** For night only: the deck's lamps, drawn out on the water. */
-function lampsInWater(tile: Tile, bridge: Bridge): void {
-  for (const distance of [0.77, 1.12, 1.26, 1.42, 1.58]) {
-    const [x, shore] = [columnAt(bridge, distance), rowAt(bridge, bridge.water, distance) + 2];
-    for (let row = 0; row < -bridge.water / distance; row += 2) {
-      const sway = (row + x) % 3;
-      tile.rect(
-        x - sway,
-        shore + row,
-        2 + sway,
-        1,
-        glow(mix(0xf0a860, 0x34447c, Math.min(0.8, 0.1 + row * distance * 0.07))),
-      );
-    }
-  }
+/** The concrete block that holds the cables down on the far shore. */
+function paintAnchorage(tile: Tile, bridge: Bridge): void {
+  const [x, y] = [columnAt(bridge, FAR_END), rowAt(bridge, bridge.deck, FAR_END)];
+  const size = bridge.breadth >> 1;
+  const [left, top] = [x - size + 3, y - (size >> 1) - 1];
+  tile
+    .rect(left, top, size, size + 3, CONCRETE.base)
+    .rect(left, top, size >> 1, size + 3, CONCRETE.shade);
+  tile.rect(left, top, size, 1, CONCRETE.light).rect(left, top + size + 2, size, 1, CONCRETE.deep);
+  if (tile.night) tile.rect(left + size - 2, top + 2, 1, size >> 1, LAMP);
 }
 
 export function suspensionBridge(tile: Tile, bridge: Bridge): void {
   for (const distance of [FAR_TOWER, 1]) paintReflection(tile, bridge, distance);
-  if (tile.night) lampsInWater(tile, bridge);
   paintCable(tile, bridge, true);
   for (const distance of [FAR_TOWER, 1]) paintPortals(tile, bridge, distance);
   paintDeck(tile, bridge);
   paintCable(tile, bridge, false);
+  paintAnchorage(tile, bridge);
   for (const distance of [FAR_TOWER, 1]) {
     paintLeg(tile, bridge, distance, columnAt(bridge, distance));
     paintPier(tile, bridge, distance);

@@ -49,7 +49,7 @@ function paintSpires(tile: Tile, night: boolean, random: Random, foot: number, s
 
 function paintWalk(tile: Tile, night: boolean, random: Random): void {
   lawn(tile, random, [112, 120]);
-  flagstones(tile, random, { top: 96, courses: [3, 3, 4, 4, 5], slab: 16, tones: PATH });
+  flagstones(tile, random, { top: 96, courses: [4, 4, 5, 6], slab: 16, tones: PATH });
   tile.rect(0, 95, tile.width, 1, LIMESTONE.light);
   litter(tile, 24, [97, 113]);
   snowbank(tile, 94, 3);

@@ -1,21 +1,22 @@
 // The fountain before the cloister, whose falls turn to icicles in winter.
-import { outlined } from '../../../figures/ink';
 import { glow, type Colour } from '../../../pixels/colour';
 import { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
+import { outlined } from '../../terrain/carving';
 import { contactShade } from '../../terrain/daylight';
 import { flipbook, rowsOf } from '../../terrain/drawing';
+import { castLight, ELECTRIC } from '../../terrain/lampLight';
 import { UNFROZEN } from '../../terrain/movers';
 import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { joinery } from './stonework';
+import { COPPER, joinery } from './stonework';
 
 export const FOUNTAIN = { x: 160, foot: 89 };
 
 const TIERS = rowsOf(`
   ..........s..........
   .........Ssl.........
-  .....SsllllllllL.....
+  .....Sslllllllll.....
   ......DSSsssll.......
   ........DSsl.........
   .........Ssl.........
@@ -81,11 +82,19 @@ export function fountain(tile: Tile): void {
   for (const joint of [8, 16, 26, 34]) basin.rect(joint, 21, 1, 4, stone.D!);
   basin.oval(21, 18, 20, 4, stone.s!).oval(23, 18, 18, 4, isRunning ? stone.l! : SNOW.light);
   basin.oval(21, 17, 17, 2, depths!).oval(21, 18, 16, 2, pool!);
-  basin.stamp(11, 1, TIERS, { ...stone, L: stone.l!, w: pool! });
+  basin.stamp(11, 1, TIERS, {
+    l: COPPER.light,
+    s: COPPER.base,
+    S: COPPER.shade,
+    D: COPPER.deep,
+    w: pool!,
+  });
   contactShade(tile, x - 2, foot - 2, 21);
-  tile.draw(x - 21, foot - 27, outlined(basin));
+  tile.draw(x - 22, foot - 28, outlined(basin));
   if (isRunning) tile.stamp(x - 13, foot - 29, FALLS, foam);
   else tile.stamp(x - 10, foot - 17, ICICLES, foam);
+  if (tile.night)
+    castLight(tile, { x, y: foot - 13, radiusX: 26, radiusY: 18, strength: 0.7, glare: ELECTRIC });
 }
 
 export const fountainSpray: Mover = {

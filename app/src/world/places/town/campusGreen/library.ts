@@ -109,7 +109,8 @@ export function library(tile: Tile, x: number): void {
   const hall = tile.night ? { k: LAMP, n: AMBER } : { k: 0x8c4838, n: 0x5c2c34 };
   stand(tile, x - 7, HALL_FOOT + 1, PORCH, { ...joinery(false), ...hall });
   if (!tile.night) return;
-  spillOfLight(tile, { x: x - 3, width: 7, sill: HALL_FOOT, rows: [HALL_FOOT + 2, 90] });
+  spillOfLight(tile, { x: x - 3, width: 7, sill: HALL_FOOT, rows: [HALL_FOOT + 2, 90], slant: 0 });
+  castLight(tile, { x, y: 62, radiusX: 26, radiusY: 22, strength: 0.4 });
   castLight(tile, { x: x + 3, y: 24, radiusX: 18, radiusY: 14, strength: 0.6, glare: COLD });
 }
 

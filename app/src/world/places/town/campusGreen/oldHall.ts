@@ -79,9 +79,11 @@ const ARMS = `
   ..ynnny..
   ...yyy...`;
 
+const DORMER = '...r... ..Rsr.. .Rsslr. RRsdlrr .Rsgl.. .Rsgl..';
+
 function paintRange(tile: Tile): void {
   const [x, width, slate] = [40, 78, roofing(tile, SLATE)];
-  for (const stack of [57, 98]) {
+  for (const stack of [51, 102]) {
     stand(tile, stack, 38, 'S.l.. SslSl .bBB. .bBB. .bBB. .bBB. bbBBB', {
       ...joinery(false),
       b: BRICK.shade,
@@ -100,11 +102,17 @@ function paintRange(tile: Tile): void {
     for (let column = row * 2; row % 3 === 1 && column < width; column += 7)
       tile.rect(x + column, EAVES - 10 + row, 3, 1, tones.light);
   }
+  for (const dormer of [58, 95])
+    stand(tile, dormer, EAVES - 3, DORMER, {
+      ...joinery(tile.night),
+      r: slate.light,
+      R: SLATE.deep,
+    });
   brickwork(tile, x, EAVES, width, HALL_FOOT - 1);
   tile.rect(x, EAVES, width, 1, LIMESTONE.base);
   for (const bay of [55, 62, 92, 99]) {
-    casement(tile, bay, 51, bay === 99 ? 'study' : 'lancet', bay === 55 || bay === 99);
-    casement(tile, bay, 61, 'lancet', bay === 62 || bay === 92);
+    casement(tile, bay, 51, bay === 99 ? 'study' : 'lancet', bay !== 62);
+    casement(tile, bay, 61, 'lancet', bay !== 99);
   }
   shade(tile, x, EAVES + 1, width, 2);
 }
@@ -121,11 +129,12 @@ function paintWing(tile: Tile, x: number): void {
     BRICK.shade,
   ]);
   brickwork(tile, x, EAVES, width, HALL_FOOT + 1);
-  corners(tile, x, EAVES, width, HALL_FOOT + 1);
+  tile.rect(x + width - 1, EAVES, 1, 23, BRICK.light);
+  shade(tile, x + 1, 53, 2, 18);
+  if (tile.night) castLight(tile, { x: x + 10, y: 60, radiusX: 20, radiusY: 24, strength: 0.4 });
   tile
     .rect(x + 9, 31, 2, 3, coping)
     .stamp(x + 8, 41, rowsOf('.sl. sGgl sggl .sl.'), joinery(tile.night));
-  shade(tile, x + 1, 53, 2, 18);
   casement(tile, x + 3, 50, 'bay');
 }
 
@@ -167,9 +176,15 @@ function paintTower(tile: Tile): void {
       };
   stand(tile, GATE - 7, HALL_FOOT, GATEWAY, { ...joinery(false), ...beyond });
   if (!tile.night) return;
-  castLight(tile, { x: GATE, y: 28, radiusX: 20, radiusY: 30, strength: 0.8 });
-  castLight(tile, { x: GATE, y: 66, radiusX: 22, radiusY: 18, strength: 0.4 });
-  spillOfLight(tile, { x: GATE - 4, width: 9, sill: HALL_FOOT, rows: [HALL_FOOT + 1, 96] });
+  castLight(tile, { x: GATE, y: 28, radiusX: 20, radiusY: 32, strength: 0.95 });
+  castLight(tile, { x: GATE, y: 66, radiusX: 22, radiusY: 22, strength: 0.5 });
+  spillOfLight(tile, {
+    x: GATE - 4,
+    width: 9,
+    sill: HALL_FOOT,
+    rows: [HALL_FOOT + 1, 96],
+    slant: 0,
+  });
 }
 
 export function oldHall(tile: Tile): void {

@@ -1,11 +1,11 @@
 // The lawn before the halls, with its paths and beds.
 import type { Season } from '@core/seasons';
 import { mix, type Colour } from '../../../pixels/colour';
-import { bush, leafyTree } from '../../terrain/broadleaves';
+import { leafyTree } from '../../terrain/broadleaves';
 import { shade } from '../../terrain/daylight';
 import { stand } from '../../terrain/drawing';
 import { GRASS } from '../../terrain/ground';
-import { spillOfLight } from '../../terrain/lampLight';
+import { FIRELIGHT, spillOfLight } from '../../terrain/lampLight';
 import { isWinter, litter, SNOW, tinted, turf } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { groundShadow } from '../grounds';
@@ -24,9 +24,10 @@ const LIBRARY = 214;
 function drive(tile: Tile, x: number, narrowest: number, gravel: Colour): void {
   for (let y = HALL_FOOT; y < LAWN_FOOT; y++) {
     const half = narrowest + Math.round((y - HALL_FOOT) * 0.25);
-    const isJoint = [2, 5, 9, 14, 20].includes(y - HALL_FOOT);
     tile.rect(x - half - 1, y, half * 2 + 3, 1, isWinter(tile) ? SNOW.light : LIMESTONE.light);
-    tile.rect(x - half, y, half * 2 + 1, 1, isJoint ? mix(gravel, PATH.deep, 0.18) : gravel);
+    tile.rect(x - half, y, half * 2 + 1, 1, gravel);
+    for (let out = (y * 5) % 9; y % 3 === 0 && out < half * 2 - 3; out += 9)
+      tile.rect(x - half + out, y, 4, 1, mix(gravel, PATH.deep, 0.14));
   }
 }
 
@@ -50,7 +51,14 @@ function paintLawn(tile: Tile): void {
   shade(tile, 126, HALL_FOOT - 1, 66, 2);
   if (!tile.night) return;
   for (const x of [37, 110])
-    spillOfLight(tile, { x, width: 12, sill: HALL_FOOT, rows: [HALL_FOOT + 2, 86], barred: true });
+    spillOfLight(tile, {
+      x,
+      width: 12,
+      sill: HALL_FOOT,
+      rows: [HALL_FOOT + 2, 86],
+      barred: true,
+      glare: FIRELIGHT,
+    });
 }
 
 const BLOOMS: Record<Season, readonly [Colour, Colour]> = {
@@ -92,7 +100,6 @@ export function paintQuad(tile: Tile): void {
   cloister(tile, 125, 8);
   oldHall(tile);
   library(tile, LIBRARY);
-  for (const x of [131, 190, 239]) bush(tile, x, HALL_FOOT + 2, 5);
   for (const x of [52, 88]) flowerBed(tile, x);
   fountain(tile);
   if (!isWinter(tile))
@@ -103,6 +110,6 @@ export function paintQuad(tile: Tile): void {
   groundShadow(tile, 228, 87, 19, 2);
   if (isWinter(tile)) bench(tile, 228, 88);
   else stand(tile, 228, 87, BICYCLE, { k: IRON, t: MAROON, s: LIMESTONE.light, d: 0xc08848 });
-  LAWN_EVENTS[tile.season](tile, 107, 90);
-  resident(tile, 203, 91, { look: 'ginger', pose: 'books' });
+  LAWN_EVENTS[tile.season](tile, 104, 91);
+  resident(tile, 213, 93, { look: 'ginger', pose: 'books' });
 }

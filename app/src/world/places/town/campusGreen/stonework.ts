@@ -1,9 +1,8 @@
 // The campus's materials, and the windows and creeper that its halls share.
-import { between, seededRandom } from '@core/random';
 import type { Season } from '@core/seasons';
 import { glow, mix, type Ramp } from '../../../pixels/colour';
 import type { Palette } from '../../../pixels/Pixels';
-import { rowsOf } from '../../terrain/drawing';
+import { rowsOf, sprite } from '../../terrain/drawing';
 import { LAMP_CORE } from '../../terrain/lights';
 import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
@@ -38,8 +37,8 @@ export const joinery = (isLit: boolean): Palette => ({
 });
 
 const WINDOWS = {
-  lancet: '.sll. .ddd. .Ggg. .ggg. .sss. .ggg. .ggg. sllll',
-  study: '.sll. .ddd. .Ggg. .gpg. .gpg. .ppp. .ppp. sllll',
+  lancet: '.sll. Sdddl SGggl Sgggl Ssssl Sgggl Sgggl sllll',
+  study: '.sll. Sdddl SGggl Sgpgl Sgpgl Spppl Spppl sllll',
   bay: `
     .llllllllllll.
     SSssssssssslll
@@ -85,10 +84,12 @@ export function brickwork(tile: Tile, x: number, top: number, width: number, foo
   tile.rect(x, foot - 2, width, 2, LIMESTONE.shade).rect(x, foot - 3, width, 1, LIMESTONE.base);
 }
 
-/** The shaded and the sunny corner of a wall. */
+/** The stone piers at both corners of a wall. */
 export function corners(tile: Tile, x: number, top: number, width: number, foot: number): void {
   const height = foot - top - 3;
-  tile.rect(x, top, 1, height, BRICK.shade).rect(x + width - 1, top, 1, height, BRICK.light);
+  tile.rect(x, top, 2, height, LIMESTONE.base).rect(x, top, 1, height, LIMESTONE.shade);
+  tile.rect(x + width - 2, top, 2, height, LIMESTONE.light);
+  tile.rect(x + width - 3, top, 1, height, BRICK.shade);
 }
 
 export function stringCourse(tile: Tile, x: number, y: number, width: number): void {
@@ -103,17 +104,38 @@ const CREEPER: Record<Season, Palette> = {
   winter: { l: SNOW.light, b: 0x3c7058, s: 0x244c48 },
 };
 
+const VINE = `
+  ..bl.bll.......
+  .sbbsbbbl.bl...
+  ssbbbbsbbsbbl..
+  .sbllbbs.ssb.bl
+  ssbbbbs...s..sb
+  .ssbs.s......s.
+  ..sbl..........
+  .sbbbl.........
+  ..sbb..........
+  ..ss...........
+  ...sl..........
+  ..sbbl.........
+  .ssbbbl........
+  ..sbsb.........
+  .bls...........
+  sbbbl..........
+  ssbb...........
+  .ssbl..........
+  ..sbbl.........
+  .bsbbbl........
+  sbbsbb.........
+  ssbbsbl........
+  .ssbbbbl.......
+  sssssbbb.......`;
+
 /** Wisteria in spring, then ivy: it climbs a corner, and spreads to one `side` along the eaves. */
 export function creeper(tile: Tile, x: number, side: 1 | -1): void {
-  const random = seededRandom(x);
-  const spray = (left: number, y: number): void => {
-    tile.stamp(
-      left + between(random, -2, -1),
-      y,
-      ['.bl.', 'sbbl', 'ssb.', '.s..'],
-      CREEPER[tile.season],
-    );
-  };
-  for (let up = 3; up < 27; up += 2) spray(x, HALL_FOOT - up);
-  for (let out = 2; out < 9; out += 2) spray(x + side * out, HALL_FOOT - 26);
+  const vine = sprite(VINE, CREEPER[tile.season]);
+  tile.draw(
+    side > 0 ? x - 3 : x - vine.width + 4,
+    HALL_FOOT - 27,
+    side > 0 ? vine : vine.mirrored(),
+  );
 }

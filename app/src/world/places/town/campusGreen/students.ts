@@ -1,18 +1,16 @@
 // What the students do on the lawn in each season.
 import type { Season } from '@core/seasons';
-import { outlined } from '../../../figures/ink';
 import { sprite } from '../../terrain/drawing';
-import { under } from '../../terrain/lights';
 import { GINKGO, MAPLE, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { groundShadow } from '../grounds';
+import { groundShadow, standOutlined } from '../grounds';
 import { byWindowLight } from '../street';
 import { resident } from '../townsfolk';
 import { GILT, MAROON } from './stonework';
 
 const COLOURS = {
-  k: 0x343058,
-  K: 0x504c84,
+  k: 0x343c80,
+  K: 0x4860c0,
   y: GILT,
   m: MAROON,
   n: 0x3c78c8,
@@ -26,45 +24,37 @@ const COLOURS = {
   d: MAPLE.deep,
 };
 
-const BOOK_PILE = '......... ..nnnnn.. ..nwwww.. .mmmmmm.. .wwwwwm.. ..yyyyyy. ..ywwwww. .........';
-
-const TOSSED_CAP =
-  '........... ......KKK.. ...KKKKKKK. .kkKKKkk.y. ...kkkkk.y. ...kkk..... ...........';
+const BOOK_PILE = '.nnnnn. .nwwww. mmmmmm. wwwwwm. .yyyyyy .ywwwww';
 
 const LEAF_PILE = `
-  .....................
-  ......o..ll..l.l.....
-  ....Oooolllooollo....
-  ...OOoollooooollll...
-  ..OOOOoooOOolloooll..
-  ..dOOooOOOooooOoooo..
-  .ddOOOOOdOOOooOOOool.
-  .dddddOddddOOOOdOOOO.
-  .....................`;
+  .....o..ll..l.l....
+  ...Oooolllooollo...
+  ..OOoollooooollll..
+  .OOOOoooOOolloooll.
+  .dOOooOOOooooOoooo.
+  ddOOOOOdOOOooOOOool
+  dddddOddddOOOOdOOOO`;
 
 const SNOW_SCHOLAR = `
-  ...............
-  .....KKKKK.....
-  ...kkkKKKKKK...
-  .....kkkkk.y...
-  ....sswwwwwy...
-  ....skwwkww....
-  ..oooowwwww....
-  ....sswwwww....
-  .....sswww.....
-  ....mmymmym....
-  ...Ssswwwmmw...
-  ..Sssswkwyyww..
-  ..Ssswwwwmmww..
-  ..Ssswwkwwwww..
-  ..SSsswwwwwww..
-  ..SSssswwwwws..
-  ...SSSssssss...
-  ...............`;
+  ....KKKKK....
+  ..kkkKKKKKK..
+  ....kkkkk.y..
+  ...sswwwwwy..
+  ...skwwkww...
+  .oooowwwww...
+  ...sswwwww...
+  ....sswww....
+  ...mmymmym...
+  ..Ssswwwmmw..
+  .Sssswkwyyww.
+  .Ssswwwwmmww.
+  .Ssswwkwwwww.
+  .SSsswwwwwww.
+  .SSssswwwwws.
+  ..SSSssssss..`;
 
 function prop(tile: Tile, x: number, foot: number, drawing: string): void {
-  const picture = under(byWindowLight, tile.night, outlined(sprite(drawing, COLOURS)));
-  tile.draw(x - (picture.width >> 1), foot - picture.height + 1, picture);
+  standOutlined(tile, x, foot, sprite(drawing, COLOURS), byWindowLight);
 }
 
 /** Reading on the grass, graduation, a leap into the leaves, then a snowman with a degree. */
@@ -77,13 +67,12 @@ export const LAWN_EVENTS: Record<Season, (tile: Tile, x: number, foot: number) =
   },
   summer: (tile, x, foot) => {
     resident(tile, x - 7, foot + 1, { look: 'graduate', pose: 'gown' });
-    resident(tile, x + 10, foot + 1, { look: 'blonde', pose: 'cheering', facesLeft: true });
-    prop(tile, x + 11, foot - 18, TOSSED_CAP);
+    resident(tile, x + 11, foot - 1, { look: 'fairGraduate', pose: 'cheering', facesLeft: true });
   },
   autumn: (tile, x, foot) => {
     resident(tile, x + 10, foot - 1, { look: 'dark', pose: 'waving', facesLeft: true });
-    prop(tile, x + 9, foot + 1, LEAF_PILE);
-    resident(tile, x - 8, foot + 1, { look: 'blonde', pose: 'books' });
+    prop(tile, x + 10, foot + 1, LEAF_PILE);
+    resident(tile, x - 9, foot + 2, { look: 'blonde', pose: 'books' });
   },
   winter: (tile, x, foot) => {
     groundShadow(tile, x + 4, foot, 10, 2);

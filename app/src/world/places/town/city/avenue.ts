@@ -12,7 +12,7 @@ import { IRON } from '../street';
 
 import { BRASS, BRICK, CREAM, OCHRE, RED, STREET_LEVEL, TEAL } from './facades';
 
-export const ASPHALT = 0x6c6c8c;
+export const ASPHALT = 0x807c98;
 const VANISHING = { x: 53, y: 64 };
 const HALF_WIDTH = 20;
 const HAZE = 0xc4d4f0;
@@ -82,17 +82,20 @@ function festoon(tile: Tile, y: number, reach: number): void {
   }
 }
 
-function festiveFir(tile: Tile, x: number, foot: number): void {
-  pine(tile, x, foot, 22, undefined, [0x6db35a, 0x246548]);
-  for (let bauble = 0; bauble < 11; bauble++) {
-    const down = 5 + Math.round(bauble * 1.3);
+function festiveFir(tile: Tile, x: number, foot: number, height: number): void {
+  pine(tile, x, foot, height, undefined, [0x6db35a, 0x246548]);
+  for (let down = 4; down < height - 2; down += 2)
     tile.dot(
-      x + Math.round(Math.sin(bauble * 2.3) * down * 0.24),
-      foot - 22 + down,
-      bauble % 2 ? LAMP : BEACON,
+      x + Math.round(Math.sin(down * 1.15) * down * 0.24),
+      foot - height + down,
+      down % 4 ? LAMP : BEACON,
     );
-  }
-  tile.stamp(x - 1, foot - 23, ['.x.', 'xxx', '.x.'], { x: LAMP });
+  tile.stamp(x - 1, foot - height - 1, ['.x.', 'xxx', '.x.'], { x: LAMP });
+}
+
+function streetTree(tile: Tile, x: number, foot: number, size: number): void {
+  tile.rect(x, foot - size * 2, 1, size * 2, IRON);
+  crown(tile, x, foot - size * 2 - 2, size, size, undefined, 0);
 }
 
 export function avenue(tile: Tile): void {
@@ -117,16 +120,10 @@ export function avenue(tile: Tile): void {
   }
   for (const flank of SUNNY_SIDE) paintFlank(tile, -1, flank);
   for (const flank of SHADY_SIDE) paintFlank(tile, 1, flank);
-  for (const [out, size] of [
-    [6, 2],
-    [10, 4],
-  ] as const)
-    for (const side of [-1, 1]) {
-      const [trunk, foot] = [x + side * out, y + out - 2];
-      tile.rect(trunk, foot - size * 2, 1, size * 2, IRON);
-      crown(tile, trunk, foot - size * 2 - 2, size, size, undefined, 0);
-    }
-  if (isWinter(tile)) festiveFir(tile, x, y + 7);
+  for (const side of [-1, 1]) {
+    if (isWinter(tile)) festiveFir(tile, x + side * 12, y + 9, 19);
+    else for (const out of [6, 11]) streetTree(tile, x + side * out, y + out - 2, out >> 1);
+  }
   if (tile.night) castLight(tile, { x, y: y - 2, radiusX: 24, radiusY: 20, strength: 0.6 });
   festoon(tile, 38, 19);
 }

@@ -92,7 +92,7 @@ const COFFEE_SIGN = `
 
 function fascia(tile: Tile, x: number, width: number, name: string, paint: Ramp): void {
   tile.rect(x, 55, width, 8, paint.deep).rect(x - 1, 54, width + 2, 1, roofing(tile, paint).light);
-  letter(tile, x + (width >> 1) + 1, 56, name, tile.night ? LAMP : BRASS);
+  letter(tile, x + (width >> 1), 56, name, tile.night ? LAMP : BRASS);
 }
 
 function fireEscape(tile: Tile, x: number, floors: readonly number[]): void {
@@ -127,7 +127,7 @@ export function tenement(tile: Tile): void {
   sash(tile, 22, 42, { room: 'cat', isHome: true });
   fireEscape(tile, -2, [39, 51]);
   shop(tile, x, width, TEAL, BOOKS);
-  fascia(tile, x, width, 'BOOKS', TEAL);
+  fascia(tile, x + 2, width - 2, 'BOOKS', TEAL);
   if (tile.night) shopLight(tile, x, width);
 }
 
@@ -183,17 +183,19 @@ export function hotel(tile: Tile): void {
   frontage(tile, x, top, width, LILAC);
   for (const left of [x - 1, x + width - 5]) tile.rect(left, top, 6, 1, CREAM.light);
   tile
-    .oval(x + 19, top - 4, 3, 3, CREAM.light)
-    .oval(x + 19, top - 4, 2, 2, tile.night ? LAMP : 0x4870a4);
+    .oval(x + 19, top - 4, 4, 4, LILAC.deep)
+    .oval(x + 19, top - 4, 3, 3, tile.night ? LAMP : CREAM.light);
+  tile.rect(x + 19, top - 6, 1, 3, IRON).rect(x + 19, top - 4, 2, 1, IRON);
   for (const y of [32, 43])
     for (const bay of [6, 17, 28])
       sash(tile, x + bay, y, {
         room: (bay + y) % 3 ? 'blind' : 'bare',
-        isHome: (bay + y) % 4 > 1,
+        isHome: (bay + y) % 4 > 0,
         hasBox: y > 40,
       });
   shop(tile, x, width, SLATE, LOAVES);
   fascia(tile, x, width, 'BAKERY', SLATE);
+  awning(tile, tile.night, x, 62, width - 9, 4, 0xf078a0);
   for (let row = 0; row < 30; row++)
     shade(tile, x + width - Math.min(9, row + 1), top - 2 + row, Math.min(9, row + 1));
   if (tile.night)

@@ -37,6 +37,8 @@ const SMALL_TOWERS: Tower[] = [
   { x: 232, top: 11, width: 9, wall: 0x8f9cd0, crown: 'spire' },
 ];
 
+const FILM_FANS = { spring: 'bun', summer: 'blonde', autumn: 'ginger', winter: 'blonde' } as const;
+
 function paintRoad(tile: Tile): void {
   const kerb = STREET_LEVEL + 3;
   tile.rect(0, STREET_LEVEL, tile.width, 3, isWinter(tile) ? SNOW.base : SLABS.base);
@@ -45,19 +47,24 @@ function paintRoad(tile: Tile): void {
     tile
       .rect(0, y, tile.width, 1, mix(ASPHALT, CREAM.light, 0.2))
       .rect(0, y + 1, tile.width, 1, IRON_LIGHT);
-  groundShadow(tile, 73, STREET_LEVEL, 92, 2);
-  groundShadow(tile, 211, STREET_LEVEL, 78, 2);
+}
+
+/** The houses shade the road, and the sun comes through the gaps between them. */
+function shadeRoad(tile: Tile): void {
+  groundShadow(tile, 73, STREET_LEVEL, 92, 8);
+  groundShadow(tile, 211, STREET_LEVEL, 78, 8);
 }
 
 function paintStreet(tile: Tile): void {
   paintRoad(tile);
   avenue(tile);
+  shadeRoad(tile);
   metro(tile);
   hotel(tile);
   tenement(tile);
   cafe(tile);
   cinema(tile);
-  resident(tile, 87, 79, { look: 'blonde', pose: 'popcorn' });
+  resident(tile, 87, 79, { look: FILM_FANS[tile.season], pose: 'popcorn' });
   resident(tile, 108, 79, { look: 'usher', pose: 'waving', facesLeft: true });
 }
 

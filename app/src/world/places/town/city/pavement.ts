@@ -1,7 +1,7 @@
 // The near side of the street. Scenes are played anywhere along it, so only its lamps stand up.
 import type { Random } from '@core/random';
 import type { Season } from '@core/seasons';
-import { mix, type Ramp } from '../../../pixels/colour';
+import { glow, mix, type Ramp } from '../../../pixels/colour';
 import { rowsOf } from '../../terrain/drawing';
 import { castLight, NEON } from '../../terrain/lampLight';
 import { GINKGO, isWinter, MAPLE, SNOW, snowbank } from '../../terrain/seasonal';
@@ -10,17 +10,18 @@ import { flagstones, groundShadow, hedgeFringe } from '../grounds';
 import { lampPost } from '../street';
 
 import { CREAM } from './facades';
+import { NEON_BLUE, NEON_PINK } from './signs';
 
 export const SLABS: Ramp = { light: 0xf4e0c4, base: 0xe4c8ac, shade: 0xc4a49c, deep: 0x8c7088 };
 const KERB = 90;
 
 const PUDDLE = rowsOf(`
   ......dddddddddd...........
-  ..ddddbbbbbbbbbbddddd......
-  ddbbbbbwwwwwbbbbbbbbbdddd..
-  .lbbbbbbbbbbbbppppbbbbbbbb.
-  ...llllbbbbbbbbbbbbwwwbbl..
-  .......llllllllbbbbbblll...
+  ..ddddBBBBBBBBBBddddd......
+  ddBBBBBWWWWWBBBBBBBBBdddd..
+  .lBBBBBBBBBBBBPPPPBBBBBBBB.
+  ...llllBBBBBBBBBBBBWWWBBl..
+  .......llllllllBBBBBBlll...
   ...............llllll......`);
 
 const HOPSCOTCH = rowsOf(`
@@ -60,6 +61,9 @@ function markGround(tile: Tile): void {
     b: 0x90b8e8,
     w: 0xf8f8ff,
     p: 0xf8a0c0,
+    ...(tile.night
+      ? { B: glow(0x282c68), W: NEON_BLUE, P: NEON_PINK }
+      : { B: 0x90b8e8, W: 0xe8f4ff, P: 0xb8d8f8 }),
     y: GINKGO.light,
     o: MAPLE.base,
     r: MAPLE.shade,
