@@ -1,4 +1,4 @@
-import type { Ramp } from '../../pixels/colour';
+import { mix, type Ramp } from '../../pixels/colour';
 import { inShade } from '../terrain/daylight';
 import { relight } from '../terrain/lights';
 import type { Tile } from '../Tile';
@@ -7,5 +7,6 @@ import type { Tile } from '../Tile';
 export function warmShadows(tile: Tile, { light, base, shade, deep }: Ramp): void {
   if (tile.night) return;
   const cold = [light, base, shade].map(inShade);
-  relight(tile, (colour) => (cold.includes(colour) ? deep : colour));
+  const warm = mix(shade, deep, 0.5);
+  relight(tile, (colour) => (cold.includes(colour) ? warm : colour));
 }

@@ -4,7 +4,7 @@ import { Pixels, type Palette } from '../../../pixels/Pixels';
 import type { Layer, Place } from '../../place';
 import { carve, edged, outlined, standUp } from '../../terrain/carving';
 import { sprite, stand } from '../../terrain/drawing';
-import { castLight, halo, spillOfLight } from '../../terrain/lampLight';
+import { castLight, halo, patchOfLight, spillOfLight } from '../../terrain/lampLight';
 import { streaks } from '../../terrain/land';
 import { stringLights, wallGlow } from '../../terrain/lights';
 import { birds } from '../../terrain/movers';
@@ -20,7 +20,7 @@ import { palm, palmShadow, type Palm } from './palms';
 import {
   BAR,
   beachPalette,
-  DECKCHAIR,
+  BUCKET,
   FISHING_BOAT,
   HUT,
   LANTERN_POST,
@@ -77,9 +77,9 @@ function visitors(season: Season, palette: Palette): Visitor[] {
       ];
     case 'summer':
       return [
-        [82, 92, outlined(carve(SANDCASTLE, palette), palette.j, 0.8)],
-        [65, 94, sprite(CRAB, palette)],
-        [18, 94, carve(DECKCHAIR, palette)],
+        [80, 93, outlined(carve(SANDCASTLE, palette), palette.j, 0.8)],
+        [24, 95, sprite(CRAB, palette)],
+        [70, 94, outlined(sprite(BUCKET, palette))],
       ];
     case 'autumn': {
       const boat = edged(carve(FISHING_BOAT, palette), palette.K!);
@@ -169,8 +169,8 @@ const stage: Layer[] = [
       warmShadows(tile, sand);
       if (!night) return;
       halo(tile, 115, 73, 10);
-      castLight(tile, { x: 104, y: 91, radiusX: 64, radiusY: 20, strength: 0.6, air: 0.2 });
-      spillOfLight(tile, { x: 100, width: 16, sill: 86, rows: [86, 106], slant: -0.9 });
+      castLight(tile, { x: 108, y: 84, radiusX: 56, radiusY: 26, strength: 0.55, air: 0.2 });
+      patchOfLight(tile, { x: 108, ground: 97, reach: 24, housing: 'globe' });
     },
   },
 ];

@@ -133,7 +133,7 @@ export function smallLighthouseRock(tile: Tile, x: number, foot: number): void {
   tile.draw(x + 11, foot - 19, nightCoat(picture, tile.night));
 }
 
-const BEAM = [0xfffce8, 0xfff0b0, 0xe0d4b0, 0xa8a8b8, 0x7880b0, 0x505c9c, 0x38447c].map(glow);
+const BEAM = [0xfffce8, 0xfff0b0, 0xe0d4b0, 0xa8a8b8, 0x7880b0, 0x505c9c, 0x303c74].map(glow);
 
 /** A wedge of light from a lamp at `x`, `y`, which shortens as it swings toward the eye or away. */
 export function beam(x: number, y: number, length: number): Mover {
@@ -150,11 +150,9 @@ export function beam(x: number, y: number, length: number): Mover {
         for (let row = -spread; row <= spread; row++) {
           const start = Math.max(2, ((Math.abs(row) - 1.5) / (spread - 1)) * reach);
           // The heart of the beam carries farthest.
-          const ray = 1 - Math.abs(row) / (spread * 2.2);
+          const ray = 1 - (row / spread) ** 2 * 0.4;
           for (let tone = BEAM.length - 1; tone >= 0; tone--) {
-            const end = Math.round(
-              ((reach * (tone + 1)) / BEAM.length) * (tone > 4 ? 1 : ray * 1.3),
-            );
+            const end = Math.round(((reach * (tone + 1.6)) / (BEAM.length + 0.6)) * ray);
             const left = swing < 0 ? length - end : length + Math.round(start);
             frame.rect(left, spread + row, end - Math.round(start), 1, BEAM[tone]!);
           }

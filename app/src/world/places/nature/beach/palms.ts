@@ -3,6 +3,7 @@ import type { Colour, Ramp } from '../../../pixels/colour';
 import { rowsOf } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import { moonlitLeaves } from '../../terrain/nightfall';
 import type { Tile } from '../../Tile';
 import { carve } from '../../terrain/carving';
 
@@ -29,7 +30,9 @@ const NOTCHES = [0.55, 0.9, 1];
 const COCONUTS = rowsOf('.bl.bl. sbbsbbl dssdsb. .ddbl.. ..dsb.. ...d...');
 
 function crown(tile: Tile, x: number, y: number, length: number): void {
-  const { deep, shade, base, light } = FRONDS[tile.season];
+  const { deep, shade, base, light } = tile.night
+    ? moonlitLeaves(FRONDS[tile.season])
+    : FRONDS[tile.season];
   const ladder = [deep, shade, base, light];
   for (const [across, down, arch, tier] of CROWN) {
     const steps = Math.round(length * Math.abs(across));

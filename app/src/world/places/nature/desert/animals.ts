@@ -1,109 +1,130 @@
+import { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
+import { outlined } from '../../terrain/carving';
 import { flipbook, paintFrames, sprite } from '../../terrain/drawing';
+import { nightCoat } from '../nightCoats';
 import { desertPalette } from './homes';
 
-const BURRO_HEAD = `
-  ...N..N...|.N....N...
-  ...Nn.Nn..|.NNn..Nn..
-  ...Nn.Nn..|..NNn.Nn..
-  ...NnkNn..|...NnkNn..
-  ...nnkkk..|...nnkkk..
-  ..nnnnnkk.|..nnnnnkk.
-  ..nknnnnkk|..nNnnnnkk
-  .nnnnnnnnk|.nnnnnnnnk
-  wwrnnnNnnn|wwrnnnNnnn
-  kwrnnNNnnn|kwrnnNNnnn
-  mwwrN.Nnnn|mwwrN.Nnnn`;
+const INK = 0x38243c;
+
+const BURRO_EARS = `
+  ....k...k....|.........k...
+  ....Nn..nM...|kNn.....nM...
+  ....Nm..nm...|.NNmn...nm...
+  ....Nm..nm...|..NNmn..nm...
+  ....NNkknn...|....NNkknn...`;
 
 const BURRO = `
-  ....rrrrrrr.......
-  NnnnyyyyyyynnnM...
-  NnnnTTwTwTTnnnnM..
-  NnnnrrrrrrrnnnnnN.
-  NNnnyyyyyyynnnnnN.
-  .NnnqqqqqqqnnnnN.N
-  .NNnwmwmwmwNnnnN.N
-  .Nn.N......NNnn..k
-  .Nn.N......N.Nn..k
-  .Nn.N......N.Nn...
-  .Nm.N......N.Nm...
-  .kk.k......k.kk...`;
+  ....nnkkkkk...................
+  ...nnnnnnMkk..................
+  ...nwknnnnMkk.................
+  ..nnkknnnnnMkk................
+  .nrnnnnnnnnnMk.rrrrrrr........
+  wwwrnnnnNnnnnnnyyyyyyyMMMM....
+  kwwrnnnNNnnnnnnTTwTwTTnnnnM...
+  wwwrNNNNNnnnnnnTwTwTwTnnnnnM..
+  .mmm...NNnnnnnnyyyyyyynnnnnnN.
+  ........NnnnnnnrrrrrrrnnnnnnN.
+  ........NNnnnnnqqqqqqqnnnnnn.N
+  .........NnnnNNwmwmwmwNnnnnn.N
+  .........NnnNNmmmmmmmNNNnnnn.k
+  .........Nnn.NN......NN.Nnn..k
+  .........Nnn.NN......NN.Nnn...
+  .........Nnn.NN......NN.Nnn...
+  .........mww.mm......mm.mww...
+  .........kkk.kk......kk.kkk...`;
 
 /** Waits by the house, and flicks an ear. */
 export const burro = (x: number, foot: number): Mover => ({
   x,
-  y: foot - 19,
+  y: foot - 24,
   frameMs: 600,
   alive: true,
   frames: (night) => {
-    const coat = { ...desertPalette(night), n: 0x94849c, N: 0x645470, M: 0xb8acbc };
-    const heads = flipbook(BURRO_HEAD, coat);
-    return paintFrames(4, 24, 20, (frame, step) => {
-      frame.draw(6, 8, sprite(BURRO, coat)).draw(0, 0, heads[step === 3 ? 1 : 0]!);
+    const coat = { ...desertPalette(night), n: 0xac98a4, N: 0x7c687c, M: 0xd8c8c8, k: INK };
+    const [alert, flicked] = flipbook(BURRO_EARS, coat).map((ears) => {
+      const body = new Pixels(30, 23).draw(0, 5, sprite(BURRO, coat)).draw(0, 0, ears);
+      return nightCoat(outlined(body, INK, 1), night);
     });
+    return [alert!, alert!, alert!, flicked!];
   },
 });
 
 const ROADRUNNER = `
-  ..........kk....|..........kk....
-  kk.........kkk..|...........kkk..
-  .kkk.......oTkyy|kkkk.......oTkyy
-  ...kko....owo...|..kkko....owo...
-  .....okokoow....|.....okokoow....
-  ......ooowww....|......ooowww....
-  .....k....k.....|.......kk.......
-  ...kk......kk...|.......k.k......`;
+  ..............o.o.......
+  oo.............oooo.....
+  Oooo...........oOOOO....
+  .wOooo.........rTwkOyyy.
+  ...wOoo.......oOwwww....
+  .....oooooOoooOOww......
+  ......oOowoOwoOwww......
+  .......ooooooOwww.......
+  .........wwwwww.........`;
+const ROADRUNNER_LEGS = `
+  ........k....k...|...........kk....
+  ......kk......k..|...........k.k...
+  .....k........kkk|..........kk.kk..`;
 
 export const roadrunner = (x: number, foot: number): Mover => ({
   x,
-  y: foot - 7,
+  y: foot - 12,
   frameMs: 140,
   drift: 22,
-  alive: true,
-  frames: (night) => (night ? [] : flipbook(ROADRUNNER, desertPalette(night))),
+  frames: (night) => {
+    if (night) return [];
+    const palette = { ...desertPalette(night), k: INK };
+    const body = outlined(sprite(ROADRUNNER, palette), INK, 1);
+    return flipbook(ROADRUNNER_LEGS, palette).map((legs) =>
+      new Pixels(body.width, 13).draw(0, 0, body).draw(1, 10, legs),
+    );
+  },
 });
 
 const TORTOISE = `
-  ....kooOO.......|....kooOO.......
-  ..koOOoOyOO.....|..koOOoOyOO.....
-  .kooooooooOO.cc.|.kooooooooOO....
-  .koOOoOOoOOoccck|.koOOoOOoOOo.cc.
-  kkkkkkkkkkkkcc..|kkkkkkkkkkkkccck
-  ..cc.....cc.....|...cc...cc......`;
+  ......OUUUU............
+  ....oOOoUyyUU..........
+  ...oOOOoOUUoUU.....cCC.
+  ..oooooooooooUU...ccCCC
+  .ooOOoOOUUoOUoUU..cwkcC
+  .oOOOoOOOUoOOoOU.cckkcc
+  .ooOooooOoooOooOccccccc
+  kkkkkkkkkkkkkkkkcccbb..
+  .oOoOOoOOoOUoOUecc.....
+  ..ecc.ee..ee.ecC.......
+  ..ecc.ee..ee.ecc.......`;
 
-/** Crosses the track in the heat of summer. */
-export const tortoise = (x: number, foot: number): Mover => ({
-  x,
-  y: foot - 5,
-  frameMs: 700,
-  drift: 1,
-  alive: true,
-  seasons: ['summer'],
-  frames: (night) => (night ? [] : flipbook(TORTOISE, desertPalette(night))),
-});
+export const tortoise = (night: boolean): Pixels =>
+  nightCoat(
+    outlined(sprite(TORTOISE, { ...desertPalette(night), C: 0xa0d070, e: 0x387850 })),
+    night,
+  );
 
 const COYOTE = `
-  ...........k.|.............
-  ..........Ow.|......o.o....
-  .........OOw.|......OoO....
-  ......o.OkOw.|......OOkOO..
-  .....ooOOOw..|......OOOwwwk
-  .......oOww..|......oOww...
-  ......ooOww..|......oOww...
-  .....ooOOOw..|.....ooOOww..
-  w...ooOOOOw..|....ooOOOOw..
-  Oo..oOOoOO...|....oOOoOO...
-  OOo.oOOo.O...|wOo.oOOo.O...
-  .OOoooOOwOw..|.OOoooOOwOw..`;
+  ..............k.|................
+  .............Ow.|.......O..O.....
+  ............OOw.|.......OOOO.....
+  ........O..OOw.w|.......oOOOO....
+  ........oOOkOww.|.......oOOkOOO..
+  .......ooOOOOw..|.......oOOOwwwk.
+  .........oOOww..|.......ooOww....
+  ........ooOOww..|.......ooOww....
+  .......ooOOOww..|......ooOOww....
+  w.....ooOOOOw...|.....ooOOOOw....
+  wO...ooOOoOOw...|....ooOOoOOw....
+  OOo..oOOOOoOw...|wOO.oOOOOoOw....
+  .OOoooOOOwoOww..|wwOOooOOOwoww...`;
 
 /** Comes out at night to howl. */
 export const coyote = (x: number, foot: number): Mover => ({
   x,
-  y: foot - 11,
+  y: foot - 13,
   frameMs: 2200,
-  alive: true,
   frames: (night) =>
-    night ? flipbook(COYOTE, { k: 0x30243c, o: 0xa07c70, O: 0xe8b888, w: 0xfffaf0 }) : [],
+    night
+      ? flipbook(COYOTE, { k: INK, o: 0x9c7c80, O: 0xdcb498, w: 0xfffaf0 }).map((frame) =>
+          nightCoat(outlined(frame, INK, 1), night),
+        )
+      : [],
 });
 
 /** A ball of twigs that rolls and hops along row `foot`. */

@@ -5,7 +5,7 @@ import { stand } from '../../terrain/drawing';
 import type { Tile } from '../../Tile';
 import { lettered } from '../../terrain/carving';
 
-export const CACTUS: Ramp = { light: 0xb0d868, base: 0x58a458, shade: 0x2c7458, deep: 0x1c484c };
+const CACTUS: Ramp = { light: 0xb0d868, base: 0x58a458, shade: 0x2c7458, deep: 0x1c484c };
 export const AGAVE: Ramp = { light: 0xa8e0c0, base: 0x54ac9c, shade: 0x30747c, deep: 0x24445c };
 
 /** Flowers in spring, then fruit that ripens through the summer and autumn. */
@@ -16,8 +16,8 @@ const TIPS: Record<Season, Palette> = {
   winter: {},
 };
 
-export function saguaro(tile: Tile, x: number, foot: number, height: number, tones = CACTUS): void {
-  const { light, base, shade, deep } = tones;
+export function saguaro(tile: Tile, x: number, foot: number, height: number): void {
+  const { light, base, shade, deep } = CACTUS;
   const isGiant = height > 34;
   const ribs = isGiant
     ? [deep, shade, deep, base, shade, light, base, light]
@@ -31,11 +31,11 @@ export function saguaro(tile: Tile, x: number, foot: number, height: number, ton
       : [base];
   const limb = (left: number, top: number, bottom: number, stripes: number[]): void => {
     stripes.forEach((colour, rib) => {
-      const rounded =
-        stripes.length > 2 && (rib === 0 || rib === stripes.length - 1)
-          ? stripes.length >> 2 || 1
-          : 0;
+      const fromEdge = Math.min(rib, stripes.length - 1 - rib);
+      const rounded = Math.max(0, Math.floor(stripes.length / 2.5) - fromEdge * 2);
       tile.rect(left + rib, top + rounded, 1, bottom - top - rounded, colour);
+      if (isGiant && colour === base)
+        for (let y = top + 3 + (rib & 2); y < bottom - 2; y += 5) tile.dot(left + rib, y, light);
     });
     if (isGiant && tile.season === 'spring')
       tile.stamp(

@@ -11,10 +11,11 @@ import { tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { blades } from '../blades';
 import { bonfire, hearth } from '../bonfire';
-import { carve, edged, lettered, standUp } from '../../terrain/carving';
+import { carve, edged, lettered, outlined, standUp } from '../../terrain/carving';
 import { warmShadows } from '../warmShadows';
 import { burro, coyote, roadrunner, tortoise, tumbleweed } from './animals';
-import { AGAVE, CACTUS, pricklyPear, saguaro } from './cacti';
+import { fiesta } from './balloons';
+import { AGAVE, pricklyPear, saguaro } from './cacti';
 import { CAMPER, desertPalette, luminarias, pueblo, SMALL_CAMPER, SMALL_PUEBLO } from './homes';
 import {
   ARCH,
@@ -26,7 +27,7 @@ import {
   RED_ROCK,
   sandstone,
 } from './rocks';
-import { desertFloor, dune, ledge, sandOf, scrub, superbloom, type Dune } from './sands';
+import { desertFloor, dune, ledge, sandOf, poppies, scrub, superbloom, type Dune } from './sands';
 
 const DUST = 0xf4d0c4;
 const DUNES: Dune[] = [
@@ -48,8 +49,8 @@ const distant = (tile: Tile, share: number): Ramp => tinted(RED_ROCK[tile.season
 function farMesas(tile: Tile, horizon: number, size: number): void {
   const mesa = carve(FAR_MESA, lettered(distant(tile, 0.72)), size);
   const top = horizon - mesa.height + 1;
-  for (const x of [-6, 166]) tile.draw(x, top, mesa);
-  tile.draw(76, top + 2, mesa.mirrored());
+  for (const x of [6, 180]) tile.draw(x, top, mesa);
+  tile.draw(122, top + 2, mesa.mirrored());
 }
 
 /** Stands a rock on row `foot`. */
@@ -75,9 +76,10 @@ const stage: Layer[] = [
     speed: 0.125,
     paint: (tile, _night, random) => {
       farMesas(tile, 64, 1);
+      if (tile.season === 'autumn') fiesta(tile);
       bands(tile, random, [64, 74], [mix(DUST, 0xc4b4e4, 0.3), DUST]);
     },
-    passersBy: overhead(29, ['balloon', 'biplane', 'eagle'], 0x5a4058).map((flier) => ({
+    passersBy: overhead(24, ['balloon', 'biplane', 'eagle'], 0x5a4058).map((flier) => ({
       ...flier,
       x: flier.x + 36,
     })),
@@ -89,57 +91,50 @@ const stage: Layer[] = [
       bands(
         tile,
         random,
-        [69, 88],
+        [69, 94],
         [mix(sand.shade, DUST, 0.5), mix(sand.shade, sand.base, 0.4), sand.shade],
       );
-      rock(tile, BUTTE, 122, 71, 0.22);
-      rock(tile, SPIRES, 208, 71, 0.22);
+      rock(tile, BUTTE, 76, 70, 0.3, 0.86);
+      rock(tile, SPIRES, 200, 68, 0.3);
       haze(tile, [56, 72], DUST, 0.35);
-      tile.oval(34, 73, 38, 2, sand.deep);
-      rock(tile, ARCH, 5, 73, 0);
-      superbloom(tile, 9, [76, 78], 1);
+      tile.oval(46, 75, 38, 2, mix(sand.shade, sand.deep, 0.5));
+      rock(tile, ARCH, 17, 75, 0);
     },
-    movers: [coyote(41, 14)],
+    movers: [coyote(50, 15)],
   },
   {
     speed: 0.5,
     paint: (tile) => {
-      for (const drift of DUNES) dune(tile, drift, 90);
-      saguaro(tile, 250, 80, 13, tinted(CACTUS, DUST, 0.25));
+      for (const drift of DUNES) dune(tile, drift, 94);
+      superbloom(tile, [77, 92]);
     },
-    passersBy: [passerBy('rider', 130, 87), roadrunner(24, 85), passerBy('hare', 160, 87)],
+    passersBy: [passerBy('rider', 220, 90), roadrunner(228, 90), passerBy('hare', 216, 90)],
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
       const palette = desertPalette(night);
-      desertFloor(tile, random, 89, [100, 112]);
-      superbloom(tile, 11, [92, 97], 2);
+      desertFloor(tile, random, 92, [100, 112]);
       withShadow(tile, 96, () => {
-        saguaro(tile, 10, 96, 41);
-        saguaro(tile, 166, 96, 38);
-        pricklyPear(tile, 22, 96);
+        saguaro(tile, 14, 96, 38);
+        saguaro(tile, 177, 95, 40);
+        if (tile.season !== 'summer') pricklyPear(tile, 26, 96);
       });
-      pueblo(tile, 67, 95);
-      standUp(tile, 198, 95, edged(carve(CAMPER, palette), 0x444868));
-      hearth(tile, 187, 97);
+      if (tile.season === 'summer') standUp(tile, 18, 97, tortoise(night));
+      pueblo(tile, 70, 94);
+      standUp(tile, 204, 96, outlined(carve(CAMPER, palette), 0x34304c));
+      hearth(tile, 195, 95);
       warmShadows(tile, sandOf(tile));
       ledge(tile, 7);
       for (const x of [0, 96, 180])
         tile.draw(x, 110, carve(BOULDERS, lettered(RED_ROCK[tile.season])));
       for (const x of [27, 122, 214]) blades(tile, x, 120, 13, AGAVE, 4);
       for (const x of [72, 90, 152, 174, 244]) scrub(tile, x, 119, 8);
-      superbloom(tile, 7, [115, 117], 2);
-      stringLights(tile, night, 180, 64, 206, 69);
-      if (night) castLight(tile, { x: 218, y: 82, radiusX: 28, radiusY: 18, strength: 0.65 });
+      poppies(tile, [6, 62, 100, 140, 190, 228]);
+      stringLights(tile, night, 191, 59, 215, 67);
+      if (night) castLight(tile, { x: 218, y: 80, radiusX: 32, radiusY: 20, strength: 0.65 });
     },
-    movers: [
-      { ...smoke(85, 46, 16), seasons: ['winter'] },
-      bonfire(187, 97),
-      burro(129, 96),
-      tortoise(92, 109),
-      { ...tumbleweed(146, 109, 4), seasons: ['autumn'] },
-    ],
+    movers: [{ ...smoke(86, 62, 16), seasons: ['winter'] }, bonfire(195, 95), burro(133, 96)],
   },
 ];
 
@@ -160,6 +155,7 @@ const strip: Layer[] = [
       rock(tile, BUTTE, 116, 32, 0.15, 0.5);
       rock(tile, SPIRES, 204, 32, 0.15, 0.5);
       for (const drift of SMALL_DUNES) dune(tile, drift, 37);
+      superbloom(tile, [33, 38]);
     },
   },
   {
@@ -167,7 +163,6 @@ const strip: Layer[] = [
     paint: (tile, night, random) => {
       const palette = desertPalette(night);
       desertFloor(tile, random, 36, [39, 43]);
-      superbloom(tile, 10, [36, 37], 1);
       for (const x of [22, 92, 134, 220]) scrub(tile, x, 38, 4);
       standUp(tile, 62, 37, edged(sprite(SMALL_PUEBLO, palette), 0x80403c));
       standUp(tile, 176, 37, sprite(SMALL_CAMPER, palette));
@@ -187,4 +182,4 @@ const strip: Layer[] = [
   },
 ];
 
-export const desert: Place = { stage, strip, previewX: 0 };
+export const desert: Place = { stage, strip, previewX: 4 };

@@ -1,18 +1,20 @@
 // The clay house and the camper.
 import { glow } from '../../../pixels/colour';
 import type { Palette } from '../../../pixels/Pixels';
-import { stand } from '../../terrain/drawing';
+import { withShadow } from '../../terrain/daylight';
+import { sprite, stand } from '../../terrain/drawing';
 import { castLight, halo, spillOfLight } from '../../terrain/lampLight';
 import { glass, LAMP, LAMP_CORE } from '../../terrain/lights';
 import { isWinter } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { carve, edged, standUp } from '../../terrain/carving';
+import { carve, outlined } from '../../terrain/carving';
+import { nightCoat } from '../nightCoats';
 
 export const desertPalette = (night: boolean): Palette => ({
-  l: 0xfff0d0,
-  b: 0xf8d0a4,
-  B: 0xe8ac84,
-  s: 0xb87c80,
+  l: 0xfffcec,
+  b: 0xfde8c4,
+  B: 0xe8b48c,
+  s: 0xc8949c,
   d: 0x885870,
   k: 0x50303c,
   o: 0x844c38,
@@ -20,13 +22,15 @@ export const desertPalette = (night: boolean): Palette => ({
   c: 0x58a458,
   T: 0x2cb4c8,
   t: 0x1c7090,
-  // Door and frames keep their blue under the lantern.
-  D: night ? glow(0x2c8c98) : 0x2cb4c8,
-  E: night ? glow(0x1c5c74) : 0x1c7090,
+  // The door, whose panels are of glass.
+  J: night ? glow(0x184478) : 0x2cb4c8,
+  K: night ? LAMP : 0x1c88a4,
+  E: night ? glow(0x184478) : 0x1c7090,
   r: 0xe0402c,
   q: 0x982838,
   y: 0xffc83c,
-  u: 0xd87040,
+  u: 0xe07c40,
+  U: 0xffb068,
   w: 0xfffaf0,
   m: 0xd4dcec,
   n: 0x9ca4c4,
@@ -36,58 +40,51 @@ export const desertPalette = (night: boolean): Palette => ({
 });
 
 const PUEBLO = `
-  56,50
-  s 13,28 13,10 15,8 22,6 22,28
-  b 21,28 21,7 23,5 29,5 30,3 39,3 40,5 46,5 48,7 49,28
-  l/ 23,5 29,5 30,3 38,3 40,5 45,5 47,7 48,24
-  s# 16,2 4,6
-  b# 18,2 2,5
-  d# 15,1 6,1
-  B 21,24 49,24 49,28 21,28
-  s 0,50 1,30 3,28 10,25 10,50
-  d 0,50 0,47 10,46 10,50
-  b 9,50 9,27 11,25 20,25 21,27 42,27 43,25 53,25 55,27 56,50
-  l/ 11,25 19,25 21,27 41,27 43,25 52,25 54,27 55,44
-  B 9,50 9,44 14,45 19,44 46,46 51,44 56,45 56,50
-  d# 9,49 47,1
-  s# 24,11 2,1 23,12 2,1 30,11 2,1 29,12 2,1 36,11 2,1 35,12 2,1 42,11 2,1 41,12 2,1 12,31 2,1 11,32 2,1 48,31 2,1 47,32 2,1
-  o# 25,9 2,2 31,9 2,2 37,9 2,2 43,9 2,2 13,29 2,2 49,29 2,2
-  o# 29,14 12,1
-  D# 30,15 10,8
-  E# 30,15 10,1
-  g# 31,16 3,6 36,16 3,6
-  G# 33,16 1,2 38,16 1,2
-  s# 29,23 11,1
-  s 19,33 44,33 44,40 40,49 19,49
-  d# 19,33 25,2
-  k# 26,35 10,14
-  D# 27,36 8,13
-  E# 27,36 8,1 29,42 1,7 32,42 1,7
-  g# 29,38 4,3
-  y# 33,43 1,1
-  o# 17,31 29,2 19,33 2,16 42,33 2,16 18,33 4,1 41,33 4,1
-  O# 17,31 29,1 20,34 1,15 43,34 1,15
-  k# 18,32 1,1 23,32 1,1 28,32 1,1 33,32 1,1 38,32 1,1 43,32 1,1
-  k# 38,35 1,2 37,37 3,1 37,41 3,1
-  g# 37,38 3,3
-  o# 46,35 8,1 11,35 7,1
-  D# 47,36 6,7 12,36 5,7
-  g# 48,37 4,5 13,37 3,5
-  G# 50,37 2,2 15,37 1,2
-  s# 46,43 7,1 11,43 6,1
-  d# 16,15 2,5
-  d# 4,35 2,6
-  B# 24,18 3,1 23,20 3,1 43,20 3,1 44,18 3,1`;
+  58,36
+  s# 14,6 5,5
+  b# 17,6 2,5
+  u# 14,5 5,1
+  s 0,36 1,16 3,13 10,10 10,36
+  d 0,36 0,33 10,32 10,36
+  d# 4,19 3,7
+  b 9,36 9,12 11,10 22,10 23,7 27,7 28,4 37,4 38,7 42,7 43,10 55,10 57,12 58,36
+  l/ 11,10 22,10 23,7 27,7 28,4 36,4 38,7 41,7 43,10 54,10 56,12 57,30
+  B 9,36 9,30 14,31 19,30 46,32 52,30 58,31 58,36
+  T 32,7 33,7 36,10 33,13 32,13 29,10
+  w# 32,9 1,2
+  s# 12,15 2,1 11,16 2,1 52,15 2,1 51,16 2,1
+  o# 13,13 2,2 53,13 2,2
+  s 20,19 46,19 46,25 44,35 20,35
+  d# 20,19 26,2
+  k# 27,21 11,14
+  J# 28,22 9,13
+  K# 29,23 3,5 33,23 3,5 29,30 3,4 33,30 3,4
+  k# 41,21 1,2 40,23 3,1 40,27 3,1
+  g# 40,24 3,3
+  o# 19,19 2,16 45,19 2,16 18,19 4,1 44,19 4,1
+  O# 20,20 1,15 46,20 1,15
+  u 19,14 47,14 49,19 17,19
+  U# 19,14 28,1 20,15 1,3 24,15 1,3 28,15 1,3 32,15 1,3 36,15 1,3 40,15 1,3 44,15 1,3
+  q# 17,18 3,1 21,18 3,1 25,18 3,1 29,18 3,1 33,18 3,1 37,18 3,1 41,18 3,1 45,18 4,1
+  o# 48,20 8,1 10,20 8,1
+  E# 49,21 7,8 11,21 7,8
+  g# 50,22 2,6 53,22 2,6 12,22 2,6 15,22 2,6
+  G# 53,22 2,2 15,22 2,2
+  l# 48,29 9,1 10,29 8,1
+  l# 26,35 13,1`;
 
 const CAT = `
-  .k.k....
-  .kkk....
-  .yky....
-  .kkkk..k
-  .kkkkk.k
-  .kkkkkk.`;
+  .N.....N....
+  .NN...Nn....
+  .NNNNNNn....
+  .NyNNNyn....
+  .NNwrwNN....
+  ..NwwwN....N
+  ..NwwwNn...n
+  ..NwwNNNn..N
+  ..NNwNNNNn.N
+  ..wNwNNNNNN.`;
 
-const LADDER = '....o k...o kOOOo k...o k...o kOOOo k...o k...o kOOOo k...o';
 const RISTRA = '.k. .r. qrr qrr qqr qrr qqr .qr .q.';
 const POT = '..c.c.. .ycccr. ..ccc.. .ooOuu. ..ouu.. .owuwu. .oouuu. ..oou..';
 const LUMINARIA = '.eeee .eaae .aAAa .aAAa .eaae';
@@ -100,35 +97,33 @@ export function luminarias(tile: Tile, columns: readonly number[], foot: number)
     : { e: 0x844c38, a: 0xd88c48, A: 0xffd36b };
   for (const x of columns) {
     stand(tile, x - 2, foot, LUMINARIA, bag);
-    if (tile.night) halo(tile, x, foot - 2, 6);
+    if (tile.night) halo(tile, x, foot - 2, 4);
   }
 }
 
-/** Two stepped storeys of clay, 56 wide. Its chimney is 18 across and 48 up. */
+/** A low house of clay, 58 wide. Its chimney is 16 across and 31 up. */
 export function pueblo(tile: Tile, x: number, foot: number): void {
-  const palette = desertPalette(tile.night);
-  standUp(tile, x, foot, edged(carve(PUEBLO, palette), 0x80403c));
-  stand(tile, x + 33, foot - 47, LADDER, palette);
-  stand(tile, x + 22, foot - 7, RISTRA, palette);
-  stand(tile, x + 47, foot + 2, POT, palette);
-  if (tile.season === 'autumn') {
-    for (const left of [24, 43]) stand(tile, x + left, foot - 30, RISTRA, palette);
-    stand(tile, x + 40, foot - 7, RISTRA, palette);
-  }
-  if (!isWinter(tile)) stand(tile, x + 49, foot - 25, CAT, palette);
-  luminarias(tile, [x + 25, x + 44], foot - 45);
-  luminarias(tile, [x + 15, x + 51], foot - 25);
-  luminarias(tile, [x + 16, x + 42], foot + 3);
-  if (!tile.night) return;
-  castLight(tile, { x: x + 33, y: foot - 9, radiusX: 44, radiusY: 26, strength: 0.85 });
-  castLight(tile, { x: x + 35, y: foot - 30, radiusX: 19, radiusY: 14, strength: 0.55 });
-  halo(tile, x + 38, foot - 10, 8);
+  const { night, season } = tile;
+  const palette = desertPalette(night);
+  const house = outlined(carve(PUEBLO, palette), 0x603040, 0.75);
+  withShadow(tile, foot + 1, () => void tile.draw(x - 1, foot - 36, house), 0.14);
+  for (const left of season === 'autumn' ? [5, 22, 38] : [22])
+    stand(tile, x + left, foot - 7, RISTRA, palette);
+  stand(tile, x + 48, foot + 1, POT, palette);
+  if (!isWinter(tile))
+    tile.draw(x + 43, foot - 37, nightCoat(outlined(sprite(CAT, palette)), night));
+  luminarias(tile, [x + 32], foot - 32);
+  luminarias(tile, [x + 6, x + 50], foot - 26);
+  luminarias(tile, [x + 16, x + 43], foot + 1);
+  if (!night) return;
+  castLight(tile, { x: x + 34, y: foot - 8, radiusX: 42, radiusY: 25, strength: 0.85 });
+  halo(tile, x + 41, foot - 10, 7);
   spillOfLight(tile, {
-    x: x + 22,
-    width: 18,
+    x: x + 27,
+    width: 11,
     sill: foot,
-    rows: [foot + 1, foot + 16],
-    slant: -0.3,
+    rows: [foot + 1, foot + 17],
+    slant: -0.7,
   });
 }
 
@@ -156,22 +151,19 @@ export const CAMPER = `
   .# 9,25 3,4 21,25 3,4
   m@ 16,24 2,2
   r# 16,24 1,1
-  N# 29,26 9,1 44,22 4,1 46,23 1,6 3,25 1,4`;
+  n# 29,25 9,1 44,22 4,1 46,23 1,5`;
 
 export const SMALL_PUEBLO = `
-  .....s.llll.......
-  ....ssbbbbbbl.....
-  ....ssobobobl.....
-  .o.ossbTTTTbl.....
-  .ooossbTggTbl.....
-  .o.ossbTggTbl.....
-  sssllllbbbbbblllll
-  sssbobooooooobobbl
-  sssbbbodddddobbbbl
-  sdsTgTorTTTsobTgTl
-  sdsTgToqTgTsobTgTl
-  sssbbbosTTTsobbbbl
-  dddBBBosTTTsoBBBBB`;
+  ...sb....llll.......
+  ...sb..llbTTbll.....
+  .sslllllbbbbbbbllll.
+  sssbobuUuUuUuUubobbl
+  sssbbqqqqqqqqqqqbbbl
+  sdsEgEodJJJJdoEgEbbl
+  sdsEgEorJKKJsoEgEbbl
+  ssslllbqJKKJsolllbbl
+  sssbbbosJJJJsobbbbbl
+  dddBBBosJJJJsoBBBBBB`;
 
 export const SMALL_CAMPER = `
   ...mmwwwwwwww...

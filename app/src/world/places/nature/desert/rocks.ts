@@ -14,11 +14,13 @@ export const RED_ROCK: Record<Season, Ramp> = {
 
 /** Under the moon, whatever the season. */
 export const MOONLIT_ROCK: Ramp = {
-  light: glow(0x9874a4),
-  base: glow(0x684878),
-  shade: glow(0x443264),
+  light: glow(0xa87cac),
+  base: glow(0x784c80),
+  shade: glow(0x4c3268),
   deep: glow(0x2c2450),
 };
+
+const MOONLIT_EDGE = glow(0xd4c8f4);
 
 export const ARCH = `
   74,60
@@ -120,9 +122,18 @@ function dust(rock: Pixels): void {
   }
 }
 
+/** The moon catches the edges that face up and to the right. */
+function silver(rock: Pixels): void {
+  for (let y = rock.height - 8; y >= 0; y--)
+    for (let x = 0; x < rock.width; x++)
+      if (rock.at(x, y) === MOONLIT_ROCK.light && rock.at(x + 1, y - 1) === CLEAR)
+        rock.dot(x, y, MOONLIT_EDGE);
+}
+
 export function sandstone(drawing: string, tones: Ramp, season: Season, size = 1): Pixels {
   const rock = carve(drawing, lettered(tones), size);
   if (size > 0.6) stratify(rock, tones);
   if (season === 'winter') dust(rock);
+  if (tones === MOONLIT_ROCK) silver(rock);
   return rock;
 }

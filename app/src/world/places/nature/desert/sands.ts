@@ -1,7 +1,8 @@
 // The desert's floor through the year.
-import { between, pickOne, seededRandom, type Random } from '@core/random';
+import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Ramp } from '../../../pixels/colour';
+import { stand } from '../../terrain/drawing';
 import { along, fillBelow, rolling, scatter, type Span } from '../../terrain/land';
 import type { Tile } from '../../Tile';
 import { blades } from '../blades';
@@ -15,7 +16,7 @@ const SANDS: Record<Season, Ramp> = {
   winter: { light: 0xf4d8c4, base: 0xe0b49c, shade: 0xc09090, deep: 0x94749c },
 };
 
-const MOONLIT_SAND: Ramp = { light: 0xf0e4ec, base: 0xd0b8c8, shade: 0xa890b0, deep: 0x786898 };
+const MOONLIT_SAND: Ramp = { light: 0xe8d8e0, base: 0xd4bcc8, shade: 0xb49cb8, deep: 0x8470a0 };
 
 /** Orange would turn to mud by night, so the moon is given a paler sand to light. */
 export const sandOf = (tile: Tile): Ramp => (tile.night ? MOONLIT_SAND : SANDS[tile.season]);
@@ -41,7 +42,7 @@ export function dune(tile: Tile, [x, crest, reach]: Dune, foot: number): void {
     const half = Math.round(reach * share);
     const ridge = Math.round((Math.sin(share * 4.4) * 0.16 + share * 0.1) * reach);
     const lee = Math.round(reach * share ** 0.7);
-    tile.rect(x - lee, y, lee + ridge, 1, mix(sand.shade, sand.deep, share < 0.6 ? 0.75 : 0.35));
+    tile.rect(x - lee, y, lee + ridge, 1, mix(sand.shade, sand.deep, 0.22));
     tile
       .rect(x + ridge, y, lee * 1.3 - ridge, 1, sand.base)
       .rect(x + ridge, y, 3 + half * 0.5, 1, sand.light);
@@ -49,37 +50,46 @@ export function dune(tile: Tile, [x, crest, reach]: Dune, foot: number): void {
 }
 
 const POPPIES = [
-  [0xff8c24, 0xffd040],
-  [0xe04c9c, 0xffa0cc],
-  [0x8c64dc, 0xc8acfc],
+  { base: 0xc894e4, light: 0xe4c0f8 },
+  { base: 0xf478ac, light: 0xffb0cc },
+  { base: 0xffa030, light: 0xffd850 },
 ] as const;
 
-/** For a few weeks of spring, flowers lie over the sand in sheets. */
-export function superbloom(tile: Tile, drifts: number, rows: Span, size: number): void {
+/** For a few weeks of spring, flowers lie over the sand in drifts: lilac, pink, and gold nearest. */
+export function superbloom(tile: Tile, [top, bottom]: Span): void {
   if (tile.season !== 'spring') return;
-  const random = seededRandom(rows[0]);
-  for (let drift = 0; drift < drifts; drift++) {
-    const [x, y] = [
-      (drift * tile.width) / drifts + between(random, 0, 9),
-      between(random, ...rows),
-    ];
-    const [[petal, gleam], reach] = [pickOne(random, POPPIES), between(random, 7, 13)];
-    tile.rect(x - reach, y + 1, reach * 2, 1, SCRUB.spring.base);
-    for (let left = 1 - reach; left < reach - 1; left += size * 2) {
-      const top = y - between(random, 0, size) - (Math.abs(left) < reach / 2 ? 1 : 0);
-      tile.rect(
-        x + left,
-        top + size - 1,
-        size * 2,
-        y - top + 1,
-        size > 1 ? SCRUB.spring.shade : petal,
-      );
-      tile
-        .rect(x + left, top, 3, 1, petal)
-        .rect(x + left + 1, top - size + 1, 1, size * 2 - 1, petal)
-        .dot(x + left + 1, top, gleam);
-    }
-  }
+  const random = seededRandom(top);
+  const depth = Math.round((bottom - top) / 3);
+  const leaves = mix(SCRUB.spring.base, SCRUB.spring.light, 0.4);
+  fillBelow(tile, rolling(random, top + depth * 0.5, depth * 0.3, 3), bottom + 4, leaves);
+  for (let rank = 0; rank < 3; rank++)
+    along(random, [26, 40], (x) => {
+      const { base, light } = POPPIES[Math.min(2, rank + (x % 3 ? 0 : 1))]!;
+      const [reach, foot] = [between(random, 15, 22), top + depth * (rank + 1) - (x & 1)];
+      for (let step = -reach; step < reach; step += 2) {
+        const rise = Math.ceil(depth * (1 - (step / reach) ** 2)) + between(random, 0, 1);
+        const left = x + rank * 11 + step;
+        tile.rect(left, foot - rise, 2, rise, base).rect(left, foot, 2, 1, SCRUB.spring.base);
+        if (step % 3) tile.rect(left, foot - rise + (step & 2 ? 0 : rise >> 1), 2, 1, light);
+      }
+    });
+}
+
+const POPPY = '..pP... .qpPpP. ppqypPP qqyyyp. .pqyqp. .qq.qq. ...e.e. .e.ee.. ..ee...';
+
+/** Spring's nearest flowers, in clumps along the foot of the scene. */
+export function poppies(tile: Tile, columns: readonly number[]): void {
+  if (tile.season !== 'spring') return;
+  for (const x of columns)
+    POPPIES.forEach(({ base, light }, at) =>
+      stand(tile, x + at * 6, tile.height - 1 + (((x + at * 2) % 3) - 1) * 2, POPPY, {
+        p: base,
+        P: light,
+        q: mix(base, 0x782858, 0.4),
+        y: 0xffe060,
+        e: SCRUB.spring.shade,
+      }),
+    );
 }
 
 /** Hard ground from row `top` down, with a dusty track between two `track` rows. */
@@ -95,7 +105,7 @@ export function desertFloor(tile: Tile, random: Random, top: number, track: Span
     if ((x + 9) % 64 < 46) tile.dot(x, far(x) + 4, sand.base);
     if ((x + 40) % 64 < 52) tile.rect(x, near(x) - 4, 1, x % 16 < 9 ? 2 : 1, sand.base);
   }
-  scatter(random, track[1] - top, [top + 3, track[1]], (x, y) =>
+  scatter(random, (track[1] - top) >> 1, [top + 3, track[1]], (x, y) =>
     tile
       .rect(x - 1, y, 4, 1, sand.shade)
       .rect(x + 1, y - 1, 2, 1, y < track[0] ? sand.light : sand.base),

@@ -1,14 +1,8 @@
-import { glow } from '../../../pixels/colour';
-import { lamplit } from '../../../pixels/light';
-import type { Pixels } from '../../../pixels/Pixels';
+import { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
+import { carve, outlined } from '../../terrain/carving';
 import { flipbook, paintFrames, sprite } from '../../terrain/drawing';
-import { under } from '../../terrain/lights';
-import { carve, edged } from '../../terrain/carving';
-
-/** The animals are the sight here, so night dims them no more than it does people. */
-export const inCampLight = (night: boolean, animal: Pixels): Pixels =>
-  under((colour) => glow(lamplit(colour)), night, animal);
+import { nightCoat } from '../nightCoats';
 
 const GIRAFFE_COAT = {
   y: 0xffdc84,
@@ -33,14 +27,18 @@ const GIRAFFE_HEAD = `
 
 const GIRAFFE_BODY = `
   34,58
-  s 16,38 20,38 19,48 20,57 18,57 17,48
-  s 24,38 28,38 26,47 27,57 25,57 24,47
+  o 16,38 21,38 20,48 21,57 19,57 18,48
+  o 23,38 28,38 25,47 26,57 24,57 23,47
   y 8,9 13,9 15,18 19,26 24,29 29,31 32,34 32,40 31,43 32,48 32,57 30,57 29,48 26,41 22,42 17,41 16,43 15,57 13,57 12,48 13,46 12,41 10,36 11,30 9,19
   s+ 8,9 9,9 10,19 12,30 12,36 14,40 13,57 8,57
   s+ 16,39 22,40 27,39 30,48 26,48 16,43
   m/ 13,9 15,17 19,25 22,27
   m/ 32,34 33,38 33,43
-  k# 13,56 2,2 18,56 2,2 25,56 2,2 30,56 2,2 33,43 1,3`;
+  m/ 11,44 11,48 12,51 12,55
+  m/ 27,45 28,48 29,52 29,55
+  s/ 15,44 15,48 14,55
+  s/ 31,45 32,48 31,55
+  k# 12,56 3,2 19,56 2,2 24,56 2,2 29,56 3,2 33,43 1,3`;
 
 function giraffeBody(): Pixels {
   const body = carve(GIRAFFE_BODY, GIRAFFE_COAT);
@@ -52,20 +50,26 @@ function giraffeBody(): Pixels {
         const isChipped = cell === [0, 2, 6, 8][((x + y * 3) % 7) & 3];
         if (!isChipped && isCoat(left, top)) body.dot(left, top, GIRAFFE_COAT.o);
       }
-  return edged(body, 0x6c3424);
+  return body;
 }
 
 /** Chews, then blinks and flicks an ear. */
 export const giraffe = (x: number, foot: number): Mover => ({
   x,
-  y: foot - 57,
+  y: foot - 58,
   frameMs: 420,
   alive: true,
   frames: (night) => {
     const [body, heads] = [giraffeBody(), flipbook(GIRAFFE_HEAD, GIRAFFE_COAT)];
-    return paintFrames(6, 34, 58, (frame, step) => {
-      frame.draw(0, 0, body).draw(0, 0, heads[step === 5 ? 2 : step % 2]!);
-    }).map((frame) => inCampLight(night, frame));
+    const [shut, open, blink] = heads.map((head) => {
+      // An outline would make posts of its legs.
+      const upper = outlined(body.crop(0, 0, 34, 43).draw(0, 0, head), 0x5c3028, 1);
+      return nightCoat(
+        new Pixels(36, 59).draw(0, 0, upper).draw(1, 42, body.crop(0, 41, 34, 17)),
+        night,
+      );
+    });
+    return [shut!, open!, shut!, open!, shut!, blink!];
   },
 });
 
@@ -95,159 +99,126 @@ export const smallGiraffe = (x: number, foot: number): Mover => ({
   frames: () => flipbook(SMALL_GIRAFFE, GIRAFFE_COAT),
 });
 
-const HIDE = {
-  l: 0xd4c8cc,
-  b: 0x988c9c,
-  s: 0x70647c,
-  d: 0x4c4060,
-  p: 0xc8a0b0,
-  k: 0x28243c,
-  w: 0xfffaf0,
-};
+const FAR_GIRAFFE = `
+  .k......|.k......
+  kkk.....|kkk.....
+  ..k.....|..k.....
+  ..k.....|..k.....
+  ..kk....|..kk....
+  ..kkk...|..kkk...
+  ...kkkk.|...kkkk.
+  ...kkkkk|...kkkkk
+  ...k..k.|...k...k
+  ...k..k.|..k....k
+  ...k..k.|..k....k`;
 
-const ELEPHANT = `
-  34,24
-  d# 7,17 4,7 19,16 4,8
-  b 1,12 3,8 8,6 14,6 18,5 23,4 27,6 28,10 30,10 31,7 30,4 28,2 29,0 32,1 34,6 33,12 30,14 26,15 23,17 19,17 18,24 13,24 13,19 8,19 7,24 2,24 2,18
-  s+ 0,10 3,12 5,16 13,17 16,15 26,14 34,12 34,16 20,18 16,24 13,24 13,19 5,19 4,24 0,24
-  l/ 6,8 9,7 14,7
-  l/ 22,5 25,6
-  d 16,6 22,5 23,10 22,15 19,17 15,13 14,9
-  b 17,6 22,5 23,10 22,14 19,15 16,12 16,8
-  p 18,8 21,7 22,11 20,13 18,11
-  k# 25,8 1,2
-  d/ 1,11 0,14 0,17`;
-
-/** She faces left, with her trunk raised. */
-export const elephant = (): Pixels =>
-  edged(carve(ELEPHANT, HIDE).mirrored(), HIDE.k)
-    .line(7, 13, 5, 16, HIDE.w)
-    .line(5, 16, 2, 16, HIDE.w);
-
-export const smallElephant = (): Pixels => edged(carve(ELEPHANT, HIDE, 0.5), HIDE.d);
-
-const SPRAY = [0xffffff, 0x9ce0f8];
-const DUST = [0xf0b880, 0xc88458];
-
-/** What a trunk at `x`, `y` blows over the back by day: water, or dust when the pool is low. */
-export const shower = (x: number, y: number): Mover => ({
+/** Two giraffes in the haze, on their way to the rains. */
+export const farGiraffes = (x: number, foot: number): Mover => ({
   x,
-  y: y - 8,
-  frameMs: 160,
-  frames: (night, season) =>
-    paintFrames(night ? 0 : 3, 21, 14, (frame, step) => {
-      for (let out = step; out < 20; out += 3)
-        for (const [jet, lift] of [6.5, 4].entries()) {
-          const top = 8 - Math.sin(out / (5.6 - jet)) * lift;
-          frame.rect(
-            out,
-            top,
-            out < 12 ? 2 : 1,
-            out > 4 ? 2 : 1,
-            (season === 'winter' ? DUST : SPRAY)[jet]!,
-          );
-        }
-    }),
+  y: foot - 11,
+  frameMs: 520,
+  drift: -1,
+  seasons: ['summer', 'autumn', 'winter'],
+  frames: (night) => {
+    const strides = flipbook(FAR_GIRAFFE, { k: 0x6c7098 });
+    return paintFrames(night ? 0 : 2, 19, 12, (frame, step) =>
+      frame.draw(0, 0, strides[step]!).draw(10, 1, strides[1 - step]!),
+    );
+  },
 });
 
 const COATS = {
   w: 0xfffaf0,
   m: 0xc4c0d4,
   k: 0x302c44,
-  y: 0xf8c868,
-  s: 0xd89448,
+  y: 0xffd070,
+  s: 0xdc9c48,
   o: 0x7c4028,
-  p: 0xff7c9c,
-  P: 0xc83c6c,
+  O: 0xb86030,
+  p: 0xff8ca8,
+  P: 0xd84c7c,
 };
 
-const ZEBRA = `
-  ..k.k...............
-  ..wkkk..............
-  .wwwkwk.............
-  .wkwwkwk............
-  wwwkwwkwk...........
-  kkm.kwwkwwkwwkwwkw..
-  kk..mkwkwwkwwkwkwwk.
-  .....wkwwkwwkwwkwkwk
-  .....kwwkwwkwwkwkwwk
-  .....mwmkmmkmmkwwkmk`;
-const ZEBRA_LEGS = `
-  .....kk.m.....m.kk..|......kkm......mkk..
-  .....w..k.....k..w..|......w.k......kw...
-  ....k...m....m...k..|......k.m......mk...
-  ....w....k...k....w.|......w.k......kw...
-  ....k....k...k....k.|......k.k......kk...`;
-
-export const zebra = (x: number, foot: number): Mover => ({
-  x,
-  y: foot - 14,
-  frameMs: 420,
-  drift: -3,
-  alive: true,
-  frames: () => {
-    const [body, legs] = [sprite(ZEBRA, COATS), flipbook(ZEBRA_LEGS, COATS)];
-    return paintFrames(2, 20, 15, (frame, step) => frame.draw(0, 0, body).draw(0, 10, legs[step]!));
-  },
-});
-
 export const EGRET = `
-  ..ww...
-  yywk...
-  ...w...
-  ..ww...
-  ..wwww.
-  ..mwwwm
-  ...mmm.
-  ...k.k.`;
+  ...ww....
+  yywkw....
+  ...ww....
+  ...w.....
+  ..wwwww..
+  ..wwmwwww
+  ...wmmmm.
+  ....s.s..`;
 
-export const MEERKATS = `
-  ..oss.......
-  .osksk......
-  ..sss.......
-  .oosy...oss.
-  .osyyo.osksk
-  .osyy...sss.
-  .osyy..oosy.
-  .osyy..osyyo
-  oossy..osyy.
-  o.o.o.oo.oo.`;
+export const MEERKAT = `
+  ..sssyy...
+  osssyyyo..
+  oookyoko..
+  .sooyoos..
+  ..swkws...
+  ...sww....
+  ..sswwy...
+  ..sOwOy...
+  ..sowoy...
+  ..sswwy...
+  .sOswwyy..
+  .ssswwyy.o
+  .sOswwyy.s
+  .ssssssyss
+  .oo...oo..`;
 
 export const FLAMINGO = `
-  .pp....
-  kwp....
-  k.p....
-  .p.....
-  .p.ppp.
-  .ppppPP
-  ..pPP..
-  ...P...
-  ...PP..
-  ...P...`;
+  .pp......
+  wkpp.....
+  k..p.....
+  ..pp.....
+  .pp......
+  .p..ppp..
+  .pppppPPk
+  ..ppPPP..
+  ....P....
+  ....PPP..
+  ....P....
+  ....P....`;
 
 export const LION = `
-  ..oooo..............
-  .oooooo.............
-  oosyyooo............
-  oykykyoo............
-  oyyyyyooyyyyyyy.....
-  owwkwsooyyyyyyyyy...
-  .owwsoooyyyysyyyys..
-  ..oooooyyyysyyyyss.o
-  yyysyyyssssyyyssssso`;
+  ....o.ooo.o.......................
+  ...oOOOOOOOo......................
+  ..oOOOOOOOOOo.....................
+  .oOyyOOOOOyyOo....................
+  .oOysyyyyysyOOo...................
+  ooOOyyyyyyyOOOo...................
+  oOOyykyyykyyOOoo..................
+  oOOyykyyykyyOOOo..................
+  ooOsyyoooyyyOOOoyyyyyyy...........
+  oOOswwwowwwyOOosyyyyyyyyyy........
+  .oOOswowowsOOOosyyyyyyyyyyy.......
+  .ooOOswwwsOOOossyyyyssyyyyyy......
+  ..ooOOOOOOOOossyyyysyyyyyyyy...oo.
+  ...oooOOOOoossssssyOyyyyyyys...ooo
+  .yyyyoooooyyyyysssOyyyysssss...s..
+  wywyysssOwywyyssOOwywysssssssss...`;
 
+/** Lies along a bough, which meets its belly on row 9. */
 export const LEOPARD = `
-  .............o...o
-  .............yyyyy
-  ...syyyyyyy..kyyky
-  .syyoyyoyyoysyyyyy
-  syoyyyyyyyyysywoww
-  yyyyoyssssyyo.www.
-  y.ssy.....yy......
-  o..yy.....yo......
-  y..oy.....yy......
-  o..ww.....ww......
-  yo................
-  .yo...............`;
+  ....................oo.......oo
+  ....................osyyyyyyyso
+  .....................yyyoyoyyy.
+  .......yyyyyy.......yyyyyyyyyyy
+  .....yyyoyyyyyyyyyyOyykyyyyykyy
+  ....yyyyyyyoyyoyyoyOsykyyyyykyy
+  ..yyyyooyyyyyyyyyyyOsyywwowwyys
+  .yoyyyyyyosyyoyyoyyyOsswowowss.
+  yy.syoyyyysssssssyoyyOOswwwsyww
+  oy.....syy.........syy.........
+  yy.....soy.........syo.........
+  yo.....syy.........syy.........
+  yy.....syo.........soy.........
+  oy.....syy.........syy.........
+  yy.....www.........syy.........
+  yo.................www.........
+  yy.............................
+  oy.............................
+  .oo............................`;
 
-export const wildlife = (drawing: string): Pixels => sprite(drawing, COATS);
+export const wildlife = (drawing: string): Pixels => outlined(sprite(drawing, COATS), 0x38202c);
+export const farWildlife = (drawing: string): Pixels => sprite(drawing, COATS);

@@ -1,6 +1,7 @@
 import type { Ramp } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Layer, Place } from '../../place';
+import { carve, edged, lettered, outlined, standUp } from '../../terrain/carving';
 import { contactShade, haze, withShadow } from '../../terrain/daylight';
 import { sprite } from '../../terrain/drawing';
 import { trail } from '../../terrain/ground';
@@ -8,50 +9,46 @@ import { castLight, spillOfLight } from '../../terrain/lampLight';
 import { bands, fillBelow, rolling } from '../../terrain/land';
 import { hangLantern, wallGlow } from '../../terrain/lights';
 import { fireflies } from '../../terrain/movers';
-import { overhead, passerBy } from '../../terrain/passersBy';
+import { overhead } from '../../terrain/passersBy';
 import { isWinter, tinted } from '../../terrain/seasonal';
-import { mirror } from '../../terrain/water';
 import type { Tile } from '../../Tile';
-import { bonfire, hearth } from '../bonfire';
-import { carve, edged, lettered, standUp } from '../../terrain/carving';
+import { blades } from '../blades';
+import { nightCoat } from '../nightCoats';
 import {
   EGRET,
-  elephant,
+  farWildlife,
   FLAMINGO,
   giraffe,
-  inCampLight,
+  farGiraffes,
   LEOPARD,
   LION,
-  MEERKATS,
-  shower,
-  smallElephant,
+  MEERKAT,
   smallGiraffe,
   wildlife,
-  zebra,
 } from './animals';
 import { campPalette, SMALL_TENT, TENT } from './camp';
+import { calf, elephant } from './elephants';
 import {
   GRANITE,
-  KOPJE,
-  MOONLIT_POOL,
   grassOf,
+  KOPJE,
+  lake,
   longGrass,
-  POOL,
-  RED_EARTH,
+  earthOf,
   swathes,
   tussocks,
   volcano,
-  waterhole,
 } from './plains';
-import { ACACIA, BAOBAB, farAcacia, greenery, plant, shelf } from './trees';
+import { ACACIA, BAOBAB, farAcacia, greenery, plant } from './trees';
 
 const MIST = 0xd4dcec;
 const farPlain = (tile: Tile, share: number): Ramp => tinted(grassOf(tile), MIST, share);
 const farLeaves = (tile: Tile): Ramp => tinted(greenery(tile), 0x98b0bc, 0.5);
 
-/** An animal that keeps still, so that water can mirror it. */
-function rest(tile: Tile, x: number, foot: number, animal: Pixels): void {
-  tile.draw(x, foot - animal.height + 1, inCampLight(tile.night, animal));
+/** An animal that keeps still. By night its edge is lit from the `lamp` side, or else by the moon. */
+function rest(tile: Tile, x: number, foot: number, animal: Pixels, lamp?: -1 | 1): void {
+  const coat = nightCoat(animal, tile.night, lamp ? 'lamp' : 'moon', lamp);
+  tile.draw(x, foot - animal.height + 1, coat);
 }
 
 const stage: Layer[] = [
@@ -71,79 +68,71 @@ const stage: Layer[] = [
   {
     speed: 0.25,
     paint: (tile, _night, random) => {
-      bands(tile, random, [66, 76], [farPlain(tile, 0.35).light, farPlain(tile, 0.25).base]);
+      bands(tile, random, [65, 80], [farPlain(tile, 0.35).light, farPlain(tile, 0.25).base]);
       for (const [x, foot, height] of [
-        [120, 65, 6],
-        [186, 66, 8],
-        [198, 64, 5],
-        [254, 67, 7],
+        [132, 64, 6],
+        [6, 66, 7],
       ] as const)
         farAcacia(tile, x, foot, height, farLeaves(tile));
+      lake(tile, 96, 66, 58, 7);
+      if (tile.season === 'spring')
+        for (const [x, foot] of [
+          [62, 73],
+          [75, 72],
+        ] as const)
+          rest(tile, x, foot, farWildlife(FLAMINGO));
     },
+    movers: [farGiraffes(68, 66)],
   },
   {
     speed: 0.5,
-    paint: (tile, night, random) => {
+    paint: (tile, _night, random) => {
       const grass = grassOf(tile);
-      bands(tile, random, [71, 96], [grass.light, grass.base, grass.base, grass.base]);
-      swathes(tile, random, 22, [74, 91], grass);
-      tile.draw(132, 50, edged(carve(KOPJE, lettered(GRANITE)), GRANITE.deep));
-      contactShade(tile, 158, 78, 24);
-      shelf(tile, [164, 76, 8], greenery(tile));
-      rest(tile, 137, 50, wildlife(LION));
-      waterhole(tile, 88, 77, 29, 13);
-      rest(tile, 60, 76, elephant());
-      if (tile.season === 'spring')
-        for (const [x, foot] of [
-          [69, 87],
-          [81, 88],
-        ] as const)
-          rest(tile, x, foot, wildlife(FLAMINGO));
-      else
-        mirror(tile, {
-          shore: 77,
-          depth: 12,
-          squash: 1.6,
-          strength: 0.7,
-          columns: [56, 124],
-          only: night ? MOONLIT_POOL : POOL,
-        });
-      if (tile.season === 'autumn') rest(tile, 80, 58, wildlife(EGRET));
+      fillBelow(tile, rolling(random, 76, 1, 3), 96, grass.light);
+      fillBelow(tile, rolling(random, 80, 2, 4), 96, grass.base);
+      swathes(tile, random, 12, [80, 90], grass);
+      plant(tile, BAOBAB, 199, 82, 0.9);
+      contactShade(tile, 192, 86, 24);
+      tile.draw(166, 59, edged(carve(KOPJE, lettered(GRANITE)), GRANITE.deep));
+      rest(tile, 167, 60, wildlife(LION));
+      for (const x of [170, 178, 196]) blades(tile, x, 88, 7, grass);
     },
-    movers: [{ ...shower(66, 52), seasons: ['spring', 'summer', 'winter'] }],
-    passersBy: [zebra(131, 91), passerBy('ostrich', 6, 91), passerBy('rider', 140, 91)],
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
-      longGrass(tile, 95, 5);
-      trail(tile, random, [100, 113], RED_EARTH);
+      longGrass(tile, 94, 4);
+      tile.oval(232, 99, 24, 4, earthOf(tile).base);
+      trail(tile, random, [100, 113], earthOf(tile));
       contactShade(tile, 28, 96, 24);
-      withShadow(
-        tile,
-        96,
-        () => {
-          plant(tile, ACACIA, 1, 96);
-          plant(tile, BAOBAB, 203, 96);
-        },
-        0.14,
-      );
-      rest(tile, 29, 64, wildlife(LEOPARD));
-      contactShade(tile, 110, 97, 13);
-      standUp(tile, 174, 98, edged(carve(TENT, campPalette(night)), 0x5c3838));
-      if (isWinter(tile)) rest(tile, 28, 97, wildlife(MEERKATS));
-      hearth(tile, 161, 98);
+      withShadow(tile, 96, () => plant(tile, ACACIA, 3, 96), 0.14);
+      rest(tile, 31, 68, wildlife(LEOPARD), 1);
+      for (const [x, radius] of [
+        [79, 9],
+        [111, 15],
+        [156, 12],
+      ] as const)
+        contactShade(tile, x, 94, radius);
+      rest(tile, 86, 94, elephant(), -1);
+      rest(tile, 65, 96, calf().mirrored(), -1);
+      if (tile.season === 'autumn') rest(tile, 111, 63, wildlife(EGRET));
+      if (isWinter(tile)) {
+        rest(tile, 6, 97, wildlife(MEERKAT), 1);
+        rest(tile, 33, 96, wildlife(MEERKAT).mirrored(), 1);
+      }
+      standUp(tile, 206, 97, outlined(carve(TENT, campPalette(night)), 0x4c2c30));
+      for (const x of [134, 186]) blades(tile, x, 96, 9, grassOf(tile));
       tussocks(tile, 11);
-      hangLantern(tile, night, 10, 53);
-      hangLantern(tile, night, 41, 38);
+      hangLantern(tile, night, 9, 45);
+      hangLantern(tile, night, 73, 42);
       if (!night) return;
-      castLight(tile, { x: 28, y: 54, radiusX: 48, radiusY: 42, strength: 0.6 });
-      castLight(tile, { x: 22, y: 76, radiusX: 20, radiusY: 30, strength: 0.6 });
-      castLight(tile, { x: 212, y: 80, radiusX: 34, radiusY: 30, strength: 0.55 });
-      wallGlow(tile, 203, 87, 20, 12);
-      spillOfLight(tile, { x: 197, width: 13, sill: 96, rows: [99, 112] });
+      castLight(tile, { x: 72, y: 60, radiusX: 46, radiusY: 44, strength: 0.62 });
+      castLight(tile, { x: 16, y: 62, radiusX: 30, radiusY: 48, strength: 0.8 });
+      castLight(tile, { x: 76, y: 92, radiusX: 44, radiusY: 22, strength: 0.45 });
+      castLight(tile, { x: 232, y: 84, radiusX: 34, radiusY: 24, strength: 0.7 });
+      spillOfLight(tile, { x: 229, width: 15, sill: 94, rows: [97, 112] });
     },
-    movers: [giraffe(89, 97), bonfire(161, 98), fireflies(0, 68, 24)],
+    movers: [giraffe(132, 95), fireflies(20, 70, 20)],
   },
 ];
 
@@ -161,19 +150,19 @@ const strip: Layer[] = [
     paint: (tile, _night, random) => {
       bands(tile, random, [29, 38], [farPlain(tile, 0.4).light, farPlain(tile, 0.15).base]);
       for (const x of [4, 66, 134, 200]) farAcacia(tile, x, 30, 6, farLeaves(tile));
-      waterhole(tile, 118, 31, 14, 4);
-      rest(tile, 88, 33, smallElephant());
+      lake(tile, 110, 30, 30, 3);
     },
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
       longGrass(tile, 37, 2);
-      trail(tile, random, [39, 43], RED_EARTH);
+      trail(tile, random, [39, 43], earthOf(tile));
       plant(tile, ACACIA, 14, 37, 0.4);
       plant(tile, ACACIA, 214, 37, 0.32);
       plant(tile, BAOBAB, 144, 37, 0.4);
       standUp(tile, 166, 37, edged(sprite(SMALL_TENT, campPalette(night)), 0x5c3838));
+      rest(tile, 96, 38, calf());
       tussocks(tile, 3);
       if (!night) return;
       wallGlow(tile, 168, 32, 18, 10);
@@ -183,4 +172,4 @@ const strip: Layer[] = [
   },
 ];
 
-export const grassland: Place = { stage, strip, previewX: 0 };
+export const grassland: Place = { stage, strip, previewX: 4 };

@@ -18,9 +18,13 @@ const PLAINS: Record<Season, Ramp> = {
 
 /** Dry grass would turn to mud by night, so the moon is given a silver one to light. */
 export const grassOf = ({ season, night }: Tile): Ramp =>
-  night && season === 'autumn' ? tinted(PLAINS.autumn, 0xa8b0b8, 0.55) : PLAINS[season];
+  night && season === 'autumn' ? tinted(PLAINS.autumn, 0xb8b8c8, 0.42) : PLAINS[season];
 
-export const RED_EARTH: Ramp = { light: 0xeca470, base: 0xd4845c, shade: 0xb06450, deep: 0x7c4844 };
+const RED_EARTH: Ramp = { light: 0xeca470, base: 0xd4845c, shade: 0xb06450, deep: 0x7c4844 };
+
+/** Paler by night, so that lanterns show on it. */
+export const earthOf = ({ night }: Tile): Ramp =>
+  night ? tinted(RED_EARTH, 0xf0e0d8, 0.45) : RED_EARTH;
 
 const VOLCANO = `
   180,46
@@ -36,11 +40,20 @@ const VOLCANO = `
   W+ 56,0 114,0 111,11 107,9 108,15 102,9 99,11 96,9 95,16 91,9 87,11 84,9 81,15 78,10 72,12 68,17 70,10 64,13 56,14
   w+ 80,0 114,0 111,11 107,9 108,15 102,9 99,11 97,7 94,5 95,16 91,8 87,11 84,9 81,15 80,9 82,6
   w+ 71,2 77,1 75,6 70,9 72,5
-  W/ 84,3 90,4 97,3`;
+  W/ 84,3 90,4 97,3
+  b/ 86,13 85,19
+  b/ 75,16 72,23 69,26
+  s/ 98,14 101,20
+  s/ 114,19 119,28 126,36
+  f+ 0,46 20,40 40,38 50,40 62,37 72,39 84,36 98,39 110,37 124,40 140,38 180,46`;
 
 export function volcano(tile: Tile, x: number, foot: number, size: number): void {
   const snow = tile.night ? { w: glow(0xb4c4f0), W: glow(0x7484c4) } : { w: 0xffffff, W: 0xd4dcfc };
-  const picture = carve(VOLCANO, { l: 0x94a0d8, b: 0x7c88c8, s: 0x6470b4, ...snow }, size);
+  const picture = carve(
+    VOLCANO,
+    { l: 0x94a0d8, b: 0x7c88c8, s: 0x6470b4, f: 0x4c80a0, ...snow },
+    size,
+  );
   tile.draw(x, foot - picture.height, picture);
 }
 
@@ -67,44 +80,30 @@ export function longGrass(tile: Tile, foot: number, height: number): void {
   }
 }
 
-const FULLNESS = { spring: 0.92, summer: 1, autumn: 0.86, winter: 0.62 };
-export const POOL = [0xa8dcf0, 0x74c0e8, 0x4c9cd8];
-export const MOONLIT_POOL = [0x80a4e4, 0x5c84d0, 0x4064b4].map(glow);
+const FULLNESS = { spring: 0.94, summer: 1, autumn: 0.86, winter: 0.66 };
+const LAKE = [0x94a8e0, 0x98c8f0, 0xbce4fc];
+const MOONLIT_LAKE = [0x40549c, 0x5474c0, 0x7494dc].map(glow);
+const SALT = 0xf4e8d0;
 
-/** A pool whose far bank is row `top`. It shrinks from its muddy rim as the year dries. */
-export function waterhole(tile: Tile, x: number, top: number, reach: number, depth: number): void {
-  const tones = tile.night ? MOONLIT_POOL : POOL;
-  const halfAt = (row: number): number =>
-    reach *
-    (Math.sqrt(1 - ((row - depth * 0.45) / (depth * 0.68)) ** 2) + Math.sin(row * 1.1) * 0.05);
-  for (let row = -1; row <= depth; row++) {
-    const half = Math.round(halfAt(row));
-    tile.rect(
-      x - half - 4,
-      top + row,
-      half * 2 + 8,
-      1,
-      row < 0 ? RED_EARTH.shade : RED_EARTH.light,
-    );
+/** A far lake whose far shore is row `top`. It shrinks from its salt rim as the year dries. */
+export function lake(tile: Tile, x: number, top: number, reach: number, depth: number): void {
+  const tones = tile.night ? MOONLIT_LAKE : LAKE;
+  for (let row = 0; row <= depth; row++) {
+    const half = reach * Math.sqrt(1 - ((row - depth * 0.45) / (depth * 0.6)) ** 2);
+    const [middle, wet] = [
+      x + Math.round(Math.sin(row * 0.9) * reach * 0.09),
+      half * FULLNESS[tile.season],
+    ];
+    tile.rect(middle - half - 4, top + row, half * 2 + 8, 1, SALT);
+    if (row < depth)
+      tile.rect(
+        middle - wet,
+        top + row,
+        wet * 2,
+        1,
+        tones[Math.floor((row * tones.length) / depth)]!,
+      );
   }
-  const fullness = FULLNESS[tile.season];
-  for (let row = 0; row < depth * (0.3 + fullness * 0.7); row++) {
-    const half = Math.round(halfAt(row / (0.3 + fullness * 0.7)) * fullness);
-    tile.rect(x - half - 2, top + row, half * 2 + 4, 1, RED_EARTH.shade);
-    tile.rect(x - half, top + row, half * 2, 1, tones[Math.floor((row * tones.length) / depth)]!);
-  }
-  for (const [across, down] of [
-    [-0.4, 0.45],
-    [0.1, 0.6],
-    [0.45, 0.3],
-  ] as const)
-    tile.rect(
-      x + reach * fullness * across,
-      top + depth * fullness * down,
-      depth >> 1,
-      1,
-      glow(0xe0f4ff),
-    );
 }
 
 export const KOPJE = `
@@ -118,7 +117,13 @@ export const KOPJE = `
   b+ 37,18 47,16 52,28 40,28
   l+ 40,17 48,16 52,26 46,20
   d/ 28,17 29,22 28,27
-  d/ 29,17 36,17 41,15`;
+  d/ 29,17 36,17 41,15
+  l/ 27,7 32,8 34,11
+  s/ 26,9 30,10 31,13
+  l/ 22,20 24,21 24,24
+  d/ 11,19 10,23 12,26
+  s/ 42,22 45,23 46,27
+  d/ 5,27 27,27`;
 export const GRANITE: Ramp = { light: 0xf0d4b4, base: 0xc4a498, shade: 0x907888, deep: 0x605470 };
 
 const LILIES = [

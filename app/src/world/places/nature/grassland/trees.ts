@@ -1,6 +1,7 @@
 import { between, seededRandom } from '@core/random';
 import type { Season } from '@core/seasons';
-import type { Ramp } from '../../../pixels/colour';
+import { glow, type Ramp } from '../../../pixels/colour';
+import { moonlitLeaves } from '../../terrain/nightfall';
 import type { Tile } from '../../Tile';
 import { carve, lettered } from '../../terrain/carving';
 
@@ -15,6 +16,17 @@ const CANOPIES: Record<Season, Ramp> = {
 /** The leaves of whatever has no flowers. */
 export const greenery = ({ season }: Tile): Ramp =>
   CANOPIES[season === 'spring' ? 'summer' : season];
+
+/** Lilac would be lost against a spring night's violet sky. */
+const MOONLIT_BLOSSOM: Ramp = {
+  light: glow(0xc8a8ec),
+  base: glow(0x9470cc),
+  shade: glow(0x5c44a0),
+  deep: glow(0x2c2060),
+};
+
+const moonlit = (tones: Ramp): Ramp =>
+  tones === CANOPIES.spring ? MOONLIT_BLOSSOM : moonlitLeaves(tones);
 
 const THORNWOOD: Ramp = { light: 0xc88c54, base: 0x8c583c, shade: 0x5c3838, deep: 0x3c2834 };
 const BAOBAB_BARK: Ramp = { light: 0xe8b488, base: 0xb88068, shade: 0x845860, deep: 0x543c50 };
@@ -33,21 +45,24 @@ export const ACACIA: Tree = {
   wood: `
     70,76
     s 20,48 21,34 25,24 30,12 32,12 28,25 24,35 25,48
-    s 13,76 17,72 19,62 19,52 16,42 10,33 6,23 8,23 13,32 20,40 23,46 29,39 42,36 50,29 54,18 56,18 53,29 61,24 62,25 52,32 44,39 32,43 27,51 25,62 26,71 30,76
-    b+ 22,76 22,62 23,52 28,44 32,41 44,37 44,39 32,44 28,52 31,76
+    s 13,76 17,72 19,62 19,52 16,42 10,33 6,23 8,23 13,32 20,40 23,46 27,38 38,37 57,37 61,32 62,22 64,22 64,34 59,41 42,42 32,44 27,51 25,62 26,71 30,76
+    b+ 22,76 22,62 23,52 28,44 30,38 58,37 58,41 32,43 28,52 31,76
     l+ 25,76 24,62 26,52 31,43 33,43 28,52 32,76
     b/ 13,32 19,40 22,46
-    b/ 30,39 42,36 49,29
+    b/ 58,39 63,33 63,25
+    l/ 30,39 57,39
     d/ 17,74 20,63 20,54
-    s/ 26,26 36,21 42,14
-    s/ 24,27 19,20 18,14`,
+    s/ 24,27 19,20 18,14
+    s/ 30,12 34,6
+    s/ 27,23 38,19 45,14
+    s/ 27,24 38,20 46,14`,
   bark: THORNWOOD,
   shelves: [
+    [36, 3, 19],
+    [19, 11, 16],
+    [52, 11, 17],
     [12, 21, 12],
-    [56, 21, 13],
-    [21, 12, 17],
-    [48, 12, 18],
-    [35, 7, 19],
+    [61, 20, 12],
   ],
 };
 
@@ -69,10 +84,10 @@ export const BAOBAB: Tree = {
     s/ 42,19 45,19`,
   bark: BAOBAB_BARK,
   shelves: [
-    [8, 13, 8],
-    [43, 13, 8],
-    [16, 6, 9],
-    [34, 5, 11],
+    [10, 13, 8],
+    [41, 13, 8],
+    [17, 6, 9],
+    [33, 5, 11],
   ],
   shedsLeaves: true,
 };
@@ -106,7 +121,8 @@ export function plant(tile: Tile, tree: Tree, x: number, foot: number, size = 1)
   const top = foot - wood.height + 1;
   tile.draw(x, top, wood);
   if (tree.shedsLeaves && tile.season === 'winter') return;
-  const leaves = tree.shedsLeaves ? greenery(tile) : CANOPIES[tile.season];
+  const tones = tree.shedsLeaves ? greenery(tile) : CANOPIES[tile.season];
+  const leaves = tile.night ? moonlit(tones) : tones;
   for (const pad of tree.shelves) {
     const [across, down, reach] = pad.map((measure) => Math.round(measure * size));
     shelf(tile, [x + across!, top + down!, reach! + (size < 1 ? 1 : 0)], leaves);
