@@ -6,7 +6,7 @@ import type { PersonPose } from '@/world/figures/poses';
 import { CLEAR } from '@/world/pixels/colour';
 import { Pixels } from '@/world/pixels/Pixels';
 import { DIRT, GRASS } from '@/world/places/terrain/ground';
-import { drawCloud } from '@/world/sky/clouds';
+import { smallCloud } from '@/world/sky/clouds';
 import { drawSun } from '@/world/sky/discs';
 import { SKY_PALETTES } from '@/world/sky/palettes';
 import { writePng } from './sheet';
@@ -58,7 +58,8 @@ const drawWalker = (pose: PersonPose): Pixels =>
   drawPerson({ ...STARTING_LOOK, outfitColour: 'yellow' }, 'beanie', pose, 0);
 
 function drawEmblem(): Pixels {
-  const { bands, disc, cloud } = SKY_PALETTES.day;
+  const { bands, disc } = SKY_PALETTES.day;
+  const cloud = [0xffffff, 0xeef5ff, 0xd0e1f8, 0xbcd4f4];
   const emblem = new Pixels(FULL, FULL);
   bands.slice(0, -1).forEach((colour, band, all) => {
     const top = Math.round((band * (GROUND + 4)) / all.length);
@@ -67,7 +68,7 @@ function drawEmblem(): Pixels {
   });
   drawSun(emblem, { x: 44, y: 18, radius: 4 }, disc);
   return emblem
-    .draw(1, 13, drawCloud(20, 7, cloud, seededRandom(3)))
+    .draw(1, 13, smallCloud(20, 7, cloud, seededRandom(3)))
     .oval(52, GROUND + 2, 24, 7, GRASS.shade)
     .oval(8, GROUND + 2, 20, 5, GRASS.shade)
     .rect(0, GROUND, FULL, FULL, GRASS.base)

@@ -22,3 +22,17 @@ export function lamplit(colour: Colour): Colour {
   const [red, green, blue] = channels(colour);
   return rgb(8 + red * 0.84, 8 + green * 0.82, 22 + blue * 0.84);
 }
+
+export type Twilight = 'dawn' | 'dusk';
+
+/** The land under a low sun: warm in its lights and violet in its shadows. */
+export const LOW_SUN: Record<Twilight, (colour: Colour) => Colour> = {
+  dawn: (colour) => {
+    const [red, green, blue] = channels(colour);
+    return isGlowing(colour) ? colour : rgb(16 + red * 0.95, 6 + green * 0.88, 22 + blue * 0.8);
+  },
+  dusk: (colour) => {
+    const [red, green, blue] = channels(colour);
+    return isGlowing(colour) ? colour : rgb(14 + red * 0.93, 4 + green * 0.76, 28 + blue * 0.62);
+  },
+};

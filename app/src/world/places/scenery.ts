@@ -3,14 +3,14 @@ import { PLACES, type PlaceId } from '@core/looks';
 import { seededRandom } from '@core/random';
 import { RecentlyUsed } from '@core/RecentlyUsed';
 import type { Season } from '@core/seasons';
-import { starlit } from '../pixels/light';
+import { LOW_SUN, starlit, type Twilight } from '../pixels/light';
 import type { Pixels } from '../pixels/Pixels';
-import { withCloudscape, type Twilight } from '../sky/cloudscape';
+import { withCloudscape } from '../sky/cloudscape';
 import { horizonAtNight } from '../sky/skyColour';
 import { PLACE_ART } from './catalogue';
 import { STAGE, STRIP, TILE_WIDTH, type Layer, type Mover } from './place';
 import { groundOf, isSnowy } from './surroundings';
-import { glowWorms } from './terrain/lights';
+import { glowWorms, relight } from './terrain/lights';
 import { beamsOf, fallNight } from './terrain/nightPass';
 import { nightfall } from './terrain/nightfall';
 import { settleSnow } from './terrain/seasonal';
@@ -21,7 +21,7 @@ export type SceneSize = 'stage' | 'strip';
 export interface Setting {
   season: Season;
   night: boolean;
-  /** Colours a stage's far clouds. */
+  /** Tints the land, and colours a stage's far clouds. */
   twilight?: Twilight;
   /** Chooses the passers-by. */
   year: number;
@@ -52,7 +52,7 @@ function paintLayer(
   place: PlaceId,
   layer: Layer,
   height: number,
-  { season, night }: Setting,
+  { season, night, twilight }: Setting,
 ): { tile: Pixels; beams?: Pixels } {
   const tile = new Tile(height + (layer.headroom ?? 0), season, night);
   layer.paint(tile, night, seededRandom(layer.speed * 1000 + height));
@@ -61,6 +61,7 @@ function paintLayer(
   const isMeadow = layer.speed === 1 && groundOf(place, season) === 'grass';
   if (isMeadow && night && season === 'summer')
     glowWorms(tile, [Math.round(height * 0.6), Math.round(height * 0.84)]);
+  if (twilight) relight(tile, LOW_SUN[twilight]);
   if (!night) return { tile };
   fallNight(tile, layer, horizonAtNight(place, season));
   return { tile, beams: layer.speed === 1 ? beamsOf(tile) : undefined };
@@ -68,15 +69,16 @@ function paintLayer(
 
 const isOut = ({ seasons }: Mover, season: Season): boolean => seasons?.includes(season) ?? true;
 
-function paintMovers(movers: Mover[] = [], { season, night }: Setting): PaintedMover[] {
+function paintMovers(movers: Mover[] = [], { season, night, twilight }: Setting): PaintedMover[] {
   return movers
     .filter((mover) => isOut(mover, season))
     .map((mover) => {
-      const light = mover.alive ? starlit : nightfall;
+      const moonlight = mover.alive ? starlit : nightfall;
+      const light = night ? moonlight : twilight && LOW_SUN[twilight];
       const frames = mover.frames(night, season);
       return {
         ...mover,
-        frames: night ? frames.map((frame) => frame.recoloured(light)) : frames,
+        frames: light ? frames.map((frame) => frame.recoloured(light)) : frames,
       };
     })
     .filter(({ frames }) => frames.length > 0);
@@ -87,13 +89,7 @@ const complete = new RecentlyUsed<PaintedPlace>(12);
 
 /** The same setting gives the same objects, and all years share their tiles. Draw on none of them. */
 export function sceneryOf(place: PlaceId, size: SceneSize, setting: Setting): PaintedPlace {
-  const key = [
-    place,
-    size,
-    setting.season,
-    setting.night,
-    size === 'stage' ? setting.twilight : '',
-  ].join();
+  const key = [place, size, setting.season, setting.night, setting.twilight].join();
   const layers = PLACE_ART[place][size];
   return complete.obtain(`${key},${setting.year}`, () => {
     const shared = withoutPassersBy.obtain(key, () => {
@@ -104,8 +100,7 @@ export function sceneryOf(place: PlaceId, size: SceneSize, setting: Setting): Pa
           farthest.tile,
           place,
           setting.season,
-          setting.night,
-          setting.twilight,
+          setting.twilight ?? (setting.night ? 'night' : 'day'),
         );
       return {
         beams: tiles.at(-1)!.beams,

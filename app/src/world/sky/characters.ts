@@ -1,142 +1,159 @@
-// What makes each place's sky its own.
+// What makes each place's sky its own, beside its colours.
 import type { PlaceId } from '@core/looks';
 import type { Colour } from '../pixels/colour';
 import type { CloudKind } from './clouds';
 import type { Sight } from './sights';
 
+/** The middle of its foot on the stage, and its size in summer. */
+export type FarCloud = readonly [
+  kind: CloudKind,
+  x: number,
+  foot: number,
+  width: number,
+  height: number,
+];
+
 export interface SkyCharacter {
-  /** Overhead, halfway down and at the horizon. Words are read against the first. */
-  day: readonly [Colour, Colour, Colour];
-  /** The glow along the horizon at night. */
-  afterglow: Colour;
-  /** Its clouds, from the highest down. */
+  /** The colour that its clouds take in their shade. */
+  blush: Colour;
+  /** The clouds that drift, from the highest down. */
   clouds: readonly CloudKind[];
+  /** Those that lie behind the land. They keep low under a pale landmark, and under the sun. */
+  far: readonly FarCloud[];
   /** How many stars show, from 0 to 1. */
   stars: number;
-  /** How tall its far clouds grow, if not to their full height. Pale landmarks need a clear sky. */
-  towers?: number;
-  /** An airship flies where a stage's clouds would drift. */
-  airship?: boolean;
+  /** Something else fills the height where a stage's clouds would drift. */
+  crowded?: boolean;
   /** One stands over it in spring. */
   rainbows?: boolean;
-  byDay?: Sight;
+  byDay: Sight;
   /** From spring to winter. */
-  byNight: readonly [Sight, Sight, Sight, Sight];
+  byNight: readonly [Sight[], Sight[], Sight[], Sight[]];
 }
 
+// prettier-ignore
 export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   desert: {
-    day: [0x2f7fd0, 0x74c4e0, 0xffe4b8],
-    afterglow: 0x74407c,
-    clouds: ['wisp', 'wisp'],
+    blush: 0xf0b0b0,
+    clouds: ['streak', 'streak'],
+    far: [['streak', 6, 26, 70, 10], ['streak', 128, 34, 90, 9], ['streak', 224, 42, 80, 8]],
     stars: 1,
-    towers: 0.6,
-    byNight: ['plough', 'milkyWay', 'comet', 'orion'],
+    crowded: true,
+    byDay: 'maresTails',
+    byNight: [['milkyWay'], ['milkyWay', 'meteors'], ['milkyWay'], ['orion', 'nebula']],
   },
   grassland: {
-    day: [0x3c88d4, 0x8cc4e8, 0xfcf0c0],
-    afterglow: 0x68406c,
-    clouds: ['wisp', 'heap'],
+    blush: 0xd8a8d0,
+    clouds: ['flat', 'flat', 'flat'],
+    far: [['anvil', 226, 66, 84, 46], ['flat', 20, 12, 44, 11], ['flat', 132, 22, 40, 10], ['flat', 150, 44, 30, 7]],
     stars: 1,
-    towers: 0.75,
-    byNight: ['cross', 'milkyWay', 'comet', 'orion'],
+    crowded: true,
+    byDay: 'cloudStreets',
+    byNight: [['nebula', 'cross'], ['milkyWay'], ['nebula', 'scorpion'], ['meteors']],
   },
   city: {
-    day: [0x4884d4, 0x94bcec, 0xf0dcdc],
-    afterglow: 0x8c4880,
-    clouds: ['heap', 'wisp'],
+    blush: 0xc0a8e0,
+    clouds: ['band', 'streak'],
+    far: [['heap', 14, 66, 120, 70], ['heap', 128, 66, 96, 48], ['streak', 216, 38, 70, 8]],
     stars: 0.25,
-    towers: 0.7,
-    byNight: ['searchlights', 'cross', 'searchlights', 'orion'],
+    byDay: 'contrails',
+    byNight: [['searchlights'], ['searchlights', 'cross'], ['searchlights'], ['searchlights', 'orion']],
   },
   bridge: {
-    day: [0x4c88c8, 0x9cc8e8, 0xf0f4f4],
-    afterglow: 0x58508c,
-    clouds: ['heap', 'wisp'],
+    blush: 0x90c8e8,
+    clouds: ['band', 'streak'],
+    far: [['band', 140, 22, 50, 13], ['heap', 16, 68, 120, 52], ['bank', 190, 68, 160, 28]],
     stars: 0.5,
-    byDay: 'fog',
-    byNight: ['plough', 'fog', 'comet', 'orion'],
+    crowded: true,
+    byDay: 'billows',
+    byNight: [['billows'], ['cross'], ['billows'], ['orion', 'longClouds']],
   },
   beach: {
-    day: [0x1c8ce4, 0x58c8f4, 0xd4fcf4],
-    afterglow: 0x246488,
-    clouds: ['wisp', 'heap'],
+    blush: 0x88c8ec,
+    clouds: ['heap', 'puff'],
+    far: [['heap', 36, 60, 92, 66], ['heap', 142, 60, 62, 36], ['bank', 214, 60, 90, 18]],
     stars: 0.9,
     rainbows: true,
-    byNight: ['cross', 'scorpion', 'comet', 'cassiopeia'],
+    byDay: 'sunburst',
+    byNight: [['cross', 'nebula'], ['milkyWay'], ['comet'], ['maresTails']],
   },
   snowyPeaks: {
-    day: [0x2460c8, 0x5ca0ec, 0xd0e8fc],
-    afterglow: 0x285480,
-    clouds: ['heap', 'wisp'],
+    blush: 0xa0a8ec,
+    clouds: ['lens', 'lens'],
+    far: [['lens', 124, 20, 56, 16], ['lens', 232, 22, 44, 12], ['bank', 90, 70, 150, 26], ['bank', 220, 70, 130, 22]],
     stars: 1,
-    towers: 0.45,
-    byNight: ['plough', 'milkyWay', 'cassiopeia', 'aurora'],
+    byDay: 'halo',
+    byNight: [['halo'], ['milkyWay'], ['comet'], ['aurora']],
   },
   forest: {
-    day: [0x3890c8, 0x84d0dc, 0xe8f8d4],
-    afterglow: 0x245868,
-    clouds: ['heap', 'flock', 'heap'],
+    blush: 0x88d0e0,
+    clouds: ['flat', 'puff'],
+    far: [['bank', 110, 52, 150, 42], ['bank', 236, 52, 130, 28]],
     stars: 0.8,
-    byDay: 'fog',
-    byNight: ['comet', 'scorpion', 'cassiopeia', 'aurora'],
+    byDay: 'beams',
+    byNight: [['beams', 'plough'], ['beams', 'scorpion'], ['beams', 'comet'], ['aurora']],
   },
   countryside: {
-    day: [0x3890e8, 0x80ccf8, 0xf4f8dc],
-    afterglow: 0x413d80,
-    clouds: ['heap', 'heap', 'wisp'],
+    blush: 0xa8b8ec,
+    clouds: ['heap', 'heap', 'flat'],
+    far: [['heap', 66, 66, 150, 66], ['heap', 226, 66, 100, 44]],
     stars: 0.9,
-    towers: 0.7,
     rainbows: true,
-    byNight: ['plough', 'milkyWay', 'comet', 'orion'],
+    crowded: true,
+    byDay: 'woolpack',
+    byNight: [['woolpack'], ['milkyWay'], ['woolpack'], ['halo']],
   },
   office: {
-    day: [0x4c80c8, 0x98c0e8, 0xdce8f4],
-    afterglow: 0x68487c,
-    clouds: ['wisp', 'wisp'],
+    blush: 0xa8b8dc,
+    clouds: ['band', 'band'],
+    far: [['heap', 24, 70, 120, 62], ['heap', 126, 70, 100, 44], ['band', 214, 30, 70, 15]],
     stars: 0.3,
-    towers: 0.75,
-    byNight: ['plough', 'searchlights', 'cassiopeia', 'orion'],
+    byDay: 'contrails',
+    byNight: [['plough'], ['searchlights'], ['cassiopeia'], ['orion']],
   },
   sportsField: {
-    day: [0x2884e8, 0x68bcf8, 0xc8ecfc],
-    afterglow: 0x405898,
-    clouds: ['wisp', 'heap', 'heap'],
+    blush: 0x90bcf4,
+    clouds: ['flat', 'heap', 'flat'],
+    far: [['heap', 8, 66, 110, 62], ['flat', 138, 20, 52, 14], ['heap', 170, 66, 110, 32]],
     stars: 0.4,
-    airship: true,
-    byNight: ['searchlights', 'searchlights', 'searchlights', 'searchlights'],
+    crowded: true,
+    byDay: 'skywriting',
+    byNight: [['searchlights'], ['searchlights', 'cassiopeia'], ['searchlights'], ['searchlights', 'orion']],
   },
   campusGreen: {
-    day: [0x4480d4, 0x98c0f0, 0xfce8d4],
-    afterglow: 0x54407c,
-    clouds: ['flock', 'heap'],
+    blush: 0xd0b8e8,
+    clouds: ['dapple', 'band'],
+    far: [['heap', 14, 66, 110, 58], ['dapple', 132, 22, 64, 17], ['bank', 160, 66, 130, 30]],
     stars: 0.6,
-    byNight: ['plough', 'scorpion', 'cassiopeia', 'orion'],
+    crowded: true,
+    byDay: 'mackerel',
+    byNight: [['plough'], ['scorpion'], ['mackerel'], ['orion']],
   },
   neighborhood: {
-    day: [0x4494e8, 0x90d0fc, 0xfce8e8],
-    afterglow: 0x604488,
-    clouds: ['heap', 'heap', 'flock'],
+    blush: 0xe8b8d0,
+    clouds: ['puff', 'puff', 'puff'],
+    far: [['puff', 128, 26, 44, 19], ['puff', 228, 28, 36, 15], ['bank', 140, 62, 150, 24]],
     stars: 0.6,
     rainbows: true,
-    byNight: ['plough', 'scorpion', 'comet', 'orion'],
+    byDay: 'kite',
+    byNight: [['plough'], ['meteors'], ['comet'], ['orion']],
   },
   cityPark: {
-    day: [0x448ce0, 0x9cccf8, 0xf0e4fc],
-    afterglow: 0x78488c,
-    clouds: ['heap', 'wisp', 'heap'],
+    blush: 0xf0a0d8,
+    clouds: ['puff', 'heap', 'puff'],
+    far: [['heap', 122, 62, 104, 60], ['puff', 6, 20, 42, 17], ['bank', 220, 62, 100, 20]],
     stars: 0.4,
-    towers: 0.55,
     rainbows: true,
-    byNight: ['comet', 'searchlights', 'cassiopeia', 'orion'],
+    byDay: 'balloons',
+    byNight: [['lanterns', 'comet'], ['lanterns'], ['lanterns', 'cassiopeia'], ['lanterns', 'orion']],
   },
   lakeCabin: {
-    day: [0x3078cc, 0x7cbcec, 0xe4f4f8],
-    afterglow: 0x384888,
-    clouds: ['wisp', 'wisp', 'heap'],
+    blush: 0xb0b8f0,
+    clouds: ['streak', 'streak', 'band'],
+    far: [['streak', 134, 26, 64, 9], ['streak', 226, 36, 84, 9]],
     stars: 1,
-    towers: 0.5,
-    byDay: 'fog',
-    byNight: ['plough', 'milkyWay', 'comet', 'aurora'],
+    crowded: true,
+    byDay: 'longClouds',
+    byNight: [['aurora', 'plough'], ['milkyWay'], ['aurora'], ['aurora', 'orion']],
   },
 };

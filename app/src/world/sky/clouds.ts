@@ -1,23 +1,14 @@
 import { between, type Random } from '@core/random';
-import { CLEAR, mix } from '../pixels/colour';
+import { CLEAR } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
-import { cumulus, stratus, type CloudTones } from './cloudForms';
-import type { SkyPalette } from './palettes';
+import { billow, cumulus, stratus, type CloudTones } from './cloudForms';
+import { dapple, lens, sliver, streak } from './flatClouds';
 
-const tonesOf = ({ top, body, belly }: SkyPalette['cloud']): CloudTones => [
-  top,
-  body,
-  mix(body, belly, 0.6),
-  belly,
-];
+type CloudPainter = (width: number, height: number, tones: CloudTones, random: Random) => Pixels;
 
 /** A heap of puffs on a flat belly, tallest a little off centre. */
-export function drawCloud(
-  width: number,
-  height: number,
-  { top, body, belly }: SkyPalette['cloud'],
-  random: Random,
-): Pixels {
+export const smallCloud: CloudPainter = (width, height, tones, random) => {
+  const [top, body, belly] = [tones[0]!, tones[1]!, tones[3]!];
   const cloud = new Pixels(width, height);
   const peak = 0.36 + random() * 0.24;
   const puff = (share: number, rise: number): void => {
@@ -40,28 +31,72 @@ export function drawCloud(
     cloud.rect(x, height - 2, between(random, 3, 5), 1, belly);
   }
   return cloud;
-}
-
-/** A cloud of any size: one too small for billows is a heap of puffs. */
-const drawHeap: typeof drawCloud = (width, height, palette, random) =>
-  height < 10
-    ? drawCloud(width, height, palette, random)
-    : cumulus(width, height, tonesOf(palette), random, 1.45);
-
-const drawWisp: typeof drawCloud = (width, height, palette, random) =>
-  height < 10
-    ? drawCloud(width, Math.max(5, height - 1), palette, random)
-    : stratus(Math.round(width * 1.1), height, tonesOf(palette), random);
-
-/** A small cloud with a smaller one in tow. */
-const drawFlock: typeof drawCloud = (width, height, palette, random) => {
-  const part = (share: number): Pixels =>
-    drawHeap(Math.round(width * share), Math.max(4, Math.round(height * share)), palette, random);
-  const [leader, follower] = [part(0.75), part(0.38)];
-  return new Pixels(width + 4, height)
-    .draw(0, 0, leader)
-    .draw(width + 4 - follower.width, height - follower.height, follower);
 };
 
-export const CLOUDS = { heap: drawHeap, wisp: drawWisp, flock: drawFlock };
+/** One too small for billows is a heap of puffs. */
+const whenLarge =
+  (paint: CloudPainter): CloudPainter =>
+  (width, height, ...rest) =>
+    (height < 10 ? smallCloud : paint)(width, height, ...rest);
+
+/** Each ball of a cotton cloud, from the back: its place and its size, as shares of the whole. */
+// prettier-ignore
+const COTTON = [[0.44, 0.4, 0.38], [0.66, 0.48, 0.29], [0.24, 0.58, 0.27], [0.85, 0.68, 0.19], [0.11, 0.74, 0.15], [0.38, 0.74, 0.22], [0.62, 0.73, 0.24]] as const;
+
+/** Round all over, like cotton wool. */
+const puff: CloudPainter = (width, height, tones, random) => {
+  const cloud = new Pixels(width, height);
+  const isFlipped = random() < 0.5;
+  const balls = COTTON.map(([across, down, size]) => [
+    Math.round(width * (isFlipped ? 0.97 - across : across)),
+    Math.round(height * down),
+    Math.round(Math.min(width * 0.52, height * 1.4) * size),
+    Math.round(height * size),
+  ]) as [number, number, number, number][];
+  for (const [x, y, wide, tall] of balls) cloud.oval(x, y, wide, tall, tones[3]!);
+  for (const [x, y, wide, tall] of balls) cloud.oval(x + 1, y - 1, wide - 1, tall - 1, tones[2]!);
+  balls.forEach(([x, y, wide, tall], at) => {
+    cloud.oval(x + 1, y - 2, wide - 1, tall - 2 + Number(at > 2), tones[1]!);
+    if (at < 4)
+      cloud.oval(x + 2, y - 3 + (at >> 1), wide - 3 + (at >> 1), tall - 3 + (at >> 1), tones[0]!);
+  });
+  return cloud;
+};
+
+/** A thunderhead that spreads at its top, with rain hanging under it. */
+const anvil: CloudPainter = (width, height, tones, random) => {
+  const cloud = new Pixels(width, height);
+  const base = Math.round(height * 0.76);
+  for (let x = width * 0.3; x < width * 0.72; x += between(random, 2, 3))
+    cloud.line(
+      Math.round(x),
+      base - 2,
+      Math.round(x) - 4,
+      height - between(random, 1, 4),
+      tones[4]!,
+    );
+  for (let y = 7; y < base - 8; y += 5) {
+    const reach = width * (0.13 + 0.9 / y);
+    billow(cloud, random, [width / 2, y + 2, reach, 6], tones[3]!);
+    billow(cloud, random, [width / 2 + reach * 0.4, y + 2, reach * 0.6, 5], tones[2]!);
+  }
+  sliver(cloud, [width * 0.48, 6], width * 0.44, 6, tones);
+  const rise = Math.round(base * 0.62);
+  return cloud.draw(0, base - rise, cumulus(width, rise, tones, random, 1.5));
+};
+
+export const CLOUDS = {
+  heap: whenLarge((width, height, tones, random) =>
+    cumulus(width, height, tones, random, height > 24 ? 1.2 : 1.45),
+  ),
+  flat: whenLarge((...measures) => cumulus(...measures, 1.8)),
+  bank: (...measures) => cumulus(...measures, 1.7),
+  band: whenLarge(stratus),
+  puff: whenLarge(puff),
+  anvil,
+  lens,
+  streak,
+  dapple,
+} satisfies Record<string, CloudPainter>;
+
 export type CloudKind = keyof typeof CLOUDS;

@@ -4,11 +4,12 @@ import type { Colour } from '../pixels/colour';
 import type { SkyPalette } from './palettes';
 
 export interface Mood {
-  /** From overhead to the horizon. Words are read against the first, so it stays dark. */
-  day: readonly Colour[];
+  /** Tints a place's night, from overhead to the horizon. */
   night: readonly Colour[];
-  /** How far these colours replace the place's own, from 0 to 1. */
-  strength: number;
+  /** Clouds by day, from their lit edge to their deepest shade. */
+  clouds: readonly Colour[];
+  /** How tall the great clouds grow, from 0 to 1. */
+  growth: number;
   sun?: SkyPalette['disc'];
   moon?: SkyPalette['disc'];
   /** The share of its climb that the noon sun falls short by. */
@@ -19,34 +20,34 @@ export interface Mood {
 
 export const MOODS: Record<Season, Mood> = {
   spring: {
-    day: [0x5488e4, 0x8cc0f8, 0xd0e0fc, 0xffdcec],
     night: [0x141448, 0x2c2878, 0x6450b8, 0xc888d0],
-    strength: 0.6,
+    clouds: [0xffffff, 0xffeef4, 0xf4d4ec, 0xd0bcec, 0xb4a8ec],
+    growth: 0.86,
     sun: { core: 0xffffff, body: 0xfff8c0, rim: 0xffe48c },
     moon: { core: 0xfff8f8, body: 0xffe8ec, rim: 0xe0bcd0 },
     sunDrop: 0.03,
     sunSwell: -1,
   },
   summer: {
-    day: [0x1470e0, 0x30a0f4, 0x70d0fc, 0xc0f4f8],
     night: [0x081444, 0x103478, 0x2474b8, 0x58c8d0],
-    strength: 0.5,
+    clouds: [0xffffff, 0xe8f0fc, 0xc4d8f8, 0x9cbcf0, 0x84a8e8],
+    growth: 1,
     sunDrop: 0,
     sunSwell: 0,
   },
   autumn: {
-    day: [0x3070bc, 0x70a4e0, 0xd4c4e0, 0xffd0a4, 0xffac68],
     night: [0x141038, 0x30205c, 0x6c3c84, 0xe08070],
-    strength: 0.82,
+    clouds: [0xfffce8, 0xffe8c0, 0xfcc8a4, 0xe8a4a0, 0xbc84a8],
+    growth: 0.8,
     sun: { core: 0xfffce0, body: 0xffeca0, rim: 0xffd478 },
     moon: { core: 0xffecb8, body: 0xffd890, rim: 0xecb470 },
     sunDrop: 0.08,
     sunSwell: 1,
   },
   winter: {
-    day: [0x4468b8, 0x749cdc, 0xb4bcec, 0xffd4c4],
     night: [0x060c2c, 0x0e2050, 0x244c90, 0x5898c8],
-    strength: 0.8,
+    clouds: [0xfffaf4, 0xf0e4f0, 0xccc8ec, 0xa8acdc, 0x9098d0],
+    growth: 0.9,
     sun: { core: 0xffffff, body: 0xfffcf0, rim: 0xffe8cc },
     moon: { core: 0xffffff, body: 0xe4f0ff, rim: 0xacc4e8 },
     sunDrop: 0.1,

@@ -4,7 +4,6 @@ import type { Colour } from '../pixels/colour';
 export interface SkyPalette {
   /** From the top of the sky down to the horizon. */
   bands: Colour[];
-  cloud: { top: Colour; body: Colour; belly: Colour };
   /** The sun, or the lit side of the moon. */
   disc: { core: Colour; body: Colour; rim: Colour };
 }
@@ -12,22 +11,18 @@ export interface SkyPalette {
 export const SKY_PALETTES: Record<Light, SkyPalette> = {
   dawn: {
     bands: [0x5f86d4, 0x7f9ce0, 0xa9abe4, 0xd8b4d8, 0xf8bfbb, 0xffd3a6, 0xffe9b4],
-    cloud: { top: 0xfff4e4, body: 0xffdcd4, belly: 0xe0acd0 },
     disc: { core: 0xfffbe0, body: 0xffe98f, rim: 0xffc266 },
   },
   day: {
     bands: [0x3c9cec, 0x4fadf2, 0x66bdf6, 0x81ccf9, 0x9fdafb, 0xbde7fc, 0xd9f2fb],
-    cloud: { top: 0xffffff, body: 0xeef5ff, belly: 0xbcd4f4 },
     disc: { core: 0xffffec, body: 0xfff6b0, rim: 0xffe478 },
   },
   dusk: {
     bands: [0x41479c, 0x6555ad, 0x9660b0, 0xcc6fa3, 0xf2868a, 0xffa974, 0xffcf7d],
-    cloud: { top: 0xffd4a8, body: 0xf8a4a4, belly: 0x9860ac },
     disc: { core: 0xfff0b8, body: 0xffcf66, rim: 0xff944d },
   },
   night: {
     bands: [0x090d2c, 0x0e1338, 0x141a47, 0x1b2257, 0x242a67, 0x303374, 0x413d80],
-    cloud: { top: 0x474c8e, body: 0x30366f, belly: 0x252b61 },
     disc: { core: 0xfffbe6, body: 0xfbf0c4, rim: 0xdccf9f },
   },
 };

@@ -1,6 +1,6 @@
 // The sky as data: a still backdrop, and the things that move over it.
 import { between, seededRandom } from '@core/random';
-import type { PlaceId } from '@core/looks';
+import { PLACES, type PlaceId } from '@core/looks';
 import { SEASONS, type Hemisphere, type Season } from '@core/seasons';
 import type { Light, SkyState } from '@core/sky';
 import { CLEAR, type Colour } from '../pixels/colour';
@@ -12,8 +12,8 @@ import { auraOf, drawMoon, drawSun, moonGlow, MOONLIGHT, SUN_GLOW, type Disc } f
 import { MOODS, type Mood } from './moods';
 import { SKY_PALETTES, type SkyPalette } from './palettes';
 import type { Fixture } from './sheer';
-import { SIGHTS } from './sights';
-import { skyColour } from './skyColour';
+import { paintSights } from './sights';
+import { cloudTones, skyColour } from './skyColour';
 import { scatterStars } from './stars';
 
 export interface Cloud {
@@ -71,8 +71,8 @@ const TALL: typeof LOW = {
   cloudHeight: 17,
   bands: 26,
   lanes: [
-    [0.32, -2, 1],
-    [0.03, -7, 0.46],
+    [0.2, -4, 1],
+    [0.02, -22, 0.66],
   ],
 };
 /** Words are written on a tall stage's sky, so nothing climbs higher over the horizon than this. */
@@ -116,23 +116,27 @@ function paintDisc(
   return { pixels, x: disc.x - reach, y: disc.y - reach };
 }
 
+const NIGHT_CLOUD = [0x545ca0, 0x3c4480, 0x343c78, 0x2c346c];
+
 function planClouds(
   light: Light,
-  { clouds, day, airship }: SkyCharacter,
+  place: PlaceId,
   width: number,
   horizon: number,
   size: typeof LOW,
 ): Cloud[] {
-  const random = seededRandom(day[0]);
+  const { clouds, crowded } = SKY_CHARACTERS[place];
+  const random = seededRandom(PLACES.indexOf(place));
   const night = light === 'night';
   // A stage has the season's far clouds and its fliers, so these drift only in a sky above both.
-  if (size === TALL && (night || airship || horizon < CEILING + 8)) return [];
-  return (night ? (['wisp'] as const) : clouds).slice(0, size.lanes.length).map((kind, index) => {
+  if (size === TALL && (night || crowded || horizon < CEILING + 8)) return [];
+  const tones = night ? NIGHT_CLOUD : cloudTones(light, place, 'summer').slice(0, 4);
+  return clouds.slice(0, night ? 1 : size.lanes.length).map((kind, index) => {
     const [across, down, scale] = size.lanes[night ? 1 : index]!;
     const [wide, high] = [size.cloudWidth, size.cloudHeight].map((full) =>
       Math.round(full * scale),
     );
-    const pixels = CLOUDS[kind](wide!, high!, SKY_PALETTES[light].cloud, random);
+    const pixels = CLOUDS[kind](wide!, high!, tones, random);
     return {
       pixels,
       x: Math.round(across * (width - pixels.width)),
@@ -173,27 +177,28 @@ export function planSky(
   const mood = MOODS[season];
   const night = state.light === 'night';
   const bands = Array.from({ length: size.bands }, (_, band) =>
-    skyColour(state.light, character, mood, band / (size.bands - 1)),
+    skyColour(state.light, place, season, band / (size.bands - 1)),
   );
   const wash = Array.from(
     { length: height },
     (_, y) => bands[Math.floor((y * size.bands) / horizon)] ?? bands.at(-1)!,
   );
   const disc = placeDisc(state, mood, width, horizon, size);
-  const sight = night ? character.byNight[SEASONS.indexOf(season)]! : (character.byDay ?? 'cirrus');
   const backdrop = { width, horizon, wash };
   const [light, glow] = night
     ? [MOONLIGHT, moonGlow(state.moonPhase)]
     : [sunOf(state, mood).core, SUN_GLOW];
+  const aura = size === TALL ? auraOf(backdrop, disc, light, glow) : undefined;
+  const seed = SEASONS.indexOf(season);
+  const sights = night ? character.byNight[seed]! : [character.byDay];
+  const tones = cloudTones(state.light, place, season);
   return {
     wash,
-    ...(size === TALL && {
-      aura: auraOf(backdrop, disc, light, glow),
-      sight: SIGHTS[sight](backdrop),
-    }),
+    aura,
+    sight: aura && paintSights({ ...backdrop, aura }, sights, { disc, night, tones, seed }),
     luminary: paintDisc(state, mood, disc, wash[disc.y]!, hemisphere),
     disc,
-    clouds: planClouds(state.light, character, width, horizon, size),
+    clouds: planClouds(state.light, place, width, horizon, size),
     ...(night ? planStars(disc, width, horizon, character) : { sparkles: [] }),
   };
 }

@@ -1,5 +1,5 @@
 // Pictures as wide as the sky that take their colours from the wash behind them, and so look sheer.
-import { mix, type Colour } from '../pixels/colour';
+import { CLEAR, mix, type Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 
 export interface Fixture {
@@ -12,6 +12,8 @@ export interface Backdrop {
   width: number;
   horizon: number;
   wash: readonly Colour[];
+  /** The glow round the sun or moon, where it lies over the wash. */
+  aura?: Fixture;
 }
 
 /** Gives a paint that lays `share` of `colour` over the sky, whichever row it is used on. */
@@ -19,24 +21,32 @@ export type Sheer = (colour: Colour, share: number) => Colour;
 
 const FIRST_VEIL = 0x2000000;
 
-/** A picture `height` rows tall from row `y`. */
+/** A picture `height` rows tall from row `y`, cut down to the painted rows that are in the scene. */
 export function sheerBand(
-  { width, wash }: Backdrop,
+  { width, wash, aura }: Backdrop,
   y: number,
   height: number,
   paint: (pixels: Pixels, sheer: Sheer) => void,
 ): Fixture {
-  const pixels = new Pixels(width, height);
+  const whole = new Pixels(width, height);
   const veils: [colour: Colour, share: number][] = [];
-  paint(pixels, (colour, share) => FIRST_VEIL + veils.push([colour, share]) - 1);
-  const { cells } = pixels;
-  for (let row = 0; row < height; row++) {
-    const behind = wash[Math.max(0, y + row)]!;
+  paint(whole, (colour, share) => FIRST_VEIL + veils.push([colour, share]) - 1);
+  const { cells } = whole;
+  let [first, last] = [height - 1, 0];
+  for (let row = Math.max(0, -y); row < height; row++) {
     const colours: Colour[] = [];
-    for (let offset = row * width, end = offset + width; offset < end; offset++) {
+    for (let x = 0, offset = row * width; x < width; x++, offset++) {
+      if (cells[offset] === CLEAR) continue;
+      if (row < first) first = row;
+      last = row;
       const veil = cells[offset]! - FIRST_VEIL;
-      if (veil >= 0) cells[offset] = colours[veil] ??= mix(behind, ...veils[veil]!);
+      if (veil < 0) continue;
+      const glow = aura ? aura.pixels.at(x, y + row - aura.y) : CLEAR;
+      cells[offset] =
+        glow === CLEAR
+          ? (colours[veil] ??= mix(wash[y + row]!, ...veils[veil]!))
+          : mix(glow, ...veils[veil]!);
     }
   }
-  return { pixels, x: 0, y };
+  return { pixels: whole.crop(0, first, width, Math.max(1, last - first + 1)), x: 0, y: y + first };
 }

@@ -1,172 +1,45 @@
-// Large, still things in a sky.
-import { between, seededRandom } from '@core/random';
-import type { Pixels } from '../pixels/Pixels';
-import { sheerBand, type Backdrop, type Fixture, type Sheer } from './sheer';
+// Large, still things in a stage's sky. They share one picture.
+import { seededRandom } from '@core/random';
+import { AIRBORNE } from './airborne';
+import type { CloudTones } from './cloudForms';
+import type { Disc } from './discs';
+import { HIGH_CLOUDS } from './highClouds';
+import { NIGHT_SIGHTS } from './nightSights';
+import { sheerBand, type Backdrop, type Fixture } from './sheer';
+import { SIGHT_ROWS, type SightPainter } from './sightCanvas';
 
-/** A picture whose foot is `above` rows over the horizon. */
-const band = (
-  sky: Backdrop,
-  height: number,
-  above: number,
-  paint: (pixels: Pixels, sheer: Sheer) => void,
-): Fixture => sheerBand(sky, sky.horizon - above - height, height, paint);
-
-/** Stars at `points`, which go across and then down, joined by a faint line. */
-const constellation =
-  (points: number[]) =>
-  (sky: Backdrop): Fixture =>
-    band(sky, 36, Math.round(sky.horizon * 0.48), (pixels, sheer) => {
-      const stars = points.flatMap((x, at) => (at % 2 ? [] : [[x + 10, points[at + 1]!] as const]));
-      stars
-        .slice(1)
-        .forEach((star, at) => pixels.line(...stars[at]!, ...star, sheer(0x9cacf8, 0.2)));
-      for (const [x, y] of stars)
-        pixels
-          .rect(x - 1, y, 3, 1, 0x8c9ce8)
-          .rect(x, y - 1, 1, 3, 0x8c9ce8)
-          .dot(x, y, 0xffffff);
-    });
-
-export const SIGHTS = {
-  plough: constellation([2, 12, 13, 8, 21, 11, 30, 14, 32, 23, 45, 24, 48, 13, 30, 14]),
-  cross: constellation([22, 4, 19, 15, 8, 13, 29, 17, 19, 15, 15, 31]),
-  orion: constellation([12, 18, 6, 4, 21, 6, 18, 16, 15, 17, 12, 18, 9, 31, 25, 29, 18, 16]),
-  cassiopeia: constellation([2, 8, 12, 21, 22, 14, 33, 24, 44, 9]),
-  scorpion: constellation([
-    44, 3, 47, 10, 45, 17, 47, 10, 35, 12, 28, 20, 25, 29, 15, 33, 6, 29, 9, 21,
-  ]),
-
-  /** Mares' tails, high and thin. */
-  cirrus: (sky: Backdrop) =>
-    band(sky, 44, Math.round(sky.horizon * 0.36), (pixels, sheer) => {
-      const random = seededRandom(sky.wash[0]! & 255);
-      const [faint, dense] = [sheer(0xffffff, 0.13), sheer(0xffffff, 0.26)];
-      for (let x = -14, tail = 0; x < sky.width; x += between(random, 34, 50), tail++) {
-        const y = [24, 40, 32][tail % 3]!;
-        for (let strand = 0; strand < 5; strand++) {
-          const [left, length] = [x + strand * 7 + between(random, -3, 3), between(random, 18, 34)];
-          const top = y - Math.round(strand * 1.6);
-          pixels.rect(left, top, length, 1, faint).rect(left + 6, top - 1, length - 9, 1, faint);
-          if (strand % 2) pixels.rect(left + 8, top, length - 14, 1, dense);
-        }
-      }
-    }),
-
-  fog: (sky: Backdrop) =>
-    band(sky, 34, 4, (pixels, sheer) => {
-      const random = seededRandom(2);
-      for (let y = 2; y < 34; y += 4) {
-        const [x, reach] = [random() * sky.width, between(random, 20, 30) + y];
-        pixels.oval(Math.round(x), y, reach, 1, sheer(0xffffff, 0.16 + (y >> 4) * 0.16));
-      }
-    }),
-
-  milkyWay: (sky: Backdrop) =>
-    band(sky, Math.min(132, sky.horizon), 0, (pixels, sheer) => {
-      const random = seededRandom(11);
-      const { height } = pixels;
-      const middleAt = (y: number): number =>
-        sky.width * 0.56 - (y * 0.5 + y * y * 0.004) * (sky.width / height) * 0.9;
-      const swellAt = (y: number): number => Math.min(1, 0.16 + (y / height) * 2.2);
-      const veils = [
-        sheer(0x7888f8, 0.09),
-        sheer(0x8890ff, 0.19),
-        sheer(0xb098ff, 0.32),
-        sheer(0xe0b0ff, 0.42),
-        sheer(0xffc8f0, 0.54),
-      ];
-      for (let y = 0; y < height; y++) {
-        const [middle, swell] = [middleAt(y), swellAt(y)];
-        for (let out = -30; out <= 30; out++) {
-          const x = Math.round(middle) + out;
-          if (x < 0) continue;
-          const clouds =
-            Math.sin(x * 0.42 + Math.sin(y * 0.31) * 2) * Math.sin(y * 0.37 + x * 0.11);
-          // A lane of dust winds down the middle.
-          const lane = Math.max(
-            0,
-            1 - Math.abs(out - Math.sin(y / 6) * 2.5 - Math.sin(y / 2.3)) / 3,
-          );
-          const glow =
-            (1 - Math.abs(out) / (30 * swell)) *
-            Math.min(swell, 0.3 + (height - y) / 50) *
-            (1 - lane * 0.62);
-          const level = Math.floor(glow * (5.6 + clouds * 1.1) - 0.5 + ((x + y) & 1) * 0.35);
-          if (level >= 0) pixels.dot(x, y, veils[Math.min(4, level)]!);
-        }
-      }
-      const dust = sheer(0xf0e8ff, 0.7);
-      for (let star = 0; star < 70; star++) {
-        const y = between(random, 8, height - 1);
-        pixels.dot(
-          middleAt(y) + (random() - random()) * 28 * swellAt(y),
-          y,
-          star % 4 ? dust : 0xffffff,
-        );
-      }
-    }),
-
-  aurora: (sky: Backdrop) =>
-    band(sky, 70, Math.round(sky.horizon * 0.37), (pixels, sheer) => {
-      const random = seededRandom(4);
-      const veils = (
-        [
-          [1.6, 0, 0x9060e0, 0.1],
-          [1.25, 5, 0x6880e0, 0.17],
-          [0.95, 3, 0x30c0c8, 0.22],
-          [0.65, 2, 0x30e0b0, 0.34],
-          [0.38, 1, 0x40f0a8, 0.52],
-          [0.14, 0, 0x90ffc8, 0.74],
-        ] as const
-      ).map(([length, below, colour, share]) => [length, below, sheer(colour, share)] as const);
-      for (let x = 0, ray = 0; x < sky.width; x++) {
-        const hem = Math.round(54 - x * 0.05 + Math.sin(x / 15 + 2) * 7 + Math.sin(x / 6) * 1.5);
-        // Folds of the curtain are brighter and taller, and rays stand out of them.
-        const fold = 0.75 + Math.sin(x / 7) * 0.2 + Math.sin(x / 19 + 1) * 0.2;
-        if (x % 2 === 0) ray = random() * 9;
-        for (const [length, below, veil] of veils.slice(0, fold > 0.6 ? 6 : 5)) {
-          const rows = Math.ceil((19 + ray) * fold * length);
-          pixels.rect(x, hem - rows, 1, rows + below, veil);
-        }
-      }
-    }),
-
-  searchlights: (sky: Backdrop) =>
-    band(sky, Math.min(98, sky.horizon), 0, (pixels, sheer) => {
-      for (let y = 0; y < pixels.height; y++) {
-        const rise = pixels.height - 1 - y;
-        // The beam thins out into the dark, where a flat top would show on a tall sky.
-        const share = Math.ceil((y / pixels.height) * 10) * 0.024;
-        const [edge, heart] = [sheer(0xc8d4ff, share), sheer(0xe8ecff, share * 1.7)];
-        for (const [across, lean] of [
-          [0.22, -1 / 5],
-          [0.28, 1 / 5],
-        ] as const) {
-          const [middle, half] = [sky.width * across + rise * lean, 1 + rise / 14];
-          pixels
-            .rect(middle - half, y, half * 2, 1, edge)
-            .rect(middle - half / 2, y, half, 1, heart);
-        }
-      }
-    }),
-
-  comet: (sky: Backdrop) =>
-    band(sky, 34, Math.round(sky.horizon * 0.48), (pixels, sheer) => {
-      for (const [length, spread, share] of [
-        [52, 5.5, 0.08],
-        [42, 3.6, 0.18],
-        [30, 2.2, 0.36],
-        [17, 1.3, 0.66],
-      ] as const) {
-        const veil = sheer(0x9ce8ff, share);
-        for (let out = 0; out < length; out++) {
-          const half = spread * Math.sin(((out + 3) / (length + 3)) ** 0.8 * Math.PI);
-          const middle = 28 - out * 0.34 - out * out * 0.003;
-          pixels.rect(18 + out, Math.round(middle - half), 1, Math.round(half * 2) + 1, veil);
-        }
-      }
-      pixels.oval(18, 28, 2, 2, sheer(0x9ce8ff, 0.5)).oval(18, 28, 1, 1, 0xf0fcff);
-    }),
-} satisfies Record<string, (sky: Backdrop) => Fixture>;
+const SIGHTS = { ...HIGH_CLOUDS, ...AIRBORNE, ...NIGHT_SIGHTS } satisfies Record<
+  string,
+  SightPainter
+>;
 
 export type Sight = keyof typeof SIGHTS;
+
+export interface Conditions {
+  disc: Disc;
+  night: boolean;
+  tones: CloudTones;
+  seed: number;
+}
+
+/** How much of the sky each tone of a high cloud covers. */
+const DENSITY = { day: [1, 0.92, 0.82, 0.7, 0.5], night: [0.5, 0.28, 0.19, 0.13, 0.08] };
+
+export function paintSights(
+  sky: Backdrop,
+  sights: readonly Sight[],
+  { disc, night, tones, seed }: Conditions,
+): Fixture {
+  const top = sky.horizon - SIGHT_ROWS;
+  const density = DENSITY[night ? 'night' : 'day'];
+  return sheerBand(sky, top, SIGHT_ROWS, (pixels, sheer) => {
+    const canvas = {
+      pixels,
+      sheer,
+      disc: { ...disc, y: disc.y - top },
+      tones: tones.map((tone, at) => sheer(tone, density[at]!)),
+      glimmer: (share: number) => sheer(tones[0]!, night ? share * 0.6 : share),
+    };
+    for (const sight of sights) SIGHTS[sight]({ ...canvas, random: seededRandom(seed) });
+  });
+}

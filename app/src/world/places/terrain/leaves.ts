@@ -13,9 +13,9 @@ type Spray = readonly (readonly [left: number, length: number])[];
 // prettier-ignore
 const SPRAYS: Record<'large' | 'small' | 'glint', readonly Spray[]> = {
   large: [
-    [[-1, 3], [-2, 5], [-1, 5], [2, 1]],
-    [[-2, 3], [-2, 5], [0, 3], [1, 2]],
-    [[0, 2], [-2, 6], [-2, 4], [0, 1]],
+    [[-2, 4], [-3, 6], [-2, 6], [1, 2]],
+    [[-2, 4], [-3, 7], [-2, 5], [0, 2]],
+    [[-1, 3], [-3, 7], [-2, 5], [-1, 2]],
   ],
   small: [[[-1, 2], [-1, 4], [1, 1]], [[-1, 3], [-1, 3], [0, 1]]],
   glint: [[[-1, 2], [0, 2]], [[0, 2], [-1, 2]]],
@@ -47,7 +47,7 @@ function paintClump(tile: Tile, random: Random, clump: Clump, tones: readonly Co
     const count = Math.max(2, Math.round((half * reachX * 2) / stepX) + 1);
     for (let at = 0; at < count; at++) {
       const across = ((at / (count - 1)) * 2 - 1) * half;
-      const light = across * 0.4 - down * 0.66 + sun * 0.5 + (random() - 0.5) * 0.24;
+      const light = across * 0.42 - down * 0.74 + sun * 0.42 + (random() - 0.5) * 0.16;
       let tone = 0;
       while (tone < tones.length - 1 && light > THRESHOLDS[tone]!) tone++;
       const [strayX, strayY] = [(random() - 0.5) * stepX * 0.6, (random() - 0.5) * stepY * 0.7];
@@ -59,6 +59,9 @@ function paintClump(tile: Tile, random: Random, clump: Clump, tones: readonly Co
       if (tone > 3) byTone[3]!.push(spot);
     }
   }
+  // Its shadow falls on the clumps behind and below.
+  if (isLarge)
+    tile.oval(x - 1, Math.round(y + 2), Math.round(reachX), Math.round(reachY), tones[0]!);
   tile.oval(x, Math.round(y), Math.round(reachX), Math.round(reachY), tones[sun > 0 ? 1 : 0]!);
   byTone.forEach((spots, tone) => {
     const sprays = SPRAYS[tone > 3 ? 'glint' : isLarge ? 'large' : 'small'];

@@ -18,6 +18,7 @@ const PALETTE = {
   o: 0xf08434,
   s: 0xe8b48c,
   S: 0x9a6440,
+  D: 0x543430,
   c: 0xd8a468,
   H: 0x5c74a8,
   L: LAMP,
@@ -132,9 +133,11 @@ const DAY_FLIERS: readonly string[] = ['balloon', 'biplane', 'geese', 'paraglide
 
 export function passerBy(who: keyof typeof DRAWINGS, x: number, foot: number): Mover {
   const [drift, frameMs] = PACES[who];
+  const top = foot - rowsOf(DRAWINGS[who]).length + 1;
   return {
     x,
-    y: foot - rowsOf(DRAWINGS[who]).length + 1,
+    // A flier is either whole on a short stage, or above it.
+    y: foot < 0 ? top : Math.max(2, top),
     drift,
     frameMs,
     alive: true,
@@ -157,5 +160,5 @@ export const overhead = (
   birdColour: Colour = 0xffffff,
 ): Mover[] => [
   ...fliers.map((flier, index) => passerBy(flier, [56, 68, 82][index]!, foot)),
-  birds(70, foot - 6, birdColour),
+  birds(70, foot < 0 ? foot - 6 : Math.max(2, foot - 8), birdColour),
 ];
