@@ -49,7 +49,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 1,
     crowded: true,
     byDay: 'cloudStreets',
-    byNight: [['nebula', 'cross'], ['milkyWay'], ['nebula', 'scorpion'], ['meteors']],
+    byNight: [['nebula', 'cross'], ['nebula'], ['cloudStreets'], ['meteors']],
   },
   city: {
     blush: 0xc0a8e0,
@@ -66,7 +66,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 0.5,
     crowded: true,
     byDay: 'billows',
-    byNight: [['billows'], ['cross'], ['billows'], ['orion', 'longClouds']],
+    byNight: [['billows'], ['cross'], ['billows'], ['longClouds']],
   },
   beach: {
     blush: 0x88c8ec,
@@ -75,7 +75,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 0.9,
     rainbows: true,
     byDay: 'sunburst',
-    byNight: [['cross', 'nebula'], ['milkyWay'], ['comet'], ['maresTails']],
+    byNight: [['cross', 'nebula'], ['meteors'], ['maresTails'], ['comet']],
   },
   snowyPeaks: {
     blush: 0xa0a8ec,
@@ -83,7 +83,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['lens', 124, 20, 56, 16], ['lens', 232, 22, 44, 12], ['bank', 90, 70, 150, 26], ['bank', 220, 70, 130, 22]],
     stars: 1,
     byDay: 'halo',
-    byNight: [['halo'], ['milkyWay'], ['comet'], ['aurora']],
+    byNight: [['halo'], ['milkyWay'], ['halo'], ['aurora']],
   },
   forest: {
     blush: 0x88d0e0,
@@ -154,6 +154,6 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 1,
     crowded: true,
     byDay: 'longClouds',
-    byNight: [['aurora', 'plough'], ['milkyWay'], ['aurora'], ['aurora', 'orion']],
+    byNight: [['aurora', 'plough'], ['aurora', 'meteors'], ['aurora'], ['aurora', 'orion']],
   },
 };

@@ -37,7 +37,7 @@ export const MOODS: Record<Season, Mood> = {
   },
   autumn: {
     night: [0x141038, 0x30205c, 0x6c3c84, 0xe08070],
-    clouds: [0xfffce8, 0xffe8c0, 0xfcc8a4, 0xe8a4a0, 0xbc84a8],
+    clouds: [0xfffcec, 0xffe8cc, 0xffc8b4, 0xf0a8b8, 0xc890c8],
     growth: 0.8,
     sun: { core: 0xfffce0, body: 0xffeca0, rim: 0xffd478 },
     moon: { core: 0xffecb8, body: 0xffd890, rim: 0xecb470 },

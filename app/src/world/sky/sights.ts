@@ -23,7 +23,7 @@ export interface Conditions {
 }
 
 /** How much of the sky each tone of a high cloud covers. */
-const DENSITY = { day: [1, 0.92, 0.82, 0.7, 0.5], night: [0.5, 0.28, 0.19, 0.13, 0.08] };
+const DENSITY = { day: [1, 0.98, 0.94, 0.88, 0.72], night: [0.5, 0.28, 0.19, 0.13, 0.08] };
 
 export function paintSights(
   sky: Backdrop,

@@ -41,5 +41,7 @@ export function cloudTones(light: Light, place: PlaceId, season: Season): CloudT
     return clouds.map(() => rgb(90 + red * 1.2, 110 + green * 1.2, 190 + blue));
   }
   if (light !== 'day') return LOW_SUN[light];
-  return clouds.map((tone, at) => mix(tone, SKY_CHARACTERS[place].blush, at * 0.13));
+  // A cool blush would turn autumn's gold to grey.
+  const share = season === 'autumn' ? 0.03 : 0.13;
+  return clouds.map((tone, at) => mix(tone, SKY_CHARACTERS[place].blush, at * share));
 }
