@@ -1,10 +1,13 @@
 // The red barn and its silo.
+import { glow } from '../../../pixels/colour';
 import { WOOD } from '../../gardens/plants';
 import { fill, moved, shadeShape, trace, type Outline } from '../../terrain/shapes';
 import { shade } from '../../terrain/daylight';
-import { stand } from '../../terrain/drawing';
+import { outlined } from '../../terrain/carving';
+import { sprite, stand } from '../../terrain/drawing';
 import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
+import { HORSE } from './animals';
 import { farmPaints, LIME, RED, SLATE, STRAW } from './paints';
 
 const CUPOLA = `
@@ -25,38 +28,25 @@ const CUPOLA = `
   .Nnwwwwww...
   .Nnwwwwww...`;
 
-const HAYLOFT = `
+const LOFT_WINDOW = `
+  ....wwwww....
+  ..wwGgxggww..
+  .wGGggxggggw.
+  .wGgggxggggw.
+  wgggggxgggggw
+  wxxxxxxxxxxxw
+  wgggggxgggggw
+  wgggggxgggggw
+  wgggggxgggggw
   wwwwwwwwwwwww
-  wkkkkkkkkkkkw
-  wkgggggggggkw
-  wkgggggggggkw
-  wkgggggggggkw
-  wkgggggggggkw
-  wkgYYgggggYkw
-  wkYYyYYgYYYYw
-  wYyyhyYYYyyYw
-  wwhywwyhwwyww
-  ..y...y...h..`;
-
-const HORSE = `
-  ....d..d....
-  ...kOkkO....
-  ..kkOkwOO...
-  .kkoOOwOO...
-  .kkokOwkO...
-  kkooOOwOO...
-  kkoodOwOO...
-  koooodwwOO..
-  koooodmwwm..
-  oooooodkmk..
-  oooooo.nn...`;
+  .qqqqqqqqqqq.`;
 
 const WINDOW = `
   wwwww
-  wGwgw
-  wgwgw
-  wwwww
-  wgwgw
+  wGxgw
+  wgxgw
+  wxxxw
+  wgxgw
   wwwww`;
 
 const LAMP_HOOD = `
@@ -118,7 +108,7 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
   fill(tile, at(-21, 0, -21, -30, -14, -46, 0, -54, 14, -46, 21, -30, 21, 0), (column, y) =>
     column % 4 === 0
       ? RED.shade
-      : column % 4 === 3 && (y + column * 5) % 17 < 11
+      : column % 4 === 3 && y > foot - 44
         ? RED.light
         : RED.base,
   );
@@ -133,13 +123,12 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
     [SLATE.deep, LIME.light, LIME.light].forEach((colour, depth) =>
       trace(tile, at(side * (24 - depth), -28, side * (16 - depth), -47), colour),
     );
-  stand(tile, x - 6, foot - 33, HAYLOFT, night ? paints : { ...paints, g: WOOD.deep });
-  tile.rect(x - 1, foot - 48, 3, 2, WOOD.deep).rect(x, foot - 46, 1, 7, STRAW.shade);
+  stand(tile, x - 6, foot - 33, LOFT_WINDOW, night ? paints : { ...paints, g: SLATE.shade, G: SLATE.light });
 
   tile.rect(x - 21, foot - 1, 43, 2, LIME.deep);
-  tile.rect(x - 9, foot - 24, 19, 25, night ? paints.g! : WOOD.deep);
+  tile.rect(x - 9, foot - 24, 19, 25, night ? glow(0xecb058) : WOOD.deep);
   tile.rect(x - 9, foot - 24, 19, 2, night ? STRAW.shade : 0x281c2c);
-  stand(tile, x - 6, foot - 10, HORSE, paints);
+  tile.draw(x - 8, foot - 23, outlined(sprite(HORSE, paints)));
   tile.rect(x - 9, foot - 9, 19, 10, WOOD.base).rect(x - 9, foot - 9, 19, 1, WOOD.light);
   for (const y of [-6, -3, 0]) tile.rect(x - 9, foot + y, 19, 1, WOOD.shade);
   tile.line(x - 8, foot - 1, x + 8, foot - 8, WOOD.light);

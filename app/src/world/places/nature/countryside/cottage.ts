@@ -9,11 +9,11 @@ import { farmPaints, LIME, SLATE, THATCH } from './paints';
 
 const CASEMENT = `
   ..kkkkkkkkk..
-  BBkGggwGggkBB
-  bBkgggwgggkbB
-  bBkwwwwwwwkbB
-  bBkgggwgggkbB
-  bbkgggwgggkbb
+  BBkGggxGggkBB
+  bBkgggxgggkbB
+  bBkxxxxxxxkbB
+  bBkgggxgggkbB
+  bbkgggxgggkbb
   .vpvRvpvvRpv.
   ..ooooooOOO..`;
 
@@ -38,9 +38,9 @@ const DORMER = `
   ...YYYyyyYYY...
   ..YyyhhhhhyyY..
   .yyhhkkkkkhhyY.
-  yyhnkGgwggkmhyy
-  yhnnkggwggkmmhy
-  hhnnkggwggkwwhh
+  yyhnkGgxggkmhyy
+  yhnnkggxggkmmhy
+  hhnnkggxggkwwhh
   .hhhhhhhhhhhhh.`;
 
 const CHIMNEY = `
@@ -99,5 +99,5 @@ export function cottage(tile: Tile, night: boolean, x: number, foot: number): vo
     y: thatch.base,
     h: THATCH.deep,
   });
-  shrub(tile, x + 4, foot + 1, 6, 0xf06888);
+  shrub(tile, x + 5, foot + 1, 5, 0xf06888);
 }

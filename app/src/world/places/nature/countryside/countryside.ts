@@ -1,26 +1,30 @@
 import { between, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Colour, type Ramp } from '../../../pixels/colour';
-import { starlit } from '../../../pixels/light';
-import { border, greatTree, WOOD } from '../../gardens/plants';
-import { shadeOval } from '../../terrain/shapes';
+import { border } from '../../gardens/border';
+import { greatTree } from '../../gardens/greatTree';
+import { WOOD } from '../../gardens/plants';
+import { fill } from '../../terrain/shapes';
+import { setDown, setDownDrawing } from '../../gardens/props';
+import { carve, outlined } from '../../terrain/carving';
 import type { Layer, Mover, Place } from '../../place';
 import { leafyTree } from '../../terrain/broadleaves';
 import { shade } from '../../terrain/daylight';
 import { flipbook, sprite, stand } from '../../terrain/drawing';
-import { flowers, GRASS, lawn, meadow, PACKED_SNOW, tuft } from '../../terrain/ground';
+import { GRASS, lawn, meadow, PACKED_SNOW, tuft } from '../../terrain/ground';
 import { castLight, spillOfLight } from '../../terrain/lampLight';
-import { along, hills, rolling, scatter, streaks } from '../../terrain/land';
-import { hangLantern, under } from '../../terrain/lights';
+import { along, hills, rolling } from '../../terrain/land';
+import { hangLantern } from '../../terrain/lights';
 import { smoke } from '../../terrain/movers';
-import { overhead, passing } from '../../terrain/passersBy';
+import { overhead } from '../../terrain/passersBy';
 import { isWinter, litter, roofing, SNOW, turf } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
+import { atPasture, cowTail, hen, sheep } from './animals';
 import { barn, silo } from './barn';
 import { cottage } from './cottage';
 import * as drawings from './drawings';
 import { nearField, patchwork } from './fields';
-import { farmPaints, LIME, RED, SLATE, THATCH } from './paints';
+import { farmPaints, RED, THATCH } from './paints';
 import { millTower, sails } from './windmill';
 
 const CLAY: Ramp = { light: 0xf0d098, base: 0xdcb078, shade: 0xbc8c60, deep: 0x8c6450 };
@@ -45,33 +49,23 @@ function fence(tile: Tile, from: number, to: number, foot: number, height: numbe
   }
 }
 
-/** Two wheel ruts, with grass between them. */
+/** Two wheel ruts, with a ridge of grass between them. */
 function lane(tile: Tile, random: Random): void {
   const grass = turf(tile, GRASS);
   const earth = isWinter(tile) ? PACKED_SNOW : CLAY;
-  const [far, near] = [rolling(random, 100, 1.2, 4), rolling(random, 113, 1, 5)];
-  const crown = rolling(random, 106, 0.8, 3);
+  const [far, crown] = [rolling(random, 101, 1.2, 3), rolling(random, 108, 0.9, 2)];
   for (let x = 0; x < tile.width; x++) {
     const [top, middle] = [far(x), crown(x)];
-    tile
-      .rect(x, top, 1, near(x) - top, earth.base)
-      .dot(x, top, earth.deep)
-      .dot(x, top + 1, earth.shade);
-    tile.rect(x, middle - 1, 1, 2, earth.light);
-    if ((x + 14) % 64 < 54) tile.rect(x, middle + 3, 1, x % 4 < 2 ? 2 : 1, earth.shade);
+    tile.rect(x, top, 1, 117 - top, earth.base).dot(x, top, earth.shade).dot(x, top - 1, grass.shade);
+    const width = Math.round(1.4 + Math.sin((x * Math.PI) / 32 + 2) * 1.6);
+    tile.rect(x, middle - 1 - (width >> 1), 1, width + 1, earth.light);
+    if (width > 0) tile.dot(x, middle + width - (width >> 1), earth.shade);
   }
-  streaks(tile, random, 10, [103, 111], [3, 7], [earth.light, earth.base]);
-  along(random, [30, 60], (x) => {
-    const reach = between(random, 2, 7);
-    tile
-      .rect(x - reach, crown(x), reach * 2, 1, grass.shade)
-      .rect(x - reach + 2, crown(x) - 1, reach, 1, grass.base);
+  along(random, [18, 40], (x) => tuft(tile, x, far(x), 3, grass.shade));
+  along(random, [44, 80], (x) => {
+    const y = between(random, 104, 110);
+    tile.rect(x - 1, y, 5, 1, earth.shade).rect(x, y - 1, 4, 1, earth.deep).rect(x + 1, y - 2, 3, 1, earth.light);
   });
-  along(random, [5, 14], (x) => tile.rect(x, far(x), between(random, 2, 5), 1, grass.shade));
-  scatter(random, 7, [103, 111], (x, y) =>
-    tile.rect(x - 1, y, 3, 1, earth.deep).rect(x, y - 1, 2, 1, earth.light),
-  );
-  along(random, [12, 30], (x) => tuft(tile, x, near(x), 3, grass.shade));
 }
 
 /** It mirrors the sky, or is frozen over. */
@@ -85,87 +79,64 @@ function puddle(tile: Tile, x: number, y: number): void {
   tile.rect(x + 1, y, 5, 1, 0xe0f4ff).rect(x - 7, y + 1, 3, 1, 0xe0f4ff);
 }
 
-/** Apples hang on it in summer, when a ladder leans there too. */
 function appleTree(tile: Tile, x: number, foot: number): void {
-  greatTree(tile, { x, foot, fork: foot - 19, radius: 22 });
+  greatTree(tile, { x, foot, fork: foot - 27, radius: 25 });
   if (tile.season !== 'summer') return;
-  for (let apple = 1; apple < 14; apple++) {
-    const out = Math.sqrt(apple) * 5;
-    const [left, top] = [
-      x + Math.cos(apple * 2.4) * out,
-      foot - 34 + Math.sin(apple * 2.4) * out * 0.7,
-    ];
-    tile.rect(left, top, 2, 2, RED.base).dot(left + 1, top, 0xff9878);
+  for (let apple = 1; apple < 11; apple++) {
+    const out = Math.sqrt(apple) * 6.2;
+    const [left, top] = [x + Math.cos(apple * 2.4) * out, foot - 45 + Math.sin(apple * 2.4) * out * 0.55];
+    stand(tile, left, top, 'rRw qrR qqr', farmPaints(tile.night));
   }
-  for (const rail of [11, 15]) tile.line(x + rail, foot + 1, x + rail - 6, foot - 22, WOOD.base);
-  for (let rung = 1; rung < 6; rung++)
-    tile.rect(x + 12 - rung, foot + 2 - rung * 4, 3, 1, WOOD.shade);
 }
 
 function kitchenGarden(tile: Tile, night: boolean, x: number, foot: number): void {
   const paints = farmPaints(night);
   const seedling = drawings.SEEDLINGS[tile.season];
-  if (seedling) tile.oval(x + 10, foot, 12, 2, WOOD.shade);
-  stand(tile, x, foot - 1, drawings.SCARECROW, paints);
-  if (seedling) for (const step of [0, 7, 14]) stand(tile, x + step, foot + 1, seedling, paints);
+  if (seedling) tile.oval(x + 11, foot, 11, 2, WOOD.shade);
+  tile.draw(x, foot - 27, outlined(sprite(drawings.SCARECROW, paints)));
+  if (seedling) for (const step of [2, 14]) stand(tile, x + step, foot, seedling, paints);
 }
 
 function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
-  lawn(tile, random, [91, 120]);
+  const paints = farmPaints(night);
+  lawn(tile, random, [85, 120]);
   lane(tile, random);
-  litter(tile, 24, [95, 112]);
-  flowers(tile, 5, [95, 98], [0xfff8e8, 0xffd94a]);
+  litter(tile, 14, [95, 100]);
   const earth = isWinter(tile) ? PACKED_SNOW : CLAY;
-  tile.oval(96, 98, 13, 3, earth.base).oval(205, 98, 5, 3, earth.base);
+  for (const [x, half] of [[96, 10], [205, 4]] as const)
+    fill(tile, [x - half, 95, x + half, 95, x + half + 7, 103, x - half - 7, 103], earth.base);
   puddle(tile, 24, 107);
 
-  fence(tile, 2, 62, 92, 10);
-  stand(tile, 36, 81, drawings.LANTERN, farmPaints(night));
+  fence(tile, 118, 178, 87, 10);
+  appleTree(tile, 159, 92);
   silo(tile, 112, 92, 68, 8);
   barn(tile, night, 96, 95);
-  appleTree(tile, 150, 95);
   cottage(tile, night, 175, 95);
-  kitchenGarden(tile, night, 233, 96);
-  stand(tile, 66, 98, drawings.PRODUCE[tile.season], farmPaints(night));
-  shadeOval(tile, [19, 98, 12, 1]);
+  kitchenGarden(tile, night, 230, 97);
+  setDown(tile, 121, 99, carve(drawings.TRACTOR, paints));
+  setDownDrawing(tile, 65, 98, drawings.PRODUCE[tile.season], paints);
+  atPasture(tile, night, 5, 98);
   border(tile, WILDFLOWERS);
   if (!night) return;
-  castLight(tile, { x: 96, y: 72, radiusX: 44, strength: 1 });
-  castLight(tile, { x: 94, y: 102, radiusX: 44, radiusY: 13, strength: 0.6 });
-  castLight(tile, { x: 38, y: 88, radiusX: 28, radiusY: 20, strength: 0.7 });
-  castLight(tile, { x: 234, y: 85, radiusX: 22, strength: 0.45 });
-  spillOfLight(tile, { x: 87, width: 19, sill: 95, rows: [96, 113] });
-  castLight(tile, { x: 205, y: 82, radiusX: 38, radiusY: 28, strength: 0.8 });
-  castLight(tile, { x: 212, y: 100, radiusX: 44, radiusY: 13, strength: 0.4 });
-  spillOfLight(tile, { x: 195, width: 20, sill: 95, rows: [96, 110] });
-  hangLantern(tile, night, 161, 71);
-}
-
-function sheep(tile: Tile, night: boolean, x: number, y: number): void {
-  const fleece = isWinter(tile) && { w: 0xe0ccb0, m: 0xb89c8c, n: LIME.deep };
-  const one = under(starlit, night, sprite(drawings.SHEEP, { ...farmPaints(night), ...fleece }));
-  tile.draw(x, y, x % 2 ? one.mirrored() : one);
+  castLight(tile, { x: 96, y: 72, radiusX: 30, radiusY: 26, strength: 0.75 });
+  spillOfLight(tile, { x: 87, width: 19, sill: 95, rows: [96, 114] });
+  castLight(tile, { x: 232, y: 85, radiusX: 20, strength: 0.45 });
+  for (const x of [188, 215]) spillOfLight(tile, { x, width: 9, sill: 90, rows: [97, 109], slant: (x - 201) / 24, barred: true });
+  hangLantern(tile, night, 148, 58);
+  castLight(tile, { x: 146, y: 80, radiusX: 24, radiusY: 20, strength: 0.6 });
 }
 
 function paintMillHill(tile: Tile, night: boolean, random: Random): void {
   const { light, base } = turf(tile, GRASS);
-  const swell = rolling(random, 77, 1.5, 2);
+  const swell = rolling(random, 73, 1.5, 2);
   const knoll = (x: number): number => {
     const away = ((x + 228 + 128) % 256) - 128;
-    return swell(x) - Math.round(10 * Math.exp(-((away / 30) ** 2)));
+    return swell(x) - Math.round(8 * Math.exp(-((away / 30) ** 2)));
   };
-  hills(tile, knoll, 94, light, base);
-  const edge = rolling(random, 79, 2, 2);
-  nearField(tile, edge, [2, 3, 3, 4, 5]);
-  millTower(tile, night, 28, 36, 34);
-  for (const [x, y] of [
-    [5, 70],
-    [45, 69],
-  ] as const)
-    sheep(tile, night, x, y);
-  if (tile.season === 'autumn')
-    for (const x of [62, 200]) stand(tile, x, 85, drawings.HAY_BALE, farmPaints(night));
-  if (night) castLight(tile, { x: 28, y: 60, radiusX: 22, strength: 0.75 });
+  hills(tile, knoll, 90, light, base);
+  nearField(tile, rolling(random, 73, 1.5, 2), [2, 2, 3, 3, 5]);
+  millTower(tile, night, 28, 34, 34);
+  if (night) castLight(tile, { x: 28, y: 58, radiusX: 20, strength: 0.65 });
 }
 
 function farHills(tile: Tile, random: Random, y: number, rise: number): void {
@@ -173,22 +144,13 @@ function farHills(tile: Tile, random: Random, y: number, rise: number): void {
   hills(tile, rolling(random, y, rise, 2), y + rise * 4, mix(base, 0xffffff, 0.3), base);
 }
 
-const animated = (drawing: string, x: number, y: number, frameMs: number): Mover => ({
-  x,
-  y,
-  frameMs,
-  alive: true,
-  frames: (night) => flipbook(drawing, farmPaints(night)),
-});
-const tractor = (x: number, y: number): Mover => ({
-  ...animated(drawings.TRACTOR, x, y, 220),
+const ploughing: Mover = {
+  x: 150,
+  y: 27,
+  frameMs: 220,
   drift: 4,
-});
-
-/** Her edge is darker, or she would be lost in the snow. */
-const cow: Mover = {
-  ...animated(drawings.COW, 8, 84, 900),
-  frames: (night) => flipbook(drawings.COW, { ...farmPaints(night), n: LIME.deep, N: SLATE.shade }),
+  alive: true,
+  frames: (night) => flipbook(drawings.SMALL_TRACTOR, farmPaints(night)),
 };
 
 const stage: Layer[] = [
@@ -202,22 +164,18 @@ const stage: Layer[] = [
   },
   {
     speed: 0.25,
-    paint: (tile, night, random) => {
-      const ridge = rolling(random, 65, 4, 2);
-      patchwork(tile, { ridge, depth: 19, slant: -3, haze: 0.15 });
-      stand(tile, 230, ridge(241) + 1, drawings.VILLAGE, farmPaints(night));
-    },
+    paint: (tile, _night, random) =>
+      patchwork(tile, { ridge: rolling(random, 62, 4, 2), depth: 19, slant: -3, haze: 0.2 }),
   },
   {
     speed: 0.5,
     paint: paintMillHill,
-    movers: [sails(28, 36, 24)],
-    passersBy: [tractor(126, 78), ...passing(86, 'rider', 'cyclist')],
+    movers: [sails(28, 34, 24)],
   },
   {
     speed: 1,
     paint: paintFarmyard,
-    movers: [smoke(217, 45, 18), cow, animated(drawings.HENS, 92, 94, 520)],
+    movers: [smoke(217, 45, 18), cowTail(5, 98), hen(94, 104)],
   },
 ];
 
@@ -237,7 +195,7 @@ const strip: Layer[] = [
       millTower(tile, night, 44, 15, 16);
       if (night) castLight(tile, { x: 44, y: 27, radiusX: 11, strength: 0.7 });
     },
-    movers: [sails(44, 15, 11), tractor(150, 26)],
+    movers: [sails(44, 15, 11), ploughing],
   },
   {
     speed: 1,
@@ -251,7 +209,7 @@ const strip: Layer[] = [
       for (const x of [134, 222]) leafyTree(tile, x, 37, 19);
       fence(tile, 56, 80, 37, 4);
       fence(tile, 234, 264, 37, 4);
-      for (const x of [18, 27, 170]) sheep(tile, night, x, 34);
+      for (const x of [14, 27, 170]) sheep(tile, night, x, 33);
       if (!night) return;
       for (const x of [100, 195]) spillOfLight(tile, { x, width: 3, sill: 37, rows: [38, 44] });
       for (const x of [101, 196]) castLight(tile, { x, y: 33, radiusX: 16, strength: 0.6 });

@@ -1,135 +1,123 @@
-// The farm's animals and small things, in the letters of `farmPaints`.
+// The farm's machines and small things, in the letters of `farmPaints`.
 import type { Season } from '@core/seasons';
 
-export const COW = `
-  .................y.....y..|.................y.....y..
-  .................ywwKKKy..|.................ywwKKKy..
-  ....nwwKKKKwwwwKKnwwwKKwKK|....nwwKKKKwwwwwKnwwwKKwK.
-  ..nnwwwkkkKKwwwkpnwwwwwwpk|..nnwwwkkkKKwwwkknwwwwwwkk
-  .nnwwwwkkkkkwwwwnnwkwwkw..|.nnwwwwkkkkkwwwwnnwkwwkw..
-  n.nKKwwwkkkwwwwwmnwkwwkw..|n.nKKwwwkkkwwwwwmnwkwwkw..
-  n.kkkKwwwwwwwKKKmnmwwwww..|n.kkkKwwwwwwwKKKmnmwwwww..
-  n.kkkkwwwwwwkkkkKNpppppp..|k.kkkkwwwwwwkkkkKNpppppp..
-  k.kkkmwwwwwwkkkkkNpqppqp..|k.kkkmwwwwwwkkkkkNpqppqp..
-  k.nkmmmmmmmmmkkkmnNppppV..|..nkmmmmmmmmmkkkmnpppppp..
-  ..nmmmnnnnnnnnnmmmn.yY..V.|..nmmmnnnnnnnnnmmmn.yYVV..
-  ..nmmNNppppnnNNnmm..hy....|..nmmNNppppnnNNnmm..hy....
-  ..nm.NN.p.p..NN.nw........|..nm.NN.p.p..NN.nw........
-  ..nw.NN......NN.nw........|..nw.NN......NN.nw........
-  ..kk.kk......kk.kk........|..kk.kk......kk.kk........`;
-
-export const HENS = `
-  .....rr...........rr.....|..................rr.....
-  w....wky.........yko....d|w................yko....d
-  ww..wwr...........roO..od|ww................roO..od
-  nwwwwww...........oOOOOod|nwwwww............oOOOOod
-  .nmnwwm....Yka....ooOdood|.nmnwwwrr.........ooOdood
-  ..nmmm....YYY......doood.|..nmmmwkr..YYk.....doood.
-  ...a.a.....a........a.a..|...a.a.y...a.a......a.a..`;
-
-export const SHEEP = `
-  .wwww..
-  mwwwwKk
-  nmmmmk.
-  .k..k..`;
-
 export const SCARECROW = `
-  .......kddo.........
-  .......kddo.........
-  .......qrrr.........
-  .....kkddddoo.......
-  .......nmww.....kk..
-  ......ynkwky....kkka
-  .......nmww...kkkk..
-  ........hh.....k.k..
-  .h.qqrrqrrrRRrRRr.h.
-  hhyqrqrbBrBBrrRrryhh
-  .h.....bBBBB......h.
-  .......bBYyB........
-  .......bBBBB........
-  .......bb.BB........
-  .......bb.BB........
-  .......yhdyY........
-  .........do.........
-  .........do.........
-  .........do.........
-  .........do.........`;
-
-export const HAY_BALE = `
-  ...hyYYYYY..
-  .hhyyyYhhyY.
-  hhyhyYhYYhyY
-  hhhyyYhYhYhY
-  ohyhyYhyYYhY
-  ohhhhyyhhhyy
-  .oohhhhyyyh.`;
+  ........hyyYY..........
+  .......hyyyyYY.........
+  .......qrrrrrr.........
+  ....hhhyyyyyyYYY...KK..
+  .......nmmmmmm....KKwKa
+  ......ymkwwkwwy..KKKK..
+  ......ymwwawwwy.KKkkK..
+  .......mkwwwkw.....a...
+  ........mkkkw......a...
+  .y.qrrqrrhhhrrRrrRRR.Y.
+  hyyqrrqrbBrrBBRrrRrryYY
+  .h.qqqqqbBBBBBqqqqqq.y.
+  ........bBBBBB.........
+  ........bBYYBB.........
+  ........bByYBB.........
+  ........bBBBBB.........
+  ........bB..bB.........
+  ........bB..bB.........
+  ........hydoyY.........
+  ..........do...........
+  ..........do...........
+  ..........do...........
+  ..........do...........
+  ..........do...........
+  ..........do...........`;
 
 export const TRACTOR = `
-  .bBBBBB...n...|.bBBBBB..n....
-  .k..h.k.......|.k..h.k...n...
-  .k..p.k...k...|.k..p.k...k...
-  .k.yy.k...k...|.k.yy.k...k...
+  33,26
+  k# 24,3 2,8 25,2 2,1 15,7 4,1 17,8 1,4
+  S# 25,5 1,4
+  K# 3,2 1,8 14,2 1,10 12,19 17,2
+  w# 2,0 15,2
+  n# 2,1 5,1
+  d# 5,6 2,4 5,9 6,2
+  B 12,12 18,10 30,10 32,12 32,19 12,19
+  f/ 18,10 29,10 31,12
+  w# 18,13 11,1
+  b# 12,17 20,2 30,14 2,1
+  K# 19,15 8,4
+  S# 20,16 1,2 22,16 1,2 24,16 1,2
+  Y# 31,12 2,2
+  b@ 8,16 8,7
+  B+ 6,8 16,8 18,16 8,14
+  k@ 8,18 7,7 27,21 4,4
+  K/ 9,12 12,13 14,16
+  y@ 8,18 4,4 27,21 2,2
+  Y@ 9,17 2,2
+  h@ 8,18 1,1
+  h# 27,21 1,1`;
+
+export const SMALL_TRACTOR = `
+  .wwwwww.......|.wwwwww.......
+  .k....k...k...|.k....k...k...
+  .k....k...k...|.k....k...k...
   bBBBBBBBBBBBBg|bBBBBBBBBBBBBg
   .kkkkbBBkBkBBB|.kkkkbBBkBkBBB
   kkYykkbbbbbbb.|kkyYkkbbbbbbb.
   kkyYkk....kYk.|kkYykk....kyk.
   .kkkk.....kkk.|.kkkk.....kkk.`;
 
-/** What waits at the barn's corner. */
-export const PRODUCE: Record<Season, string> = {
-  spring: `
-    .sSS.......
-    ..Sw...sSS.
-    .sSwS...Sw.
-    KsSSwS.sSwS
-    KsSSwSKsSwS
-    KKssSSKsSwS
-    KsSSwSKKsSS
-    KsSSwSKsSwS`,
-  summer: `
-    ..YYYYYYYY.
-    .hyoyYyoYy.
-    .hyoyyyoyy.
-    .hhdhhhdhh.
-    YYYYYYYYYYY
-    hyoyYyyYoYy
-    hyoyyyyyoyy
-    hhdhhhhhdhh`,
-  autumn: `
-    ....uv.......
-    ..AaaaaY.....
-    .AaAaaAaY....
-    AAaAaaAaa.v..
-    AAaAaaAAAaaY.
-    .AAAAaAAaAaaY
-    ..AAAAAAaAaAa
-    ........AAAA.`,
-  winter: `
-    ....wwww....
-    ...dOOdOO...
-    .wwdOydOyww.
-    .dOOdOOdOO..
-    .dOydOydOyww
-    dOOdOOdOOdOO
-    dOydOydOydOy`,
-};
+const CHURNS = `
+  .sSSw.......
+  ..sS........
+  .sSSw...sSSw
+  KsSSwS...sS.
+  KKssSS..sSSw
+  KsSSwS.KsSSw
+  KsSSwS.KKssS
+  KsSSwS.KsSSw
+  KKssSS.KsSSw`;
+
+const SUNFLOWER = `
+  ..yYY..
+  .yYYYY.
+  yyodoYY
+  yydkdYY
+  hyodoyY
+  .hyyyy.
+  ..hyy..
+  ...v...
+  VV.v...
+  .vvv.VV
+  ...vvv.
+  ...v...
+  ...v...
+  ...v...
+  ...v...
+  ...v...`;
+
+const PUMPKIN = `
+  .....uv....
+  ..AaauaaY..
+  .AaAaaaAaY.
+  AAaAaaaAaaa
+  AAaAaaaAaaa
+  AAAAaaaAaaA
+  .AAAAAAAAA.`;
+
+const LOGS = `
+  ....wwww....
+  ...dOOdOO...
+  .wwdOydOyww.
+  .dOOdOOdOO..
+  .dOydOydOyww
+  dOOdOOdOOdOO
+  dOydOydOydOy`;
+
+/** What stands at the barn's corner. */
+export const PRODUCE: Record<Season, string> = { spring: CHURNS, summer: SUNFLOWER, autumn: PUMPKIN, winter: LOGS };
 
 /** What grows in a row at the scarecrow's feet. */
 export const SEEDLINGS: Partial<Record<Season, string>> = {
-  spring: 'V...V .vVv. ..u..',
-  summer: '.vVV. uvVvV uuvvv .uuu.',
-  autumn: '..u.. AaaaY AaAaa .AAA.',
+  spring: 'VV...VV .vV.Vv. ...v... ...u...',
+  summer: '..vVV.. .vVVVV. uvVvVVv uuvvvvu .uuuuu.',
+  autumn: '...u... .AaaaY. AaAaAaa AaAaAaa .AAAAA.',
 };
-
-export const VILLAGE = `
-  .........s.............
-  .........s.............
-  ........sSS............
-  ........ngw............
-  ..rRR...nwwrRRR...sSS..
-  .qrrRR..nwqrrRRR.sssSS.
-  .ngwgw..ngwngwgw.ngwgw.
-  .nwwww..nwwnwwww.nwwww.`;
 
 export const SMALL_BARN = `
   ........k............
@@ -162,5 +150,3 @@ export const SMALL_COTTAGE = `
   .nndwGgwwbBBwwGgwwd.
   .nndwggwwbBBwwggwwd.
   uvVdvpvpwbBBwvpvpwd.`;
-
-export const LANTERN = '..k.. .kkk. kgGgk kgGgk .kkk.';

@@ -42,7 +42,7 @@ const HEDGES: Record<Season, Crop> = {
   winter: [0xa8b4dc, 0x606c9c],
 };
 const HAZE = 0xb0d0e4;
-const FIELD_WIDTH = 32;
+const FIELD_WIDTH = 64;
 
 interface Hillside {
   ridge: Contour;
@@ -64,7 +64,7 @@ export function patchwork(tile: Tile, { ridge, depth, slant, haze }: Hillside): 
     for (let row = 0; row < depth; row++) {
       const across = x + row * slant + width + depth * 7;
       const crop = crops[((across / FIELD_WIDTH) | 0) % crops.length]!;
-      cells[(top + row) * width + x] = across % FIELD_WIDTH < 3 ? shaded : crop[row & 1]!;
+      cells[(top + row) * width + x] = across % FIELD_WIDTH < 4 ? shaded : crop[row % 4 === 3 ? 1 : 0]!;
     }
   }
   const random = seededRandom(depth);
@@ -112,7 +112,7 @@ const DRILLS: Record<Season, Crop[]> = {
   ],
 };
 /** How far the stalks of a growing crop stand above their row. */
-const STALKS = [1, 0, 2, 0, 1, 0, 0, 1, 0, 2, 0, 0, 1, 0, 2, 0];
+const STALKS = [0, 1, 1, 1, 0, 0, 0, 0, 0, 0, 1, 1, 1, 1, 0, 0];
 
 /** Tulips, wheat, stubble or snow, in rows that widen as they come nearer. */
 export function nearField(tile: Tile, edge: Contour, depths: readonly number[]): void {

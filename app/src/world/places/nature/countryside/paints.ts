@@ -10,7 +10,7 @@ export const STRAW: Ramp = { light: 0xffe484, base: 0xeabc50, shade: 0xc08840, d
 
 export const THATCH: Ramp = { light: 0xe8b468, base: 0xcc9450, shade: 0x9c6844, deep: 0x68443c };
 
-/** The letters of every drawing on the farm. */
+/** The letters of every drawing on the farm. `x` is a glazing bar, dark against a lit pane. */
 export const farmPaints = (night: boolean): Palette => ({
   R: RED.light,
   r: RED.base,
@@ -37,5 +37,7 @@ export const farmPaints = (night: boolean): Palette => ({
   A: 0xc85c2c,
   B: 0x3c88d0,
   b: 0x2c589c,
+  f: 0x84c0ec,
+  x: night ? WOOD.deep : LIME.light,
   ...glass(night),
 });

@@ -1,10 +1,10 @@
 // The carousel, and its horses.
-import { glow, mix, type Colour, type Ramp } from '../../../pixels/colour';
+import { glow, type Colour, type Ramp } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import { moved, shadeOval, shadeShape } from '../../terrain/shapes';
 import type { Mover } from '../../place';
 import { paintFrames, sprite, stand } from '../../terrain/drawing';
-import { castLight, patchOfLight } from '../../terrain/lampLight';
+import { castLight, patchOfLight, spillOfLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE, under } from '../../terrain/lights';
 import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
@@ -12,21 +12,33 @@ import { CREAM, GOLD, parkPaints, SCARLET, TEAL } from './paints';
 
 const PENNANT = '.ktTT... .ktTTTT. .kttT... .k...... .y...... hyL..... .h......';
 
-const RIDER = '.hhh. hhhhh hssss hsksk .sss. .ttts .ttt. .ttt. .kkk. ...k. ...k.';
+const STEPS = `
+  ..nwwwwwwwwwwww..
+  ..NNnnnnnnnnnnn..
+  .nwwwwwwwwwwwwww.
+  .NNnnnnnnnnnnnnn.
+  nwwwwwwwwwwwwwwww
+  NNNNNNNNNNNNNNNNN`;
+
+const POLES = [-16, 0, 16];
 
 const HORSE = `
-  ...........w....
-  .........hywww..
-  ........hywkwww.
-  ........hywwwwwn
-  .......hywwn.nn.
-  .hy.wrrrwwwn....
-  hy.wwrrrwwwwww..
-  hy.wwyyywwwn.w..
-  h..nwnnnnwn..h..
-  ..nw.....nw.....
-  .nw.......nw....
-  .h.........h....`;
+  ..........w.....
+  .........yww....
+  ........hywwww..
+  .......hywwkwww.
+  .......hywwwrwww
+  ......hywwwnrnwn
+  ......hywwwn..n.
+  .hy.y.hwwwwn....
+  hyywrrrwyyyww...
+  hy.wrrrrwwwyww..
+  hy.wrrrwwwwwwww.
+  h..wyyywwwwn..w.
+  h..nwnnnnww..hw.
+  ..nww...nwww....
+  .nw.n.....nw....
+  .h..h......h....`;
 
 /** The tone of something round, `share` of the way from its middle to its sunny right edge. */
 const turned = (tones: Ramp, share: number): Colour =>
@@ -61,40 +73,32 @@ export function carousel(tile: Tile, night: boolean, x: number, foot: number): v
   shadeOval(tile, [x - 7, foot - 1, radius + 2, 4]);
   if (!night) shadeShape(tile, moved(x, foot, [-30, 0, 24, 0, 10, 6, -22, 9, -42, 6]));
   tile.oval(x, floor, radius, 3, 0xb87858).oval(x - 1, floor - 1, radius - 5, 2, 0x8c5450);
-  for (let column = -23; column <= 23; column++) {
-    const share = column / 23.5;
-    const panel = panelAt(share, 7) % 1;
-    const wall = night
-      ? glow(mix(0xd86848, 0x782850, Math.abs(Math.round(share * 3)) / 3))
-      : share < -0.3
-        ? 0x482850
-        : 0x68305c;
-    const isPilaster = panel < 0.11;
-    tile.rect(x + column, eaves, 1, floor - eaves - 1, isPilaster ? GOLD.deep : wall);
-    if (panel > 0.3 && panel < 0.8 && Math.abs(share) < 0.85)
-      tile.rect(
-        x + column,
-        eaves + (panel > 0.4 && panel < 0.7 ? 14 : 15),
-        1,
-        4,
-        night ? glow(0xf8a850) : 0x886898,
-      );
+  const [wall, arch, mirror] = night ? [0x501c40, 0x983848, 0xc85840].map(glow) : [0x38204c, 0x582c58, 0x74406c];
+  tile.rect(x - 25, eaves, 51, floor - eaves - 1, wall!);
+  for (const pole of POLES) {
+    tile.oval(x + pole, eaves + 19, 6, 6, arch!).rect(x + pole - 6, eaves + 19, 13, 15, arch!);
+    tile.oval(x + pole, eaves + 19, 4, 4, mirror!).rect(x + pole - 4, eaves + 19, 9, 8, mirror!);
+    if (pole <= 0) tile.rect(x + pole + 8, eaves + 14, 1, 2, night ? LAMP : GOLD.shade);
   }
   for (const pole of [-27, 26]) {
     tile.rect(x + pole, eaves, 2, floor - eaves + 1, CREAM.light);
     for (let y = eaves; y < floor; y += 4)
       tile.rect(x + pole, y + 1, 1, 2, SCARLET.shade).rect(x + pole + 1, y, 1, 2, SCARLET.base);
   }
-  for (const pole of [-16, 0, 16])
+  for (const pole of POLES)
     tile.rect(x + pole, eaves, 1, floor - eaves + 2, night ? LAMP : GOLD.base);
   canopy(tile, x, eaves, radius - 1, 19);
   for (let column = -radius - 1; column <= radius + 1; column++) {
     const share = column / (radius + 1.6);
     const [left, top, panel] = [x + column, eaves - 1 + bulge(share, 2), panelAt(share, 11)];
-    const swag = Math.round(Math.sin((panel % 1) * Math.PI) * 2.4);
+    const swell = Math.sin((panel % 1) * Math.PI);
+    const [swag, crest] = [Math.round(swell ** 0.6 * 3), Math.round(swell * 2)];
     tile.rect(left, eaves, 1, 2, turned(Math.floor(panel) % 2 ? SCARLET : CREAM, share));
-    tile.rect(left, top, 1, 7, turned(GOLD, share)).rect(left, top + 1, 1, 5, turned(TEAL, share));
-    tile.rect(left, top + 7, 1, 1 + swag, turned(Math.floor(panel) % 2 ? SCARLET : CREAM, share));
+    tile
+      .rect(left, top - crest, 1, 7 + crest, turned(GOLD, share))
+      .rect(left, top + 1 - crest, 1, 4 + crest, turned(TEAL, share - 0.25))
+      .dot(left, top + 6, GOLD.deep);
+    tile.rect(left, top + 7, 1, swag, turned(Math.floor(panel) % 2 ? SCARLET : CREAM, share));
     if (Math.abs(column) > radius) continue;
     const deck = floor + bulge(share, 4);
     tile
@@ -106,8 +110,9 @@ export function carousel(tile: Tile, night: boolean, x: number, foot: number): v
   for (let panel = 1; panel < 10; panel++) {
     const share = Math.sin(((panel + 0.5) / 11 - 0.5) * Math.PI);
     const [left, y] = [Math.round(x + share * (radius + 1)), eaves + 2 + bulge(share, 2)];
-    tile.oval(left, y, 1, 1, night ? LAMP : GOLD.base).dot(left, y, bulb);
+    tile.stamp(left - 1, y - 2, ['.y.', 'yLy', '.y.'], { y: night ? LAMP : GOLD.base, L: bulb });
   }
+  stand(tile, x - 8, foot + 3, STEPS, parkPaints(night));
   stand(tile, x - 1, eaves - 19, PENNANT, parkPaints(night));
   if (!night) return;
   for (const share of [-0.9, -0.42, 0.42, 0.9])
@@ -117,14 +122,16 @@ export function carousel(tile: Tile, night: boolean, x: number, foot: number): v
         eaves - 19 + fall * 19,
         LAMP,
       );
-  castLight(tile, { x, y: eaves + 14, radiusX: 46, radiusY: 44, strength: 0.85 });
-  patchOfLight(tile, { x, ground: foot + 6, reach: 32, housing: 'globe' });
+  castLight(tile, { x, y: eaves - 4, radiusX: 34, radiusY: 20, strength: 0.5 });
+  castLight(tile, { x, y: eaves + 18, radiusX: 42, radiusY: 38, strength: 0.85 });
+  for (const pole of POLES)
+    spillOfLight(tile, { x: x + pole * 1.2 - 5, width: 11, sill: foot, rows: [foot + 2, foot + 16], slant: pole / 14 });
 }
 
 /** Three horses that rise and fall in turn on the poles of the carousel at `x`, `foot`. */
 export const gallopers = (x: number, foot: number): Mover => ({
   x: x - 23,
-  y: foot - 29,
+  y: foot - 27,
   frameMs: 340,
   frames: (night): Pixels[] => {
     const paints = parkPaints(night);
@@ -134,9 +141,7 @@ export const gallopers = (x: number, foot: number): Mover => ({
     );
     return paintFrames(4, 48, 21, (frame, step) =>
       horses.forEach((horse, index) => {
-        const top = 5 + [4, 2, 0, 2][(step + index * 2) % 4]!;
-        frame.draw(index * 16, top, horse);
-        if (index === 1) frame.draw(20, top - 4, lit(sprite(RIDER, paints)));
+        frame.draw(index * 16, [4, 2, 0, 2][(step + index * 2) % 4]!, horse);
       }),
     );
   },

@@ -1,26 +1,31 @@
 import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import type { Colour, Ramp } from '../../../pixels/colour';
-import { border, CHERRY_LEAVES, greatTree, WOOD } from '../../gardens/plants';
+import { bloom, BLOOMS, border } from '../../gardens/border';
+import { greatTree } from '../../gardens/greatTree';
+import { CHERRY_LEAVES, WOOD } from '../../gardens/plants';
 import { shadeOval } from '../../terrain/shapes';
 import type { Place } from '../../place';
 import { leafyTree, treeLine } from '../../terrain/broadleaves';
+import { outlined } from '../../terrain/carving';
 import { shade } from '../../terrain/daylight';
-import { stand } from '../../terrain/drawing';
-import { flowers, GRASS, lawn } from '../../terrain/ground';
+import { sprite, stand } from '../../terrain/drawing';
+import { GRASS, lawn } from '../../terrain/ground';
 import { castLight } from '../../terrain/lampLight';
 import { along, rolling } from '../../terrain/land';
+import { glass } from '../../terrain/lights';
 import { overhead } from '../../terrain/passersBy';
 import { GINKGO, isWinter, litter, MAPLE, tinted, turf } from '../../terrain/seasonal';
 import { foliage } from '../../terrain/trees';
 import type { Tile } from '../../Tile';
 import { hazyTowers } from '../skyline';
 import { bench, lampPost } from '../street';
+import { onTheLake } from './afloat';
 import { carousel, gallopers, smallCarousel } from './carousel';
-import { CART, READER, REEDS } from './drawings';
+import { BALLOONS, CAT, PAPER_LANTERN, REEDS } from './drawings';
 import { fountain, fountainSpray } from './fountain';
-import { bigWheel, steppedTower, wheelLegs, type SteppedTower } from './horizon';
-import { archBridge, lampTrail, onTheLake, openWater, ripples } from './lake';
+import { bigWheel, steppedTower, wheelStand, type SteppedTower } from './horizon';
+import { archBridge, lampTrail, openWater, ripples } from './lake';
 import { parkPaints, SANDSTONE } from './paints';
 
 const SETTS: Ramp = { light: 0xf4dcb8, base: 0xe8c8a4, shade: 0xd8b094, deep: 0xbc9488 };
@@ -32,8 +37,7 @@ const BEDDING: Record<Season, Colour[]> = {
   winter: [0xd83848],
 };
 
-const ICE_CREAM = { T: 0xffb8cc, t: 0xf888b0, b: 0xb85888 };
-const COCOA = { T: WOOD.light, t: WOOD.base, b: WOOD.shade, p: WOOD.shade };
+const [BRIDGE_X, WHEEL_X] = [33, 226];
 
 const SKYLINE: SteppedTower[] = [
   {
@@ -104,74 +108,79 @@ function promenade(tile: Tile, random: Random, top: number, courses: readonly nu
 /** Bare, it would only tangle with the bridge's lamps, so winter leaves it to the tree line. */
 function bankTree(tile: Tile, x: number): void {
   const leaves = CHERRY_LEAVES[tile.season];
-  if (!leaves) return;
-  tile.rect(x, 62, 2, 9, WOOD.deep);
-  foliage(tile, seededRandom(x), x, 56, 13, 10, leaves);
+  if (leaves) foliage(tile, seededRandom(x), x, 54, 12, 9, tinted(leaves, 0xb4cfe6, 0.18));
 }
 
+/** The far bank and its path, which crosses an inlet by the bridge. */
 function paintLake(tile: Tile, night: boolean, random: Random): void {
   const grass = turf(tile, GRASS);
-  openWater(tile, [70, 98]);
+  const path = isWinter(tile) ? FROSTED_SETTS : SETTS;
+  openWater(tile, [64, 98]);
+  const [from, length] = [BRIDGE_X + 13, tile.width - 25];
   tile
-    .rect(50, 69, 218, 5, grass.base)
-    .rect(50, 69, 218, 1, grass.light)
-    .rect(50, 74, 218, 1, grass.deep);
-
-  shade(tile, 60, 75, 200, 2);
-  archBridge(tile, night, 32, 75, 29);
-  for (const x of [1, 63]) tile.oval(x, 73, 8, 1, grass.base).rect(x - 6, 72, 12, 1, grass.light);
-
-  ripples(tile, random, [75, 96]);
-  if (night) for (const x of [13, 51]) lampTrail(tile, x, 79);
+    .rect(from, 63, length, 8, grass.base)
+    .rect(from, 63, length, 1, grass.shade)
+    .rect(from, 65, length, 3, path.base)
+    .rect(from, 65, length, 1, path.shade)
+    .rect(from, 70, length, 1, grass.shade)
+    .rect(from, 71, length, 1, grass.deep);
+  archBridge(tile, night, BRIDGE_X, 72, 23);
+  wheelStand(tile, WHEEL_X, 33, 68);
+  shade(tile, from + 10, 72, length - 20, 2);
+  ripples(tile, random, [80, 96]);
+  if (!night) return;
+  for (const side of [-23, 23]) lampTrail(tile, BRIDGE_X + side, 73, [0xe8b060, 0x8c7078]);
+  for (const side of [-14, -7, 0, 7, 14])
+    lampTrail(tile, WHEEL_X + side, 81 - Math.abs(side) / 2 - (side & 1), side & 1 ? [0xe8b060, 0x8c7078] : [0xd878b8, 0x7858a8]);
 }
 
-/** The near bank, which is low where the lake is widest. */
+/** The near bank, which swells under the carousel, the tree and the fountain. */
 function nearBank(tile: Tile, random: Random): void {
   const grass = turf(tile, GRASS);
   const ripple = rolling(random, 0, 0.8, 7);
   lawn(tile, random, [96, 100]);
   for (let x = 0; x < tile.width; x++) {
-    const top =
-      93 - Math.round(7 * Math.min(1, Math.max(0, Math.min(x - 56, 256 - x) / 16))) + ripple(x);
+    const swell = Math.min(1, Math.max(0, Math.min(x - 64, 232 - x) / 16));
+    const top = 94 - Math.round(7 * swell) + ripple(x);
     tile.rect(x, top, 1, 98 - top, grass.base).rect(x, top, 1, 2, grass.light);
   }
-  along(random, [6, 14], (x) =>
-    tile.rect(x, between(random, 95, 97), between(random, 2, 5), 1, grass.shade),
-  );
-  flowers(tile, 4, [94, 96]);
-  stand(tile, 3, 94, REEDS, { d: WOOD.shade, v: isWinter(tile) ? WOOD.light : grass.deep });
+  along(random, [6, 14], (x) => tile.rect(x, between(random, 95, 97), between(random, 2, 5), 1, grass.shade));
+  stand(tile, 0, 95, REEDS, { d: WOOD.shade, v: isWinter(tile) ? WOOD.light : grass.deep });
+}
+
+function flowerBed(tile: Tile, x: number, foot: number): void {
+  if (isWinter(tile)) return;
+  const colours = BEDDING[tile.season];
+  const rows = tile.season === 'spring' ? BLOOMS.tulip : BLOOMS.daisy;
+  tile.oval(x + 12, foot - 2, 14, 2, turf(tile, GRASS).deep);
+  for (const index of [1, 3, 0, 2, 4]) bloom(tile, x + index * 5, foot - 6 - (index % 2) * 3, rows, colours[index % 2]!);
+}
+
+/** Someone has tied their balloons to it, and a cat has taken their seat. */
+function parkBench(tile: Tile, x: number, foot: number): void {
+  const paints = parkPaints(tile.night);
+  bench(tile, x, foot);
+  for (const across of [2, 6, 10]) tile.line(x + across + 1, foot - 20, x + 3, foot - 10, paints.w!);
+  tile.draw(x - 1, foot - 31, outlined(sprite(BALLOONS, paints)));
+  if (!isWinter(tile)) tile.draw(x + 6, foot - 9, outlined(sprite(CAT, paints)));
 }
 
 function paintPromenade(tile: Tile, night: boolean, random: Random): void {
-  const paints = parkPaints(night);
   nearBank(tile, random);
   promenade(tile, random, 98, [2, 3, 3, 4, 4, 4]);
-  carousel(tile, night, 94, 97);
-  greatTree(tile, {
-    x: 154,
-    foot: 93,
-    fork: 62,
-    radius: 25,
-    autumn: tinted(GINKGO, MAPLE.base, 0.3),
-  });
+  if (night) for (const x of [64, 66]) lampTrail(tile, x, x + 18, [0xe89858, 0xa85860]);
+  carousel(tile, night, 95, 97);
+  greatTree(tile, { x: 159, foot: 93, fork: 60, radius: 28, autumn: tinted(GINKGO, MAPLE.base, 0.3) });
   if (!isWinter(tile) && !night)
-    for (const patch of [
-      [140, 101, 20, 2],
-      [126, 105, 6, 1],
-      [148, 105, 7, 1],
-    ] as const)
-      shadeOval(tile, patch, 3);
-  bench(tile, 127, 98);
-  if (!night) stand(tile, 131, 97, READER, paints);
-  lampPost(tile, night, 171, 99, 28, 'gas');
-  fountain(tile, night, 201, 98, 5);
-  shadeOval(tile, [238, 99, 11, 1]);
-  stand(tile, 230, 98, CART, { ...paints, ...(isWinter(tile) ? COCOA : ICE_CREAM) });
-
-  border(tile, BEDDING);
-  if (!night) return;
-  castLight(tile, { x: 240, y: 90, radiusX: 22, strength: 0.65 });
-  castLight(tile, { x: 160, y: 66, radiusX: 40, strength: 0.7 });
+    for (const patch of [[146, 101, 20, 2], [132, 105, 6, 1], [154, 105, 7, 1]] as const) shadeOval(tile, patch, 3);
+  for (const [x, y] of [[147, 61], [168, 62]] as const)
+    stand(tile, x, y, PAPER_LANTERN, { k: WOOD.deep, ...(night ? glass(true) : { g: 0xf87858, G: 0xffb078 }) });
+  parkBench(tile, 130, 98);
+  fountain(tile, night, 192, 98, 5);
+  flowerBed(tile, 216, 98);
+  lampPost(tile, night, 247, 99, 26, 'gas');
+  border(tile, BEDDING, BLOOMS.tulip);
+  if (night) castLight(tile, { x: 152, y: 74, radiusX: 30, radiusY: 30, strength: 0.7 });
 }
 
 export const cityPark: Place = {
@@ -187,23 +196,21 @@ export const cityPark: Place = {
           colour: 0xb4d0ec,
         });
         for (const tower of SKYLINE) steppedTower(tile, random, 64, tower);
-        wheelLegs(tile, 228, 28, 38);
       },
-      movers: [bigWheel(228, 28, 20)],
       passersBy: overhead(29, ['balloon', 'geese', 'biplane']),
     },
     {
       speed: 0.25,
       paint: (tile, _night, random) => {
-        treeLine(tile, random, 60, 7);
-        for (const x of [13, 53, 96]) bankTree(tile, x);
+        treeLine(tile, random, 57, 6);
+        for (const x of [10, 56, 104]) bankTree(tile, x);
       },
     },
-    { speed: 0.5, paint: paintLake, movers: [onTheLake(18, 80)] },
+    { speed: 0.5, paint: paintLake, movers: [bigWheel(WHEEL_X, 33, 22), onTheLake(7, 90)] },
     {
       speed: 1,
       paint: paintPromenade,
-      movers: [gallopers(94, 97), fountainSpray(201, 98, 5)],
+      movers: [gallopers(95, 97), fountainSpray(192, 98, 5)],
     },
   ],
   strip: [
@@ -226,21 +233,21 @@ export const cityPark: Place = {
             ],
             spire: 3,
           });
-        wheelLegs(tile, 150, 15, 15);
       },
-      movers: [bigWheel(150, 15, 9)],
     },
     { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 28, 3) },
     {
       speed: 0.5,
       paint: (tile, night, random) => {
         openWater(tile, [32, 40]);
-        for (const x of [36, 196]) {
+        for (const x of [36, 208]) {
           archBridge(tile, night, x, 34, 14);
           for (const side of [-17, 17]) leafyTree(tile, x + side, 33, 13);
         }
+        wheelStand(tile, 154, 16, 32);
         ripples(tile, random, [34, 39]);
       },
+      movers: [bigWheel(154, 16, 10)],
     },
     {
       speed: 1,
@@ -248,11 +255,11 @@ export const cityPark: Place = {
         tile.rect(0, 38, tile.width, 1, turf(tile, GRASS).base);
         promenade(tile, random, 39, [3]);
         smallCarousel(tile, night, 88, 39);
-        for (const x of [122, 236]) leafyTree(tile, x, 38, 22);
+        for (const x of [118, 244]) leafyTree(tile, x, 38, 22);
         for (const x of [4, 138]) lampPost(tile, night, x, 40, 14, 'gas');
-        fountain(tile, night, 166, 40, 2);
+        fountain(tile, night, 176, 40, 2);
       },
-      movers: [fountainSpray(166, 40, 2)],
+      movers: [fountainSpray(176, 40, 2)],
     },
   ],
 };

@@ -1,7 +1,8 @@
 import { glow } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
-import { shadeOval } from '../../terrain/shapes';
+import { setDown } from '../../gardens/props';
 import type { Mover } from '../../place';
+import { carve, lettered } from '../../terrain/carving';
 import { paintFrames } from '../../terrain/drawing';
 import { castLight, ELECTRIC } from '../../terrain/lampLight';
 import { UNFROZEN } from '../../terrain/movers';
@@ -10,63 +11,51 @@ import { ICE } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { SANDSTONE } from './paints';
 
+const ICICLES = [[-12, 7], [-8, 4], [6, 4], [10, 8]] as const;
+
+const FOUNTAIN = `
+  43,37
+  d@ 21,32 21,4
+  s@ 21,31 21,4
+  s# 0,28 43,4
+  b+ 12,28 40,28 40,34 30,35 12,35
+  s# 18,32 1,4 27,32 1,4 35,31 1,4
+  l@ 21,28 21,4
+  s@ 21,28 18,3
+  w@ 21,29 17,2
+  f# 7,29 5,1 29,28 5,1 16,31 9,1
+  K 19,20 24,20 24,26 27,29 16,29 19,26
+  t+ 21,23 24,23 24,26 26,29 21,29
+  t 9,17 34,17 32,20 26,23 17,23 11,20
+  K 9,17 15,17 16,20 22,23 17,23 11,20
+  K/ 20,18 20,20 22,22
+  K/ 27,18 26,21
+  T/ 31,18 29,20
+  t# 20,2 3,15
+  K# 20,2 1,15
+  t@ 21,13 2,1
+  T# 22,12 1,2 22,2 1,3
+  t 15,6 28,6 25,10 18,10
+  K 15,6 19,6 21,10 18,10
+  c# 9,16 25,2 15,6 13,1`;
+
 /** Two bowls over a round basin. Its water is the `fountainSpray` mover. */
 export function fountain(tile: Tile, night: boolean, x: number, foot: number, size: 2 | 5): void {
-  const [stem, reach] = [size >> 1, size * 4 + 1];
-  const rim = foot - size - 1;
-  shadeOval(tile, [x - 4, foot - 1, reach + 1, stem + 1]);
-  for (let row = size - 1; row > 0; row--)
-    tile
-      .oval(x, rim + row, reach, stem + 1, row === size - 1 ? SANDSTONE.deep : SANDSTONE.shade)
-      .oval(x + stem * 2, rim + row - 1, reach - stem * 2, stem + 1, SANDSTONE.base);
-  tile.oval(x, rim, reach, stem + 1, SANDSTONE.light);
-  tile.oval(
-    x,
-    rim,
-    reach - stem - 1,
-    stem,
-    isWinter(tile) ? ICE[2]! : night ? glow(0x48b8e0) : 0x48a4dc,
-  );
-  const { light, base, deep: shade } = SANDSTONE;
-  tile
-    .rect(x - stem + 1, foot - size * 7, stem * 2 - 1, size * 6 - 1, base)
-    .rect(x - stem + 1, foot - size * 7, stem - 1, size * 6 - 1, shade);
-  tile.oval(x, rim - 1, stem + 1, stem - 1, shade);
-  for (const [height, half] of [
-    [size * 6, size],
-    [size * 4 - 1, size * 2 + 1],
-  ] as const) {
-    for (let row = 0; row <= stem + 1; row++) {
-      const out = half - Math.round((row * row * half) / (stem + 2) ** 2);
-      tile.rect(
-        x - out,
-        foot - height + row,
-        out * 2 + 1,
-        1,
-        row ? shade : isWinter(tile) ? SNOW.light : light,
-      );
-      if (row) tile.rect(x - (out >> 2), foot - height + row, out + (out >> 2), 1, base);
-    }
-    if (size > 2) tile.oval(x, foot - height + 7, 2, 1, base).dot(x + 1, foot - height + 6, light);
-    if (isWinter(tile))
-      for (const side of [-1, -0.6, 0.7, 1])
-        tile.rect(
-          x + Math.round(side * half),
-          foot - height + 1,
-          1,
-          size * Math.abs(side),
-          SNOW.light,
-        );
-  }
-  if (night)
-    castLight(tile, {
-      x,
-      y: foot - size * 4,
-      radiusX: size * 6,
-      radiusY: size * 7,
-      strength: 1,
-      glare: ELECTRIC,
-    });
+  const isFrozen = isWinter(tile);
+  const paints = {
+    ...lettered(SANDSTONE),
+    K: SANDSTONE.shade,
+    t: SANDSTONE.base,
+    T: SANDSTONE.light,
+    c: isFrozen ? SNOW.light : SANDSTONE.light,
+    w: isFrozen ? ICE[2]! : night ? glow(0x48b8e0) : 0x48a4dc,
+    f: night && !isFrozen ? glow(0xb8e8f8) : 0xd0f0fc,
+  };
+  const stone = carve(FOUNTAIN, paints, size / 5);
+  setDown(tile, x - (stone.width >> 1) - 1, foot + 1, stone);
+  if (isFrozen && size > 2)
+    for (const [across, length] of ICICLES) tile.rect(x + across, foot - 18, 1, length, SNOW.light).rect(x + across + 1, foot - 18, 1, length >> 1, SNOW.shade);
+  if (night) castLight(tile, { x, y: foot - size * 3, radiusX: size * 5, radiusY: size * 5, strength: 0.8, glare: ELECTRIC });
 }
 
 export function fountainSpray(x: number, foot: number, size: 2 | 5): Mover {

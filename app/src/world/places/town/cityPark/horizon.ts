@@ -1,4 +1,4 @@
-// What stands beyond the park's trees: apartment towers and the big wheel.
+// What stands beyond the lake: apartment towers and the big wheel.
 import type { Random } from '@core/random';
 import { CLEAR, glow, mix, type Colour } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
@@ -8,7 +8,7 @@ import { paintFrames } from '../../terrain/drawing';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
 import type { Tile } from '../../Tile';
 import { AMBER } from '../lighting';
-import { GOLD, TEAL } from './paints';
+import { CREAM, GOLD, SCARLET } from './paints';
 
 /** Its middle, its wall, and the half-width and top row of each storey block, from the street up. */
 export interface SteppedTower {
@@ -54,45 +54,46 @@ export function steppedTower(
   tile.rect(x, bottom - spire - 3, 1, 3, shaded);
 }
 
-export function wheelLegs(tile: Tile, x: number, y: number, length: number): void {
+/** The trestle under a hub at `x`, `y`, and the platform where riders board. */
+export function wheelStand(tile: Tile, x: number, y: number, foot: number): void {
+  const [spread, girth] = [Math.round((foot - y) * 0.36), foot - y > 20 ? 3 : 1];
+  const tones = tile.night ? [0x504890, 0xb8a8e0, 0x8878c0].map(glow) : [0x50588c, CREAM.light, CREAM.shade];
   for (const side of [-1, 1])
-    for (let thick = 0; thick < length / 20; thick++)
-      tile.line(
-        x + thick,
-        y,
-        x + thick + side * (length >> 2),
-        y + length,
-        tile.night ? glow(0x9888d8) : thick ? 0x8c9cd0 : 0x5c68a4,
-      );
+    for (let strand = 0; strand < girth; strand++) {
+      const left = x + strand - (girth >> 1);
+      tile.line(left, y, left + side * spread, foot - 1, tones[strand]!);
+    }
+  const [left, width] = [x - spread - girth, (spread + girth) * 2 + 1];
+  tile.rect(left, foot - girth, width, girth + 1, SCARLET.shade).rect(left, foot - girth, width, 1, CREAM.light);
+  if (girth === 1) return;
+  for (let bulb = 2; bulb < width; bulb += 4) tile.dot(left + bulb, foot - 1, tile.night ? LAMP : GOLD.base);
 }
 
 const CABINS = {
-  large: ['..k..', '.rrr.', 'rgggr', 'rgggr', 'rrrrr', '.rrr.'],
-  small: ['', '.rrr.', '.rrr.'],
+  large: ['...k...', '.rrrrr.', 'rrrrrrr', 'kgggggk', 'kgggggk', 'yyyyyyy', 'yyyyyyy', '.kkkkk.'],
+  small: ['', '..rrr..', '..yyy..'],
 };
-const SPOKES = 10;
+const SPOKES = 8;
 
 /** It looks the same once each spoke has reached the next, so a few frames make it spin. */
 export function bigWheel(x: number, y: number, radius: number): Mover {
   const middle = radius + 3;
   const cabin = radius > 12 ? CABINS.large : CABINS.small;
   const frames = (night: boolean): Pixels[] =>
-    paintFrames(4, middle * 2 + 1, middle * 2 + 4, (frame, step) => {
-      const [rim, strut] = night ? [glow(0xf27ac0), glow(0x6860b8)] : [0xb83860, 0x7878b8];
+    paintFrames(5, middle * 2 + 1, middle * 2 + 5, (frame, step) => {
+      const [rim, strut] = night ? [glow(0xf890c8), glow(0x7060b8)] : [SCARLET.shade, 0x6870a8];
       const paints = night
-        ? { r: AMBER, g: LAMP_CORE, k: rim }
-        : { r: GOLD.base, g: TEAL.shade, k: rim };
-      for (const ring of radius > 12 ? [radius, radius - 4] : [radius])
+        ? { r: rim, y: AMBER, g: LAMP_CORE, k: strut }
+        : { r: SCARLET.base, y: GOLD.base, g: 0xb8e4f8, k: strut };
+      for (const ring of radius > 12 ? [radius, radius >> 1] : [radius])
         frame.oval(middle, middle, ring, ring, rim).oval(middle, middle, ring - 1, ring - 1, CLEAR);
-      for (let spoke = 0; spoke < SPOKES; spoke++) {
-        const turn = ((spoke + step / 4) / SPOKES) * 2 * Math.PI;
-        const [left, top] = [
-          Math.round(middle + Math.cos(turn) * radius),
-          Math.round(middle + Math.sin(turn) * radius),
-        ];
-        frame.line(middle, middle, left, top, strut).stamp(left - 2, top, cabin, paints);
-      }
-      frame.oval(middle, middle, 1, 1, paints.r);
+      const tips = Array.from({ length: SPOKES }, (_, spoke): [number, number] => {
+        const turn = ((spoke + step / 5) / SPOKES) * 2 * Math.PI;
+        return [Math.round(middle + Math.cos(turn) * radius), Math.round(middle + Math.sin(turn) * radius)];
+      });
+      for (const tip of tips) frame.line(middle, middle, ...tip, strut);
+      for (const [left, top] of tips) frame.stamp(left - 3, top, cabin, paints);
+      frame.oval(middle, middle, radius >> 3, radius >> 3, paints.r).dot(middle, middle, paints.y);
     });
   return { x: x - middle, y: y - middle, frameMs: 460, frames };
 }

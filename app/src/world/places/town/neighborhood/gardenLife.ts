@@ -1,162 +1,185 @@
 // What the neighbours have out, in the letters of `streetPaints`.
 import type { Season } from '@core/seasons';
+import type { Pixels } from '../../../pixels/Pixels';
+import { inked } from '../../gardens/props';
 import type { Mover } from '../../place';
-import { paintFrames, sprite } from '../../terrain/drawing';
+import { carve } from '../../terrain/carving';
+import { paintFrames, rowsOf, sprite } from '../../terrain/drawing';
 import { streetPaints } from './paints';
 
-export const MAILBOX = `
-  .....rr.
-  .....rr.
-  .bBBBkB.
-  bbBBBkBB
-  bbBBBBBB
-  .bbbbbbb
-  ...nw...
-  ...nw...
-  ...nw...
-  ...nw...
-  ...nw...
-  ...nw...`;
-
 export const CAR = `
-  ....qrrrRRRRRRR....
-  ...qrGGggggggggR...
-  ..qrGGggggggggggR..
-  .kqrggggggggggggRk.
-  .qrrrrrrRRRRRRRRRR.
-  qrrrrrrrrrrrrrrrrRR
-  qwwrrrkkkkkkkrrrwwR
-  qwyrrrknnnnnkrrrwyr
-  qqqqqqqqqqqqqqqqqqq
-  nnmmmmmyyyyymmmwwww
-  .kkk...........kkk.
-  .kkk...........kkk.`;
+  38,18
+  m 8,8 11,2 14,0 24,0 27,2 30,8
+  w/ 14,0 23,0 26,2
+  F 11,7 13,2 18,2 18,7
+  F 20,7 20,2 25,2 28,7
+  f/ 14,5 16,3
+  f/ 22,5 24,3
+  r 0,15 1,10 5,7 31,7 36,9 38,15
+  R/ 5,7 30,7 34,8
+  R/ 3,9 35,9
+  q# 0,13 38,2 19,8 1,5
+  w# 21,10 2,1
+  Q@ 8,13 5,4 29,13 5,4
+  k@ 8,14 3,3 29,14 3,3
+  m@ 8,14 1,1 29,14 1,1
+  N# 8,14 1,1 29,14 1,1
+  y# 35,10 2,2
+  a# 1,10 1,2
+  m# 0,14 3,1 35,14 3,1`;
 
-/** On the lawn between the houses: washing, lemonade, a heap of leaves, a snowman. */
-export const ON_THE_LAWN: Record<Season, string> = {
-  spring: `
-    dO.....................dO
-    dOnn.................nndO
-    dO..nynnnynnynnynnynn..dO
-    dO..mwwwwww.pppp.BBBB..dO
-    dO..mwwwwwwppppppbBBB..dO
-    dO..mwwwwww.pppp.bB.B..dO
-    dO..nmwwwww.pwwp.bB.B..dO
-    dO..nmwwwww.pppp.bB.BB.dO
-    dO...mBBBBBB...........dO
-    dO...nmwwwww...........dO
-    dO...nm.wwm............dO
-    dO.....................dO
-    dO.....................dO
-    dO............wwpw.....dO
-    dO...........OOOOOO....dO
-    dO...........doOoOo....dO
-    dO............dooo.....dO`,
-  summer: `
-    ....yywwyywwyywwyyww...
-    ...yywwwyywwyywwyyyww..
-    ..yyywwyyywwyywwwyywww.
-    ..aa.nn.aa.nn.aa.nn.aa.
-    ...o................O..
-    ...o................O..
-    ...o................O..
-    ...o................O..
-    ...o................O..
-    ...o.............ww.O..
-    ...o.y...........yywO..
-    ...o.w...........yy.O..
-    ..OOOOOOOOOOOOOOOOOOOO.
-    ...dooooooooooooooooo..
-    ...doOOwwwwwvwwwwOOOO..
-    ...doOOwwwyyyywwwOOOO..
-    ...dooowwyyyyyywwoooo..
-    ...doOOwwwyyyywwwOOOO..
-    ...doOOOOOOOOOOOOOOOO..`,
-  autumn: `
-    ..................k.k.k
-    ..................kkkkk
-    ....................d..
-    .....dd......dd.....d..
-    .....ddOwwwwOdd....d...
-    .....ddOkwwkOdd....d...
-    ......dwwkkwwd....d....
-    .....a.wwppww.y...d....
-    ......rwwaawway..d.....
-    ....rraaryaayyaya......
-    ...qrAraarraayaayy.....
-    ..qqrrAAraaraarayaa....
-    .QqrqqrrAArraraaraay...
-    QQqqQqqrqqrrAArrAAraa.y`,
-  winter: `
-    .........kkkk.........
-    .........kkkk.........
-    .........rrrR.........
-    .......kkkkkkkk.......
-    ........Nnwwwn........
-    .......Nnwkwkwn.......
-    .d.....Nnwwaaaa....d..
-    ..d.....Nnwwwn....dd..
-    .ddd...qrrrrRRr..d..d.
-    ....ddNnqrwwwwwnd.....
-    ......Nnqrwkwwwn......
-    ......Nnnrwwwwwn......
-    .....NNnnwwkwwwwn.....
-    .....Nnnwwwwwwwwn.....
-    .....Nnnnwwkwwwwn.....
-    .....NNnnnwwwwwnn.....
-    ......NNNnnnnnnn......`,
-};
+const WASHING = `
+  31,26
+  n/ 1,2 8,4 22,4 29,2
+  o# 0,0 1,26 30,0 1,26
+  w 3,3 15,4 15,12 17,18 5,18 3,12
+  n 3,3 5,4 5,12 7,18 5,18 3,12
+  n/ 10,6 10,11 11,14
+  B/ 5,15 15,15
+  p 17,4 28,4 28,8 26,8 26,14 19,14 19,8 17,8
+  w# 19,8 7,1 19,11 7,1 21,4 3,1
+  y# 4,2 1,3 13,3 1,3 18,3 1,2 26,3 1,2
+  w@ 22,20 3,1
+  B@ 25,20 1,1
+  O 17,21 28,21 26,26 19,26
+  o/ 18,23 26,23
+  o/ 19,25 25,25`;
 
-export const LEMONADE_SELLER = `
-  ..AAaa...
-  .AAaaaa..
-  AAssssa.s
-  A.sksk.As
-  ..ssss.p.
-  .pppppp..
-  .ppppp...`;
+const STALL = `
+  29,31
+  d# 2,6 1,15 26,6 1,15
+  y 3,0 26,0 29,5 0,5
+  w+ 6,0 9,0 8,5 4,5
+  w+ 13,0 16,0 17,5 12,5
+  w+ 20,0 23,0 25,5 21,5
+  a@ 2,5 2,1 10,5 2,1 18,5 2,1 26,5 2,1
+  m@ 6,5 1,1 14,5 2,1 22,5 1,1
+  w# 19,13 5,7 24,15 1,1 24,17 1,1
+  y# 19,15 4,5 16,17 2,3
+  o# 1,21 27,10
+  d# 1,22 27,1 1,26 27,1 1,30 27,1
+  O# 0,20 29,2
+  w# 8,23 13,7
+  y@ 14,26 3,2
+  y# 10,26 9,1
+  a/ 12,28 16,28
+  v# 16,23 2,1`;
+
+const SELLER = `
+  ..ddddd...
+  .ddddddd..
+  dddsssddd.
+  ddsssssdd.
+  dsksssksd.
+  dsksssksd.
+  .spsssps..
+  ..ssqss...
+  .BBBwBBB..
+  sBBBBBBBss`;
+
+const LEAF_HEAP = `
+  30,22
+  q 0,22 3,16 9,12 20,12 26,16 30,22
+  r+ 5,18 9,12 20,12 26,16 28,20 20,21 16,19 10,20
+  a+ 12,15 14,12 20,12 26,16 22,18 18,16
+  y# 21,14 2,1 23,16 2,1 17,17 2,1
+  a# 8,17 2,1 13,19 2,1 24,19 2,1 5,19 2,1
+  Q# 3,20 3,1 9,21 3,1 17,21 2,1`;
+
+const DOG = `
+  .......ya......
+  ....OOOaarO....
+  .ddOOOOwOOOOdd.
+  dddOOOOwOOOOddd
+  dddOkOwwwOkOddd
+  dddOkOwwwOkOddd
+  dddOOwkkkwOOddd
+  ddd.wwwkwww.ddd
+  .d..wkwwwkw..d.
+  ....mwkpkwm....
+  ....ommpmmO....
+  .wwwooBBBOOwww.
+  .wmw.......wmw.`;
+
+const SNOWMAN = `
+  29,29
+  d/ 8,16 1,11
+  d/ 3,13 3,10
+  d/ 20,16 27,11
+  d/ 25,13 28,14
+  n@ 14,22 8,6 14,10 5,4
+  w@ 15,21 7,5 15,10 4,4
+  k# 10,0 9,5 8,5 13,2 13,8 1,2 17,8 1,2 16,19 1,2 16,23 1,2
+  N# 17,0 1,4
+  r# 10,4 9,1 9,14 11,2 10,16 3,6
+  q# 9,15 4,1 10,20 3,1
+  a# 15,11 4,1 15,12 2,1`;
+
+/** On the lawn between the houses: washing, lemonade, a dog in a heap of leaves, a snowman. */
+export function onTheLawn(season: Season, night: boolean): Pixels {
+  const paints = streetPaints(night);
+  const drawing = { spring: WASHING, summer: STALL, autumn: LEAF_HEAP, winter: SNOWMAN }[season];
+  const picture = carve(drawing, paints);
+  if (season === 'summer' && !night) picture.stamp(5, 10, rowsOf(SELLER), paints);
+  if (season === 'autumn') picture.draw(6, 0, inked(sprite(DOG, paints)));
+  return picture;
+}
 
 export const SLEDGE = `
-  .............qq.
-  rrrrRRRRRRRR...q
-  .d...d...d.....q
-  qqqqqqqqqqqqqqq.`;
+  ................qq.
+  ..................q
+  rrrrrRRRRRRRRRR...q
+  qqqqqqqqqqqqqqq...q
+  ..d....d....d....qq
+  qqqqqqqqqqqqqqqqqq.`;
 
 /** Beside the front steps. */
-export const BY_THE_STEPS: Record<Season, string> = {
-  spring: 'p.y.p.. p.y.p.r v.v.v.r .vuvuv. qrrrrRR .qrrrR. .qrrrR.',
-  summer: '...BB... B.b..B.. .BbBBBB. ..bBBBBB ..bBBBB. ..bbbbb.',
-  autumn: '....u.... .AAaaaaa. AAjaaajaa AAjjajjaa AAaaaaaaa AAjajajaa .AAjjjaA. ..AAAAA..',
-  winter: '..y.y... ...y.... uvvyvV.. uvvyvV.. yyyyyrwR uvvyvrwR uuuyuqwq',
+export const BY_THE_STEPS: Partial<Record<Season, string>> = {
+  autumn: `
+    .....uv....
+    ..AAauaaa..
+    .AAaaaaaaa.
+    AAajaaajaaa
+    AAjjjajjjaa
+    AAaaaaaaaaa
+    AAjajjjajaa
+    .AAjjajjAa.
+    ..AAAAAAA..`,
+  winter: '.yy.yy. ...y... qrryrRR qrryrRR yyyyyyy qrryrrR qqqyqqq',
 };
 
 const CHILD_ON_A_SWING = `
-  ..AAa..
-  .AAaaa.
-  AAssss.
-  A.sksk.
-  ..ssss.
-  syyyyys
-  .ayyyy.
-  OOkkkOO
-  ..s.s..
-  ..r.r..`;
+  ...aaaaa...
+  .raaaaaaar.
+  AAaaasaaaaa
+  AAasssssaaa
+  A.skssskssa
+  ..sksssks..
+  ..pssqssp..
+  s..sssss..s
+  ssyyywyyyss
+  ..ayyyyyy..
+  ..aayyyyy..
+  .aaayyyyyy.
+  ...ss.ss...
+  ...ss.ss...
+  ...rrr.rrr.`;
 
 /** It hangs `length` rows from `x`, `y`. By night and in winter nobody is on it. */
 export function swing(x: number, y: number, length: number): Mover {
   return {
-    x: x - 7,
+    x: x - 10,
     y,
     frameMs: 330,
     alive: true,
     frames: (night, season) => {
       const paints = streetPaints(night);
-      const isEmpty = night || season === 'winter';
-      return paintFrames(4, 15, length + 3, (frame, step) => {
-        const out = [0, 1, 0, -1][step]! * (isEmpty ? 1 : 3);
-        for (const rope of [4, 10]) frame.line(rope, 0, rope + out, length, paints.O!);
-        frame.rect(3 + out, length, 9, 2, paints.r!);
-        if (!isEmpty) frame.draw(4 + out, length - 7, sprite(CHILD_ON_A_SWING, paints));
+      const child = night || season === 'winter' ? undefined : inked(sprite(CHILD_ON_A_SWING, paints));
+      return paintFrames(4, 21, length + 5, (frame, step) => {
+        const out = [0, 1, 0, -1][step]! * (child ? 3 : 1);
+        for (const rope of [4, 16]) frame.line(rope, 0, rope + out, length, paints.O!);
+        frame.rect(3 + out, length, 15, 2, paints.r!);
+        if (child) frame.draw(4 + out, length - 12, child);
       });
     },
   };

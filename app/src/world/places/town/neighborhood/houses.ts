@@ -20,7 +20,7 @@ import {
   WINDOW_BOX,
   WREATH,
 } from './joinery';
-import { BLUE, BUTTER, SHINGLES, streetPaints, TILES, TRIM } from './paints';
+import { BLUE, BUTTER, BUTTER_BY_NIGHT, SHINGLES, streetPaints, TILES, TRIM } from './paints';
 
 const boards =
   (tones: Ramp): Surface =>
@@ -90,20 +90,27 @@ const PORCH_HANGINGS: Partial<Record<Season, string>> = {
   autumn: '..k.. .www. .kwk. wwwww .wwm. .w.m.',
 };
 
+/** The wall under the porch lamp, from near it to far. */
+const PORCH_GLOW = [0xecc070, 0xe09c58, 0xc07450, 0x94544c].map(glow);
+
 function porch(tile: Tile, night: boolean, x: number, foot: number): void {
   const paints = streetPaints(night);
-  shadeShape(tile, moved(x, foot, [3, -26, 29, -26, 29, -5, 20, -5, 3, -17]));
+  if (night)
+    fill(tile, moved(x, foot, [3, -25, 29, -25, 29, -5, 3, -5]), (column, y) =>
+      PORCH_GLOW[Math.min(3, Math.floor(Math.hypot(column - x - 17, y - foot + 23) / 8) + Number(y % 3 === 0))]!);
+  else shadeShape(tile, moved(x, foot, [3, -26, 29, -26, 29, -5, 20, -5, 3, -17]));
+  stand(tile, x + 16, foot - 22, 'kkk gGg', paints);
   stand(tile, x + 12, foot - 5, DOOR, paints);
   if (isWinter(tile)) stand(tile, x + 14, foot - 12, WREATH, paints);
   tile.rect(x + 1, foot - 4, 29, 5, TRIM.deep).rect(x, foot - 4, 30, 1, TRIM.light);
   for (const from of [1, 23]) {
-    tile.rect(x + from, foot - 11, 8, 1, TRIM.light);
-    for (let post = 1; post < 8; post += 2) tile.rect(x + from + post, foot - 10, 1, 6, TRIM.base);
+    tile.rect(x + from, foot - 11, 8, 1, paints.x!);
+    for (let post = 1; post < 8; post += 2) tile.rect(x + from + post, foot - 10, 1, 6, paints.x!);
   }
   for (const post of [1, 9, 23])
     tile
-      .rect(x + post, foot - 26, 1, 22, TRIM.shade)
-      .rect(x + post + 1, foot - 26, 1, 22, TRIM.light);
+      .rect(x + post, foot - 26, 1, 22, paints.X!)
+      .rect(x + post + 1, foot - 26, 1, 22, paints.x!);
   steps(tile, x + 11, foot - 2, 12, 2);
   fill(tile, moved(x, foot, [-2, -27, 3, -32, 29, -32, 29, -27]), scales(roofing(tile, SHINGLES)));
   tile.rect(x - 2, foot - 27, 32, 1, SHINGLES.deep).rect(x - 1, foot - 26, 31, 2, TRIM.light);
@@ -118,8 +125,9 @@ function porch(tile: Tile, night: boolean, x: number, foot: number): void {
 export function victorian(tile: Tile, night: boolean, x: number, foot: number): void {
   const at = (...outline: number[]): Outline => moved(x, foot, outline);
   const paints = streetPaints(night);
+  const siding = boards(night ? BUTTER_BY_NIGHT : BUTTER);
   if (!night) shadeShape(tile, at(0, -2, 55, 0, 38, 11, 20, 15, 12, 12, -10, 12, -13, 8));
-  fill(tile, at(4, -46, 30, -46, 30, 0, 4, 0), boards(BUTTER));
+  fill(tile, at(4, -46, 30, -46, 30, 0, 4, 0), siding);
   tile.rect(x + 4, foot - 46, 1, 42, TRIM.base);
   stand(tile, x + 10, foot - 34, SHUTTERED, paints);
   shade(tile, x + 4, foot - 46, 26, 2);
@@ -130,7 +138,7 @@ export function victorian(tile: Tile, night: boolean, x: number, foot: number): 
   stand(tile, x + 11, foot - 57, CHIMNEY, paints);
   porch(tile, night, x, foot);
 
-  fill(tile, at(30, -48, 54, -48, 54, 0, 30, 0), boards(BUTTER));
+  fill(tile, at(30, -48, 54, -48, 54, 0, 30, 0), siding);
   fill(tile, at(29, -48, 42, -64, 55, -48), scales(TILES));
   tile.rect(x + 30, foot - 48, 25, 1, TRIM.light).rect(x + 30, foot - 47, 25, 1, BUTTER.deep);
   for (const corner of [30, 54]) tile.rect(x + corner, foot - 47, 1, 45, TRIM.light);
@@ -142,9 +150,7 @@ export function victorian(tile: Tile, night: boolean, x: number, foot: number): 
   );
   const roof = roofing(tile, SHINGLES);
   stand(tile, x + 31, foot - 5, BAY_WINDOW, { ...paints, T: roof.light, t: roof.base });
-  if (!night) return;
-  castLight(tile, { x: x + 17, y: foot - 16, radiusX: 22, strength: 0.9 });
-  castLight(tile, { x: x + 40, y: foot - 26, radiusX: 32, radiusY: 42, strength: 0.55 });
+  if (night) castLight(tile, { x: x + 42, y: foot - 6, radiusX: 18, radiusY: 12, strength: 0.5 });
 }
 
 /** 74 wide from `x`, with its door 24 along and its chimney's mouth 10 along and 47 up. */
@@ -154,7 +160,7 @@ export function bungalow(tile: Tile, night: boolean, x: number, foot: number): v
   const roof = scales(roofing(tile, TILES));
   if (!night) shadeShape(tile, at(0, -2, 48, 0, 39, 6, 6, 11, -11, 6));
   fill(tile, at(46, -24, 72, -24, 72, 0, 46, 0), boards(BLUE));
-  tile.rect(x + 50, foot - 18, 21, 19, TRIM.light);
+  tile.rect(x + 50, foot - 18, 21, 19, TRIM.light).rect(x + 51, foot - 17, 19, 18, TRIM.base);
   for (let y = foot - 17; y < foot; y += 4) tile.rect(x + 51, y, 19, 1, TRIM.shade);
   for (let pane = 52; pane < 69; pane += 6) tile.rect(x + pane, foot - 16, 5, 2, paints.g!);
   shade(tile, x + 46, foot - 23, 27, 3);
@@ -191,7 +197,7 @@ export function bungalow(tile: Tile, night: boolean, x: number, foot: number): v
   tile.rect(x + 16, foot - 21, 17, 1, TRIM.light);
   stand(tile, x + 55, foot - 17, HOOP, paints);
   steps(tile, x + 19, foot - 2, 11, 2);
-  if (night) castLight(tile, { x: x + 24, y: foot - 10, radiusX: 26, strength: 0.7 });
+  if (night) castLight(tile, { x: x + 24, y: foot - 12, radiusX: 15, strength: 0.7 });
 }
 
 /** Built round a trunk at `x`, with its floor on row `deck` and a ladder down to `foot`. */
@@ -208,7 +214,8 @@ export function treeHouse(tile: Tile, night: boolean, x: number, deck: number, f
     q: roof.shade,
     Q: SHINGLES.deep,
   });
+  tile.rect(x - 25, deck - 1, 6, 1, WOOD.light).rect(x - 25, deck, 6, 1, WOOD.shade);
   for (let y = deck + 10; y < foot - 2; y += 4)
     tile.rect(x - 2, y, 6, 1, 0xf0c888).rect(x - 2, y + 1, 6, 1, WOOD.deep);
-  if (night) castLight(tile, { x, y: deck - 2, radiusX: 36, strength: 0.75 });
+  if (night) castLight(tile, { x, y: deck - 3, radiusX: 24, radiusY: 14, strength: 0.8 });
 }

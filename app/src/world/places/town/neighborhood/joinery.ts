@@ -1,37 +1,37 @@
 // Doors, windows and other parts of the houses, in the letters of `streetPaints`.
 
 export const SASH = `
-  wwwwwwww
-  nccGgccw
-  ncGgggcw
-  ncggggcw
-  nwwwwwww
-  ncggggcw
-  ncgggGcw
-  nggggggw
-  nggggggw
+  xxxxxxxx
+  xccGgccx
+  xcGgggcx
+  xcggggcx
+  xxxxxxxx
+  xcggggcx
+  xcgggGcx
+  xggggggx
+  xggggggx
   wwwwwwww
   .NNNNNN.`;
 
 export const SHUTTERED = `
-  ...wwwwwwwww...
-  tTTnGggwGggwtTT
-  tttnGggwgggwttt
-  tTTnwwwwwwwwtTT
-  tttngggwgggwttt
-  tTTngggwgggwtTT
-  tttngggwgggwttt
+  ...xxxxxxxxx...
+  tTTxGggxGggxtTT
+  tttxGggxgggxttt
+  tTTxxxxxxxxxtTT
+  tttxgggxgggxttt
+  tTTxgggxgggxtTT
+  tttxgggxgggxttt
   ..wwwwwwwwwww..
   ...NNNNNNNNN...`;
 
 export const PORTHOLE = `
-  ..www..
-  .wGwgw.
-  wGgwggw
-  wwwwwww
-  nggwggw
-  .ngwgw.
-  ..nnn..`;
+  ..xxx..
+  .xGxgx.
+  xGgxggx
+  xxxxxxx
+  xggxggx
+  .xgxgx.
+  ..xxx..`;
 
 /** A cat keeps watch from its middle pane. */
 export const BAY_WINDOW = `
@@ -39,18 +39,18 @@ export const BAY_WINDOW = `
   ..tttttttttttttttTTTT..
   .tttttttttttttttttTTTT.
   kkkkkkkkkkkkkkkkkkkkkkk
-  .nnnnnwwwwwwwwwwwwwwww.
-  .nggnwcccGGgggcccwGggw.
-  .nggnwccGGgggggccwGggw.
-  .nggnwcGGgggggggcwgggw.
-  .nggnwcgggggggggcwgggw.
-  .nnnnwcggkgggkggcwwwww.
-  .nggnwgggkkkkkgggwgggw.
-  .nggnwgggkykykgggwgggw.
-  .nggnwgggkkkkkgggwgggw.
-  .nggnwggggkkkggkgwgggw.
-  .nggnwgggkkkkkgkgwgggw.
-  .nggnwgggkkkkkkggwgggw.
+  .XXXXXxxxxxxxxxxxxxxxx.
+  .XggXxcccGGgggcccxGggx.
+  .XggXxccGGgggggccxGggx.
+  .XggXxcGGgggggggcxgggx.
+  .XggXxcgggggggggcxgggx.
+  .XXXXxcggkgggkggcxxxxx.
+  .XggXxgggkkkkkgggxgggx.
+  .XggXxgggkykykgggxgggx.
+  .XggXxgggkkkkkgggxgggx.
+  .XggXxggggkkkggkgxgggx.
+  .XggXxgggkkkkkgkgxgggx.
+  .XggXxgggkkkkkkggxgggx.
   nnnnnwwwwwwwwwwwwwwwwww
   .NNNNnnnnnnnnnnnnnnnnn.
   .nnnnmmmmmmmmmmmmmwwww.
@@ -107,10 +107,10 @@ export const TREE_HOUSE = `
   .........kddkddddddddddddddddd......
   .........kddkoooooooooooooooOo......
   .........dooddOkkkkkOOOkkkkkOO......
-  .........doodOOkGgwgkOOkgggkOO......
-  .........kddkookggwgkookgggkoo......
-  .........doodOOkwwwwkOOkgggkOO......
-  .OOOOOOOOdoodOOkggwgkOOkgggkOOOOOOO.
+  .........doodOOkGgxgkOOkgggkOO......
+  .........kddkookggxgkookgggkoo......
+  .........doodOOkxxxxkOOkgggkOO......
+  .OOOOOOOOdoodOOkggxgkOOkgggkOOOOOOO.
   .d..d..d.kddkoowwwwwwookgggkoo.d..o.
   .o..o..o.doodOOOOOOOOOOkgggkOO.o..O.
   .o..o..o.doodOOOOOOOOOOkgggkOO.o..O.

@@ -1,4 +1,4 @@
-// The houses of the strip and of the next street.
+// The houses of the strip.
 import { rowsOf, stand } from '../../terrain/drawing';
 import { glass } from '../../terrain/lights';
 import { roofing } from '../../terrain/seasonal';
