@@ -27,13 +27,13 @@ const MOUND = rowsOf(`
 /** `l`, `x` and `s` are a flower's light, colour and shade. */
 export const BLOOMS = {
   tulip: rowsOf('x.x.l sxxll sxxxl .sxx. ..v.. ..v..'),
-  daisy: rowsOf('.xll. xxyll sxyxl .sxx. ..v.. ..v..'),
+  daisy: rowsOf('.x.l. xxxll .xyx. sxxxx .s.x. ..v.. ..v..'),
   berries: rowsOf('..... ..xl. xlsx. sx...'),
 };
 
 export function bloom(tile: Tile, x: number, y: number, rows: string[], colour: Colour): void {
   const [l, s] = [mix(colour, 0xfffce8, 0.4), mix(colour, 0x582868, 0.35)];
-  tile.stamp(x, y, rows, { x: colour, l, s, y: 0xf8b030, v: LEAF_TONES[tile.season][0] });
+  tile.stamp(x, y, rows, { x: colour, l, s, y: 0xffd848, v: LEAF_TONES[tile.season][0] });
 }
 
 /** Leaves along the bottom rows, with drifts of the season's `flowers` among them. */
@@ -42,9 +42,9 @@ export function border(tile: Tile, flowers: Record<Season, readonly Colour[]>, s
   const [l, b, d] = LEAF_TONES[tile.season];
   const foot = tile.height;
   tile.rect(0, foot - 3, tile.width, 3, d);
-  const cap = isWinter(tile) ? { l: SNOW.light, b: SNOW.shade, d: b } : { l, b, d };
+  const cap = isWinter(tile) ? { l: SNOW.light, b: SNOW.deep, d: b } : { l, b, d };
   along(random, [12, 19], (x) => tile.stamp(x, foot - between(random, 6, 8), MOUND, cap));
-  along(random, [15, 26], (x) => tile.stamp(x, foot - 3, MOUND, { l: b, b: d, d }));
+  along(random, [15, 26], (x) => tile.stamp(x, foot - 4, MOUND, { l: b, b: d, d }));
   const rows = isWinter(tile) ? BLOOMS.berries : tile.season === 'spring' ? springBloom : BLOOMS.daisy;
   along(random, [40, 66], (x) => {
     const colour = pickOne(random, flowers[tile.season]);

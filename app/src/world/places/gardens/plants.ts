@@ -3,8 +3,9 @@ import { between, seededRandom } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Colour, type Ramp } from '../../pixels/colour';
 
+import { GRASS } from '../terrain/ground';
 import { along } from '../terrain/land';
-import { BLOSSOM, isWinter, MAPLE, SNOW, tinted } from '../terrain/seasonal';
+import { BLOSSOM, isWinter, MAPLE, SNOW, tinted, turf } from '../terrain/seasonal';
 import { foliage } from '../terrain/trees';
 import type { Tile } from '../Tile';
 import { shadeOval } from '../terrain/shapes';
@@ -20,6 +21,10 @@ export const CHERRY_LEAVES: Partial<Record<Season, Ramp>> = {
   summer: OAK,
   autumn: MAPLE,
 };
+
+/** Autumn's gold would turn to mud under the moon. */
+export const lawnTones = (tile: Tile): Ramp =>
+  tile.night && tile.season === 'autumn' ? tinted(GRASS, 0x98808c, 0.55) : turf(tile, GRASS);
 
 const boxIn = ({ season }: Tile): Ramp =>
   season === 'winter' ? SNOWED_BOX : season === 'autumn' ? tinted(BOX, 0x786828, 0.4) : BOX;

@@ -8,7 +8,7 @@ import { sprite, stand } from '../../terrain/drawing';
 import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { HORSE } from './animals';
-import { farmPaints, LIME, RED, SLATE, STRAW } from './paints';
+import { farmPaints, LIME, RED, SLATE } from './paints';
 
 const CUPOLA = `
   ......r.....
@@ -50,10 +50,11 @@ const WINDOW = `
   wwwww`;
 
 const LAMP_HOOD = `
-  ..k..
-  .kKs.
-  kkKKs
-  .gGg.`;
+  ...k...
+  .kkKsk.
+  kkkKKsk
+  .gGGGg.
+  ..ggg..`;
 
 /** Steel hoops bend round the drum, which is lit from the right. */
 export function silo(tile: Tile, x: number, foot: number, height: number, radius: number): void {
@@ -123,17 +124,16 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
     [SLATE.deep, LIME.light, LIME.light].forEach((colour, depth) =>
       trace(tile, at(side * (24 - depth), -28, side * (16 - depth), -47), colour),
     );
-  stand(tile, x - 6, foot - 33, LOFT_WINDOW, night ? paints : { ...paints, g: SLATE.shade, G: SLATE.light });
+  stand(tile, x - 6, foot - 34, LOFT_WINDOW, night ? paints : { ...paints, g: SLATE.shade, G: SLATE.light });
 
   tile.rect(x - 21, foot - 1, 43, 2, LIME.deep);
   tile.rect(x - 9, foot - 24, 19, 25, night ? glow(0xecb058) : WOOD.deep);
   tile.rect(x - 9, foot - 24, 19, 2, night ? STRAW.shade : 0x281c2c);
   tile.draw(x - 8, foot - 23, outlined(sprite(HORSE, paints)));
-  tile.rect(x - 9, foot - 9, 19, 10, WOOD.base).rect(x - 9, foot - 9, 19, 1, WOOD.light);
-  for (const y of [-6, -3, 0]) tile.rect(x - 9, foot + y, 19, 1, WOOD.shade);
-  tile.line(x - 8, foot - 1, x + 8, foot - 8, WOOD.light);
+  tile.rect(x - 9, foot - 9, 19, 10, WOOD.shade).rect(x - 9, foot - 9, 19, 1, LIME.base);
+  for (const y of [-6, -3, 0]) tile.rect(x - 9, foot + y, 19, 1, WOOD.deep);
   for (const side of [-18, 9]) slidingDoor(tile, x + side, foot - 24, 25);
   tile.rect(x - 19, foot - 25, 39, 1, SLATE.deep);
   shade(tile, x - 19, foot - 24, 1, 23);
-  stand(tile, x - 2, foot - 27, LAMP_HOOD, paints);
+  stand(tile, x - 3, foot - 27, LAMP_HOOD, paints);
 }

@@ -53,6 +53,8 @@ const CHIMNEY = `
   .NNnmw.
   .Nnmmm.`;
 
+const STRANDS = [0, 4, 1, 2, -1, 3, 0, 5, 1, 0, 3];
+
 /** 54 wide from `x`. Its chimney's mouth is 42 along and 50 up. */
 export function cottage(tile: Tile, night: boolean, x: number, foot: number): void {
   const at = (...outline: number[]): Outline => moved(x, foot, outline);
@@ -87,10 +89,11 @@ export function cottage(tile: Tile, night: boolean, x: number, foot: number): vo
     if (snowDepth > 0)
       return snowDepth < 1.5 || isHip ? SNOW.shade : up < 34 ? SNOW.base : SNOW.light;
     const ridge = 38 + Math.abs((across % 6) - 3) / 1.5;
-    if (up > ridge - 1) return tones[(up > ridge ? 0 : 2) + Number(isHip)]!;
-    const course = (up + ((across * 7) % 3)) % 7;
-    const isStrand = course < 4 && (across + up / 3) % 3 >= 1;
-    return tones[Number(isHip) + (course === 0 ? 2 : isStrand ? 0 : 1)]!;
+    if (up > ridge - 1) return tones[(up > ridge ? 1 : 2) + Number(isHip)]!;
+    // The straw darkens toward the eaves, in strands that run into one another.
+    const strand = STRANDS[(across + 2) % STRANDS.length]!;
+    const tone = up + strand > 32 ? 0 : up + strand * 0.7 > 24 ? 1 : 2;
+    return tones[Math.min(3, tone + Number(isHip))]!;
   });
   if (isWinter(tile)) trace(tile, at(...roof), SLATE.light);
   stand(tile, x + 23, foot - 25, DORMER, {

@@ -1,9 +1,10 @@
 import { between, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Colour, type Ramp } from '../../../pixels/colour';
+import { starlit } from '../../../pixels/light';
 import { border } from '../../gardens/border';
 import { greatTree } from '../../gardens/greatTree';
-import { WOOD } from '../../gardens/plants';
+import { lawnTones, WOOD } from '../../gardens/plants';
 import { fill } from '../../terrain/shapes';
 import { setDown, setDownDrawing } from '../../gardens/props';
 import { carve, outlined } from '../../terrain/carving';
@@ -14,7 +15,7 @@ import { flipbook, sprite, stand } from '../../terrain/drawing';
 import { GRASS, lawn, meadow, PACKED_SNOW, tuft } from '../../terrain/ground';
 import { castLight, spillOfLight } from '../../terrain/lampLight';
 import { along, hills, rolling } from '../../terrain/land';
-import { hangLantern } from '../../terrain/lights';
+import { hangLantern, under } from '../../terrain/lights';
 import { smoke } from '../../terrain/movers';
 import { overhead } from '../../terrain/passersBy';
 import { isWinter, litter, roofing, SNOW, turf } from '../../terrain/seasonal';
@@ -35,23 +36,16 @@ const WILDFLOWERS: Record<Season, Colour[]> = {
   winter: [0xd83848],
 };
 
-function fence(tile: Tile, from: number, to: number, foot: number, height: number): void {
-  const girth = height > 5 ? 2 : 1;
+function fence(tile: Tile, from: number, to: number, foot: number): void {
   const sunlit = isWinter(tile) ? SNOW.light : WOOD.base;
   shade(tile, from - 3, foot + 1, to - from, 1);
-  for (let y = foot - height + 1 + girth; y < foot - 1; y += 4)
-    tile.rect(from, y, to - from, girth, WOOD.shade).rect(from, y, to - from, 1, sunlit);
-  for (let x = from; x <= to; x += height + 2) {
-    tile
-      .rect(x, foot - height + 1, girth, height, WOOD.shade)
-      .rect(x, foot - height, girth, 1, sunlit);
-    if (girth > 1) tile.rect(x + 1, foot - height + 1, 1, height, WOOD.base);
-  }
+  tile.rect(from, foot - 2, to - from, 1, sunlit);
+  for (let x = from; x <= to; x += 6) tile.rect(x, foot - 3, 1, 4, WOOD.shade).dot(x, foot - 4, sunlit);
 }
 
-/** Two wheel ruts, with a ridge of grass between them. */
+/** Two wheel ruts, with a pale ridge between them. */
 function lane(tile: Tile, random: Random): void {
-  const grass = turf(tile, GRASS);
+  const grass = lawnTones(tile);
   const earth = isWinter(tile) ? PACKED_SNOW : CLAY;
   const [far, crown] = [rolling(random, 101, 1.2, 3), rolling(random, 108, 0.9, 2)];
   for (let x = 0; x < tile.width; x++) {
@@ -84,7 +78,7 @@ function appleTree(tile: Tile, x: number, foot: number): void {
   if (tile.season !== 'summer') return;
   for (let apple = 1; apple < 11; apple++) {
     const out = Math.sqrt(apple) * 6.2;
-    const [left, top] = [x + Math.cos(apple * 2.4) * out, foot - 45 + Math.sin(apple * 2.4) * out * 0.55];
+    const [left, top] = [x + Math.cos(apple * 2.4) * out, foot - 46 + Math.sin(apple * 2.4) * out * 0.55];
     stand(tile, left, top, 'rRw qrR qqr', farmPaints(tile.night));
   }
 }
@@ -92,38 +86,37 @@ function appleTree(tile: Tile, x: number, foot: number): void {
 function kitchenGarden(tile: Tile, night: boolean, x: number, foot: number): void {
   const paints = farmPaints(night);
   const seedling = drawings.SEEDLINGS[tile.season];
-  if (seedling) tile.oval(x + 11, foot, 11, 2, WOOD.shade);
-  tile.draw(x, foot - 27, outlined(sprite(drawings.SCARECROW, paints)));
-  if (seedling) for (const step of [2, 14]) stand(tile, x + step, foot, seedling, paints);
+  if (seedling) tile.oval(x + 10, foot, 10, 2, WOOD.shade);
+  tile.draw(x, foot - 27, under(starlit, night, outlined(sprite(drawings.SCARECROW, paints))));
+  if (seedling) for (const step of [1, 12]) stand(tile, x + step, foot, seedling, paints);
 }
 
 function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
   const paints = farmPaints(night);
-  lawn(tile, random, [85, 120]);
+  lawn(tile, random, [85, 120], lawnTones(tile));
   lane(tile, random);
   litter(tile, 14, [95, 100]);
   const earth = isWinter(tile) ? PACKED_SNOW : CLAY;
-  for (const [x, half] of [[96, 10], [205, 4]] as const)
+  for (const [x, half] of [[96, 10], [209, 4]] as const)
     fill(tile, [x - half, 95, x + half, 95, x + half + 7, 103, x - half - 7, 103], earth.base);
   puddle(tile, 24, 107);
 
-  fence(tile, 118, 178, 87, 10);
-  appleTree(tile, 159, 92);
+  appleTree(tile, 166, 91);
   silo(tile, 112, 92, 68, 8);
   barn(tile, night, 96, 95);
-  cottage(tile, night, 175, 95);
-  kitchenGarden(tile, night, 230, 97);
-  setDown(tile, 121, 99, carve(drawings.TRACTOR, paints));
+  cottage(tile, night, 179, 95);
+  kitchenGarden(tile, night, 234, 97);
+  setDown(tile, 127, 100, under(starlit, night, carve(drawings.TRACTOR, paints)));
   setDownDrawing(tile, 65, 98, drawings.PRODUCE[tile.season], paints);
   atPasture(tile, night, 5, 98);
   border(tile, WILDFLOWERS);
   if (!night) return;
-  castLight(tile, { x: 96, y: 72, radiusX: 30, radiusY: 26, strength: 0.75 });
-  spillOfLight(tile, { x: 87, width: 19, sill: 95, rows: [96, 114] });
-  castLight(tile, { x: 232, y: 85, radiusX: 20, strength: 0.45 });
-  for (const x of [188, 215]) spillOfLight(tile, { x, width: 9, sill: 90, rows: [97, 109], slant: (x - 201) / 24, barred: true });
-  hangLantern(tile, night, 148, 58);
-  castLight(tile, { x: 146, y: 80, radiusX: 24, radiusY: 20, strength: 0.6 });
+  castLight(tile, { x: 96, y: 72, radiusX: 34, radiusY: 32, strength: 0.85 });
+  spillOfLight(tile, { x: 87, width: 19, sill: 95, rows: [96, 114], slant: 0 });
+  castLight(tile, { x: 214, y: 86, radiusX: 38, radiusY: 18, strength: 0.5 });
+  for (const x of [192, 219]) spillOfLight(tile, { x, width: 9, sill: 90, rows: [97, 109], slant: (x - 205) / 24, barred: true });
+  hangLantern(tile, night, 154, 56);
+  castLight(tile, { x: 154, y: 78, radiusX: 24, radiusY: 20, strength: 0.6 });
 }
 
 function paintMillHill(tile: Tile, night: boolean, random: Random): void {
@@ -175,7 +168,7 @@ const stage: Layer[] = [
   {
     speed: 1,
     paint: paintFarmyard,
-    movers: [smoke(217, 45, 18), cowTail(5, 98), hen(94, 104)],
+    movers: [smoke(221, 45, 18), cowTail(5, 98), hen(90, 105)],
   },
 ];
 
@@ -207,8 +200,8 @@ const strip: Layer[] = [
       stand(tile, 88, 37, drawings.SMALL_BARN, paints);
       stand(tile, 186, 37, drawings.SMALL_COTTAGE, { ...paints, Y: thatch.light, y: thatch.base });
       for (const x of [134, 222]) leafyTree(tile, x, 37, 19);
-      fence(tile, 56, 80, 37, 4);
-      fence(tile, 234, 264, 37, 4);
+      fence(tile, 56, 80, 37);
+      fence(tile, 234, 264, 37);
       for (const x of [14, 27, 170]) sheep(tile, night, x, 33);
       if (!night) return;
       for (const x of [100, 195]) spillOfLight(tile, { x, width: 3, sill: 37, rows: [38, 44] });

@@ -42,7 +42,7 @@ const HEDGES: Record<Season, Crop> = {
   winter: [0xa8b4dc, 0x606c9c],
 };
 const HAZE = 0xb0d0e4;
-const FIELD_WIDTH = 64;
+const FIELD_WIDTH = 32;
 
 interface Hillside {
   ridge: Contour;
@@ -64,7 +64,7 @@ export function patchwork(tile: Tile, { ridge, depth, slant, haze }: Hillside): 
     for (let row = 0; row < depth; row++) {
       const across = x + row * slant + width + depth * 7;
       const crop = crops[((across / FIELD_WIDTH) | 0) % crops.length]!;
-      cells[(top + row) * width + x] = across % FIELD_WIDTH < 4 ? shaded : crop[row % 4 === 3 ? 1 : 0]!;
+      cells[(top + row) * width + x] = across % FIELD_WIDTH < 3 ? shaded : crop[row % 3 === 2 ? 1 : 0]!;
     }
   }
   const random = seededRandom(depth);

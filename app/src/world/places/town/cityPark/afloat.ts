@@ -1,8 +1,11 @@
 // Whoever is out on the lake, in the letters of `parkPaints`.
 import type { Season } from '@core/seasons';
+import { glow } from '../../../pixels/colour';
+import { lamplit } from '../../../pixels/light';
 import { inked } from '../../gardens/props';
 import type { Mover } from '../../place';
 import { paintFrames, sprite } from '../../terrain/drawing';
+import { under } from '../../terrain/lights';
 import { parkPaints } from './paints';
 
 const AFLOAT: Record<Season, string> = {
@@ -84,10 +87,10 @@ export const onTheLake = (x: number, waterline: number): Mover => ({
   y: waterline - 21,
   frameMs: 600,
   drift: 2,
-  alive: true,
   frames: (night, season) => {
     const paints = parkPaints(night);
-    const picture = inked(sprite(AFLOAT[season], paints));
+    // The carousel's light reaches this far.
+    const picture = under((colour) => glow(lamplit(colour)), night, inked(sprite(AFLOAT[season], paints)));
     const { width, height } = picture;
     return paintFrames(2, width + 4, 25, (frame, step) => {
       frame.draw(2, 22 - height, picture);

@@ -3,20 +3,21 @@ import type { Season } from '@core/seasons';
 import type { Colour, Ramp } from '../../../pixels/colour';
 import { bloom, BLOOMS, border } from '../../gardens/border';
 import { greatTree } from '../../gardens/greatTree';
-import { CHERRY_LEAVES, WOOD } from '../../gardens/plants';
+import { CHERRY_LEAVES, lawnTones, WOOD } from '../../gardens/plants';
 import { shadeOval } from '../../terrain/shapes';
 import type { Place } from '../../place';
 import { leafyTree, treeLine } from '../../terrain/broadleaves';
 import { outlined } from '../../terrain/carving';
 import { shade } from '../../terrain/daylight';
 import { sprite, stand } from '../../terrain/drawing';
-import { GRASS, lawn } from '../../terrain/ground';
+import { lawn } from '../../terrain/ground';
 import { castLight } from '../../terrain/lampLight';
 import { along, rolling } from '../../terrain/land';
 import { glass } from '../../terrain/lights';
 import { overhead } from '../../terrain/passersBy';
-import { GINKGO, isWinter, litter, MAPLE, tinted, turf } from '../../terrain/seasonal';
+import { GINKGO, isWinter, litter, tinted } from '../../terrain/seasonal';
 import { foliage } from '../../terrain/trees';
+import { lightOnWater } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { hazyTowers } from '../skyline';
 import { bench, lampPost } from '../street';
@@ -25,7 +26,7 @@ import { carousel, gallopers, smallCarousel } from './carousel';
 import { BALLOONS, CAT, PAPER_LANTERN, REEDS } from './drawings';
 import { fountain, fountainSpray } from './fountain';
 import { bigWheel, steppedTower, wheelStand, type SteppedTower } from './horizon';
-import { archBridge, lampTrail, openWater, ripples } from './lake';
+import { archBridge, openWater, ripples } from './lake';
 import { parkPaints, SANDSTONE } from './paints';
 
 const SETTS: Ramp = { light: 0xf4dcb8, base: 0xe8c8a4, shade: 0xd8b094, deep: 0xbc9488 };
@@ -107,13 +108,13 @@ function promenade(tile: Tile, random: Random, top: number, courses: readonly nu
 
 /** Bare, it would only tangle with the bridge's lamps, so winter leaves it to the tree line. */
 function bankTree(tile: Tile, x: number): void {
-  const leaves = CHERRY_LEAVES[tile.season];
+  const leaves = tile.season === 'autumn' ? GINKGO : CHERRY_LEAVES[tile.season];
   if (leaves) foliage(tile, seededRandom(x), x, 54, 12, 9, tinted(leaves, 0xb4cfe6, 0.18));
 }
 
 /** The far bank and its path, which crosses an inlet by the bridge. */
 function paintLake(tile: Tile, night: boolean, random: Random): void {
-  const grass = turf(tile, GRASS);
+  const grass = lawnTones(tile);
   const path = isWinter(tile) ? FROSTED_SETTS : SETTS;
   openWater(tile, [64, 98]);
   const [from, length] = [BRIDGE_X + 13, tile.width - 25];
@@ -128,17 +129,19 @@ function paintLake(tile: Tile, night: boolean, random: Random): void {
   wheelStand(tile, WHEEL_X, 33, 68);
   shade(tile, from + 10, 72, length - 20, 2);
   ripples(tile, random, [80, 96]);
+  for (let row = 0; row < 12; row += 2)
+    for (const side of [-1, 1]) shade(tile, WHEEL_X - 2 + side * (12 - (row >> 1)) + (row & 2) / 2, 75 + row, 4);
   if (!night) return;
-  for (const side of [-23, 23]) lampTrail(tile, BRIDGE_X + side, 73, [0xe8b060, 0x8c7078]);
-  for (const side of [-14, -7, 0, 7, 14])
-    lampTrail(tile, WHEEL_X + side, 81 - Math.abs(side) / 2 - (side & 1), side & 1 ? [0xe8b060, 0x8c7078] : [0xd878b8, 0x7858a8]);
+  for (const side of [-23, 23]) lightOnWater(tile, BRIDGE_X + side, [73, 80], 4);
+  for (const side of [-13, 0, 13]) lightOnWater(tile, WHEEL_X + side, [73, side ? 84 : 91], 8, side ? 0xe080c0 : undefined);
+  lightOnWater(tile, 65, [78, 94], 9);
 }
 
 /** The near bank, which swells under the carousel, the tree and the fountain. */
 function nearBank(tile: Tile, random: Random): void {
-  const grass = turf(tile, GRASS);
+  const grass = lawnTones(tile);
   const ripple = rolling(random, 0, 0.8, 7);
-  lawn(tile, random, [96, 100]);
+  lawn(tile, random, [96, 100], grass);
   for (let x = 0; x < tile.width; x++) {
     const swell = Math.min(1, Math.max(0, Math.min(x - 64, 232 - x) / 16));
     const top = 94 - Math.round(7 * swell) + ripple(x);
@@ -152,7 +155,7 @@ function flowerBed(tile: Tile, x: number, foot: number): void {
   if (isWinter(tile)) return;
   const colours = BEDDING[tile.season];
   const rows = tile.season === 'spring' ? BLOOMS.tulip : BLOOMS.daisy;
-  tile.oval(x + 12, foot - 2, 14, 2, turf(tile, GRASS).deep);
+  tile.oval(x + 12, foot - 2, 14, 2, lawnTones(tile).deep);
   for (const index of [1, 3, 0, 2, 4]) bloom(tile, x + index * 5, foot - 6 - (index % 2) * 3, rows, colours[index % 2]!);
 }
 
@@ -168,17 +171,16 @@ function parkBench(tile: Tile, x: number, foot: number): void {
 function paintPromenade(tile: Tile, night: boolean, random: Random): void {
   nearBank(tile, random);
   promenade(tile, random, 98, [2, 3, 3, 4, 4, 4]);
-  if (night) for (const x of [64, 66]) lampTrail(tile, x, x + 18, [0xe89858, 0xa85860]);
   carousel(tile, night, 95, 97);
-  greatTree(tile, { x: 159, foot: 93, fork: 60, radius: 28, autumn: tinted(GINKGO, MAPLE.base, 0.3) });
+  greatTree(tile, { x: 159, foot: 93, fork: 60, radius: 27 });
   if (!isWinter(tile) && !night)
     for (const patch of [[146, 101, 20, 2], [132, 105, 6, 1], [154, 105, 7, 1]] as const) shadeOval(tile, patch, 3);
   for (const [x, y] of [[147, 61], [168, 62]] as const)
     stand(tile, x, y, PAPER_LANTERN, { k: WOOD.deep, ...(night ? glass(true) : { g: 0xf87858, G: 0xffb078 }) });
   parkBench(tile, 130, 98);
   fountain(tile, night, 192, 98, 5);
-  flowerBed(tile, 216, 98);
-  lampPost(tile, night, 247, 99, 26, 'gas');
+  flowerBed(tile, 214, 98);
+  lampPost(tile, night, 243, 99, 26, 'gas');
   border(tile, BEDDING, BLOOMS.tulip);
   if (night) castLight(tile, { x: 152, y: 74, radiusX: 30, radiusY: 30, strength: 0.7 });
 }
@@ -206,7 +208,7 @@ export const cityPark: Place = {
         for (const x of [10, 56, 104]) bankTree(tile, x);
       },
     },
-    { speed: 0.5, paint: paintLake, movers: [bigWheel(WHEEL_X, 33, 22), onTheLake(7, 90)] },
+    { speed: 0.5, paint: paintLake, movers: [bigWheel(WHEEL_X, 33, 22), onTheLake(4, 91)] },
     {
       speed: 1,
       paint: paintPromenade,
@@ -252,7 +254,7 @@ export const cityPark: Place = {
     {
       speed: 1,
       paint: (tile, night, random) => {
-        tile.rect(0, 38, tile.width, 1, turf(tile, GRASS).base);
+        tile.rect(0, 38, tile.width, 1, lawnTones(tile).base);
         promenade(tile, random, 39, [3]);
         smallCarousel(tile, night, 88, 39);
         for (const x of [118, 244]) leafyTree(tile, x, 38, 22);

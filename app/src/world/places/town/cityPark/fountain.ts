@@ -55,7 +55,7 @@ export function fountain(tile: Tile, night: boolean, x: number, foot: number, si
   setDown(tile, x - (stone.width >> 1) - 1, foot + 1, stone);
   if (isFrozen && size > 2)
     for (const [across, length] of ICICLES) tile.rect(x + across, foot - 18, 1, length, SNOW.light).rect(x + across + 1, foot - 18, 1, length >> 1, SNOW.shade);
-  if (night) castLight(tile, { x, y: foot - size * 3, radiusX: size * 5, radiusY: size * 5, strength: 0.8, glare: ELECTRIC });
+  if (night) castLight(tile, { x, y: foot - size * 4, radiusX: size * 5, radiusY: size * 7, strength: 1, glare: ELECTRIC });
 }
 
 export function fountainSpray(x: number, foot: number, size: 2 | 5): Mover {

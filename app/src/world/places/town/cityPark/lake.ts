@@ -1,6 +1,6 @@
 // The lake and its bridge.
 import type { Random } from '@core/random';
-import { glow, mix, type Colour } from '../../../pixels/colour';
+import { mix } from '../../../pixels/colour';
 import { shade as darken } from '../../terrain/daylight';
 import { streaks, type Span } from '../../terrain/land';
 import { castLight } from '../../terrain/lampLight';
@@ -53,7 +53,6 @@ export function archBridge(tile: Tile, night: boolean, x: number, waterline: num
       .rect(left, deck - parapet + 1, 1, parapet - 1, base)
       .rect(left, deck - parapet + 2, 1, parapet - 3, column % 3 ? base : deep)
       .dot(left, deck - parapet, isWinter(tile) ? SNOW.light : light);
-    if (night && column % 4 === 0) tile.dot(left, deck + 1, LAMP);
   }
   for (const side of [-1, 1]) {
     const [left, top] = [x + side * reach, deckAt(reach) - parapet - 2];
@@ -62,13 +61,6 @@ export function archBridge(tile: Tile, night: boolean, x: number, waterline: num
     tile.rect(left, head, 1, top - head + (isLarge ? 0 : 3), IRON);
     if (isLarge) tile.stamp(left - 1, head - 4, ['.k.', 'kkk', 'ggg', 'ggg', '.k.'], { k: IRON, g: night ? LAMP : light });
     tile.dot(left, head - 1, night ? LAMP_CORE : light);
-    if (night) castLight(tile, { x: left - side * 8, y: top, radiusX: reach, radiusY: reach * 0.5, strength: 0.75 });
+    if (night) castLight(tile, { x: left - side * 8, y: top, radiusX: reach, radiusY: reach * 0.7, strength: 0.8 });
   }
-}
-
-/** For night only: a light's broken trail on the water. */
-export function lampTrail(tile: Tile, x: number, top: number, [near, far]: readonly [Colour, Colour]): void {
-  [3, 5, 2, 4, 2].forEach((length, ripple) =>
-    tile.rect(x - (length >> 1) + (ripple % 2), top + ripple * 2, length, 1, glow(ripple < 2 ? near : far)),
-  );
 }

@@ -3,6 +3,7 @@ import type { Random } from '@core/random';
 import { glow, mix } from '../../../pixels/colour';
 import { treeLine } from '../../terrain/broadleaves';
 import { carve } from '../../terrain/carving';
+import { haze } from '../../terrain/daylight';
 import { stand } from '../../terrain/drawing';
 import { hills, rolling } from '../../terrain/land';
 import { isWinter, SNOW, turfColour } from '../../terrain/seasonal';
@@ -31,7 +32,7 @@ const WATER_TOWER = `
 
 export function hillside(tile: Tile, random: Random, y: number, size: number): void {
   const ridge = rolling(random, y, size * 1.5, 2);
-  if (size > 2) stand(tile, 234, ridge(240) + 1, WATER_TOWER, { l: 0xd8e4f4, s: 0x8098c8, r: 0xd890a4 });
+  if (size > 2) stand(tile, 234, ridge(240) + 3, WATER_TOWER, { l: 0xd8e4f4, s: 0x8098c8, r: 0xd890a4 });
   const [sunny, shaded] = isWinter(tile) ? [0xd0dcf4, 0xa8b8e0] : [0xb8dccc, 0x9cc8c4].map((green) => mix(turfColour(tile, green), 0xb0c8e8, 0.3));
   hills(tile, ridge, y + size * 7, sunny!, shaded!);
 }
@@ -60,16 +61,17 @@ const MIST = 0xb4cfe6;
 
 export function rooftops(tile: Tile, night: boolean, random: Random): void {
   treeLine(tile, random, 58, 5);
-  [44, 84, 128, 170, 228].forEach((x, number) => {
-    const roof = [0xb85850, 0x486890, 0x806078][number % 3]!;
+  [47, 88, 130, 168, 204].forEach((x, number) => {
+    const roof = [0xd06050, 0x486890, 0xc05858][number % 3]!;
     const paints = {
-      w: mix([0xfff0dc, 0xffe0b8][number % 2]!, MIST, 0.45),
+      w: mix([0xffe8c0, 0xffd0b8][number % 2]!, MIST, 0.35),
       s: mix(0xa098b0, MIST, 0.45),
-      r: isWinter(tile) ? SNOW.base : mix(roof, MIST, 0.45),
+      r: isWinter(tile) ? SNOW.base : mix(roof, MIST, 0.4),
       q: mix(roof, 0x8098c0, 0.5),
       g: night ? glow(0xe0a860) : 0x8ca8cc,
       p: 0x8ca8cc,
     };
-    tile.draw(x, 44 + (number % 3), carve(ROOFS[number % 2]!, paints));
+    tile.draw(x, 52 - (number % 3), carve(ROOFS[number % 2]!, paints, 0.75));
   });
+  if (!night) haze(tile, [20, 74], MIST, 0.3);
 }

@@ -54,8 +54,9 @@ const STALL = `
   w+ 20,0 23,0 25,5 21,5
   a@ 2,5 2,1 10,5 2,1 18,5 2,1 26,5 2,1
   m@ 6,5 1,1 14,5 2,1 22,5 1,1
-  w# 19,13 5,7 24,15 1,1 24,17 1,1
-  y# 19,15 4,5 16,17 2,3
+  f# 18,14 5,6 17,14 1,1 23,15 1,1 23,18 1,1 24,15 1,4
+  y# 18,16 5,4
+  w# 21,15 1,3
   o# 1,21 27,10
   d# 1,22 27,1 1,26 27,1 1,30 27,1
   O# 0,20 29,2
@@ -66,12 +67,12 @@ const STALL = `
   v# 16,23 2,1`;
 
 const SELLER = `
-  ..ddddd...
-  .ddddddd..
-  dddsssddd.
-  ddsssssdd.
-  dsksssksd.
-  dsksssksd.
+  ..rrrRR...
+  .qrrwrRR..
+  .qqqrrrRRR
+  .Osssssss.
+  Osksssks..
+  .sksssks..
   .spsssps..
   ..ssqss...
   .BBBwBBB..
@@ -79,11 +80,14 @@ const SELLER = `
 
 const LEAF_HEAP = `
   30,22
-  q 0,22 3,16 9,12 20,12 26,16 30,22
+  q@ 5,20 5,2 9,17 5,4 15,17 8,5 22,18 5,4 26,20 3,2
+  r# 3,14 2,2 26,14 2,2
+  a# 5,12 2,2 23,12 3,2
   r+ 5,18 9,12 20,12 26,16 28,20 20,21 16,19 10,20
   a+ 12,15 14,12 20,12 26,16 22,18 18,16
   y# 21,14 2,1 23,16 2,1 17,17 2,1
   a# 8,17 2,1 13,19 2,1 24,19 2,1 5,19 2,1
+  y# 7,15 2,2 11,17 3,1 25,17 2,1
   Q# 3,20 3,1 9,21 3,1 17,21 2,1`;
 
 const DOG = `
@@ -121,7 +125,8 @@ export function onTheLawn(season: Season, night: boolean): Pixels {
   const drawing = { spring: WASHING, summer: STALL, autumn: LEAF_HEAP, winter: SNOWMAN }[season];
   const picture = carve(drawing, paints);
   if (season === 'summer' && !night) picture.stamp(5, 10, rowsOf(SELLER), paints);
-  if (season === 'autumn') picture.draw(6, 0, inked(sprite(DOG, paints)));
+  if (season === 'autumn') picture.draw(7, 2, sprite(DOG, { ...paints, d: paints.o!, O: 0xf0b868 }));
+  if (season === 'summer' && night) picture.stamp(8, 7, rowsOf('..k.. ..k.. .kkk. .gGg. .gGg. .kkk.'), paints);
   return picture;
 }
 
@@ -149,11 +154,11 @@ export const BY_THE_STEPS: Partial<Record<Season, string>> = {
 };
 
 const CHILD_ON_A_SWING = `
-  ...aaaaa...
-  .raaaaaaar.
-  AAaaasaaaaa
-  AAasssssaaa
-  A.skssskssa
+  ...AAAaa...
+  .rAAAAAaar.
+  AAAAAsAAAAA
+  AAAsssssAAA
+  A.sksssks.A
   ..sksssks..
   ..pssqssp..
   s..sssss..s
@@ -177,8 +182,8 @@ export function swing(x: number, y: number, length: number): Mover {
       const child = night || season === 'winter' ? undefined : inked(sprite(CHILD_ON_A_SWING, paints));
       return paintFrames(4, 21, length + 5, (frame, step) => {
         const out = [0, 1, 0, -1][step]! * (child ? 3 : 1);
-        for (const rope of [4, 16]) frame.line(rope, 0, rope + out, length, paints.O!);
-        frame.rect(3 + out, length, 15, 2, paints.r!);
+        for (const rope of [4, 16]) frame.line(rope, 0, rope + out, length, paints.d!);
+        frame.rect(2 + out, length - 1, 17, 3, paints.d!).rect(3 + out, length - 1, 15, 2, paints.r!);
         if (child) frame.draw(4 + out, length - 12, child);
       });
     },

@@ -12,7 +12,6 @@ import {
   BAY_WINDOW,
   CHIMNEY,
   DOOR,
-  HOOP,
   PORTHOLE,
   SASH,
   SHUTTERED,
@@ -87,7 +86,7 @@ function steps(tile: Tile, x: number, top: number, width: number, count: number)
 const PORCH_HANGINGS: Partial<Record<Season, string>> = {
   spring: '..k.. .k.k. pvypv vpvvp .ooO. u.d.v',
   summer: 'rrrwBBB .r.w.B.',
-  autumn: '..k.. .www. .kwk. wwwww .wwm. .w.m.',
+  autumn: '..k.. ..k.. .AaA. AjajA AjjjA .AAA.',
 };
 
 /** The wall under the porch lamp, from near it to far. */
@@ -150,7 +149,7 @@ export function victorian(tile: Tile, night: boolean, x: number, foot: number): 
   );
   const roof = roofing(tile, SHINGLES);
   stand(tile, x + 31, foot - 5, BAY_WINDOW, { ...paints, T: roof.light, t: roof.base });
-  if (night) castLight(tile, { x: x + 42, y: foot - 6, radiusX: 18, radiusY: 12, strength: 0.5 });
+  if (night) castLight(tile, { x: x + 38, y: foot - 24, radiusX: 30, radiusY: 34, strength: 0.42 });
 }
 
 /** 74 wide from `x`, with its door 24 along and its chimney's mouth 10 along and 47 up. */
@@ -195,9 +194,11 @@ export function bungalow(tile: Tile, night: boolean, x: number, foot: number): v
   shade(tile, x + 16, foot - 21, 15, 3);
   fill(tile, at(16, -21, 19, -26, 29, -26, 32, -21), roof);
   tile.rect(x + 16, foot - 21, 17, 1, TRIM.light);
-  stand(tile, x + 55, foot - 17, HOOP, paints);
+  stand(tile, x + 58, foot - 19, '.kkk. kkkkk .gGg.', paints);
   steps(tile, x + 19, foot - 2, 11, 2);
-  if (night) castLight(tile, { x: x + 24, y: foot - 12, radiusX: 15, strength: 0.7 });
+  if (!night) return;
+  castLight(tile, { x: x + 24, y: foot - 12, radiusX: 24, radiusY: 16, strength: 0.6 });
+  castLight(tile, { x: x + 62, y: foot - 10, radiusX: 22, radiusY: 18, strength: 0.7 });
 }
 
 /** Built round a trunk at `x`, with its floor on row `deck` and a ladder down to `foot`. */
@@ -217,5 +218,8 @@ export function treeHouse(tile: Tile, night: boolean, x: number, deck: number, f
   tile.rect(x - 25, deck - 1, 6, 1, WOOD.light).rect(x - 25, deck, 6, 1, WOOD.shade);
   for (let y = deck + 10; y < foot - 2; y += 4)
     tile.rect(x - 2, y, 6, 1, 0xf0c888).rect(x - 2, y + 1, 6, 1, WOOD.deep);
-  if (night) castLight(tile, { x, y: deck - 3, radiusX: 24, radiusY: 14, strength: 0.8 });
+  stand(tile, x + 12, deck + 8, '..k.. ..k.. .kkk. kgGgk kgGgk kgggk .kkk.', streetPaints(night));
+  if (!night) return;
+  castLight(tile, { x: x + 10, y: deck + 8, radiusX: 19, radiusY: 17, strength: 0.7 });
+  castLight(tile, { x, y: deck - 3, radiusX: 24, radiusY: 14, strength: 0.8 });
 }

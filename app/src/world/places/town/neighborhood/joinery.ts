@@ -118,13 +118,3 @@ export const TREE_HOUSE = `
   kddkdddddddddkdddddddddddkdddddddkdd`;
 
 export const WINDOW_BOX = 'pvyvpvvpvyv vuvvuvpvuvv .ddoooooOO.';
-
-export const HOOP = `
-  nwwwwwwwwww
-  nwwwwwwwwww
-  nwwrrrrrwww
-  nwwrwwwrwww
-  nwwrwwwrwww
-  nnAaaaaaAnn
-  ...N.N.N...
-  ....NNN....`;

@@ -1,10 +1,11 @@
 import { type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { type Colour, type Ramp } from '../../../pixels/colour';
+import { starlit } from '../../../pixels/light';
 import { border } from '../../gardens/border';
 import { greatTree } from '../../gardens/greatTree';
-import { hedge, shrub } from '../../gardens/plants';
-import { fill, shadeOval } from '../../terrain/shapes';
+import { hedge, lawnTones, shrub } from '../../gardens/plants';
+import { fill, moved, shadeOval, trace } from '../../terrain/shapes';
 import { setDown, setDownDrawing } from '../../gardens/props';
 import { carve } from '../../terrain/carving';
 import type { Place } from '../../place';
@@ -13,10 +14,10 @@ import { shade } from '../../terrain/daylight';
 import { stand } from '../../terrain/drawing';
 import { GRASS, lawn, PACKED_SNOW } from '../../terrain/ground';
 import { castLight, spillOfLight } from '../../terrain/lampLight';
-import { stringLights } from '../../terrain/lights';
+import { stringLights, under } from '../../terrain/lights';
 import { smoke } from '../../terrain/movers';
 import { overhead } from '../../terrain/passersBy';
-import { isWinter, leavesOf, litter, turf, type Leaves } from '../../terrain/seasonal';
+import { isWinter, leavesOf, litter, SNOW, turf, type Leaves } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 
 import { lampPost, paving } from '../street';
@@ -28,7 +29,7 @@ import { streetPaints, TRIM } from './paints';
 
 const PAVEMENT = 0xe4d4c0;
 const BRICKS: Ramp = { light: 0xe8a880, base: 0xd08868, shade: 0xb06c5c, deep: 0x804c50 };
-const GARDEN_LEAVES: Leaves = { light: 0x88c474, base: 0x64ac70, shade: 0x4c946c, deep: 0x3c7c68, haze: 0.2 };
+const GARDEN_LEAVES: Leaves = { light: 0x88c474, base: 0x64ac70, shade: 0x4c946c, deep: 0x3c7c68, haze: 0.34 };
 const BORDER_FLOWERS: Record<Season, Colour[]> = {
   spring: [0xfff080, 0xffffff],
   summer: [0x90a8f8, 0xf8a0d0],
@@ -39,7 +40,7 @@ const BORDER_FLOWERS: Record<Season, Colour[]> = {
 /** The back gardens' trees, which hide the next street's ground floors. */
 function paintBackGardens(tile: Tile, _night: boolean, random: Random): void {
   tile.rect(0, 72, tile.width, 10, leavesOf(tile, GARDEN_LEAVES, 0).deep);
-  canopy(tile, random, 73, 7, GARDEN_LEAVES);
+  canopy(tile, random, 74, 7, GARDEN_LEAVES);
 }
 
 function picketFence(tile: Tile, from: number, to: number, foot: number, height: number): void {
@@ -65,13 +66,11 @@ const HOPSCOTCH = [
 ] as const;
 
 function hopscotch(tile: Tile, x: number, y: number): void {
-  HOPSCOTCH.forEach(([across, down], square) =>
-    fill(
-      tile,
-      [3, 0, 9, 0, 6, 3, 0, 3].map((measure, at) => measure + (at % 2 ? y + down : x + across)),
-      [0xf4a8b8, 0xa0c4e8, 0xf4d478][square % 3]!,
-    ),
-  );
+  HOPSCOTCH.forEach(([across, down], square) => {
+    const corners = moved(x + across, y + down, [4, 0, 12, 0, 8, 4, 0, 4, 4, 0]);
+    fill(tile, corners, [0xf098b0, 0x88b8e8, 0xf0c858][square % 3]!);
+    trace(tile, corners, TRIM.light);
+  });
 }
 
 function gardenPath(
@@ -87,13 +86,13 @@ function gardenPath(
 
 function paintStreet(tile: Tile, night: boolean, random: Random): void {
   const paints = streetPaints(night);
-  lawn(tile, random, [87, 120]);
+  lawn(tile, random, [87, 120], lawnTones(tile));
   hedge(tile, 76, 87);
   paving(tile, random, { top: 100, courses: [6, 8], slab: 16, colour: PAVEMENT });
   litter(tile, 40, [90, 98]);
   for (const x of [82, 182]) gardenPath(tile, x, 5, isWinter(tile) ? PACKED_SNOW : BRICKS);
-  fill(tile, [207, 91, 230, 91, 248, 99, 203, 99], (_, y) => (y < 94 ? 0xa098b0 : 0xbcb4c0));
-  if (tile.season === 'spring' || tile.season === 'summer') hopscotch(tile, 126, 103);
+  fill(tile, [207, 91, 230, 91, 252, 99, 205, 99], (_, y) => (y < 94 ? 0xa098b0 : 0xbcb4c0));
+  if (tile.season === 'spring' || tile.season === 'summer') hopscotch(tile, 124, 102);
   if (!isWinter(tile) && !night)
     for (const patch of [
       [14, 102, 17, 2],
@@ -102,27 +101,26 @@ function paintStreet(tile: Tile, night: boolean, random: Random): void {
     ] as const)
       shadeOval(tile, patch, 3);
 
-  greatTree(tile, { x: 33, foot: 93, fork: 48, radius: 29 });
+  greatTree(tile, { x: 33, foot: 93, fork: 50, radius: 29 });
   treeHouse(tile, night, 32, 60, 93);
-  if (isWinter(tile)) setDownDrawing(tile, 18, 100, SLEDGE, paints);
+  if (isWinter(tile)) stand(tile, 5, 98, SLEDGE, paints);
   victorian(tile, night, 65, 91);
   stringLights(tile, night, 44, 49, 68, 49);
   bungalow(tile, night, 158, 91);
   for (const x of [101, 114]) shrub(tile, x, 94, 6, 0xf890c0);
   for (const x of [166, 198]) shrub(tile, x, 93, 5, 0x98b0f8);
-  picketFence(tile, 233, 257, 91, 9);
-  setDown(tile, 208, 100, carve(CAR, streetPaints(false)));
-  setDown(tile, 125, 98, onTheLawn(tile.season, night));
+  picketFence(tile, 234, 252, 89, 9);
+  setDown(tile, 211, 100, under(starlit, night, carve(CAR, paints)));
+  if (isWinter(tile)) tile.oval(231, 81, 6, 1, SNOW.light).oval(244, 88, 3, 1, SNOW.light);
+  setDown(tile, 127, 98, onTheLawn(tile.season, night));
   const doorstep = BY_THE_STEPS[tile.season];
   if (doorstep) setDownDrawing(tile, 89, 99, doorstep, paints);
-  lampPost(tile, night, 251, 100, 30, 'gas');
 
   border(tile, BORDER_FLOWERS);
   if (!night) return;
   for (const x of [76, 176]) spillOfLight(tile, { x, width: 12, sill: 90, rows: [92, 112] });
   spillOfLight(tile, { x: 101, width: 12, sill: 86, rows: [96, 108], slant: 0.6, barred: true });
-  castLight(tile, { x: 132, y: 88, radiusX: 26, strength: 0.45 });
-  castLight(tile, { x: 236, y: 90, radiusX: 24, radiusY: 14, strength: 0.5 });
+  castLight(tile, { x: 140, y: 86, radiusX: 24, strength: 0.6 });
 }
 
 export const neighborhood: Place = {
