@@ -1,11 +1,14 @@
 // A spreading garden tree.
 import { seededRandom } from '@core/random';
 import { boughs } from '../terrain/broadleaves';
-import { isWinter } from '../terrain/seasonal';
+import { BLOSSOM, isWinter, tinted } from '../terrain/seasonal';
 import { shadeOval } from '../terrain/shapes';
 import { foliage } from '../terrain/trees';
 import type { Tile } from '../Tile';
 import { CHERRY_LEAVES, WOOD } from './plants';
+
+/** A deeper pink, or the moon would leave it as violet as the sky. */
+const NIGHT_BLOSSOM = tinted(BLOSSOM, 0xff90a0, 0.7);
 
 /** From the fork, in shares of the radius: where each limb bends, and where it ends. */
 const LIMBS = [
@@ -20,9 +23,9 @@ const CLUMPS = [
   [0.1, -1.14, 0.58, 0.36],
   [-0.52, -0.9, 0.44, 0.3],
   [0.62, -0.8, 0.42, 0.3],
-  [-0.02, -0.66, 0.4, 0.26],
-  [-0.72, -0.44, 0.36, 0.23],
-  [0.76, -0.36, 0.28, 0.19],
+  [-0.02, -0.66, 0.4, 0.27],
+  [-0.7, -0.46, 0.38, 0.27],
+  [0.72, -0.42, 0.34, 0.27],
 ] as const;
 
 /** A curve through three corners, which tapers from `girth`. */
@@ -65,7 +68,7 @@ export interface GreatTree {
 
 /** It shades the ground, so paint that first. */
 export function greatTree(tile: Tile, { x, foot, fork, radius }: GreatTree): void {
-  const leaves = CHERRY_LEAVES[tile.season];
+  const leaves = tile.night && tile.season === 'spring' ? NIGHT_BLOSSOM : CHERRY_LEAVES[tile.season];
   const half = Math.round(radius / 7);
   const random = seededRandom(x);
   const inPixels = (share: number): number => Math.round(share * radius);
@@ -77,7 +80,7 @@ export function greatTree(tile: Tile, { x, foot, fork, radius }: GreatTree): voi
       const curve = shares.map((share, at) => share * radius + (at % 2 ? fork : x));
       limb(tile, [x + 0.5 + shares[2] * half * 0.6, fork + 2, ...curve], half * 1.3);
     }
-  } else boughs(tile, x, fork + 3 - inPixels(0.6), radius, inPixels(0.86));
+  } else boughs(tile, x, fork + 3 - inPixels(0.7), inPixels(1.05), inPixels(1.02));
   trunk(tile, x, fork + 1, foot, half);
   if (!leaves) return;
   for (const [across, down, wide, deep] of CLUMPS)

@@ -8,7 +8,7 @@ import { sprite, stand } from '../../terrain/drawing';
 import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { HORSE } from './animals';
-import { farmPaints, LIME, RED, SLATE } from './paints';
+import { farmPaints, LIME, RED, SLATE, STRAW } from './paints';
 
 const CUPOLA = `
   ......r.....

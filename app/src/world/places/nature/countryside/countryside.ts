@@ -19,6 +19,7 @@ import { hangLantern, under } from '../../terrain/lights';
 import { smoke } from '../../terrain/movers';
 import { overhead } from '../../terrain/passersBy';
 import { isWinter, litter, roofing, SNOW, turf } from '../../terrain/seasonal';
+import { pine } from '../../terrain/trees';
 import type { Tile } from '../../Tile';
 import { atPasture, cowTail, hen, sheep } from './animals';
 import { barn, silo } from './barn';
@@ -35,6 +36,10 @@ const WILDFLOWERS: Record<Season, Colour[]> = {
   autumn: [0xf89030, 0xd85038],
   winter: [0xd83848],
 };
+
+const FAR_NEEDLES: Ramp = { light: 0x88bc78, base: 0x589c70, shade: 0x447c6c, deep: 0x386064 };
+/** Where each stands, and its height. */
+const FIRS = [[6, 14], [130, 14], [138, 19], [200, 16]] as const;
 
 function fence(tile: Tile, from: number, to: number, foot: number): void {
   const sunlit = isWinter(tile) ? SNOW.light : WOOD.base;
@@ -112,8 +117,9 @@ function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
   border(tile, WILDFLOWERS);
   if (!night) return;
   castLight(tile, { x: 96, y: 72, radiusX: 34, radiusY: 32, strength: 0.85 });
-  spillOfLight(tile, { x: 87, width: 19, sill: 95, rows: [96, 114], slant: 0 });
+  spillOfLight(tile, { x: 87, width: 19, sill: 95, rows: [96, 114], slant: 0.25 });
   castLight(tile, { x: 214, y: 86, radiusX: 38, radiusY: 18, strength: 0.5 });
+  castLight(tile, { x: 66, y: 88, radiusX: 15, strength: 0.75 });
   for (const x of [192, 219]) spillOfLight(tile, { x, width: 9, sill: 90, rows: [97, 109], slant: (x - 205) / 24, barred: true });
   hangLantern(tile, night, 154, 56);
   castLight(tile, { x: 154, y: 78, radiusX: 24, radiusY: 20, strength: 0.6 });
@@ -128,6 +134,7 @@ function paintMillHill(tile: Tile, night: boolean, random: Random): void {
   };
   hills(tile, knoll, 90, light, base);
   nearField(tile, rolling(random, 73, 1.5, 2), [2, 2, 3, 3, 5]);
+  for (const [x, height] of FIRS) pine(tile, x, 72, height, FAR_NEEDLES);
   millTower(tile, night, 28, 34, 34);
   if (night) castLight(tile, { x: 28, y: 58, radiusX: 20, strength: 0.65 });
 }
@@ -168,7 +175,7 @@ const stage: Layer[] = [
   {
     speed: 1,
     paint: paintFarmyard,
-    movers: [smoke(221, 45, 18), cowTail(5, 98), hen(90, 105)],
+    movers: [smoke(221, 45, 18), cowTail(5, 98), hen(98, 106)],
   },
 ];
 

@@ -73,7 +73,7 @@ export function carousel(tile: Tile, night: boolean, x: number, foot: number): v
   shadeOval(tile, [x - 7, foot - 1, radius + 2, 4]);
   if (!night) shadeShape(tile, moved(x, foot, [-30, 0, 24, 0, 10, 6, -22, 9, -42, 6]));
   tile.oval(x, floor, radius, 3, 0xb87858).oval(x - 1, floor - 1, radius - 5, 2, 0x8c5450);
-  const [wall, arch, mirror] = night ? [0x501c40, 0x983848, 0xc85840].map(glow) : [0x38204c, 0x582c58, 0x74406c];
+  const [wall, arch, mirror] = night ? [0x401c40, 0x70344c, 0x985850].map(glow) : [0x38204c, 0x582c58, 0x74406c];
   tile.rect(x - 25, eaves, 51, floor - eaves - 1, wall!);
   for (const pole of POLES) {
     tile.oval(x + pole, eaves + 19, 6, 6, arch!).rect(x + pole - 6, eaves + 19, 13, 15, arch!);

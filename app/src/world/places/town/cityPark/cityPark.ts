@@ -15,7 +15,7 @@ import { castLight } from '../../terrain/lampLight';
 import { along, rolling } from '../../terrain/land';
 import { glass } from '../../terrain/lights';
 import { overhead } from '../../terrain/passersBy';
-import { GINKGO, isWinter, litter, tinted } from '../../terrain/seasonal';
+import { isWinter, litter, tinted } from '../../terrain/seasonal';
 import { foliage } from '../../terrain/trees';
 import { lightOnWater } from '../../terrain/water';
 import type { Tile } from '../../Tile';
@@ -23,7 +23,7 @@ import { hazyTowers } from '../skyline';
 import { bench, lampPost } from '../street';
 import { onTheLake } from './afloat';
 import { carousel, gallopers, smallCarousel } from './carousel';
-import { BALLOONS, CAT, PAPER_LANTERN, REEDS } from './drawings';
+import { BALLOONS, CAT, PAPER_LANTERN } from './drawings';
 import { fountain, fountainSpray } from './fountain';
 import { bigWheel, steppedTower, wheelStand, type SteppedTower } from './horizon';
 import { archBridge, openWater, ripples } from './lake';
@@ -108,7 +108,7 @@ function promenade(tile: Tile, random: Random, top: number, courses: readonly nu
 
 /** Bare, it would only tangle with the bridge's lamps, so winter leaves it to the tree line. */
 function bankTree(tile: Tile, x: number): void {
-  const leaves = tile.season === 'autumn' ? GINKGO : CHERRY_LEAVES[tile.season];
+  const leaves = CHERRY_LEAVES[tile.season];
   if (leaves) foliage(tile, seededRandom(x), x, 54, 12, 9, tinted(leaves, 0xb4cfe6, 0.18));
 }
 
@@ -148,7 +148,6 @@ function nearBank(tile: Tile, random: Random): void {
     tile.rect(x, top, 1, 98 - top, grass.base).rect(x, top, 1, 2, grass.light);
   }
   along(random, [6, 14], (x) => tile.rect(x, between(random, 95, 97), between(random, 2, 5), 1, grass.shade));
-  stand(tile, 0, 95, REEDS, { d: WOOD.shade, v: isWinter(tile) ? WOOD.light : grass.deep });
 }
 
 function flowerBed(tile: Tile, x: number, foot: number): void {
@@ -182,7 +181,9 @@ function paintPromenade(tile: Tile, night: boolean, random: Random): void {
   flowerBed(tile, 214, 98);
   lampPost(tile, night, 243, 99, 26, 'gas');
   border(tile, BEDDING, BLOOMS.tulip);
-  if (night) castLight(tile, { x: 152, y: 74, radiusX: 30, radiusY: 30, strength: 0.7 });
+  if (!night) return;
+  castLight(tile, { x: 158, y: 68, radiusX: 22, strength: 0.7 });
+  castLight(tile, { x: 138, y: 84, radiusX: 20, strength: 0.7 });
 }
 
 export const cityPark: Place = {
@@ -208,7 +209,7 @@ export const cityPark: Place = {
         for (const x of [10, 56, 104]) bankTree(tile, x);
       },
     },
-    { speed: 0.5, paint: paintLake, movers: [bigWheel(WHEEL_X, 33, 22), onTheLake(4, 91)] },
+    { speed: 0.5, paint: paintLake, movers: [bigWheel(WHEEL_X, 33, 22), onTheLake(3, 89)] },
     {
       speed: 1,
       paint: paintPromenade,

@@ -1,16 +1,5 @@
 // The promenade's small things, in the letters of `parkPaints`.
 
-export const REEDS = `
-  ..d......
-  ..d...d..
-  ..d...d..
-  ..v...d..
-  v.v...v.v
-  v.v.v.v.v
-  .vv.v.vv.
-  .vv.vvvv.
-  ..vvvvv..`;
-
 export const BALLOONS = `
   .....yyy......
   ....yyywy.....

@@ -170,7 +170,21 @@ const CHILD_ON_A_SWING = `
   ...ss.ss...
   ...rrr.rrr.`;
 
-/** It hangs `length` rows from `x`, `y`. By night and in winter nobody is on it. */
+const OWL = `
+  .O.......O.
+  .oOOOOOOOO.
+  .owwwOwwwO.
+  .wykwwwkyw.
+  .wkkwawkkw.
+  .owwwawwwO.
+  dooOOOOOOOo
+  doowwwwwOOo
+  doowOwOwOOo
+  .dowwwwwOo.
+  ..dwwwwwo..
+  ...a...a...`;
+
+/** It hangs `length` rows from `x`, `y`. By night and in winter an owl has the seat. */
 export function swing(x: number, y: number, length: number): Mover {
   return {
     x: x - 10,
@@ -179,12 +193,13 @@ export function swing(x: number, y: number, length: number): Mover {
     alive: true,
     frames: (night, season) => {
       const paints = streetPaints(night);
-      const child = night || season === 'winter' ? undefined : inked(sprite(CHILD_ON_A_SWING, paints));
+      const isChild = !night && season !== 'winter';
+      const sitter = inked(sprite(isChild ? CHILD_ON_A_SWING : OWL, paints));
       return paintFrames(4, 21, length + 5, (frame, step) => {
-        const out = [0, 1, 0, -1][step]! * (child ? 3 : 1);
+        const out = [0, 1, 0, -1][step]! * (isChild ? 3 : 1);
         for (const rope of [4, 16]) frame.line(rope, 0, rope + out, length, paints.d!);
         frame.rect(2 + out, length - 1, 17, 3, paints.d!).rect(3 + out, length - 1, 15, 2, paints.r!);
-        if (child) frame.draw(4 + out, length - 12, child);
+        frame.draw(4 + out, length - (isChild ? 12 : 13), sitter);
       });
     },
   };

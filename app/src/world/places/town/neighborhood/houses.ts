@@ -149,7 +149,7 @@ export function victorian(tile: Tile, night: boolean, x: number, foot: number): 
   );
   const roof = roofing(tile, SHINGLES);
   stand(tile, x + 31, foot - 5, BAY_WINDOW, { ...paints, T: roof.light, t: roof.base });
-  if (night) castLight(tile, { x: x + 38, y: foot - 24, radiusX: 30, radiusY: 34, strength: 0.42 });
+  if (night) castLight(tile, { x: x + 38, y: foot - 24, radiusX: 36, radiusY: 36, strength: 0.52 });
 }
 
 /** 74 wide from `x`, with its door 24 along and its chimney's mouth 10 along and 47 up. */
@@ -221,5 +221,5 @@ export function treeHouse(tile: Tile, night: boolean, x: number, deck: number, f
   stand(tile, x + 12, deck + 8, '..k.. ..k.. .kkk. kgGgk kgGgk kgggk .kkk.', streetPaints(night));
   if (!night) return;
   castLight(tile, { x: x + 10, y: deck + 8, radiusX: 19, radiusY: 17, strength: 0.7 });
-  castLight(tile, { x, y: deck - 3, radiusX: 24, radiusY: 14, strength: 0.8 });
+  castLight(tile, { x, y: deck - 3, radiusX: 30, radiusY: 17, strength: 0.9 });
 }

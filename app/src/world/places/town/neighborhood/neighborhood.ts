@@ -120,7 +120,7 @@ function paintStreet(tile: Tile, night: boolean, random: Random): void {
   if (!night) return;
   for (const x of [76, 176]) spillOfLight(tile, { x, width: 12, sill: 90, rows: [92, 112] });
   spillOfLight(tile, { x: 101, width: 12, sill: 86, rows: [96, 108], slant: 0.6, barred: true });
-  castLight(tile, { x: 140, y: 86, radiusX: 24, strength: 0.6 });
+  castLight(tile, { x: 140, y: 86, radiusX: 22, strength: 0.85 });
 }
 
 export const neighborhood: Place = {
