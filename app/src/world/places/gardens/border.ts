@@ -37,7 +37,11 @@ export function bloom(tile: Tile, x: number, y: number, rows: string[], colour: 
 }
 
 /** Leaves along the bottom rows, with drifts of the season's `flowers` among them. */
-export function border(tile: Tile, flowers: Record<Season, readonly Colour[]>, springBloom = BLOOMS.daisy): void {
+export function border(
+  tile: Tile,
+  flowers: Record<Season, readonly Colour[]>,
+  springBloom = BLOOMS.daisy,
+): void {
   const random = seededRandom(tile.height);
   const [l, b, d] = LEAF_TONES[tile.season];
   const foot = tile.height;
@@ -45,7 +49,11 @@ export function border(tile: Tile, flowers: Record<Season, readonly Colour[]>, s
   const cap = isWinter(tile) ? { l: SNOW.light, b: SNOW.deep, d: b } : { l, b, d };
   along(random, [12, 19], (x) => tile.stamp(x, foot - between(random, 6, 8), MOUND, cap));
   along(random, [15, 26], (x) => tile.stamp(x, foot - 4, MOUND, { l: b, b: d, d }));
-  const rows = isWinter(tile) ? BLOOMS.berries : tile.season === 'spring' ? springBloom : BLOOMS.daisy;
+  const rows = isWinter(tile)
+    ? BLOOMS.berries
+    : tile.season === 'spring'
+      ? springBloom
+      : BLOOMS.daisy;
   along(random, [40, 66], (x) => {
     const colour = pickOne(random, flowers[tile.season]);
     for (let head = between(random, 1, 2); head >= 0; head--)

@@ -30,14 +30,24 @@ const CLUMPS = [
 
 /** A curve through three corners, which tapers from `girth`. */
 function limb(tile: Tile, curve: readonly number[], girth: number): void {
-  const [x, y, bendX, bendY, tipX, tipY] = curve as [number, number, number, number, number, number];
+  const [x, y, bendX, bendY, tipX, tipY] = curve as [
+    number,
+    number,
+    number,
+    number,
+    number,
+    number,
+  ];
   const steps = Math.ceil(Math.hypot(tipX - x, tipY - y) * 1.3);
   for (let step = steps; step >= 0; step--) {
     const share = step / steps;
     const on = (from: number, bend: number, to: number): number =>
       (1 - share) ** 2 * from + 2 * share * (1 - share) * bend + share ** 2 * to;
     const thick = Math.max(1, Math.round(girth * (1 - share ** 0.7 * 0.7)));
-    const [left, top] = [Math.round(on(x, bendX, tipX) - thick / 2), Math.round(on(y, bendY, tipY) - thick / 2)];
+    const [left, top] = [
+      Math.round(on(x, bendX, tipX) - thick / 2),
+      Math.round(on(y, bendY, tipY) - thick / 2),
+    ];
     tile.rect(left, top, thick, thick, WOOD.shade);
     if (thick > 1) tile.dot(left, top + thick - 1, WOOD.deep);
     if (thick > 2) tile.dot(left + thick - 1, top, WOOD.base);
@@ -54,7 +64,8 @@ function trunk(tile: Tile, x: number, fork: number, foot: number, half: number):
     tile.rect(middle + shaded, y, half + flare - shaded, 1, WOOD.base);
     if (!shaded && y % 7) tile.dot(middle + half + flare - 1, y, WOOD.light);
     if (y % 9 < 5) tile.dot(middle + 1, y, WOOD.shade);
-    if (y > foot - 3) tile.dot(middle - 1 - flare / 2, y, WOOD.deep).dot(middle + flare, y, WOOD.shade);
+    if (y > foot - 3)
+      tile.dot(middle - 1 - flare / 2, y, WOOD.deep).dot(middle + flare, y, WOOD.shade);
   }
 }
 
@@ -68,7 +79,8 @@ export interface GreatTree {
 
 /** It shades the ground, so paint that first. */
 export function greatTree(tile: Tile, { x, foot, fork, radius }: GreatTree): void {
-  const leaves = tile.night && tile.season === 'spring' ? NIGHT_BLOSSOM : CHERRY_LEAVES[tile.season];
+  const leaves =
+    tile.night && tile.season === 'spring' ? NIGHT_BLOSSOM : CHERRY_LEAVES[tile.season];
   const half = Math.round(radius / 7);
   const random = seededRandom(x);
   const inPixels = (share: number): number => Math.round(share * radius);
@@ -80,9 +92,17 @@ export function greatTree(tile: Tile, { x, foot, fork, radius }: GreatTree): voi
       const curve = shares.map((share, at) => share * radius + (at % 2 ? fork : x));
       limb(tile, [x + 0.5 + shares[2] * half * 0.6, fork + 2, ...curve], half * 1.3);
     }
-  } else boughs(tile, x, fork + 3 - inPixels(0.7), inPixels(1.05), inPixels(1.02));
+  } else boughs(tile, x, fork + 3 - inPixels(0.62), inPixels(1.02), inPixels(0.9));
   trunk(tile, x, fork + 1, foot, half);
   if (!leaves) return;
   for (const [across, down, wide, deep] of CLUMPS)
-    foliage(tile, random, x + inPixels(across), fork + inPixels(down), inPixels(wide), inPixels(deep), leaves);
+    foliage(
+      tile,
+      random,
+      x + inPixels(across),
+      fork + inPixels(down),
+      inPixels(wide),
+      inPixels(deep),
+      leaves,
+    );
 }

@@ -15,5 +15,10 @@ export function setDown(tile: Tile, x: number, foot: number, picture: Pixels): v
   tile.draw(x, foot - picture.height - 1, outlined(picture));
 }
 
-export const setDownDrawing = (tile: Tile, x: number, foot: number, drawing: string, paints: Palette): void =>
-  setDown(tile, x, foot, sprite(drawing, paints));
+export const setDownDrawing = (
+  tile: Tile,
+  x: number,
+  foot: number,
+  drawing: string,
+  paints: Palette,
+): void => setDown(tile, x, foot, sprite(drawing, paints));

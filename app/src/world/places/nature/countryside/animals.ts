@@ -106,7 +106,12 @@ export const cowTail = (x: number, foot: number): Mover => ({
   frameMs: 700,
   seasons: UNFROZEN,
   frames: (night) =>
-    night ? [] : flipbook('...k|...k ..k.|..k. ..k.|.k.. ..k.|kk.. ..k.|kk.. .kk.|k... .kk.|.... .k..|....', farmPaints(night)),
+    night
+      ? []
+      : flipbook(
+          '...k|...k ..k.|..k. ..k.|.k.. ..k.|kk.. ..k.|kk.. .kk.|k... .kk.|.... .k..|....',
+          farmPaints(night),
+        ),
 });
 
 /** By night she is only a shape against the barn's light. */

@@ -107,11 +107,7 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
   trace(tile, at(-23, -28, -37, -30, -29, -49), SLATE.deep);
 
   fill(tile, at(-21, 0, -21, -30, -14, -46, 0, -54, 14, -46, 21, -30, 21, 0), (column, y) =>
-    column % 4 === 0
-      ? RED.shade
-      : column % 4 === 3 && y > foot - 44
-        ? RED.light
-        : RED.base,
+    column % 4 === 0 ? RED.shade : column % 4 === 3 && y > foot - 44 ? RED.light : RED.base,
   );
   shadeShape(tile, at(0, -54, 14, -46, 12, -43, -3, -51));
   shadeShape(tile, at(14, -46, 21, -30, 18, -29, 11, -44));
@@ -124,7 +120,13 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
     [SLATE.deep, LIME.light, LIME.light].forEach((colour, depth) =>
       trace(tile, at(side * (24 - depth), -28, side * (16 - depth), -47), colour),
     );
-  stand(tile, x - 6, foot - 34, LOFT_WINDOW, night ? paints : { ...paints, g: SLATE.shade, G: SLATE.light });
+  stand(
+    tile,
+    x - 6,
+    foot - 34,
+    LOFT_WINDOW,
+    night ? paints : { ...paints, g: SLATE.shade, G: SLATE.light },
+  );
 
   tile.rect(x - 21, foot - 1, 43, 2, LIME.deep);
   tile.rect(x - 9, foot - 24, 19, 25, night ? glow(0xecb058) : WOOD.deep);

@@ -39,13 +39,19 @@ const WILDFLOWERS: Record<Season, Colour[]> = {
 
 const FAR_NEEDLES: Ramp = { light: 0x88bc78, base: 0x589c70, shade: 0x447c6c, deep: 0x386064 };
 /** Where each stands, and its height. */
-const FIRS = [[6, 14], [130, 14], [138, 19], [200, 16]] as const;
+const FIRS = [
+  [6, 14],
+  [130, 14],
+  [138, 19],
+  [200, 16],
+] as const;
 
 function fence(tile: Tile, from: number, to: number, foot: number): void {
   const sunlit = isWinter(tile) ? SNOW.light : WOOD.base;
   shade(tile, from - 3, foot + 1, to - from, 1);
   tile.rect(from, foot - 2, to - from, 1, sunlit);
-  for (let x = from; x <= to; x += 6) tile.rect(x, foot - 3, 1, 4, WOOD.shade).dot(x, foot - 4, sunlit);
+  for (let x = from; x <= to; x += 6)
+    tile.rect(x, foot - 3, 1, 4, WOOD.shade).dot(x, foot - 4, sunlit);
 }
 
 /** Two wheel ruts, with a pale ridge between them. */
@@ -55,7 +61,10 @@ function lane(tile: Tile, random: Random): void {
   const [far, crown] = [rolling(random, 101, 1.2, 3), rolling(random, 108, 0.9, 2)];
   for (let x = 0; x < tile.width; x++) {
     const [top, middle] = [far(x), crown(x)];
-    tile.rect(x, top, 1, 117 - top, earth.base).dot(x, top, earth.shade).dot(x, top - 1, grass.shade);
+    tile
+      .rect(x, top, 1, 117 - top, earth.base)
+      .dot(x, top, earth.shade)
+      .dot(x, top - 1, grass.shade);
     const width = Math.round(1.4 + Math.sin((x * Math.PI) / 32 + 2) * 1.6);
     tile.rect(x, middle - 1 - (width >> 1), 1, width + 1, earth.light);
     if (width > 0) tile.dot(x, middle + width - (width >> 1), earth.shade);
@@ -63,7 +72,10 @@ function lane(tile: Tile, random: Random): void {
   along(random, [18, 40], (x) => tuft(tile, x, far(x), 3, grass.shade));
   along(random, [44, 80], (x) => {
     const y = between(random, 104, 110);
-    tile.rect(x - 1, y, 5, 1, earth.shade).rect(x, y - 1, 4, 1, earth.deep).rect(x + 1, y - 2, 3, 1, earth.light);
+    tile
+      .rect(x - 1, y, 5, 1, earth.shade)
+      .rect(x, y - 1, 4, 1, earth.deep)
+      .rect(x + 1, y - 2, 3, 1, earth.light);
   });
 }
 
@@ -83,7 +95,10 @@ function appleTree(tile: Tile, x: number, foot: number): void {
   if (tile.season !== 'summer') return;
   for (let apple = 1; apple < 11; apple++) {
     const out = Math.sqrt(apple) * 6.2;
-    const [left, top] = [x + Math.cos(apple * 2.4) * out, foot - 46 + Math.sin(apple * 2.4) * out * 0.55];
+    const [left, top] = [
+      x + Math.cos(apple * 2.4) * out,
+      foot - 46 + Math.sin(apple * 2.4) * out * 0.55,
+    ];
     stand(tile, left, top, 'rRw qrR qqr', farmPaints(tile.night));
   }
 }
@@ -102,7 +117,10 @@ function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
   lane(tile, random);
   litter(tile, 14, [95, 100]);
   const earth = isWinter(tile) ? PACKED_SNOW : CLAY;
-  for (const [x, half] of [[96, 10], [209, 4]] as const)
+  for (const [x, half] of [
+    [96, 10],
+    [209, 4],
+  ] as const)
     fill(tile, [x - half, 95, x + half, 95, x + half + 7, 103, x - half - 7, 103], earth.base);
   puddle(tile, 24, 107);
 
@@ -119,8 +137,16 @@ function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
   castLight(tile, { x: 96, y: 72, radiusX: 34, radiusY: 32, strength: 0.85 });
   spillOfLight(tile, { x: 87, width: 19, sill: 95, rows: [96, 114], slant: 0.25 });
   castLight(tile, { x: 214, y: 86, radiusX: 38, radiusY: 18, strength: 0.5 });
-  castLight(tile, { x: 66, y: 88, radiusX: 15, strength: 0.75 });
-  for (const x of [192, 219]) spillOfLight(tile, { x, width: 9, sill: 90, rows: [97, 109], slant: (x - 205) / 24, barred: true });
+  castLight(tile, { x: 72, y: 90, radiusX: 12, strength: 0.7 });
+  for (const x of [192, 219])
+    spillOfLight(tile, {
+      x,
+      width: 9,
+      sill: 90,
+      rows: [97, 109],
+      slant: (x - 205) / 24,
+      barred: true,
+    });
   hangLantern(tile, night, 154, 56);
   castLight(tile, { x: 154, y: 78, radiusX: 24, radiusY: 20, strength: 0.6 });
 }

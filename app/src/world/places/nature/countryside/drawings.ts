@@ -73,7 +73,7 @@ const CHURNS = `
   KsSSwS.KsSSw
   KKssSS.KsSSw`;
 
-const SUNFLOWER = `
+export const SUNFLOWER = `
   ..yYY..
   .yYYYY.
   yyodoYY
@@ -90,6 +90,16 @@ const SUNFLOWER = `
   ...v...
   ...v...
   ...v...`;
+
+const BALES = `
+  ..YYYYYYYY.
+  .hyoyYyoYY.
+  .hyoyyyoyy.
+  .hhdhhhdhh.
+  YYYYYYYYYYY
+  hyoyYYyyoYY
+  hyoyyyyyoyy
+  hhdhhhhhdhh`;
 
 const PUMPKIN = `
   .....uv....
@@ -110,7 +120,12 @@ const LOGS = `
   dOydOydOydOy`;
 
 /** What stands at the barn's corner. */
-export const PRODUCE: Record<Season, string> = { spring: CHURNS, summer: SUNFLOWER, autumn: PUMPKIN, winter: LOGS };
+export const PRODUCE: Record<Season, string> = {
+  spring: CHURNS,
+  summer: BALES,
+  autumn: PUMPKIN,
+  winter: LOGS,
+};
 
 /** What grows in a row at the scarecrow's feet. */
 export const SEEDLINGS: Partial<Record<Season, string>> = {

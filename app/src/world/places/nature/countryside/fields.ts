@@ -64,7 +64,8 @@ export function patchwork(tile: Tile, { ridge, depth, slant, haze }: Hillside): 
     for (let row = 0; row < depth; row++) {
       const across = x + row * slant + width + depth * 7;
       const crop = crops[((across / FIELD_WIDTH) | 0) % crops.length]!;
-      cells[(top + row) * width + x] = across % FIELD_WIDTH < 3 ? shaded : crop[row % 3 === 2 ? 1 : 0]!;
+      cells[(top + row) * width + x] =
+        across % FIELD_WIDTH < 3 ? shaded : crop[row % 3 === 2 ? 1 : 0]!;
     }
   }
   const random = seededRandom(depth);
@@ -84,10 +85,10 @@ export function patchwork(tile: Tile, { ridge, depth, slant, haze }: Hillside): 
 const DRILLS: Record<Season, Crop[]> = {
   spring: [
     [0xffe878, 0xf8cc48],
-    [0x88c860, 0x60ac54],
-    [0xffb8d0, 0xf484ac],
-    [0x70b858, 0x489450],
-    [0xff8870, 0xe85058],
+    [0xff9880, 0xf06868],
+    [0xffc0d8, 0xf890b4],
+    [0x98d068, 0x80c060],
+    [0x80c060, 0x6cb458],
   ],
   summer: [
     [0xfff0a8, 0xfce488],
@@ -114,13 +115,17 @@ const DRILLS: Record<Season, Crop[]> = {
 /** How far the stalks of a growing crop stand above their row. */
 const STALKS = [0, 1, 1, 1, 0, 0, 0, 0, 0, 0, 1, 1, 1, 1, 0, 0];
 
+/** Straw is mixed with this at night, or it would turn grey. */
+const MOONLIT_STRAW = 0xa0c8d8;
+
 /** Tulips, wheat, stubble or snow, in rows that widen as they come nearer. */
 export function nearField(tile: Tile, edge: Contour, depths: readonly number[]): void {
   const isGrowing = tile.season === 'spring' || tile.season === 'summer';
   const edges = Array.from({ length: tile.width }, (_, x) => edge(x));
+  const cooling = tile.night && (tile.season === 'summer' || tile.season === 'autumn') ? 0.6 : 0;
   let down = 0;
   depths.forEach((depth, index) => {
-    const [tip, body] = DRILLS[tile.season][index]!;
+    const [tip, body] = DRILLS[tile.season][index]!.map((colour) => mix(colour, MOONLIT_STRAW, cooling)) as [Colour, Colour];
     for (let x = 0; x < tile.width; x++) {
       const y = edges[(x + index * 4) % tile.width]! + down;
       const stalk = isGrowing && depth > 2 ? STALKS[(x + index * 5) % STALKS.length]! : 0;

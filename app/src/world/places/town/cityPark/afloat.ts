@@ -90,13 +90,19 @@ export const onTheLake = (x: number, waterline: number): Mover => ({
   frames: (night, season) => {
     const paints = parkPaints(night);
     // The carousel's light reaches this far.
-    const picture = under((colour) => glow(lamplit(colour)), night, inked(sprite(AFLOAT[season], paints)));
+    const picture = under(
+      (colour) => glow(lamplit(colour)),
+      night,
+      inked(sprite(AFLOAT[season], paints)),
+    );
     const { width, height } = picture;
     return paintFrames(2, width + 4, 25, (frame, step) => {
       frame.draw(2, 22 - height, picture);
       if (season === 'winter') return void frame.rect(step * 2, 21, 9, 1, paints.w!);
       frame.rect(step, 21, width + 2, 1, paints.f!);
-      frame.rect(5 + step, 22, width - 8, 1, paints.b!).rect(9 - step * 2, 24, width - 15, 1, paints.b!);
+      frame
+        .rect(5 + step, 22, width - 8, 1, paints.b!)
+        .rect(9 - step * 2, 24, width - 15, 1, paints.b!);
     });
   },
 });

@@ -73,7 +73,9 @@ export function carousel(tile: Tile, night: boolean, x: number, foot: number): v
   shadeOval(tile, [x - 7, foot - 1, radius + 2, 4]);
   if (!night) shadeShape(tile, moved(x, foot, [-30, 0, 24, 0, 10, 6, -22, 9, -42, 6]));
   tile.oval(x, floor, radius, 3, 0xb87858).oval(x - 1, floor - 1, radius - 5, 2, 0x8c5450);
-  const [wall, arch, mirror] = night ? [0x401c40, 0x70344c, 0x985850].map(glow) : [0x38204c, 0x582c58, 0x74406c];
+  const [wall, arch, mirror] = night
+    ? [0x401c40, 0x70344c, 0x985850].map(glow)
+    : [0x38204c, 0x582c58, 0x74406c];
   tile.rect(x - 25, eaves, 51, floor - eaves - 1, wall!);
   for (const pole of POLES) {
     tile.oval(x + pole, eaves + 19, 6, 6, arch!).rect(x + pole - 6, eaves + 19, 13, 15, arch!);
@@ -122,10 +124,16 @@ export function carousel(tile: Tile, night: boolean, x: number, foot: number): v
         eaves - 19 + fall * 19,
         LAMP,
       );
-  castLight(tile, { x, y: eaves - 4, radiusX: 34, radiusY: 20, strength: 0.5 });
+  castLight(tile, { x, y: eaves - 4, radiusX: 34, radiusY: isWinter(tile) ? 11 : 20, strength: 0.5 });
   castLight(tile, { x, y: eaves + 18, radiusX: 42, radiusY: 38, strength: 0.85 });
   for (const pole of POLES)
-    spillOfLight(tile, { x: x + pole * 1.2 - 5, width: 11, sill: foot, rows: [foot + 2, foot + 16], slant: pole / 14 });
+    spillOfLight(tile, {
+      x: x + pole * 1.2 - 5,
+      width: 11,
+      sill: foot,
+      rows: [foot + 2, foot + 16],
+      slant: pole / 14,
+    });
 }
 
 /** Three horses that rise and fall in turn on the poles of the carousel at `x`, `foot`. */

@@ -1,6 +1,6 @@
 import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
-import type { Colour, Ramp } from '../../../pixels/colour';
+import { glow, type Colour, type Ramp } from '../../../pixels/colour';
 import { bloom, BLOOMS, border } from '../../gardens/border';
 import { greatTree } from '../../gardens/greatTree';
 import { CHERRY_LEAVES, lawnTones, WOOD } from '../../gardens/plants';
@@ -16,7 +16,7 @@ import { along, rolling } from '../../terrain/land';
 import { glass } from '../../terrain/lights';
 import { overhead } from '../../terrain/passersBy';
 import { isWinter, litter, tinted } from '../../terrain/seasonal';
-import { foliage } from '../../terrain/trees';
+import { foliage, pine } from '../../terrain/trees';
 import { lightOnWater } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { hazyTowers } from '../skyline';
@@ -27,7 +27,7 @@ import { BALLOONS, CAT, PAPER_LANTERN } from './drawings';
 import { fountain, fountainSpray } from './fountain';
 import { bigWheel, steppedTower, wheelStand, type SteppedTower } from './horizon';
 import { archBridge, openWater, ripples } from './lake';
-import { parkPaints, SANDSTONE } from './paints';
+import { GOLD, parkPaints, SANDSTONE, SCARLET } from './paints';
 
 const SETTS: Ramp = { light: 0xf4dcb8, base: 0xe8c8a4, shade: 0xd8b094, deep: 0xbc9488 };
 const FROSTED_SETTS: Ramp = { light: 0xd8e0f4, base: 0xc4d0ec, shade: 0xb4c0e4, deep: 0x9ca8d4 };
@@ -130,10 +130,12 @@ function paintLake(tile: Tile, night: boolean, random: Random): void {
   shade(tile, from + 10, 72, length - 20, 2);
   ripples(tile, random, [80, 96]);
   for (let row = 0; row < 12; row += 2)
-    for (const side of [-1, 1]) shade(tile, WHEEL_X - 2 + side * (12 - (row >> 1)) + (row & 2) / 2, 75 + row, 4);
+    for (const side of [-1, 1])
+      shade(tile, WHEEL_X - 2 + side * (12 - (row >> 1)) + (row & 2) / 2, 75 + row, 4);
   if (!night) return;
   for (const side of [-23, 23]) lightOnWater(tile, BRIDGE_X + side, [73, 80], 4);
-  for (const side of [-13, 0, 13]) lightOnWater(tile, WHEEL_X + side, [73, side ? 84 : 91], 8, side ? 0xe080c0 : undefined);
+  for (const side of [-13, 0, 13])
+    lightOnWater(tile, WHEEL_X + side, [73, side ? 84 : 91], 8, side ? 0xe080c0 : undefined);
   lightOnWater(tile, 65, [78, 94], 9);
 }
 
@@ -147,22 +149,33 @@ function nearBank(tile: Tile, random: Random): void {
     const top = 94 - Math.round(7 * swell) + ripple(x);
     tile.rect(x, top, 1, 98 - top, grass.base).rect(x, top, 1, 2, grass.light);
   }
-  along(random, [6, 14], (x) => tile.rect(x, between(random, 95, 97), between(random, 2, 5), 1, grass.shade));
+  along(random, [6, 14], (x) =>
+    tile.rect(x, between(random, 95, 97), between(random, 2, 5), 1, grass.shade),
+  );
 }
 
 function flowerBed(tile: Tile, x: number, foot: number): void {
-  if (isWinter(tile)) return;
   const colours = BEDDING[tile.season];
   const rows = tile.season === 'spring' ? BLOOMS.tulip : BLOOMS.daisy;
   tile.oval(x + 12, foot - 2, 14, 2, lawnTones(tile).deep);
-  for (const index of [1, 3, 0, 2, 4]) bloom(tile, x + index * 5, foot - 6 - (index % 2) * 3, rows, colours[index % 2]!);
+  for (const index of [1, 3, 0, 2, 4])
+    bloom(tile, x + index * 5, foot - 6 - (index % 2) * 3, rows, colours[index % 2]!);
+}
+
+function litFir(tile: Tile, x: number, foot: number): void {
+  pine(tile, x, foot, 24);
+  for (let bulb = 1; bulb < 9; bulb++) {
+    const colour = bulb % 2 ? SCARLET.light : GOLD.base;
+    tile.rect(x + Math.sin(bulb * 2.4) * bulb * 0.7, foot - 21 + bulb * 2, 2, 2, tile.night ? glow(colour) : colour);
+  }
 }
 
 /** Someone has tied their balloons to it, and a cat has taken their seat. */
 function parkBench(tile: Tile, x: number, foot: number): void {
   const paints = parkPaints(tile.night);
   bench(tile, x, foot);
-  for (const across of [2, 6, 10]) tile.line(x + across + 1, foot - 20, x + 3, foot - 10, paints.w!);
+  for (const across of [2, 6, 10])
+    tile.line(x + across + 1, foot - 20, x + 3, foot - 10, paints.w!);
   tile.draw(x - 1, foot - 31, outlined(sprite(BALLOONS, paints)));
   if (!isWinter(tile)) tile.draw(x + 6, foot - 9, outlined(sprite(CAT, paints)));
 }
@@ -173,12 +186,24 @@ function paintPromenade(tile: Tile, night: boolean, random: Random): void {
   carousel(tile, night, 95, 97);
   greatTree(tile, { x: 159, foot: 93, fork: 60, radius: 27 });
   if (!isWinter(tile) && !night)
-    for (const patch of [[146, 101, 20, 2], [132, 105, 6, 1], [154, 105, 7, 1]] as const) shadeOval(tile, patch, 3);
-  for (const [x, y] of [[147, 61], [168, 62]] as const)
-    stand(tile, x, y, PAPER_LANTERN, { k: WOOD.deep, ...(night ? glass(true) : { g: 0xf87858, G: 0xffb078 }) });
+    for (const patch of [
+      [146, 101, 20, 2],
+      [132, 105, 6, 1],
+      [154, 105, 7, 1],
+    ] as const)
+      shadeOval(tile, patch, 3);
+  for (const [x, y] of [
+    [147, 61],
+    [168, 62],
+  ] as const)
+    stand(tile, x, y, PAPER_LANTERN, {
+      k: WOOD.deep,
+      ...(night ? glass(true) : { g: 0xf87858, G: 0xffb078 }),
+    });
   parkBench(tile, 130, 98);
   fountain(tile, night, 192, 98, 5);
-  flowerBed(tile, 214, 98);
+  if (isWinter(tile)) litFir(tile, 226, 97);
+  else flowerBed(tile, 214, 98);
   lampPost(tile, night, 243, 99, 26, 'gas');
   border(tile, BEDDING, BLOOMS.tulip);
   if (!night) return;
@@ -209,7 +234,7 @@ export const cityPark: Place = {
         for (const x of [10, 56, 104]) bankTree(tile, x);
       },
     },
-    { speed: 0.5, paint: paintLake, movers: [bigWheel(WHEEL_X, 33, 22), onTheLake(3, 89)] },
+    { speed: 0.5, paint: paintLake, movers: [bigWheel(WHEEL_X, 33, 22), onTheLake(4, 91)] },
     {
       speed: 1,
       paint: paintPromenade,
@@ -242,12 +267,15 @@ export const cityPark: Place = {
     {
       speed: 0.5,
       paint: (tile, night, random) => {
-        openWater(tile, [32, 40]);
+        const grass = lawnTones(tile);
+        openWater(tile, [31, 40]);
+        for (const [from, length] of [[43, 159], [215, 71]] as const)
+          tile.rect(from, 31, length, 2, grass.base).rect(from, 33, length, 1, grass.deep);
         for (const x of [36, 208]) {
           archBridge(tile, night, x, 34, 14);
           for (const side of [-17, 17]) leafyTree(tile, x + side, 33, 13);
         }
-        wheelStand(tile, 154, 16, 32);
+        wheelStand(tile, 154, 16, 31);
         ripples(tile, random, [34, 39]);
       },
       movers: [bigWheel(154, 16, 10)],

@@ -3,7 +3,7 @@ import type { Pixels } from '../../../pixels/Pixels';
 import { setDown } from '../../gardens/props';
 import type { Mover } from '../../place';
 import { carve, lettered } from '../../terrain/carving';
-import { paintFrames } from '../../terrain/drawing';
+import { paintFrames, stand } from '../../terrain/drawing';
 import { castLight, ELECTRIC } from '../../terrain/lampLight';
 import { UNFROZEN } from '../../terrain/movers';
 import { isWinter, SNOW } from '../../terrain/seasonal';
@@ -11,7 +11,12 @@ import { ICE } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { SANDSTONE } from './paints';
 
-const ICICLES = [[-12, 7], [-8, 4], [6, 4], [10, 8]] as const;
+const ICICLES = [
+  [-12, 7],
+  [-8, 4],
+  [6, 4],
+  [10, 8],
+] as const;
 
 const FOUNTAIN = `
   43,37
@@ -39,6 +44,20 @@ const FOUNTAIN = `
   K 15,6 19,6 21,10 18,10
   c# 9,16 25,2 15,6 13,1`;
 
+const SMALL_FOUNTAIN = `
+  ........t........
+  ......ccccc......
+  .......KtT.......
+  ........t........
+  ........t........
+  ....ccccccccc....
+  .....KKttttT.....
+  .......KtT.......
+  .lllwwwKtTwwflll.
+  lllllllllllllllll
+  dssssbbbbbbbbbbbs
+  .ddddddddddddddd.`;
+
 /** Two bowls over a round basin. Its water is the `fountainSpray` mover. */
 export function fountain(tile: Tile, night: boolean, x: number, foot: number, size: 2 | 5): void {
   const isFrozen = isWinter(tile);
@@ -51,11 +70,22 @@ export function fountain(tile: Tile, night: boolean, x: number, foot: number, si
     w: isFrozen ? ICE[2]! : night ? glow(0x48b8e0) : 0x48a4dc,
     f: night && !isFrozen ? glow(0xb8e8f8) : 0xd0f0fc,
   };
-  const stone = carve(FOUNTAIN, paints, size / 5);
-  setDown(tile, x - (stone.width >> 1) - 1, foot + 1, stone);
+  if (size > 2) setDown(tile, x - 22, foot + 1, carve(FOUNTAIN, paints));
+  else stand(tile, x - 8, foot - 1, SMALL_FOUNTAIN, paints);
   if (isFrozen && size > 2)
-    for (const [across, length] of ICICLES) tile.rect(x + across, foot - 18, 1, length, SNOW.light).rect(x + across + 1, foot - 18, 1, length >> 1, SNOW.shade);
-  if (night) castLight(tile, { x, y: foot - size * 4, radiusX: size * 5, radiusY: size * 7, strength: 1, glare: ELECTRIC });
+    for (const [across, length] of ICICLES)
+      tile
+        .rect(x + across, foot - 18, 1, length, SNOW.light)
+        .rect(x + across + 1, foot - 18, 1, length >> 1, SNOW.shade);
+  if (night)
+    castLight(tile, {
+      x,
+      y: foot - size * 4,
+      radiusX: size * 5,
+      radiusY: size * 7,
+      strength: 1,
+      glare: ELECTRIC,
+    });
 }
 
 export function fountainSpray(x: number, foot: number, size: 2 | 5): Mover {

@@ -57,16 +57,21 @@ export function steppedTower(
 /** The trestle under a hub at `x`, `y`, and the platform where riders board. */
 export function wheelStand(tile: Tile, x: number, y: number, foot: number): void {
   const [spread, girth] = [Math.round((foot - y) * 0.36), foot - y > 20 ? 3 : 1];
-  const tones = tile.night ? [0x504890, 0xb8a8e0, 0x8878c0].map(glow) : [0x50588c, CREAM.light, CREAM.shade];
+  const tones = tile.night
+    ? [0x504890, 0xb8a8e0, 0x8878c0].map(glow)
+    : [0x50588c, CREAM.light, CREAM.shade];
   for (const side of [-1, 1])
     for (let strand = 0; strand < girth; strand++) {
       const left = x + strand - (girth >> 1);
-      tile.line(left, y, left + side * spread, foot - 1, tones[strand]!);
+      tile.line(left, y, left + side * spread, foot - 1, tones[girth > 1 ? strand : 1]!);
     }
   const [left, width] = [x - spread - girth, (spread + girth) * 2 + 1];
-  tile.rect(left, foot - girth, width, girth + 1, SCARLET.shade).rect(left, foot - girth, width, 1, CREAM.light);
+  tile
+    .rect(left, foot - girth, width, girth + 1, SCARLET.shade)
+    .rect(left, foot - girth, width, 1, CREAM.light);
   if (girth === 1) return;
-  for (let bulb = 2; bulb < width; bulb += 4) tile.dot(left + bulb, foot - 1, tile.night ? LAMP : GOLD.base);
+  for (let bulb = 2; bulb < width; bulb += 4)
+    tile.dot(left + bulb, foot - 1, tile.night ? LAMP : GOLD.base);
 }
 
 const CABINS = {
@@ -89,7 +94,10 @@ export function bigWheel(x: number, y: number, radius: number): Mover {
         frame.oval(middle, middle, ring, ring, rim).oval(middle, middle, ring - 1, ring - 1, CLEAR);
       const tips = Array.from({ length: SPOKES }, (_, spoke): [number, number] => {
         const turn = ((spoke + step / 5) / SPOKES) * 2 * Math.PI;
-        return [Math.round(middle + Math.cos(turn) * radius), Math.round(middle + Math.sin(turn) * radius)];
+        return [
+          Math.round(middle + Math.cos(turn) * radius),
+          Math.round(middle + Math.sin(turn) * radius),
+        ];
       });
       for (const tip of tips) frame.line(middle, middle, ...tip, strut);
       for (const [left, top] of tips) frame.stamp(left - 3, top, cabin, paints);

@@ -28,7 +28,13 @@ export function ripples(tile: Tile, random: Random, [top, bottom]: Span): void {
 }
 
 /** One stone arch, centred on `x`, whose deck comes down to the bank `reach` to either side. */
-export function archBridge(tile: Tile, night: boolean, x: number, waterline: number, reach: number): void {
+export function archBridge(
+  tile: Tile,
+  night: boolean,
+  x: number,
+  waterline: number,
+  reach: number,
+): void {
   const isLarge = reach > 20;
   const [span, parapet, bank] = isLarge ? [13, 5, 4] : [7, 2, 1];
   const { light, base, shade, deep } = SANDSTONE;
@@ -36,18 +42,27 @@ export function archBridge(tile: Tile, night: boolean, x: number, waterline: num
     waterline - bank - Math.round(reach * 0.19 * (1 + Math.cos((column / reach) * 2.7)));
   for (let column = -reach; column <= reach; column++) {
     const [left, deck] = [x + column, deckAt(column)];
-    const riseOf = (half: number): number => Math.round(0.72 * Math.sqrt(Math.max(0, half ** 2 - column ** 2)));
+    const riseOf = (half: number): number =>
+      Math.round(0.72 * Math.sqrt(Math.max(0, half ** 2 - column ** 2)));
     const [opening, ring] = [riseOf(span), riseOf(span + parapet * 0.7)];
     // Its image is flat and dark, so that boats and walkers stay clear against it.
     for (let row = opening; row < waterline - deck + 2; row++)
-      if (row % 4 !== 3 || (column + reach + row * 3) % 13 < 9) darken(tile, left + ((row >> 1) % 2), waterline + row, 1);
+      if (row % 4 !== 3 || (column + reach + row * 3) % 13 < 9)
+        darken(tile, left + ((row >> 1) % 2), waterline + row, 1);
     const footing = waterline - Math.max(0, Math.min(bank - 1, Math.abs(column) - span - 5));
     for (let y = deck; y < Math.min(footing, waterline - opening); y++) {
       const wedge = (Math.atan2(waterline - y, column) * 3.5) % 1;
       const stone = y < waterline - ring ? shade : wedge < 0.22 ? shade : base;
       tile.dot(left, y, y === footing - 1 ? deep : stone);
     }
-    if (opening > 0) tile.rect(left, waterline - opening, 1, Math.min(opening, column > 3 ? parapet - 2 : 1), deep);
+    if (opening > 0)
+      tile.rect(
+        left,
+        waterline - opening,
+        1,
+        Math.min(opening, column > 3 ? parapet - 2 : 1),
+        deep,
+      );
     tile.dot(left, deck, light).dot(left, deck + 1, mix(shade, deep, 0.5));
     tile
       .rect(left, deck - parapet + 1, 1, parapet - 1, base)
@@ -56,11 +71,26 @@ export function archBridge(tile: Tile, night: boolean, x: number, waterline: num
   }
   for (const side of [-1, 1]) {
     const [left, top] = [x + side * reach, deckAt(reach) - parapet - 2];
-    if (isLarge) tile.rect(left - 1, top, 4, 9, base).rect(left - 1, top, 1, 9, shade).rect(left - 1, top, 4, 1, light);
+    if (isLarge)
+      tile
+        .rect(left - 1, top, 4, 9, base)
+        .rect(left - 1, top, 1, 9, shade)
+        .rect(left - 1, top, 4, 1, light);
     const head = top - parapet - 2;
     tile.rect(left, head, 1, top - head + (isLarge ? 0 : 3), IRON);
-    if (isLarge) tile.stamp(left - 1, head - 4, ['.k.', 'kkk', 'ggg', 'ggg', '.k.'], { k: IRON, g: night ? LAMP : light });
+    if (isLarge)
+      tile.stamp(left - 1, head - 4, ['.k.', 'kkk', 'ggg', 'ggg', '.k.'], {
+        k: IRON,
+        g: night ? LAMP : light,
+      });
     tile.dot(left, head - 1, night ? LAMP_CORE : light);
-    if (night) castLight(tile, { x: left - side * 8, y: top, radiusX: reach, radiusY: reach * 0.7, strength: 0.8 });
+    if (night)
+      castLight(tile, {
+        x: left - side * 8,
+        y: top,
+        radiusX: reach,
+        radiusY: reach * 0.7,
+        strength: 0.8,
+      });
   }
 }

@@ -32,8 +32,11 @@ const WATER_TOWER = `
 
 export function hillside(tile: Tile, random: Random, y: number, size: number): void {
   const ridge = rolling(random, y, size * 1.5, 2);
-  if (size > 2) stand(tile, 234, ridge(240) + 3, WATER_TOWER, { l: 0xd8e4f4, s: 0x8098c8, r: 0xd890a4 });
-  const [sunny, shaded] = isWinter(tile) ? [0xd0dcf4, 0xa8b8e0] : [0xb8dccc, 0x9cc8c4].map((green) => mix(turfColour(tile, green), 0xb0c8e8, 0.3));
+  if (size > 2)
+    stand(tile, 234, ridge(240) + 3, WATER_TOWER, { l: 0xd8e4f4, s: 0x8098c8, r: 0xd890a4 });
+  const [sunny, shaded] = isWinter(tile)
+    ? [0xd0dcf4, 0xa8b8e0]
+    : [0xb8dccc, 0x9cc8c4].map((green) => mix(turfColour(tile, green), 0xb0c8e8, 0.3));
   hills(tile, ridge, y + size * 7, sunny!, shaded!);
 }
 

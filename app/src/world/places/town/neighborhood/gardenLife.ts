@@ -107,10 +107,9 @@ const DOG = `
 
 const SNOWMAN = `
   29,29
-  d/ 8,16 1,11
-  d/ 3,13 3,10
-  d/ 20,16 27,11
-  d/ 25,13 28,14
+  O/ 8,17 3,12
+  O/ 21,17 26,12
+  r# 1,10 3,3 26,10 3,3
   n@ 14,22 8,6 14,10 5,4
   w@ 15,21 7,5 15,10 4,4
   k# 10,0 9,5 8,5 13,2 13,8 1,2 17,8 1,2 16,19 1,2 16,23 1,2
@@ -125,8 +124,10 @@ export function onTheLawn(season: Season, night: boolean): Pixels {
   const drawing = { spring: WASHING, summer: STALL, autumn: LEAF_HEAP, winter: SNOWMAN }[season];
   const picture = carve(drawing, paints);
   if (season === 'summer' && !night) picture.stamp(5, 10, rowsOf(SELLER), paints);
-  if (season === 'autumn') picture.draw(7, 2, sprite(DOG, { ...paints, d: paints.o!, O: 0xf0b868 }));
-  if (season === 'summer' && night) picture.stamp(8, 7, rowsOf('..k.. ..k.. .kkk. .gGg. .gGg. .kkk.'), paints);
+  if (season === 'autumn')
+    picture.draw(7, 2, sprite(DOG, { ...paints, d: paints.o!, O: 0xf0b868 }));
+  if (season === 'summer' && night)
+    picture.stamp(8, 7, rowsOf('..k.. ..k.. .kkk. .gGg. .gGg. .kkk.'), paints);
   return picture;
 }
 
@@ -198,7 +199,9 @@ export function swing(x: number, y: number, length: number): Mover {
       return paintFrames(4, 21, length + 5, (frame, step) => {
         const out = [0, 1, 0, -1][step]! * (isChild ? 3 : 1);
         for (const rope of [4, 16]) frame.line(rope, 0, rope + out, length, paints.d!);
-        frame.rect(2 + out, length - 1, 17, 3, paints.d!).rect(3 + out, length - 1, 15, 2, paints.r!);
+        frame
+          .rect(2 + out, length - 1, 17, 3, paints.d!)
+          .rect(3 + out, length - 1, 15, 2, paints.r!);
         frame.draw(4 + out, length - (isChild ? 12 : 13), sitter);
       });
     },

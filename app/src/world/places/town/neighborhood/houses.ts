@@ -95,8 +95,17 @@ const PORCH_GLOW = [0xecc070, 0xe09c58, 0xc07450, 0x94544c].map(glow);
 function porch(tile: Tile, night: boolean, x: number, foot: number): void {
   const paints = streetPaints(night);
   if (night)
-    fill(tile, moved(x, foot, [3, -25, 29, -25, 29, -5, 3, -5]), (column, y) =>
-      PORCH_GLOW[Math.min(3, Math.floor(Math.hypot(column - x - 17, y - foot + 23) / 8) + Number(y % 3 === 0))]!);
+    fill(
+      tile,
+      moved(x, foot, [3, -25, 29, -25, 29, -5, 3, -5]),
+      (column, y) =>
+        PORCH_GLOW[
+          Math.min(
+            3,
+            Math.floor(Math.hypot(column - x - 17, y - foot + 23) / 8) + Number(y % 3 === 0),
+          )
+        ]!,
+    );
   else shadeShape(tile, moved(x, foot, [3, -26, 29, -26, 29, -5, 20, -5, 3, -17]));
   stand(tile, x + 16, foot - 22, 'kkk gGg', paints);
   stand(tile, x + 12, foot - 5, DOOR, paints);

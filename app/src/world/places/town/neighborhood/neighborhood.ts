@@ -29,7 +29,13 @@ import { streetPaints, TRIM } from './paints';
 
 const PAVEMENT = 0xe4d4c0;
 const BRICKS: Ramp = { light: 0xe8a880, base: 0xd08868, shade: 0xb06c5c, deep: 0x804c50 };
-const GARDEN_LEAVES: Leaves = { light: 0x88c474, base: 0x64ac70, shade: 0x4c946c, deep: 0x3c7c68, haze: 0.34 };
+const GARDEN_LEAVES: Leaves = {
+  light: 0x88c474,
+  base: 0x64ac70,
+  shade: 0x4c946c,
+  deep: 0x3c7c68,
+  haze: 0.34,
+};
 const BORDER_FLOWERS: Record<Season, Colour[]> = {
   spring: [0xfff080, 0xffffff],
   summer: [0x90a8f8, 0xf8a0d0],
@@ -120,7 +126,7 @@ function paintStreet(tile: Tile, night: boolean, random: Random): void {
   if (!night) return;
   for (const x of [76, 176]) spillOfLight(tile, { x, width: 12, sill: 90, rows: [92, 112] });
   spillOfLight(tile, { x: 101, width: 12, sill: 86, rows: [96, 108], slant: 0.6, barred: true });
-  castLight(tile, { x: 140, y: 86, radiusX: 22, strength: 0.85 });
+  castLight(tile, { x: 130, y: 84, radiusX: 30, radiusY: 18, strength: 0.7 });
 }
 
 export const neighborhood: Place = {

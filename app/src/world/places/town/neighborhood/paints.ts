@@ -6,7 +6,12 @@ import { glass } from '../../terrain/lights';
 export const TRIM: Ramp = { light: 0xfffaec, base: 0xe8e0dc, shade: 0xb0acc8, deep: 0x70709c };
 export const BUTTER: Ramp = { light: 0xffe494, base: 0xf8cc68, shade: 0xe0a858, deep: 0xa8744c };
 /** Moonlight would turn `BUTTER` olive. */
-export const BUTTER_BY_NIGHT: Ramp = { light: 0xe0c8c8, base: 0xccb0b8, shade: 0xa88ca4, deep: 0x786080 };
+export const BUTTER_BY_NIGHT: Ramp = {
+  light: 0xe0c8c8,
+  base: 0xccb0b8,
+  shade: 0xa88ca4,
+  deep: 0x786080,
+};
 export const BLUE: Ramp = { light: 0x84bce0, base: 0x5c9cd0, shade: 0x4880b8, deep: 0x345488 };
 export const ROSE: Ramp = { light: 0xffc8b8, base: 0xf4a098, shade: 0xd88088, deep: 0x985870 };
 export const SHINGLES: Ramp = { light: 0x58a0a0, base: 0x387884, shade: 0x2c586c, deep: 0x203850 };
