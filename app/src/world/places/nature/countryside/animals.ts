@@ -80,7 +80,8 @@ const HEN = `
   .AAAaaAaa..|.AAAaaAaaar
   ..AAAAaaA..|..AAAAAaaka
   ...AAAAA...|...AAAA.raa
-  ....Y.Y....|....Y.Y...Y`;
+  .....h.h...|.....h.h..Y
+  .....YY.YY.|.....YY.YY.`;
 
 const SHEEP = `
   .wwwww...
@@ -117,7 +118,7 @@ export const cowTail = (x: number, foot: number): Mover => ({
 /** By night she is only a shape against the barn's light. */
 export const hen = (x: number, foot: number): Mover => ({
   x,
-  y: foot - 11,
+  y: foot - 12,
   frameMs: 520,
   frames: (night) => flipbook(HEN, farmPaints(night)).map(inked),
 });

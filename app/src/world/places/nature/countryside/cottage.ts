@@ -2,11 +2,9 @@
 import { shrub, WOOD } from '../../gardens/plants';
 import { fill, moved, shadeShape, trace, type Outline } from '../../terrain/shapes';
 import { shade } from '../../terrain/daylight';
-import { outlined } from '../../terrain/carving';
-import { sprite, stand } from '../../terrain/drawing';
+import { stand } from '../../terrain/drawing';
 import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { SUNFLOWER } from './drawings';
 import { farmPaints, LIME, SLATE, THATCH } from './paints';
 
 const CASEMENT = `
@@ -104,7 +102,5 @@ export function cottage(tile: Tile, night: boolean, x: number, foot: number): vo
     y: thatch.base,
     h: THATCH.deep,
   });
-  if (tile.season !== 'summer') return shrub(tile, x + 5, foot + 1, 5, 0xf06888);
-  const sunflower = outlined(sprite(SUNFLOWER, paints));
-  tile.draw(x - 4, foot - 16, sunflower).draw(x + 3, foot - 12, sunflower.crop(0, 0, 9, 15));
+  shrub(tile, x + 5, foot + 1, 5, 0xf06888);
 }

@@ -5,7 +5,7 @@ import { starlit } from '../../../pixels/light';
 import { border } from '../../gardens/border';
 import { greatTree } from '../../gardens/greatTree';
 import { lawnTones, WOOD } from '../../gardens/plants';
-import { fill } from '../../terrain/shapes';
+import { fill, shadeOval } from '../../terrain/shapes';
 import { setDown, setDownDrawing } from '../../gardens/props';
 import { carve, outlined } from '../../terrain/carving';
 import type { Layer, Mover, Place } from '../../place';
@@ -26,7 +26,7 @@ import { barn, silo } from './barn';
 import { cottage } from './cottage';
 import * as drawings from './drawings';
 import { nearField, patchwork } from './fields';
-import { farmPaints, RED, THATCH } from './paints';
+import { farmPaints, THATCH } from './paints';
 import { millTower, sails } from './windmill';
 
 const CLAY: Ramp = { light: 0xf0d098, base: 0xdcb078, shade: 0xbc8c60, deep: 0x8c6450 };
@@ -41,9 +41,8 @@ const FAR_NEEDLES: Ramp = { light: 0x88bc78, base: 0x589c70, shade: 0x447c6c, de
 /** Where each stands, and its height. */
 const FIRS = [
   [6, 14],
-  [130, 14],
-  [138, 19],
-  [200, 16],
+  [188, 14],
+  [196, 19],
 ] as const;
 
 function fence(tile: Tile, from: number, to: number, foot: number): void {
@@ -131,12 +130,13 @@ function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
   kitchenGarden(tile, night, 234, 97);
   setDown(tile, 127, 100, under(starlit, night, carve(drawings.TRACTOR, paints)));
   setDownDrawing(tile, 65, 98, drawings.PRODUCE[tile.season], paints);
-  atPasture(tile, night, 5, 98);
+  shadeOval(tile, [100, 107, 6, 1]);
+  atPasture(tile, night, 6, 98);
   border(tile, WILDFLOWERS);
   if (!night) return;
-  castLight(tile, { x: 96, y: 72, radiusX: 34, radiusY: 32, strength: 0.85 });
+  castLight(tile, { x: 96, y: 72, radiusX: 38, radiusY: 34, strength: 1 });
   spillOfLight(tile, { x: 87, width: 19, sill: 95, rows: [96, 114], slant: 0.25 });
-  castLight(tile, { x: 214, y: 86, radiusX: 38, radiusY: 18, strength: 0.5 });
+  castLight(tile, { x: 214, y: 86, radiusX: 40, radiusY: 22, strength: 0.6 });
   castLight(tile, { x: 72, y: 90, radiusX: 12, strength: 0.7 });
   for (const x of [192, 219])
     spillOfLight(tile, {
@@ -148,7 +148,7 @@ function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
       barred: true,
     });
   hangLantern(tile, night, 154, 56);
-  castLight(tile, { x: 154, y: 78, radiusX: 24, radiusY: 20, strength: 0.6 });
+  castLight(tile, { x: 154, y: 78, radiusX: 28, radiusY: 22, strength: 0.8 });
 }
 
 function paintMillHill(tile: Tile, night: boolean, random: Random): void {
@@ -201,7 +201,7 @@ const stage: Layer[] = [
   {
     speed: 1,
     paint: paintFarmyard,
-    movers: [smoke(221, 45, 18), cowTail(5, 98), hen(98, 106)],
+    movers: [smoke(221, 45, 18), cowTail(6, 98), hen(96, 107)],
   },
 ];
 

@@ -73,24 +73,6 @@ const CHURNS = `
   KsSSwS.KsSSw
   KKssSS.KsSSw`;
 
-export const SUNFLOWER = `
-  ..yYY..
-  .yYYYY.
-  yyodoYY
-  yydkdYY
-  hyodoyY
-  .hyyyy.
-  ..hyy..
-  ...v...
-  VV.v...
-  .vvv.VV
-  ...vvv.
-  ...v...
-  ...v...
-  ...v...
-  ...v...
-  ...v...`;
-
 const BALES = `
   ..YYYYYYYY.
   .hyoyYyoYY.
@@ -130,7 +112,7 @@ export const PRODUCE: Record<Season, string> = {
 /** What grows in a row at the scarecrow's feet. */
 export const SEEDLINGS: Partial<Record<Season, string>> = {
   spring: 'VV...VV .vV.Vv. ...v... ...u...',
-  summer: '..vVV.. .vVVVV. uvVvVVv uuvvvvu .uuuuu.',
+  summer: '..YYY.. .YYYYY. yYodoYY yydkdYY hyodoyY .hyyyy. ..hyy.. V..v... .vVv.VV ...vvv. ...v...',
   autumn: '...u... .AaaaY. AaAaAaa AaAaAaa .AAAAA.',
 };
 

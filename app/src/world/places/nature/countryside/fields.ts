@@ -125,7 +125,9 @@ export function nearField(tile: Tile, edge: Contour, depths: readonly number[]):
   const cooling = tile.night && (tile.season === 'summer' || tile.season === 'autumn') ? 0.6 : 0;
   let down = 0;
   depths.forEach((depth, index) => {
-    const [tip, body] = DRILLS[tile.season][index]!.map((colour) => mix(colour, MOONLIT_STRAW, cooling)) as [Colour, Colour];
+    const [tip, body] = DRILLS[tile.season][index]!.map((colour) =>
+      mix(colour, MOONLIT_STRAW, cooling),
+    ) as [Colour, Colour];
     for (let x = 0; x < tile.width; x++) {
       const y = edges[(x + index * 4) % tile.width]! + down;
       const stalk = isGrowing && depth > 2 ? STALKS[(x + index * 5) % STALKS.length]! : 0;

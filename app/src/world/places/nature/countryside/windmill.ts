@@ -2,7 +2,7 @@ import type { Pixels } from '../../../pixels/Pixels';
 import { WOOD } from '../../gardens/plants';
 import { fill, shadeOval, trace } from '../../terrain/shapes';
 import type { Mover } from '../../place';
-import { paintFrames } from '../../terrain/drawing';
+import { paintFrames, stand } from '../../terrain/drawing';
 import { LAMP } from '../../terrain/lights';
 import { roofing } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
@@ -49,11 +49,22 @@ export function millTower(
       tile.dot(x + column, hub + row, STONE[Math.max(0, tone - Number(isJoint))]!);
     }
   }
-  const size = cap >> 1;
   const opening = night ? LAMP : SLATE.shade;
-  tile.rect(x - 1, hub + Math.round(height * 0.36), size, size + 1, opening);
-  tile.rect(x - 1, foot - cap, size + 1, cap + 1, night ? LAMP : WOOD.shade);
-  if (height < 20) return;
+  if (height < 20) {
+    tile
+      .rect(x - 1, hub + 6, 1, 2, opening)
+      .rect(x - 1, foot - cap, 2, cap + 1, night ? LAMP : WOOD.shade);
+    return;
+  }
+  const joinery = { k: WOOD.deep, w: STONE[4]!, g: opening, d: night ? LAMP : RED.shade };
+  stand(tile, x - 2, hub + 17, '.kkk. kgkgk kkkkk kgkgk kgkgk wwwww', joinery);
+  stand(
+    tile,
+    x - 3,
+    foot,
+    '..www.. .wkkkw. wkdddkw wkdddkw wkdddkw wkdddkw wkdddkw wkdddkw',
+    joinery,
+  );
   const [deck, reach] = [foot - 11, cap + 6];
   tile
     .rect(x - reach, deck, reach * 2 + 1, 1, WOOD.deep)
@@ -83,7 +94,7 @@ export function sails(x: number, hub: number, length: number): Mover {
         ...spot(length, breadth),
         ...spot(length, 0),
       ];
-      fill(frame, cloth, 0xffdca0);
+      fill(frame, cloth, 0xfff0d0);
       if (length > 12) {
         for (let out = root + 4; out < length - 2; out += 4.2)
           trace(frame, [...spot(out, 0), ...spot(out, breadth)], WOOD.base);

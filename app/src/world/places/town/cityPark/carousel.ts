@@ -124,7 +124,13 @@ export function carousel(tile: Tile, night: boolean, x: number, foot: number): v
         eaves - 19 + fall * 19,
         LAMP,
       );
-  castLight(tile, { x, y: eaves - 4, radiusX: 34, radiusY: isWinter(tile) ? 11 : 20, strength: 0.5 });
+  castLight(tile, {
+    x,
+    y: eaves - 4,
+    radiusX: 34,
+    radiusY: isWinter(tile) ? 11 : 20,
+    strength: 0.5,
+  });
   castLight(tile, { x, y: eaves + 18, radiusX: 42, radiusY: 38, strength: 0.85 });
   for (const pole of POLES)
     spillOfLight(tile, {

@@ -166,7 +166,13 @@ function litFir(tile: Tile, x: number, foot: number): void {
   pine(tile, x, foot, 24);
   for (let bulb = 1; bulb < 9; bulb++) {
     const colour = bulb % 2 ? SCARLET.light : GOLD.base;
-    tile.rect(x + Math.sin(bulb * 2.4) * bulb * 0.7, foot - 21 + bulb * 2, 2, 2, tile.night ? glow(colour) : colour);
+    tile.rect(
+      x + Math.sin(bulb * 2.4) * bulb * 0.7,
+      foot - 21 + bulb * 2,
+      2,
+      2,
+      tile.night ? glow(colour) : colour,
+    );
   }
 }
 
@@ -269,7 +275,10 @@ export const cityPark: Place = {
       paint: (tile, night, random) => {
         const grass = lawnTones(tile);
         openWater(tile, [31, 40]);
-        for (const [from, length] of [[43, 159], [215, 71]] as const)
+        for (const [from, length] of [
+          [43, 159],
+          [215, 71],
+        ] as const)
           tile.rect(from, 31, length, 2, grass.base).rect(from, 33, length, 1, grass.deep);
         for (const x of [36, 208]) {
           archBridge(tile, night, x, 34, 14);

@@ -58,7 +58,7 @@ export function steppedTower(
 export function wheelStand(tile: Tile, x: number, y: number, foot: number): void {
   const [spread, girth] = [Math.round((foot - y) * 0.36), foot - y > 20 ? 3 : 1];
   const tones = tile.night
-    ? [0x504890, 0xb8a8e0, 0x8878c0].map(glow)
+    ? [0x504890, 0xe0d4f4, 0xa898d8].map(glow)
     : [0x50588c, CREAM.light, CREAM.shade];
   for (const side of [-1, 1])
     for (let strand = 0; strand < girth; strand++) {

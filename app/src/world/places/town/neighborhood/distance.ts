@@ -64,7 +64,7 @@ const MIST = 0xb4cfe6;
 
 export function rooftops(tile: Tile, night: boolean, random: Random): void {
   treeLine(tile, random, 58, 5);
-  [47, 88, 130, 168, 204].forEach((x, number) => {
+  [84, 130, 168, 204].forEach((x, number) => {
     const roof = [0xd06050, 0x486890, 0xc05858][number % 3]!;
     const paints = {
       w: mix([0xffe8c0, 0xffd0b8][number % 2]!, MIST, 0.35),
@@ -74,7 +74,7 @@ export function rooftops(tile: Tile, night: boolean, random: Random): void {
       g: night ? glow(0xe0a860) : 0x8ca8cc,
       p: 0x8ca8cc,
     };
-    tile.draw(x, 52 - (number % 3), carve(ROOFS[number % 2]!, paints, 0.75));
+    tile.draw(x, 51 - (number % 3), carve(ROOFS[number % 2]!, paints, 0.75));
   });
   if (!night) haze(tile, [20, 74], MIST, 0.3);
 }

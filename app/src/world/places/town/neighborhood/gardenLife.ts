@@ -5,6 +5,7 @@ import { inked } from '../../gardens/props';
 import type { Mover } from '../../place';
 import { carve } from '../../terrain/carving';
 import { paintFrames, rowsOf, sprite } from '../../terrain/drawing';
+import { LAMP } from '../../terrain/lights';
 import { streetPaints } from './paints';
 
 export const CAR = `
@@ -131,14 +132,6 @@ export function onTheLawn(season: Season, night: boolean): Pixels {
   return picture;
 }
 
-export const SLEDGE = `
-  ................qq.
-  ..................q
-  rrrrrRRRRRRRRRR...q
-  qqqqqqqqqqqqqqq...q
-  ..d....d....d....qq
-  qqqqqqqqqqqqqqqqqq.`;
-
 /** Beside the front steps. */
 export const BY_THE_STEPS: Partial<Record<Season, string>> = {
   autumn: `
@@ -175,8 +168,8 @@ const OWL = `
   .O.......O.
   .oOOOOOOOO.
   .owwwOwwwO.
-  .wykwwwkyw.
-  .wkkwawkkw.
+  .wEkwwwkEw.
+  .wEEwawEEw.
   .owwwawwwO.
   dooOOOOOOOo
   doowwwwwOOo
@@ -195,7 +188,9 @@ export function swing(x: number, y: number, length: number): Mover {
     frames: (night, season) => {
       const paints = streetPaints(night);
       const isChild = !night && season !== 'winter';
-      const sitter = inked(sprite(isChild ? CHILD_ON_A_SWING : OWL, paints));
+      const sitter = inked(
+        sprite(isChild ? CHILD_ON_A_SWING : OWL, { ...paints, E: night ? LAMP : paints.y! }),
+      );
       return paintFrames(4, 21, length + 5, (frame, step) => {
         const out = [0, 1, 0, -1][step]! * (isChild ? 3 : 1);
         for (const rope of [4, 16]) frame.line(rope, 0, rope + out, length, paints.d!);

@@ -22,7 +22,7 @@ import type { Tile } from '../../Tile';
 
 import { lampPost, paving } from '../street';
 import { hillside, rooftops } from './distance';
-import { BY_THE_STEPS, CAR, onTheLawn, SLEDGE, swing } from './gardenLife';
+import { BY_THE_STEPS, CAR, onTheLawn, swing } from './gardenLife';
 import { bungalow, treeHouse, victorian } from './houses';
 import { smallHouse, smallTreeHouse } from './miniatures';
 import { streetPaints, TRIM } from './paints';
@@ -95,7 +95,9 @@ function paintStreet(tile: Tile, night: boolean, random: Random): void {
   lawn(tile, random, [87, 120], lawnTones(tile));
   hedge(tile, 76, 87);
   paving(tile, random, { top: 100, courses: [6, 8], slab: 16, colour: PAVEMENT });
-  litter(tile, 40, [90, 98]);
+  if (!isWinter(tile))
+    tile.rect(0, 99, tile.width, 1, lawnTones(tile).deep).rect(0, 100, tile.width, 1, TRIM.light);
+  litter(tile, 24, [90, 98]);
   for (const x of [82, 182]) gardenPath(tile, x, 5, isWinter(tile) ? PACKED_SNOW : BRICKS);
   fill(tile, [207, 91, 230, 91, 252, 99, 205, 99], (_, y) => (y < 94 ? 0xa098b0 : 0xbcb4c0));
   if (tile.season === 'spring' || tile.season === 'summer') hopscotch(tile, 124, 102);
@@ -109,7 +111,6 @@ function paintStreet(tile: Tile, night: boolean, random: Random): void {
 
   greatTree(tile, { x: 33, foot: 93, fork: 50, radius: 29 });
   treeHouse(tile, night, 32, 60, 93);
-  if (isWinter(tile)) stand(tile, 5, 98, SLEDGE, paints);
   victorian(tile, night, 65, 91);
   stringLights(tile, night, 44, 49, 68, 49);
   bungalow(tile, night, 158, 91);
