@@ -31,12 +31,13 @@ const SPAN = 160;
 
 /** Clouds by the middle of each one's foot, and its size. */
 function hang(
-  { pixels, tones, random }: SightCanvas,
+  { pixels, tones, random, ceiling }: SightCanvas,
   kind: CloudKind,
   boxes: readonly (readonly [x: number, foot: number, width: number, height: number])[],
 ): void {
   for (let left = 0; left < pixels.width; left += SPAN)
     for (const [x, foot, width, height] of boxes) {
+      if (foot - height < ceiling) continue;
       const cloud = CLOUDS[kind](width, height, tones, random);
       pixels.draw(left + x - width / 2 + between(random, -4, 4), foot - height, cloud);
     }
@@ -69,7 +70,7 @@ export const HIGH_CLOUDS = {
   },
 
   /** Flecks in a shoal that slants across the sky, smaller as they lie farther off. */
-  mackerel: ({ pixels, tones, glimmer, random, disc }) => {
+  mackerel: ({ pixels, tones, glimmer, random, disc, ceiling }) => {
     const soft = [tones[1]!, glimmer(0.6), glimmer(0.42), glimmer(0.24)];
     for (let y = 6, row = 0; y < 100; row++) {
       const full = 11 - y / 11;
@@ -77,7 +78,7 @@ export const HIGH_CLOUDS = {
         const out = Math.abs(y - 58 + x * 0.36 + Math.sin(x / 17) * 5) / 27;
         const size = full * (1 - out * out) * (0.65 + random() * 0.45);
         const top = y - x * 0.06 + random() * 3;
-        if (size > 2 && top > 4 && clears(disc, x, top, size, 2)) fleck(pixels, x, top, size, soft);
+        if (size > 2 && top > ceiling + 4 && clears(disc, x, top, size, 2)) fleck(pixels, x, top, size, soft);
       }
       y += full * 0.6 + 0.8;
     }
@@ -113,7 +114,7 @@ export const HIGH_CLOUDS = {
     ]),
 
   /** Still air over water lays the clouds out level and long. */
-  longClouds: ({ pixels, tones, glimmer, random }) => {
+  longClouds: ({ pixels, tones, glimmer, random, ceiling }) => {
     const veil = glimmer(0.16);
     for (let left = 0; left < pixels.width; left += SPAN)
       for (const [x, y, half, rise] of [
@@ -124,6 +125,7 @@ export const HIGH_CLOUDS = {
         [16, 64, 34, 3],
         [108, 70, 36, 3],
       ] as const) {
+        if (y - rise <= ceiling + 3) continue;
         const middle = left + x + between(random, -6, 6);
         spindle(pixels, [middle - 8, y + 3], half * 1.2, [2, 1], veil);
         sliver(pixels, [middle, y], half, rise, tones);

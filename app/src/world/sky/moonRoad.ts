@@ -19,11 +19,17 @@ export function moonRoad(
   if (light !== 'night' || fullness < 0.15) return undefined;
   const pixels = new Pixels(WIDTH, bottom - top);
   const random = seededRandom(top);
-  for (let y = 0; y < pixels.height; y += 2) {
-    const reach = Math.round((moon.radius * (0.3 + random() * 0.5) + y / 5) * (0.5 + fullness / 2));
-    const middle = (WIDTH >> 1) + between(random, -2, 2);
-    pixels.rect(middle - reach, y, reach * 2, 1, glow(0x5f7cc0));
-    pixels.rect(middle - (reach >> 1), y, reach, 1, glow(y < 8 ? 0xfbf0c4 : 0xc9d6f5));
+  for (let y = 0; y < pixels.height; y++) {
+    const nearness = y / pixels.height;
+    const reach = (moon.radius * 0.45 + y / 3.5) * (0.5 + fullness / 2);
+    // One sheet of light at the far shore, which breaks into sparks as it comes nearer.
+    for (let spark = y % 2 ? 1 : 2; spark > 0; spark--) {
+      const out = (random() - random()) * Math.min(11, reach) * (0.3 + nearness);
+      const length = Math.max(1, Math.round(between(random, 2, 7) - Math.abs(out) * 0.4));
+      const left = Math.round((WIDTH - length) / 2 + out);
+      pixels.rect(left - 1, y, length + 2, 1, glow(0x5f7cc0));
+      if (y % 2 === 0 || y < 4) pixels.rect(left, y, length, 1, glow(nearness < 0.4 ? 0xfbf0c4 : 0xc9d6f5));
+    }
   }
   return { pixels, x: moon.x - (WIDTH >> 1), y: top };
 }

@@ -1,5 +1,5 @@
 // What shows in the sky only after dark.
-import { between } from '@core/random';
+import { between, pickOne } from '@core/random';
 import { clears, type SightPainter } from './sightCanvas';
 
 /** The left of the sky is kept for the stars of those in memory, and their names. */
@@ -45,7 +45,7 @@ export const NIGHT_SIGHTS = {
   },
 
   /** The two clouds of stars that hang in a southern sky. */
-  nebula: ({ pixels, sheer, random }) => {
+  nebula: ({ pixels, sheer, random, ceiling }) => {
     const veils = [
       sheer(0x8058ff, 0.14),
       sheer(0xb058ff, 0.26),
@@ -56,6 +56,7 @@ export const NIGHT_SIGHTS = {
       [50, 56, 32],
       [110, 16, 13],
     ] as const) {
+      if (y < ceiling) continue;
       veils.forEach((veil, level) => {
         const size = reach * (1 - level * 0.25);
         for (let knot = 0; knot < 16; knot++) {
@@ -115,24 +116,27 @@ export const NIGHT_SIGHTS = {
     }
   },
 
-  aurora: ({ pixels, sheer, random }) => {
+  aurora: ({ pixels, sheer, random, ceiling }) => {
+    const phase = random() * Math.PI * 2;
+    const crown = pickOne(random, [0x9060e0, 0xd858e0, 0x5878ff]);
     const veils = (
       [
-        [1.6, 0, 0x9060e0, 0.1],
-        [1.25, 5, 0x6880e0, 0.17],
-        [0.95, 3, 0x30c0c8, 0.22],
-        [0.65, 2, 0x30e0b0, 0.34],
-        [0.38, 1, 0x40f0a8, 0.52],
-        [0.14, 0, 0x90ffc8, 0.74],
+        [1.5, 0, crown, 0.13],
+        [1.2, 4, crown, 0.24],
+        [0.92, 3, 0x38b0e0, 0.3],
+        [0.65, 2, 0x30e0c0, 0.4],
+        [0.38, 1, 0x40f0a8, 0.58],
+        [0.14, 0, 0x90ffc8, 0.8],
       ] as const
     ).map(([length, below, colour, share]) => [length, below, sheer(colour, share)] as const);
+    const level = Math.max(66, ceiling + 24);
     for (let x = 0, ray = 0; x < pixels.width; x++) {
-      const hem = Math.round(66 - x * 0.05 + Math.sin(x / 15 + 2) * 7 + Math.sin(x / 6) * 1.5);
+      const hem = Math.round(level + Math.sin(x / 17 + phase) * 7 + Math.sin(x / 6.5) * 1.6);
       // Folds of the curtain are brighter and taller, and rays stand out of them.
-      const fold = 0.75 + Math.sin(x / 7) * 0.2 + Math.sin(x / 19 + 1) * 0.2;
+      const fold = 0.75 + Math.sin(x / 7) * 0.2 + Math.sin(x / 19 + phase) * 0.2;
       if (x % 2 === 0) ray = random() * 9;
       for (const [length, below, veil] of veils.slice(0, fold > 0.6 ? 6 : 5)) {
-        const rows = Math.ceil((19 + ray) * fold * length);
+        const rows = Math.ceil((17 + ray) * fold * length);
         pixels.rect(x, hem - rows, 1, rows + below, veil);
       }
     }

@@ -11,6 +11,8 @@ export const SIGHT_ROWS = 132;
 export interface SightCanvas {
   pixels: Pixels;
   sheer: Sheer;
+  /** The first row that a short stage shows. */
+  ceiling: number;
   /** The sun or moon, in the picture's own rows. */
   disc: Disc;
   /** A sheer cloud's tones, and a `share` of the hour's own light. */

@@ -36,6 +36,7 @@ export function paintSights(
     const canvas = {
       pixels,
       sheer,
+      ceiling: Math.max(0, -top),
       disc: { ...disc, y: disc.y - top },
       tones: tones.map((tone, at) => sheer(tone, density[at]!)),
       glimmer: (share: number) => sheer(tones[0]!, night ? share * 0.6 : share),

@@ -2,8 +2,8 @@
 export const DEPTHS = {
   wash: -200,
   aura: -197,
-  sight: -194,
-  stars: -190,
+  stars: -194,
+  sight: -178,
   luminary: -170,
   clouds: -150,
   overcast: -130,

@@ -35,7 +35,7 @@ const THRESHOLDS = [-0.56, -0.02, 0.56, 1.04];
 
 function paintClump(tile: Tile, random: Random, clump: Clump, tones: readonly Colour[]): void {
   const { x, y, radiusX, radiusY, sun } = clump;
-  const isLarge = radiusY > 4.5;
+  const isLarge = radiusY > 5.5;
   const [stepX, stepY] = isLarge ? [4, 2.6] : [2.8, 1.8];
   const [reachX, reachY] = [Math.max(1, radiusX - stepX / 2), Math.max(1, radiusY - stepY / 2)];
   const byTone = tones.map((): [x: number, y: number][] => []);
@@ -60,7 +60,7 @@ function paintClump(tile: Tile, random: Random, clump: Clump, tones: readonly Co
     }
   }
   // Its shadow falls on the clumps behind and below.
-  if (isLarge)
+  if (radiusY > 3)
     tile.oval(x - 1, Math.round(y + 2), Math.round(reachX), Math.round(reachY), tones[0]!);
   tile.oval(x, Math.round(y), Math.round(reachX), Math.round(reachY), tones[sun > 0 ? 1 : 0]!);
   byTone.forEach((spots, tone) => {
@@ -96,7 +96,7 @@ export function foliage(
   if (radiusY < 6 && radiusX < 9)
     return paintClump(tile, random, { x, y, radiusX, radiusY, sun: 0.25 }, tones);
 
-  const size = Math.min(10, Math.max(3.4, radiusY * 0.5));
+  const size = Math.min(10, Math.max(3.6, radiusY * 0.5));
   const clumpAt = (across: number, down: number, share: number): Clump => ({
     x: Math.round(x + across * Math.max(1, radiusX - size * share * 1.25)),
     y: y + down * Math.max(1, radiusY - size * share * 0.9),

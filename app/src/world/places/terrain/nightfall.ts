@@ -5,7 +5,7 @@ export function nightfall(colour: Colour): Colour {
   if (isGlowing(colour)) return colour;
   const [red, green, blue] = channels(colour);
   const brightness = 0.3 * red + 0.55 * green + 0.15 * blue;
-  const value = (brightness / 255) ** 1.45;
+  const value = (brightness / 255) ** 1.32;
   // Snow, blossom and autumn leaves keep more of themselves, or night would hide the season.
   const snow = Math.max(0, Math.min(red, green, blue) - 200) * (blue >= red ? 0.9 : 0.3);
   const blossom = blue > green ? Math.max(0, Math.min(red - 200, red - green, 50)) : 0;

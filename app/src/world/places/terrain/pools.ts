@@ -40,7 +40,7 @@ export const POOLS = {
     figure: (across, near) => {
       const out = Math.hypot(across, near);
       const isBarred = out > 0.36 && withinWedge(across, near, 12, 0.7) < 0.4;
-      return (1.04 - out * 0.96) * (isBarred ? 0.55 : 1);
+      return (1.16 - out * 1.02) * (isBarred ? 0.42 : 1) * Number(out < 1);
     },
   },
   /** A long sheen with no edge. */
