@@ -78,7 +78,8 @@ export const HIGH_CLOUDS = {
         const out = Math.abs(y - 58 + x * 0.36 + Math.sin(x / 17) * 5) / 27;
         const size = full * (1 - out * out) * (0.65 + random() * 0.45);
         const top = y - x * 0.06 + random() * 3;
-        if (size > 2 && top > ceiling + 4 && clears(disc, x, top, size, 2)) fleck(pixels, x, top, size, soft);
+        if (size > 2 && top > ceiling + 4 && clears(disc, x, top, size, 2))
+          fleck(pixels, x, top, size, soft);
       }
       y += full * 0.6 + 0.8;
     }

@@ -30,7 +30,7 @@ export function boughs(
   snowy = true,
 ): void {
   const random = seededRandom(x * 31 + y);
-  const forks = radiusY > 11 ? 3 : radiusY > 5 ? 2 : 1;
+  const forks = radiusY > 20 ? 4 : radiusY > 11 ? 3 : radiusY > 5 ? 2 : 1;
   const grow = ({ x: fromX, y: fromY, turn, length, girth }: Limb, left: number): void => {
     const toX = fromX + (Math.sin(turn) * length * radiusX) / radiusY;
     const toY = fromY - Math.cos(turn) * length;
@@ -56,7 +56,7 @@ export function boughs(
         visit(Math.round(middle - (width - 1) / 2), Math.round(row - (width - 1) / 2), width);
       }
     };
-    if (snowy && left > 0 && Math.abs(turn) > 0.42)
+    if (snowy && left > (forks > 3 ? 1 : 0) && Math.abs(turn) > 0.42)
       eachStep((from, top, width) =>
         tile.rect(from, top - Math.min(2, width), width, 2, SNOW.light),
       );
@@ -81,11 +81,16 @@ export function boughs(
           [1.1, 0.14, 0.46],
           [-0.5, 0.24, 0.52],
           [0.55, 0.34, 0.48],
-          [0.02, 0, 0.68],
+          [0.02, 0, 0.62],
         ];
   for (const [turn, rise, length] of limbs as [number, number, number][]) {
-    const limb = { x, y: fork - rise * radiusY, turn, length: length * radiusY };
-    grow({ ...limb, girth: girth * (Math.abs(turn) < 0.1 ? 1.3 : 0.9) }, forks);
+    const limb = {
+      x,
+      y: fork - rise * radiusY,
+      turn,
+      length: length * radiusY * (forks > 3 ? 0.92 : 1),
+    };
+    grow({ ...limb, girth: girth * (Math.abs(turn) < 0.1 ? 1.1 : 0.8) }, forks);
   }
 }
 
@@ -137,8 +142,9 @@ export function leafyTree(
       tile.line(x, row + 1, x + girth * 2, row - girth * 2, row > fork ? BARK.shade : BARK.base);
     }
   }
-  trunk(tile, x, foot, Math.round(height * 0.43), girth);
+  if (!isBare) trunk(tile, x, foot, Math.round(height * 0.43), girth);
   crown(tile, x, foot - height + radius, Math.round(radius * 1.15), radius, summer);
+  if (isBare) trunk(tile, x, foot, Math.round(height * 0.46), girth);
 }
 
 /** It keeps its leaves all winter, under a cap of snow. */

@@ -3,7 +3,7 @@ import type { Random } from '@core/random';
 import { mix, type Colour } from '../../pixels/colour';
 import type { Tile } from '../Tile';
 import { moonlitLeaves } from './nightfall';
-import type { Leaves } from './seasonal';
+import { isWinter, type Leaves } from './seasonal';
 
 export const LEAVES: Leaves = { light: 0xaad858, base: 0x66b448, shade: 0x3a884c, deep: 0x225a4c };
 
@@ -11,15 +11,28 @@ export const LEAVES: Leaves = { light: 0xaad858, base: 0x66b448, shade: 0x3a884c
 type Spray = readonly (readonly [left: number, length: number])[];
 
 // prettier-ignore
-const SPRAYS: Record<'large' | 'small' | 'glint', readonly Spray[]> = {
+const SPRAYS: Record<'large' | 'small', readonly Spray[]> = {
   large: [
-    [[-2, 4], [-3, 6], [-2, 6], [1, 2]],
-    [[-2, 4], [-3, 7], [-2, 5], [0, 2]],
-    [[-1, 3], [-3, 7], [-2, 5], [-1, 2]],
+    [[-2, 3], [-3, 6], [-2, 5], [0, 3], [2, 1]],
+    [[-1, 3], [-2, 5], [-2, 6], [-1, 2]],
+    [[-2, 4], [-2, 5], [-1, 5], [1, 2]],
   ],
-  small: [[[-1, 2], [-1, 4], [1, 1]], [[-1, 3], [-1, 3], [0, 1]]],
-  glint: [[[-1, 2], [0, 2]], [[0, 2], [-1, 2]]],
+  small: [[[-1, 2], [-2, 4], [0, 2]], [[-1, 3], [-1, 4], [0, 1]]],
 };
+
+function paintSpray(
+  tile: Tile,
+  spray: Spray,
+  x: number,
+  y: number,
+  lean: number,
+  colour: Colour,
+): void {
+  for (let row = 0; row < spray.length; row++) {
+    const [from, length] = spray[row]!;
+    tile.rect(lean < 0 ? x - from - length + 1 : x + from, y + row, length, 1, colour);
+  }
+}
 
 interface Clump {
   x: number;
@@ -31,49 +44,54 @@ interface Clump {
 }
 
 /** How much sun a spray needs for each tone after the darkest. */
-const THRESHOLDS = [-0.56, -0.02, 0.56, 1.04];
+const THRESHOLDS = [-0.6, -0.08, 0.52, 1];
 
+/** Darkens the leaves that will show just over a clump's top, so that it stands out from them. */
+function shadeBehind(
+  tile: Tile,
+  { x, y, radiusX, radiusY }: Clump,
+  tones: readonly Colour[],
+): void {
+  for (let across = -Math.ceil(radiusX); across <= radiusX; across++) {
+    const top = Math.round(y - radiusY * Math.sqrt(Math.max(0, 1 - (across / radiusX) ** 2)));
+    const rows = Math.round(radiusY * 0.3) + ((across >> 1) & 1);
+    for (let row = top - rows; row < top + 4; row++) {
+      const tone = tones.indexOf(tile.at(x + across, row));
+      if (tone > 0) tile.dot(x + across, row, tones[Math.min(2, tone - 1)]!);
+    }
+  }
+}
+
+/** Sprays are laid from the foot up, like tiles on a roof, and some shade the one below. */
 function paintClump(tile: Tile, random: Random, clump: Clump, tones: readonly Colour[]): void {
   const { x, y, radiusX, radiusY, sun } = clump;
   const isLarge = radiusY > 5.5;
-  const [stepX, stepY] = isLarge ? [4, 2.6] : [2.8, 1.8];
+  const sprays = SPRAYS[isLarge ? 'large' : 'small'];
+  const [stepX, stepY] = isLarge ? [4.2, 2.8] : [3, 2];
   const [reachX, reachY] = [Math.max(1, radiusX - stepX / 2), Math.max(1, radiusY - stepY / 2)];
-  const byTone = tones.map((): [x: number, y: number][] => []);
+  shadeBehind(tile, clump, tones);
+  tile.oval(x, Math.round(y), Math.round(reachX), Math.round(reachY), tones[sun > 0 ? 2 : 1]!);
   const rows = Math.max(2, Math.round((reachY * 2) / stepY) + 1);
-  for (let row = 0; row < rows; row++) {
+  for (let row = rows - 1; row >= 0; row--) {
     const down = ((row / (rows - 1)) * 2 - 1) * 0.94;
     // A clump is widest below its middle, as a bough sags.
     const half = Math.sqrt(1 - ((down - 0.16) / 1.2) ** 2);
     const count = Math.max(2, Math.round((half * reachX * 2) / stepX) + 1);
     for (let at = 0; at < count; at++) {
       const across = ((at / (count - 1)) * 2 - 1) * half;
-      const light = across * 0.42 - down * 0.74 + sun * 0.42 + (random() - 0.5) * 0.16;
+      const light = across * 0.42 - down * 0.7 + sun * 0.42 + (random() - 0.5) * 0.2;
       let tone = 0;
       while (tone < tones.length - 1 && light > THRESHOLDS[tone]!) tone++;
-      const [strayX, strayY] = [(random() - 0.5) * stepX * 0.6, (random() - 0.5) * stepY * 0.7];
-      const spot: [number, number] = [
-        Math.round(x + across * reachX + strayX),
-        Math.round(y + down * reachY + strayY) - 1,
-      ];
-      byTone[tone]!.push(spot);
-      if (tone > 3) byTone[3]!.push(spot);
+      const left = Math.round(x + across * reachX + (random() - 0.5) * stepX * 0.5);
+      const top =
+        Math.round(y + down * reachY + (random() - 0.5) * stepY * 0.7) - (isLarge ? 2 : 1);
+      const spray = sprays[Math.abs(left + top) % sprays.length]!;
+      if (isLarge && tone > 0 && (at + row) % 2)
+        paintSpray(tile, spray, left, top + 1, across, tones[Math.min(2, tone - 1)]!);
+      paintSpray(tile, spray, left, top, across, tones[Math.min(3, tone)]!);
+      if (tone > 3) tile.rect(left - 1, top, 2, 1, tones[4]!).rect(left, top + 1, 2, 1, tones[4]!);
     }
   }
-  // Its shadow falls on the clumps behind and below.
-  if (radiusY > 3)
-    tile.oval(x - 1, Math.round(y + 2), Math.round(reachX), Math.round(reachY), tones[0]!);
-  tile.oval(x, Math.round(y), Math.round(reachX), Math.round(reachY), tones[sun > 0 ? 1 : 0]!);
-  byTone.forEach((spots, tone) => {
-    const sprays = SPRAYS[tone > 3 ? 'glint' : isLarge ? 'large' : 'small'];
-    for (const [left, top] of spots) {
-      const spray = sprays[Math.abs(left + top) % sprays.length]!;
-      for (let row = 0; row < spray.length; row++) {
-        const [from, length] = spray[row]!;
-        const start = left < x ? left - from - length + 1 : left + from;
-        tile.rect(start, top + row, length, 1, tones[tone]!);
-      }
-    }
-  });
 }
 
 /** Large and small by turns, so that no two neighbours look alike. */
@@ -89,7 +107,7 @@ export function foliage(
   radiusY: number,
   leaves: Leaves = LEAVES,
 ): void {
-  const isMoonlit = tile.night && !leaves.haze && radiusY > 6;
+  const isMoonlit = tile.night && !leaves.haze && !isWinter(tile);
   const { deep, shade, base, light } = isMoonlit ? moonlitLeaves(leaves) : leaves;
   const tones = [deep, shade, base, light];
   if (!tile.night && !leaves.haze) tones.push(mix(light, 0xfffcd0, 0.42));

@@ -47,13 +47,15 @@ export function nightfall(colour: Colour): Colour {
  * sink into the tone below.
  */
 export function moonlitLeaves({ base }: Ramp): Ramp {
-  const middle = nightfall(base);
-  const [red, green, blue] = channels(middle);
-  const lift = Math.min(1.42, 205 / Math.max(red, green, blue));
+  const [red, green, blue] = channels(nightfall(base));
+  const lift = Math.min(1.42, 222 / Math.max(red, green, blue));
+  // Gold leaves deepen through copper to wine, or they would be brown.
+  const gold = Math.max(0, Math.min(red, green) - blue);
+  const middle = rgb(red + gold * 0.2, green - gold * 0.5, blue);
   return {
-    light: glow(rgb(red * lift * 0.94 + 10, green * lift + 12, blue * lift * 0.86 + 14)),
+    light: glow(rgb(red * lift * 0.94 + 10, green * lift + 10, blue * lift * 0.86 + 14)),
     base: glow(middle),
-    shade: glow(mix(middle, 0x141a58, 0.42)),
-    deep: glow(mix(middle, 0x0a0e38, 0.76)),
+    shade: glow(mix(middle, red > green ? 0x381460 : 0x141a58, 0.46)),
+    deep: glow(mix(middle, red > green ? 0x1c0c44 : 0x0a0e38, 0.78)),
   };
 }

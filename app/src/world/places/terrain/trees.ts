@@ -41,7 +41,7 @@ export function pine(
       const bottom = hem - (out > 0.85 ? 0 : point);
       const top = Math.min(bottom, hem - Math.round(rows * (1 - out ** 0.75)));
       const length = bottom - top + 1;
-      const sun = side + (1 - point) * 0.14;
+      const sun = side + (1 - point) * 0.06;
       const fill = (from: number, count: number, colour: Colour): Tile =>
         tile.rect(x + column, from, 1, count, colour);
       fill(top, length, sun > -0.2 ? tones.base : tones.shade);
