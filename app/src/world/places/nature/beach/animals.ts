@@ -1,26 +1,32 @@
+import { CLEAR } from '../../../pixels/colour';
 import type { Mover } from '../../place';
 import { outlined } from '../../terrain/carving';
 import { flipbook, paintFrames, sprite } from '../../terrain/drawing';
 import { beachPalette } from './props';
 
-const GULLS = `
-  K...........K..........|.......................
-  .nw.......wn...........|.......................
-  ..nww...wwn............|...nwww.wwwn...........
-  ....nwwwn..............|.Knn.nwwwn.nnK.........
-  .....mwy...............|......mwy.....K.......K
-  ................nww.wwn|...............nw...wn.
-  ...............K..nwn.K|.................nwn...`;
+const GULL = `
+  KK..............KK.|...................
+  .KKN...........NK..|...................
+  ..Nnn........Nnn...|...................
+  ...Nnnm.....Nnn....|...................
+  ....Nnmm...Nnn.....|...................
+  .....Nnmm.Nnwww....|............www....
+  ..ww..Nnmwwwwkwyy..|..ww..nnnwwwwkwyy..
+  ..Nwwwwwwwwwwwn....|..NwwNnnmmwwwwn....
+  ...NNmmwwwwmnN.....|...NNnnmmwwmnN.....
+  .....NNNNNNN.......|...KNnnmNNNNnn.....
+  ...................|..KKNn......NnK....
+  ...................|.KK..........KK....`;
 
-export const gulls = (x: number, y: number): Mover => ({
+export const gull = (x: number, y: number): Mover => ({
   x,
   y,
   frameMs: 420,
   drift: 4,
-  frames: (night) => (night ? [] : flipbook(GULLS, beachPalette(night))),
+  frames: (night) => (night ? [] : flipbook(GULL, beachPalette(night))),
 });
 
-export const CRAB = `
+const CRAB = `
   .qq.q.......q.qq.
   qrq.rq.....qr.qRq
   qrrqRq.k.k.qrqRRq
@@ -33,6 +39,22 @@ export const CRAB = `
   q..qqrrkkkrrqq..q
   .qq.qqqqqqqqq.qq.
   .q..q.......q..q.`;
+
+const SHUT_CLAWS = '..qqq.......qqq.. .qrrRq.....qrRRq.';
+
+/** Snaps its claws all summer. */
+export const crab = (x: number, foot: number): Mover => ({
+  x,
+  y: foot - 11,
+  frameMs: 520,
+  alive: true,
+  seasons: ['summer'],
+  frames: (night) => {
+    const palette = beachPalette(night);
+    const snapping = sprite(CRAB, palette).rect(0, 0, 17, 2, CLEAR);
+    return [sprite(CRAB, palette), snapping.draw(0, 0, sprite(SHUT_CLAWS, palette))];
+  },
+});
 
 export const MACAW = `
   ..rRR....
@@ -150,7 +172,7 @@ export const dolphin = (x: number, foot: number): Mover => ({
   alive: true,
   frames: (night) => {
     const palette = beachPalette(night);
-    const body = outlined(sprite(DOLPHIN, { ...palette, N: 0x5878b0, n: 0x8cacd8 }), 0x182858, 0.8);
+    const body = outlined(sprite(DOLPHIN, { ...palette, N: 0x6c8cc0, n: 0xa4c4e8 }), 0x182858, 0.8);
     return paintFrames(LEAP.length, 31, 18, (frame, step) => {
       const [down, slope, splash] = LEAP[step]!;
       for (let column = 0; column < body.width; column++)

@@ -14,7 +14,7 @@ import { glints, water } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { nightCoat } from '../nightCoats';
 import { warmShadows } from '../warmShadows';
-import { CRAB, dolphin, gulls, HATCHLING, MACAW, PELICAN, SEAL, SEAL_PUP, TURTLE } from './animals';
+import { crab, dolphin, gull, HATCHLING, MACAW, PELICAN, SEAL, SEAL_PUP, TURTLE } from './animals';
 import { beam, lighthouseRock, smallLighthouseRock } from './lighthouse';
 import { palm, palmShadow, type Palm } from './palms';
 import {
@@ -24,10 +24,13 @@ import {
   FISHING_BOAT,
   HUT,
   LANTERN_POST,
+  PENNANT,
   SAILBOAT,
   SANDCASTLE,
   SCALLOP,
   SMALL_BAR,
+  SMALL_BOAT,
+  SMALL_CASTLE,
   STARFISH,
   SURFBOARDS,
 } from './props';
@@ -71,14 +74,21 @@ function visitors(season: Season, palette: Palette): Visitor[] {
   switch (season) {
     case 'spring':
       return [
-        [82, 90, animal(TURTLE)],
-        [68, 93, animal(HATCHLING)],
-        [26, 90, animal(HATCHLING)],
+        [80, 88, animal(TURTLE)],
+        [70, 94, animal(HATCHLING)],
+        [96, 96, animal(HATCHLING)],
       ];
     case 'summer':
       return [
-        [80, 93, outlined(carve(SANDCASTLE, palette), palette.j, 0.8)],
-        [24, 95, sprite(CRAB, palette)],
+        [
+          80,
+          93,
+          outlined(carve(SANDCASTLE, palette), palette.j, 0.8).draw(
+            15,
+            0,
+            sprite(PENNANT, palette),
+          ),
+        ],
         [70, 94, outlined(sprite(BUCKET, palette))],
       ];
     case 'autumn': {
@@ -100,12 +110,12 @@ function resort(tile: Tile, palette: Palette): void {
     standUp(tile, 204 + hut * 27, 89, edged(carve(HUT, { ...palette, ...paint }), paint.d)),
   );
   standUp(tile, 131, 89, edged(carve(BAR, palette), palette.j!));
-  tile.draw(153, 68, nightCoat(outlined(sprite(MACAW, palette)), night, 'lamp'));
+  tile.draw(153, 68, nightCoat(outlined(sprite(MACAW, palette)), night, 'nearLamp'));
   standUp(
     tile,
     185,
     91,
-    nightCoat(edged(carve(SURFBOARDS, palette), palette.K!), night, 'lamp', -1),
+    nightCoat(edged(carve(SURFBOARDS, palette), palette.K!), night, 'nearLamp', -1),
   );
   stringLights(tile, night, 177, 57, 222, 50);
   if (!night) return;
@@ -129,7 +139,7 @@ const stage: Layer[] = [
     },
     water: [47, 68],
     passersBy: [
-      gulls(56, 20),
+      gull(63, 16),
       passerBy('biplane', 120, 16),
       passerBy('paraglider', 130, 24),
       passerBy('geese', 140, 18),
@@ -157,7 +167,7 @@ const stage: Layer[] = [
       resort(tile, palette);
       standUp(tile, 112, 90, carve(LANTERN_POST, palette));
       for (const [x, foot, picture] of visitors(tile.season, palette))
-        standUp(tile, x, foot, nightCoat(picture, night, 'lamp', x > 64 ? 1 : -1));
+        standUp(tile, x, foot, nightCoat(picture, night, 'nearLamp'));
       foredune(tile, 9);
       for (const [x, drawing] of [
         [34, STARFISH],
@@ -172,6 +182,7 @@ const stage: Layer[] = [
       castLight(tile, { x: 108, y: 84, radiusX: 56, radiusY: 26, strength: 0.55, air: 0.2 });
       patchOfLight(tile, { x: 108, ground: 97, reach: 24, housing: 'globe' });
     },
+    movers: [crab(20, 95)],
   },
 ];
 
@@ -200,22 +211,22 @@ const strip: Layer[] = [
       for (const tree of SMALL_PALMS) palm(tile, tree);
       const visitor = {
         spring: () => outlined(sprite(HATCHLING, palette)),
-        summer: () => outlined(carve(SANDCASTLE, palette, 0.45), palette.j),
-        autumn: () => carve(FISHING_BOAT, palette, 0.5),
+        summer: () => sprite(SMALL_CASTLE, palette),
+        autumn: () => sprite(SMALL_BOAT, palette),
         winter: () => outlined(sprite(SEAL_PUP, palette)),
       }[tile.season]();
-      for (const x of [44, 230]) standUp(tile, x, 38, nightCoat(visitor, night));
-      standUp(tile, 112, 38, sprite(SMALL_BAR, palette));
+      standUp(tile, 44, 38, nightCoat(visitor, night));
+      standUp(tile, 106, 38, sprite(SMALL_BAR, palette));
       for (const hut of [0, 1, 2])
         standUp(tile, 168 + hut * 11, 38, carve(HUT, { ...palette, ...HUT_PAINTS[hut % 2] }, 0.45));
       foredune(tile, 2);
       warmShadows(tile, sandOf(tile));
       if (night) {
-        spillOfLight(tile, { x: 115, width: 11, sill: 38, rows: [39, 44] });
-        wallGlow(tile, 120, 33, 11, 7);
-        wallGlow(tile, 180, 35, 16, 6);
+        spillOfLight(tile, { x: 109, width: 16, sill: 38, rows: [39, 44] });
+        wallGlow(tile, 117, 31, 14, 9);
+        castLight(tile, { x: 184, y: 34, radiusX: 26, radiusY: 10, strength: 0.8 });
       }
-      stringLights(tile, night, 127, 29, 145, 25);
+      stringLights(tile, night, 126, 27, 145, 24);
     },
   },
 ];

@@ -1,7 +1,7 @@
 import { glow, mix, type Ramp } from '../../../pixels/colour';
 import { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
-import { paintFrames, sprite } from '../../terrain/drawing';
+import { sprite } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';
 import type { Tile } from '../../Tile';
 import { carve, edged, lettered } from '../../terrain/carving';
@@ -133,30 +133,36 @@ export function smallLighthouseRock(tile: Tile, x: number, foot: number): void {
   tile.draw(x + 11, foot - 19, nightCoat(picture, tile.night));
 }
 
-const BEAM = [0xfffce8, 0xfff0b0, 0xe0d4b0, 0xa8a8b8, 0x7880b0, 0x505c9c, 0x303c74].map(glow);
+const BEAM = [0xfffcd8, 0xfff0b0, 0xdcd4b4, 0xb0b0bc, 0x8890b8, 0x6470a8, 0x4c5898].map(glow);
 
-/** A wedge of light from a lamp at `x`, `y`, which shortens as it swings toward the eye or away. */
+/** Light that leaves the middle of a picture for the left, and fades with distance and at its sides. */
+function wedge(length: number, reach: number, spread: number): Pixels {
+  const picture = new Pixels(length * 2 + 1, spread * 2 + 1);
+  for (let out = 2; out < reach; out++) {
+    const [share, half] = [out / reach, 1.5 + (out / reach) * (spread - 1)];
+    for (let tone = BEAM.length - 1; tone >= 0; tone--) {
+      const spare = tone + 1 - share * (BEAM.length - 0.6);
+      if (spare <= 0) break;
+      const width = Math.floor(half * Math.min(1, 0.25 + spare * 0.62));
+      picture.rect(length - out, spread - width, 1, width * 2 + 1, BEAM[tone]!);
+    }
+  }
+  return picture;
+}
+
+/** The beam of a lamp at `x`, `y`, which shortens as it swings toward the eye or away. */
 export function beam(x: number, y: number, length: number): Mover {
-  const spread = Math.round(length / 9);
+  const spread = Math.round(length / 8);
   return {
     x: x - length,
     y: y - spread,
     frameMs: 380,
-    opacity: 0.88,
-    frames: (night) =>
-      paintFrames(night ? 8 : 0, length * 2 + 1, spread * 2 + 1, (frame, step) => {
-        const swing = -Math.cos(((step + 0.5) * Math.PI) / 4) / 0.93;
-        const reach = Math.abs(swing) * length;
-        for (let row = -spread; row <= spread; row++) {
-          const start = Math.max(2, ((Math.abs(row) - 1.5) / (spread - 1)) * reach);
-          // The heart of the beam carries farthest.
-          const ray = 1 - (row / spread) ** 2 * 0.4;
-          for (let tone = BEAM.length - 1; tone >= 0; tone--) {
-            const end = Math.round(((reach * (tone + 1.6)) / (BEAM.length + 0.6)) * ray);
-            const left = swing < 0 ? length - end : length + Math.round(start);
-            frame.rect(left, spread + row, end - Math.round(start), 1, BEAM[tone]!);
-          }
-        }
-      }),
+    opacity: 0.8,
+    frames: (night) => {
+      if (!night) return [];
+      const [long, short] = [wedge(length, length, spread), wedge(length, length * 0.45, spread)];
+      const [longBack, shortBack] = [long.mirrored(), short.mirrored()];
+      return [long, short, shortBack, longBack, longBack, shortBack, short, long];
+    },
   };
 }

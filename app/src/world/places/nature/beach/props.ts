@@ -91,6 +91,8 @@ export const HUT = `
   j# 1,27 19,1 1,28 2,1 18,28 2,1
   O# 7,28 7,1`;
 
+export const PENNANT = 'krr... krrRRR kqr... k..... k..... k.....';
+
 export const BUCKET = `
   .....yy.
   .....y..
@@ -104,9 +106,6 @@ export const BUCKET = `
 /** Candles burn in its windows by night. */
 export const SANDCASTLE = `
   30,28
-  r# 14,4 2,3
-  R# 12,3 6,1 14,1 2,3
-  r# 12,5 2,1 16,5 2,1
   s# 10,9 9,12 9,6 11,4
   .# 11,6 2,1 16,6 2,1
   S# 10,10 9,1 10,10 2,10 9,6 1,4
@@ -196,16 +195,40 @@ export const SAILBOAT = `
   qqrrrrrrrrrrRRR
   .qqqqqqqqqqqq..`;
 
+export const SMALL_CASTLE = `
+  ......krr....
+  ......kr.....
+  ....S.k.a....
+  ....Sssaa....
+  ....SsIsa....
+  S.a.Ssssa.S.a
+  SsaSSsSsaSSsa
+  SsaSssIssSSsa
+  SsaSsIIIsSSsa
+  SSSSSIIISSSSS`;
+
+export const SMALL_BOAT = `
+  w...............w
+  BwjjOjjjjjOjjjwwb
+  BbwwwwwwwwwwwwbbB
+  .BbbbbbbbbbbbbbB.
+  .BByyyyyyyyyyybB.
+  ..qqqqqqqqqqqqq..`;
+
 export const SMALL_BAR = `
-  .......Ssa.......
-  .....SSssaaa.....
-  ...SSSssssaaaa...
-  .SSSSssSssasaaaa.
-  S.SSoSSoSSSsSss.a
-  ..jIIIIIIIIIIIO..
-  ..jivirioiTiriO..
-  ..jkkkkioikkkkO..
-  .aaaaaaaaaaaaaaa.
-  ..ttTtTTtTTtTTT..
-  ..ttTtTTtTTtTTT..
-  ..kkkkkkkkkkkkk..`;
+  ..........jj..........
+  ........SSsaaa........
+  ......SSSssaaaaa......
+  ....SSSosssSaasaaa....
+  ..SSSSSSsssssaaaaaaa..
+  .SSoSSSsSssSssasaasaa.
+  S.SSoSSoSSoSSSsSSsSs.a
+  ..jIIIIIIIIIIIIIIIIO..
+  ..jiviTiiirRiiiriyiO..
+  ..jkkkkkiirbiikkkkkO..
+  ..jiiiiiiiqbiiiiiiiO..
+  .aaaaaaaaaaaaaaaaaaaa.
+  ..SSsSssSssSssSssSss..
+  ..ttTTTTTTTTTTTTTTTT..
+  ..SSsSssSssSssSssSss..
+  ..kkkkkkkkkkkkkkkkkk..`;

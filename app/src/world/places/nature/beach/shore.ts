@@ -122,7 +122,7 @@ export function foredune(tile: Tile, height: number): void {
   fillBelow(tile, (x) => crest(x + 4) - 2, tile.height, sand.shade);
   fillBelow(tile, crest, tile.height, mix(sand.shade, sand.deep, 0.7));
   fillBelow(tile, (x) => crest(x - 6) + 3, tile.height, mix(sand.deep, 0x584c74, 0.25));
-  along(random, [5, 10], (x) => {
+  along(random, height > 4 ? [5, 10] : [12, 26], (x) => {
     const rise = tile.height - crest(x);
     if (rise < height * 0.5) return;
     const size = rise + between(random, 1, 5);

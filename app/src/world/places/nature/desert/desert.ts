@@ -4,14 +4,14 @@ import { haze, withShadow } from '../../terrain/daylight';
 import { sprite } from '../../terrain/drawing';
 import { castLight, firelight, spillOfLight } from '../../terrain/lampLight';
 import { bands } from '../../terrain/land';
-import { stringLights, wallGlow } from '../../terrain/lights';
+import { stringLights } from '../../terrain/lights';
 import { birds, campfire, smoke } from '../../terrain/movers';
-import { overhead, passerBy } from '../../terrain/passersBy';
+import { overhead } from '../../terrain/passersBy';
 import { tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { blades } from '../blades';
 import { bonfire, hearth } from '../bonfire';
-import { carve, edged, lettered, outlined, standUp } from '../../terrain/carving';
+import { carve, lettered, outlined, standUp } from '../../terrain/carving';
 import { warmShadows } from '../warmShadows';
 import { burro, coyote, roadrunner, tortoise, tumbleweed } from './animals';
 import { fiesta } from './balloons';
@@ -108,7 +108,7 @@ const stage: Layer[] = [
       for (const drift of DUNES) dune(tile, drift, 94);
       superbloom(tile, [77, 92]);
     },
-    passersBy: [passerBy('rider', 220, 90), roadrunner(228, 90), passerBy('hare', 216, 90)],
+    movers: [roadrunner(212, 90)],
   },
   {
     speed: 1,
@@ -145,7 +145,7 @@ const strip: Layer[] = [
       farMesas(tile, 29, 0.5);
       tile.rect(0, 29, tile.width, 7, DUST);
     },
-    movers: [birds(100, 10, 0x5a4058)],
+    movers: [birds(146, 8, 0x5a4058)],
   },
   {
     speed: 0.25,
@@ -163,10 +163,10 @@ const strip: Layer[] = [
     paint: (tile, night, random) => {
       const palette = desertPalette(night);
       desertFloor(tile, random, 36, [39, 43]);
-      for (const x of [22, 92, 134, 220]) scrub(tile, x, 38, 4);
-      standUp(tile, 62, 37, edged(sprite(SMALL_PUEBLO, palette), 0x80403c));
-      standUp(tile, 176, 37, sprite(SMALL_CAMPER, palette));
-      luminarias(tile, [56, 86], 38);
+      for (const x of [22, 134, 220]) scrub(tile, x, 38, 4);
+      standUp(tile, 60, 38, outlined(sprite(SMALL_PUEBLO, palette), 0x603040));
+      standUp(tile, 177, 38, outlined(sprite(SMALL_CAMPER, palette), 0x34304c));
+      luminarias(tile, [56, 92], 38);
       withShadow(tile, 37, () => {
         for (const x of [4, 104, 236]) saguaro(tile, x, 37, 18 + (x % 5));
       });
@@ -174,8 +174,8 @@ const strip: Layer[] = [
       warmShadows(tile, sandOf(tile));
       ledge(tile, 2);
       if (!night) return;
-      wallGlow(tile, 72, 33, 12, 8);
-      spillOfLight(tile, { x: 69, width: 5, sill: 37, rows: [38, 44] });
+      castLight(tile, { x: 74, y: 34, radiusX: 22, radiusY: 12, strength: 0.85 });
+      spillOfLight(tile, { x: 72, width: 5, sill: 37, rows: [38, 44] });
       firelight(tile, 168, 39, 14);
     },
     movers: [campfire(168, 38), tumbleweed(120, 40, 3)],

@@ -154,23 +154,29 @@ export const CAMPER = `
   n# 29,25 9,1 44,22 4,1 46,23 1,5`;
 
 export const SMALL_PUEBLO = `
-  ...sb....llll.......
-  ...sb..llbTTbll.....
-  .sslllllbbbbbbbllll.
-  sssbobuUuUuUuUubobbl
-  sssbbqqqqqqqqqqqbbbl
-  sdsEgEodJJJJdoEgEbbl
-  sdsEgEorJKKJsoEgEbbl
-  ssslllbqJKKJsolllbbl
-  sssbbbosJJJJsobbbbbl
-  dddBBBosJJJJsoBBBBBB`;
+  .....uu......llll..........
+  .....sb....llbTTbll........
+  ..ssllllllllbbTTbblllllll..
+  .sssbbbbbbbbbbbbbbbbbbbbbl.
+  ssssbobbUuUuUuUuUuUubbobbl.
+  ssssbbbquuuuuuuuuuuuqbbbbl.
+  ssssbbbbodddddddddobbbbbbl.
+  sdssEEEborsJJJJJssobEEEbbl.
+  sdssEgEborsJKJKJgsobEgEbbl.
+  ssssEgEboqsJKJKJssobEgEbbl.
+  sssslllbossJJJJJssoblllbbl.
+  ssssbbbbossJKJKJssobbbbbbl.
+  ddddBBBBossJJJJJssoBBBBBBB.`;
 
 export const SMALL_CAMPER = `
-  ...mmwwwwwwww...
-  .nmrwrwrmmmmmww.
-  nmmgGmgGmNNNmmww
-  nmmggmggmNgNmmmw
-  tTTTTTTTTtTtTTTT
-  tTTTkkkTTtTtTTTT
-  .tttkmkttttttttN
-  ....kkk........N`;
+  ....mmwwwwwwwwwww.....
+  ..nmmmmmmmmmmmmmwww...
+  .nmrwrwrwrwmmNNNNmww..
+  nmmrwrwrwrwmmNggNmmww.
+  nmmmgGgmgGmmmNggNmmmw.
+  nmmmgggmggmmmNmmNmmmw.
+  tTTTTTTTTTTTTNTTNTTTT.
+  tTTTTkkkkTTTTNTTNTTTT.
+  .tttkkmmkktttttttttttN
+  ....kkmmkk...........N
+  .....kkkk............N`;

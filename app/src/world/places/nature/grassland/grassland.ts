@@ -117,8 +117,8 @@ const stage: Layer[] = [
       rest(tile, 65, 96, calf().mirrored(), -1);
       if (tile.season === 'autumn') rest(tile, 111, 63, wildlife(EGRET));
       if (isWinter(tile)) {
-        rest(tile, 6, 97, wildlife(MEERKAT), 1);
-        rest(tile, 33, 96, wildlife(MEERKAT).mirrored(), 1);
+        rest(tile, 6, 97, wildlife(MEERKAT).mirrored(), 1);
+        rest(tile, 112, 63, wildlife(MEERKAT));
       }
       standUp(tile, 206, 97, outlined(carve(TENT, campPalette(night)), 0x4c2c30));
       for (const x of [134, 186]) blades(tile, x, 96, 9, grassOf(tile));
@@ -160,15 +160,15 @@ const strip: Layer[] = [
       trail(tile, random, [39, 43], earthOf(tile));
       plant(tile, ACACIA, 14, 37, 0.4);
       plant(tile, ACACIA, 214, 37, 0.32);
-      plant(tile, BAOBAB, 144, 37, 0.4);
+      plant(tile, BAOBAB, 146, 37, 0.4);
       standUp(tile, 166, 37, edged(sprite(SMALL_TENT, campPalette(night)), 0x5c3838));
-      rest(tile, 96, 38, calf());
+      rest(tile, 112, 38, calf());
       tussocks(tile, 3);
       if (!night) return;
-      wallGlow(tile, 168, 32, 18, 10);
-      spillOfLight(tile, { x: 173, width: 5, sill: 37, rows: [38, 44] });
+      wallGlow(tile, 178, 32, 18, 10);
+      spillOfLight(tile, { x: 178, width: 5, sill: 37, rows: [38, 44] });
     },
-    movers: [smallGiraffe(46, 37), fireflies(70, 26, 11)],
+    movers: [smallGiraffe(48, 37), fireflies(70, 26, 11)],
   },
 ];
 

@@ -18,7 +18,9 @@ const PLAINS: Record<Season, Ramp> = {
 
 /** Dry grass would turn to mud by night, so the moon is given a silver one to light. */
 export const grassOf = ({ season, night }: Tile): Ramp =>
-  night && season === 'autumn' ? tinted(PLAINS.autumn, 0xb8b8c8, 0.42) : PLAINS[season];
+  night && (season === 'autumn' || season === 'winter')
+    ? tinted(PLAINS[season], 0xa8dcdc, 0.42)
+    : PLAINS[season];
 
 const RED_EARTH: Ramp = { light: 0xeca470, base: 0xd4845c, shade: 0xb06450, deep: 0x7c4844 };
 
