@@ -12,7 +12,7 @@ const HEADS = {
   bobbed: '..hhhh.. .hhhHHh. hhhhhhhh hhhhsshh hhsesses hhsesses hhbssssh hhh....h',
   bun: '.hH..... .hhhhh.. .hhhHHh. hhhhhhhh hhsssssh hhsesses hSsesses .Sbssss.',
   capped: '..cccc.. .Cccccc. .yyyyyy. hhsssssh hhsesses hSsesses .Sbssss.',
-  graduate: '..KKKKK.. kkkkKKKKK y.kkkkk.. yhhssssh. yhsesses. hSsesses. .Sbssss..',
+  graduate: '...KKK.... kkKKKKKKKK y.kkkkkk.. yhkkkkkh.. yhhssssh. yhsesses. hSsesses. .Sbssss..',
 } as const;
 
 /** The head sits on columns 3 to 10, and the rows above `neck` are beside it. */
@@ -147,7 +147,7 @@ export function resident(tile: Tile, x: number, foot: number, who: Resident): vo
   const collar = 8;
   const figure = new Pixels(15, collar + body.length - neck).stamp(0, collar - neck, body, colours);
   if (isWinter(tile)) figure.stamp(4, collar, ['rrrrrr', '.r....', '.r....'], colours);
-  figure.stamp(3, kind === 'bun' ? 0 : 1, head, colours);
+  figure.stamp(3, kind === 'bun' || kind === 'graduate' ? 0 : 1, head, colours);
   groundShadow(tile, x - 5, foot, 9, 2);
   standOutlined(tile, x, foot, who.facesLeft ? figure.mirrored() : figure, byWindowLight);
 }

@@ -1,7 +1,6 @@
 import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Colour } from '../../../pixels/colour';
-import { starlit } from '../../../pixels/light';
 import { beam } from '../../nature/beach/lighthouse';
 import type { Mover, Place } from '../../place';
 import { flipbook, paintFrames, rowsOf, sprite, stand } from '../../terrain/drawing';
@@ -14,13 +13,13 @@ import { pine } from '../../terrain/trees';
 import { ICE, mirror } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { skyscrapers } from '../skyline';
-import { lampPost } from '../street';
+import { byWindowLight, lampPost } from '../street';
 import { fireworks } from './fireworks';
 import { FERRY, harbourColours, SMALL_FERRY, SMALL_YACHT, TUG, YACHT } from './harbour';
 import { farHeadland, lighthousePoint, nearHeadland } from './headlands';
 import { edgeBeam, mooring, paintQuay, planks } from './quay';
 import { suspensionBridge, type Bridge } from './span';
-import { animal, FLUKES, GULL, seaLions } from './wildlife';
+import { animal, FLUKES, PUP, seaLions } from './wildlife';
 
 const BRIDGE: Bridge = {
   vanishing: -40,
@@ -49,8 +48,8 @@ const BAY: Record<Season, Colour[]> = {
 };
 
 const SKYLINE = [
-  [206, 0.6, 'flat'],
-  [219, 1.3, 'spire'],
+  [208, 0.7, 'flat'],
+  [220, 1.05, 'spire'],
   [213, 0.9, 'mast'],
   [226, 0.8, 'slant'],
   [232, 0.5, 'flat'],
@@ -123,8 +122,10 @@ function floes(tile: Tile, count: number, rows: Span): void {
 
 function sail(tile: Tile, x: number, foot: number, drawing: string, jib: Colour): void {
   const yacht = sprite(drawing, { ...harbourColours(tile.night), x: jib });
-  tile.draw(x, foot - yacht.height + 1, under(starlit, tile.night, yacht));
+  tile.draw(x, foot - yacht.height + 1, under(byWindowLight, tile.night, yacht));
 }
+
+const SMALL_PYLON = '.SsW. SSssW SSgsW SSgsW SSgsW SSssW SsWWW SSssW SSssW SSssW SSssW SSssW';
 
 const SPLASH = rowsOf('..f...........f.. f..ff.......ff..f .fffff.....fffff. ...fffffffffff...');
 
@@ -138,10 +139,10 @@ const FLOE = `
 
 /** Its sweep begins out to sea, away from the houses. */
 function lighthouseBeam(): Mover {
-  const sweep = beam(198, 40, 46);
+  const sweep = beam(198, 39, 48);
   return {
     ...sweep,
-    opacity: 0.62,
+
     frames: (night, season) => sweep.frames(night, season).map((frame) => frame.mirrored()),
   };
 }
@@ -159,7 +160,7 @@ function paintStrait(tile: Tile, _night: boolean, random: Random): void {
     tile.stamp(108, 71, SPLASH, harbourColours(tile.night));
   } else if (isWinter(tile)) {
     stand(tile, 107, 76, FLOE, { W: SNOW.light, s: SNOW.shade, i: ICE[3]!, n: BAY.winter[4]! });
-    animal(tile, 117, 72, GULL);
+    animal(tile, 116, 73, PUP);
   } else sail(tile, 107, 76, YACHT, tile.season === 'summer' ? 0xffc83c : 0xc8443c);
 }
 
@@ -170,6 +171,7 @@ function paintSmallStrait(tile: Tile, _night: boolean, random: Random): void {
   suspensionBridge(tile, SMALL_BRIDGE);
   for (const x of [157, 162]) pine(tile, x, 18, 9);
   nearHeadland(tile, 139, 37, 0.5);
+  stand(tile, 146, 28, SMALL_PYLON, harbourColours(tile.night));
   for (const [x, foot, w] of [
     [156, 23, 0xf8a0b0],
     [163, 25, 0xffd878],
@@ -197,7 +199,7 @@ export const bridge: Place = {
   stage: [
     {
       speed: 0.125,
-      paint: (tile, _night, random) => paintFarShore(tile, random, 60, 16),
+      paint: (tile, _night, random) => paintFarShore(tile, random, 60, 12),
       movers: [fireworks(44, 2)],
       passersBy: overhead(14, ['airliner', 'helicopter', 'geese']).map((flier) => ({
         ...flier,

@@ -1,6 +1,6 @@
 // The land at each end of the bridge.
 import type { Season } from '@core/seasons';
-import { glow, ramp, type Colour, type Ramp } from '../../../pixels/colour';
+import { glow, mix, ramp, type Colour, type Ramp } from '../../../pixels/colour';
 import type { Palette } from '../../../pixels/Pixels';
 import { carve, lettered } from '../../terrain/carving';
 import { shade } from '../../terrain/daylight';
@@ -38,18 +38,18 @@ export function landColours(tile: Tile, haze = 0): Palette {
 
 const FAR_HEADLAND = `
   56,36
-  S 0,33 7,25 15,14 22,5 28,1 34,1 40,5 45,12 49,22 52,33
-  B+ 27,0 42,0 56,26 40,24 34,17 30,15 31,8
-  L+ 31,0 42,0 50,17 44,14 40,9 35,6
+  S 0,33 4,27 9,24 15,14 20,10 23,4 28,1 33,2 36,6 41,8 45,14 47,20 51,25 53,33
+  B+ 27,0 42,0 56,30 44,29 40,22 35,19 33,13 29,9
+  L+ 30,0 36,3 37,9 34,7
+  L+ 38,5 46,10 48,19 44,17 41,12
+  L+ 47,20 54,24 53,29 49,26
+  S+ 35,8 38,9 42,18 46,22 41,22 37,15
   B+ 14,13 20,9 21,15 25,21 17,20 12,22
-  D+ 0,33 8,24 10,27 17,25 24,27 30,33
-  S+ 36,15 41,17 46,23 38,24 33,20
-  b 24,35 27,29 33,27 37,24 43,25 47,22 50,27 52,31 55,35
-  s 4,35 8,31 15,30 21,31 27,29 31,28 30,35
-  l 47,22 50,27 52,31 54,34 49,33 47,28
-  l 37,24 41,26 42,32 38,30
-  s 42,25 45,25 46,34 42,34
-  s 33,27 36,26 36,34 32,34
+  D+ 0,33 8,26 11,28 17,25 24,27 30,24 36,29 44,33
+  b 24,35 27,32 35,31 43,31 47,29 52,30 55,35
+  s 4,35 8,32 15,31 21,32 27,31 31,31 30,35
+  l 48,29 52,30 54,34 50,33
+  s 41,31 45,31 46,34 40,34
   d# 3,34 52,1
   f# 8,35 12,1 27,35 9,1 42,35 14,1`;
 
@@ -128,10 +128,8 @@ function pylon(tile: Tile, x: number, top: number, foot: number): void {
     tile.rect(left, y, width, foot - y, base).rect(left, y, 3 + step, foot - y, dim);
     tile.rect(left + width - 1, y, 1, foot - y, light).rect(left + 3, y, width - 3, 1, light);
   });
-  for (const flute of [6, 9])
-    tile
-      .rect(x + flute, top + 6, 1, 11, tile.night ? LAMP : deep)
-      .rect(x + flute, top + 23, 1, 7, dim);
+  tile.rect(x + 6, top + 7, 3, 10, tile.night ? LAMP : deep).rect(x + 7, top + 6, 1, 11, deep);
+  for (const course of [24, 28]) tile.rect(x + 5, top + course, 7, 1, mix(base, dim, 0.5));
   tile.rect(x - 1, foot - 2, 15, 2, dim).rect(x + 5, foot - 2, 9, 1, light);
 }
 
@@ -152,7 +150,7 @@ export function lighthousePoint(tile: Tile): void {
   shade(tile, 188, 60, 12, 2);
   stand(tile, 193, 60, LIGHTHOUSE, harbourColours(tile.night));
   if (!tile.night) return;
-  halo(tile, 198, 39, 8);
+  halo(tile, 198, 40, 8);
   castLight(tile, { x: 145, y: 60, radiusX: 13, radiusY: 30, strength: 0.65 });
   castLight(tile, { x: 199, y: 52, radiusX: 12, radiusY: 18, strength: 0.6, glare: COLD });
   castLight(tile, { x: 168, y: 54, radiusX: 26, radiusY: 14, strength: 0.35 });

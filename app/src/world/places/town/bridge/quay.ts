@@ -1,4 +1,4 @@
-// The boardwalk, with its mooring piles and the fishermen's gear.
+// The boardwalk, with its mooring piles and what stands along its edge.
 import { between, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Ramp } from '../../../pixels/colour';
@@ -9,13 +9,12 @@ import { LAMP } from '../../terrain/lights';
 import { isWinter, litter, SNOW, snowbank, tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { standOutlined } from '../grounds';
-import { lampPost } from '../street';
+import { byWindowLight, lampPost } from '../street';
 import { harbourColours } from './harbour';
 import { animal, PELICAN } from './wildlife';
 
 const TIMBER: Ramp = { light: 0xf0c890, base: 0xd4a070, shade: 0xa07058, deep: 0x5c3c44 };
 const UNDER_THE_BOARDS = 0x182848;
-const ROPE = 0xf4e0b0;
 
 /** Planks that run along the quay, `courses` rows deep from far to near. */
 export function planks(tile: Tile, random: Random, top: number, courses: readonly number[]): void {
@@ -63,14 +62,8 @@ function piling(
   if (isWinter(tile)) tile.rect(x, top - 2, width, 2, SNOW.light);
 }
 
-/** Two piles lashed together, the taller on the left. */
 export function mooring(tile: Tile, x: number, foot: number, height: number): void {
-  const [width, lashing] = [height > 6 ? 5 : 2, foot - Math.round(height * 0.45)];
-  piling(tile, x, foot - height, foot, width, TIMBER);
-  piling(tile, x + width, foot - Math.round(height * 0.7), foot, width, TIMBER);
-  tile.rect(x, lashing, width * 2, 1, ROPE);
-  if (height > 6)
-    tile.rect(x, lashing + 1, width * 2, 1, TIMBER.base).rect(x, lashing + 2, width * 2, 1, ROPE);
+  piling(tile, x, foot - height, foot, height > 6 ? 5 : 2, TIMBER);
 }
 
 const LIFEBUOY =
@@ -79,13 +72,13 @@ const LIFEBUOY =
 const BARREL = `
   .OOoooolll.
   .kkkkkkiii.
-  OOoOooolloll
-  OOoOooolloll
-  OOoOooolloll
+  OOoOooololl
+  OOoOooololl
+  OOoOooololl
   .kkkkkkiii.
   .OOoooolll.`;
 
-/** What is kept in the quay's barrels: poppies, hydrangeas, a crab, then a lit fir. */
+/** What is kept in the quay's barrel: poppies, hydrangeas, a crab, then a lit fir. */
 const KEPT: Record<Season, string> = {
   spring: '..p...p.... .ppp.ppp.p. .pyp.pypppp p.t.t.t.pyp pptttttttt. .ttttttttt.',
   summer: '....vvv.... .vv.vWv.vv. vvWvvvvvvWv vvvvtttvvvv .ttttttttt.',
@@ -94,43 +87,35 @@ const KEPT: Record<Season, string> = {
     '.....h..... .....t..... ....WWW.... ...ttttb... ....ttt.... ...WWWWW... ..htttttt.. ...ttbtt... ..WWWWWWW.. .ttbtttthtt',
 };
 
-/** The day's catch, for which the pelican has plans. */
-const CATCH = `
-  ss..ss......
-  .ssss....WW.
-  ..Ss....WkWW
-  .SssW..SsWW.
-  .SssW..SsW..
-  SSssssWWWWW.
-  .RRRrrrrrr..
-  .RRRrrrrrr..
-  .RRRrrrrrr..
-  ..RRRrrrr...`;
-
 const SEAT = `
-  .WWWWWWWWWWWWWWWWWWWWWW.
-  .ssssssssssssssssssssss.
-  ..i..................i..
-  .WWWWWWWWWWWWWWWWWWWWWW.
-  .ssssssssssssssssssssss.
-  i.i..................i.i
-  WWWWWWWWWWWWWWWWWWWWWWWW
-  SSSSSSSSSSSSSSSSSSSSSSSS
-  .i....................i.
-  .i....................i.
-  ii....................ii`;
+  ...eeeeeeeeeeeeeeeeee...
+  ..eTTTTTTTTTTTTTTTTTTe..
+  ..et.et.et.et.et.et.et..
+  ..et.et.et.et.et.et.et..
+  eeTt.et.et.et.et.et.eTee
+  t.TTTTTTTTTTTTTTTTTTTT.t
+  eeeeeeeeeeeeeeeeeeeeeeee
+  tttttttttttttttttttttttt
+  tT....................tT
+  tT....................tT
+  tT....................tT`;
 
 function furnish(tile: Tile): void {
-  const colours = { ...harbourColours(tile.night), p: 0xff9848, v: 0xb888f0 };
+  const colours = {
+    ...harbourColours(tile.night),
+    p: 0xff9848,
+    v: 0xb888f0,
+    e: 0x78d0a8,
+    T: 0x246858,
+  };
   const gear = (x: number, drawing: string): void =>
-    standOutlined(tile, x, 96, sprite(drawing, colours));
-  mooring(tile, 214, 95, 14);
-  gear(219, LIFEBUOY);
-  gear(98, CATCH);
-  animal(tile, 114, 96, PELICAN);
-  gear(152, SEAT);
-  gear(175, `${KEPT[tile.season]} ${BARREL}`);
-  for (const x of [70, 194]) lampPost(tile, tile.night, x, 96, 32, 'harbour');
+    standOutlined(tile, x, 96, sprite(drawing, colours), byWindowLight);
+  mooring(tile, 228, 95, 11);
+  gear(230, LIFEBUOY);
+  animal(tile, 113, 96, PELICAN, byWindowLight);
+  gear(160, SEAT);
+  gear(96, `${KEPT[tile.season]} ${BARREL}`);
+  for (const x of [70, 183]) lampPost(tile, tile.night, x, 96, 32, 'harbour');
 }
 
 /** The beam along the water's edge, `depth` rows thick. */
@@ -145,7 +130,7 @@ export function edgeBeam(tile: Tile, top: number, depth: number): void {
 
 /** For night only: lamps let into the beam, which graze the planks. */
 function footlights(tile: Tile): void {
-  for (const x of [20, 126, 238]) {
+  for (const x of [20, 106, 230]) {
     tile.rect(x - 1, 94, 3, 1, LAMP);
     castLight(tile, { x, y: 95, radiusX: 24, radiusY: 13, strength: 0.6 });
   }

@@ -203,7 +203,7 @@ function paintAnchorage(tile: Tile, bridge: Bridge): void {
     .rect(left, top, size, size + 3, CONCRETE.base)
     .rect(left, top, size >> 1, size + 3, CONCRETE.shade);
   tile.rect(left, top, size, 1, CONCRETE.light).rect(left, top + size + 2, size, 1, CONCRETE.deep);
-  if (tile.night) tile.rect(left + size - 2, top + 2, 1, size >> 1, LAMP);
+  tile.rect(left + size - 3, top + 2, 2, size >> 1, tile.night ? LAMP : CONCRETE.deep);
 }
 
 export function suspensionBridge(tile: Tile, bridge: Bridge): void {

@@ -2,21 +2,22 @@
 import type { Palette } from '../../../pixels/Pixels';
 import { carve } from '../../terrain/carving';
 import { sprite } from '../../terrain/drawing';
+import type { Light } from '../../terrain/lights';
 import type { Tile } from '../../Tile';
 import { standOutlined } from '../grounds';
 import { landColours } from './headlands';
 
 const COATS: Palette = {
   k: 0x241830,
-  O: 0x6c4440,
-  o: 0xa06c4c,
-  l: 0xd8a470,
+  O: 0x785048,
+  o: 0xac8460,
+  l: 0xe0bc88,
   c: 0xf8dcb0,
   W: 0xfffcf2,
   s: 0xb8c4e0,
   S: 0x8490b8,
-  n: 0x304c80,
-  N: 0x5880b8,
+  n: 0x446498,
+  N: 0x88b0dc,
   y: 0xffc83c,
   p: 0xff9848,
   P: 0xd06830,
@@ -40,7 +41,7 @@ const SEA_LION = `
   O...OOOOOOOOOOOooo.ooo
   ..............Ooooo...`;
 
-const PUP = `
+export const PUP = `
   ..sWWW.......
   .sWWWWW......
   .WkWWkWs.....
@@ -69,16 +70,6 @@ export const FLUKES = `
   .......nnnNN.......
   .......nnnnN.......`;
 
-export const GULL = `
-  ........WWW...
-  .......WWkWyyy
-  .......WWWW.y.
-  ...SSssWWW....
-  kkSSSsssWWW...
-  .WWSSSSsWWW...
-  ...sWWWWWs....
-  .....y.y......`;
-
 export const PELICAN = `
   ..........yyW......
   .........WWWWW.....
@@ -96,8 +87,14 @@ export const PELICAN = `
   ...........p.p.....
   ..........pp.pp....`;
 
-export function animal(tile: Tile, x: number, foot: number, drawing: string): void {
-  standOutlined(tile, x, foot, sprite(drawing, COATS));
+export function animal(
+  tile: Tile,
+  x: number,
+  foot: number,
+  drawing: string,
+  byNight?: Light,
+): void {
+  standOutlined(tile, x, foot, sprite(drawing, COATS), byNight);
 }
 
 /** A mother and her pup, hauled out on a rock. */

@@ -13,7 +13,7 @@ import { flag } from '../flag';
 import { flagstones } from '../grounds';
 import { IRON, lampPost } from '../street';
 import { fountainSpray } from './fountain';
-import { smallHall, smallLibrary } from './miniatures';
+import { smallFountain, smallHall, smallLibrary } from './miniatures';
 import { paintQuad } from './quad';
 import { BRICK, GILT, LIMESTONE, MAROON, PATH } from './stonework';
 
@@ -65,9 +65,10 @@ function paintWalk(tile: Tile, night: boolean, random: Random): void {
 
 function paintSmallQuad(tile: Tile, random: Random): void {
   lawn(tile, random, [34, 39]);
-  [72, 85, 136, 152, 248].forEach((x, number) => leafyTree(tile, x, 35, 16 + (number % 2) * 3));
+  [72, 85, 138, 248].forEach((x, number) => leafyTree(tile, x, 35, 16 + (number % 2) * 3));
   for (const x of [36, 208]) smallHall(tile, random, x, 35);
   smallLibrary(tile, 110, 35);
+  smallFountain(tile, 155, 36);
 }
 
 export const campusGreen: Place = {

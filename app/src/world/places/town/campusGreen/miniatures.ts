@@ -1,9 +1,11 @@
 // The halls as the strip shows them.
 import type { Random } from '@core/random';
+import { glow } from '../../../pixels/colour';
 import type { Palette } from '../../../pixels/Pixels';
-import { rowsOf } from '../../terrain/drawing';
+import { rowsOf, stand } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP_CORE } from '../../terrain/lights';
+import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { paneColour } from '../lighting';
 import { roof, wall } from '../masonry';
@@ -74,6 +76,17 @@ const SMALL_WING = rowsOf(`
   .Bbsssllbb.
   .SSSSSSSSS.`);
 
+const SMALL_FOUNTAIN = `
+  .....www.....
+  ....w.w.w....
+  ....w.c.w....
+  ...CCccLLL...
+  ..w..CcL..w..
+  ..w...c...w..
+  .swwwCcLwwwl.
+  Sssssssllllll
+  .DSSSSSSSSSs.`;
+
 const miniature = (night: boolean): Palette => ({
   ...joinery(night),
 
@@ -98,5 +111,9 @@ export function smallHall(tile: Tile, random: Random, middle: number, foot: numb
 
 export function smallLibrary(tile: Tile, x: number, foot: number): void {
   tile.stamp(x - 10, foot - SMALL_LIBRARY.length, SMALL_LIBRARY, joinery(tile.night));
-  if (tile.night) castLight(tile, { x, y: foot - 5, radiusX: 18, strength: 0.6 });
+}
+
+export function smallFountain(tile: Tile, x: number, foot: number): void {
+  const w = isWinter(tile) ? SNOW.shade : glow(0xa8e8f8);
+  stand(tile, x - 6, foot, SMALL_FOUNTAIN, { ...joinery(false), w });
 }

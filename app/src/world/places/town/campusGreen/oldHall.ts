@@ -79,11 +79,9 @@ const ARMS = `
   ..ynnny..
   ...yyy...`;
 
-const DORMER = '...r... ..Rsr.. .Rsslr. RRsdlrr .Rsgl.. .Rsgl..';
-
 function paintRange(tile: Tile): void {
   const [x, width, slate] = [40, 78, roofing(tile, SLATE)];
-  for (const stack of [51, 102]) {
+  for (const stack of [57, 98]) {
     stand(tile, stack, 38, 'S.l.. SslSl .bBB. .bBB. .bBB. .bBB. bbBBB', {
       ...joinery(false),
       b: BRICK.shade,
@@ -102,12 +100,6 @@ function paintRange(tile: Tile): void {
     for (let column = row * 2; row % 3 === 1 && column < width; column += 7)
       tile.rect(x + column, EAVES - 10 + row, 3, 1, tones.light);
   }
-  for (const dormer of [58, 95])
-    stand(tile, dormer, EAVES - 3, DORMER, {
-      ...joinery(tile.night),
-      r: slate.light,
-      R: SLATE.deep,
-    });
   brickwork(tile, x, EAVES, width, HALL_FOOT - 1);
   tile.rect(x, EAVES, width, 1, LIMESTONE.base);
   for (const bay of [55, 62, 92, 99]) {
@@ -191,6 +183,5 @@ export function oldHall(tile: Tile): void {
   paintRange(tile);
   for (const x of [33, 106]) paintWing(tile, x);
   paintTower(tile);
-  creeper(tile, 53, 1);
-  creeper(tile, 105, -1);
+  creeper(tile, 106);
 }

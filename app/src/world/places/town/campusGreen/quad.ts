@@ -50,15 +50,14 @@ function paintLawn(tile: Tile): void {
   groundShadow(tile, LIBRARY - 24, HALL_FOOT + 1, 46, 6);
   shade(tile, 126, HALL_FOOT - 1, 66, 2);
   if (!tile.night) return;
-  for (const x of [37, 110])
-    spillOfLight(tile, {
-      x,
-      width: 12,
-      sill: HALL_FOOT,
-      rows: [HALL_FOOT + 2, 86],
-      barred: true,
-      glare: FIRELIGHT,
-    });
+  spillOfLight(tile, {
+    x: 37,
+    width: 12,
+    sill: HALL_FOOT,
+    rows: [HALL_FOOT + 2, 83],
+    barred: true,
+    glare: FIRELIGHT,
+  });
 }
 
 const BLOOMS: Record<Season, readonly [Colour, Colour]> = {

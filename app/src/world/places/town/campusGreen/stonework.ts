@@ -2,7 +2,7 @@
 import type { Season } from '@core/seasons';
 import { glow, mix, type Ramp } from '../../../pixels/colour';
 import type { Palette } from '../../../pixels/Pixels';
-import { rowsOf, sprite } from '../../terrain/drawing';
+import { rowsOf, stand } from '../../terrain/drawing';
 import { LAMP_CORE } from '../../terrain/lights';
 import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
@@ -105,37 +105,32 @@ const CREEPER: Record<Season, Palette> = {
 };
 
 const VINE = `
-  ..bl.bll.......
-  .sbbsbbbl.bl...
-  ssbbbbsbbsbbl..
-  .sbllbbs.ssb.bl
-  ssbbbbs...s..sb
-  .ssbs.s......s.
-  ..sbl..........
-  .sbbbl.........
-  ..sbb..........
-  ..ss...........
-  ...sl..........
-  ..sbbl.........
-  .ssbbbl........
-  ..sbsb.........
-  .bls...........
-  sbbbl..........
-  ssbb...........
-  .ssbl..........
-  ..sbbl.........
-  .bsbbbl........
-  sbbsbb.........
-  ssbbsbl........
-  .ssbbbbl.......
-  sssssbbb.......`;
+  .......llb.lb..
+  ...lb.lbbbsbbs.
+  ..lbbsbbsbbbbss
+  lb.bss.sbbllbs.
+  bs..s...sbbbbss
+  .s......s.sbss.
+  ..........lbs..
+  .........lbbbs.
+  ..........bbs..
+  ...........ss..
+  ..........ls...
+  .........lbbs..
+  ........lbbbss.
+  .........bsbs..
+  ...........slb.
+  ..........lbbbs
+  ...........bbss
+  ..........lbss.
+  .........lbbs..
+  ........lbbbsb.
+  .........bbsbbs
+  ........lbsbbss
+  .......lbbbbss.
+  .......bbbsssss`;
 
-/** Wisteria in spring, then ivy: it climbs a corner, and spreads to one `side` along the eaves. */
-export function creeper(tile: Tile, x: number, side: 1 | -1): void {
-  const vine = sprite(VINE, CREEPER[tile.season]);
-  tile.draw(
-    side > 0 ? x - 3 : x - vine.width + 4,
-    HALL_FOOT - 27,
-    side > 0 ? vine : vine.mirrored(),
-  );
+/** Wisteria in spring, then ivy: it climbs a corner, and spreads along the eaves. */
+export function creeper(tile: Tile, x: number): void {
+  stand(tile, x - 11, HALL_FOOT - 4, VINE, CREEPER[tile.season]);
 }

@@ -122,7 +122,7 @@ export function avenue(tile: Tile): void {
   for (const flank of SHADY_SIDE) paintFlank(tile, 1, flank);
   for (const side of [-1, 1]) {
     if (isWinter(tile)) festiveFir(tile, x + side * 12, y + 9, 19);
-    else for (const out of [6, 11]) streetTree(tile, x + side * out, y + out - 2, out >> 1);
+    else streetTree(tile, x + side * 10, y + 8, 4);
   }
   if (tile.night) castLight(tile, { x, y: y - 2, radiusX: 24, radiusY: 20, strength: 0.6 });
   festoon(tile, 38, 19);

@@ -53,16 +53,16 @@ const BOOKS = `
   gbbbgggwwnwwgggrrrggbbbbg
   nnnnnnnnnnnnnnnnnnnnnnnnn`;
 
-const DINERS = `
-  GGGGGGLGGGGGGGkGGGGGGLGGGGG
-  GGGGGLLLGGGGGGkGGGGGLLLGGGG
-  gkkgggggggnngGkgggggggggkkg
-  gksgggggggsnggkggpggggggskg
-  gksgggggggsnggkgpppgyyggssg
-  gbbbgwggwrrrggkgwwwgyygtttg
-  gbbwwwwwwwrrggknnnnnnnntttg
-  gbbbggkggrrrggknnnnnnnnnnng
-  gkkkggkggkkkggknnnnnnnnnnng`;
+const CAKES = `
+  GGGGGGLGGGGGGkGGGGGGLGGGGGG
+  GGGGGLLLGGGGGkGGGGGLLLGGGGG
+  gggggggggggggkggggggggggggg
+  ggggwwgggggggkggggggrgggggg
+  gwgwwwwgwggggkggggpppppgggg
+  ggwwwwwwwgbbgkggggwwwwwgggg
+  gggwwwwgggbbgkgggpppppppggg
+  nnnnnnnnnnnnnkgggyyyyyyyggg
+  ggggggnggggggkggwwwwwwwwwgg`;
 
 const LOAVES = `
   GGGGGLGGGGGGGGGGGGGGLGGGGG
@@ -165,7 +165,7 @@ export function cafe(tile: Tile): void {
       hasBox: true,
       shutters: TEAL,
     });
-  shop(tile, x, width, RED, DINERS);
+  shop(tile, x, width, RED, CAKES);
   awning(tile, tile.night, x + 1, 57, width - 1, 6, TEAL.base);
   shade(tile, x, 63, width, 1);
   if (!tile.night) return;

@@ -30,10 +30,10 @@ const TOWERS: Tower[] = [
 const SMALL_TOWERS: Tower[] = [
   { x: 14, top: 12, width: 7, wall: 0x8f9cd0, crown: 'flat' },
   { x: 36, top: 10, width: 9, wall: 0xc8c0dc, crown: 'spire' },
-  { x: 80, top: 11, width: 8, wall: 0x4a90c0, crown: 'slant' },
+  { x: 80, top: 11, width: 8, wall: 0x4a90c0, crown: 'mast' },
   { x: 114, top: 12, width: 7, wall: 0xc0a8c8, crown: 'mast' },
   { x: 130, top: 15, width: 9, wall: 0xc8c0dc, crown: 'dome' },
-  { x: 166, top: 13, width: 8, wall: 0x4a90c0, crown: 'slant' },
+  { x: 166, top: 13, width: 8, wall: 0x4a90c0, crown: 'flat' },
   { x: 232, top: 11, width: 9, wall: 0x8f9cd0, crown: 'spire' },
 ];
 

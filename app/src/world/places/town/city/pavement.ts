@@ -24,15 +24,6 @@ const PUDDLE = rowsOf(`
   .......llllllllBBBBBBlll...
   ...............llllll......`);
 
-const HOPSCOTCH = rowsOf(`
-  ....................wwwwwwwww...........
-  ...................wbbbbbbbw............
-  ...wwwwwwwwwwwwwwwwwbbbbbbwwwwwwwwwww...
-  ..wpppppppwyyyyyyywwwwwwwwwpppppppw.....
-  .wpppppppwyyyyyyywbbbbbbbwpppppppw......
-  wwwwwwwwwwwwwwwwwbbbbbbbwwwwwwwww.......
-  ...............wwwwwwwww................`);
-
 const LEAF_DRIFT = rowsOf(`
   .........yy.....rr...........
   ...oo...yyyo..oorrr....yy....
@@ -45,26 +36,22 @@ const FOOTPRINTS = rowsOf(`
   ............................
   .....sss.......sss.......sss`);
 
-/** Puddles, a chalked game, blown leaves, then tracks in the snow. */
-const UNDERFOOT: Record<Season, readonly [drawing: string[], columns: number[]]> = {
+/** Puddles, blown leaves, then tracks in the snow. */
+const UNDERFOOT: Partial<Record<Season, readonly [drawing: string[], columns: number[]]>> = {
   spring: [PUDDLE, [14, 88, 186]],
-  summer: [HOPSCOTCH, [80]],
   autumn: [LEAF_DRIFT, [12, 84, 148, 206]],
   winter: [FOOTPRINTS, [14, 84, 114, 190]],
 };
 
 function markGround(tile: Tile): void {
-  const [drawing, columns] = UNDERFOOT[tile.season];
+  const [drawing, columns] = UNDERFOOT[tile.season] ?? [[], []];
   const colours = {
     d: mix(SLABS.deep, SLABS.shade, 0.5),
     l: SLABS.light,
-    b: 0x90b8e8,
-    w: 0xf8f8ff,
-    p: 0xf8a0c0,
     ...(tile.night
-      ? { B: glow(0x282c68), W: NEON_BLUE, P: NEON_PINK }
+      ? { B: glow(0x6858b0), W: NEON_BLUE, P: NEON_PINK }
       : { B: 0x90b8e8, W: 0xe8f4ff, P: 0xb8d8f8 }),
-    y: GINKGO.light,
+    y: GINKGO.base,
     o: MAPLE.base,
     r: MAPLE.shade,
     s: SNOW.deep,
