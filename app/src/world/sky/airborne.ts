@@ -71,10 +71,7 @@ function streamer(
 }
 
 export const AIRBORNE = {
-  contrails: (canvas) => {
-    trail(canvas, 120, (age) => [112 - age * 120, 8 + age * 30]);
-    trail(canvas, 70, (age) => [70 + age * 70, 6 + age * 17.5]);
-  },
+  contrail: (canvas) => trail(canvas, 110, (age) => [100 - age * 110, 6 + age * 27.5]),
 
   /** The smoke of a plane that looped the loop. */
   skywriting: (canvas) =>

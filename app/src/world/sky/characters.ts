@@ -53,10 +53,10 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   },
   city: {
     blush: 0xc0a8e0,
-    clouds: ['band', 'streak'],
+    clouds: ['flat'],
     far: [['heap', 14, 66, 120, 70], ['heap', 128, 66, 96, 48], ['streak', 216, 38, 70, 8]],
     stars: 0.25,
-    byDay: 'contrails',
+    byDay: 'contrail',
     byNight: [['searchlights'], ['searchlights', 'cross'], ['searchlights'], ['searchlights', 'orion']],
   },
   bridge: {
@@ -108,7 +108,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['band', 'band'],
     far: [['heap', 24, 70, 120, 62], ['heap', 126, 70, 100, 44], ['band', 214, 30, 70, 15]],
     stars: 0.3,
-    byDay: 'contrails',
+    byDay: 'contrail',
     byNight: [['plough'], ['searchlights'], ['cassiopeia'], ['orion']],
   },
   sportsField: {
@@ -122,12 +122,12 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   },
   campusGreen: {
     blush: 0xd0b8e8,
-    clouds: ['dapple', 'band'],
-    far: [['heap', 14, 66, 110, 58], ['dapple', 132, 22, 64, 17], ['bank', 160, 66, 130, 30]],
+    clouds: ['band', 'flat'],
+    far: [['heap', 14, 66, 110, 50], ['bank', 150, 62, 150, 40]],
     stars: 0.6,
     crowded: true,
-    byDay: 'mackerel',
-    byNight: [['plough'], ['scorpion'], ['mackerel'], ['orion']],
+    byDay: 'glory',
+    byNight: [['plough'], ['scorpion'], ['billows'], ['orion']],
   },
   neighborhood: {
     blush: 0xe8b8d0,

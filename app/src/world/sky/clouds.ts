@@ -2,7 +2,7 @@ import { between, type Random } from '@core/random';
 import { CLEAR } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { billow, cumulus, stratus, type CloudTones } from './cloudForms';
-import { dapple, lens, sliver, streak } from './flatClouds';
+import { lens, sliver, streak } from './flatClouds';
 
 type CloudPainter = (width: number, height: number, tones: CloudTones, random: Random) => Pixels;
 
@@ -96,7 +96,6 @@ export const CLOUDS = {
   anvil,
   lens,
   streak,
-  dapple,
 } satisfies Record<string, CloudPainter>;
 
 export type CloudKind = keyof typeof CLOUDS;

@@ -17,7 +17,7 @@ const HEADROOM = 16;
 const RAINBOW = { x: 62, foot: 66, radius: 66 };
 /** How much of the sky's colour each tone takes, so that a white landmark shows against its foot. */
 const HAZE = [0, 0.06, 0.14, 0.28, 0.5];
-const NIGHT_HAZE = [0.58, 0.76, 0.85, 0.91, 0.95];
+const NIGHT_HAZE = [0.72, 0.84, 0.9, 0.94, 0.97];
 
 /** `land` is the farthest tile of a stage, already in the light of the hour. */
 export function withCloudscape(land: Pixels, place: PlaceId, season: Season, light: Light): Pixels {

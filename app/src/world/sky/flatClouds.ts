@@ -63,28 +63,3 @@ export function streak(width: number, height: number, tones: CloudTones, random:
   sliver(cloud, [at(random() * 0.06), height * 0.6 - 0.5], width * 0.38, rise, tones);
   return cloud;
 }
-
-/** One scale of a mackerel sky. */
-export function fleck(sky: Pixels, x: number, y: number, size: number, tones: CloudTones): void {
-  const rise = Math.min(3, size * 0.45);
-  spindle(sky, [x, y], size, [rise, size > 3 ? 1 : 0], tones[size > 2.5 ? 2 : 3]!);
-  if (size > 2.5)
-    spindle(
-      sky,
-      [x + 1, y - 1],
-      size * 0.72,
-      [rise - 1, size > 5 ? 1 : 0],
-      tones[size > 4 ? 0 : 1]!,
-    );
-}
-
-/** A patch of flecks, which are largest at its middle. */
-export function dapple(width: number, height: number, tones: CloudTones, random: Random): Pixels {
-  const cloud = new Pixels(width, height);
-  for (let y = 2, row = 0; y < height - 1; y += 3 + (height > 9 ? 1 : 0), row++)
-    for (let x = 5 + (row % 2) * 5; x < width - 4; x += between(random, 9, 11)) {
-      const out = Math.hypot((x / width) * 2 - 1, ((y / height) * 2 - 1) * 0.8);
-      if (out < 1) fleck(cloud, x, y + between(random, 0, 1), 5.4 - out * 3.4, tones);
-    }
-  return cloud;
-}

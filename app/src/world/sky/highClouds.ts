@@ -2,7 +2,7 @@
 import { between } from '@core/random';
 import { fill } from '../places/terrain/shapes';
 import { CLOUDS, type CloudKind } from './clouds';
-import { fleck, sliver, spindle } from './flatClouds';
+import { sliver, spindle } from './flatClouds';
 import { clears, type SightCanvas, type SightPainter } from './sightCanvas';
 
 /** Wedges from the sun or moon, each a turn from straight down and a width, fading along `reach`. */
@@ -69,20 +69,10 @@ export const HIGH_CLOUDS = {
     });
   },
 
-  /** Flecks in a shoal that slants across the sky, smaller as they lie farther off. */
-  mackerel: ({ pixels, tones, glimmer, random, disc, ceiling }) => {
-    const soft = [tones[1]!, glimmer(0.6), glimmer(0.42), glimmer(0.24)];
-    for (let y = 6, row = 0; y < 100; row++) {
-      const full = 11 - y / 11;
-      for (let x = (row % 2) * full; x < pixels.width + 6; x += full * 1.8 + random() * 4) {
-        const out = Math.abs(y - 58 + x * 0.36 + Math.sin(x / 17) * 5) / 27;
-        const size = full * (1 - out * out) * (0.65 + random() * 0.45);
-        const top = y - x * 0.06 + random() * 3;
-        if (size > 2 && top > ceiling + 4 && clears(disc, x, top, size, 2))
-          fleck(pixels, x, top, size, soft);
-      }
-      y += full * 0.6 + 0.8;
-    }
+  /** Shafts of light stand up from behind a long bank, as in an old painting. */
+  glory: (canvas) => {
+    rays(canvas, [[1.9, 0.07, 110], [2.25, 0.08, 80], [2.7, 0.08, 56], [3.3, 0.09, 50], [3.9, 0.08, 56]]);
+    hang(canvas, 'bank', [[124, 74, 62, 17], [22, 62, 104, 32]]);
   },
 
   /** Flat-bottomed clouds in ranks, which shrink toward the horizon of a plain. */

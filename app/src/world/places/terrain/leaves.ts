@@ -69,7 +69,6 @@ function paintClump(tile: Tile, random: Random, clump: Clump, tones: readonly Co
   const sprays = SPRAYS[isLarge ? 'large' : 'small'];
   const [stepX, stepY] = isLarge ? [4.2, 2.8] : [3, 2];
   const [reachX, reachY] = [Math.max(1, radiusX - stepX / 2), Math.max(1, radiusY - stepY / 2)];
-  shadeBehind(tile, clump, tones);
   tile.oval(x, Math.round(y), Math.round(reachX), Math.round(reachY), tones[sun > 0 ? 2 : 1]!);
   const rows = Math.max(2, Math.round((reachY * 2) / stepY) + 1);
   for (let row = rows - 1; row >= 0; row--) {
@@ -111,7 +110,7 @@ export function foliage(
   const { deep, shade, base, light } = isMoonlit ? moonlitLeaves(leaves) : leaves;
   const tones = [deep, shade, base, light];
   if (!tile.night && !leaves.haze) tones.push(mix(light, 0xfffcd0, 0.42));
-  if (radiusY < 6 && radiusX < 9)
+  if (radiusY < (leaves.haze ? 9 : 6) && radiusX < (leaves.haze ? 12 : 9))
     return paintClump(tile, random, { x, y, radiusX, radiusY, sun: 0.25 }, tones);
 
   const size = Math.min(10, Math.max(3.6, radiusY * 0.5));
@@ -133,5 +132,8 @@ export function foliage(
   for (let at = 0; at < inner; at++)
     clumps.push(clumpAt(inner > 1 ? at / (inner - 1) - 0.45 : 0.15, at % 2 ? 0.1 : -0.16, 1));
   tile.oval(x, y + 1, Math.round(radiusX * 0.66), Math.round(radiusY * 0.56), deep);
-  for (const clump of clumps.sort((a, b) => a.y - b.y)) paintClump(tile, random, clump, tones);
+  for (const clump of clumps.sort((a, b) => a.y - b.y)) {
+    if (!leaves.haze) shadeBehind(tile, clump, tones);
+    paintClump(tile, random, clump, tones);
+  }
 }

@@ -23,14 +23,14 @@ const withinWedge = (across: number, near: number, count: number, turn: number):
 export const POOLS = {
   /** A blade of light from each pane fans out from the post, parted by the shadows of the frame. */
   lantern: {
-    wide: 1.45,
+    wide: 1.5,
     deep: 1,
     figure: (across, near) => {
       const ahead = (near + 1) / 2;
-      const spread = Math.abs(across) / (0.2 + ahead * 1.25);
-      if (spread > 1) return 0;
-      const light = 1.08 - Math.max(ahead * 0.72, Math.abs(across) * 0.8 + ahead * 0.3);
-      return spread > 0.3 && spread < 0.44 ? light * 0.36 : light;
+      const spread = Math.abs(across) / (0.3 + ahead * 1.3);
+      const light = 1.12 - Math.hypot(across * 1.02, ahead * 0.86);
+      const isBarred = spread > 1 || (ahead > 0.1 && spread > 0.27 && spread < 0.4);
+      return isBarred ? light * 0.45 : light;
     },
   },
   /** Thin rays between the bars. */
