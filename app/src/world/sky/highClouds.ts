@@ -71,8 +71,17 @@ export const HIGH_CLOUDS = {
 
   /** Shafts of light stand up from behind a long bank, as in an old painting. */
   glory: (canvas) => {
-    rays(canvas, [[1.9, 0.07, 110], [2.25, 0.08, 80], [2.7, 0.08, 56], [3.3, 0.09, 50], [3.9, 0.08, 56]]);
-    hang(canvas, 'bank', [[124, 74, 62, 17], [22, 62, 104, 32]]);
+    rays(canvas, [
+      [1.9, 0.07, 110],
+      [2.25, 0.08, 80],
+      [2.7, 0.08, 56],
+      [3.3, 0.09, 50],
+      [3.9, 0.08, 56],
+    ]);
+    hang(canvas, 'bank', [
+      [124, 74, 62, 17],
+      [22, 62, 104, 32],
+    ]);
   },
 
   /** Flat-bottomed clouds in ranks, which shrink toward the horizon of a plain. */

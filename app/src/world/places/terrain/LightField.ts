@@ -17,16 +17,20 @@ export class LightField {
     private readonly height: number,
   ) {}
 
-  /** Lights row `y` from `left` to `right`, as strongly as `strengthAt` says for each column. */
-  addSpan(
-    left: number,
-    right: number,
+  /**
+   * Light that is at its `peak` at `middle`, and gone `half` to each side. A `profile` replaces that
+   * fading: it gives the share of the peak at each distance to the right of the middle.
+   */
+  addRow(
+    middle: number,
     y: number,
+    half: number,
+    peak: number,
     glare: Glare,
-    strengthAt: (x: number) => number,
+    profile?: (out: number) => number,
   ): void {
     const { width, height, reached, glares } = this;
-    if (y < 0 || y >= height) return;
+    if (y < 0 || y >= height || half <= 0 || peak < FAINTEST) return;
     if (this.strengths.length === 0) {
       this.strengths = new Float32Array(width * height);
       this.glareIndexes = new Uint8Array(width * height);
@@ -35,9 +39,12 @@ export class LightField {
     const { strengths, glareIndexes } = this;
     const index = glares.indexOf(glare);
     const start = Math.floor(y) * width;
-    for (let x = Math.ceil(left); x <= right; x++) {
-      const strength = strengthAt(x);
-      if (strength < FAINTEST) continue;
+    const curve = 1 / (half * half);
+    const reach = profile ? half : half * 0.86;
+    for (let x = Math.ceil(middle - reach), last = middle + reach; x <= last; x++) {
+      const fullness = 1 - (x - middle) * (x - middle) * curve;
+      const strength = peak * (profile ? profile(x - middle) : fullness * fullness);
+      if (strength <= 0) continue;
       const offset = start + (x < 0 ? x + width : x % width);
       const before = strengths[offset]!;
       if (before === 0) reached.push(offset);
@@ -45,16 +52,6 @@ export class LightField {
       // Each light adds less where it is bright already, so that many together do not burn out.
       strengths[offset] = before + strength / (1 + before * 2.5);
     }
-  }
-
-  /** Light that is at its `peak` at `middle`, and gone `half` to each side. */
-  addRow(middle: number, y: number, half: number, peak: number, glare: Glare): void {
-    if (half <= 0 || peak < FAINTEST) return;
-    const curve = 1 / (half * half);
-    this.addSpan(middle - half * 0.86, middle + half * 0.86, y, glare, (x) => {
-      const fullness = 1 - (x - middle) * (x - middle) * curve;
-      return peak * fullness * fullness;
-    });
   }
 
   /** A wide, flat one lies on the ground, where its edge breaks into streaks. */
@@ -70,7 +67,8 @@ export class LightField {
     for (let row = Math.ceil(y - radiusY); row < y + radiusY; row++) {
       const fullness = 1 - ((row - y) / radiusY) ** 2;
       const half = radiusX * Math.sqrt(fullness);
-      const [left, right] = isFlat ? [streakOf(row, -1), streakOf(row, 1)] : [1, 1];
+      const left = isFlat ? streakOf(row, -1) : 1;
+      const right = isFlat ? streakOf(row, 1) : 1;
       const middle = x + (half * (right - left)) / 2;
       this.addRow(middle, row, (half * (left + right)) / 2, peak * fullness * fullness, glare);
     }

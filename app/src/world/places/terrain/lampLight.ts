@@ -52,8 +52,8 @@ export function patchOfLight(
   const [middle, half] = [x + lean, reach * wide];
   const depth = Math.min(10, reach / (isStrip(tile) ? 3.2 : 2.3)) * deep;
   for (let row = -Math.floor(depth); row <= depth; row++)
-    tile.light.addSpan(middle - half, middle + half, ground + row, glare, (column) =>
-      figure((column - middle) / half, row / depth, row),
+    tile.light.addRow(middle, ground + row, half, 1, glare, (out) =>
+      figure(out / half, row / depth, row),
     );
   tile.air.addOval(middle, ground - depth * 0.7, reach * 0.9, depth * 1.3 + 2, 0.27, glare);
 }
@@ -105,10 +105,9 @@ export function spillOfLight(tile: Tile, opening: Opening): void {
     const strength = 0.96 - (out / depth) * 0.8;
     const pane = (half * 2) / panes;
     if (out !== transom)
-      tile.light.addSpan(middle - half, middle + half, top + out, glare, (column) => {
-        const along = column - middle + half;
-        const isBar = along > pane / 2 && along < half * 2 - pane / 2 && (along + 1) % pane < 2;
-        return isBar ? 0 : strength;
+      tile.light.addRow(middle, top + out, half, strength, glare, (right) => {
+        const isBar = Math.abs(right) < half - pane / 2 && (right + half + 1) % pane < 2;
+        return isBar ? 0 : 1;
       });
     tile.light.addRow(middle, top + out, half + 12, strength * 0.22, glare);
   }

@@ -29,7 +29,8 @@ function paintSpray(
   colour: Colour,
 ): void {
   for (let row = 0; row < spray.length; row++) {
-    const [from, length] = spray[row]!;
+    const from = spray[row]![0];
+    const length = spray[row]![1];
     tile.rect(lean < 0 ? x - from - length + 1 : x + from, y + row, length, 1, colour);
   }
 }
