@@ -59,7 +59,7 @@ const LAMP_HOOD = `
 /** Steel hoops bend round the drum, which is lit from the right. */
 export function silo(tile: Tile, x: number, foot: number, height: number, radius: number): void {
   const top = foot - height + radius;
-  const cap = roofing(tile, SLATE);
+  const cap = isWinter(tile) ? { base: SNOW.shade, light: SNOW.base } : SLATE;
   tile.oval(x, top, radius, radius, SLATE.shade).oval(x + 1, top, radius - 1, radius, cap.base);
   tile.oval(x + (radius >> 2) + 1, top - (radius >> 1), radius >> 2, radius >> 2, cap.light);
   const drum = [0x4c5884, 0x6474a0, 0x8498bc, 0xa4b8d0, 0xd0dce0, 0x94a8c8];
@@ -104,7 +104,7 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
   fill(tile, at(-29, -49, -14, -57, 0, -56, -15, -47), (column, y) =>
     (column + y * 2) % 6 ? roof.light : roof.base,
   );
-  trace(tile, at(-23, -28, -37, -30, -29, -49), SLATE.deep);
+  trace(tile, at(-23, -28, -37, -30, -29, -49, -14, -57, -1, -57), SLATE.deep);
 
   fill(tile, at(-21, 0, -21, -30, -14, -46, 0, -54, 14, -46, 21, -30, 21, 0), (column, y) =>
     column % 4 === 0 ? RED.shade : column % 4 === 3 && y > foot - 44 ? RED.light : RED.base,
@@ -114,7 +114,7 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
   for (const side of [-21, 20])
     tile.rect(x + side, foot - 30, 2, 30, side < 0 ? LIME.base : LIME.light);
   const pitch = [-15, -47, 0, -55, 15, -47];
-  const verge = [isWinter(tile) ? SNOW.light : SLATE.deep, LIME.light, LIME.light, LIME.shade];
+  const verge = [SLATE.deep, LIME.light, LIME.light, LIME.shade];
   verge.forEach((colour, depth) => trace(tile, moved(x, foot + depth - 1, pitch), colour));
   for (const side of [-1, 1])
     [SLATE.deep, LIME.light, LIME.light].forEach((colour, depth) =>
@@ -129,7 +129,7 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
   );
 
   tile.rect(x - 21, foot - 1, 43, 2, LIME.deep);
-  tile.rect(x - 9, foot - 24, 19, 25, night ? glow(0xecb058) : WOOD.deep);
+  tile.rect(x - 9, foot - 24, 19, 25, night ? glow(0xe0ac78) : WOOD.deep);
   tile.rect(x - 9, foot - 24, 19, 2, night ? STRAW.shade : 0x281c2c);
   tile.draw(x - 8, foot - 23, outlined(sprite(HORSE, paints)));
   tile.rect(x - 9, foot - 9, 19, 10, WOOD.shade).rect(x - 9, foot - 9, 19, 1, LIME.base);

@@ -186,7 +186,7 @@ const stage: Layer[] = [
       farHills(tile, random, 49, 5);
       patchwork(tile, { ridge: rolling(random, 56, 3, 3), depth: 16, slant: 3, haze: 0.45 });
     },
-    passersBy: overhead(21, ['balloon', 'geese', 'biplane'], 0x4a5478),
+    passersBy: overhead(14, ['balloon', 'geese', 'biplane'], 0x4a5478),
   },
   {
     speed: 0.25,

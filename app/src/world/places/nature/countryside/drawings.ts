@@ -112,7 +112,7 @@ export const PRODUCE: Record<Season, string> = {
 /** What grows in a row at the scarecrow's feet. */
 export const SEEDLINGS: Partial<Record<Season, string>> = {
   spring: 'VV...VV .vV.Vv. ...v... ...u...',
-  summer: '..YYY.. .YYYYY. yYodoYY yydkdYY hyodoyY .hyyyy. ..hyy.. V..v... .vVv.VV ...vvv. ...v...',
+  summer: '..vVV.. .vVVVV. uvVvVVv uuvvvvu .uuuuu.',
   autumn: '...u... .AaaaY. AaAaAaa AaAaAaa .AAAAA.',
 };
 

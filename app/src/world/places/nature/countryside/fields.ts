@@ -116,13 +116,13 @@ const DRILLS: Record<Season, Crop[]> = {
 const STALKS = [0, 1, 1, 1, 0, 0, 0, 0, 0, 0, 1, 1, 1, 1, 0, 0];
 
 /** Straw is mixed with this at night, or it would turn grey. */
-const MOONLIT_STRAW = 0xa0c8d8;
+const MOONLIT_STRAW = 0x88b898;
 
 /** Tulips, wheat, stubble or snow, in rows that widen as they come nearer. */
 export function nearField(tile: Tile, edge: Contour, depths: readonly number[]): void {
   const isGrowing = tile.season === 'spring' || tile.season === 'summer';
   const edges = Array.from({ length: tile.width }, (_, x) => edge(x));
-  const cooling = tile.night && (tile.season === 'summer' || tile.season === 'autumn') ? 0.6 : 0;
+  const cooling = tile.night && (tile.season === 'summer' || tile.season === 'autumn') ? 0.7 : 0;
   let down = 0;
   depths.forEach((depth, index) => {
     const [tip, body] = DRILLS[tile.season][index]!.map((colour) =>

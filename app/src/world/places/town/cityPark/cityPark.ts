@@ -25,7 +25,7 @@ import { onTheLake } from './afloat';
 import { carousel, gallopers, smallCarousel } from './carousel';
 import { BALLOONS, CAT, PAPER_LANTERN } from './drawings';
 import { fountain, fountainSpray } from './fountain';
-import { bigWheel, steppedTower, wheelStand, type SteppedTower } from './horizon';
+import { bigWheel, SKYLINE, steppedTower, wheelStand } from './horizon';
 import { archBridge, openWater, ripples } from './lake';
 import { GOLD, parkPaints, SANDSTONE, SCARLET } from './paints';
 
@@ -39,55 +39,6 @@ const BEDDING: Record<Season, Colour[]> = {
 };
 
 const [BRIDGE_X, WHEEL_X] = [33, 226];
-
-const SKYLINE: SteppedTower[] = [
-  {
-    x: 12,
-    wall: 0xa4b8e0,
-    blocks: [
-      [7, 36],
-      [5, 30],
-    ],
-  },
-  {
-    x: 31,
-    wall: 0xdcc4bc,
-    blocks: [
-      [9, 38],
-      [7, 23],
-      [5, 16],
-      [3, 12],
-    ],
-    spire: 6,
-  },
-  {
-    x: 49,
-    wall: 0xd0a4b0,
-    blocks: [
-      [8, 41],
-      [6, 31],
-      [4, 27],
-    ],
-    spire: 4,
-  },
-  { x: 68, wall: 0xa4b8e0, blocks: [[6, 42]] },
-  {
-    x: 122,
-    wall: 0xa4b8e0,
-    blocks: [
-      [7, 40],
-      [4, 35],
-    ],
-  },
-  {
-    x: 194,
-    wall: 0xdcc4bc,
-    blocks: [
-      [7, 46],
-      [5, 40],
-    ],
-  },
-];
 
 /** Setts in courses that deepen as they come nearer. */
 function promenade(tile: Tile, random: Random, top: number, courses: readonly number[]): void {

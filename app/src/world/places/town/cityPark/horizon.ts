@@ -11,13 +11,62 @@ import { AMBER } from '../lighting';
 import { CREAM, GOLD, SCARLET } from './paints';
 
 /** Its middle, its wall, and the half-width and top row of each storey block, from the street up. */
-export interface SteppedTower {
+interface SteppedTower {
   x: number;
   wall: Colour;
   blocks: readonly (readonly [reach: number, top: number])[];
   /** The height of a copper roof. */
   spire?: number;
 }
+
+export const SKYLINE: SteppedTower[] = [
+  {
+    x: 12,
+    wall: 0xa4b8e0,
+    blocks: [
+      [7, 36],
+      [5, 30],
+    ],
+  },
+  {
+    x: 31,
+    wall: 0xdcc4bc,
+    blocks: [
+      [9, 38],
+      [7, 23],
+      [5, 16],
+      [3, 12],
+    ],
+    spire: 6,
+  },
+  {
+    x: 49,
+    wall: 0xd0a4b0,
+    blocks: [
+      [8, 41],
+      [6, 31],
+      [4, 27],
+    ],
+    spire: 4,
+  },
+  { x: 68, wall: 0xa4b8e0, blocks: [[6, 42]] },
+  {
+    x: 122,
+    wall: 0xa4b8e0,
+    blocks: [
+      [7, 40],
+      [4, 35],
+    ],
+  },
+  {
+    x: 194,
+    wall: 0xdcc4bc,
+    blocks: [
+      [7, 46],
+      [5, 40],
+    ],
+  },
+];
 
 export function steppedTower(
   tile: Tile,

@@ -15,9 +15,11 @@ const FROZEN = [0xd8ecf8, 0xb4d8f4, 0x94c0ec, 0x7ca8e0];
 
 export function openWater(tile: Tile, [top, bottom]: Span): void {
   const depths = isWinter(tile) ? FROZEN : WATER;
+  // Far water mirrors the low sky.
+  const sky = tile.night ? 0xb070d8 : tile.season === 'autumn' ? 0xd0a0f0 : 0xc0b8f4;
   depths.forEach((colour, index) => {
     const y = top + Math.round(((bottom - top) * index) / depths.length);
-    tile.rect(0, y, tile.width, bottom - y, colour);
+    tile.rect(0, y, tile.width, bottom - y, mix(colour, sky, 0.5 - index * 0.12));
   });
 }
 

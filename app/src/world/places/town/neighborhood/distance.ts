@@ -1,39 +1,14 @@
-// The streets beyond the gardens: roofs among trees, and a hill with a water tower.
-import type { Random } from '@core/random';
-import { glow, mix } from '../../../pixels/colour';
-import { treeLine } from '../../terrain/broadleaves';
+// The streets beyond the gardens: roofs among trees, under a hill.
+import { between, type Random } from '@core/random';
+import type { Season } from '@core/seasons';
+import { glow, mix, type Colour } from '../../../pixels/colour';
 import { carve } from '../../terrain/carving';
-import { haze } from '../../terrain/daylight';
-import { stand } from '../../terrain/drawing';
-import { hills, rolling } from '../../terrain/land';
+import { along, hills, rolling } from '../../terrain/land';
 import { isWinter, SNOW, turfColour } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 
-const WATER_TOWER = `
-  ......s......
-  ...sslllll...
-  .sssslllllll.
-  sssssllllllll
-  rrrrrrrrrrrrr
-  sssssllllllll
-  .sssslllllll.
-  ..sssslllss..
-  ..s...s...s..
-  ..s...s...s..
-  ..sssssssss..
-  ..ss..s..ss..
-  .s..s.s.s..s.
-  .s...sss...s.
-  .sssssssssss.
-  .s....s....s.
-  s.....s.....s
-  s.....s.....s
-  s.....s.....s`;
-
 export function hillside(tile: Tile, random: Random, y: number, size: number): void {
   const ridge = rolling(random, y, size * 1.5, 2);
-  if (size > 2)
-    stand(tile, 234, ridge(240) + 3, WATER_TOWER, { l: 0xd8e4f4, s: 0x8098c8, r: 0xd890a4 });
   const [sunny, shaded] = isWinter(tile)
     ? [0xd0dcf4, 0xa8b8e0]
     : [0xb8dccc, 0x9cc8c4].map((green) => mix(turfColour(tile, green), 0xb0c8e8, 0.3));
@@ -60,11 +35,22 @@ const ROOFS = [
   g# 14,6 2,2 10,13 3,4
   p# 19,13 3,4`,
 ];
+const FAR_WOOD: Record<Season, readonly [Colour, Colour]> = {
+  spring: [0xb0d8a8, 0x8cc0a4],
+  summer: [0x98cca4, 0x78b0a0],
+  autumn: [0xe0b098, 0xb89098],
+  winter: [0xd8e0f4, 0x9ca8d0],
+};
 const MIST = 0xb4cfe6;
 
 export function rooftops(tile: Tile, night: boolean, random: Random): void {
-  treeLine(tile, random, 58, 5);
-  [84, 130, 168, 204].forEach((x, number) => {
+  const [sunny, shaded] = FAR_WOOD[tile.season];
+  along(random, [7, 13], (x) => {
+    const [y, radius] = [between(random, 56, 60), between(random, 4, 7)];
+    tile.oval(x + 1, y - 1, radius, radius - 1, sunny).oval(x, y + 1, radius, radius - 1, shaded);
+  });
+  tile.rect(0, 60, tile.width, 16, shaded);
+  [50, 90, 132, 180, 236].forEach((x, number) => {
     const roof = [0xd06050, 0x486890, 0xc05858][number % 3]!;
     const paints = {
       w: mix([0xffe8c0, 0xffd0b8][number % 2]!, MIST, 0.35),
@@ -74,7 +60,6 @@ export function rooftops(tile: Tile, night: boolean, random: Random): void {
       g: night ? glow(0xe0a860) : 0x8ca8cc,
       p: 0x8ca8cc,
     };
-    tile.draw(x, 51 - (number % 3), carve(ROOFS[number % 2]!, paints, 0.75));
+    tile.draw(x, 54 - (number % 3), carve(ROOFS[number % 2]!, paints, 0.75));
   });
-  if (!night) haze(tile, [20, 74], MIST, 0.3);
 }

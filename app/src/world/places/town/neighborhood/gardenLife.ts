@@ -1,6 +1,6 @@
 // What the neighbours have out, in the letters of `streetPaints`.
 import type { Season } from '@core/seasons';
-import type { Pixels } from '../../../pixels/Pixels';
+import type { Palette, Pixels } from '../../../pixels/Pixels';
 import { inked } from '../../gardens/props';
 import type { Mover } from '../../place';
 import { carve } from '../../terrain/carving';
@@ -156,13 +156,19 @@ const CHILD_ON_A_SWING = `
   ..sksssks..
   ..pssqssp..
   s..sssss..s
-  ssyyywyyyss
-  ..ayyyyyy..
-  ..aayyyyy..
-  .aaayyyyyy.
+  ssIIIwIIIss
+  ..iIIIIII..
+  ..iiIIIII..
+  .iiiIIIIII.
   ...ss.ss...
   ...ss.ss...
   ...rrr.rrr.`;
+
+const DRESSES: Partial<Record<Season, Palette>> = {
+  spring: { I: 0x68b0f0, i: 0x4880c8 },
+  summer: { I: 0xffd448, i: 0xf88c30 },
+  autumn: { I: 0xa870d0, i: 0x7848a0 },
+};
 
 const OWL = `
   .O.......O.
@@ -189,7 +195,11 @@ export function swing(x: number, y: number, length: number): Mover {
       const paints = streetPaints(night);
       const isChild = !night && season !== 'winter';
       const sitter = inked(
-        sprite(isChild ? CHILD_ON_A_SWING : OWL, { ...paints, E: night ? LAMP : paints.y! }),
+        sprite(isChild ? CHILD_ON_A_SWING : OWL, {
+          ...paints,
+          ...DRESSES[season],
+          E: night ? LAMP : paints.y!,
+        }),
       );
       return paintFrames(4, 21, length + 5, (frame, step) => {
         const out = [0, 1, 0, -1][step]! * (isChild ? 3 : 1);

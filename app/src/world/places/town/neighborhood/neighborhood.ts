@@ -34,7 +34,7 @@ const GARDEN_LEAVES: Leaves = {
   base: 0x64ac70,
   shade: 0x4c946c,
   deep: 0x3c7c68,
-  haze: 0.34,
+  haze: 0.28,
 };
 const BORDER_FLOWERS: Record<Season, Colour[]> = {
   spring: [0xfff080, 0xffffff],
@@ -45,8 +45,8 @@ const BORDER_FLOWERS: Record<Season, Colour[]> = {
 
 /** The back gardens' trees, which hide the next street's ground floors. */
 function paintBackGardens(tile: Tile, _night: boolean, random: Random): void {
-  tile.rect(0, 72, tile.width, 10, leavesOf(tile, GARDEN_LEAVES, 0).deep);
-  canopy(tile, random, 74, 7, GARDEN_LEAVES);
+  tile.rect(0, 74, tile.width, 10, leavesOf(tile, GARDEN_LEAVES, 0).deep);
+  canopy(tile, random, 76, 7, GARDEN_LEAVES);
 }
 
 function picketFence(tile: Tile, from: number, to: number, foot: number, height: number): void {
