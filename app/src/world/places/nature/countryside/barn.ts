@@ -5,7 +5,7 @@ import { fill, moved, shadeShape, trace, type Outline } from '../../terrain/shap
 import { shade } from '../../terrain/daylight';
 import { outlined } from '../../terrain/carving';
 import { sprite, stand } from '../../terrain/drawing';
-import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
+import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { HORSE } from './animals';
 import { farmPaints, LIME, RED, SLATE, STRAW } from './paints';
@@ -89,7 +89,7 @@ function slidingDoor(tile: Tile, x: number, top: number, height: number): void {
 export function barn(tile: Tile, night: boolean, x: number, foot: number): void {
   const at = (...outline: number[]): Outline => moved(x, foot, outline);
   const paints = farmPaints(night);
-  const roof = roofing(tile, SLATE);
+  const roof = isWinter(tile) ? { light: SNOW.base, base: SNOW.shade } : SLATE;
   const flank = isWinter(tile) ? { base: SNOW.shade, shade: SNOW.deep } : SLATE;
   if (!night) shadeShape(tile, at(-35, -3, 22, 0, 12, 6, -2, 10, -22, 12, -42, 9, -47, 4));
   stand(tile, x - 13, foot - 56, CUPOLA, paints);

@@ -17,7 +17,7 @@ export const ROSE: Ramp = { light: 0xffc8b8, base: 0xf4a098, shade: 0xd88088, de
 export const SHINGLES: Ramp = { light: 0x58a0a0, base: 0x387884, shade: 0x2c586c, deep: 0x203850 };
 export const TILES: Ramp = { light: 0xf08058, base: 0xd05444, shade: 0xa03840, deep: 0x64283c };
 
-export const BACKLIT = 0x482c48;
+const BACKLIT = 0x482c48;
 
 /** The letters of every drawing in the street. `j` is the face of a carved pumpkin, and `x` and `X` are
  * woodwork that stands dark against a light at night. */
