@@ -147,6 +147,7 @@ function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
       slant: (x - 205) / 24,
       barred: true,
     });
+  tile.rect(155, 54, 1, 7, WOOD.deep);
   hangLantern(tile, night, 155, 61);
   castLight(tile, { x: 154, y: 78, radiusX: 28, radiusY: 22, strength: 0.8 });
 }
