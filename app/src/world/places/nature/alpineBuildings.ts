@@ -9,6 +9,7 @@ import {
   chimney,
   DOOR,
   gabledRoof,
+  gableLights,
   housePalette,
   logWall,
   SHADED_TIMBER,
@@ -18,6 +19,14 @@ import {
 } from './carpentry';
 
 const SLATE: Ramp = { light: 0xb47c68, base: 0x8c5450, shade: 0x643c48, deep: 0x3c2838 };
+
+const SANDSTONE: Ramp = { light: 0xfce8c4, base: 0xdcb890, shade: 0xb08878, deep: 0x6c5878 };
+const MOONLIT_STONE: Ramp = {
+  light: glow(0xa0acdc),
+  base: glow(0x6c74ac),
+  shade: glow(0x505890),
+  deep: glow(0x282c5c),
+};
 
 /** `f` and `h` are far plaster in sun and shade, and `e` a far window. */
 export const villagePalette = (tile: Tile): Palette => ({
@@ -40,6 +49,8 @@ const FRENCH_WINDOW = `
   kggiggk
   kggiggk
   kggiggk`;
+
+const QUOINS = 'SSS TT. SS. ... SSS TT. SS. ... SSS TTT';
 
 const WOODPILE = `
   ...kLLk..
@@ -68,8 +79,11 @@ export function chalet(tile: Tile, x: number, foot: number): void {
   tile.stamp(x + 23, foot - 26, ['kkkk', 'kGgk', 'kggk', 'kggk', 'kkkk'], palette);
   tile.rect(x - 20, foot - 15, 41, 15, 0xfff0d4).rect(x - 20, foot - 15, 41, 2, 0xc8a8a4);
   stonework(tile, x - 20, foot - 2, 50, 3);
+  for (const corner of [-20, 18]) stand(tile, x + corner, foot - 3, QUOINS, palette);
   logWall(tile, [x - 20, foot - 32, 41, 16], TIMBER);
-  gabledRoof(tile, { x, top: foot - 45, reach: 26, drop: 14, length: 9, tones: SLATE });
+  const roof = { x, top: foot - 45, reach: 26, drop: 14, length: 9, tones: SLATE };
+  gabledRoof(tile, roof);
+  if (tile.night) gableLights(tile, roof);
   chimney(tile, x + 13, foot - 47, 8);
   stand(tile, x - 3, foot - 33, ATTIC_WINDOW, palette);
   for (const left of [-15, -3, 9]) stand(tile, x + left, foot - 22, FRENCH_WINDOW, palette);
@@ -78,17 +92,40 @@ export function chalet(tile: Tile, x: number, foot: number): void {
   stand(tile, x - 3, foot - 1, DOOR, palette);
   tile.rect(x - 5, foot, 11, 1, palette.w!).rect(x - 6, foot + 1, 13, 1, palette.T!);
   stand(tile, x + 22, foot, WOODPILE, palette);
-  if (tile.night) castLight(tile, { x, y: foot - 20, radiusX: 38, radiusY: 38, strength: 0.85 });
+  if (tile.night) castLight(tile, { x, y: foot - 17, radiusX: 34, radiusY: 28, strength: 0.9 });
 }
+
+/** The chalet for a strip. Its chimney opens 8 right and 26 up. */
+export function smallChalet(tile: Tile, x: number, foot: number): void {
+  const palette = villagePalette(tile);
+  tile.rect(x - 12, foot - 8, 31, 8, 0xd8bcac).rect(x - 12, foot - 7, 25, 7, 0xfff0d4);
+  logWall(tile, [x + 12, foot - 17, 7, 9], SHADED_TIMBER);
+  logWall(tile, [x - 12, foot - 17, 25, 9], TIMBER);
+  gabledRoof(tile, { x, top: foot - 25, reach: 16, drop: 9, length: 6, tones: SLATE });
+  tile.stamp(x + 7, foot - 26, ['SSSS', 'kTS.', 'kST.', 'kTS.'], palette);
+  for (const left of [-9, -2, 5])
+    tile.stamp(x + left, foot - 16, ['kkkkk', 'kGggk', 'kgggk', 'kgggk'], palette);
+  for (const left of [-10, 5])
+    tile.stamp(x + left, foot - 6, ['tkkkkt', 'tkGgkt', 'tkggkt', '.pvyv.'], palette);
+  for (let rail = -13; rail < 13; rail += 4)
+    tile.stamp(x + rail, foot - 12, ['pvyv', 'kLkL', 'kbkb', 'ssss'], palette);
+  tile.stamp(x - 2, foot - 6, ['kkkkk', 'krGrk', 'krrrk', 'krrLk', 'kqqqk'], palette);
+  tile.rect(x - 12, foot - 1, 31, 2, palette.T!);
+  if (tile.night) castLight(tile, { x, y: foot - 7, radiusX: 20, radiusY: 14, strength: 0.95 });
+}
+
+const ICE_EDGE = 0x44508c;
 
 /** A dome of snow blocks. At night the lamp inside shines through the joints. */
 export function igloo(tile: Tile, x: number, foot: number, radius: number): void {
-  const joint = tile.night ? glow(0xf0c080) : SNOW.deep;
+  const [joint, lit, shaded] = tile.night
+    ? [glow(0xe8b070), glow(0xa8b0e0), glow(0x7c80c0)]
+    : [0x94a8e0, SNOW.light, SNOW.shade];
   const course = radius > 10 ? 4 : 3;
   for (let row = 0; row <= radius; row++) {
     const reach = Math.round(radius * Math.sqrt(1 - (row / (radius + 0.6)) ** 2));
     const y = foot - row;
-    tile.rect(x - reach - 1, y - 1, reach * 2 + 3, 2, 0x6c80c0);
+    tile.rect(x - reach - 1, y - 1, reach * 2 + 3, 2, ICE_EDGE);
   }
   for (let row = 0; row <= radius; row++) {
     const reach = Math.round(radius * Math.sqrt(1 - (row / (radius + 0.6)) ** 2));
@@ -96,17 +133,13 @@ export function igloo(tile: Tile, x: number, foot: number, radius: number): void
     for (let column = -reach; column <= reach; column++) {
       const onJoint =
         row % course === course - 1 || (column + radius + stagger) % (course * 2) === 0;
-      tile.dot(
-        x + column,
-        foot - row,
-        onJoint ? joint : column > -reach / 3 ? SNOW.light : SNOW.shade,
-      );
+      tile.dot(x + column, foot - row, onJoint ? joint : column > -reach / 3 ? lit : shaded);
     }
   }
   const door = radius >> 2;
   for (const [size, colour] of [
-    [door + 2, 0x6c80c0],
-    [door + 1, SNOW.light],
+    [door + 2, ICE_EDGE],
+    [door + 1, lit],
     [door, tile.night ? glow(0xffd36b) : 0x343c70],
   ] as const) {
     tile
@@ -118,24 +151,22 @@ export function igloo(tile: Tile, x: number, foot: number, radius: number): void
 
 /** A stone railway from side to side, with arches down to row `foot`. */
 export function viaduct(tile: Tile, deck: number, foot: number, bay: number): void {
-  const [light, base, shade] = tile.night
-    ? [glow(0x98a4d8), glow(0x6874b0), glow(0x404c88)]
-    : [0xfff0d4, 0xe4ccb0, 0xa490a0];
-  const radius = (bay - 4) / 2;
-  tile.rect(0, deck, tile.width, 3, base);
+  const { light, base, shade, deep } = tile.night ? MOONLIT_STONE : SANDSTONE;
+  const pier = bay > 8 ? 4 : 2;
+  const radius = (bay - pier) / 2;
+  const crown = deck + pier;
+  tile.rect(0, deck, tile.width, pier, base);
   for (let x = 0; x < tile.width; x += bay) {
-    for (let row = 0; row < radius; row++) {
-      const haunch = Math.round(radius - Math.sqrt(radius ** 2 - (radius - row - 0.5) ** 2));
-      tile
-        .rect(x - haunch, deck + 3 + row, haunch * 2 + 4, 1, base)
-        .dot(x - haunch, deck + 3 + row, shade);
+    for (let row = 0; row < foot - crown; row++) {
+      const rise = Math.max(0, radius - row - 0.5);
+      const haunch = Math.round(radius - Math.sqrt(radius ** 2 - rise ** 2));
+      const [left, width, y] = [x - haunch, haunch * 2 + pier, crown + row];
+      // The inside of each arch shows on the left of its pier.
+      tile.rect(left - pier / 2, y, pier / 2, 1, deep).rect(left, y, width, 1, base);
+      tile.dot(left + width - 1, y, light);
+      if (row % 3 === 1 && pier > 2) tile.rect(x + (row & 1), y, 2, 1, shade);
+      if (row === radius) tile.rect(left, y, width + 1, 1, light);
     }
-    const spring = deck + 3 + radius;
-    tile
-      .rect(x, spring, 4, foot - spring, base)
-      .rect(x, spring, 1, foot - spring, shade)
-      .rect(x + 3, spring, 1, foot - spring, light)
-      .rect(x, spring, 4, 1, light);
   }
   tile.rect(0, deck, tile.width, 1, light).rect(0, deck + 1, tile.width, 1, shade);
 }
@@ -171,63 +202,73 @@ export const CHAPEL = `
   ..hfkkkfhffffffffffff..
   .TTTkkkTTTTTTTTTTTTTTT.`;
 
-export const HUT = `
-  .....WWWWWW....
-  ...mmkkWnnnWW..
-  .mmkkbbkkWnnnWW
-  mkkbbebbbkkmmmm
-  .sbbbbbbbbksss.
-  .hfefffeffhheh.
-  .hfffkffffhhhh.`;
+export const FAR_CHALET = `
+  ...............kS.......
+  ........mWWWWWWkSW......
+  ......mmqkqWnnnnnnnW....
+  ....mmqkkskkqWnnnnnnnW..
+  ..mmqkkssbsskkqWnnnnnnnW
+  mmqkkssbbebbsskkqmmmmmmm
+  ..ksbbbbbbbbbbbskkkkkkk.
+  ..kbbeebbbbbeebbkssssk..
+  ..kbbeebbbbbeebbkssssk..
+  .kLLLLLLLLLLLLLLLksssk..
+  ..Twwwwwwwwwwwwwwhhhhh..
+  ..TteetwwsswteetwhheehT.
+  ..TteetwwsswteetwhhhhhT.
+  ..TTTTTTTssTTTTTTTTTTTT.`;
 
-export const SMALL_CHALET = `
-  ..............ST.......
-  ........nnWWWWST.......
-  ......nnLLLWWnnnn......
-  ....nnLLkkkLLWWnnnn....
-  ..nnLLkksGskkLLWWnnnn..
-  nnLLkksbbgbbskkLLWWnnnn
-  LLkksGgbbbbbGgskkLLmmmm
-  ..kbbggbbbbbggbbbkssk..
-  .pvpyvpvpyvpvpyvpvksk..
-  .kLkLkLkLkLkLkLkLkksk..
-  ..wwwwwwwwwwwwwwwhhhh..
-  ..wtGgtwrrrwtGgtwhhhh..
-  ..wtggtwrrrwtggtwhhhh..
-  ..SSTSSSrrrSSTSSSTTTT..`;
+export const BARN = `
+  .....mWWWWWWWWW....
+  ...mmqkqWnnnnnnnW..
+  .mmqkkskkqWnnnnnnnW
+  mqkksbbbskkqmmmmmmm
+  .ksbbbebbbskkkkkkk.
+  .kLLLLLLLLLkssssk..
+  .kbbbkkkbbbksessk..
+  .kLLLkkkLLLkssssk..
+  .TTTTkkkTTTTTTTTT..`;
 
 export const STATION = `
-  ......K......
-  .rrrrrrrrrrr.
-  rrrrrrrrrrrrr
-  .KKKfffffffh.
-  .KKKfeefeefh.
-  .KKKfffffffh.
-  KKKKKKKKKKKKK
-  ..K...K..K...
-  ...K..K.K....`;
+  ........K......
+  ..WWWWWWWWWWW..
+  mnnnnnnnnnnnnnn
+  .KKKKhhhhhhhhh.
+  .KKKKfeefeefeh.
+  .KKKKfeefeefeh.
+  .TTTTTTTTTTTTT.`;
 
 export const GONDOLA = `
-  ...KKK...
-  ....K....
-  ....K....
-  .fffffff.
-  rrrrrrrrr
-  rGgrGgrgr
-  rggrggrgr
-  rrrrrrrrr
-  .qqqqqqq.`;
+  .....KKK.....
+  ......K......
+  ......K......
+  .....KKK.....
+  ..KKKKKKKKK..
+  .KwwwwwwwwwK.
+  KqrrrrrrrrrRK
+  KqGgrGggrGgRK
+  KqggrgggrggRK
+  KqggrgggrggRK
+  KqrrrrrrrrrRK
+  KqwwwwwwwwwwK
+  KqqrrrrrrrrrK
+  .KKKKKKKKKKK.`;
 
 export const SKIS = `
-  r.r...B.B
-  r.r...B.B
-  r.r...B.B
-  f.f...o.o
-  r.r...B.B
-  rsrsssBsB
-  K.K.s.K.K
-  r.r.s.B.B
-  r.r.s.B.B
-  r.r.s.B.B
-  r.r.s.B.B
-  mmmmmmmmm`;
+  .rR......BB.
+  .rr......BB.
+  ..rr....BB..
+  ..ww....oo..
+  ...rr..BB...
+  ...rr..BB...
+  ....rrBB....
+  ....KKKK....
+  .....Brr....
+  ....BBrr....
+  ....BB.rr...
+  ...BB..rr...
+  ...oo...ww..
+  ..BB....rr..
+  ..BB.....rr.
+  .WWWW...WWWW
+  mmmmmmmmmmmm`;

@@ -5,13 +5,14 @@ import { along, type Span } from '../terrain/land';
 import { isWinter, SNOW } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
 
-const PLANKS: Ramp = { light: 0xe8c898, base: 0xd4ac7c, shade: 0xb08864, deep: 0x6c4c48 };
-const FROSTED: Ramp = { light: 0xc8c0cc, base: 0xb0a4b8, shade: 0x8c80a0, deep: 0x585078 };
+const PLANKS: Ramp = { light: 0xe8c08c, base: 0xd8a874, shade: 0xa87858, deep: 0x604044 };
+/** Swept, and dark with the damp, so that it stands out from the snow. */
+const WET_PLANKS: Ramp = { light: 0xc8946c, base: 0xb07c5c, shade: 0x845850, deep: 0x4c3448 };
 const PLANK_WIDTH = 8;
 
 /** A walk of slanting planks, raised a little over ground that is already painted. */
 export function boardwalk(tile: Tile, random: Random, [top, bottom]: Span): void {
-  const wood = isWinter(tile) ? FROSTED : PLANKS;
+  const wood = isWinter(tile) ? WET_PLANKS : PLANKS;
   const rows = bottom - top;
   for (let x = 0; x < tile.width; x += PLANK_WIDTH) {
     const [tone, first] = [random() < 0.35 ? wood.light : wood.base, random() < 0.3 ? 1 : 0];
@@ -29,9 +30,9 @@ export function boardwalk(tile: Tile, random: Random, [top, bottom]: Span): void
   tile.rect(0, bottom + 1, tile.width, 1, wood.deep);
   shade(tile, 0, bottom + 2, tile.width);
   if (!isWinter(tile)) return;
+  const depth = rows > 6 ? 1 : 0;
   along(random, [12, 26], (x) => {
-    const y = random() < 0.6 ? top : bottom;
-    const reach = between(random, 7, 15);
-    tile.oval(x - 1, y + 1, reach, rows >> 2, SNOW.shade).oval(x, y, reach, rows >> 2, SNOW.light);
+    const reach = between(random, 5, 12);
+    tile.oval(x - 1, top, reach, depth, SNOW.deep).oval(x, top - 1, reach + 1, depth, SNOW.light);
   });
 }

@@ -7,6 +7,7 @@ import {
   chimney,
   DOOR,
   gabledRoof,
+  gableLights,
   housePalette,
   logWall,
   RED_ROOF,
@@ -44,20 +45,75 @@ export function logCabin(tile: Tile, x: number, foot: number): void {
   logWall(tile, [x + 12, foot - 15, 23, 15], SHADED_TIMBER);
   tile.rect(x + 12, foot - 15, 24, 2, SHADED_TIMBER.deep);
   logWall(tile, [x - 12, foot - 15, 25, 15], TIMBER);
-  gabledRoof(tile, { x, top: foot - 31, reach: 16, drop: 16, length: 22, tones: RED_ROOF });
+  const roof = { x, top: foot - 31, reach: 16, drop: 16, length: 22, tones: RED_ROOF };
+  gabledRoof(tile, roof);
+  if (tile.night) gableLights(tile, roof);
   chimney(tile, x + 21, foot - 37, 11);
   stand(tile, x - 3, foot - 16, ATTIC_WINDOW, palette);
   stand(tile, x - 10, foot - 1, DOOR, palette);
   stand(tile, x - 1, foot - 3, SHUTTERED_WINDOW, palette);
   for (const left of [16, 25]) stand(tile, x + left, foot - 6, PORCH_WINDOW, palette);
-  if (tile.night)
-    castLight(tile, { x: x + 6, y: foot - 8, radiusX: 38, radiusY: 24, strength: 0.9 });
+  if (tile.night) castLight(tile, { x: x + 6, y: foot - 5, radiusX: 36, radiusY: 17, strength: 1 });
 }
+
+const FAR_DOOR = ['kkkkk', 'krGrk', 'krgrk', 'krrrk', 'kqrLk', 'kqrrk', 'kqrrk'];
+const FAR_WINDOW = ['kkkkkkk', 'kGGiggk', 'kGgiggk', 'kggiggk', 'wwwwwww'];
+
+/** The cabin for a strip. Its chimney opens 14 right and 22 up. */
+export function smallCabin(tile: Tile, x: number, foot: number): void {
+  const palette = housePalette(tile);
+  logWall(tile, [x + 8, foot - 9, 14, 9], SHADED_TIMBER);
+  logWall(tile, [x - 8, foot - 9, 17, 9], TIMBER);
+  gabledRoof(tile, { x, top: foot - 18, reach: 11, drop: 9, length: 13, tones: RED_ROOF });
+  tile.stamp(x + 12, foot - 22, ['SSSSS', '.kTS.', '.kST.', '.kTS.', '.kST.', '.kTS.'], palette);
+  tile.stamp(x - 1, foot - 12, ['kGk', 'kgk'], palette).stamp(x - 6, foot - 7, FAR_DOOR, palette);
+  for (const left of [0, 12]) tile.stamp(x + left, foot - 7, FAR_WINDOW, palette);
+  if (tile.night) castLight(tile, { x: x + 5, y: foot - 3, radiusX: 24, radiusY: 11, strength: 1 });
+}
+
+/** A red hut on runners, for fishing through the ice. */
+export function fishingHut(tile: Tile, x: number, foot: number): void {
+  const palette = housePalette(tile);
+  const { light, base, shade, deep } = RED_ROOF;
+  tile.oval(x + 4, foot, 18, 2, SNOW.shade).oval(x + 5, foot - 1, 16, 2, SNOW.light);
+  tile.rect(x - 8, foot - 13, 25, 13, deep).rect(x + 9, foot - 11, 7, 10, shade);
+  tile.rect(x - 7, foot - 12, 15, 11, base).rect(x + 7, foot - 12, 1, 11, light);
+  gabledRoof(tile, { x, top: foot - 20, reach: 10, drop: 8, length: 9, tones: RED_ROOF });
+  tile.stamp(x + 7, foot - 25, ['kkkk', '.kT.', '.kT.', '.kT.', '.kT.', '.kT.'], palette);
+  stand(tile, x - 5, foot - 2, HUT_DOOR, palette);
+  tile.stamp(x + 10, foot - 8, ['wwwww', 'wGggw', 'wgggw', 'wwwww'], palette);
+  tile.rect(x - 10, foot - 1, 29, 1, TIMBER.deep).dot(x - 11, foot - 2, TIMBER.deep);
+  if (tile.night)
+    castLight(tile, { x: x + 3, y: foot - 4, radiusX: 20, radiusY: 10, strength: 0.7 });
+}
+
+const HUT_DOOR = `
+  wwwwww
+  wkkkkw
+  wkGgkw
+  wkggkw
+  wkkkkw
+  wtttLw
+  wttttw
+  wttttw
+  wttttw`;
+
+/** What is seen of the lodge's room against its lamp. */
+const LODGE_ROOM = `
+  .................
+  .............k...
+  ...........k.k.k.
+  k...........kkk..
+  kk...........k...
+  kk..k.......kkk..
+  kkkkk.......kkk..
+  k...k.......kkk..`;
 
 /** A glass-fronted lodge, centred on `x`. */
 export function aFrame(tile: Tile, x: number, foot: number): void {
+  // Its lamp burns all day, or so much glass would pass for the lake.
   const palette = housePalette(tile);
-  const { g, G } = palette;
+  const { g, G } = tile.night ? palette : { g: 0xf8c068, G: 0xfff0c0 };
   gabledRoof(tile, { x, top: foot - 44, reach: 21, drop: 42, length: 12, tones: TEAL_ROOF });
   for (let row = 0; row < 11; row++) {
     const [reach, y] = [1 + (row >> 1), foot - 31 + row];
@@ -71,93 +127,66 @@ export function aFrame(tile: Tile, x: number, foot: number): void {
     tile
       .rect(x + left, foot - 15, 5, 12, g!)
       .line(x + left, foot - 11, x + left + 3, foot - 14, G!);
-  tile.stamp(x + 4, foot - 9, ['k...k', 'kkkkk', 'kkkkk', '.kkk.', 'kkkkk', 'kkkkk'], palette);
+  stand(tile, x - 7, foot - 4, LODGE_ROOM, palette);
   deck(tile, x - 24, foot - 2, 60, 3);
   tile.rect(x - 6, foot, 13, 1, TIMBER.light).rect(x - 6, foot + 1, 13, 1, TIMBER.shade);
-  if (tile.night) castLight(tile, { x, y: foot - 14, radiusX: 24, radiusY: 26, strength: 0.8 });
+  if (tile.night) castLight(tile, { x, y: foot - 8, radiusX: 24, radiusY: 22, strength: 0.85 });
 }
 
-export const SMALL_CABIN = `
-  ...............ST.....
-  ......WWWWWWWWWSTW....
-  .....mLWnnnnnnnSTnW...
-  ....mLkLWnnnnnnnnnnn..
-  ...mLkskLWnmnnmnnmnnn.
-  ..mLksGskLWnnnnnnnnnnm
-  .mLksbgbskLmmmmmmmmmmm
-  ..kLLLLLLLLkkkkkkkkkk.
-  ..kbrrbGgbbksGgssGgsk.
-  ..kLrrLggLLksggssggsk.
-  ..kbrrbbbbbkssssssssk.
-  LLLLLLLLLLLLLLLLLLLLLL
-  .k....k....k....k...k.`;
+const SMALL_GLASS_FRONT = `
+  .....k.....
+  ....kGk....
+  ....kGk....
+  ...kGggk...
+  ...kgggk...
+  ..kkkkkkk..
+  ..LLLLLLL..
+  .kkkkkkkkk.
+  .kGGgkGggk.
+  .kGggkgggk.
+  kkgggkgggkk
+  kkgggkgggkk
+  kkgggkgggkk`;
 
-export const SMALL_A_FRAME = `
-  ......ttttt......
-  .....kLtttt......
-  .....LkLtttt.....
-  ....kLsLtttt.....
-  ....LkgkLtttt....
-  ...kLGggLtttt....
-  ...LkGggkLtttt...
-  ..kLbbbbbLtttt...
-  ..LkkkkkkkLtttt..
-  .kLGgkggkgLtttt..
-  .LkggkggkgkLtttt.
-  kLkggkggkgkLtttt.
-  LLLLLLLLLLLLLLLLL`;
+export function smallAFrame(tile: Tile, x: number, foot: number): void {
+  gabledRoof(tile, { x, top: foot - 25, reach: 12, drop: 24, length: 8, tones: TEAL_ROOF });
+  stand(tile, x - 5, foot - 2, SMALL_GLASS_FRONT, housePalette(tile));
+  deck(tile, x - 14, foot - 1, 37, 2);
+  if (tile.night) castLight(tile, { x, y: foot - 5, radiusX: 16, radiusY: 15, strength: 0.95 });
+}
 
 export const CANOE = `
-  RR......................RR
-  qRR...kkLkkkkkkkkLkk...RRr
-  qrRRkkssLssssssssLsskkRRrr
-  .qrrRRRRRRRRRRRRRRRRRRrrr.
-  .qqrrrrrrrrrrrrrrrrrrwrrr.
-  ..qqqrrrrrrrrrrrrrrrrrrq..
-  ....qqqqqqqqqqqqqqqqqq....`;
+  .kk..............................kk.
+  kwwk............................kwwk
+  krRwk....kkkkkkkkkkkkkkkkkk....kwRRk
+  krrRwkkkkLLLLLLLLLLLLLLLLLLkkkkwRRrk
+  kqrrRwwsskLbksssbsssbssskLbsswwRRrrk
+  kqrrrRRwwwLbkkkkskkkskkkkLbwwRRRrrrk
+  kqqrrrrRRRwwwwwwwwwwwwwwwwwRRrrrrrrk
+  .kqqrrrrrrRRRRRRRRRRRRRRRRRrrrrrrrk.
+  .kqqqrrrrrrrrrrrrrrrrrrrrrrrrrrrqqk.
+  ..kqqqqqrrrrrrrrrrrrrrrrrrrrrqqqqk..
+  ...kkqqqqqqqqqqqqqqqqqqqqqqqqqqkk...`;
 
-export const DECK_CHAIR = `
-  kk............
-  ktw...........
-  kttw..........
-  .kttw.........
-  .ktttw........
-  ..kttLLLLLLL..
-  ..kttssssssk..
-  ...kttwwwwwsw.
-  ...kttttttttt.
-  ..kskkkkkkksk.
-  .ksk.......sk.
-  ksk........sk.`;
+export const SLEDGE = `
+  ..kkkkk............qq.
+  .kttwttk..........qRRq
+  kkkkkkkkkkkkkkkkk.q.rq
+  kLLLLLLLLLLLLLLLLk..rq
+  .kssskkkkkkkssskk..qrq
+  ..ksk.......ksk...qrq.
+  qrrrrrrrrrrrrrrrrrrq..
+  .qqqqqqqqqqqqqqqqqq...`;
 
-export const MOORING_LAMP = `
-  ..k..
-  .rrr.
-  qrrrR
-  wGGGw
-  wGGgw
-  wGggw
-  qrrrr
-  .kkk.
-  .ksb.
-  .ksb.
-  .www.
-  .wLw.
-  .ksb.
-  .ksb.
-  .ksb.
-  .ksb.
-  kkssb`;
-
-export const FISHING_HUT = `
-  .........k....
-  ..WWWWWWWkW...
-  .nWWWWWWWWWWW.
-  nnnnnnnnnnnnnn
-  .qqqqqqqqqqqq.
-  .qrwwwrrwwwwr.
-  .qrwkwrrwGgwr.
-  .qrwkwrrwggwr.
-  .qrwkwrrwwwwr.
-  .qrwkwrrrrrrr.
-  kkkkkkkkkkkkkk`;
+export const SMALL_HUT = `
+  ..........kk....
+  ....WWWWWWkTW...
+  ..WWnkWWWWWWWW..
+  .Wnkqqqknnnnnnn.
+  mkqrrrrrqkmmmmmm
+  .qrwwwwrrRkkkkk.
+  .qrwGgwrrRqGgqk.
+  .qrwttwrrRqggqk.
+  .qrwttwrrRqqqqk.
+  .qrwttwrrRqqqqk.
+  kkkkkkkkkkkkkkkk`;

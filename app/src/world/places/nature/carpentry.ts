@@ -1,7 +1,10 @@
 // The parts that the cabins, the chalet and the treehouse are built from.
 import { type Colour, type Ramp } from '../../pixels/colour';
 import type { Palette } from '../../pixels/Pixels';
-import { glass } from '../terrain/lights';
+import { STRIP } from '../place';
+import { stand } from '../terrain/drawing';
+import { lanternGlow } from '../terrain/lampLight';
+import { glass, LAMP_CORE } from '../terrain/lights';
 import { isWinter, SNOW } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
 
@@ -13,10 +16,17 @@ export const SHADED_TIMBER: Ramp = {
   deep: 0x3a222c,
 };
 export const RED_ROOF: Ramp = { light: 0xf88c5c, base: 0xd8503c, shade: 0xa4343c, deep: 0x642438 };
-const SNOWY_ROOF: Ramp = { ...SNOW, base: 0xd8e4f8, deep: 0x7488c4 };
+const SNOWY_ROOF: Ramp = { ...SNOW, base: 0xdce8fc, deep: 0x5c6cac };
 const FIELDSTONE: Ramp = { light: 0xd8d2c8, base: 0xa8a4b0, shade: 0x7a7894, deep: 0x4e4c6c };
 
-/** `W`, `n` and `m` are roofs, and `p`, `y` and `v` window boxes: all white in winter. */
+/** Bars are white against dark glass, and dark against a lit room. In winter the lamps burn all day. */
+function glazing(tile: Tile): Palette {
+  if (tile.night) return { ...glass(true), i: SHADED_TIMBER.shade };
+  if (isWinter(tile)) return { g: 0xffc850, G: 0xfff0b0, i: TIMBER.shade };
+  return { g: 0x3c6c9c, G: 0xa8dcf4, i: 0xfff3dc };
+}
+
+/** `W`, `n` and `m` are roofs, and `p`, `y` and `v` window boxes, which hold holly in winter. */
 export function housePalette(tile: Tile): Palette {
   const roof = isWinter(tile) ? SNOW : RED_ROOF;
   return {
@@ -37,11 +47,8 @@ export function housePalette(tile: Tile): Palette {
     p: 0xf03c50,
     y: 0xffa0b8,
     v: 0x3c9448,
-    // Glazing bars are white by day, and dark against a lit room.
-    ...(tile.night
-      ? { ...glass(true), i: TIMBER.base }
-      : { g: 0x3c6c9c, G: 0xa8dcf4, i: 0xfff3dc }),
-    ...(isWinter(tile) && { p: SNOW.light, y: SNOW.light, v: SNOW.shade }),
+    ...glazing(tile),
+    ...(isWinter(tile) && { y: SNOW.light, v: 0x246450 }),
   };
 }
 
@@ -90,7 +97,9 @@ export interface Roof {
 
 /** A log gable in the shade of a shingled roof. Paint the walls first, to take that shade. */
 export function gabledRoof(tile: Tile, { x, top, reach, drop, length, tones }: Roof): void {
-  const [pitch, snowy] = [reach / drop, isWinter(tile)];
+  const pitch = reach / drop;
+  // Snow slides off a steep roof.
+  const snowy = isWinter(tile) && pitch > 0.6;
   const slope = snowy ? SNOWY_ROOF : tones;
   const board = Math.ceil(pitch * 1.6) + 1;
   for (let row = 0; row <= drop; row++) {
@@ -114,18 +123,23 @@ export function gabledRoof(tile: Tile, { x, top, reach, drop, length, tones }: R
   tile.rect(x + reach, top + drop, length + 1, 1, tones.deep);
   for (let column = -reach; column <= reach; column++) {
     const y = top + Math.floor(Math.abs(column) / pitch);
-    const thickness = Math.ceil((snowy ? 3 : 1) / Math.min(1, pitch));
+    const thickness = Math.ceil((snowy ? 2 : 1) / Math.min(1, pitch));
     tile.rect(x + column, y - thickness, 1, thickness, column < 0 ? slope.base : slope.light);
     if (snowy) tile.dot(x + column, y, SNOW.deep);
-    if (snowy && column % 4 === 0 && Math.abs(column) > reach / 2)
-      tile.rect(x + column, y, 1, column % 8 ? 3 : 5, SNOW.shade);
   }
   if (!snowy) return;
   tile
     .rect(x, top - 2, length, 2, SNOW.light)
     .rect(x + reach, top + drop - 1, length, 1, SNOW.shade);
-  for (let icicle = 2; icicle < length; icicle += 3)
-    tile.rect(x + reach + icicle, top + drop, 1, 2 + (icicle & 1) * 2, SNOW.shade);
+  for (let icicle = 2; icicle < length; icicle += 5)
+    tile.rect(x + reach + icicle, top + drop, 1, 2 + (icicle & 1), SNOW.shade);
+}
+
+/** For night only: a row of bulbs under each verge of a gable. */
+export function gableLights(tile: Tile, { x, top, reach, drop }: Roof): void {
+  for (let out = 0; out < reach; out += 4)
+    for (const side of [-1, 1])
+      tile.dot(x + side * out, top + 3 + Math.round((out * drop) / reach), LAMP_CORE);
 }
 
 export const SHUTTERED_WINDOW = `
@@ -157,3 +171,40 @@ export const ATTIC_WINDOW = `
   kiiiiik
   kggiggk
   .kkkkk.`;
+
+const LANTERN = `
+  ...k...
+  ..kqk..
+  .kqrRk.
+  kkkkkkk
+  kgGGGgk
+  kgGGGgk
+  kgGGGgk
+  kggGggk
+  .kkkkk.`;
+
+const SMALL_LANTERN = `
+  ..k..
+  .qrR.
+  kkkkk
+  gGGGg
+  gGGGg
+  ggGgg
+  .kkk.`;
+
+/** A storm lantern that is centred on `x` and ends on row `foot`. At night it lights the `ground`. */
+export function lantern(tile: Tile, x: number, foot: number, ground: number): void {
+  const isSmall = tile.height <= STRIP.height;
+  const palette = { ...housePalette(tile), ...(!tile.night && { g: 0xffc850, G: 0xfff0b0 }) };
+  stand(tile, x - (isSmall ? 2 : 3), foot, isSmall ? SMALL_LANTERN : LANTERN, palette);
+  const housing = ground - foot > 20 ? 'globe' : 'lantern';
+  if (tile.night) lanternGlow(tile, { x, y: foot - 2, ground, reach: isSmall ? 12 : 21, housing });
+}
+
+/** A lantern on a stout post. */
+export function lampPost(tile: Tile, x: number, foot: number, height: number): void {
+  const top = foot - height;
+  tile.rect(x - 1, top, 3, height + 1, TIMBER.deep).rect(x, top + 2, 1, height - 1, TIMBER.shade);
+  tile.rect(x + 1, top + 2, 1, height - 1, TIMBER.base);
+  lantern(tile, x, top, foot + 4);
+}

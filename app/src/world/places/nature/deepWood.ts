@@ -22,7 +22,7 @@ const MISTS: Record<Season, Mist> = {
   spring: [0x4c8c84, 0xe4f8c0],
   summer: [0x2c6c68, 0xd0f0a0],
   autumn: [0x8c5c60, 0xffe0a0],
-  winter: [0x3c5488, 0xc8dcf8],
+  winter: [0x385890, 0xf0dce8],
 };
 const NIGHT_MIST: Mist = [0x16285c, 0x4c94c0];
 
@@ -56,22 +56,13 @@ export function deepWood(tile: Tile, random: Random, [top, bottom]: Span, size: 
     );
   }
   if (isWinter(tile))
-    pineLine(tile, random, rolling(random, top - 3, 2, 4), top + 1, [size, size * 2], mist(0.1));
-  else {
-    const leaves = tinted(leavesOf(tile, MISTY, 0), MISTS[tile.season][0], 0.42);
-    tile.rect(0, top - size, tile.width, size + 1, leaves.deep);
-    let crowns = 0;
-    along(random, [size + 3, size * 2 + 2], (x) =>
-      leafCloud(
-        tile,
-        x,
-        top - (crowns++ % 2) * size - between(random, 0, 2),
-        size * 2,
-        size,
-        leaves,
-      ),
-    );
-  }
+    return pineLine(tile, random, rolling(random, top, 2, 4), top + 3, [size, size * 2], mist(0.1));
+  const leaves = tinted(leavesOf(tile, MISTY, 0), MISTS[tile.season][0], 0.42);
+  tile.rect(0, top - size, tile.width, size + 1, leaves.deep);
+  let crowns = 0;
+  along(random, [size + 3, size * 2 + 2], (x) =>
+    leafCloud(tile, x, top - (crowns++ % 2) * size - between(random, 0, 2), size * 2, size, leaves),
+  );
 }
 
 /** Sunlight that slants down through the leaves, over what is painted between two rows. */

@@ -2,21 +2,30 @@ import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { CLEAR, type Ramp } from '../../pixels/colour';
 import type { Layer, Place } from '../place';
-import { bush, leafyTree } from '../terrain/broadleaves';
+import { leafyTree } from '../terrain/broadleaves';
+import { through } from '../terrain/contours';
 import { contactShade, shade } from '../terrain/daylight';
 import { stand } from '../terrain/drawing';
-import { flowerBeds, meadow } from '../terrain/ground';
-import { castLight, coneOfLight, ELECTRIC, spillOfLight } from '../terrain/lampLight';
+import { castLight, ELECTRIC, spillOfLight } from '../terrain/lampLight';
 import { along, fillBelow, rolling } from '../terrain/land';
-import { hangLantern } from '../terrain/lights';
+import { foliage } from '../terrain/leaves';
 import { fireflies } from '../terrain/movers';
-import { overhead, passerBy } from '../terrain/passersBy';
-import { isWinter, turf, turfColour } from '../terrain/seasonal';
-import { pine, pineLine } from '../terrain/trees';
+import { overhead } from '../terrain/passersBy';
+import { isWinter, SNOW, turf, turfColour } from '../terrain/seasonal';
+import { pineLine } from '../terrain/trees';
 import type { Tile } from '../Tile';
-import { housePalette } from './carpentry';
+import { housePalette, lampPost, lantern } from './carpentry';
 import { deepWood, sunShaft } from './deepWood';
-import { birch, oak, OAK_LEAVES, ROOT_DOOR, SMALL_TREEHOUSE, treehouse } from './forestLandmarks';
+import { firs } from './firs';
+import {
+  birch,
+  lanternBough,
+  oak,
+  OAK_LEAVES,
+  ROOT_DOOR,
+  SMALL_TREEHOUSE,
+  treehouse,
+} from './forestLandmarks';
 import {
   FALLEN_LOG,
   FAWN,
@@ -25,34 +34,37 @@ import {
   SLEEPING_FOX,
   SMALL_STAG,
   SMALL_TOADSTOOL,
-  SQUIRREL,
   STAG,
   STUMP,
   TOADSTOOLS,
 } from './forestLife';
-import { fern, MOSS, resident, shadedBank, spires, SPRUCE } from './undergrowth';
+import { fern, MOSS, resident, shadedBank, spires, SPRUCE, wildTrack } from './undergrowth';
 import { cliff, whiteWater, type Falls } from './waterfall';
 
 const LOAM: Ramp = { light: 0xe4c088, base: 0xc09868, shade: 0x9c7454, deep: 0x6c4c40 };
 const BANK: Ramp = { light: 0x62ac48, base: 0x38804a, shade: 0x205848, deep: 0x143838 };
-const BLUEBELLS = [0x8088f0, 0xa8a0ff];
-const FALLS: Falls = { x: 90, top: 32, foot: 82 };
-const SMALL_FALLS: Falls = { x: 84, top: 13, foot: 33 };
+const BLUEBELLS = [0xb0b0ff, 0x6060d8] as const;
+const FALLS: Falls = { x: 86, top: 29, foot: 79 };
+/** The ground rises to meet the crag. */
+const GLADE_BANK = through(
+  [0, 91, 44, 90, 56, 86, 60, 78, 132, 77, 140, 86, 156, 90, 256, 91],
+  0.8,
+);
+const SMALL_FALLS: Falls = { x: 86, top: 9, foot: 33 };
 
 /** What each season brings to the glade. */
-const GLADE: Record<Season, (tile: Tile) => void> = {
+const GLADE: Partial<Record<Season, (tile: Tile) => void>> = {
   spring: (tile) => {
-    flowerBeds(tile, 12, [97, 99], BLUEBELLS);
-    resident(tile, 84, 100, FAWN, forestPalette(tile));
+    for (const x of [126, 135]) spires(tile, x, 101, BLUEBELLS);
+    resident(tile, 71, 102, FAWN, forestPalette(tile));
   },
   summer: (tile) => {
-    spires(tile, 130, 97, [0xff9cd0, 0xc8509c]);
+    spires(tile, 132, 98, [0xff9cd0, 0xc8509c]);
   },
   autumn: (tile) => {
-    resident(tile, 72, 99, SQUIRREL, forestPalette(tile));
-    for (const x of [84, 130, 152]) stand(tile, x, 99, SMALL_TOADSTOOL, forestPalette(tile));
+    stand(tile, 70, 100, TOADSTOOLS, forestPalette(tile));
+    for (const x of [134, 152]) stand(tile, x, 99, SMALL_TOADSTOOL, forestPalette(tile));
   },
-  winter: (tile) => resident(tile, 72, 99, SQUIRREL, forestPalette(tile)),
 };
 
 /** The shade of a crown on the ground, with flecks of sun in it. */
@@ -72,7 +84,7 @@ function dapple(tile: Tile, x: number, reach: number): void {
 function forestFloor(tile: Tile, random: Random): void {
   const { night } = tile;
   const palette = forestPalette(tile);
-  meadow(tile, random, LOAM, MOSS);
+  wildTrack(tile, random, LOAM, MOSS);
   tile.rect(0, 86, tile.width, 9, CLEAR);
   along(random, [2, 6], (x) => tile.rect(x, 94, between(random, 2, 5), 1, turf(tile, MOSS).light));
   if (!isWinter(tile))
@@ -82,12 +94,14 @@ function forestFloor(tile: Tile, random: Random): void {
     ] as const)
       dapple(tile, x, reach);
   contactShade(tile, 24, 97, 20);
+  lanternBough(tile, 32, 45, 29);
+  lanternBough(tile, 206, 64, -21);
   oak(tile, 27, 97, 96);
   treehouse(tile, 27, 63, 97);
   stand(tile, 22, 97, ROOT_DOOR, housePalette(tile));
   birch(tile, 157, 96, 52);
   birch(tile, 146, 97, 72);
-  oak(tile, 210, 97, 66);
+  oak(tile, 210, 97, 68, 1.25);
   tile
     .oval(210, 77, 3, 5, palette.O!)
     .oval(210, 77, 2, 4, palette.k!)
@@ -96,24 +110,18 @@ function forestFloor(tile: Tile, random: Random): void {
   resident(tile, 219, 78, OWL, palette);
   contactShade(tile, 176, 98, 16);
   stand(tile, 162, 98, FALLEN_LOG, palette);
-  resident(tile, 168, 91, SLEEPING_FOX, palette);
-  contactShade(tile, 116, 99, 9);
-  resident(tile, 103, 100, STAG, palette);
+  resident(tile, 165, 92, SLEEPING_FOX, palette);
+  contactShade(tile, 113, 100, 11);
+  resident(tile, 95, 101, STAG, palette);
   stand(tile, 232, 99, isWinter(tile) ? STUMP : TOADSTOOLS, palette);
-  GLADE[tile.season](tile);
+  GLADE[tile.season]?.(tile);
   shadedBank(tile, BANK);
   for (const x of isWinter(tile) ? [] : [0, 92, 150, 208]) {
     fern(tile, x, 119);
     stand(tile, x + 23, 118, SMALL_TOADSTOOL, palette);
   }
-  for (const [x, y] of [
-    [58, 39],
-    [191, 57],
-  ] as const)
-    hangLantern(tile, night, x, y);
   if (!night) return;
   spillOfLight(tile, { x: 24, width: 7, sill: 94, rows: [98, 108] });
-  castLight(tile, { x: 27, y: 92, radiusX: 18, strength: 0.5 });
   if (!isWinter(tile))
     castLight(tile, { x: 240, y: 96, radiusX: 20, radiusY: 12, strength: 0.6, glare: ELECTRIC });
 }
@@ -122,14 +130,21 @@ const stage: Layer[] = [
   {
     speed: 0.125,
     paint: (tile, _night, random) =>
-      pineLine(tile, random, rolling(random, 42, 4, 2), 54, [4, 9], 0x84b8cc),
-    passersBy: overhead(7, ['geese', 'biplane', 'eagle']),
+      pineLine(
+        tile,
+        random,
+        rolling(random, 42, 4, 2),
+        54,
+        [4, 9],
+        isWinter(tile) ? 0x7c94cc : 0x84b8cc,
+      ),
+    passersBy: overhead(13, ['geese', 'biplane', 'eagle']),
   },
   {
     speed: 0.25,
     paint: (tile, night, random) => {
       deepWood(tile, random, [50, 96], 7);
-      if (!night)
+      if (!night && !isWinter(tile))
         for (const [x, width] of [
           [62, 5],
           [72, 2],
@@ -139,29 +154,16 @@ const stage: Layer[] = [
         ] as const)
           sunShaft(tile, x, [56, 92], width);
     },
-    passersBy: [passerBy('rider', 40, 90), passerBy('hare', 130, 90), passerBy('fox', 100, 90)],
   },
   {
     speed: 0.5,
-    paint: (tile, _night, random) => {
-      fillBelow(tile, rolling(random, 91, 1.5, 5), 97, turfColour(tile, 0x58a464));
-      for (const [x, foot, height] of [
-        [87, 37, 22],
-        [97, 37, 28],
-        [109, 30, 18],
-        [120, 43, 26],
-      ] as const)
-        pine(tile, x, foot, height, SPRUCE);
+    paint: (tile) => {
+      const shrubs = isWinter(tile) ? { ...SPRUCE, light: SNOW.base } : SPRUCE;
+      fillBelow(tile, GLADE_BANK, 97, turfColour(tile, 0x58a464));
+      // prettier-ignore
+      firs(tile, [[75, 33, 2], [124, 44, 4], [113, 26, 3]]);
       cliff(tile, FALLS);
-      // These are too small to notice until they shine.
-      if (tile.night && !isWinter(tile))
-        for (const [x, foot] of [
-          [71, 45],
-          [66, 62],
-          [118, 57],
-        ] as const)
-          stand(tile, x, foot, SMALL_TOADSTOOL, forestPalette(tile));
-      bush(tile, 134, 93, 7, SPRUCE);
+      for (const x of [122, 138]) foliage(tile, seededRandom(x), x, 83, 10, 6, shrubs);
     },
     movers: [whiteWater(FALLS)],
   },
@@ -177,13 +179,8 @@ const strip: Layer[] = [
   {
     speed: 0.5,
     paint: (tile) => {
-      for (const [x, height] of [
-        [62, 22],
-        [108, 24],
-        [170, 24],
-        [178, 17],
-      ] as const)
-        pine(tile, x, 36, height, SPRUCE);
+      // prettier-ignore
+      firs(tile, [[64, 37, 4], [114, 37, 5], [172, 37, 4], [184, 37, 3]]);
       cliff(tile, SMALL_FALLS);
     },
     movers: [whiteWater(SMALL_FALLS)],
@@ -192,19 +189,22 @@ const strip: Layer[] = [
     speed: 1,
     paint: (tile, night, random) => {
       const palette = forestPalette(tile);
-      meadow(tile, random, LOAM, MOSS);
-      leafyTree(tile, 30, 37, 29, OAK_LEAVES);
-      stand(tile, 24, 36, SMALL_TREEHOUSE, housePalette(tile));
-      leafyTree(tile, 210, 37, 24, OAK_LEAVES);
+      wildTrack(tile, random, LOAM, MOSS);
+      leafyTree(tile, 30, 37, 36, OAK_LEAVES);
+      stand(tile, 20, 37, SMALL_TREEHOUSE, housePalette(tile));
+      leafyTree(tile, 212, 37, 28, OAK_LEAVES);
       for (const [x, height] of [
-        [136, 22],
-        [146, 18],
-        [240, 20],
+        [146, 30],
+        [156, 24],
+        [244, 28],
       ] as const)
         birch(tile, x, 37, height);
-      resident(tile, 120, 37, SMALL_STAG, palette);
-      for (const x of [48, 158, 220]) stand(tile, x, 38, SMALL_TOADSTOOL, palette);
-      if (night) coneOfLight(tile, { x: 30, y: 30, ground: 41, reach: 11 });
+      resident(tile, 124, 38, SMALL_STAG, palette);
+      for (const x of isWinter(tile) ? [] : [48, 162, 222])
+        stand(tile, x, 38, SMALL_TOADSTOOL, palette);
+      lampPost(tile, 194, 38, 7);
+      lantern(tile, 39, 35, 41);
+      if (night) castLight(tile, { x: 30, y: 25, radiusX: 14, radiusY: 9 });
     },
     movers: [fireflies(150, 22, 15)],
   },

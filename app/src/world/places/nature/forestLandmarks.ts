@@ -1,24 +1,24 @@
 // The old oaks, the house in one of them, and the birches between.
 import { between, seededRandom } from '@core/random';
 import type { Ramp } from '../../pixels/colour';
-import { boughs } from '../terrain/broadleaves';
-import { inShade, shade } from '../terrain/daylight';
+import { boughs, crown } from '../terrain/broadleaves';
+import { shade } from '../terrain/daylight';
 import { stand } from '../terrain/drawing';
 import { castLight } from '../terrain/lampLight';
 import { stringLights } from '../terrain/lights';
-import { isWinter, leavesOf, SNOW, turf } from '../terrain/seasonal';
+import { isWinter, SNOW, turf } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
 import {
   ATTIC_WINDOW,
   DOOR,
   gabledRoof,
   housePalette,
+  lantern,
   logWall,
   RED_ROOF,
   SHADED_TIMBER,
   TIMBER,
 } from './carpentry';
-import { leafCloud } from './leafClouds';
 import { MOSS } from './undergrowth';
 
 export const OAK_LEAVES: Ramp = {
@@ -27,7 +27,7 @@ export const OAK_LEAVES: Ramp = {
   shade: 0x2f7c48,
   deep: 0x1a4c44,
 };
-const BIRCH_LEAVES: Ramp = { light: 0xeaf08a, base: 0xbcd95a, shade: 0x7fb34c, deep: 0x55a548 };
+const BIRCH_LEAVES: Ramp = { light: 0xeaf08a, base: 0xbcd95a, shade: 0x74ac48, deep: 0x3c8448 };
 const OLD_BARK: Ramp = { light: 0xb07c50, base: 0x7c5040, shade: 0x543438, deep: 0x30202e };
 /** The bark's ridges from its shaded side to its sunlit one: where each ends, and its tone. */
 const FLUTES = [
@@ -85,51 +85,50 @@ function limb(tile: Tile, x: number, y: number, across: number, rise: number, gi
   }
 }
 
+/** A low bough that leaves a trunk at `x`, `y`, with a lantern hung near its tip. */
+export function lanternBough(tile: Tile, x: number, y: number, across: number): void {
+  const hook = x + Math.round(across * 0.9);
+  tile.rect(hook, y - 6, 1, 5, OLD_BARK.deep);
+  limb(tile, x, y, across, 8, 5);
+  lantern(tile, hook, y + 7, 103);
+}
+
 /** Each mass of a crown, from the back: across, up, wide and tall, as shares of the tree's height. */
 const MASSES = [
-  [-0.28, 0.64, 0.12, 0.07],
-  [0.29, 0.66, 0.11, 0.06],
-  [0.02, 0.89, 0.17, 0.08],
-  [-0.17, 0.84, 0.13, 0.07],
-  [0.19, 0.84, 0.13, 0.07],
-  [-0.26, 0.76, 0.12, 0.06],
-  [0.03, 0.79, 0.13, 0.065],
-  [0.27, 0.76, 0.13, 0.065],
-  [-0.12, 0.7, 0.11, 0.06],
-  [0.1, 0.69, 0.11, 0.06],
+  [-0.16, 0.65, 0.11, 0.085],
+  [0.29, 0.71, 0.125, 0.085],
+  [0.19, 0.85, 0.14, 0.09],
+  [0.01, 0.87, 0.16, 0.1],
+  [-0.14, 0.8, 0.13, 0.09],
+  [0.04, 0.76, 0.11, 0.07],
 ] as const;
-/** The first masses hang low, in the shade of the rest. So many more are carried by limbs of their own. */
-const [SHADED_MASSES, LIMBS] = [2, 5];
 
-export function oak(tile: Tile, x: number, foot: number, height: number): void {
+export function oak(tile: Tile, x: number, foot: number, height: number, spread = 1): void {
   const scaled = (share: number): number => Math.round(height * share);
   const girth = Math.max(2, scaled(0.092));
-  const leaves = leavesOf(tile, OAK_LEAVES, 0);
-  const shaded = {
-    light: leaves.base,
-    base: leaves.shade,
-    shade: leaves.deep,
-    deep: inShade(leaves.deep),
-  };
-  if (!isWinter(tile)) tile.oval(x, foot - scaled(0.72), scaled(0.27), scaled(0.12), shaded.deep);
-  for (const [across, up] of MASSES.slice(0, LIMBS)) {
+  const masses = isWinter(tile) ? [] : MASSES;
+  if (isWinter(tile)) boughs(tile, x + 1, foot - scaled(0.74), scaled(0.31 * spread), scaled(0.24));
+  for (const [across, up] of masses) {
     const fork = up * 0.64;
-    limb(tile, x, foot - scaled(fork), scaled(across), scaled(up - fork - 0.03), girth * 0.7);
-    if (isWinter(tile))
-      boughs(tile, x + scaled(across), foot - scaled(up), scaled(0.15), scaled(0.115));
+    limb(tile, x, foot - scaled(fork), scaled(across * spread), scaled(up - fork), girth * 0.7);
   }
   trunk(tile, x, foot - scaled(0.56), foot, girth);
-  if (isWinter(tile)) return;
-  MASSES.forEach(([across, up, wide, tall], mass) =>
-    leafCloud(
-      tile,
-      x + scaled(across),
-      foot - scaled(up),
-      scaled(wide),
-      scaled(tall),
-      mass < SHADED_MASSES ? shaded : leaves,
-    ),
-  );
+  for (const [across, up, wide, tall] of masses) {
+    const [left, top] = [x + scaled(across * spread), foot - scaled(up)];
+    crown(tile, left, top, scaled(wide * spread), scaled(tall * spread), OAK_LEAVES, 0);
+  }
+}
+
+/** A birch's thin boughs, which sweep up from its stem by turns. */
+function birchTwigs(tile: Tile, x: number, top: number, radius: number): void {
+  tile.rect(x, top - radius, 1, radius, OLD_BARK.shade);
+  for (let down = 0, side = 1; down < radius * 2; down += 4, side = -side) {
+    const reach = Math.min(radius - 2, 3 + (down >> 1));
+    const [elbow, y] = [x + side * reach, top + down - reach];
+    tile.line(x + side * 2, top + down - 1, elbow, y, SNOW.light);
+    tile.line(x + side, top + down + 1, elbow, y + 1, OLD_BARK.shade);
+    tile.line(elbow, y + 1, elbow + side, y - 3, OLD_BARK.shade);
+  }
 }
 
 export function birch(tile: Tile, x: number, foot: number, height: number): void {
@@ -140,21 +139,13 @@ export function birch(tile: Tile, x: number, foot: number, height: number): void
   tile.rect(x, top, girth, foot - top + 1, 0xfff3dc).rect(x, top, 1, foot - top + 1, 0xa8a4b4);
   for (let y = foot - 1; y > top; y -= between(random, 3, 6))
     tile.rect(x + between(random, 0, 1), y, girth - 1, 1, OLD_BARK.deep);
-  if (isWinter(tile)) return boughs(tile, x + 1, top, radius, radius + 1);
-  const leaves = leavesOf(tile, BIRCH_LEAVES, 2);
-  for (const [across, down] of [
-    [-0.4, 0.9],
-    [0.5, 0.4],
-    [0, -0.3],
-  ] as const)
-    leafCloud(
-      tile,
-      x + 1 + Math.round(radius * across),
-      top + Math.round(radius * down),
-      Math.ceil(radius * 0.8),
-      Math.ceil(radius * 0.55),
-      leaves,
-    );
+  if (isWinter(tile)) return birchTwigs(tile, x + 1, top, radius);
+  if (girth > 2) {
+    const [side, fork] = [x % 2 ? 1 : -1, top + radius * 2];
+    tile.line(x + 1, fork + 3, x + 1 + side * 7, fork - 6, 0xfff3dc);
+    crown(tile, x + 1 + side * 8, fork - 8, 6, 5, BIRCH_LEAVES, 2);
+  }
+  crown(tile, x + 1, top + 1, radius, radius + 1, BIRCH_LEAVES, 2);
 }
 
 const ROUND_WINDOW = `
@@ -190,34 +181,43 @@ export function treehouse(tile: Tile, x: number, floor: number, foot: number): v
   for (const rope of [-20, -15]) tile.rect(x + rope, floor + 3, 1, foot - floor - 3, TIMBER.shade);
   for (let y = floor + 5; y < foot - 1; y += 4)
     tile.rect(x - 20, y, 6, 1, TIMBER.light).rect(x - 20, y + 1, 6, 1, TIMBER.deep);
-  if (tile.night) stringLights(tile, true, x - 13, floor + 2, x + 22, floor + 2);
-  if (tile.night)
-    castLight(tile, { x: x - 1, y: floor - 7, radiusX: 34, radiusY: 36, strength: 0.85 });
+  if (!tile.night) return;
+  stringLights(tile, true, x - 13, floor + 2, x + 22, floor + 2);
+  castLight(tile, { x: x - 3, y: floor - 4, radiusX: 21, radiusY: 14, strength: 0.95 });
 }
 
 /** Somebody small lives between the roots. */
 export const ROOT_DOOR = `
   ...kkkkk...
-  ..kSTSTSk..
-  .kSkkkkkSk.
-  kTktGGgtkTk
-  kSktGggtkSk
-  kTktttttkTk
-  kSktttLtkSk
-  kTktttttkTk
-  kSktttttkSk
+  ..kLbLbLk..
+  .kLkkkkkLk.
+  kbktGGgtkbk
+  kLktGggtkLk
+  kbktttttkbk
+  kLktttLtkLk
+  kbktttttkbk
+  kLktttttkLk
   .SSSSSSSSS.`;
 
 export const SMALL_TREEHOUSE = `
-  .....WWWW....
-  ...WWkkWnnn..
-  .WWkkLLkkWnnm
-  ..kLLLLLLksk.
-  ..krrbGgbksk.
-  ..krrLggLksk.
-  LLLLLLLLLLLLL
-  L.L.......s..
-  LLL..........
-  L.L..........
-  LLL..........
-  L.L..........`;
+  ........WWWWWWW......
+  ......WWqLWnnnnnW....
+  ....WWqLLkLLWnnnnnW..
+  ..WWqLLkssskLLWnnnnn.
+  .mqLLksbbbbbskLLmmmmm
+  ...kLLLLLLLLLLLkkkk..
+  ...kbkkkbkkkkkbkssk..
+  ...kLkrrLkGigkLkgsk..
+  ...kbkrrbkgigkbkgsk..
+  ...kLkrrLLLLLLLkssk..
+  LLLLLLLLLLLLLLLLLLLLL
+  kkkkkkkkkkkkkkkkkkkkk
+  .s.s.............s...
+  .LLL............s....
+  .s.s.................
+  .LLL.................
+  .s.s.................
+  .LLL.................
+  .s.s.................
+  .LLL.................
+  .s.s.................`;

@@ -1,9 +1,8 @@
 // The lake, the range that it mirrors, and its near shore.
 import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
-import { channels, CLEAR, glow, isGlowing, mix, type Colour } from '../../pixels/colour';
-import { along, bands, rolling, scatter, streaks, type Span } from '../terrain/land';
-import { nightfall } from '../terrain/nightfall';
+import { channels, CLEAR, glow, isGlowing, mix, type Colour, type Ramp } from '../../pixels/colour';
+import { along, bands, rolling, scatter, type Span } from '../terrain/land';
 import { isWinter, SNOW } from '../terrain/seasonal';
 import { pineLine } from '../terrain/trees';
 
@@ -13,17 +12,22 @@ import { through } from '../terrain/contours';
 import { GRANITE } from './undergrowth';
 
 const RANGE: RangeTones = {
-  rock: [0xc4b4d8, 0x9894cc, 0x6478bc, 0x4c60a8],
-  snow: [0xfffcf4, 0xdcdcf4, 0x90a4e0, 0x8494d0],
-  haze: 0x88b8e8,
+  rock: [0xb0a8dc, 0x8488cc, 0x5468b8, 0x40509c],
+  snow: [0xfffcf4, 0xd4d8f8, 0x94a8e8, 0x8494d0],
+  haze: 0x78b0e4,
 };
-const SNOW_LINE: Record<Season, number> = { spring: 33, summer: 26, autumn: 29, winter: 36 };
+const SNOW_LINE: Record<Season, number> = { spring: 35, summer: 28, autumn: 31, winter: 42 };
+/** From the far shore to the near one. */
 const LAKE: Record<Season, Colour[]> = {
-  spring: [0x8ce0e4, 0x60ccdc, 0x44b4d4, 0x3498c4],
-  summer: [0x70dce0, 0x40c4d8, 0x28a4cc, 0x2084bc],
-  autumn: [0x9cccd0, 0x64acc4, 0x448cb4, 0x346ca0],
-  winter: [0xb8dcf4, 0x98c8f0, 0x7cb4e8, 0x68a0dc],
+  spring: [0xc8f0ec, 0x88dce4, 0x50c0dc, 0x38a4d0],
+  summer: [0x90ece8, 0x58d4e0, 0x34b8d8, 0x2498cc],
+  autumn: [0xf8ccb8, 0xc4c0dc, 0x78a8dc, 0x4c88cc],
+  winter: [0xc8e8fc, 0x90d4f4, 0x68b8ec, 0x5098dc],
 };
+const STARLIT_LAKE = [0x4ca4b4, 0x3884a8, 0x2c689c, 0x24548c].map(glow);
+const AURORA = [0x308098, 0x389c9c, 0x58c8a8].map(glow);
+
+const watersOf = ({ season, night }: Tile): Colour[] => (night ? STARLIT_LAKE : LAKE[season]);
 
 // prettier-ignore
 const stageRange = massif([
@@ -36,14 +40,19 @@ const stageRange = massif([
 
 // prettier-ignore
 const stripRange = massif([
-  { ridge: [96, 26, 120, 16, 128, 14, 156, 26], spine: [14, 127, 27, 124] },
-  { ridge: [186, 26, 208, 15, 220, 13, 248, 26], spine: [13, 219, 27, 212] },
-  { ridge: [40, 26, 62, 14, 66, 14, 92, 26], spine: [14, 64, 27, 66] },
-  { ridge: [0, 26, 18, 16, 24, 15, 34, 8, 42, 14, 66, 26], spine: [8, 34, 15, 32, 27, 36] },
-], 27);
+  { ridge: [92, 25, 108, 16, 114, 15, 124, 9, 128, 9, 138, 17, 158, 25], spine: [10, 126, 15, 123, 26, 127] },
+  { ridge: [146, 25, 164, 17, 172, 15, 196, 25], spine: [15, 171, 26, 167] },
+  { ridge: [186, 25, 204, 14, 210, 13, 219, 7, 223, 7, 234, 16, 258, 25], spine: [8, 221, 13, 218, 26, 223] },
+  { ridge: [40, 25, 58, 12, 63, 10, 72, 17, 96, 25], spine: [10, 62, 17, 60, 26, 65] },
+  { ridge: [-4, 25, 12, 15, 18, 11, 23, 12, 33, 3, 36, 4, 44, 13, 66, 25], spine: [3, 34, 10, 32, 16, 35, 26, 31] },
+], 26);
 
-/** The lake is still, so its image only shivers: by a pixel, every few rows. */
-const SHIVER = [0, 0, 0, 1, 1, 0, 0, -1];
+/** The far shore's woods, from its sunlit trees to its darkest. */
+function woodsOf(tile: Tile): Omit<Ramp, 'deep'> {
+  if (isWinter(tile)) return { light: 0x245078, base: 0x5478b8, shade: 0x245078 };
+  const light = tile.season === 'autumn' ? 0xb09848 : 0x489c74;
+  return { light, base: 0x4c94a8, shade: 0x246c70 };
+}
 
 /** Lays the image of all above `shore` below it, in the colours that `seen` gives. */
 function stillImage(
@@ -55,9 +64,8 @@ function stillImage(
   for (let y = shore; y < foot; y++) {
     const source = (shore - 1 - Math.floor((y - shore) * squash)) * width;
     if (source < 0) return;
-    const shiver = SHIVER[(y - shore) % SHIVER.length]! + width;
     for (let x = 0, above = CLEAR, below = CLEAR; x < width; x++) {
-      const colour = cells[source + ((x + shiver) % width)]!;
+      const colour = cells[source + x]!;
       if (colour === CLEAR) continue;
       if (colour !== above) below = seen((above = colour));
       cells[y * width + x] = below;
@@ -65,72 +73,87 @@ function stillImage(
   }
 }
 
-/** `colour` as water of a `tint` gives it back. What is lit already keeps its own light. */
-const inWater = (colour: Colour, tint: Colour, share: number): Colour =>
-  isGlowing(colour) ? glow(mix(colour, nightfall(tint), share)) : mix(colour, tint, share);
-
-function openWater(tile: Tile, random: Random, rows: Span, squash: number): void {
+function stillWater(tile: Tile, random: Random, rows: Span, squash: number): void {
   const [shore, foot] = rows;
-  const tones = LAKE[tile.season];
-  bands(tile, random, rows, tones);
-  stillImage(tile, rows, squash, (colour) =>
-    inWater(colour, tones[3]!, isWinter(tile) ? 0.42 : 0.32),
-  );
-  const gleam = isWinter(tile) ? SNOW.base : 0xb8ecf0;
-  along(random, [10, 24], (x) => tile.rect(x, shore, between(random, 8, 18), 1, gleam));
-  streaks(tile, random, (foot - shore) * 0.6, [shore + 6, foot - 3], [5, 14], tones.slice(0, 2));
+  const waters = watersOf(tile);
+  stillImage(tile, rows, squash, (colour) => {
+    if (isGlowing(colour))
+      return glow(mix(colour, 0x183070, channels(colour)[1] > 150 ? 0.15 : 0.45));
+    return channels(colour)[1] > 200 ? mix(colour, 0x58a8ff, 0.3) : mix(colour, 0x1880c0, 0.42);
+  });
+  tile.rect(0, shore, tile.width, 1, isWinter(tile) ? SNOW.shade : waters[1]!);
+  for (let y = shore + 6; y < foot - 4; y += 7) {
+    const ripple = waters[Math.max(1, Math.floor(((y - shore) * 4) / (foot - shore)))]!;
+    along(random, [40, 70], (x) => tile.rect(x + y * 13, y, between(random, 9, 18), 1, ripple));
+  }
 }
 
-function farWoods(tile: Tile): readonly [far: Colour, near: Colour, lit: Colour] {
-  if (isWinter(tile)) return [0x7890c0, 0x48649c, 0x48649c];
-  return [0x5c9cb0, 0x307880, tile.season === 'autumn' ? 0xe0a048 : 0x54a080];
+/** The slanting gleams that tell ice from water. */
+function gleams(tile: Tile, [top, bottom]: Span): void {
+  const random = seededRandom(top);
+  const gleam = tile.night ? glow(0x6c9cd8) : 0xd0f4ff;
+  const length = (bottom - top) >> 2;
+  along(random, [34, 60], (x) => {
+    const y = between(random, top, bottom - length);
+    tile.line(x, y, x - length * 2, y + length, gleam);
+    tile.line(x + 3, y + 1, x + 5 - length * 2, y + length, gleam);
+  });
+}
+
+function mirroredAurora(tile: Tile): void {
+  const wave = rolling(seededRandom(3), 86, 3, 3);
+  for (let x = 0; x < tile.width; x += 2)
+    AURORA.forEach((veil, step) => tile.rect(x, wave(x) - 4 + step, 2, 9 - step * 3.5, veil));
 }
 
 export function wideLake(tile: Tile, random: Random): void {
-  const [far, near, lit] = farWoods(tile);
+  const { light, base, shade } = woodsOf(tile);
+  const snowLine = SNOW_LINE[tile.season];
   const slopes = through([
-    0, 49, 24, 55, 50, 55, 84, 44, 110, 44, 150, 54, 190, 55, 230, 48, 256, 49,
+    0, 47, 24, 54, 50, 55, 84, 44, 110, 44, 150, 53, 190, 54, 230, 46, 256, 47,
   ]);
-  stageRange(tile, tile.night ? MOONLIT_RANGE : RANGE, SNOW_LINE[tile.season]);
-  pineLine(tile, random, (x) => slopes(x % tile.width), 58, [2, 4], far);
-  pineLine(tile, random, rolling(random, 56, 1.5, 3), 58, [2, 5], near, lit);
-  openWater(tile, random, [58, 97], 1.7);
+  stageRange(tile, tile.night ? MOONLIT_RANGE : RANGE, snowLine);
+  pineLine(tile, random, (x) => slopes(x % tile.width), 58, [3, 5], base);
+  pineLine(tile, random, rolling(random, 57, 1.5, 3), 58, [4, 8], shade, light);
+  bands(tile, random, [58, 97], watersOf(tile));
+  if (tile.night) mirroredAurora(tile);
+  stillWater(tile, random, [58, 97], 1.45);
+  if (isWinter(tile)) gleams(tile, [78, 94]);
 }
 
 export function narrowLake(tile: Tile, random: Random): void {
-  const [, near, lit] = farWoods(tile);
-  stripRange(tile, tile.night ? MOONLIT_RANGE : RANGE, SNOW_LINE[tile.season] * 0.55);
-  pineLine(tile, random, rolling(random, 26, 1, 4), 27, [1, 3], near, lit);
-  openWater(tile, random, [27, 38], 1.8);
+  const { light, shade } = woodsOf(tile);
+  const snowLine = SNOW_LINE[tile.season] * 0.42;
+  stripRange(tile, tile.night ? MOONLIT_RANGE : RANGE, snowLine);
+  pineLine(tile, random, rolling(random, 25, 1.5, 4), 26, [2, 5], shade, light);
+  bands(tile, random, [26, 38], watersOf(tile));
+  stillWater(tile, random, [26, 38], 2.4);
 }
 
-/** Mirrors what stands in the lake on a nearer layer, as a dark shape that keeps a hint of its colours. */
+/** Mirrors what stands in the lake on a nearer layer, as one dark shape that ripples fray. */
 export function reflectInLake(tile: Tile, rows: Span): void {
-  const water = LAKE[tile.season][3]!;
-  const gloom = mix(water, 0x10305c, isWinter(tile) ? 0.4 : 0.75);
-  // Timber mixed straight into blue would be grey, so most of the image is only its light and dark.
-  stillImage(tile, rows, 2, (colour) =>
-    mix(mix(gloom, water, channels(colour)[1] / 255), colour, 0.2),
-  );
+  const [gloom, pale] = isWinter(tile) ? [0x3068b4, 0x4c88cc] : [0x1c6498, 0x307ca8];
+  stillImage(tile, rows, 1.2, (colour) => (channels(colour)[1] > 150 ? pale : gloom));
+  const [shore, foot] = rows;
+  const random = seededRandom(shore);
+  for (let y = foot - 1, gap = 16; y > shore + (foot - shore) * 0.55; y -= 2, gap *= 0.55)
+    along(random, [14, 24], (x) => tile.rect(x + y * 7, y, gap, 1, CLEAR));
 }
 
-/** For night only: the long, broken streak that a lamp at `x` lays on the water. */
-export function lampStreak(tile: Tile, x: number, [top, bottom]: Span): void {
-  const random = seededRandom(x);
-  for (let y = top; y < bottom; y += 2) {
-    const fading = (y - top) / (bottom - top);
-    const half = between(random, 1, 2) + (fading > 0.2 && fading < 0.7 ? 1 : 0);
-    const left = x + between(random, -1, 1) - half;
-    tile.rect(left - 1, y, half * 2 + 2, 1, glow(0x9c6858));
-    if (fading < 0.8) tile.rect(left, y, half * 2, 1, glow(fading < 0.5 ? 0xeec060 : 0xd89050));
-  }
+/** The rings round something that floats or wades, and is `width` wide. */
+export function wake(tile: Tile, x: number, y: number, width: number): void {
+  const [, bright] = watersOf(tile);
+  const foam = tile.night ? bright! : 0xd8fcfc;
+  tile.rect(x, y + 1, width, 1, 0x206898).rect(x + 3, y + 2, width - 6, 1, 0x206898);
+  tile.rect(x - 3, y, 4, 1, foam).rect(x + width - 1, y, 5, 1, foam);
+  tile.rect(x + 1, y + 1, width * 0.3, 1, foam).rect(x + width * 0.6, y + 1, width * 0.3, 1, foam);
 }
 
 /** Cuts coves into the meadow's far edge, and lines them with shingle. */
 export function shingleShore(tile: Tile, random: Random): void {
-  const edge = through([0, 94, 14, 95, 60, 96, 110, 96, 140, 94, 165, 91, 240, 91, 256, 94]);
+  const edge = through([0, 95, 8, 97, 60, 96, 110, 96, 140, 94, 165, 91, 240, 91, 256, 95]);
   const [foam, wet, dry] = isWinter(tile)
-    ? [SNOW.light, SNOW.light, SNOW.base]
+    ? [SNOW.deep, SNOW.light, SNOW.base]
     : [0xe0fcf8, 0xb09c88, 0xe8d4ac];
   for (let x = 0; x < tile.width; x++) {
     const y = edge(x);

@@ -17,7 +17,7 @@ export interface Summit {
 type Facings = readonly [Colour, Colour, Colour, Colour];
 const [SUNLIT, SLANTED, SHADED, SUNKEN] = [0, 1, 2, 3];
 /** How much further down the snow reaches on each facing. Sunken rock is too steep to hold it. */
-const SNOW_REACH = [0, 5, 2, -28];
+const SNOW_REACH = [0, 6, 3, -28];
 
 export interface RangeTones {
   rock: Facings;
@@ -90,7 +90,7 @@ export function massif(
     const ragged = through([0, snowLine, TILE_WIDTH, snowLine], foot / 16);
     const edges = Array.from({ length: TILE_WIDTH }, (_, x) => ragged(x));
     for (let y = 0; y < foot; y++) {
-      const thickness = Math.max(0, Math.floor((y / foot - 0.56) * 14)) * 0.13;
+      const thickness = Math.max(0, Math.floor((y / foot - 0.62) * 14)) * 0.1;
       const hazed = (colour: Colour): Colour =>
         night ? glow(mix(colour, haze, thickness)) : mix(colour, haze, thickness);
       const [bare, white] = [rock.map(hazed), snow.map(hazed)];

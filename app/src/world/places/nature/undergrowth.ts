@@ -1,17 +1,20 @@
 // Rocks, animals and the low plants that frame the wild places.
-import { between, seededRandom } from '@core/random';
-import { mix, type Colour, type Ramp } from '../../pixels/colour';
+import { between, seededRandom, type Random } from '@core/random';
+import type { Colour, Ramp } from '../../pixels/colour';
 import { starlit } from '../../pixels/light';
 import type { Palette } from '../../pixels/Pixels';
 import { sprite, stand } from '../terrain/drawing';
-import { along, rolling } from '../terrain/land';
+import { GRASS, lawn, trail } from '../terrain/ground';
+import { along, fillBelow, rolling, type Span } from '../terrain/land';
 import { under } from '../terrain/lights';
-import { isWinter, SNOW, turf } from '../terrain/seasonal';
+import { isWinter, litter, SNOW, turf } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
+import { STRIP } from '../place';
+import { lettered, outlined } from '../terrain/carving';
 import { through } from '../terrain/contours';
 
 export const GRANITE: Ramp = { light: 0xd8d4c8, base: 0xa4a4b0, shade: 0x6e7494, deep: 0x444a6c };
-export const SPRUCE: Ramp = { light: 0x58a070, base: 0x2f7860, shade: 0x205458, deep: 0x163848 };
+export const SPRUCE: Ramp = { light: 0x68b470, base: 0x2f8060, shade: 0x205858, deep: 0x143444 };
 export const MOSS: Ramp = { light: 0xa8d858, base: 0x62ac48, shade: 0x38804a, deep: 0x205448 };
 
 /** Someone who keeps still, outlined and lit like a mover that is `alive` so as to stand out. */
@@ -23,15 +26,10 @@ export function resident(
   palette: Palette,
 ): void {
   const picture = under(starlit, tile.night, sprite(drawing, palette));
-  const outline = picture.recoloured((colour) => mix(colour, 0x241830, 0.72));
   const top = foot - picture.height + 1;
   // The lowest rows go without, or legs would merge.
-  const body = outline.crop(0, 0, picture.width, Math.ceil(picture.height * 0.76));
-  tile
-    .draw(x - 1, top, body)
-    .draw(x + 1, top, body)
-    .draw(x, top - 1, body)
-    .draw(x, top, picture);
+  const body = outlined(picture).crop(0, 0, picture.width + 2, Math.ceil(picture.height * 0.8) + 1);
+  tile.draw(x - 1, top - 1, body).draw(x, top, picture);
 }
 
 export type Block = readonly [left: number, top: number, width: number, height: number];
@@ -87,32 +85,65 @@ export function fern(tile: Tile, x: number, foot: number): void {
   stand(tile, x, foot, FERN, { V: light, v: base, u: shade });
 }
 
-const SHADED_SNOW: Ramp = { light: 0xb8c8f0, base: 0x94a8e0, shade: 0x7488cc, deep: 0x5868b0 };
+const TRODDEN_SNOW: Ramp = { light: 0xc8d4f4, base: 0xacbce8, shade: 0x94a4dc, deep: 0x8090cc };
+
+/** Grass with a track through it, which in winter is trodden dark enough to part the snow. */
+export function wildTrack(tile: Tile, random: Random, earth: Ramp, grass = GRASS): void {
+  const isStage = tile.height > STRIP.height;
+  const rows: Span = [isStage ? 92 : 36, tile.height];
+  lawn(tile, random, rows, turf(tile, grass));
+  trail(tile, random, isStage ? [101, 114] : [39, 43], isWinter(tile) ? TRODDEN_SNOW : earth);
+  if (!isWinter(tile)) litter(tile, (rows[1] - rows[0]) * 3, [rows[0] + 2, rows[1] - 2]);
+}
+
+const SHADED_SNOW: Ramp = { light: 0xf4f8ff, base: 0xc4d4f4, shade: 0x8498d8, deep: 0x5868b0 };
+
+const HOLLY = `
+  .....WWW.......
+  ...WWWWWWW.WW..
+  ..nWWbWWrWWWWW.
+  .nnsbbrrbbWbbWW
+  nnssrsbrsbbrrbb
+  sdssdssbssbsrsb
+  ddsdddssdssdsss`;
+
+/** Drifts in shadow, with the holly that stands out of them. */
+function drifts(tile: Tile, random: Random): void {
+  const foot = tile.height;
+  const { light, base, shade, deep } = SHADED_SNOW;
+  along(random, [22, 36], (x) => {
+    const reach = between(random, 14, 22);
+    tile.oval(x + 1, foot - 2, reach, 5, light).oval(x - 1, foot, reach, 5, base);
+  });
+  const holly = { ...lettered(SPRUCE), W: light, n: base, r: 0xe83c48 };
+  for (const x of [8, 17, 98, 168, 178]) stand(tile, x, foot - 3 - (x % 2), HOLLY, holly);
+  along(random, [18, 30], (x) => {
+    const reach = between(random, 12, 18);
+    tile.oval(x + 1, foot, reach, 3, shade).oval(x - 1, foot + 1, reach, 3, deep);
+  });
+}
+
+const TUFTS = [
+  ['...e...', 'e..b..e', '.b.b.be', '.bbbbb.', 'bbbbbbb'],
+  ['.......', '.e...e.', '.bb.be.', 'ebbbbbe', 'bbbbbbb'],
+  ['.....e.', '..e.be.', '.ebbb..', 'ebbbbbe', 'bbbbbbb'],
+];
 
 /** The bank in shadow that closes the foot of a stage. */
 export function shadedBank(tile: Tile, summer: Ramp): void {
   const random = seededRandom(summer.deep);
-  const tones = isWinter(tile) ? SHADED_SNOW : turf(tile, summer);
+  if (isWinter(tile)) return drifts(tile, random);
+  const tones = turf(tile, summer);
   const foot = tile.height;
   for (const [rise, body, edge] of [
     [5, tones.shade, tones.base],
     [2, tones.deep, tones.shade],
   ] as const) {
     const crest = rolling(random, foot - rise, 1.6, 7);
-    for (let x = 0; x < tile.width; x += 2) {
-      const y = crest(x);
-      tile.rect(x, y, 2, foot - y, body).rect(x, y - 1, 2, 1, isWinter(tile) ? tones.light : edge);
-    }
-    if (isWinter(tile)) continue;
-    along(random, [3, 9], (x) => {
-      const y = crest(x);
-      tile.stamp(
-        x,
-        y - 3,
-        x % 2 ? ['..e.', 'e.b.', 'b.be', 'bbbb'] : ['e...', 'b..e', '.b.b', '.bbb'],
-        { e: edge, b: body },
-      );
-    });
+    fillBelow(tile, crest, foot, body);
+    along(random, [5, 10], (x) =>
+      tile.stamp(x, crest(x) - 4, TUFTS[x % TUFTS.length]!, { e: edge, b: body }),
+    );
   }
 }
 

@@ -1,23 +1,20 @@
 // A stream that leaves a notch in a mossy cliff, breaks on a ledge, and falls again into a pool.
 import { between, seededRandom } from '@core/random';
-import { glow, type Colour, type Ramp } from '../../pixels/colour';
+import { CLEAR, glow, mix, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import type { Mover } from '../place';
 import { paintFrames } from '../terrain/drawing';
 import { castLight, ELECTRIC } from '../terrain/lampLight';
 import { UNFROZEN } from '../terrain/movers';
-import { isWinter, tinted } from '../terrain/seasonal';
+import { isWinter } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
-import { crag, MOSS, type Block } from './undergrowth';
-
-const WET_ROCK: Ramp = { light: 0xa8b4ac, base: 0x70848c, shade: 0x4a5c74, deep: 0x2c3854 };
-
-/** Darker, so that ice and snow stand out from it. */
-const FROZEN_ROCK: Ramp = { light: 0x7c88b0, base: 0x545c8c, shade: 0x3c4470, deep: 0x282c54 };
+import { gorgeRock, LIP, rockOf } from './gorgeRock';
+import { crag, MOSS } from './undergrowth';
 
 type Waters = readonly [foam: Colour, pale: Colour, blue: Colour, deep: Colour];
 const SUNLIT: Waters = [0xffffff, 0xb8f0f8, 0x68cce8, 0x2c94c0];
 const MOONLIT: Waters = [glow(0xc8e4fc), glow(0x80b8e8), glow(0x4c84c8), glow(0x2c549c)];
+const ICE: Waters = [0xffffff, 0xc4ecfc, 0x80c4f0, 0x4884cc];
 
 /** `x` is the middle of the water. All other measures are shares of the drop. */
 export interface Falls {
@@ -25,23 +22,6 @@ export interface Falls {
   top: number;
   foot: number;
 }
-
-/** Blocks in fiftieths of the drop, from the lip's middle: those behind the water, and those before it. */
-// prettier-ignore
-const BEHIND: readonly Block[] = [
-  [-17, -1, 17, 24], [7, -6, 22, 30], [22, 7, 16, 24], [-22, 13, 18, 22], [9, 18, 17, 18],
-  [-12, 20, 25, 30], [22, 25, 21, 26], [-27, 30, 17, 21], [11, 35, 16, 16],
-];
-/** A small cliff has room for only two. */
-const OUTCROP: readonly Block[] = [
-  [-32, 10, 32, 42],
-  [4, -2, 36, 54],
-];
-const BEFORE: readonly Block[] = [
-  [-31, 45, 12, 9],
-  [-21, 48, 7, 5],
-  [31, 46, 14, 9],
-];
 
 /** Each sheet of water: its first and last row, its middle, and half its width at the top and bottom. */
 function sheetsOf({ top, foot }: Falls): (readonly [number, number, number, number, number])[] {
@@ -77,28 +57,75 @@ function foam(
 }
 
 function pool(tile: Tile, { x, top, foot }: Falls, [white, pale, blue, deep]: Waters): void {
-  const random = seededRandom(x);
-  const [wide, rows] = [Math.round((foot - top) * 0.76), Math.round((foot - top) * 0.16)];
-  const middle = foot + rows - 2;
-  tile.oval(x + 2, middle, wide + 1, rows + 1, WET_ROCK.deep).oval(x + 2, middle, wide, rows, deep);
-  tile.oval(x, middle - 2, Math.round(wide * 0.62), rows - 2, blue);
-  for (let row = 0; row < rows * 1.6; row += 2) {
-    const half = wide * 0.3 - row * 0.6 - (row % 4);
-    tile.rect(
-      x - half + between(random, -2, 2),
-      foot + row + 1,
-      half * 2,
-      1,
-      row < 2 ? white : pale,
-    );
-    for (const side of [-1, 1])
-      tile.rect(
-        x + side * between(random, wide >> 1, wide - 8),
-        foot + row + 1,
-        4,
-        1,
-        row % 4 ? pale : blue,
-      );
+  const [wide, rows] = [Math.round((foot - top) * 0.48), Math.round((foot - top) * 0.11)];
+  const middle = foot + rows - 1;
+  const [rim, body] = isWinter(tile) ? [blue, pale] : [deep, blue];
+  tile.oval(x, middle, wide + 1, rows + 1, rockOf(tile).deep).oval(x, middle, wide, rows, rim);
+  tile.oval(x, middle - 1, Math.round(wide * 0.7), rows - 1, body);
+  for (let row = 2; row < rows * 2 - 1; row += 2) {
+    const half = wide * 0.55 - row * 0.9;
+    if (isWinter(tile))
+      tile.line(x + row * 5 - 16, foot + 3, x + row * 5 - 22, foot + rows + 1, white);
+    else tile.rect(x - half + (row % 4) - 1, foot + row, half * 2, 1, row < 3 ? white : pale);
+  }
+}
+
+function fallingWater(tile: Tile, falls: Falls, [, pale, blue, deep]: Waters): void {
+  for (const [from, to, aside, narrow, wide] of sheetsOf(falls)) {
+    const random = seededRandom(to);
+    for (let column = -Math.round(wide); column <= wide; column++) {
+      const out = Math.max(0, (Math.abs(column) - narrow + 1) / (wide - narrow + 1.5));
+      const [lip, strand] = [Math.round(from + (to - from) * out ** 2.5 * 0.8), random()];
+      const [left, top, length] = [falls.x + aside + column, falls.top + lip, to - lip];
+      // The water pales as it falls and takes in air.
+      const clear = Math.round(length * (0.3 + strand * 0.6 - column / wide / 5));
+      tile
+        .rect(left, top, 1, length, pale)
+        .rect(left, top, 1, clear, blue)
+        .rect(left, top, 1, clear * (column < 0 ? 0.5 : 0.25), deep)
+        .rect(left, top, 1, 1 + strand ** 2 * length * 0.12, pale);
+    }
+  }
+}
+
+/** Tiers of icicles that each hang over the next, from a cornice of snow. */
+function frozenWater(tile: Tile, falls: Falls, [white, pale, blue, deep]: Waters): void {
+  const random = seededRandom(falls.x);
+  for (const [from, to, aside, narrow, wide] of sheetsOf(falls)) {
+    const [x, fall] = [falls.x + aside, to - from];
+    tile.rect(x - narrow, falls.top + from, narrow * 2, fall, deep);
+    for (const down of [0.5, 0]) {
+      const reach = wide + (down ? 1 : -1);
+      for (let left = Math.round(x - reach); left < x + reach - 1; left += 4) {
+        const top = falls.top + from + Math.round(fall * down * (0.7 + random() * 0.5));
+        const length = Math.min(falls.top + to - top, fall * (0.25 + random() * 0.5));
+        tile
+          .rect(left, top, 1, length * 0.5, blue)
+          .rect(left + 1, top, 1, length * 0.8, blue)
+          .rect(left + 2, top, 1, length, pale)
+          .rect(left + 3, top, 1, length * 0.55, white);
+        if (!down) tile.oval(left + 2, top - between(random, 0, 1), 2, 1, white);
+      }
+    }
+  }
+}
+
+/** Billows of mist that thin as they climb the rock on either side of the water. */
+function mist(tile: Tile, { x, top, foot }: Falls, veil: Colour): void {
+  const drop = foot - top;
+  const known = new Map<Colour, Colour>();
+  for (const reach of [0.62, 0.42]) {
+    const half = Math.round(drop * reach);
+    for (let column = -half; column <= half; column++) {
+      const billow = Math.abs(Math.sin((column + half) / 3)) * drop * 0.06;
+      const height = Math.sqrt(1 - (column / half) ** 2) * half * 0.36 + billow;
+      for (let y = foot - Math.round(height); y < foot + 1; y++) {
+        const colour = tile.at(x + column, y);
+        if (colour === CLEAR) continue;
+        if (!known.has(colour)) known.set(colour, mix(colour, veil, 0.4));
+        tile.dot(x + column, y, known.get(colour)!);
+      }
+    }
   }
 }
 
@@ -106,42 +133,15 @@ function pool(tile: Tile, { x, top, foot }: Falls, [white, pale, blue, deep]: Wa
 export function cliff(tile: Tile, falls: Falls): void {
   const { x, top, foot } = falls;
   const drop = foot - top;
-  const waters = tile.night ? MOONLIT : SUNLIT;
-  const [white, pale, blue, deep] = waters;
-  const scaled = (fiftieths: number): number => Math.round((fiftieths * drop) / 50);
-  const lay = ([left, down, width, height]: Block, rock: Ramp): void =>
-    crag(
-      tile,
-      [x + scaled(left), top + scaled(down), Math.max(4, scaled(width)), scaled(height)],
-      rock,
-      MOSS,
-    );
-  tile.rect(x - scaled(12), top + 2, scaled(40), drop - 2, WET_ROCK.deep);
-  const rock = isWinter(tile) ? FROZEN_ROCK : WET_ROCK;
-  for (const block of drop > 30 ? BEHIND : OUTCROP)
-    lay(block, block[1] < 10 ? tinted(rock, 0xa0c8d0, 0.2) : rock);
+  const size = drop / LIP.drop;
+  const waters = tile.night ? MOONLIT : isWinter(tile) ? ICE : SUNLIT;
+  tile.draw(x - Math.round(LIP.x * size), top - Math.round(LIP.top * size), gorgeRock(tile, size));
+  if (!isWinter(tile)) mist(tile, falls, 0xe0f8fc);
   pool(tile, falls, waters);
-  for (const [from, to, aside, narrow, wide] of sheetsOf(falls)) {
-    const random = seededRandom(to);
-    for (let column = -Math.round(wide); column <= wide; column++) {
-      const out = Math.max(0, (Math.abs(column) - narrow + 1) / (wide - narrow + 1.5));
-      const [lip, strand] = [Math.round(from + (to - from) * out ** 2.5 * 0.8), random()];
-      const [left, length] = [x + aside + column, to - lip];
-      // The water pales as it falls and takes in air.
-      const clear = Math.round(length * (0.2 + strand * 0.6 - column / wide / 5));
-      tile
-        .rect(left, top + lip, 1, length, pale)
-        .rect(left, top + lip, 1, clear, blue)
-        .rect(left, top + lip, 1, clear * (column < 0 ? 0.5 : 0.25), deep)
-        .rect(left, top + lip, 1, 1 + strand ** 2 * drop * 0.07, pale);
-      if (isWinter(tile) && column % 3 === 0)
-        tile
-          .rect(left, top + lip, 2, clear * 0.7, white)
-          .rect(left, top + lip, 1, clear * 1.1, white);
-    }
-    if (isWinter(tile)) foam(tile, x + aside, top + to, wide, 0, waters);
-  }
-  for (const block of BEFORE) lay(block, rock);
+  (isWinter(tile) ? frozenWater : fallingWater)(tile, falls, waters);
+  // prettier-ignore
+  for (const [across, down, width, height] of size < 1 ? [] : ([[-30, 0, 11, 8], [17, -2, 15, 11]] as const))
+    crag(tile, [x + across, foot + down, width, height], rockOf(tile), MOSS);
   if (tile.night)
     castLight(tile, {
       x,
