@@ -3,16 +3,21 @@ import { lastToFinish, type Performer } from '../chapter/Performer';
 import type { Pose } from '../chapter/plan';
 import { BUILDS } from '../figures/builds';
 import { STAGE } from '../places/place';
-import { BULB_FLASH, COUNTDOWN, FLASH_HALOS, GLARE, snapshot, TRIPOD } from '../props/photo';
+import { GLOOM } from '../props/carnival';
+import { BULB_FLASH, COUNTDOWN, FILM_TINT, FLASH_BEAMS, snapshot, TRIPOD } from '../props/photo';
 import type { Key } from '../render/timeline';
+import { haze } from './sidelines';
 import { DEPTH, row, type Troupe } from './Troupe';
 
 const BEATS = { count: 550, flash: 650, print: 2300, hop: 90, fade: 150 };
-const ROWS = { standing: 95, seated: 107, only: 104, mostInOne: 3, spacing: 21 };
-const CAMERA = { x: 50, foot: 114, bulb: 30 };
-/** For one, two and three side by side, and then for more. */
-const PRINT_WIDTHS = [66, 74, 94];
-const WIDEST_PRINT = 110;
+const ROWS = { standing: 91, seated: 107, only: 104, mostInOne: 3, spacing: 22 };
+const CAMERA = { x: 51, foot: 115, bulb: 30 };
+/** The sitters keep to the left of this, to give the camera room. */
+const LAST_PLACE = 26;
+/** How far the print extends past the outermost sitter, and at most from the middle. */
+const PRINT = { margin: 21, reach: 58 };
+/** From the middle of a back row of three or four, best first. */
+const FRONT_PLACES: Record<number, number[]> = { 3: [-11, 11, -33, 33], 4: [-22, 22, 0, 43] };
 const JUMP = 7;
 
 interface Shot {
@@ -26,7 +31,7 @@ interface Shot {
 const SHOTS: Shot[] = [
   {
     standing: ['flourish', 'thumbsUp', 'smile', 'flex'],
-    seated: ['sitPeace', 'sitWhoop'],
+    seated: ['sitLaugh', 'sitPeace'],
     pets: 'sit',
     isJump: false,
   },
@@ -51,32 +56,27 @@ function arrange(troupe: Troupe): Sitting {
   // Among equals those nearest the middle sit, since they have the least way to go.
   const aside = (person: Performer): number => Math.abs(person.x - middle);
   const byHeight = [...people].sort((a, b) => statureOf(b) - statureOf(a) || aside(b) - aside(a));
-  const atBack = Math.min(4, Math.ceil((people.length + pets.length + 1) / 2), people.length - 1);
-  const tall = byHeight.slice(0, people.length > mostInOne ? Math.max(3, atBack) : mostInOne);
-  const small = byHeight.slice(tall.length);
-  const hasTwoRows = small.length > 0;
-  const inFront = small.length + pets.length;
-  const across = hasTwoRows ? Math.max(tall.length, inFront) : tall.length + pets.length;
-  // Rows of one parity are set off by half a place, so that each head shows between two.
-  const stagger = hasTwoRows && (tall.length - inFront) % 2 === 0 ? spacing >> 1 : 0;
-  const centre = across > 3 ? (stagger ? -1 : -5) : 0;
+  const atBack = people.length > 5 ? 4 : mostInOne;
+  const [tall, small] = [byHeight.slice(0, atBack), byHeight.slice(atBack)];
+  const hasTwoRows = people.length + pets.length > 4 || small.length > 0;
+  const across = hasTwoRows ? tall.length : tall.length + pets.length;
+  const centre = Math.min(0, LAST_PLACE - ((across - 1) * spacing) / 2) >> 0;
+  const places = row(across, spacing, hasTwoRows ? ROWS.standing : ROWS.only, centre);
 
   if (hasTwoRows) {
     for (const one of people) one.go(one.x, small.includes(one) ? ROWS.seated : ROWS.standing);
     const partedAt = troupe.time;
     for (const one of small) one.until(partedAt);
   }
+  // The front row sits between those who stand, and pets take what places are left.
   const front = hasTwoRows
-    ? row(inFront, spacing, ROWS.seated, centre - stagger)
-    : row(across, across > 4 ? 18 : spacing + 1, ROWS.only, centre);
-  const firstSeat = (pets.length + 1) >> 1;
+    ? FRONT_PLACES[tall.length]!.map((x): Mark => [centre + x, ROWS.seated])
+    : places;
   const standing = troupe.send(
     tall,
-    hasTwoRows
-      ? row(tall.length, spacing, ROWS.standing, centre)
-      : front.splice(firstSeat, tall.length),
+    hasTwoRows ? places : front.splice((pets.length + 1) >> 1, tall.length),
   );
-  const seated = troupe.send(small, front.splice(firstSeat, small.length));
+  const seated = troupe.send(small, front.splice(0, small.length));
   // They keep to their own lane, in front of everyone, until the last step.
   troupe.send(
     pets,
@@ -85,7 +85,8 @@ function arrange(troupe: Troupe): Sitting {
   const placedAt = lastToFinish(people);
   for (const pet of pets) pet.until(placedAt).go(pet.x, ROWS.seated);
   for (const performer of troupe.everyone) performer.face('right');
-  return { standing, seated, width: PRINT_WIDTHS[across - 1] ?? WIDEST_PRINT };
+  const reach = Math.max(...troupe.everyone.map(({ x }) => Math.abs(x - middle)));
+  return { standing, seated, width: 2 * Math.min(reach + PRINT.margin, PRINT.reach) };
 }
 
 /** Counts down, flashes and shows the print. Returns when the print appears. */
@@ -103,7 +104,7 @@ function shoot(
   standing.forEach((person, rank) => {
     const pose = shot.standing[rank % shot.standing.length]!;
     if (!shot.isJump) {
-      person.until(flashAt - BEATS.count, rank % 2 ? 'smile' : 'wave');
+      person.until(flashAt - BEATS.count, rank % 2 ? 'smile' : 'idle');
       person.until(end, pose);
       return;
     }
@@ -122,33 +123,36 @@ function shoot(
 
   const [cameraX, bulbY] = [middle + CAMERA.x, CAMERA.foot - CAMERA.bulb];
   const stay = (x: number, y: number): Key[] => [{ at: start, x, y }];
-  troupe.move(
-    TRIPOD,
-    [start - BEATS.fade, printAt + BEATS.fade],
-    stay(cameraX, CAMERA.foot),
-    CAMERA.foot,
-    BEATS.fade,
-  );
   COUNTDOWN.forEach((digit, index) => {
     const at = start + index * BEATS.count;
     troupe.flash(digit, [at, at + BEATS.count], cameraX + 1, bulbY - 3);
   });
   troupe.flash(BULB_FLASH, [flashAt, printAt], cameraX - 1, bulbY + 11);
-  troupe.move(GLARE, [flashAt, printAt], stay(middle, STAGE.height - 1), DEPTH.veil);
-  for (const halo of FLASH_HALOS)
-    troupe.move(halo, [flashAt, printAt], stay(cameraX - 1, bulbY + 28), DEPTH.screen);
-  const { above, around, border } = snapshot(width);
+  troupe.move(GLOOM, [flashAt, printAt], stay(middle, STAGE.height - 1), DEPTH.screen);
+  for (const beam of FLASH_BEAMS)
+    troupe.move(beam, [flashAt, printAt], stay(cameraX - 61, STAGE.height - 1), DEPTH.screen);
+  const { above, around, border } = snapshot(width, shot.isJump ? -1 : 1);
+  const onPrint = stay(middle, STAGE.height - 1);
+  troupe.move(FILM_TINT, [printAt, end], onPrint, DEPTH.veil, BEATS.fade);
   for (const art of [above, around, border])
-    troupe.move(art, [printAt, end], stay(middle, STAGE.height - 1), DEPTH.air, BEATS.fade);
+    troupe.move(art, [printAt, end], onPrint, DEPTH.air, BEATS.fade);
   return printAt;
 }
 
 export function groupPhoto(troupe: Troupe): number {
+  let liveFrom = troupe.time;
   const sitting = arrange(troupe);
   // Two rows take a while to form, so the timer is already running as the last of them settle.
   const headStart = sitting.seated.length > 0 ? BEATS.count + BEATS.fade : 0;
-  const [firstPrintAt] = SHOTS.map((shot, taken) =>
-    shoot(troupe, sitting, shot, troupe.time - (taken ? 0 : headStart)),
-  );
+  const [firstPrintAt] = SHOTS.map((shot, taken) => {
+    const printAt = shoot(troupe, sitting, shot, troupe.time - (taken ? 0 : headStart));
+    // Neither the camera nor the haze is in the picture.
+    const live = [liveFrom, printAt + BEATS.fade] as const;
+    const keys = [{ at: liveFrom, x: troupe.middle + CAMERA.x, y: CAMERA.foot }];
+    troupe.move(TRIPOD, live, keys, DEPTH.backdrop, BEATS.fade);
+    haze(troupe, live);
+    liveFrom = troupe.time - BEATS.fade;
+    return printAt;
+  });
   return firstPrintAt! + 2 * BEATS.fade;
 }

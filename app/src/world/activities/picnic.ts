@@ -1,51 +1,59 @@
-import { isBaby } from '../chapter/company';
 import type { Mark } from '../chapter/formations';
 import type { Performer } from '../chapter/Performer';
 import type { Span } from '../chapter/plan';
-import { TWINKLE } from '../props/carnival';
-import { HEARTS, STARTLE } from '../props/effects';
-import { ANTS, BASKET, blanket, CAKE, LONG_SANDWICH, PARASOL } from '../props/picnic';
+import { STARTLE } from '../props/effects';
+import { ANTS, BASKET, blanket, LAWN, LONG_SANDWICH, PARASOL, SPREAD } from '../props/picnic';
 import type { Key } from '../render/timeline';
 import { haze } from './sidelines';
 import { DEPTH, type Troupe } from './Troupe';
 
 const BEATS = { course: 1700, toast: 1900, gasp: 1700, laugh: 1900 };
-const MENU = ['eatMelon', 'eat', 'lick'] as const;
+const MENU = ['nibble', 'lick'] as const;
 const FRONT = 114;
 const POUNCE = { ms: 400, height: 5 };
+const JAWS = { ahead: 14, up: 6 };
+/** Further from the middle than this, a raised glass would hide a neighbour. */
+const TOAST_REACH = 25;
+const LAP_MS = 600;
 
 interface Layout {
   seats: Mark[];
   width: number;
-  basket: Mark;
-  cake?: Mark;
-  /** Along the front: the sandwich, the pet that is after it, and the other pet. */
+  basket?: Mark;
+  /** The sandwich, the pet that is after it, and the other pet, along the front. */
   front: [prize: number, thief: number, other: number];
 }
 
-/** By the number of people. They sit in an arc that opens to the front. */
+/** By the number of people. They sit in an arc, and leave the front to the food and the thief. */
 // prettier-ignore
 const LAYOUTS: Layout[] = [
-  { seats: [[-10, 102]], width: 88, basket: [16, 102], cake: [-11, 114], front: [6, 30, -29] },
-  { seats: [[-22, 102], [22, 102]], width: 100, basket: [0, 102], cake: [-12, 114], front: [7, 33, -35] },
-  { seats: [[-34, 103], [-10, 99], [30, 99]], width: 114, basket: [10, 103], cake: [-13, 114], front: [8, 41, -38] },
-  { seats: [[-37, 102], [-13, 98], [13, 98], [37, 102]], width: 120, basket: [-9, 114], front: [12, 37, -33] },
-  { seats: [[-45, 114], [-33, 99], [-11, 98], [11, 98], [35, 100]], width: 122, basket: [-2, 114], front: [19, 42, -23] },
-  { seats: [[-46, 114], [-35, 98], [-12, 97], [12, 97], [35, 98], [46, 114]], width: 124, basket: [-1, 106], front: [1, 23, -23] },
+  { seats: [[-10, 102]], width: 88, basket: [16, 102], front: [4, 30, -30] },
+  { seats: [[-13, 101], [13, 101]], width: 100, basket: [-34, 104], front: [6, 33, -30] },
+  { seats: [[-36, 104], [-13, 100], [13, 100]], width: 108, basket: [37, 99], front: [6, 29, -34] },
+  { seats: [[-36, 104], [-13, 100], [13, 100], [36, 104]], width: 114, front: [8, 36, -34] },
+  { seats: [[-45, 106], [-23, 100], [0, 98], [23, 100], [45, 106]], width: 120, front: [4, 29, -30] },
+  { seats: [[-49, 108], [-31, 100], [-12, 97], [12, 97], [31, 100], [49, 108]], width: 124, front: [3, 27, -27] },
 ];
 
-/** A pet snatches the sandwich at `x`, trots back with it, and shows it off. */
+/** A pet pounces on the sandwich at `x`, makes off with it, and parades it. */
 function snatch(troupe: Troupe, thief: Performer, x: number, [at, end]: Span): void {
   const [lair, way] = [thief.x, Math.sign(x - thief.x)];
-  thief.until(at - POUNCE.ms).leap('pounce', POUNCE.ms, POUNCE.height, x - 12 * way - lair);
-  const inJaws = (side: number): Key => ({ at: thief.time, x: thief.x + 10 * side, y: FRONT - 4 });
-  const path = [inJaws(way)];
-  thief.play('sit', POUNCE.ms);
-  path.push(inJaws(way), inJaws(-way));
-  thief.go(lair, thief.y, 'walk');
-  path.push(inJaws(-way), inJaws(way));
+  thief.until(at - POUNCE.ms).leap('pounce', POUNCE.ms, POUNCE.height, x - JAWS.ahead * way - lair);
+  const path: Key[] = [];
+  const carry = (): void => {
+    const side = thief.facing === 'left' ? -1 : 1;
+    path.push({ at: thief.time, x: thief.x + JAWS.ahead * side, y: FRONT - JAWS.up });
+  };
+  const laps = [x + 4 * way, x - 14 * way];
+  for (let lap = 0; thief.time + LAP_MS < end - BEATS.laugh; lap++) {
+    thief.faceTowards(laps[lap % 2]!);
+    carry();
+    thief.go(laps[lap % 2]!, FRONT, 'run');
+    carry();
+  }
   thief.faceTowards(x);
-  troupe.move(LONG_SANDWICH, [at, end], path, FRONT + 2);
+  carry();
+  troupe.move(LONG_SANDWICH, [at, end], path, FRONT - 1);
 }
 
 /** With no pet about, ants carry it off. */
@@ -84,7 +92,10 @@ export function picnic(troupe: Troupe): number {
         diner.y,
         seat * 375,
       );
-    course(0, toastAt + seat * 50).until(secondsAt, diner.y < FRONT ? 'sitToast' : 'sitSip');
+    course(0, toastAt + seat * 50).until(
+      secondsAt,
+      Math.abs(diner.x - middle) < TOAST_REACH ? 'sitToast' : 'sitSip',
+    );
     course(1, theftAt + seat * 40).until(laughAt + seat * 60, 'sitGasp');
     diner.until(end, seat % 3 === 1 ? 'sitWhoop' : 'sitLaugh');
   });
@@ -96,25 +107,20 @@ export function picnic(troupe: Troupe): number {
 
   const span = [laidAt, end + 300] as const;
   haze(troupe, span);
-  troupe.set(blanket(layout.width), span, [0, 118], DEPTH.floor);
+  if (ground === 'paving') troupe.set(LAWN, span, [0, 119], DEPTH.screen);
+  troupe.set(blanket(layout.width), span, [0, 117], DEPTH.floor);
   if (people.length < 5 && ground !== 'floor' && ground !== 'snow')
     troupe.set(
       PARASOL,
       span,
-      [layout.seats[0]![0] + (people.length > 1 ? 15 : -9), 96],
+      [layout.seats[0]![0] + (people.length > 2 ? 15 : -7), 96],
       DEPTH.backdrop,
     );
   const meal = [seatedAt - 300, span[1]] as const;
-  troupe.set(BASKET, meal, layout.basket);
-  if (layout.cake) troupe.set(CAKE, meal, layout.cake);
-  troupe.flash(LONG_SANDWICH, [seatedAt, theftAt], middle + prize, FRONT);
-  const atBack = diners.filter(({ y }) => y < FRONT);
-  for (const { x, y, facing } of atBack.filter(({ role }) => !isBaby(role))) {
-    const way = facing === 'left' ? -1 : 1;
-    troupe.flash(TWINKLE, [toastAt + 450, secondsAt], x + 11 * way, y - 27);
-  }
-  const witness = atBack.at(-1)!;
-  troupe.flash(STARTLE, [theftAt, laughAt], witness.x + 4, witness.y - 27);
-  troupe.flash(HEARTS, [laughAt, end], witness.x, witness.y - 29);
+  if (layout.basket) troupe.set(BASKET, meal, layout.basket);
+  troupe.set(SPREAD, meal, pets.length < 2 ? [lairs[1]! + 4, FRONT - 1] : [-7, FRONT - 9]);
+  troupe.flash(LONG_SANDWICH, [seatedAt, theftAt], middle + prize, FRONT - 1);
+  const witness = diners[Math.min(people.length - 1, (people.length + 1) >> 1)]!;
+  troupe.flash(STARTLE, [theftAt, laughAt], witness.x + 4, witness.y - 29);
   return toastAt + 700;
 }

@@ -1,12 +1,15 @@
 import type { Hat, Look } from '@core/looks';
-import { CLEAR } from '../pixels/colour';
+import { CLEAR, mix } from '../pixels/colour';
 import { Pixels, type Palette } from '../pixels/Pixels';
 import {
   BEARD,
+  BLUSH,
   EARRINGS,
   FACES,
   FRECKLES,
   GLASSES_ART,
+  LENSES,
+  SHEEN,
   SKULL,
   SUNGLASSES,
   type Face,
@@ -14,15 +17,17 @@ import {
 import { HAIR_ART } from './hair';
 import { HAT_ART, type HatArt } from './hats';
 import type { Sprite } from './sprite';
-import { brightnessOf, SKIN_TONES } from './tones';
+import { hasDarkSkin, SKIN_TONES } from './tones';
 import { wardrobeOf } from './wardrobe';
 
 /** The head's grid, with room for the tallest hat and the longest hair. */
 export const HEAD = { width: 22, height: 29, skullTop: 10 };
-const DARK_SKIN = 120;
 const SKULL_COLUMNS = { first: 4, last: 17 };
-/** Laughing eyes are too wide for a pair of lenses. */
+/** Laughing eyes would run into the frames. */
 const BEHIND_GLASSES: Partial<Record<Face, Face>> = { laugh: 'glad', whoop: 'squeal' };
+/** Rosy cheeks would lift these towards a smile. */
+const SOLEMN: readonly Face[] = ['sad', 'downcast'];
+const GLASS = 0xf0f4ff;
 
 /** Hair is gone above a hat's brim, and swells back to its full width below it. */
 function tuckedUnder({ top, rows }: Sprite, brim: number): Sprite {
@@ -47,6 +52,8 @@ function paintHead(look: Look, hat: HatArt | undefined, face: Face): Pixels {
   const fitted = (art: Sprite): Sprite => (brim === undefined ? art : tuckedUnder(art, brim));
 
   add(fitted(SKULL));
+  if (hasDarkSkin(look)) add(SHEEN);
+  if (!SOLEMN.includes(face)) add(BLUSH);
   if (look.extras.includes('freckles')) add(FRECKLES);
   if (look.extras.includes('beard')) add(BEARD);
   if (front) add(fitted(front));
@@ -54,13 +61,13 @@ function paintHead(look: Look, hat: HatArt | undefined, face: Face): Pixels {
   if (hat)
     add({ ...hat.art, top: hat.art.top - (hat.fit === 'perches' ? height : 0) }, hat.colours);
   shadeBrow(head, look);
+  if (look.glasses !== 'none') add(LENSES, { l: mix(SKIN_TONES[look.skin].light, GLASS, 0.4) });
   add(FACES[look.glasses === 'none' ? face : (BEHIND_GLASSES[face] ?? face)]);
   if (look.extras.includes('earrings')) add(EARRINGS);
   if (look.extras.includes('sunglasses')) add(SUNGLASSES.art, SUNGLASSES.colours);
   else if (look.glasses !== 'none') {
-    const { art, onLight, onDark } = GLASSES_ART[look.glasses];
-    const skin = SKIN_TONES[look.skin];
-    add(art, { f: brightnessOf(skin.base) < DARK_SKIN ? onDark : onLight, Z: skin.deep });
+    const { art, colour } = GLASSES_ART[look.glasses];
+    add(art, { f: colour });
   }
   return head;
 }

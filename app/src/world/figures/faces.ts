@@ -1,6 +1,6 @@
 // Everything on the head shares one grid: the skull fills columns 4 to 17 and rows 0 to 11.
 // S s z Z skin from light to deep, b blush, m lips, n their corners, M open mouth, t tongue,
-// x brows, H h d D hair, and TRIM.
+// T teeth where a dark mouth would be lost, x brows, H h d D hair, and TRIM.
 import type { Look } from '@core/looks';
 import type { Colour } from '../pixels/colour';
 import { sprite, type Sprite } from './sprite';
@@ -16,7 +16,7 @@ export const SKULL = sprite(
   ....zsssssssssssss
   ....zzzsssssssssss
   ....zsZsssssSsssss
-  ....zszsbbssSSssbs
+  ....zszsssssSSssss
   .....zzsssssssssss
   ......zssssssssss
   .......zzsssssss
@@ -49,7 +49,7 @@ export const FACES = {
     .........we...we
     .........we...we
     .
-    ...........MMMM
+    ...........MTTM
     ............mm
   `,
   ),
@@ -59,7 +59,7 @@ export const FACES = {
     .........e.....e
     ........e.e...e.e
     .
-    ...........MMMM
+    ...........MTTM
     ............mm
   `,
   ),
@@ -69,7 +69,7 @@ export const FACES = {
     .........we...we
     .........we...we
     .
-    ...........MMMM
+    ...........TTTT
     ...........MttM
     ............MM
   `,
@@ -80,7 +80,7 @@ export const FACES = {
     .........e.....e
     ........e.e...e.e
     .
-    ..........MMMMMM
+    ..........MTTTTM
     ...........MttM
     ............MM
   `,
@@ -92,7 +92,7 @@ export const FACES = {
     .........we...we
     .........we...we
     ............MM
-    ...........MMMM
+    ...........MttM
     ............MM
   `,
   ),
@@ -138,8 +138,9 @@ export const FACES = {
   `,
   ),
   downcast: sprite(
-    6,
+    5,
     `
+    ..........x...x
     .........ze...ze
     .........we...we
     .
@@ -148,13 +149,14 @@ export const FACES = {
   `,
   ),
   sad: sprite(
-    6,
+    5,
     `
+    ..........x...x
     .........zz...zz
     .........ee...ee
     .
+    .
     ............mm
-    ...........n..n
   `,
   ),
   cross: sprite(
@@ -181,11 +183,25 @@ export const FACES = {
 
 export type Face = keyof typeof FACES;
 
+export const BLUSH = sprite(8, '........bb......b');
+
+/** Lifts the middle of a dark face, so that closed eyes have something to show against. */
+export const SHEEN = sprite(
+  5,
+  `
+  .........SSSSSSS
+  ........SSSSSSSSS
+  ........SSSSSSSSS
+  .........SSSSSSS
+  ..........SSSSSS
+  ...........SSSS
+`,
+);
+
 export const FRECKLES = sprite(
   8,
   `
   ........Z.Z..Z..Z
-  .........Z.......Z
 `,
 );
 
@@ -196,7 +212,7 @@ export const BEARD = sprite(
   .......d
   .......dh..hhhh..h
   ......ddhhhsssshhh
-  ......ddhhhhsshhHh
+  ......ddhhhsssshHh
   .......ddhhhhhHhh
   .........ddhhhhd
   ...........ddd
@@ -225,61 +241,58 @@ export const SUNGLASSES = {
   ),
 };
 
-/** f the frame, in whichever colour stands out from the skin. */
+/** Behind the eyes, and wider than they are, so that no frame touches one. */
+export const LENSES = sprite(6, '........llll.llll ........llll.llll');
+
+/** f the frame. */
 export const GLASSES_ART: Record<
   Exclude<Look['glasses'], 'none'>,
-  { art: Sprite; onLight: Colour; onDark: Colour }
+  { art: Sprite; colour: Colour }
 > = {
   round: {
-    onLight: 0x8f4e1c,
-    onDark: 0xf0c050,
-    art: sprite(
-      5,
-      `
-    .........ff...ff
-    ......fff..fff..f
-    ........f..f.f..f
-    .........ff...ff
-  `,
-    ),
-  },
-  square: {
-    onLight: 0x3a56a0,
-    onDark: 0x7fb0f0,
+    colour: 0xa8661c,
     art: sprite(
       5,
       `
     ........ffff.ffff
-    ......fff..fff..f
-    ........f..f.f..f
+    ......ff....f....f
+    .......f....f....f
+    ........fff...fff
+  `,
+    ),
+  },
+  square: {
+    colour: 0x4068c0,
+    art: sprite(
+      5,
+      `
+    .......fffff.fffff
+    ......ff....f....f
+    .......f....f....f
     ........ffff.ffff
   `,
     ),
   },
   catEye: {
-    onLight: 0xb81e50,
-    onDark: 0xff7a9c,
+    colour: 0xa82050,
     art: sprite(
       4,
       `
-    .......f.........f
-    .......ffff...ffff
-    ......f.f..fff..f
-    ........f..f.f..f
-    .........ff...ff
+    ......ff.........f
+    .......fffff.fffff
+    ......ff....f....f
+    .......f....f....f
+    ........fff...fff
   `,
     ),
   },
   halfRim: {
-    onLight: 0x3c3448,
-    onDark: 0xc4cad8,
+    colour: 0x38344c,
     art: sprite(
       5,
       `
-    ........ffff.fffff
-    ......fff..fff..f
-    ...........Z.Z
-    .........ZZ...ZZ
+    .......fffff.fffff
+    ......ff....f....f
   `,
     ),
   },

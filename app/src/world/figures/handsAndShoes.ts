@@ -67,17 +67,6 @@ export const HANDS = {
     ..zs
   `,
   ),
-  melon: sprite(
-    -4,
-    `
-    grrrrrrrg
-    gwrerrewg
-    gwrrrrrwg
-    .gwwrwwg
-    ..ggggg
-    ..ss
-  `,
-  ),
   cone: sprite(
     -7,
     `

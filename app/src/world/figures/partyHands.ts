@@ -4,8 +4,8 @@ import { sprite } from './sprite';
 export const PARTY_HANDS = {
   fingerUp: sprite(-3, '...S ...s ..Sss ..sss ..zs'),
   thumbUp: sprite(-3, '..S ..s ..sSS ..sss ..zss'),
-  pompom: sprite(-5, '..y.y .yByyy yByByu .yyyuyu yuyuyu .uyuu ..u.u'),
+  palm: sprite(-4, '..S.S .SSsS SSssS .sssz ..ssz ..zz'),
   maraca: sprite(-8, '..rrr .rwrrr .yyyyy .ggggg ..rrr ...L ...L ...L ..ss ..zs'),
   maracaTipped: sprite(-7, '...rrr ..ywrrr ..gyyrr ..rggyy ...Lrg ...L ..L ..ss ..zs'),
-  lemonade: sprite(-8, '.....r ....r .wwwrw .wByyw .wByyw .wyyuw .wyuuw ..vvv ..ss ..zs'),
+  lemonade: sprite(-8, '.....r ....r wwwwrw yByyyu yByyyu yyyyyu .yyuu .vvvv ..ss ..zs'),
 };

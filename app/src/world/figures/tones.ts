@@ -71,6 +71,11 @@ export function brightnessOf(colour: Colour): number {
   return 0.3 * red + 0.55 * green + 0.15 * blue;
 }
 
+const DARK_SKIN = 120;
+
+export const hasDarkSkin = ({ skin }: Look): boolean =>
+  brightnessOf(SKIN_TONES[skin].base) < DARK_SKIN;
+
 /** Hair about as bright as the skin goes a tone darker, or the two would run together. */
 export function hairTonesOf({ hairColour, skin }: Look): Ramp {
   const hair = HAIR_TONES[hairColour];

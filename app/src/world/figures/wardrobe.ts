@@ -8,6 +8,7 @@ import {
   CLOTH_TONES,
   DENIM,
   hairTonesOf,
+  hasDarkSkin,
   HEADSCARF_TONES,
   lettered,
   SKIN_TONES,
@@ -16,6 +17,8 @@ import {
 
 /** Columns added to each side of a medium torso. */
 export const GIRTH: Record<Look['body'], number> = { slim: -1, medium: 0, broad: 1 };
+
+const MOUTH = 0x571626;
 
 export interface Garment extends Sprite {
   /** From the middle of the body. */
@@ -48,7 +51,8 @@ function paletteOf(look: Look): Palette {
     b: skin.blush,
     m: skin.lips,
     n: mix(skin.lips, skin.shade, 0.25),
-    M: 0x571626,
+    M: MOUTH,
+    T: hasDarkSkin(look) ? TRIM.w! : MOUTH,
     t: 0xe2606c,
     x: mix(hair.base, skin.shade, 0.5),
   };

@@ -3,6 +3,7 @@ import { outlined } from '../figures/ink';
 import { CLEAR, glow, mix } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { paintFrames } from '../places/terrain/drawing';
+import { fill } from '../places/terrain/shapes';
 import { cone } from './cone';
 import { FESTIVE, INK, stillProp, type PropArt } from './propArt';
 
@@ -12,9 +13,9 @@ const WHITE = glow(0xffffff);
 const BULB = glow(0xfff1a0);
 const NEON = { pink: glow(0xff6fc0), blue: glow(0x58e0ff), gold: glow(0xffe066) };
 
-const FLOOR = { width: 125, courses: [3, 4, 5, 6, 6], columns: 9, taper: 11, edge: 3 };
+const FLOOR = { width: 125, courses: [4, 4, 5, 6, 7], columns: 9, taper: 6, edge: 3 };
 const TILES = {
-  quiet: [0x8f74dc, 0x7a5cc8].map(glow),
+  quiet: [0x9478e4, 0x7a5cc8].map(glow),
   lit: [0xff9ad0, 0x8ce8ff, 0xffe89a].map(glow),
   joint: glow(0x5c44a8),
 };
@@ -83,6 +84,26 @@ export const BULB_ARCH = stillProp('bulb arch', () => {
   return outlined(arch);
 });
 
+// prettier-ignore
+const SPOTS = [
+  [-44, 30], [-30, 22], [-19, 33], [-16, 12], [-36, 42], [-6, 38],
+  [8, 31], [17, 14], [22, 39], [30, 24], [43, 33],
+] as const;
+
+/** Deepens the evening inside the arch, where the mirror ball scatters its spots. */
+export const ARCH_SHADE: PropArt = {
+  ...stillProp('arch shade', () => {
+    const shade = new Pixels(ARCH.width, ARCH.height);
+    fill(shade, Array.from({ length: 41 }, (_, part) => onArch(part / 40)).flat(), glow(0x482890));
+    SPOTS.forEach(([x, y], spot) => {
+      const rows = spot % 2 ? ['.s.', 'sss', '.s.'] : ['ss', 'ss'];
+      shade.stamp((ARCH.width >> 1) + x, y, rows, { s: glow(0xd0c0ff) });
+    });
+    return shade;
+  }),
+  opacity: 0.9,
+};
+
 /** Its foot is this far below the arch's, out on the floor. */
 export const BEAMS_REACH = 16;
 const BEAMS_HEIGHT = ARCH.height + BEAMS_REACH;
@@ -120,11 +141,11 @@ export function spotlights(x: number, y: number): PropArt {
         [middle + lamp.x, lamp.y + 3],
         [middle + x, ARCH.height + y - 2],
         16,
-        glow(0xfff4b0),
+        glow(0xfff0ff),
       );
     return beams;
   };
-  return { ...stillProp(`spotlights ${x} ${y}`, paint), opacity: 0.78 };
+  return { ...stillProp(`spotlights ${x} ${y}`, paint), opacity: 0.55 };
 }
 
 const FACETS = [0xffffff, 0xd4e4ff, 0xa0b0e8, 0x7478c4, 0x54489c].map(glow);

@@ -3,6 +3,7 @@ import { outlined } from '../figures/ink';
 import { CLEAR, glow } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { paintFrames, rowsOf } from '../places/terrain/drawing';
+import { fill } from '../places/terrain/shapes';
 import { INK, stillProp, type PropArt } from './propArt';
 
 const WHITE = glow(0xffffff);
@@ -82,47 +83,72 @@ export const BULB_FLASH: PropArt = {
   paint: () => [starburst(13), starburst(10)],
 };
 
-/** The flash bleaches the land, but not the sitters or the whole screen. */
-export const GLARE: PropArt = {
-  ...stillProp('glare', () => new Pixels(1, 400).rect(0, 0, 1, 400, WHITE)),
-  opacity: 0.3,
-};
-
-export const FLASH_HALOS = [30, 19].map((radius): PropArt => {
-  const halo = (): Pixels => new Pixels(61, 61).oval(30, 30, radius, radius, glow(0xfff8d8));
-  return { ...stillProp(`flash halo ${radius}`, halo), opacity: 0.55 };
-});
+/** Two wedges, one inside the other, that open to the left from the middle of the right edge. */
+export const FLASH_BEAMS = [[39, 0xffd878, 0.9] as const, [33, 0xfffbe8, 0.9] as const].map(
+  ([spread, colour, opacity]): PropArt => {
+    const paint = (): Pixels => {
+      const beam = new Pixels(120, 83);
+      fill(beam, [120, 44, 120, 48, 0, 46 + spread * 2.4, 0, 46 - spread], glow(colour));
+      return beam;
+    };
+    return { ...stillProp(`flash beam ${spread}`, paint), opacity };
+  },
+);
 
 /** Its bottom row lies on the stage's. */
-const PRINT = { height: 84, top: 4, side: 4, foot: 8, below: 3, margin: 2 };
-const PAPER = { front: glow(0xfffdf5), edge: glow(0xb8b0c4), shadow: glow(0x181430) };
+const PRINT = { height: 86, top: 6, tall: 77, side: 4, foot: 8, margin: 8 };
+/** The print underneath drops a pixel for each `run` across. */
+const UNDER = { run: 12, shorter: 6 };
+const PAPER = { front: glow(0xfffdf5), under: glow(0xe0d0bc), shadow: glow(0x8c7890) };
+const TAPE = glow(0xffcf70);
 const HEART = rowsOf('.r.r. rrrrr rrrrr .rrr. ..r..');
 const HEART_COLOURS = [0xffb03f, 0xff5d7a, 0x3fb8e0].map(glow);
+const SHADE = { colour: glow(0x241c50), opacity: 0.86, width: 200, skyRows: 280 };
+
+/** Gives the land in a print the warmth of instant film. */
+export const FILM_TINT: PropArt = {
+  ...stillProp('film tint', () =>
+    new Pixels(1, PRINT.height).rect(0, 0, 1, PRINT.height, glow(0xffc888)),
+  ),
+  opacity: 0.22,
+};
 
 export interface Snapshot {
-  /** The print's border, through which the sitters show. */
+  /** The print's border, through which the sitters show, on top of another print. */
   border: PropArt;
   /** Dims the stage around the print, and the sky over that. */
   around: PropArt;
   above: PropArt;
 }
 
-const SHADE = { colour: glow(0x1c1850), opacity: 0.7, width: 200, skyRows: 280 };
-
-export function snapshot(width: number): Snapshot {
-  const { height, top, side, foot, below, margin } = PRINT;
-  const tall = height - top - below;
-  const border = stillProp(`snapshot ${width}`, () => {
-    const print = new Pixels(width + 2 * margin, height);
-    const [left, across, down] = [margin + side, width - 2 * side, tall - side - foot];
-    print
-      .rect(0, top + 2, width, tall, PAPER.shadow)
-      .rect(margin, top + tall, width, 1, PAPER.edge);
-    print.rect(margin, top, width, tall, PAPER.front).rect(left, top + side, across, down, CLEAR);
+/** `way` is 1 or -1, for how the print underneath is turned. */
+export function snapshot(width: number, way: number): Snapshot {
+  const { height, top, tall, side, foot, margin } = PRINT;
+  const border = stillProp(`snapshot ${width} ${way}`, () => {
+    const pile = new Pixels(width + 2 * margin, height);
+    const [middle, centre] = [pile.width / 2, top + (tall >> 1) - 1];
+    const [x, y] = [width / 2, (tall - UNDER.shorter) / 2 + 2];
+    const corners = [
+      [-x, -y],
+      [x, -y],
+      [x, y],
+      [-x, y],
+    ] as const;
+    const turned = corners.flatMap(([across, down]) => [
+      middle + across - (way * down) / UNDER.run,
+      centre + down + (way * across) / UNDER.run,
+    ]);
+    fill(pile, turned, PAPER.under);
+    pile
+      .rect(margin - 1, top + 1, width, tall, PAPER.shadow)
+      .rect(margin, top, width, tall, PAPER.front);
+    pile.rect(margin + side, top + side, width - 2 * side, tall - side - foot, CLEAR);
     HEART_COLOURS.forEach((r, heart) =>
-      print.stamp(print.width / 2 - 10 + heart * 8, top + tall - foot + 2, HEART, { r }),
+      pile.stamp(middle - 10 + heart * 8, top + tall - foot + 2, HEART, { r }),
     );
-    return print.rect(print.width / 2 - 9, top - 2, 18, 5, glow(0xffd98a));
+    for (let row = 0; row < 6; row++)
+      pile.rect(middle - 10 + (row % 2), top - 3 + row, 20, 1, TAPE);
+    return pile;
   });
   const around = stillProp(`around snapshot ${width}`, () =>
     new Pixels(SHADE.width, height)

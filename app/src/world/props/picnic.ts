@@ -1,9 +1,9 @@
 import { outlined } from '../figures/ink';
 import { Pixels } from '../pixels/Pixels';
-import { paintFrames, sprite } from '../places/terrain/drawing';
+import { paintFrames, rowsOf, sprite } from '../places/terrain/drawing';
 import { INK, stillProp, type PropArt } from './propArt';
 
-const GINGHAM = [0xfff6ea, 0xf8c0b4, 0xe87870];
+const GINGHAM = [0xfff6ea, 0xf8b8a8, 0xe86060];
 const HEM = 0xc8484f;
 
 /** A checked cloth in perspective, with a hem and tassels. */
@@ -28,6 +28,33 @@ export function blanket(width: number): PropArt {
     return outlined(cloth);
   });
 }
+
+const TURF = { light: 0x9cd868, base: 0x6cb84c, shade: 0x48944c };
+const TUFT = rowsOf('..l.. l.b.l b.bsb sbbsb');
+const DAISY = rowsOf('.w. wyw .w.');
+
+/** A patch of grass, for where the ground is hard. */
+export const LAWN = stillProp('lawn', () => {
+  const [width, height] = [128, 33];
+  const lawn = new Pixels(width, height);
+  const colours = { l: TURF.light, b: TURF.base, s: TURF.shade, w: 0xfffaf0, y: 0xffd84d };
+  const topAt = (x: number): number =>
+    4 + Math.round(17 * Math.abs((2 * x) / (width - 1) - 1) ** 9);
+  for (let x = 0; x < width; x++) {
+    lawn.rect(x, topAt(x), 1, height, TURF.base).rect(x, topAt(x), 1, 2, TURF.light);
+    lawn.rect(x, height - 3 - Number(x % 5 < 2), 1, 4, TURF.shade);
+  }
+  for (let x = 1; x < width - 4; x += 5 + (x % 3)) lawn.stamp(x, topAt(x + 2) - 2, TUFT, colours);
+  for (const [x, y] of [
+    [9, 12],
+    [3, 21],
+    [14, 8],
+    [116, 10],
+    [121, 19],
+  ] as const)
+    lawn.stamp(x, y, DAISY, colours);
+  return lawn;
+});
 
 const PALETTE = {
   l: 0xf0c27a,
@@ -91,27 +118,10 @@ export const LONG_SANDWICH = stillProp('long sandwich', () =>
       .................
       ...llwllwllwll...
       ..bllllllllllll..
-      .GgGrrGyyGrrGgGG.
+      .GgGrrGGyyGrrGgG.
+      ..gyyrrgGgrrgyg..
       ..dbbbbbbbbbbbb..
       .................`,
-      PALETTE,
-    ),
-  ),
-);
-
-export const CAKE = stillProp('cake', () =>
-  outlined(
-    sprite(
-      `
-      ...............
-      ....r..r..r....
-      ...wwwwwwwww...
-      ...swpwwpwww...
-      ...dbpbbpbbb...
-      ...ppppppppp...
-      ...dbbbbbbbb...
-      .sswwwwwwwwwww.
-      ...............`,
       PALETTE,
     ),
   ),

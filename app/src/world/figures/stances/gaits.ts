@@ -1,5 +1,5 @@
 // The poses that cover ground.
-import { CRADLING, type Leg, type Stance } from './stance';
+import { type Leg, type Stance } from './stance';
 
 const shifted = ([kneeX, kneeY, footX, footY, foot]: Leg, by: number): Leg => [
   kneeX + by,
@@ -125,19 +125,21 @@ const FLEE = SPRINT.map((step, frame): Stance => ({
   face: 'squeal',
 }));
 
-/** Both hands on the shoulders ahead. */
-export const CONGA_HOLD: Stance['arms'] = [
-  [20, 28, 26, 26, 'open'],
-  [23, 25, 28, 24],
-];
-const CONGA = WALK.map(({ legs, dip }, frame): Stance => ({
-  arms: CONGA_HOLD,
-  legs,
-  dip,
-  lean: -1,
-  headLean: frame < 4 ? 1 : 0,
-  face: frame < 4 ? 'squeal' : 'laugh',
+/** Bent forward, with both hands on the waist ahead. */
+export const CONGA_HOLD: Omit<Stance, 'legs'> = {
+  arms: [
+    [20, 28, 30, 27, 'open'],
+    [21, 27, 26, 27],
+  ],
+  lean: -2,
+  headLean: 1,
   sideOn: true,
+};
+const CONGA = WALK.map(({ legs, dip }, frame): Stance => ({
+  ...CONGA_HOLD,
+  legs: [shifted(legs[0], -1), shifted(legs[1], -1)],
+  dip,
+  face: frame < 4 ? 'squeal' : 'laugh',
 }));
 
 export const GAITS = {
@@ -149,6 +151,4 @@ export const GAITS = {
   flee: FLEE,
   scatter: FLEE,
   conga: CONGA,
-  carry: WALK.map((step): Stance => ({ ...step, arms: CRADLING })),
-  push: WALK.map((step): Stance => ({ ...step, arms: CRADLING, lean: 1 })),
 } satisfies Record<string, Stance[]>;

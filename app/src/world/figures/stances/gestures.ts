@@ -16,7 +16,6 @@ import {
   type Stance,
 } from './stance';
 import type { Face } from '../faces';
-import type { Hand } from '../handsAndShoes';
 
 const waving = (handX: number, handY: number): Stance => ({
   arms: [NEAR_DOWN, [25, 23, handX, handY, 'open']],
@@ -30,13 +29,6 @@ const eating = (arm: Arm, face: Face): Stance => ({
   face,
   farArmInFront: true,
 });
-/** Held out, brought to an open mouth, bitten and enjoyed. `x` and `y` are the wrist at the bite. */
-const meal = (food: Hand, x: number, y: number): Stance[] => [
-  eating([23, 28, 25, y, food], 'glad'),
-  eating([23, 28, x + 2, y, food], 'squeal'),
-  { ...eating([23, 28, x, y, food], 'blink'), headDip: 1 },
-  eating([23, 28, 25, y + 1, food], 'laugh'),
-];
 const reaching = (spread: number, handY: number): Stance['arms'] => [
   [6, 22, 5 - spread, handY, 'open'],
   [24, 22, 25 + spread, handY, 'open'],
@@ -73,9 +65,12 @@ export const GESTURES = {
   idle: [STILL, STILL, STILL, EXHALED, EXHALED, EXHALED, { ...EXHALED, face: 'blink' }, STILL],
   wave: [waving(25, 18), waving(27, 18), waving(28, 20), waving(27, 18)],
   sit: [SITTING, SITTING, { ...SITTING, headDip: 1 }, { ...SITTING, headDip: 1, face: 'blink' }],
-  eat: meal('sandwich', 20, 26),
-  eatMelon: meal('melon', 18, 27),
-  lick: meal('cone', 22, 27),
+  eat: [
+    eating([23, 28, 25, 26, 'sandwich'], 'glad'),
+    eating([23, 28, 22, 26, 'sandwich'], 'squeal'),
+    { ...eating([23, 28, 20, 26, 'sandwich'], 'blink'), headDip: 1 },
+    eating([23, 28, 25, 27, 'sandwich'], 'laugh'),
+  ],
   jump: [
     { arms: [[8, 27, 6, 28], FAR_DOWN], legs: CROUCHED, dip: 2 },
     {

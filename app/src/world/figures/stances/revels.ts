@@ -1,4 +1,4 @@
-// Dancing, cheering from a stand, posing for a photo, and merriment on a picnic blanket.
+// Dancing, cheering from a bench, posing for a photo, and merriment on a picnic blanket.
 import type { Face } from '../faces';
 import type { Hand } from '../handsAndShoes';
 import { CONGA_HOLD, GAITS } from './gaits';
@@ -8,7 +8,6 @@ import {
   FAR_ON_HIP,
   NEAR_ON_HIP,
   posed,
-  SITTING,
   STANDING,
   type Arm,
   type Leg,
@@ -24,8 +23,12 @@ const both = ([elbowX, elbowY, handX, handY]: Arm, hand?: Hand): Arms => [
   [30 - elbowX, elbowY, 30 - handX, handY, hand],
 ];
 
+const CROSSED: Legs = [
+  [7, 35, 14, 37],
+  [21, 35, 17, 37],
+];
 const seated = (arms: Arms, face: Face, rest: Partial<Stance> = {}): Stance =>
-  posed(arms, SITTING.legs, face, { dip: 6, lean: -1, seated: true, ...rest });
+  posed(arms, CROSSED, face, { dip: 4, seated: true, ...rest });
 /** Held for the camera, with only a nod to show life. */
 const held = (stance: Stance): Stance[] => [stance, { ...stance, headDip: 1 }];
 
@@ -48,26 +51,50 @@ const ON_A_SEAT: Legs = [
 const HEEL_UP: Legs = [[10, 34, 6, 32, 'toeDown'], STANDING[1]];
 const KNEE_UP: Legs = [STANDING[0], [22, 31, 21, 34]];
 const VICTORY = both([6, 21, 3, 14], 'open');
-const PROPPED = SITTING.arms[0];
+const ON_KNEE: Arm = [8, 27, 8, 30];
 
-const SHAKES: Arms[] = [
-  [NEAR_ON_HIP, [24, 27, 26, 24, 'maracaTipped']],
-  [NEAR_ON_HIP, [25, 24, 28, 19, 'maraca']],
+/** Held out, brought to an open mouth, bitten and enjoyed. `x` and `y` are the wrist at the bite. */
+const meal = (food: Hand, x: number, y: number): Stance[] => [
+  seated([ON_KNEE, [22, 29, 22, y + 1, food]], 'glad'),
+  seated([ON_KNEE, [22, 29, x + 1, y, food]], 'squeal'),
+  seated([ON_KNEE, [22, 29, x, y, food]], 'blink', { headDip: 1 }),
+  seated([ON_KNEE, [22, 29, 22, y + 2, food]], 'laugh'),
 ];
-const kicking = (arms: Arms, leg: Leg): Stance => ({
-  arms,
-  legs: [leg, [13, 34, 12, 37]],
+
+const ON_WAIST: Arm = [11, 27, 15, 29];
+const SHAKES: Arms[] = [
+  [ON_WAIST, [24, 27, 27, 23, 'maracaTipped']],
+  [ON_WAIST, [25, 24, 28, 18, 'maraca']],
+];
+const KICKS = [0, 1].map((beat): Stance => ({
+  ...CONGA_HOLD,
+  legs: [
+    [18, 34, 22, 35 - beat, 'toeUp'],
+    [12, 34, 11, 37],
+  ],
+  headLean: 0,
   face: 'whoop',
-  lean: -1,
-  headLean: -1,
-  sideOn: true,
+}));
+const FLICKS = [0, 1].map((beat): Stance => ({
+  ...CONGA_HOLD,
+  legs: [
+    [9, 34, 5, 32 - beat, 'toeDown'],
+    [15, 34, 14, 37],
+  ],
+  headLean: 2,
+  face: 'squeal',
+}));
+const leading = (step: Stance, beat: number): Stance => ({
+  ...step,
+  arms: SHAKES[beat % 2]!,
+  farArmInFront: true,
 });
 
 const SURGE = [
-  posed(both([9, 28, 8, 30], 'pompom'), CROUCHED, 'keen', { dip: 3, headDip: 1 }),
-  posed(both([7, 27, 6, 24], 'pompom'), CROUCHED, 'glad', { dip: 2 }),
-  posed(both([6, 22, 5, 16], 'pompom'), STANDING, 'squeal'),
-  posed(both([6, 19, 6, 10], 'pompom'), TIPTOE, 'whoop', { dip: -1 }),
+  posed(both([8, 28, 7, 29], 'open'), CROUCHED, 'glad', { dip: 3 }),
+  posed(both([6, 26, 5, 21], 'palm'), CROUCHED, 'squeal', { dip: 1 }),
+  posed(both([6, 21, 4, 14], 'palm'), TIPTOE, 'squeal'),
+  posed(both([6, 19, 4, 10], 'palm'), [HEEL_UP[0], TIPTOE[1]], 'whoop', { dip: -1 }),
 ];
 
 export const REVELS = {
@@ -76,6 +103,32 @@ export const REVELS = {
     posed(both([5, 24, 3, 18], 'open'), KNEE_UP, 'squeal'),
     posed([[6, 20, 3, 12, 'fingerUp'], FAR_ON_HIP], WIDE, 'whoop', { lean: -1, headLean: 2 }),
     posed(both([6, 27, 3, 23]), HEEL_UP, 'laugh', { lean: 1, dip: 1 }),
+  ],
+  twist: [
+    posed(
+      [
+        [5, 26, 4, 21],
+        [23, 28, 26, 29],
+      ],
+      [
+        [14, 35, 10, 37],
+        [22, 35, 19, 37],
+      ],
+      'wink',
+      { lean: -1, dip: 2, headLean: 2 },
+    ),
+    posed(
+      [
+        [7, 28, 4, 29],
+        [25, 26, 26, 21],
+      ],
+      [
+        [8, 35, 10, 37],
+        [16, 35, 19, 37],
+      ],
+      'laugh',
+      { lean: 1, dip: 2, headLean: -2 },
+    ),
   ],
   sway: [-1, 1].map((way) =>
     posed(
@@ -122,30 +175,16 @@ export const REVELS = {
     ),
   ),
 
-  congaKick: [36, 35].map((y) => kicking(CONGA_HOLD, [18, 33, 22, y, 'toeUp'])),
-  congaLead: GAITS.conga.map((step, frame): Stance => ({
-    ...step,
-    arms: SHAKES[(frame >> 1) % 2]!,
-    farArmInFront: true,
-  })),
-  congaLeadKick: [0, 1].map((beat) =>
-    kicking(
-      [
-        [11, 27, 13, 29],
-        [25, 24, 28, 18 - beat, 'maraca'],
-      ],
-      [20, 32, 25, 33 - beat, 'toeUp'],
-    ),
-  ),
+  congaKick: KICKS,
+  congaFlick: FLICKS,
+  congaLead: GAITS.conga.map((step, frame) => leading(step, frame >> 1)),
+  congaLeadKick: KICKS.map((kick, beat) => leading(kick, 1 - beat)),
+  congaLeadFlick: FLICKS.map((flick, beat) => leading(flick, 1 - beat)),
 
-  poised: [0, 1].map((beat) =>
-    posed(both([9, 28, 8, 30 - beat], 'pompom'), ON_A_SEAT, beat ? 'laugh' : 'glad', {
-      dip: 3,
-      seated: true,
-    }),
+  poised: [0, 1].map((headDip) =>
+    posed(both([8, 27, 8, 30]), ON_A_SEAT, 'glad', { dip: 2, headDip, seated: true }),
   ),
-  roar: [SURGE[3]!, posed(both([6, 21, 5, 13], 'pompom'), HEEL_UP, 'squeal')],
-  surge: [0, 1, 2, 3, 3, 3, 3, 2, 1, 0].map((step) => SURGE[step]!),
+  surge: [0, 1, 2, 2, 3, 3, 2, 2, 1, 0].map((step) => SURGE[step]!),
 
   flex: held(posed(both([5, 26, 4, 21]), WIDE, 'wink')),
   thumbsUp: held(posed([NEAR_ON_HIP, [23, 28, 26, 26, 'thumbUp']], ASTRIDE, 'wink')),
@@ -159,21 +198,25 @@ export const REVELS = {
       'laugh',
     ),
   ),
-  sitPeace: held(seated([PROPPED, [24, 27, 26, 23, 'peace']], 'wink')),
-  sitWhoop: held(seated(both([6, 22, 4, 16], 'open'), 'whoop', { lean: 0 })),
+  sitPeace: held(seated([ON_KNEE, [24, 27, 26, 23, 'peace']], 'wink')),
+  sitWhoop: held(seated(both([6, 22, 4, 16], 'open'), 'whoop')),
 
+  nibble: meal('sandwich', 20, 27),
+  lick: meal('cone', 22, 28),
   sitToast: [
-    seated([PROPPED, [24, 23, 26, 16, 'lemonade']], 'squeal', { lean: 0, headLean: -1 }),
-    seated([PROPPED, [24, 22, 26, 14, 'lemonade']], 'whoop', { lean: 0, headLean: -1 }),
+    seated([ON_KNEE, [23, 24, 24, 18, 'lemonade']], 'squeal', { headLean: -2 }),
+    seated([ON_KNEE, [24, 22, 24, 15, 'lemonade']], 'whoop', { headLean: -2 }),
   ],
-  sitSip: [27, 26].map((y) => seated([PROPPED, [23, 29, 26, y, 'lemonade']], 'whoop')),
-  sitGasp: [0, 1].map((beat) => seated(both([7, 27, 5, 22 - beat], 'open'), 'gasp')),
-  sitLaugh: [0, 1].map((beat) =>
-    posed(
-      [PROPPED, [24, 26, 27, 25, 'finger']],
-      [SITTING.legs[0], [20, 34, 24, 34 + 2 * beat, 'toeUp']],
+  sitSip: [29, 28].map((y) => seated([ON_KNEE, [22, 29, 24, y, 'lemonade']], 'whoop')),
+  sitGasp: [0, 1].map((beat) => seated(both([7, 27, 6, 23 - beat], 'open'), 'gasp')),
+  sitLaugh: [0, 1].map((headDip) =>
+    seated(
+      [
+        [8, 28, 13, 29],
+        [24, 27, 27, 28, 'finger'],
+      ],
       'whoop',
-      { dip: 6, lean: -2, headLean: -1, headDip: beat, seated: true },
+      { lean: -1, headLean: -1, headDip },
     ),
   ),
 } satisfies Record<string, Stance[]>;
