@@ -1,105 +1,81 @@
 // The office's joinery, and what hangs on its walls.
-import { between, pickOne, seededRandom } from '@core/random';
-import type { Colour } from '../../../pixels/colour';
+import { glow, type Colour } from '../../../pixels/colour';
+import type { Pixels } from '../../../pixels/Pixels';
 import { stand } from '../../terrain/drawing';
-import { LAMP } from '../../terrain/lights';
 import type { Tile } from '../../Tile';
-import { BIN, ESPRESSO, PENDANT } from './furniture';
-import { OFFICE } from './paints';
+import { BINDERS, COFFEE_MACHINE, MUG, PENDANT } from './furniture';
+import { OFFICE, STONE } from './paints';
 
-const {
-  k: ink,
-  i: steel,
-  m: grey,
-  s: pale,
-  W: white,
-  l: pine,
-  w: oak,
-  d: teak,
-  D: walnut,
-} = OFFICE;
+const { k: ink, i: steel, m: grey, s: pale, W: white, l: pine, w: oak, d: teak } = OFFICE;
 const { r: red, y: yellow, p: pink, b: blue, t: teal, G: shoot, g: leaf, h: ivy } = OFFICE;
-const SPINES = [red, OFFICE.R, OFFICE.Y, OFFICE.B, teal, OFFICE.T, pine, white];
+const CABINET = 0xa4b0c4;
 
-function drawers(tile: Tile, x: number, foot: number, count: number, face: Colour, rise = 7): void {
+function drawers(tile: Tile, x: number, foot: number, count: number, rise: number): void {
   const top = foot - count * rise;
-  tile.rect(x, top, 13, count * rise + 1, ink);
+  tile.rect(x, top, 12, count * rise + 1, steel);
   for (let y = top + 1; y < foot; y += rise)
-    tile.rect(x + 1, y, 11, rise - 1, face).rect(x + 4, y + (rise >> 2), 5, 1, steel);
+    tile.rect(x + 1, y, 10, rise - 1, CABINET).rect(x + 4, y + 1, 4, 1, rise > 4 ? white : pale);
 }
 
 export function filingCabinet(tile: Tile, x: number, foot: number): void {
-  drawers(tile, x, foot, 3, grey);
-  for (let y = foot - 20; y < foot; y += 7)
-    tile.rect(x + 11, y, 1, 6, pale).rect(x + 5, y + 3, 3, 2, white);
-  tile.stamp(
-    x + 1,
-    foot - 27,
-    ['.bbrryy', '.bbrryy', '.WbWrWy', '.bbrryy.WWW', '.BbRrYy.sss', '.bbrryy.WWW'],
-    OFFICE,
-  );
+  drawers(tile, x, foot, 3, 7);
+  stand(tile, x + 2, foot - 22, '.WWWWWW. .sssssW. WWWWWW.. msssss.. .WWWWWWW', OFFICE);
 }
 
-/** Things stand on it 11 rows above its `foot`. */
+/** Things stand on it 12 rows above its `foot`. */
 export function desk(tile: Tile, x: number, foot: number, width: number): void {
-  const top = foot - 12;
-  tile.rect(x + 3, top + 4, 2, 9, ink);
-  drawers(tile, x + width - 15, foot, 2, white, 4);
-  stand(tile, x + width - 24, foot, BIN, OFFICE);
-  tile
-    .rect(x, top, width, 3, pine)
-    .rect(x, top + 3, width, 1, oak)
-    .rect(x, top + 4, width, 1, walnut);
-}
-
-export function coffeeBar(tile: Tile, x: number, foot: number, width: number): void {
   const top = foot - 13;
-  tile.rect(x, top, width, 14, ink).rect(x - 1, top, width + 2, 2, pine);
-  for (let left = x + 1; left < x + width - 8; left += 9)
-    tile
-      .rect(left, top + 3, 8, 9, oak)
-      .rect(left + 1, top + 4, 6, 7, teak)
-      .rect(left + 2, top + 5, 5, 6, oak)
-      .dot(left + 6, top + 6, white);
-  stand(tile, x + width - 15, top - 1, ESPRESSO, OFFICE);
+  for (const leg of [x + 1, x + width - 3]) tile.rect(leg, top + 4, 2, 10, steel);
+  tile.rect(x + 1, top, width - 2, 1, pine).rect(x, top + 1, width, 2, pine);
+  tile.rect(x, top + 3, width, 1, oak).rect(x + 1, top + 4, width - 2, 1, teak);
 }
 
-export function bookcase(
+/** 17 wide, with a screen of 15 by 9 whose top is 12 rows above its `foot`. */
+export function monitor(
   tile: Tile,
   x: number,
   foot: number,
-  width: number,
-  shelves: number,
+  shows: 'letter' | 'pie' | 'bars',
 ): void {
-  const random = seededRandom(x + foot);
-  const top = foot - shelves * 9;
-  tile.rect(x, top, width, foot - top + 1, teak).rect(x - 1, top - 1, width + 2, 1, pine);
-  tile.rect(x + width - 1, top, 1, foot - top, oak);
-  for (let y = foot; y > top; y -= 9) {
-    tile.rect(x + 1, y - 8, width - 2, 8, ink).rect(x + 1, y, width - 2, 1, oak);
-    for (let left = x + 1; left < x + width - 2; left += random() < 0.16 ? 4 : 2) {
-      const height = between(random, 5, 7);
-      tile.rect(left, y - height, 2, height, pickOne(random, SPINES));
-      if (height > 5) tile.rect(left, y - height + 1, 2, 1, oak);
-    }
-  }
+  const top = foot - 13;
+  tile
+    .rect(x, top, 17, 11, ink)
+    .rect(x + 7, top + 11, 3, 2, steel)
+    .rect(x + 5, foot, 7, 1, steel);
+  tile.rect(x + 1, top + 1, 15, 9, shows === 'bars' ? OFFICE.e : glow(0xd8f0fc));
+  if (shows === 'bars') return;
+  const text = glow(0x6890c8);
+  tile.rect(x + 1, top + 1, 15, 1, glow(blue));
+  if (shows === 'pie')
+    tile.oval(x + 5, top + 5, 3, 3, glow(teal)).rect(x + 5, top + 3, 3, 3, glow(OFFICE.o));
+  const left = shows === 'pie' ? 10 : 3;
+  [0, 2, 1].forEach((short, line) =>
+    tile.rect(x + left, top + 3 + line * 2, 15 - left - short, 1, text),
+  );
 }
 
-/** Swags of bulbs all along a beam. */
-export function festoon(tile: Tile, y: number): void {
-  for (let x = 0; x < tile.width; x++) {
-    const row = y + Math.round(2 * Math.sin((((x + 8) % 32) / 32) * Math.PI));
-    tile.dot(x, row, ink);
-    if (x % 8 === 4)
-      tile.stamp(x - 1, row + 1, ['.k.', 'yLy', 'LLL', '.y.'], {
-        k: ink,
-        y: tile.night ? LAMP : pale,
-        L: tile.night ? OFFICE.L : white,
-      });
-  }
+export function coffeeBar(tile: Tile, x: number, foot: number): void {
+  const top = foot - 13;
+  for (const left of [x, x + 11]) drawers(tile, left, foot, 3, 4);
+  tile.rect(x - 1, top - 1, 25, 2, pine).rect(x - 1, top + 1, 25, 1, oak);
+  stand(tile, x, top - 1, COFFEE_MACHINE, OFFICE);
+  stand(tile, x + 18, top - 1, MUG, { a: yellow, W: white });
+  stand(tile, x + 18, top - 6, '..W .W. .W. ..W ..W .W.', OFFICE);
 }
 
-export function trailingIvy(tile: Tile, x: number, y: number, lengths: readonly number[]): void {
+export function shelf(tile: Tile, x: number, y: number, holds: 'binders' | 'mugs'): void {
+  tile
+    .rect(x, y, 23, 1, pine)
+    .rect(x, y + 1, 23, 1, teak)
+    .rect(x - 1, y + 2, 23, 1, STONE.shade);
+  if (holds === 'binders') stand(tile, x + 2, y - 1, BINDERS, OFFICE);
+  else
+    [teal, white, OFFICE.B].forEach((a, at) =>
+      stand(tile, x + 2 + at * 7, y - 1, MUG, { a, W: white }),
+    );
+}
+
+function trailingIvy(tile: Tile, x: number, y: number, lengths: readonly number[]): void {
   lengths.forEach((length, strand) => {
     const left = x + strand * 3;
     tile.rect(left, y, 1, length, ivy);
@@ -115,9 +91,9 @@ export function trailingIvy(tile: Tile, x: number, y: number, lengths: readonly 
 
 export function hangingPlant(tile: Tile, x: number, top: number, y: number): void {
   tile
-    .rect(x, top, 1, y - top - 6, pine)
-    .line(x, y - 7, x - 4, y, pine)
-    .line(x, y - 7, x + 4, y, pine);
+    .rect(x, top, 1, y - top - 6, teak)
+    .line(x, y - 7, x - 4, y, teak)
+    .line(x, y - 7, x + 4, y, teak);
   tile.stamp(
     x - 5,
     y - 3,
@@ -139,86 +115,40 @@ export function hangingPlant(tile: Tile, x: number, top: number, y: number): voi
 /** Its bulb is on row `y`. */
 export function pendant(tile: Tile, x: number, top: number, y: number): void {
   tile.rect(x, top, 1, y - top, ink);
-  stand(tile, x - 5, y + 1, PENDANT, tile.night ? OFFICE : { ...OFFICE, L: white });
-}
-
-/** A gallery on iron posts, with a ladder at its left end. */
-export function mezzanine(tile: Tile, x: number, deck: number, width: number, floor: number): void {
-  for (let y = deck + 7; y < floor; y += 6)
-    tile.rect(x, y, 8, 1, pine).rect(x, y + 1, 8, 1, walnut);
-  for (const left of [x, x + 8])
-    tile
-      .rect(left, deck - 9, 1, floor - deck + 10, teak)
-      .rect(left + 1, deck - 9, 1, floor - deck + 10, oak);
-  const right = x + width;
-  for (const drop of [0, 1])
-    tile.line(right - 12, deck + 4 + drop, right - 4, deck + 12 + drop, ink);
-  tile.rect(right - 4, deck, 2, 16, ink);
-  tile
-    .rect(x, deck, width, 5, teak)
-    .rect(x, deck, width, 1, pine)
-    .rect(x, deck + 1, width, 1, oak)
-    .rect(x, deck + 4, width, 1, walnut);
+  stand(tile, x - 7, y + 1, PENDANT, tile.night ? OFFICE : { ...OFFICE, L: white });
 }
 
 function framed(
-  tile: Tile,
+  tile: Pixels,
   x: number,
   y: number,
   width: number,
   height: number,
-  frame: Colour,
   paper: Colour,
 ): void {
-  tile.rect(x - 1, y + 1, width, height, walnut).rect(x, y, width, height, frame);
+  tile.rect(x - 1, y + 1, width, height, STONE.deep).rect(x, y, width, height, grey);
   tile.rect(x + 1, y + 1, width - 2, height - 2, paper);
 }
 
-/** 36 by 24. */
-export function planningBoard(tile: Tile, x: number, y: number): void {
-  framed(tile, x, y, 36, 24, grey, white);
+/** Three columns of sticky notes, 21 by 21. */
+export function taskBoard(tile: Tile, x: number, y: number): void {
+  framed(tile, x, y, 21, 21, white);
   [yellow, pink, OFFICE.c].forEach((note, column) => {
-    tile.rect(x + 3 + column * 4, y + 3, 3, 1, steel);
-    for (let row = 0; row < 4 - column; row++)
-      tile.rect(x + 3 + column * 4, y + 6 + row * 4, 3, 3, note);
+    tile.rect(x + 3 + column * 5.5, y + 3, 4, 1, steel);
+    for (let row = 0; row < 3 - column; row++)
+      tile.rect(x + 3 + column * 5.5, y + 6 + row * 4.5, 4, 3, note);
   });
-  [3, 6, 5, 10].forEach((height, bar) =>
-    tile.rect(x + 17 + bar * 4, y + 20 - height, 3, height, bar % 2 ? teal : blue),
-  );
-  tile.rect(x + 16, y + 20, 17, 1, steel).line(x + 17, y + 13, x + 21, y + 9, red);
-  tile.line(x + 21, y + 9, x + 24, y + 11, red).line(x + 24, y + 11, x + 31, y + 4, red);
-  tile.rect(x + 29, y + 3, 4, 1, red).rect(x + 32, y + 3, 1, 4, red);
 }
 
-/** A rocket, 15 by 20. */
-export function poster(tile: Tile, x: number, y: number): void {
-  framed(tile, x, y, 15, 20, pine, OFFICE.B);
-  stand(
-    tile,
-    x + 2,
-    y + 17,
-    `
-    .....r...c.
-    .c..rrr....
-    ....sWW....
-    ...sWWWW...
-    ...sWbWW...
-    ...sWBWW..c
-    ...sWWWW...
-    ..rsWWWWr..
-    .rrsWWWWrr.
-    .r..iii..r.
-    ....oyo....
-    c...oyo....
-    .....o.....
-    ..ss.W.WW..
-    sWWWWWWWWWs`,
-    OFFICE,
+/** 26 by 20. */
+export function salesChart(tile: Pixels, x: number, y: number): void {
+  framed(tile, x, y, 26, 20, white);
+  [2, 5, 4, 9].forEach((height, bar) =>
+    tile.rect(x + 4 + bar * 5, y + 17 - height, 4, height, bar % 2 ? teal : blue),
   );
-}
-
-/** Last year's outing, 13 by 10. */
-export function photograph(tile: Tile, x: number, y: number): void {
-  framed(tile, x, y, 13, 10, OFFICE.Y, OFFICE.c);
-  stand(tile, x + 1, y + 8, '.DD..dd.kk. .ll..ll.ww. .ll..ll.ww. rrrrgyyyBBB rrrrgyyyBBB', OFFICE);
+  tile.line(x + 4, y + 11, x + 9, y + 6, red).line(x + 9, y + 6, x + 13, y + 10, red);
+  tile
+    .line(x + 13, y + 10, x + 20, y + 3, red)
+    .rect(x + 17, y + 3, 4, 1, red)
+    .rect(x + 20, y + 3, 1, 4, red);
 }

@@ -1,90 +1,73 @@
 // What stands about the office, in the letters of `paints.ts`.
 
-export const MONITOR = `
-  kkkkkkkkkkkkkkkkkk.
-  keeeeeeeeeeeeeeeekyy
-  keEEEeEEEEEeeeeeekyy
-  keeeeeeeeeeeeeeeek..
-  keeeEEEEeEEEEEeeekpp
-  keeeeeeeeeeeeeeeekpp
-  keeeEEeEEEEeeeeeek..
-  keeeeeeeeeeeeeeeek..
-  keEEEEeeeeeeeeeeek..
-  keeeeeeeeeeeeeeeek..
-  kkkkkkkkkkkkkkkkkk..
-  ........ii..........
-  ......iiiiii........`;
+export const SWIVEL_CHAIR = `
+  ...UUUUUUU...
+  ..UuuuuvvvU..
+  ..UuuuuuuvU..
+  ..UuuuuuuuU..
+  i.UUuuuuuuU.i
+  i..UUUUUUU..i
+  ii....i....ii
+  .UuuuuiuuvvU.
+  ..UUUUUUUUU..
+  ......m......
+  ......m......
+  ..UUUUUUUUU..
+  .UU...U...UU.`;
 
 export const DESK_LAMP = `
-  ...kkk...
-  ..kyWykk.
-  .kyyyyYks
-  kyyyyYYks
-  .LLLLLL.s
-  ..LLLL..s
-  ........s
-  .......s.
-  .......s.
-  ......s..
-  ....kkkkk`;
+  ....RRR...
+  ..RRrroR..
+  .RrrrrooRk
+  RRRRrrrrRk
+  .LLLLLL..k
+  ...LL....k
+  .........k
+  ........k.
+  ........k.
+  .......k..
+  .......k..
+  .....RRrrR`;
 
 export const PENDANT = `
-  .....Y.....
-  ....kYk....
-  ..kkTTtkk..
-  .kTTTTtttk.
-  kTTTTTTtttk
-  YYYYYYyyyyy
-  ...LLLLL...
-  ....LLL....`;
+  .......Y.......
+  ......YyY......
+  ....TTTTttT....
+  ..TTTTTTtttcT..
+  .TTTTTTTTttttT.
+  TTTTTTTTTTttttT
+  YYYYYYYYYyyyyyy
+  .....LLLLL.....
+  ......LLL......`;
 
-export const FLOOR_LAMP = `
-  ..LLLLL..
-  ..lLLLL..
-  .llLLLLL.
-  .llLLLLL.
-  YYYYyyyyy
-  ....k..Y.
-  ....k..Y.
-  ....k....
-  ....k....
-  ....k....
-  ....k....
-  ....k....
-  ....k....
-  ....k....
-  ....k....
-  ....k....
-  ....k....
-  ....k....
-  ....k....
-  ....k....
-  ....k....
-  ...kYk...
-  ..kYYyk..`;
+export const COFFEE_MACHINE = `
+  ..kkkkkkkkkkkkk..
+  .kRrrrrrrrrrooRk.
+  .kRrWWrrrrrrrork.
+  .kRrWkrrErLrrrrk.
+  .kRRRRRRRRRRRRRk.
+  .kmsssssssssWWsk.
+  .kRkkkkmsWkkkkRk.
+  .kRkkkkkskkkkkRk.
+  .kRkkkkkwkkkkkRk.
+  .kRkkkkkwkkkkkRk.
+  .kRkkkWWWWWWWkRk.
+  .kRkkksWWWWkWkRk.
+  .kRkkksWWWWWkkRk.
+  .kRkkkksWWkkkkRk.
+  kmsssssssssssWWsk`;
 
-export const ESPRESSO = `
-  ...kkkkkkk...
-  ..kRrrrrWrk..
-  .kRrrWWWrrrk.
-  .kRrrWkWrrrk.
-  .kmsssssssWk.
-  .kRk.kik.kRkk
-  .kRk..D..kRk.
-  .kRk.BBB.kRk.
-  .kRk.BBBBkRk.
-  .kRk.BB..kRk.
-  kmsssssssssWk`;
+export const MUG = 'aaaW.. aaaaaa aaaa.a aaaaa.';
 
-export const MUGS = `
-  .kkkk..kkkk..............
-  .kWWk..kWWk..............
-  kdDDdkkwYYwk.TTTT..RRRR..
-  kDdWDkkYwWYk.TttTT.RrrRR.
-  kdDDdkkwYYwk.TttTT.RrrRR.
-  .kkkk..kkkk..TTTT..RRRR..
-  wwwwwwwwwwwwwwwwwwwwwwwww
-  DDDDDDDDDDDDDDDDDDDDDDDDD`;
+export const BINDERS = `
+  BbbRrrYyyTtt.......
+  BbbRrrYyyTtt.......
+  BWWRWWYWWTWW.......
+  BWWRWWYWWTWW.dwwwww
+  BbbRrrYyyTtt.dddddd
+  BbbRrrYyyTtt.dwWWww
+  BkbRkrYkyTkt.dwwwww
+  BbbRrrYyyTtt.dwwwww`;
 
 export const WATER_COOLER = `
   ..BBBBBBB..
@@ -159,53 +142,46 @@ export const MONSTERA = `
   ........Rroooo........
   ........RRrrrr........`;
 
-export const NEAR_LEAVES = `
-  ..............g.................
-  .............hg.........gg......
-  ..gg........hhgg......ghhg......
-  ..hhggg.....hkhg.....ghhkh......
-  ...hkhhgg..hhkhg....ghhkhh......
-  ...hhkhhhg.hhkhhg..ghhkhh...ggg.
-  ....hhkhhg.hhkhhg..hhkhh..gghhhg
-  ggg..hhkhhg.hkhh..ghkhh.gghhkkh.
-  hhhggghhkhh.hkhh..hkhh.ghhkkhh..
-  .hkkhhhghkhhhkh.hhkhhhghkkhhh...`;
+export const NEAR_LEAF = `
+  ............gggg
+  ........gggghhkg
+  ......gghhhhhkhh
+  ....gghhhhhkkhh.
+  ...ghhhhhkkhhhh.
+  ..ghhhhkkhhhhh..
+  ..ghhhkhhhhhk...
+  .ghhkkhhhhkk....
+  .ghkhhhhkk......
+  .hkhhkkk........
+  kkkk............`;
 
-export const RADIATOR = `
-  .sW.sW.sW.sW.sW.
-  msWmsWmsWmsWmsWi
-  msWkssksskssksW.
-  msWkssksskssksW.
-  msWkssksskssksW.
-  msWkssksskssksW.
-  msWkssksskssksW.
-  mssmssmssmssmssi
-  .mm.mm.mm.mm.mm.
-  .k............k.`;
-
-export const TROPHY = 'YyyyWyY Y.yyy.Y ..Yyy.. ...y... ..Yyy..';
-
-export const BIN = `
-  .W.sW.
-  iWWWWi
-  imimmi
-  iimimi
-  imimmi
-  .iiii.`;
+export const UPRIGHT_LEAF = `
+  ....g...
+  ...hg...
+  ..hhhg..
+  .hhkhhg.
+  .hhkhhg.
+  hhhkhhhg
+  hhhkhhhg
+  hhhkhhhg
+  khhkhhhg
+  .hhkhhh.
+  .khkhhh.
+  ..kkhh..
+  ...kk...`;
 
 export const CAT = `
-  .o..o....|.o..o....|.o..o....
-  .oooo....|.oooo....|.oooo....
-  ooooll...|ooooll...|ooooll...
-  okookl...|okookl...|odoodl...
-  .oWWo....|.oWWo....|.oWWo....
-  .oWWol...|.oWWol...|.oWWol...
-  .oWoodl..|.oWoodl..|.oWoodl..
-  .ooooool.|.ooooool.|.ooooool.
-  .ooooddl.|.ooooddl.|.ooooddl.
-  .WoWoooo.|.WoWoooo.|.WoWoooo.
-  ......oo.|......oo.|......oo.
-  .......o.|......o..|.......o.
-  .......d.|......d..|.......d.
-  .......o.|.....o...|........o
-  ......W..|....W....|........W`;
+  o......l.......|o......l.......|o......l.......
+  op....pl.......|op....pl.......|op....pl.......
+  oooddool.......|oooddool.......|oooddool.......
+  oooooool....WW.|oooooool.....WW|oooooool.......
+  okooookl....oo.|okooookl.....oo|oooooool...WW..
+  okoWWokl.....ol|okoWWokl.....ol|kkoWWokk....ol.
+  oWWppWWl.....dd|oWWppWWl.....dd|oWWppWWl.....dd
+  .oWWWWo......ol|.oWWWWo......ol|.oWWWWo......ol
+  .dttyttol....dd|.dttyttol....dd|.dttyttol....dd
+  .oWWWooddl...ol|.oWWWooddl...ol|.oWWWooddl...ol
+  .oWWWoooool.ool|.oWWWoooool.ool|.oWWWoooool.ool
+  .ooWooodddlooo.|.ooWooodddlooo.|.ooWooodddlooo.
+  .oodoodoooooo..|.oodoodoooooo..|.oodoodoooooo..
+  .WWdWWdWWoo....|.WWdWWdWWoo....|.WWdWWdWWoo....`;

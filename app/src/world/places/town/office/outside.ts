@@ -5,24 +5,25 @@ import type { Tile } from '../../Tile';
 import { hazyTowers, skyscrapers, type Tower } from '../skyline';
 
 const TOWERS: Tower[] = [
-  { x: 14, top: 42, width: 11, wall: 0x8f9cd0, crown: 'mast' },
-  { x: 51, top: 38, width: 11, wall: 0x7090c8, crown: 'spire' },
-  { x: 81, top: 44, width: 10, wall: 0x7090c8, crown: 'spire' },
-  { x: 106, top: 44, width: 10, wall: 0x2a7aa8, crown: 'slant' },
-  { x: 140, top: 38, width: 12, wall: 0xd8a8a0, crown: 'flat' },
-  { x: 169, top: 44, width: 10, wall: 0x7090c8, crown: 'mast' },
-  { x: 194, top: 45, width: 11, wall: 0xe8d0b0, crown: 'dome' },
-  { x: 228, top: 36, width: 12, wall: 0x2a7aa8, crown: 'slant' },
+  { x: 4, top: 36, width: 13, wall: 0x8f9cd0, crown: 'mast' },
+  { x: 37, top: 30, width: 13, wall: 0x7090c8, crown: 'spire' },
+  { x: 62, top: 40, width: 12, wall: 0xd8a8a0, crown: 'flat' },
+  { x: 96, top: 41, width: 12, wall: 0x2a7aa8, crown: 'slant' },
+  { x: 116, top: 30, width: 13, wall: 0x7090c8, crown: 'spire' },
+  { x: 150, top: 47, width: 12, wall: 0xd8a8a0, crown: 'flat' },
+  { x: 186, top: 43, width: 11, wall: 0xe8d0b0, crown: 'dome' },
+  { x: 202, top: 40, width: 12, wall: 0x2a7aa8, crown: 'slant' },
+  { x: 232, top: 42, width: 12, wall: 0x8f9cd0, crown: 'mast' },
 ];
 
 export function paintSkyline(tile: Tile, night: boolean, random: Random): void {
   hazyTowers(tile, night, random, {
-    base: 72,
-    heights: [18, 26],
+    base: 62,
+    heights: [12, 21],
     widths: [6, 10],
     colour: 0xa4c4ea,
   });
-  skyscrapers(tile, night, random, { towers: TOWERS, base: 72, haze: 0.35 });
+  skyscrapers(tile, night, random, { towers: TOWERS, base: 62, haze: 0.25 });
 }
 
 export function paintLowSkyline(tile: Tile, night: boolean, random: Random): void {

@@ -1,10 +1,10 @@
-import { glow } from '../../../pixels/colour';
+import { glow, type Ramp } from '../../../pixels/colour';
 import type { Palette } from '../../../pixels/Pixels';
 import { LAMP_CORE } from '../../terrain/lights';
 
 export const OFFICE = {
-  k: 0x2c2238,
-  i: 0x525678,
+  k: 0x34304c,
+  i: 0x485078,
   m: 0x8f98b4,
   s: 0xd0d2dc,
   W: 0xfff8e8,
@@ -26,7 +26,13 @@ export const OFFICE = {
   G: 0x9cd860,
   g: 0x50a850,
   h: 0x286848,
-  e: glow(0x24406e),
+  u: 0x5068a8,
+  U: 0x343c68,
+  v: 0x7c9cd8,
+  e: glow(0x2c4c80),
   E: glow(0x8fe0ff),
   L: LAMP_CORE,
 } as const satisfies Palette;
+
+export const STONE: Ramp = { light: 0xfff0d0, base: 0xecd0ac, shade: 0xb89484, deep: 0x8c6c6c };
+export const IRON = 0x2c4458;

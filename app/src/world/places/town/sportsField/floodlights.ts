@@ -1,5 +1,5 @@
 // The masts, and the light that they throw.
-import { channels, CLEAR, glow, isGlowing, rgb, type Colour } from '../../../pixels/colour';
+import { channels, glow, isGlowing, rgb, type Colour } from '../../../pixels/colour';
 import { Pixels } from '../../../pixels/Pixels';
 import { TILE_WIDTH, type Mover } from '../../place';
 import type { Tile } from '../../Tile';
@@ -12,7 +12,7 @@ function inTheGlare(colour: Colour): Colour {
   const [red, green, blue] = channels(colour);
   return isGlowing(colour)
     ? colour
-    : glow(rgb(Math.min(238, red * 1.1), Math.min(238, green * 1.13), blue));
+    : glow(rgb(Math.min(238, red * 1.1), Math.min(238, green * 1.08), blue));
 }
 
 const LEVELS = [
@@ -22,7 +22,7 @@ const LEVELS = [
   graded(0x041420, 0xd4e4e8),
   inTheGlare,
 ];
-const UNDER_THE_ROOF = graded(0x08041c, 0xeee8dc);
+const UNDER_THE_ROOF = graded(0x180814, 0xeee8d0);
 
 type Box = readonly [x: number, y: number, width: number, height: number];
 
@@ -35,7 +35,7 @@ export function lightGround(
 ): void {
   const map = lightMapOf(tile).rect(0, 0, tile.width, tile.height, 0);
   poolsOfLight(map, pools, 1, [1.6, 1.3, 1.05, 0.8]);
-  map.rect(0, 0, tile.width, grass, 0);
+  map.rect(0, 0, tile.width, grass, 1);
   for (const box of stands) map.rect(...box, LEVELS.length);
   applyLightMap(tile, map, [...LEVELS, UNDER_THE_ROOF]);
 }
@@ -65,27 +65,22 @@ function lamps(
     );
 }
 
-/** A lattice mast. Its bank of lamps is centred on `x`, `y`, and each lamp is `bulb` wide. */
+/** A tapering mast. Its bank of lamps is centred on `x`, `y`, and each lamp is `bulb` wide. */
 export function mast(tile: Tile, x: number, y: number, foot: number, bulb: 1 | 3): void {
-  const spreadAt = (row: number): number =>
-    Math.round((bulb / 3) * (1 + (3 * (row - y)) / (foot - y)));
-  for (let row = y, side = 1; row < foot - 4 && bulb > 1; row += 5, side = -side)
-    tile.line(x + side * spreadAt(row), row, x - side * spreadAt(row + 5), row + 5, CLUB.i);
-  for (const [side, colour] of [
-    [-1, CLUB.k],
-    [1, CLUB.i],
-  ] as const)
-    tile.line(x + side * spreadAt(y), y, x + side * spreadAt(foot), foot, colour);
-  if (bulb > 1)
-    tile
-      .line(x + spreadAt(y) + 1, y, x + spreadAt(foot) + 1, foot, CLUB.s)
-      .rect(x - 5, y + 8, 11, 2, CLUB.i);
+  if (bulb === 1) tile.rect(x, y, 1, foot - y, CLUB.i);
+  else {
+    shaft(tile, [y, x - 1, x + 2], [foot, x - 3, x + 4], CLUB.k);
+    shaft(tile, [y, x, x + 1], [foot, x - 2, x + 3], CLUB.s);
+    shaft(tile, [y, x + 1, x + 1], [foot, x + 1, x + 3], CLUB.W);
+    for (const side of [-1, 1]) tile.line(x + side * 6, y + 7, x + side, y + 12, CLUB.k);
+    for (const band of [22, 34]) tile.rect(x - 2, y + band, 5, 1, CLUB.i);
+  }
   housing(tile, x, y, bulb, CLUB.k);
   lamps(tile, x, y, bulb, CLUB.s);
   lamps(tile, x + (bulb >> 1), y, bulb, CLUB.W, bulb - (bulb >> 1));
 }
 
-const GLARE = [0x5074bc, 0x5c88d0, 0x80b0ec, 0xb0d8fc].map(glow);
+const GLARE = [0x405ca0, 0x5884cc, 0x80b0ec, 0xb0d8fc].map(glow);
 
 /** The lit lamps and their dazzle. As a mover it lies over the beams, and no snow settles on it. */
 export const dazzle = (masts: readonly number[], y: number, bulb: 1 | 3): Mover => ({
@@ -97,16 +92,18 @@ export const dazzle = (masts: readonly number[], y: number, bulb: 1 | 3): Mover 
     const air = new Pixels(TILE_WIDTH, y * 2 + 1);
     const radius = bulb * 3 + 4;
     for (const x of masts) {
-      GLARE.slice(0, 3).forEach((colour, ring) => {
-        const size = radius - Math.round(ring * bulb * 0.5);
-        air.oval(x, y, size + 1, size - 1, colour);
-        if (ring > 0) return;
-        // The outermost ring is chequered, so that it fades into any sky.
-        for (let row = 0; row < air.height; row++)
-          for (let column = x - size - 2 + (row % 2); column <= x + size + 1; column += 2)
-            air.dot(column, row, CLEAR);
-      });
-      air.oval(x, y, radius + 4, 0, GLARE[2]!).oval(x, y, radius + 1, 0, GLARE[3]!);
+      air
+        .oval(x, y, radius - 1, radius - 3, GLARE[0]!)
+        .oval(x, y, radius - 2, radius - 4, GLARE[1]!);
+      for (const side of [-1, 1])
+        air.line(
+          x - radius + 2,
+          y + side * (radius - 3),
+          x + radius - 2,
+          y - side * (radius - 3),
+          GLARE[2]!,
+        );
+      air.oval(x, y, radius, 0, GLARE[2]!).oval(x, y, 0, radius - 2, GLARE[2]!);
       housing(air, x, y, bulb, GLARE[3]!);
       lamps(air, x, y, bulb, glow(0xffffff));
     }
@@ -114,53 +111,22 @@ export const dazzle = (masts: readonly number[], y: number, bulb: 1 | 3): Mover 
   },
 });
 
-export interface Beam {
-  x: number;
-  y: number;
-  /** The row that it lands on, and its two edges there. */
-  lands: readonly [y: number, left: number, right: number];
-}
-
-const AIR = glow(0xa8e0ff);
-/** Where each ray lies across its beam, and how far it reaches. */
-const RAYS = [
-  [0, 0.2, 0.8],
-  [0.24, 0.48, 1],
-  [0.53, 0.75, 0.9],
-  [0.8, 1, 0.6],
-] as const;
-
-/** Light in the night air. */
-export const beams = (all: readonly Beam[]): Mover => ({
+/** Each mast's light in the night air, down to the ground between two columns of row `bottom`. */
+export const beams = (
+  top: number,
+  bottom: number,
+  all: readonly (readonly [x: number, left: number, right: number])[],
+): Mover => ({
   x: 0,
   y: 0,
   frameMs: 1000,
-  opacity: 0.3,
+  opacity: 0.17,
   frames: (night) => {
     if (!night) return [];
-    const air = new Pixels(TILE_WIDTH, all[0]!.lands[0] + 1);
-    for (const {
-      x,
-      y,
-      lands: [row, left, right],
-    } of all) {
-      const half = y > 8 ? 8 : 4;
-      const edge = (share: number, reach: number): number => {
-        const start = x + (share * 2 - 1) * half;
-        return start + (left + (right - left) * share - start) * reach;
-      };
-      // Each ray swells and then thins to nothing, so that the crowd behind it stays crisp.
-      for (const [from, to, reach] of RAYS) {
-        const knee = [
-          Math.round(y + (row - y) * reach * 0.5),
-          edge(from, reach * 0.5),
-          edge(to, reach * 0.5),
-        ] as const;
-        const tip = edge((from + to) / 2, reach);
-        shaft(air, [y, edge(from, 0), edge(to, 0)], knee, AIR);
-        shaft(air, knee, [Math.round(y + (row - y) * reach), tip, tip], AIR);
-      }
-    }
+    const air = new Pixels(TILE_WIDTH, bottom + 1, true);
+    const half = Math.ceil(bottom / 11);
+    for (const [x, left, right] of all)
+      shaft(air, [top, x - half, x + half], [bottom, left, right], glow(0xd8f4ff));
     return [air];
   },
 });

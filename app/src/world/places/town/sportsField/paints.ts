@@ -21,5 +21,5 @@ export const CLUB = {
   L: glow(0xecdc90),
 } as const satisfies Palette;
 
-export const SKINS = [0xf8d0a8, 0xe4ac7c, 0xb87c50] as const;
-export const HAIR = [0x64444c, 0x8a5034, 0xa84428] as const;
+export const SKINS = [0xf8d0a8, 0xe4ac7c, 0xc48858] as const;
+export const HAIR = [0x40304c, 0x7c4830, 0xc86830] as const;

@@ -1,7 +1,6 @@
 import type { Random } from '@core/random';
 import type { Place } from '../../place';
 import { leafyTree, treeLine } from '../../terrain/broadleaves';
-import { shade } from '../../terrain/daylight';
 import { sprite } from '../../terrain/drawing';
 import { COLD } from '../../terrain/lampLight';
 import { hills, rolling } from '../../terrain/land';
@@ -9,65 +8,74 @@ import { under } from '../../terrain/lights';
 import { passerBy } from '../../terrain/passersBy';
 import { litter, snowbank } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
+import { flag } from '../flag';
+import { AWAY_SHIRTS, HOME_SHIRTS, type Block } from './crowd';
 import { beams, dazzle, FLOODLIT, lightGround, mast } from './floodlights';
-import { dribbler, paintPlayers, SHOT_AT_GOAL } from './match';
+import { paintPlayers, SHOT_AT_GOAL } from './match';
 import { CLUB } from './paints';
-import { paintPitch } from './pitch';
-import { AWAY_SHIRTS, grandstand, hoardings, HOME_SHIRTS, scoreboard, terrace } from './stands';
+import { MIDDLE, paintPitch } from './pitch';
+import { grandstand, hoardings, parapet, scoreboard, terrace } from './stands';
 import { paintLanes, paintTrack } from './track';
 
 const BLIMP = `
-  NN.........yyyyyyyyyyyy.........
-  NbN....yyyyyyyyyyWWWWyyyyyy.....
-  NbbN.yyyyyyyyyyyyyyyyWWyyyyyy...
-  .NbYyyyyyyyyyyyyyyyyyyyyyyyyyyy.
-  ..YYbbbbbNNNNNNNNNNNNNNNbbbbbbbr
-  NNNNbbbbbNLNLLNLNLLLNLNNbbbbbbbr
-  ..YYNNNNNNNNNNNNNNNNNNNNNNNNNNNR
-  .NNYYYyyyyyyyyyyyyyyyyyyyyyyyYY.
-  NbbN.YYYYYyyyyyyyyyyyyyYYYYYY...
-  NbN....YYYYYYYYYYYYYYYYYYYY.....
-  NN.........YYYYYYYYYYYY.........
-  .............sWLWLWLW...........
-  ..............ssssss............`;
+  NN.............yyyyyyyyyyyyyyy...........
+  NbN.......yyyyyyyyyyyyyWWWWWWyyyyy.......
+  NbbN...yyyyyyyyyyyyyyyyyyyyyWWWyyyyy.....
+  NbbbNYyyyyyyyyyyyyyyyyyyyyyyyyyyyyyyyy...
+  .NbYYyyyyyyyyNNNNNNNNNNNNNNNNNyyyyyyyyy..
+  ..YYbbbbbbbbbNNNLNNNNLNNNNLNNNbbbbbbbbcr.
+  NNNNNNbbbbbbbNNLLLNNLLLNNLLLNNbbbbbbbbbrr
+  ..YYNNNNNNNNNNNNLNNNNLNNNNLNNNNNNNNNNNNR.
+  .NNYYYYyyyyyyNNNNNNNNNNNNNNNNNyyyyyyyYY..
+  NbbbNYYYYYyyyyyyyyyyyyyyyyyyyyyyyyYYYY...
+  NbbN...wYYYYYYYYYyyyyyyyyyyYYYYYYYYY.....
+  NbN.......wwwYYYYYYYYYYYYYYYYYYYww.......
+  NN.............wwwwwwwwwwwwwww...........
+  ................i.sWWWWWWWWW.............
+  ................iisLLNLLNLLW.............
+  ................i..ssssssss..............`;
 
-const MASTS = [17, 239];
+const MASTS = [69, 226];
+const AWAY_FLAG = 206;
+
+const MAIN_STAND: Block = { x: 82, foot: 52, width: 85, tiers: 4, shirts: HOME_SHIRTS };
 
 function paintHills(tile: Tile, _night: boolean, random: Random): void {
   hills(tile, rolling(random, 42, 5, 2), 66, 0xa8d4dc, 0x80b4d8);
 }
 
 function paintTrees(tile: Tile, _night: boolean, random: Random): void {
-  treeLine(tile, random, 53, 5);
+  treeLine(tile, random, 50, 6);
   for (const [x, height] of [
-    [6, 27],
-    [130, 30],
-    [232, 25],
+    [32, 34],
+    [150, 40],
+    [206, 36],
   ] as const)
     leafyTree(tile, x, 62, height);
 }
 
 function paintStadium(tile: Tile, night: boolean): void {
-  for (const x of MASTS) mast(tile, x, 13, 58, 3);
-  grandstand(tile, { x: 38, foot: 57, width: 81, tiers: 3, shirts: HOME_SHIRTS });
-  scoreboard(tile, 139, 32, 58, 2);
-  terrace(tile, { x: 178, foot: 57, width: 49, tiers: 2, shirts: AWAY_SHIRTS });
-  hoardings(tile, 57, 5);
-  paintPitch(tile, { rows: [62, 65, 91, 97], goalHeight: 20 });
-  if (!night) for (let row = 0; row < 5; row++) shade(tile, 34 - row * 2, 62 + row, 84);
+  for (const x of MASTS) mast(tile, x, 11, 58, 3);
+  scoreboard(tile, 7, 13, 46, 2);
+  terrace(tile, { x: 2, foot: 57, width: 51, tiers: 2, shirts: HOME_SHIRTS });
+  grandstand(tile, MAIN_STAND);
+  parapet(tile, MAIN_STAND, 57);
+  terrace(tile, { x: 188, foot: 57, width: 60, tiers: 2, shirts: AWAY_SHIRTS });
+  hoardings(tile, 57, 6);
+  paintPitch(tile, { rows: [63, 74, 97], goal: { reach: 27, height: 21 } });
   paintPlayers(tile);
   if (night)
     lightGround(
       tile,
       57,
       [
-        [58, 76, 60, 15],
-        [128, 78, 40, 10],
-        [198, 76, 60, 15],
+        [104, 78, 82, 19],
+        [214, 78, 56, 16],
       ],
       [
-        [34, 28, 89, 29],
-        [177, 34, 51, 23],
+        [78, 25, 93, 32],
+        [0, 36, 55, 21],
+        [186, 36, 64, 21],
       ],
     );
 }
@@ -83,22 +91,25 @@ function lightTrack(tile: Tile, top: number, depth: number): void {
 
 function paintLowStadium(tile: Tile, night: boolean): void {
   for (const x of MASTS) mast(tile, x, 7, 28, 1);
-  grandstand(tile, { x: 46, foot: 26, width: 66, tiers: 3, shirts: HOME_SHIRTS, far: true });
-  scoreboard(tile, 150, 13, 27, 1);
-  terrace(tile, { x: 178, foot: 26, width: 45, tiers: 2, shirts: AWAY_SHIRTS, far: true });
+  scoreboard(tile, 22, 7, 20, 1);
+  terrace(tile, { x: 2, foot: 26, width: 57, tiers: 2, shirts: HOME_SHIRTS, far: true });
+  grandstand(tile, { x: 85, foot: 26, width: 79, tiers: 3, shirts: HOME_SHIRTS, far: true });
+  tile.rect(AWAY_FLAG, 11, 1, 12, CLUB.i);
+  terrace(tile, { x: 180, foot: 26, width: 69, tiers: 2, shirts: AWAY_SHIRTS, far: true });
   hoardings(tile, 26, 2);
-  paintPitch(tile, { rows: [28, 29, 37, 39], goalHeight: 11 });
+  paintPitch(tile, { rows: [28, 34, 39], goal: { reach: 15, height: 10 } });
   if (night)
     lightGround(
       tile,
       26,
       [
-        [60, 33, 64, 8],
-        [196, 33, 64, 8],
+        [100, 33, 74, 8],
+        [206, 33, 54, 8],
       ],
       [
-        [44, 12, 70, 14],
-        [177, 17, 47, 9],
+        [81, 13, 87, 13],
+        [0, 19, 61, 7],
+        [178, 19, 73, 7],
       ],
     );
 }
@@ -111,7 +122,7 @@ function paintLowTrack(tile: Tile, night: boolean): void {
 }
 
 export const sportsField: Place = {
-  previewX: 0,
+  previewX: 112,
   stage: [
     {
       speed: 0.125,
@@ -119,8 +130,8 @@ export const sportsField: Place = {
       passersBy: [
         passerBy('biplane', 36, -6),
         {
-          x: 30,
-          y: -35,
+          x: 36,
+          y: -38,
           frameMs: 1000,
           drift: 3,
           frames: (night) => [under(FLOODLIT, night, sprite(BLIMP, CLUB))],
@@ -134,12 +145,13 @@ export const sportsField: Place = {
       speed: 0.5,
       paint: paintStadium,
       movers: [
-        ...SHOT_AT_GOAL,
-        beams([
-          { x: 17, y: 16, lands: [84, 22, 118] },
-          { x: 239, y: 16, lands: [84, 138, 234] },
+        flag(MIDDLE, 1, 10, CLUB.r),
+        beams(17, 74, [
+          [69, 46, 94],
+          [226, 206, 250],
         ]),
-        dazzle(MASTS, 13, 3),
+        dazzle(MASTS, 11, 3),
+        ...SHOT_AT_GOAL,
       ],
     },
     {
@@ -156,10 +168,10 @@ export const sportsField: Place = {
       speed: 0.5,
       paint: paintLowStadium,
       movers: [
-        dribbler(120, 36),
-        beams([
-          { x: 17, y: 8, lands: [36, 18, 72] },
-          { x: 239, y: 8, lands: [36, 184, 238] },
+        flag(AWAY_FLAG, 12, 7, CLUB.r),
+        beams(9, 36, [
+          [69, 52, 96],
+          [226, 198, 242],
         ]),
         dazzle(MASTS, 7, 1),
       ],

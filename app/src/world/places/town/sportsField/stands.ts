@@ -1,70 +1,24 @@
-// The old grandstand, the terrace and the people who fill them.
-import { pickOne, seededRandom } from '@core/random';
+// The old grandstand, the open terraces and the boards around the pitch.
 import { glow, type Colour, type Ramp } from '../../../pixels/colour';
-import { rowsOf, stand } from '../../terrain/drawing';
-import { isWinter, roofing } from '../../terrain/seasonal';
+import { rowsOf, sprite, stand } from '../../terrain/drawing';
+import { LAMP, LAMP_CORE } from '../../terrain/lights';
+import { roofing } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { shaft } from '../lightMap';
-import { CLUB, HAIR, SKINS } from './paints';
+import { crowd, topOf, type Block } from './crowd';
+import { CLUB } from './paints';
 
 const TILES: Ramp = { light: 0xf88c60, base: 0xdc5844, shade: 0xb44040, deep: 0x782c40 };
 const { k: ink, N: navy, b: blue, i: iron, s: steel, W: white, y: gold } = CLUB;
 
-/** Watching, cheering, and holding up a scarf. `j` is a shirt and `v` the scarf's other stripe. */
-const FANS = [
-  '....... ..aaa.. .aaaaa. .fkfkf. .fffff. ..vWv.. .jjjvj. .jjjjj.',
-  '....... f.aaa.f jaaaaaj jfkfkfj jffRffj .jjjjj. .jjjjj. .jjjjj.',
-  'vWvWvWv f.aaa.f jaaaaaj jfkfkfj jfffffj .jjjjj. .jjjjj. .jjjjj.',
-].map(rowsOf);
-const FAR_FANS = ['.... .aa. .ff. .jj.', '.... .aa. .ff. jjjj'].map(rowsOf);
-
-interface Block {
-  x: number;
-  foot: number;
-  width: number;
-  tiers: number;
-  shirts: readonly Colour[];
-  /** Drawn at half the size. */
-  far?: boolean;
-}
-
-/** Returns the row of its top. */
-function crowd(tile: Tile, { x, foot, width, tiers, shirts, far }: Block): number {
-  const random = seededRandom(x + width);
-  const hats = seededRandom(foot);
-  const [rise, gap, fans] = far ? [4, 4, FAR_FANS] : [8, 8, FANS];
-  for (let tier = 0; tier < tiers; tier++) {
-    const y = foot - (tier + 1) * rise;
-    tile.rect(x, y, width, rise, tier > 1 ? ink : navy).rect(x, y + rise - 1, width, 1, iron);
-    for (let left = 1 + (tier % 2) * (far ? 2 : 1); left <= width - gap + 1; left += gap) {
-      const [f, hair, j] = [pickOne(random, SKINS), pickOne(random, HAIR), pickOne(random, shirts)];
-      const fan = pickOne(random, [fans[0]!, ...fans]);
-      // In the cold, everyone wears a woolly hat.
-      tile.stamp(x + left, y, fan, {
-        ...CLUB,
-        f,
-        j,
-        a: isWinter(tile) ? pickOne(hats, [CLUB.r, CLUB.b, CLUB.g]) : hair,
-        v: shirts[0]!,
-      });
-    }
-  }
-  return foot - tiers * rise;
-}
-
-export const HOME_SHIRTS = [gold, gold, 0x58a0f0, 0x58a0f0, white];
-export const AWAY_SHIRTS = [CLUB.r, CLUB.r, white];
-
 const CREST = `
-  ..kkkkk..
-  .kWWkWWk.
-  kWWWWWWWk
-  kkWkkkWkk
-  kWWkkkWWk
-  ksWWkWWWk
-  kskWWWkWk
-  .ksssssk.
-  ..kkkkk..`;
+  YyyyyyyyW
+  YyyyNyyyy
+  YyNNNNNyy
+  YyyNNNyyy
+  .YyNyNyy.
+  ..Yyyyy..
+  ....Y....`;
 
 function gable(tile: Tile, middle: number, eaves: number, rise: number): void {
   const reach = Math.round(rise * 1.3);
@@ -78,38 +32,28 @@ function gable(tile: Tile, middle: number, eaves: number, rise: number): void {
   layer(-1, TILES.deep);
   layer(0, white);
   layer(2, navy);
-  layer(4, blue);
+
   if (rise > 12)
-    stand(tile, middle - 4, eaves - 1, CREST, tile.night ? { ...CLUB, W: glow(0xecf0f8) } : CLUB);
+    stand(tile, middle - 4, eaves - 1, CREST, tile.night ? { ...CLUB, y: CLUB.L } : CLUB);
   else tile.rect(middle - 1, eaves - 3, 3, 3, gold);
-  const tip = Math.round(eaves - rise * 1.55);
-  tile.rect(middle, tip, 1, rise * 0.55, iron);
-  stand(
-    tile,
-    middle + 1,
-    tip + (rise > 12 ? 4 : 1),
-    rise > 12 ? 'yyy...... yyyyYY... yyyyYYyyy yyyyYYy.. yyy......' : 'yyy yy',
-    CLUB,
-  );
+  if (rise > 12) tile.rect(middle, eaves - rise - 7, 1, 7, iron);
   if (!tile.night) return;
-  for (let drop = 1; drop < rise; drop += 3)
+  for (let drop = 0; drop < rise; drop += 3)
     for (const side of [-1, 1])
-      tile.dot(middle + side * Math.round(drop * 1.3), eaves - rise + drop, CLUB.L);
+      tile.dot(middle + side * Math.round(drop * 1.3), eaves - rise + drop, LAMP_CORE);
 }
 
-const BAYS = 3;
+const PENNANT = 'ivv... ivvvvv ivvv.. i..... i.....';
+const BRACKET = 'WWWWWW s..sW. s.sW.. ssW... sW.... W.....';
 
 /** A tiled roof with a gable and a fretted valance, on iron posts. */
 export function grandstand(tile: Tile, block: Block): void {
   const { x, foot, width, far } = block;
-  const [pitch, valance, rise] = far ? [4, 1, 7] : [10, 3, 16];
-  const bay = width / BAYS;
-  const tops = Array.from({ length: BAYS }, (_, at) =>
-    crowd(tile, { ...block, x: x + at * bay, width: bay }),
-  );
-  const eaves = tops[0]! - valance - (far ? 1 : 2);
+  const [pitch, valance, rise] = far ? [4, 1, 7] : [9, 3, 14];
+  const eaves = topOf(block) - (far ? valance : 0);
   const tones = roofing(tile, TILES);
-  tile.rect(x, eaves, width, valance + (far ? 1 : 2), ink);
+  tile.rect(x, eaves, width, foot - eaves, 0x303c7c);
+  crowd(tile, block, far ? [0.15, 0.4, 0.7] : [0, 0.08, 0.26, 0.85]);
   for (const left of [x - 1, x + width])
     tile.rect(left, eaves, 1, foot - eaves, white).rect(left - 1, eaves, 1, foot - eaves, iron);
   for (let row = 0; row < pitch; row++) {
@@ -131,10 +75,12 @@ export function grandstand(tile: Tile, block: Block): void {
       .rect(left + length - 2, y, 2, 1, tones.light);
   }
   if (!far)
-    for (const post of [x + bay - 1, x + bay * 2 - 1])
-      tile
-        .rect(post, eaves, 1, foot - eaves, steel)
-        .stamp(post - 3, eaves + valance, ['sssssss', '.s.s.s.', '..sss..'], CLUB);
+    tile
+      .draw(x, eaves + valance, sprite(BRACKET, CLUB))
+      .draw(x + width - 6, eaves + valance, sprite(BRACKET, CLUB).mirrored());
+  if (!far)
+    for (const pole of [x + 7, x + 21, x + width - 22, x + width - 8])
+      stand(tile, pole, eaves - pitch - 1, PENNANT, { ...CLUB, v: gold });
   const middle = x + (width >> 1);
   shaft(
     tile,
@@ -148,33 +94,50 @@ export function grandstand(tile: Tile, block: Block): void {
     tile
       .rect(left, eaves + 1, 3, valance - 1, left % 8 < 4 ? white : steel)
       .dot(left + 1, eaves + valance, white);
-    if (tile.night && left % 8 < 4) tile.dot(left + 1, eaves + valance, CLUB.L);
+    if (tile.night && left % 8 < 4)
+      tile
+        .rect(left, eaves + valance - 1, far ? 1 : 3, 2, LAMP)
+        .dot(left + (far ? 0 : 1), eaves + valance, LAMP_CORE);
   }
 }
 
-/** The visitors' open steps, with a rail along the back. */
+/** The wall that lifts a stand above the boards, hung with the club's colours. */
+export function parapet(tile: Tile, { x, foot, width }: Block, bottom: number): void {
+  tile
+    .rect(x - 2, foot, width + 3, bottom - foot, TILES.shade)
+    .rect(x - 2, foot, width + 3, 1, steel);
+  for (let left = x; left < x + width - 5; left += 7)
+    tile.stamp(left, foot + 1, ['vvvvv', '.vvv.', '..v..'], { v: left % 2 ? white : gold });
+}
+
+const BANNER =
+  'i........... ivvvvv....vv ivvvvvvvvvvv iWWWWvvvvvWW iWWWWWWWWWWW ivvvvWWWWWvv ivvvvvvvvvv. i....vvvvv.. i........... i........... i........... i...........';
+
+/** Open steps, where somebody has brought a flag. */
 export function terrace(tile: Tile, block: Block): void {
-  const { x, width, foot } = block;
-  const top = crowd(tile, block);
-  tile.rect(x - 1, top - 1, width + 2, 1, white);
-  for (const left of [x - 1, x + width]) tile.rect(left, top - 1, 1, foot - top + 1, steel);
-  for (let left = x; left < x + width - 4; left += 7)
+  const { x, width, foot, shirts, far } = block;
+  const top = topOf(block);
+  if (!far) stand(tile, x + width - 13, top + 5, BANNER, { ...CLUB, v: shirts[0]! });
+  crowd(tile, block, far ? [0.15, 0.4] : [0, 0.12]);
+  for (const left of [x - 2, x + width])
     tile
-      .rect(left, top - 6, 1, 5, iron)
-      .stamp(left + 1, top - 6, ['vv..', 'vvvv', 'vv..'], { v: left % 2 ? CLUB.r : white });
+      .rect(left, top + 4, 2, foot - top - 4, steel)
+      .rect(left + 1, top + 4, 1, foot - top - 4, white);
 }
 
 const ADVERTS = [
-  { ground: navy, art: '.c..bbbbbbbbbbbb.. ccc............... .c..bbbbbbbb......' },
-  { ground: blue, art: '.y....y....y....y. yyy..yyy..yyy..yyy .y....y....y....y.' },
+  { ground: navy, art: '.y....y....y....y. yyy..yyy..yyy..yyy .y....y....y....y.' },
+  { ground: blue, art: 'WW.cccccccccc..... WW................ WW.ccccccccccccccc' },
 ];
 
 export function hoardings(tile: Tile, y: number, height: number): void {
   for (let panel = 0; panel < 8; panel++) {
-    const { ground, art } = ADVERTS[panel % 4 === 2 ? 1 : 0]!;
-    tile.rect(panel * 32 + 14, y, 32, height, ground).rect(panel * 32 + 14, y, 1, height, ink);
-    if (height > 4) stand(tile, panel * 32 + 21, y + 3, art, CLUB);
+    const { ground, art } = ADVERTS[panel % 2]!;
+    const left = panel * 32 + 12;
+    tile.rect(left, y, 32, height, ground).rect(left, y, 1, height, ink);
+    if (height > 4) stand(tile, left + 7, y + 4, art, CLUB);
   }
+  tile.rect(0, y, tile.width, 1, height > 4 ? steel : navy);
 }
 
 const SCORE = rowsOf('nnn......n. ..n..c..nn. nnn......n. n....c...n. nnn.....nnn');
@@ -184,7 +147,7 @@ export function scoreboard(tile: Tile, x: number, top: number, foot: number, sca
   const [width, height] = [15 * scale + 2, 9 * scale + 1];
   for (const leg of [x + 2 * scale, x + width - 3 * scale])
     tile.rect(leg, top, scale, foot - top, iron);
-  tile.rect(x, top, width, height, white).rect(x + 1, top + 1, width - 2, height - 2, ink);
+  tile.rect(x, top, width, height, steel).rect(x + 1, top + 1, width - 2, height - 2, ink);
   shaft(
     tile,
     [top - scale * 2, x + scale, x + width - scale],
