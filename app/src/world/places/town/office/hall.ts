@@ -12,7 +12,7 @@ const BOARDS: Ramp = { light: 0xc89468, base: 0xc08c64, shade: 0xb88460, deep: 0
 /** Only a few of its bricks are picked out. */
 export function brickWall(tile: Tile, bottom: number): void {
   const random = seededRandom(bottom);
-  tile.rect(0, 0, tile.width, bottom, BRICK.base);
+  tile.rect(0, 0, tile.width, tile.height, BRICK.base);
   for (let y = 1; y < bottom - 8; y += 8)
     for (let x = between(random, 0, 3) * 8; x < tile.width - 8; x += 8 * between(random, 3, 5)) {
       const tone = random() < 0.5 ? BRICK.light : BRICK.shade;

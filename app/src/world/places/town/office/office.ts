@@ -71,7 +71,7 @@ function paintHall(tile: Tile): void {
   roof(tile, row(-72));
   panelling(tile, row(63), row(FLOOR));
   cornice(tile, 208, row(-6), 152);
-  for (const x of [12, 56]) archedWindow(tile, { x, spring: row(-40), sill: row(-9), reach: 11 });
+  for (const x of [14, 50]) archedWindow(tile, { x, spring: row(-40), sill: row(-9), reach: 11 });
   greatWindow(tile, GREAT_WINDOW);
   wreathe(tile, GREAT_WINDOW);
   garland(tile, 0, 67, row(3));

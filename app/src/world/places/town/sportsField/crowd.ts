@@ -8,7 +8,7 @@ import type { Tile } from '../../Tile';
 import { CLUB, HAIR, SKINS } from './paints';
 
 const STEPS = { base: 0x4c60a8, shade: 0x38488c, deep: 0x283068 };
-const HATS = [CLUB.r, CLUB.W, CLUB.N, CLUB.g];
+const HATS = [CLUB.r, CLUB.b, CLUB.N, CLUB.R];
 const SHADOW = 0x3c4ca0;
 
 /** `a` is hair, `f` skin, `j` a shirt, and `v` and `W` a scarf. Capitals are in shade. */
@@ -19,7 +19,7 @@ const LONG_HAIRED =
 const CHEERING =
   'f..kkk..f fkkaaakkf Jkaaaaakj Jkfffffkj Jkfefefkj JkFfRffkj kJjkkkjjk .kJjjjjk. .kJjjjjk. .kJjjjjk. .kJJjjjk.';
 const IN_A_CAP =
-  '...kkk... ..kvvvk.. .kvvvvvkk .kWWWWWWk .kfefefk. .kFffffk. .kkFFfkk. kJjjjjjjk kJjjjjjjk kJJjjjjjk';
+  '...kkk... ..kjWjk.. .kjjWjjkk .kJJJJJJk .kfefefk. .kFffffk. .kkFFfkk. kJjjjjjjk kJjjjjjjk kJJjjjjjk';
 const WITH_A_SCARF = `vvWWvWWvv vvWWvWWvv ${CHEERING}`;
 const NEAR_FANS = [
   SEATED,

@@ -20,7 +20,7 @@ interface Pose {
 }
 
 const HEADS = {
-  side: rowsOf('..aaAAa. .aaaaaAA aaaaaaaa aaafffff aFfkffkf aFfkffkf .Fffffff ..FFRRf.'),
+  side: rowsOf('..aaAAa. .aaaaaAA aaaaaaaa aaaaffff aFffkfkf aFffkfkf .Fffffff ..FFfFf.'),
   front: rowsOf('..aaAA.. .aaaaAA. aaaaaaaa aaffffaa afkffkfa FfkffkfF .Ffffff. ..FRRf..'),
 };
 
@@ -105,8 +105,8 @@ export const POSES = {
       [10, 15, 15, 17],
     ],
     legs: [
-      [-4, 4, -8, 1],
-      [-6, 8, -11, 6],
+      [-5, 5, -10, 3],
+      [-6, 9, -11, 8],
     ],
   },
   akimbo: {

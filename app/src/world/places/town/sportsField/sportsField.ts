@@ -130,8 +130,8 @@ export const sportsField: Place = {
       passersBy: [
         passerBy('biplane', 36, -6),
         {
-          x: 36,
-          y: -38,
+          x: 38,
+          y: -29,
           frameMs: 1000,
           drift: 3,
           frames: (night) => [under(FLOODLIT, night, sprite(BLIMP, CLUB))],
