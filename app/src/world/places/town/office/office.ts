@@ -190,9 +190,9 @@ export const office: Place = {
       speed: 0.125,
       paint: paintSkyline,
       passersBy: [
+        passerBy('geese', 62, -27),
         passerBy('balloon', 68, -25),
         passerBy('helicopter', 62, -27),
-        passerBy('geese', 66, -27),
       ],
     },
     { speed: 0.25, paint: (tile) => paintTreetops(tile, 57, 7) },

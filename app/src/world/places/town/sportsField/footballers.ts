@@ -109,20 +109,6 @@ export const POSES = {
       [-6, 9, -11, 8],
     ],
   },
-  akimbo: {
-    face: 'side',
-    head: [0, 17],
-    chest: [0, 11],
-    hips: [0, 7],
-    arms: [
-      [6, 10, 4, 8],
-      [-6, 10, -4, 8],
-    ],
-    legs: [
-      [2, 4, 2, 1],
-      [-2, 4, -3, 1],
-    ],
-  },
   point: {
     face: 'side',
     head: [0, 17],
@@ -142,7 +128,6 @@ export const POSES = {
 const BOOTS = 0x484468;
 const KITS = {
   home: { shirt: CLUB.y, shorts: CLUB.b },
-  away: { shirt: CLUB.r, shorts: CLUB.W },
   keeper: { shirt: 0xff7cc0, shorts: CLUB.N, gloves: CLUB.W },
   referee: { shirt: 0x505c88, shorts: 0x3c446c },
 };
@@ -215,6 +200,6 @@ export function footballer({ kit, looks, turned }: Player, pose: Pose): Pixels {
     f: skin,
     F: tan,
   });
-  const drawn = outlined(figure, undefined, 0.85);
+  const drawn = outlined(figure, CLUB.k, 1);
   return turned ? drawn.mirrored() : drawn;
 }

@@ -1,4 +1,4 @@
-// A shot at goal, which the keeper saves every time.
+// A penalty, which the keeper saves every time.
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
 import { contactShade } from '../../terrain/daylight';
@@ -17,22 +17,17 @@ type PoseName = keyof typeof POSES;
 
 const STRIKER: Placed = { x: 75, foot: 85, kit: 'home', looks: 1 };
 const KEEPER: Placed = { x: 130, foot: 73, kit: 'keeper', looks: 0, turned: true };
-const WATCHING: readonly (readonly [Placed, PoseName])[] = [
-  [{ x: 38, foot: 82, kit: 'away', looks: 2 }, 'akimbo'],
-  [{ x: 198, foot: 81, kit: 'referee', looks: 1, turned: true }, 'point'],
-];
+const REFEREE: Placed = { x: 196, foot: 79, kit: 'referee', looks: 2, turned: true };
 
 const cornerOf = ({ x, foot }: Placed): [number, number] => [
   x - FIGURE.width / 2,
   foot - FIGURE.height + 2,
 ];
 
-/** Those who are away from the ball, and everyone's shadow. */
+/** The referee, and everyone's shadow. */
 export function paintPlayers(tile: Tile): void {
-  for (const { x, foot } of [STRIKER, KEEPER, ...WATCHING.map(([player]) => player)])
-    contactShade(tile, x, foot, 7);
-  for (const [player, pose] of WATCHING)
-    tile.draw(...cornerOf(player), under(FLOODLIT, tile.night, footballer(player, POSES[pose])));
+  for (const { x, foot } of [STRIKER, KEEPER, REFEREE]) contactShade(tile, x, foot, 7);
+  tile.draw(...cornerOf(REFEREE), under(FLOODLIT, tile.night, footballer(REFEREE, POSES.point)));
 }
 
 const BEAT_MS = 170;
@@ -40,12 +35,14 @@ const BEAT_MS = 170;
 /** `beats` numbers one of the `poses` for each beat of the loop. */
 function playing(player: Placed, poses: readonly PoseName[], beats: string): Mover {
   const [x, y] = cornerOf(player);
+  let drawn: Pixels[] | undefined;
   return {
     x,
     y,
     frameMs: BEAT_MS,
     frames: (night): Pixels[] => {
-      const frames = poses.map((pose) => under(FLOODLIT, night, footballer(player, POSES[pose])));
+      drawn ??= poses.map((pose) => footballer(player, POSES[pose]));
+      const frames = drawn.map((figure) => under(FLOODLIT, night, figure));
       return [...beats].map((beat) => frames[Number(beat)]!);
     },
   };

@@ -8,7 +8,7 @@ import { shadeShape, trace } from '../../terrain/shapes';
 import type { Tile } from '../../Tile';
 import { CLUB } from './paints';
 
-export interface Pitch {
+interface Pitch {
   /** The first row of grass, the goal line, and the last row of grass. */
   rows: readonly [top: number, goalLine: number, bottom: number];
   goal: { reach: number; height: number };

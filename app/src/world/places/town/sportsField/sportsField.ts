@@ -1,4 +1,5 @@
 import type { Random } from '@core/random';
+import type { Ramp } from '../../../pixels/colour';
 import type { Place } from '../../place';
 import { leafyTree, treeLine } from '../../terrain/broadleaves';
 import { sprite } from '../../terrain/drawing';
@@ -6,7 +7,7 @@ import { COLD } from '../../terrain/lampLight';
 import { hills, rolling } from '../../terrain/land';
 import { under } from '../../terrain/lights';
 import { passerBy } from '../../terrain/passersBy';
-import { litter, snowbank } from '../../terrain/seasonal';
+import { litter, snowbank, turf } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { flag } from '../flag';
 import { AWAY_SHIRTS, HOME_SHIRTS, type Block } from './crowd';
@@ -36,6 +37,7 @@ const BLIMP = `
   ................i..ssssssss..............`;
 
 const MASTS = [69, 226];
+const BANK: Ramp = { light: 0x84c490, base: 0x5ca488, shade: 0x4c9080, deep: 0x407878 };
 const AWAY_FLAG = 206;
 
 const MAIN_STAND: Block = { x: 82, foot: 52, width: 85, tiers: 4, shirts: HOME_SHIRTS };
@@ -45,11 +47,14 @@ function paintHills(tile: Tile, _night: boolean, random: Random): void {
 }
 
 function paintTrees(tile: Tile, _night: boolean, random: Random): void {
-  treeLine(tile, random, 50, 6);
+  // The stands hide most of this layer, so a plain bank serves behind its few trees.
+  const bank = turf(tile, BANK);
+  hills(tile, rolling(random, 50, 2, 5), 64, bank.light, bank.base);
   for (const [x, height] of [
-    [32, 34],
+    [36, 34],
     [150, 40],
     [206, 36],
+    [178, 26],
   ] as const)
     leafyTree(tile, x, 62, height);
 }
