@@ -47,14 +47,14 @@ export const COFFEE_MACHINE = `
   .kRrWkrrErLrrrrk.
   .kRRRRRRRRRRRRRk.
   .kmsssssssssWWsk.
-  .kRkkkkmsWkkkkRk.
-  .kRkkkkkskkkkkRk.
-  .kRkkkkkwkkkkkRk.
-  .kRkkkkkwkkkkkRk.
-  .kRkkkWWWWWWWkRk.
-  .kRkkksWWWWkWkRk.
-  .kRkkksWWWWWkkRk.
-  .kRkkkksWWkkkkRk.
+  .kRiiikkkkkDDDDD.
+  .kRmmmmiiimmmmRk.
+  .kRmmmmmDmmmmmRk.
+  .kRmmmmmDmmmmmRk.
+  .kRmmmWWWWWWWmRk.
+  .kRmmmsWWWWmWmRk.
+  .kRmmmsWWWWWmmRk.
+  .kRmmmmsWWmmmmRk.
   kmsssssssssssWWsk`;
 
 export const MUG = 'aaaW.. aaaaaa aaaa.a aaaaa.';

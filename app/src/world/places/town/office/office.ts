@@ -54,8 +54,8 @@ const STAGE_LIGHT: LightPlan = {
     [231, 15, 78],
   ],
   spills: [
-    [6, 58],
-    [74, 18],
+    [6, 52],
+    [78, 14],
     [220, 24],
   ],
   furniture: [

@@ -129,7 +129,7 @@ const BOOTS = 0x484468;
 const KITS = {
   home: { shirt: CLUB.y, shorts: CLUB.b },
   keeper: { shirt: 0xff7cc0, shorts: CLUB.N, gloves: CLUB.W },
-  referee: { shirt: 0x505c88, shorts: 0x3c446c },
+  referee: { shirt: 0x78d8f0, shorts: 0x3c446c },
 };
 
 export interface Player {

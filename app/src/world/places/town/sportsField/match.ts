@@ -17,7 +17,7 @@ type PoseName = keyof typeof POSES;
 
 const STRIKER: Placed = { x: 75, foot: 85, kit: 'home', looks: 1 };
 const KEEPER: Placed = { x: 130, foot: 73, kit: 'keeper', looks: 0, turned: true };
-const REFEREE: Placed = { x: 196, foot: 79, kit: 'referee', looks: 2, turned: true };
+const REFEREE: Placed = { x: 194, foot: 82, kit: 'referee', looks: 0, turned: true };
 
 const cornerOf = ({ x, foot }: Placed): [number, number] => [
   x - FIGURE.width / 2,

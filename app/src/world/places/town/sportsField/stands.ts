@@ -117,7 +117,7 @@ const BANNER =
 export function terrace(tile: Tile, block: Block): void {
   const { x, width, foot, shirts, far } = block;
   const top = topOf(block);
-  if (!far) stand(tile, x + width - 13, top + 5, BANNER, { ...CLUB, v: shirts[0]! });
+  if (!far) stand(tile, x + width - 13, top + 5, BANNER, { ...CLUB, v: shirts[1]! });
   crowd(tile, block, far ? [0.15, 0.4] : [0, 0.12]);
   for (const left of [x - 2, x + width])
     tile
@@ -146,7 +146,7 @@ const SCORE = rowsOf('nnn......n. ..n..c..nn. nnn......n. n....c...n. nnn.....nn
 export function scoreboard(tile: Tile, x: number, top: number, foot: number, scale: 1 | 2): void {
   const [width, height] = [15 * scale + 2, 9 * scale + 1];
   for (const leg of [x + 2 * scale, x + width - 3 * scale])
-    tile.rect(leg, top, scale, foot - top, iron);
+    tile.rect(leg, top, scale, foot - top, steel).rect(leg, top, 1, foot - top, iron);
   tile.rect(x, top, width, height, steel).rect(x + 1, top + 1, width - 2, height - 2, ink);
   shaft(
     tile,

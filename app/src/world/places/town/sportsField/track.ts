@@ -29,12 +29,12 @@ export function paintTrack(tile: Tile, random: Random): void {
   });
   for (let row = 0; row < 20; row += 2)
     for (let square = 0; square < 3; square++)
-      tile.rect(58 + square * 3, 96 + row, 3, 2, (row / 2 + square) % 2 ? LANE : CLUB.k);
+      tile.rect(24 + square * 3, 96 + row, 3, 2, (row / 2 + square) % 2 ? LANE : CLUB.k);
   const hedge = turf(tile, HEDGE);
   tile.rect(0, 116, tile.width, 4, hedge.shade);
   litter(tile, 40, [108, 115]);
   snowbank(tile, 94, 3);
   snowbank(tile, 114, 4);
   verge(tile, random, 5, hedge);
-  seasonProp(tile, 212, 98);
+  seasonProp(tile, 210, 98);
 }
