@@ -29,9 +29,9 @@ export const gull = (x: number, y: number): Mover => ({
 const CRAB = `
   .qq.q.......q.qq.
   qrq.rq.....qr.qRq
-  qrrqRq.k.k.qrqRRq
-  qrrrrq.w.w.qrrrRq
-  .qrrq..q.q..qrrq.
+  qrrqRq.....qrqRRq
+  qrrrq.kw.kw.qrrRq
+  .qrrq.kk.kk.qrrq.
   ..qq.qqqqqqq.qq..
   ...qqrrrRRRRqq...
   ...qrrrrrrrRRq...

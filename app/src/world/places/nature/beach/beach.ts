@@ -3,6 +3,7 @@ import { mix } from '../../../pixels/colour';
 import { Pixels, type Palette } from '../../../pixels/Pixels';
 import type { Layer, Place } from '../../place';
 import { carve, edged, outlined, standUp } from '../../terrain/carving';
+import { withShadow } from '../../terrain/daylight';
 import { sprite, stand } from '../../terrain/drawing';
 import { castLight, halo, patchOfLight, spillOfLight } from '../../terrain/lampLight';
 import { streaks } from '../../terrain/land';
@@ -89,7 +90,7 @@ function visitors(season: Season, palette: Palette): Visitor[] {
             sprite(PENNANT, palette),
           ),
         ],
-        [70, 94, outlined(sprite(BUCKET, palette))],
+        [68, 95, outlined(sprite(BUCKET, palette))],
       ];
     case 'autumn': {
       const boat = edged(carve(FISHING_BOAT, palette), palette.K!);
@@ -103,20 +104,22 @@ function visitors(season: Season, palette: Palette): Visitor[] {
   }
 }
 
-/** The thatched bar and the huts, with a string of bulbs between them. */
+/** The lantern, the thatched bar and the huts, with a string of bulbs between them. */
 function resort(tile: Tile, palette: Palette): void {
   const { night } = tile;
-  HUT_PAINTS.forEach((paint, hut) =>
-    standUp(tile, 204 + hut * 27, 89, edged(carve(HUT, { ...palette, ...paint }), paint.d)),
-  );
-  standUp(tile, 131, 89, edged(carve(BAR, palette), palette.j!));
-  tile.draw(153, 68, nightCoat(outlined(sprite(MACAW, palette)), night, 'nearLamp'));
-  standUp(
-    tile,
-    185,
-    91,
-    nightCoat(edged(carve(SURFBOARDS, palette), palette.K!), night, 'nearLamp', -1),
-  );
+  const build = (): void => {
+    HUT_PAINTS.forEach((paint, hut) =>
+      tile.draw(204 + hut * 27, 61, edged(carve(HUT, { ...palette, ...paint }), paint.d)),
+    );
+    const boards = edged(carve(SURFBOARDS, palette), palette.K!);
+    tile
+      .draw(112, 63, carve(LANTERN_POST, palette))
+      .draw(131, 46, edged(carve(BAR, palette), palette.j!))
+      .draw(153, 68, nightCoat(outlined(sprite(MACAW, palette)), night, 'nearLamp'))
+      .draw(185, 67, nightCoat(boards, night, 'nearLamp', -1));
+  };
+  if (night) build();
+  else withShadow(tile, 89, build);
   stringLights(tile, night, 177, 57, 222, 50);
   if (!night) return;
   spillOfLight(tile, { x: 141, width: 34, sill: 88, rows: [90, 108] });
@@ -132,7 +135,7 @@ const stage: Layer[] = [
     speed: 0.125,
     paint: (tile, night, random) => {
       farSea(tile, 47, 1);
-      water(tile, random, [47, 70], SEAS[tile.season].slice(0, 4));
+      water(tile, random, [47, 69], SEAS[tile.season].slice(0, 4));
       glints(tile, random, night, 16, [48, 62]);
       if (isWinter(tile)) streaks(tile, random, 20, [49, 64], [3, 6], [0xb8c4dc]);
       else tile.draw(126, 39, nightCoat(sprite(SAILBOAT, beachPalette(night)), night));
@@ -148,7 +151,7 @@ const stage: Layer[] = [
   {
     speed: 0.25,
     paint: (tile) => lighthouseRock(tile, 64, 63),
-    movers: [beam(94, 9, 96), dolphin(31, 64)],
+    movers: [beam(94, 9, 94), dolphin(31, 64)],
   },
   {
     speed: 0.5,
@@ -165,7 +168,6 @@ const stage: Layer[] = [
       if (!night) palmShadow(tile, PALMS[0]!, mix(sand.shade, sand.deep, 0.35));
       for (const tree of PALMS) palm(tile, tree);
       resort(tile, palette);
-      standUp(tile, 112, 90, carve(LANTERN_POST, palette));
       for (const [x, foot, picture] of visitors(tile.season, palette))
         standUp(tile, x, foot, nightCoat(picture, night, 'nearLamp'));
       foredune(tile, 9);

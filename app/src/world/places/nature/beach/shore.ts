@@ -83,11 +83,12 @@ export function shoreline(tile: Tile, random: Random, [top, bottom]: Span): void
 export function strand(tile: Tile, random: Random, top: number): void {
   const sand = sandOf(tile);
   const depth = tile.height - top;
+  const lee = Math.ceil(top + depth * 0.3);
   const edge = rolling(random, top, depth / 30, 5);
-  fillBelow(tile, edge, top + 4, sand.shade);
-  fillBelow(tile, (x) => edge(x + 5) + 1, tile.height, sand.light);
+  fillBelow(tile, edge, lee, sand.light);
   const drift = rolling(random, top + depth * 0.2, depth / 16, 3);
-  fillBelow(tile, drift, tile.height, sand.base);
+  fillBelow(tile, drift, lee, sand.base);
+  tile.rect(0, lee, tile.width, depth, sand.base);
   if (depth < 10) return;
   const hollow = mix(sand.base, sand.shade, 0.55);
   fillBelow(tile, rolling(random, tile.height - 11, 2, 3), tile.height, hollow);
@@ -119,8 +120,7 @@ export function foredune(tile: Tile, height: number): void {
   const random = seededRandom(height);
   const sand = sandOf(tile);
   const crest = rolling(random, tile.height - height * 0.55, height * 0.35, 3);
-  fillBelow(tile, (x) => crest(x + 4) - 2, tile.height, sand.shade);
-  fillBelow(tile, crest, tile.height, mix(sand.shade, sand.deep, 0.7));
+  fillBelow(tile, crest, tile.height, mix(sand.shade, sand.deep, 0.4));
   fillBelow(tile, (x) => crest(x - 6) + 3, tile.height, mix(sand.deep, 0x584c74, 0.25));
   along(random, height > 4 ? [5, 10] : [12, 26], (x) => {
     const rise = tile.height - crest(x);

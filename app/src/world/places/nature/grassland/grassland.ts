@@ -88,19 +88,17 @@ const stage: Layer[] = [
     speed: 0.5,
     paint: (tile, _night, random) => {
       const grass = grassOf(tile);
-      fillBelow(tile, rolling(random, 76, 1, 3), 96, grass.light);
-      fillBelow(tile, rolling(random, 80, 2, 4), 96, grass.base);
+      fillBelow(tile, rolling(random, 76, 1, 3), 78, grass.light);
+      bands(tile, random, [78, 96], [grass.light, grass.base, grass.base, grass.base, grass.base]);
       swathes(tile, random, 12, [80, 90], grass);
-      plant(tile, BAOBAB, 199, 82, 0.9);
-      contactShade(tile, 192, 86, 24);
-      tile.draw(166, 59, edged(carve(KOPJE, lettered(GRANITE)), GRANITE.deep));
-      rest(tile, 167, 60, wildlife(LION));
-      for (const x of [170, 178, 196]) blades(tile, x, 88, 7, grass);
+      plant(tile, BAOBAB, 200, 80, 0.85);
     },
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
+      tile.draw(167, 66, edged(carve(KOPJE, lettered(GRANITE)), GRANITE.deep));
+      rest(tile, 168, 67, wildlife(LION));
       longGrass(tile, 94, 4);
       tile.oval(232, 99, 24, 4, earthOf(tile).base);
       trail(tile, random, [100, 113], earthOf(tile));
@@ -118,19 +116,18 @@ const stage: Layer[] = [
       if (tile.season === 'autumn') rest(tile, 111, 63, wildlife(EGRET));
       if (isWinter(tile)) {
         rest(tile, 6, 97, wildlife(MEERKAT).mirrored(), 1);
-        rest(tile, 112, 63, wildlife(MEERKAT));
+        rest(tile, 111, 64, wildlife(MEERKAT));
       }
-      standUp(tile, 206, 97, outlined(carve(TENT, campPalette(night)), 0x4c2c30));
-      for (const x of [134, 186]) blades(tile, x, 96, 9, grassOf(tile));
+      standUp(tile, 207, 98, outlined(carve(TENT, campPalette(night)), 0x4c2c30));
+      for (const x of [134, 176, 198]) blades(tile, x, 96, 9, grassOf(tile));
       tussocks(tile, 11);
       hangLantern(tile, night, 9, 45);
       hangLantern(tile, night, 73, 42);
       if (!night) return;
-      castLight(tile, { x: 72, y: 60, radiusX: 46, radiusY: 44, strength: 0.62 });
+      castLight(tile, { x: 74, y: 66, radiusX: 44, radiusY: 46, strength: 0.62 });
       castLight(tile, { x: 16, y: 62, radiusX: 30, radiusY: 48, strength: 0.8 });
-      castLight(tile, { x: 76, y: 92, radiusX: 44, radiusY: 22, strength: 0.45 });
       castLight(tile, { x: 232, y: 84, radiusX: 34, radiusY: 24, strength: 0.7 });
-      spillOfLight(tile, { x: 229, width: 15, sill: 94, rows: [97, 112] });
+      spillOfLight(tile, { x: 230, width: 15, sill: 95, rows: [99, 112] });
     },
     movers: [giraffe(132, 95), fireflies(20, 70, 20)],
   },

@@ -75,10 +75,11 @@ export function longGrass(tile: Tile, foot: number, height: number): void {
   const { base, shade } = grassOf(tile);
   const random = seededRandom(foot);
   const tips = mix(base, shade, 0.55);
+  tile.rect(0, foot, tile.width, tile.height, shade);
   const swell = rolling(random, height * 0.6, height * 0.4, 7);
   for (let x = 0; x < tile.width; x++) {
     const rise = Math.max(1, swell(x) + Math.round(((x % 4) * between(random, 0, height)) / 5));
-    tile.rect(x, foot - rise, 1, tile.height, shade).rect(x, foot - rise, 1, 1 + (rise >> 1), tips);
+    tile.rect(x, foot - rise, 1, rise, shade).rect(x, foot - rise, 1, 1 + (rise >> 1), tips);
   }
 }
 
