@@ -30,13 +30,13 @@ const CRAB = `
   .qq.q.......q.qq.
   qrq.rq.....qr.qRq
   qrrqRq.....qrqRRq
-  qrrrq.kw.kw.qrrRq
-  .qrrq.kk.kk.qrrq.
-  ..qq.qqqqqqq.qq..
-  ...qqrrrRRRRqq...
-  ...qrrrrrrrRRq...
-  .qqqrrkrrrkrrqqq.
-  q..qqrrkkkrrqq..q
+  qrrrq.......qrrRq
+  .qrq.qqqqqqq.qrq.
+  ..qqqrrRRRRRqqq..
+  ...qrwkrrrwkRq...
+  ...qrkkrrrkkRq...
+  .qqqrrrrrrrrrqqq.
+  q..qqrrqqqrrqq..q
   .qq.qqqqqqqqq.qq.
   .q..q.......q..q.`;
 

@@ -133,7 +133,7 @@ export function smallLighthouseRock(tile: Tile, x: number, foot: number): void {
   tile.draw(x + 11, foot - 19, nightCoat(picture, tile.night));
 }
 
-const BEAM = [0xfffcd8, 0xfff0b0, 0xdcd4b4, 0xb0b0bc, 0x8890b8, 0x6470a8, 0x4c5898].map(glow);
+const BEAM = [0xfffce8, 0xfff4bc, 0xe4e0bc, 0xb4c4c0, 0x84a4b8, 0x5c84ac, 0x40689c].map(glow);
 
 /** Light that leaves the middle of a picture for the left, and fades with distance and at its sides. */
 function wedge(length: number, reach: number, spread: number): Pixels {
@@ -157,7 +157,7 @@ export function beam(x: number, y: number, length: number): Mover {
     x: x - length,
     y: y - spread,
     frameMs: 380,
-    opacity: 0.8,
+    opacity: 0.88,
     frames: (night) => {
       if (!night) return [];
       const [long, short] = [wedge(length, length, spread), wedge(length, length * 0.45, spread)];

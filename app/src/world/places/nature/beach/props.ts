@@ -91,7 +91,7 @@ export const HUT = `
   j# 1,27 19,1 1,28 2,1 18,28 2,1
   O# 7,28 7,1`;
 
-export const PENNANT = 'krr... krrRRR kqr... k..... k..... k.....';
+export const PENNANT = 'krrR... krrrrRR kqqr... k...... k......';
 
 export const BUCKET = `
   .....yy.

@@ -10,7 +10,7 @@ import { overhead } from '../../terrain/passersBy';
 import { tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { blades } from '../blades';
-import { bonfire, hearth } from '../bonfire';
+import { bonfire, hearth } from './bonfire';
 import { carve, lettered, outlined, standUp } from '../../terrain/carving';
 import { warmShadows } from '../warmShadows';
 import { burro, coyote, roadrunner, tortoise, tumbleweed } from './animals';

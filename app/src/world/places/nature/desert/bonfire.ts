@@ -1,10 +1,10 @@
 import type { Season } from '@core/seasons';
-import { glow } from '../../pixels/colour';
-import type { Mover } from '../place';
-import { flipbook, stand } from '../terrain/drawing';
-import { firelight } from '../terrain/lampLight';
-import { BARK } from '../terrain/trees';
-import type { Tile } from '../Tile';
+import { glow } from '../../../pixels/colour';
+import type { Mover } from '../../place';
+import { flipbook, stand } from '../../terrain/drawing';
+import { firelight } from '../../terrain/lampLight';
+import { BARK } from '../../terrain/trees';
+import type { Tile } from '../../Tile';
 
 const HEARTH = `
   .......jO.......
