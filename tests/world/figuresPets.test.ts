@@ -1,6 +1,6 @@
 import { CAT_SHAPES, COATS, DOG_SHAPES } from '@core/looks';
 import { drawPet } from '@/world/figures/drawPet';
-import { PET_FRAME, PET_POSES, type PetPose } from '@/world/figures/petPoses';
+import { PET_POSES, type PetPose } from '@/world/figures/petPoses';
 import { PERSON_POSES, type PoseTiming } from '@/world/figures/poses';
 import { distinct, framesOf, isClipped, paintedColumns } from './figureChecks';
 
@@ -11,7 +11,7 @@ describe.each(SHAPES)('the %s', (shape) => {
   // A white coat shows any fur that reaches the edge.
   const draw = (pose: PetPose, frame: number) => drawPet({ shape, coat: 'white' }, pose, frame);
   const paws = (pose: PetPose, frame: number) =>
-    paintedColumns(draw(pose, frame), PET_FRAME.height - 1);
+    paintedColumns(draw(pose, frame), draw(pose, frame).height - 1);
 
   test.each(POSES)('moves, on the ground and inside its frame, in the %s', (pose) => {
     const frames = framesOf(PET_POSES[pose]);

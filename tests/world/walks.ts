@@ -82,7 +82,8 @@ export function slidingClips({ actors, camera, stops }) {
   return actors.flatMap(({ role, clips }) =>
     clips.filter(({ from, to, pose, facing, x, y, toX, toY }) => {
       // A leap or a step straight up or down the stage has no pace to keep.
-      if (to === Infinity || (y !== toY && (x === toX || pose === 'pounce'))) return false;
+      if (to === Infinity || (y !== toY && (x === toX || ['pounce', 'leap'].includes(pose))))
+        return false;
       const { pixelsPerFrame, frameMs } = timingOf(role, pose);
       const covered = toX - x + valueAt(ground, to, 0) - valueAt(ground, from, 0);
       const paced = ((facing === 'left' ? -1 : 1) * (to - from) * pixelsPerFrame) / frameMs;

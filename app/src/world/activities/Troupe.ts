@@ -134,15 +134,19 @@ export function row(count: number, spacing: number, y: number, centre = 0): Mark
   ]);
 }
 
+export function pointOnArc(start: Mark, end: Mark, height: number, share: number): Mark {
+  return [
+    start[0] + (end[0] - start[0]) * share,
+    start[1] + (end[1] - start[1]) * share - 4 * height * share * (1 - share),
+  ];
+}
+
 /** The path of something thrown from one point to another. */
 export function arc([from, to]: Span, start: Mark, end: Mark, height: number, parts = 8): Key[] {
   return Array.from({ length: parts + 1 }, (_, part) => {
     const share = part / parts;
-    return {
-      at: from + (to - from) * share,
-      x: start[0] + (end[0] - start[0]) * share,
-      y: start[1] + (end[1] - start[1]) * share - 4 * height * share * (1 - share),
-    };
+    const [x, y] = pointOnArc(start, end, height, share);
+    return { at: from + (to - from) * share, x, y };
   });
 }
 

@@ -2,7 +2,7 @@ import { isBaby } from '../chapter/company';
 import type { Mark } from '../chapter/formations';
 import type { Performer } from '../chapter/Performer';
 import type { Span } from '../chapter/plan';
-import { BIG_TENT, FESTOON, LOG_SEAT, toastingStick } from '../props/camp';
+import { BIG_TENT, logSeats, toastingStick } from '../props/camp';
 import { SNORES } from '../props/effects';
 import { BONFIRE, EMBERS, FIRE_BOWL, FIRE_GLOW, LANTERN } from '../props/fires';
 import { mirroredProp } from '../props/propArt';
@@ -10,24 +10,34 @@ import { dusk } from './sidelines';
 import { DEPTH, type Troupe } from './Troupe';
 
 const HEARTH = 110;
-const EVENING = { toastMs: 3400, staggerMs: 350, munchMs: 1500, stretchMs: 900, ms: 10_000 };
+const FRONT_ROW = 116;
+const EVENING = {
+  toastMs: 3200,
+  staggerMs: 200,
+  munchMs: 1500,
+  stretchMs: 900,
+  lowMs: 6000,
+  ms: 10_000,
+};
 /** The right side's seats for one, two and three. The left is its mirror. */
 const SEATS: Mark[][] = [
   [],
   [[30, 108]],
   [
-    [24, 101],
-    [44, 109],
+    [26, 104],
+    [45, 109],
   ],
   [
-    [21, 98],
-    [36, 105],
-    [50, 113],
+    [20, 97],
+    [37, 105],
+    [49, 114],
   ],
 ];
-/** Anyone farther from the fire has a mug instead of a stick. */
-const STICK_REACH = 46;
+/** Anyone farther from the fire has a mug instead of a stick, so that no sticks cross. */
+const STICK_REACH = 32;
 const HAND = { ahead: 8, grown: 9, child: 7 };
+/** A baby sits on the ground, ahead of the logs, where no neighbour hides it. */
+const BABY_AHEAD = 4;
 const PET_BEDS: Mark[] = [
   [25, 116],
   [-25, 116],
@@ -53,7 +63,10 @@ function spendEvening(troupe: Troupe, person: Performer, [from, to]: Span, rank:
   person.until(brownedAt, hasStick ? 'toastMallow' : 'cocoa');
   person.play(hasStick ? 'munch' : 'cocoa', EVENING.munchMs);
   if (rank % 2 === 0) person.play('stretch', EVENING.stretchMs);
-  person.until(to, 'nod');
+  // Each leans on the next, and whoever has a side to themselves lies down.
+  const neighbours = troupe.people.filter((one) => Math.sign(one.x - troupe.middle) === side);
+  const isInnermost = neighbours.every((one) => Math.abs(one.x - troupe.middle) >= away);
+  person.until(to, neighbours.length === 1 ? 'lie' : isInnermost ? 'loll' : 'nod');
 }
 
 export function campfireNap(troupe: Troupe): number {
@@ -68,30 +81,46 @@ export function campfireNap(troupe: Troupe): number {
     ...SEATS[people.length - onTheLeft]!,
   ];
   const sitters = troupe.send(people, seats);
+  for (const baby of sitters.filter(({ role }) => isBaby(role)))
+    baby.go(baby.x + Math.sign(troupe.middle - baby.x) * BABY_AHEAD);
   troupe.send(pets, PET_BEDS);
   const start = troupe.time;
   const end = start + EVENING.ms;
   const span = [setUpAt, end + 300] as const;
   const lit = [start - 300, span[1]] as const;
 
-  sitters.forEach((person, rank) => {
-    const { x, y } = person;
-    const seat: Mark = [x - troupe.middle + Math.sign(x - troupe.middle), y - 1];
-    if (!isBaby(person.role))
-      troupe.set(LOG_SEAT, [person.time - 300, span[1]], seat, DEPTH.backdrop + 1);
-    spendEvening(troupe, person, [start, end], rank);
-  });
+  const logs = sitters
+    .filter(({ role }) => !isBaby(role))
+    .map(({ x, y }): Mark => [x - troupe.middle + Math.sign(x - troupe.middle), y - 1 - FRONT_ROW]);
+  if (logs.length > 0) troupe.set(logSeats(logs), lit, [0, FRONT_ROW], DEPTH.backdrop + 1);
+  sitters.forEach((person, rank) => spendEvening(troupe, person, [start, end], rank));
   pets.forEach((pet, rank) => {
-    pet.until(start + 1500 + rank * 900, rank ? 'sit' : 'beg').until(end, 'sleep');
+    pet
+      .until(start + 2600 + rank * 900, rank ? 'sit' : 'beg')
+      .play('playBow', 1100)
+      .until(end, 'sleep');
   });
   for (const { x, y, clips } of [sitters[0]!, ...sitters.slice(1).slice(-1)])
-    troupe.flash(SNORES, [clips.at(-1)!.from + 200, end], x + (x < troupe.middle ? 7 : 1), y - 30);
+    troupe.flash(
+      SNORES,
+      [clips.at(-1)!.from + 200, end],
+      x + (x < troupe.middle ? 7 : 1),
+      y - (clips.at(-1)!.pose === 'lie' ? 19 : 28),
+    );
 
   dusk(troupe, span);
   if (isWild || isIndoors) troupe.set(BIG_TENT, span, [-39, 94], DEPTH.floor);
-  else troupe.set(FESTOON, span, [0, 97], DEPTH.floor);
-  for (const { art, foot } of FIRE_GLOW) troupe.set(art, lit, [0, HEARTH + foot], DEPTH.screen);
-  troupe.set(isWild ? BONFIRE : isIndoors ? LANTERN : FIRE_BOWL, lit, [0, HEARTH + 2], HEARTH - 12);
-  if (!isIndoors) troupe.set(EMBERS, lit, [0, HEARTH - 22], DEPTH.backdrop);
+  const lowAt = start + EVENING.lowMs;
+  const blazing = [lit[0], lowAt + 300] as const;
+  for (const { art, foot, isAir } of FIRE_GLOW)
+    troupe.set(art, isAir ? blazing : lit, [0, HEARTH + foot], DEPTH.screen);
+  const hearth: Mark = [0, HEARTH + 2];
+  if (isIndoors) troupe.set(LANTERN, lit, hearth, HEARTH - 12);
+  else {
+    const fire = isWild ? BONFIRE : FIRE_BOWL;
+    troupe.set(fire.blazing, blazing, hearth, HEARTH - 12);
+    troupe.set(fire.low, [lowAt - 300, lit[1]], hearth, HEARTH - 13);
+    troupe.set(EMBERS, blazing, [0, HEARTH - 22], DEPTH.backdrop);
+  }
   return start + 2000;
 }

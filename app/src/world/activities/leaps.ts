@@ -16,24 +16,26 @@ export function hang(performer: Performer, pose: Pose, ms: number, height: numbe
 export const SPRING_MS = 800;
 /** Shares of the height, at even steps of time and distance. */
 const SPRING = [0.5, 0.8, 0.93, 1, 0.93, 0.8, 0.5, 0];
-/** The frame of a pounce in which a pet is at full stretch. */
-const STRETCH = 2;
+/** The frame of a pounce in which the forepaws come down first. */
+const LANDING = 3;
 
 export interface Step {
   at: number;
   x: number;
   y: number;
+  pose: Pose;
 }
 
 /** A pet's long leap, the way that it faces. Returns where it is after each step. */
 export function spring(pet: Performer, height: number, distance: number): Step[] {
-  const { x, y } = pet;
+  const { x, y, time } = pet;
   const way = pet.facing === 'left' ? -1 : 1;
   return SPRING.map((share, step) => {
     const toX = x + way * Math.round((distance * (step + 1)) / SPRING.length);
-    const startAt = pet.time - STRETCH * PET_POSES.pounce.frameMs;
-    pet.play('pounce', SPRING_MS / SPRING.length, toX, y - Math.round(height * share), startAt);
+    const pose = step < SPRING.length - 2 ? 'leap' : 'pounce';
+    const startAt = pose === 'leap' ? time : pet.time - LANDING * PET_POSES.pounce.frameMs;
+    pet.play(pose, SPRING_MS / SPRING.length, toX, y - Math.round(height * share), startAt);
     pet.clips.at(-1)!.depth = y;
-    return { at: pet.time, x: pet.x, y: pet.y };
+    return { at: pet.time, x: pet.x, y: pet.y, pose };
   });
 }

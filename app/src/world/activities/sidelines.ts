@@ -1,6 +1,7 @@
 // What lies behind the action, so that the action reads, and those who look on.
-import { isHuman } from '../chapter/company';
-import type { Performer } from '../chapter/Performer';
+import { isBaby, isHuman } from '../chapter/company';
+import type { Mark } from '../chapter/formations';
+import { lastToFinish, type Performer } from '../chapter/Performer';
 import type { Pose, Span } from '../chapter/plan';
 import { STAGE } from '../places/place';
 import { DUSK, HAZE } from '../props/veils';
@@ -20,14 +21,31 @@ export function dusk(troupe: Troupe, span: Span): void {
   troupe.move(DUSK, span, [{ at: span[0], x: 0, y: STAGE.height - 1 }], DEPTH.veil, DUSK_FALL_MS);
 }
 
+/** A child stands further back, to be seen over the players. */
+const BACK_ROW = { grown: 96, young: 93, stepAhead: 8 };
+
+/** Leaves the line for the row behind the players. */
+export function toBackRow(person: Performer): Performer {
+  const isYoung = person.role.species === 'human' && (person.role.age ?? 'grown') !== 'grown';
+  return person.go(person.x + BACK_ROW.stepAhead, BACK_ROW[isYoung ? 'young' : 'grown']);
+}
+
+const MAKE_WAY = { ahead: 18, ms: 800 };
+
+/** Those at the head of the line run ahead into `lane`, and wait for the rest to reach the back. */
+export function makeWay(players: readonly Performer[], lane: number): void {
+  const clearAt = lastToFinish(players) + MAKE_WAY.ms;
+  for (const one of players) one.go(one.x + MAKE_WAY.ahead, lane, 'run').until(clearAt);
+}
+
 type Mood = 'watch' | 'point' | 'cheer' | 'laugh';
 
 /** Onlookers take the standing poses in turn, so that neighbours differ. */
 const REACTIONS: Record<Mood, { standing: Pose[]; seated: Pose; pet: Pose }> = {
   watch: { standing: ['idle', 'clap'], seated: 'sit', pet: 'sit' },
-  point: { standing: ['pointUp', 'clap'], seated: 'sitPoint', pet: 'sit' },
-  cheer: { standing: ['hooray', 'cheer'], seated: 'sitClap', pet: 'beg' },
-  laugh: { standing: ['giggle', 'clap'], seated: 'sitClap', pet: 'beg' },
+  point: { standing: ['pointUp', 'clap'], seated: 'sitPoint', pet: 'playBow' },
+  cheer: { standing: ['hooray', 'cheer'], seated: 'sitClap', pet: 'rear' },
+  laugh: { standing: ['giggle', 'clap'], seated: 'sitClap', pet: 'roll' },
 };
 
 /** Onlookers where they are, some of them sitting on the ground. */
@@ -45,4 +63,32 @@ export class Audience {
     );
     for (const one of this.seated) one.faceTowards(x).until(time, isHuman(one.role) ? seated : pet);
   }
+}
+
+export interface Seat {
+  mark: Mark;
+  sits?: boolean;
+}
+
+/** Fills the first of `seats`. Babies have the very first, which must have nobody in front. */
+export function seatOnlookers(
+  troupe: Troupe,
+  people: readonly Performer[],
+  seats: readonly Seat[],
+  pets: readonly Performer[] = [],
+): Audience {
+  const marks = seats.map(({ mark }) => mark);
+  const babies = people.filter(({ role }) => isBaby(role));
+  const others = people.filter((one) => !babies.includes(one));
+  const placed = [
+    ...troupe.send(babies, marks),
+    ...troupe.send(others, marks.slice(babies.length)),
+  ];
+  const seated = placed.filter(({ x, y }) =>
+    seats.some(({ mark, sits }) => sits && troupe.middle + mark[0] === x && mark[1] === y),
+  );
+  return new Audience(
+    placed.filter((one) => !seated.includes(one)),
+    [...seated, ...pets],
+  );
 }

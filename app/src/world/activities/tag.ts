@@ -1,122 +1,122 @@
-import { isHuman } from '../chapter/company';
+import { isBaby, isHuman } from '../chapter/company';
+import { LANES, type Mark } from '../chapter/formations';
 import { paceOf, type Performer } from '../chapter/Performer';
-import { drawRole } from '../figures/drawRole';
-import { CLEAR } from '../pixels/colour';
-import { DUST, IT_BADGE, SPARK, TAG_SHOUT } from '../props/gameSigns';
+import { DUST, TWINKLE } from '../props/gameSigns';
 import { mirroredProp } from '../props/propArt';
-import type { Key } from '../render/timeline';
 import { hang } from './leaps';
-import { haze } from './sidelines';
-import { DEPTH, leftToRight, type Troupe } from './Troupe';
+import { haze, toBackRow } from './sidelines';
+import { leftToRight, row, type Troupe } from './Troupe';
 
-const PLAY_MS = 9500;
-const LANE = 112;
+const PLAY_MS = 10_000;
+const LANE = 114;
 /** Between the two at the touch. */
-const TOUCH = 24;
-const HEAD_START_MS = 180;
-const TOUCH_MS = 500;
-const SHOUT_RISE = 35;
-
-/** A place at the right side, and how far its holder dares to leave it. The left is its mirror. */
-type Refuge = readonly [x: number, y: number, dare: number];
-
-/** For no people at a side, one and two: their places from the outside in, and a pet's. */
-const SIDES: { reach: number; people: Refuge[]; pet: Refuge }[] = [
-  { reach: 27, people: [], pet: [51, 114, 26] },
-  { reach: 27, people: [[50, 106, 27]], pet: [50, 116, 20] },
-  {
-    reach: 22,
-    people: [
-      [53, 108, 5],
-      [38, 97, 13],
-    ],
-    pet: [45, 116, 19],
-  },
+const TOUCH = 23;
+const BEAT = { touchMs: 480, tapMs: 100 };
+/** How far the chase goes towards a side with nobody at it, and towards one with somebody. */
+const REACH = { open: 45, taken: 22 };
+/** It moves `aside` from a corner that is taken, if the other is free. */
+const BACK_ROW = { span: 72, spacing: 24, dash: 44, aside: 10 };
+/** Where those who are too small to be seen behind the chase keep out of its way. */
+const CORNERS: Mark[] = [
+  [-53, 100],
+  [53, 100],
+  [50, 116],
 ];
-/** How far the chase goes towards a side with nobody at it. */
-const OPEN_REACH = 46;
+/** The small wait until this long before the game to step into corners, which people pass first. */
+const CORNER_STEP_MS = 700;
+const FINGERTIPS: Mark = [18, -7];
+const PET_LANE: Mark = [-48, 115];
 
-interface Side {
-  way: number;
-  reach: number;
-  members: { one: Performer; refuge: Refuge }[];
-}
-
-function sideOf(way: number, people: readonly Performer[], pet?: Performer): Side {
-  const places = SIDES[people.length]!;
-  const members = people.map((one, rank) => ({ one, refuge: places.people[rank]! }));
-  if (pet) members.push({ one: pet, refuge: places.pet });
-  return { way, reach: members.length > 0 ? places.reach : OPEN_REACH, members };
-}
-
-function heightOf({ role }: Performer): number {
-  const { height, cells, width } = drawRole(role, 'chase', 0);
-  return height - Math.floor(cells.findIndex((colour) => colour !== CLEAR) / width);
-}
-
-/** Those at one side run from a chase that comes their way, and go after it when it turns. */
-function keepAway({ way: side, members }: Side, way: number, end: number): void {
-  const isChased = side === way;
-  members.forEach(({ one, refuge: [, , dare] }, rank) => {
-    const isPerson = isHuman(one.role);
-    if (!isChased) one.play(isPerson ? 'giggle' : 'pounce', HEAD_START_MS);
-    const pace = isPerson && dare < TOUCH ? 'scatter' : isChased ? 'flee' : 'run';
-    one.go(one.x + way * dare, one.y, pace).faceTowards(one.x - side);
-    const pose = isChased ? 'giggle' : rank ? 'hooray' : 'taunt';
-    one.until(end, isPerson ? pose : 'beg');
+/** The back row doubles back past the chase, and makes faces from the safe end. */
+function dodge(others: readonly Performer[], way: number, dash: number, touchAt: number): void {
+  others.forEach((one, rank) => {
+    one.go(one.x - way * dash, one.y, 'flee');
+    one.face(way < 0 ? 'left' : 'right').until(touchAt, rank % 2 ? 'pointUp' : 'taunt');
+    one.until(
+      touchAt + BEAT.touchMs,
+      (['taunt', 'hooray', 'giggle'] as const)[(rank + Number(way > 0)) % 3],
+    );
   });
 }
 
-/** Two chase each other to and fro, and the rest keep out of reach on either side. */
+/** The runner has a head start, and the chaser is faster. Returns when the hand lands. */
+function chase(troupe: Troupe, chaser: Performer, runner: Performer, run: number): number {
+  const way = Math.sign(runner.x - chaser.x);
+  const { y } = runner;
+  const touchAt = runner.go(runner.x + way * run, y, 'flee').time;
+  hang(runner, 'tagged', BEAT.touchMs, 2);
+  const [fromX, setOutAt] = [chaser.x, touchAt - run / paceOf('chase')];
+  chaser.faceTowards(runner.x).until(setOutAt, 'onMarks');
+  chaser.go(fromX + way * run, y, 'chase').play('lunge', BEAT.touchMs);
+
+  const keys = [
+    { at: setOutAt, x: fromX - way * 21, y },
+    { at: touchAt, x: chaser.x - way * 21 },
+  ];
+  const dust = way > 0 ? DUST : mirroredProp(DUST);
+  troupe.move(dust, [setOutAt + 100, touchAt + 200], keys, y - 1);
+  const tap = [touchAt + BEAT.tapMs, chaser.time] as const;
+  troupe.flash(TWINKLE, tap, chaser.x + way * FINGERTIPS[0], y + FINGERTIPS[1]);
+  return touchAt;
+}
+
+/** The avatar and a friend chase each other to and fro along the front, with a pet at their heels. */
 export function tag(troupe: Troupe): number {
-  const { middle } = troupe;
+  const { middle, people } = troupe;
   const setUpAt = troupe.time;
-  const people = leftToRight(troupe.people);
-  const pets = leftToRight(troupe.pets).reverse();
-  const first = Math.min(2, people.length - 2);
-  const left = sideOf(-1, people.slice(0, first), pets[1]);
-  const right = sideOf(1, people.slice(first + 2).reverse(), pets[0]);
-  const run = left.reach + right.reach - TOUCH;
-  let [runner, chaser] = people.slice(first) as [Performer, Performer];
+  let [chaser, runner] = people as [Performer, Performer];
+  const [follower, ...otherPets] = leftToRight(troupe.pets).reverse();
+  const rest = people.slice(2);
+  const small = [...otherPets, ...rest.filter(({ role }) => isBaby(role))].slice(0, CORNERS.length);
+  const others = rest.filter((one) => !small.includes(one));
+  const [left, right] = [follower ?? small[0], small[1]].map(
+    (one) => REACH[one ? 'taken' : 'open'],
+  ) as [number, number];
+  const run = left + right - TOUCH;
+
+  const dash = Math.min(BACK_ROW.dash, BACK_ROW.span - BACK_ROW.spacing * (others.length - 1));
 
   // They open as if a chase to the right had just ended.
-  chaser.go(middle + right.reach, LANE);
+  troupe.fileOut();
+  chaser.go(middle + right, LANE).face('left');
   runner.go(chaser.x - TOUCH, LANE);
-  for (const { way, members } of [left, right]) {
-    for (const { one, refuge } of members) {
-      const [x, y, dare] = refuge;
-      one.go(middle + way * x + (way < 0 ? dare : 0), y).faceTowards(middle);
-    }
-  }
+  const marks = row(
+    others.length,
+    BACK_ROW.spacing,
+    0,
+    (small.length === 1 ? BACK_ROW.aside : 0) - dash / 2,
+  );
+  leftToRight(others).forEach((one, rank) =>
+    toBackRow(one)
+      .go(middle + marks[rank]![0])
+      .faceTowards(middle),
+  );
+  follower?.go(middle + PET_LANE[0] + run, PET_LANE[1]).face('right');
   const start = troupe.time;
-  chaser.face('left').until(start, 'pointUp');
-  for (const one of people) one.until(start, 'taunt');
-  troupe.ready();
+  small.forEach((one, rank) => {
+    const [x, y] = CORNERS[rank]!;
+    one.goByLane(middle + x, LANES.front + 2).until(start - CORNER_STEP_MS);
+    one.go(one.x, y).faceTowards(middle);
+  });
+  for (const one of people) one.until(start, one === chaser ? 'onMarks' : 'taunt');
+  follower?.until(start);
 
   const touches: number[] = [];
   for (let way = -1; troupe.time < start + PLAY_MS; way = -way) {
-    const from = troupe.time;
-    const [fromX, setOutAt] = [chaser.x, from + HEAD_START_MS];
-    const caughtAt = setOutAt + run / paceOf('chase');
-    runner.go(runner.x + way * run, LANE, 'flee').until(caughtAt, 'startle');
-    hang(runner, 'startle', TOUCH_MS, 2);
-    chaser.faceTowards(runner.x).play('lunge', HEAD_START_MS);
-    chaser.go(fromX + way * run, LANE, 'chase').play('lunge', TOUCH_MS);
-    for (const side of [left, right]) keepAway(side, way, chaser.time);
-    const end = troupe.ready();
-
-    const follow = (ahead: number, y: number): Key[] => [
-      { at: setOutAt, x: fromX + way * ahead, y },
-      { at: caughtAt, x: chaser.x + way * ahead },
-    ];
-    troupe.move(IT_BADGE, [from, caughtAt], follow(2, LANE - heightOf(chaser) - 1));
-    const dust = way > 0 ? DUST : mirroredProp(DUST);
-    troupe.move(dust, [setOutAt + 100, caughtAt], follow(-18, LANE), DEPTH.backdrop);
-    troupe.flash(SPARK, [caughtAt, end], runner.x - way * 6, LANE - 6);
-    troupe.flash(TAG_SHOUT, [caughtAt, end], chaser.x + way * 8, LANE - SHOUT_RISE);
-    touches.push(caughtAt);
+    const touchAt = chase(troupe, chaser, runner, run);
+    dodge(others, way, dash, touchAt);
+    if (way > 0) follower?.until(touchAt - run / paceOf('run') + 350, 'rear');
+    follower?.go(follower.x + way * run, follower.y, 'run').face('right');
+    follower?.until(chaser.time, 'playBow');
+    for (const one of small) {
+      const [watching, glad] = isHuman(one.role)
+        ? (['clap', 'hooray'] as const)
+        : (['playBow', 'rear'] as const);
+      one.until(touchAt, watching).until(chaser.time, glad);
+    }
+    touches.push(touchAt);
     [chaser, runner] = [runner, chaser];
   }
   haze(troupe, [setUpAt, troupe.time + 300]);
-  return touches[0]! + TOUCH_MS / 2;
+  return touches[0]! - BEAT.tapMs;
 }

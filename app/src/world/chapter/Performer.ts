@@ -1,7 +1,7 @@
 import { PERSON_POSES } from '../figures/poses';
 import type { Actor, Clip, Facing, Pose, Role } from './plan';
 
-export type Gait = 'walk' | 'stride' | 'trudge' | 'run' | 'chase' | 'flee' | 'scatter' | 'conga';
+export type Gait = 'walk' | 'stride' | 'trudge' | 'run' | 'chase' | 'flee' | 'conga';
 
 /** Art pixels a millisecond at which the feet do not slide. Pets keep the same paces. */
 export const paceOf = (gait: Gait): number =>
@@ -15,7 +15,6 @@ const UNTIMED: readonly Pose[] = [
   'run',
   'chase',
   'flee',
-  'scatter',
   'idle',
   'sit',
   'sleep',
@@ -29,7 +28,6 @@ const PET_GAITS: Partial<Record<Gait, Gait>> = {
   trudge: 'walk',
   conga: 'walk',
   flee: 'run',
-  scatter: 'stride',
 };
 /** Just out of sight, on the left. */
 export const WINGS = -18;

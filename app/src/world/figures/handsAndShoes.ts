@@ -1,5 +1,6 @@
 import type { Palette } from '../pixels/Pixels';
 import { PARTY_HANDS } from './partyHands';
+import { PLAY_HANDS } from './playHands';
 import { sprite } from './sprite';
 import { lettered, LEATHER, TRIM } from './tones';
 
@@ -18,6 +19,7 @@ export const PROPS: Palette = {
 /** The wrist is in column 2. */
 export const HANDS = {
   ...PARTY_HANDS,
+  ...PLAY_HANDS,
   fist: sprite(
     0,
     `
@@ -78,20 +80,6 @@ export const HANDS = {
     .BLBLB
     ..BLB
     ..ssB
-    ..zs
-  `,
-  ),
-  mallowUp: sprite(
-    -7,
-    `
-    .wwww
-    .wwww
-    .wwwB
-    .BBBB
-    ...L
-    ...L
-    ...L
-    ..ss
     ..zs
   `,
   ),

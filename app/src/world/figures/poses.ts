@@ -1,3 +1,4 @@
+import { CHASING } from './stances/chasing';
 import { DOINGS } from './stances/doings';
 import { GAITS } from './stances/gaits';
 import { GESTURES } from './stances/gestures';
@@ -14,7 +15,7 @@ export interface PoseTiming {
   pixelsPerFrame: number;
 }
 
-const DRAWN = { ...GAITS, ...GESTURES, ...DOINGS, ...PLAYING, ...REVELS };
+const DRAWN = { ...GAITS, ...GESTURES, ...DOINGS, ...PLAYING, ...CHASING, ...REVELS };
 export type PersonPose = keyof typeof DRAWN;
 export const STANCES: Record<PersonPose, readonly Stance[]> = DRAWN;
 
@@ -23,9 +24,9 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   stride: [80, 2],
   trudge: [125, 2],
   run: [70, 3],
-  chase: [70, 3],
+  chase: [42, 3],
+  onMarks: [150],
   flee: [70, 3],
-  scatter: [120, 3],
   conga: [125, 2],
   congaKick: [300],
   congaFlick: [300],
@@ -75,7 +76,9 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   sulk: [900],
   taunt: [220],
   lunge: [200],
-  startle: [120],
+  tagged: [120],
+  aim: [250],
+  hurl: [250],
   windUp: [150],
   slap: [200],
   hooray: [200],
@@ -89,6 +92,7 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   cocoa: [700],
   stretch: [450],
   nod: [1000],
+  loll: [1000],
   shiver: [120],
   lie: [1000],
   read: [600],

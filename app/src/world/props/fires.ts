@@ -27,6 +27,15 @@ const FLAMES = `
   rooyywwwwwwwyyoor|rooyywwwwwwwyyoor|rooyywwwwwwwyyoor
   .royywwwwwwwyyor.|.royywwwwwwwyyor.|.royywwwwwwwyyor.
   ..ooyywwwwwyyoo..|..ooyywwwwwyyoo..|..ooyywwwwwyyoo..`;
+const LOW_FLAMES = `
+  ........r........|.................|.......r.........
+  ........rr.......|.........r.......|.......rr........
+  ....r..ror.......|........rrr..r...|......rror.......
+  ....rr.roor..r...|...r...roor.rr...|....r.rooor.r....
+  ...rorrooorrrr...|...rr.rooorror...|...rrrroyorrrr...
+  ..rooooyyooooor..|..rorrooyyoooor..|..rooooyyyoooor..
+  .rrooyyyyyyyoorr.|.rroooyyyyyyoorr.|.rrooyyyyyyooorr.
+  ..rrooyyyyyoorr..|..rrooyyyyyoorr..|..rrooyyyyyoorr..`;
 const STONES = rowsOf(`
   ...LL.................LL...
   ..LsssBbb.........bbBsssL..
@@ -46,21 +55,31 @@ const BOWL = rowsOf(`
   .......s.....k.....s.......
   ......ss...........ss......`);
 
-function fireOn(name: string, hearth: readonly string[]): PropArt {
+function fireOn(name: string, hearth: readonly string[], drawing: string): PropArt {
   const paint = (): Pixels[] => {
-    const flames = flipbook(FLAMES, HEAT);
+    const flames = flipbook(drawing, HEAT);
     const paints = { ...HEAT, ...HEARTH_PAINTS, L: 0xffc888, s: 0x94747c, k: 0x504058 };
     const base = outlined(new Pixels(27, 10).stamp(0, 1, hearth, paints));
     return paintFrames(flames.length, 27, 26, (frame, step) => {
-      frame.draw(5, 1, flames[step]!).draw(0, 16, base);
+      frame.draw(5, 19 - flames[step]!.height, flames[step]!).draw(0, 16, base);
     });
   };
   return { name, frameMs: 140, paint, warmsFigures: true };
 }
 
-export const BONFIRE = fireOn('bonfire', STONES);
+export interface Fire {
+  blazing: PropArt;
+  low: PropArt;
+}
+
+const stagesOf = (name: string, hearth: readonly string[]): Fire => ({
+  blazing: fireOn(name, hearth, FLAMES),
+  low: fireOn(`low ${name}`, hearth, LOW_FLAMES),
+});
+
+export const BONFIRE = stagesOf('bonfire', STONES);
 /** For paving and boards. */
-export const FIRE_BOWL = fireOn('fire bowl', BOWL);
+export const FIRE_BOWL = stagesOf('fire bowl', BOWL);
 
 /** For camping indoors. */
 export const LANTERN = stillProp('camp lantern', () =>
@@ -94,8 +113,7 @@ export const EMBERS: PropArt = {
 
 /** Thin ovals that add up towards the fire: in the air, then on the ground. */
 export const FIRE_GLOW = [
-  { across: 44, down: 26, centre: -16, colour: 0xff7038, opacity: 0.08 },
-  { across: 32, down: 21, centre: -14, colour: 0xff8038, opacity: 0.1 },
+  { across: 34, down: 22, centre: -14, colour: 0xff8038, opacity: 0.12 },
   { across: 20, down: 16, centre: -12, colour: 0xffa048, opacity: 0.14 },
   { across: 58, down: 12, centre: -2, colour: 0xff8838, opacity: 0.18 },
   { across: 42, down: 9, centre: -2, colour: 0xffa048, opacity: 0.24 },
@@ -104,5 +122,5 @@ export const FIRE_GLOW = [
   const paint = (): Pixels =>
     new Pixels(2 * across + 1, 2 * down + 1).oval(across, down, across, down, glow(colour));
   const art: PropArt = { ...stillProp(`fire glow ${across}`, paint), opacity };
-  return { art, foot: centre + down };
+  return { art, foot: centre + down, isAir: centre < -2 };
 });

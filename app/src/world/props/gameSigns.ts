@@ -1,5 +1,6 @@
 // The ball, and the comic-strip signs of a game. They give their own light.
 import { outlined } from '../figures/ink';
+import type { Point } from '../figures/sprite';
 import { glow } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { flipbook, paintFrames, sprite } from '../places/terrain/drawing';
@@ -8,7 +9,6 @@ import { INK, stillProp, type PropArt } from './propArt';
 const PAINTS = {
   w: glow(0xffffff),
   y: glow(0xffd23f),
-  o: glow(0xff8a2a),
   r: glow(0xe8364a),
   d: glow(0xb02040),
 };
@@ -28,9 +28,26 @@ export const BALL_SHADOW: PropArt = {
   opacity: 0.28,
 };
 
-export const TRAIL_DOT = stillProp('trail dot', () =>
-  sprite('.kk. kwwk kwwk .kk.', { w: glow(0xeaff70), k: glow(0x4c7038) }),
-);
+const STREAK = { reach: 16, behindMs: 190, frameMs: 60 };
+/** From the foot of a streak's picture up to the ball's foot. */
+export const STREAK_DROP = STREAK.reach - 3;
+
+/** The pale tail of a ball that is at `placeAt` each time from 0 to `ms`. It moves with the ball. */
+export function streakOf(name: string, ms: number, placeAt: (time: number) => Point): PropArt {
+  const { reach, behindMs, frameMs } = STREAK;
+  const paint = (): Pixels[] =>
+    paintFrames(Math.ceil(ms / frameMs), 2 * reach + 1, 2 * reach + 1, (frame, step) => {
+      const now = (step + 0.5) * frameMs;
+      const [x, y] = placeAt(now);
+      for (let age = Math.min(now, behindMs); age > 0; age -= 5) {
+        const [wasX, wasY] = placeAt(now - age);
+        const size = Math.ceil(3.4 * (1 - age / behindMs));
+        const corner = reach + 1 - size / 2;
+        frame.rect(corner + wasX - x, corner + wasY - y, size, size, PAINTS.w);
+      }
+    });
+  return { name, frameMs, paint };
+}
 
 export const HEART: PropArt = {
   name: 'heart',
@@ -49,64 +66,6 @@ export const HEART: PropArt = {
     ).map(framed),
 };
 
-/** Points down at whoever is chasing. */
-export const IT_BADGE = stillProp('it badge', () =>
-  framed(
-    sprite(
-      `
-      .rrrrrrrrrrr.
-      rrwwrwwwwwwrr
-      rrwwrrrwwrrrr
-      rrwwrrrwwrrrr
-      rrwwrrrwwrrrr
-      rrwwrrrwwrrrr
-      .ddddrrrdddd.
-      .....drd.....
-      ......d......`,
-      PAINTS,
-    ),
-  ),
-);
-
-export const TAG_SHOUT = stillProp('tag shout', () =>
-  framed(
-    sprite(
-      `
-      ...............wwww..ww
-      ........wwww..ww..ww.ww
-      wwwwww.ww..ww.yy.....yy
-      wwwwww.yy..yy.yy.yyy.yy
-      ..yy...yyyyyy.yy..yy.oo
-      ..yy...yyyyyy.oo..oo...
-      ..yy...oo..oo..oooo..oo
-      ..oo...oo..oo........oo
-      ..oo...................`,
-      PAINTS,
-    ),
-  ),
-);
-
-/** For a hand that lands on a back. */
-export const SPARK: PropArt = {
-  name: 'spark',
-  frameMs: 160,
-  paint: () =>
-    flipbook(
-      `
-      ....y....|....y....
-      .y..y..y.|....y....
-      ..yywyy..|...ywy...
-      ..ywwwy..|..ywwwy..
-      yywwwwwyy|yywwwwwyy
-      ..ywwwy..|..ywwwy..
-      ..yywyy..|...ywy...
-      .y..y..y.|....y....
-      ....y....|....y....`,
-      PAINTS,
-    ).map(framed),
-};
-
-/** Stands over a paw that meets a palm. */
 export const TWINKLE: PropArt = {
   name: 'twinkle',
   frameMs: 200,
@@ -124,34 +83,49 @@ export const TWINKLE: PropArt = {
     ).map(framed),
 };
 
-/** Lies behind two palms, which meet at its middle. */
-export const SLAP: PropArt = {
-  name: 'slap',
-  frameMs: 140,
-  paint: () =>
-    paintFrames(2, 21, 21, (frame, step) => {
-      for (let row = -9; row <= 9; row++) {
-        for (let column = -9; column <= 9; column++) {
+/** A star that lies behind a hand, which lands at its middle. */
+function slapOf(radius: number): PropArt {
+  const size = 2 * radius + 3;
+  const paint = (): Pixels[] =>
+    paintFrames(2, size, size, (frame, step) => {
+      for (let row = -radius; row <= radius; row++) {
+        for (let column = -radius; column <= radius; column++) {
           const turn = (Math.atan2(row, column) / Math.PI) * 4 + 8 + step / 2;
-          const share = Math.hypot(column, row) / (5.6 + 7.4 * Math.abs((turn % 1) - 0.5));
-          if (share <= 1) frame.dot(10 + column, 10 + row, share < 0.74 ? PAINTS.w : PAINTS.y);
+          const share = Math.hypot(column, row) / radius / (0.6 + 0.9 * Math.abs((turn % 1) - 0.5));
+          const colour = share < 0.7 ? PAINTS.w : PAINTS.y;
+          if (share <= 1) frame.dot(radius + 1 + column, radius + 1 + row, colour);
         }
       }
-    }).map(outlined),
+    }).map(outlined);
+  return { name: `slap ${radius}`, frameMs: 140, paint };
+}
+
+export const SLAPS = {
+  high: { art: slapOf(12), radius: 12 },
+  low: { art: slapOf(8), radius: 8 },
 };
 
-/** Kicked up behind someone who runs to the right. */
+/** Kicked up behind someone who runs to the right, under the lines of their speed. */
 export const DUST: PropArt = {
   name: 'dust',
   frameMs: 140,
   paint: () =>
     flipbook(
       `
-      ........ww....|.......www....
-      ...ww..wwww...|.ww...wwwww...
-      ..wwwd.wwwwd.w|.dd...wwwwd.ww
-      ...dd.wwwwddww|....ww.wddwwww
-      w......dddd.dd|....dd..d..ddd`,
-      { w: 0xffffff, d: 0xb8a8a8 },
+      .......wwwwwww..|.........wwwwww.
+      ................|................
+      ................|................
+      ...wwwwwwww.....|.....wwwwwwwww..
+      ................|................
+      ................|................
+      ........wwwww...|......wwwww.....
+      ................|................
+      ................|.....ww.........
+      ......www.......|....wwww........
+      .....wwwww......|.ww.wwwwd..ww...
+      .ww..wwwwd.ww...|.wd.wwwdd.wwww..
+      wwwd.wwwddwwwd..|.....ddd..wwwd..
+      .dd...ddd..dd...|...........dd...`,
+      { w: 0xffffff, d: 0xa898a8 },
     ),
 };

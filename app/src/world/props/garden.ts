@@ -1,6 +1,6 @@
 // Butterflies, and the flowers that draw them.
 import { outlined } from '../figures/ink';
-import { CLEAR, glow, mix, type Colour } from '../pixels/colour';
+import { glow, mix, type Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import type { GroundKind } from '../places/surroundings';
 import { flipbook, rowsOf } from '../places/terrain/drawing';
@@ -8,33 +8,44 @@ import { INK, stillProp, type PropArt } from './propArt';
 
 const WINGS = `
   .............|.............
-  .aaa.....aaa.|.............
-  .awaa...aawa.|...aa...aa...
-  .aabbakabbaa.|...awakawa...
-  ..abbakabba..|...abbkbba...
+  .aaa.....aaa.|..aa.....aa..
+  .awaa...aawa.|..awa...awa..
+  .aabbakabbaa.|..abbakabba..
+  ..abbakabba..|...abakaba...
   ...aaakaaa...|....aakaa....
-  ..dbbakabbd..|....dbkbd....
-  ..dwd...dwd..|....d...d....
+  ..dbbakabbd..|...dbakabd...
+  ..dwd...dwd..|...dd...dd...
   ...d.....d...|.............
   .............|.............`;
 
-/** The first is the one that the pets chase, in a pink that shows against every coat and ground. */
-export const BUTTERFLIES: PropArt[] = [0xff48a8, 0xff9020, 0x2cb4ff, 0xffd020].map(
-  (colour, index) => ({
-    name: `butterfly ${index}`,
-    frameMs: 110 + index * 15,
-    paint: () => {
-      const [open, folded] = flipbook(WINGS, {
-        a: glow(colour),
-        b: glow(mix(colour, 0xffffff, 0.6)),
-        d: glow(mix(colour, 0x50209c, 0.25)),
-        w: glow(0xffffff),
-        k: INK,
-      }).map(outlined);
-      return [open!, open!, folded!];
-    },
-  }),
-);
+const SMALL_WINGS = `
+  .........|.........
+  .aa...aa.|.........
+  .abakaba.|..ab.ba..
+  ..aakaa..|..aakaa..
+  ..dd.dd..|...dkd...
+  .........|.........`;
+
+function butterflyOf(wings: string, colour: Colour, frameMs: number): PropArt {
+  const paint = (): Pixels[] => {
+    const [open, folded] = flipbook(wings, {
+      a: glow(colour),
+      b: glow(mix(colour, 0xffffff, 0.6)),
+      d: glow(mix(colour, 0x50209c, 0.25)),
+      w: glow(0xffffff),
+      k: INK,
+    }).map(outlined);
+    return [open!, open!, folded!];
+  };
+  return { name: `butterfly ${colour}`, frameMs, paint };
+}
+
+/** The one that the pets chase, in a pink that shows against every coat and ground. */
+export const QUARRY = butterflyOf(WINGS, 0xff48a8, 90);
+export const SMALL_BUTTERFLIES = [
+  butterflyOf(SMALL_WINGS, 0xffd020, 80),
+  butterflyOf(SMALL_WINGS, 0xff9020, 95),
+];
 
 const DAISY = rowsOf('.pPP. ppyPP ppypp .ppp.');
 const CUP = rowsOf('p.P.P ppPPP pppPP .ppP.');
@@ -84,20 +95,26 @@ const PLANTINGS: Record<GroundKind, Planting> = {
 
 /** The column of each stem, and how tall it is. */
 const STEMS = [
-  [4, 6],
+  [4, 7],
   [9, 10],
-  [14, 5],
+  [14, 6],
 ] as const;
+const TUFT = rowsOf(`
+  ......l....l.....
+  l.....bl..lb....l
+  bl..s.bb.sbb.s.lb
+  .bl.ssbbssbsss.b.
+  ..bbsssbssbssbb..
+  ....sssssssss....`);
 const CLUMP = { width: 19, height: 22, pot: 6 };
 
 function paintClump({ leaves: [light, base, shade], blooms, isPotted }: Planting): Pixels {
   const clump = new Pixels(CLUMP.width, CLUMP.height);
   const soil = CLUMP.height - 2 - (isPotted ? CLUMP.pot : 0);
-  clump.oval(9, soil - 1, 7, 3, shade).rect(0, soil + 1, CLUMP.width, CLUMP.height, CLEAR);
+  clump.stamp(1, soil - TUFT.length + 1, TUFT, { l: light, b: base, s: shade });
   STEMS.forEach(([x, height], index) => {
     const [rows, colour] = blooms[index % blooms.length]!;
     clump.rect(x, soil - height, 1, height, base);
-    clump.stamp(x - 2, soil - 3, ['l...l', 'bl.lb', '.b.b.'], { l: light, b: base });
     clump.stamp(x - 2, soil - height - 3, rows, {
       p: colour,
       P: mix(colour, 0xffffff, 0.4),
@@ -115,3 +132,5 @@ export function flowersOn(ground: GroundKind): PropArt {
   const planting = PLANTINGS[ground];
   return stillProp(planting.name, () => paintClump(planting));
 }
+
+export const needsPots = (ground: GroundKind): boolean => !!PLANTINGS[ground].isPotted;

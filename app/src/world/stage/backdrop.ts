@@ -7,8 +7,8 @@ import { DEPTHS } from './depths';
 import type { Surroundings } from './land';
 import { cuesAt } from './onStage';
 
-/** Whatever moves wholly below this row would be among the players' feet. */
-const NEAR_GROUND = 90;
+/** Whatever moves, is no taller than a pet and stands below this row would be among the players. */
+const UNDERFOOT = { row: 92, height: 20 };
 
 export function backdropFilm(walk: Walk, surroundings: Surroundings): Film {
   const { sky, height } = surroundings;
@@ -18,8 +18,10 @@ export function backdropFilm(walk: Walk, surroundings: Surroundings): Film {
   };
   const asItIs = climateFilm(walk, surroundings);
   const byNight = climateFilm(walk, { ...surroundings, sky: { ...sky, light: 'night' } });
-  const isUnderfoot = ({ y, repeat }: Cutout): boolean =>
-    !repeat && y >= height - STAGE.height + NEAR_GROUND;
+  const isUnderfoot = ({ y, repeat, pixels }: Cutout): boolean =>
+    !repeat &&
+    pixels.height <= UNDERFOOT.height &&
+    y + pixels.height > height - STAGE.height + UNDERFOOT.row;
 
   const withNight = (time: number, share: number): Cutout[] => {
     if (share === 0 || sky.light === 'night') return asItIs(time);

@@ -1,5 +1,6 @@
 // Figures who sit facing a fire.
 import type { Facing, Walk } from '../chapter/plan';
+import { SKIN_TONES } from '../figures/tones';
 import { channels, CLEAR, rgb, type Colour } from '../pixels/colour';
 import type { Pixels } from '../pixels/Pixels';
 
@@ -9,9 +10,18 @@ const PALE = 140;
 export const isFirelit = ({ cues }: Walk, time: number): boolean =>
   cues.some(({ art, from, to }) => art.warmsFigures && from <= time && time < to);
 
-/** Only pale colours, which show it most, since on a phone each new colour costs a view. */
+/** Firelight lifts these, so that eyes and a mouth still stand out from them. */
+const DARK_SKIN = new Set(
+  [SKIN_TONES.chestnut, SKIN_TONES.cocoa, SKIN_TONES.ebony].flatMap(({ light, base }) => [
+    light,
+    base,
+  ]),
+);
+
+/** Only pale colours and dark skin, since on a phone each new colour costs a view. */
 export function warmed(colour: Colour): Colour {
   const [red, green, blue] = channels(colour);
+  if (DARK_SKIN.has(colour)) return rgb(red * 1.22, green * 1.14, blue);
   if (Math.min(red, green, blue) < PALE) return colour;
   return rgb(14 + red * 1.04, 2 + green * 0.9, blue * 0.72);
 }

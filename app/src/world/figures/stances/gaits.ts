@@ -90,41 +90,6 @@ const RUN = RUN_LEG.map((_, frame): Stance => ({
   sideOn: true,
 }));
 
-/** Never both under the body, so that any one frame is a run. */
-const SPRINT_LEG: Leg[] = [
-  [17, 32, 21, 34, 'toeUp'],
-  [17, 33, 18, 37],
-  [16, 33, 15, 37],
-  [8, 34, 3, 33, 'toeDown'],
-  [8, 34, 3, 31, 'toeDown'],
-  [9, 35, 4, 32, 'toeDown'],
-];
-const SPRINT = SPRINT_LEG.map((_, frame): Omit<Stance, 'arms'> => ({
-  legs: legsAt(SPRINT_LEG, frame),
-  lean: -3,
-  pitch: 3,
-  headLean: 5,
-  dip: [0, 1, 1][frame % 3],
-  sideOn: true,
-}));
-const CHASE = SPRINT.map((step, frame): Stance => ({
-  ...step,
-  arms: [
-    [12, 25, 9, frame < 3 ? 27 : 25],
-    [25, 27, 29, 26, 'spread'],
-  ],
-  face: 'glad',
-  farArmInFront: true,
-}));
-const FLEE = SPRINT.map((step, frame): Stance => ({
-  ...step,
-  arms: [
-    frame < 3 ? [12, 26, 8, 23, 'open'] : [12, 25, 9, 27],
-    frame < 3 ? [26, 28, 30, 26] : [27, 26, 31, 21, 'open'],
-  ],
-  face: 'squeal',
-}));
-
 /** Bent forward, with both hands on the waist ahead. */
 export const CONGA_HOLD: Omit<Stance, 'legs'> = {
   arms: [
@@ -147,8 +112,5 @@ export const GAITS = {
   stride: WALK,
   trudge: WALK.map((step): Stance => ({ ...step, dip: 1, headDip: 1, face: 'sad' })),
   run: RUN,
-  chase: CHASE,
-  flee: FLEE,
-  scatter: FLEE,
   conga: CONGA,
 } satisfies Record<string, Stance[]>;

@@ -1,18 +1,11 @@
 // Games, and an evening on a log by the fire.
 import type { Face } from '../faces';
-import { ASTRIDE, CROUCHED, NEAR_ON_HIP, SITTING, STANDING, type Arm, type Stance } from './stance';
+import { ASTRIDE, NEAR_ON_HIP, posed, SITTING, STANDING, type Arm, type Stance } from './stance';
 
 const BEATS = [0, 1];
 const KICKED_BACK: Stance['legs'] = [[11, 34, 7, 33, 'toeDown'], ASTRIDE[1]];
 const KNEE_UP: Stance['legs'] = [ASTRIDE[0], [20, 32, 21, 34]];
 const ON_THE_KNEE: Arm = [9, 28, 13, 30];
-
-const posed = (
-  arms: Stance['arms'],
-  legs: Stance['legs'],
-  face: Face,
-  rest: Partial<Stance> = {},
-): Stance => ({ arms, legs, face, farArmInFront: true, ...rest });
 
 const onTheGround = (arm: Arm, face: Face, headDip = 0): Stance =>
   posed([SITTING.arms[0], arm], SITTING.legs, face, { dip: 6, lean: -2, seated: true, headDip });
@@ -40,59 +33,60 @@ export const PLAYING = {
       { headLean: beat },
     ),
   ),
-  lunge: BEATS.map((beat) =>
+  aim: BEATS.map((beat) =>
     posed(
       [
-        [11, 25, 7, 24 + beat],
-        [25, 27, 29, 26, 'spread'],
+        [7, 23, 5, 16 - beat, 'ball'],
+        [25, 25, 29, 22, 'finger'],
       ],
       [
-        [9, 34, 4, 33, 'toeDown'],
-        [18, 34, 18, 37],
+        [11, 35, 11, 37],
+        [20, 31, 22, 34 - beat, 'toeUp'],
       ],
-      'laugh',
-      { lean: -3, pitch: 3, headLean: 5, dip: 1, sideOn: true },
+      'glad',
+      { lean: -1, headLean: 1, dip: 1 },
     ),
   ),
-  startle: BEATS.map((beat) =>
+  hurl: BEATS.map((beat) =>
     posed(
       [
-        [6, 22, 4 - beat, 16, 'open'],
-        [24, 22, 26 + beat, 16, 'open'],
+        [25, 26, 30, 23 + beat * 2, 'open'],
+        [13, 24, 9, 25],
       ],
       [
-        [10, 33, 7, 35, 'toeDown'],
-        [20, 32, 23, 34, 'toeUp'],
+        [17, 34, 18, 37],
+        [9, 34, 4, 31 - beat, 'toeDown'],
       ],
-      'gasp',
+      'squeal',
+      { lean: -3, pitch: 4, headLean: 4, dip: 1, sideOn: true, farArmInFront: false },
     ),
   ),
   windUp: BEATS.map((beat) =>
     posed(
       [
-        [7, 27, 5, 28],
-        [25, 24, 26, 18 - beat, 'open'],
+        [6, 26, 4, 27],
+        [25, 25, 26, 21 - beat, 'palm'],
       ],
-      CROUCHED,
+      [
+        [10, 35, 9, 37],
+        [20, 35, 18, 37],
+      ],
       'glad',
-      {
-        lean: -2,
-        headLean: -1,
-        dip: 2,
-      },
+      { lean: -2, headLean: -2, dip: 3 },
     ),
   ),
   slap: BEATS.map((beat) =>
     posed(
       [
         [7, 26, 4, 24 + beat],
-        [24, 21, 26, 14, 'open'],
+        [24, 20, 25, 13, 'palm'],
       ],
-      KICKED_BACK,
-      'laugh',
-      {
-        headLean: -4,
-      },
+      [
+        [11, 34, 6, 32, 'toeDown'],
+        [18, 34, 15, 36, 'toeDown'],
+      ],
+      'whoop',
+      { headLean: -3 },
     ),
   ),
   hooray: BEATS.map((beat) =>
@@ -110,13 +104,13 @@ export const PLAYING = {
   ),
   lowFive: BEATS.map((beat) =>
     posed(
-      [NEAR_ON_HIP, [23, 28, 26, 26, 'open']],
+      [NEAR_ON_HIP, [23, 28, 25, 25, 'palm']],
       [
         [13, 37, 8, 36, 'toeDown'],
         [19, 34, 19, 37],
       ],
       beat ? 'laugh' : 'glad',
-      { dip: 3, headLean: -1 },
+      { dip: 3, headLean: -3 },
     ),
   ),
   pointUp: BEATS.map((beat) =>
@@ -167,6 +161,27 @@ export const PLAYING = {
     ),
   ),
   nod: BEATS.map((beat) =>
-    onALog([ON_THE_KNEE, [21, 28, 19, 30]], 'asleep', { headDip: 1 + beat, headLean: 1 }),
+    onALog(
+      [
+        [12, 29, 16, 31],
+        [21, 29, 22, 31],
+      ],
+      'asleep',
+      { dip: 4, headDip: 2 + beat, headLean: 2 },
+    ),
+  ),
+  loll: BEATS.map((beat) =>
+    posed(
+      [
+        [8, 28, 7, 31],
+        [22, 28, 19, 29],
+      ],
+      [
+        [19, 34, 22, 37, 'toeUp'],
+        [22, 33, 26, 37, 'toeUp'],
+      ],
+      beat ? 'asleep' : 'blink',
+      { seated: true, lean: -1, dip: 3, headLean: -1, headDip: beat },
+    ),
   ),
 } satisfies Record<string, Stance[]>;
