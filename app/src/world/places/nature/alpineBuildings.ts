@@ -52,14 +52,6 @@ const FRENCH_WINDOW = `
 
 const QUOINS = 'SSS TT. SS. ... SSS TT. SS. ... SSS TTT';
 
-const WOODPILE = `
-  ...kLLk..
-  ...kLbk..
-  .kLLkLLk.
-  .kLbkLbk.
-  kLLkLLkLL
-  kLbkLbkLb`;
-
 function balcony(tile: Tile, x: number, floor: number, reach: number, palette: Palette): void {
   tile.rect(x - reach, floor - 4, reach * 2 + 1, 6, TIMBER.deep);
   for (let rail = -reach; rail < reach; rail += 3)
@@ -91,7 +83,6 @@ export function chalet(tile: Tile, x: number, foot: number): void {
   for (const left of [-17, 7]) stand(tile, x + left, foot - 4, SHUTTERED_WINDOW, palette);
   stand(tile, x - 3, foot - 1, DOOR, palette);
   tile.rect(x - 5, foot, 11, 1, palette.w!).rect(x - 6, foot + 1, 13, 1, palette.T!);
-  stand(tile, x + 22, foot, WOODPILE, palette);
   if (tile.night) castLight(tile, { x, y: foot - 17, radiusX: 34, radiusY: 28, strength: 0.9 });
 }
 
@@ -146,7 +137,9 @@ export function igloo(tile: Tile, x: number, foot: number, radius: number): void
       .oval(x + 2, foot - door - 1, size, size, colour)
       .rect(x + 2 - size, foot - door - 1, size * 2 + 1, door + 2, colour);
   }
-  tile.rect(x - radius, foot + 1, radius * 2, 2, SNOW.shade);
+  tile.rect(x - radius - 4, foot + 1, radius * 2 + 5, 1, SNOW.deep);
+  if (tile.night)
+    castLight(tile, { x: x + 2, y: foot, radiusX: radius + 4, radiusY: radius, strength: 0.7 });
 }
 
 /** A stone railway from side to side, with arches down to row `foot`. */

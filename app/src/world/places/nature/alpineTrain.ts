@@ -71,7 +71,7 @@ export function train({ engine, carriage, puff }: Stock, x: number, deck: number
         for (const left of [0, length]) stand(frame, left, height - 1, carriage, palette);
         stand(frame, length * 2, height - 1, engine, palette);
         for (const [lift, colour] of [
-          [0, 0x8c94c0],
+          [0, 0x505888],
           [1, palette.w],
         ] as const)
           for (let age = 4; age >= 0; age--) {

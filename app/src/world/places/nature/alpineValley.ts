@@ -8,7 +8,7 @@ import { bands, rolling, streaks, type Contour } from '../terrain/land';
 import { GINKGO, isWinter, SNOW, turfColour } from '../terrain/seasonal';
 import { pineLine } from '../terrain/trees';
 import type { Tile } from '../Tile';
-import { BARN, CHAPEL, FAR_CHALET, viaduct, villagePalette } from './alpineBuildings';
+import { BARN, CHAPEL, FAR_CHALET, igloo, viaduct, villagePalette } from './alpineBuildings';
 import { through } from '../terrain/contours';
 import { fir } from './firs';
 import { SPRUCE } from './undergrowth';
@@ -68,9 +68,6 @@ export function village(tile: Tile, random: Random): void {
   const palette = villagePalette(tile);
   const lane = isWinter(tile) ? 0x94a8dc : 0xdcd0a0;
   alp(tile, KNOLL, 96, [0xa8d478, 0x7cb86c]);
-  // The last snow lies in patches until summer.
-  for (const x of tile.season === 'spring' ? [134, 240] : [])
-    tile.oval(x - 1, KNOLL(x) + 4, 7, 1, SNOW.shade).oval(x, KNOLL(x) + 3, 7, 1, SNOW.light);
   // prettier-ignore
   conifers(tile, [[155, 63, 2], [234, 66, 2]]);
   // A lane winds down from the chapel's door.
@@ -88,5 +85,6 @@ export function village(tile: Tile, random: Random): void {
       castLight(tile, { x: x + 9, y: foot - 3, radiusX: 12, radiusY: 8, strength: 0.6 });
   }
   alp(tile, rolling(random, 83, 2.5, 3), 96, [0xb4e068, 0x8cc858]);
-  streaks(tile, random, 20, [88, 92], [5, 14], [turfColour(tile, 0x74b458)]);
+  if (isWinter(tile)) igloo(tile, 22, 90, 13);
+  else streaks(tile, random, 20, [88, 92], [5, 14], [turfColour(tile, 0x74b458)]);
 }

@@ -11,7 +11,7 @@ import { along, fillBelow, rolling } from '../terrain/land';
 import { foliage } from '../terrain/leaves';
 import { fireflies } from '../terrain/movers';
 import { overhead } from '../terrain/passersBy';
-import { isWinter, SNOW, turf, turfColour } from '../terrain/seasonal';
+import { isWinter, turf, turfColour } from '../terrain/seasonal';
 import { pineLine } from '../terrain/trees';
 import type { Tile } from '../Tile';
 import { housePalette, lampPost, lantern } from './carpentry';
@@ -63,7 +63,7 @@ const GLADE: Partial<Record<Season, (tile: Tile) => void>> = {
   },
   autumn: (tile) => {
     stand(tile, 70, 100, TOADSTOOLS, forestPalette(tile));
-    for (const x of [134, 152]) stand(tile, x, 99, SMALL_TOADSTOOL, forestPalette(tile));
+    stand(tile, 133, 99, SMALL_TOADSTOOL, forestPalette(tile));
   },
 };
 
@@ -129,7 +129,8 @@ function forestFloor(tile: Tile, random: Random): void {
 const stage: Layer[] = [
   {
     speed: 0.125,
-    paint: (tile, _night, random) =>
+    passersBy: overhead(14, ['geese', 'biplane', 'eagle']),
+    paint: (tile, night, random) => {
       pineLine(
         tile,
         random,
@@ -137,12 +138,7 @@ const stage: Layer[] = [
         54,
         [4, 9],
         isWinter(tile) ? 0x7c94cc : 0x84b8cc,
-      ),
-    passersBy: overhead(13, ['geese', 'biplane', 'eagle']),
-  },
-  {
-    speed: 0.25,
-    paint: (tile, night, random) => {
+      );
       deepWood(tile, random, [50, 96], 7);
       if (!night && !isWinter(tile))
         for (const [x, width] of [
@@ -158,12 +154,11 @@ const stage: Layer[] = [
   {
     speed: 0.5,
     paint: (tile) => {
-      const shrubs = isWinter(tile) ? { ...SPRUCE, light: SNOW.base } : SPRUCE;
       fillBelow(tile, GLADE_BANK, 97, turfColour(tile, 0x58a464));
       // prettier-ignore
       firs(tile, [[75, 33, 2], [124, 44, 4], [113, 26, 3]]);
       cliff(tile, FALLS);
-      for (const x of [122, 138]) foliage(tile, seededRandom(x), x, 83, 10, 6, shrubs);
+      for (const x of [122, 138]) foliage(tile, seededRandom(x), x, 83, 10, 6, SPRUCE);
     },
     movers: [whiteWater(FALLS)],
   },
@@ -175,7 +170,7 @@ const stage: Layer[] = [
 ];
 
 const strip: Layer[] = [
-  { speed: 0.25, paint: (tile, _night, random) => deepWood(tile, random, [24, 43], 4) },
+  { speed: 0.125, paint: (tile, _night, random) => deepWood(tile, random, [24, 43], 4) },
   {
     speed: 0.5,
     paint: (tile) => {
@@ -200,7 +195,7 @@ const strip: Layer[] = [
       ] as const)
         birch(tile, x, 37, height);
       resident(tile, 124, 38, SMALL_STAG, palette);
-      for (const x of isWinter(tile) ? [] : [48, 162, 222])
+      for (const x of isWinter(tile) ? [] : [50, 162, 222])
         stand(tile, x, 38, SMALL_TOADSTOOL, palette);
       lampPost(tile, 194, 38, 7);
       lantern(tile, 39, 35, 41);

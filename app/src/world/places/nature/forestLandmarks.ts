@@ -49,7 +49,7 @@ function trunk(tile: Tile, x: number, top: number, foot: number, girth: number):
   const moss = turf(tile, MOSS);
   for (let y = top; y <= foot + 2; y++) {
     const flare = Math.exp((y - foot) / (girth * 0.7));
-    const reach = girth * (1 + flare * 0.9);
+    const reach = girth * (1 + flare * 0.9) * Math.min(1, 0.5 + (y - top) / 22);
     const middle = x + Math.sin((foot - y) / 11) * girth * 0.14;
     let left = Math.round(middle - reach);
     FLUTES.forEach(([end, tone], flute) => {
@@ -91,6 +91,7 @@ export function lanternBough(tile: Tile, x: number, y: number, across: number): 
   tile.rect(hook, y - 6, 1, 5, OLD_BARK.deep);
   limb(tile, x, y, across, 8, 5);
   lantern(tile, hook, y + 7, 103);
+  if (tile.night) castLight(tile, { x: hook, y, radiusX: 24, radiusY: 20, strength: 0.45 });
 }
 
 /** Each mass of a crown, from the back: across, up, wide and tall, as shares of the tree's height. */

@@ -40,11 +40,13 @@ export const TOADSTOOLS = `
   ....vmwwwwV..vmwV..`;
 
 export const SMALL_TOADSTOOL = `
-  .rrr.
-  qrrdr
-  qqqqq
-  ..w..
-  ..w..`;
+  ..rrrr..
+  .qrrddr.
+  qrdrrrrr
+  qqqqqqqq
+  ...mw...
+  ...mw...
+  ..mmww..`;
 
 export const FALLEN_LOG = `
   ....vVVV..........vVVVV.......

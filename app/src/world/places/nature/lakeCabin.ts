@@ -46,9 +46,10 @@ import { crag, GRANITE, MOSS, resident, shadedBank, spires, SPRUCE } from './und
 
 const BANK: Ramp = { light: 0x74bb4c, base: 0x489c54, shade: 0x2c744c, deep: 0x1a4c48 };
 
-const LUPINS: Partial<Record<Season, readonly [Colour, Colour]>> = {
+const SPIRES: Partial<Record<Season, readonly [Colour, Colour]>> = {
   spring: [0xffd0e0, 0xf080b0],
   summer: [0xa8a0ff, 0x6860d8],
+  autumn: [0xffc048, 0xd86830],
 };
 
 /** What each season brings to the open water. */
@@ -84,6 +85,7 @@ function island(tile: Tile): void {
     [108, 74, 13, 4],
   ] as const)
     crag(tile, block, GRANITE, MOSS);
+  tile.rect(71, 75, 26, 3, GRANITE.deep);
   deck(tile, 66, 73, 31, 4);
   reflectInLake(tile, [78, 92]);
   if (isWinter(tile)) fishingHut(tile, 156, 84);
@@ -93,7 +95,7 @@ function island(tile: Tile): void {
   }
   OFFSHORE[tile.season]?.(tile);
   if (!night) return;
-  for (const x of [77, 88, 103, 112]) lightOnWater(tile, x, [79, 95], x < 100 ? 4 : 3);
+  for (const x of [77, 88, 103, 112]) lightOnWater(tile, x, [79, 95], 3);
 }
 
 function shore(tile: Tile, random: Random): void {
@@ -115,7 +117,7 @@ function shore(tile: Tile, random: Random): void {
   lampPost(tile, 118, 100, 11);
   for (const x of [173, 177, 181]) crag(tile, [x, 98, 4, 3], GRANITE);
   shadedBank(tile, BANK);
-  const petals = LUPINS[season];
+  const petals = SPIRES[season];
   if (petals) for (const x of [14, 104, 150, 236]) spires(tile, x, 120, petals);
   if (!night) return;
   firelight(tile, 179, 98, 18);
@@ -153,7 +155,7 @@ function nearShore(tile: Tile, random: Random): void {
   // prettier-ignore
   firs(tile, [[6, 38, 5], [18, 38, 2], [203, 37, 4]]);
   if (isWinter(tile)) firs(tile, [[244, 38, 3]]);
-  else leafyTree(tile, 242, 38, 23);
+  else leafyTree(tile, 240, 38, 23);
   smallAFrame(tile, 176, 37);
   for (const x of [48, 152]) lampPost(tile, x, 38, 7);
   if (tile.night) spillOfLight(tile, { x: 172, width: 9, sill: 36, rows: [38, 44] });

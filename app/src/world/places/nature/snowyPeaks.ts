@@ -27,6 +27,7 @@ import { CALF, COW, GOAT, HAYSTACK, HEADDRESS, HERD, IBEX } from './alpineLife';
 import { highPeaks, lowPeaks } from './alpineRange';
 import { EXPRESS, FAR_EXPRESS, train } from './alpineTrain';
 import { alp, conifers, DECK, foothills, gorge, needlesOf, village } from './alpineValley';
+import { SLEDGE } from './cabins';
 import { lampPost } from './carpentry';
 import { through } from '../terrain/contours';
 import { crag, GRANITE, resident, shadedBank, spires, wildTrack } from './undergrowth';
@@ -66,7 +67,7 @@ const PASTURE: Record<Season, (tile: Tile) => void> = {
   spring: (tile) => {
     flowerBeds(tile, 5, [97, 99], CROCUSES);
     resident(tile, 9, 99, GOAT, HERD);
-    resident(tile, 156, 99, COW, HERD);
+    resident(tile, 164, 99, CALF, HERD);
   },
   summer: (tile) => {
     resident(tile, 2, 99, COW, HERD);
@@ -82,8 +83,8 @@ const PASTURE: Record<Season, (tile: Tile) => void> = {
       stand(tile, x, foot, HAYSTACK, HERD);
   },
   winter: (tile) => {
-    igloo(tile, 20, 97, 14);
-    stand(tile, 172, 99, SKIS, villagePalette(tile));
+    resident(tile, 176, 100, SKIS, villagePalette(tile));
+    resident(tile, 152, 101, SLEDGE, villagePalette(tile));
   },
 };
 
@@ -92,7 +93,7 @@ function farmyard(tile: Tile, random: Random): void {
   wildTrack(tile, random, GRAVEL);
   if (!isWinter(tile)) flagstones(tile);
 
-  for (const x of [20, 180]) contactShade(tile, x, 98, 12);
+  for (const x of isWinter(tile) ? [] : [20, 176]) contactShade(tile, x, 98, 12);
   for (const [x, foot, height] of [
     [137, 97, 46],
     [242, 93, 44],
@@ -118,9 +119,7 @@ function farmyard(tile: Tile, random: Random): void {
       [86, 11],
     ] as const)
       stringLights(tile, night, 137 - half, y, 137 + half, y - 2);
-  if (!night) return;
-  spillOfLight(tile, { x: 87, width: 7, sill: 95, rows: [98, 111] });
-  if (isWinter(tile)) spillOfLight(tile, { x: 19, width: 7, sill: 97, rows: [98, 105] });
+  if (night) spillOfLight(tile, { x: 87, width: 7, sill: 95, rows: [98, 111] });
 }
 
 const stage: Layer[] = [
@@ -166,6 +165,8 @@ const strip: Layer[] = [
         39,
         [0xb8dc78, 0x84bc6c],
       );
+      // prettier-ignore
+      conifers(tile, [[208, 30, 2], [226, 28, 3]]);
       stand(tile, 212, 32, CHAPEL, villagePalette(tile));
     },
     movers: [train(FAR_EXPRESS, 34, 25)],

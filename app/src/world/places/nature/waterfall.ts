@@ -93,17 +93,17 @@ function frozenWater(tile: Tile, falls: Falls, [white, pale, blue, deep]: Waters
   const random = seededRandom(falls.x);
   for (const [from, to, aside, narrow, wide] of sheetsOf(falls)) {
     const [x, fall] = [falls.x + aside, to - from];
-    tile.rect(x - narrow, falls.top + from, narrow * 2, fall, deep);
+    tile.rect(x - narrow / 2, falls.top + from, narrow, fall, deep);
     for (const down of [0.5, 0]) {
       const reach = wide + (down ? 1 : -1);
       for (let left = Math.round(x - reach); left < x + reach - 1; left += 4) {
         const top = falls.top + from + Math.round(fall * down * (0.7 + random() * 0.5));
-        const length = Math.min(falls.top + to - top, fall * (0.25 + random() * 0.5));
+        const length = Math.min(falls.top + to - top, fall * (0.22 + random() * 0.42));
         tile
-          .rect(left, top, 1, length * 0.5, blue)
-          .rect(left + 1, top, 1, length * 0.8, blue)
+          .rect(left, top, 1, length * 0.35, deep)
+          .rect(left + 1, top, 1, length * 0.7, blue)
           .rect(left + 2, top, 1, length, pale)
-          .rect(left + 3, top, 1, length * 0.55, white);
+          .rect(left + 3, top, 1, length * 0.5, white);
         if (!down) tile.oval(left + 2, top - between(random, 0, 1), 2, 1, white);
       }
     }
