@@ -1,7 +1,7 @@
 // The horn, the peaks around it and the cable car that climbs one of them.
 import type { Season } from '@core/seasons';
 import { glow } from '../../pixels/colour';
-import { sprite, stand } from '../terrain/drawing';
+import { stand } from '../terrain/drawing';
 import type { Tile } from '../Tile';
 import { GONDOLA, STATION, villagePalette } from './alpineBuildings';
 import { massif, MOONLIT_RANGE, type RangeTones } from './massif';

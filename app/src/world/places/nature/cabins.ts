@@ -169,14 +169,15 @@ export const CANOE = `
   ...kkqqqqqqqqqqqqqqqqqqqqqqqqqqkk...`;
 
 export const SLEDGE = `
-  ..kkkkk............qq.
-  .kttwttk..........qRRq
-  kkkkkkkkkkkkkkkkk.q.rq
-  kLLLLLLLLLLLLLLLLk..rq
-  .kssskkkkkkkssskk..qrq
-  ..ksk.......ksk...qrq.
-  qrrrrrrrrrrrrrrrrrrq..
-  .qqqqqqqqqqqqqqqqqq...`;
+  ..................qqq.
+  .................qRRRq
+  .kkkkkkkkkkkkkkk.q..rq
+  kLLLLLLLLLLLLLLLk...rq
+  .kbbbkkkkkkkbbbk...qrq
+  ..sk.........sk...qrq.
+  ..sk.........sk..qrq..
+  qrrrrrrrrrrrrrrrrrq...
+  .qqqqqqqqqqqqqqqqq....`;
 
 export const SMALL_HUT = `
   ..........kk....

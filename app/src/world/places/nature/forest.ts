@@ -16,7 +16,7 @@ import { pineLine } from '../terrain/trees';
 import type { Tile } from '../Tile';
 import { housePalette, lampPost, lantern } from './carpentry';
 import { deepWood, sunShaft } from './deepWood';
-import { firs } from './firs';
+import { fir, firs } from './firs';
 import {
   birch,
   lanternBough,
@@ -118,7 +118,7 @@ function forestFloor(tile: Tile, random: Random): void {
   shadedBank(tile, BANK);
   for (const x of isWinter(tile) ? [] : [0, 92, 150, 208]) {
     fern(tile, x, 119);
-    stand(tile, x + 23, 118, SMALL_TOADSTOOL, palette);
+    if (x < 100) stand(tile, x + 21, 119, SMALL_TOADSTOOL, palette);
   }
   if (!night) return;
   spillOfLight(tile, { x: 24, width: 7, sill: 94, rows: [98, 108] });
@@ -158,7 +158,10 @@ const stage: Layer[] = [
       // prettier-ignore
       firs(tile, [[75, 33, 2], [124, 44, 4], [113, 26, 3]]);
       cliff(tile, FALLS);
-      for (const x of [122, 138]) foliage(tile, seededRandom(x), x, 83, 10, 6, SPRUCE);
+      for (const x of [122, 138]) {
+        if (isWinter(tile)) fir(tile, x + 2, 89, 2);
+        else foliage(tile, seededRandom(x), x, 83, 10, 6, SPRUCE);
+      }
     },
     movers: [whiteWater(FALLS)],
   },

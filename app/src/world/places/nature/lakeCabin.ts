@@ -2,7 +2,7 @@ import type { Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import type { Colour, Ramp } from '../../pixels/colour';
 import { starlit } from '../../pixels/light';
-import type { Layer, Mover, Place } from '../place';
+import type { Layer, Place } from '../place';
 import { leafyTree } from '../terrain/broadleaves';
 import { withShadow } from '../terrain/daylight';
 import { sprite, stand } from '../terrain/drawing';
@@ -87,11 +87,11 @@ function island(tile: Tile): void {
     crag(tile, block, GRANITE, MOSS);
   tile.rect(71, 75, 26, 3, GRANITE.deep);
   deck(tile, 66, 73, 31, 4);
-  reflectInLake(tile, [78, 92]);
+  reflectInLake(tile, [78, isWinter(tile) ? 85 : 92]);
   if (isWinter(tile)) fishingHut(tile, 156, 84);
   else {
-    wake(tile, 154, 87, 21);
-    resident(tile, 141, 87, MOOSE, MOOSE_COAT);
+    wake(tile, 157, 86, 21);
+    resident(tile, 144, 86, MOOSE, MOOSE_COAT);
   }
   OFFSHORE[tile.season]?.(tile);
   if (!night) return;
@@ -108,7 +108,7 @@ function shore(tile: Tile, random: Random): void {
   pine(tile, 238, 94, 62, SPRUCE);
   withShadow(tile, 97, () => aFrame(tile, 212, 96));
   bulrushes(tile, 131, 98);
-  if (isWinter(tile)) stand(tile, 84, 103, SLEDGE, palette);
+  if (isWinter(tile)) stand(tile, 84, 104, SLEDGE, palette);
   else {
     wake(tile, 81, 95, 30);
     tile.draw(78, 85, under(starlit, night, sprite(CANOE, palette)));

@@ -134,6 +134,7 @@ export function narrowLake(tile: Tile, random: Random): void {
 export function reflectInLake(tile: Tile, rows: Span): void {
   const [gloom, pale] = isWinter(tile) ? [0x3068b4, 0x4c88cc] : [0x1c6498, 0x307ca8];
   stillImage(tile, rows, 1.2, (colour) => (channels(colour)[1] > 150 ? pale : gloom));
+  if (isWinter(tile)) return;
   const [shore, foot] = rows;
   const random = seededRandom(shore);
   for (let y = foot - 1, gap = 16; y > shore + (foot - shore) * 0.55; y -= 2, gap *= 0.55)

@@ -70,12 +70,12 @@ const PASTURE: Record<Season, (tile: Tile) => void> = {
     resident(tile, 164, 99, CALF, HERD);
   },
   summer: (tile) => {
-    resident(tile, 2, 99, COW, HERD);
+    resident(tile, 3, 99, COW, HERD);
     resident(tile, 166, 99, CALF, HERD);
   },
   autumn: (tile) => {
-    resident(tile, 2, 99, COW, HERD);
-    resident(tile, 25, 81, HEADDRESS, HERD);
+    resident(tile, 3, 99, COW, HERD);
+    resident(tile, 26, 81, HEADDRESS, HERD);
     for (const [x, foot] of [
       [156, 96],
       [171, 99],
@@ -83,8 +83,8 @@ const PASTURE: Record<Season, (tile: Tile) => void> = {
       stand(tile, x, foot, HAYSTACK, HERD);
   },
   winter: (tile) => {
-    resident(tile, 176, 100, SKIS, villagePalette(tile));
-    resident(tile, 152, 101, SLEDGE, villagePalette(tile));
+    resident(tile, 179, 100, SKIS, villagePalette(tile));
+    stand(tile, 152, 102, SLEDGE, villagePalette(tile));
   },
 };
 

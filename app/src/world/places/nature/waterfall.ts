@@ -14,7 +14,7 @@ import { crag, MOSS } from './undergrowth';
 type Waters = readonly [foam: Colour, pale: Colour, blue: Colour, deep: Colour];
 const SUNLIT: Waters = [0xffffff, 0xb8f0f8, 0x68cce8, 0x2c94c0];
 const MOONLIT: Waters = [glow(0xc8e4fc), glow(0x80b8e8), glow(0x4c84c8), glow(0x2c549c)];
-const ICE: Waters = [0xffffff, 0xc4ecfc, 0x80c4f0, 0x4884cc];
+const ICE: Waters = [0xffffff, 0xc4ecfc, 0x80c4f0, 0x3c70bc];
 
 /** `x` is the middle of the water. All other measures are shares of the drop. */
 export interface Falls {
@@ -91,20 +91,21 @@ function fallingWater(tile: Tile, falls: Falls, [, pale, blue, deep]: Waters): v
 /** Tiers of icicles that each hang over the next, from a cornice of snow. */
 function frozenWater(tile: Tile, falls: Falls, [white, pale, blue, deep]: Waters): void {
   const random = seededRandom(falls.x);
-  for (const [from, to, aside, narrow, wide] of sheetsOf(falls)) {
-    const [x, fall] = [falls.x + aside, to - from];
-    tile.rect(x - narrow / 2, falls.top + from, narrow, fall, deep);
-    for (const down of [0.5, 0]) {
-      const reach = wide + (down ? 1 : -1);
-      for (let left = Math.round(x - reach); left < x + reach - 1; left += 4) {
-        const top = falls.top + from + Math.round(fall * down * (0.7 + random() * 0.5));
-        const length = Math.min(falls.top + to - top, fall * (0.22 + random() * 0.42));
-        tile
-          .rect(left, top, 1, length * 0.35, deep)
-          .rect(left + 1, top, 1, length * 0.7, blue)
-          .rect(left + 2, top, 1, length, pale)
-          .rect(left + 3, top, 1, length * 0.5, white);
-        if (!down) tile.oval(left + 2, top - between(random, 0, 1), 2, 1, white);
+  const girth = falls.foot - falls.top > 30 ? 5 : 3;
+  for (const [from, to, aside, , wide] of sheetsOf(falls)) {
+    const [x, fall, reach] = [falls.x + aside, to - from, Math.round(wide)];
+    tile.rect(x - reach + 1, falls.top + from, reach * 2 - 1, fall, deep);
+    for (const down of fall > 20 ? [0.5, 0] : [0]) {
+      const top = falls.top + from + Math.round(fall * down);
+      for (let left = x - reach - (down ? 2 : 0); left < x + reach - 1; left += girth) {
+        const length = fall * (fall > 20 ? 0.34 + random() * 0.2 : 0.55 + random() * 0.4);
+        for (let row = 0; row < length; row++) {
+          const width = Math.ceil(girth * (1 - row / length));
+          const start = left + ((girth - width) >> 1);
+          tile.rect(start, top + row, width, 1, pale);
+          if (width > 2) tile.dot(start, top + row, blue).dot(start + width - 2, top + row, white);
+        }
+        tile.oval(left + (girth >> 1), top - between(random, 0, 1), girth >> 1, 1, white);
       }
     }
   }
