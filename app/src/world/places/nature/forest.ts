@@ -156,7 +156,7 @@ const stage: Layer[] = [
     paint: (tile) => {
       fillBelow(tile, GLADE_BANK, 97, turfColour(tile, 0x58a464));
       // prettier-ignore
-      firs(tile, [[75, 33, 2], [124, 44, 4], [113, 26, 3]]);
+      firs(tile, [[75, 33, 2], [124, 44, 4], [112, 27, 2]]);
       cliff(tile, FALLS);
       for (const x of [122, 138]) {
         if (isWinter(tile)) fir(tile, x + 2, 89, 2);

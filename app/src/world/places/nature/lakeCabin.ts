@@ -85,7 +85,7 @@ function island(tile: Tile): void {
     [108, 74, 13, 4],
   ] as const)
     crag(tile, block, GRANITE, MOSS);
-  tile.rect(71, 75, 26, 3, GRANITE.deep);
+  tile.rect(67, 75, 30, 3, GRANITE.deep);
   deck(tile, 66, 73, 31, 4);
   reflectInLake(tile, [78, isWinter(tile) ? 85 : 92]);
   if (isWinter(tile)) fishingHut(tile, 156, 84);
@@ -141,6 +141,7 @@ function islet(tile: Tile): void {
   firs(tile, [[125, 29, 4], [134, 30, 2]]);
   smallCabin(tile, 100, 30);
   crag(tile, [120, 29, 20, 4], GRANITE, MOSS);
+  tile.rect(87, 32, 34, 1, GRANITE.deep);
   deck(tile, 86, 30, 36, 2);
   if (isWinter(tile)) stand(tile, 62, 32, SMALL_HUT, housePalette(tile));
   reflectInLake(tile, [33, 37]);
