@@ -33,6 +33,6 @@ export const LOW_SUN: Record<Twilight, (colour: Colour) => Colour> = {
   },
   dusk: (colour) => {
     const [red, green, blue] = channels(colour);
-    return isGlowing(colour) ? colour : rgb(14 + red * 0.93, 4 + green * 0.76, 28 + blue * 0.62);
+    return isGlowing(colour) ? colour : rgb(10 + red * 0.99, 2 + green * 0.82, 26 + blue * 0.68);
   },
 };

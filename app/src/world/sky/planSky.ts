@@ -12,6 +12,7 @@ import { auraOf, drawMoon, drawSun, moonGlow, MOONLIGHT, SUN_GLOW, type Disc } f
 import { MOODS, type Mood } from './moods';
 import { SKY_PALETTES, type SkyPalette } from './palettes';
 import type { Fixture } from './sheer';
+import { SIGHT_ROWS } from './sightCanvas';
 import { paintSights } from './sights';
 import { cloudTones, skyColour } from './skyColour';
 import { scatterStars } from './stars';
@@ -179,9 +180,11 @@ export function planSky(
   const bands = Array.from({ length: size.bands }, (_, band) =>
     skyColour(state.light, place, season, band / (size.bands - 1)),
   );
+  // A tall sky stays deep for longer, so the part that shows under the words is not all pale.
+  const curve = Math.max(1, horizon / SIGHT_ROWS);
   const wash = Array.from(
     { length: height },
-    (_, y) => bands[Math.floor((y * size.bands) / horizon)] ?? bands.at(-1)!,
+    (_, y) => bands[Math.floor((y / horizon) ** curve * size.bands)] ?? bands.at(-1)!,
   );
   const disc = placeDisc(state, mood, width, horizon, size);
   const backdrop = { width, horizon, wash };
