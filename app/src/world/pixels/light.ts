@@ -9,8 +9,8 @@ export function starlit(colour: Colour): Colour {
   const warmth = Math.max(0, red - blue - 30);
   return glow(
     rgb(
-      4 + red * (0.36 + value * 0.3) + warmth * 0.08,
-      5 + green * (0.36 + value * 0.37) - warmth * 0.1,
+      4 + red * (0.38 + value * 0.32) + warmth * 0.14,
+      5 + green * (0.38 + value * 0.39) - warmth * 0.09,
       22 + blue * (0.5 + value * 0.14) + value * 52,
     ),
   );

@@ -82,10 +82,11 @@ export const AIRBORNE = {
     }),
 
   kite: ({ pixels, sheer }) => {
-    const [x, y, a, b] = [56, 9, 0xf05858, 0xffe070];
-    const line = sheer(0xffffff, 0.36);
-    for (let row = 0; y + row < pixels.height; row++)
-      pixels.dot(x + 7 - Math.sqrt(row * 9 + 9) - row * 0.1, y + 8 + row, line);
+    const [x, y, a, b] = [62, 7, 0xf05858, 0xffe070];
+    // Its line is lost to sight before it reaches the land, which slides by.
+    const line = [0.6, 0.42, 0.26, 0.12].map((share) => sheer(0xffffff, share));
+    for (let step = 0; step < 32; step++)
+      pixels.dot(x + 3 - step, y + 8 + step * 0.8 - step * step * 0.008, line[step >> 3]!);
     streamer(pixels, x + 5, y + 14, 14, 0.6, (row) => (row % 4 < 2 ? a : b));
     pixels.draw(x, y, sprite(KITE, { k: 0x6c4058, a, b, A: shaded(a), B: shaded(b) }));
   },
@@ -105,14 +106,14 @@ export const AIRBORNE = {
   },
 
   /** Paper lanterns rise in a drift, and the nearest are the highest. */
-  lanterns: ({ pixels, sheer, random, disc }) => {
+  lanterns: ({ pixels, sheer, random, disc, ceiling }) => {
     const palette = { o: 0xf88838, y: 0xffc858, w: 0xfff4c0, r: 0xb84840 };
     const aura = sheer(0xff8860, 0.2);
     for (let lantern = 0; lantern < 17; lantern++) {
       const y = 104 - lantern * 4;
       const x = 40 + ((lantern * 29) % (34 + lantern * 3)) + between(random, -2, 2);
       const size = lantern > 6 && lantern % 3 === 1 ? 0 : lantern % 2 ? 2 : 1;
-      if (!clears(disc, x, y, 6)) continue;
+      if (y < ceiling + 6 || !clears(disc, x, y, 6)) continue;
       const picture = sprite(LANTERNS[size]!, palette);
       if (size < 2) pixels.oval(x, y, 5 - size * 2, 5 - size * 2, aura);
       pixels.draw(x - (picture.width >> 1), y - (picture.height >> 1), picture);

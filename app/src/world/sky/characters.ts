@@ -26,8 +26,8 @@ export interface SkyCharacter {
   crowded?: boolean;
   /** One stands over it in spring. */
   rainbows?: boolean;
-  byDay: Sight;
-  /** From spring to winter. */
+  /** Both run from spring to winter. */
+  byDay: readonly [Sight, Sight, Sight, Sight];
   byNight: readonly [Sight[], Sight[], Sight[], Sight[]];
 }
 
@@ -39,16 +39,16 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['streak', 6, 26, 70, 10], ['streak', 128, 34, 90, 9], ['streak', 224, 42, 80, 8]],
     stars: 1,
     crowded: true,
-    byDay: 'maresTails',
+    byDay: ['maresTails', 'sunburst', 'maresTails', 'longClouds'],
     byNight: [['milkyWay'], ['milkyWay', 'meteors'], ['milkyWay'], ['orion', 'nebula']],
   },
   grassland: {
     blush: 0xd8a8d0,
     clouds: ['flat', 'flat', 'flat'],
-    far: [['anvil', 226, 66, 84, 46], ['flat', 20, 12, 44, 11], ['flat', 132, 22, 40, 10], ['flat', 150, 44, 30, 7]],
+    far: [['heap', 214, 62, 110, 34], ['flat', 14, 14, 40, 10], ['flat', 122, 16, 34, 8]],
     stars: 1,
     crowded: true,
-    byDay: 'cloudStreets',
+    byDay: ['cloudStreets', 'woolpack', 'cloudStreets', 'longClouds'],
     byNight: [['nebula', 'cross'], ['nebula'], ['cloudStreets'], ['meteors']],
   },
   city: {
@@ -56,7 +56,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['flat'],
     far: [['heap', 14, 66, 120, 70], ['heap', 128, 66, 96, 48], ['streak', 216, 38, 70, 8]],
     stars: 0.25,
-    byDay: 'contrail',
+    byDay: ['contrail', 'contrail', 'beams', 'contrail'],
     byNight: [['searchlights'], ['searchlights', 'cross'], ['searchlights'], ['searchlights', 'orion']],
   },
   bridge: {
@@ -65,7 +65,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['band', 140, 22, 50, 13], ['heap', 16, 68, 120, 52], ['bank', 190, 68, 160, 28]],
     stars: 0.5,
     crowded: true,
-    byDay: 'billows',
+    byDay: ['billows', 'maresTails', 'billows', 'longClouds'],
     byNight: [['billows'], ['cross'], ['billows'], ['longClouds']],
   },
   beach: {
@@ -74,23 +74,23 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['heap', 36, 60, 92, 66], ['heap', 142, 60, 62, 36], ['bank', 214, 60, 90, 18]],
     stars: 0.9,
     rainbows: true,
-    byDay: 'sunburst',
+    byDay: ['sunburst', 'sunburst', 'beams', 'sunburst'],
     byNight: [['cross', 'nebula'], ['meteors'], ['maresTails'], ['comet']],
   },
   snowyPeaks: {
     blush: 0xa0a8ec,
-    clouds: ['lens', 'lens'],
-    far: [['lens', 124, 20, 56, 16], ['lens', 232, 22, 44, 12], ['bank', 90, 70, 150, 26], ['bank', 220, 70, 130, 22]],
+    clouds: ['band', 'lens'],
+    far: [['lens', 124, 20, 56, 16], ['bank', 90, 70, 150, 26], ['bank', 220, 70, 130, 22]],
     stars: 1,
-    byDay: 'halo',
-    byNight: [['halo'], ['milkyWay'], ['halo'], ['aurora']],
+    byDay: ['beams', 'sunburst', 'beams', 'halo'],
+    byNight: [['halo'], ['milkyWay'], ['comet'], ['aurora']],
   },
   forest: {
     blush: 0x88d0e0,
     clouds: ['flat', 'puff'],
     far: [['bank', 110, 52, 150, 42], ['bank', 236, 52, 130, 28]],
     stars: 0.8,
-    byDay: 'beams',
+    byDay: ['beams', 'beams', 'beams', 'halo'],
     byNight: [['beams', 'plough'], ['beams', 'scorpion'], ['beams', 'comet'], ['aurora']],
   },
   countryside: {
@@ -100,7 +100,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 0.9,
     rainbows: true,
     crowded: true,
-    byDay: 'woolpack',
+    byDay: ['woolpack', 'woolpack', 'glory', 'billows'],
     byNight: [['woolpack'], ['milkyWay'], ['woolpack'], ['halo']],
   },
   office: {
@@ -108,7 +108,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     clouds: ['band', 'band'],
     far: [['heap', 24, 70, 120, 62], ['heap', 126, 70, 100, 44], ['band', 214, 30, 70, 15]],
     stars: 0.3,
-    byDay: 'contrail',
+    byDay: ['contrail', 'maresTails', 'contrail', 'maresTails'],
     byNight: [['plough'], ['searchlights'], ['cassiopeia'], ['orion']],
   },
   sportsField: {
@@ -117,7 +117,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['heap', 8, 66, 110, 62], ['flat', 138, 20, 52, 14], ['heap', 170, 66, 110, 32]],
     stars: 0.4,
     crowded: true,
-    byDay: 'skywriting',
+    byDay: ['skywriting', 'skywriting', 'sunburst', 'contrail'],
     byNight: [['searchlights'], ['searchlights', 'cassiopeia'], ['searchlights'], ['searchlights', 'orion']],
   },
   campusGreen: {
@@ -126,7 +126,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['heap', 14, 66, 110, 50], ['bank', 150, 62, 150, 40]],
     stars: 0.6,
     crowded: true,
-    byDay: 'glory',
+    byDay: ['glory', 'woolpack', 'glory', 'billows'],
     byNight: [['plough'], ['scorpion'], ['billows'], ['orion']],
   },
   neighborhood: {
@@ -135,7 +135,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['puff', 128, 26, 44, 19], ['puff', 228, 28, 36, 15], ['bank', 140, 62, 150, 24]],
     stars: 0.6,
     rainbows: true,
-    byDay: 'kite',
+    byDay: ['kite', 'kite', 'kite', 'beams'],
     byNight: [['plough'], ['meteors'], ['comet'], ['orion']],
   },
   cityPark: {
@@ -144,7 +144,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['heap', 122, 62, 104, 60], ['puff', 6, 20, 42, 17], ['bank', 220, 62, 100, 20]],
     stars: 0.4,
     rainbows: true,
-    byDay: 'balloons',
+    byDay: ['balloons', 'balloons', 'sunburst', 'balloons'],
     byNight: [['lanterns', 'comet'], ['lanterns'], ['lanterns', 'cassiopeia'], ['lanterns', 'orion']],
   },
   lakeCabin: {
@@ -153,7 +153,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['streak', 134, 26, 64, 9], ['streak', 226, 36, 84, 9]],
     stars: 1,
     crowded: true,
-    byDay: 'longClouds',
+    byDay: ['longClouds', 'billows', 'longClouds', 'maresTails'],
     byNight: [['aurora', 'plough'], ['aurora', 'meteors'], ['aurora'], ['aurora', 'orion']],
   },
 };

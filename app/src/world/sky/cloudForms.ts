@@ -7,7 +7,7 @@ import { Pixels } from '../pixels/Pixels';
 export type CloudTones = readonly Colour[];
 
 /** A rounded mass whose upper edge boils up in smaller curls. */
-export function billow(
+function billow(
   cloud: Pixels,
   random: Random,
   [x, y, radiusX, radiusY]: readonly [number, number, number, number],

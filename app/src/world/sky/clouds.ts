@@ -1,8 +1,8 @@
 import { between, type Random } from '@core/random';
 import { CLEAR } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
-import { billow, cumulus, stratus, type CloudTones } from './cloudForms';
-import { lens, sliver, streak } from './flatClouds';
+import { cumulus, stratus, type CloudTones } from './cloudForms';
+import { lens, streak } from './flatClouds';
 
 type CloudPainter = (width: number, height: number, tones: CloudTones, random: Random) => Pixels;
 
@@ -63,28 +63,6 @@ const puff: CloudPainter = (width, height, tones, random) => {
   return cloud;
 };
 
-/** A thunderhead that spreads at its top, with rain hanging under it. */
-const anvil: CloudPainter = (width, height, tones, random) => {
-  const cloud = new Pixels(width, height);
-  const base = Math.round(height * 0.76);
-  for (let x = width * 0.3; x < width * 0.72; x += between(random, 2, 3))
-    cloud.line(
-      Math.round(x),
-      base - 2,
-      Math.round(x) - 4,
-      height - between(random, 1, 4),
-      tones[4]!,
-    );
-  for (let y = 7; y < base - 8; y += 5) {
-    const reach = width * (0.13 + 0.9 / y);
-    billow(cloud, random, [width / 2, y + 2, reach, 6], tones[3]!);
-    billow(cloud, random, [width / 2 + reach * 0.4, y + 2, reach * 0.6, 5], tones[2]!);
-  }
-  sliver(cloud, [width * 0.48, 6], width * 0.44, 6, tones);
-  const rise = Math.round(base * 0.62);
-  return cloud.draw(0, base - rise, cumulus(width, rise, tones, random, 1.5));
-};
-
 export const CLOUDS = {
   heap: whenLarge((width, height, tones, random) =>
     cumulus(width, height, tones, random, height > 24 ? 1.2 : 1.45),
@@ -93,7 +71,6 @@ export const CLOUDS = {
   bank: (...measures) => cumulus(...measures, 1.7),
   band: whenLarge(stratus),
   puff: whenLarge(puff),
-  anvil,
   lens,
   streak,
 } satisfies Record<string, CloudPainter>;

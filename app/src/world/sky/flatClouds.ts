@@ -45,8 +45,8 @@ export function lens(width: number, height: number, tones: CloudTones, random: R
   const plates = height > 13 ? 3 : height > 8 ? 2 : 1;
   const rise = Math.min(4, height - 3);
   for (let plate = 0; plate < plates; plate++) {
-    const x = width / 2 + (plate && between(random, -3, 4));
-    sliver(cloud, [x, height - 2 - plate * 4], (width / 2) * (1 - plate * 0.3), rise, tones);
+    const x = width / 2 + (plate - 1) * between(random, 2, 4);
+    sliver(cloud, [x, height - 2 - plate * 4], (width / 2) * [0.8, 1, 0.56][plate]!, rise, tones);
   }
   return cloud;
 }

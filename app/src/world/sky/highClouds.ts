@@ -3,7 +3,7 @@ import { between } from '@core/random';
 import { fill } from '../places/terrain/shapes';
 import { CLOUDS, type CloudKind } from './clouds';
 import { sliver, spindle } from './flatClouds';
-import { clears, type SightCanvas, type SightPainter } from './sightCanvas';
+import { clears, SIGHT_ROWS, type SightCanvas, type SightPainter } from './sightCanvas';
 
 /** Wedges from the sun or moon, each a turn from straight down and a width, fading along `reach`. */
 function rays(
@@ -37,7 +37,8 @@ function hang(
 ): void {
   for (let left = 0; left < pixels.width; left += SPAN)
     for (const [x, foot, width, height] of boxes) {
-      if (foot - height < ceiling) continue;
+      // A short stage has room only for its far clouds.
+      if (ceiling > SIGHT_ROWS / 3 || foot - height < ceiling) continue;
       const cloud = CLOUDS[kind](width, height, tones, random);
       pixels.draw(left + x - width / 2 + between(random, -4, 4), foot - height, cloud);
     }
@@ -133,8 +134,9 @@ export const HIGH_CLOUDS = {
   },
 
   /** The ring that ice in the air draws round the sun or moon, with a mock sun at each side. */
-  halo: ({ pixels, disc, glimmer, sheer }) => {
+  halo: ({ pixels, disc, glimmer, sheer, ceiling }) => {
     const radius = 29;
+    if (disc.y - radius < ceiling) return;
     [glimmer(0.16), glimmer(0.42), sheer(0x70d0ff, 0.2), glimmer(0.07)].forEach((veil, ring) => {
       const [inner, outer] = [radius + ring - 1, radius + ring + (ring > 2 ? 2 : 0)];
       for (let down = -outer; down <= outer; down++) {

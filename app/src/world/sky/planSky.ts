@@ -193,7 +193,7 @@ export function planSky(
     : [sunOf(state, mood).core, SUN_GLOW];
   const aura = size === TALL ? auraOf(backdrop, disc, light, glow) : undefined;
   const seed = SEASONS.indexOf(season);
-  const sights = night ? character.byNight[seed]! : [character.byDay];
+  const sights = night ? character.byNight[seed]! : [character.byDay[seed]!];
   const tones = cloudTones(state.light, place, season);
   return {
     wash,

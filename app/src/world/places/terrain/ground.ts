@@ -117,7 +117,7 @@ export function verge(tile: Tile, random: Random, height: number, tones = turf(t
 }
 
 /** Drifts of flowers, one colour to each. */
-export function blooms(
+function blooms(
   tile: Tile,
   drifts: number,
   rows: Span,

@@ -3,7 +3,7 @@ import { glow, isGlowing, type Colour } from '../../pixels/colour';
 import type { Pixels } from '../../pixels/Pixels';
 import type { Tile } from '../Tile';
 import { scatter, type Span } from './land';
-import { castLight, coneOfLight, lanternGlow } from './lampLight';
+import { castLight, lanternGlow } from './lampLight';
 
 export const LAMP = glow(0xffd36b);
 export const LAMP_CORE = glow(0xfff4c2);
@@ -15,23 +15,6 @@ export const glass = (night: boolean): { g: Colour; G: Colour } =>
 /** For night only: warms a wall around its lit windows, keeping its texture. */
 export function wallGlow(tile: Tile, x: number, y: number, radiusX: number, radiusY: number): void {
   castLight(tile, { x, y, radiusX: radiusX * 1.25, radiusY: radiusY * 1.25, strength: 0.5 });
-}
-
-/** A lantern hung from a post. At night it lights the ground, so paint that first. */
-export function lanternPost(
-  tile: Tile,
-  night: boolean,
-  x: number,
-  foot: number,
-  height: number,
-): void {
-  const top = foot - height;
-  tile.rect(x, top, 2, height + 1, 0x633f32).rect(x, top, 1, height, 0x8a5a3a);
-  tile.rect(x, top + 1, 7, 1, 0x633f32);
-  if (night)
-    coneOfLight(tile, { x: x + 5, y: top + 6, ground: foot + 8, reach: 22, housing: 'lantern' });
-  const palette = { k: 0x3f2a2c, ...glass(night) };
-  tile.stamp(x + 3, top + 2, ['..k..', 'kkkkk', 'gGGGg', 'gGGGg', 'ggGgg', '.kkk.'], palette);
 }
 
 const GLOW_WORM = { heart: glow(0xf4ffa8), aura: glow(0x78b060) };

@@ -75,31 +75,6 @@ export function birds(x: number, y: number, colour: Colour): Mover {
   };
 }
 
-/** Light that comes and goes on a patch of water 60 wide. */
-export function shimmer(x: number, y: number, height: number): Mover {
-  return {
-    x,
-    y,
-    frameMs: 380,
-    seasons: UNFROZEN,
-    frames: (night) =>
-      paintFrames(4, 60, height, (frame, step) => {
-        const random = seededRandom(x + y);
-        for (let ripple = 0; ripple < height + 2; ripple++) {
-          const length = [1, 3, 5, 0][(step + ripple) % 4]!;
-          const left = between(random, 3, 56) - (length >> 1);
-          frame.rect(
-            left,
-            between(random, 0, height - 1),
-            length,
-            1,
-            night ? glow(0xc9d9fa) : 0xffffff,
-          );
-        }
-      }),
-  };
-}
-
 const FLAMES = `
   ...r...|....r..|..r....
   ...rr..|.r.....|..rr.r.
