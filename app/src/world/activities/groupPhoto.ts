@@ -4,7 +4,7 @@ import type { Pose } from '../chapter/plan';
 import { BUILDS } from '../figures/builds';
 import { STAGE } from '../places/place';
 import { GLOOM } from '../props/carnival';
-import { BULB_FLASH, COUNTDOWN, FILM_TINT, FLASH_BEAMS, snapshot, TRIPOD } from '../props/photo';
+import { BULB_FLASH, COUNTDOWN, FILM_TINT, FLASH_BEAM, snapshot, TRIPOD } from '../props/photo';
 import type { Key } from '../render/timeline';
 import { haze } from './sidelines';
 import { DEPTH, row, type Troupe } from './Troupe';
@@ -60,7 +60,7 @@ function arrange(troupe: Troupe): Sitting {
   const [tall, small] = [byHeight.slice(0, atBack), byHeight.slice(atBack)];
   const hasTwoRows = people.length + pets.length > 4 || small.length > 0;
   const across = hasTwoRows ? tall.length : tall.length + pets.length;
-  const centre = Math.min(0, LAST_PLACE - ((across - 1) * spacing) / 2) >> 0;
+  const centre = Math.min(0, LAST_PLACE - ((across - 1) * spacing) / 2);
   const places = row(across, spacing, hasTwoRows ? ROWS.standing : ROWS.only, centre);
 
   if (hasTwoRows) {
@@ -104,7 +104,7 @@ function shoot(
   standing.forEach((person, rank) => {
     const pose = shot.standing[rank % shot.standing.length]!;
     if (!shot.isJump) {
-      person.until(flashAt - BEATS.count, rank % 2 ? 'smile' : 'idle');
+      person.until(flashAt - BEATS.count, rank % 2 ? 'smile' : 'clap');
       person.until(end, pose);
       return;
     }
@@ -129,8 +129,7 @@ function shoot(
   });
   troupe.flash(BULB_FLASH, [flashAt, printAt], cameraX - 1, bulbY + 11);
   troupe.move(GLOOM, [flashAt, printAt], stay(middle, STAGE.height - 1), DEPTH.screen);
-  for (const beam of FLASH_BEAMS)
-    troupe.move(beam, [flashAt, printAt], stay(cameraX - 61, STAGE.height - 1), DEPTH.screen);
+  troupe.move(FLASH_BEAM, [flashAt, printAt], stay(cameraX - 61, STAGE.height - 1), DEPTH.screen);
   const { above, around, border } = snapshot(width, shot.isJump ? -1 : 1);
   const onPrint = stay(middle, STAGE.height - 1);
   troupe.move(FILM_TINT, [printAt, end], onPrint, DEPTH.veil, BEATS.fade);

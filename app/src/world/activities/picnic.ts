@@ -118,7 +118,7 @@ export function picnic(troupe: Troupe): number {
     );
   const meal = [seatedAt - 300, span[1]] as const;
   if (layout.basket) troupe.set(BASKET, meal, layout.basket);
-  troupe.set(SPREAD, meal, pets.length < 2 ? [lairs[1]! + 4, FRONT - 1] : [-7, FRONT - 9]);
+  troupe.set(SPREAD, meal, pets.length < 2 ? [lairs[1]! + 4, FRONT - 1] : [-5, FRONT - 9]);
   troupe.flash(LONG_SANDWICH, [seatedAt, theftAt], middle + prize, FRONT - 1);
   const witness = diners[Math.min(people.length - 1, (people.length + 1) >> 1)]!;
   troupe.flash(STARTLE, [theftAt, laughAt], witness.x + 4, witness.y - 29);

@@ -92,8 +92,8 @@ export const FACES = {
     .........we...we
     .........we...we
     ............MM
-    ...........MttM
-    ............MM
+    ...........MMMM
+    ............tt
   `,
   ),
   wink: sprite(

@@ -7,5 +7,5 @@ export const PARTY_HANDS = {
   palm: sprite(-4, '..S.S .SSsS SSssS .sssz ..ssz ..zz'),
   maraca: sprite(-8, '..rrr .rwrrr .yyyyy .ggggg ..rrr ...L ...L ...L ..ss ..zs'),
   maracaTipped: sprite(-7, '...rrr ..ywrrr ..gyyrr ..rggyy ...Lrg ...L ..L ..ss ..zs'),
-  lemonade: sprite(-8, '.....r ....r wwwwrw yByyyu yByyyu yyyyyu .yyuu .vvvv ..ss ..zs'),
+  lemonade: sprite(-8, 'r .r wrwwww yByyyu yByyyu yyyyyu .yyuu .vvvv ..ss ..zs'),
 };

@@ -83,17 +83,23 @@ export const BULB_FLASH: PropArt = {
   paint: () => [starburst(13), starburst(10)],
 };
 
-/** Two wedges, one inside the other, that open to the left from the middle of the right edge. */
-export const FLASH_BEAMS = [[39, 0xffd878, 0.9] as const, [33, 0xfffbe8, 0.9] as const].map(
-  ([spread, colour, opacity]): PropArt => {
-    const paint = (): Pixels => {
-      const beam = new Pixels(120, 83);
-      fill(beam, [120, 44, 120, 48, 0, 46 + spread * 2.4, 0, 46 - spread], glow(colour));
-      return beam;
-    };
-    return { ...stillProp(`flash beam ${spread}`, paint), opacity };
-  },
-);
+/** Wedges, each inside the last, by the rows at which they leave the picture's left edge. */
+const WEDGES = [
+  { top: 6, bottom: 140, colour: 0xffd060 },
+  { top: 12, bottom: 124, colour: 0xfff0b8 },
+  { top: 24, bottom: 92, colour: 0xfffbe8 },
+];
+
+/** Opens to the left from the bulb, which is on its right edge. */
+export const FLASH_BEAM: PropArt = {
+  ...stillProp('flash beam', () => {
+    const beam = new Pixels(120, 83);
+    for (const { top, bottom, colour } of WEDGES)
+      fill(beam, [120, 44, 120, 48, 0, bottom, 0, top], glow(colour));
+    return beam;
+  }),
+  opacity: 0.9,
+};
 
 /** Its bottom row lies on the stage's. */
 const PRINT = { height: 86, top: 6, tall: 77, side: 4, foot: 8, margin: 8 };

@@ -3,10 +3,10 @@ import { Pixels } from '../pixels/Pixels';
 import { paintFrames, rowsOf, sprite } from '../places/terrain/drawing';
 import { INK, stillProp, type PropArt } from './propArt';
 
-const GINGHAM = [0xfff6ea, 0xf8b8a8, 0xe86060];
-const HEM = 0xc8484f;
+const GINGHAM = [0xfff6ea, 0xf8c4b4, 0xec8078];
+const [HEM, FOLD] = [0xe0585c, 0xa83c50];
 
-/** A checked cloth in perspective, with a hem and tassels. */
+/** A checked cloth in perspective, with a hem. */
 export function blanket(width: number): PropArt {
   return stillProp(`blanket ${width}`, () => {
     const courses = [2, 2, 3, 3, 3, 4, 4].flatMap((rows, course) =>
@@ -24,7 +24,7 @@ export function blanket(width: number): PropArt {
         cloth.dot(inset + x, y + 1, GINGHAM[(column % 2) + (course % 2)]!);
       }
     });
-    for (let x = 1; x < width - 1; x += 3) cloth.dot(x, courses.length + 3, GINGHAM[0]!);
+    cloth.rect(1, courses.length + 3, width - 2, 1, FOLD);
     return outlined(cloth);
   });
 }
@@ -42,6 +42,7 @@ export const LAWN = stillProp('lawn', () => {
     4 + Math.round(17 * Math.abs((2 * x) / (width - 1) - 1) ** 9);
   for (let x = 0; x < width; x++) {
     lawn.rect(x, topAt(x), 1, height, TURF.base).rect(x, topAt(x), 1, 2, TURF.light);
+    for (let y = topAt(x) + 6 + ((x * 5) % 7); x % 4 === 0 && y < height; y += 9) lawn.rect(x, y, 1, 2, TURF.shade);
     lawn.rect(x, height - 3 - Number(x % 5 < 2), 1, 4, TURF.shade);
   }
   for (let x = 1; x < width - 4; x += 5 + (x % 3)) lawn.stamp(x, topAt(x + 2) - 2, TUFT, colours);
@@ -99,13 +100,15 @@ export const SPREAD = stillProp('spread', () =>
   outlined(
     sprite(
       `
-      ..........................
-      .grrrrrrrrrg.......r......
-      .gGrkrrrkrGg.....wwwww....
-      ..gGrrkrrGg.....wpwpwpw...
-      ...gGGGGGg......yyyyyyy...
-      ....ggggg.....sswwwwwwwss.
-      ..........................`,
+      ...........................
+      ...................r.......
+      ...............wwwwwwwww...
+      .grrrrrrrrrg...pwppwwpwp...
+      .gGrkrrrkrGg...ddddddddd...
+      ..gGrrkrrGg....ppppppppp...
+      ...gGGGGGg.....ddddddddd...
+      ....ggggg.....sswwwwwwwss..
+      ...........................`,
       PALETTE,
     ),
   ),

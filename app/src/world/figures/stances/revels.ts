@@ -24,7 +24,7 @@ const both = ([elbowX, elbowY, handX, handY]: Arm, hand?: Hand): Arms => [
 ];
 
 const CROSSED: Legs = [
-  [7, 35, 14, 37],
+  [7, 35, 11, 37],
   [21, 35, 17, 37],
 ];
 const seated = (arms: Arms, face: Face, rest: Partial<Stance> = {}): Stance =>
