@@ -30,7 +30,11 @@ function danceBar(file: Performer[], pets: Performer[], way: number, bar: number
     const hop = isBaby(dancer.role) ? 0 : CONGA.hop;
     dancer.leap(MOVES[bar % 3 === 1 ? 'flick' : 'kick'][part]!, CONGA.kickMs, hop);
   });
-  for (const pet of pets) pet.go(pet.x + distance, pet.y, 'conga').leap('beg', CONGA.kickMs, 2);
+  // In front of the line, a pet on its hind legs would hide the dancers.
+  for (const pet of pets)
+    pet
+      .go(pet.x + distance, pet.y, 'conga')
+      .play(pet.y < PETS.row ? 'rear' : 'playBow', CONGA.kickMs);
 }
 
 /** Across the stage and back, under paper lanterns. */
@@ -75,7 +79,7 @@ export function congaLine(troupe: Troupe): number {
         rowOf(rank),
       ),
     );
-    for (const pet of pets) pet.until(from, 'beg');
+    for (const pet of pets) pet.until(from, 'playBow');
     for (let step = 0; step < barsAcross; step++) danceBar(file, pets, way, bar++);
   }
 
@@ -87,7 +91,7 @@ export function congaLine(troupe: Troupe): number {
   });
   const end = troupe.time;
   for (const dancer of dancers) dancer.until(end, 'cheer');
-  for (const pet of pets) pet.until(end, 'beg');
+  for (const pet of pets) pet.until(end, 'rear');
 
   const span = [setUpAt, end + 300] as const;
   dusk(troupe, span);

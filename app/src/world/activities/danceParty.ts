@@ -14,6 +14,7 @@ const ARCH_FOOT = 94;
 const PET_ROW = 114;
 /** By the number of dancers. With more than these, the pets get up on the speakers. */
 const PET_XS = [[], [28, -28], [42, -42], [47, -47]];
+const PET_MOVES = { floor: ['rear', 'playBow', 'rear', 'roll'], speaker: ['rear', 'paw'] } as const;
 const SPEAKERS = { x: 51, below: 56, outside: 63, foot: ARCH_FOOT + 2, top: ARCH_FOOT - 21 };
 
 /** By the number of dancers. Those at the back show between those in front. */
@@ -104,10 +105,15 @@ export function danceParty(troupe: Troupe): number {
   const end = troupe.time;
   for (const dancer of dancers) dancer.until(end, 'dance');
   for (const pet of pets) {
-    for (let move = 0; pet.time + 3 * BEAT_MS <= end; move++)
-      pet.leap('beg', BEAT_MS, petXs ? 4 : 0).play(move % 2 ? 'paw' : 'sit', BEAT_MS);
+    const moves = petXs ? PET_MOVES.floor : PET_MOVES.speaker;
+    for (let move = 0; pet.time + BAR_MS + BEAT_MS <= end; move++)
+      pet.play(moves[move % moves.length]!, BAR_MS);
     if (!petXs) {
-      vault(pet.until(end - BEAT_MS), sideOf(pet, middle, SPEAKERS.outside), SPEAKERS.top - 3);
+      vault(
+        pet.until(end - BEAT_MS, 'beg'),
+        sideOf(pet, middle, SPEAKERS.outside),
+        SPEAKERS.top - 3,
+      );
       vault(pet, sideOf(pet, middle, SPEAKERS.below), PET_ROW);
     }
     pet.until(end, 'beg');

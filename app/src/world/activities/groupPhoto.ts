@@ -35,7 +35,7 @@ const SHOTS: Shot[] = [
     pets: 'sit',
     isJump: false,
   },
-  { standing: ['starJump', 'skip'], seated: ['sitWhoop', 'sitPeace'], pets: 'beg', isJump: true },
+  { standing: ['starJump', 'skip'], seated: ['sitWhoop', 'sitPeace'], pets: 'rear', isJump: true },
 ];
 
 const statureOf = ({ role }: Performer): number =>

@@ -103,6 +103,8 @@ export function picnic(troupe: Troupe): number {
   const thief = [...pets].sort((a, b) => b.x - a.x).at(0);
   if (thief) snatch(troupe, thief, middle + prize, [theftAt, end]);
   else marchOff(troupe, middle + prize, [theftAt, end]);
+  for (const pet of pets)
+    if (pet !== thief) pet.until(theftAt).until(laughAt, 'playBow').until(end, 'beg');
   troupe.ready();
 
   const span = [laidAt, end + 300] as const;

@@ -28,9 +28,9 @@ const standsToCheer = ({ role }: Performer): boolean => isHuman(role) && !isBaby
 function ride(fan: Performer, crest: number, end: number): void {
   const [resting, rising] = isHuman(fan.role)
     ? (['poised', 'surge'] as const)
-    : (['sit', 'beg'] as const);
+    : (['sit', fan.y === SEATS.petRow ? 'beg' : 'rear'] as const);
   const { x, y } = fan;
-  const spring = isBaby(fan.role) ? 0 : y === SEATS.petRow ? 0.15 : isHuman(fan.role) ? 1 : 0.8;
+  const spring = isBaby(fan.role) ? 0 : y === SEATS.petRow ? 0.15 : isHuman(fan.role) ? 1 : 0.5;
   for (let at = crest - SURGE_MS / 2; at < end; at += PASS_MS) {
     RISE.forEach((rise, step) => {
       const from = at + step * STEP_MS;

@@ -42,7 +42,8 @@ export const LAWN = stillProp('lawn', () => {
     4 + Math.round(17 * Math.abs((2 * x) / (width - 1) - 1) ** 9);
   for (let x = 0; x < width; x++) {
     lawn.rect(x, topAt(x), 1, height, TURF.base).rect(x, topAt(x), 1, 2, TURF.light);
-    for (let y = topAt(x) + 6 + ((x * 5) % 7); x % 4 === 0 && y < height; y += 9) lawn.rect(x, y, 1, 2, TURF.shade);
+    for (let y = topAt(x) + 6 + ((x * 5) % 7); x % 4 === 0 && y < height; y += 9)
+      lawn.rect(x, y, 1, 2, TURF.shade);
     lawn.rect(x, height - 3 - Number(x % 5 < 2), 1, 4, TURF.shade);
   }
   for (let x = 1; x < width - 4; x += 5 + (x % 3)) lawn.stamp(x, topAt(x + 2) - 2, TUFT, colours);
