@@ -117,16 +117,6 @@ export const FACES = {
     ............tt
   `,
   ),
-  bite: sprite(
-    6,
-    `
-    .........we...we
-    .........we...we
-    .
-    ............MM
-    ............Mt
-  `,
-  ),
   keen: sprite(
     6,
     `

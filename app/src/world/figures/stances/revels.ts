@@ -10,7 +10,6 @@ import {
   posed,
   STANDING,
   type Arm,
-  type Leg,
   type Stance,
 } from './stance';
 
