@@ -7,7 +7,7 @@ import { CLEAR } from '@/world/pixels/colour';
 import { Pixels } from '@/world/pixels/Pixels';
 import { DIRT, GRASS } from '@/world/places/terrain/ground';
 import { smallCloud } from '@/world/sky/clouds';
-import { drawSun } from '@/world/sky/discs';
+import { drawSun, halo, SUN_GLOW } from '@/world/sky/discs';
 import { SKY_PALETTES } from '@/world/sky/palettes';
 import { writePng } from './sheet';
 
@@ -66,7 +66,9 @@ function drawEmblem(): Pixels {
     emblem.rect(0, top, FULL, FULL, colour);
     for (let x = (top + 1) % 2; x < FULL; x += 2) emblem.dot(x, top - 1, colour);
   });
-  drawSun(emblem, { x: 44, y: 18, radius: 4 }, disc);
+  const sun = { x: 44, y: 18, radius: 4 };
+  halo(emblem, sun, disc.core, SUN_GLOW);
+  drawSun(emblem, sun, disc);
   return emblem
     .draw(1, 13, smallCloud(20, 7, cloud, seededRandom(3)))
     .oval(52, GROUND + 2, 24, 7, GRASS.shade)

@@ -9,9 +9,9 @@ export function starlit(colour: Colour): Colour {
   const warmth = Math.max(0, red - blue - 30);
   return glow(
     rgb(
-      4 + red * (0.38 + value * 0.32) + warmth * 0.14,
-      5 + green * (0.38 + value * 0.39) - warmth * 0.09,
-      22 + blue * (0.5 + value * 0.14) + value * 52,
+      4 + red * (0.45 + value * 0.26) + warmth * 0.14,
+      5 + green * (0.44 + value * 0.34) - warmth * 0.09,
+      22 + blue * (0.5 + value * 0.14) + value * 60,
     ),
   );
 }

@@ -40,7 +40,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 1,
     crowded: true,
     byDay: ['maresTails', 'sunburst', 'maresTails', 'longClouds'],
-    byNight: [['milkyWay'], ['milkyWay', 'meteors'], ['milkyWay'], ['orion', 'nebula']],
+    byNight: [['milkyWay'], ['milkyWay', 'meteors'], ['milkyWay'], ['orion', 'galaxy']],
   },
   grassland: {
     blush: 0xd8a8d0,
@@ -49,7 +49,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 1,
     crowded: true,
     byDay: ['cloudStreets', 'woolpack', 'cloudStreets', 'longClouds'],
-    byNight: [['nebula', 'cross'], ['nebula'], ['cloudStreets'], ['meteors']],
+    byNight: [['galaxy', 'cross'], ['galaxy'], ['cloudStreets'], ['meteors']],
   },
   city: {
     blush: 0xc0a8e0,
@@ -75,7 +75,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 0.9,
     rainbows: true,
     byDay: ['sunburst', 'sunburst', 'beams', 'sunburst'],
-    byNight: [['cross', 'nebula'], ['meteors'], ['maresTails'], ['comet']],
+    byNight: [['cross', 'galaxy'], ['meteors'], ['maresTails'], ['comet']],
   },
   snowyPeaks: {
     blush: 0xa0a8ec,
@@ -150,7 +150,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   lakeCabin: {
     blush: 0xb0b8f0,
     clouds: ['streak', 'streak', 'band'],
-    far: [['streak', 134, 26, 64, 9], ['streak', 226, 36, 84, 9]],
+    far: [['streak', 146, 24, 44, 8], ['streak', 226, 36, 84, 9]],
     stars: 1,
     crowded: true,
     byDay: ['longClouds', 'billows', 'longClouds', 'maresTails'],

@@ -37,6 +37,8 @@ const AURA = [
   [19, 0.13],
   [13, 0.23],
   [8, 0.38],
+  [4, 0.62],
+  [2, 1],
 ] as const;
 
 function eachAround(disc: Disc, reach: number, visit: (dx: number, dy: number) => void): void {
@@ -48,7 +50,8 @@ function eachAround(disc: Disc, reach: number, visit: (dx: number, dy: number) =
   }
 }
 
-function halo(sky: Pixels, { x, y, radius }: Disc, colour: Colour, strength: number): void {
+/** The close glow of a sun or moon that is too small for an aura. */
+export function halo(sky: Pixels, { x, y, radius }: Disc, colour: Colour, strength: number): void {
   const plain = sky.at(x, y);
   for (const [reach, share] of [
     [1.5, 0.62],
@@ -81,7 +84,6 @@ export const moonGlow = (phase: number): number => 0.22 - 0.14 * Math.cos(phase 
 export function drawSun(sky: Pixels, disc: Disc, { core, body, rim }: SkyPalette['disc']): void {
   const { x, y, radius } = disc;
   const inner = Math.round(radius * 0.68);
-  halo(sky, disc, core, SUN_GLOW);
   sky.oval(x, y, radius, radius, rim);
   sky.oval(x, y, radius - 1, radius - 1, body);
   sky.oval(x, y, inner, inner, core);
@@ -90,9 +92,8 @@ export function drawSun(sky: Pixels, disc: Disc, { core, body, rim }: SkyPalette
 /** As seen from the north: lit from the right while it waxes. Its dark side shows faintly. */
 export function drawMoon(sky: Pixels, disc: Disc, tones: SkyPalette['disc'], phase: number): void {
   const shadowEdge = Math.cos(phase * 2 * Math.PI);
-  const dark = mix(sky.at(disc.x, disc.y), MOONLIGHT, moonGlow(phase) * 1.3);
+  const dark = mix(sky.at(disc.x, disc.y), MOONLIGHT, 0.03);
   const reach = disc.radius + 0.5;
-  halo(sky, disc, MOONLIGHT, moonGlow(phase));
   eachAround(disc, reach, (x, y) => {
     const [across, down] = [(x - disc.x) / reach, (y - disc.y) / reach];
     const sunward = (phase < 0.5 ? across : -across) / Math.sqrt(1 - down ** 2);

@@ -17,11 +17,11 @@ function rays(
   ] as const) {
     const veil = glimmer(share);
     for (const [turn, spread, reach] of wedges) {
-      const end = (side: number): number[] => [
-        disc.x - Math.sin(turn + side * spread) * reach * length,
-        disc.y + Math.cos(turn + side * spread) * reach * length,
+      const at = (side: number, out: number): number[] => [
+        disc.x - Math.sin(turn + side * spread) * reach * length * out,
+        disc.y + Math.cos(turn + side * spread) * reach * length * out,
       ];
-      fill(pixels, [disc.x, disc.y, ...end(-1), ...end(1)], veil);
+      fill(pixels, [disc.x, disc.y, ...at(-1, 0.7), ...at(0, 1.15), ...at(1, 0.7)], veil);
     }
   }
 }
@@ -46,7 +46,7 @@ function hang(
 
 export const HIGH_CLOUDS = {
   /** Plumes of ice, which the wind combs out from a bright root. */
-  maresTails: ({ pixels, glimmer, random, disc }) => {
+  maresTails: ({ pixels, glimmer, random, disc, ceiling }) => {
     const plumes = [
       [-10, 40, 104],
       [58, 27, 78],
@@ -56,7 +56,7 @@ export const HIGH_CLOUDS = {
     [0.13, 0.3, 0.58].forEach((density, layer) => {
       const veil = glimmer(density);
       for (let shift = 0; shift < pixels.width; shift += SPAN)
-        for (const [left, foot, length] of plumes)
+        for (const [left, foot, length] of plumes.filter(([, row]) => row > ceiling + 16))
           for (let strand = 0; strand < 3; strand++) {
             const run = length * [1, 0.78, 0.56][strand]! * (1 - layer * 0.1 - random() * 0.08);
             for (let step = layer * 6; step < run; step++) {
@@ -167,6 +167,6 @@ export const HIGH_CLOUDS = {
   sunburst: (canvas) =>
     rays(
       canvas,
-      Array.from({ length: 14 }, (_, ray) => [(ray * Math.PI) / 7 + 0.1, 0.075, ray % 2 ? 30 : 42]),
+      Array.from({ length: 14 }, (_, ray) => [(ray * Math.PI) / 7 + 0.1, 0.11, ray % 2 ? 30 : 42]),
     ),
 } satisfies Record<string, SightPainter>;

@@ -44,36 +44,37 @@ export const NIGHT_SIGHTS = {
     }
   },
 
-  /** The two clouds of stars that hang in a southern sky. */
-  nebula: ({ pixels, sheer, random, ceiling }) => {
+  /** A spiral of stars, seen aslant. */
+  galaxy: ({ pixels, sheer, random, ceiling }) => {
+    const [x, y, reach] = [50, 58, 34];
+    if (y < ceiling) return;
     const veils = [
       sheer(0x8058ff, 0.14),
-      sheer(0xb058ff, 0.26),
-      sheer(0xf070f0, 0.38),
-      sheer(0xffa8e8, 0.58),
+      sheer(0xa060ff, 0.28),
+      sheer(0xe078f8, 0.42),
+      sheer(0xffa8e8, 0.62),
+      0xffe8f0,
     ];
-    for (const [x, y, reach] of [
-      [50, 56, 32],
-      [110, 16, 13],
-    ] as const) {
-      if (y < ceiling) continue;
-      veils.forEach((veil, level) => {
-        const size = reach * (1 - level * 0.25);
-        for (let knot = 0; knot < 16; knot++) {
-          const along = (random() * 2 - 1) * size * 0.8;
-          const radius = Math.round((size - Math.abs(along)) * 0.24 + 1);
-          const top = y - along * 0.4 + (random() - 0.5) * size * 0.4;
-          pixels.oval(Math.round(x + along), Math.round(top), radius + 2, radius, veil);
-        }
-      });
-      for (let star = 0; star < reach; star++) {
-        const along = (random() - random()) * reach;
-        pixels.dot(
-          x + along,
-          y - along * 0.4 + between(random, -7, 7),
-          star % 3 ? 0xe0b8f0 : 0xffffff,
-        );
+    for (let down = -18; down <= 18; down++)
+      for (let across = -reach; across <= reach; across++) {
+        const [long, short] = [
+          (across - down * 0.4) / reach,
+          ((down + across * 0.4) / reach) * 2.3,
+        ];
+        const out = Math.hypot(long, short);
+        if (out > 1) continue;
+        const arm = Math.cos(Math.atan2(short, long) * 2 - Math.sqrt(out) * 13);
+        const glow = (1 - out) * (2.8 + arm * Math.min(1.7, out * 6)) + Math.max(0, 2.2 - out * 11);
+        const level = Math.floor(glow - 0.3 + ((across + down) & 1) * 0.3);
+        if (level >= 0) pixels.dot(x + across, y + down, veils[Math.min(4, level)]!);
       }
+    for (let star = 0; star < 18; star++) {
+      const along = (random() * 2 - 1) * reach * 0.8;
+      pixels.dot(
+        x + along,
+        y - along * 0.4 + between(random, -8, 8),
+        star % 3 ? 0xe0b8f0 : 0xffffff,
+      );
     }
   },
 

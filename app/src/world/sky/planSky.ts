@@ -8,7 +8,7 @@ import { Pixels } from '../pixels/Pixels';
 import { STRIP } from '../places/place';
 import { SKY_CHARACTERS, type SkyCharacter } from './characters';
 import { CLOUDS } from './clouds';
-import { auraOf, drawMoon, drawSun, moonGlow, MOONLIGHT, SUN_GLOW, type Disc } from './discs';
+import { auraOf, drawMoon, drawSun, halo, moonGlow, MOONLIGHT, SUN_GLOW, type Disc } from './discs';
 import { MOODS, type Mood } from './moods';
 import { SKY_PALETTES, type SkyPalette } from './palettes';
 import type { Fixture } from './sheer';
@@ -99,6 +99,11 @@ function placeDisc(
 const sunOf = ({ light }: SkyState, mood: Mood): SkyPalette['disc'] =>
   (light === 'day' && mood.sun) || SKY_PALETTES[light].disc;
 
+const glowOf = (state: SkyState, mood: Mood): [light: Colour, strength: number] =>
+  state.light === 'night'
+    ? [MOONLIGHT, moonGlow(state.moonPhase)]
+    : [sunOf(state, mood).core, SUN_GLOW];
+
 /** Seen from the south, the moon is upside down. */
 function paintDisc(
   state: SkyState,
@@ -106,10 +111,13 @@ function paintDisc(
   disc: Disc,
   behind: Colour,
   hemisphere: Hemisphere,
+  hasAura: boolean,
 ): Fixture {
   const reach = disc.radius * 2 + 1;
   const pixels = new Pixels(reach * 2 + 1, reach * 2 + 1).dot(reach, reach, behind);
   const centred = { ...disc, x: reach, y: reach };
+  // With an aura only the middle is tinted, which gives the moon's dark side its colour.
+  halo(pixels, hasAura ? { ...centred, radius: 0 } : centred, ...glowOf(state, mood));
   if (state.light === 'night') {
     drawMoon(pixels, centred, mood.moon ?? SKY_PALETTES.night.disc, state.moonPhase);
     if (hemisphere === 'south') pixels.cells.reverse();
@@ -188,10 +196,7 @@ export function planSky(
   );
   const disc = placeDisc(state, mood, width, horizon, size);
   const backdrop = { width, horizon, wash };
-  const [light, glow] = night
-    ? [MOONLIGHT, moonGlow(state.moonPhase)]
-    : [sunOf(state, mood).core, SUN_GLOW];
-  const aura = size === TALL ? auraOf(backdrop, disc, light, glow) : undefined;
+  const aura = size === TALL ? auraOf(backdrop, disc, ...glowOf(state, mood)) : undefined;
   const seed = SEASONS.indexOf(season);
   const sights = night ? character.byNight[seed]! : [character.byDay[seed]!];
   const tones = cloudTones(state.light, place, season);
@@ -199,7 +204,7 @@ export function planSky(
     wash,
     aura,
     sight: aura && paintSights({ ...backdrop, aura }, sights, { disc, night, tones, seed }),
-    luminary: paintDisc(state, mood, disc, wash[disc.y]!, hemisphere),
+    luminary: paintDisc(state, mood, disc, wash[disc.y]!, hemisphere, !!aura),
     disc,
     clouds: planClouds(state.light, place, width, horizon, size),
     ...(night ? planStars(disc, width, horizon, character) : { sparkles: [] }),

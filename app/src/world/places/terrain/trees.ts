@@ -3,6 +3,7 @@ import { mix, type Colour, type Ramp } from '../../pixels/colour';
 import type { Tile } from '../Tile';
 import { contactShade } from './daylight';
 import { along, fillBelow, type Contour, type Span } from './land';
+import { moonlitLeaves } from './nightfall';
 import { isWinter, SNOW } from './seasonal';
 
 export * from './leaves';
@@ -16,7 +17,7 @@ export function pine(
   x: number,
   foot: number,
   height: number,
-  tones: Ramp = NEEDLES,
+  needles: Ramp = NEEDLES,
   snowTones: readonly [lit: Colour, shaded: Colour] = [SNOW.light, SNOW.shade],
 ): void {
   const random = seededRandom(x * 7 + height);
@@ -24,6 +25,7 @@ export function pine(
   const girth = Math.ceil(height / 18);
   const tier = Math.max(3, Math.round(height / 7.5));
   const isLarge = tier > 4;
+  const tones = tile.night && isLarge && !isWinter(tile) ? moonlitLeaves(needles) : needles;
   if (height > 24) contactShade(tile, x - 2, foot, Math.round(height / 5));
   tile.rect(x - (girth >> 1), foot - trunk - 3, girth, trunk + 4, BARK.deep);
   if (girth > 1) tile.rect(x + ((girth - 1) >> 1), foot - trunk + 2, 1, trunk - 1, BARK.base);
