@@ -80,7 +80,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   snowyPeaks: {
     blush: 0xa0a8ec,
     clouds: ['band', 'lens'],
-    far: [['lens', 124, 20, 56, 16], ['bank', 90, 70, 150, 26], ['bank', 220, 70, 130, 22]],
+    far: [['band', 130, 20, 54, 15], ['bank', 90, 70, 150, 26], ['bank', 220, 70, 130, 22]],
     stars: 1,
     byDay: ['beams', 'sunburst', 'beams', 'halo'],
     byNight: [['halo'], ['milkyWay'], ['comet'], ['aurora']],
@@ -118,7 +118,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 0.4,
     crowded: true,
     byDay: ['skywriting', 'skywriting', 'sunburst', 'contrail'],
-    byNight: [['searchlights'], ['searchlights', 'cassiopeia'], ['searchlights'], ['searchlights', 'orion']],
+    byNight: [['plough'], ['meteors'], ['comet'], ['orion']],
   },
   campusGreen: {
     blush: 0xd0b8e8,

@@ -92,7 +92,7 @@ export function drawSun(sky: Pixels, disc: Disc, { core, body, rim }: SkyPalette
 /** As seen from the north: lit from the right while it waxes. Its dark side shows faintly. */
 export function drawMoon(sky: Pixels, disc: Disc, tones: SkyPalette['disc'], phase: number): void {
   const shadowEdge = Math.cos(phase * 2 * Math.PI);
-  const dark = mix(sky.at(disc.x, disc.y), MOONLIGHT, 0.03);
+  const dark = mix(sky.at(disc.x, disc.y), MOONLIGHT, 0.09);
   const reach = disc.radius + 0.5;
   eachAround(disc, reach, (x, y) => {
     const [across, down] = [(x - disc.x) / reach, (y - disc.y) / reach];
