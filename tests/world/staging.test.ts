@@ -10,7 +10,7 @@ import { CLEAR } from '@/world/pixels/colour';
 import { frameIndex } from '@/world/render/film';
 import { isFirelit, warmed } from '@/world/stage/firelight';
 import { figuresAt } from '@/world/stage/onStage';
-import { paintStage } from '@/world/stage/stageFilm';
+import { paintStage, stageFilm } from '@/world/stage/stageFilm';
 import { avatar, personOf, slidingClips, walkOf, YEAR } from './walks';
 
 const SETTING = {
@@ -139,6 +139,40 @@ it('leaves the near ground clear of haze, so that lamplight shows on it', () => 
     paintStage({ walk: shown, ...SETTING }, walk.stops[0].stillAt).crop(0, top, 130, 20).cells;
   expect(rowsOf(hazed, 70)).not.toEqual(rowsOf({ ...walk, cues: [] }, 70));
   expect(rowsOf(hazed, 100)).toEqual(rowsOf({ ...walk, cues: [] }, 100));
+});
+
+it.each(['tag', 'fetch', 'highFives', 'butterflies', 'campfireNap'])(
+  'shows the face of a baby at %s, wherever it walked in the line',
+  (activity) => {
+    const faults = [0, 1, 2, 3, 4].flatMap((rank) => {
+      const company = companyOf(ROOM.people, ROOM.pets, 9).map((role, at) =>
+        at === rank ? { ...role, age: 'baby' } : role,
+      );
+      const walk = walkOf([{ day, company, activity, stayMs: 0 }]);
+      const { stillAt, to } = walk.stops[0];
+      const times = Array.from({ length: 12 }, (_, step) => stillAt + ((to - stillAt) * step) / 12);
+      return times.flatMap((time) => hiddenFaces(walk, time));
+    });
+    expect(faults).toEqual([]);
+  },
+);
+
+it('brings night to a campfire by day, and lifts it straight into the next season', () => {
+  const company = companyOf(1, 1);
+  const walk = walkOf([
+    { day, company, activity: 'campfireNap', stayMs: 0 },
+    { day: `${YEAR}-12-20`, company, stayMs: 1000 },
+  ]);
+  const film = stageFilm({ walk, ...SETTING });
+  const landsAt = (time: number) =>
+    film(time).flatMap(({ id }) => (id.endsWith(' wash') ? id.replace(' wash', '') : []));
+  const { stillAt, to } = walk.stops[0];
+  expect([0, stillAt, to, to + 400].map(landsAt)).toEqual([
+    ['summer'],
+    ['dusk summer'],
+    ['winter', 'dusk summer'],
+    ['winter'],
+  ]);
 });
 
 it('warms the party only while the campfire burns', () => {

@@ -18,12 +18,12 @@ const SETTLE = { flightMs: 600, restMs: 3400 };
 const NOSE: Mark = [12, -12];
 /** An arc that is open in the middle, where the butterfly rises. */
 const SEATS = [
-  { mark: [50, 113], sits: true },
-  { mark: [-50, 113], sits: true },
-  { mark: [37, 98] },
-  { mark: [-37, 98] },
-  { mark: [18, 96] },
-  { mark: [-18, 96] },
+  { mark: [48, 112], sits: true },
+  { mark: [-48, 112], sits: true },
+  { mark: [36, 97] },
+  { mark: [-36, 97] },
+  { mark: [17, 95] },
+  { mark: [-17, 95] },
 ] as const;
 /** Each side's flowers take a seat that is free, or else stand at the front. A butterfly loops there. */
 const BEDS = {

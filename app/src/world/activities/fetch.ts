@@ -6,7 +6,7 @@ import { Audience, haze, makeWay, seatOnlookers, toBackRow } from './sidelines';
 import { arc, DEPTH, pointOnArc, type Troupe } from './Troupe';
 
 const LANE = 114;
-const MARKS = { thrower: 24, home: -3, takeOff: -36 };
+const MARKS = { thrower: 24, home: -4, takeOff: -36 };
 const BEAT = { hurlMs: 800, fussMs: 600 };
 /** How long each throw is held back, how high it goes, and the leap that meets it. */
 const THROWS = [
@@ -26,7 +26,7 @@ const SEATS = [
   { mark: [34, 96] },
 ] as const;
 /** For the fetcher to get out of the other pet's way. */
-const CLEAR_MS = 500;
+const CLEAR_MS = 200;
 const SPARE_PET: Mark = [48, 116];
 
 /** Shows the ball from the hand to the catch, with its tail and its shadow. */
@@ -104,10 +104,7 @@ export function fetchBall(troupe: Troupe): number {
   if (people.length > 2) makeWay([avatar], LANE);
   avatar.go(middle + MARKS.thrower, LANE).face('left');
   // It waits a step back, so that another pet can pass in front.
-  fetcher
-    .go(middle + MARKS.home)
-    .go(fetcher.x, LANE - 3)
-    .face('right');
+  fetcher.go(middle + MARKS.home, LANE - 3).face('right');
   avatar.until(fetcher.time);
 
   const catches = THROWS.map((toss) => fetchOnce(troupe, fetcher, audience, toss));

@@ -18,7 +18,8 @@ export function haze(troupe: Troupe, span: Span): void {
 
 /** Brings the place's own night down on it, for whatever gives its own light. */
 export function dusk(troupe: Troupe, span: Span): void {
-  troupe.move(DUSK, span, [{ at: span[0], x: 0, y: STAGE.height - 1 }], DEPTH.veil, DUSK_FALL_MS);
+  const veil = DUSK[troupe.ground === 'floor' ? 'indoors' : 'outdoors'];
+  troupe.move(veil, span, [{ at: span[0], x: 0, y: STAGE.height - 1 }], DEPTH.veil, DUSK_FALL_MS);
 }
 
 /** A child stands further back, to be seen over the players. */

@@ -13,7 +13,7 @@ const LANE = 114;
 const TOUCH = 23;
 const BEAT = { touchMs: 480, tapMs: 100 };
 /** How far the chase goes towards a side with nobody at it, and towards one with somebody. */
-const REACH = { open: 45, taken: 22 };
+const REACH = { open: 44, taken: 22 };
 /** It moves `aside` from a corner that is taken, if the other is free. */
 const BACK_ROW = { span: 72, spacing: 24, dash: 44, aside: 10 };
 /** Where those who are too small to be seen behind the chase keep out of its way. */

@@ -31,10 +31,14 @@ export const HAZE = { open: hazeOf(0xcfe6fc, 0.07), built: hazeOf(0x9cb6f4, 0.12
 /** Covers the tallest stage. */
 const DUSK_HEIGHT = 360;
 
-/** Thin enough for the place's own lamps and windows to shine through it. */
-export const DUSK: PropArt = {
+const duskOf = (density: Partial<PropArt>): PropArt => ({
   ...stillProp('dusk', () => new Pixels(1, DUSK_HEIGHT).rect(0, 0, 1, DUSK_HEIGHT, 0x140e48)),
-  opacity: 0.28,
-  bringsNight: true,
   clearsGround: true,
+  ...density,
+});
+
+/** Outdoors it is thin, so that the night's lamps shine through. Indoors the lights go down. */
+export const DUSK = {
+  outdoors: duskOf({ opacity: 0.3, bringsNight: true }),
+  indoors: duskOf({ opacity: 0.68, nightOpacity: 0.5 }),
 };

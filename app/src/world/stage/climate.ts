@@ -31,8 +31,11 @@ export const faded = (cutouts: Cutout[], share: number, nearer = 0): Cutout[] =>
     opacity: (cutout.opacity ?? 1) * Math.min(1, share),
   }));
 
-export function climateFilm(walk: Walk, surroundings: Surroundings): Film {
-  const turns = turnsOf(walk, surroundings.hemisphere);
+export function climateFilm(
+  walk: Walk,
+  surroundings: Surroundings,
+  turns = turnsOf(walk, surroundings.hemisphere),
+): Film {
   const spellAt = spellsOf(walk, surroundings);
   const lands: Partial<Record<Season, Land>> = {};
   const landIn = (season: Season): Land =>

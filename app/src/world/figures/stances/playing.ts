@@ -37,7 +37,7 @@ export const PLAYING = {
     posed(
       [
         [7, 23, 5, 16 - beat, 'ball'],
-        [25, 25, 29, 22, 'finger'],
+        [25, 24, 28, 19, 'finger'],
       ],
       [
         [11, 35, 11, 37],
