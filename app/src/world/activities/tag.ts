@@ -27,11 +27,29 @@ const CORNER_STEP_MS = 700;
 const FINGERTIPS: Mark = [18, -7];
 const PET_LANE: Mark = [-48, 115];
 
+/** Where the back row opens, and how far it runs at each turn of the chase. */
+function backRowFor(
+  people: number,
+  corners: number,
+  hasPet: boolean,
+): { marks: Mark[]; dash: number } {
+  const { span, spacing, aside } = BACK_ROW;
+  // The chase stops short of a pet's end, so one person there is never behind it.
+  if (people === 1 && corners === 0 && hasPet) return { marks: [[-REACH.open, 0]], dash: 0 };
+  const dash = Math.min(BACK_ROW.dash, span - spacing * (people - 1));
+  return { marks: row(people, spacing, 0, (corners === 1 ? aside : 0) - dash / 2), dash };
+}
+
 /** The back row doubles back past the chase, and makes faces from the safe end. */
-function dodge(others: readonly Performer[], way: number, dash: number, touchAt: number): void {
+function dodge(
+  others: readonly Performer[],
+  way: number,
+  dash: number,
+  [touchAt, touchX]: [number, number],
+): void {
   others.forEach((one, rank) => {
     one.go(one.x - way * dash, one.y, 'flee');
-    one.face(way < 0 ? 'left' : 'right').until(touchAt, rank % 2 ? 'pointUp' : 'taunt');
+    one.faceTowards(touchX).until(touchAt, rank % 2 ? 'pointUp' : 'taunt');
     one.until(
       touchAt + BEAT.touchMs,
       (['taunt', 'hooray', 'giggle'] as const)[(rank + Number(way > 0)) % 3],
@@ -74,18 +92,12 @@ export function tag(troupe: Troupe): number {
   ) as [number, number];
   const run = left + right - TOUCH;
 
-  const dash = Math.min(BACK_ROW.dash, BACK_ROW.span - BACK_ROW.spacing * (others.length - 1));
+  const { marks, dash } = backRowFor(others.length, small.length, !!follower);
 
   // They open as if a chase to the right had just ended.
   troupe.fileOut();
   chaser.go(middle + right, LANE).face('left');
   runner.go(chaser.x - TOUCH, LANE);
-  const marks = row(
-    others.length,
-    BACK_ROW.spacing,
-    0,
-    (small.length === 1 ? BACK_ROW.aside : 0) - dash / 2,
-  );
   leftToRight(others).forEach((one, rank) =>
     toBackRow(one)
       .go(middle + marks[rank]![0])
@@ -104,8 +116,8 @@ export function tag(troupe: Troupe): number {
   const touches: number[] = [];
   for (let way = -1; troupe.time < start + PLAY_MS; way = -way) {
     const touchAt = chase(troupe, chaser, runner, run);
-    dodge(others, way, dash, touchAt);
-    if (way > 0) follower?.until(touchAt - run / paceOf('run') + 350, 'rear');
+    dodge(others, way, dash, [touchAt, runner.x]);
+    if (way > 0) follower?.until(touchAt - run / paceOf('run') + 350, 'playBow');
     follower?.go(follower.x + way * run, follower.y, 'run').face('right');
     follower?.until(chaser.time, 'playBow');
     for (const one of small) {
