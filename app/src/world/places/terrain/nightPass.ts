@@ -109,23 +109,35 @@ function layMoonlight(tile: Tile, horizon: Colour, haze: number, rim: number): v
   const known = new Map<Colour, readonly [body: Colour, edge: Colour]>();
   const [clear, glowing] = [CLEAR, glow(0)];
   let [previous, body, edge] = [clear, clear, clear];
-  for (let offset = tile.firstPainted(), size = cells.length; offset < size; offset++) {
-    const colour = cells[offset]!;
-    if (colour === clear || colour >= glowing) continue;
-    if (colour !== previous) {
-      let tones = known.get(colour);
-      if (!tones) {
-        const dark = mix(nightfall(colour), horizon, haze);
-        known.set(colour, (tones = [dark, mix(dark, MOONLIGHT, rim)]));
+  let wasSolid = false;
+  for (
+    let start = Math.floor(tile.firstPainted() / width) * width;
+    start < cells.length;
+    start += width
+  ) {
+    // A solid row under another has no edges, and most rows of the ground are such.
+    const isSolid = !cells.subarray(start, start + width).includes(clear);
+    const hasEdges = !isSolid || !wasSolid;
+    wasSolid = isSolid;
+    for (let offset = start, end = start + width; offset < end; offset++) {
+      const colour = cells[offset]!;
+      if (colour === clear || colour >= glowing) continue;
+      if (colour !== previous) {
+        let tones = known.get(colour);
+        if (!tones) {
+          const dark = mix(nightfall(colour), horizon, haze);
+          known.set(colour, (tones = [dark, mix(dark, MOONLIGHT, rim)]));
+        }
+        previous = colour;
+        body = tones[0];
+        edge = tones[1];
       }
-      previous = colour;
-      body = tones[0];
-      edge = tones[1];
+      const isEdge =
+        hasEdges &&
+        ((cells[offset - width] === clear && cells[offset + width] !== clear) ||
+          (cells[offset + 1] === clear && cells[offset - 1] !== clear));
+      cells[offset] = isEdge ? edge : body;
     }
-    const isEdge =
-      (cells[offset - width] === clear && cells[offset + width] !== clear) ||
-      (cells[offset + 1] === clear && cells[offset - 1] !== clear);
-    cells[offset] = isEdge ? edge : body;
   }
 }
 

@@ -53,7 +53,7 @@ export function passerBy(who: Flier, x: number, foot: number): Mover {
   };
 }
 
-/** Four take turns, so that with three on the ground no pair comes back for twelve years. */
+/** Three fliers and a pair of birds, which take turns. */
 export const overhead = (
   foot: number,
   fliers: readonly [Flier, Flier, Flier],

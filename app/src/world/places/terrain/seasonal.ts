@@ -64,7 +64,9 @@ export const roofing = (tile: Tile, tones: Ramp): Ramp =>
 export function settleSnow(tile: Pixels): void {
   const { cells, width } = tile;
   const [first, clear] = [Math.max(width, tile.firstPainted()), CLEAR];
-  for (let offset = cells.length - width * 3 - 1; offset >= first; offset--) {
+  // No snow settles below the last clear pixel, so the solid ground is passed over.
+  const last = Math.min(cells.length - width * 3 - 1, cells.lastIndexOf(clear) + width);
+  for (let offset = last; offset >= first; offset--) {
     if (cells[offset - width] !== clear || cells[offset] === clear) continue;
     if (cells[offset + width] === CLEAR || cells[offset + width * 2] === CLEAR) continue;
     if (cells[offset + width - 1] === CLEAR && cells[offset + width + 1] === CLEAR) continue;
