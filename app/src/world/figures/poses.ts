@@ -1,3 +1,4 @@
+import { CHASING } from './stances/chasing';
 import { DOINGS } from './stances/doings';
 import { GAITS } from './stances/gaits';
 import { GESTURES } from './stances/gestures';
@@ -14,7 +15,7 @@ export interface PoseTiming {
   pixelsPerFrame: number;
 }
 
-const DRAWN = { ...GAITS, ...GESTURES, ...DOINGS, ...PLAYING, ...REVELS };
+const DRAWN = { ...GAITS, ...GESTURES, ...DOINGS, ...PLAYING, ...CHASING, ...REVELS };
 export type PersonPose = keyof typeof DRAWN;
 export const STANCES: Record<PersonPose, readonly Stance[]> = DRAWN;
 
@@ -23,14 +24,17 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   stride: [80, 2],
   trudge: [125, 2],
   run: [70, 3],
-  chase: [70, 3],
+  chase: [42, 3],
+  onMarks: [150],
   flee: [70, 3],
-  scatter: [120, 3],
   conga: [125, 2],
   congaKick: [300],
+  congaFlick: [300],
   congaLead: [125, 2],
   congaLeadKick: [300],
+  congaLeadFlick: [300],
   disco: [400],
+  twist: [200],
   sway: [400],
   twirl: [200],
   splits: [600],
@@ -38,24 +42,21 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   starJump: [2400],
   skip: [2400],
   poised: [300],
-  roar: [250],
-  surge: [110],
+  surge: [130],
   flex: [2400],
   thumbsUp: [2400],
   flourish: [2400],
   sitPeace: [2400],
   sitWhoop: [2400],
+  nibble: [375],
   sitToast: [450],
   sitSip: [450],
   sitGasp: [200],
   sitLaugh: [180],
-  carry: [125, 2],
-  push: [125, 2],
   idle: [250],
   wave: [150],
   sit: [500],
   eat: [375],
-  eatMelon: [375],
   lick: [375],
   jump: [150],
   dance: [200],
@@ -75,7 +76,9 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   sulk: [900],
   taunt: [220],
   lunge: [200],
-  startle: [120],
+  tagged: [120],
+  aim: [250],
+  hurl: [250],
   windUp: [150],
   slap: [200],
   hooray: [200],
@@ -89,6 +92,7 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   cocoa: [700],
   stretch: [450],
   nod: [1000],
+  loll: [1000],
   shiver: [120],
   lie: [1000],
   read: [600],

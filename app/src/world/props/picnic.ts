@@ -1,12 +1,12 @@
 import { outlined } from '../figures/ink';
 import { Pixels } from '../pixels/Pixels';
-import { paintFrames, sprite } from '../places/terrain/drawing';
+import { paintFrames, rowsOf, sprite } from '../places/terrain/drawing';
 import { INK, stillProp, type PropArt } from './propArt';
 
-const GINGHAM = [0xfff6ea, 0xf8c0b4, 0xe87870];
-const HEM = 0xc8484f;
+const GINGHAM = [0xfff6ea, 0xf8c4b4, 0xec8078];
+const [HEM, FOLD] = [0xe0585c, 0xa83c50];
 
-/** A checked cloth in perspective, with a hem and tassels. */
+/** A checked cloth in perspective, with a hem. */
 export function blanket(width: number): PropArt {
   return stillProp(`blanket ${width}`, () => {
     const courses = [2, 2, 3, 3, 3, 4, 4].flatMap((rows, course) =>
@@ -24,10 +24,39 @@ export function blanket(width: number): PropArt {
         cloth.dot(inset + x, y + 1, GINGHAM[(column % 2) + (course % 2)]!);
       }
     });
-    for (let x = 1; x < width - 1; x += 3) cloth.dot(x, courses.length + 3, GINGHAM[0]!);
+    cloth.rect(1, courses.length + 3, width - 2, 1, FOLD);
     return outlined(cloth);
   });
 }
+
+const TURF = { light: 0x9cd868, base: 0x6cb84c, shade: 0x48944c };
+const TUFT = rowsOf('..l.. l.b.l b.bsb sbbsb');
+const DAISY = rowsOf('.w. wyw .w.');
+
+/** A patch of grass, for where the ground is hard. */
+export const LAWN = stillProp('lawn', () => {
+  const [width, height] = [128, 33];
+  const lawn = new Pixels(width, height);
+  const colours = { l: TURF.light, b: TURF.base, s: TURF.shade, w: 0xfffaf0, y: 0xffd84d };
+  const topAt = (x: number): number =>
+    4 + Math.round(17 * Math.abs((2 * x) / (width - 1) - 1) ** 9);
+  for (let x = 0; x < width; x++) {
+    lawn.rect(x, topAt(x), 1, height, TURF.base).rect(x, topAt(x), 1, 2, TURF.light);
+    for (let y = topAt(x) + 6 + ((x * 5) % 7); x % 4 === 0 && y < height; y += 9)
+      lawn.rect(x, y, 1, 2, TURF.shade);
+    lawn.rect(x, height - 3 - Number(x % 5 < 2), 1, 4, TURF.shade);
+  }
+  for (let x = 1; x < width - 4; x += 5 + (x % 3)) lawn.stamp(x, topAt(x + 2) - 2, TUFT, colours);
+  for (const [x, y] of [
+    [9, 12],
+    [3, 21],
+    [14, 8],
+    [116, 10],
+    [121, 19],
+  ] as const)
+    lawn.stamp(x, y, DAISY, colours);
+  return lawn;
+});
 
 const PALETTE = {
   l: 0xf0c27a,
@@ -72,13 +101,15 @@ export const SPREAD = stillProp('spread', () =>
   outlined(
     sprite(
       `
-      ..........................
-      .grrrrrrrrrg.......r......
-      .gGrkrrrkrGg.....wwwww....
-      ..gGrrkrrGg.....wpwpwpw...
-      ...gGGGGGg......yyyyyyy...
-      ....ggggg.....sswwwwwwwss.
-      ..........................`,
+      ...........................
+      ...................r.......
+      ...............wwwwwwwww...
+      .grrrrrrrrrg...pwppwwpwp...
+      .gGrkrrrkrGg...ddddddddd...
+      ..gGrrkrrGg....ppppppppp...
+      ...gGGGGGg.....ddddddddd...
+      ....ggggg.....sswwwwwwwss..
+      ...........................`,
       PALETTE,
     ),
   ),
@@ -91,27 +122,10 @@ export const LONG_SANDWICH = stillProp('long sandwich', () =>
       .................
       ...llwllwllwll...
       ..bllllllllllll..
-      .GgGrrGyyGrrGgGG.
+      .GgGrrGGyyGrrGgG.
+      ..gyyrrgGgrrgyg..
       ..dbbbbbbbbbbbb..
       .................`,
-      PALETTE,
-    ),
-  ),
-);
-
-export const CAKE = stillProp('cake', () =>
-  outlined(
-    sprite(
-      `
-      ...............
-      ....r..r..r....
-      ...wwwwwwwww...
-      ...swpwwpwww...
-      ...dbpbbpbbb...
-      ...ppppppppp...
-      ...dbbbbbbbb...
-      .sswwwwwwwwwww.
-      ...............`,
       PALETTE,
     ),
   ),

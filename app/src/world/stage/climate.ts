@@ -24,15 +24,18 @@ export function turnsOf({ stops }: Walk, hemisphere: Hemisphere): Turn[] {
 export const turnAt = (turns: readonly Turn[], time: number): Turn =>
   turns.findLast(({ from }) => from <= time) ?? turns[0]!;
 
-const faded = (cutouts: Cutout[], share: number, nearer = 0): Cutout[] =>
+export const faded = (cutouts: Cutout[], share: number, nearer = 0): Cutout[] =>
   cutouts.map((cutout) => ({
     ...cutout,
     depth: cutout.depth + nearer,
     opacity: (cutout.opacity ?? 1) * Math.min(1, share),
   }));
 
-export function climateFilm(walk: Walk, surroundings: Surroundings): Film {
-  const turns = turnsOf(walk, surroundings.hemisphere);
+export function climateFilm(
+  walk: Walk,
+  surroundings: Surroundings,
+  turns = turnsOf(walk, surroundings.hemisphere),
+): Film {
   const spellAt = spellsOf(walk, surroundings);
   const lands: Partial<Record<Season, Land>> = {};
   const landIn = (season: Season): Land =>

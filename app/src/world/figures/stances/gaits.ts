@@ -1,5 +1,5 @@
 // The poses that cover ground.
-import { CRADLING, type Leg, type Stance } from './stance';
+import { type Leg, type Stance } from './stance';
 
 const shifted = ([kneeX, kneeY, footX, footY, foot]: Leg, by: number): Leg => [
   kneeX + by,
@@ -90,54 +90,21 @@ const RUN = RUN_LEG.map((_, frame): Stance => ({
   sideOn: true,
 }));
 
-/** Never both under the body, so that any one frame is a run. */
-const SPRINT_LEG: Leg[] = [
-  [17, 32, 21, 34, 'toeUp'],
-  [17, 33, 18, 37],
-  [16, 33, 15, 37],
-  [8, 34, 3, 33, 'toeDown'],
-  [8, 34, 3, 31, 'toeDown'],
-  [9, 35, 4, 32, 'toeDown'],
-];
-const SPRINT = SPRINT_LEG.map((_, frame): Omit<Stance, 'arms'> => ({
-  legs: legsAt(SPRINT_LEG, frame),
-  lean: -3,
-  pitch: 3,
-  headLean: 5,
-  dip: [0, 1, 1][frame % 3],
+/** Bent forward, with both hands on the waist ahead. */
+export const CONGA_HOLD: Omit<Stance, 'legs'> = {
+  arms: [
+    [20, 28, 30, 27, 'open'],
+    [21, 27, 26, 27],
+  ],
+  lean: -2,
+  headLean: 1,
   sideOn: true,
-}));
-const CHASE = SPRINT.map((step, frame): Stance => ({
-  ...step,
-  arms: [
-    [12, 25, 9, frame < 3 ? 27 : 25],
-    [25, 27, 29, 26, 'spread'],
-  ],
-  face: 'glad',
-  farArmInFront: true,
-}));
-const FLEE = SPRINT.map((step, frame): Stance => ({
-  ...step,
-  arms: [
-    frame < 3 ? [12, 26, 8, 23, 'open'] : [12, 25, 9, 27],
-    frame < 3 ? [26, 28, 30, 26] : [27, 26, 31, 21, 'open'],
-  ],
-  face: 'squeal',
-}));
-
-/** Both hands on the shoulders ahead. */
-export const CONGA_HOLD: Stance['arms'] = [
-  [20, 28, 26, 26, 'open'],
-  [23, 25, 28, 24],
-];
+};
 const CONGA = WALK.map(({ legs, dip }, frame): Stance => ({
-  arms: CONGA_HOLD,
-  legs,
+  ...CONGA_HOLD,
+  legs: [shifted(legs[0], -1), shifted(legs[1], -1)],
   dip,
-  lean: -1,
-  headLean: frame < 4 ? 1 : 0,
   face: frame < 4 ? 'squeal' : 'laugh',
-  sideOn: true,
 }));
 
 export const GAITS = {
@@ -145,10 +112,5 @@ export const GAITS = {
   stride: WALK,
   trudge: WALK.map((step): Stance => ({ ...step, dip: 1, headDip: 1, face: 'sad' })),
   run: RUN,
-  chase: CHASE,
-  flee: FLEE,
-  scatter: FLEE,
   conga: CONGA,
-  carry: WALK.map((step): Stance => ({ ...step, arms: CRADLING })),
-  push: WALK.map((step): Stance => ({ ...step, arms: CRADLING, lean: 1 })),
 } satisfies Record<string, Stance[]>;

@@ -55,12 +55,14 @@ export function fireflies(x: number, y: number, height: number): Mover {
 }
 
 const FLOCK = `
-  k...k..........|...............|...............|...............
-  .k.k...........|kk.kk..........|...............|kk.kk..........
-  ..k............|..k............|.kkk......k...k|..k............
-  ..........kk.kk|...............|k...k......k.k.|..........kk.kk
-  ............k..|...........kkk.|............k..|............k..
-  ...............|..........k...k|...............|...............`;
+  kk.......kk...........|......................|......................
+  .kkk...kkk............|..kk...kk.............|......................
+  ...kk.kk..............|.kkkk.kkkk............|...kk.kk..............
+  ....kkk...............|k...kkk...k...........|.kkkkkkkkk............
+  .....k........kk...kk.|.....k................|kk...k...kk..k.......k
+  .............k..kkk..k|...............kkkkk..|..............kk...kk.
+  .................k....|..............kk.k.kk.|................kkk...
+  ......................|.............k.......k|.................k....`;
 
 /** Two birds crossing by day. */
 export function birds(x: number, y: number, colour: Colour): Mover {
@@ -70,31 +72,6 @@ export function birds(x: number, y: number, colour: Colour): Mover {
     frameMs: 200,
     drift: 5,
     frames: (night) => (night ? [] : flipbook(FLOCK, { k: colour })),
-  };
-}
-
-/** Light that comes and goes on a patch of water 60 wide. */
-export function shimmer(x: number, y: number, height: number): Mover {
-  return {
-    x,
-    y,
-    frameMs: 380,
-    seasons: UNFROZEN,
-    frames: (night) =>
-      paintFrames(4, 60, height, (frame, step) => {
-        const random = seededRandom(x + y);
-        for (let ripple = 0; ripple < height + 2; ripple++) {
-          const length = [1, 3, 5, 0][(step + ripple) % 4]!;
-          const left = between(random, 3, 56) - (length >> 1);
-          frame.rect(
-            left,
-            between(random, 0, height - 1),
-            length,
-            1,
-            night ? glow(0xc9d9fa) : 0xffffff,
-          );
-        }
-      }),
   };
 }
 

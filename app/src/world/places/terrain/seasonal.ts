@@ -45,7 +45,7 @@ export const turf = (tile: Tile, summer: Ramp): Ramp =>
 export type Leaves = Ramp & { haze?: number };
 
 /** Neighbouring trees turn different colours, each by its `x`. */
-export function leavesOf({ season }: Tile, summer: Leaves, x: number): Ramp {
+export function leavesOf({ season }: Tile, summer: Leaves, x: number): Leaves {
   if (season === 'summer') return summer;
   const first = (x >> 1) % 3 !== 1;
   const tones = {
@@ -53,7 +53,7 @@ export function leavesOf({ season }: Tile, summer: Leaves, x: number): Ramp {
     autumn: first ? MAPLE : GINKGO,
     winter: HOAR_FROST,
   }[season];
-  return summer.haze ? tinted(tones, HAZE, summer.haze) : tones;
+  return summer.haze ? { ...tinted(tones, HAZE, summer.haze), haze: summer.haze } : tones;
 }
 
 /** A roof's tones. Under snow only its eaves keep their colour. */
@@ -64,7 +64,9 @@ export const roofing = (tile: Tile, tones: Ramp): Ramp =>
 export function settleSnow(tile: Pixels): void {
   const { cells, width } = tile;
   const [first, clear] = [Math.max(width, tile.firstPainted()), CLEAR];
-  for (let offset = cells.length - width * 3 - 1; offset >= first; offset--) {
+  // No snow settles below the last clear pixel, so the solid ground is passed over.
+  const last = Math.min(cells.length - width * 3 - 1, cells.lastIndexOf(clear) + width);
+  for (let offset = last; offset >= first; offset--) {
     if (cells[offset - width] !== clear || cells[offset] === clear) continue;
     if (cells[offset + width] === CLEAR || cells[offset + width * 2] === CLEAR) continue;
     if (cells[offset + width - 1] === CLEAR && cells[offset + width + 1] === CLEAR) continue;

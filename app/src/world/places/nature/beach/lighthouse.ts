@@ -1,12 +1,11 @@
 import { glow, mix, type Ramp } from '../../../pixels/colour';
-import { starlit } from '../../../pixels/light';
 import { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
-import { paintFrames, sprite } from '../../terrain/drawing';
+import { sprite } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';
-import { LAMP, LAMP_CORE, under } from '../../terrain/lights';
 import type { Tile } from '../../Tile';
-import { carve, edged, lettered } from '../facets';
+import { carve, edged, lettered } from '../../terrain/carving';
+import { nightCoat } from '../nightCoats';
 import { FRONDS } from './palms';
 import { beachPalette } from './props';
 import { foamOf, SEAS } from './shore';
@@ -123,41 +122,47 @@ function inTheSea(tile: Tile, x: number, foot: number, size: number): void {
 /** Its lamp is 30 across and 54 up. */
 export function lighthouseRock(tile: Tile, x: number, foot: number): void {
   inTheSea(tile, x, foot, 1);
-  tile.draw(x + 23, foot - 60, under(starlit, tile.night, tower(tile.night)));
+  tile.draw(x + 23, foot - 60, nightCoat(tower(tile.night), tile.night));
   if (!tile.night) return;
-  for (const row of [3, 5, 7]) tile.rect(x + 24 + row, foot + row, 11 - row, 1, LAMP);
   castLight(tile, { x: x + 38, y: foot - 19, radiusX: 24, radiusY: 13, strength: 0.6 });
 }
 
 export function smallLighthouseRock(tile: Tile, x: number, foot: number): void {
   inTheSea(tile, x, foot, 0.4);
   const picture = sprite(SMALL_LIGHTHOUSE, beachPalette(tile.night));
-  tile.draw(x + 11, foot - 19, under(starlit, tile.night, picture));
+  tile.draw(x + 11, foot - 19, nightCoat(picture, tile.night));
 }
 
-const BEAM = [0x40508c, 0x6874a4, 0xa8a4b0, 0xe8d4a8, 0xfff0b0, 0xfffce0].map(glow);
+const BEAM = [0xfffce8, 0xfff4bc, 0xe4e0bc, 0xb4c4c0, 0x84a4b8, 0x5c84ac, 0x40689c].map(glow);
 
-/** A wedge of light from a lamp at `x`, `y`, which shortens as it swings toward the eye or away. */
+/** Light that leaves the middle of a picture for the left, and fades with distance and at its sides. */
+function wedge(length: number, reach: number, spread: number): Pixels {
+  const picture = new Pixels(length * 2 + 1, spread * 2 + 1);
+  for (let out = 2; out < reach; out++) {
+    const [share, half] = [out / reach, 1.5 + (out / reach) * (spread - 1)];
+    for (let tone = BEAM.length - 1; tone >= 0; tone--) {
+      const spare = tone + 1 - share * (BEAM.length - 0.6);
+      if (spare <= 0) break;
+      const width = Math.floor(half * Math.min(1, 0.25 + spare * 0.62));
+      picture.rect(length - out, spread - width, 1, width * 2 + 1, BEAM[tone]!);
+    }
+  }
+  return picture;
+}
+
+/** The beam of a lamp at `x`, `y`, which shortens as it swings toward the eye or away. */
 export function beam(x: number, y: number, length: number): Mover {
   const spread = Math.round(length / 8);
   return {
     x: x - length,
     y: y - spread,
     frameMs: 380,
-    opacity: 0.8,
-    frames: (night) =>
-      paintFrames(night ? 8 : 0, length * 2 + 1, spread * 2 + 1, (frame, step) => {
-        const swing = -Math.cos(((step + 0.5) * Math.PI) / 4) / 0.93;
-        const reach = Math.abs(swing) * length;
-        BEAM.forEach((colour, tone) => {
-          const long = reach * (1 - tone * 0.15);
-          for (let out = 3; out < long; out++) {
-            const widening = 1 + (out / reach) * spread * (1.15 - tone * 0.14);
-            const half = Math.floor(widening * Math.min(1, 2.2 * Math.sqrt(1 - out / long)));
-            frame.rect(length + Math.sign(swing) * out, spread - half, 1, half * 2 + 1, colour);
-          }
-        });
-        frame.oval(length, spread, spread >> 1, spread >> 2, LAMP_CORE);
-      }),
+    opacity: 0.88,
+    frames: (night) => {
+      if (!night) return [];
+      const [long, short] = [wedge(length, length, spread), wedge(length, length * 0.45, spread)];
+      const [longBack, shortBack] = [long.mirrored(), short.mirrored()];
+      return [long, short, shortBack, longBack, longBack, shortBack, short, long];
+    },
   };
 }

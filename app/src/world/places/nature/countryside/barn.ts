@@ -1,10 +1,13 @@
 // The red barn and its silo.
+import { glow } from '../../../pixels/colour';
 import { WOOD } from '../../gardens/plants';
-import { fill, moved, shadeShape, trace, type Outline } from '../../gardens/shapes';
+import { fill, moved, shadeShape, trace, type Outline } from '../../terrain/shapes';
 import { shade } from '../../terrain/daylight';
-import { stand } from '../../terrain/drawing';
-import { isWinter, roofing, SNOW } from '../../terrain/seasonal';
+import { outlined } from '../../terrain/carving';
+import { sprite, stand } from '../../terrain/drawing';
+import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
+import { HORSE } from './animals';
 import { farmPaints, LIME, RED, SLATE, STRAW } from './paints';
 
 const CUPOLA = `
@@ -25,50 +28,38 @@ const CUPOLA = `
   .Nnwwwwww...
   .Nnwwwwww...`;
 
-const HAYLOFT = `
+const LOFT_WINDOW = `
+  ....wwwww....
+  ..wwGgxggww..
+  .wGGggxggggw.
+  .wGgggxggggw.
+  wgggggxgggggw
+  wxxxxxxxxxxxw
+  wgggggxgggggw
+  wgggggxgggggw
+  wgggggxgggggw
   wwwwwwwwwwwww
-  wkkkkkkkkkkkw
-  wkgggggggggkw
-  wkgggggggggkw
-  wkgggggggggkw
-  wkgggggggggkw
-  wkgYYgggggYkw
-  wkYYyYYgYYYYw
-  wYyyhyYYYyyYw
-  wwhywwyhwwyww
-  ..y...y...h..`;
-
-const HORSE = `
-  ....d..d....
-  ...kOkkO....
-  ..kkOkwOO...
-  .kkoOOwOO...
-  .kkokOwkO...
-  kkooOOwOO...
-  kkoodOwOO...
-  koooodwwOO..
-  koooodmwwm..
-  oooooodkmk..
-  oooooo.nn...`;
+  .qqqqqqqqqqq.`;
 
 const WINDOW = `
   wwwww
-  wGwgw
-  wgwgw
-  wwwww
-  wgwgw
+  wGxgw
+  wgxgw
+  wxxxw
+  wgxgw
   wwwww`;
 
 const LAMP_HOOD = `
-  ..k..
-  .kKs.
-  kkKKs
-  .gGg.`;
+  ...k...
+  .kkKsk.
+  kkkKKsk
+  .gGGGg.
+  ..ggg..`;
 
 /** Steel hoops bend round the drum, which is lit from the right. */
 export function silo(tile: Tile, x: number, foot: number, height: number, radius: number): void {
   const top = foot - height + radius;
-  const cap = roofing(tile, SLATE);
+  const cap = isWinter(tile) ? { base: SNOW.shade, light: SNOW.base } : SLATE;
   tile.oval(x, top, radius, radius, SLATE.shade).oval(x + 1, top, radius - 1, radius, cap.base);
   tile.oval(x + (radius >> 2) + 1, top - (radius >> 1), radius >> 2, radius >> 2, cap.light);
   const drum = [0x4c5884, 0x6474a0, 0x8498bc, 0xa4b8d0, 0xd0dce0, 0x94a8c8];
@@ -98,7 +89,7 @@ function slidingDoor(tile: Tile, x: number, top: number, height: number): void {
 export function barn(tile: Tile, night: boolean, x: number, foot: number): void {
   const at = (...outline: number[]): Outline => moved(x, foot, outline);
   const paints = farmPaints(night);
-  const roof = roofing(tile, SLATE);
+  const roof = isWinter(tile) ? { light: SNOW.base, base: SNOW.shade } : SLATE;
   const flank = isWinter(tile) ? { base: SNOW.shade, shade: SNOW.deep } : SLATE;
   if (!night) shadeShape(tile, at(-35, -3, 22, 0, 12, 6, -2, 10, -22, 12, -42, 9, -47, 4));
   stand(tile, x - 13, foot - 56, CUPOLA, paints);
@@ -113,38 +104,38 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
   fill(tile, at(-29, -49, -14, -57, 0, -56, -15, -47), (column, y) =>
     (column + y * 2) % 6 ? roof.light : roof.base,
   );
-  trace(tile, at(-23, -28, -37, -30, -29, -49), SLATE.deep);
+  trace(tile, at(-23, -28, -37, -30, -29, -49, -14, -57, -1, -57), SLATE.deep);
 
   fill(tile, at(-21, 0, -21, -30, -14, -46, 0, -54, 14, -46, 21, -30, 21, 0), (column, y) =>
-    column % 4 === 0
-      ? RED.shade
-      : column % 4 === 3 && (y + column * 5) % 17 < 11
-        ? RED.light
-        : RED.base,
+    column % 4 === 0 ? RED.shade : column % 4 === 3 && y > foot - 44 ? RED.light : RED.base,
   );
   shadeShape(tile, at(0, -54, 14, -46, 12, -43, -3, -51));
   shadeShape(tile, at(14, -46, 21, -30, 18, -29, 11, -44));
   for (const side of [-21, 20])
     tile.rect(x + side, foot - 30, 2, 30, side < 0 ? LIME.base : LIME.light);
   const pitch = [-15, -47, 0, -55, 15, -47];
-  const verge = [isWinter(tile) ? SNOW.light : SLATE.deep, LIME.light, LIME.light, LIME.shade];
+  const verge = [SLATE.deep, LIME.light, LIME.light, LIME.shade];
   verge.forEach((colour, depth) => trace(tile, moved(x, foot + depth - 1, pitch), colour));
   for (const side of [-1, 1])
     [SLATE.deep, LIME.light, LIME.light].forEach((colour, depth) =>
       trace(tile, at(side * (24 - depth), -28, side * (16 - depth), -47), colour),
     );
-  stand(tile, x - 6, foot - 33, HAYLOFT, night ? paints : { ...paints, g: WOOD.deep });
-  tile.rect(x - 1, foot - 48, 3, 2, WOOD.deep).rect(x, foot - 46, 1, 7, STRAW.shade);
+  stand(
+    tile,
+    x - 6,
+    foot - 34,
+    LOFT_WINDOW,
+    night ? paints : { ...paints, g: SLATE.shade, G: SLATE.light },
+  );
 
   tile.rect(x - 21, foot - 1, 43, 2, LIME.deep);
-  tile.rect(x - 9, foot - 24, 19, 25, night ? paints.g! : WOOD.deep);
+  tile.rect(x - 9, foot - 24, 19, 25, night ? glow(0xe0ac78) : WOOD.deep);
   tile.rect(x - 9, foot - 24, 19, 2, night ? STRAW.shade : 0x281c2c);
-  stand(tile, x - 6, foot - 10, HORSE, paints);
-  tile.rect(x - 9, foot - 9, 19, 10, WOOD.base).rect(x - 9, foot - 9, 19, 1, WOOD.light);
-  for (const y of [-6, -3, 0]) tile.rect(x - 9, foot + y, 19, 1, WOOD.shade);
-  tile.line(x - 8, foot - 1, x + 8, foot - 8, WOOD.light);
+  tile.draw(x - 8, foot - 23, outlined(sprite(HORSE, paints)));
+  tile.rect(x - 9, foot - 9, 19, 10, WOOD.shade).rect(x - 9, foot - 9, 19, 1, LIME.base);
+  for (const y of [-6, -3, 0]) tile.rect(x - 9, foot + y, 19, 1, WOOD.deep);
   for (const side of [-18, 9]) slidingDoor(tile, x + side, foot - 24, 25);
   tile.rect(x - 19, foot - 25, 39, 1, SLATE.deep);
   shade(tile, x - 19, foot - 24, 1, 23);
-  stand(tile, x - 2, foot - 27, LAMP_HOOD, paints);
+  stand(tile, x - 3, foot - 27, LAMP_HOOD, paints);
 }

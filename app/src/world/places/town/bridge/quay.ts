@@ -1,19 +1,20 @@
-// The boardwalk, with its rope rail and the fishermen's gear.
+// The boardwalk, with its mooring piles and what stands along its edge.
 import { between, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Ramp } from '../../../pixels/colour';
 import { withShadow } from '../../terrain/daylight';
-import { stand } from '../../terrain/drawing';
+import { sprite } from '../../terrain/drawing';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP } from '../../terrain/lights';
 import { isWinter, litter, SNOW, snowbank, tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { lampPost } from '../street';
+import { standOutlined } from '../grounds';
+import { byWindowLight, lampPost } from '../street';
 import { harbourColours } from './harbour';
+import { animal, PELICAN } from './wildlife';
 
 const TIMBER: Ramp = { light: 0xf0c890, base: 0xd4a070, shade: 0xa07058, deep: 0x5c3c44 };
 const UNDER_THE_BOARDS = 0x182848;
-const ROPE = 0xf4e0b0;
 
 /** Planks that run along the quay, `courses` rows deep from far to near. */
 export function planks(tile: Tile, random: Random, top: number, courses: readonly number[]): void {
@@ -32,7 +33,6 @@ export function planks(tile: Tile, random: Random, top: number, courses: readonl
         tile.rect(x - row, y + row, 64, 1, face).dot(x - row, y + row, gap);
       tile.rect(x + between(random, 20, 40), y, 20, 1, mix(face, light, 0.6));
       if (height < 4) continue;
-      tile.dot(x + 2, y + 1, gap).dot(x - 4, y + 1, gap);
       tile.rect(
         x + between(random, 6, 44),
         y + height - 3,
@@ -62,34 +62,23 @@ function piling(
   if (isWinter(tile)) tile.rect(x, top - 2, width, 2, SNOW.light);
 }
 
-/** Posts `gap` apart from column `first`, with a rope that sags between them and is lit by night. */
-export function ropeRail(tile: Tile, first: number, gap: number, top: number, foot: number): void {
-  const height = foot - top;
-  for (let x = first; x < first + tile.width; x += gap) {
-    for (let step = 0; step < gap; step++) {
-      const y = top + 1 + Math.round(Math.sin((step / gap) * Math.PI) * height * 0.35);
-      tile.dot(x + step + 1, y, step % 3 ? ROPE : TIMBER.base);
-      if (tile.night && step % 8 === 4) tile.rect(x + step + 1, y + 1, 1, height > 5 ? 2 : 1, LAMP);
-    }
-  }
-  for (let x = first; x < first + tile.width; x += gap) {
-    piling(tile, x - 1, top, foot, height > 5 ? 4 : 2, TIMBER);
-    if (height > 5) tile.rect(x - 1, top + 2, 4, 1, ROPE);
-  }
+export function mooring(tile: Tile, x: number, foot: number, height: number): void {
+  piling(tile, x, foot - height, foot, height > 6 ? 5 : 2, TIMBER);
 }
 
-const LIFEBUOY = '..WrrW.. .WWrrWW. rW....Wr rr....rr RW....Wr .ssrrWW. ..sRRs..';
+const LIFEBUOY =
+  '..WrrrW.. .WWrrrWW. WWs...WWW rr.....rr rr.....rr Rr.....rr sWW...WWW .ssRrrWW. ..sRRRs..';
 
 const BARREL = `
   .OOoooolll.
   .kkkkkkiii.
-  OOoOooolloll
-  OOoOooolloll
-  OOoOooolloll
+  OOoOooololl
+  OOoOooololl
+  OOoOooololl
   .kkkkkkiii.
   .OOoooolll.`;
 
-/** What is kept in the quay's barrels: poppies, hydrangeas, a crab, then a lit fir. */
+/** What is kept in the quay's barrel: poppies, hydrangeas, a crab, then a lit fir. */
 const KEPT: Record<Season, string> = {
   spring: '..p...p.... .ppp.ppp.p. .pyp.pypppp p.t.t.t.pyp pptttttttt. .ttttttttt.',
   summer: '....vvv.... .vv.vWv.vv. vvWvvvvvvWv vvvvtttvvvv .ttttttttt.',
@@ -98,41 +87,62 @@ const KEPT: Record<Season, string> = {
     '.....h..... .....t..... ....WWW.... ...ttttb... ....ttt.... ...WWWWW... ..htttttt.. ...ttbtt... ..WWWWWWW.. .ttbtttthtt',
 };
 
-/** The day's catch, and a cat who has plans for it. */
-const CATCH = `
-  p...p....................
-  ppppp....................
-  pkpkp.......n...n...n....
-  ppWpp...n..sWs.nsW.sWn...
-  .ppp....nsWWWkW.sWWWWkW..
-  .pWpp...oollllllllllllll.
-  ppWpp...OOOOOOOOOOOOOOOO.
-  ppWppp.pOoollllllllllllO.
-  ppWppp.pOOOOOOOOOOOOOOOO.
-  pWpWpppp.oollllllllllll..`;
+const SEAT = `
+  ...eeeeeeeeeeeeeeeeee...
+  ..eTTTTTTTTTTTTTTTTTTe..
+  ..et.et.et.et.et.et.et..
+  ..et.et.et.et.et.et.et..
+  eeTt.et.et.et.et.et.eTee
+  t.TTTTTTTTTTTTTTTTTTTT.t
+  eeeeeeeeeeeeeeeeeeeeeeee
+  tttttttttttttttttttttttt
+  tT....................tT
+  tT....................tT
+  tT....................tT`;
 
-export function paintQuay(tile: Tile, night: boolean, random: Random): void {
-  const colours = { ...harbourColours(night), p: 0xff9848, t: 0x3c8c50, v: 0xb888f0 };
+function furnish(tile: Tile): void {
+  const colours = {
+    ...harbourColours(tile.night),
+    p: 0xff9848,
+    v: 0xb888f0,
+    e: 0x78d0a8,
+    T: 0x246858,
+  };
+  const gear = (x: number, drawing: string): void =>
+    standOutlined(tile, x, 96, sprite(drawing, colours), byWindowLight);
+  mooring(tile, 228, 95, 11);
+  gear(230, LIFEBUOY);
+  animal(tile, 113, 96, PELICAN, byWindowLight);
+  gear(160, SEAT);
+  gear(96, `${KEPT[tile.season]} ${BARREL}`);
+  for (const x of [70, 183]) lampPost(tile, tile.night, x, 96, 32, 'harbour');
+}
+
+/** The beam along the water's edge, `depth` rows thick. */
+export function edgeBeam(tile: Tile, top: number, depth: number): void {
+  tile.rect(0, top, tile.width, depth, TIMBER.shade).rect(0, top, tile.width, 1, TIMBER.light);
+  if (depth < 3) return;
+  tile
+    .rect(0, top + 1, tile.width, 1, TIMBER.base)
+    .rect(0, top + depth - 1, tile.width, 1, mix(TIMBER.shade, TIMBER.deep, 0.5));
+  for (let x = 12; x < tile.width; x += 32) tile.rect(x, top + 1, 1, depth - 1, TIMBER.deep);
+}
+
+/** For night only: lamps let into the beam, which graze the planks. */
+function footlights(tile: Tile): void {
+  for (const x of [20, 106, 230]) {
+    tile.rect(x - 1, 94, 3, 1, LAMP);
+    castLight(tile, { x, y: 95, radiusX: 24, radiusY: 13, strength: 0.6 });
+  }
+}
+
+export function paintQuay(tile: Tile, _night: boolean, random: Random): void {
   planks(tile, random, 95, [3, 3, 4, 4, 4, 5]);
-  tile.rect(0, 93, tile.width, 1, TIMBER.light).rect(0, 94, tile.width, 1, TIMBER.shade);
-  litter(tile, 30, [97, 113]);
-  snowbank(tile, 93, 4);
-  withShadow(
-    tile,
-    96,
-    () => {
-      ropeRail(tile, 6, 32, 86, 96);
-
-      stand(tile, 227, 95, LIFEBUOY, colours);
-      for (const x of [111, 204]) {
-        stand(tile, x, 96, BARREL, colours);
-        stand(tile, x, 89, KEPT[tile.season], colours);
-      }
-      stand(tile, 139, 98, CATCH, colours);
-      for (const x of [70, 182]) lampPost(tile, night, x, 97, 30, 'harbour');
-    },
-    0.4,
-  );
+  edgeBeam(tile, 92, 3);
+  litter(tile, 18, [97, 113]);
+  snowbank(tile, 92, 3);
+  if (tile.night) footlights(tile);
+  withShadow(tile, 96, () => furnish(tile), 0.25);
   const dark = tinted(TIMBER, 0x2c2040, 0.55);
   tile
     .rect(0, 115, tile.width, 1, isWinter(tile) ? SNOW.light : TIMBER.light)
@@ -142,7 +152,4 @@ export function paintQuay(tile: Tile, night: boolean, random: Random): void {
     piling(tile, x + 14, 115, 119, 6, dark);
     tile.dot(x, 116, dark.light).rect(x - 3, 119, 9, 1, mix(UNDER_THE_BOARDS, 0x58b4d4, 0.4));
   }
-  if (night)
-    for (const x of [14, 114, 148, 222])
-      castLight(tile, { x, y: 94, radiusX: 34, radiusY: 12, strength: 0.45 });
 }

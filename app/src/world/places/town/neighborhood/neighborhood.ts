@@ -1,37 +1,41 @@
-import { between, pickOne, type Random } from '@core/random';
+import { type Random } from '@core/random';
 import type { Season } from '@core/seasons';
-import { mix, type Colour, type Ramp } from '../../../pixels/colour';
-import { border, greatTree, hedge, shrub } from '../../gardens/plants';
-import { fill, shadeOval } from '../../gardens/shapes';
+import { type Colour, type Ramp } from '../../../pixels/colour';
+import { starlit } from '../../../pixels/light';
+import { border } from '../../gardens/border';
+import { greatTree } from '../../gardens/greatTree';
+import { hedge, lawnTones, shrub } from '../../gardens/plants';
+import { fill, moved, shadeOval, trace } from '../../terrain/shapes';
+import { setDown, setDownDrawing } from '../../gardens/props';
+import { carve } from '../../terrain/carving';
 import type { Place } from '../../place';
-import { leafyTree, treeLine } from '../../terrain/broadleaves';
-import { haze, shade } from '../../terrain/daylight';
+import { canopy, leafyTree, treeLine } from '../../terrain/broadleaves';
+import { shade } from '../../terrain/daylight';
 import { stand } from '../../terrain/drawing';
 import { GRASS, lawn, PACKED_SNOW } from '../../terrain/ground';
 import { castLight, spillOfLight } from '../../terrain/lampLight';
-import { along, hills, rolling } from '../../terrain/land';
-import { LAMP, stringLights } from '../../terrain/lights';
+import { stringLights, under } from '../../terrain/lights';
 import { smoke } from '../../terrain/movers';
-import { overhead, passing } from '../../terrain/passersBy';
-import { isWinter, litter, turf, turfColour } from '../../terrain/seasonal';
+import { overhead } from '../../terrain/passersBy';
+import { isWinter, leavesOf, litter, SNOW, turf, type Leaves } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 
 import { lampPost, paving } from '../street';
-import {
-  BY_THE_STEPS,
-  CAR,
-  LEMONADE_SELLER,
-  MAILBOX,
-  ON_THE_LAWN,
-  SLEDGE,
-  swing,
-} from './gardenLife';
+import { hillside, rooftops } from './distance';
+import { BY_THE_STEPS, CAR, onTheLawn, swing } from './gardenLife';
 import { bungalow, treeHouse, victorian } from './houses';
 import { smallHouse, smallTreeHouse } from './miniatures';
 import { streetPaints, TRIM } from './paints';
 
 const PAVEMENT = 0xe4d4c0;
 const BRICKS: Ramp = { light: 0xe8a880, base: 0xd08868, shade: 0xb06c5c, deep: 0x804c50 };
+const GARDEN_LEAVES: Leaves = {
+  light: 0x88c474,
+  base: 0x64ac70,
+  shade: 0x4c946c,
+  deep: 0x3c7c68,
+  haze: 0.28,
+};
 const BORDER_FLOWERS: Record<Season, Colour[]> = {
   spring: [0xfff080, 0xffffff],
   summer: [0x90a8f8, 0xf8a0d0],
@@ -39,62 +43,10 @@ const BORDER_FLOWERS: Record<Season, Colour[]> = {
   winter: [0xd83848],
 };
 
-const WATER_TOWER = `
-  ......s......
-  ...sslllll...
-  .sssslllllll.
-  sssssllllllll
-  rrrrrrrrrrrrr
-  sssssllllllll
-  .sssslllllll.
-  ..sssslllss..
-  ..s...s...s..
-  ..s...s...s..
-  ..sssssssss..
-  ..ss..s..ss..
-  .s..s.s.s..s.
-  .s...sss...s.
-  .sssssssssss.
-  .s....s....s.
-  s.....s.....s
-  s.....s.....s
-  s.....s.....s`;
-
-function paintHillside(tile: Tile, night: boolean, random: Random, y: number, size: number): void {
-  const ridge = rolling(random, y, size * 1.5, 2);
-  if (size > 2)
-    stand(tile, 234, ridge(240) + 1, WATER_TOWER, {
-      l: 0xc8dcf0,
-      s: 0x7088bc,
-      r: 0xe07888,
-    });
-  if (size > 2 && night)
-    castLight(tile, { x: 240, y: ridge(240) - 12, radiusX: 18, strength: 0.4 });
-  const [sunny, shaded] = isWinter(tile)
-    ? [0xd0dcf4, 0xa8b8e0]
-    : [turfColour(tile, 0xb0d8bc), turfColour(tile, 0x90c0b4)];
-  hills(tile, ridge, y + size * 7, sunny, shaded);
-  along(random, [size * 3, size * 6], (x) => {
-    const top = ridge(x) + between(random, 1, size * 2);
-    tile.oval(x + size * 2 + 1, top + 1, size >> 1, size >> 1, mix(shaded, 0x386880, 0.35));
-    tile.rect(x, top, size + 2, size - 1, 0xe8e4dc);
-    fill(
-      tile,
-      [x - 1, top - 1, x + 1, top - size + 1, x + size, top - size + 1, x + size + 2, top - 1],
-      pickOne(random, [0xc89498, 0x8498bc]),
-    );
-    tile.rect(x + 2, top + (size >> 2), size >> 1, 1, night ? LAMP : 0x8c9cc0);
-  });
-}
-
-function paintNextStreet(tile: Tile, night: boolean, random: Random): void {
-  const grass = turf(tile, GRASS);
-  tile.rect(0, 69, tile.width, 12, grass.light).rect(0, 73, tile.width, 3, 0xc4bcc8);
-  [34, 86, 126, 178, 226].forEach((x, number) => {
-    leafyTree(tile, x - 8, 70, between(random, 15, 20));
-    smallHouse(tile, night, x, 71, number + 2);
-  });
-  if (!night) haze(tile, [10, 76], 0xc0dcec, 0.36);
+/** The back gardens' trees, which hide the next street's ground floors. */
+function paintBackGardens(tile: Tile, _night: boolean, random: Random): void {
+  tile.rect(0, 74, tile.width, 10, leavesOf(tile, GARDEN_LEAVES, 0).deep);
+  canopy(tile, random, 76, 7, GARDEN_LEAVES);
 }
 
 function picketFence(tile: Tile, from: number, to: number, foot: number, height: number): void {
@@ -120,13 +72,11 @@ const HOPSCOTCH = [
 ] as const;
 
 function hopscotch(tile: Tile, x: number, y: number): void {
-  HOPSCOTCH.forEach(([across, down], square) =>
-    fill(
-      tile,
-      [3, 0, 9, 0, 6, 3, 0, 3].map((measure, at) => measure + (at % 2 ? y + down : x + across)),
-      [0xf4a8b8, 0xa0c4e8, 0xf4d478][square % 3]!,
-    ),
-  );
+  HOPSCOTCH.forEach(([across, down], square) => {
+    const corners = moved(x + across, y + down, [4, 0, 12, 0, 8, 4, 0, 4, 4, 0]);
+    fill(tile, corners, [0xf098b0, 0x88b8e8, 0xf0c858][square % 3]!);
+    trace(tile, corners, TRIM.light);
+  });
 }
 
 function gardenPath(
@@ -142,13 +92,15 @@ function gardenPath(
 
 function paintStreet(tile: Tile, night: boolean, random: Random): void {
   const paints = streetPaints(night);
-  lawn(tile, random, [87, 120]);
+  lawn(tile, random, [87, 120], lawnTones(tile));
   hedge(tile, 76, 87);
   paving(tile, random, { top: 100, courses: [6, 8], slab: 16, colour: PAVEMENT });
-  litter(tile, 40, [90, 98]);
+  if (!isWinter(tile))
+    tile.rect(0, 99, tile.width, 1, lawnTones(tile).deep).rect(0, 100, tile.width, 1, TRIM.light);
+  litter(tile, 24, [90, 98]);
   for (const x of [82, 182]) gardenPath(tile, x, 5, isWinter(tile) ? PACKED_SNOW : BRICKS);
-  tile.rect(207, 90, 24, 10, 0xa8a8bc).rect(206, 95, 26, 5, 0xb8b4c4);
-  if (tile.season === 'spring' || tile.season === 'summer') hopscotch(tile, 126, 103);
+  fill(tile, [207, 91, 230, 91, 252, 99, 205, 99], (_, y) => (y < 94 ? 0xa098b0 : 0xbcb4c0));
+  if (tile.season === 'spring' || tile.season === 'summer') hopscotch(tile, 124, 102);
   if (!isWinter(tile) && !night)
     for (const patch of [
       [14, 102, 17, 2],
@@ -157,31 +109,25 @@ function paintStreet(tile: Tile, night: boolean, random: Random): void {
     ] as const)
       shadeOval(tile, patch, 3);
 
-  greatTree(tile, { x: 30, foot: 93, fork: 52, radius: 27 });
-  treeHouse(tile, night, 29, 62, 93);
-  if (isWinter(tile)) stand(tile, 3, 99, SLEDGE, paints);
+  greatTree(tile, { x: 33, foot: 93, fork: 50, radius: 29 });
+  treeHouse(tile, night, 32, 60, 93);
   victorian(tile, night, 65, 91);
-  stringLights(tile, night, 42, 50, 68, 49);
+  stringLights(tile, night, 44, 49, 68, 49);
   bungalow(tile, night, 158, 91);
   for (const x of [101, 114]) shrub(tile, x, 94, 6, 0xf890c0);
   for (const x of [166, 198]) shrub(tile, x, 93, 5, 0x98b0f8);
-  shadeOval(tile, [216, 97, 12, 1]);
-  stand(tile, 209, 97, CAR, streetPaints(false));
-  shadeOval(tile, [136, 96, 12, 1]);
-  stand(tile, 127, 95, ON_THE_LAWN[tile.season], paints);
-  if (tile.season === 'summer' && !night) stand(tile, 134, 88, LEMONADE_SELLER, paints);
-  stand(tile, 66, 96, BY_THE_STEPS[tile.season], paints);
-  picketFence(tile, 242, 254, 98, 8);
-  stand(tile, 154, 99, MAILBOX, { ...paints, B: paints.R!, b: paints.q!, r: paints.y! });
-  lampPost(tile, night, 237, 100, 30, 'gas');
+  picketFence(tile, 234, 252, 89, 9);
+  setDown(tile, 211, 100, under(starlit, night, carve(CAR, paints)));
+  if (isWinter(tile)) tile.oval(231, 81, 6, 1, SNOW.light).oval(244, 88, 3, 1, SNOW.light);
+  setDown(tile, 127, 98, onTheLawn(tile.season, night));
+  const doorstep = BY_THE_STEPS[tile.season];
+  if (doorstep) setDownDrawing(tile, 89, 99, doorstep, paints);
 
   border(tile, BORDER_FLOWERS);
   if (!night) return;
   for (const x of [76, 176]) spillOfLight(tile, { x, width: 12, sill: 90, rows: [92, 112] });
-  castLight(tile, { x: 138, y: 88, radiusX: 26, strength: 0.55 });
-  castLight(tile, { x: 219, y: 84, radiusX: 24, strength: 0.35 });
-  castLight(tile, { x: 44, y: 98, radiusX: 40, radiusY: 15, strength: 0.5 });
-  castLight(tile, { x: 96, y: 100, radiusX: 36, radiusY: 13, strength: 0.55 });
+  spillOfLight(tile, { x: 101, width: 12, sill: 86, rows: [96, 108], slant: 0.6, barred: true });
+  castLight(tile, { x: 130, y: 84, radiusX: 30, radiusY: 18, strength: 0.7 });
 }
 
 export const neighborhood: Place = {
@@ -189,22 +135,18 @@ export const neighborhood: Place = {
   stage: [
     {
       speed: 0.125,
-      paint: (tile, night, random) => paintHillside(tile, night, random, 49, 4),
+      paint: (tile, _night, random) => hillside(tile, random, 47, 4),
       passersBy: overhead(20, ['airliner', 'geese', 'biplane']),
     },
-    { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 63, 5) },
-    {
-      speed: 0.5,
-      paint: paintNextStreet,
-      passersBy: passing(75, 'cyclist', 'runner', 'dogWalker'),
-    },
-    { speed: 1, paint: paintStreet, movers: [smoke(168, 44, 12), swing(14, 63, 26)] },
+    { speed: 0.25, paint: rooftops },
+    { speed: 0.5, paint: paintBackGardens },
+    { speed: 1, paint: paintStreet, movers: [smoke(168, 44, 12), swing(15, 61, 27)] },
   ],
   strip: [
     {
       speed: 0.25,
-      paint: (tile, night, random) => {
-        paintHillside(tile, night, random, 22, 2);
+      paint: (tile, _night, random) => {
+        hillside(tile, random, 22, 2);
         treeLine(tile, random, 32, 3);
       },
     },
