@@ -36,8 +36,31 @@ function census(node, total = { views: 0, megabytes: 0, images: 0 }, parent = un
   return total;
 }
 
+/** Counts the tree every two seconds, and answers with the counts and the seasons that were seen. */
+async function watch(seconds) {
+  const counts = [];
+  const seen = new Set();
+  for (let second = 0; second < seconds; second += 2) {
+    await pass(2000);
+    counts.push(census(screen.toJSON()));
+    for (const { props } of screen.queryAllByTestId(/^season-/)) seen.add(props.testID);
+  }
+  return { counts, seen };
+}
+
+function expectWithinLimits(name, counts) {
+  const most = (figure) => Math.max(...counts.map((count) => count[figure]));
+  if (process.env.PLACES)
+    process.stdout.write(`${name}: ${most('views')} views, ${most('megabytes').toFixed(1)} MB\n`);
+  expect(Math.min(...counts.map(({ images }) => images))).toBeGreaterThan(4);
+  expect(most('views')).toBeLessThanOrEqual(1200);
+  expect(most('megabytes')).toBeLessThanOrEqual(60);
+}
+
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
 /** The places with the most views and the most bitmaps. `PLACES=all` counts every one. */
-const HEAVIEST = ['cityPark', 'forest', 'office'];
+const HEAVIEST = ['sportsField', 'countryside', 'office'];
 
 it.each(process.env.PLACES === 'all' ? PLACES : HEAVIEST)(
   'keeps to 1,200 native views and 60 MB of bitmaps with eight walkers by night in the %s',
@@ -48,33 +71,34 @@ it.each(process.env.PLACES === 'all' ? PLACES : HEAVIEST)(
       ['03-02', bright('wedding')],
     ];
     await openMyLife({ place, hour: 23, memories });
-    const counts = [];
-    const seen = new Set();
-    for (let second = 0; second < 26; second += 2) {
-      await pass(2000);
-      counts.push(census(screen.toJSON()));
-      for (const { props } of screen.queryAllByTestId(/^season-/)) seen.add(props.testID);
-    }
-    const most = (name) => Math.max(...counts.map((count) => count[name]));
-    if (process.env.PLACES)
-      process.stdout.write(
-        `${place}: ${most('views')} views, ${most('megabytes').toFixed(1)} MB\n`,
-      );
+    const { counts, seen } = await watch(26);
     // Snow, the turn of a season, a wedding and its dance, with both neighbouring years waiting.
     expect([...seen].slice(0, 2)).toEqual(['season-winter', 'season-spring']);
     expect(screen.getAllByTestId(`stage-${place}`, { includeHiddenElements: true })).toHaveLength(
       3,
     );
-    expect(Math.min(...counts.map(({ images }) => images))).toBeGreaterThan(4);
-    expect(most('views')).toBeLessThanOrEqual(1200);
-    expect(most('megabytes')).toBeLessThanOrEqual(60);
+    expectWithinLimits(place, counts);
   },
 );
+
+// These bring on the night, so for a moment the phone holds the land twice.
+const AT_DUSK = ['Dance party', 'Conga line', 'Campfire nap'];
+
+it.each(
+  process.env.PLACES === 'all'
+    ? PLACES.flatMap((place) => AT_DUSK.map((activity) => [activity, place]))
+    : [['Dance party', 'beach']],
+)('keeps to those limits through a %s at noon in the %s', async (activity, place) => {
+  await openMyLife({ place, hour: 12, memories: [['01-05', { body: 'Written on 01-05.' }]] });
+  await pass(3000);
+  press('Activities');
+  press(activity);
+  expectWithinLimits(`${activity}, ${place}`, (await watch(20)).counts);
+});
 
 it('resumes the walk where it was after a chosen activity', async () => {
   const memories = ['01-05', '06-05', '10-05'].map((day) => [day, { body: `Written on ${day}.` }]);
   await openMyLife({ place: 'beach', hour: 12, memories });
-  const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
   const caption = () => screen.queryByTestId('signpost-caption');
   await pass(3000);
   press('Next stop');

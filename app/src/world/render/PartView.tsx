@@ -55,14 +55,19 @@ function Slices({ part: { pictures, cutouts, repeat } }: Props): ReactNode {
     copiesOf(-from, length, room).map((at) => at + from);
   const lefts = repeat ? copies(seen.x, picture.width, seen.width) : [0];
   const tops = repeat === 'both' ? copies(seen.y, picture.height, seen.height) : [0];
-  const Drawn = repeat ? SliceImage : SliceView;
+  const glanced = cutouts.some((cutout) => cutout.glanced);
   return slicesOf(picture).flatMap((slice) =>
     lefts.flatMap((left) =>
       tops.flatMap((top) => {
         const [x, y] = [left + slice.x, top + slice.y];
         const isAcross = x < seen.x + seen.width && x + slice.width > seen.x;
         if (!isAcross || y >= seen.y + seen.height || y + slice.height <= seen.y) return [];
-        return <Drawn key={`${x} ${y}`} slice={slice} x={x} y={y} scale={scale} />;
+        const [key, placing] = [`${x} ${y}`, { slice, x, y, scale }];
+        return repeat ? (
+          <SliceImage key={key} {...placing} glanced={glanced} />
+        ) : (
+          <SliceView key={key} {...placing} />
+        );
       }),
     ),
   );

@@ -15,6 +15,8 @@ export interface Cutout {
   opacity?: number;
   /** Repeats to fill the scene. One that is a single pixel wide is a wash of colour. */
   repeat?: 'across' | 'both';
+  /** Seen too briefly for a phone to keep a texture of it. */
+  glanced?: boolean;
   /** The address of a photo that covers the picture on a screen, but not in `paintFrame`. */
   photo?: string;
 }

@@ -52,7 +52,10 @@ export function backdropFilm(walk: Walk, surroundings: Surroundings): Film {
       .filter((cutout) => !isTrimming(cutout) && !isUnderfoot(cutout))
       .map((cutout) => ({ ...cutout, id: `dusk ${cutout.id}` }));
     const day = share < 1 ? faded(asItIs(time), 3 - 3 * share) : [];
-    return day.concat(faded(night, 1.5 * share, 1));
+    return [
+      ...day.map((cutout) => ({ ...cutout, glanced: true })),
+      ...faded(night, 1.5 * share, 1),
+    ];
   };
 
   return (time) => {
