@@ -53,15 +53,17 @@ export async function sweepEndedShares(context: Context, accountId: string): Pro
     .where((share) => share.or([share('state', 'not in', LIVE), memoryIsDeleted(share)]))
     .execute();
   for (const { id, ownerId, state } of ended) {
-    if (state !== 'skipped') await endShares(db, 'revoked', (share) => share('id', '=', id));
+    if (state !== 'skipped' && state !== 'revoked')
+      await endShares(db, 'revoked', (share) => share('id', '=', id));
     const folder = shareFolder(ownerId, id);
-    await db.transaction().execute(async (tx) => {
+    const hadFiles = await db.transaction().execute(async (tx) => {
       await tx.updateTable('shares').set({ contents: null }).where('id', '=', id).execute();
       await tx.deleteFrom('shareSnapshots').where('shareId', '=', id).execute();
-      await tx.deleteFrom('shareFiles').where('shareId', '=', id).execute();
-      await noteForSweep(tx, folder);
+      const files = await tx.deleteFrom('shareFiles').where('shareId', '=', id).executeTakeFirst();
+      if (files.numDeletedRows > 0) await noteForSweep(tx, folder);
+      return files.numDeletedRows > 0;
     });
-    await sweep(context, folder);
+    if (hadFiles) await sweep(context, folder);
   }
 }
 
