@@ -76,7 +76,7 @@ export async function requestFriend(
     const before = await statusBetween(tx, accountId, friendId);
     if (!before) await requireRoom(tx, [accountId, friendId]);
     const status = !before || before === 'pending_out' ? 'pending_out' : 'accepted';
-    await setStatus(tx, accountId, friendId, status);
+    if (status !== before) await setStatus(tx, accountId, friendId, status);
     return status;
   });
 }

@@ -21,18 +21,21 @@ export async function awaitedFiles(db: Db, shareId: string): Promise<number[]> {
 }
 
 async function requireRoom(tx: Db, ownerId: string, offer: Offer): Promise<void> {
-  const live = await tx
+  const { live, same, unanswered } = await tx
     .selectFrom('shares')
-    .select(['toUserId', 'memoryId', 'state'])
+    .select(({ fn }) => {
+      const toFriend = fn.countAll<number>().filterWhere('toUserId', '=', offer.toUserId);
+      return [
+        fn.countAll<number>().as('live'),
+        toFriend.filterWhere('memoryId', '=', offer.memoryId).as('same'),
+        toFriend.filterWhere('state', '!=', 'accepted').as('unanswered'),
+      ];
+    })
     .where('ownerId', '=', ownerId)
     .where('state', 'in', LIVE)
-    .execute();
-  const toFriend = live.filter(({ toUserId }) => toUserId === offer.toUserId);
-  if (toFriend.some(({ memoryId }) => memoryId === offer.memoryId)) {
-    throw new Refusal(409, 'already-shared', 'This friend already has this memory.');
-  }
-  const unanswered = toFriend.filter(({ state }) => state !== 'accepted');
-  if (live.length >= MOST_SHARES || unanswered.length >= MOST_UNANSWERED_PER_FRIEND) {
+    .executeTakeFirstOrThrow();
+  if (same > 0) throw new Refusal(409, 'already-shared', 'This friend already has this memory.');
+  if (live >= MOST_SHARES || unanswered >= MOST_UNANSWERED_PER_FRIEND) {
     throw new Refusal(409, 'too-many-shares', 'Too many memories are shared or waiting.');
   }
 }
