@@ -5,13 +5,14 @@ export function starlit(colour: Colour): Colour {
   if (isGlowing(colour)) return colour;
   const [red, green, blue] = channels(colour);
   const value = (0.3 * red + 0.55 * green + 0.15 * blue) / 255;
-  // Warm coats turn toward rose, since tan under blue light is grey.
-  const warmth = Math.max(0, red - blue - 30);
+  const gain = 0.63 + value * 0.28;
+  // Only pale and grey coats take the moon's blue, since brown under it would be mauve.
+  const cool = Math.max(0, 1 - Math.max(0, red - blue) / 70) * value;
   return glow(
     rgb(
-      4 + red * (0.45 + value * 0.26) + warmth * 0.14,
-      5 + green * (0.44 + value * 0.34) - warmth * 0.09,
-      22 + blue * (0.5 + value * 0.14) + value * 60,
+      4 + red * (gain + 0.02) - cool * 24,
+      4 + green * gain - cool * 8,
+      14 + blue * gain + cool * 18,
     ),
   );
 }

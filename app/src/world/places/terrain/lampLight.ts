@@ -4,7 +4,7 @@ import { STRIP } from '../place';
 import type { Tile } from '../Tile';
 import { FIRELIGHT, WARM, type Glare } from './glares';
 import type { Span } from './land';
-import { POOLS, type Housing } from './pools';
+import { fadingOut, POOLS, type Housing } from './pools';
 
 export * from './glares';
 export type { Housing };
@@ -48,12 +48,12 @@ export function patchOfLight(
   tile: Tile,
   { x, ground, reach, lean = 0, glare = WARM, housing = 'hood' }: Omit<Cone, 'y'>,
 ): void {
-  const { wide, deep, figure } = POOLS[housing];
+  const { wide, deep, ragged } = POOLS[housing];
   const [middle, half] = [x + lean, reach * wide];
   const depth = Math.min(10, reach / (isStrip(tile) ? 3.2 : 2.3)) * deep;
   for (let row = -Math.floor(depth); row <= depth; row++)
     tile.light.addRow(middle, ground + row, half, 1, glare, (out) =>
-      figure(out / half, row / depth, row),
+      fadingOut(out / half, row / (depth + 1), row, ragged),
     );
   tile.air.addOval(middle, ground - depth * 0.7, reach * 0.9, depth * 1.3 + 2, 0.27, glare);
 }
@@ -64,17 +64,21 @@ export function halo(tile: Tile, x: number, y: number, radius: number, glare = W
   tile.air.addOval(x, y, radius, radius, 1.25, glare);
 }
 
-/** A lamp that shines down. Its beam is brightest at the head, so it washes out nobody's face. */
-export function coneOfLight(tile: Tile, cone: Cone): void {
-  const { x, y, ground, reach, lean = 0, glare = WARM } = cone;
-  patchOfLight(tile, cone);
+/** Joins a lamp to its pool. It is brightest at the head, so it washes out nobody's face. */
+function beam(tile: Tile, { x, y, ground, reach, lean = 0, glare = WARM }: Cone): void {
   for (let row = y + 1; row < ground; row++) {
     const share = (row - y) / (ground - y);
-    const [middle, half] = [x + lean * share, 3 + (reach - 3) * share];
-    tile.air.addRow(middle, row, half, 0.62 - share * 0.5, glare);
-    tile.light.addRow(middle, row, half * 1.3, 0.5 * Math.min(1, 2.4 - share * 3), glare);
+    const [middle, half] = [x + lean * share, 4 + (reach - 4) * share];
+    tile.air.addRow(middle, row, half, 0.62 - share * 0.42, glare);
+    tile.light.addRow(middle, row, half * 1.3, 0.5 * Math.min(1, 3.4 - share * 3.2), glare);
   }
-  halo(tile, x, y - 1, isStrip(tile) ? 6 : 12, glare);
+}
+
+/** A lamp that shines down. */
+export function coneOfLight(tile: Tile, cone: Cone): void {
+  patchOfLight(tile, cone);
+  beam(tile, cone);
+  halo(tile, cone.x, cone.y - 1, isStrip(tile) ? 6 : 12, cone.glare);
 }
 
 export interface Opening {
@@ -86,37 +90,32 @@ export interface Opening {
   rows: Span;
   /** How far the fan slants to the right on each row. */
   slant?: number;
-  /** A window's bars cast lines of shadow, which part its light into panes. */
+  /** A window's bars cast faint lines of shadow. */
   barred?: boolean;
   glare?: Glare;
 }
 
 const PANE = 7;
 
-/** A lit door or window. Its own shape falls on the ground, sharp at the sides and fading outward. */
+/** A lit door or window. Its light is strongest at the threshold, and fades away to every side. */
 export function spillOfLight(tile: Tile, opening: Opening): void {
   const { x, width, sill, rows, slant = -0.45, barred, glare = WARM } = opening;
   const [top, bottom] = rows;
   const depth = bottom - top + 1;
-  const panes = barred ? Math.max(2, Math.round(width / PANE)) : 1;
-  const transom = barred && depth > 8 ? Math.round(depth * 0.4) : -1;
   for (let out = 0; out < depth; out++) {
-    const [middle, half] = [x + (width - 1) / 2 + out * slant, width / 2 + out * 0.55];
-    const strength = 0.96 - (out / depth) * 0.8;
-    const pane = (half * 2) / panes;
-    if (out !== transom)
-      tile.light.addRow(middle, top + out, half, strength, glare, (right) => {
-        const isBar = Math.abs(right) < half - pane / 2 && (right + half + 1) % pane < 2;
-        return isBar ? 0 : 1;
-      });
-    tile.light.addRow(middle, top + out, half + 12, strength * 0.22, glare);
+    const middle = x + (width - 1) / 2 + out * slant * 0.5;
+    const half = width * 0.62 + 6 + Math.sqrt(out) * 3.6;
+    tile.light.addRow(middle, top + out, half, 1, glare, (right) => {
+      const isBar = barred && Math.round(Math.abs(right) * (1 - out / 40)) % PANE === 3;
+      return fadingOut(right / half, out / (depth + 1), out, 0.6) * (isBar ? 0.78 : 1);
+    });
   }
   const [middle, rise] = [x + (width - 1) / 2, Math.max(0, top - sill)];
   tile.light.addOval(middle, sill - 3, width / 2 + 8, rise + 4, 0.3, glare);
   tile.air.addOval(middle + slant * 3, top - 2, width / 2 + 6, Math.max(9, rise + 6), 0.3, glare);
 }
 
-/** An open fire, which throws tongues of light along the ground under a dome of air. */
+/** An open fire, which throws streaks of light along the ground under a dome of air. */
 export function firelight(tile: Tile, x: number, foot: number, reach: number): void {
   patchOfLight(tile, { x, ground: foot, reach, housing: 'fire', glare: FIRELIGHT });
   const dome = { x, y: foot - reach * 0.35, radiusX: reach * 1.1, radiusY: reach * 0.8 };
@@ -126,8 +125,6 @@ export function firelight(tile: Tile, x: number, foot: number, reach: number): v
 /** A hanging lantern: a ball of light on all that is near it, and its pool on the `ground`. */
 export function lanternGlow(tile: Tile, cone: Cone): void {
   const { x, y, glare = WARM } = cone;
-  const radius = isStrip(tile) ? 6 : 12;
-  halo(tile, x, y, radius, glare);
-  castLight(tile, { x, y, radiusX: radius * 2, strength: 0.35, glare });
-  patchOfLight(tile, cone);
+  coneOfLight(tile, cone);
+  castLight(tile, { x, y, radiusX: isStrip(tile) ? 12 : 24, strength: 0.3, glare });
 }

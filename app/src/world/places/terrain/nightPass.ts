@@ -8,10 +8,10 @@ import { nightfall } from './nightfall';
 
 /** How far each depth fades into the horizon, and how brightly the moon catches its edges. */
 const DEPTHS: Record<Layer['speed'], { haze: number; rim: number }> = {
-  0.125: { haze: 0.16, rim: 0.26 },
-  0.25: { haze: 0.14, rim: 0.24 },
-  0.5: { haze: 0.06, rim: 0.28 },
-  1: { haze: 0, rim: 0.3 },
+  0.125: { haze: 0.16, rim: 0.32 },
+  0.25: { haze: 0.14, rim: 0.32 },
+  0.5: { haze: 0.06, rim: 0.4 },
+  1: { haze: 0, rim: 0.42 },
 };
 const MOONLIGHT = 0xa8c4ff;
 /** A beam has one opacity, so its fringe fades by coming nearer to the colour of the night. */
@@ -63,8 +63,12 @@ function stepsUnder({ white, shares, stain = 0 }: Glare, colour: Colour): Colour
     const share =
       (shares[inner]! + (shares[outer]! - shares[inner]!) * (out % 1)) * (step ? 1 : 0.5);
     const [r, g, b] = channels(tint);
-    if (isGlowing(colour) && Math.max(red, green, blue) < DIMMEST_SOURCE)
-      return glow(mix(colour, rgb((red * r) / 150, (green * g) / 165, (blue * b) / 230), share));
+    if (isGlowing(colour) && Math.max(red, green, blue) < DIMMEST_SOURCE) {
+      // A pale coat has little room to brighten, and must keep its markings.
+      const gain = 1.5 - Math.max(red, green, blue) / 560;
+      const warmed = (own: number, lamp: number): number => own * gain * (0.55 + lamp / 570);
+      return glow(mix(colour, rgb(warmed(red, r), warmed(green, g), warmed(blue, b)), share));
+    }
     if (isGlowing(colour)) {
       // A source can only grow brighter.
       const lift = (own: number, added: number): number =>

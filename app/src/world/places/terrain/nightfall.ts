@@ -15,9 +15,12 @@ export function nightfall(colour: Colour): Colour {
     Math.min(red - 10, green) - blue - 30 - Math.min(42, Math.abs(red - green) * 1.2),
   );
   const leaf = Math.max(0, Math.min((green - red) * 4, green - blue));
+  // Bark and dark timber stay brown, or they would sink into the blue behind them.
+  const bark = Math.max(0, Math.min(red - blue - 14, (red - green) * 2, 56, 165 - brightness));
   return rgb(
     9 +
       value * 88 +
+      bark * 0.36 +
       (red - brightness) * 0.36 +
       snow +
       blossom * 0.8 +
@@ -25,7 +28,8 @@ export function nightfall(colour: Colour): Colour {
       gold * 0.42 -
       leaf * 0.15,
     15 +
-      value * 122 +
+      value * 124 +
+      bark * 0.16 +
       (green - brightness) * 0.62 +
       snow * 0.9 +
       blossom * 0.2 +
@@ -33,7 +37,8 @@ export function nightfall(colour: Colour): Colour {
       gold * 0.1 +
       leaf * 0.07,
     48 +
-      value * 176 +
+      value * 182 -
+      bark * 0.16 +
       (blue - brightness) * 0.34 +
       snow * 0.6 +
       blossom * 0.2 -
