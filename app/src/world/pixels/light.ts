@@ -21,7 +21,7 @@ export function starlit(colour: Colour): Colour {
 export function lamplit(colour: Colour): Colour {
   if (isGlowing(colour)) return colour;
   const [red, green, blue] = channels(colour);
-  return rgb(8 + red * 0.84, 8 + green * 0.82, 22 + blue * 0.84);
+  return rgb(6 + red * 0.91, 6 + green * 0.88, 18 + blue * 0.88);
 }
 
 export type Twilight = 'dawn' | 'dusk';

@@ -23,22 +23,6 @@ function trail(
     }
 }
 
-const KITE = `
-  .....k.....
-  ....aab....
-  ...aaabb...
-  ..aaaabbb..
-  .aaaaabbbb.
-  kbbbbbaaaak
-  .BBBBBAAAA.
-  ..BBBBAAA..
-  ..BBBBAAA..
-  ...BBBAA...
-  ...BBBAA...
-  ....BBA....
-  ....BBA....
-  .....k.....`;
-
 const BALLOON = `
   ..aaa..
   .aaawa.
@@ -54,19 +38,12 @@ const LANTERNS = [`.ooo. oyyyo oyyyo oywyo .ywy. .rrr.`, `oyo ywy .r.`, `y o`];
 const shaded = (colour: Colour): Colour => mix(colour, 0x502878, 0.25);
 
 /** A string that hangs from `x`, `y` and waves as it goes. */
-function streamer(
-  sky: Pixels,
-  x: number,
-  y: number,
-  rows: number,
-  lean: number,
-  colour: (row: number) => Colour,
-): void {
-  for (let row = 0; row < rows; row++)
+function streamer(sky: Pixels, x: number, y: number, colour: Colour): void {
+  for (let row = 0; row < 9; row++)
     sky.dot(
-      Math.round(x + row * lean + Math.sin(row / 2.6) * Math.min(1.6, row / 4)),
+      Math.round(x - row * 0.2 + Math.sin(row / 2.6) * Math.min(1.6, row / 4)),
       y + row,
-      colour(row),
+      colour,
     );
 }
 
@@ -81,16 +58,6 @@ export const AIRBORNE = {
       return [122 - along * 180 - Math.sin(turn) * 11, 19 + along * 16 - (1 - Math.cos(turn)) * 9];
     }),
 
-  kite: ({ pixels, sheer }) => {
-    const [x, y, a, b] = [62, 7, 0xf05858, 0xffe070];
-    // Its line is lost to sight before it reaches the land, which slides by.
-    const line = [0.6, 0.42, 0.26, 0.12].map((share) => sheer(0xffffff, share));
-    for (let step = 0; step < 32; step++)
-      pixels.dot(x + 3 - step, y + 8 + step * 0.8 - step * step * 0.008, line[step >> 3]!);
-    streamer(pixels, x + 5, y + 14, 14, 0.6, (row) => (row % 4 < 2 ? a : b));
-    pixels.draw(x, y, sprite(KITE, { k: 0x6c4058, a, b, A: shaded(a), B: shaded(b) }));
-  },
-
   /** A bunch that got away from the fair. */
   balloons: ({ pixels, sheer }) => {
     const string = sheer(0xffffff, 0.6);
@@ -100,7 +67,7 @@ export const AIRBORNE = {
       [72, 17, 0x48d0c0],
       [112, 12, 0xff9850],
     ] as const) {
-      streamer(pixels, x + 3, y + 8, 9, -0.2, () => string);
+      streamer(pixels, x + 3, y + 8, string);
       pixels.draw(x, y, sprite(BALLOON, { a, A: shaded(a), w: 0xffffff }));
     }
   },

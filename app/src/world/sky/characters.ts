@@ -20,7 +20,7 @@ export interface SkyCharacter {
   clouds: readonly CloudKind[];
   /** Those that lie behind the land. They keep low under a pale landmark, and under the sun. */
   far: readonly FarCloud[];
-  /** How many stars show, from 0 to 1. */
+  /** How many stars show, from 0 to 1. The starriest nights have no far clouds. */
   stars: number;
   /** Something else fills the height where a stage's clouds would drift. */
   crowded?: boolean;
@@ -40,7 +40,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 1,
     crowded: true,
     byDay: ['maresTails', 'sunburst', 'maresTails', 'longClouds'],
-    byNight: [['milkyWay'], ['milkyWay', 'meteors'], ['milkyWay'], ['orion', 'galaxy']],
+    byNight: [['comet'], ['milkyWay', 'meteors'], ['milkyWay'], ['orion', 'galaxy']],
   },
   grassland: {
     blush: 0xd8a8d0,
@@ -83,7 +83,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['band', 130, 20, 54, 15], ['bank', 90, 70, 150, 26], ['bank', 220, 70, 130, 22]],
     stars: 1,
     byDay: ['beams', 'sunburst', 'beams', 'halo'],
-    byNight: [['halo'], ['milkyWay'], ['comet'], ['aurora']],
+    byNight: [['halo'], ['milkyWay'], ['comet'], ['greenAurora']],
   },
   forest: {
     blush: 0x88d0e0,
@@ -91,17 +91,17 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['bank', 110, 52, 150, 42], ['bank', 236, 52, 130, 28]],
     stars: 0.8,
     byDay: ['beams', 'beams', 'beams', 'halo'],
-    byNight: [['beams', 'plough'], ['beams', 'scorpion'], ['beams', 'comet'], ['aurora']],
+    byNight: [['beams', 'plough'], ['beams', 'scorpion'], ['beams', 'comet'], ['halo', 'orion']],
   },
   countryside: {
     blush: 0xa8b8ec,
     clouds: ['heap', 'heap', 'flat'],
-    far: [['heap', 66, 66, 150, 66], ['heap', 226, 66, 100, 44]],
+    far: [['bank', 60, 68, 150, 18], ['heap', 214, 66, 110, 50], ['flat', 136, 18, 44, 12]],
     stars: 0.9,
     rainbows: true,
     crowded: true,
     byDay: ['woolpack', 'woolpack', 'glory', 'billows'],
-    byNight: [['woolpack'], ['milkyWay'], ['woolpack'], ['halo']],
+    byNight: [['woolpack'], ['milkyWay'], ['meteors'], ['halo']],
   },
   office: {
     blush: 0xa8b8dc,
@@ -135,7 +135,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['puff', 128, 26, 44, 19], ['puff', 228, 28, 36, 15], ['bank', 140, 62, 150, 24]],
     stars: 0.6,
     rainbows: true,
-    byDay: ['kite', 'kite', 'kite', 'beams'],
+    byDay: ['contrail', 'sunburst', 'maresTails', 'beams'],
     byNight: [['plough'], ['meteors'], ['comet'], ['orion']],
   },
   cityPark: {
@@ -154,6 +154,6 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 1,
     crowded: true,
     byDay: ['longClouds', 'billows', 'longClouds', 'maresTails'],
-    byNight: [['aurora', 'plough'], ['aurora', 'meteors'], ['aurora'], ['aurora', 'orion']],
+    byNight: [['violetAurora'], ['greenAurora'], ['fieryAurora'], ['icyAurora']],
   },
 };

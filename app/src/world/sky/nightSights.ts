@@ -1,5 +1,5 @@
 // What shows in the sky only after dark.
-import { between, pickOne } from '@core/random';
+import { between } from '@core/random';
 import { clears, type SightPainter } from './sightCanvas';
 
 /** The left of the sky is kept for the stars of those in memory, and their names. */
@@ -84,62 +84,34 @@ export const NIGHT_SIGHTS = {
       pixels.width * 0.6 - (y * 0.3 + y * y * 0.004) * (pixels.width / height) * 0.9;
     const swellAt = (y: number): number => Math.min(1, 0.16 + (y / height) * 2.2);
     const veils = [
-      sheer(0x7888f8, 0.09),
-      sheer(0x8890ff, 0.19),
-      sheer(0xb098ff, 0.32),
-      sheer(0xd8a8ff, 0.48),
-      sheer(0xf8c8ff, 0.66),
+      sheer(0x7888f8, 0.07),
+      sheer(0x8890ff, 0.14),
+      sheer(0xa098ff, 0.23),
+      sheer(0xc8a8ff, 0.33),
+      sheer(0xf0c8ff, 0.46),
     ];
     for (let y = 0; y < height; y++) {
       const [middle, swell] = [middleAt(y), swellAt(y)];
       for (let out = -30; out <= 30; out++) {
         const x = Math.round(middle) + out;
         if (x < 0) continue;
-        const clouds = Math.sin(x * 0.42 + Math.sin(y * 0.31) * 2) * Math.sin(y * 0.37 + x * 0.11);
-        // A lane of dust winds down the middle.
-        const lane = Math.max(0, 1 - Math.abs(out - Math.sin(y / 6) * 2.5 - Math.sin(y / 2.3)) / 3);
-        const glow =
-          (1 - Math.abs(out) / (30 * swell)) *
-          Math.min(swell, 0.3 + (height - y) / 50) *
-          (1 - lane * 0.62);
-        const level = Math.floor(glow * (5.6 + clouds * 1.1) - 0.5 + ((x + y) & 1) * 0.35);
+        // It gathers in clouds of stars, large and small.
+        const clouds =
+          Math.sin(x * 0.33 + Math.sin(y * 0.21) * 2) * Math.sin(y * 0.27 + x * 0.11) +
+          Math.sin(y * 0.16 + out * 0.1) * 0.7;
+        const glow = (1 - Math.abs(out) / (30 * swell)) * Math.min(swell, 0.3 + (height - y) / 50);
+        const level = Math.floor(glow * (4.6 + clouds * 1.2) - 0.6 + ((x + y) & 1) * 0.5);
         if (level >= 0) pixels.dot(x, y, veils[Math.min(4, level)]!);
       }
     }
     const dust = sheer(0xf0e8ff, 0.7);
-    for (let star = 0; star < 70; star++) {
+    for (let star = 0; star < 130; star++) {
       const y = between(random, 8, height - 1);
       pixels.dot(
         middleAt(y) + (random() - random()) * 28 * swellAt(y),
         y,
         star % 4 ? dust : 0xffffff,
       );
-    }
-  },
-
-  aurora: ({ pixels, sheer, random, ceiling }) => {
-    const phase = random() * Math.PI * 2;
-    const crown = pickOne(random, [0x9060e0, 0xd858e0, 0x5878ff]);
-    const veils = (
-      [
-        [1.5, 0, crown, 0.13],
-        [1.2, 4, crown, 0.24],
-        [0.92, 3, 0x38b0e0, 0.3],
-        [0.65, 2, 0x30e0c0, 0.4],
-        [0.38, 1, 0x40f0a8, 0.58],
-        [0.14, 0, 0x90ffc8, 0.8],
-      ] as const
-    ).map(([length, below, colour, share]) => [length, below, sheer(colour, share)] as const);
-    const level = Math.max(66, ceiling + 24);
-    for (let x = 0, ray = 0; x < pixels.width; x++) {
-      const hem = Math.round(level + Math.sin(x / 17 + phase) * 7 + Math.sin(x / 6.5) * 1.6);
-      // Folds of the curtain are brighter and taller, and rays stand out of them.
-      const fold = 0.75 + Math.sin(x / 7) * 0.2 + Math.sin(x / 19 + phase) * 0.2;
-      if (x % 2 === 0) ray = random() * 9;
-      for (const [length, below, veil] of veils.slice(0, fold > 0.6 ? 6 : 5)) {
-        const rows = Math.ceil((17 + ray) * fold * length);
-        pixels.rect(x, hem - rows, 1, rows + below, veil);
-      }
     }
   },
 

@@ -1,6 +1,7 @@
 // Large, still things in a stage's sky. They share one picture.
 import { seededRandom } from '@core/random';
 import { AIRBORNE } from './airborne';
+import { AURORAS } from './auroras';
 import type { CloudTones } from './cloudForms';
 import type { Disc } from './discs';
 import { HIGH_CLOUDS } from './highClouds';
@@ -8,7 +9,7 @@ import { NIGHT_SIGHTS } from './nightSights';
 import { sheerBand, type Backdrop, type Fixture } from './sheer';
 import { SIGHT_ROWS, type SightPainter } from './sightCanvas';
 
-const SIGHTS = { ...HIGH_CLOUDS, ...AIRBORNE, ...NIGHT_SIGHTS } satisfies Record<
+const SIGHTS = { ...HIGH_CLOUDS, ...AIRBORNE, ...NIGHT_SIGHTS, ...AURORAS } satisfies Record<
   string,
   SightPainter
 >;
@@ -23,7 +24,7 @@ export interface Conditions {
 }
 
 /** How much of the sky each tone of a high cloud covers. */
-const DENSITY = { day: [1, 0.98, 0.94, 0.88, 0.72], night: [0.5, 0.28, 0.19, 0.13, 0.08] };
+const DENSITY = { day: [1, 0.98, 0.94, 0.88, 0.72], night: [0.68, 0.38, 0.25, 0.16, 0.09] };
 
 export function paintSights(
   sky: Backdrop,

@@ -1,43 +1,38 @@
 // What happens to fly by. Each place lists a few, and a year has one from each list.
-import type { Colour } from '../../pixels/colour';
+import { glow, type Colour } from '../../pixels/colour';
 import type { Mover } from '../place';
 import { flipbook, rowsOf } from './drawing';
 import { FLIERS } from './fliers';
 import { LAMP } from './lights';
 import { birds } from './movers';
 
+/** Paled by the air between. */
 const PALETTE = {
-  k: 0x30344e,
   w: 0xfffaf0,
-  m: 0xb8c0d8,
-  r: 0xe4503c,
-  q: 0xa83440,
-  y: 0xffcd3c,
-  b: 0x3f84d8,
-  t: 0x38b0a0,
-  o: 0xf08434,
-  s: 0xe8b48c,
-  S: 0x9a6440,
-  D: 0x543430,
-  c: 0xd8a468,
-  H: 0x5c74a8,
+  m: 0xc4d0e8,
+  r: 0xe87868,
+  q: 0xb86478,
+  y: 0xf8d878,
+  D: 0x54486c,
+  H: 0x586c9c,
   L: LAMP,
 };
 
 type Flier = keyof typeof FLIERS;
 
 const PACES: Record<Flier, [drift: number, frameMs: number]> = {
-  balloon: [2, 1000],
-  biplane: [9, 260],
-  geese: [6, 380],
-  airliner: [8, 1000],
-  helicopter: [7, 160],
-  paraglider: [3, 1000],
-  eagle: [5, 700],
+  balloon: [1, 1000],
+  biplane: [6, 260],
+  geese: [4, 380],
+  airliner: [4, 1000],
+  helicopter: [5, 160],
+  paraglider: [2, 1000],
+  eagle: [3, 700],
 };
 
-/** These have no lamps to fly by. */
-const DAY_FLIERS: readonly string[] = ['balloon', 'biplane', 'geese', 'paraglider', 'eagle'];
+/** After dark only these fly, and only their lamps show. */
+const LIT_FLIERS: readonly Flier[] = ['airliner', 'helicopter'];
+const LAMPS = flipbook('r...L|....L|....L', { r: glow(0xff5a5a), L: LAMP });
 
 export function passerBy(who: Flier, x: number, foot: number): Mover {
   const [drift, frameMs] = PACES[who];
@@ -49,16 +44,19 @@ export function passerBy(who: Flier, x: number, foot: number): Mover {
     drift,
     frameMs,
     alive: true,
-    frames: (night) => (night && DAY_FLIERS.includes(who) ? [] : flipbook(FLIERS[who], PALETTE)),
+    frames: (night) => {
+      if (!night) return flipbook(FLIERS[who], PALETTE);
+      return LIT_FLIERS.includes(who) ? LAMPS : [];
+    },
   };
 }
 
-/** Three fliers and a pair of birds, which take turns. */
+/** Three fliers and a pair of birds, which take turns. All keep well above row `foot`. */
 export const overhead = (
   foot: number,
   fliers: readonly [Flier, Flier, Flier],
   birdColour: Colour = 0xffffff,
 ): Mover[] => [
-  ...fliers.map((flier, index) => passerBy(flier, [56, 68, 82][index]!, foot)),
+  ...fliers.map((flier, index) => passerBy(flier, [56, 68, 82][index]!, foot - 6)),
   birds(70, foot < 0 ? foot - 6 : Math.max(2, foot - 8), birdColour),
 ];
