@@ -12,8 +12,8 @@ export function drawPostcard(
   size: SceneSize = 'stage',
   groundX = PLACE_ART[view.place].previewX,
 ): Pixels {
-  const { at, skyFilm, fall, fallDepth } = landOf(view, size, season);
-  const cutouts = [...skyFilm(0), ...at(0, groundX)];
+  const { at, beamsAt, skyFilm, fall, fallDepth } = landOf(view, size, season);
+  const cutouts = [...skyFilm(0), ...at(0, groundX), ...beamsAt(groundX)];
   if (fall) cutouts.push(fallAt('fall', fall, fallDepth, 0, groundX));
   return paintFrame(cutouts, view.width, view.height);
 }

@@ -95,12 +95,12 @@ export function sceneryOf(place: PlaceId, size: SceneSize, setting: Setting): Pa
     const shared = withoutPassersBy.obtain(key, () => {
       const tiles = layers.map((layer) => paintLayer(place, layer, HEIGHTS[size], setting));
       const farthest = tiles[0]!;
-      if (size === 'stage')
+      if (size === 'stage' && !setting.night)
         farthest.tile = withCloudscape(
           farthest.tile,
           place,
           setting.season,
-          setting.twilight ?? (setting.night ? 'night' : 'day'),
+          setting.twilight ?? 'day',
         );
       return {
         beams: tiles.at(-1)!.beams,

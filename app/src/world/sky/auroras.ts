@@ -14,7 +14,7 @@ type Curtain = readonly [
 ];
 
 /** How much of the sky each veil covers, from the faint crown to the hem. */
-const SHARES = [0.1, 0.2, 0.3, 0.42, 0.6, 0.82];
+const SHARES = [0.1, 0.2, 0.33, 0.48, 0.68, 0.9];
 /** How far up the curtain each reaches. */
 const REACHES = [1.35, 1.05, 0.78, 0.52, 0.3, 0.12];
 
@@ -71,7 +71,7 @@ export const AURORAS = {
     ],
   ),
   fieryAurora: aurora(
-    [0xc040e0, 0xf040b0, 0xff5090, 0xff7878, 0xffb070, 0xfff0a8],
+    [0xc030ff, 0xff28d8, 0xff30b0, 0xff4090, 0xff7090, 0xffc8a0],
     [
       [-0.1, 0.66, 70, 76, 44, 1.5],
       [0.55, 1.15, 84, 72, 18, 1.5],

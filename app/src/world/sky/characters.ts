@@ -18,9 +18,9 @@ export interface SkyCharacter {
   blush: Colour;
   /** The clouds that drift, from the highest down. */
   clouds: readonly CloudKind[];
-  /** Those that lie behind the land. They keep low under a pale landmark, and under the sun. */
+  /** Those behind the land, until night. They keep low under a pale landmark, and under the sun. */
   far: readonly FarCloud[];
-  /** How many stars show, from 0 to 1. The starriest nights have no far clouds. */
+  /** How many stars show, from 0 to 1. */
   stars: number;
   /** Something else fills the height where a stage's clouds would drift. */
   crowded?: boolean;
@@ -49,7 +49,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 1,
     crowded: true,
     byDay: ['cloudStreets', 'woolpack', 'cloudStreets', 'longClouds'],
-    byNight: [['galaxy', 'cross'], ['galaxy'], ['cloudStreets'], ['meteors']],
+    byNight: [['galaxy', 'cross'], ['milkyWay'], ['scorpion'], ['meteors']],
   },
   city: {
     blush: 0xc0a8e0,

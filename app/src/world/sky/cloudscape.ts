@@ -17,26 +17,25 @@ const HEADROOM = 16;
 const RAINBOW = { x: 62, foot: 66, radius: 66 };
 /** How much of the sky's colour each tone takes, so that a white landmark shows against its foot. */
 const HAZE = [0, 0.06, 0.14, 0.28, 0.5];
-const NIGHT_HAZE = [0.7, 0.86, 0.93, 0.96, 0.98];
-/** With this many stars, a cloud would only cut across the night's sights. */
-const CLEAR_NIGHT = 0.8;
 
 /** `land` is the farthest tile of a stage, already in the light of the hour. */
-export function withCloudscape(land: Pixels, place: PlaceId, season: Season, light: Light): Pixels {
-  const { far, rainbows, stars } = SKY_CHARACTERS[place];
+export function withCloudscape(
+  land: Pixels,
+  place: PlaceId,
+  season: Season,
+  light: Exclude<Light, 'night'>,
+): Pixels {
+  const { far, rainbows } = SKY_CHARACTERS[place];
   const sky = new Pixels(land.width, Math.max(land.height, STAGE.height + HEADROOM), true);
   const top = sky.height - STAGE.height;
   const random = seededRandom(PLACES.indexOf(place) * 4 + SEASONS.indexOf(season) + 1);
   const hasRainbow = rainbows && season === 'spring' && light === 'day';
   if (hasRainbow) rainbow(sky, RAINBOW.x, top + RAINBOW.foot, RAINBOW.radius);
   const lit = cloudTones(light, place, season);
-  const haze = light === 'night' ? NIGHT_HAZE : HAZE;
-  for (const [kind, x, foot, width, height] of light === 'night' && stars >= CLEAR_NIGHT
-    ? []
-    : far) {
-    const growth = height > 24 ? MOODS[season].growth * (light === 'night' ? 0.85 : 1) : 1;
+  for (const [kind, x, foot, width, height] of far) {
+    const growth = height > 24 ? MOODS[season].growth : 1;
     const behind = skyColour(light, place, season, Math.min(0.8, 0.56 + (foot - height / 2) / 170));
-    const tones = lit.map((tone, at) => mix(tone, behind, haze[at]!));
+    const tones = lit.map((tone, at) => mix(tone, behind, HAZE[at]!));
     const cloud = CLOUDS[kind](width, Math.round(height * growth), tones, random);
     sky.draw(x + between(random, -6, 6) - cloud.width / 2, top + foot - cloud.height, cloud);
   }

@@ -69,7 +69,7 @@ function beam(tile: Tile, { x, y, ground, reach, lean = 0, glare = WARM }: Cone)
   for (let row = y + 1; row < ground; row++) {
     const share = (row - y) / (ground - y);
     const [middle, half] = [x + lean * share, 4 + (reach - 4) * share];
-    tile.air.addRow(middle, row, half, 0.62 - share * 0.42, glare);
+    tile.air.addRow(middle, row, half, 0.6 - share * 0.46, glare);
     tile.light.addRow(middle, row, half * 1.3, 0.5 * Math.min(1, 3.4 - share * 3.2), glare);
   }
 }
