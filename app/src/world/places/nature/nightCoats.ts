@@ -5,7 +5,7 @@ import type { Pixels } from '../../pixels/Pixels';
 /** The colour of a lit edge, and how much of its day colour the rest keeps. */
 const SOURCES = {
   moon: { rim: 0xd0e0ff, kept: 0 },
-  lamp: { rim: 0xffc878, kept: 0.12 },
+  brightMoon: { rim: 0xf0f4ff, kept: 0.5 },
   nearLamp: { rim: 0xffe0a0, kept: 0.55 },
 };
 

@@ -1,11 +1,10 @@
-import type { Season } from '@core/seasons';
 import { mix } from '../../../pixels/colour';
-import { Pixels, type Palette } from '../../../pixels/Pixels';
+import type { Palette } from '../../../pixels/Pixels';
 import type { Layer, Place } from '../../place';
 import { carve, edged, outlined, standUp } from '../../terrain/carving';
-import { withShadow } from '../../terrain/daylight';
+import { contactShade, withShadow } from '../../terrain/daylight';
 import { sprite, stand } from '../../terrain/drawing';
-import { castLight, halo, patchOfLight, spillOfLight } from '../../terrain/lampLight';
+import { castLight, patchOfLight } from '../../terrain/lampLight';
 import { streaks } from '../../terrain/land';
 import { stringLights, wallGlow } from '../../terrain/lights';
 import { birds } from '../../terrain/movers';
@@ -15,19 +14,13 @@ import { glints, water } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { nightCoat } from '../nightCoats';
 import { warmShadows } from '../warmShadows';
-import { crab, dolphin, gull, HATCHLING, MACAW, PELICAN, SEAL, SEAL_PUP, TURTLE } from './animals';
+import { gulls, MACAW, SEAL_PUP, TURTLE } from './animals';
 import { beam, lighthouseRock, smallLighthouseRock } from './lighthouse';
 import { palm, palmShadow, type Palm } from './palms';
 import {
   BAR,
   beachPalette,
-  BUCKET,
-  FISHING_BOAT,
   HUT,
-  LANTERN_POST,
-  PENNANT,
-  SAILBOAT,
-  SANDCASTLE,
   SCALLOP,
   SMALL_BAR,
   SMALL_BOAT,
@@ -36,14 +29,15 @@ import {
   SURFBOARDS,
 } from './props';
 import { breaker, foredune, sandOf, SEAS, shoreline, strand } from './shore';
+import { ashore, offshore } from './visitors';
 
 const HUT_PAINTS = [
   { c: 0xf05a4c, d: 0xb0344c },
   { c: 0x4c98e8, d: 0x3460b0 },
 ];
 const PALMS: Palm[] = [
-  [6, 90, 63, 19],
-  [226, 86, 56, -7],
+  [114, 91, 61, -8],
+  [226, 85, 50, 6],
 ];
 const SMALL_PALMS: Palm[] = [
   [18, 38, 24, 7],
@@ -67,67 +61,26 @@ function farSea(tile: Tile, horizon: number, size: number): void {
     .draw(236, horizon - island.height + 5 * size, island.mirrored());
 }
 
-type Visitor = readonly [x: number, foot: number, picture: Pixels];
-
-/** Turtles hatch in spring, bathers come in summer, then the fishing boat, and seals in winter. */
-function visitors(season: Season, palette: Palette): Visitor[] {
-  const animal = (drawing: string): Pixels => outlined(sprite(drawing, palette));
-  switch (season) {
-    case 'spring':
-      return [
-        [80, 88, animal(TURTLE)],
-        [70, 94, animal(HATCHLING)],
-        [96, 96, animal(HATCHLING)],
-      ];
-    case 'summer':
-      return [
-        [
-          80,
-          93,
-          outlined(carve(SANDCASTLE, palette), palette.j, 0.8).draw(
-            15,
-            0,
-            sprite(PENNANT, palette),
-          ),
-        ],
-        [68, 95, outlined(sprite(BUCKET, palette))],
-      ];
-    case 'autumn': {
-      const boat = edged(carve(FISHING_BOAT, palette), palette.K!);
-      return [[70, 93, new Pixels(42, 26).draw(0, 9, boat).draw(0, 1, animal(PELICAN).mirrored())]];
-    }
-    case 'winter':
-      return [
-        [84, 92, animal(SEAL)],
-        [66, 93, animal(SEAL_PUP)],
-      ];
-  }
-}
-
-/** The lantern, the thatched bar and the huts, with a string of bulbs between them. */
+/** The huts by the water and the thatched bar in front, with a string of bulbs between them. */
 function resort(tile: Tile, palette: Palette): void {
   const { night } = tile;
-  const build = (): void => {
-    HUT_PAINTS.forEach((paint, hut) =>
-      tile.draw(204 + hut * 27, 61, edged(carve(HUT, { ...palette, ...paint }), paint.d)),
-    );
-    const boards = edged(carve(SURFBOARDS, palette), palette.K!);
-    tile
-      .draw(112, 63, carve(LANTERN_POST, palette))
-      .draw(131, 46, edged(carve(BAR, palette), palette.j!))
-      .draw(153, 68, nightCoat(outlined(sprite(MACAW, palette)), night, 'nearLamp'))
-      .draw(185, 67, nightCoat(boards, night, 'nearLamp', -1));
-  };
+  HUT_PAINTS.forEach((paint, hut) => {
+    const picture = edged(carve(HUT, { ...palette, ...paint }), paint.d);
+    standUp(tile, 208 + hut * 23, 86 + hut * 2, picture);
+  });
+  const boards = edged(carve(SURFBOARDS, palette), palette.K!);
+  const build = (): void =>
+    void tile
+      .draw(136, 50, edged(carve(BAR, palette), palette.j!))
+      .draw(158, 71, nightCoat(outlined(sprite(MACAW, palette)), night, 'nearLamp'))
+      .draw(180, 72, nightCoat(boards, night, 'nearLamp', -1));
   if (night) build();
-  else withShadow(tile, 89, build);
-  stringLights(tile, night, 177, 57, 222, 50);
+  else withShadow(tile, 93, build, 0.14);
+  stringLights(tile, night, 174, 55, 230, 48);
   if (!night) return;
-  spillOfLight(tile, { x: 141, width: 34, sill: 88, rows: [90, 108] });
-  castLight(tile, { x: 158, y: 74, radiusX: 40, radiusY: 28, strength: 0.75 });
-  for (const x of [213, 240]) {
-    wallGlow(tile, x + 1, 76, 14, 16);
-    spillOfLight(tile, { x: x - 1, width: 5, sill: 86, rows: [90, 101] });
-  }
+  patchOfLight(tile, { x: 163, ground: 96, reach: 25, housing: 'globe' });
+  castLight(tile, { x: 163, y: 78, radiusX: 40, radiusY: 28, strength: 0.75 });
+  for (const x of [218, 241]) wallGlow(tile, x, 78, 14, 15);
 }
 
 const stage: Layer[] = [
@@ -138,11 +91,10 @@ const stage: Layer[] = [
       water(tile, random, [47, 69], SEAS[tile.season].slice(0, 4));
       glints(tile, random, night, 16, [48, 62]);
       if (isWinter(tile)) streaks(tile, random, 20, [49, 64], [3, 6], [0xb8c4dc]);
-      else tile.draw(126, 39, nightCoat(sprite(SAILBOAT, beachPalette(night)), night));
     },
     water: [47, 68],
     passersBy: [
-      gull(63, 16),
+      gulls(58, 22),
       passerBy('biplane', 120, 16),
       passerBy('paraglider', 130, 24),
       passerBy('geese', 140, 18),
@@ -150,8 +102,11 @@ const stage: Layer[] = [
   },
   {
     speed: 0.25,
-    paint: (tile) => lighthouseRock(tile, 64, 63),
-    movers: [beam(94, 9, 94), dolphin(31, 64)],
+    paint: (tile) => {
+      lighthouseRock(tile, 3, 63);
+      offshore(tile, 71, 63);
+    },
+    movers: [beam(33, 9, 66)],
   },
   {
     speed: 0.5,
@@ -166,25 +121,19 @@ const stage: Layer[] = [
       strand(tile, random, 82);
       const sand = sandOf(tile);
       if (!night) palmShadow(tile, PALMS[0]!, mix(sand.shade, sand.deep, 0.35));
+      for (const [x, foot] of PALMS) contactShade(tile, x + 2, foot, 6);
       for (const tree of PALMS) palm(tile, tree);
       resort(tile, palette);
-      for (const [x, foot, picture] of visitors(tile.season, palette))
-        standUp(tile, x, foot, nightCoat(picture, night, 'nearLamp'));
+      ashore(tile, 9, 94);
+      if (night) patchOfLight(tile, { x: 113, ground: 94, reach: 16, housing: 'globe' });
       foredune(tile, 9);
       for (const [x, drawing] of [
         [34, STARFISH],
-        [128, SCALLOP],
-        [146, STARFISH],
-        [218, SCALLOP],
+        [146, SCALLOP],
       ] as const)
         stand(tile, x, 118, drawing, palette);
       warmShadows(tile, sand);
-      if (!night) return;
-      halo(tile, 115, 73, 10);
-      castLight(tile, { x: 108, y: 84, radiusX: 56, radiusY: 26, strength: 0.55, air: 0.2 });
-      patchOfLight(tile, { x: 108, ground: 97, reach: 24, housing: 'globe' });
     },
-    movers: [crab(20, 95)],
   },
 ];
 
@@ -212,7 +161,7 @@ const strip: Layer[] = [
       strand(tile, random, 36);
       for (const tree of SMALL_PALMS) palm(tile, tree);
       const visitor = {
-        spring: () => outlined(sprite(HATCHLING, palette)),
+        spring: () => outlined(sprite(TURTLE, palette)),
         summer: () => sprite(SMALL_CASTLE, palette),
         autumn: () => sprite(SMALL_BOAT, palette),
         winter: () => outlined(sprite(SEAL_PUP, palette)),
@@ -224,7 +173,7 @@ const strip: Layer[] = [
       foredune(tile, 2);
       warmShadows(tile, sandOf(tile));
       if (night) {
-        spillOfLight(tile, { x: 109, width: 16, sill: 38, rows: [39, 44] });
+        patchOfLight(tile, { x: 117, ground: 40, reach: 14, housing: 'globe' });
         wallGlow(tile, 117, 31, 14, 9);
         castLight(tile, { x: 184, y: 34, radiusX: 26, radiusY: 10, strength: 0.8 });
       }

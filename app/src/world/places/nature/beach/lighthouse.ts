@@ -162,7 +162,7 @@ export function beam(x: number, y: number, length: number): Mover {
       if (!night) return [];
       const [long, short] = [wedge(length, length, spread), wedge(length, length * 0.45, spread)];
       const [longBack, shortBack] = [long.mirrored(), short.mirrored()];
-      return [long, short, shortBack, longBack, longBack, shortBack, short, long];
+      return [longBack, shortBack, short, long, long, short, shortBack, longBack];
     },
   };
 }

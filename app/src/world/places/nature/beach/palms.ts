@@ -96,7 +96,6 @@ export function palm(tile: Tile, [x, foot, height, lean]: Palm): void {
   crown(tile, x + lean + 1, foot - height, Math.round(height * 0.32 + 4));
   if (height > 30 && tile.night) {
     castLight(tile, { x: x + lean, y: foot - height + 4, radiusX: 24, radiusY: 17, strength: 0.5 });
-    castLight(tile, { x: x + 3, y: foot + 2, radiusX: 26, radiusY: 9, strength: 0.5 });
   }
   if (height > 30)
     tile.stamp(x + lean - 2, foot - height + 1, COCONUTS, {

@@ -91,56 +91,47 @@ export const HUT = `
   j# 1,27 19,1 1,28 2,1 18,28 2,1
   O# 7,28 7,1`;
 
-export const PENNANT = 'krrR... krrrrRR kqqr... k...... k......';
-
-export const BUCKET = `
-  .....yy.
-  .....y..
-  ..aaay..
-  mwwwwwww
-  BbbbbbTb
-  .Bbbyyb.
-  .Bbbyyb.
-  .BBbbbb.`;
-
-/** Candles burn in its windows by night. */
+/** A candle burns inside it by night. */
 export const SANDCASTLE = `
-  30,28
-  s# 10,9 9,12 9,6 11,4
-  .# 11,6 2,1 16,6 2,1
-  S# 10,10 9,1 10,10 2,10 9,6 1,4
-  a# 17,11 2,9 18,6 2,4 13,6 3,1
-  I# 14,12 2,3
-  s# 6,18 18,10
-  .# 9,18 1,1 19,18 1,1
-  a# 7,19 16,1 12,18 2,1 16,18 2,1
-  S# 7,20 16,1 8,24 2,1 19,23 2,1
-  s# 1,16 6,12 0,13 8,3 23,16 6,12 22,13 8,3
-  .# 2,13 1,1 5,13 1,1 24,13 1,1 27,13 1,1
-  S# 1,16 6,1 1,16 2,12 0,13 1,3 23,16 6,1 22,16 2,12 22,13 1,3 0,27 30,1
-  a# 6,17 1,10 6,13 2,3 27,17 2,10 28,13 2,3
-  I# 4,19 1,3 25,19 1,3
-  S# 12,23 6,4 13,22 4,1
-  I# 13,24 4,4 14,23 2,1
-  R# 9,22 2,1 19,25 2,1`;
+  .........krr.......
+  .........krrRR.....
+  .........kqr.......
+  .........k.........
+  ......S.ska.a......
+  ......SSssaaa......
+  .......SSSSS.......
+  .......SsIsa.......
+  S.s.a..SsIsa..S.s.a
+  SSsaa..Ssssa..SSsaa
+  .SSSS.sSsssas.SSSS.
+  .SssaSaaaaaaaSSssa.
+  .SsIaSsssssssSSIsa.
+  .SssaSssIIIssSSssa.
+  .SssaSRsIIIsRSSssa.
+  SSssaSssIIIssSSssaa`;
 
+/** Cut off at its waterline. */
 export const FISHING_BOAT = `
-  42,17
-  j 3,5 10,3 31,3 39,2 38,8 4,8
-  O# 13,3 3,4 26,3 3,4
-  b 0,1 4,4 11,6 29,6 36,4 42,0 40,9 36,16 7,16 2,10
-  B+ 0,1 3,4 6,11 10,12 34,12 41,8 42,17 0,17
-  q+ 0,13 10,14 32,14 42,12 42,17 0,17
-  w/ 0,1 4,4 11,6 29,6 36,4 41,0
-  w/ 1,2 4,5 11,7 29,7 36,5 41,1
-  y/ 3,7 6,8 11,9 29,9 36,7 39,5
-  B/ 20,10 20,11
-  w@ 29,9 3,3
-  r# 26,8 2,3 31,8 2,3
-  B# 28,8 3,3
-  O/ 17,0 22,8 24,12
-  a 22,10 25,10 27,16 24,17
-  j# 5,16 5,1 32,16 6,1`;
+  ..........krr.............
+  ..........kr..............
+  .........Kk.K.............
+  ........K.k..KK...........
+  .......K..k....KK.........
+  ...qrrrrrRR......KK.......
+  ....nmwwww.........KK.....
+  ....nhhwhh...........KK...
+  ....nhhwhh..yy.........Kww
+  ww..nmwwww.OOOO.ss..wwwwb.
+  BwwwwwwwwwwwwwwwwwwwbbbbB.
+  BBbbbrbbbbbrbbbbbbbbbbwB..
+  .BBBBwBBBBBwBBBBBBBBBBB...
+  .qqqqqqqqqqqqqqqqqqqqq....`;
+
+export const SKERRY = `
+  34,7
+  K 0,7 2,2 6,0 29,0 32,3 34,7
+  j+ 5,0 34,0 34,5 22,4 19,2 10,3
+  S+ 20,0 34,0 32,3 25,2`;
 
 export const STARFISH = `
   .....R.....
@@ -158,16 +149,6 @@ export const SCALLOP = `
   qmRmwRwRw
   .qmRmRRm.
   ...qRRq..`;
-
-export const LANTERN_POST = `
-  13,27
-  j# 10,0 1,27 1,2 12,1
-  O# 11,0 1,27 1,1 12,1
-  j/ 7,3 9,5
-  a# 10,18 2,1 10,20 2,1
-  K# 3,3 1,1 2,4 3,1 0,5 7,1 1,6 5,7
-  y# 2,6 3,6
-  L# 2,7 3,4`;
 
 export const SURFBOARDS = `
   14,24

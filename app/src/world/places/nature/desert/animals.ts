@@ -1,54 +1,11 @@
+import { glow } from '../../../pixels/colour';
 import { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
 import { outlined } from '../../terrain/carving';
 import { flipbook, paintFrames, sprite } from '../../terrain/drawing';
-import { nightCoat } from '../nightCoats';
 import { desertPalette } from './homes';
 
 const INK = 0x38243c;
-
-const BURRO_EARS = `
-  ....k...k....|.........k...
-  ....Nn..nM...|kNn.....nM...
-  ....Nm..nm...|.NNmn...nm...
-  ....Nm..nm...|..NNmn..nm...
-  ....NNkknn...|....NNkknn...`;
-
-const BURRO = `
-  ....nnkkkkk...................
-  ...nnnnnnMkk..................
-  ...nwknnnnMkk.................
-  ..nnkknnnnnMkk................
-  .nrnnnnnnnnnMk.rrrrrrr........
-  wwwrnnnnNnnnnnnyyyyyyyMMMM....
-  kwwrnnnNNnnnnnnTTwTwTTnnnnM...
-  wwwrNNNNNnnnnnnTwTwTwTnnnnnM..
-  .mmm...NNnnnnnnyyyyyyynnnnnnN.
-  ........NnnnnnnrrrrrrrnnnnnnN.
-  ........NNnnnnnqqqqqqqnnnnnn.N
-  .........NnnnNNwmwmwmwNnnnnn.N
-  .........NnnNNmmmmmmmNNNnnnn.k
-  .........Nnn.NN......NN.Nnn..k
-  .........Nnn.NN......NN.Nnn...
-  .........Nnn.NN......NN.Nnn...
-  .........mww.mm......mm.mww...
-  .........kkk.kk......kk.kkk...`;
-
-/** Waits by the house, and flicks an ear. */
-export const burro = (x: number, foot: number): Mover => ({
-  x,
-  y: foot - 24,
-  frameMs: 600,
-  alive: true,
-  frames: (night) => {
-    const coat = { ...desertPalette(night), n: 0xac98a4, N: 0x7c687c, M: 0xd8c8c8, k: INK };
-    const [alert, flicked] = flipbook(BURRO_EARS, coat).map((ears) => {
-      const body = new Pixels(30, 23).draw(0, 5, sprite(BURRO, coat)).draw(0, 0, ears);
-      return nightCoat(outlined(body, INK, 1), night);
-    });
-    return [alert!, alert!, alert!, flicked!];
-  },
-});
 
 const ROADRUNNER = `
   ..............o.o.......
@@ -93,38 +50,27 @@ const TORTOISE = `
   ..ecc.ee..ee.ecC.......
   ..ecc.ee..ee.ecc.......`;
 
-export const tortoise = (night: boolean): Pixels =>
-  nightCoat(
-    outlined(sprite(TORTOISE, { ...desertPalette(night), C: 0xa0d070, e: 0x387850 })),
-    night,
-  );
+export const tortoise = (): Pixels =>
+  outlined(sprite(TORTOISE, { ...desertPalette(false), C: 0xa0d070, e: 0x387850 }));
 
 const COYOTE = `
-  ..............k.|................
-  .............Ow.|.......O..O.....
-  ............OOw.|.......OOOO.....
-  ........O..OOw.w|.......oOOOO....
-  ........oOOkOww.|.......oOOkOOO..
-  .......ooOOOOw..|.......oOOOwwwk.
-  .........oOOww..|.......ooOww....
-  ........ooOOww..|.......ooOww....
-  .......ooOOOww..|......ooOOww....
-  w.....ooOOOOw...|.....ooOOOOw....
-  wO...ooOOoOOw...|....ooOOoOOw....
-  OOo..oOOOOoOw...|wOO.oOOOOoOw....
-  .OOoooOOOwoOww..|wwOOooOOOwoww...`;
+  ..........O.|......O.O...
+  .........OO.|......oOO...
+  ......o.OOO.|......oOOOOO
+  ......ooOO..|......ooOO..
+  .......oOO..|......ooO...
+  ......ooOO..|.....oooOO..
+  .....oooOO..|.....oooOO..
+  O...ooooO...|....ooooO...
+  oo..ooo.O...|....ooo.O...
+  .oooooo.OO..|Ooooooo.OO..`;
 
-/** Comes out at night to howl. */
+/** Comes out at night to howl, far off and edged by the moon. */
 export const coyote = (x: number, foot: number): Mover => ({
   x,
-  y: foot - 13,
+  y: foot - 9,
   frameMs: 2200,
-  frames: (night) =>
-    night
-      ? flipbook(COYOTE, { k: INK, o: 0x9c7c80, O: 0xdcb498, w: 0xfffaf0 }).map((frame) =>
-          nightCoat(outlined(frame, INK, 1), night),
-        )
-      : [],
+  frames: (night) => (night ? flipbook(COYOTE, { o: glow(0xa490cc), O: glow(0xe4dcfc) }) : []),
 });
 
 /** A ball of twigs that rolls and hops along row `foot`. */

@@ -1,10 +1,9 @@
 import { mix, type Ramp } from '../../../pixels/colour';
 import type { Layer, Place } from '../../place';
-import { haze, withShadow } from '../../terrain/daylight';
+import { contactShade, haze, withShadow } from '../../terrain/daylight';
 import { sprite } from '../../terrain/drawing';
 import { castLight, firelight, spillOfLight } from '../../terrain/lampLight';
 import { bands } from '../../terrain/land';
-import { stringLights } from '../../terrain/lights';
 import { birds, campfire, smoke } from '../../terrain/movers';
 import { overhead } from '../../terrain/passersBy';
 import { tinted } from '../../terrain/seasonal';
@@ -13,7 +12,7 @@ import { blades } from '../blades';
 import { bonfire, hearth } from './bonfire';
 import { carve, lettered, outlined, standUp } from '../../terrain/carving';
 import { warmShadows } from '../warmShadows';
-import { burro, coyote, roadrunner, tortoise, tumbleweed } from './animals';
+import { coyote, roadrunner, tortoise, tumbleweed } from './animals';
 import { fiesta } from './balloons';
 import { AGAVE, pricklyPear, saguaro } from './cacti';
 import { CAMPER, desertPalette, luminarias, pueblo, SMALL_CAMPER, SMALL_PUEBLO } from './homes';
@@ -37,6 +36,10 @@ const DUNES: Dune[] = [
   [96, 74, 30],
   [4, 77, 30],
 ];
+const FAR_SAGUAROS = [
+  [158, 85, 19],
+  [171, 80, 12],
+] as const;
 const SMALL_DUNES: Dune[] = [
   [44, 31, 22],
   [112, 30, 26],
@@ -76,12 +79,12 @@ const stage: Layer[] = [
     speed: 0.125,
     paint: (tile, _night, random) => {
       farMesas(tile, 64, 1);
-      if (tile.season === 'autumn') fiesta(tile);
+      fiesta(tile);
       bands(tile, random, [64, 74], [mix(DUST, 0xc4b4e4, 0.3), DUST]);
     },
     passersBy: overhead(24, ['balloon', 'biplane', 'eagle'], 0x5a4058).map((flier) => ({
       ...flier,
-      x: flier.x + 36,
+      x: flier.x + 60,
     })),
   },
   {
@@ -94,19 +97,23 @@ const stage: Layer[] = [
         [69, 94],
         [mix(sand.shade, DUST, 0.5), mix(sand.shade, sand.base, 0.4), sand.shade],
       );
-      rock(tile, BUTTE, 76, 70, 0.3, 0.86);
-      rock(tile, SPIRES, 200, 68, 0.3);
+      rock(tile, BUTTE, 140, 70, 0.3, 1);
+      rock(tile, SPIRES, 88, 67, 0.6, 0.9);
       haze(tile, [56, 72], DUST, 0.35);
-      tile.oval(46, 75, 38, 2, mix(sand.shade, sand.deep, 0.5));
-      rock(tile, ARCH, 17, 75, 0);
+      tile.oval(28, 75, 34, 2, mix(sand.shade, sand.deep, 0.5));
+      rock(tile, ARCH, 1, 75, 0);
     },
-    movers: [coyote(50, 15)],
+    movers: [coyote(37, 15)],
   },
   {
     speed: 0.5,
     paint: (tile) => {
       for (const drift of DUNES) dune(tile, drift, 94);
       superbloom(tile, [77, 92]);
+      for (const [x, foot, height] of FAR_SAGUAROS) {
+        contactShade(tile, x, foot, 4);
+        saguaro(tile, x, foot, height);
+      }
     },
     movers: [roadrunner(212, 90)],
   },
@@ -115,15 +122,17 @@ const stage: Layer[] = [
     paint: (tile, night, random) => {
       const palette = desertPalette(night);
       desertFloor(tile, random, 92, [100, 112]);
-      withShadow(tile, 96, () => {
-        saguaro(tile, 14, 96, 38);
-        saguaro(tile, 177, 95, 40);
-        if (tile.season !== 'summer') pricklyPear(tile, 26, 96);
+      withShadow(tile, 98, () => {
+        saguaro(tile, 15, 98, 36);
+        pricklyPear(tile, 22, 99);
       });
-      if (tile.season === 'summer') standUp(tile, 18, 97, tortoise(night));
-      pueblo(tile, 70, 94);
-      standUp(tile, 204, 96, outlined(carve(CAMPER, palette), 0x34304c));
-      hearth(tile, 195, 95);
+      if (tile.season === 'summer' && !night) {
+        contactShade(tile, 144, 99, 11);
+        tile.draw(133, 88, tortoise());
+      }
+      pueblo(tile, 69, 94);
+      standUp(tile, 201, 96, outlined(carve(CAMPER, palette), 0x34304c));
+      hearth(tile, 189, 97);
       warmShadows(tile, sandOf(tile));
       ledge(tile, 7);
       for (const x of [0, 96, 180])
@@ -131,10 +140,9 @@ const stage: Layer[] = [
       for (const x of [27, 122, 214]) blades(tile, x, 120, 13, AGAVE, 4);
       for (const x of [72, 90, 152, 174, 244]) scrub(tile, x, 119, 8);
       poppies(tile, [6, 62, 100, 140, 190, 228]);
-      stringLights(tile, night, 191, 59, 215, 67);
-      if (night) castLight(tile, { x: 218, y: 80, radiusX: 32, radiusY: 20, strength: 0.65 });
+      if (night) castLight(tile, { x: 212, y: 80, radiusX: 32, radiusY: 20, strength: 0.65 });
     },
-    movers: [{ ...smoke(86, 62, 16), seasons: ['winter'] }, bonfire(195, 95), burro(133, 96)],
+    movers: [{ ...smoke(85, 62, 16), seasons: ['winter'] }, bonfire(189, 97)],
   },
 ];
 

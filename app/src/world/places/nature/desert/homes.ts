@@ -2,13 +2,12 @@
 import { glow } from '../../../pixels/colour';
 import type { Palette } from '../../../pixels/Pixels';
 import { withShadow } from '../../terrain/daylight';
-import { sprite, stand } from '../../terrain/drawing';
-import { castLight, halo, spillOfLight } from '../../terrain/lampLight';
+import { stand } from '../../terrain/drawing';
+import { castLight, halo, patchOfLight } from '../../terrain/lampLight';
 import { glass, LAMP, LAMP_CORE } from '../../terrain/lights';
 import { isWinter } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { carve, outlined } from '../../terrain/carving';
-import { nightCoat } from '../nightCoats';
 
 export const desertPalette = (night: boolean): Palette => ({
   l: 0xfffcec,
@@ -44,9 +43,8 @@ const PUEBLO = `
   s# 14,6 5,5
   b# 17,6 2,5
   u# 14,5 5,1
-  s 0,36 1,16 3,13 10,10 10,36
-  d 0,36 0,33 10,32 10,36
-  d# 4,19 3,7
+  s 5,36 6,15 7,12 11,10 10,36
+  d 5,36 5,33 10,32 10,36
   b 9,36 9,12 11,10 22,10 23,7 27,7 28,4 37,4 38,7 42,7 43,10 55,10 57,12 58,36
   l/ 11,10 22,10 23,7 27,7 28,4 36,4 38,7 41,7 43,10 54,10 56,12 57,30
   B 9,36 9,30 14,31 19,30 46,32 52,30 58,31 58,36
@@ -73,18 +71,6 @@ const PUEBLO = `
   l# 48,29 9,1 10,29 8,1
   l# 26,35 13,1`;
 
-const CAT = `
-  .N.....N....
-  .NN...Nn....
-  .NNNNNNn....
-  .NyNNNyn....
-  .NNwrwNN....
-  ..NwwwN....N
-  ..NwwwNn...n
-  ..NwwNNNn..N
-  ..NNwNNNNn.N
-  ..wNwNNNNNN.`;
-
 const RISTRA = '.k. .r. qrr qrr qqr qrr qqr .qr .q.';
 const POT = '..c.c.. .ycccr. ..ccc.. .ooOuu. ..ouu.. .owuwu. .oouuu. ..oou..';
 const LUMINARIA = '.eeee .eaae .aAAa .aAAa .eaae';
@@ -107,24 +93,14 @@ export function pueblo(tile: Tile, x: number, foot: number): void {
   const palette = desertPalette(night);
   const house = outlined(carve(PUEBLO, palette), 0x603040, 0.75);
   withShadow(tile, foot + 1, () => void tile.draw(x - 1, foot - 36, house), 0.14);
-  for (const left of season === 'autumn' ? [5, 22, 38] : [22])
+  for (const left of season === 'autumn' ? [22, 38] : [22])
     stand(tile, x + left, foot - 7, RISTRA, palette);
   stand(tile, x + 48, foot + 1, POT, palette);
-  if (!isWinter(tile))
-    tile.draw(x + 43, foot - 37, nightCoat(outlined(sprite(CAT, palette)), night));
-  luminarias(tile, [x + 32], foot - 32);
-  luminarias(tile, [x + 6, x + 50], foot - 26);
-  luminarias(tile, [x + 16, x + 43], foot + 1);
+  luminarias(tile, [x + 13, x + 23, x + 42], foot + 2);
   if (!night) return;
   castLight(tile, { x: x + 34, y: foot - 8, radiusX: 42, radiusY: 25, strength: 0.85 });
   halo(tile, x + 41, foot - 10, 7);
-  spillOfLight(tile, {
-    x: x + 27,
-    width: 11,
-    sill: foot,
-    rows: [foot + 1, foot + 17],
-    slant: -0.7,
-  });
+  patchOfLight(tile, { x: x + 32, ground: foot + 3, reach: 21, housing: 'globe' });
 }
 
 export const CAMPER = `

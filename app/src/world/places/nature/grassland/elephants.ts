@@ -68,4 +68,4 @@ const CALF = `
 
 /** She faces left, and her calf lifts its trunk to hers. */
 export const elephant = (): Pixels => outlined(carve(MOTHER, HIDE));
-export const calf = (): Pixels => outlined(carve(CALF, HIDE));
+export const calf = (): Pixels => outlined(carve(CALF, { ...HIDE, l: 0xf0e4e0, b: 0xccbcc4, s: 0xa894a8 }));

@@ -1,37 +1,32 @@
 import type { Ramp } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Layer, Place } from '../../place';
-import { carve, edged, lettered, outlined, standUp } from '../../terrain/carving';
+import { carve, edged, outlined, standUp } from '../../terrain/carving';
 import { contactShade, haze, withShadow } from '../../terrain/daylight';
 import { sprite } from '../../terrain/drawing';
 import { trail } from '../../terrain/ground';
-import { castLight, spillOfLight } from '../../terrain/lampLight';
+import { castLight, patchOfLight } from '../../terrain/lampLight';
 import { bands, fillBelow, rolling } from '../../terrain/land';
-import { hangLantern, wallGlow } from '../../terrain/lights';
+import { wallGlow } from '../../terrain/lights';
 import { fireflies } from '../../terrain/movers';
 import { overhead } from '../../terrain/passersBy';
-import { isWinter, tinted } from '../../terrain/seasonal';
+import { tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { blades } from '../blades';
 import { nightCoat } from '../nightCoats';
+import { stormLantern } from './stormLantern';
 import {
   EGRET,
   farWildlife,
   FLAMINGO,
   giraffe,
   farGiraffes,
-  LEOPARD,
-  LION,
-  MEERKAT,
-  smallGiraffe,
   wildlife,
 } from './animals';
 import { campPalette, SMALL_TENT, TENT } from './camp';
 import { calf, elephant } from './elephants';
 import {
-  GRANITE,
   grassOf,
-  KOPJE,
   lake,
   longGrass,
   earthOf,
@@ -41,14 +36,24 @@ import {
 } from './plains';
 import { ACACIA, BAOBAB, farAcacia, greenery, plant } from './trees';
 
+const GIRAFFES = [
+  [146, 80, 1],
+  [162, 86, -1],
+] as const;
 const MIST = 0xd4dcec;
 const farPlain = (tile: Tile, share: number): Ramp => tinted(grassOf(tile), MIST, share);
 const farLeaves = (tile: Tile): Ramp => tinted(greenery(tile), 0x98b0bc, 0.5);
 
-/** An animal that keeps still. By night its edge is lit from the `lamp` side, or else by the moon. */
-function rest(tile: Tile, x: number, foot: number, animal: Pixels, lamp?: -1 | 1): void {
-  const coat = nightCoat(animal, tile.night, lamp ? 'lamp' : 'moon', lamp);
-  tile.draw(x, foot - animal.height + 1, coat);
+/** An animal that keeps still. By night it is paler than the land. */
+function rest(tile: Tile, x: number, foot: number, animal: Pixels): void {
+  tile.draw(x, foot - animal.height + 1, nightCoat(animal, tile.night, 'brightMoon'));
+}
+
+/** Stands an animal in the grass, which hides its toes. */
+function graze(tile: Tile, x: number, foot: number, animal: Pixels): void {
+  contactShade(tile, x + (animal.width >> 1) + 2, foot - 1, animal.width >> 1);
+  rest(tile, x, foot, animal);
+  blades(tile, x + animal.width - 3, foot + 1, 4, grassOf(tile));
 }
 
 const stage: Layer[] = [
@@ -74,15 +79,15 @@ const stage: Layer[] = [
         [6, 66, 7],
       ] as const)
         farAcacia(tile, x, foot, height, farLeaves(tile));
-      lake(tile, 96, 66, 58, 7);
-      if (tile.season === 'spring')
+      lake(tile, 84, 66, 52, 8);
+      if (tile.season === 'spring' && !tile.night)
         for (const [x, foot] of [
-          [62, 73],
-          [75, 72],
+          [52, 71],
+          [63, 70],
         ] as const)
           rest(tile, x, foot, farWildlife(FLAMINGO));
     },
-    movers: [farGiraffes(68, 66)],
+    movers: [farGiraffes(52, 66)],
   },
   {
     speed: 0.5,
@@ -91,45 +96,32 @@ const stage: Layer[] = [
       fillBelow(tile, rolling(random, 76, 1, 3), 78, grass.light);
       bands(tile, random, [78, 96], [grass.light, grass.base, grass.base, grass.base, grass.base]);
       swathes(tile, random, 12, [80, 90], grass);
-      plant(tile, BAOBAB, 200, 80, 0.85);
+      contactShade(tile, 181, 77, 12);
+      plant(tile, BAOBAB, 163, 78, 0.74);
+      for (const [x, foot] of GIRAFFES) contactShade(tile, x + 8, foot, 7);
     },
+    movers: GIRAFFES.map(([x, foot, facing]) => giraffe(x, foot, facing)),
   },
   {
     speed: 1,
     paint: (tile, night, random) => {
-      tile.draw(167, 66, edged(carve(KOPJE, lettered(GRANITE)), GRANITE.deep));
-      rest(tile, 168, 67, wildlife(LION));
       longGrass(tile, 94, 4);
       tile.oval(232, 99, 24, 4, earthOf(tile).base);
       trail(tile, random, [100, 113], earthOf(tile));
       contactShade(tile, 28, 96, 24);
       withShadow(tile, 96, () => plant(tile, ACACIA, 3, 96), 0.14);
-      rest(tile, 31, 68, wildlife(LEOPARD), 1);
-      for (const [x, radius] of [
-        [79, 9],
-        [111, 15],
-        [156, 12],
-      ] as const)
-        contactShade(tile, x, 94, radius);
-      rest(tile, 86, 94, elephant(), -1);
-      rest(tile, 65, 96, calf().mirrored(), -1);
-      if (tile.season === 'autumn') rest(tile, 111, 63, wildlife(EGRET));
-      if (isWinter(tile)) {
-        rest(tile, 6, 97, wildlife(MEERKAT).mirrored(), 1);
-        rest(tile, 111, 64, wildlife(MEERKAT));
-      }
-      standUp(tile, 207, 98, outlined(carve(TENT, campPalette(night)), 0x4c2c30));
-      for (const x of [134, 176, 198]) blades(tile, x, 96, 9, grassOf(tile));
+      graze(tile, 87, 93, elephant());
+      graze(tile, 69, 97, calf());
+      if (tile.season === 'autumn' && !night) rest(tile, 113, 62, wildlife(EGRET));
+      standUp(tile, 205, 98, outlined(carve(TENT, campPalette(night)), 0x4c2c30));
+      for (const x of [172, 199]) blades(tile, x, 96, 9, grassOf(tile));
       tussocks(tile, 11);
-      hangLantern(tile, night, 9, 45);
-      hangLantern(tile, night, 73, 42);
+      stormLantern(tile, 36, [56, 66, 98]);
       if (!night) return;
-      castLight(tile, { x: 74, y: 66, radiusX: 44, radiusY: 46, strength: 0.62 });
-      castLight(tile, { x: 16, y: 62, radiusX: 30, radiusY: 48, strength: 0.8 });
       castLight(tile, { x: 232, y: 84, radiusX: 34, radiusY: 24, strength: 0.7 });
-      spillOfLight(tile, { x: 230, width: 15, sill: 95, rows: [99, 112] });
+      patchOfLight(tile, { x: 234, ground: 101, reach: 18, housing: 'globe' });
     },
-    movers: [giraffe(132, 95), fireflies(20, 70, 20)],
+    movers: [fireflies(20, 70, 20)],
   },
 ];
 
@@ -163,9 +155,9 @@ const strip: Layer[] = [
       tussocks(tile, 3);
       if (!night) return;
       wallGlow(tile, 178, 32, 18, 10);
-      spillOfLight(tile, { x: 178, width: 5, sill: 37, rows: [38, 44] });
+      patchOfLight(tile, { x: 180, ground: 40, reach: 12, housing: 'globe' });
     },
-    movers: [smallGiraffe(48, 37), fireflies(70, 26, 11)],
+    movers: [giraffe(48, 37), fireflies(70, 26, 11)],
   },
 ];
 
