@@ -13,6 +13,7 @@ import { isWinter } from '../../terrain/seasonal';
 import { glints, water } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { nightCoat } from '../nightCoats';
+import { stormLantern } from '../stormLantern';
 import { warmShadows } from '../warmShadows';
 import { gulls, MACAW, SEAL_PUP, TURTLE } from './animals';
 import { beam, lighthouseRock, smallLighthouseRock } from './lighthouse';
@@ -94,9 +95,8 @@ const stage: Layer[] = [
     },
     water: [47, 68],
     passersBy: [
-      gulls(58, 22),
+      gulls(62, 14),
       passerBy('biplane', 120, 16),
-      passerBy('paraglider', 130, 24),
       passerBy('geese', 140, 18),
     ],
   },
@@ -106,7 +106,7 @@ const stage: Layer[] = [
       lighthouseRock(tile, 3, 63);
       offshore(tile, 71, 63);
     },
-    movers: [beam(33, 9, 66)],
+    movers: [beam(33, 9, 92)],
   },
   {
     speed: 0.5,
@@ -124,8 +124,9 @@ const stage: Layer[] = [
       for (const [x, foot] of PALMS) contactShade(tile, x + 2, foot, 6);
       for (const tree of PALMS) palm(tile, tree);
       resort(tile, palette);
-      ashore(tile, 9, 94);
-      if (night) patchOfLight(tile, { x: 113, ground: 94, reach: 16, housing: 'globe' });
+      ashore(tile, 7, 92);
+      contactShade(tile, 106, 93, 4);
+      stormLantern(tile, 106, [86, 86, 95]);
       foredune(tile, 9);
       for (const [x, drawing] of [
         [34, STARFISH],

@@ -44,6 +44,5 @@ export function ashore(tile: Tile, x: number, foot: number): void {
   if (season === 'summer') settle(x, foot, SANDCASTLE);
   if (season !== 'spring' || night) return;
   settle(x, foot - 3, TURTLE);
-  settle(x + 2, foot + 6, HATCHLING);
-  settle(x + 15, foot + 4, HATCHLING);
+  settle(x + 1, foot + 4, HATCHLING);
 }

@@ -38,17 +38,12 @@ export const roadrunner = (x: number, foot: number): Mover => ({
 });
 
 const TORTOISE = `
-  ......OUUUU............
-  ....oOOoUyyUU..........
-  ...oOOOoOUUoUU.....cCC.
-  ..oooooooooooUU...ccCCC
-  .ooOOoOOUUoOUoUU..cwkcC
-  .oOOOoOOOUoOOoOU.cckkcc
-  .ooOooooOoooOooOccccccc
-  kkkkkkkkkkkkkkkkcccbb..
-  .oOoOOoOOoOUoOUecc.....
-  ..ecc.ee..ee.ecC.......
-  ..ecc.ee..ee.ecc.......`;
+  ...OOUU.......
+  .oOOoUyU...cC.
+  ooOoOOoUU.cckC
+  oOOoOOoOUccccc
+  kkkkkkkkkcc...
+  .ec.e.e.ec....`;
 
 export const tortoise = (): Pixels =>
   outlined(sprite(TORTOISE, { ...desertPalette(false), C: 0xa0d070, e: 0x387850 }));

@@ -18,7 +18,7 @@ const BALLOON = `
 
 const SILKS = [
   [70, 36, { a: 0x3cb0c8, A: 0x88e0e0, c: 0x3478a8 }],
-  [104, 26, { a: 0xe868a0, A: 0xffa8c0, c: 0xa84888 }],
+  [108, 30, { a: 0xe868a0, A: 0xffa8c0, c: 0xa84888 }],
 ] as const;
 
 /** Autumn's gathering of balloons, which land at dusk. */

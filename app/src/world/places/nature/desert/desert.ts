@@ -84,7 +84,7 @@ const stage: Layer[] = [
     },
     passersBy: overhead(24, ['balloon', 'biplane', 'eagle'], 0x5a4058).map((flier) => ({
       ...flier,
-      x: flier.x + 60,
+      x: flier.x + 24,
     })),
   },
   {
@@ -124,15 +124,15 @@ const stage: Layer[] = [
       desertFloor(tile, random, 92, [100, 112]);
       withShadow(tile, 98, () => {
         saguaro(tile, 15, 98, 36);
-        pricklyPear(tile, 22, 99);
+        pricklyPear(tile, 19, 101);
       });
       if (tile.season === 'summer' && !night) {
-        contactShade(tile, 144, 99, 11);
-        tile.draw(133, 88, tortoise());
+        contactShade(tile, 145, 97, 8);
+        tile.draw(137, 91, tortoise());
       }
-      pueblo(tile, 69, 94);
-      standUp(tile, 201, 96, outlined(carve(CAMPER, palette), 0x34304c));
-      hearth(tile, 189, 97);
+      pueblo(tile, 68, 94);
+      standUp(tile, 202, 99, outlined(carve(CAMPER, palette), 0x34304c));
+      hearth(tile, 186, 98);
       warmShadows(tile, sandOf(tile));
       ledge(tile, 7);
       for (const x of [0, 96, 180])
@@ -142,7 +142,7 @@ const stage: Layer[] = [
       poppies(tile, [6, 62, 100, 140, 190, 228]);
       if (night) castLight(tile, { x: 212, y: 80, radiusX: 32, radiusY: 20, strength: 0.65 });
     },
-    movers: [{ ...smoke(85, 62, 16), seasons: ['winter'] }, bonfire(189, 97)],
+    movers: [{ ...smoke(84, 62, 16), seasons: ['winter'] }, bonfire(186, 98)],
   },
 ];
 

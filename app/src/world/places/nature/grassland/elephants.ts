@@ -67,5 +67,5 @@ const CALF = `
   k# 15,6 1,2`;
 
 /** She faces left, and her calf lifts its trunk to hers. */
-export const elephant = (): Pixels => outlined(carve(MOTHER, HIDE));
-export const calf = (): Pixels => outlined(carve(CALF, { ...HIDE, l: 0xf0e4e0, b: 0xccbcc4, s: 0xa894a8 }));
+export const elephant = (): Pixels => outlined(carve(MOTHER, HIDE, 0.92));
+export const calf = (): Pixels => outlined(carve(CALF, { ...HIDE, l: 0xf0e4e0, b: 0xccbcc4, s: 0xa894a8 }, 0.88));

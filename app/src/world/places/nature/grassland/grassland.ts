@@ -14,7 +14,7 @@ import { tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { blades } from '../blades';
 import { nightCoat } from '../nightCoats';
-import { stormLantern } from './stormLantern';
+import { stormLantern } from '../stormLantern';
 import {
   EGRET,
   farWildlife,
@@ -37,8 +37,8 @@ import {
 import { ACACIA, BAOBAB, farAcacia, greenery, plant } from './trees';
 
 const GIRAFFES = [
-  [146, 80, 1],
-  [162, 86, -1],
+  [156, 81, 1],
+  [186, 85, -1],
 ] as const;
 const MIST = 0xd4dcec;
 const farPlain = (tile: Tile, share: number): Ramp => tinted(grassOf(tile), MIST, share);
@@ -110,11 +110,11 @@ const stage: Layer[] = [
       trail(tile, random, [100, 113], earthOf(tile));
       contactShade(tile, 28, 96, 24);
       withShadow(tile, 96, () => plant(tile, ACACIA, 3, 96), 0.14);
-      graze(tile, 87, 93, elephant());
-      graze(tile, 69, 97, calf());
-      if (tile.season === 'autumn' && !night) rest(tile, 113, 62, wildlife(EGRET));
+      graze(tile, 87, 94, elephant());
+      graze(tile, 70, 96, calf());
+      if (tile.season === 'autumn' && !night) rest(tile, 110, 66, wildlife(EGRET));
       standUp(tile, 205, 98, outlined(carve(TENT, campPalette(night)), 0x4c2c30));
-      for (const x of [172, 199]) blades(tile, x, 96, 9, grassOf(tile));
+      for (const x of [150, 199]) blades(tile, x, 96, 9, grassOf(tile));
       tussocks(tile, 11);
       stormLantern(tile, 36, [56, 66, 98]);
       if (!night) return;
