@@ -1,6 +1,5 @@
 // The side street, which runs away from the viewer between the tenement and the cinema.
-import type { Season } from '@core/seasons';
-import { glow, mix, type Colour } from '../../../pixels/colour';
+import { mix, type Colour } from '../../../pixels/colour';
 import { crown } from '../../terrain/broadleaves';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP } from '../../terrain/lights';
@@ -10,9 +9,10 @@ import type { Tile } from '../../Tile';
 import { AMBER, BEACON } from '../lighting';
 import { IRON } from '../street';
 
-import { BRASS, BRICK, CREAM, OCHRE, RED, STREET_LEVEL, TEAL } from './facades';
+import { BRICK, CREAM, OCHRE, STREET_LEVEL } from './facades';
+import { settColour } from './square';
+import { elevatedTram } from './traffic';
 
-export const ASPHALT = 0x807c98;
 const VANISHING = { x: 53, y: 64 };
 const HALF_WIDTH = 20;
 const HAZE = 0xc4d4f0;
@@ -52,36 +52,6 @@ function paintFlank(tile: Tile, side: number, [near, far, top, paint]: Flank): v
   }
 }
 
-const FESTOONS: Record<Season, readonly [shape: string[], colours: Colour[]]> = {
-  spring: [
-    ['.x.', 'xxx', 'xxx'],
-    [0xff9cc0, 0xfff0d8],
-  ],
-  summer: [
-    ['xxx', 'xxx', '.x.'],
-    [RED.base, BRASS, TEAL.light],
-  ],
-  autumn: [
-    ['.x.', 'xxx', 'xxx'],
-    [0xff7830, 0xe83c3c],
-  ],
-  winter: [
-    ['.x.', 'xxx', '.x.'],
-    [BRASS, 0xff6058],
-  ],
-};
-
-function festoon(tile: Tile, y: number, reach: number): void {
-  const [shape, colours] = FESTOONS[tile.season];
-  for (let out = -reach; out <= reach; out++) {
-    const [x, row] = [VANISHING.x + out, y + Math.round(5 * (1 - (out / reach) ** 2))];
-    tile.dot(x, row, isWinter(tile) ? 0x246548 : IRON);
-    if (out % 4 || Math.abs(out) === reach) continue;
-    const colour = colours[(out / 4 + 6) % colours.length]!;
-    tile.stamp(x - 1, row + 1, shape, { x: tile.night ? glow(colour) : colour });
-  }
-}
-
 function festiveFir(tile: Tile, x: number, foot: number, height: number): void {
   pine(tile, x, foot, height, undefined, [0x6db35a, 0x246548]);
   for (let down = 4; down < height - 2; down += 2)
@@ -101,29 +71,23 @@ function streetTree(tile: Tile, x: number, foot: number, size: number): void {
 export function avenue(tile: Tile): void {
   const { x, y } = VANISHING;
   tile.rect(x - 5, y - 4, 11, 7, 0xa8b8e0);
-  for (let row = 2; y + row < STREET_LEVEL + 4; row++) {
+  for (let row = 2; y + row < STREET_LEVEL + 3; row++) {
     const [walls, kerbs] = [Math.round(row * 1.6) + 1, row + 1];
     const distance = Math.max(0, 0.6 - Math.floor(row / 3) * 0.15);
     if (y + row < STREET_LEVEL)
       tile.rect(x - walls, y + row, walls * 2 + 1, 1, isWinter(tile) ? SNOW.base : CREAM.shade);
-    tile.rect(x - kerbs, y + row, kerbs * 2 + 1, 1, mix(ASPHALT, HAZE, distance));
-    if (row % 4 > 1 && row < 12) tile.dot(x, y + row, CREAM.base);
-    if (row > 12 && row < 16)
-      for (let stripe = -3; stripe <= 3; stripe++)
-        tile.rect(
-          x - 1 + Math.round(stripe * row * 0.3),
-          y + row,
-          2,
-          1,
-          mix(ASPHALT, CREAM.base, 0.3),
-        );
+    tile.rect(x - kerbs, y + row, kerbs * 2 + 1, 1, mix(settColour(tile), HAZE, distance));
   }
-  for (const flank of SUNNY_SIDE) paintFlank(tile, -1, flank);
-  for (const flank of SHADY_SIDE) paintFlank(tile, 1, flank);
+  const flanks = (from: number, to?: number): void => {
+    for (const flank of SUNNY_SIDE.slice(from, to)) paintFlank(tile, -1, flank);
+    for (const flank of SHADY_SIDE.slice(from, to)) paintFlank(tile, 1, flank);
+  };
+  flanks(1);
+  elevatedTram(tile, x, 50, 15);
+  flanks(0, 1);
   for (const side of [-1, 1]) {
-    if (isWinter(tile)) festiveFir(tile, x + side * 12, y + 9, 19);
-    else streetTree(tile, x + side * 10, y + 8, 4);
+    if (isWinter(tile)) festiveFir(tile, x + side * 14, y + 11, 17);
+    else streetTree(tile, x + side * 13, y + 10, 4);
   }
   if (tile.night) castLight(tile, { x, y: y - 2, radiusX: 24, radiusY: 20, strength: 0.6 });
-  festoon(tile, 38, 19);
 }

@@ -1,5 +1,4 @@
 // The cinema's neighbours: a tenement over a bookshop, a café and a hotel.
-import type { Ramp } from '../../../pixels/colour';
 import { shade } from '../../terrain/daylight';
 import { stand } from '../../terrain/drawing';
 import { castLight, NEON } from '../../terrain/lampLight';
@@ -90,11 +89,6 @@ const COFFEE_SIGN = `
   sssssccccccc.
   ..k......k...`;
 
-function fascia(tile: Tile, x: number, width: number, name: string, paint: Ramp): void {
-  tile.rect(x, 55, width, 8, paint.deep).rect(x - 1, 54, width + 2, 1, roofing(tile, paint).light);
-  letter(tile, x + (width >> 1), 56, name, tile.night ? LAMP : BRASS);
-}
-
 function fireEscape(tile: Tile, x: number, floors: readonly number[]): void {
   floors.forEach((y, floor) => {
     shade(tile, x - 2, y + 1, 20, 2);
@@ -127,7 +121,8 @@ export function tenement(tile: Tile): void {
   sash(tile, 22, 42, { room: 'cat', isHome: true });
   fireEscape(tile, -2, [39, 51]);
   shop(tile, x, width, TEAL, BOOKS);
-  fascia(tile, x + 2, width - 2, 'BOOKS', TEAL);
+  awning(tile, tile.night, x + 1, 57, width - 1, 6, TEAL.shade);
+  shade(tile, x, 63, width, 1);
   if (tile.night) shopLight(tile, x, width);
 }
 
@@ -166,7 +161,7 @@ export function cafe(tile: Tile): void {
       shutters: TEAL,
     });
   shop(tile, x, width, RED, CAKES);
-  awning(tile, tile.night, x + 1, 57, width - 1, 6, TEAL.base);
+  awning(tile, tile.night, x + 1, 57, width - 1, 6, 0xe89048);
   shade(tile, x, 63, width, 1);
   if (!tile.night) return;
   shopLight(tile, x, width);
@@ -194,15 +189,14 @@ export function hotel(tile: Tile): void {
         hasBox: y > 40,
       });
   shop(tile, x, width, SLATE, LOAVES);
-  fascia(tile, x, width, 'BAKERY', SLATE);
-  awning(tile, tile.night, x, 62, width - 9, 4, 0xf078a0);
+  awning(tile, tile.night, x, 57, width, 6, 0xf078a0);
   for (let row = 0; row < 30; row++)
     shade(tile, x + width - Math.min(9, row + 1), top - 2 + row, Math.min(9, row + 1));
   if (tile.night)
     castLight(tile, { x, y: 39, radiusX: 16, radiusY: 22, strength: 0.6, glare: NEON });
-  tile.rect(x - 4, 20, 9, 33, tile.night ? NEON_PINK : CREAM.light).rect(x - 3, 21, 7, 31, IRON);
+  tile.rect(x - 4, 16, 9, 33, tile.night ? NEON_PINK : CREAM.light).rect(x - 3, 17, 7, 31, IRON);
   [...'HOTEL'].forEach((character, place) =>
-    letter(tile, x, 22 + place * 6, character, tile.night ? NEON_BLUE : BRASS),
+    letter(tile, x, 18 + place * 6, character, tile.night ? NEON_BLUE : BRASS),
   );
   if (tile.night) shopLight(tile, x, width);
 }

@@ -3,7 +3,7 @@ import type { Season } from '@core/seasons';
 import { glow, type Colour } from '../../../pixels/colour';
 import type { Mover } from '../../place';
 import { shade } from '../../terrain/daylight';
-import { paintFrames, rowsOf } from '../../terrain/drawing';
+import { paintFrames, rowsOf, sprite } from '../../terrain/drawing';
 import { castLight, NEON, spillOfLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
 import { isWinter, SNOW } from '../../terrain/seasonal';
@@ -11,10 +11,11 @@ import type { Tile } from '../../Tile';
 
 import { BRASS, CREAM, RED, shopColours, STREET_LEVEL, TEAL } from './facades';
 import { letter, NEON_BLUE, NEON_PINK } from './signs';
+import { redCarpet } from './square';
 
 const [LEFT, WIDTH] = [73, 51];
 const MIDDLE = LEFT + (WIDTH >> 1);
-const MARQUEE = 48;
+const MARQUEE = 42;
 
 /** Each season shows another film. */
 const POSTERS: Record<Season, string> = {
@@ -24,24 +25,31 @@ const POSTERS: Record<Season, string> = {
   winter: 'bbybb bbtbb btttb bbtbb ttttt bbnbb wwwww wrrrw',
 };
 
-const BOX_OFFICE = `
-  ...yyy...
-  .yyyyyyy.
-  yrrrrrrry
-  yGGkkkGGy
-  yGGsssGGy
-  yggsssggy
-  ygrrrrrgy
-  yyyyyyyyy
-  yrrrrrrry
-  yrrryrrry
-  yrryyyrry
-  yrrryrrry
-  kkkkkkkkk`;
+/** The left half of the way in: a fanlight over glazed doors. */
+const DOORS = `
+  .........yyyy
+  ......yyyGGGy
+  ....yyGGyGGGy
+  ...yGGGGGyGGy
+  ..yGyyGGGGyGy
+  ..yGGGyyyGGyy
+  .yggggggyyyyy
+  .yyyyyyyyyyyy
+  .ykkkkkykkkkk
+  .ykGGGkykGGGk
+  .ykGGgkykGGgk
+  .ykGggkykGggk
+  .ykgggkykgggk
+  .ykgggkykgggk
+  .ykgggkykggyk
+  .ykkkkkykkkyk
+  .ykrrrkykrrrk
+  .ykrrrkykrrrk
+  .ykkkkkykkkkk`;
 
 function paintWalls(tile: Tile): void {
   const tube = tile.night ? NEON_BLUE : TEAL.base;
-  [31, 25, 19].forEach((top, step) => {
+  [27, 21, 15].forEach((top, step) => {
     const [x, width] = [LEFT + step * 8, WIDTH - step * 16];
     if (step) shade(tile, x - 2, top + 6, 2, MARQUEE - top);
     tile.rect(x, top, width, STREET_LEVEL - top, CREAM.base).rect(x, top, width, 1, CREAM.light);
@@ -50,10 +58,10 @@ function paintWalls(tile: Tile): void {
     for (let column = 1; column < width; column += 2) tile.dot(x + column, top + 3, TEAL.light);
   });
   for (const [offset, top] of [
-    [2, 37],
-    [10, 31],
-    [WIDTH - 13, 31],
-    [WIDTH - 5, 37],
+    [2, 33],
+    [10, 27],
+    [WIDTH - 13, 27],
+    [WIDTH - 5, 33],
   ] as const) {
     const x = LEFT + offset;
     tile.rect(x, top, 3, MARQUEE - top, TEAL.shade).dot(x + 1, top - 1, TEAL.shade);
@@ -65,16 +73,16 @@ function paintWalls(tile: Tile): void {
 function paintBlade(tile: Tile): void {
   const { night } = tile;
   const rim = night ? NEON_PINK : BRASS;
-  shade(tile, MIDDLE - 9, 19, 4, MARQUEE - 19);
+  shade(tile, MIDDLE - 9, 15, 4, MARQUEE - 15);
   if (night)
-    castLight(tile, { x: MIDDLE, y: 32, radiusX: 26, strength: 0.8, glare: NEON, air: 0.3 });
-  tile.rect(MIDDLE - 5, 14, 11, 33, rim).rect(MIDDLE - 4, 12, 9, 2, rim);
-  tile.rect(MIDDLE - 2, 10, 5, 2, rim).rect(MIDDLE, 6, 1, 4, rim);
+    castLight(tile, { x: MIDDLE, y: 27, radiusX: 26, strength: 0.8, glare: NEON, air: 0.3 });
+  tile.rect(MIDDLE - 5, 11, 11, 30, rim).rect(MIDDLE - 4, 9, 9, 2, rim);
+  tile.rect(MIDDLE - 2, 7, 5, 2, rim).rect(MIDDLE, 3, 1, 4, rim);
   const board = night ? glow(RED.deep) : RED.base;
-  tile.rect(MIDDLE - 4, 15, 9, 32, board).rect(MIDDLE - 3, 13, 7, 2, board);
-  if (!night) tile.rect(MIDDLE - 4, 15, 1, 32, RED.shade).rect(MIDDLE + 4, 15, 1, 32, RED.light);
+  tile.rect(MIDDLE - 4, 12, 9, 29, board).rect(MIDDLE - 3, 10, 7, 2, board);
+  if (!night) tile.rect(MIDDLE - 4, 12, 1, 29, RED.shade).rect(MIDDLE + 4, 12, 1, 29, RED.light);
   [...'ROXY'].forEach((character, place) =>
-    letter(tile, MIDDLE, 18 + place * 7, character, night ? LAMP_CORE : CREAM.light),
+    letter(tile, MIDDLE, 13 + place * 7, character, night ? LAMP_CORE : CREAM.light),
   );
 }
 
@@ -83,15 +91,17 @@ function paintLobby(tile: Tile): void {
   const top = MARQUEE + 12;
   tile.rect(LEFT, STREET_LEVEL - 4, WIDTH, 4, TEAL.shade).rect(LEFT, 72, WIDTH, 1, BRASS);
   tile.rect(LEFT + 10, top, WIDTH - 20, STREET_LEVEL - top, RED.deep);
-  const [curtain, fold] = tile.night ? [glow(0xd87058), glow(0xb85050)] : [RED.shade, RED.base];
-  tile.rect(LEFT + 11, top, WIDTH - 22, STREET_LEVEL - top, curtain);
-  for (let x = 12; x < WIDTH - 11; x += 3) tile.rect(LEFT + x, top, 1, STREET_LEVEL - top, fold);
   shade(tile, LEFT, top, WIDTH, 3);
-  tile.stamp(MIDDLE - 4, top + 4, rowsOf(BOX_OFFICE), colours);
+  const doors = sprite(
+    DOORS,
+    tile.night ? { ...colours, y: glow(0xb86838) } : { ...colours, G: 0xffd890, g: 0xe09060 },
+  );
+  const lintel = STREET_LEVEL - doors.height;
+  tile.draw(MIDDLE - 12, lintel, doors).draw(MIDDLE, lintel, doors.mirrored());
   for (const x of [LEFT + 2, LEFT + WIDTH - 9])
     tile
-      .rect(x, top + 2, 7, 10, colours.y!)
-      .stamp(x + 1, top + 3, rowsOf(POSTERS[tile.season]), colours);
+      .rect(x, top + 6, 7, 10, colours.y!)
+      .stamp(x + 1, top + 7, rowsOf(POSTERS[tile.season]), colours);
 }
 
 function paintMarquee(tile: Tile): void {
@@ -111,13 +121,15 @@ export function cinema(tile: Tile): void {
   paintLobby(tile);
   paintMarquee(tile);
   paintBlade(tile);
+  redCarpet(tile, MIDDLE);
   if (!tile.night) return;
+  castLight(tile, { x: MIDDLE, y: 60, radiusX: 36, radiusY: 20, strength: 0.8 });
   spillOfLight(tile, {
     x: LEFT + 8,
     width: WIDTH - 16,
-    sill: STREET_LEVEL + 3,
-    rows: [STREET_LEVEL + 3, 96],
-    glare: NEON,
+    sill: STREET_LEVEL,
+    rows: [STREET_LEVEL, 98],
+    slant: 0,
   });
 }
 

@@ -1,15 +1,12 @@
 import type { Random } from '@core/random';
-import { mix } from '../../../pixels/colour';
 import type { Place } from '../../place';
 import { overhead } from '../../terrain/passersBy';
-import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { flagstones, groundShadow } from '../grounds';
 import { hazyTowers, skyscrapers, type Tower } from '../skyline';
-import { IRON_LIGHT, lampPost } from '../street';
-import { resident } from '../townsfolk';
+import { lampPost } from '../street';
 
-import { ASPHALT, avenue } from './avenue';
+import { avenue } from './avenue';
 import { cafe, hotel, tenement } from './buildings';
 import { cinema, marqueeBulbs } from './cinema';
 import { CREAM, STREET_LEVEL } from './facades';
@@ -17,7 +14,8 @@ import { landmarkTower } from './landmarkTower';
 import { metro } from './metro';
 import { paintSmallStreet } from './miniatures';
 import { paintPavement, SLABS } from './pavement';
-import { SMALL_TAXI, SMALL_TRAM, TAXI, TRAM, VAN, vehicle } from './traffic';
+import { cafeTable, paintSetts, pigeons } from './square';
+import { SMALL_TAXI, SMALL_TRAM, vehicle } from './traffic';
 
 const TOWERS: Tower[] = [
   { x: 25, top: 17, width: 12, wall: 0x7898d0, crown: 'flat' },
@@ -37,35 +35,22 @@ const SMALL_TOWERS: Tower[] = [
   { x: 232, top: 11, width: 9, wall: 0x8f9cd0, crown: 'spire' },
 ];
 
-const FILM_FANS = { spring: 'bun', summer: 'blonde', autumn: 'ginger', winter: 'blonde' } as const;
-
-function paintRoad(tile: Tile): void {
-  const kerb = STREET_LEVEL + 3;
-  tile.rect(0, STREET_LEVEL, tile.width, 3, isWinter(tile) ? SNOW.base : SLABS.base);
-  tile.rect(0, kerb, tile.width, 1, SLABS.deep).rect(0, kerb + 1, tile.width, 10, ASPHALT);
-  for (const y of [kerb + 4, kerb + 7])
-    tile
-      .rect(0, y, tile.width, 1, mix(ASPHALT, CREAM.light, 0.2))
-      .rect(0, y + 1, tile.width, 1, IRON_LIGHT);
-}
-
-/** The houses shade the road, and the sun comes through the gaps between them. */
-function shadeRoad(tile: Tile): void {
-  groundShadow(tile, 73, STREET_LEVEL, 92, 8);
-  groundShadow(tile, 211, STREET_LEVEL, 78, 8);
+/** The houses shade the square, and the sun comes through the gaps between them. */
+function shadeSquare(tile: Tile): void {
+  groundShadow(tile, 73, STREET_LEVEL, 92, 6);
+  groundShadow(tile, 211, STREET_LEVEL, 78, 6);
 }
 
 function paintStreet(tile: Tile): void {
-  paintRoad(tile);
+  paintSetts(tile);
   avenue(tile);
-  shadeRoad(tile);
+  shadeSquare(tile);
   metro(tile);
   hotel(tile);
   tenement(tile);
   cafe(tile);
   cinema(tile);
-  resident(tile, 87, 79, { look: FILM_FANS[tile.season], pose: 'popcorn' });
-  resident(tile, 108, 79, { look: 'usher', pose: 'waving', facesLeft: true });
+  cafeTable(tile, 139);
 }
 
 const distance =
@@ -94,8 +79,7 @@ export const city: Place = {
     {
       speed: 0.5,
       paint: paintStreet,
-      movers: [marqueeBulbs, vehicle(TRAM, 4, 88, -12)],
-      passersBy: [TAXI, VAN].map((car, at) => vehicle(car, 136 + at, 89, 22 - at * 2)),
+      movers: [marqueeBulbs, pigeons],
     },
     { speed: 1, paint: paintPavement },
   ],

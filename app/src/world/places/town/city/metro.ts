@@ -26,12 +26,6 @@ const HALF = `
   tttttttttttttttt
   .dDDDDDDDDDDDDDD
   ..dDrrrrrrrrrrrr
-  ..dDrrrrrrrrrrrr
-  ..dDrrrrrrrrrrrr
-  ..dDrrrrrrrrrrrr
-  ..dDrrrrrrrrrrrr
-  ..dDrrrrrrrrrrrr
-  ..dDrrrrrrrrrrrr
   ..dDDDDDDDDDDDDD
   ..dtDDDwwwwwwwww
   ..dtDDwwwwwwwwww
@@ -69,7 +63,10 @@ export function metro(tile: Tile): void {
   });
   const top = STREET_LEVEL - half.height;
   tile.draw(MIDDLE - 15, top, half).draw(MIDDLE, top, half.mirrored());
-  letter(tile, MIDDLE, top + 11, 'METRO', night ? LAMP_CORE : CREAM.light);
+  tile
+    .oval(MIDDLE, top - 5, 5, 5, TEAL.deep)
+    .oval(MIDDLE, top - 5, 4, 4, night ? glow(RED.base) : RED.base);
+  letter(tile, MIDDLE, top - 7, 'M', night ? LAMP_CORE : CREAM.light);
   if (night)
     spillOfLight(tile, { x: MIDDLE - 8, width: 17, sill: STREET_LEVEL, rows: [STREET_LEVEL, 85] });
 }

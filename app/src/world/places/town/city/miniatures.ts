@@ -11,11 +11,11 @@ import type { Tile } from '../../Tile';
 import { paneColour } from '../lighting';
 import { awning, IRON } from '../street';
 
-import { ASPHALT } from './avenue';
 import { BRASS, BRICK, CREAM, LILAC, OCHRE, RED, shopColours, SLATE, TEAL } from './facades';
 import { NEON_BLUE, NEON_PINK } from './signs';
 
 const FOOT = 36;
+const ASPHALT = 0x807c98;
 
 const CINEMA = `
   .............Y.............

@@ -3,7 +3,7 @@ import type { Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { glow, mix, type Ramp } from '../../../pixels/colour';
 import { rowsOf } from '../../terrain/drawing';
-import { castLight, NEON } from '../../terrain/lampLight';
+import { castLight } from '../../terrain/lampLight';
 import { GINKGO, isWinter, MAPLE, SNOW, snowbank } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { flagstones, groundShadow, hedgeFringe } from '../grounds';
@@ -38,10 +38,43 @@ const FOOTPRINTS = rowsOf(`
 
 /** Puddles, blown leaves, then tracks in the snow. */
 const UNDERFOOT: Partial<Record<Season, readonly [drawing: string[], columns: number[]]>> = {
-  spring: [PUDDLE, [14, 88, 186]],
-  autumn: [LEAF_DRIFT, [12, 84, 148, 206]],
-  winter: [FOOTPRINTS, [14, 84, 114, 190]],
+  spring: [PUDDLE, [12, 186]],
+  autumn: [LEAF_DRIFT, [10, 150, 206]],
+  winter: [FOOTPRINTS, [10, 150, 190]],
 };
+
+/** A film star's slab, let into the pavement. */
+const STAR_SLAB = rowsOf(`
+  ....ddddddddddddddddd
+  ....dpppppppyppppppd.
+  ...dpppppppyyppppppd.
+  ...dpppyyyyyyyyyppd..
+  ..dppppppyyyyyppppd..
+  ..dpppppyyyyyypppd...
+  .dpppppyypppyypppd...
+  .dppppppppppppppd....
+  lllllllllllllllll....`);
+
+const MANHOLE = rowsOf(`
+  ....ddddddddd....
+  .dddmnmnmnmnmddd.
+  dmnmnmnmnmnmnmnmd
+  .lddnmnmnmnmnddl.
+  ...llldddddlll...`);
+
+function inlay(tile: Tile): void {
+  const [p, y] = [0xd09c90, 0xfff0b0];
+  const colours = {
+    d: mix(SLABS.deep, SLABS.shade, 0.4),
+    l: SLABS.light,
+    m: 0x8c84a0,
+    n: 0xaca0b0,
+    p,
+    y,
+  };
+  for (const x of [78, 103]) tile.stamp(x, 98, STAR_SLAB, colours);
+  tile.stamp(222, 106, MANHOLE, colours);
+}
 
 function markGround(tile: Tile): void {
   const [drawing, columns] = UNDERFOOT[tile.season] ?? [[], []];
@@ -70,12 +103,12 @@ function paintKerb(tile: Tile): void {
 export function paintPavement(tile: Tile, night: boolean, random: Random): void {
   flagstones(tile, random, { top: 95, courses: [3, 4, 5, 6, 7], slab: 16, tones: SLABS });
   paintKerb(tile);
+  inlay(tile);
   markGround(tile);
   snowbank(tile, KERB + 1, 4);
-  if (night)
-    castLight(tile, { x: 92, y: KERB, radiusX: 62, radiusY: 22, strength: 0.6, glare: NEON });
+  if (night) castLight(tile, { x: 96, y: KERB + 2, radiusX: 62, radiusY: 28, strength: 0.85 });
   hedgeFringe(tile);
-  for (const x of [127, 249]) {
+  for (const x of [167, 251]) {
     groundShadow(tile, x - 1, 95, 3, 7);
     lampPost(tile, night, x, 95, 42);
   }

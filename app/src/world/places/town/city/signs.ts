@@ -8,19 +8,15 @@ export const NEON_BLUE = glow(0x6ff0f0);
 
 const LETTERS: Record<string, string> = {
   A: '.x. x.x xxx x.x x.x',
-  B: 'xx. x.x xx. x.x xx.',
   C: '.xx x.. x.. x.. .xx',
   E: 'xxx x.. xx. x.. xxx',
-
   H: 'x.x x.x xxx x.x x.x',
   I: 'xxx .x. .x. .x. xxx',
-  K: 'x.x x.x xx. x.x x.x',
   L: 'x.. x.. x.. x.. xxx',
   M: 'x...x xx.xx x.x.x x...x x...x',
   N: 'x..x xx.x x.xx x..x x..x',
   O: '.xx. x..x x..x x..x .xx.',
   R: 'xx. x.x xx. x.x x.x',
-  S: '.xx x.. .x. ..x xx.',
   T: 'xxx .x. .x. .x. .x.',
   X: 'x.x x.x .x. x.x x.x',
   Y: 'x.x x.x .x. .x. .x.',
