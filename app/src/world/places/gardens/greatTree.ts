@@ -1,5 +1,6 @@
 // A spreading garden tree.
 import { seededRandom } from '@core/random';
+import type { Ramp } from '../../pixels/colour';
 import { boughs } from '../terrain/broadleaves';
 import { BLOSSOM, isWinter, tinted } from '../terrain/seasonal';
 import { shadeOval } from '../terrain/shapes';
@@ -29,7 +30,7 @@ const CLUMPS = [
 ] as const;
 
 /** A curve through three corners, which tapers from `girth`. */
-function limb(tile: Tile, curve: readonly number[], girth: number): void {
+export function limb(tile: Tile, curve: readonly number[], girth: number): void {
   const [x, y, bendX, bendY, tipX, tipY] = curve as [
     number,
     number,
@@ -69,6 +70,10 @@ function trunk(tile: Tile, x: number, fork: number, foot: number, half: number):
   }
 }
 
+/** Its leaves, if the season has any. */
+export const crownOf = (tile: Tile): Ramp | undefined =>
+  tile.night && tile.season === 'spring' ? NIGHT_BLOSSOM : CHERRY_LEAVES[tile.season];
+
 export interface GreatTree {
   x: number;
   foot: number;
@@ -79,8 +84,7 @@ export interface GreatTree {
 
 /** It shades the ground, so paint that first. */
 export function greatTree(tile: Tile, { x, foot, fork, radius }: GreatTree): void {
-  const leaves =
-    tile.night && tile.season === 'spring' ? NIGHT_BLOSSOM : CHERRY_LEAVES[tile.season];
+  const leaves = crownOf(tile);
   const half = Math.round(radius / 7);
   const random = seededRandom(x);
   const inPixels = (share: number): number => Math.round(share * radius);

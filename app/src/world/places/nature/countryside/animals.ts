@@ -1,87 +1,72 @@
 // The farm's animals, in the letters of `farmPaints`.
 import { starlit } from '../../../pixels/light';
-import { Pixels } from '../../../pixels/Pixels';
 import { inked, setDown } from '../../gardens/props';
 import type { Mover } from '../../place';
-import { UNFROZEN } from '../../terrain/movers';
-import { flipbook, rowsOf, sprite } from '../../terrain/drawing';
+import { flipbook, sprite } from '../../terrain/drawing';
 import { under } from '../../terrain/lights';
 import { isWinter } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { farmPaints, LIME } from './paints';
 
-/** Her eyes are `e` when open and `c` when closed. */
-const COW = rowsOf(`
-  ...................Y.......Y...
-  ...................yY.KKK.Yy...
-  ....................wkkkwww....
-  ................KKKwwwkwwwwwKKK
-  ...wwwKKKKKwwwwwkppmwwwwwwwwppk
-  .wwwwkkkkkKKwwwwwkkmwewwwewwkk.
-  mwwwwkkkkkkkwwwwwmnmckwwwkcw...
-  mwwwwwkkkkkkwwwwwmnmwwwwwwww...
-  mKKwwwwkkkwwwKKKwmnmpppppppw...
-  kkKKwwwwwwwwKKKKKmNppppppppp...
-  kkkkKwwwwwwwkkkKKmNppqpppqpp...
-  kkkkkwwwwwwwkkkkkmnNppppppp....
-  kkkkmwwwwwwwkkkkmmmnrrrrrr.....
-  nkkmmmmwwwwwmkkmmmmmnnyY.......
-  nmmmmmmmmmmmmmmmmmmmm.hy.......`);
-const STANDING = rowsOf(`
-  nmmmnnnnnnnnnnnnmmmm
-  nmmmNNpppppnNNNnmmw.
-  nmm.NNNpppp.NNN.nmw.
-  nmw.NNN.p.p.NNN.nmw.
-  nmw.NNN.....NNN.nmw.
-  nmw.NNN.....NNN.nmw.
-  kkk.kkk.....kkk.kkk.`);
-const LYING = ['nnmwwwwwknnnnnkmwwwwww', '.nnmmmmmkNNNNNknmmmmm.'];
+const COW = `
+  ...............Y.....Y.
+  ...............ywkkkwy.
+  .............KKwwwkwwKK
+  ..wwwKKKKwwwwwpmwwwwwp.
+  .kwwwkkkkKwwwwnmkwwwk..
+  k.wwwwkkkwwwKKnmwwwww..
+  k.KKwwwwwwwKKKnppppppp.
+  k.kkKwwwwwwkkkNpqpppqp.
+  k.kkkmwwwwwkkmmnppppp..
+  k.nkmmmmmmmmmmmmnyY....
+  ..nmmnnnnnnnnnmmw......
+  ..nmNNppp...NNnmw......
+  ..nm.N.p....NN.nw......
+  ..nm.N......NN.nw......
+  ..kk.k......kk.kk......`;
 
 const FOX = `
-  .............k.....k.
-  .............Aa...aa.
-  .............Aaaaaaa.
-  .............Aaaaaaa.
-  .ww.........AAakaakaa
-  wwwa........wwaaaaaaw
-  wwaaa........wwwakww.
-  Aaaaa.......AAwwwww..
-  AAaaa.....AAaaawww...
-  AAaaaa...AAaaaawww...
-  .AAaaa..AAaaaaawwa...
-  .AAAaaaAAaaaAaaaaa...
-  ..AAAAAAAaaaaAaaAa...
-  ....AAAAAAAAAAkkAk...
-  ........AAkkk.kk.kk..`;
+  ..........k....k.
+  ..........Aa..aa.
+  ..........Aaaaaa.
+  .ww.......Akaaka.
+  wwwa.....wwaaaaww
+  waaa......wwkkww.
+  Aaaa.....AAwwww..
+  AAaaa...AAaawww..
+  .AAaaa.AAaaaawa..
+  ..AAAAAAaaaAaAa..
+  ....AAAAAkk.k.k..`;
 
 export const HORSE = `
-  .....o..o......
-  ....kOkkO......
-  ...kkOkkkO.....
-  ..kkoOOkwOO....
-  ..kkoOOOwOO....
-  .kkooOkOwwO....
-  .kkooOkOOwOO...
-  kkkoooOOOwwO...
-  kkooodoOOOwwO..
-  kkoooddoOOwwwO.
-  kooooo.doOmwwm.
-  koooooo.dnmkmm.
-  oooooooo.nnnn..
-  oooooooOO......`;
+  ...............o.o....
+  ..............kOkO....
+  .............kkOOkO...
+  ............kkoOOOwO..
+  ............kkoOkOwO..
+  ...........kkooOOOOwO.
+  ..........kkoooodoOwwO
+  .........kkoooOO.doOmm
+  ..kOOOOOOkooooOO...dnn
+  .kkooOOOOOooooOO......
+  kkooooooooooooOO......
+  kkooooooooooooOO......
+  kkdoooooooooooo.......
+  kk.doodddddddoo.......
+  kk.doodd..dddoo.......
+  k..oo.dd..dd.oO.......
+  ...oO.dd..dd.oO.......
+  ...ww.dd..dd.ww.......
+  ...kk.kk..kk.kk.......`;
 
 const HEN = `
-  .......rr..|...........
-  kk....rrr..|kk.........
-  kkk...aaka.|kkk........
-  kkA...aaaYY|kkA........
-  .AAA.Aaar..|.AAAaaaa...
-  .AAaaaaaa..|.AAaaaaaarr
-  .AAAaaAaa..|.AAAaaAaaar
-  ..AAAAaaA..|..AAAAAaaka
-  ...AAAAA...|...AAAA.raa
-  .....h.h...|.....h.h..Y
-  .....YY.YY.|.....YY.YY.`;
+  .....rr..|.........
+  A....aa..|A........
+  AA..aakY.|AAaaa....
+  AAaaaar..|AAaaaarr.
+  .AAaaaa..|.AAAaaak.
+  ..AAAA...|..AAA.aa.
+  ...Y.Y...|...Y.Y.Y.`;
 
 const SHEEP = `
   .wwwww...
@@ -90,37 +75,18 @@ const SHEEP = `
   nmmmmmnk.
   .k...k...`;
 
-/** The cow grazes by day and lies down at night. In winter she is indoors, and a fox comes by. */
+/** In winter the cow is indoors, and a fox comes by. */
 export function atPasture(tile: Tile, night: boolean, x: number, foot: number): void {
-  const paints = farmPaints(night);
-  const eyes = night ? { e: paints.w!, c: paints.k! } : { e: paints.k!, c: paints.w! };
-  const animal = isWinter(tile)
-    ? sprite(FOX, paints)
-    : Pixels.fromRows([...COW, ...(night ? LYING : STANDING)], { ...paints, ...eyes });
-  setDown(tile, isWinter(tile) ? x + 6 : x, foot, under(starlit, night, animal));
+  const animal = sprite(isWinter(tile) ? FOX : COW, farmPaints(night));
+  setDown(tile, isWinter(tile) ? x + 4 : x, foot, under(starlit, night, animal));
 }
 
-/** It swishes by day, for the cow that `atPasture` stands at `x`, `foot`. */
-export const cowTail = (x: number, foot: number): Mover => ({
-  x: x - 4,
-  y: foot - 17,
-  frameMs: 700,
-  seasons: UNFROZEN,
-  frames: (night) =>
-    night
-      ? []
-      : flipbook(
-          '...k|...k ..k.|..k. ..k.|.k.. ..k.|kk.. ..k.|kk.. .kk.|k... .kk.|.... .k..|....',
-          farmPaints(night),
-        ),
-});
-
-/** By night she is only a shape against the barn's light. */
+/** She roosts at night. */
 export const hen = (x: number, foot: number): Mover => ({
   x,
-  y: foot - 12,
+  y: foot - 9,
   frameMs: 520,
-  frames: (night) => flipbook(HEN, farmPaints(night)).map(inked),
+  frames: (night) => (night ? [] : flipbook(HEN, farmPaints(night)).map(inked)),
 });
 
 export function sheep(tile: Tile, night: boolean, x: number, y: number): void {

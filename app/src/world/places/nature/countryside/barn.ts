@@ -3,8 +3,7 @@ import { glow } from '../../../pixels/colour';
 import { WOOD } from '../../gardens/plants';
 import { fill, moved, shadeShape, trace, type Outline } from '../../terrain/shapes';
 import { shade } from '../../terrain/daylight';
-import { outlined } from '../../terrain/carving';
-import { sprite, stand } from '../../terrain/drawing';
+import { stand } from '../../terrain/drawing';
 import { isWinter, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { HORSE } from './animals';
@@ -62,7 +61,7 @@ export function silo(tile: Tile, x: number, foot: number, height: number, radius
   const cap = isWinter(tile) ? { base: SNOW.shade, light: SNOW.base } : SLATE;
   tile.oval(x, top, radius, radius, SLATE.shade).oval(x + 1, top, radius - 1, radius, cap.base);
   tile.oval(x + (radius >> 2) + 1, top - (radius >> 1), radius >> 2, radius >> 2, cap.light);
-  const drum = [0x4c5884, 0x6474a0, 0x8498bc, 0xa4b8d0, 0xd0dce0, 0x94a8c8];
+  const drum = [0x4c5884, 0x6474a0, 0x8498bc, 0xa4b8d0, 0xd0dce0, 0x6474a0];
   for (let column = -radius; column <= radius; column++) {
     const tone = Math.floor(((column + radius) * drum.length) / (radius * 2 + 1));
     const sag = Math.abs(column) < radius * 0.65 ? 1 : 0;
@@ -75,14 +74,34 @@ export function silo(tile: Tile, x: number, foot: number, height: number, radius
 }
 
 function slidingDoor(tile: Tile, x: number, top: number, height: number): void {
-  tile.rect(x, top, 10, height, LIME.light);
+  tile.rect(x, top, 8, height, LIME.light);
   const panel = (height - 3) >> 1;
   for (const y of [top + 1, top + panel + 2]) {
-    tile.rect(x + 1, y, 8, panel, RED.shade).rect(x + 1, y + 1, 7, panel - 1, RED.base);
+    tile.rect(x + 1, y, 6, panel, RED.shade).rect(x + 1, y + 1, 5, panel - 1, RED.base);
     tile
-      .line(x + 1, y, x + 8, y + panel - 1, LIME.light)
-      .line(x + 8, y, x + 1, y + panel - 1, LIME.light);
+      .line(x + 1, y, x + 6, y + panel - 1, LIME.light)
+      .line(x + 6, y, x + 1, y + panel - 1, LIME.light);
   }
+}
+
+/** The open doorway, where a horse stands in the straw. */
+function stall(tile: Tile, x: number, foot: number): void {
+  const [beam, wall, hay, straw] = tile.night
+    ? [0xd89858, 0xf0bc70, 0xffdc88, 0xffe8a8].map(glow)
+    : [0x30202c, 0x44303c, 0x74503c, STRAW.base];
+  tile.rect(x - 12, foot - 24, 25, 25, wall!).rect(x - 12, foot - 24, 25, 3, beam!);
+  for (const board of [-12, -7, -2, 3, 8]) tile.rect(x + board, foot - 21, 1, 16, beam!);
+  tile.oval(x - 8, foot - 7, 4, 7, hay!).oval(x + 2, foot - 5, 10, 4, hay!);
+  tile.rect(x - 12, foot - 5, 25, 6, straw!);
+  for (const wisp of [-11, -4, 3, 9]) tile.rect(x + wisp, foot - (wisp & 1), 3, 1, STRAW.shade);
+  const coat = tile.night ? { o: glow(0x9c5434), O: glow(0xc07440) } : { o: 0xc07440, O: 0xe8a060 };
+  shade(tile, x - 10, foot - 2, 16, 2);
+  stand(tile, x - 11, foot - 2, HORSE, {
+    ...farmPaints(tile.night),
+    ...coat,
+    k: 0x643028,
+    d: 0x8c5030,
+  });
 }
 
 /** Its gable is 43 wide and centred on `x`. The shaded flank runs 15 more to the left. */
@@ -91,7 +110,7 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
   const paints = farmPaints(night);
   const roof = isWinter(tile) ? { light: SNOW.base, base: SNOW.shade } : SLATE;
   const flank = isWinter(tile) ? { base: SNOW.shade, shade: SNOW.deep } : SLATE;
-  if (!night) shadeShape(tile, at(-35, -3, 22, 0, 12, 6, -2, 10, -22, 12, -42, 9, -47, 4));
+  if (!night) shadeShape(tile, at(-35, -3, 22, 0, 18, 2, -16, 3, -26, 8, -42, 7, -47, 3));
   stand(tile, x - 13, foot - 56, CUPOLA, paints);
   fill(tile, at(-34, -32, -21, -32, -21, 0, -34, -3), (column) =>
     column % 3 ? RED.shade : RED.deep,
@@ -114,10 +133,10 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
   for (const side of [-21, 20])
     tile.rect(x + side, foot - 30, 2, 30, side < 0 ? LIME.base : LIME.light);
   const pitch = [-15, -47, 0, -55, 15, -47];
-  const verge = [SLATE.deep, LIME.light, LIME.light, LIME.shade];
+  const verge = [SLATE.deep, SLATE.shade, LIME.light, LIME.shade];
   verge.forEach((colour, depth) => trace(tile, moved(x, foot + depth - 1, pitch), colour));
   for (const side of [-1, 1])
-    [SLATE.deep, LIME.light, LIME.light].forEach((colour, depth) =>
+    [SLATE.deep, SLATE.shade, LIME.light].forEach((colour, depth) =>
       trace(tile, at(side * (24 - depth), -28, side * (16 - depth), -47), colour),
     );
   stand(
@@ -129,13 +148,8 @@ export function barn(tile: Tile, night: boolean, x: number, foot: number): void 
   );
 
   tile.rect(x - 21, foot - 1, 43, 2, LIME.deep);
-  tile.rect(x - 9, foot - 24, 19, 25, night ? glow(0xe0ac78) : WOOD.deep);
-  tile.rect(x - 9, foot - 24, 19, 2, night ? STRAW.shade : 0x281c2c);
-  tile.draw(x - 8, foot - 23, outlined(sprite(HORSE, paints)));
-  tile.rect(x - 9, foot - 9, 19, 10, WOOD.shade).rect(x - 9, foot - 9, 19, 1, LIME.base);
-  for (const y of [-6, -3, 0]) tile.rect(x - 9, foot + y, 19, 1, WOOD.deep);
-  for (const side of [-18, 9]) slidingDoor(tile, x + side, foot - 24, 25);
-  tile.rect(x - 19, foot - 25, 39, 1, SLATE.deep);
-  shade(tile, x - 19, foot - 24, 1, 23);
+  stall(tile, x, foot);
+  for (const side of [-20, 13]) slidingDoor(tile, x + side, foot - 24, 25);
+  tile.rect(x - 20, foot - 25, 41, 1, SLATE.deep);
   stand(tile, x - 3, foot - 27, LAMP_HOOD, paints);
 }

@@ -60,7 +60,7 @@ export function cottage(tile: Tile, night: boolean, x: number, foot: number): vo
   const at = (...outline: number[]): Outline => moved(x, foot, outline);
   const paints = farmPaints(night);
   const thatch = roofing(tile, THATCH);
-  if (!night) shadeShape(tile, at(0, -2, 52, 0, 46, 4, 30, 8, -6, 8, -9, 4));
+  if (!night) shadeShape(tile, at(0, -2, 52, 0, 48, 2, 20, 3, -6, 6, -9, 3));
   tile.rect(x + 2, foot - 22, 8, 22, LIME.shade).rect(x + 10, foot - 22, 42, 23, LIME.light);
   fill(tile, at(10, -3, 51, -3, 51, 0, 10, 0), (column, y) =>
     (column + y * 3) % 5 ? LIME.shade : LIME.deep,

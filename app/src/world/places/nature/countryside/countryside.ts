@@ -1,27 +1,25 @@
 import { between, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { mix, type Colour, type Ramp } from '../../../pixels/colour';
-import { starlit } from '../../../pixels/light';
 import { border } from '../../gardens/border';
 import { greatTree } from '../../gardens/greatTree';
 import { lawnTones, WOOD } from '../../gardens/plants';
 import { fill, shadeOval } from '../../terrain/shapes';
-import { setDown, setDownDrawing } from '../../gardens/props';
-import { carve, outlined } from '../../terrain/carving';
+import { setDownDrawing } from '../../gardens/props';
 import type { Layer, Mover, Place } from '../../place';
 import { leafyTree } from '../../terrain/broadleaves';
 import { shade } from '../../terrain/daylight';
-import { flipbook, sprite, stand } from '../../terrain/drawing';
+import { flipbook, stand } from '../../terrain/drawing';
 import { GRASS, lawn, meadow, PACKED_SNOW, tuft } from '../../terrain/ground';
 import { castLight, spillOfLight } from '../../terrain/lampLight';
 import { along, hills, rolling } from '../../terrain/land';
-import { hangLantern, under } from '../../terrain/lights';
+import { hangLantern } from '../../terrain/lights';
 import { smoke } from '../../terrain/movers';
 import { overhead } from '../../terrain/passersBy';
 import { isWinter, litter, roofing, SNOW, turf } from '../../terrain/seasonal';
 import { pine } from '../../terrain/trees';
 import type { Tile } from '../../Tile';
-import { atPasture, cowTail, hen, sheep } from './animals';
+import { atPasture, hen, sheep } from './animals';
 import { barn, silo } from './barn';
 import { cottage } from './cottage';
 import * as drawings from './drawings';
@@ -78,15 +76,17 @@ function lane(tile: Tile, random: Random): void {
   });
 }
 
-/** It mirrors the sky, or is frozen over. */
-function puddle(tile: Tile, x: number, y: number): void {
-  const bank = isWinter(tile) ? SNOW.deep : CLAY.deep;
-  tile.oval(x, y - 1, 10, 1, bank).oval(x - 4, y + 1, 8, 1, bank);
-  tile
-    .oval(x, y, 9, 1, 0x78b8e8)
-    .rect(x - 10, y + 1, 14, 2, 0x78b8e8)
-    .rect(x - 7, y - 1, 15, 1, 0x5890d0);
-  tile.rect(x + 1, y, 5, 1, 0xe0f4ff).rect(x - 7, y + 1, 3, 1, 0xe0f4ff);
+/** Posts and two rails, as near as the barn. */
+function paddockFence(tile: Tile, from: number, to: number, foot: number): void {
+  const sunlit = isWinter(tile) ? SNOW.light : WOOD.light;
+  shade(tile, from - 3, foot + 1, to - from + 3, 1);
+  for (const y of [foot - 6, foot - 3])
+    tile.rect(from, y, to - from, 1, sunlit).rect(from, y + 1, to - from, 1, WOOD.shade);
+  for (let x = from; x <= to; x += 11)
+    tile
+      .rect(x, foot - 7, 2, 8, WOOD.shade)
+      .rect(x + 1, foot - 7, 1, 7, WOOD.base)
+      .rect(x, foot - 8, 2, 1, sunlit);
 }
 
 function appleTree(tile: Tile, x: number, foot: number): void {
@@ -102,54 +102,33 @@ function appleTree(tile: Tile, x: number, foot: number): void {
   }
 }
 
-function kitchenGarden(tile: Tile, night: boolean, x: number, foot: number): void {
-  const paints = farmPaints(night);
-  const seedling = drawings.SEEDLINGS[tile.season];
-  if (seedling) tile.oval(x + 10, foot, 10, 2, WOOD.shade);
-  tile.draw(x, foot - 27, under(starlit, night, outlined(sprite(drawings.SCARECROW, paints))));
-  if (seedling) for (const step of [1, 12]) stand(tile, x + step, foot, seedling, paints);
-}
-
 function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
-  const paints = farmPaints(night);
-  lawn(tile, random, [85, 120], lawnTones(tile));
+  lawn(tile, random, [83, 120], lawnTones(tile));
   lane(tile, random);
   litter(tile, 14, [95, 100]);
   const earth = isWinter(tile) ? PACKED_SNOW : CLAY;
-  for (const [x, half] of [
-    [96, 10],
-    [209, 4],
+  for (const [x, sill, half] of [
+    [97, 90, 12],
+    [220, 91, 4],
   ] as const)
-    fill(tile, [x - half, 95, x + half, 95, x + half + 7, 103, x - half - 7, 103], earth.base);
-  puddle(tile, 24, 107);
+    fill(tile, [x - half, sill, x + half, sill, x + half + 7, 103, x - half - 7, 103], earth.base);
 
-  appleTree(tile, 166, 91);
-  silo(tile, 112, 92, 68, 8);
-  barn(tile, night, 96, 95);
-  cottage(tile, night, 179, 95);
-  kitchenGarden(tile, night, 234, 97);
-  setDown(tile, 127, 100, under(starlit, night, carve(drawings.TRACTOR, paints)));
-  setDownDrawing(tile, 65, 98, drawings.PRODUCE[tile.season], paints);
-  shadeOval(tile, [100, 107, 6, 1]);
-  atPasture(tile, night, 6, 98);
+  paddockFence(tile, 114, 191, 90);
+  silo(tile, 111, 87, 66, 8);
+  barn(tile, night, 97, 90);
+  atPasture(tile, night, 8, 92);
+  cottage(tile, night, 190, 91);
+  appleTree(tile, 178, 96);
+  if (!night) setDownDrawing(tile, 156, 98, drawings.PRODUCE[tile.season], farmPaints(night));
+  if (!night) shadeOval(tile, [108, 103, 4, 0]);
   border(tile, WILDFLOWERS);
   if (!night) return;
-  castLight(tile, { x: 96, y: 72, radiusX: 38, radiusY: 34, strength: 1 });
-  spillOfLight(tile, { x: 87, width: 19, sill: 95, rows: [96, 114], slant: 0.25 });
-  castLight(tile, { x: 214, y: 86, radiusX: 40, radiusY: 22, strength: 0.6 });
-  castLight(tile, { x: 72, y: 90, radiusX: 12, strength: 0.7 });
-  for (const x of [192, 219])
-    spillOfLight(tile, {
-      x,
-      width: 9,
-      sill: 90,
-      rows: [97, 109],
-      slant: (x - 205) / 24,
-      barred: true,
-    });
-  tile.rect(155, 54, 1, 7, WOOD.deep);
-  hangLantern(tile, night, 155, 61);
-  castLight(tile, { x: 154, y: 78, radiusX: 28, radiusY: 22, strength: 0.8 });
+  castLight(tile, { x: 97, y: 68, radiusX: 38, radiusY: 34, strength: 1 });
+  spillOfLight(tile, { x: 85, width: 25, sill: 90, rows: [91, 112], slant: 0 });
+  castLight(tile, { x: 220, y: 81, radiusX: 34, radiusY: 20, strength: 0.6 });
+  spillOfLight(tile, { x: 216, width: 9, sill: 91, rows: [92, 108], slant: 0 });
+  tile.rect(164, 62, 1, 7, WOOD.deep);
+  hangLantern(tile, night, 164, 69);
 }
 
 function paintMillHill(tile: Tile, night: boolean, random: Random): void {
@@ -163,6 +142,10 @@ function paintMillHill(tile: Tile, night: boolean, random: Random): void {
   nearField(tile, rolling(random, 73, 1.5, 2), [2, 2, 3, 3, 5]);
   for (const [x, height] of FIRS) pine(tile, x, 72, height, FAR_NEEDLES);
   millTower(tile, night, 28, 34, 34);
+  if (!night && !isWinter(tile)) {
+    shadeOval(tile, [139, 77, 11, 1]);
+    stand(tile, 132, 77, drawings.TRACTOR, farmPaints(night));
+  }
   if (night) castLight(tile, { x: 28, y: 58, radiusX: 20, strength: 0.65 });
 }
 
@@ -202,7 +185,7 @@ const stage: Layer[] = [
   {
     speed: 1,
     paint: paintFarmyard,
-    movers: [smoke(221, 45, 18), cowTail(6, 98), hen(96, 107)],
+    movers: [smoke(232, 41, 18), hen(104, 103)],
   },
 ];
 

@@ -20,7 +20,9 @@ const STEPS = `
   nwwwwwwwwwwwwwwww
   NNNNNNNNNNNNNNNNN`;
 
-const POLES = [-16, 0, 16];
+const LIT_CANVAS: Ramp = { light: 0xffe8b0, base: 0xf8c888, shade: 0xd09078, deep: 0x946070 };
+
+const POLES = [-15, 0, 15];
 
 const HORSE = `
   ..........w.....
@@ -57,32 +59,36 @@ function canopy(tile: Tile, x: number, eaves: number, radius: number, rise: numb
       const share = column / (reach + 0.6);
       const stripe = Math.floor(panelAt(share, radius > 15 ? 11 : 7));
       const isSnowed = isWinter(tile) && fall < 0.62 + (stripe % 2) * 0.14;
-      tile.dot(
-        x + column,
-        eaves - rise + row,
-        turned(isSnowed ? SNOW : stripe % 2 ? SCARLET : CREAM, share),
+      const cloth = stripe % 2 ? SCARLET : CREAM;
+      // At night the lamps beneath shine through the canvas.
+      const backlit = turned(
+        stripe % 2 ? SCARLET : LIT_CANVAS,
+        fall * 1.3 - Math.abs(share) * 0.7 - 0.7,
       );
+      const colour =
+        tile.night && !isSnowed ? glow(backlit) : turned(isSnowed ? SNOW : cloth, share);
+      tile.dot(x + column, eaves - rise + row, colour);
     }
   }
 }
 
-/** 59 wide, centred on `x`. Its horses are the `gallopers` mover. */
+/** 53 wide, centred on `x`. Its horses are the `gallopers` mover. */
 export function carousel(tile: Tile, night: boolean, x: number, foot: number): void {
-  const [radius, eaves, floor] = [28, foot - 42, foot - 7];
+  const [radius, eaves, floor] = [25, foot - 42, foot - 7];
   const bulb = night ? LAMP_CORE : GOLD.light;
   shadeOval(tile, [x - 7, foot - 1, radius + 2, 4]);
-  if (!night) shadeShape(tile, moved(x, foot, [-30, 0, 24, 0, 10, 6, -22, 9, -42, 6]));
+  if (!night) shadeShape(tile, moved(x, foot, [-26, 0, 22, 0, 10, 5, -18, 8, -34, 5]));
   tile.oval(x, floor, radius, 3, 0xb87858).oval(x - 1, floor - 1, radius - 5, 2, 0x8c5450);
   const [wall, arch, mirror] = night
     ? [0x401c40, 0x70344c, 0x985850].map(glow)
     : [0x38204c, 0x582c58, 0x74406c];
-  tile.rect(x - 25, eaves, 51, floor - eaves - 1, wall!);
+  tile.rect(x - 23, eaves, 47, floor - eaves - 1, wall!);
   for (const pole of POLES) {
     tile.oval(x + pole, eaves + 19, 6, 6, arch!).rect(x + pole - 6, eaves + 19, 13, 15, arch!);
     tile.oval(x + pole, eaves + 19, 4, 4, mirror!).rect(x + pole - 4, eaves + 19, 9, 8, mirror!);
     if (pole <= 0) tile.rect(x + pole + 8, eaves + 14, 1, 2, night ? LAMP : GOLD.shade);
   }
-  for (const pole of [-27, 26]) {
+  for (const pole of [-24, 23]) {
     tile.rect(x + pole, eaves, 2, floor - eaves + 1, CREAM.light);
     for (let y = eaves; y < floor; y += 4)
       tile.rect(x + pole, y + 1, 1, 2, SCARLET.shade).rect(x + pole + 1, y, 1, 2, SCARLET.base);
@@ -132,19 +138,13 @@ export function carousel(tile: Tile, night: boolean, x: number, foot: number): v
     strength: 0.5,
   });
   castLight(tile, { x, y: eaves + 18, radiusX: 42, radiusY: 38, strength: 0.85 });
-  for (const pole of POLES)
-    spillOfLight(tile, {
-      x: x + pole * 1.2 - 5,
-      width: 11,
-      sill: foot,
-      rows: [foot + 2, foot + 16],
-      slant: pole / 14,
-    });
+  castLight(tile, { x, y: foot - 2, radiusX: 36, radiusY: 10, strength: 0.6 });
+  spillOfLight(tile, { x: x - 16, width: 33, sill: foot, rows: [foot + 2, foot + 21], slant: 0 });
 }
 
 /** Three horses that rise and fall in turn on the poles of the carousel at `x`, `foot`. */
 export const gallopers = (x: number, foot: number): Mover => ({
-  x: x - 23,
+  x: x - 22,
   y: foot - 27,
   frameMs: 340,
   frames: (night): Pixels[] => {
@@ -155,7 +155,7 @@ export const gallopers = (x: number, foot: number): Mover => ({
     );
     return paintFrames(4, 48, 21, (frame, step) =>
       horses.forEach((horse, index) => {
-        frame.draw(index * 16, [4, 2, 0, 2][(step + index * 2) % 4]!, horse);
+        frame.draw(index * 15, [4, 2, 0, 2][(step + index * 2) % 4]!, horse);
       }),
     );
   },

@@ -1,10 +1,11 @@
 import { between, seededRandom, type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { glow, type Colour, type Ramp } from '../../../pixels/colour';
+import { starlit } from '../../../pixels/light';
 import { bloom, BLOOMS, border } from '../../gardens/border';
 import { greatTree } from '../../gardens/greatTree';
-import { CHERRY_LEAVES, lawnTones, WOOD } from '../../gardens/plants';
-import { shadeOval } from '../../terrain/shapes';
+import { CHERRY_LEAVES, lawnTones, shrub, WOOD } from '../../gardens/plants';
+import { fill, shadeOval } from '../../terrain/shapes';
 import type { Place } from '../../place';
 import { leafyTree, treeLine } from '../../terrain/broadleaves';
 import { outlined } from '../../terrain/carving';
@@ -13,9 +14,9 @@ import { sprite, stand } from '../../terrain/drawing';
 import { lawn } from '../../terrain/ground';
 import { castLight } from '../../terrain/lampLight';
 import { along, rolling } from '../../terrain/land';
-import { glass } from '../../terrain/lights';
+import { glass, under } from '../../terrain/lights';
 import { overhead } from '../../terrain/passersBy';
-import { isWinter, litter, tinted } from '../../terrain/seasonal';
+import { isWinter, litter, SNOW, tinted } from '../../terrain/seasonal';
 import { foliage, pine } from '../../terrain/trees';
 import { lightOnWater } from '../../terrain/water';
 import type { Tile } from '../../Tile';
@@ -23,8 +24,6 @@ import { hazyTowers } from '../skyline';
 import { bench, lampPost } from '../street';
 import { onTheLake } from './afloat';
 import { carousel, gallopers, smallCarousel } from './carousel';
-import { BALLOONS, CAT, PAPER_LANTERN } from './drawings';
-import { fountain, fountainSpray } from './fountain';
 import { bigWheel, SKYLINE, steppedTower, wheelStand } from './horizon';
 import { archBridge, openWater, ripples } from './lake';
 import { GOLD, parkPaints, SANDSTONE, SCARLET } from './paints';
@@ -38,7 +37,10 @@ const BEDDING: Record<Season, Colour[]> = {
   winter: [0xd83848],
 };
 
-const [BRIDGE_X, WHEEL_X] = [33, 226];
+const CAT = '...w...w ...wwwww ...wkwkw ...nwpww w..nwww. w.nwwww. wnnwwww. .nnwnwn.';
+const PAPER_LANTERN = '..k.. ..k.. ..k.. ..k.. .kkk. .gGg. gGGGg gGGGg .ggg. ..k..';
+
+const [BRIDGE_X, WHEEL_X, WHEEL_HUB] = [31, 227, 32];
 
 /** Setts in courses that deepen as they come nearer. */
 function promenade(tile: Tile, random: Random, top: number, courses: readonly number[]): void {
@@ -63,41 +65,61 @@ function bankTree(tile: Tile, x: number): void {
   if (leaves) foliage(tile, seededRandom(x), x, 54, 12, 9, tinted(leaves, 0xb4cfe6, 0.18));
 }
 
-/** The far bank and its path, which crosses an inlet by the bridge. */
+/** The far bank, where a stream comes out under the bridge between two points of land. */
 function paintLake(tile: Tile, night: boolean, random: Random): void {
   const grass = lawnTones(tile);
   const path = isWinter(tile) ? FROSTED_SETTS : SETTS;
   openWater(tile, [64, 98]);
-  const [from, length] = [BRIDGE_X + 13, tile.width - 25];
-  tile
-    .rect(from, 63, length, 8, grass.base)
-    .rect(from, 63, length, 1, grass.shade)
-    .rect(from, 65, length, 3, path.base)
-    .rect(from, 65, length, 1, path.shade)
-    .rect(from, 70, length, 1, grass.shade)
-    .rect(from, 71, length, 1, grass.deep);
-  archBridge(tile, night, BRIDGE_X, 72, 23);
-  wheelStand(tile, WHEEL_X, 33, 68);
-  shade(tile, from + 10, 72, length - 20, 2);
+  for (let x = 0; x < tile.width; x++) {
+    const away = Math.abs(((x - BRIDGE_X + 384) % tile.width) - 128);
+    const shore = Math.round(
+      Math.min(
+        65 + (away / 14) ** 3 * 5,
+        73 + 5 * Math.exp(-(((away - 29) / 16) ** 2)) + Math.sin(away / 9),
+      ),
+    );
+    tile.rect(x, 62, 1, shore - 62, grass.base).dot(x, 62, grass.shade);
+    tile.dot(x, shore - 1, grass.shade).dot(x, shore, grass.deep);
+    shade(tile, x, shore + 1, 1);
+    const bend = 66 + Math.round(3 * Math.exp(-(((away - 22) / 16) ** 2)));
+    if (away > 20) tile.rect(x, bend, 1, 2, path.base).dot(x, bend + 2, path.shade);
+  }
+  archBridge(tile, night, BRIDGE_X, 74, 23);
+  wheelStand(tile, WHEEL_X, WHEEL_HUB, 66);
+  for (const [across, radius] of [
+    [-17, 7],
+    [16, 7],
+    [-5, 6],
+    [5, 5],
+  ] as const)
+    shrub(tile, WHEEL_X + across, 69, radius);
   ripples(tile, random, [80, 96]);
-  for (let row = 0; row < 12; row += 2)
+  for (const [across, y, length] of [
+    [-3, 69, 4],
+    [1, 72, 7],
+    [-8, 75, 6],
+  ] as const)
+    tile.rect(BRIDGE_X + across, y, length, 1, SNOW.base);
+  // The banks and the wheel darken the water below them, in broken lines.
+  for (let row = 0; row < 5; row++) {
     for (const side of [-1, 1])
-      shade(tile, WHEEL_X - 2 + side * (12 - (row >> 1)) + (row & 2) / 2, 75 + row, 4);
+      shade(tile, BRIDGE_X + side * (16 - row) - 3 + (row & 1), 76 + row * 2, 8 - row);
+    shade(tile, WHEEL_X - 22 + row * 4 + (row & 1) * 3, 76 + row * 2, 44 - row * 9);
+  }
   if (!night) return;
-  for (const side of [-23, 23]) lightOnWater(tile, BRIDGE_X + side, [73, 80], 4);
+  for (const side of [-23, 23]) lightOnWater(tile, BRIDGE_X + side, [79, 89], 4);
   for (const side of [-13, 0, 13])
-    lightOnWater(tile, WHEEL_X + side, [73, side ? 84 : 91], 8, side ? 0xe080c0 : undefined);
-  lightOnWater(tile, 65, [78, 94], 9);
+    lightOnWater(tile, WHEEL_X + side, [76, side ? 85 : 91], 8, side ? 0xe080c0 : undefined);
 }
 
-/** The near bank, which swells under the carousel, the tree and the fountain. */
+/** The near bank, which swells under the carousel and the tree. */
 function nearBank(tile: Tile, random: Random): void {
   const grass = lawnTones(tile);
   const ripple = rolling(random, 0, 0.8, 7);
   lawn(tile, random, [96, 100], grass);
   for (let x = 0; x < tile.width; x++) {
-    const swell = Math.min(1, Math.max(0, Math.min(x - 64, 232 - x) / 16));
-    const top = 94 - Math.round(7 * swell) + ripple(x);
+    const swell = Math.min(1, Math.max(0, Math.min(x - 58, 224 - x) / 18));
+    const top = 95 - Math.round(12 * swell) + ripple(x);
     tile.rect(x, top, 1, 98 - top, grass.base).rect(x, top, 1, 2, grass.light);
   }
   along(random, [6, 14], (x) =>
@@ -127,45 +149,32 @@ function litFir(tile: Tile, x: number, foot: number): void {
   }
 }
 
-/** Someone has tied their balloons to it, and a cat has taken their seat. */
-function parkBench(tile: Tile, x: number, foot: number): void {
-  const paints = parkPaints(tile.night);
-  bench(tile, x, foot);
-  for (const across of [2, 6, 10])
-    tile.line(x + across + 1, foot - 20, x + 3, foot - 10, paints.w!);
-  tile.draw(x - 1, foot - 31, outlined(sprite(BALLOONS, paints)));
-  if (!isWinter(tile)) tile.draw(x + 6, foot - 9, outlined(sprite(CAT, paints)));
-}
-
 function paintPromenade(tile: Tile, night: boolean, random: Random): void {
   nearBank(tile, random);
   promenade(tile, random, 98, [2, 3, 3, 4, 4, 4]);
-  carousel(tile, night, 95, 97);
-  greatTree(tile, { x: 159, foot: 93, fork: 60, radius: 27 });
-  if (!isWinter(tile) && !night)
-    for (const patch of [
-      [146, 101, 20, 2],
-      [132, 105, 6, 1],
-      [154, 105, 7, 1],
-    ] as const)
-      shadeOval(tile, patch, 3);
+  fill(tile, [87, 93, 103, 93, 107, 99, 83, 99], (isWinter(tile) ? FROSTED_SETTS : SETTS).base);
+  carousel(tile, night, 95, 92);
+  greatTree(tile, { x: 162, foot: 89, fork: 58, radius: 26 });
   for (const [x, y] of [
-    [147, 61],
-    [168, 62],
+    [148, 62],
+    [175, 61],
   ] as const)
-    stand(tile, x, y, PAPER_LANTERN, {
+    stand(tile, x - 2, y, PAPER_LANTERN, {
       k: WOOD.deep,
       ...(night ? glass(true) : { g: 0xf87858, G: 0xffb078 }),
     });
-  parkBench(tile, 130, 98);
-  fountain(tile, night, 192, 98, 5);
-  if (isWinter(tile)) litFir(tile, 226, 97);
-  else flowerBed(tile, 214, 98);
-  lampPost(tile, night, 243, 99, 26, 'gas');
+  shadeOval(tile, [180, 97, 11, 1]);
+  bench(tile, 172, 97);
+  if (!isWinter(tile))
+    tile.draw(179, 78, under(starlit, night, outlined(sprite(CAT, parkPaints(night)))));
+  lampPost(tile, night, 198, 99, 30, 'gas');
+  if (isWinter(tile)) litFir(tile, 138, 95);
+  else flowerBed(tile, 132, 97);
   border(tile, BEDDING, BLOOMS.tulip);
   if (!night) return;
-  castLight(tile, { x: 158, y: 68, radiusX: 22, strength: 0.7 });
-  castLight(tile, { x: 138, y: 84, radiusX: 20, strength: 0.7 });
+  castLight(tile, { x: 161, y: 66, radiusX: 24, radiusY: 22, strength: 0.75 });
+  castLight(tile, { x: 184, y: 92, radiusX: 18, radiusY: 8, strength: 0.7 });
+  castLight(tile, { x: 138, y: 91, radiusX: 22, radiusY: 8, strength: 0.6 });
 }
 
 export const cityPark: Place = {
@@ -191,11 +200,11 @@ export const cityPark: Place = {
         for (const x of [10, 56, 104]) bankTree(tile, x);
       },
     },
-    { speed: 0.5, paint: paintLake, movers: [bigWheel(WHEEL_X, 33, 22), onTheLake(4, 91)] },
+    { speed: 0.5, paint: paintLake, movers: [bigWheel(WHEEL_X, WHEEL_HUB, 21), onTheLake(12, 90)] },
     {
       speed: 1,
       paint: paintPromenade,
-      movers: [gallopers(95, 97), fountainSpray(192, 98, 5)],
+      movers: [gallopers(95, 92)],
     },
   ],
   strip: [
@@ -248,9 +257,7 @@ export const cityPark: Place = {
         smallCarousel(tile, night, 88, 39);
         for (const x of [118, 244]) leafyTree(tile, x, 38, 22);
         for (const x of [4, 138]) lampPost(tile, night, x, 40, 14, 'gas');
-        fountain(tile, night, 176, 40, 2);
       },
-      movers: [fountainSpray(176, 40, 2)],
     },
   ],
 };

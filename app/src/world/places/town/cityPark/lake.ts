@@ -1,7 +1,6 @@
 // The lake and its bridge.
 import type { Random } from '@core/random';
 import { mix } from '../../../pixels/colour';
-import { shade as darken } from '../../terrain/daylight';
 import { streaks, type Span } from '../../terrain/land';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
@@ -38,20 +37,16 @@ export function archBridge(
   reach: number,
 ): void {
   const isLarge = reach > 20;
-  const [span, parapet, bank] = isLarge ? [13, 5, 4] : [7, 2, 1];
+  const [span, parapet, bank] = isLarge ? [14, 4, 4] : [7, 2, 1];
   const { light, base, shade, deep } = SANDSTONE;
   const deckAt = (column: number): number =>
-    waterline - bank - Math.round(reach * 0.19 * (1 + Math.cos((column / reach) * 2.7)));
+    waterline - bank - Math.round(reach * 0.25 * (1 + Math.cos((column / reach) * 2.7)));
   for (let column = -reach; column <= reach; column++) {
     const [left, deck] = [x + column, deckAt(column)];
     const riseOf = (half: number): number =>
-      Math.round(0.72 * Math.sqrt(Math.max(0, half ** 2 - column ** 2)));
+      Math.round(0.82 * Math.sqrt(Math.max(0, half ** 2 - column ** 2)));
     const [opening, ring] = [riseOf(span), riseOf(span + parapet * 0.7)];
-    // Its image is flat and dark, so that boats and walkers stay clear against it.
-    for (let row = opening; row < waterline - deck + 2; row++)
-      if (row % 4 !== 3 || (column + reach + row * 3) % 13 < 9)
-        darken(tile, left + ((row >> 1) % 2), waterline + row, 1);
-    const footing = waterline - Math.max(0, Math.min(bank - 1, Math.abs(column) - span - 5));
+    const footing = waterline - Math.max(0, Math.min(bank - 1, Math.abs(column) - span - 7));
     for (let y = deck; y < Math.min(footing, waterline - opening); y++) {
       const wedge = (Math.atan2(waterline - y, column) * 3.5) % 1;
       const stone = y < waterline - ring ? shade : wedge < 0.22 ? shade : base;

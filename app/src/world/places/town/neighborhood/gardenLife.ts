@@ -5,29 +5,7 @@ import { inked } from '../../gardens/props';
 import type { Mover } from '../../place';
 import { carve } from '../../terrain/carving';
 import { paintFrames, rowsOf, sprite } from '../../terrain/drawing';
-import { LAMP } from '../../terrain/lights';
 import { streetPaints } from './paints';
-
-export const CAR = `
-  38,18
-  m 8,8 11,2 14,0 24,0 27,2 30,8
-  w/ 14,0 23,0 26,2
-  F 11,7 13,2 18,2 18,7
-  F 20,7 20,2 25,2 28,7
-  f/ 14,5 16,3
-  f/ 22,5 24,3
-  r 0,15 1,10 5,7 31,7 36,9 38,15
-  R/ 5,7 30,7 34,8
-  R/ 3,9 35,9
-  q# 0,13 38,2 19,8 1,5
-  w# 21,10 2,1
-  Q@ 8,13 5,4 29,13 5,4
-  k@ 8,14 3,3 29,14 3,3
-  m@ 8,14 1,1 29,14 1,1
-  N# 8,14 1,1 29,14 1,1
-  y# 35,10 2,2
-  a# 1,10 1,2
-  m# 0,14 3,1 35,14 3,1`;
 
 const WASHING = `
   31,26
@@ -92,19 +70,16 @@ const LEAF_HEAP = `
   Q# 3,20 3,1 9,21 3,1 17,21 2,1`;
 
 const DOG = `
-  .......ya......
-  ....OOOaarO....
-  .ddOOOOwOOOOdd.
-  dddOOOOwOOOOddd
-  dddOkOwwwOkOddd
-  dddOkOwwwOkOddd
-  dddOOwkkkwOOddd
-  ddd.wwwkwww.ddd
-  .d..wkwwwkw..d.
-  ....mwkpkwm....
-  ....ommpmmO....
-  .wwwooBBBOOwww.
-  .wmw.......wmw.`;
+  ....ya.....
+  ..OOaarOO..
+  ddOOOwOOOdd
+  ddOkOwOkOdd
+  ddOOwwwOOdd
+  ddOwwkwwOdd
+  .d.wwwww.d.
+  ...OwpwO...
+  ..OBBpBBO..
+  .wwO...Oww.`;
 
 const SNOWMAN = `
   29,29
@@ -124,11 +99,9 @@ export function onTheLawn(season: Season, night: boolean): Pixels {
   const paints = streetPaints(night);
   const drawing = { spring: WASHING, summer: STALL, autumn: LEAF_HEAP, winter: SNOWMAN }[season];
   const picture = carve(drawing, paints);
-  if (season === 'summer' && !night) picture.stamp(5, 10, rowsOf(SELLER), paints);
+  if (season === 'summer') picture.stamp(5, 10, rowsOf(SELLER), paints);
   if (season === 'autumn')
-    picture.draw(7, 2, sprite(DOG, { ...paints, d: paints.o!, O: 0xf0b868 }));
-  if (season === 'summer' && night)
-    picture.stamp(8, 7, rowsOf('..k.. ..k.. .kkk. .gGg. .gGg. .kkk.'), paints);
+    picture.draw(10, 4, sprite(DOG, { ...paints, d: paints.o!, O: 0xf0b868 }));
   return picture;
 }
 
@@ -170,21 +143,7 @@ const DRESSES: Partial<Record<Season, Palette>> = {
   autumn: { I: 0xa870d0, i: 0x7848a0 },
 };
 
-const OWL = `
-  .O.......O.
-  .oOOOOOOOO.
-  .owwwOwwwO.
-  .wEkwwwkEw.
-  .wEEwawEEw.
-  .owwwawwwO.
-  dooOOOOOOOo
-  doowwwwwOOo
-  doowOwOwOOo
-  .dowwwwwOo.
-  ..dwwwwwo..
-  ...a...a...`;
-
-/** It hangs `length` rows from `x`, `y`. By night and in winter an owl has the seat. */
+/** It hangs `length` rows from `x`, `y`. By night and in winter it is empty. */
 export function swing(x: number, y: number, length: number): Mover {
   return {
     x: x - 10,
@@ -194,20 +153,15 @@ export function swing(x: number, y: number, length: number): Mover {
     frames: (night, season) => {
       const paints = streetPaints(night);
       const isChild = !night && season !== 'winter';
-      const sitter = inked(
-        sprite(isChild ? CHILD_ON_A_SWING : OWL, {
-          ...paints,
-          ...DRESSES[season],
-          E: night ? LAMP : paints.y!,
-        }),
-      );
+      const child = inked(sprite(CHILD_ON_A_SWING, { ...paints, ...DRESSES[season] }));
       return paintFrames(4, 21, length + 5, (frame, step) => {
-        const out = [0, 1, 0, -1][step]! * (isChild ? 3 : 1);
-        for (const rope of [4, 16]) frame.line(rope, 0, rope + out, length, paints.d!);
+        const out = [0, 1, 0, -1][step]! * (isChild ? 2 : 1);
+        for (const rope of [4, 16])
+          frame.line(rope, 0, rope + out, length, night ? paints.O! : paints.d!);
         frame
-          .rect(2 + out, length - 1, 17, 3, paints.d!)
-          .rect(3 + out, length - 1, 15, 2, paints.r!);
-        frame.draw(4 + out, length - (isChild ? 12 : 13), sitter);
+          .rect(3 + out, length - 1, 15, 3, paints.d!)
+          .rect(4 + out, length - 1, 13, 2, paints.O!);
+        if (isChild) frame.draw(4 + out, length - 12, child);
       });
     },
   };

@@ -1,7 +1,6 @@
-// The street's two near houses, and the tree house.
+// The street's two near houses.
 import type { Season } from '@core/seasons';
 import { glow, type Ramp } from '../../../pixels/colour';
-import { WOOD } from '../../gardens/plants';
 import { fill, moved, shadeShape, trace, type Outline, type Surface } from '../../terrain/shapes';
 import { shade } from '../../terrain/daylight';
 import { stand } from '../../terrain/drawing';
@@ -15,7 +14,6 @@ import {
   PORTHOLE,
   SASH,
   SHUTTERED,
-  TREE_HOUSE,
   WINDOW_BOX,
   WREATH,
 } from './joinery';
@@ -158,24 +156,15 @@ export function victorian(tile: Tile, night: boolean, x: number, foot: number): 
   );
   const roof = roofing(tile, SHINGLES);
   stand(tile, x + 31, foot - 5, BAY_WINDOW, { ...paints, T: roof.light, t: roof.base });
-  if (night) castLight(tile, { x: x + 38, y: foot - 24, radiusX: 36, radiusY: 36, strength: 0.52 });
+  if (night) castLight(tile, { x: x + 38, y: foot - 24, radiusX: 40, radiusY: 40, strength: 0.7 });
 }
 
-/** 74 wide from `x`, with its door 24 along and its chimney's mouth 10 along and 47 up. */
+/** 48 wide from `x`, with its door 24 along and its chimney's mouth 10 along and 47 up. */
 export function bungalow(tile: Tile, night: boolean, x: number, foot: number): void {
   const at = (...outline: number[]): Outline => moved(x, foot, outline);
   const paints = streetPaints(night);
   const roof = scales(roofing(tile, TILES));
   if (!night) shadeShape(tile, at(0, -2, 48, 0, 39, 6, 6, 11, -11, 6));
-  fill(tile, at(46, -24, 72, -24, 72, 0, 46, 0), boards(BLUE));
-  tile.rect(x + 50, foot - 18, 21, 19, TRIM.light).rect(x + 51, foot - 17, 19, 18, TRIM.base);
-  for (let y = foot - 17; y < foot; y += 4) tile.rect(x + 51, y, 19, 1, TRIM.shade);
-  for (let pane = 52; pane < 69; pane += 6) tile.rect(x + pane, foot - 16, 5, 2, paints.g!);
-  shade(tile, x + 46, foot - 23, 27, 3);
-  fill(tile, at(40, -34, 68, -34, 75, -24, 40, -24), roof);
-  trace(tile, at(40, -35, 68, -35, 75, -24, 46, -24), TILES.deep);
-  fairyLights(tile, at(50, -23, 75, -23));
-
   stand(tile, x + 7, foot - 37, CHIMNEY, paints);
   fill(tile, at(1, 0, 1, -29, 24, -46, 47, -29, 47, 0), boards(BLUE));
   fill(tile, at(5, -31, 24, -46, 43, -31), (column) => (column % 3 ? BLUE.shade : BLUE.deep));
@@ -203,32 +192,6 @@ export function bungalow(tile: Tile, night: boolean, x: number, foot: number): v
   shade(tile, x + 16, foot - 21, 15, 3);
   fill(tile, at(16, -21, 19, -26, 29, -26, 32, -21), roof);
   tile.rect(x + 16, foot - 21, 17, 1, TRIM.light);
-  stand(tile, x + 58, foot - 19, '.kkk. kkkkk .gGg.', paints);
   steps(tile, x + 19, foot - 2, 11, 2);
-  if (!night) return;
-  castLight(tile, { x: x + 24, y: foot - 12, radiusX: 24, radiusY: 16, strength: 0.6 });
-  castLight(tile, { x: x + 62, y: foot - 10, radiusX: 22, radiusY: 18, strength: 0.7 });
-}
-
-/** Built round a trunk at `x`, with its floor on row `deck` and a ladder down to `foot`. */
-export function treeHouse(tile: Tile, night: boolean, x: number, deck: number, foot: number): void {
-  const roof = roofing(tile, BLUE);
-  shade(tile, x - 6, deck + 1, 13, 5);
-  for (const side of [-1, 1])
-    for (const thick of [0, 1])
-      tile.line(x + side * 13, deck + thick, x + side * 4, deck + 9 + thick, WOOD.shade);
-  stand(tile, x - 19, deck, TREE_HOUSE, {
-    ...streetPaints(night),
-    R: roof.light,
-    r: roof.base,
-    q: roof.shade,
-    Q: SHINGLES.deep,
-  });
-  tile.rect(x - 25, deck - 1, 6, 1, WOOD.light).rect(x - 25, deck, 6, 1, WOOD.shade);
-  for (let y = deck + 10; y < foot - 2; y += 4)
-    tile.rect(x - 2, y, 6, 1, 0xf0c888).rect(x - 2, y + 1, 6, 1, WOOD.deep);
-  stand(tile, x + 12, deck + 8, '..k.. ..k.. .kkk. kgGgk kgGgk kgggk .kkk.', streetPaints(night));
-  if (!night) return;
-  castLight(tile, { x: x + 10, y: deck + 8, radiusX: 19, radiusY: 17, strength: 0.7 });
-  castLight(tile, { x, y: deck - 3, radiusX: 30, radiusY: 17, strength: 0.9 });
+  if (night) castLight(tile, { x: x + 24, y: foot - 12, radiusX: 28, radiusY: 20, strength: 0.65 });
 }

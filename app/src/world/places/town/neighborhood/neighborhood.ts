@@ -1,31 +1,29 @@
 import { type Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { type Colour, type Ramp } from '../../../pixels/colour';
-import { starlit } from '../../../pixels/light';
 import { border } from '../../gardens/border';
 import { greatTree } from '../../gardens/greatTree';
 import { hedge, lawnTones, shrub } from '../../gardens/plants';
-import { fill, moved, shadeOval, trace } from '../../terrain/shapes';
+import { fill, moved, trace } from '../../terrain/shapes';
 import { setDown, setDownDrawing } from '../../gardens/props';
-import { carve } from '../../terrain/carving';
 import type { Place } from '../../place';
 import { canopy, leafyTree, treeLine } from '../../terrain/broadleaves';
 import { shade } from '../../terrain/daylight';
 import { stand } from '../../terrain/drawing';
 import { GRASS, lawn, PACKED_SNOW } from '../../terrain/ground';
 import { castLight, spillOfLight } from '../../terrain/lampLight';
-import { stringLights, under } from '../../terrain/lights';
 import { smoke } from '../../terrain/movers';
 import { overhead } from '../../terrain/passersBy';
-import { isWinter, leavesOf, litter, SNOW, turf, type Leaves } from '../../terrain/seasonal';
+import { isWinter, leavesOf, litter, turf, type Leaves } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 
 import { lampPost, paving } from '../street';
 import { hillside, rooftops } from './distance';
-import { BY_THE_STEPS, CAR, onTheLawn, swing } from './gardenLife';
-import { bungalow, treeHouse, victorian } from './houses';
+import { BY_THE_STEPS, onTheLawn, swing } from './gardenLife';
+import { bungalow, victorian } from './houses';
 import { smallHouse, smallTreeHouse } from './miniatures';
 import { streetPaints, TRIM } from './paints';
+import { swingBough, treeHouse } from './treeHouse';
 
 const PAVEMENT = 0xe4d4c0;
 const BRICKS: Ramp = { light: 0xe8a880, base: 0xd08868, shade: 0xb06c5c, deep: 0x804c50 };
@@ -85,49 +83,44 @@ function gardenPath(
   reach: number,
   { light, base, shade: joint }: Ramp,
 ): void {
-  fill(tile, [x - reach, 90, x + reach, 90, x + reach + 2, 99, x - reach - 3, 99], (column, y) =>
+  fill(tile, [x - reach, 88, x + reach, 88, x + reach + 2, 99, x - reach - 3, 99], (column, y) =>
     y % 2 && (column + y) % 6 ? base : (column + y * 2) % 6 ? light : joint,
   );
 }
 
 function paintStreet(tile: Tile, night: boolean, random: Random): void {
   const paints = streetPaints(night);
-  lawn(tile, random, [87, 120], lawnTones(tile));
-  hedge(tile, 76, 87);
+  lawn(tile, random, [85, 120], lawnTones(tile));
+  hedge(tile, 75, 85);
   paving(tile, random, { top: 100, courses: [6, 8], slab: 16, colour: PAVEMENT });
   if (!isWinter(tile))
     tile.rect(0, 99, tile.width, 1, lawnTones(tile).deep).rect(0, 100, tile.width, 1, TRIM.light);
   litter(tile, 24, [90, 98]);
-  for (const x of [82, 182]) gardenPath(tile, x, 5, isWinter(tile) ? PACKED_SNOW : BRICKS);
-  fill(tile, [207, 91, 230, 91, 252, 99, 205, 99], (_, y) => (y < 94 ? 0xa098b0 : 0xbcb4c0));
-  if (tile.season === 'spring' || tile.season === 'summer') hopscotch(tile, 124, 102);
-  if (!isWinter(tile) && !night)
-    for (const patch of [
-      [14, 102, 17, 2],
-      [2, 106, 7, 1],
-      [26, 106, 5, 1],
-    ] as const)
-      shadeOval(tile, patch, 3);
+  for (const x of [83, 209]) gardenPath(tile, x, 5, isWinter(tile) ? PACKED_SNOW : BRICKS);
+  if (tile.season === 'summer' && !night) hopscotch(tile, 126, 103);
 
-  greatTree(tile, { x: 33, foot: 93, fork: 50, radius: 29 });
-  treeHouse(tile, night, 32, 60, 93);
-  victorian(tile, night, 65, 91);
-  stringLights(tile, night, 44, 49, 68, 49);
-  bungalow(tile, night, 158, 91);
-  for (const x of [101, 114]) shrub(tile, x, 94, 6, 0xf890c0);
-  for (const x of [166, 198]) shrub(tile, x, 93, 5, 0x98b0f8);
-  picketFence(tile, 234, 252, 89, 9);
-  setDown(tile, 211, 100, under(starlit, night, carve(CAR, paints)));
-  if (isWinter(tile)) tile.oval(231, 81, 6, 1, SNOW.light).oval(244, 88, 3, 1, SNOW.light);
-  setDown(tile, 127, 98, onTheLawn(tile.season, night));
+  greatTree(tile, { x: 32, foot: 89, fork: 54, radius: 27 });
+  swingBough(tile, 29, 68);
+  treeHouse(tile, night, 32, 54, 89);
+  victorian(tile, night, 66, 90);
+  bungalow(tile, night, 185, 88);
+  for (const x of [102, 113]) shrub(tile, x, 93, 6, 0xf890c0);
+  picketFence(tile, 183, 198, 98, 8);
+  picketFence(tile, 219, 237, 98, 8);
+  // Only the snowman stays out after dark.
+  if (!night || isWinter(tile)) setDown(tile, 133, 97, onTheLawn(tile.season, night));
+  lampPost(tile, night, 173, 100, 32, 'gas');
   const doorstep = BY_THE_STEPS[tile.season];
-  if (doorstep) setDownDrawing(tile, 89, 99, doorstep, paints);
+  if (doorstep) setDownDrawing(tile, 90, 97, doorstep, paints);
 
   border(tile, BORDER_FLOWERS);
   if (!night) return;
-  for (const x of [76, 176]) spillOfLight(tile, { x, width: 12, sill: 90, rows: [92, 112] });
-  spillOfLight(tile, { x: 101, width: 12, sill: 86, rows: [96, 108], slant: 0.6, barred: true });
-  castLight(tile, { x: 130, y: 84, radiusX: 30, radiusY: 18, strength: 0.7 });
+  for (const [x, sill] of [
+    [76, 90],
+    [202, 88],
+  ] as const)
+    spillOfLight(tile, { x, width: 14, sill, rows: [sill + 1, 112], slant: 0 });
+  if (isWinter(tile)) castLight(tile, { x: 156, y: 82, radiusX: 22, radiusY: 18, strength: 0.7 });
 }
 
 export const neighborhood: Place = {
@@ -140,7 +133,7 @@ export const neighborhood: Place = {
     },
     { speed: 0.25, paint: rooftops },
     { speed: 0.5, paint: paintBackGardens },
-    { speed: 1, paint: paintStreet, movers: [smoke(168, 44, 12), swing(15, 61, 27)] },
+    { speed: 1, paint: paintStreet, movers: [smoke(195, 41, 12), swing(14, 63, 22)] },
   ],
   strip: [
     {
