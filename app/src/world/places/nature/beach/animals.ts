@@ -43,7 +43,7 @@ export const SEAL_PUP = `
   .nmmmmwnwwmmn..
   nn.nnnnnmmn....`;
 
-/** Mother and pup, hauled out on a rock. */
+/** Mother and pup, hauled out on the sand. */
 export const SEALS = `
   ..nnnm....................
   .Nnnnnm...................
@@ -66,6 +66,6 @@ export const TURTLE = `
   vvveeeeevvvVee......`;
 
 export const HATCHLING = `
-  ..Oss.vV
-  .oOjOsvk
-  vveevve.`;
+  ..Osas.VV
+  .OsOsavkV
+  vVvvvVV..`;

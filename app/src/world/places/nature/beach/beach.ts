@@ -104,7 +104,7 @@ const stage: Layer[] = [
     speed: 0.25,
     paint: (tile) => {
       lighthouseRock(tile, 3, 63);
-      offshore(tile, 71, 63);
+      offshore(tile, 69, 60);
     },
     movers: [beam(33, 9, 92)],
   },
@@ -124,9 +124,9 @@ const stage: Layer[] = [
       for (const [x, foot] of PALMS) contactShade(tile, x + 2, foot, 6);
       for (const tree of PALMS) palm(tile, tree);
       resort(tile, palette);
-      ashore(tile, 7, 92);
-      contactShade(tile, 106, 93, 4);
-      stormLantern(tile, 106, [86, 86, 95]);
+      ashore(tile, 5, 92);
+      contactShade(tile, 104, 94, 5);
+      stormLantern(tile, 104, [86, 86, 96]);
       foredune(tile, 9);
       for (const [x, drawing] of [
         [34, STARFISH],

@@ -127,12 +127,6 @@ export const FISHING_BOAT = `
   .BBBBwBBBBBwBBBBBBBBBBB...
   .qqqqqqqqqqqqqqqqqqqqq....`;
 
-export const SKERRY = `
-  34,7
-  K 0,7 2,2 6,0 29,0 32,3 34,7
-  j+ 5,0 34,0 34,5 22,4 19,2 10,3
-  S+ 20,0 34,0 32,3 25,2`;
-
 export const STARFISH = `
   .....R.....
   ....rRR....

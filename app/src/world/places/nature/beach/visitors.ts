@@ -1,13 +1,13 @@
 // What each season brings to the shore.
 import { mix } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
-import { carve, outlined } from '../../terrain/carving';
+import { outlined } from '../../terrain/carving';
 import { contactShade } from '../../terrain/daylight';
 import { sprite } from '../../terrain/drawing';
 import type { Tile } from '../../Tile';
 import { nightCoat } from '../nightCoats';
 import { HATCHLING, SEALS, TURTLE } from './animals';
-import { beachPalette, FISHING_BOAT, SAILBOAT, SANDCASTLE, SKERRY } from './props';
+import { beachPalette, FISHING_BOAT, SAILBOAT, SANDCASTLE } from './props';
 import { foamOf, SEAS } from './shore';
 
 /** Sets a picture in the sea on row `line`, with foam at its ends and its shade below. */
@@ -20,29 +20,27 @@ function afloat(tile: Tile, x: number, line: number, picture: Pixels): void {
   tile.rect(x + width - 10, line, 8, 1, foam).rect(x + width - 4, line - 1, 5, 1, foam);
 }
 
-/** A yacht in summer, the fishing boat in autumn, and seals in winter. */
+/** A yacht in summer, and the fishing boat in autumn. */
 export function offshore(tile: Tile, x: number, line: number): void {
   const { night, season } = tile;
   const palette = beachPalette(night);
   const lit = (picture: Pixels): Pixels => nightCoat(picture, night, 'brightMoon');
-  if (season === 'summer') afloat(tile, x + 2, line - 6, lit(sprite(SAILBOAT, palette)));
-  if (season === 'autumn') afloat(tile, x, line - 3, lit(sprite(FISHING_BOAT, palette)));
-  if (season !== 'winter') return;
-  afloat(tile, x - 2, line, carve(SKERRY, palette));
-  tile.draw(x + 1, line - 16, lit(outlined(sprite(SEALS, palette))));
+  if (season === 'summer') afloat(tile, x + 2, line - 3, lit(sprite(SAILBOAT, palette)));
+  if (season === 'autumn') afloat(tile, x, line, lit(outlined(sprite(FISHING_BOAT, palette), 0x202c60, 0.85)));
 }
 
-/** Turtles cross the sand on spring days, and summer leaves a castle. */
+/** Turtles hatch in spring, summer leaves a castle, and seals come in winter. */
 export function ashore(tile: Tile, x: number, foot: number): void {
   const { night, season } = tile;
   const palette = beachPalette(night);
   const settle = (left: number, row: number, drawing: string): void => {
     const picture = outlined(sprite(drawing, palette), 0x4c2c30);
     contactShade(tile, left + (picture.width >> 1), row - 1, (picture.width >> 1) + 1);
-    tile.draw(left, row - picture.height + 1, nightCoat(picture, night, 'brightMoon'));
+    tile.draw(left, row - picture.height + 1, nightCoat(picture, night));
   };
-  if (season === 'summer') settle(x, foot, SANDCASTLE);
+  if (season === 'summer') settle(x + 3, foot, SANDCASTLE);
+  if (season === 'winter') settle(x, foot - 2, SEALS);
   if (season !== 'spring' || night) return;
-  settle(x, foot - 3, TURTLE);
-  settle(x + 1, foot + 4, HATCHLING);
+  settle(x + 2, foot - 3, TURTLE);
+  settle(x + 12, foot + 3, HATCHLING);
 }

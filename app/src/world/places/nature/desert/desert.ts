@@ -103,7 +103,7 @@ const stage: Layer[] = [
       tile.oval(28, 75, 34, 2, mix(sand.shade, sand.deep, 0.5));
       rock(tile, ARCH, 1, 75, 0);
     },
-    movers: [coyote(37, 15)],
+    movers: [coyote(38, 15)],
   },
   {
     speed: 0.5,
@@ -142,7 +142,7 @@ const stage: Layer[] = [
       poppies(tile, [6, 62, 100, 140, 190, 228]);
       if (night) castLight(tile, { x: 212, y: 80, radiusX: 32, radiusY: 20, strength: 0.65 });
     },
-    movers: [{ ...smoke(84, 62, 16), seasons: ['winter'] }, bonfire(186, 98)],
+    movers: [{ ...smoke(84, 62, 16), seasons: ['winter'], alive: true }, bonfire(186, 98)],
   },
 ];
 

@@ -98,7 +98,7 @@ export function pueblo(tile: Tile, x: number, foot: number): void {
   stand(tile, x + 48, foot + 1, POT, palette);
   luminarias(tile, [x + 13, x + 23, x + 42], foot + 2);
   if (!night) return;
-  castLight(tile, { x: x + 34, y: foot - 8, radiusX: 42, radiusY: 25, strength: 0.85 });
+  castLight(tile, { x: x + 34, y: foot - 17, radiusX: 44, radiusY: 30, strength: 0.85 });
   halo(tile, x + 41, foot - 10, 7);
   patchOfLight(tile, { x: x + 32, ground: foot + 3, reach: 21, housing: 'globe' });
 }

@@ -4,9 +4,9 @@ import { outlined } from '../../terrain/carving';
 import { flipbook, paintFrames, sprite } from '../../terrain/drawing';
 
 const GIRAFFE_COAT = {
-  y: 0xffdc84,
-  o: 0xb85c28,
-  s: 0xd89c50,
+  y: 0xf0b058,
+  o: 0x944420,
+  s: 0xa86438,
   m: 0x7a4028,
   k: 0x3f2a2c,
   c: 0xfff4dc,
@@ -38,12 +38,12 @@ const GIRAFFE = `
   ....s..o.o..s.|....s..o.o..s.
   ....k..k.k..k.|....k..k.k..k.`;
 
-export const giraffe = (x: number, foot: number, facing: -1 | 1 = -1): Mover => ({
+export const giraffe = (x: number, foot: number): Mover => ({
   x,
   y: foot - 23,
   frameMs: 900,
   alive: true,
-  frames: () => flipbook(GIRAFFE, GIRAFFE_COAT).map((frame) => (facing > 0 ? frame.mirrored() : frame)),
+  frames: () => flipbook(GIRAFFE, GIRAFFE_COAT).map((frame) => frame.mirrored()),
 });
 
 const FAR_GIRAFFE = `
@@ -80,8 +80,6 @@ const COATS = {
   k: 0x302c44,
   y: 0xffd070,
   s: 0xdc9c48,
-  o: 0x7c4028,
-  O: 0xb86030,
   p: 0xff8ca8,
   P: 0xd84c7c,
 };
@@ -97,18 +95,13 @@ export const EGRET = `
   ....s.s..`;
 
 export const FLAMINGO = `
-  .pp......
-  wkpp.....
-  k..p.....
-  ..pp.....
-  .pp......
-  .p..ppp..
-  .pppppPPk
-  ..ppPPP..
-  ....P....
-  ....PPP..
-  ....P....
-  ....P....`;
+  pp....
+  kp....
+  .p....
+  .pppp.
+  ..pPPP
+  ...P..
+  ...P..`;
 
 export const wildlife = (drawing: string): Pixels => outlined(sprite(drawing, COATS), 0x38202c);
 export const farWildlife = (drawing: string): Pixels => sprite(drawing, COATS);

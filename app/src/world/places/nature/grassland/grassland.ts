@@ -37,8 +37,8 @@ import {
 import { ACACIA, BAOBAB, farAcacia, greenery, plant } from './trees';
 
 const GIRAFFES = [
-  [156, 81, 1],
-  [186, 85, -1],
+  [157, 80],
+  [142, 83],
 ] as const;
 const MIST = 0xd4dcec;
 const farPlain = (tile: Tile, share: number): Ramp => tinted(grassOf(tile), MIST, share);
@@ -82,8 +82,9 @@ const stage: Layer[] = [
       lake(tile, 84, 66, 52, 8);
       if (tile.season === 'spring' && !tile.night)
         for (const [x, foot] of [
-          [52, 71],
-          [63, 70],
+          [50, 70],
+          [58, 71],
+          [72, 69],
         ] as const)
           rest(tile, x, foot, farWildlife(FLAMINGO));
     },
@@ -100,7 +101,7 @@ const stage: Layer[] = [
       plant(tile, BAOBAB, 163, 78, 0.74);
       for (const [x, foot] of GIRAFFES) contactShade(tile, x + 8, foot, 7);
     },
-    movers: GIRAFFES.map(([x, foot, facing]) => giraffe(x, foot, facing)),
+    movers: GIRAFFES.map(([x, foot]) => giraffe(x, foot)),
   },
   {
     speed: 1,
@@ -113,13 +114,13 @@ const stage: Layer[] = [
       graze(tile, 87, 94, elephant());
       graze(tile, 70, 96, calf());
       if (tile.season === 'autumn' && !night) rest(tile, 110, 66, wildlife(EGRET));
-      standUp(tile, 205, 98, outlined(carve(TENT, campPalette(night)), 0x4c2c30));
-      for (const x of [150, 199]) blades(tile, x, 96, 9, grassOf(tile));
+      standUp(tile, 202, 98, outlined(carve(TENT, campPalette(night)), 0x4c2c30));
+      for (const x of [170, 196]) blades(tile, x, 96, 9, grassOf(tile));
       tussocks(tile, 11);
-      stormLantern(tile, 36, [56, 66, 98]);
+      stormLantern(tile, 36, [56, 69, 98]);
       if (!night) return;
       castLight(tile, { x: 232, y: 84, radiusX: 34, radiusY: 24, strength: 0.7 });
-      patchOfLight(tile, { x: 234, ground: 101, reach: 18, housing: 'globe' });
+      patchOfLight(tile, { x: 232, ground: 101, reach: 18, housing: 'globe' });
     },
     movers: [fireflies(20, 70, 20)],
   },
