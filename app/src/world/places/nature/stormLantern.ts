@@ -18,9 +18,16 @@ export function stormLantern(
   const panes = tile.night ? { g: LAMP, G: LAMP_CORE } : { g: 0xe89444, G: 0xffe8b0 };
   tile.rect(x, hook, 1, top - hook, iron).draw(x - 3, top, sprite(LANTERN, { k: iron, ...panes }));
   if (!tile.night) return;
-  halo(tile, x, top + 5, 7);
+  halo(tile, x, top + 5, 10);
   // The higher it hangs, the more air it lights.
   const fall = ground - top;
-  castLight(tile, { x, y: ground - fall / 3, radiusX: 30, radiusY: fall, strength: 0.55, air: 0.3 });
+  castLight(tile, {
+    x,
+    y: ground - fall / 3,
+    radiusX: 30,
+    radiusY: fall,
+    strength: 0.55,
+    air: 0.3,
+  });
   patchOfLight(tile, { x, ground, reach: 19, housing: 'globe' });
 }

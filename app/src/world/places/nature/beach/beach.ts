@@ -15,7 +15,7 @@ import type { Tile } from '../../Tile';
 import { nightCoat } from '../nightCoats';
 import { stormLantern } from '../stormLantern';
 import { warmShadows } from '../warmShadows';
-import { gulls, MACAW, SEAL_PUP, TURTLE } from './animals';
+import { gulls, MACAW, HATCHLING, SEAL_PUP } from './animals';
 import { beam, lighthouseRock, smallLighthouseRock } from './lighthouse';
 import { palm, palmShadow, type Palm } from './palms';
 import {
@@ -81,7 +81,7 @@ function resort(tile: Tile, palette: Palette): void {
   if (!night) return;
   patchOfLight(tile, { x: 163, ground: 96, reach: 25, housing: 'globe' });
   castLight(tile, { x: 163, y: 78, radiusX: 40, radiusY: 28, strength: 0.75 });
-  for (const x of [218, 241]) wallGlow(tile, x, 78, 14, 15);
+  for (const x of [218, 241]) castLight(tile, { x, y: 80, radiusX: 18, strength: 0.8 });
 }
 
 const stage: Layer[] = [
@@ -94,17 +94,13 @@ const stage: Layer[] = [
       if (isWinter(tile)) streaks(tile, random, 20, [49, 64], [3, 6], [0xb8c4dc]);
     },
     water: [47, 68],
-    passersBy: [
-      gulls(62, 14),
-      passerBy('biplane', 120, 16),
-      passerBy('geese', 140, 18),
-    ],
+    passersBy: [gulls(62, 14), passerBy('biplane', 120, 16), passerBy('geese', 140, 18)],
   },
   {
     speed: 0.25,
     paint: (tile) => {
       lighthouseRock(tile, 3, 63);
-      offshore(tile, 69, 60);
+      offshore(tile, 71, 62);
     },
     movers: [beam(33, 9, 92)],
   },
@@ -124,7 +120,7 @@ const stage: Layer[] = [
       for (const [x, foot] of PALMS) contactShade(tile, x + 2, foot, 6);
       for (const tree of PALMS) palm(tile, tree);
       resort(tile, palette);
-      ashore(tile, 5, 92);
+      ashore(tile, 8, 92);
       contactShade(tile, 104, 94, 5);
       stormLantern(tile, 104, [86, 86, 96]);
       foredune(tile, 9);
@@ -162,7 +158,7 @@ const strip: Layer[] = [
       strand(tile, random, 36);
       for (const tree of SMALL_PALMS) palm(tile, tree);
       const visitor = {
-        spring: () => outlined(sprite(TURTLE, palette)),
+        spring: () => outlined(sprite(HATCHLING, palette)),
         summer: () => sprite(SMALL_CASTLE, palette),
         autumn: () => sprite(SMALL_BOAT, palette),
         winter: () => outlined(sprite(SEAL_PUP, palette)),

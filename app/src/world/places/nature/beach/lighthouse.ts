@@ -140,10 +140,11 @@ function wedge(length: number, reach: number, spread: number): Pixels {
   const picture = new Pixels(length * 2 + 1, spread * 2 + 1);
   for (let out = 2; out < reach; out++) {
     const [share, half] = [out / reach, 1.5 + (out / reach) * (spread - 1)];
+    const tip = Math.min(1, Math.sqrt((1 - share) * 5));
     for (let tone = BEAM.length - 1; tone >= 0; tone--) {
       const spare = tone + 1 - share * (BEAM.length - 0.6);
       if (spare <= 0) break;
-      const width = Math.floor(half * Math.min(1, 0.25 + spare * 0.62));
+      const width = Math.floor(half * Math.min(tip, 0.25 + spare * 0.62));
       picture.rect(length - out, spread - width, 1, width * 2 + 1, BEAM[tone]!);
     }
   }

@@ -6,7 +6,7 @@ import { contactShade } from '../../terrain/daylight';
 import { sprite } from '../../terrain/drawing';
 import type { Tile } from '../../Tile';
 import { nightCoat } from '../nightCoats';
-import { HATCHLING, SEALS, TURTLE } from './animals';
+import { HATCHLING, SEAL, TURTLE } from './animals';
 import { beachPalette, FISHING_BOAT, SAILBOAT, SANDCASTLE } from './props';
 import { foamOf, SEAS } from './shore';
 
@@ -25,11 +25,12 @@ export function offshore(tile: Tile, x: number, line: number): void {
   const { night, season } = tile;
   const palette = beachPalette(night);
   const lit = (picture: Pixels): Pixels => nightCoat(picture, night, 'brightMoon');
-  if (season === 'summer') afloat(tile, x + 2, line - 3, lit(sprite(SAILBOAT, palette)));
-  if (season === 'autumn') afloat(tile, x, line, lit(outlined(sprite(FISHING_BOAT, palette), 0x202c60, 0.85)));
+  if (season === 'summer') afloat(tile, x, line - 5, lit(sprite(SAILBOAT, palette)));
+  if (season === 'autumn')
+    afloat(tile, x, line, lit(outlined(sprite(FISHING_BOAT, palette), 0x202c60, 0.85)));
 }
 
-/** Turtles hatch in spring, summer leaves a castle, and seals come in winter. */
+/** Turtles hatch in spring, summer leaves a castle, and a seal comes in winter. */
 export function ashore(tile: Tile, x: number, foot: number): void {
   const { night, season } = tile;
   const palette = beachPalette(night);
@@ -38,9 +39,9 @@ export function ashore(tile: Tile, x: number, foot: number): void {
     contactShade(tile, left + (picture.width >> 1), row - 1, (picture.width >> 1) + 1);
     tile.draw(left, row - picture.height + 1, nightCoat(picture, night));
   };
-  if (season === 'summer') settle(x + 3, foot, SANDCASTLE);
-  if (season === 'winter') settle(x, foot - 2, SEALS);
+  if (season === 'summer') settle(x + 1, foot, SANDCASTLE);
+  if (season === 'winter') settle(x, foot - 1, SEAL);
   if (season !== 'spring' || night) return;
-  settle(x + 2, foot - 3, TURTLE);
-  settle(x + 12, foot + 3, HATCHLING);
+  settle(x, foot - 3, TURTLE);
+  settle(x + 4, foot + 4, HATCHLING);
 }

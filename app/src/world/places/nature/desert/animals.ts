@@ -66,7 +66,7 @@ export const coyote = (x: number, foot: number): Mover => ({
   x,
   y: foot - 10,
   frameMs: 2200,
-  frames: (night) => (night ? flipbook(COYOTE, { o: glow(0x140c2c), O: glow(0xd4c8f4) }) : []),
+  frames: (night) => (night ? flipbook(COYOTE, { o: glow(0xb48878), O: glow(0xf0dcd4) }) : []),
 });
 
 /** A ball of twigs that rolls and hops along row `foot`. */

@@ -4,7 +4,7 @@ import { contactShade, haze, withShadow } from '../../terrain/daylight';
 import { sprite } from '../../terrain/drawing';
 import { castLight, firelight, spillOfLight } from '../../terrain/lampLight';
 import { bands } from '../../terrain/land';
-import { birds, campfire, smoke } from '../../terrain/movers';
+import { birds, campfire } from '../../terrain/movers';
 import { overhead } from '../../terrain/passersBy';
 import { tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
@@ -123,12 +123,12 @@ const stage: Layer[] = [
       const palette = desertPalette(night);
       desertFloor(tile, random, 92, [100, 112]);
       withShadow(tile, 98, () => {
-        saguaro(tile, 15, 98, 36);
-        pricklyPear(tile, 19, 101);
+        saguaro(tile, 18, 98, 36);
+        pricklyPear(tile, 135, 97);
       });
       if (tile.season === 'summer' && !night) {
-        contactShade(tile, 145, 97, 8);
-        tile.draw(137, 91, tortoise());
+        contactShade(tile, 163, 99, 8);
+        tile.draw(155, 93, tortoise());
       }
       pueblo(tile, 68, 94);
       standUp(tile, 202, 99, outlined(carve(CAMPER, palette), 0x34304c));
@@ -142,7 +142,7 @@ const stage: Layer[] = [
       poppies(tile, [6, 62, 100, 140, 190, 228]);
       if (night) castLight(tile, { x: 212, y: 80, radiusX: 32, radiusY: 20, strength: 0.65 });
     },
-    movers: [{ ...smoke(84, 62, 16), seasons: ['winter'], alive: true }, bonfire(186, 98)],
+    movers: [bonfire(186, 98)],
   },
 ];
 

@@ -87,7 +87,7 @@ export function luminarias(tile: Tile, columns: readonly number[], foot: number)
   }
 }
 
-/** A low house of clay, 58 wide. Its chimney is 16 across and 31 up. */
+/** A low house of clay, from 5 to 58 across. */
 export function pueblo(tile: Tile, x: number, foot: number): void {
   const { night, season } = tile;
   const palette = desertPalette(night);

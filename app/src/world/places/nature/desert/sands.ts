@@ -57,13 +57,12 @@ const POPPIES = [
 
 /** For a few weeks of spring, flowers lie over the sand in drifts: lilac, pink, and gold nearest. */
 export function superbloom(tile: Tile, [top, bottom]: Span): void {
-  if (tile.season !== 'spring') return;
+  // They close at dusk.
+  if (tile.season !== 'spring' || tile.night) return;
   const random = seededRandom(top);
   const depth = Math.round((bottom - top) / 3);
   const leaves = mix(SCRUB.spring.base, SCRUB.spring.light, 0.4);
   fillBelow(tile, rolling(random, top + depth * 0.5, depth * 0.3, 3), bottom + 4, leaves);
-  // The flowers close at dusk.
-  if (tile.night) return;
   for (let rank = 0; rank < 3; rank++)
     along(random, [26, 40], (x) => {
       const { base, light } = POPPIES[Math.min(2, rank + (x % 3 ? 0 : 1))]!;

@@ -80,8 +80,8 @@ const COATS = {
   k: 0x302c44,
   y: 0xffd070,
   s: 0xdc9c48,
-  p: 0xff8ca8,
-  P: 0xd84c7c,
+  p: 0xf85c94,
+  P: 0xc03868,
 };
 
 export const EGRET = `

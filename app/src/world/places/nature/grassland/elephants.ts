@@ -68,4 +68,5 @@ const CALF = `
 
 /** She faces left, and her calf lifts its trunk to hers. */
 export const elephant = (): Pixels => outlined(carve(MOTHER, HIDE, 0.92));
-export const calf = (): Pixels => outlined(carve(CALF, { ...HIDE, l: 0xf0e4e0, b: 0xccbcc4, s: 0xa894a8 }, 0.88));
+export const calf = (): Pixels =>
+  outlined(carve(CALF, { ...HIDE, l: 0xf0e4e0, b: 0xccbcc4, s: 0xa894a8 }, 0.88));

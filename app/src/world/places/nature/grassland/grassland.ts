@@ -15,30 +15,15 @@ import type { Tile } from '../../Tile';
 import { blades } from '../blades';
 import { nightCoat } from '../nightCoats';
 import { stormLantern } from '../stormLantern';
-import {
-  EGRET,
-  farWildlife,
-  FLAMINGO,
-  giraffe,
-  farGiraffes,
-  wildlife,
-} from './animals';
+import { EGRET, farWildlife, FLAMINGO, giraffe, farGiraffes, wildlife } from './animals';
 import { campPalette, SMALL_TENT, TENT } from './camp';
 import { calf, elephant } from './elephants';
-import {
-  grassOf,
-  lake,
-  longGrass,
-  earthOf,
-  swathes,
-  tussocks,
-  volcano,
-} from './plains';
+import { grassOf, lake, longGrass, earthOf, swathes, tussocks, volcano } from './plains';
 import { ACACIA, BAOBAB, farAcacia, greenery, plant } from './trees';
 
 const GIRAFFES = [
-  [157, 80],
-  [142, 83],
+  [156, 79],
+  [140, 87],
 ] as const;
 const MIST = 0xd4dcec;
 const farPlain = (tile: Tile, share: number): Ramp => tinted(grassOf(tile), MIST, share);
@@ -122,7 +107,7 @@ const stage: Layer[] = [
       castLight(tile, { x: 232, y: 84, radiusX: 34, radiusY: 24, strength: 0.7 });
       patchOfLight(tile, { x: 232, ground: 101, reach: 18, housing: 'globe' });
     },
-    movers: [fireflies(20, 70, 20)],
+    movers: [fireflies(120, 70, 20)],
   },
 ];
 
