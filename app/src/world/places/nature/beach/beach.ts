@@ -81,7 +81,8 @@ function resort(tile: Tile, palette: Palette): void {
   if (!night) return;
   patchOfLight(tile, { x: 163, ground: 96, reach: 25, housing: 'globe' });
   castLight(tile, { x: 163, y: 78, radiusX: 40, radiusY: 28, strength: 0.75 });
-  for (const x of [218, 241]) castLight(tile, { x, y: 80, radiusX: 18, strength: 0.8 });
+  for (const x of [218, 241])
+    castLight(tile, { x, y: 86, radiusX: 17, radiusY: 12, strength: 0.75 });
 }
 
 const stage: Layer[] = [

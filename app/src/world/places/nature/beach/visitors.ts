@@ -30,7 +30,7 @@ export function offshore(tile: Tile, x: number, line: number): void {
     afloat(tile, x, line, lit(outlined(sprite(FISHING_BOAT, palette), 0x202c60, 0.85)));
 }
 
-/** Turtles hatch in spring, summer leaves a castle, and a seal comes in winter. */
+/** Turtles hatch in spring, summer leaves a castle, and a seal comes in winter. The animals go at dusk. */
 export function ashore(tile: Tile, x: number, foot: number): void {
   const { night, season } = tile;
   const palette = beachPalette(night);
@@ -40,8 +40,9 @@ export function ashore(tile: Tile, x: number, foot: number): void {
     tile.draw(left, row - picture.height + 1, nightCoat(picture, night));
   };
   if (season === 'summer') settle(x + 1, foot, SANDCASTLE);
+  if (night) return;
   if (season === 'winter') settle(x, foot - 1, SEAL);
-  if (season !== 'spring' || night) return;
+  if (season !== 'spring') return;
   settle(x, foot - 3, TURTLE);
   settle(x + 4, foot + 4, HATCHLING);
 }
