@@ -171,7 +171,7 @@ const strip: Layer[] = [
       foredune(tile, 2);
       warmShadows(tile, sandOf(tile));
       if (night) {
-        patchOfLight(tile, { x: 117, ground: 40, reach: 14, housing: 'globe' });
+        patchOfLight(tile, { x: 117, ground: 42, reach: 16, housing: 'globe' });
         wallGlow(tile, 117, 31, 14, 9);
         castLight(tile, { x: 184, y: 34, radiusX: 26, radiusY: 10, strength: 0.8 });
       }

@@ -141,7 +141,7 @@ const strip: Layer[] = [
       tussocks(tile, 3);
       if (!night) return;
       wallGlow(tile, 178, 32, 18, 10);
-      patchOfLight(tile, { x: 180, ground: 40, reach: 12, housing: 'globe' });
+      patchOfLight(tile, { x: 180, ground: 42, reach: 15, housing: 'globe' });
     },
     movers: [giraffe(48, 37), fireflies(70, 26, 11)],
   },
