@@ -3,23 +3,22 @@ import type { Season } from '@core/seasons';
 import { mix, type Colour } from '../../../pixels/colour';
 import { beam } from '../../nature/beach/lighthouse';
 import type { Mover, Place } from '../../place';
-import { flipbook, paintFrames, rowsOf, sprite, stand } from '../../terrain/drawing';
+import { flipbook, paintFrames, stand } from '../../terrain/drawing';
 import { bands, hills, rolling, scatter, type Span } from '../../terrain/land';
 import { halo } from '../../terrain/lampLight';
-import { under } from '../../terrain/lights';
 import { overhead } from '../../terrain/passersBy';
 import { isWinter, SNOW, snowbank } from '../../terrain/seasonal';
 import { pine } from '../../terrain/trees';
 import { ICE, mirror } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { skyscrapers } from '../skyline';
-import { byWindowLight, lampPost } from '../street';
+import { lampPost } from '../street';
 import { fireworks } from './fireworks';
 import { FERRY, harbourColours, SMALL_FERRY, SMALL_YACHT, TUG, YACHT } from './harbour';
-import { farHeadland, lighthousePoint, nearHeadland } from './headlands';
+import { farHeadland, lighthousePoint, mainland, nearHeadland } from './headlands';
 import { edgeBeam, mooring, paintQuay, planks } from './quay';
 import { suspensionBridge, type Bridge } from './span';
-import { animal, FLUKES, PUP, seaLions } from './wildlife';
+import { whale } from './wildlife';
 
 const BRIDGE: Bridge = {
   vanishing: -40,
@@ -48,11 +47,11 @@ const BAY: Record<Season, Colour[]> = {
 };
 
 const SKYLINE = [
-  [208, 0.7, 'flat'],
-  [220, 1.05, 'spire'],
-  [213, 0.9, 'mast'],
-  [226, 0.8, 'slant'],
-  [232, 0.5, 'flat'],
+  [104, 0.7, 'flat'],
+  [116, 1.05, 'spire'],
+  [109, 0.9, 'mast'],
+  [122, 0.8, 'slant'],
+  [128, 0.5, 'flat'],
 ] as const;
 
 function paintFarShore(tile: Tile, random: Random, shore: number, rise: number): void {
@@ -121,64 +120,37 @@ function floes(tile: Tile, count: number, rows: Span): void {
 }
 
 function sail(tile: Tile, x: number, foot: number, drawing: string, jib: Colour): void {
-  const yacht = sprite(drawing, { ...harbourColours(tile.night), x: jib });
-  tile.draw(x, foot - yacht.height + 1, under(byWindowLight, tile.night, yacht));
-}
-
-const SMALL_PYLON = '.SsW. SSssW SSgsW SSgsW SSgsW SSssW SsWWW SSssW SSssW SSssW SSssW SSssW';
-
-const SPLASH = rowsOf('..f...........f.. f..ff.......ff..f .fffff.....fffff. ...fffffffffff...');
-
-const FLOE = `
-  ....WWWWWWWWWWW....
-  .WWWWWWWWWWWWWWWWW.
-  ssWWWWWWWWWWWWWWWWW
-  iissssWWWWWWWWsssss
-  .iiiiisssssssssiii.
-  ..nnnnnnnnnnnnnn...`;
-
-/** Its sweep begins out to sea, away from the houses. */
-function lighthouseBeam(): Mover {
-  const sweep = beam(198, 39, 48);
-  return {
-    ...sweep,
-
-    frames: (night, season) => sweep.frames(night, season).map((frame) => frame.mirrored()),
-  };
+  stand(tile, x, foot, drawing, { ...harbourColours(tile.night), x: jib });
 }
 
 function paintStrait(tile: Tile, _night: boolean, random: Random): void {
   paintBay(tile, random, [61, 94]);
   if (isWinter(tile)) floes(tile, 9, [66, 76]);
+  mainland(tile, 160, 65, 1);
   farHeadland(tile, 11, 65, 1);
-  suspensionBridge(tile, BRIDGE);
   lighthousePoint(tile);
-  mirror(tile, { shore: 83, depth: 7, columns: [128, 218], squash: 3, strength: 0.3 });
-  seaLions(tile, 1, 88);
-  if (tile.season === 'spring') {
-    animal(tile, 116, 73, FLUKES);
-    tile.stamp(108, 71, SPLASH, harbourColours(tile.night));
-  } else if (isWinter(tile)) {
-    stand(tile, 107, 76, FLOE, { W: SNOW.light, s: SNOW.shade, i: ICE[3]!, n: BAY.winter[4]! });
-    animal(tile, 116, 73, PUP);
-  } else sail(tile, 107, 76, YACHT, tile.season === 'summer' ? 0xffc83c : 0xc8443c);
+  mirror(tile, { shore: 82, depth: 8, columns: [126, 234], squash: 3, strength: 0.3 });
+  suspensionBridge(tile, BRIDGE);
+  if (tile.night || isWinter(tile)) return;
+  if (tile.season === 'spring') whale(tile, 60, 71);
+  else sail(tile, 60, 70, YACHT, tile.season === 'summer' ? 0xffc83c : 0xc8443c);
 }
 
 function paintSmallStrait(tile: Tile, _night: boolean, random: Random): void {
   paintBay(tile, random, [29, 40]);
   if (isWinter(tile)) floes(tile, 9, [32, 35]);
+  mainland(tile, 158, 32, 0.5);
   farHeadland(tile, 16, 32, 0.5);
+  nearHeadland(tile, 139, 38, 0.5);
+  for (const x of [157, 162]) pine(tile, x, x - 146, 9);
   suspensionBridge(tile, SMALL_BRIDGE);
-  for (const x of [157, 162]) pine(tile, x, 18, 9);
-  nearHeadland(tile, 139, 37, 0.5);
-  stand(tile, 146, 28, SMALL_PYLON, harbourColours(tile.night));
   for (const [x, foot, w] of [
-    [156, 23, 0xf8a0b0],
-    [163, 25, 0xffd878],
+    [160, 24, 0xf8a0b0],
+    [167, 27, 0xffd878],
   ] as const)
     stand(tile, x, foot, '..i.. .iii. iiiii wgwgw wwwww', { ...harbourColours(tile.night), w });
-  stand(tile, 175, 25, '.r. rrr khk .W. sWW RRr sWW sWW', harbourColours(tile.night));
-  if (tile.night) halo(tile, 176, 20, 6);
+  stand(tile, 184, 27, '.r. rrr khk .W. sWW RRr sWW sWW', harbourColours(tile.night));
+  if (tile.night) halo(tile, 185, 22, 6);
   if (tile.season === 'summer')
     for (const x of [62, 118, 214]) sail(tile, x, 34, SMALL_YACHT, 0xffc83c);
 }
@@ -199,7 +171,7 @@ export const bridge: Place = {
   stage: [
     {
       speed: 0.125,
-      paint: (tile, _night, random) => paintFarShore(tile, random, 60, 12),
+      paint: (tile, _night, random) => paintFarShore(tile, random, 60, 9),
       movers: [fireworks(44, 2)],
       passersBy: overhead(14, ['airliner', 'helicopter', 'geese']).map((flier) => ({
         ...flier,
@@ -210,8 +182,8 @@ export const bridge: Place = {
       speed: 0.25,
       paint: paintStrait,
       water: [82, 92],
-      movers: [fogBank(-20, 69, 12), lighthouseBeam()],
-      passersBy: [afloat(224, 71, TUG, 4), afloat(216, 67, FERRY, 6)],
+      movers: [fogBank(-20, 69, 12), beam(211, 40, 40)],
+      passersBy: [afloat(234, 76, TUG, 3), afloat(230, 69, FERRY, 4)],
     },
     { speed: 1, paint: paintQuay },
   ],

@@ -1,7 +1,8 @@
 // The land at each end of the bridge.
 import type { Season } from '@core/seasons';
-import { glow, mix, ramp, type Colour, type Ramp } from '../../../pixels/colour';
+import { glow, ramp, type Colour, type Ramp } from '../../../pixels/colour';
 import type { Palette } from '../../../pixels/Pixels';
+import { bush } from '../../terrain/broadleaves';
 import { carve, lettered } from '../../terrain/carving';
 import { shade } from '../../terrain/daylight';
 import { rowsOf, stand } from '../../terrain/drawing';
@@ -12,13 +13,12 @@ import { isWinter, SNOW, tinted } from '../../terrain/seasonal';
 import { pine } from '../../terrain/trees';
 import type { Tile } from '../../Tile';
 import { harbourColours, LIGHTHOUSE } from './harbour';
-import { CONCRETE } from './span';
 
 const ROCK: Ramp = { light: 0xf0c498, base: 0xbc8c78, shade: 0x7c6480, deep: 0x4c4468 };
 const MOONLIT_ROCK: Ramp = {
-  light: glow(0x7c88c0),
-  base: glow(0x484c88),
-  shade: glow(0x2c2c60),
+  light: glow(0x8c94cc),
+  base: glow(0x585c98),
+  shade: glow(0x383870),
   deep: glow(0x181c44),
 };
 const SLOPES: Record<Season, Ramp> = {
@@ -29,7 +29,7 @@ const SLOPES: Record<Season, Ramp> = {
 };
 
 /** Rock is `l`, `b`, `s` and `d`, turf is the same in capitals, and `f` is surf. */
-export function landColours(tile: Tile, haze = 0): Palette {
+function landColours(tile: Tile, haze = 0): Palette {
   const turf = tinted(SLOPES[tile.season], 0x8cacdc, haze);
   const { light, base, shade: dim, deep } = tile.night ? moonlitLeaves(turf) : turf;
   const rock = tile.night ? MOONLIT_ROCK : tinted(ROCK, 0x8cacdc, haze);
@@ -59,35 +59,51 @@ export function farHeadland(tile: Tile, x: number, foot: number, size: number): 
   tile.draw(x - Math.round(38 * size), foot - land.height, land);
 }
 
+const RIDGES = `
+  92,44
+  S 0,2 8,1 18,7 27,8 38,14 47,12 56,15 66,23 76,24 92,32 92,43 0,43
+  B+ 8,0 30,7 38,14 44,24 34,21 26,14 17,11
+  B+ 47,11 58,14 68,24 71,33 62,28 55,20
+  B+ 76,23 92,31 92,38 83,32
+  L+ 48,11 58,15 63,22 55,17
+  D+ 30,36 44,30 52,34 60,32 72,38 84,37 92,40 92,43 30,43
+  f# 60,43 14,1 78,43 9,1`;
+
+/** The hills behind the near headland, which join it to the coast. */
+export function mainland(tile: Tile, x: number, foot: number, size: number): void {
+  const land = carve(RIDGES, landColours(tile, 0.55), size);
+  tile.draw(x, foot - land.height, land);
+}
+
 const POINT = `
-  94,46
-  b 1,44 5,39 9,37 11,29 22,24 80,24 84,28 84,34 88,37 92,44
-  s 1,44 5,39 9,37 11,29 15,28 14,36 11,44
-  l 20,28 25,28 26,35 22,38 21,33
-  s 26,28 35,28 33,36 29,44 22,44 26,37
-  l 39,31 45,31 47,39 43,42 42,36
-  s 47,30 58,28 55,36 52,44 45,44 48,39
-  l 62,27 67,27 68,35 64,37
-  s 68,27 75,27 73,36 70,44 64,44 69,36
-  l 79,25 84,28 84,34 88,37 90,42 84,39 80,33
-  d/ 27,31 27,36 24,41
-  d/ 49,32 49,39 47,42
-  d/ 70,29 70,36 67,41
-  s/ 14,37 20,38
-  s/ 34,38 41,39
-  s/ 56,37 62,38
-  s/ 75,34 80,35
-  s 30,45 33,41 38,40 42,45
-  l 37,40 40,41 43,45 38,44
-  s 72,45 75,40 79,39 83,45
-  l 78,39 81,40 84,45 80,44
-  D 22,14 36,9 60,23 81,24 82,27 75,29 68,28 60,31 53,31 45,34 37,32 29,32 22,28
-  S 22,10 28,6 37,5 46,9 55,16 62,21 80,22 83,26 75,27 68,26 60,29 53,29 45,32 37,30 29,30 22,26
-  B 30,6 37,5 46,9 55,16 62,21 80,22 83,26 75,26 68,25 60,28 53,27 45,30 38,27 31,22
-  L 40,6 46,9 55,16 62,21 80,22 83,26 76,24 66,24 60,26 56,23 48,14
-  L 40,25 50,25 46,28
-  d# 2,43 28,1 43,43 29,1 84,43 8,1
-  f# 0,44 12,1 17,44 13,1 28,45 17,1 44,44 9,1 58,44 14,1 70,45 17,1 85,44 9,1`;
+  106,64
+  b 0,62 4,56 7,54 9,42 13,36 14,22 20,12 60,30 95,43 99,47 99,53 102,56 105,62
+  s 0,62 4,56 7,54 9,42 13,36 14,22 20,12 22,30 18,42 16,52 12,62
+  l 23,36 28,37 29,47 25,52 24,44
+  s 29,37 38,40 36,52 32,62 23,62 29,50
+  l 42,45 48,46 50,56 46,60 45,52
+  s 50,46 61,46 58,54 55,62 48,62 51,56
+  l 66,48 72,48 73,55 69,57
+  s 73,47 86,47 82,55 79,62 70,62 74,56
+  l 91,45 99,47 99,53 102,56 103,60 97,57 93,52
+  d/ 30,41 30,50 26,58
+  d/ 52,49 52,56 50,60
+  d/ 75,49 75,56 72,60
+  d/ 13,42 12,50 9,56
+  s/ 17,52 23,53
+  s/ 37,55 44,56
+  s/ 87,54 96,55
+  s 32,63 35,59 40,58 44,63
+  l 39,58 42,59 45,63 40,62
+  s 84,63 87,58 91,57 95,63
+  l 90,57 93,58 96,63 92,62
+  D 12,22 16,12 24,6 60,30 96,44 97,47 92,49 84,47 74,50 66,49 58,48 50,48 42,46 34,41 28,39 22,35 14,36
+  S 12,19 15,11 21,5 30,2 39,3 48,9 56,18 66,25 76,34 86,40 95,41 98,45 92,47 84,45 74,48 66,47 58,46 50,46 42,44 34,39 28,36 22,32 14,30
+  B 22,5 30,2 39,3 48,9 56,18 66,25 76,34 86,40 95,41 98,45 92,46 84,44 74,46 66,45 56,44 47,41 39,33 35,22 29,13
+  L 31,2 39,3 48,9 56,18 66,25 76,34 86,40 95,41 98,45 94,44 82,43 73,38 62,29 52,23 45,15 38,10
+  L 44,29 52,32 58,40 50,37
+  d# 2,61 30,1 45,61 39,1 96,61 8,1
+  f# 0,62 12,1 17,62 15,1 30,63 17,1 46,62 9,1 60,62 14,1 82,63 17,1 98,62 8,1`;
 
 /** The near headland, with its left end on column `x`. */
 export function nearHeadland(tile: Tile, x: number, foot: number, size: number): void {
@@ -120,38 +136,34 @@ function paintedHouse(tile: Tile, x: number, foot: number, paint: Colour): void 
   stand(tile, x, foot, HOUSE, { ...roof, l, w, s, d, g, W: 0xfff8e8 });
 }
 
-/** The stepped pylon through which the deck comes ashore. */
-function pylon(tile: Tile, x: number, top: number, foot: number): void {
-  const { light, base, shade: dim, deep } = CONCRETE;
-  [top, top + 3, top + 20].forEach((y, step) => {
-    const [left, width] = [x + 2 - step, 9 + step * 2];
-    tile.rect(left, y, width, foot - y, base).rect(left, y, 3 + step, foot - y, dim);
-    tile.rect(left + width - 1, y, 1, foot - y, light).rect(left + 3, y, width - 3, 1, light);
-  });
-  tile.rect(x + 6, top + 7, 3, 10, tile.night ? LAMP : deep).rect(x + 7, top + 6, 1, 11, deep);
-  for (const course of [24, 28]) tile.rect(x + 5, top + course, 7, 1, mix(base, dim, 0.5));
-  tile.rect(x - 1, foot - 2, 15, 2, dim).rect(x + 5, foot - 2, 9, 1, light);
-}
+const PINES = [
+  [146, 24, 11],
+  [154, 24, 15],
+  [162, 27, 15],
+  [169, 33, 14],
+  [177, 40, 13],
+  [162, 41, 12],
+] as const;
 
 const POPPIES = rowsOf('.oo....yy..oo. oooo.oo...oooo .....oo.......');
 
 /** The stage's near headland, with its houses, its lighthouse and in spring its poppies. */
 export function lighthousePoint(tile: Tile): void {
-  pine(tile, 159, 45, 24);
-  pine(tile, 169, 47, 18);
-  nearHeadland(tile, 126, 83, 1);
-  pylon(tile, 138, 32, 68);
-  [0xf890a8, 0xffd068, 0x68c8c0].forEach((paint, at) =>
-    paintedHouse(tile, 152 + at * 11, 55 + at * 3, paint),
-  );
-  if (tile.season === 'spring')
-    for (const x of [155, 168])
-      tile.stamp(x, 61 + (x % 2 ? 0 : 2), POPPIES, { o: 0xff8c30, y: 0xffe060 });
-  shade(tile, 188, 60, 12, 2);
-  stand(tile, 193, 60, LIGHTHOUSE, harbourColours(tile.night));
+  nearHeadland(tile, 124, 82, 1);
+  for (const [x, foot, height] of PINES) pine(tile, x, foot, height);
+  paintedHouse(tile, 167, 56, 0xf890a8);
+  paintedHouse(tile, 180, 60, 0xffd068);
+  for (const [x, foot] of [
+    [163, 57],
+    [177, 61],
+    [194, 62],
+  ] as const)
+    bush(tile, x, foot, 4);
+  if (tile.season === 'spring') tile.stamp(192, 54, POPPIES, { o: 0xff8c30, y: 0xffe060 });
+  shade(tile, 201, 61, 12, 2);
+  stand(tile, 206, 61, LIGHTHOUSE, harbourColours(tile.night));
   if (!tile.night) return;
-  halo(tile, 198, 40, 8);
-  castLight(tile, { x: 145, y: 60, radiusX: 13, radiusY: 30, strength: 0.65 });
-  castLight(tile, { x: 199, y: 52, radiusX: 12, radiusY: 18, strength: 0.6, glare: COLD });
-  castLight(tile, { x: 168, y: 54, radiusX: 26, radiusY: 14, strength: 0.35 });
+  halo(tile, 211, 41, 8);
+  castLight(tile, { x: 212, y: 53, radiusX: 12, radiusY: 18, strength: 0.6, glare: COLD });
+  castLight(tile, { x: 178, y: 52, radiusX: 22, radiusY: 16, strength: 0.55 });
 }

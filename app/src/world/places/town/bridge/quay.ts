@@ -1,6 +1,5 @@
 // The boardwalk, with its mooring piles and what stands along its edge.
 import { between, type Random } from '@core/random';
-import type { Season } from '@core/seasons';
 import { mix, type Ramp } from '../../../pixels/colour';
 import { withShadow } from '../../terrain/daylight';
 import { sprite } from '../../terrain/drawing';
@@ -9,9 +8,9 @@ import { LAMP } from '../../terrain/lights';
 import { isWinter, litter, SNOW, snowbank, tinted } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { standOutlined } from '../grounds';
-import { byWindowLight, lampPost } from '../street';
+import { lampPost } from '../street';
 import { harbourColours } from './harbour';
-import { animal, PELICAN } from './wildlife';
+import { pelican, seaLion } from './wildlife';
 
 const TIMBER: Ramp = { light: 0xf0c890, base: 0xd4a070, shade: 0xa07058, deep: 0x5c3c44 };
 const UNDER_THE_BOARDS = 0x182848;
@@ -63,29 +62,13 @@ function piling(
 }
 
 export function mooring(tile: Tile, x: number, foot: number, height: number): void {
-  piling(tile, x, foot - height, foot, height > 6 ? 5 : 2, TIMBER);
+  piling(tile, x, foot - height, foot, 2, TIMBER);
 }
 
 const LIFEBUOY =
   '..WrrrW.. .WWrrrWW. WWs...WWW rr.....rr rr.....rr Rr.....rr sWW...WWW .ssRrrWW. ..sRRRs..';
 
-const BARREL = `
-  .OOoooolll.
-  .kkkkkkiii.
-  OOoOooololl
-  OOoOooololl
-  OOoOooololl
-  .kkkkkkiii.
-  .OOoooolll.`;
-
-/** What is kept in the quay's barrel: poppies, hydrangeas, a crab, then a lit fir. */
-const KEPT: Record<Season, string> = {
-  spring: '..p...p.... .ppp.ppp.p. .pyp.pypppp p.t.t.t.pyp pptttttttt. .ttttttttt.',
-  summer: '....vvv.... .vv.vWv.vv. vvWvvvvvvWv vvvvtttvvvv .ttttttttt.',
-  autumn: 'r.r.....r.r rr..k.k..rr .r.rrrrr.r. ..rrrrrrr.. .R.RRRRR.R.',
-  winter:
-    '.....h..... .....t..... ....WWW.... ...ttttb... ....ttt.... ...WWWWW... ..htttttt.. ...ttbtt... ..WWWWWWW.. .ttbtttthtt',
-};
+const CRAB = 'r.r.....r.r rr..k.k..rr .r.rrrrr.r. ..rrrrrrr.. .R.RRRRR.R.';
 
 const SEAT = `
   ...eeeeeeeeeeeeeeeeee...
@@ -100,22 +83,33 @@ const SEAT = `
   tT....................tT
   tT....................tT`;
 
+const LIFEBUOY_POST = 244;
+/** What carries the rope. Two of the posts are lamps. */
+const POSTS = [34, 73, 112, 150, 198, LIFEBUOY_POST];
+const LAMPS = [112, 198];
+
+function rope(tile: Tile): void {
+  POSTS.forEach((start, at) => {
+    const end = POSTS[at + 1] ?? POSTS[0]! + tile.width;
+    for (let x = start; x < end; x++) {
+      const y = 86 + Math.round(4 * Math.sin(((x - start) * Math.PI) / (end - start)));
+      tile.dot(x, y, isWinter(tile) ? SNOW.light : x % 3 ? TIMBER.light : TIMBER.base);
+    }
+  });
+}
+
 function furnish(tile: Tile): void {
-  const colours = {
-    ...harbourColours(tile.night),
-    p: 0xff9848,
-    v: 0xb888f0,
-    e: 0x78d0a8,
-    T: 0x246858,
-  };
-  const gear = (x: number, drawing: string): void =>
-    standOutlined(tile, x, 96, sprite(drawing, colours), byWindowLight);
-  mooring(tile, 228, 95, 11);
-  gear(230, LIFEBUOY);
-  animal(tile, 113, 96, PELICAN, byWindowLight);
-  gear(160, SEAT);
-  gear(96, `${KEPT[tile.season]} ${BARREL}`);
-  for (const x of [70, 183]) lampPost(tile, tile.night, x, 96, 32, 'harbour');
+  const colours = { ...harbourColours(tile.night), e: 0x78d0a8, T: 0x246858 };
+  const gear = (x: number, foot: number, drawing: string): void =>
+    standOutlined(tile, x, foot, sprite(drawing, colours));
+  for (const x of POSTS)
+    if (LAMPS.includes(x)) lampPost(tile, tile.night, x, 97, 34, 'harbour');
+    else piling(tile, x - 2, x === LIFEBUOY_POST ? 81 : 85, 96, 5, TIMBER);
+  seaLion(tile, 15, 98);
+  gear(LIFEBUOY_POST, 96, LIFEBUOY);
+  if (!tile.night) pelican(tile, 147, 84);
+  gear(216, 97, SEAT);
+  if (tile.season === 'autumn' && !tile.night) gear(94, 100, CRAB);
 }
 
 /** The beam along the water's edge, `depth` rows thick. */
@@ -130,7 +124,7 @@ export function edgeBeam(tile: Tile, top: number, depth: number): void {
 
 /** For night only: lamps let into the beam, which graze the planks. */
 function footlights(tile: Tile): void {
-  for (const x of [20, 106, 230]) {
+  for (const x of [20, 60, 240]) {
     tile.rect(x - 1, 94, 3, 1, LAMP);
     castLight(tile, { x, y: 95, radiusX: 24, radiusY: 13, strength: 0.6 });
   }
@@ -142,7 +136,8 @@ export function paintQuay(tile: Tile, _night: boolean, random: Random): void {
   litter(tile, 18, [97, 113]);
   snowbank(tile, 92, 3);
   if (tile.night) footlights(tile);
-  withShadow(tile, 96, () => furnish(tile), 0.25);
+  rope(tile);
+  withShadow(tile, 97, () => furnish(tile), 0.25);
   const dark = tinted(TIMBER, 0x2c2040, 0.55);
   tile
     .rect(0, 115, tile.width, 1, isWinter(tile) ? SNOW.light : TIMBER.light)

@@ -1,5 +1,5 @@
 // A suspension bridge that comes toward the viewer from the far shore on the left, in any size.
-import { glow, mix, type Ramp } from '../../../pixels/colour';
+import { glow, mix, type Colour, type Ramp } from '../../../pixels/colour';
 import { castLight } from '../../terrain/lampLight';
 import { LAMP, LAMP_CORE } from '../../terrain/lights';
 import { isWinter, SNOW, tinted } from '../../terrain/seasonal';
@@ -9,7 +9,7 @@ import { BEACON } from '../lighting';
 
 const STEEL: Ramp = { light: 0xff9460, base: 0xe8503a, shade: 0xac3040, deep: 0x6c2444 };
 const LIT_STEEL: Ramp = { light: 0xffb068, base: 0xe0603c, shade: 0x983440, deep: 0x502044 };
-export const CONCRETE: Ramp = { light: 0xf8e8d0, base: 0xd0bcb0, shade: 0x9488a0, deep: 0x545878 };
+const CONCRETE: Ramp = { light: 0xf8e8d0, base: 0xd0bcb0, shade: 0x9488a0, deep: 0x545878 };
 
 /** Heights are those at the near tower, in rows above the horizon. */
 export interface Bridge {
@@ -36,7 +36,7 @@ const rowAt = ({ horizon }: Bridge, height: number, distance: number): number =>
   Math.round(horizon - height / distance);
 
 function steelAt({ night }: Tile, distance: number): Ramp {
-  const far = distance > 1.5 ? 0.14 : distance > 1.2 ? 0.12 : 0;
+  const far = distance > 1.5 ? 0.22 : distance > 1.2 ? 0.12 : 0;
   if (!night) return tinted(STEEL, 0xb8c8ec, far);
   const { light, base, shade, deep } = tinted(LIT_STEEL, 0x383878, far);
   return { light: glow(light), base: glow(base), shade: glow(shade), deep: glow(deep) };
@@ -65,14 +65,17 @@ function paintCable(tile: Tile, bridge: Bridge, isFarSide: boolean): void {
     const [top, rise] = [Math.min(y, next), Math.max(1, Math.abs(next - y))];
     if (isFarSide) {
       const x = column + Math.round(bridge.breadth / distance);
-      if (x < columnAt(bridge, NEAR_END) + 4)
-        tile.rect(x, top, distance < 1 ? 2 : 1, rise, steel.shade);
+      // Past the middle of the span, the two cables would run together.
+      if (x < columnAt(bridge, NEAR_END) + 4 && distance < 1.45)
+        tile.rect(x, top, 1, rise, steel.shade);
       continue;
     }
-    const isHanger = column >= hanger;
+    const isHanger = column >= hanger && distance < FAR_TOWER - 0.12;
     if (isHanger) {
-      hanger = column + Math.round(2 + 3 / distance);
-      const rope = tile.night ? steel.shade : mix(steel.base, 0xd8c8e0, 0.35);
+      hanger = column + Math.round(3 + 3 / distance);
+      const rope = tile.night
+        ? steel.shade
+        : mix(steel.base, 0xd8c8e0, distance > 1.3 ? 0.6 : 0.35);
       tile.rect(column, y, 1, rowAt(bridge, bridge.deck, distance) - y, rope);
     }
     if (bridge.breadth / distance > 8) tile.rect(column, top + 1, 1, rise, steel.shade);
@@ -86,19 +89,36 @@ function paintCable(tile: Tile, bridge: Bridge, isFarSide: boolean): void {
 
 function paintDeck(tile: Tile, bridge: Bridge): void {
   const tones = [1, 2].map((distance) => steelAt(tile, distance));
-  for (let column = columnAt(bridge, FAR_END); column < columnAt(bridge, NEAR_END) + 6; column++) {
+  for (let column = columnAt(bridge, FAR_END); column < columnAt(bridge, NEAR_END); column++) {
     const distance = distanceAt(bridge, column);
     const steel = tones[distance > 1.5 ? 1 : 0]!;
     const y = rowAt(bridge, bridge.deck, distance);
-    const depth = Math.max(2, Math.round((bridge.breadth * 0.42) / distance));
+    const depth = Math.max(2, Math.round((bridge.breadth * 0.42) / Math.max(0.9, distance)));
     tile.rect(column, y, 1, depth + (depth > 3 ? 1 : 0), steel.deep);
     if (depth > 3) {
       if (column % 4 === 0) tile.rect(column, y + 2, 1, depth - 2, steel.shade);
       tile.dot(column, y + 1, steel.base).dot(column, y + depth - 1, steel.shade);
     } else tile.dot(column, y + 1, steel.shade);
     tile.dot(column, y, isWinter(tile) && !tile.night ? SNOW.light : steel.light);
-    // Traffic shows only by its lamps.
-    if (tile.night && column % 7 < 3) tile.dot(column, y - 1, column % 7 ? LAMP_CORE : BEACON);
+  }
+}
+
+const CARS = [
+  [1.36, 0xfffcf2],
+  [1.15, 0x3c84d8],
+  [0.82, 0xffc83c],
+  [0.745, 0xfffcf2],
+] as const;
+
+function paintTraffic(tile: Tile, bridge: Bridge): void {
+  for (const [distance, paint] of CARS) {
+    const [x, y] = [columnAt(bridge, distance), rowAt(bridge, bridge.deck, distance)];
+    const length = Math.round((bridge.breadth * 0.38) / distance);
+    const body = tile.night ? glow(mix(paint, 0x504880, 0.4)) : paint;
+    const height = length > 5 ? 2 : 1;
+    tile.rect(x, y - height, length, height, body).rect(x + 1, y - height - 1, length - 2, 1, body);
+    if (height > 1) tile.rect(x + 2, y - 2, length - 4, 1, CONCRETE.deep);
+    if (tile.night) tile.dot(x, y - 1, BEACON).rect(x + length - 1, y - 1, 2, 1, LAMP_CORE);
   }
 }
 
@@ -177,7 +197,7 @@ function paintReflection(tile: Tile, bridge: Bridge, distance: number): void {
   const [x, breadth] = [columnAt(bridge, distance), Math.round(bridge.breadth / distance)];
   const [shore, depth] = [
     rowAt(bridge, bridge.water, distance),
-    Math.round((breadth * 1.2) / distance),
+    Math.round((breadth * 1.3) / distance),
   ];
   for (const leg of [x, x + breadth]) {
     const width = Math.ceil(breadth * 0.42);
@@ -185,8 +205,8 @@ function paintReflection(tile: Tile, bridge: Bridge, distance: number): void {
     else
       for (let row = 1; row < depth; row++) {
         const [y, sway] = [shore + row, [0, 0, 1, 0, -1][row % 5]!];
-        if (row > depth / 2 && row % 2) continue;
-        const image = mix(steel.base, tile.at(x - breadth, y), row > depth / 3 ? 0.58 : 0.4);
+        if (row > depth * 0.6 && row % 2) continue;
+        const image = mix(steel.base, tile.at(x - breadth, y), row > depth / 2 ? 0.45 : 0.22);
         tile.rect(leg - (width >> 1) + sway, y, width, 1, image);
       }
   }
@@ -194,16 +214,32 @@ function paintReflection(tile: Tile, bridge: Bridge, distance: number): void {
     tile.rect(x + Math.round(breadth * side), shore, breadth >> 1, 1, SNOW.base);
 }
 
-/** The concrete block that holds the cables down on the far shore. */
-function paintAnchorage(tile: Tile, bridge: Bridge): void {
-  const [x, y] = [columnAt(bridge, FAR_END), rowAt(bridge, bridge.deck, FAR_END)];
-  const size = bridge.breadth >> 1;
-  const [left, top] = [x - size + 3, y - (size >> 1) - 1];
-  tile
-    .rect(left, top, size, size + 3, CONCRETE.base)
-    .rect(left, top, size >> 1, size + 3, CONCRETE.shade);
-  tile.rect(left, top, size, 1, CONCRETE.light).rect(left, top + size + 2, size, 1, CONCRETE.deep);
-  tile.rect(left + size - 3, top + 2, 2, size >> 1, tile.night ? LAMP : CONCRETE.deep);
+/** The tunnel by which the road leaves the bridge for the hill. */
+function paintTunnel(tile: Tile, bridge: Bridge, distance: number): void {
+  const [x, road] = [columnAt(bridge, distance), rowAt(bridge, bridge.deck, distance)];
+  const radius = Math.round((bridge.breadth * 0.24) / distance);
+  const middle = x + (distance < 1 ? radius : 0);
+  const arch = (half: number, shift: number, colour: Colour): void => {
+    for (let row = 0; row <= half + radius; row++) {
+      const reach = Math.round(Math.sqrt(half ** 2 + half - Math.max(0, row - radius) ** 2) - 0.3);
+      tile.rect(middle + shift - reach, road - row, reach * 2 + 1, 1, colour);
+    }
+  };
+  const wall = Math.ceil(radius / 3);
+  arch(radius + wall, 1, CONCRETE.light);
+  arch(radius + wall, 0, CONCRETE.base);
+  arch(radius, 0, tile.night ? glow(0xc87840) : CONCRETE.deep);
+  arch(radius - 1, 1, tile.night ? LAMP : 0x282440);
+  if (distance > 1) return;
+  const [left, width] = [middle - radius - wall, (radius + wall) * 2 + 2];
+  tile.rect(left, road - 1, radius + wall, 2, steelAt(tile, 1).light);
+  for (let row = 1; row < radius * 3; row++) {
+    const course = row % 4 === 0 ? CONCRETE.shade : row === 1 ? CONCRETE.light : CONCRETE.base;
+    tile
+      .rect(left, road + row, width, 1, course)
+      .rect(left, road + row, wall + 1, 1, CONCRETE.shade);
+  }
+  if (tile.night) castLight(tile, { x: middle, y: road, radiusX: radius * 4, strength: 0.6 });
 }
 
 export function suspensionBridge(tile: Tile, bridge: Bridge): void {
@@ -211,8 +247,9 @@ export function suspensionBridge(tile: Tile, bridge: Bridge): void {
   paintCable(tile, bridge, true);
   for (const distance of [FAR_TOWER, 1]) paintPortals(tile, bridge, distance);
   paintDeck(tile, bridge);
+  paintTraffic(tile, bridge);
   paintCable(tile, bridge, false);
-  paintAnchorage(tile, bridge);
+  for (const distance of [FAR_END, NEAR_END]) paintTunnel(tile, bridge, distance);
   for (const distance of [FAR_TOWER, 1]) {
     paintLeg(tile, bridge, distance, columnAt(bridge, distance));
     paintPier(tile, bridge, distance);

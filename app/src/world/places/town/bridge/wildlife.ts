@@ -1,18 +1,15 @@
 // The animals of the bay.
 import type { Palette } from '../../../pixels/Pixels';
-import { carve } from '../../terrain/carving';
-import { sprite } from '../../terrain/drawing';
-import type { Light } from '../../terrain/lights';
+import { sprite, stand } from '../../terrain/drawing';
 import type { Tile } from '../../Tile';
 import { standOutlined } from '../grounds';
-import { landColours } from './headlands';
 
 const COATS: Palette = {
   k: 0x241830,
-  O: 0x785048,
-  o: 0xac8460,
-  l: 0xe0bc88,
-  c: 0xf8dcb0,
+  O: 0x584458,
+  o: 0x886c70,
+  l: 0xb8a098,
+  c: 0xe8d8c8,
   W: 0xfffcf2,
   s: 0xb8c4e0,
   S: 0x8490b8,
@@ -41,36 +38,23 @@ const SEA_LION = `
   O...OOOOOOOOOOOooo.ooo
   ..............Ooooo...`;
 
-export const PUP = `
-  ..sWWW.......
-  .sWWWWW......
-  .WkWWkWs.....
-  .WWkWWWsWW..S
-  ..WWWWsWWWssS
-  ..sWWsssssSS.
-  .SS.SSS......`;
+/** Far out, so it is no wider than a pier of the bridge. */
+const FLUKES = `
+  .nN.......nN.
+  .nnnN...nnnN.
+  ..nnnnNnnnN..
+  .W..nnnnN..W.
+  .....nnN.....
+  ..W..nnN..W..
+  .WWWWnnnWWWW.
+  WW..WWWWW..WW
+  ..ss.....ss..`;
 
-const SKERRY = `
-  40,8
-  d 0,7 3,3 8,1 30,1 36,3 39,7
-  s 4,3 8,1 30,1 36,3 38,6 29,6 26,4 18,5 12,4
-  b 28,1 36,3 37,5 31,4
-  f# 0,7 11,1 16,7 8,1 29,7 11,1`;
+export function whale(tile: Tile, x: number, foot: number): void {
+  stand(tile, x, foot, FLUKES, { ...COATS, n: 0x2c4478, N: 0x5878b0 });
+}
 
-export const FLUKES = `
-  nN...............nN
-  nnNN...........nnNN
-  .nnnNNN.....nnnNNN.
-  .nnnnnNNN.nnnnnNNN.
-  ..snnnnnnnnnnnnNs..
-  ....ssnnnnnnNss....
-  .......nnnnN.......
-  ........nnN........
-  ........nnN........
-  .......nnnNN.......
-  .......nnnnN.......`;
-
-export const PELICAN = `
+const PELICAN = `
   ..........yyW......
   .........WWWWW.....
   ....pppppWkWWW.....
@@ -87,19 +71,10 @@ export const PELICAN = `
   ...........p.p.....
   ..........pp.pp....`;
 
-export function animal(
-  tile: Tile,
-  x: number,
-  foot: number,
-  drawing: string,
-  byNight?: Light,
-): void {
-  standOutlined(tile, x, foot, sprite(drawing, COATS), byNight);
+export function pelican(tile: Tile, x: number, foot: number): void {
+  standOutlined(tile, x, foot, sprite(PELICAN, COATS));
 }
 
-/** A mother and her pup, hauled out on a rock. */
-export function seaLions(tile: Tile, x: number, foot: number): void {
-  tile.draw(x, foot - 7, carve(SKERRY, landColours(tile)));
-  animal(tile, x + 13, foot - 3, SEA_LION);
-  animal(tile, x + 31, foot - 4, PUP);
+export function seaLion(tile: Tile, x: number, foot: number): void {
+  standOutlined(tile, x, foot, sprite(SEA_LION, COATS));
 }

@@ -6,7 +6,8 @@ import { withShadow } from '../../terrain/daylight';
 import { rowsOf } from '../../terrain/drawing';
 import { flowers, GRASS, lawn, verge } from '../../terrain/ground';
 import { hills, rolling } from '../../terrain/land';
-import { overhead } from '../../terrain/passersBy';
+import { birds } from '../../terrain/movers';
+import { passerBy } from '../../terrain/passersBy';
 import { litter, snowbank, turf } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { flag } from '../flag';
@@ -16,6 +17,7 @@ import { fountainSpray } from './fountain';
 import { smallFountain, smallHall, smallLibrary } from './miniatures';
 import { paintQuad } from './quad';
 import { BRICK, GILT, LIMESTONE, MAROON, PATH } from './stonework';
+import { tossedCaps } from './students';
 
 const BANNER = rowsOf(`
   kkkkkkkk
@@ -56,7 +58,7 @@ function paintWalk(tile: Tile, night: boolean, random: Random): void {
   verge(tile, random, 6);
   flowers(tile, 3, [116, 117]);
   withShadow(tile, 97, () => {
-    for (const x of [24, 188]) {
+    for (const x of [22, 190]) {
       lampPost(tile, night, x, 97, 40);
       tile.stamp(x + 1, 71, BANNER, BANNER_COLOURS);
     }
@@ -77,13 +79,10 @@ export const campusGreen: Place = {
     {
       speed: 0.125,
       paint: (tile, night, random) => paintSpires(tile, night, random, 60, 4),
-      passersBy: overhead(14, ['geese', 'biplane', 'airliner']).map((flier) => ({
-        ...flier,
-        x: 128,
-      })),
+      passersBy: [passerBy('geese', 128, 14), birds(140, 6, 0xffffff)],
     },
     { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 62, 7) },
-    { speed: 0.5, paint: paintQuad, movers: [fountainSpray] },
+    { speed: 0.5, paint: paintQuad, movers: [fountainSpray, tossedCaps] },
     { speed: 1, paint: paintWalk },
   ],
   strip: [

@@ -5,16 +5,13 @@ import { leafyTree } from '../../terrain/broadleaves';
 import { shade } from '../../terrain/daylight';
 import { stand } from '../../terrain/drawing';
 import { GRASS } from '../../terrain/ground';
-import { FIRELIGHT, spillOfLight } from '../../terrain/lampLight';
 import { isWinter, litter, SNOW, tinted, turf } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { groundShadow } from '../grounds';
-import { bench, IRON } from '../street';
-import { resident } from '../townsfolk';
 import { FOUNTAIN, fountain } from './fountain';
 import { cloister, library } from './library';
 import { GATE, oldHall } from './oldHall';
-import { HALL_FOOT, LIMESTONE, MAROON, PATH } from './stonework';
+import { HALL_FOOT, LIMESTONE, PATH } from './stonework';
 import { LAWN_EVENTS } from './students';
 
 const LAWN_FOOT = 98;
@@ -44,20 +41,12 @@ function paintLawn(tile: Tile): void {
   tile.oval(FOUNTAIN.x, FOUNTAIN.foot - 4, 27, 7, gravel);
   drive(tile, GATE, 5, gravel);
   drive(tile, LIBRARY, 4, gravel);
+  tile.rect(GATE, 87, LIBRARY - GATE, 6, gravel);
   litter(tile, 36, [HALL_FOOT + 6, 93]);
-  groundShadow(tile, 30, HALL_FOOT, 96, 5);
+  groundShadow(tile, 30, HALL_FOOT, 88, 5);
   groundShadow(tile, GATE - 22, HALL_FOOT + 5, 22, 8);
   groundShadow(tile, LIBRARY - 24, HALL_FOOT + 1, 46, 6);
-  shade(tile, 126, HALL_FOOT - 1, 66, 2);
-  if (!tile.night) return;
-  spillOfLight(tile, {
-    x: 37,
-    width: 12,
-    sill: HALL_FOOT,
-    rows: [HALL_FOOT + 2, 83],
-    barred: true,
-    glare: FIRELIGHT,
-  });
+  shade(tile, 118, HALL_FOOT - 1, 74, 2);
 }
 
 const BLOOMS: Record<Season, readonly [Colour, Colour]> = {
@@ -79,36 +68,19 @@ function flowerBed(tile: Tile, x: number): void {
   stand(tile, x, HALL_FOOT + 2, BED, { g: GRASS.shade, G: GRASS.deep, a, b });
 }
 
-const BICYCLE = `
-  ...........kk.......
-  ....kkk......kdddd..
-  .....t.......tdddd..
-  .....ttttttttt.dd...
-  ..kkktk.....tktkk...
-  .k..t.tk...tk.t..k..
-  k..t..t.k.tk...t..k.
-  k..ttttttt.k...s..k.
-  k......kk..k......k.
-  .k....k.....k....k..
-  ..kkkk.......kkkk...`;
-
 export function paintQuad(tile: Tile): void {
   leafyTree(tile, 144, HALL_FOOT - 4, 40);
   leafyTree(tile, 170, HALL_FOOT - 4, 30);
   paintLawn(tile);
-  cloister(tile, 125, 8);
+  cloister(tile, 116, 9);
   oldHall(tile);
   library(tile, LIBRARY);
-  for (const x of [52, 88]) flowerBed(tile, x);
+  for (const x of [20, 232]) flowerBed(tile, x);
   fountain(tile);
   if (!isWinter(tile))
     [30, 40, 44, 42, 44, 36, 24].forEach((width, row) =>
       groundShadow(tile, 12 - row - (width >> 1), 85 + row, width, 1),
     );
   leafyTree(tile, 10, 87, 58);
-  groundShadow(tile, 228, 87, 19, 2);
-  if (isWinter(tile)) bench(tile, 228, 88);
-  else stand(tile, 228, 87, BICYCLE, { k: IRON, t: MAROON, s: LIMESTONE.light, d: 0xc08848 });
-  LAWN_EVENTS[tile.season](tile, 104, 91);
-  resident(tile, 213, 93, { look: 'ginger', pose: 'books' });
+  LAWN_EVENTS[tile.season](tile);
 }

@@ -1,39 +1,112 @@
-// What the students do on the lawn in each season.
+// What the students do in the quad in each season.
 import type { Season } from '@core/seasons';
-import { sprite } from '../../terrain/drawing';
+import type { Palette } from '../../../pixels/Pixels';
+import type { Mover } from '../../place';
+import { contactShade } from '../../terrain/daylight';
+import { paintFrames, rowsOf, sprite, stand } from '../../terrain/drawing';
 import { GINKGO, MAPLE, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
-import { groundShadow, standOutlined } from '../grounds';
-import { byWindowLight } from '../street';
-import { resident } from '../townsfolk';
+import { standOutlined } from '../grounds';
 import { GILT, MAROON } from './stonework';
 
-const COLOURS = {
-  k: 0x343c80,
-  K: 0x4860c0,
+const COLOURS: Palette = {
+  k: 0x282c58,
+  K: 0x3c50b0,
+  h: 0x583030,
+  f: 0xf8c8a0,
+  F: 0xb87850,
   y: GILT,
   m: MAROON,
-  n: 0x3c78c8,
+  n: 0x5888e0,
   w: SNOW.light,
   s: SNOW.shade,
   S: SNOW.deep,
   r: 0xe4503c,
+  b: 0x8c5838,
   l: GINKGO.base,
   o: MAPLE.base,
   O: MAPLE.shade,
   d: MAPLE.deep,
 };
 
-const BOOK_PILE = '.nnnnn. .nwwww. mmmmmm. wwwwwm. .yyyyyy .ywwwww';
+const LEAPING_GRADUATE = `
+  f..........f
+  K...hhhh..KK
+  KK.hhhhhh.KK
+  KK.hhffff.Kn
+  .KKhfkfkfKn.
+  .KKKffffKKn.
+  ..KKywwyKn..
+  ...KyKKyn...
+  ...KyKKyn...
+  ...KKKKKn...
+  ..kKKKKKnn..
+  .kkKKkKKKnn.
+  .kkKKkKKKKn.
+  ...f....f...
+  ..kk....kk..
+  ............`;
+
+const WAVING_GRADUATE = `
+  ....kkk....w
+  .kkkkkkkkk.w
+  ...kkkkk.y.r
+  ...FFFhh.y.F
+  ...kFkFh..Kn
+  ...FFFFh.KKn
+  ....FFh.KKn.
+  ...ywwyKKn..
+  ..KyKKyKn...
+  .KKyKKyn....
+  .KkKKKKn....
+  .FkKKKKn....
+  ..kKKkKKn...
+  ..kKKkKKn...
+  ...F...F....
+  ..kk..kk....`;
+
+const CYCLIST = `
+  ........hhh......
+  .......hhhff.....
+  .......hhfff.....
+  .....yy.hff......
+  ....yyyrrr.......
+  ....yyrrrrrr.....
+  .....rrrr..rff...
+  .....nnn....kk...
+  .....nnnnn..m....
+  ..kkk.mnnnmmmkk..
+  .k...m..nn.mkm.k.
+  k...m.k.n.mk..m.k
+  k..mmmmmkk.k..m.k
+  k.....k....k....k
+  .k...k......k..k.
+  ..kkk........kk..`;
+
+const RAKER = `
+  ..........hhhh..
+  .........hhhhhh.
+  .........fffhhh.
+  .........kfffhh.
+  .........ffffh..
+  ........b.yyyy..
+  .......fnnnnnyy.
+  ......b..nnnnKy.
+  ......fnnnnnnK..
+  .....b...nnnKK..
+  ....b....kkkkk..
+  ....b...kk..kk..
+  ...b....kk..kk..
+  bbbbb...kk...kk.
+  b.b.b..bbb..bbb.`;
 
 const LEAF_PILE = `
-  .....o..ll..l.l....
-  ...Oooolllooollo...
-  ..OOoollooooollll..
-  .OOOOoooOOolloooll.
-  .dOOooOOOooooOoooo.
-  ddOOOOOdOOOooOOOool
-  dddddOddddOOOOdOOOO`;
+  .....oll.l....
+  ...Ooollooll..
+  ..OOoolooolll.
+  .OOOooOOoloool
+  ddOOOOdOOooOoo
+  .ddddOddOOOdO.`;
 
 const SNOW_SCHOLAR = `
   ....KKKKK....
@@ -53,30 +126,45 @@ const SNOW_SCHOLAR = `
   .SSssswwwwws.
   ..SSSssssss..`;
 
-function prop(tile: Tile, x: number, foot: number, drawing: string): void {
-  standOutlined(tile, x, foot, sprite(drawing, COLOURS), byWindowLight);
+function onPath(tile: Tile, x: number, foot: number, drawing: string): void {
+  const half = rowsOf(drawing)[0]!.length >> 1;
+  contactShade(tile, x, foot, half + 1);
+  stand(tile, x - half, foot, drawing, COLOURS);
 }
 
-/** Reading on the grass, graduation, a leap into the leaves, then a snowman with a degree. */
-export const LAWN_EVENTS: Record<Season, (tile: Tile, x: number, foot: number) => void> = {
-  spring: (tile, x, foot) => {
-    for (let row = 0; row < 6; row++)
-      tile.rect(x - 9 - row, foot - 4 + row, 28, 1, row % 5 ? 0xfff0e0 : 0xf08090);
-    resident(tile, x - 4, foot - 1, { look: 'bun', pose: 'reading' });
-    prop(tile, x + 10, foot - 1, BOOK_PILE);
+/** A ride to a lecture, graduation, raking, then a snowman with a degree. All go in at night. */
+export const LAWN_EVENTS: Record<Season, (tile: Tile) => void> = {
+  spring: (tile) => {
+    if (!tile.night) onPath(tile, 108, 91, CYCLIST);
   },
-  summer: (tile, x, foot) => {
-    resident(tile, x - 7, foot + 1, { look: 'graduate', pose: 'gown' });
-    resident(tile, x + 11, foot - 1, { look: 'fairGraduate', pose: 'cheering', facesLeft: true });
+  summer: (tile) => {
+    if (tile.night) return;
+    onPath(tile, 100, 91, LEAPING_GRADUATE);
+    onPath(tile, 116, 91, WAVING_GRADUATE);
   },
-  autumn: (tile, x, foot) => {
-    resident(tile, x + 10, foot - 1, { look: 'dark', pose: 'waving', facesLeft: true });
-    prop(tile, x + 10, foot + 1, LEAF_PILE);
-    resident(tile, x - 9, foot + 2, { look: 'blonde', pose: 'books' });
+  autumn: (tile) => {
+    if (tile.night) return;
+    onPath(tile, 100, 91, LEAF_PILE);
+    onPath(tile, 114, 91, RAKER);
   },
-  winter: (tile, x, foot) => {
-    groundShadow(tile, x + 4, foot, 10, 2);
-    prop(tile, x + 10, foot, SNOW_SCHOLAR);
-    resident(tile, x - 5, foot, { look: 'ginger', pose: 'waving' });
+  winter: (tile) => {
+    contactShade(tile, 107, 87, 7);
+    standOutlined(tile, 108, 87, sprite(SNOW_SCHOLAR, COLOURS));
   },
+};
+
+const CAP = rowsOf('..KKK.. kkkkkkk ..kkk.y');
+const CAP_HEIGHTS = [2, 1, 0, 0, 1, 2];
+
+export const tossedCaps: Mover = {
+  x: 97,
+  y: 71,
+  frameMs: 180,
+  seasons: ['summer'],
+  frames: (night) =>
+    night
+      ? []
+      : paintFrames(CAP_HEIGHTS.length, 7, 5, (frame, step) =>
+          frame.stamp(0, CAP_HEIGHTS[step]!, CAP, COLOURS),
+        ),
 };

@@ -55,29 +55,29 @@ export function cafeTable(tile: Tile, x: number): void {
 }
 
 const PIGEONS = `
-  ....kk..............|....................
-  ....tky.............|.............kk.....
-  k.sswt..............|kk..........ykt.....
-  .kssww.........sss.k|.ksswt.......twss.k.
-  ..www........twsskk.|..sswtkk.....wwssk..
-  ...y........kktww...|...ww.kk......www...
-  ..ddd.......y..y....|...y...y.......y....
-  ..............dddd..|..dddd.......dddd...`;
+  ......ss..............|......................
+  ......sky.............|..............ss......
+  ......tt..............|kk...........yks......
+  kk.wwwst..........kkk.|.kswww........tt......
+  .kkswwss......wwwskk..|..sskwst......tswww.kk
+  ...ssss.....tsswkss...|...sssstss....sswwskk.
+  ....y......kstssss....|....y...sk.....ssss...
+  ..ddddd...y....y......|..ddddd...y...ddyddd..`;
 
 /** They roost at night. */
 export const pigeons: Mover = {
-  x: 13,
-  y: 81,
+  x: 14,
+  y: 82,
   frameMs: 900,
   frames: (night) =>
     night
       ? []
       : flipbook(PIGEONS, {
           k: SLATE.deep,
-          s: SLATE.light,
+          s: SLATE.base,
           w: 0xf0f0fc,
           t: TEAL.base,
           y: 0xf08858,
-          d: 0x8480a4,
+          d: 0x988ca8,
         }),
 };

@@ -65,5 +65,5 @@ const GIRDER = 'ttttt TTTTT TtTTT TTTTT';
 export function elevatedTram(tile: Tile, middle: number, y: number, reach: number): void {
   for (let x = middle - reach; x < middle + reach; x += 5)
     stand(tile, x, y + 3, GIRDER, { t: TEAL.light, T: TEAL.shade });
-  stand(tile, middle - 11, y - 1, SMALL_TRAM, tile.night ? BY_NIGHT : BY_DAY);
+  stand(tile, middle - 7, y - 1, SMALL_TRAM, tile.night ? BY_NIGHT : BY_DAY);
 }
