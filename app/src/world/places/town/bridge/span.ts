@@ -233,12 +233,12 @@ function paintTunnel(tile: Tile, bridge: Bridge, distance: number): void {
   if (distance > 1) return;
   const [left, width] = [middle - radius - wall, (radius + wall) * 2 + 2];
   tile.rect(left, road - 1, radius + wall, 2, steelAt(tile, 1).light);
-  for (let row = 1; row < radius * 3; row++) {
-    const course = row % 4 === 0 ? CONCRETE.shade : row === 1 ? CONCRETE.light : CONCRETE.base;
-    tile
-      .rect(left, road + row, width, 1, course)
-      .rect(left, road + row, wall + 1, 1, CONCRETE.shade);
-  }
+  tile.rect(left, road + 1, width, radius * 3, CONCRETE.base);
+  tile
+    .rect(left, road + 1, wall + 1, radius * 3, CONCRETE.shade)
+    .rect(left, road + 1, width, 1, CONCRETE.light);
+  for (let row = 4; row < radius * 3; row += 3)
+    tile.rect(left + wall + 2 + (row % 2) * radius, road + row, radius - 1, 1, CONCRETE.shade);
   if (tile.night) castLight(tile, { x: middle, y: road, radiusX: radius * 4, strength: 0.6 });
 }
 

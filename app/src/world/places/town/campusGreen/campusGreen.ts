@@ -79,7 +79,7 @@ export const campusGreen: Place = {
     {
       speed: 0.125,
       paint: (tile, night, random) => paintSpires(tile, night, random, 60, 4),
-      passersBy: [passerBy('geese', 128, 14), birds(140, 6, 0xffffff)],
+      passersBy: [birds(136, 6, 0xffffff), passerBy('geese', 128, 14)],
     },
     { speed: 0.25, paint: (tile, _night, random) => treeLine(tile, random, 62, 7) },
     { speed: 0.5, paint: paintQuad, movers: [fountainSpray, tossedCaps] },

@@ -110,7 +110,7 @@ export function library(tile: Tile, x: number): void {
   stand(tile, x - 7, HALL_FOOT + 1, PORCH, { ...joinery(false), ...hall });
   if (!tile.night) return;
   spillOfLight(tile, { x: x - 3, width: 7, sill: HALL_FOOT, rows: [HALL_FOOT + 2, 90], slant: 0 });
-  castLight(tile, { x, y: 62, radiusX: 26, radiusY: 22, strength: 0.4 });
+  castLight(tile, { x, y: 58, radiusX: 30, radiusY: 32, strength: 0.65 });
   castLight(tile, { x: x + 3, y: 24, radiusX: 18, radiusY: 14, strength: 0.6, glare: COLD });
 }
 

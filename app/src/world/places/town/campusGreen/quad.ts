@@ -38,10 +38,11 @@ function paintLawn(tile: Tile): void {
     const stripe = mix(grass.base, grass.light, sunlit + 0.3);
     for (let x = 0; x < tile.width; x += 32) tile.rect(x - y * 2, y, 16, 1, stripe);
   }
-  tile.oval(FOUNTAIN.x, FOUNTAIN.foot - 4, 27, 7, gravel);
+  tile.rect(GATE, 84, FOUNTAIN.x - GATE, 7, isWinter(tile) ? SNOW.light : LIMESTONE.light);
   drive(tile, GATE, 5, gravel);
   drive(tile, LIBRARY, 4, gravel);
-  tile.rect(GATE, 87, LIBRARY - GATE, 6, gravel);
+  tile.rect(GATE, 85, FOUNTAIN.x - GATE, 5, gravel);
+  tile.oval(FOUNTAIN.x, FOUNTAIN.foot - 4, 27, 6, gravel);
   litter(tile, 36, [HALL_FOOT + 6, 93]);
   groundShadow(tile, 30, HALL_FOOT, 88, 5);
   groundShadow(tile, GATE - 22, HALL_FOOT + 5, 22, 8);
@@ -75,7 +76,7 @@ export function paintQuad(tile: Tile): void {
   cloister(tile, 116, 9);
   oldHall(tile);
   library(tile, LIBRARY);
-  for (const x of [20, 232]) flowerBed(tile, x);
+  flowerBed(tile, 234);
   fountain(tile);
   if (!isWinter(tile))
     [30, 40, 44, 42, 44, 36, 24].forEach((width, row) =>

@@ -135,21 +135,21 @@ function onPath(tile: Tile, x: number, foot: number, drawing: string): void {
 /** A ride to a lecture, graduation, raking, then a snowman with a degree. All go in at night. */
 export const LAWN_EVENTS: Record<Season, (tile: Tile) => void> = {
   spring: (tile) => {
-    if (!tile.night) onPath(tile, 108, 91, CYCLIST);
+    if (!tile.night) onPath(tile, 108, 89, CYCLIST);
   },
   summer: (tile) => {
     if (tile.night) return;
-    onPath(tile, 100, 91, LEAPING_GRADUATE);
-    onPath(tile, 116, 91, WAVING_GRADUATE);
+    onPath(tile, 100, 89, LEAPING_GRADUATE);
+    onPath(tile, 116, 89, WAVING_GRADUATE);
   },
   autumn: (tile) => {
     if (tile.night) return;
-    onPath(tile, 100, 91, LEAF_PILE);
-    onPath(tile, 114, 91, RAKER);
+    onPath(tile, 100, 89, LEAF_PILE);
+    onPath(tile, 114, 89, RAKER);
   },
   winter: (tile) => {
-    contactShade(tile, 107, 87, 7);
-    standOutlined(tile, 108, 87, sprite(SNOW_SCHOLAR, COLOURS));
+    contactShade(tile, 107, 92, 7);
+    standOutlined(tile, 108, 92, sprite(SNOW_SCHOLAR, COLOURS));
   },
 };
 
@@ -158,7 +158,7 @@ const CAP_HEIGHTS = [2, 1, 0, 0, 1, 2];
 
 export const tossedCaps: Mover = {
   x: 97,
-  y: 71,
+  y: 69,
   frameMs: 180,
   seasons: ['summer'],
   frames: (night) =>

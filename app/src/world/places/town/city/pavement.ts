@@ -38,9 +38,9 @@ const FOOTPRINTS = rowsOf(`
 
 /** Puddles, blown leaves, then tracks in the snow. */
 const UNDERFOOT: Partial<Record<Season, readonly [drawing: string[], columns: number[]]>> = {
-  spring: [PUDDLE, [12, 186]],
-  autumn: [LEAF_DRIFT, [10, 150, 206]],
-  winter: [FOOTPRINTS, [10, 150, 190]],
+  spring: [PUDDLE, [12, 146]],
+  autumn: [LEAF_DRIFT, [10, 142, 222]],
+  winter: [FOOTPRINTS, [10, 142, 222]],
 };
 
 /** A film star's slab, let into the pavement. */
@@ -73,7 +73,7 @@ function inlay(tile: Tile): void {
     y,
   };
   for (const x of [78, 103]) tile.stamp(x, 98, STAR_SLAB, colours);
-  tile.stamp(222, 106, MANHOLE, colours);
+  tile.stamp(196, 107, MANHOLE, colours);
 }
 
 function markGround(tile: Tile): void {
@@ -82,7 +82,7 @@ function markGround(tile: Tile): void {
     d: mix(SLABS.deep, SLABS.shade, 0.5),
     l: SLABS.light,
     ...(tile.night
-      ? { B: glow(0x6858b0), W: NEON_BLUE, P: NEON_PINK }
+      ? { B: glow(0x8070c8), W: NEON_BLUE, P: NEON_PINK }
       : { B: 0x90b8e8, W: 0xe8f4ff, P: 0xb8d8f8 }),
     y: GINKGO.base,
     o: MAPLE.base,
@@ -108,7 +108,7 @@ export function paintPavement(tile: Tile, night: boolean, random: Random): void 
   snowbank(tile, KERB + 1, 4);
   if (night) castLight(tile, { x: 96, y: KERB + 2, radiusX: 62, radiusY: 28, strength: 0.85 });
   hedgeFringe(tile);
-  for (const x of [167, 251]) {
+  for (const x of [167, 232]) {
     groundShadow(tile, x - 1, 95, 3, 7);
     lampPost(tile, night, x, 95, 42);
   }

@@ -63,7 +63,9 @@ const GIRDER = 'ttttt TTTTT TtTTT TTTTT';
 
 /** A tram on an iron bridge, which reaches `reach` columns each way from `middle`. */
 export function elevatedTram(tile: Tile, middle: number, y: number, reach: number): void {
-  for (let x = middle - reach; x < middle + reach; x += 5)
-    stand(tile, x, y + 3, GIRDER, { t: TEAL.light, T: TEAL.shade });
+  const iron = tile.night
+    ? { t: glow(TEAL.light), T: glow(TEAL.shade) }
+    : { t: TEAL.light, T: TEAL.shade };
+  for (let x = middle - reach; x < middle + reach; x += 5) stand(tile, x, y + 3, GIRDER, iron);
   stand(tile, middle - 7, y - 1, SMALL_TRAM, tile.night ? BY_NIGHT : BY_DAY);
 }
