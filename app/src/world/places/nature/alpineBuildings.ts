@@ -20,14 +20,6 @@ import {
 
 const SLATE: Ramp = { light: 0xb47c68, base: 0x8c5450, shade: 0x643c48, deep: 0x3c2838 };
 
-const SANDSTONE: Ramp = { light: 0xfce8c4, base: 0xdcb890, shade: 0xb08878, deep: 0x6c5878 };
-const MOONLIT_STONE: Ramp = {
-  light: glow(0xa0acdc),
-  base: glow(0x6c74ac),
-  shade: glow(0x505890),
-  deep: glow(0x282c5c),
-};
-
 /** `f` and `h` are far plaster in sun and shade, and `e` a far window. */
 export const villagePalette = (tile: Tile): Palette => ({
   ...housePalette(tile),
@@ -111,7 +103,7 @@ const ICE_EDGE = 0x44508c;
 export function igloo(tile: Tile, x: number, foot: number, radius: number): void {
   const [joint, lit, shaded] = tile.night
     ? [glow(0xe8b070), glow(0xa8b0e0), glow(0x7c80c0)]
-    : [0x94a8e0, SNOW.light, SNOW.shade];
+    : [0x7890d8, 0xd8ecff, 0xa0b8ec];
   const course = radius > 10 ? 4 : 3;
   for (let row = 0; row <= radius; row++) {
     const reach = Math.round(radius * Math.sqrt(1 - (row / (radius + 0.6)) ** 2));
@@ -140,28 +132,6 @@ export function igloo(tile: Tile, x: number, foot: number, radius: number): void
   tile.rect(x - radius - 4, foot + 1, radius * 2 + 5, 1, SNOW.deep);
   if (tile.night)
     castLight(tile, { x: x + 2, y: foot, radiusX: radius + 4, radiusY: radius, strength: 0.7 });
-}
-
-/** A stone railway from side to side, with arches down to row `foot`. */
-export function viaduct(tile: Tile, deck: number, foot: number, bay: number): void {
-  const { light, base, shade, deep } = tile.night ? MOONLIT_STONE : SANDSTONE;
-  const pier = bay > 8 ? 4 : 2;
-  const radius = (bay - pier) / 2;
-  const crown = deck + pier;
-  tile.rect(0, deck, tile.width, pier, base);
-  for (let x = 0; x < tile.width; x += bay) {
-    for (let row = 0; row < foot - crown; row++) {
-      const rise = Math.max(0, radius - row - 0.5);
-      const haunch = Math.round(radius - Math.sqrt(radius ** 2 - rise ** 2));
-      const [left, width, y] = [x - haunch, haunch * 2 + pier, crown + row];
-      // The inside of each arch shows on the left of its pier.
-      tile.rect(left - pier / 2, y, pier / 2, 1, deep).rect(left, y, width, 1, base);
-      tile.dot(left + width - 1, y, light);
-      if (row % 3 === 1 && pier > 2) tile.rect(x + (row & 1), y, 2, 1, shade);
-      if (row === radius) tile.rect(left, y, width + 1, 1, light);
-    }
-  }
-  tile.rect(0, deck, tile.width, 1, light).rect(0, deck + 1, tile.width, 1, shade);
 }
 
 export const CHAPEL = `
@@ -221,31 +191,6 @@ export const BARN = `
   .kbbbkkkbbbksessk..
   .kLLLkkkLLLkssssk..
   .TTTTkkkTTTTTTTTT..`;
-
-export const STATION = `
-  ........K......
-  ..WWWWWWWWWWW..
-  mnnnnnnnnnnnnnn
-  .KKKKhhhhhhhhh.
-  .KKKKfeefeefeh.
-  .KKKKfeefeefeh.
-  .TTTTTTTTTTTTT.`;
-
-export const GONDOLA = `
-  .....KKK.....
-  ......K......
-  ......K......
-  .....KKK.....
-  ..KKKKKKKKK..
-  .KwwwwwwwwwK.
-  KqrrrrrrrrrRK
-  KqGgrGggrGgRK
-  KqggrgggrggRK
-  KqggrgggrggRK
-  KqrrrrrrrrrRK
-  KqwwwwwwwwwwK
-  KqqrrrrrrrrrK
-  .KKKKKKKKKKK.`;
 
 export const SKIS = `
   .rR......BB.

@@ -1,85 +1,53 @@
 // The steam train that crosses the viaduct.
 import { glow } from '../../pixels/colour';
 import type { Mover } from '../place';
-import { paintFrames, rowsOf, stand } from '../terrain/drawing';
+import { paintFrames, stand } from '../terrain/drawing';
 
-interface Stock {
-  engine: string;
-  carriage: string;
-  /** The radius of its largest puff of steam. */
-  puff: number;
-}
+const ENGINE = `
+  kkkkk....kk.
+  vggv..y..kk.
+  vggvvvvvvvkk
+  vvvvvyvvyvky
+  rrrrrrrrrrrr
+  .kk.kk.kk.kk`;
 
-export const EXPRESS: Stock = {
-  engine: `
-    ..............kkkk..
-    kkkkkkkk.......kk...
-    .kvvvvk...yy...kk...
-    .kvggvk..kyyk..kk...
-    .kvggvkkkkkkkkkkkkk.
-    .kvvvvkvvyvvvyvvkkkg
-    .kvvvvkvvyvvvyvvkkkg
-    .kvyyvkvvyvvvyvvkkk.
-    krrrrrrrrrrrrrrrrrrr
-    ..krrk.krrk.krrk.kk.
-    ..kwwwwwwwwwwwwk.kkk
-    ...kk...kk...kk.....`,
-  carriage: `
-    ..kkkkkkkkkkkkk....
-    kkkkkkkkkkkkkkkkk..
-    .kwwwwwwwwwwwwwk...
-    .kwgggwgggwgggwk...
-    .kwgggwgggwgggwk...
-    .krrrrrrrrrrrrrk...
-    .krrrrrrrrrrrrrk...
-    .kkkkkkkkkkkkkkkkkk
-    ..kwk.......kwk....
-    ...k.........k.....`,
-  puff: 3,
-};
+const CARRIAGE = `
+  wwwwwwwww.
+  rggrggrgr.
+  rrrrrrrrr.
+  rrrrrrrrrk
+  .kk...kk..`;
 
-export const FAR_EXPRESS: Stock = {
-  engine: `
-    kkkk....k.
-    vggv.y..k.
-    vggvvvvvkk
-    vvvvvvvvky
-    rrrrrrrrrr
-    .kk.kk.kk.`,
-  carriage: `
-    kkkkkkkkk.
-    wggwggwgw.
-    rrrrrrrrr.
-    rrrrrrrrrk
-    .kk...kk..`,
-  puff: 1,
-};
+/** Two frames of the steam that trails from the funnel. */
+const STEAM = [
+  `...ww...www.......
+   ..wwww.wwwww.ww...
+   w..ww..wwww.wwww..
+   .............www..
+   ...............ww.`,
+  `.ww...www.........
+   www..wwwww.www....
+   ......www.wwwww...
+   ............wwww..
+   ...............ww.`,
+];
 
-export function train({ engine, carriage, puff }: Stock, x: number, deck: number): Mover {
-  const [length, funnel] = [rowsOf(carriage)[0]!.length, rowsOf(engine)];
-  const [width, height] = [length * 2 + funnel[0]!.length, funnel.length + puff * 3 + 2];
+const [WIDTH, HEIGHT] = [32, 11];
+
+export function train(x: number, deck: number): Mover {
   return {
     x,
-    y: deck - height,
-    drift: 6,
+    y: deck - HEIGHT,
+    drift: 4,
     frameMs: 400,
     alive: true,
     frames: (night) =>
-      paintFrames(2, width, height, (frame, step) => {
-        const g = night ? glow(0xffe08a) : 0x486ca0;
-        const palette = { k: 0x282844, w: 0xfff8ec, r: 0xe03438, v: 0x28985c, y: 0xffcc38, g };
-        for (const left of [0, length]) stand(frame, left, height - 1, carriage, palette);
-        stand(frame, length * 2, height - 1, engine, palette);
-        for (const [lift, colour] of [
-          [0, 0x505888],
-          [1, palette.w],
-        ] as const)
-          for (let age = 4; age >= 0; age--) {
-            const size = Math.min(puff, 1 + (age >> 1)) - lift;
-            const left = width - puff - 1 - age * (puff + 1) - (age ? step : 0) + lift;
-            const top = puff * 3 - Math.min(puff * 2 - 1, age * 2) + (age % 2 ? step : 0) - lift;
-            frame.oval(left, top, size + 1, Math.max(size, puff >> 1), colour);
-          }
+      paintFrames(STEAM.length, WIDTH, HEIGHT, (frame, step) => {
+        const g = night ? glow(0xffe08a) : 0xc8ecff;
+        const palette = { k: 0x282844, w: 0xfff8ec, r: 0xe83c3c, v: 0x40b870, y: 0xffcc38, g };
+        for (const left of [0, 10]) stand(frame, left, HEIGHT - 1, CARRIAGE, palette);
+        stand(frame, 20, HEIGHT - 1, ENGINE, palette);
+        stand(frame, 14, 4, STEAM[step]!, palette);
       }),
   };
 }

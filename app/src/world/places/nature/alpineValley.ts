@@ -1,20 +1,16 @@
-// What lies between the farm and the peaks: the railway's gorge, and the village on its knoll.
+// What lies between the farm and the peaks: the pasture, and the village on its knoll.
 import type { Random } from '@core/random';
 import { mix, type Colour, type Ramp } from '../../pixels/colour';
 import { contactShade, withShadow } from '../terrain/daylight';
 import { stand } from '../terrain/drawing';
 import { castLight } from '../terrain/lampLight';
-import { bands, rolling, streaks, type Contour } from '../terrain/land';
+import { rolling, streaks, type Contour } from '../terrain/land';
 import { GINKGO, isWinter, SNOW, turfColour } from '../terrain/seasonal';
-import { pineLine } from '../terrain/trees';
 import type { Tile } from '../Tile';
-import { BARN, CHAPEL, FAR_CHALET, igloo, viaduct, villagePalette } from './alpineBuildings';
+import { BARN, CHAPEL, FAR_CHALET, igloo, villagePalette } from './alpineBuildings';
 import { through } from '../terrain/contours';
 import { fir } from './firs';
 import { SPRUCE } from './undergrowth';
-
-/** The row of the railway. */
-export const DECK = 59;
 
 /** Larches stand among the spruces, and turn gold in autumn. */
 export const needlesOf = ({ season }: Tile, x: number): Ramp =>
@@ -41,27 +37,9 @@ export function alp(
   }
 }
 
-const woodsOf = (tile: Tile): readonly [far: Colour, mist: Colour, near: Colour] =>
-  isWinter(tile) ? [0x4468a8, 0x88a8dc, 0x38548c] : [0x3c84a0, 0x80bcc8, 0x387c88];
-
-/** The wooded feet of the peaks. */
-export function foothills(tile: Tile, random: Random): void {
-  const slopes = through([
-    0, 55, 24, 58, 56, 58, 74, 51, 96, 44, 120, 48, 146, 55, 180, 55, 220, 53, 256, 55,
-  ]);
-  pineLine(tile, random, (x) => slopes(x % tile.width), 66, [3, 6], woodsOf(tile)[0]);
-}
-
-export function gorge(tile: Tile, random: Random): void {
-  const [far, mist, near] = woodsOf(tile);
-  bands(tile, random, [DECK + 2, 80], [far, mist, mist]);
-  pineLine(tile, random, rolling(random, 75, 2, 5), 80, [3, 7], near);
-  viaduct(tile, DECK, 80, 16);
-}
-
 /** It hides the railway's piers before they reach the height of a walker's head. */
 const KNOLL = through([
-  0, 74, 24, 77, 50, 76, 80, 75, 120, 68, 150, 60, 175, 57, 210, 57, 232, 62, 256, 74,
+  0, 76, 24, 80, 40, 78, 56, 75, 80, 73, 120, 70, 150, 63, 180, 57, 210, 56, 232, 62, 256, 76,
 ]);
 
 export function village(tile: Tile, random: Random): void {
@@ -69,9 +47,9 @@ export function village(tile: Tile, random: Random): void {
   const lane = isWinter(tile) ? 0x94a8dc : 0xdcd0a0;
   alp(tile, KNOLL, 96, [0xa8d478, 0x7cb86c]);
   // prettier-ignore
-  conifers(tile, [[155, 63, 2], [234, 66, 2]]);
+  conifers(tile, [[203, 60, 2], [234, 66, 2]]);
   // A lane winds down from the chapel's door.
-  for (let y = 68; y < 86; y++)
+  for (let y = 68; y < 88; y++)
     tile.rect(212 - (y - 68) * 1.4 + Math.sin((y - 68) / 2.6) * 5, y, 3 + (y - 68) / 3, 1, lane);
   withShadow(tile, 67, () => stand(tile, 208, 67, CHAPEL, palette));
   for (const [x, foot, house] of [
@@ -85,6 +63,6 @@ export function village(tile: Tile, random: Random): void {
       castLight(tile, { x: x + 9, y: foot - 3, radiusX: 12, radiusY: 8, strength: 0.6 });
   }
   alp(tile, rolling(random, 83, 2.5, 3), 96, [0xb4e068, 0x8cc858]);
-  if (isWinter(tile)) igloo(tile, 22, 90, 13);
+  if (isWinter(tile)) igloo(tile, 17, 93, 11);
   else streaks(tile, random, 20, [88, 92], [5, 14], [turfColour(tile, 0x74b458)]);
 }

@@ -15,7 +15,7 @@ import {
   SHUTTERED_WINDOW,
   TIMBER,
 } from './carpentry';
-import { castLight } from '../terrain/lampLight';
+import { castLight, spillOfLight } from '../terrain/lampLight';
 import { isWinter, SNOW } from '../terrain/seasonal';
 
 const TEAL_ROOF: Ramp = { light: 0x68c0a8, base: 0x30887c, shade: 0x24606a, deep: 0x1b3a4a };
@@ -29,6 +29,19 @@ export function deck(tile: Tile, x: number, floor: number, width: number, legs: 
   tile
     .rect(x, floor, width, 1, isWinter(tile) ? SNOW.light : TIMBER.light)
     .rect(x, floor + 1, width, 1, TIMBER.shade);
+}
+
+/** Planks that run from a door at `x`, `sill` toward the viewer, and end on two piles. */
+export function jetty(tile: Tile, x: number, sill: number): void {
+  const [plank, seam] = isWinter(tile) ? [SNOW.light, SNOW.shade] : [TIMBER.light, TIMBER.base];
+  for (let row = 0; row < 9; row++)
+    tile
+      .rect(x - 1 - (row >> 1), sill + row, 9 + row, 1, TIMBER.deep)
+      .rect(x - (row >> 1), sill + row, 7 + row, 1, row % 3 === 1 ? seam : plank);
+  tile.rect(x - 5, sill + 9, 17, 1, TIMBER.shade).rect(x - 5, sill + 10, 17, 2, 0x1c4868);
+  for (const pile of [x - 5, x + 10])
+    tile.rect(pile, sill + 6, 2, 7, TIMBER.deep).rect(pile, sill + 5, 2, 1, plank);
+  if (tile.night) spillOfLight(tile, { x, width: 7, sill, rows: [sill, sill + 9], slant: 0 });
 }
 
 const PORCH_WINDOW = `
@@ -156,17 +169,11 @@ export function smallAFrame(tile: Tile, x: number, foot: number): void {
 }
 
 export const CANOE = `
-  .kk..............................kk.
-  kwwk............................kwwk
-  krRwk....kkkkkkkkkkkkkkkkkk....kwRRk
-  krrRwkkkkLLLLLLLLLLLLLLLLLLkkkkwRRrk
-  kqrrRwwsskLbksssbsssbssskLbsswwRRrrk
-  kqrrrRRwwwLbkkkkskkkskkkkLbwwRRRrrrk
-  kqqrrrrRRRwwwwwwwwwwwwwwwwwRRrrrrrrk
-  .kqqrrrrrrRRRRRRRRRRRRRRRRRrrrrrrrk.
-  .kqqqrrrrrrrrrrrrrrrrrrrrrrrrrrrqqk.
-  ..kqqqqqrrrrrrrrrrrrrrrrrrrrrqqqqk..
-  ...kkqqqqqqqqqqqqqqqqqqqqqqqqqqkk...`;
+  kw..................wk
+  kRwwkkkLkkkkkkLkkkwwRk
+  kqrRwwwwwwwwwwwwwwRRrk
+  .kqrrrRRRRRRRRRRrrrrk.
+  ..kqqqqqqqqqqqqqqqqk..`;
 
 export const SLEDGE = `
   ..................qqq.

@@ -3,7 +3,7 @@ import { type Colour, type Ramp } from '../../pixels/colour';
 import type { Palette } from '../../pixels/Pixels';
 import { STRIP } from '../place';
 import { stand } from '../terrain/drawing';
-import { lanternGlow } from '../terrain/lampLight';
+import { halo, lanternGlow } from '../terrain/lampLight';
 import { glass, LAMP_CORE } from '../terrain/lights';
 import { isWinter, SNOW } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
@@ -193,12 +193,14 @@ const SMALL_LANTERN = `
   .kkk.`;
 
 /** A storm lantern that is centred on `x` and ends on row `foot`. At night it lights the `ground`. */
-export function lantern(tile: Tile, x: number, foot: number, ground: number): void {
+export function lantern(tile: Tile, x: number, foot: number, ground?: number): void {
   const isSmall = tile.height <= STRIP.height;
   const palette = { ...housePalette(tile), ...(!tile.night && { g: 0xffc850, G: 0xfff0b0 }) };
   stand(tile, x - (isSmall ? 2 : 3), foot, isSmall ? SMALL_LANTERN : LANTERN, palette);
-  const housing = ground - foot > 20 ? 'globe' : 'lantern';
-  if (tile.night) lanternGlow(tile, { x, y: foot - 2, ground, reach: isSmall ? 12 : 21, housing });
+  if (!tile.night) return;
+  // One that hangs too high to light the ground is given none.
+  if (ground === undefined) halo(tile, x, foot - 2, 12);
+  else lanternGlow(tile, { x, y: foot - 2, ground, reach: isSmall ? 12 : 21, housing: 'lantern' });
 }
 
 /** A lantern on a stout post. */

@@ -39,7 +39,7 @@ import {
   TOADSTOOLS,
 } from './forestLife';
 import { fern, MOSS, resident, shadedBank, spires, SPRUCE, wildTrack } from './undergrowth';
-import { cliff, whiteWater, type Falls } from './waterfall';
+import { brook, cliff, whiteWater, type Falls } from './waterfall';
 
 const LOAM: Ramp = { light: 0xe4c088, base: 0xc09868, shade: 0x9c7454, deep: 0x6c4c40 };
 const BANK: Ramp = { light: 0x62ac48, base: 0x38804a, shade: 0x205848, deep: 0x143838 };
@@ -55,16 +55,11 @@ const SMALL_FALLS: Falls = { x: 86, top: 9, foot: 33 };
 /** What each season brings to the glade. */
 const GLADE: Partial<Record<Season, (tile: Tile) => void>> = {
   spring: (tile) => {
-    for (const x of [126, 135]) spires(tile, x, 101, BLUEBELLS);
-    resident(tile, 71, 102, FAWN, forestPalette(tile));
+    for (const x of [128, 238]) spires(tile, x, 101, BLUEBELLS);
+    resident(tile, 139, 103, FAWN, forestPalette(tile));
   },
-  summer: (tile) => {
-    spires(tile, 132, 98, [0xff9cd0, 0xc8509c]);
-  },
-  autumn: (tile) => {
-    stand(tile, 70, 100, TOADSTOOLS, forestPalette(tile));
-    stand(tile, 133, 99, SMALL_TOADSTOOL, forestPalette(tile));
-  },
+  summer: (tile) => spires(tile, 128, 100, [0xff9cd0, 0xc8509c]),
+  autumn: (tile) => stand(tile, 115, 105, SMALL_TOADSTOOL, forestPalette(tile)),
 };
 
 /** The shade of a crown on the ground, with flecks of sun in it. */
@@ -95,25 +90,22 @@ function forestFloor(tile: Tile, random: Random): void {
       dapple(tile, x, reach);
   contactShade(tile, 24, 97, 20);
   lanternBough(tile, 32, 45, 29);
-  lanternBough(tile, 206, 64, -21);
   oak(tile, 27, 97, 96);
   treehouse(tile, 27, 63, 97);
   stand(tile, 22, 97, ROOT_DOOR, housePalette(tile));
-  birch(tile, 157, 96, 52);
-  birch(tile, 146, 97, 72);
-  oak(tile, 210, 97, 68, 1.25);
-  tile
-    .oval(210, 77, 3, 5, palette.O!)
-    .oval(210, 77, 2, 4, palette.k!)
-    .rect(216, 79, 13, 2, palette.s!)
-    .line(228, 79, 232, 76, palette.s!);
-  resident(tile, 219, 78, OWL, palette);
-  contactShade(tile, 176, 98, 16);
-  stand(tile, 162, 98, FALLEN_LOG, palette);
-  resident(tile, 165, 92, SLEEPING_FOX, palette);
-  contactShade(tile, 113, 100, 11);
-  resident(tile, 95, 101, STAG, palette);
-  stand(tile, 232, 99, isWinter(tile) ? STUMP : TOADSTOOLS, palette);
+  birch(tile, 146, 96, 52);
+  birch(tile, 136, 97, 72);
+  contactShade(tile, 218, 97, 15);
+  lanternBough(tile, 214, 77, -26, 101);
+  oak(tile, 218, 97, 68, 1.25);
+  tile.oval(219, 72, 3, 5, palette.O!).oval(219, 72, 2, 4, palette.k!);
+  resident(tile, 196, 72, OWL, palette);
+  contactShade(tile, 105, 103, 16);
+  stand(tile, 90, 103, FALLEN_LOG, palette);
+  resident(tile, 93, 97, SLEEPING_FOX, palette);
+  contactShade(tile, 173, 100, 11);
+  resident(tile, 156, 100, STAG, palette);
+  stand(tile, 228, 100, isWinter(tile) ? STUMP : TOADSTOOLS, palette);
   GLADE[tile.season]?.(tile);
   shadedBank(tile, BANK);
   for (const x of isWinter(tile) ? [] : [0, 92, 150, 208]) {
@@ -121,7 +113,7 @@ function forestFloor(tile: Tile, random: Random): void {
     if (x < 100) stand(tile, x + 21, 119, SMALL_TOADSTOOL, palette);
   }
   if (!night) return;
-  spillOfLight(tile, { x: 24, width: 7, sill: 94, rows: [98, 108] });
+  spillOfLight(tile, { x: 24, width: 7, sill: 94, rows: [97, 110] });
   if (!isWinter(tile))
     castLight(tile, { x: 240, y: 96, radiusX: 20, radiusY: 12, strength: 0.6, glare: ELECTRIC });
 }
@@ -156,8 +148,9 @@ const stage: Layer[] = [
     paint: (tile) => {
       fillBelow(tile, GLADE_BANK, 97, turfColour(tile, 0x58a464));
       // prettier-ignore
-      firs(tile, [[75, 33, 2], [124, 44, 4], [112, 27, 2]]);
+      firs(tile, [[91, 31, 3], [83, 32, 2], [73, 35, 3], [124, 44, 4], [112, 27, 2]]);
       cliff(tile, FALLS);
+      brook(tile, FALLS);
       for (const x of [122, 138]) {
         if (isWinter(tile)) fir(tile, x + 2, 89, 2);
         else foliage(tile, seededRandom(x), x, 83, 10, 6, SPRUCE);

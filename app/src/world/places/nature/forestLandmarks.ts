@@ -86,11 +86,17 @@ function limb(tile: Tile, x: number, y: number, across: number, rise: number, gi
 }
 
 /** A low bough that leaves a trunk at `x`, `y`, with a lantern hung near its tip. */
-export function lanternBough(tile: Tile, x: number, y: number, across: number): void {
+export function lanternBough(
+  tile: Tile,
+  x: number,
+  y: number,
+  across: number,
+  ground?: number,
+): void {
   const hook = x + Math.round(across * 0.9);
   tile.rect(hook, y - 6, 1, 5, OLD_BARK.deep);
   limb(tile, x, y, across, 8, 5);
-  lantern(tile, hook, y + 7, 103);
+  lantern(tile, hook, y + 7, ground);
   if (tile.night) castLight(tile, { x: hook, y, radiusX: 24, radiusY: 20, strength: 0.45 });
 }
 

@@ -22,10 +22,9 @@ const LAKE: Record<Season, Colour[]> = {
   spring: [0xc8f0ec, 0x88dce4, 0x50c0dc, 0x38a4d0],
   summer: [0x90ece8, 0x58d4e0, 0x34b8d8, 0x2498cc],
   autumn: [0xf8ccb8, 0xc4c0dc, 0x78a8dc, 0x4c88cc],
-  winter: [0xc8e8fc, 0x90d4f4, 0x68b8ec, 0x5098dc],
+  winter: [0xd8f0fc, 0xc0e8fc, 0xa4d8f8, 0x88c4f0],
 };
-const STARLIT_LAKE = [0x4ca4b4, 0x3884a8, 0x2c689c, 0x24548c].map(glow);
-const AURORA = [0x308098, 0x389c9c, 0x58c8a8].map(glow);
+const STARLIT_LAKE = [0x4c98b4, 0x3c80ac, 0x306ca0, 0x285894].map(glow);
 
 const watersOf = ({ season, night }: Tile): Colour[] => (night ? STARLIT_LAKE : LAKE[season]);
 
@@ -78,7 +77,7 @@ function stillWater(tile: Tile, random: Random, rows: Span, squash: number): voi
   const waters = watersOf(tile);
   stillImage(tile, rows, squash, (colour) => {
     if (isGlowing(colour))
-      return glow(mix(colour, 0x183070, channels(colour)[1] > 150 ? 0.15 : 0.45));
+      return glow(mix(colour, 0x204880, channels(colour)[1] > 150 ? 0.3 : 0.55));
     return channels(colour)[1] > 200 ? mix(colour, 0x58a8ff, 0.3) : mix(colour, 0x1880c0, 0.42);
   });
   tile.rect(0, shore, tile.width, 1, isWinter(tile) ? SNOW.shade : waters[1]!);
@@ -91,19 +90,13 @@ function stillWater(tile: Tile, random: Random, rows: Span, squash: number): voi
 /** The slanting gleams that tell ice from water. */
 function gleams(tile: Tile, [top, bottom]: Span): void {
   const random = seededRandom(top);
-  const gleam = tile.night ? glow(0x6c9cd8) : 0xd0f4ff;
+  const gleam = tile.night ? glow(0x6c9cd8) : 0xf0fcff;
   const length = (bottom - top) >> 2;
   along(random, [34, 60], (x) => {
     const y = between(random, top, bottom - length);
     tile.line(x, y, x - length * 2, y + length, gleam);
     tile.line(x + 3, y + 1, x + 5 - length * 2, y + length, gleam);
   });
-}
-
-function mirroredAurora(tile: Tile): void {
-  const wave = rolling(seededRandom(3), 86, 3, 3);
-  for (let x = 0; x < tile.width; x += 2)
-    AURORA.forEach((veil, step) => tile.rect(x, wave(x) - 4 + step, 2, 9 - step * 3.5, veil));
 }
 
 export function wideLake(tile: Tile, random: Random): void {
@@ -116,8 +109,7 @@ export function wideLake(tile: Tile, random: Random): void {
   pineLine(tile, random, (x) => slopes(x % tile.width), 58, [3, 5], base);
   pineLine(tile, random, rolling(random, 57, 1.5, 3), 58, [4, 8], shade, light);
   bands(tile, random, [58, 97], watersOf(tile));
-  if (tile.night) mirroredAurora(tile);
-  stillWater(tile, random, [58, 97], 1.45);
+  stillWater(tile, random, [58, 97], 2.2);
   if (isWinter(tile)) gleams(tile, [78, 94]);
 }
 
@@ -130,11 +122,17 @@ export function narrowLake(tile: Tile, random: Random): void {
   stillWater(tile, random, [26, 38], 2.4);
 }
 
-/** Mirrors what stands in the lake on a nearer layer, as one dark shape that ripples fray. */
+/** Mirrors what stands in the lake on a nearer layer, until ripples fray the image. */
 export function reflectInLake(tile: Tile, rows: Span): void {
-  const [gloom, pale] = isWinter(tile) ? [0x3068b4, 0x4c88cc] : [0x1c6498, 0x307ca8];
-  stillImage(tile, rows, 1.2, (colour) => (channels(colour)[1] > 150 ? pale : gloom));
-  if (isWinter(tile)) return;
+  const frozen = isWinter(tile);
+  const [gloom, pale, timber] = frozen
+    ? [0x80b0e0, 0xa8d0f4, 0x8c9ccc]
+    : [0x1c7498, 0x2c88a8, 0x587890];
+  stillImage(tile, rows, 2, (colour) => {
+    const [red, green] = channels(colour);
+    return red > green + 30 ? timber : green > 150 ? pale : gloom;
+  });
+  if (frozen) return;
   const [shore, foot] = rows;
   const random = seededRandom(shore);
   for (let y = foot - 1, gap = 16; y > shore + (foot - shore) * 0.55; y -= 2, gap *= 0.55)

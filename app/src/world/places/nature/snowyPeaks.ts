@@ -1,36 +1,30 @@
-import { between, seededRandom, type Random } from '@core/random';
+import type { Random } from '@core/random';
 import type { Season } from '@core/seasons';
 import { type Colour, type Ramp } from '../../pixels/colour';
 import type { Layer, Place } from '../place';
-import { contactShade, withShadow } from '../terrain/daylight';
-import { stand } from '../terrain/drawing';
+import { contactShade, shade, withShadow } from '../terrain/daylight';
+import { rowsOf, stand } from '../terrain/drawing';
 import { flowerBeds } from '../terrain/ground';
-import { spillOfLight } from '../terrain/lampLight';
+import { castLight, spillOfLight } from '../terrain/lampLight';
 import { rolling } from '../terrain/land';
 import { stringLights } from '../terrain/lights';
 import { smoke } from '../terrain/movers';
 import { overhead } from '../terrain/passersBy';
-import { isWinter } from '../terrain/seasonal';
+import { isWinter, SNOW } from '../terrain/seasonal';
+import { fill } from '../terrain/shapes';
 import { pine, pineLine } from '../terrain/trees';
 
 import type { Tile } from '../Tile';
-import {
-  chalet,
-  igloo,
-  SKIS,
-  smallChalet,
-  viaduct,
-  villagePalette,
-  CHAPEL,
-} from './alpineBuildings';
-import { CALF, COW, GOAT, HAYSTACK, HEADDRESS, HERD, IBEX } from './alpineLife';
+import { chalet, igloo, SKIS, smallChalet, villagePalette, CHAPEL } from './alpineBuildings';
+import { DECK, gorge, spurs, viaduct } from './alpineGorge';
+import { COW, GOAT, HAYSTACK, HEADDRESS, HERD } from './alpineLife';
 import { highPeaks, lowPeaks } from './alpineRange';
-import { EXPRESS, FAR_EXPRESS, train } from './alpineTrain';
-import { alp, conifers, DECK, foothills, gorge, needlesOf, village } from './alpineValley';
+import { train } from './alpineTrain';
+import { alp, conifers, needlesOf, village } from './alpineValley';
 import { SLEDGE } from './cabins';
-import { lampPost } from './carpentry';
+import { lampPost, TIMBER } from './carpentry';
 import { through } from '../terrain/contours';
-import { crag, GRANITE, resident, shadedBank, spires, wildTrack } from './undergrowth';
+import { resident, shadedBank, spires, wildTrack } from './undergrowth';
 
 const BANK: Ramp = { light: 0x74bb4c, base: 0x4f9c48, shade: 0x2f7448, deep: 0x1c4c44 };
 const GRAVEL: Ramp = { light: 0xe0c8a0, base: 0xd0b48c, shade: 0xb09478, deep: 0x94786c };
@@ -41,85 +35,76 @@ const SPIRES: Partial<Record<Season, readonly [Colour, Colour]>> = {
   autumn: [0xf07c34, 0xa83c38],
 };
 
-/** Slabs sunk in the track, larger as they come nearer. */
-function flagstones(tile: Tile): void {
-  const random = seededRandom(65);
-  for (const [y, depth] of [
-    [102, 2],
-    [105, 3],
-    [109, 3],
-  ] as const) {
-    for (let x = y; x < y + tile.width - 12;) {
-      const width = between(random, 3, 10) + depth * 2;
-      const [top, face] = random() < 0.5 ? [0xf4e4c4, 0xe4d0ac] : [0xe4dcc8, 0xd0c8b8];
-      if (random() < 0.96)
-        tile
-          .rect(x, y + 1, width - 1, depth, GRAVEL.shade)
-          .rect(x + 2, y, width - 2, 1, top)
-          .rect(x + 1, y + 1, width, depth - 1, face);
-      x += width + 2;
-    }
-  }
+/** One of the herd, on its own shadow. */
+function graze(tile: Tile, x: number, foot: number, animal: string): void {
+  const half = rowsOf(animal)[0]!.length >> 1;
+  contactShade(tile, x + half - 2, foot, half - 1);
+  resident(tile, x, foot, animal, HERD);
+}
+
+function railFence(tile: Tile, x: number, foot: number, bays: number): void {
+  const top = isWinter(tile) ? SNOW.light : TIMBER.light;
+  shade(tile, x - 2, foot + 1, bays * 8);
+  for (const y of [foot - 7, foot - 3])
+    tile.rect(x, y, bays * 8, 1, top).rect(x, y + 1, bays * 8, 1, TIMBER.shade);
+  for (let post = x; post <= x + bays * 8; post += 8)
+    tile.rect(post, foot - 8, 2, 9, TIMBER.deep).rect(post + 1, foot - 8, 1, 8, TIMBER.base);
 }
 
 /** What each season brings to the pasture. */
 const PASTURE: Record<Season, (tile: Tile) => void> = {
   spring: (tile) => {
-    flowerBeds(tile, 5, [97, 99], CROCUSES);
-    resident(tile, 9, 99, GOAT, HERD);
-    resident(tile, 164, 99, CALF, HERD);
+    flowerBeds(tile, 7, [96, 99], CROCUSES);
+    graze(tile, 11, 97, GOAT);
+    graze(tile, 220, 99, COW);
   },
   summer: (tile) => {
-    resident(tile, 3, 99, COW, HERD);
-    resident(tile, 166, 99, CALF, HERD);
+    graze(tile, 5, 96, COW);
+    graze(tile, 225, 99, GOAT);
   },
   autumn: (tile) => {
-    resident(tile, 3, 99, COW, HERD);
-    resident(tile, 26, 81, HEADDRESS, HERD);
+    graze(tile, 5, 96, COW);
+    resident(tile, 21, 83, HEADDRESS, HERD);
     for (const [x, foot] of [
-      [156, 96],
-      [171, 99],
-    ] as const)
-      stand(tile, x, foot, HAYSTACK, HERD);
+      [219, 96],
+      [231, 100],
+    ] as const) {
+      contactShade(tile, x + 9, foot, 11);
+      resident(tile, x, foot, HAYSTACK, HERD);
+    }
   },
   winter: (tile) => {
-    resident(tile, 179, 100, SKIS, villagePalette(tile));
-    stand(tile, 152, 102, SLEDGE, villagePalette(tile));
+    resident(tile, 218, 99, SKIS, villagePalette(tile));
+    stand(tile, 232, 101, SLEDGE, villagePalette(tile));
   },
 };
 
 function farmyard(tile: Tile, random: Random): void {
   const { night, season } = tile;
   wildTrack(tile, random, GRAVEL);
-  if (!isWinter(tile)) flagstones(tile);
-
-  for (const x of isWinter(tile) ? [] : [20, 176]) contactShade(tile, x, 98, 12);
-  for (const [x, foot, height] of [
-    [137, 97, 46],
-    [242, 93, 44],
-  ] as const)
-    pine(tile, x, foot, height, needlesOf(tile, x));
-
+  // A worn path joins the door to the track.
+  if (!isWinter(tile))
+    fill(tile, [86, 96, 95, 96, 96, 100, 100, 103, 78, 103, 84, 100], GRAVEL.base);
+  contactShade(tile, 141, 97, 11);
+  pine(tile, 141, 97, 44, needlesOf(tile, 141));
   withShadow(tile, 96, () => chalet(tile, 90, 96));
-
-  crag(tile, [210, 94, 21, 7], GRANITE);
-  crag(tile, [206, 97, 10, 5], GRANITE);
-  crag(tile, [226, 96, 11, 6], GRANITE);
-  resident(tile, 208, 94, IBEX, HERD);
+  railFence(tile, 210, 94, 5);
   PASTURE[season](tile);
   shadedBank(tile, BANK);
   const petals = SPIRES[season];
-  if (petals) for (const x of [2, 114, 160, 208]) spires(tile, x, 120, petals);
+  if (petals) for (const x of [6, 98, 108, 196]) spires(tile, x, 120, petals);
 
-  for (const x of [119, 199]) lampPost(tile, x, 101, 11);
+  lampPost(tile, 210, 99, 11);
   if (isWinter(tile))
     for (const [y, half] of [
-      [68, 5],
-      [77, 8],
-      [86, 11],
+      [69, 5],
+      [78, 8],
+      [87, 11],
     ] as const)
-      stringLights(tile, night, 137 - half, y, 137 + half, y - 2);
-  if (night) spillOfLight(tile, { x: 87, width: 7, sill: 95, rows: [98, 111] });
+      stringLights(tile, night, 141 - half, y, 141 + half, y - 2);
+  if (!night) return;
+  spillOfLight(tile, { x: 87, width: 7, sill: 95, rows: [96, 112] });
+  castLight(tile, { x: 90, y: 97, radiusX: 32, radiusY: 10, strength: 0.55 });
 }
 
 const stage: Layer[] = [
@@ -127,15 +112,12 @@ const stage: Layer[] = [
     speed: 0.125,
     paint: (tile, _night, random) => {
       highPeaks(tile);
-      foothills(tile, random);
+      gorge(tile, random);
     },
-    passersBy: overhead(20, ['eagle', 'paraglider', 'helicopter'], 0x4a5478),
+    movers: [train(13, DECK)],
+    passersBy: overhead(20, ['eagle', 'geese', 'helicopter'], 0x4a5478),
   },
-  {
-    speed: 0.25,
-    paint: (tile, _night, random) => gorge(tile, random),
-    movers: [train(EXPRESS, 4, DECK)],
-  },
+  { speed: 0.125, paint: (tile, _night, random) => spurs(tile, random) },
   {
     speed: 0.5,
     paint: (tile, _night, random) => village(tile, random),
@@ -158,7 +140,7 @@ const strip: Layer[] = [
   {
     speed: 0.25,
     paint: (tile) => {
-      viaduct(tile, 25, 37, 8);
+      viaduct(tile, [0, tile.width], 25, 37, 8);
       alp(
         tile,
         through([0, 25, 24, 34, 70, 34, 100, 25, 140, 23, 175, 28, 205, 24, 236, 23, 256, 25]),
@@ -169,7 +151,7 @@ const strip: Layer[] = [
       conifers(tile, [[208, 30, 2], [226, 28, 3]]);
       stand(tile, 212, 32, CHAPEL, villagePalette(tile));
     },
-    movers: [train(FAR_EXPRESS, 34, 25)],
+    movers: [train(34, 25)],
   },
   {
     speed: 1,
@@ -180,7 +162,7 @@ const strip: Layer[] = [
       conifers(tile, [[10, 38, 5], [21, 38, 2], [133, 37, 4], [144, 38, 2], [247, 37, 3]]);
       smallChalet(tile, 102, 37);
       if (isWinter(tile)) igloo(tile, 170, 37, 9);
-      else resident(tile, 160, 38, CALF, HERD);
+      else resident(tile, 158, 38, COW, HERD);
       lampPost(tile, 198, 38, 7);
       if (night) spillOfLight(tile, { x: 100, width: 5, sill: 37, rows: [38, 44] });
     },

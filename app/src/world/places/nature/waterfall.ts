@@ -16,6 +16,8 @@ const SUNLIT: Waters = [0xffffff, 0xb8f0f8, 0x68cce8, 0x2c94c0];
 const MOONLIT: Waters = [glow(0xc8e4fc), glow(0x80b8e8), glow(0x4c84c8), glow(0x2c549c)];
 const ICE: Waters = [0xffffff, 0xc4ecfc, 0x80c4f0, 0x3c70bc];
 
+const watersOf = (tile: Tile): Waters => (tile.night ? MOONLIT : isWinter(tile) ? ICE : SUNLIT);
+
 /** `x` is the middle of the water. All other measures are shares of the drop. */
 export interface Falls {
   x: number;
@@ -135,7 +137,7 @@ export function cliff(tile: Tile, falls: Falls): void {
   const { x, top, foot } = falls;
   const drop = foot - top;
   const size = drop / LIP.drop;
-  const waters = tile.night ? MOONLIT : isWinter(tile) ? ICE : SUNLIT;
+  const waters = watersOf(tile);
   tile.draw(x - Math.round(LIP.x * size), top - Math.round(LIP.top * size), gorgeRock(tile, size));
   if (!isWinter(tile)) mist(tile, falls, 0xe0f8fc);
   pool(tile, falls, waters);
@@ -148,9 +150,20 @@ export function cliff(tile: Tile, falls: Falls): void {
       x,
       y: foot - drop * 0.3,
       radiusX: drop * 0.85,
-      strength: 0.55,
+      strength: 0.7,
       glare: ELECTRIC,
     });
+}
+
+/** The pool's outflow, which winds off behind the near bank. */
+export function brook(tile: Tile, { x, foot }: Falls): void {
+  const [white, pale, blue, deep] = watersOf(tile);
+  for (let row = 0; row < 10; row++) {
+    const [left, y, width] = [x - 10 + Math.sin(row / 2) * 3 - row, foot + 8 + row, 14 + row];
+    if (row > 1) tile.rect(left - 2, y, width + 3, 1, rockOf(tile).deep).dot(left - 1, y, deep);
+    tile.rect(left, y, width, 1, isWinter(tile) ? pale : blue);
+    if (row % 2) tile.rect(left + 2 + ((row * 5) % 7), y, 6, 1, row < 4 ? white : pale);
+  }
 }
 
 /** The streaks and foam that run over the body of the water. */
