@@ -55,11 +55,11 @@ const SMALL_FALLS: Falls = { x: 86, top: 9, foot: 33 };
 /** What each season brings to the glade. */
 const GLADE: Partial<Record<Season, (tile: Tile) => void>> = {
   spring: (tile) => {
-    for (const x of [128, 238]) spires(tile, x, 101, BLUEBELLS);
+    for (const x of [76, 127]) spires(tile, x, 101, BLUEBELLS);
     resident(tile, 139, 103, FAWN, forestPalette(tile));
   },
   summer: (tile) => spires(tile, 128, 100, [0xff9cd0, 0xc8509c]),
-  autumn: (tile) => stand(tile, 115, 105, SMALL_TOADSTOOL, forestPalette(tile)),
+  autumn: (tile) => stand(tile, 126, 100, SMALL_TOADSTOOL, forestPalette(tile)),
 };
 
 /** The shade of a crown on the ground, with flecks of sun in it. */
@@ -100,9 +100,9 @@ function forestFloor(tile: Tile, random: Random): void {
   oak(tile, 218, 97, 68, 1.25);
   tile.oval(219, 72, 3, 5, palette.O!).oval(219, 72, 2, 4, palette.k!);
   resident(tile, 196, 72, OWL, palette);
-  contactShade(tile, 105, 103, 16);
-  stand(tile, 90, 103, FALLEN_LOG, palette);
-  resident(tile, 93, 97, SLEEPING_FOX, palette);
+  contactShade(tile, 106, 101, 16);
+  stand(tile, 91, 101, FALLEN_LOG, palette);
+  resident(tile, 94, 95, SLEEPING_FOX, palette);
   contactShade(tile, 173, 100, 11);
   resident(tile, 156, 100, STAG, palette);
   stand(tile, 228, 100, isWinter(tile) ? STUMP : TOADSTOOLS, palette);

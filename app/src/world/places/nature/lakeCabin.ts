@@ -114,7 +114,7 @@ function island(tile: Tile): void {
   jetty(tile, 74, 71);
   OFFSHORE[tile.season](tile);
   if (isWinter(tile)) return;
-  afloat(tile, 163, 83, MOOSE, MOOSE_COAT);
+  afloat(tile, 163, 82, MOOSE, MOOSE_COAT);
   wake(tile, 91, 84, 17);
   tile.draw(88, 80, under(starlit, tile.night, sprite(CANOE, housePalette(tile))));
   tile.line(86, 78, 88, 80, TIMBER.light);
@@ -145,7 +145,7 @@ const stage: Layer[] = [
     speed: 0.125,
     paint: (tile, _night, random) => wideLake(tile, random),
     water: [59, 92],
-    passersBy: overhead(14, ['balloon', 'geese', 'biplane']),
+    passersBy: overhead(18, ['balloon', 'geese', 'biplane']),
   },
   { speed: 0.5, paint: island, movers: [smoke(108, 33, 18)] },
   { speed: 1, paint: (tile, _night, random) => shore(tile, random), movers: [campfire(179, 97)] },

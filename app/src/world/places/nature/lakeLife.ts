@@ -46,9 +46,7 @@ export const MOOSE = `
   kOOOOoossooOOOOOOOOOOo
   .oss..sssooOOoooooOOO.
   .......s.soOosssssoOo.
-  ..........oO.s...s.oO.
-  ..........oO.s...s.oO.
-  ..........oL.s...s.oL.`;
+  ..........oO.s...s.oO.`;
 
 export const HERON = `
   ...wwkk.....

@@ -56,18 +56,18 @@ const PASTURE: Record<Season, (tile: Tile) => void> = {
   spring: (tile) => {
     flowerBeds(tile, 7, [96, 99], CROCUSES);
     graze(tile, 11, 97, GOAT);
-    graze(tile, 220, 99, COW);
+    graze(tile, 214, 99, COW);
   },
   summer: (tile) => {
     graze(tile, 5, 96, COW);
-    graze(tile, 225, 99, GOAT);
+    graze(tile, 219, 99, GOAT);
   },
   autumn: (tile) => {
     graze(tile, 5, 96, COW);
     resident(tile, 21, 83, HEADDRESS, HERD);
     for (const [x, foot] of [
-      [219, 96],
-      [231, 100],
+      [212, 96],
+      [224, 100],
     ] as const) {
       contactShade(tile, x + 9, foot, 11);
       resident(tile, x, foot, HAYSTACK, HERD);
@@ -75,7 +75,7 @@ const PASTURE: Record<Season, (tile: Tile) => void> = {
   },
   winter: (tile) => {
     resident(tile, 218, 99, SKIS, villagePalette(tile));
-    stand(tile, 232, 101, SLEDGE, villagePalette(tile));
+    stand(tile, 156, 101, SLEDGE, villagePalette(tile));
   },
 };
 
@@ -88,13 +88,13 @@ function farmyard(tile: Tile, random: Random): void {
   contactShade(tile, 141, 97, 11);
   pine(tile, 141, 97, 44, needlesOf(tile, 141));
   withShadow(tile, 96, () => chalet(tile, 90, 96));
-  railFence(tile, 210, 94, 5);
+  railFence(tile, 204, 94, 5);
   PASTURE[season](tile);
   shadedBank(tile, BANK);
   const petals = SPIRES[season];
   if (petals) for (const x of [6, 98, 108, 196]) spires(tile, x, 120, petals);
 
-  lampPost(tile, 210, 99, 11);
+  lampPost(tile, 204, 99, 11);
   if (isWinter(tile))
     for (const [y, half] of [
       [69, 5],
@@ -115,7 +115,7 @@ const stage: Layer[] = [
       gorge(tile, random);
     },
     movers: [train(13, DECK)],
-    passersBy: overhead(20, ['eagle', 'geese', 'helicopter'], 0x4a5478),
+    passersBy: overhead(11, ['eagle', 'geese', 'helicopter'], 0x4a5478),
   },
   { speed: 0.125, paint: (tile, _night, random) => spurs(tile, random) },
   {
@@ -162,7 +162,7 @@ const strip: Layer[] = [
       conifers(tile, [[10, 38, 5], [21, 38, 2], [133, 37, 4], [144, 38, 2], [247, 37, 3]]);
       smallChalet(tile, 102, 37);
       if (isWinter(tile)) igloo(tile, 170, 37, 9);
-      else resident(tile, 158, 38, COW, HERD);
+      else resident(tile, 162, 38, GOAT, HERD);
       lampPost(tile, 198, 38, 7);
       if (night) spillOfLight(tile, { x: 100, width: 5, sill: 37, rows: [38, 44] });
     },
