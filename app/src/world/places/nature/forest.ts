@@ -55,7 +55,7 @@ const SMALL_FALLS: Falls = { x: 86, top: 9, foot: 33 };
 /** What each season brings to the glade. */
 const GLADE: Partial<Record<Season, (tile: Tile) => void>> = {
   spring: (tile) => {
-    for (const x of [76, 127]) spires(tile, x, 101, BLUEBELLS);
+    for (const x of [79, 127]) spires(tile, x, 101, BLUEBELLS);
     resident(tile, 139, 103, FAWN, forestPalette(tile));
   },
   summer: (tile) => spires(tile, 128, 100, [0xff9cd0, 0xc8509c]),
@@ -151,7 +151,7 @@ const stage: Layer[] = [
       firs(tile, [[91, 31, 3], [83, 32, 2], [73, 35, 3], [124, 44, 4], [112, 27, 2]]);
       cliff(tile, FALLS);
       brook(tile, FALLS);
-      for (const x of [122, 138]) {
+      for (const x of [130, 142]) {
         if (isWinter(tile)) fir(tile, x + 2, 89, 2);
         else foliage(tile, seededRandom(x), x, 83, 10, 6, SPRUCE);
       }

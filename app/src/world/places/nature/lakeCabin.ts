@@ -114,7 +114,7 @@ function island(tile: Tile): void {
   jetty(tile, 74, 71);
   OFFSHORE[tile.season](tile);
   if (isWinter(tile)) return;
-  afloat(tile, 163, 82, MOOSE, MOOSE_COAT);
+  afloat(tile, 156, 86, MOOSE, MOOSE_COAT);
   wake(tile, 91, 84, 17);
   tile.draw(88, 80, under(starlit, tile.night, sprite(CANOE, housePalette(tile))));
   tile.line(86, 78, 88, 80, TIMBER.light);
@@ -128,9 +128,8 @@ function shore(tile: Tile, random: Random): void {
   if (!isWinter(tile)) litter(tile, 40, [99, 113]);
   pine(tile, 238, 94, 62, SPRUCE);
   withShadow(tile, 97, () => aFrame(tile, 212, 96));
-  for (const x of [132, 139]) bulrushes(tile, x, 97 + (x % 2));
+  for (const x of [131, 138]) bulrushes(tile, x, 97 + (x % 2));
   if (isWinter(tile)) stand(tile, 90, 101, SLEDGE, housePalette(tile));
-  lampPost(tile, 151, 100, 11);
   for (const x of [173, 177, 181]) crag(tile, [x, 98, 4, 3], GRANITE);
   shadedBank(tile, BANK);
   const petals = SPIRES[season];

@@ -126,8 +126,8 @@ export function narrowLake(tile: Tile, random: Random): void {
 export function reflectInLake(tile: Tile, rows: Span): void {
   const frozen = isWinter(tile);
   const [gloom, pale, timber] = frozen
-    ? [0x80b0e0, 0xa8d0f4, 0x8c9ccc]
-    : [0x1c7498, 0x2c88a8, 0x587890];
+    ? [0x80b0e0, 0xa8d0f4, 0x80a0d8]
+    : [0x1c7498, 0x2c88a8, 0x3c6c9c];
   stillImage(tile, rows, 2, (colour) => {
     const [red, green] = channels(colour);
     return red > green + 30 ? timber : green > 150 ? pale : gloom;

@@ -142,9 +142,7 @@ export function cliff(tile: Tile, falls: Falls): void {
   if (!isWinter(tile)) mist(tile, falls, 0xe0f8fc);
   pool(tile, falls, waters);
   (isWinter(tile) ? frozenWater : fallingWater)(tile, falls, waters);
-  // prettier-ignore
-  for (const [across, down, width, height] of size < 1 ? [] : ([[-30, 0, 11, 8], [17, -2, 15, 11]] as const))
-    crag(tile, [x + across, foot + down, width, height], rockOf(tile), MOSS);
+  if (size >= 1) crag(tile, [x - 30, foot, 11, 8], rockOf(tile), MOSS);
   if (tile.night)
     castLight(tile, {
       x,
