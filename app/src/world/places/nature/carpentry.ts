@@ -83,7 +83,7 @@ export function chimney(tile: Tile, x: number, top: number, height: number): voi
   tile.rect(x - 1, top, 8, 1, FIELDSTONE.light).rect(x - 1, top + 1, 8, 1, FIELDSTONE.deep);
 }
 
-export interface Roof {
+interface Roof {
   /** The point of its gable. */
   x: number;
   top: number;

@@ -100,9 +100,9 @@ function forestFloor(tile: Tile, random: Random): void {
   oak(tile, 218, 97, 68, 1.25);
   tile.oval(219, 72, 3, 5, palette.O!).oval(219, 72, 2, 4, palette.k!);
   resident(tile, 196, 72, OWL, palette);
-  contactShade(tile, 106, 101, 16);
-  stand(tile, 91, 101, FALLEN_LOG, palette);
-  resident(tile, 94, 95, SLEEPING_FOX, palette);
+  contactShade(tile, 108, 104, 16);
+  stand(tile, 93, 104, FALLEN_LOG, palette);
+  resident(tile, 96, 98, SLEEPING_FOX, palette);
   contactShade(tile, 173, 100, 11);
   resident(tile, 156, 100, STAG, palette);
   stand(tile, 228, 100, isWinter(tile) ? STUMP : TOADSTOOLS, palette);

@@ -114,7 +114,7 @@ function island(tile: Tile): void {
   jetty(tile, 74, 71);
   OFFSHORE[tile.season](tile);
   if (isWinter(tile)) return;
-  afloat(tile, 156, 86, MOOSE, MOOSE_COAT);
+  afloat(tile, 162, 80, MOOSE, MOOSE_COAT);
   wake(tile, 91, 84, 17);
   tile.draw(88, 80, under(starlit, tile.night, sprite(CANOE, housePalette(tile))));
   tile.line(86, 78, 88, 80, TIMBER.light);
