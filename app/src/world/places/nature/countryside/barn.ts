@@ -1,6 +1,6 @@
 // The red barn and its silo.
 import { glow } from '../../../pixels/colour';
-import { WOOD } from '../../gardens/plants';
+import type { Palette } from '../../../pixels/Pixels';
 import { fill, moved, shadeShape, trace, type Outline } from '../../terrain/shapes';
 import { shade } from '../../terrain/daylight';
 import { stand } from '../../terrain/drawing';
@@ -94,7 +94,15 @@ function stall(tile: Tile, x: number, foot: number): void {
   tile.oval(x - 8, foot - 7, 4, 7, hay!).oval(x + 2, foot - 5, 10, 4, hay!);
   tile.rect(x - 12, foot - 5, 25, 6, straw!);
   for (const wisp of [-11, -4, 3, 9]) tile.rect(x + wisp, foot - (wisp & 1), 3, 1, STRAW.shade);
-  const coat = tile.night ? { o: glow(0x9c5434), O: glow(0xc07440) } : { o: 0xc07440, O: 0xe8a060 };
+  const coat: Palette = tile.night
+    ? {
+        o: glow(0x9c5434),
+        O: glow(0xb86838),
+        w: glow(0xd89868),
+        m: glow(0x9c5434),
+        n: glow(0x743c2c),
+      }
+    : { o: 0xc07440, O: 0xe8a060 };
   shade(tile, x - 10, foot - 2, 16, 2);
   stand(tile, x - 11, foot - 2, HORSE, {
     ...farmPaints(tile.night),

@@ -119,7 +119,7 @@ function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
   atPasture(tile, night, 8, 92);
   cottage(tile, night, 190, 91);
   appleTree(tile, 178, 96);
-  if (!night) setDownDrawing(tile, 156, 98, drawings.PRODUCE[tile.season], farmPaints(night));
+  if (!night) setDownDrawing(tile, 157, 100, drawings.PRODUCE[tile.season], farmPaints(night));
   if (!night) shadeOval(tile, [108, 103, 4, 0]);
   border(tile, WILDFLOWERS);
   if (!night) return;
@@ -129,6 +129,7 @@ function paintFarmyard(tile: Tile, night: boolean, random: Random): void {
   spillOfLight(tile, { x: 216, width: 9, sill: 91, rows: [92, 108], slant: 0 });
   tile.rect(164, 62, 1, 7, WOOD.deep);
   hangLantern(tile, night, 164, 69);
+  castLight(tile, { x: 173, y: 80, radiusX: 14, radiusY: 20, strength: 0.6 });
 }
 
 function paintMillHill(tile: Tile, night: boolean, random: Random): void {

@@ -50,7 +50,7 @@ export function rooftops(tile: Tile, night: boolean, random: Random): void {
     tile.oval(x + 1, y - 1, radius, radius - 1, sunny).oval(x, y + 1, radius, radius - 1, shaded);
   });
   tile.rect(0, 60, tile.width, 16, shaded);
-  [50, 90, 161, 200, 236].forEach((x, number) => {
+  [90, 161, 200, 236].forEach((x, number) => {
     const roof = [0xd06050, 0x486890, 0xc05858][number % 3]!;
     const paints = {
       w: mix([0xffe8c0, 0xffd0b8][number % 2]!, MIST, 0.35),

@@ -1,10 +1,17 @@
 // What the neighbours have out, in the letters of `streetPaints`.
+import { seededRandom } from '@core/random';
 import type { Season } from '@core/seasons';
-import type { Palette, Pixels } from '../../../pixels/Pixels';
-import { inked } from '../../gardens/props';
+import { starlit } from '../../../pixels/light';
+import type { Palette } from '../../../pixels/Pixels';
+import { inked, setDown } from '../../gardens/props';
 import type { Mover } from '../../place';
-import { carve } from '../../terrain/carving';
+import { carve, outlined } from '../../terrain/carving';
 import { paintFrames, rowsOf, sprite } from '../../terrain/drawing';
+import { under } from '../../terrain/lights';
+import { MAPLE } from '../../terrain/seasonal';
+import { shadeOval } from '../../terrain/shapes';
+import { foliage } from '../../terrain/trees';
+import type { Tile } from '../../Tile';
 import { streetPaints } from './paints';
 
 const WASHING = `
@@ -57,18 +64,6 @@ const SELLER = `
   .BBBwBBB..
   sBBBBBBBss`;
 
-const LEAF_HEAP = `
-  30,22
-  q@ 5,20 5,2 9,17 5,4 15,17 8,5 22,18 5,4 26,20 3,2
-  r# 3,14 2,2 26,14 2,2
-  a# 5,12 2,2 23,12 3,2
-  r+ 5,18 9,12 20,12 26,16 28,20 20,21 16,19 10,20
-  a+ 12,15 14,12 20,12 26,16 22,18 18,16
-  y# 21,14 2,1 23,16 2,1 17,17 2,1
-  a# 8,17 2,1 13,19 2,1 24,19 2,1 5,19 2,1
-  y# 7,15 2,2 11,17 3,1 25,17 2,1
-  Q# 3,20 3,1 9,21 3,1 17,21 2,1`;
-
 const DOG = `
   ....ya.....
   ..OOaarOO..
@@ -94,31 +89,41 @@ const SNOWMAN = `
   q# 9,15 4,1 10,20 3,1
   a# 15,11 4,1 15,12 2,1`;
 
-/** On the lawn between the houses: washing, lemonade, a dog in a heap of leaves, a snowman. */
-export function onTheLawn(season: Season, night: boolean): Pixels {
-  const paints = streetPaints(night);
-  const drawing = { spring: WASHING, summer: STALL, autumn: LEAF_HEAP, winter: SNOWMAN }[season];
-  const picture = carve(drawing, paints);
-  if (season === 'summer') picture.stamp(5, 10, rowsOf(SELLER), paints);
-  if (season === 'autumn')
-    picture.draw(10, 4, sprite(DOG, { ...paints, d: paints.o!, O: 0xf0b868 }));
-  return picture;
+function dogInLeaves(tile: Tile, x: number, foot: number): void {
+  const paints = streetPaints(tile.night);
+  const heap = (across: number, up: number, radius: number): void =>
+    void foliage(tile, seededRandom(across), x + across, foot - up, radius, up, MAPLE);
+  shadeOval(tile, [x + 13, foot, 15, 2]);
+  heap(15, 7, 11);
+  tile.draw(x + 9, foot - 19, outlined(sprite(DOG, { ...paints, d: paints.o!, O: 0xf0b868 })));
+  heap(7, 3, 7);
+  heap(22, 3, 7);
+  heap(14, 4, 8);
 }
 
-/** Beside the front steps. */
-export const BY_THE_STEPS: Partial<Record<Season, string>> = {
-  autumn: `
-    .....uv....
-    ..AAauaaa..
-    .AAaaaaaaa.
-    AAajaaajaaa
-    AAjjjajjjaa
-    AAaaaaaaaaa
-    AAjajjjajaa
-    .AAjjajjAa.
-    ..AAAAAAA..`,
-  winter: '.yy.yy. ...y... qrryrRR qrryrRR yyyyyyy qrryrrR qqqyqqq',
-};
+/** On the lawn between the houses: washing, lemonade, a dog in a heap of leaves, a snowman. */
+export function onTheLawn(tile: Tile, x: number, foot: number): void {
+  const { season, night } = tile;
+  // Only the snowman stays out after dark.
+  if (night && season !== 'winter') return;
+  if (season === 'autumn') return dogInLeaves(tile, x, foot);
+  const paints = streetPaints(night);
+  const picture = carve({ spring: WASHING, summer: STALL, winter: SNOWMAN }[season], paints);
+  if (season === 'summer') picture.stamp(5, 10, rowsOf(SELLER), paints);
+  setDown(tile, x, foot, under(starlit, night, picture));
+}
+
+/** Beside the front steps in autumn. */
+export const PUMPKIN = `
+  .....uv....
+  ..AAauaaa..
+  .AAaaaaaaa.
+  AAajaaajaaa
+  AAjjjajjjaa
+  AAaaaaaaaaa
+  AAjajjjajaa
+  .AAjjajjAa.
+  ..AAAAAAA..`;
 
 const CHILD_ON_A_SWING = `
   ...AAAaa...

@@ -5,7 +5,7 @@ import { border } from '../../gardens/border';
 import { greatTree } from '../../gardens/greatTree';
 import { hedge, lawnTones, shrub } from '../../gardens/plants';
 import { fill, moved, trace } from '../../terrain/shapes';
-import { setDown, setDownDrawing } from '../../gardens/props';
+import { setDownDrawing } from '../../gardens/props';
 import type { Place } from '../../place';
 import { canopy, leafyTree, treeLine } from '../../terrain/broadleaves';
 import { shade } from '../../terrain/daylight';
@@ -19,7 +19,7 @@ import type { Tile } from '../../Tile';
 
 import { lampPost, paving } from '../street';
 import { hillside, rooftops } from './distance';
-import { BY_THE_STEPS, onTheLawn, swing } from './gardenLife';
+import { onTheLawn, PUMPKIN, swing } from './gardenLife';
 import { bungalow, victorian } from './houses';
 import { smallHouse, smallTreeHouse } from './miniatures';
 import { streetPaints, TRIM } from './paints';
@@ -107,11 +107,9 @@ function paintStreet(tile: Tile, night: boolean, random: Random): void {
   for (const x of [102, 113]) shrub(tile, x, 93, 6, 0xf890c0);
   picketFence(tile, 183, 198, 98, 8);
   picketFence(tile, 219, 237, 98, 8);
-  // Only the snowman stays out after dark.
-  if (!night || isWinter(tile)) setDown(tile, 133, 97, onTheLawn(tile.season, night));
+  onTheLawn(tile, 133, 97);
   lampPost(tile, night, 173, 100, 32, 'gas');
-  const doorstep = BY_THE_STEPS[tile.season];
-  if (doorstep) setDownDrawing(tile, 90, 97, doorstep, paints);
+  if (tile.season === 'autumn') setDownDrawing(tile, 91, 97, PUMPKIN, paints);
 
   border(tile, BORDER_FLOWERS);
   if (!night) return;
@@ -120,7 +118,6 @@ function paintStreet(tile: Tile, night: boolean, random: Random): void {
     [202, 88],
   ] as const)
     spillOfLight(tile, { x, width: 14, sill, rows: [sill + 1, 112], slant: 0 });
-  if (isWinter(tile)) castLight(tile, { x: 156, y: 82, radiusX: 22, radiusY: 18, strength: 0.7 });
 }
 
 export const neighborhood: Place = {

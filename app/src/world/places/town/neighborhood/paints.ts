@@ -48,7 +48,6 @@ export const streetPaints = (night: boolean): Palette => ({
   s: 0xf0bc94,
   x: night ? BACKLIT : TRIM.light,
   X: night ? BACKLIT : TRIM.shade,
-  F: 0x4878a8,
   f: 0xa8d8f0,
   c: night ? glow(0xf09050) : 0xf8ece0,
   j: night ? glow(0xffe880) : WOOD.deep,
