@@ -8,7 +8,7 @@ import { outlined } from '../terrain/carving';
 import { shade } from '../terrain/daylight';
 import { rowsOf } from '../terrain/drawing';
 import { along } from '../terrain/land';
-import { under, type Light } from '../terrain/lights';
+import { under } from '../terrain/lights';
 import { isWinter, SNOW, tinted } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
 
@@ -50,14 +50,8 @@ export function groundShadow(tile: Tile, x: number, y: number, width: number, ro
 }
 
 /** Outlines a picture as the walkers are, and stands its middle on column `x`. */
-export function standOutlined(
-  tile: Tile,
-  x: number,
-  foot: number,
-  picture: Pixels,
-  byNight: Light = starlit,
-): void {
-  const inked = under(byNight, tile.night, outlined(picture, 0x241830, 0.8));
+export function standOutlined(tile: Tile, x: number, foot: number, picture: Pixels): void {
+  const inked = under(starlit, tile.night, outlined(picture, 0x241830, 0.8));
   tile.draw(x - (inked.width >> 1), foot - inked.height + 1, inked);
 }
 

@@ -2,7 +2,7 @@
 import { between, type Random } from '@core/random';
 import { channels, glow, mix, rgb, type Colour } from '../../pixels/colour';
 import { rowsOf, stand } from '../terrain/drawing';
-import { coneOfLight, GASLIGHT, PEARL, WARM } from '../terrain/lampLight';
+import { coneOfLight, GASLIGHT, WARM } from '../terrain/lampLight';
 import { isWinter, litter, SNOW, snowbank } from '../terrain/seasonal';
 import type { Tile } from '../Tile';
 
@@ -10,7 +10,7 @@ export const IRON = 0x2c3350;
 export const IRON_LIGHT = 0x566285;
 
 /** What is close to lit windows keeps warm colours and dark outlines. */
-export function byWindowLight(colour: Colour): Colour {
+function byWindowLight(colour: Colour): Colour {
   const [red, green, blue] = channels(colour);
   return glow(rgb(red * 0.92, green * 0.83, 14 + blue * 0.76));
 }
@@ -59,23 +59,11 @@ const LAMPS = {
     housing: 'lantern',
     glare: GASLIGHT,
   },
-  hood: {
-    large: '...kkk... ..kiikk.. .kiikkkk. kkkkkkkkk ..gwwwg.. ...gwg...',
-    small: '.kkk. kkkkk .gwg.',
-    housing: 'hood',
-    glare: WARM,
-  },
   harbour: {
     large: '...k... ..kki.. kkkkkii .gwwwg. .gwwwg. .gwwwg. .agwga. .kkkkk. ...k...',
     small: '.k. kkk gwg kkk',
     housing: 'cage',
     glare: WARM,
-  },
-  globe: {
-    large: '..ggg.. .gwwgg. gwwwwgg gwwwggg ggwggga .gggga. ..kkk.. ...k...',
-    small: '.g. gwg .g. .k.',
-    housing: 'globe',
-    glare: PEARL,
   },
 } as const;
 

@@ -181,7 +181,6 @@ export const bridge: Place = {
     {
       speed: 0.25,
       paint: paintStrait,
-      water: [82, 92],
       movers: [fogBank(-20, 69, 12), beam(211, 40, 40)],
       passersBy: [afloat(234, 76, TUG, 3), afloat(230, 69, FERRY, 4)],
     },

@@ -88,13 +88,17 @@ const LIFEBUOY_POST = 244;
 const POSTS = [34, 73, 112, 150, 198, LIFEBUOY_POST];
 const LAMPS = [112, 198];
 
+/** It carries a string of bulbs. */
 function rope(tile: Tile): void {
   POSTS.forEach((start, at) => {
     const end = POSTS[at + 1] ?? POSTS[0]! + tile.width;
     for (let x = start; x < end; x++) {
       const y = 86 + Math.round(4 * Math.sin(((x - start) * Math.PI) / (end - start)));
       tile.dot(x, y, isWinter(tile) ? SNOW.light : x % 3 ? TIMBER.light : TIMBER.base);
+      if (tile.night && (x - start) % 8 === 4) tile.rect(x, y + 1, 1, 2, LAMP);
     }
+    if (tile.night)
+      castLight(tile, { x: (start + end) >> 1, y: 93, radiusX: 30, radiusY: 15, strength: 0.6 });
   });
 }
 
@@ -122,20 +126,11 @@ export function edgeBeam(tile: Tile, top: number, depth: number): void {
   for (let x = 12; x < tile.width; x += 32) tile.rect(x, top + 1, 1, depth - 1, TIMBER.deep);
 }
 
-/** For night only: lamps let into the beam, which graze the planks. */
-function footlights(tile: Tile): void {
-  for (const x of [20, 60, 240]) {
-    tile.rect(x - 1, 94, 3, 1, LAMP);
-    castLight(tile, { x, y: 95, radiusX: 24, radiusY: 13, strength: 0.6 });
-  }
-}
-
 export function paintQuay(tile: Tile, _night: boolean, random: Random): void {
   planks(tile, random, 95, [3, 3, 4, 4, 4, 5]);
   edgeBeam(tile, 92, 3);
   litter(tile, 18, [97, 113]);
   snowbank(tile, 92, 3);
-  if (tile.night) footlights(tile);
   rope(tile);
   withShadow(tile, 97, () => furnish(tile), 0.25);
   const dark = tinted(TIMBER, 0x2c2040, 0.55);
