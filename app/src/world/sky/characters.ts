@@ -71,7 +71,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   beach: {
     blush: 0x88c8ec,
     clouds: ['heap', 'puff'],
-    far: [['heap', 36, 60, 92, 66], ['heap', 142, 60, 62, 36], ['bank', 214, 60, 90, 18]],
+    far: [['heap', 146, 60, 76, 48], ['bank', 84, 60, 60, 16], ['bank', 214, 60, 90, 18]],
     stars: 0.9,
     rainbows: true,
     byDay: ['sunburst', 'sunburst', 'beams', 'sunburst'],
@@ -141,7 +141,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   cityPark: {
     blush: 0xf0a0d8,
     clouds: ['puff', 'heap', 'puff'],
-    far: [['heap', 122, 62, 104, 60], ['puff', 6, 20, 42, 17], ['bank', 220, 62, 100, 20]],
+    far: [['heap', 166, 62, 84, 36], ['puff', 6, 20, 42, 17], ['bank', 220, 62, 100, 20]],
     stars: 0.4,
     rainbows: true,
     byDay: ['balloons', 'balloons', 'sunburst', 'balloons'],

@@ -35,8 +35,6 @@ export interface Cone {
   /** The middle row of the pool that it lights, and about half of that pool's width. */
   ground: number;
   reach: number;
-  /** How far to the right of the source the pool lies. */
-  lean?: number;
   glare?: Glare;
   housing?: Housing;
 }
@@ -46,16 +44,16 @@ const isStrip = (tile: Tile): boolean => tile.height <= STRIP.height;
 /** The pool that a lamp lays on the ground, and on the legs of whoever stands there. */
 export function patchOfLight(
   tile: Tile,
-  { x, ground, reach, lean = 0, glare = WARM, housing = 'hood' }: Omit<Cone, 'y'>,
+  { x, ground, reach, glare = WARM, housing = 'hood' }: Omit<Cone, 'y'>,
 ): void {
   const { wide, deep, ragged } = POOLS[housing];
-  const [middle, half] = [x + lean, reach * wide];
+  const half = reach * wide;
   const depth = Math.min(10, reach / (isStrip(tile) ? 3.2 : 2.3)) * deep;
   for (let row = -Math.floor(depth); row <= depth; row++)
-    tile.light.addRow(middle, ground + row, half, 1, glare, (out) =>
+    tile.light.addRow(x, ground + row, half, 1, glare, (out) =>
       fadingOut(out / half, row / (depth + 1), row, ragged),
     );
-  tile.air.addOval(middle, ground - depth * 0.7, reach * 0.9, depth * 1.3 + 2, 0.27, glare);
+  tile.air.addOval(x, ground - depth * 0.7, reach * 0.9, depth * 1.3 + 2, 0.27, glare);
 }
 
 /** The ball of light round a lamp's head. */
@@ -65,12 +63,12 @@ export function halo(tile: Tile, x: number, y: number, radius: number, glare = W
 }
 
 /** Joins a lamp to its pool. It is brightest at the head, so it washes out nobody's face. */
-function beam(tile: Tile, { x, y, ground, reach, lean = 0, glare = WARM }: Cone): void {
+function beam(tile: Tile, { x, y, ground, reach, glare = WARM }: Cone): void {
   for (let row = y + 1; row < ground; row++) {
     const share = (row - y) / (ground - y);
-    const [middle, half] = [x + lean * share, 4 + (reach - 4) * share];
-    tile.air.addRow(middle, row, half, 0.6 - share * 0.46, glare);
-    tile.light.addRow(middle, row, half * 1.3, 0.5 * Math.min(1, 3.4 - share * 3.2), glare);
+    const half = 4 + (reach - 4) * share;
+    tile.air.addRow(x, row, half, 0.6 - share * 0.46, glare);
+    tile.light.addRow(x, row, half * 1.3, 0.5 * Math.min(1, 3.4 - share * 3.2), glare);
   }
 }
 

@@ -26,7 +26,6 @@ const PACES: Record<Flier, [drift: number, frameMs: number]> = {
   geese: [4, 380],
   airliner: [4, 1000],
   helicopter: [5, 160],
-  paraglider: [2, 1000],
   eagle: [3, 700],
 };
 

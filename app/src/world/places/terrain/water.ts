@@ -19,8 +19,6 @@ export interface Mirror {
   /** How far the image covers the water's own colour at the shore. */
   strength?: number;
   columns?: Span;
-  /** Which colours are water, if banks or boats are painted already. */
-  only?: readonly Colour[];
 }
 
 /** Rows sway together, a pixel at most, so that the image stays one clear shape. */
@@ -29,7 +27,7 @@ const RIPPLE = { everyRows: 4, everyColumns: 37 };
 
 /** Mirrors what stands above the shore in water that is already painted. Lamps stay bright in it. */
 export function mirror(tile: Pixels, options: Mirror): void {
-  const { shore, depth, squash = 1, strength = 0.62, columns = [0, tile.width], only } = options;
+  const { shore, depth, squash = 1, strength = 0.62, columns = [0, tile.width] } = options;
   const { cells, width, height } = tile;
   const clear = CLEAR;
   for (let row = 0; row < Math.min(depth, height - shore); row++) {
@@ -50,8 +48,7 @@ export function mirror(tile: Pixels, options: Mirror): void {
       if (above !== image || below !== under) {
         image = above;
         under = below;
-        if (only && !only.includes(below)) blended = below;
-        else if (isGlowing(above)) blended = glow(mix(nightfall(below), above, share + 0.1));
+        if (isGlowing(above)) blended = glow(mix(nightfall(below), above, share + 0.1));
         else blended = mix(below, above, share);
       }
       cells[offset] = blended;
