@@ -32,12 +32,6 @@ export const GASLIGHT: Glare = {
   air: [0xffd850, 0xff9028],
   stain: 0.2,
 };
-export const PEARL: Glare = {
-  white: [0xffecc0, 0xffbc90, 0xe090b0],
-  shares: [0.94, 0.64, 0.3],
-  air: [0xffdc88, 0xff9058],
-  stain: 0.2,
-};
 export const ELECTRIC: Glare = {
   white: [0xd8fcff, 0x88d8f8, 0x7898f0],
   shares: [0.88, 0.6, 0.3],
