@@ -57,6 +57,7 @@ const SPRAYS = [
   '..dd.... .dbld.d. dbbbldld dsbbdbbd .dssdsd. ..dd.d..',
   '...dd... .ddbld.. dbldbld. dbbdsbbd .dsddsd. ..d..d..',
 ].map(rowsOf);
+const BULB = rowsOf('.o. oyo .o.');
 const BERRY = rowsOf('.f. fff .f.');
 
 /** A garland over the shoulders of the great window, which trails down at its ends. */
@@ -66,10 +67,13 @@ export function wreathe(tile: Tile, arch: Arch): void {
   for (const side of [0, 1])
     for (let spray = 0; spray < 17; spray++) {
       const turn = Math.abs(side - (0.07 + spray * 0.0235));
-      const [x, y] = onCurve(arch, turn, arch.reach + 10 + ((spray * 5 + side) % 3));
+      const [x, y] = onCurve(arch, turn, arch.reach + 6 + ((spray * 5 + side) % 3));
       if (spray % 5 === 0 && spray < 6) tile.stamp(x - 4, y + 2, SPRAYS[1]!, palette);
       tile.stamp(x - 4, y - 3, SPRAYS[(spray + side) % 2]!, palette);
-      if (fruit && spray % 3 === 1) tile.stamp(x - 1 + (side ? 2 : -2), y + 1, BERRY, { f: fruit });
+      if (tile.night && spray % 2)
+        tile.stamp(x - 1, y - 2, BULB, { y: OFFICE.L, o: glow(0xf0a048) });
+      else if (fruit && spray % 3 === 1)
+        tile.stamp(x - 1 + (side ? 2 : -2), y + 1, BERRY, { f: fruit });
     }
 }
 

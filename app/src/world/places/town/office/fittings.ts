@@ -3,6 +3,7 @@ import { glow, type Colour } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import { stand } from '../../terrain/drawing';
 import type { Tile } from '../../Tile';
+import { shaft } from '../lightMap';
 import { BINDERS, COFFEE_MACHINE, MUG, PENDANT } from './furniture';
 import { OFFICE, STONE } from './paints';
 
@@ -17,17 +18,26 @@ function drawers(tile: Tile, x: number, foot: number, count: number, rise: numbe
     tile.rect(x + 1, y, 10, rise - 1, CABINET).rect(x + 4, y + 1, 4, 1, rise > 4 ? white : pale);
 }
 
-export function filingCabinet(tile: Tile, x: number, foot: number): void {
-  drawers(tile, x, foot, 3, 7);
-  stand(tile, x + 2, foot - 22, '.WWWWWW. .sssssW. WWWWWW.. msssss.. .WWWWWWW', OFFICE);
+/** Things stand on it 12 rows above its `foot`. Its drawers begin at column `pedestal`. */
+export function desk(tile: Tile, x: number, foot: number, width: number, pedestal: number): void {
+  const top = foot - 14;
+  for (const leg of [x + 1, x + width - 3]) tile.rect(leg, top + 5, 2, 10, OFFICE.D);
+  drawers(tile, pedestal, foot, 2, 4);
+  tile.rect(x + 1, top, width - 2, 1, pine).rect(x, top + 1, width, 3, pine);
+  tile.rect(x, top + 4, width, 1, oak).rect(x, top + 5, width, 1, OFFICE.D);
 }
 
-/** Things stand on it 12 rows above its `foot`. */
-export function desk(tile: Tile, x: number, foot: number, width: number): void {
-  const top = foot - 13;
-  for (const leg of [x + 1, x + width - 3]) tile.rect(leg, top + 4, 2, 10, steel);
-  tile.rect(x + 1, top, width - 2, 1, pine).rect(x, top + 1, width, 2, pine);
-  tile.rect(x, top + 3, width, 1, oak).rect(x + 1, top + 4, width - 2, 1, teak);
+export function rug(tile: Tile, x: number, top: number, width: number, depth: number): void {
+  [OFFICE.R, pine, OFFICE.R, 0xc85850].forEach((colour, ring) =>
+    shaft(
+      tile,
+      [top + ring, x + depth / 2 + ring * 2, x + width - depth / 2 - ring * 2],
+      [top + depth - ring, x + ring * 3, x + width - ring * 3],
+      colour,
+    ),
+  );
+  for (let left = x + 17; left < x + width - 20; left += 9)
+    stand(tile, left, top + depth / 2 + 1, '..l.. llRll ..l..', OFFICE);
 }
 
 /** 17 wide, with a screen of 15 by 9 whose top is 12 rows above its `foot`. */

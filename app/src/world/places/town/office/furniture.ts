@@ -16,18 +16,22 @@ export const SWIVEL_CHAIR = `
   .UU...U...UU.`;
 
 export const DESK_LAMP = `
-  ....RRR...
-  ..RRrroR..
-  .RrrrrooRk
-  RRRRrrrrRk
-  .LLLLLL..k
-  ...LL....k
-  .........k
-  ........k.
-  ........k.
-  .......k..
-  .......k..
-  .....RRrrR`;
+  .......Yy.....
+  ....YYYyyyy...
+  ...Y..YyyyyW..
+  ..Y..YYyyyyyW.
+  .Y...YYYYyyyy.
+  yy....LLLLLL..
+  .Y......LL....
+  .Y............
+  .Y............
+  .Y............
+  .Y............
+  .Y............
+  .Y............
+  .Y............
+  dYy...........
+  ddYy..........`;
 
 export const PENDANT = `
   .......Y.......
@@ -96,26 +100,6 @@ export const WATER_COOLER = `
   imssssssssi
   kkkkkkkkkkk`;
 
-export const PRINTER = `
-  .......WWWWWW.......
-  ......WWsssW........
-  .....iiiiiiiiiiiiii.
-  ....imsssssssssssssi
-  ....imWWWWWWWeEEeWgi
-  ....imWWWWWWWWWWWWWi
-  WWWWimkkkkkkkkkWWWWi
-  iiiiimWWWWWWWWkWWWWi
-  ....imsssssssssssssi
-  ....iiiiiiiiiiiiiiii
-  ....imWWWWWWWWWWWWWi
-  ....imWWWWiiiiWWWWWi
-  ....imsssssssssssssi
-  ....imWWWWWWWWWWWWWi
-  ....imWWWWiiiiWWWWWi
-  ....imsssssssssssssi
-  ....iiiiiiiiiiiiiiii
-  .....kk..........kk.`;
-
 export const MONSTERA = `
   .........hgGG.........
   ........hggGGG........
@@ -170,18 +154,27 @@ export const UPRIGHT_LEAF = `
   ..kkhh..
   ...kk...`;
 
+/** Asleep, but for its tail. */
 export const CAT = `
-  o......l.......|o......l.......|o......l.......
-  op....pl.......|op....pl.......|op....pl.......
-  oooddool.......|oooddool.......|oooddool.......
-  oooooool....WW.|oooooool.....WW|oooooool.......
-  okooookl....oo.|okooookl.....oo|oooooool...WW..
-  okoWWokl.....ol|okoWWokl.....ol|kkoWWokk....ol.
-  oWWppWWl.....dd|oWWppWWl.....dd|oWWppWWl.....dd
-  .oWWWWo......ol|.oWWWWo......ol|.oWWWWo......ol
-  .dttyttol....dd|.dttyttol....dd|.dttyttol....dd
-  .oWWWooddl...ol|.oWWWooddl...ol|.oWWWooddl...ol
-  .oWWWoooool.ool|.oWWWoooool.ool|.oWWWoooool.ool
-  .ooWooodddlooo.|.ooWooodddlooo.|.ooWooodddlooo.
-  .oodoodoooooo..|.oodoodoooooo..|.oodoodoooooo..
-  .WWdWWdWWoo....|.WWdWWdWWoo....|.WWdWWdWWoo....`;
+  o.....l........|o.....l........
+  op...pl..llll..|op...pl.lllll..
+  ooodooldododoll|ooodooldododoll
+  ooooooldododool|ooooooldododool
+  kkoookkdooooool|kkoookkdooooool
+  ooWpWoodddddool|ooWpWoodWWddool
+  .WWWWWddWWoooo.|.WWWWWdddooooo.`;
+
+/** For `carve`. */
+export const SOFA = `
+  44,19
+  d# 3,16 2,3 39,16 2,3
+  Y# 4,0 36,12 3,1 38,11
+  y# 5,1 16,8 23,1 16,8
+  Y# 0,6 5,10 39,6 5,10 4,10 36,6
+  l# 5,10 16,1 23,10 16,1 1,6 3,1 40,6 3,1
+  y# 5,11 16,2 23,11 16,2 1,7 3,6 40,7 3,6
+  w# 0,15 44,1 5,9 34,1
+  R 6,3 13,2 14,10 6,10
+  r 8,4 13,3 13,9 8,9
+  T 31,2 38,3 38,10 30,10
+  t 33,3 38,4 37,9 32,9`;

@@ -5,7 +5,7 @@ import type { Tile } from '../../Tile';
 import { STONE } from './paints';
 
 const BRICK = { light: 0xd89878, base: 0xcc886c, shade: 0xbc7864 };
-const PANEL: Ramp = { light: 0x7cb8a8, base: 0x4c9090, shade: 0x448488, deep: 0x386478 };
+const PANEL: Ramp = { light: 0x68a49c, base: 0x407c84, shade: 0x38707c, deep: 0x2c5068 };
 const TIMBER: Ramp = { light: 0xb88058, base: 0x8c5c48, shade: 0x70484a, deep: 0x503848 };
 const BOARDS: Ramp = { light: 0xc89468, base: 0xc08c64, shade: 0xb88460, deep: 0xa87458 };
 

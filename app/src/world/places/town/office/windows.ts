@@ -1,14 +1,12 @@
-// The office is the top floor of a clock tower, whose dial hangs in its great window.
+// The loft's arched windows.
 import type { Season } from '@core/seasons';
 import { CLEAR, glow, type Colour, type Ramp } from '../../../pixels/colour';
 import { rowsOf } from '../../terrain/drawing';
 import { BLOSSOM, MAPLE, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { shaft } from '../lightMap';
-import { IRON, OFFICE, STONE } from './paints';
+import { IRON, STONE } from './paints';
 
-const BRASS = { light: glow(0xf0c060), shade: glow(0xb87c44) };
-const BULB = rowsOf('..y.. .yLy. yLLLy .yLy. ..y..');
 const FALLEN: Partial<Record<Season, Ramp>> = { spring: BLOSSOM, autumn: MAPLE, winter: SNOW };
 
 export interface Arch {
@@ -34,7 +32,7 @@ export const onCurve = ({ x, spring }: Arch, turn: number, radius: number): [num
 ];
 
 /** By night the bars catch the lamplight, or they would vanish against the sky. */
-const barsOf = ({ night }: Tile): Colour => (night ? glow(0x6c6088) : IRON);
+const barsOf = ({ night }: Tile): Colour => (night ? glow(0xa08490) : IRON);
 
 function fanlight(tile: Tile, arch: Arch, hub: number): void {
   const { x, spring, reach } = arch;
@@ -82,81 +80,30 @@ function surround(tile: Tile, arch: Arch, depth: number, joints = 0): void {
 }
 
 export function archedWindow(tile: Tile, arch: Arch): void {
-  const { sill, reach } = arch;
+  const { x, spring, sill, reach } = arch;
   surround(tile, arch, 3);
   drift(tile, arch, sill);
-  fanlight(tile, arch, Math.round(reach * 0.4));
+  tile.rect(x, spring - reach, 1, sill - spring + reach, barsOf(tile));
+  tile.rect(x - reach, spring - 4, reach * 2 + 1, 1, barsOf(tile));
+}
+
+/** A slatted blind, let down by `drop` rows. */
+function blind(tile: Tile, x: number, top: number, width: number, drop: number): void {
+  for (let y = top; y < top + drop; y += 2)
+    tile.rect(x, y, width, 1, STONE.light).rect(x, y + 1, width, 1, STONE.shade);
+  for (const tape of [5, width - 6]) tile.rect(x + tape, top, 1, drop, STONE.base);
+  tile.rect(x, top + drop, width, 1, STONE.deep);
 }
 
 export function greatWindow(tile: Tile, arch: Arch): void {
-  const { x, spring, reach } = arch;
-  const [width, dial] = [reach * 2 + 1, 23];
-  surround(tile, arch, 7, 13);
-  drift(tile, arch, spring - 1);
-  fanlight(tile, arch, 16);
-  tile.rect(x - reach, spring + 30, width, 1, barsOf(tile));
-  tile.rect(x - reach, spring - 1, width, 3, IRON).rect(x - reach, spring - 1, width, 1, OFFICE.t);
+  const { x, spring, sill, reach } = arch;
+  const hub = 18;
+  surround(tile, arch, 5, 13);
+  drift(tile, arch, sill);
+  fanlight(tile, arch, hub);
+  blind(tile, x - reach, spring + 1, reach - hub, 14);
+  blind(tile, x + hub + 1, spring + 1, reach - hub, 4);
   const crown = spring - reach;
-  shaft(tile, [crown - 11, x - 6, x + 7], [crown, x - 4, x + 5], STONE.deep);
-  shaft(tile, [crown - 10, x - 5, x + 6], [crown - 1, x - 3, x + 4], STONE.light);
-  clockDial(tile, x, spring + 30, dial);
-  if (!tile.night) return;
-  const bulb = (left: number, top: number): void =>
-    void tile.stamp(left - 2, top - 2, BULB, { ...OFFICE, y: glow(0xf8b050) });
-  for (let stone = 0.5; stone < 13; stone++) bulb(...onCurve(arch, stone / 13, reach + 5));
-  for (let y = spring + 5; y < arch.sill; y += 11)
-    for (const side of [-1, 1]) bulb(x + side * (reach + 5), y);
-}
-
-const NUMERALS = [
-  'n...n.n.n .n.n..n.n ..n...n.n .n.n..n.n n...n.n.n',
-  'n.n.n n.n.n n.n.n n.n.n n.n.n',
-  'n...n.n n...n.n .n.n..n .n.n..n ..n...n',
-  'n.n.n n.n.n n..n. n.n.n n.n.n',
-].map(rowsOf);
-
-/** The tower's dial: a ring of milk glass around a clear heart. */
-export function clockDial(tile: Tile, x: number, y: number, radius: number): void {
-  const milk = glow(tile.night ? 0xffdc94 : 0xfffae4);
-  const isLarge = radius > 20;
-  const band = isLarge ? 8 : 3;
-  const disc = (size: number, colour: Colour): unknown => tile.oval(x, y, size, size, colour);
-  const spoke = (hour: number, from: number, to: number, colour: Colour, width = 1): void => {
-    const [across, down] = [Math.sin((hour * Math.PI) / 6), -Math.cos((hour * Math.PI) / 6)];
-    for (let step = from; step <= to; step += 0.7)
-      tile.rect(
-        Math.round(x + across * step - (width - 1) / 2),
-        Math.round(y + down * step - (width - 1) / 2),
-        width,
-        width,
-        colour,
-      );
-  };
-  const dial = radius - 2;
-  const heart = dial - band;
-  disc(radius + 1, IRON);
-  disc(radius, BRASS.shade);
-  tile.oval(x + 1, y - 1, radius - 1, radius - 1, BRASS.light);
-  disc(dial, milk);
-  disc(heart, IRON);
-  disc(heart - 1, CLEAR);
-  for (let hour = 0; hour < 12; hour++)
-    if (!isLarge) spoke(hour, dial - 1, dial - 1, IRON);
-    else if (hour % 3) spoke(hour, heart + 4, heart + 4, IRON, 2);
-  if (isLarge)
-    NUMERALS.forEach((rows, quarter) => {
-      const [across, down] = [[0, 1, 0, -1][quarter]!, [-1, 0, 1, 0][quarter]!];
-      tile.stamp(
-        x + across * (heart + 4) - (rows[0]!.length >> 1),
-        y + down * (heart + 4) - 2,
-        rows,
-        { n: IRON },
-      );
-    });
-  const hands = tile.night ? milk : IRON;
-  spoke(1.5, 0, heart - 2, hands, isLarge ? 2 : 1);
-  spoke(10.5, 0, heart * 0.6, hands, isLarge ? 2 : 1);
-  if (!isLarge) return;
-  disc(2, IRON);
-  disc(1, BRASS.light);
+  shaft(tile, [crown - 8, x - 5, x + 6], [crown, x - 3, x + 4], STONE.deep);
+  shaft(tile, [crown - 7, x - 4, x + 5], [crown - 1, x - 2, x + 3], STONE.light);
 }

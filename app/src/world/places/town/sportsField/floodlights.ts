@@ -16,28 +16,19 @@ function inTheGlare(colour: Colour): Colour {
 }
 
 const LEVELS = [
-  graded(0x080c30, 0x6c6cbc),
-  graded(0x040c30, 0x7c88c4),
-  graded(0x041028, 0xa4b4d8),
-  graded(0x041420, 0xd4e4e8),
+  graded(0x041038, 0x4870b0),
+  graded(0x04142c, 0x7ca0c4),
+  graded(0x041420, 0xb8d4dc),
   inTheGlare,
 ];
-const UNDER_THE_ROOF = graded(0x180814, 0xeee8d0);
+const ON_THE_STANDS = graded(0x080418, 0xeee4d4);
 
-type Box = readonly [x: number, y: number, width: number, height: number];
-
-/** Lights the ground below row `grass` in `pools`, and warms each of the `stands`. */
-export function lightGround(
-  tile: Tile,
-  grass: number,
-  pools: readonly Pool[],
-  stands: readonly Box[] = [],
-): void {
+/** Lights the ground below row `grass` in `pools`. The stands above it have lamps of their own. */
+export function lightGround(tile: Tile, grass: number, pools: readonly Pool[]): void {
   const map = lightMapOf(tile).rect(0, 0, tile.width, tile.height, 0);
-  poolsOfLight(map, pools, 1, [1.6, 1.3, 1.05, 0.8]);
-  map.rect(0, 0, tile.width, grass, 1);
-  for (const box of stands) map.rect(...box, LEVELS.length);
-  applyLightMap(tile, map, [...LEVELS, UNDER_THE_ROOF]);
+  poolsOfLight(map, pools, 1, [1.3, 1.12, 0.96]);
+  map.rect(0, 0, tile.width, grass, LEVELS.length);
+  applyLightMap(tile, map, [...LEVELS, ON_THE_STANDS]);
 }
 
 function housing(picture: Pixels, x: number, y: number, bulb: number, colour: Colour): void {
@@ -80,9 +71,9 @@ export function mast(tile: Tile, x: number, y: number, foot: number, bulb: 1 | 3
   lamps(tile, x + (bulb >> 1), y, bulb, CLUB.W, bulb - (bulb >> 1));
 }
 
-const GLARE = [0x405ca0, 0x5884cc, 0x80b0ec, 0xb0d8fc].map(glow);
+const GLARE = [0x405ca0, 0x5884cc, 0x80b0ec, 0x98ccfc].map(glow);
 
-/** The lit lamps and their dazzle. As a mover it lies over the beams, and no snow settles on it. */
+/** The lit lamps and their dazzle. As a mover it takes no snow. */
 export const dazzle = (masts: readonly number[], y: number, bulb: 1 | 3): Mover => ({
   x: 0,
   y: 0,
@@ -111,22 +102,28 @@ export const dazzle = (masts: readonly number[], y: number, bulb: 1 | 3): Mover 
   },
 });
 
-/** Each mast's light in the night air, down to the ground between two columns of row `bottom`. */
-export const beams = (
-  top: number,
-  bottom: number,
-  all: readonly (readonly [x: number, left: number, right: number])[],
-): Mover => ({
+/** From a mast's lamps to the pool of light that they throw. */
+export interface Beam {
+  from: readonly [x: number, y: number];
+  pool: Pool;
+}
+
+/** Three tapering rays for each beam, so that the crowd stays crisp between them. */
+export const rays = (beams: readonly Beam[]): Mover => ({
   x: 0,
   y: 0,
   frameMs: 1000,
-  opacity: 0.17,
+  opacity: 0.36,
   frames: (night) => {
     if (!night) return [];
-    const air = new Pixels(TILE_WIDTH, bottom + 1, true);
-    const half = Math.ceil(bottom / 11);
-    for (const [x, left, right] of all)
-      shaft(air, [top, x - half, x + half], [bottom, left, right], glow(0xd8f4ff));
+    const air = new Pixels(TILE_WIDTH, beams[0]!.pool[1], true);
+    for (const { from, pool } of beams) {
+      const [[x, y], [middle, row, reach, depth]] = [from, pool];
+      for (const ray of [-1, 0, 1]) {
+        const [start, end] = [x + ray * depth * 0.25, middle + ray * reach * 0.42];
+        shaft(air, [y, start - depth / 8, start + depth / 8], [row, end, end + 1], glow(0xd0f8ff));
+      }
+    }
     return [air];
   },
 });

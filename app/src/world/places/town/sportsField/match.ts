@@ -1,78 +1,78 @@
-// A penalty, which the keeper saves every time.
+// A winger who is chased across the pitch, and a keeper who waits for the shot.
+import type { Colour } from '../../../pixels/colour';
 import type { Pixels } from '../../../pixels/Pixels';
 import type { Mover } from '../../place';
-import { contactShade } from '../../terrain/daylight';
-import { paintFrames, rowsOf } from '../../terrain/drawing';
+import { outlined } from '../../terrain/carving';
+import { flipbook, paintFrames, sprite } from '../../terrain/drawing';
 import { under } from '../../terrain/lights';
-import type { Tile } from '../../Tile';
 import { FLOODLIT } from './floodlights';
-import { FIGURE, footballer, POSES, type Player } from './footballers';
-import { CLUB } from './paints';
+import { CLUB, HAIR, SKINS } from './paints';
 
-interface Placed extends Player {
-  x: number;
-  foot: number;
-}
-type PoseName = keyof typeof POSES;
+const RUN = `
+  .......aaaa..|.............
+  ......aaaaaa.|......aaaa...
+  ......aafkf..|.....aaaaaa..
+  ......affff..|.....aafkf...
+  .......fff...|.....affff...
+  ..ffjjjjj..f.|......fff....
+  .f...jjjjjff.|....jjjjj....
+  .....jjjj....|...fjjjjj....
+  ....jjjj.....|...ffjjjff...
+  ....nnnnn....|....nnnn.....
+  k..fnn.nff...|....nnnnf....
+  kWWf.....W...|..kWWf.ff....
+  .........W...|..k...W......
+  .........kk..|......kk.....`;
 
-const STRIKER: Placed = { x: 75, foot: 85, kit: 'home', looks: 1 };
-const KEEPER: Placed = { x: 130, foot: 73, kit: 'keeper', looks: 0, turned: true };
-const REFEREE: Placed = { x: 194, foot: 82, kit: 'referee', looks: 0, turned: true };
+const KEEPER = `
+  ....aaa....|...........
+  ...aaaaa...|....aaa....
+  WW.fkfkf.WW|...aaaaa...
+  WW.fffff.WW|...fkfkf...
+  .jj.fff.jj.|WW.fffff.WW
+  ..jjjjjjj..|WWjjjjjjjWW
+  ....jjj....|....jjj....
+  ...nnnnn...|...nnnnn...
+  ...f...f...|..ff...ff..
+  ..WW...WW..|..WW...WW..`;
 
-const cornerOf = ({ x, foot }: Placed): [number, number] => [
-  x - FIGURE.width / 2,
-  foot - FIGURE.height + 2,
-];
+const BALL = '.WW. WkWW WWWk .kW.';
+const SHADOW = 0x38804c;
 
-/** The referee, and everyone's shadow. */
-export function paintPlayers(tile: Tile): void {
-  for (const { x, foot } of [STRIKER, KEEPER, REFEREE]) contactShade(tile, x, foot, 7);
-  tile.draw(...cornerOf(REFEREE), under(FLOODLIT, tile.night, footballer(REFEREE, POSES.point)));
-}
+const inKit = (drawing: string, shirt: Colour, shorts: Colour, looks: 0 | 1 | 2): Pixels[] =>
+  flipbook(drawing, { ...CLUB, j: shirt, n: shorts, f: SKINS[looks], a: HAIR[2 - looks]! }).map(
+    (pose) => outlined(pose, CLUB.k, 1),
+  );
 
-const BEAT_MS = 170;
+export const keeper = (middle: number, foot: number): Mover => ({
+  x: middle - 6,
+  y: foot - 11,
+  frameMs: 420,
+  frames: (night) => inKit(KEEPER, CLUB.o, CLUB.c, 0).map((pose) => under(FLOODLIT, night, pose)),
+});
 
-/** `beats` numbers one of the `poses` for each beat of the loop. */
-function playing(player: Placed, poses: readonly PoseName[], beats: string): Mover {
-  const [x, y] = cornerOf(player);
-  let drawn: Pixels[] | undefined;
-  return {
-    x,
-    y,
-    frameMs: BEAT_MS,
-    frames: (night): Pixels[] => {
-      drawn ??= poses.map((pose) => footballer(player, POSES[pose]));
-      const frames = drawn.map((figure) => under(FLOODLIT, night, figure));
-      return [...beats].map((beat) => frames[Number(beat)]!);
-    },
-  };
-}
-
-const BALL = rowsOf('..kkk.. .kWWWk. kWkkWWk kWkkWik ksWWWWk .kisWk. ..kkk..');
-/** The shot, and the keeper's punch that loops it back to the striker's boot. */
-const FLIGHT = [
-  [22, 7],
-  [23, 3],
-  [17, 0],
-  [11, 3],
-  [7, 12],
-  [4, 27],
-  [2, 24],
-  [1, 27],
-] as const;
-
-export const SHOT_AT_GOAL: Mover[] = [
-  playing(KEEPER, ['dive', 'spring', 'ready'], '00012221'),
-  playing(STRIKER, ['strike', 'runUp', 'windUp'], '00011122'),
-  {
-    x: 81,
-    y: 52,
-    frameMs: BEAT_MS,
-    frames: (night, season) =>
-      paintFrames(FLIGHT.length, 32, 34, (frame, step) => {
-        const [x, y] = FLIGHT[step]!;
-        // Winter's ball is orange.
-        frame.stamp(x, y, BALL, season === 'winter' ? { ...CLUB, W: CLUB.o } : CLUB);
-      }).map((frame) => under(FLOODLIT, night, frame)),
+export const breakaway = (x: number, foot: number): Mover => ({
+  x,
+  y: foot - 20,
+  frameMs: 170,
+  drift: -10,
+  frames: (night, season) => {
+    const [winger, chaser] = [inKit(RUN, CLUB.y, CLUB.b, 1), inKit(RUN, CLUB.r, CLUB.W, 1)];
+    // Winter's ball is orange.
+    const ball = outlined(
+      sprite(BALL, season === 'winter' ? { ...CLUB, W: CLUB.o } : CLUB),
+      CLUB.k,
+      1,
+    );
+    return paintFrames(4, 40, 22, (frame, step) => {
+      const lead = [1, 0, 1, 3][step]!;
+      frame
+        .oval(14, 20, 6, 1, SHADOW)
+        .oval(31, 16, 6, 1, SHADOW)
+        .oval(lead + 2, 20, 2, 1, SHADOW)
+        .draw(24, 1, chaser[step % 2]!.mirrored())
+        .draw(7, 5, winger[step % 2]!.mirrored())
+        .draw(lead, 15, ball);
+    }).map((frame) => under(FLOODLIT, night, frame));
   },
-];
+});

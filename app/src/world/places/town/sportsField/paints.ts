@@ -14,12 +14,9 @@ export const CLUB = {
   o: 0xff8c34,
   r: 0xe8503c,
   R: 0xa83440,
-  p: 0xffa8c0,
   w: 0xd8a060,
-  d: 0x8c5438,
-  g: 0x48a050,
   L: glow(0xecdc90),
 } as const satisfies Palette;
 
 export const SKINS = [0xf8d0a8, 0xe4ac7c, 0xc48858] as const;
-export const HAIR = [0x40304c, 0x7c4830, 0xc86830] as const;
+export const HAIR = [0x30243c, 0x6c3828, 0xb85828] as const;

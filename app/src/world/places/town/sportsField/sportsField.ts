@@ -3,19 +3,19 @@ import type { Ramp } from '../../../pixels/colour';
 import type { Place } from '../../place';
 import { leafyTree, treeLine } from '../../terrain/broadleaves';
 import { sprite } from '../../terrain/drawing';
-import { COLD } from '../../terrain/lampLight';
+import { WARM } from '../../terrain/lampLight';
 import { hills, rolling } from '../../terrain/land';
 import { under } from '../../terrain/lights';
 import { passerBy } from '../../terrain/passersBy';
 import { litter, snowbank, turf } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { flag } from '../flag';
-import { AWAY_SHIRTS, HOME_SHIRTS, type Block } from './crowd';
-import { beams, dazzle, FLOODLIT, lightGround, mast } from './floodlights';
-import { paintPlayers, SHOT_AT_GOAL } from './match';
+import type { Pool } from '../lightMap';
+import { dazzle, FLOODLIT, lightGround, mast, rays, type Beam } from './floodlights';
+import { breakaway, keeper } from './match';
 import { CLUB } from './paints';
 import { MIDDLE, paintPitch } from './pitch';
-import { grandstand, hoardings, parapet, scoreboard, terrace } from './stands';
+import { grandstand, hoardings, scoreboard, terrace } from './stands';
 import { paintLanes, paintTrack } from './track';
 
 const BLIMP = `
@@ -36,11 +36,11 @@ const BLIMP = `
   ................iisLLNLLNLLW.............
   ................i..ssssssss..............`;
 
-const MASTS = [69, 226];
+const MASTS = [69, 167, 244];
 const BANK: Ramp = { light: 0x84c490, base: 0x5ca488, shade: 0x4c9080, deep: 0x407878 };
-const AWAY_FLAG = 206;
-
-const MAIN_STAND: Block = { x: 82, foot: 52, width: 85, tiers: 4, shirts: HOME_SHIRTS };
+const AWAY_FLAG = 216;
+const BOARDS = 50;
+const GOAL_LINE = 71;
 
 function paintHills(tile: Tile, _night: boolean, random: Random): void {
   hills(tile, rolling(random, 42, 5, 2), 66, 0xa8d4dc, 0x80b4d8);
@@ -51,72 +51,57 @@ function paintTrees(tile: Tile, _night: boolean, random: Random): void {
   const bank = turf(tile, BANK);
   hills(tile, rolling(random, 50, 2, 5), 64, bank.light, bank.base);
   for (const [x, height] of [
+    [4, 30],
+    [228, 34],
     [36, 34],
-    [150, 40],
-    [206, 36],
-    [178, 26],
+    [150, 34],
+    [172, 28],
   ] as const)
-    leafyTree(tile, x, 62, height);
+    leafyTree(tile, x, 56, height);
+}
+
+/** The two masts by the main stand are aimed at the goalmouth. */
+const beamsTo = (lamps: number, row: number, radii: readonly [number, number]): Beam[] =>
+  MASTS.map((x, at) => ({ from: [x, lamps], pool: [x + [24, -24, -14][at]!, row, ...radii] }));
+
+const BEAMS = beamsTo(9, 76, [36, 18]);
+const LOW_BEAMS = beamsTo(7, 34, [30, 5]);
+const poolOf = ({ pool }: Beam): Pool => pool;
+
+/** Paints behind whatever is already there. */
+function behind(tile: Tile, paint: () => void): void {
+  const front = tile.crop(0, 0, tile.width, tile.height);
+  paint();
+  tile.draw(0, 0, front);
 }
 
 function paintStadium(tile: Tile, night: boolean): void {
-  for (const x of MASTS) mast(tile, x, 11, 58, 3);
-  scoreboard(tile, 7, 13, 46, 2);
-  terrace(tile, { x: 2, foot: 57, width: 51, tiers: 2, shirts: HOME_SHIRTS });
-  grandstand(tile, MAIN_STAND);
-  parapet(tile, MAIN_STAND, 57);
-  terrace(tile, { x: 188, foot: 57, width: 60, tiers: 2, shirts: AWAY_SHIRTS });
-  hoardings(tile, 57, 6);
-  paintPitch(tile, { rows: [63, 74, 97], goal: { reach: 27, height: 21 } });
-  paintPlayers(tile);
-  if (night)
-    lightGround(
-      tile,
-      57,
-      [
-        [104, 78, 82, 19],
-        [214, 78, 56, 16],
-      ],
-      [
-        [78, 25, 93, 32],
-        [0, 32, 55, 25],
-        [186, 32, 64, 25],
-      ],
-    );
+  grandstand(tile, { middle: MIDDLE, reach: 50, foot: BOARDS - 1, eaves: 17, arch: 1 });
+  behind(tile, () => MASTS.forEach((x) => mast(tile, x, 9, BOARDS, 3)));
+  scoreboard(tile, 18, 23, BOARDS, 2);
+  tile.rect(AWAY_FLAG, 22, 1, 15, CLUB.s);
+  terrace(tile, { x: 186, foot: BOARDS - 1, width: 45, tiers: 2, shirt: CLUB.r });
+  hoardings(tile, BOARDS, 5);
+  paintPitch(tile, { rows: [BOARDS + 5, GOAL_LINE, 97], goal: { reach: 19, height: 13 } });
+  if (night) lightGround(tile, BOARDS + 5, [...BEAMS.map(poolOf), [MIDDLE, 77, 40, 21]]);
 }
 
-/** The track lies at the edge of the floodlights' reach, and darkens lane by lane. */
-function lightTrack(tile: Tile, top: number, depth: number): void {
-  lightGround(tile, 0, [
-    [64, top - 8, 150, depth],
-    [192, top - 8, 150, depth],
-  ]);
-  for (const x of MASTS) tile.air.addOval(x, top, 22, 8, 0.24, COLD);
+/** The lamps that light the track stand on the viewer's side of it. */
+function lightTrack(tile: Tile, middle: number, depth: number): void {
+  const pools = [24, 152].map((x): Pool => [x, middle - depth, 110, Math.round(depth * 1.6)]);
+  lightGround(tile, 0, pools);
+  for (const [x] of pools) tile.air.addOval(x, middle - 3, 34, depth * 2, 0.22, WARM);
 }
 
 function paintLowStadium(tile: Tile, night: boolean): void {
-  for (const x of MASTS) mast(tile, x, 7, 28, 1);
-  scoreboard(tile, 22, 7, 20, 1);
-  terrace(tile, { x: 2, foot: 26, width: 57, tiers: 2, shirts: HOME_SHIRTS, far: true });
-  grandstand(tile, { x: 85, foot: 26, width: 79, tiers: 3, shirts: HOME_SHIRTS, far: true });
+  grandstand(tile, { middle: MIDDLE, reach: 40, foot: 25, eaves: 8, arch: 1 });
+  behind(tile, () => MASTS.forEach((x) => mast(tile, x, 7, 28, 1)));
+  scoreboard(tile, 22, 10, 26, 1);
   tile.rect(AWAY_FLAG, 11, 1, 12, CLUB.i);
-  terrace(tile, { x: 180, foot: 26, width: 69, tiers: 2, shirts: AWAY_SHIRTS, far: true });
+  terrace(tile, { x: 186, foot: 25, width: 46, tiers: 1, shirt: CLUB.r });
   hoardings(tile, 26, 2);
-  paintPitch(tile, { rows: [28, 34, 39], goal: { reach: 15, height: 10 } });
-  if (night)
-    lightGround(
-      tile,
-      26,
-      [
-        [100, 33, 74, 8],
-        [206, 33, 54, 8],
-      ],
-      [
-        [81, 13, 87, 13],
-        [0, 19, 61, 7],
-        [178, 19, 73, 7],
-      ],
-    );
+  paintPitch(tile, { rows: [28, 36, 39], goal: { reach: 12, height: 7 } });
+  if (night) lightGround(tile, 28, LOW_BEAMS.map(poolOf));
 }
 
 function paintLowTrack(tile: Tile, night: boolean): void {
@@ -127,7 +112,7 @@ function paintLowTrack(tile: Tile, night: boolean): void {
 }
 
 export const sportsField: Place = {
-  previewX: 112,
+  previewX: 106,
   stage: [
     {
       speed: 0.125,
@@ -150,20 +135,18 @@ export const sportsField: Place = {
       speed: 0.5,
       paint: paintStadium,
       movers: [
-        flag(MIDDLE, 1, 10, CLUB.r),
-        beams(17, 74, [
-          [69, 46, 94],
-          [226, 206, 250],
-        ]),
-        dazzle(MASTS, 11, 3),
-        ...SHOT_AT_GOAL,
+        flag(AWAY_FLAG, 23, 10, CLUB.r),
+        rays(BEAMS),
+        dazzle(MASTS, 9, 3),
+        keeper(MIDDLE + 3, GOAL_LINE + 2),
+        breakaway(131, 89),
       ],
     },
     {
       speed: 1,
       paint: (tile, night, random) => {
         paintTrack(tile, random);
-        if (night) lightTrack(tile, 98, 14);
+        if (night) lightTrack(tile, 103, 8);
       },
     },
   ],
@@ -172,14 +155,7 @@ export const sportsField: Place = {
     {
       speed: 0.5,
       paint: paintLowStadium,
-      movers: [
-        flag(AWAY_FLAG, 12, 7, CLUB.r),
-        beams(9, 36, [
-          [69, 52, 96],
-          [226, 198, 242],
-        ]),
-        dazzle(MASTS, 7, 1),
-      ],
+      movers: [flag(AWAY_FLAG, 12, 7, CLUB.r), rays(LOW_BEAMS), dazzle(MASTS, 7, 1)],
     },
     { speed: 1, paint: paintLowTrack },
   ],

@@ -1,133 +1,94 @@
-// The old grandstand, the open terraces and the boards around the pitch.
-import { glow, type Colour, type Ramp } from '../../../pixels/colour';
-import { rowsOf, sprite, stand } from '../../terrain/drawing';
-import { LAMP, LAMP_CORE } from '../../terrain/lights';
+// The arched main stand, the open terraces and the boards around the pitch.
+import { CLEAR, glow, mix, type Ramp } from '../../../pixels/colour';
+import { rowsOf, stand } from '../../terrain/drawing';
+import { LAMP_CORE } from '../../terrain/lights';
 import { roofing } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { shaft } from '../lightMap';
-import { crowd, topOf, type Block } from './crowd';
+import { crowd, TIER, UNDER_COVER, type Block } from './crowd';
 import { CLUB } from './paints';
 
 const TILES: Ramp = { light: 0xf88c60, base: 0xdc5844, shade: 0xb44040, deep: 0x782c40 };
 const { k: ink, N: navy, b: blue, i: iron, s: steel, W: white, y: gold } = CLUB;
 
 const CREST = `
-  YyyyyyyyW
-  YyyyNyyyy
-  YyNNNNNyy
-  YyyNNNyyy
-  .YyNyNyy.
-  ..Yyyyy..
-  ....Y....`;
+  kkkkkkkkkkk
+  kYyyyyyyyWk
+  kYyyyNyyyyk
+  kYyNNNNNyyk
+  kYyyNNNyyyk
+  .kYyNyNyyk.
+  ..kYyyyyk..
+  ...kkYkk...
+  .....k.....`;
 
-function gable(tile: Tile, middle: number, eaves: number, rise: number): void {
-  const reach = Math.round(rise * 1.3);
-  const layer = (inset: number, colour: Colour): void =>
-    shaft(
-      tile,
-      [eaves - rise + inset, middle, middle + 1],
-      [eaves, middle - reach + inset * 1.3, middle + 1 + reach - inset * 1.3],
-      colour,
-    );
-  layer(-1, TILES.deep);
-  layer(0, white);
-  layer(2, navy);
-
-  if (rise > 12)
-    stand(tile, middle - 4, eaves - 1, CREST, tile.night ? { ...CLUB, y: CLUB.L } : CLUB);
-  else tile.rect(middle - 1, eaves - 3, 3, 3, gold);
-  if (rise > 12) tile.rect(middle, eaves - rise - 7, 1, 7, iron);
-  if (!tile.night) return;
-  for (let drop = 0; drop < rise; drop += 3)
-    for (const side of [-1, 1])
-      tile.dot(middle + side * Math.round(drop * 1.3), eaves - rise + drop, LAMP_CORE);
+export interface Shell {
+  middle: number;
+  reach: number;
+  foot: number;
+  /** The rows of the roof's edge and of the arch that it hangs from, at their highest. */
+  eaves: number;
+  arch: number;
 }
 
-const PENNANT = 'ivv... ivvvvv ivvv.. i..... i.....';
-const BRACKET = 'WWWWWW s..sW. s.sW.. ssW... sW.... W.....';
-
-/** A tiled roof with a gable and a fretted valance, on iron posts. */
-export function grandstand(tile: Tile, block: Block): void {
-  const { x, foot, width, far } = block;
-  const [pitch, valance, rise] = far ? [4, 1, 7] : [9, 3, 14];
-  const eaves = topOf(block) - (far ? valance : 0);
-  const tones = roofing(tile, TILES);
-  tile.rect(x, eaves, width, foot - eaves, 0x303c7c);
-  crowd(tile, block, far ? [0.15, 0.4, 0.7] : [0, 0.08, 0.26, 0.85]);
-  for (const left of [x - 1, x + width])
-    tile.rect(left, eaves, 1, foot - eaves, white).rect(left - 1, eaves, 1, foot - eaves, iron);
-  for (let row = 0; row < pitch; row++) {
-    const [left, length] = [x - 4 + row, width + 8 - row * 2];
-    const y = eaves - 1 - row;
-    tile.rect(
-      left,
-      y,
-      length,
-      1,
-      row === pitch - 1 ? tones.light : row % 3 ? tones.base : tones.shade,
-    );
-    if (row % 3 === 2)
-      for (let shine = left + 3 + (row % 2) * 3; shine < left + length - 4; shine += 6)
-        tile.rect(shine, y, 2, 1, tones.light);
-    tile
-      .rect(left, y, 2, 1, tones.shade)
-      .dot(left, y, tones.deep)
-      .rect(left + length - 2, y, 2, 1, tones.light);
-  }
-  if (!far)
-    tile
-      .draw(x, eaves + valance, sprite(BRACKET, CLUB))
-      .draw(x + width - 6, eaves + valance, sprite(BRACKET, CLUB).mirrored());
-  if (!far)
-    for (const pole of [x + 7, x + 21, x + width - 22, x + width - 8])
-      stand(tile, pole, eaves - pitch - 1, PENNANT, { ...CLUB, v: gold });
-  const middle = x + (width >> 1);
-  shaft(
-    tile,
-    [eaves - pitch, middle - rise, middle],
-    [eaves - 1, middle - rise * 1.3 - pitch * 0.7, middle],
-    tones.shade,
-  );
-  gable(tile, middle, eaves - 1, rise);
-  tile.rect(x - 4, eaves, width + 8, 1, white).rect(x - 1, foot - 1, width + 2, 1, steel);
-  for (let left = x - 4; left < x + width + 3; left += 4) {
-    tile
-      .rect(left, eaves + 1, 3, valance - 1, left % 8 < 4 ? white : steel)
-      .dot(left + 1, eaves + valance, white);
-    if (tile.night && left % 8 < 4)
-      tile
-        .rect(left, eaves + valance - 1, far ? 1 : 3, 2, LAMP)
-        .dot(left + (far ? 0 : 1), eaves + valance, LAMP_CORE);
+function seating(tile: Tile, { middle, reach, foot, eaves }: Shell): void {
+  const tiers = Math.floor((foot - eaves - 3) / TIER);
+  tile.rect(middle - reach, eaves, reach * 2 + 1, foot - eaves, UNDER_COVER);
+  const width = Math.floor((reach * 2 - 4) / 3);
+  for (let block = 0; block < 3; block++) {
+    const x = middle - reach + block * (width + 3);
+    crowd(tile, { x, foot, width, tiers, shirt: block === 1 ? 0x60b8fc : gold });
+    for (let step = 0; step < tiers * TIER && block > 0; step++)
+      tile.rect(x - 3, foot - 1 - step, 3, 1, mix(step % 2 ? iron : steel, UNDER_COVER, step / 30));
   }
 }
 
-/** The wall that lifts a stand above the boards, hung with the club's colours. */
-export function parapet(tile: Tile, { x, foot, width }: Block, bottom: number): void {
-  tile
-    .rect(x - 2, foot, width + 3, bottom - foot, TILES.shade)
-    .rect(x - 2, foot, width + 3, 1, steel);
-  for (let left = x; left < x + width - 5; left += 7)
-    tile.stamp(left, foot + 1, ['vvvvv', '.vvv.', '..v..'], { v: left % 2 ? white : gold });
+/** A curved roof, hung by cables from a white arch. Paint it first: it clears the sky above it. */
+export function grandstand(tile: Tile, shell: Shell): void {
+  const { middle, reach, foot, eaves, arch } = shell;
+  const isLarge = reach > 45;
+  const [depth, tube] = isLarge ? [5, 2] : [3, 1];
+  const edgeAt = (aside: number): number =>
+    Math.round(eaves + (foot - eaves) * 0.72 * (aside / reach) ** 2);
+  const archAt = (aside: number): number =>
+    Math.round(arch + (foot - arch) * (Math.abs(aside) / (reach + 7)) ** 3);
+  seating(tile, shell);
+  for (const side of [-1, 1]) tile.rect(middle + side * reach - 1, eaves, 3, foot - eaves, steel);
+  for (let aside = -reach - 2; aside <= reach + 2; aside++) {
+    const [x, edge] = [middle + aside, edgeAt(aside)];
+    const isRib = aside % 8 === 0;
+    tile
+      .rect(x, 0, 1, edge, CLEAR)
+      .rect(x, edge - depth, 1, depth, isRib ? TILES.shade : aside > 8 ? TILES.light : TILES.base)
+      .dot(x, edge - depth, isRib ? TILES.deep : TILES.shade)
+      .dot(x, edge, white)
+      .rect(x, edge + 1, 1, tube, ink);
+    if (isRib) tile.rect(x, archAt(aside), 1, Math.max(0, edge - depth - archAt(aside)), steel);
+    if (tile.night && aside % 4 === 0) tile.dot(x, edge + 1, LAMP_CORE);
+  }
+  const [lit, unlit] = tile.night ? [glow(0xb8f0ff), glow(0x58a8e8)] : [white, iron];
+  for (let aside = -reach - 7; aside <= reach + 7; aside++) {
+    const top = archAt(aside);
+    const drop = Math.max(tube, archAt(Math.abs(aside) + tube) - top);
+    tile.rect(middle + aside, top, 1, drop + 1, unlit).rect(middle + aside, top, 1, drop, lit);
+  }
+  if (isLarge)
+    stand(tile, middle - 5, eaves + 2, CREST, tile.night ? { ...CLUB, y: CLUB.L } : CLUB);
 }
 
-const BANNER =
-  'i........... ivvvvv....vv ivvvvvvvvvvv iWWWWvvvvvWW iWWWWWWWWWWW ivvvvWWWWWvv ivvvvvvvvvv. i....vvvvv.. i........... i........... i........... i...........';
-
-/** Open steps, where somebody has brought a flag. */
+/** Open steps with a wall behind them. */
 export function terrace(tile: Tile, block: Block): void {
-  const { x, width, foot, shirts, far } = block;
-  const top = topOf(block);
-  if (!far) stand(tile, x + width - 13, top + 5, BANNER, { ...CLUB, v: shirts[1]! });
-  crowd(tile, block, far ? [0.15, 0.4] : [0, 0.12]);
-  for (const left of [x - 2, x + width])
-    tile
-      .rect(left, top + 4, 2, foot - top - 4, steel)
-      .rect(left + 1, top + 4, 1, foot - top - 4, white);
+  const { x, width, foot, tiers } = block;
+  const top = foot - tiers * TIER;
+  tile
+    .rect(x - 2, top - 1, width + 4, foot - top + 1, steel)
+    .rect(x - 2, top - 1, width + 4, 1, white);
+  crowd(tile, block);
 }
 
 const ADVERTS = [
-  { ground: navy, art: '.y....y....y....y. yyy..yyy..yyy..yyy .y....y....y....y.' },
-  { ground: blue, art: 'WW.cccccccccc..... WW................ WW.ccccccccccccccc' },
+  { ground: navy, art: 'b..b..b..b..b..b.. .b..b..b..b..b..b. b..b..b..b..b..b..' },
+  { ground: blue, art: 'cc.ccccccccccccccc .................. ..................' },
 ];
 
 export function hoardings(tile: Tile, y: number, height: number): void {
@@ -135,9 +96,9 @@ export function hoardings(tile: Tile, y: number, height: number): void {
     const { ground, art } = ADVERTS[panel % 2]!;
     const left = panel * 32 + 12;
     tile.rect(left, y, 32, height, ground).rect(left, y, 1, height, ink);
-    if (height > 4) stand(tile, left + 7, y + 4, art, CLUB);
+    if (height > 4) stand(tile, left + 7, y + 3, art, CLUB);
   }
-  tile.rect(0, y, tile.width, 1, height > 4 ? steel : navy);
+  tile.rect(0, y - 1, tile.width, 1, white);
 }
 
 const SCORE = rowsOf('nnn......n. ..n..c..nn. nnn......n. n....c...n. nnn.....nnn');

@@ -5,7 +5,6 @@ import { streaks } from '../../terrain/land';
 import { litter, snowbank, turf } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { CLUB } from './paints';
-import { seasonProp } from './sideline';
 
 const CINDERS = [0xe88464, 0xdc7058, 0xcc6050, 0xb4504c];
 const LANE = 0xf8d4bc;
@@ -36,5 +35,4 @@ export function paintTrack(tile: Tile, random: Random): void {
   snowbank(tile, 94, 3);
   snowbank(tile, 114, 4);
   verge(tile, random, 5, hedge);
-  seasonProp(tile, 210, 98);
 }
