@@ -2,48 +2,10 @@
 import type { Season } from '@core/seasons';
 import { glow, type Colour, type Ramp } from '../../../pixels/colour';
 import { rowsOf, stand } from '../../terrain/drawing';
-import { BLOSSOM, GINKGO, MAPLE } from '../../terrain/seasonal';
+import { BLOSSOM } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { OFFICE } from './paints';
 import { onCurve, type Arch } from './windows';
-
-const SWAG = 33;
-
-const GARLANDS: Record<Season, { cord: number; charm: string; colours: number[] }> = {
-  spring: {
-    cord: 0x72bc58,
-    charm: '.aaa. aawaa .aaa. .a.a.',
-    colours: [BLOSSOM.shade, BLOSSOM.base],
-  },
-  summer: {
-    cord: 0x566285,
-    charm: 'aaaaa aaaaa .aaa. .aaa. ..a..',
-    colours: [0xe4503c, 0xffcd3c, 0x3f84d8, 0x38b0a0],
-  },
-  autumn: {
-    cord: 0x8a5a3a,
-    charm: '..a.. aaaaa .aaa. aaaaa ..a..',
-    colours: [MAPLE.base, MAPLE.shade, GINKGO.base],
-  },
-  winter: {
-    cord: 0x2f7a50,
-    charm: '..a.. .awa. .aaa. ..a..',
-    colours: [0xff5a5a, 0xffd36b, 0x6fd8ff].map(glow),
-  },
-};
-
-export function garland(tile: Tile, left: number, width: number, y: number): void {
-  const { cord, charm, colours } = GARLANDS[tile.season];
-  const rows = rowsOf(charm);
-  const rowAt = (x: number): number => y + Math.round(4 * Math.sin(((x % SWAG) / SWAG) * Math.PI));
-  for (let x = 0; x < width; x++)
-    tile.rect(left + x, rowAt(x), 1, tile.season === 'winter' ? 2 : 1, cord);
-  for (let x = 4; x < width; x += 8)
-    tile.stamp(left + x - 2, rowAt(x) + 1, rows, {
-      a: colours[(x >> 3) % colours.length]!,
-      w: 0xfff4c2,
-    });
-}
 
 const IVY: Ramp = { light: 0xa8dc68, base: 0x60b050, shade: 0x388050, deep: 0x245848 };
 const FIR: Ramp = { light: 0x68b878, base: 0x348860, shade: 0x246450, deep: 0x1c4444 };
@@ -70,11 +32,13 @@ export function wreathe(tile: Tile, arch: Arch): void {
       const [x, y] = onCurve(arch, turn, arch.reach + 6 + ((spray * 5 + side) % 3));
       if (spray % 5 === 0 && spray < 6) tile.stamp(x - 4, y + 2, SPRAYS[1]!, palette);
       tile.stamp(x - 4, y - 3, SPRAYS[(spray + side) % 2]!, palette);
-      if (tile.night && spray % 2)
-        tile.stamp(x - 1, y - 2, BULB, { y: OFFICE.L, o: glow(0xf0a048) });
-      else if (fruit && spray % 3 === 1)
-        tile.stamp(x - 1 + (side ? 2 : -2), y + 1, BERRY, { f: fruit });
+      if (fruit && spray % 3 === 1) tile.stamp(x - 1 + (side ? 2 : -2), y + 1, BERRY, { f: fruit });
     }
+  if (!tile.night) return;
+  for (let bulb = 0.5; bulb < 18; bulb++) {
+    const [x, y] = onCurve(arch, 0.04 + (bulb / 18) * 0.92, arch.reach + 4 + (bulb % 2) * 2);
+    tile.stamp(x - 1, y - 1, BULB, { y: OFFICE.L, o: glow(0xffc060) });
+  }
 }
 
 /** Cherry boughs, a fan, a stack of pumpkins and a tree with presents. */

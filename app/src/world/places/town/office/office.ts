@@ -6,7 +6,7 @@ import { flipbook, paintFrames, sprite, stand } from '../../terrain/drawing';
 import { under } from '../../terrain/lights';
 import { passerBy } from '../../terrain/passersBy';
 import type { Tile } from '../../Tile';
-import { centrepiece, garland, wreathe } from './decorations';
+import { centrepiece, wreathe } from './decorations';
 import {
   coffeeBar,
   desk,
@@ -52,8 +52,8 @@ const STAGE_LIGHT: LightPlan = {
   foot: DESKS,
   windows: [{ left: 102, width: 96, top: 94, depth: 19 }],
   lamps: [
-    [22, 20, 80],
-    [50, 20, 80],
+    [22, 17, 80],
+    [50, 17, 80],
     [233, 15, 80],
   ],
   glows: [
@@ -61,9 +61,8 @@ const STAGE_LIGHT: LightPlan = {
     [168, 71, 24, 11],
   ],
   spills: [
-    [2, 66],
-    [92, 50],
-    [144, 60],
+    [10, 52],
+    [102, 96],
     [218, 34],
   ],
   furniture: [
@@ -83,10 +82,9 @@ function paintHall(tile: Tile): void {
   for (const x of [14, 50]) archedWindow(tile, { x, spring: row(-40), sill: row(-9), reach: 11 });
   greatWindow(tile, GREAT_WINDOW);
   wreathe(tile, GREAT_WINDOW);
-  garland(tile, 3, 67, row(-2));
   salesChart(tile, 9, row(33));
   taskBoard(tile, 40, row(32));
-  hangingPlant(tile, 79, row(-2), row(22));
+  hangingPlant(tile, 84, row(-2), row(18));
   shelf(tile, 221, row(33), 'binders');
   shelf(tile, 221, row(46), 'mugs');
   for (const [x, y] of STAGE_LIGHT.lamps) pendant(tile, x, row(-2), row(y - 1));

@@ -29,7 +29,7 @@ export function paintSkyline(tile: Tile, night: boolean, random: Random): void {
   });
 }
 
-/** A storey's worth of setback: half its width, and its top row. */
+/** One step of a tower: half its width, and its top row. */
 type Setback = readonly [half: number, top: number];
 
 /** Seen from a corner, with the sun on its right face. */
@@ -52,7 +52,7 @@ function stoneTower(
       .rect(corner, top, middle + half + 1 - corner, 1, ledge);
     for (let x = left + 1; x < middle + half; x += 2)
       for (let y = top + 2; y < STREET && x !== corner; y += 3) {
-        const isLit = random() < 0.5 && tile.night;
+        const isLit = random() < 0.58 && tile.night;
         tile.rect(x, y, 1, 2, isLit ? glow(x < corner ? 0xb88458 : 0xecc470) : glass);
       }
   }
@@ -122,7 +122,7 @@ export function paintDowntown(tile: Tile, night: boolean, random: Random): void 
       [5, top],
       [7, top + 7],
     ]);
-  haze(tile, [38, STREET], 0xc8dcf4, 0.45);
+  haze(tile, [38, STREET], 0xb0c8ec, 0.35);
   paintTreetops(tile, 53, 5);
 }
 

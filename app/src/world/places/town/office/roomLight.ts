@@ -153,7 +153,7 @@ export function lightFloor(tile: Tile, plan: LightPlan): void {
     shaft(map, [bottom - 3, x + 1, x + length], [bottom + 2, x - 2, x + length - 2], night ? 2 : 1);
   applyLightMap(tile, map, night ? LAMPLIGHT : daylight(tile.season));
   if (!night) return;
-  for (const [x, y, radiusX] of pools) tile.air.addOval(x, y + 8, radiusX * 1.2, 9, 0.2, WARM);
+  for (const [x, y, radiusX] of pools) tile.air.addOval(x, y + depth * 0.6, radiusX, 9, 0.2, WARM);
 }
 
 /** What stands in the room is lit more evenly than its floor, so that it reads by night. */

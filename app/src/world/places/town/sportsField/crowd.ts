@@ -8,13 +8,13 @@ import type { Tile } from '../../Tile';
 import { CLUB, HAIR, SKINS } from './paints';
 
 export const UNDER_COVER = 0x283470;
-const SEATS = 0x4860b0;
+const SEATS = 0x3c509c;
 export const TIER = 6;
 
 /** `a` is hair, `f` skin and `j` a shirt, with `J` in shade. */
 const SEATED = rowsOf('..aaa. .aaaaa .afffa ..fff. .Jjjjj .Jjjjj');
 const CHEERING = rowsOf('..aaa. f.aaa.f jafffaj .Jfffj. ..Jjj. ..Jjj.');
-const HATS = [CLUB.r, CLUB.W, CLUB.o];
+const HATS = [CLUB.R, CLUB.N, CLUB.R];
 
 export interface Block {
   x: number;

@@ -16,7 +16,7 @@ function inTheGlare(colour: Colour): Colour {
 }
 
 const LEVELS = [
-  graded(0x041038, 0x4870b0),
+  graded(0x040c34, 0x4060a8),
   graded(0x04142c, 0x7ca0c4),
   graded(0x041420, 0xb8d4dc),
   inTheGlare,
@@ -26,7 +26,7 @@ const ON_THE_STANDS = graded(0x080418, 0xeee4d4);
 /** Lights the ground below row `grass` in `pools`. The stands above it have lamps of their own. */
 export function lightGround(tile: Tile, grass: number, pools: readonly Pool[]): void {
   const map = lightMapOf(tile).rect(0, 0, tile.width, tile.height, 0);
-  poolsOfLight(map, pools, 1, [1.3, 1.12, 0.96]);
+  poolsOfLight(map, pools, 1, [1.28, 1.12, 0.98]);
   map.rect(0, 0, tile.width, grass, LEVELS.length);
   applyLightMap(tile, map, [...LEVELS, ON_THE_STANDS]);
 }
@@ -102,27 +102,29 @@ export const dazzle = (masts: readonly number[], y: number, bulb: 1 | 3): Mover 
   },
 });
 
+const BEAM = glow(0xd8fce8);
+
 /** From a mast's lamps to the pool of light that they throw. */
 export interface Beam {
   from: readonly [x: number, y: number];
   pool: Pool;
 }
 
-/** Three tapering rays for each beam, so that the crowd stays crisp between them. */
-export const rays = (beams: readonly Beam[]): Mover => ({
+/** The light in the night air. `spread` is its share of each beam's width, so that two make a core. */
+export const cones = (beams: readonly Beam[], spread: number): Mover => ({
   x: 0,
   y: 0,
   frameMs: 1000,
-  opacity: 0.36,
+  opacity: 0.15,
   frames: (night) => {
     if (!night) return [];
-    const air = new Pixels(TILE_WIDTH, beams[0]!.pool[1], true);
+    const [, row, reach, depth] = beams[0]!.pool;
+    const [lamps, half] = [(depth / 1.6) * spread, Math.round(reach * 0.6 * spread)];
+    const air = new Pixels(TILE_WIDTH, row + depth, true);
     for (const { from, pool } of beams) {
-      const [[x, y], [middle, row, reach, depth]] = [from, pool];
-      for (const ray of [-1, 0, 1]) {
-        const [start, end] = [x + ray * depth * 0.25, middle + ray * reach * 0.42];
-        shaft(air, [y, start - depth / 8, start + depth / 8], [row, end, end + 1], glow(0xd0f8ff));
-      }
+      const [[x, y], [middle]] = [from, pool];
+      shaft(air, [y, x - lamps, x + lamps + 1], [row, middle - half, middle + half + 1], BEAM);
+      air.oval(middle, row, half, Math.round(depth * 0.35 * spread), BEAM);
     }
     return [air];
   },

@@ -3,7 +3,7 @@ import type { Ramp } from '../../../pixels/colour';
 import type { Place } from '../../place';
 import { leafyTree, treeLine } from '../../terrain/broadleaves';
 import { sprite } from '../../terrain/drawing';
-import { WARM } from '../../terrain/lampLight';
+import { COLD } from '../../terrain/lampLight';
 import { hills, rolling } from '../../terrain/land';
 import { under } from '../../terrain/lights';
 import { passerBy } from '../../terrain/passersBy';
@@ -11,7 +11,7 @@ import { litter, snowbank, turf } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { flag } from '../flag';
 import type { Pool } from '../lightMap';
-import { dazzle, FLOODLIT, lightGround, mast, rays, type Beam } from './floodlights';
+import { cones, dazzle, FLOODLIT, lightGround, mast, type Beam } from './floodlights';
 import { breakaway, keeper } from './match';
 import { CLUB } from './paints';
 import { MIDDLE, paintPitch } from './pitch';
@@ -62,9 +62,9 @@ function paintTrees(tile: Tile, _night: boolean, random: Random): void {
 
 /** The two masts by the main stand are aimed at the goalmouth. */
 const beamsTo = (lamps: number, row: number, radii: readonly [number, number]): Beam[] =>
-  MASTS.map((x, at) => ({ from: [x, lamps], pool: [x + [24, -24, -14][at]!, row, ...radii] }));
+  MASTS.map((x, at) => ({ from: [x, lamps], pool: [x + [23, -23, 0][at]!, row, ...radii] }));
 
-const BEAMS = beamsTo(9, 76, [36, 18]);
+const BEAMS = beamsTo(9, 81, [36, 12]);
 const LOW_BEAMS = beamsTo(7, 34, [30, 5]);
 const poolOf = ({ pool }: Beam): Pool => pool;
 
@@ -83,14 +83,19 @@ function paintStadium(tile: Tile, night: boolean): void {
   terrace(tile, { x: 186, foot: BOARDS - 1, width: 45, tiers: 2, shirt: CLUB.r });
   hoardings(tile, BOARDS, 5);
   paintPitch(tile, { rows: [BOARDS + 5, GOAL_LINE, 97], goal: { reach: 19, height: 13 } });
-  if (night) lightGround(tile, BOARDS + 5, [...BEAMS.map(poolOf), [MIDDLE, 77, 40, 21]]);
+  if (night)
+    lightGround(tile, BOARDS + 5, [
+      ...BEAMS.map(poolOf),
+      [MIDDLE, 84, 40, 13],
+      [MIDDLE, 69, 25, 12],
+    ]);
 }
 
 /** The lamps that light the track stand on the viewer's side of it. */
 function lightTrack(tile: Tile, middle: number, depth: number): void {
-  const pools = [24, 152].map((x): Pool => [x, middle - depth, 110, Math.round(depth * 1.6)]);
+  const pools = [24, 152].map((x): Pool => [x, middle - depth, 170, Math.round(depth * 1.3)]);
   lightGround(tile, 0, pools);
-  for (const [x] of pools) tile.air.addOval(x, middle - 3, 34, depth * 2, 0.22, WARM);
+  for (const [x] of pools) tile.air.addOval(x, middle - 2, 30, depth * 0.8, 0.2, COLD);
 }
 
 function paintLowStadium(tile: Tile, night: boolean): void {
@@ -108,7 +113,7 @@ function paintLowTrack(tile: Tile, night: boolean): void {
   paintLanes(tile, [39, 41, 44]);
   litter(tile, 30, [40, 42]);
   snowbank(tile, 38, 2);
-  if (night) lightTrack(tile, 41, 8);
+  if (night) lightTrack(tile, 44, 5);
 }
 
 export const sportsField: Place = {
@@ -136,7 +141,8 @@ export const sportsField: Place = {
       paint: paintStadium,
       movers: [
         flag(AWAY_FLAG, 23, 10, CLUB.r),
-        rays(BEAMS),
+        cones(BEAMS, 0.75),
+        cones(BEAMS, 0.35),
         dazzle(MASTS, 9, 3),
         keeper(MIDDLE + 3, GOAL_LINE + 2),
         breakaway(131, 89),
@@ -155,7 +161,7 @@ export const sportsField: Place = {
     {
       speed: 0.5,
       paint: paintLowStadium,
-      movers: [flag(AWAY_FLAG, 12, 7, CLUB.r), rays(LOW_BEAMS), dazzle(MASTS, 7, 1)],
+      movers: [flag(AWAY_FLAG, 12, 7, CLUB.r), cones(LOW_BEAMS, 1), dazzle(MASTS, 7, 1)],
     },
     { speed: 1, paint: paintLowTrack },
   ],
