@@ -1,7 +1,6 @@
 // The loft's arched windows.
 import type { Season } from '@core/seasons';
 import { CLEAR, glow, type Colour, type Ramp } from '../../../pixels/colour';
-import { rowsOf } from '../../terrain/drawing';
 import { BLOSSOM, MAPLE, SNOW } from '../../terrain/seasonal';
 import type { Tile } from '../../Tile';
 import { shaft } from '../lightMap';

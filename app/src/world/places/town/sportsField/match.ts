@@ -37,7 +37,7 @@ const KEEPER = `
   ..WW...WW..|..WW...WW..`;
 
 const BALL = '.WW. WkWW WWWk .kW.';
-const SHADOW = 0x38804c;
+const SHADOW = 0x2c6844;
 
 const inKit = (drawing: string, shirt: Colour, shorts: Colour, looks: 0 | 1 | 2): Pixels[] =>
   flipbook(drawing, { ...CLUB, j: shirt, n: shorts, f: SKINS[looks], a: HAIR[2 - looks]! }).map(

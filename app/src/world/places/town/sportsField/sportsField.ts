@@ -52,10 +52,9 @@ function paintTrees(tile: Tile, _night: boolean, random: Random): void {
   hills(tile, rolling(random, 50, 2, 5), 64, bank.light, bank.base);
   for (const [x, height] of [
     [4, 30],
-    [228, 34],
     [36, 34],
     [150, 34],
-    [172, 28],
+    [174, 32],
   ] as const)
     leafyTree(tile, x, 56, height);
 }

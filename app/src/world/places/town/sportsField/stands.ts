@@ -22,7 +22,7 @@ const CREST = `
   ...kkYkk...
   .....k.....`;
 
-export interface Shell {
+interface Shell {
   middle: number;
   reach: number;
   foot: number;
