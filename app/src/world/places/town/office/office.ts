@@ -54,7 +54,7 @@ const STAGE_LIGHT: LightPlan = {
   lamps: [
     [22, 17, 80],
     [50, 17, 80],
-    [233, 15, 80],
+    [233, 19, 72],
   ],
   glows: [
     [119, 71, 19, 11],
@@ -84,7 +84,7 @@ function paintHall(tile: Tile): void {
   wreathe(tile, GREAT_WINDOW);
   salesChart(tile, 9, row(33));
   taskBoard(tile, 40, row(32));
-  hangingPlant(tile, 84, row(-2), row(18));
+  hangingPlant(tile, 78, row(-2), row(20));
   shelf(tile, 221, row(33), 'binders');
   shelf(tile, 221, row(46), 'mugs');
   for (const [x, y] of STAGE_LIGHT.lamps) pendant(tile, x, row(-2), row(y - 1));

@@ -110,21 +110,21 @@ export interface Beam {
   pool: Pool;
 }
 
-/** The light in the night air. `spread` is its share of each beam's width, so that two make a core. */
-export const cones = (beams: readonly Beam[], spread: number): Mover => ({
+/** The light in the night air. It is narrower than its pool, so that the crowd stays crisp. */
+export const cones = (beams: readonly Beam[]): Mover => ({
   x: 0,
   y: 0,
   frameMs: 1000,
-  opacity: 0.15,
+  opacity: 0.22,
   frames: (night) => {
     if (!night) return [];
     const [, row, reach, depth] = beams[0]!.pool;
-    const [lamps, half] = [(depth / 1.6) * spread, Math.round(reach * 0.6 * spread)];
+    const [lamps, half] = [depth * 0.4, Math.round(reach * 0.36)];
     const air = new Pixels(TILE_WIDTH, row + depth, true);
     for (const { from, pool } of beams) {
       const [[x, y], [middle]] = [from, pool];
       shaft(air, [y, x - lamps, x + lamps + 1], [row, middle - half, middle + half + 1], BEAM);
-      air.oval(middle, row, half, Math.round(depth * 0.35 * spread), BEAM);
+      air.oval(middle, row, half, Math.round(depth * 0.2), BEAM);
     }
     return [air];
   },

@@ -48,7 +48,7 @@ export const keeper = (middle: number, foot: number): Mover => ({
   x: middle - 6,
   y: foot - 11,
   frameMs: 420,
-  frames: (night) => inKit(KEEPER, CLUB.o, CLUB.c, 0).map((pose) => under(FLOODLIT, night, pose)),
+  frames: (night) => inKit(KEEPER, CLUB.o, CLUB.W, 0).map((pose) => under(FLOODLIT, night, pose)),
 });
 
 export const breakaway = (x: number, foot: number): Mover => ({

@@ -140,8 +140,7 @@ export const sportsField: Place = {
       paint: paintStadium,
       movers: [
         flag(AWAY_FLAG, 23, 10, CLUB.r),
-        cones(BEAMS, 0.75),
-        cones(BEAMS, 0.35),
+        cones(BEAMS),
         dazzle(MASTS, 9, 3),
         keeper(MIDDLE + 3, GOAL_LINE + 2),
         breakaway(131, 89),
@@ -160,7 +159,7 @@ export const sportsField: Place = {
     {
       speed: 0.5,
       paint: paintLowStadium,
-      movers: [flag(AWAY_FLAG, 12, 7, CLUB.r), cones(LOW_BEAMS, 1), dazzle(MASTS, 7, 1)],
+      movers: [flag(AWAY_FLAG, 12, 7, CLUB.r), cones(LOW_BEAMS), dazzle(MASTS, 7, 1)],
     },
     { speed: 1, paint: paintLowTrack },
   ],
