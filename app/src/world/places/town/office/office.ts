@@ -52,9 +52,9 @@ const STAGE_LIGHT: LightPlan = {
   foot: DESKS,
   windows: [{ left: 102, width: 96, top: 94, depth: 19 }],
   lamps: [
-    [22, 17, 80],
-    [50, 17, 80],
-    [233, 19, 72],
+    [22, 17, 81],
+    [50, 17, 81],
+    [233, 19, 81],
   ],
   glows: [
     [119, 71, 19, 11],
