@@ -48,10 +48,10 @@ test('a shadow falls to the lower left, on the ground alone, and no darker where
   expect(tile.at(47, 98)).toBe(inShade(SAND));
 });
 
-test('water mirrors what stands over it, and a bank does not', () => {
+test('water mirrors what stands over it, and a bank beyond its columns does not', () => {
   const water = 0x4a9fd8;
   const tile = ground().rect(0, 90, 50, 10, water).rect(40, 70, 20, 20, BRICK);
-  mirror(tile, { shore: 90, depth: 10, only: [water] });
+  mirror(tile, { shore: 90, depth: 10, columns: [0, 50] });
   expect(redAt(tile, 45, 90)).toBeGreaterThan(channels(water)[0]);
   expect([tile.at(20, 90), tile.at(55, 90)]).toEqual([water, SAND]);
 });
