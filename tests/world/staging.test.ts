@@ -32,10 +32,20 @@ function companyOf(people: number, pets: number, seed = 1) {
   });
 }
 
+/** Half of the widest head. */
+const MARGIN = 10;
+const inView = (walk, time: number) =>
+  figuresAt(walk, time).filter(({ x }) => x >= MARGIN && x <= SETTING.width - MARGIN);
+const IN_TURNS = ['tag', 'fetch', 'highFives', 'butterflies'];
+/** In a game played in turns, the stage's edge may cut whoever is in the wings or on the way. */
+const isOffStage = (walk, { x }) =>
+  IN_TURNS.includes(walk.stops[0].activity) && (x < MARGIN || x > SETTING.width - MARGIN);
+
 /** Those who have less than four fifths of the pixels around their eyes and mouth in the picture. */
 function hiddenFaces(walk, time: number) {
   const stage = paintStage({ walk, ...SETTING }, time);
-  return figuresAt(walk, time).flatMap(({ role, pose, facing, elapsed, x, y }) => {
+  const onStage = figuresAt(walk, time).filter((figure) => !isOffStage(walk, figure));
+  return onStage.flatMap(({ role, pose, facing, elapsed, x, y }) => {
     const { frames, frameMs } = timingOf(role, pose);
     const frame = frameIndex(elapsed, frameMs, frames);
     const figure = drawRole(role, pose, frame);
@@ -104,7 +114,10 @@ it.each(ACTIVITY_NAMES)(
         const walk = walkOf([{ day, company, activity, stayMs: 0 }]);
         const { stillAt, to } = walk.stops[0];
         expect(slidingClips(walk)).toEqual([]);
-        expect(figuresAt(walk, stillAt)).toHaveLength(1 + company.length);
+        if (IN_TURNS.includes(activity)) {
+          expect(inView(walk, stillAt).map(({ role }) => role.id)).toContain(avatar.id);
+          expect(inView(walk, to - 1)).toHaveLength(1 + company.length);
+        } else expect(figuresAt(walk, stillAt)).toHaveLength(1 + company.length);
         expect(
           hiddenFaces(walk, stillAt).map((fault) => `${fault} of ${people} and ${pets}`),
         ).toEqual([]);
@@ -130,6 +143,37 @@ it.each(ACTIVITY_NAMES)('shows every face of the largest company all through %s'
     );
   });
   expect(faults).toEqual([]);
+});
+
+it.each(IN_TURNS)('gives everyone a turn at %s, with at most four people in view', (activity) => {
+  const [settlingMs, turnMs] = [1700, 1400];
+  for (let people = 0; people <= ROOM.people; people++) {
+    for (let pets = 0; pets <= ROOM.pets; pets++) {
+      const company = companyOf(people, pets);
+      if (!canDo(activity, company)) continue;
+      const walk = walkOf([{ day, company, activity, stayMs: 0 }]);
+      const { arriveAt, to } = walk.stops[0];
+      const seenMs = new Map([avatar, ...company].map(({ id }) => [id, 0]));
+      for (let time = arriveAt + settlingMs; time < to - settlingMs / 2; time += 50) {
+        const seen = inView(walk, time).map(({ role }) => role);
+        for (const { id } of seen) seenMs.set(id, seenMs.get(id) + 50);
+        if (time < to - settlingMs)
+          expect(seen.filter(({ species }) => species === 'human').length).toBeLessThan(5);
+      }
+      expect([...seenMs].filter(([, ms]) => ms < turnMs)).toEqual([]);
+    }
+  }
+});
+
+it.each(IN_TURNS)('walks on from %s with everyone', (activity) => {
+  const company = companyOf(ROOM.people, ROOM.pets);
+  const walk = walkOf([
+    { day, company, activity, stayMs: 0 },
+    { day, company, stayMs: 1000 },
+  ]);
+  expect(slidingClips(walk)).toEqual([]);
+  for (let time = walk.stops[0].to; time < walk.stops[1].to; time += GLANCE_MS)
+    expect(figuresAt(walk, time).filter(({ x }) => x > 0 && x < SETTING.width)).toHaveLength(8);
 });
 
 it('leaves the near ground clear of haze, so that lamplight shows on it', () => {

@@ -24,13 +24,13 @@ const SEATS: Mark[][] = [
   [],
   [[30, 108]],
   [
-    [26, 104],
-    [45, 109],
+    [24, 99],
+    [47, 109],
   ],
   [
-    [20, 97],
-    [37, 105],
-    [49, 114],
+    [17, 95],
+    [39, 97],
+    [50, 116],
   ],
 ];
 /** Anyone farther from the fire has a mug instead of a stick, so that no sticks cross. */
@@ -39,8 +39,8 @@ const HAND = { ahead: 8, grown: 9, child: 7 };
 /** A baby sits on the ground, ahead of the logs, where no neighbour hides it. */
 const BABY_AHEAD = 4;
 const PET_BEDS: Mark[] = [
-  [25, 116],
-  [-25, 116],
+  [24, 116],
+  [-24, 116],
 ];
 
 /** Toasts a marshmallow over the flames, or keeps warm with a mug, and then nods off. */
@@ -63,10 +63,10 @@ function spendEvening(troupe: Troupe, person: Performer, [from, to]: Span, rank:
   person.until(brownedAt, hasStick ? 'toastMallow' : 'cocoa');
   person.play(hasStick ? 'munch' : 'cocoa', EVENING.munchMs);
   if (rank % 2 === 0) person.play('stretch', EVENING.stretchMs);
-  // Each leans on the next, and whoever has a side to themselves lies down.
+  // The one nearest the fire on each side lolls back, and the rest nod.
   const neighbours = troupe.people.filter((one) => Math.sign(one.x - troupe.middle) === side);
   const isInnermost = neighbours.every((one) => Math.abs(one.x - troupe.middle) >= away);
-  person.until(to, neighbours.length === 1 ? 'lie' : isInnermost ? 'loll' : 'nod');
+  person.until(to, isInnermost ? 'loll' : 'nod');
 }
 
 export function campfireNap(troupe: Troupe): number {
@@ -100,13 +100,9 @@ export function campfireNap(troupe: Troupe): number {
       .play('playBow', 1100)
       .until(end, 'sleep');
   });
-  for (const { x, y, clips } of [sitters[0]!, ...sitters.slice(1).slice(-1)])
-    troupe.flash(
-      SNORES,
-      [clips.at(-1)!.from + 200, end],
-      x + (x < troupe.middle ? 7 : 1),
-      y - (clips.at(-1)!.pose === 'lie' ? 19 : 28),
-    );
+  // Only over the farthest sleeper, who has nobody behind.
+  const { x, y, clips } = sitters.reduce((far, one) => (one.y <= far.y ? one : far));
+  troupe.flash(SNORES, [clips.at(-1)!.from + 200, end], x + 6, y - 31);
 
   dusk(troupe, span);
   if (isWild || isIndoors) troupe.set(BIG_TENT, span, [-39, 94], DEPTH.floor);

@@ -1,33 +1,23 @@
 import type { Mark } from '../chapter/formations';
-import { paceOf, type Performer } from '../chapter/Performer';
+import type { Performer } from '../chapter/Performer';
 import { BALL, BALL_SHADOW, STREAK_DROP, streakOf } from '../props/gameSigns';
 import { spring, SPRING_MS } from './leaps';
-import { Audience, haze, makeWay, seatOnlookers, toBackRow } from './sidelines';
+import { haze } from './sidelines';
 import { arc, DEPTH, pointOnArc, type Troupe } from './Troupe';
+import { openWith, Post, reunite } from './wings';
 
-const LANE = 114;
-const MARKS = { thrower: 24, home: -4, takeOff: -36 };
-const BEAT = { hurlMs: 800, fussMs: 600 };
-/** How long each throw is held back, how high it goes, and the leap that meets it. */
-const THROWS = [
-  { aimMs: 1500, height: 36, leap: 10 },
-  { aimMs: 1300, height: 42, leap: 14 },
-];
-const LEAP_LENGTH = 12;
-const HAND: Mark = [-15, -20];
+const LANE = 108;
+/** From the middle, on the thrower's side. */
+const MARKS = { thrower: 46, home: 21, takeOff: 5 };
+const BEAT = { aimMs: 880, hurlMs: 500, fussMs: 380 };
+const THROWS = { fewest: 4, height: 40 };
+/** The ball is met `catchStep` steps into the leap. */
+const LEAP = { height: 15, length: 26, catchStep: 4 };
+const HAND: Mark = [15, -20];
 /** Where the ball is, from the feet of a pet that leaps and of one that runs. */
 const MOUTH: Record<'leaping' | 'running', Mark> = { leaping: [12, -13], running: [11, -5] };
-/** One group is under the top of the throw, and the other behind the thrower. */
-const SEATS = [
-  { mark: [-10, 98], sits: true },
-  { mark: [50, 99] },
-  { mark: [-28, 96], sits: true },
-  { mark: [17, 95] },
-  { mark: [34, 96] },
-] as const;
-/** For the fetcher to get out of the other pet's way. */
-const CLEAR_MS = 200;
-const SPARE_PET: Mark = [48, 116];
+/** It lies low in the middle, and the fetcher leaps over it. */
+const SPARE_PET: Mark = [0, 118];
 
 /** Shows the ball from the hand to the catch, with its tail and its shadow. */
 function throwBall(
@@ -35,79 +25,84 @@ function throwBall(
   [from, to]: [number, number],
   hand: Mark,
   mouth: Mark,
-  height: number,
 ): void {
+  const { height } = THROWS;
   const flight = arc([from, to], hand, mouth, height, 16);
   const placeAt = (time: number): Mark => pointOnArc(hand, mouth, height, time / (to - from));
   const tail = flight.map((key) => ({ ...key, y: key.y! + STREAK_DROP }));
-  troupe.move(streakOf(`streak ${height}`, to - from, placeAt), [from, to], tail, DEPTH.air - 1);
+  troupe.move(streakOf(`streak ${Math.sign(mouth[0] - hand[0])} ${Math.round(to - from)}`, to - from, placeAt), [from, to], tail, DEPTH.air - 1);
   troupe.move(BALL, [from, to], flight);
   const overGround = flight.map(({ at, x }) => ({ at, x, y: LANE + 1 }));
   troupe.move(BALL_SHADOW, [from, to], overGround, DEPTH.floor);
 }
 
-/** One throw and its return. Returns the moment of the catch. */
+/** One throw, which the pet brings to `receiver`. Returns the moment of the catch. */
 function fetchOnce(
   troupe: Troupe,
   fetcher: Performer,
-  audience: Audience,
-  { aimMs, height, leap }: (typeof THROWS)[number],
+  thrower: Performer,
+  receiver: Performer,
 ): number {
-  const { avatar, middle } = troupe;
-  const homeX = fetcher.x;
-  const letGoAt = avatar.play('aim', aimMs).time;
-  fetcher.until(letGoAt, 'playBow').go(middle + MARKS.takeOff, LANE, 'run');
-  const caughtAt = fetcher.time + SPRING_MS / 2;
-  const steps = spring(fetcher, leap, LEAP_LENGTH).filter(({ at }) => at > caughtAt - 1);
+  const { middle } = troupe;
+  const way = Math.sign(middle - thrower.x);
+  const letGoAt = thrower.until(fetcher.time).play('aim', BEAT.aimMs).time;
+  fetcher.until(letGoAt, 'playBow').go(middle - way * MARKS.takeOff, LANE, 'run');
+  const steps = spring(fetcher, LEAP.height, LEAP.length).slice(LEAP.catchStep);
+  const caughtAt = steps[0]!.at;
   const [landedAt, farX] = [fetcher.time, fetcher.x];
-  const backAt = landedAt + (homeX - farX) / paceOf('run');
-  fetcher.go(homeX, LANE, 'run').play('paw', BEAT.fussMs);
+  const back = Math.sign(receiver.x - middle);
+  const backAt = fetcher.go(middle + back * MARKS.home, LANE, 'run').time;
+  fetcher.play('paw', BEAT.fussMs);
 
-  avatar.play('hurl', BEAT.hurlMs).until(caughtAt, 'pointUp');
-  avatar.until(backAt - 500, 'hooray').until(fetcher.time, 'lowFive');
-  audience.react('watch', letGoAt + 200, avatar.x);
-  audience.react('point', letGoAt + 550, middle);
-  audience.react('point', caughtAt, farX);
-  audience.react('cheer', landedAt + 600, farX);
-  audience.react('laugh', fetcher.time, avatar.x);
+  thrower.play('hurl', BEAT.hurlMs).until(caughtAt, 'pointUp');
+  receiver.until(letGoAt, 'clap').until(caughtAt, 'pointUp').until(landedAt, 'hooray');
+  receiver.until(fetcher.time, 'lowFive');
+  thrower.until(fetcher.time, 'hooray');
 
   const held = steps.map(({ at, x, y, pose }) => {
     const [ahead, down] = MOUTH[pose === 'leap' ? 'leaping' : 'running'];
-    return { at, x: x - ahead, y: y + down };
+    return { at, x: x + way * ahead, y: y + down };
   });
   const [ahead, down] = MOUTH.running;
   const carried = [
-    { at: landedAt, x: farX + ahead, y: LANE + down },
-    { at: backAt, x: homeX + ahead, y: LANE + down },
-    { at: backAt + 150, x: homeX + ahead + 2, y: LANE + 1 },
+    { at: landedAt + 1, x: farX + back * ahead, y: LANE + down },
+    { at: backAt + 1, x: fetcher.x + back * ahead, y: LANE + down },
+    { at: backAt + 150, x: fetcher.x + back * (ahead + 2), y: LANE + 1 },
   ];
-  const hand: Mark = [avatar.x + HAND[0], LANE + HAND[1]];
-  throwBall(troupe, [letGoAt, caughtAt], hand, [held[0]!.x, held[0]!.y], height);
+  const hand: Mark = [thrower.x + way * HAND[0], LANE + HAND[1]];
+  throwBall(troupe, [letGoAt, caughtAt], hand, [held[0]!.x, held[0]!.y]);
   troupe.move(BALL, [caughtAt, fetcher.time], [...held, ...carried]);
   return caughtAt;
 }
 
-/** The ball goes high over the onlookers' heads, and the pet takes it in the air. */
+/** The pet takes each throw in the air and brings the ball to the far side, where the next thrower is. */
 export function fetchBall(troupe: Troupe): number {
-  const { avatar, people, pets, middle } = troupe;
+  const { avatar, people, pets } = troupe;
   const fetcher = pets.find(({ role }) => role.species === 'dog') ?? pets[0]!;
+  const spare = pets.find((pet) => pet !== fetcher);
   const setUpAt = troupe.time;
-  troupe.fileOut();
-  people.slice(1).forEach(toBackRow);
-  const idlePets = pets.filter((pet) => pet !== fetcher);
-  const audience = seatOnlookers(troupe, people.slice(1), SEATS, idlePets);
-  for (const pet of idlePets)
-    pet
-      .until(setUpAt + CLEAR_MS)
-      .go(middle + SPARE_PET[0])
-      .go(pet.x, SPARE_PET[1]);
-  if (people.length > 2) makeWay([avatar], LANE);
-  avatar.go(middle + MARKS.thrower, LANE).face('left');
-  // It waits a step back, so that another pet can pass in front.
-  fetcher.go(middle + MARKS.home, LANE - 3).face('right');
-  avatar.until(fetcher.time);
+  const opening = new Map<Performer, Mark>([[fetcher, [MARKS.home, LANE]]]);
+  const posts = people.slice(0, 2).map((one, rank) => {
+    const mark: Mark = [rank ? -MARKS.thrower : MARKS.thrower, LANE];
+    opening.set(one, mark);
+    return new Post(troupe, mark, one);
+  });
+  if (spare) opening.set(spare, SPARE_PET);
+  openWith(troupe, opening);
+  fetcher.face('right');
 
-  const catches = THROWS.map((toss) => fetchOnce(troupe, fetcher, audience, toss));
+  // The avatar evens an odd number, so that nobody has to change sides.
+  const rota = people.length % 2 ? [...people.slice(0, -1), avatar, people.at(-1)!] : people;
+  const throws = Math.max(THROWS.fewest, rota.length - 1);
+  const catches = Array.from({ length: throws }, (_, turn) => {
+    const thrower = rota[turn % rota.length]!;
+    const next = rota[(turn + 1) % rota.length]!;
+    const receiver = posts[(turn + 1) % posts.length]!.handTo(next, fetcher.time);
+    const caughtAt = fetchOnce(troupe, fetcher, thrower, receiver);
+    spare?.faceTowards(thrower.x).until(caughtAt - SPRING_MS).until(fetcher.time, 'playBow');
+    return caughtAt;
+  });
+  reunite(troupe);
   haze(troupe, [setUpAt, troupe.time + 300]);
-  return catches[0]! - 110;
+  return catches[0]! - 170;
 }

@@ -1,34 +1,31 @@
 import { isBaby, isHuman } from '../chapter/company';
 import type { Mark } from '../chapter/formations';
 import type { Performer } from '../chapter/Performer';
-import { SLAPS, TWINKLE } from '../props/gameSigns';
+import { SLAP, TOUCH_STAR } from '../props/gameSigns';
 import { hang } from './leaps';
-import { haze, makeWay, toBackRow } from './sidelines';
-import { DEPTH, leftToRight, type Troupe } from './Troupe';
+import { haze } from './sidelines';
+import type { Troupe } from './Troupe';
+import { openWith, Post, reunite } from './wings';
 
 /** Two figures this far apart meet palm to palm, with a line of light between their hands. */
-const REACH = { high: 29, low: 27 };
+const REACH = 29;
 const TURNS = 7;
-const BEAT = { windUpMs: 400, slapMs: 960, joyMs: 200 };
+const BEAT = { windUpMs: 350, slapMs: 1150, joyMs: 150 };
 const HOP = { grown: 5, child: 12 };
-/** The rows above the ground at which palms meet. */
-const PALMS = { high: 29 + HOP.grown, low: 15 };
-/** The front lane is nearer if there is a row behind it. */
-const LANES = { alone: 110, nearer: 114 };
-/** From the middle. The inner one of a back pair stands aside while the avatar jumps. */
-const MARKS = { centre: 14, outer: 50, aside: 32, alone: 44 };
-const SPARK_FLIGHT = { across: 15, up: 8 };
+/** The sign of each kind of five, and the row above the ground at which it begins. */
+const SIGNS = { high: { art: SLAP, lift: 30 + HOP.grown }, low: { art: TOUCH_STAR, lift: 9 } };
+const LANE = 110;
+/** From the middle, for the right and the left of the two who stay there. */
+const CENTRE = [14, 14 - REACH];
 
 type Pair = readonly [Performer, Performer];
 
 const isLow = (pair: Pair): boolean => pair.some(({ role }) => !isHuman(role) || isBaby(role));
-const reachOf = (pair: Pair): number => REACH[isLow(pair) ? 'low' : 'high'];
 const isChild = ({ role }: Performer): boolean => role.species === 'human' && role.age === 'child';
 
 /** Whoever meets a pet or a baby kneels to it. The others crouch and jump. */
 function five(troupe: Troupe, pair: Pair, slapAt: number): void {
   const x = (pair[0].x + pair[1].x) >> 1;
-  const ground = Math.max(pair[0].y, pair[1].y);
   const height = isLow(pair) ? 'low' : 'high';
   for (const one of pair) {
     one.faceTowards(x);
@@ -39,103 +36,55 @@ function five(troupe: Troupe, pair: Pair, slapAt: number): void {
         one.until(slapAt, 'windUp'),
         'slap',
         BEAT.slapMs,
-        HOP[isChild(one) ? 'child' : 'grown'] - (ground - one.y),
+        HOP[isChild(one) ? 'child' : 'grown'],
       );
   }
-  const [from, to] = [slapAt + 70, slapAt + BEAT.slapMs - 40];
-  const { art, radius } = SLAPS[height];
-  const y = ground - PALMS[height];
-  troupe.move(
-    art,
-    [from, to],
-    [{ at: from, x, y: y + radius }],
-    Math.min(pair[0].y, pair[1].y) - 1,
-  );
-  if (height === 'low' || ground < LANES.alone) return;
-  const { across, up } = SPARK_FLIGHT;
-  for (const way of [-1, 1]) {
-    const keys = [
-      { at: from, x, y },
-      { at: from + 200, x: x + way * across, y: y - up },
-      { at: to, x: x + way * (across + 3), y: y - up - 3 },
-    ];
-    troupe.move(TWINKLE, [from, to], keys, DEPTH.backdrop);
-  }
+  const { art, lift } = SIGNS[height];
+  const keys = [{ at: slapAt, x, y: LANE - lift }];
+  troupe.move(art, [slapAt + 60, slapAt + BEAT.slapMs], keys, LANE - 1);
 }
 
-interface Side {
-  way: number;
-  /** One of the middle two, and whoever stands beyond them. */
-  front?: Pair;
-  /** The inner one first. */
-  back?: Pair;
-}
-
-function takeSide(
-  [middle, lane]: Mark,
-  way: number,
-  centre: Performer,
-  people: Performer[],
-  pet?: Performer,
-): Side {
-  const wing = pet ?? (people.length === 1 ? people.pop() : undefined);
-  const front = wing && ([centre, wing] as const);
-  const toBack = (one: Performer, x: number): Performer => toBackRow(one).go(middle + way * x);
-  centre.go(middle + (way < 0 ? MARKS.centre - REACH.high : MARKS.centre), lane);
-  if (front) {
-    const x = centre.x + way * reachOf(front);
-    if (pet) pet.go(x).go(x, lane);
-    else if (way > 0) toBackRow(wing).go(x).go(x, lane);
-    else wing.go(x, lane);
-  }
-  const [inner, outer] = people;
-  if (inner && outer)
-    return { way, front, back: [toBack(inner, MARKS.aside), toBack(outer, MARKS.outer)] };
-  if (inner) toBack(inner, MARKS.alone);
-  return { way, front };
-}
-
-/** The avatar and a friend jump in the middle. Between their jumps, everyone turns to a neighbour. */
+/** The avatar and a friend jump in the middle. Between their jumps, each turns to a guest from the wings. */
 export function highFives(troupe: Troupe): number {
-  const { middle, people, avatar } = troupe;
+  const { middle, people, pets, avatar } = troupe;
   const setUpAt = troupe.time;
-  const centre: Pair = [people[1]!, avatar];
-  const rest = leftToRight(people.slice(2));
-  const pets = leftToRight(troupe.pets).reverse();
-  const onTheLeft = rest.length === 2 && pets.length === 0 ? 1 : 2;
-  const lane = rest.length > 1 || pets.length > 1 ? LANES.nearer : LANES.alone;
-  troupe.fileOut();
-  if (rest.length > 1) makeWay(centre, lane);
-  const sides = [
-    takeSide([middle, lane], -1, centre[0], rest.slice(0, onTheLeft).reverse(), pets[1]),
-    takeSide([middle, lane], 1, centre[1], rest.slice(onTheLeft), pets[0]),
+  const centre: Pair = [avatar, people[1]!];
+  const opening = new Map(centre.map((one, rank): [Performer, Mark] => [one, [CENTRE[rank]!, LANE]]));
+  const markBeside = (rank: number): Mark => [
+    CENTRE[rank]! + (rank ? -REACH : REACH),
+    LANE,
   ];
-  const neighbours = sides.flatMap(({ front, back }) => [front, back].filter((pair) => !!pair));
+  // Only a pet can reach the right at the start, along the front, without hiding a face.
+  const friends = people.slice(2);
+  const guests = [[pets[0]], [friends.shift(), pets[1]]].map((side) => side.filter((one) => !!one));
+  for (const friend of friends) guests[Number(guests[1]!.length < guests[0]!.length)]!.push(friend);
+  const posts = guests.map(([first], rank) => {
+    const isThere = first && (rank > 0 || pets.includes(first));
+    if (isThere) opening.set(first, markBeside(rank));
+    return new Post(troupe, markBeside(rank), isThere ? first : undefined);
+  });
+  openWith(troupe, opening);
   const start = troupe.time;
-  for (const one of people) one.faceTowards(middle).until(start, 'clap');
-  for (const pet of pets) pet.faceTowards(middle).until(start);
 
+  let from = start;
   for (let turn = 0; turn < TURNS; turn++) {
-    const isMiddles = turn % 2 === 0 || neighbours.length === 0;
-    const slapAt = troupe.time + BEAT.windUpMs;
-    const end = slapAt + BEAT.slapMs + BEAT.joyMs;
-    for (const { way, back } of sides)
-      back?.[0].go(
-        isMiddles ? middle + way * MARKS.aside : back[1].x - way * reachOf(back),
-        back[0].y,
-        'run',
-      );
-    for (const pair of isMiddles ? [centre] : neighbours) five(troupe, pair, slapAt);
-    people.forEach((one, rank) => {
-      if (one.time <= slapAt)
-        one
-          .faceTowards(middle)
-          .until(slapAt, 'pointUp')
-          .play(rank % 2 ? 'clap' : 'cheer', BEAT.slapMs);
-      one.until(end, 'hooray');
+    const isMiddles = turn % 2 === 0 || guests.every((side) => side.length === 0);
+    const outer = posts.flatMap((post, rank): Pair[] => {
+      const guest = guests[rank]![(turn >> 1) % guests[rank]!.length];
+      if (guest && turn < TURNS - 1) post.handTo(guest, from);
+      return post.holder ? [[centre[rank]!, post.holder]] : [];
     });
-    pets.forEach((pet, rank) => pet.until(end, (rank + (turn >> 1)) % 2 ? 'roll' : 'playBow'));
+    const pairs = isMiddles ? [centre] : outer;
+    const slapAt = Math.max(from, ...pairs.flat().map(({ time }) => time)) + BEAT.windUpMs;
+    from = slapAt + BEAT.slapMs + BEAT.joyMs;
+    for (const pair of pairs) five(troupe, pair, slapAt);
+    for (const one of new Set([...centre, ...outer.flat()])) {
+      if (one.time <= slapAt + BEAT.slapMs / 2) one.faceTowards(middle);
+      if (isHuman(one.role)) one.until(slapAt, 'clap').until(from, 'hooray');
+      else one.until(from, 'playBow');
+    }
   }
+  reunite(troupe);
   haze(troupe, [setUpAt, troupe.time + 300]);
   return start + BEAT.windUpMs + BEAT.slapMs / 2;
 }

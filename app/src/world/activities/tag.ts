@@ -1,134 +1,87 @@
-import { isBaby, isHuman } from '../chapter/company';
-import { LANES, type Mark } from '../chapter/formations';
+import type { Mark } from '../chapter/formations';
 import { paceOf, type Performer } from '../chapter/Performer';
-import { DUST, TWINKLE } from '../props/gameSigns';
+import { STARTLE } from '../props/effects';
+import { DUST, TOUCH_STAR } from '../props/gameSigns';
 import { mirroredProp } from '../props/propArt';
 import { hang } from './leaps';
-import { haze, toBackRow } from './sidelines';
-import { leftToRight, row, type Troupe } from './Troupe';
+import { haze } from './sidelines';
+import { leftToRight, type Troupe } from './Troupe';
+import { openWith, reunite, runOff, standBy, type Side } from './wings';
 
-const PLAY_MS = 10_000;
-const LANE = 114;
+const HEATS = 3;
+const LANE = 107;
+/** From the middle: where the runner is caught, dares the chaser, and where the first chaser starts. */
+const MARKS = { caught: 36, dare: 10, firstChaser: 34 };
+/** The pets dodge along the front, to the end that the chase has left. */
+const PETS = { lane: 116, marks: [19, 44] };
 /** Between the two at the touch. */
-const TOUCH = 23;
-const BEAT = { touchMs: 480, tapMs: 100 };
-/** How far the chase goes towards a side with nobody at it, and towards one with somebody. */
-const REACH = { open: 44, taken: 22 };
-/** It moves `aside` from a corner that is taken, if the other is free. */
-const BACK_ROW = { span: 72, spacing: 24, dash: 44, aside: 10 };
-/** Where those who are too small to be seen behind the chase keep out of its way. */
-const CORNERS: Mark[] = [
-  [-53, 100],
-  [53, 100],
-  [50, 116],
-];
-/** The small wait until this long before the game to step into corners, which people pass first. */
-const CORNER_STEP_MS = 700;
-const FINGERTIPS: Mark = [18, -7];
-const PET_LANE: Mark = [-48, 115];
+const TOUCH = 25;
+const BEAT = { openMs: 1300, dareMs: 260, touchMs: 950, tapMs: 50, cueMs: 250 };
+const HOP = 7;
+const FINGERTIPS: Mark = [15, -10];
+const OVERHEAD: Mark = [12, -36];
 
-/** Where the back row opens, and how far it runs at each turn of the chase. */
-function backRowFor(
-  people: number,
-  corners: number,
-  hasPet: boolean,
-): { marks: Mark[]; dash: number } {
-  const { span, spacing, aside } = BACK_ROW;
-  // The chase stops short of a pet's end, so one person there is never behind it.
-  if (people === 1 && corners === 0 && hasPet) return { marks: [[-REACH.open, 0]], dash: 0 };
-  const dash = Math.min(BACK_ROW.dash, span - spacing * (people - 1));
-  return { marks: row(people, spacing, 0, (corners === 1 ? aside : 0) - dash / 2), dash };
-}
-
-/** The back row doubles back past the chase, and makes faces from the safe end. */
-function dodge(
-  others: readonly Performer[],
-  way: number,
-  dash: number,
-  [touchAt, touchX]: [number, number],
-): void {
-  others.forEach((one, rank) => {
-    one.go(one.x - way * dash, one.y, 'flee');
-    one.faceTowards(touchX).until(touchAt, rank % 2 ? 'pointUp' : 'taunt');
-    one.until(
-      touchAt + BEAT.touchMs,
-      (['taunt', 'hooray', 'giggle'] as const)[(rank + Number(way > 0)) % 3],
-    );
-  });
-}
-
-/** The runner has a head start, and the chaser is faster. Returns when the hand lands. */
-function chase(troupe: Troupe, chaser: Performer, runner: Performer, run: number): number {
-  const way = Math.sign(runner.x - chaser.x);
-  const { y } = runner;
-  const touchAt = runner.go(runner.x + way * run, y, 'flee').time;
-  hang(runner, 'tagged', BEAT.touchMs, 2);
-  const [fromX, setOutAt] = [chaser.x, touchAt - run / paceOf('chase')];
-  chaser.faceTowards(runner.x).until(setOutAt, 'onMarks');
-  chaser.go(fromX + way * run, y, 'chase').play('lunge', BEAT.touchMs);
+/** The runner has a head start towards `way`, and the chaser is faster. Returns when the hand lands. */
+function chase(troupe: Troupe, chaser: Performer, runner: Performer, way: Side): number {
+  const caughtX = troupe.middle + way * MARKS.caught;
+  const [fromX, toX] = [chaser.x, caughtX - way * TOUCH];
+  const [chaseMs, fleeMs] = [
+    Math.abs(toX - fromX) / paceOf('chase'),
+    Math.abs(caughtX - runner.x) / paceOf('flee'),
+  ];
+  const touchAt = Math.max(chaser.time + chaseMs, runner.time + fleeMs);
+  runner.until(touchAt - fleeMs, 'taunt').go(caughtX, LANE, 'flee');
+  hang(runner, 'tagged', BEAT.touchMs, HOP);
+  chaser.faceTowards(caughtX).until(touchAt - chaseMs, 'onMarks');
+  chaser.go(toX, LANE, 'chase').play('lunge', BEAT.touchMs);
 
   const keys = [
-    { at: setOutAt, x: fromX - way * 21, y },
-    { at: touchAt, x: chaser.x - way * 21 },
+    { at: touchAt - chaseMs, x: fromX - way * 21, y: LANE },
+    { at: touchAt, x: toX - way * 21 },
   ];
   const dust = way > 0 ? DUST : mirroredProp(DUST);
-  troupe.move(dust, [setOutAt + 100, touchAt + 200], keys, y - 1);
-  const tap = [touchAt + BEAT.tapMs, chaser.time] as const;
-  troupe.flash(TWINKLE, tap, chaser.x + way * FINGERTIPS[0], y + FINGERTIPS[1]);
+  troupe.move(dust, [touchAt - chaseMs + 100, touchAt + 200], keys, LANE - 1);
+  const tap = [touchAt + BEAT.tapMs, chaser.time - BEAT.tapMs] as const;
+  troupe.flash(TOUCH_STAR, tap, toX + way * FINGERTIPS[0], LANE + FINGERTIPS[1]);
+  troupe.flash(STARTLE, tap, caughtX + way * OVERHEAD[0], LANE + OVERHEAD[1]);
+  leftToRight(troupe.pets).forEach((pet, rank, pets) => {
+    const x = troupe.middle - way * PETS.marks[way < 0 ? rank : pets.length - 1 - rank]!;
+    pet.until(touchAt - Math.abs(x - pet.x) / paceOf('run'), 'playBow').go(x, PETS.lane, 'run');
+    pet.faceTowards(caughtX).until(chaser.time - 300, rank ? 'playBow' : 'rear');
+  });
   return touchAt;
 }
 
-/** The avatar and a friend chase each other to and fro along the front, with a pet at their heels. */
+/** Pairs take the stage in turn: a chase across it, and a chase back for revenge. */
 export function tag(troupe: Troupe): number {
-  const { middle, people } = troupe;
+  const { middle, people, pets, avatar } = troupe;
   const setUpAt = troupe.time;
-  let [chaser, runner] = people as [Performer, Performer];
-  const [follower, ...otherPets] = leftToRight(troupe.pets).reverse();
-  const rest = people.slice(2);
-  const small = [...otherPets, ...rest.filter(({ role }) => isBaby(role))].slice(0, CORNERS.length);
-  const others = rest.filter((one) => !small.includes(one));
-  const [left, right] = [follower ?? small[0], small[1]].map(
-    (one) => REACH[one ? 'taken' : 'open'],
-  ) as [number, number];
-  const run = left + right - TOUCH;
-
-  const { marks, dash } = backRowFor(others.length, small.length, !!follower);
-
-  // They open as if a chase to the right had just ended.
-  troupe.fileOut();
-  chaser.go(middle + right, LANE).face('left');
-  runner.go(chaser.x - TOUCH, LANE);
-  leftToRight(others).forEach((one, rank) =>
-    toBackRow(one)
-      .go(middle + marks[rank]![0])
-      .faceTowards(middle),
-  );
-  follower?.go(middle + PET_LANE[0] + run, PET_LANE[1]).face('right');
-  const start = troupe.time;
-  small.forEach((one, rank) => {
-    const [x, y] = CORNERS[rank]!;
-    one.goByLane(middle + x, LANES.front + 2).until(start - CORNER_STEP_MS);
-    one.go(one.x, y).faceTowards(middle);
-  });
-  for (const one of people) one.until(start, one === chaser ? 'onMarks' : 'taunt');
-  follower?.until(start);
+  const opening = new Map<Performer, Mark>([
+    [avatar, [MARKS.firstChaser, LANE]],
+    [people[1]!, [-MARKS.dare, LANE]],
+  ]);
+  leftToRight(pets).forEach((pet, rank) => opening.set(pet, [PETS.marks[rank]!, PETS.lane]));
+  openWith(troupe, opening);
+  people[1]!.until(setUpAt + BEAT.openMs, 'taunt');
 
   const touches: number[] = [];
-  for (let way = -1; troupe.time < start + PLAY_MS; way = -way) {
-    const touchAt = chase(troupe, chaser, runner, run);
-    dodge(others, way, dash, [touchAt, runner.x]);
-    if (way > 0) follower?.until(touchAt - run / paceOf('run') + 350, 'playBow');
-    follower?.go(follower.x + way * run, follower.y, 'run').face('right');
-    follower?.until(chaser.time, 'playBow');
-    for (const one of small) {
-      const [watching, glad] = isHuman(one.role)
-        ? (['clap', 'hooray'] as const)
-        : (['playBow', 'rear'] as const);
-      one.until(touchAt, watching).until(chaser.time, glad);
-    }
-    touches.push(touchAt);
-    [chaser, runner] = [runner, chaser];
+  let freeAt = setUpAt;
+  for (let heat = 0; heat < HEATS; heat++) {
+    const side = heat % 2 ? -1 : 1;
+    const turns = heat === 0 ? [1, 0] : [2 * heat, 2 * heat + 1];
+    const [runner, chaser] = turns.map((turn) => people[turn % people.length]) as [
+      Performer,
+      Performer,
+    ];
+    if (heat > 0) for (const one of [runner, chaser]) standBy(troupe, one, side, freeAt, LANE);
+    touches.push(chase(troupe, chaser, runner, -side));
+    chaser.go(middle + side * MARKS.dare, LANE, 'flee').faceTowards(runner.x);
+    chaser.play('taunt', BEAT.dareMs);
+    chase(troupe, runner, chaser, side);
+    freeAt = chaser.time - BEAT.cueMs;
+    if (heat < HEATS - 1) for (const one of [runner, chaser]) runOff(troupe, one, side);
   }
+  reunite(troupe);
   haze(troupe, [setUpAt, troupe.time + 300]);
-  return touches[0]! - BEAT.tapMs;
+  return touches[0]! + BEAT.touchMs / 2;
 }

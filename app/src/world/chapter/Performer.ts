@@ -27,7 +27,6 @@ const UNTIMED: readonly Pose[] = [
 const PET_GAITS: Partial<Record<Gait, Gait>> = {
   trudge: 'walk',
   conga: 'walk',
-  flee: 'run',
 };
 /** Just out of sight, on the left. */
 export const WINGS = -18;
@@ -99,11 +98,6 @@ export class Performer implements Actor {
     const distance = Math.abs(x - this.x) || Math.abs(y - this.y);
     const chosen = gait ?? (distance > FARTHEST_STROLL ? 'run' : 'stride');
     return this.faceTowards(x).play(this.able(chosen), distance / paceOf(chosen), x, y);
-  }
-
-  /** Steps into a lane before going along it, so as to pass others clear of their faces. */
-  goByLane(x: number, y: number): this {
-    return this.go(this.x, y).go(x, y);
   }
 
   /** Holds a pose `height` above the ground, as on a saddle. */

@@ -28,7 +28,7 @@ export const BALL_SHADOW: PropArt = {
   opacity: 0.28,
 };
 
-const STREAK = { reach: 16, behindMs: 190, frameMs: 60 };
+const STREAK = { reach: 22, behindMs: 170, frameMs: 60 };
 /** From the foot of a streak's picture up to the ball's foot. */
 export const STREAK_DROP = STREAK.reach - 3;
 
@@ -66,43 +66,47 @@ export const HEART: PropArt = {
     ).map(framed),
 };
 
-export const TWINKLE: PropArt = {
-  name: 'twinkle',
-  frameMs: 200,
+export const TOUCH_STAR: PropArt = {
+  name: 'touch star',
+  frameMs: 140,
   paint: () =>
     flipbook(
       `
-      ...y...|.......
-      ...y...|...y...
-      ..ywy..|..ywy..
-      yywwwyy|.ywwwy.
-      ..ywy..|..ywy..
-      ...y...|...y...
-      ...y...|.......`,
+      .....y.....|...........
+      .....y.....|.y...y...y.
+      ..y.ywy.y..|..yy.y.yy..
+      ...ywwwy...|..ywywywy..
+      ..ywwwwwy..|...ywwwy...
+      yywwwwwwwyy|.yywwwwwyy.
+      ..ywwwwwy..|...ywwwy...
+      ...ywwwy...|..ywywywy..
+      ..y.ywy.y..|..yy.y.yy..
+      .....y.....|.y...y...y.
+      .....y.....|...........`,
       PAINTS,
     ).map(framed),
 };
 
-/** A star that lies behind a hand, which lands at its middle. */
-function slapOf(radius: number): PropArt {
-  const size = 2 * radius + 3;
-  const paint = (): Pixels[] =>
-    paintFrames(2, size, size, (frame, step) => {
-      for (let row = -radius; row <= radius; row++) {
-        for (let column = -radius; column <= radius; column++) {
-          const turn = (Math.atan2(row, column) / Math.PI) * 4 + 8 + step / 2;
-          const share = Math.hypot(column, row) / radius / (0.6 + 0.9 * Math.abs((turn % 1) - 0.5));
-          const colour = share < 0.7 ? PAINTS.w : PAINTS.y;
-          if (share <= 1) frame.dot(radius + 1 + column, radius + 1 + row, colour);
-        }
-      }
-    }).map(outlined);
-  return { name: `slap ${radius}`, frameMs: 140, paint };
-}
-
-export const SLAPS = {
-  high: { art: slapOf(12), radius: 12 },
-  low: { art: slapOf(8), radius: 8 },
+/** Half a star, which rises from the fingertips and leaves the hands in view. */
+export const SLAP: PropArt = {
+  name: 'slap',
+  frameMs: 160,
+  paint: () =>
+    flipbook(
+      `
+      ...........y...........|...........y...........
+      ..........yyy..........|..........yyy..........
+      ....y.....ywy.....y....|...yy.....ywy.....yy...
+      ....yyy..yywyy..yyy....|...yyyy..yywyy..yyyy...
+      .....ywyyywwwyyywy.....|....yywyyywwwyyywyy....
+      .....ywwwwwwwwwwwy.....|.....ywwwwwwwwwwwy.....
+      ......ywwwwwwwwwy......|......ywwwwwwwwwy......
+      .yyyyyywwwwwwwwwyyyyyy.|yyyyyyywwwwwwwwwyyyyyyy
+      ...yywwwwwwwwwwwwwyy...|..yyywwwwwwwwwwwwwyyy..
+      .....yyy..www..yyy.....|.....yyy..www..yyy.....
+      ...........w...........|...........w...........`,
+      PAINTS,
+    ).map(framed),
 };
 
 /** Kicked up behind someone who runs to the right, under the lines of their speed. */

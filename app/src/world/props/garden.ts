@@ -18,17 +18,9 @@ const WINGS = `
   ...d.....d...|.............
   .............|.............`;
 
-const SMALL_WINGS = `
-  .........|.........
-  .aa...aa.|.........
-  .abakaba.|..ab.ba..
-  ..aakaa..|..aakaa..
-  ..dd.dd..|...dkd...
-  .........|.........`;
-
-function butterflyOf(wings: string, colour: Colour, frameMs: number): PropArt {
+function butterflyOf(colour: Colour, frameMs: number): PropArt {
   const paint = (): Pixels[] => {
-    const [open, folded] = flipbook(wings, {
+    const [open, folded] = flipbook(WINGS, {
       a: glow(colour),
       b: glow(mix(colour, 0xffffff, 0.6)),
       d: glow(mix(colour, 0x50209c, 0.25)),
@@ -41,10 +33,10 @@ function butterflyOf(wings: string, colour: Colour, frameMs: number): PropArt {
 }
 
 /** The one that the pets chase, in a pink that shows against every coat and ground. */
-export const QUARRY = butterflyOf(WINGS, 0xff48a8, 90);
-export const SMALL_BUTTERFLIES = [
-  butterflyOf(SMALL_WINGS, 0xffd020, 80),
-  butterflyOf(SMALL_WINGS, 0xff9020, 95),
+export const QUARRY = butterflyOf(0xff48a8, 90);
+export const BYSTANDERS = [
+  butterflyOf(0xffd020, 80),
+  butterflyOf(0xff9020, 95),
 ];
 
 const DAISY = rowsOf('.pPP. ppyPP ppypp .ppp.');
@@ -132,5 +124,3 @@ export function flowersOn(ground: GroundKind): PropArt {
   const planting = PLANTINGS[ground];
   return stillProp(planting.name, () => paintClump(planting));
 }
-
-export const needsPots = (ground: GroundKind): boolean => !!PLANTINGS[ground].isPotted;

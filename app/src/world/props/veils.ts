@@ -1,32 +1,27 @@
 // Washes over the land, behind the players.
-import type { Colour } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
 import { stillProp, type PropArt } from './propArt';
 
 const NIGHT_AIR = 0x161a44;
 /** Thin sheets, each inside the last, so that the haze is thickest at head height and has no edge. */
 const SHEETS = [
-  [10, 98],
-  [20, 96],
-  [28, 94],
-  [36, 92],
-  [44, 90],
+  [52, 96],
+  [60, 94],
+  [68, 92],
 ] as const;
+/** Warm as sunlight, since a cool haze turns brick and paint grey. */
+const DAY_AIR = 0xfff2d0;
 
-const hazeOf = (air: Colour, opacity: number): { art: PropArt; foot: number }[] =>
-  SHEETS.map(([top, foot]) => {
-    const height = foot - top + 1;
-    const art: PropArt = {
-      ...stillProp(`haze ${air} ${top}`, () => new Pixels(1, height).rect(0, 0, 1, height, air)),
-      opacity,
-      nightLight: () => NIGHT_AIR,
-      clearsGround: true,
-    };
-    return { art, foot };
-  });
-
-/** Signs and windows need more quieting than hills do. A blue shade does it, where white would be fog. */
-export const HAZE = { open: hazeOf(0xcfe6fc, 0.07), built: hazeOf(0x9cb6f4, 0.125) };
+export const HAZE = SHEETS.map(([top, foot]) => {
+  const height = foot - top + 1;
+  const art: PropArt = {
+    ...stillProp(`haze ${top}`, () => new Pixels(1, height).rect(0, 0, 1, height, DAY_AIR)),
+    opacity: 0.06,
+    nightLight: () => NIGHT_AIR,
+    clearsGround: true,
+  };
+  return { art, foot };
+});
 
 /** Covers the tallest stage. */
 const DUSK_HEIGHT = 360;
@@ -37,8 +32,9 @@ const duskOf = (density: Partial<PropArt>): PropArt => ({
   ...density,
 });
 
-/** Outdoors it is thin, so that the night's lamps shine through. Indoors the lights go down. */
+/** Outdoors it is thin, so that lamps shine through, but it dims a street's signs and a room's lights. */
 export const DUSK = {
   outdoors: duskOf({ opacity: 0.3, bringsNight: true }),
+  street: duskOf({ opacity: 0.5, bringsNight: true }),
   indoors: duskOf({ opacity: 0.68, nightOpacity: 0.5 }),
 };

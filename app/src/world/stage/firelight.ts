@@ -21,9 +21,9 @@ const DARK_SKIN = new Set(
 /** Only pale colours and dark skin, since on a phone each new colour costs a view. */
 export function warmed(colour: Colour): Colour {
   const [red, green, blue] = channels(colour);
-  if (DARK_SKIN.has(colour)) return rgb(red * 1.22, green * 1.14, blue);
+  if (DARK_SKIN.has(colour)) return rgb(red * 1.14, green * 1.09, blue);
   if (Math.min(red, green, blue) < PALE) return colour;
-  return rgb(14 + red * 1.04, 2 + green * 0.9, blue * 0.72);
+  return rgb(8 + red * 1.02, 2 + green * 0.95, blue * 0.86);
 }
 
 const pictures = new WeakMap<Pixels, Pixels>();
