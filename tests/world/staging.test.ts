@@ -146,7 +146,7 @@ it.each(ACTIVITY_NAMES)('shows every face of the largest company all through %s'
 });
 
 it.each(IN_TURNS)('gives everyone a turn at %s, with at most four people in view', (activity) => {
-  const [settlingMs, turnMs] = [1700, 1400];
+  const [openingMs, reunionMs, turnMs] = [1000, 1700, 1400];
   for (let people = 0; people <= ROOM.people; people++) {
     for (let pets = 0; pets <= ROOM.pets; pets++) {
       const company = companyOf(people, pets);
@@ -154,10 +154,10 @@ it.each(IN_TURNS)('gives everyone a turn at %s, with at most four people in view
       const walk = walkOf([{ day, company, activity, stayMs: 0 }]);
       const { arriveAt, to } = walk.stops[0];
       const seenMs = new Map([avatar, ...company].map(({ id }) => [id, 0]));
-      for (let time = arriveAt + settlingMs; time < to - settlingMs / 2; time += 50) {
+      for (let time = arriveAt + openingMs; time < to - reunionMs / 2; time += 50) {
         const seen = inView(walk, time).map(({ role }) => role);
         for (const { id } of seen) seenMs.set(id, seenMs.get(id) + 50);
-        if (time < to - settlingMs)
+        if (time < to - reunionMs)
           expect(seen.filter(({ species }) => species === 'human').length).toBeLessThan(5);
       }
       expect([...seenMs].filter(([, ms]) => ms < turnMs)).toEqual([]);

@@ -10,7 +10,7 @@ import { DEPTH, leftToRight, type Troupe } from './Troupe';
 import { openWith, Post, reunite } from './wings';
 
 const LANE = 114;
-const SWAT = { from: 9, ms: 1500 };
+const SWAT = { from: 9, ms: 1800 };
 const POUNCE = { from: 21, crouchMs: 700, height: 14, length: 14 };
 const SETTLE = { flightMs: 600, restMs: 2900 };
 /** From a seated pet's feet to the tip of its nose. */
@@ -21,7 +21,7 @@ const WATCHER: Mark = [47, 108];
 const FLOWERS: Mark = [23, 97];
 const LOOPS: Mark[] = [
   [-28, 66],
-  [20, 72],
+  [28, 68],
 ];
 /** What the right and the left watcher do during each attempt, and as it fails. */
 const REACTIONS: (readonly [Pose, Pose])[][] = [
@@ -108,7 +108,8 @@ export function butterflies(troupe: Troupe): number {
       const [during, after] = REACTIONS[turn % 2]![rank]!;
       post.holder?.until(freeAt - 900, during).until(freeAt, after);
       // The avatar gives way only at the last, and only if someone would miss a turn.
-      const next = rank > 0 ? waiting.shift() : turn === ATTEMPTS.length - 1 && waiting.splice(1)[0];
+      const next =
+        rank > 0 ? waiting.shift() : turn === ATTEMPTS.length - 1 && waiting.splice(1)[0];
       if (next) post.handTo(next, freeAt);
     });
   });
@@ -121,7 +122,8 @@ export function butterflies(troupe: Troupe): number {
   const nose = { x: host.x + way * NOSE[0], y: LANE + NOSE[1] };
   flight.push({ at: landedAt, ...nose }, { at: end - 300, ...nose });
   flight.push({ at: end + 300, x: middle, y: LANE - 50 });
-  for (const pet of hunters) pet.faceTowards(middle).until(end, pet === host ? 'marvel' : 'playBow');
+  for (const pet of hunters)
+    pet.faceTowards(middle).until(end, pet === host ? 'marvel' : 'playBow');
   posts.forEach(({ holder }, rank) =>
     holder?.until(landedAt + 900, 'pointUp').until(end, rank ? 'hooray' : 'giggle'),
   );

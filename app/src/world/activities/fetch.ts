@@ -20,17 +20,21 @@ const MOUTH: Record<'leaping' | 'running', Mark> = { leaping: [12, -13], running
 const SPARE_PET: Mark = [0, 118];
 
 /** Shows the ball from the hand to the catch, with its tail and its shadow. */
-function throwBall(
-  troupe: Troupe,
-  [from, to]: [number, number],
-  hand: Mark,
-  mouth: Mark,
-): void {
+function throwBall(troupe: Troupe, [from, to]: [number, number], hand: Mark, mouth: Mark): void {
   const { height } = THROWS;
   const flight = arc([from, to], hand, mouth, height, 16);
   const placeAt = (time: number): Mark => pointOnArc(hand, mouth, height, time / (to - from));
   const tail = flight.map((key) => ({ ...key, y: key.y! + STREAK_DROP }));
-  troupe.move(streakOf(`streak ${Math.sign(mouth[0] - hand[0])} ${Math.round(to - from)}`, to - from, placeAt), [from, to], tail, DEPTH.air - 1);
+  troupe.move(
+    streakOf(
+      `streak ${Math.sign(mouth[0] - hand[0])} ${Math.round(to - from)}`,
+      to - from,
+      placeAt,
+    ),
+    [from, to],
+    tail,
+    DEPTH.air - 1,
+  );
   troupe.move(BALL, [from, to], flight);
   const overGround = flight.map(({ at, x }) => ({ at, x, y: LANE + 1 }));
   troupe.move(BALL_SHADOW, [from, to], overGround, DEPTH.floor);
@@ -99,7 +103,10 @@ export function fetchBall(troupe: Troupe): number {
     const next = rota[(turn + 1) % rota.length]!;
     const receiver = posts[(turn + 1) % posts.length]!.handTo(next, fetcher.time);
     const caughtAt = fetchOnce(troupe, fetcher, thrower, receiver);
-    spare?.faceTowards(thrower.x).until(caughtAt - SPRING_MS).until(fetcher.time, 'playBow');
+    spare
+      ?.faceTowards(thrower.x)
+      .until(caughtAt - SPRING_MS)
+      .until(fetcher.time, 'playBow');
     return caughtAt;
   });
   reunite(troupe);

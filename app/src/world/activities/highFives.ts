@@ -32,12 +32,7 @@ function five(troupe: Troupe, pair: Pair, slapAt: number): void {
     if (!isHuman(one.role)) one.until(slapAt, 'playBow').play('rear', BEAT.slapMs);
     else if (height === 'low') one.until(slapAt + BEAT.slapMs, 'lowFive');
     else
-      hang(
-        one.until(slapAt, 'windUp'),
-        'slap',
-        BEAT.slapMs,
-        HOP[isChild(one) ? 'child' : 'grown'],
-      );
+      hang(one.until(slapAt, 'windUp'), 'slap', BEAT.slapMs, HOP[isChild(one) ? 'child' : 'grown']);
   }
   const { art, lift } = SIGNS[height];
   const keys = [{ at: slapAt, x, y: LANE - lift }];
@@ -49,11 +44,10 @@ export function highFives(troupe: Troupe): number {
   const { middle, people, pets, avatar } = troupe;
   const setUpAt = troupe.time;
   const centre: Pair = [avatar, people[1]!];
-  const opening = new Map(centre.map((one, rank): [Performer, Mark] => [one, [CENTRE[rank]!, LANE]]));
-  const markBeside = (rank: number): Mark => [
-    CENTRE[rank]! + (rank ? -REACH : REACH),
-    LANE,
-  ];
+  const opening = new Map(
+    centre.map((one, rank): [Performer, Mark] => [one, [CENTRE[rank]!, LANE]]),
+  );
+  const markBeside = (rank: number): Mark => [CENTRE[rank]! + (rank ? -REACH : REACH), LANE];
   // Only a pet can reach the right at the start, along the front, without hiding a face.
   const friends = people.slice(2);
   const guests = [[pets[0]], [friends.shift(), pets[1]]].map((side) => side.filter((one) => !!one));

@@ -8,8 +8,7 @@ const DUSK_FALL_MS = 700;
 
 /** Pales the land behind the players' heads, so that they stand out against any place. */
 export function haze(troupe: Troupe, span: Span): void {
-  for (const { art, foot } of HAZE)
-    troupe.set(art, span, [0, foot], DEPTH.veil);
+  for (const { art, foot } of HAZE) troupe.set(art, span, [0, foot], DEPTH.veil);
 }
 
 /** Brings the place's own night down on it, for whatever gives its own light. */

@@ -5,21 +5,24 @@ import { DUST, TOUCH_STAR } from '../props/gameSigns';
 import { mirroredProp } from '../props/propArt';
 import { hang } from './leaps';
 import { haze } from './sidelines';
-import { leftToRight, type Troupe } from './Troupe';
-import { openWith, reunite, runOff, standBy, type Side } from './wings';
+import type { Troupe } from './Troupe';
+import { isInWings, openWith, reunite, runOff, standBy, type Side } from './wings';
 
-const HEATS = 3;
-const LANE = 107;
+/** The touches in each pair's turn. They get fewer, so that the game quickens. */
+const HEATS = [3, 2, 1];
+const LANE = 110;
 /** From the middle: where the runner is caught, dares the chaser, and where the first chaser starts. */
-const MARKS = { caught: 36, dare: 10, firstChaser: 34 };
-/** The pets dodge along the front, to the end that the chase has left. */
-const PETS = { lane: 116, marks: [19, 44] };
+const MARKS = { caught: 36, dare: 6, firstChaser: 18 };
+/** A pet keeps to the chaser's heels, pulls up behind the touch, and backs away from the next chase. */
+const PET = { lane: 113, heels: 20, clear: 40 };
 /** Between the two at the touch. */
 const TOUCH = 25;
-const BEAT = { openMs: 1300, dareMs: 260, touchMs: 950, tapMs: 50, cueMs: 250 };
+const BEAT = { openMs: 1250, dareMs: 200, touchMs: 950, tapMs: 50, cueMs: 200 };
 const HOP = 7;
 const FINGERTIPS: Mark = [15, -10];
-const OVERHEAD: Mark = [12, -36];
+const OVERHEAD: Mark = [10, -36];
+
+type Pair = [Performer, Performer];
 
 /** The runner has a head start towards `way`, and the chaser is faster. Returns when the hand lands. */
 function chase(troupe: Troupe, chaser: Performer, runner: Performer, way: Side): number {
@@ -44,43 +47,57 @@ function chase(troupe: Troupe, chaser: Performer, runner: Performer, way: Side):
   const tap = [touchAt + BEAT.tapMs, chaser.time - BEAT.tapMs] as const;
   troupe.flash(TOUCH_STAR, tap, toX + way * FINGERTIPS[0], LANE + FINGERTIPS[1]);
   troupe.flash(STARTLE, tap, caughtX + way * OVERHEAD[0], LANE + OVERHEAD[1]);
-  leftToRight(troupe.pets).forEach((pet, rank, pets) => {
-    const x = troupe.middle - way * PETS.marks[way < 0 ? rank : pets.length - 1 - rank]!;
-    pet.until(touchAt - Math.abs(x - pet.x) / paceOf('run'), 'playBow').go(x, PETS.lane, 'run');
-    pet.faceTowards(caughtX).until(chaser.time - 300, rank ? 'playBow' : 'rear');
-  });
   return touchAt;
 }
 
-/** Pairs take the stage in turn: a chase across it, and a chase back for revenge. */
+/** Brings a pet up behind a chase towards `way`, from the wings unless it is on the stage. */
+function tagAlong(troupe: Troupe, pet: Performer, way: Side, touchAt: number): void {
+  const x = troupe.middle - way * PET.heels;
+  if (isInWings(troupe, pet)) standBy(troupe, pet, -way, pet.time, PET.lane);
+  pet.until(touchAt - Math.abs(x - pet.x) / paceOf('chase'), 'playBow');
+  pet.go(x, PET.lane, 'chase').until(touchAt + BEAT.touchMs, 'rear');
+}
+
+/** Pairs take the stage in turn, and whoever is caught chases the other back across it. */
 export function tag(troupe: Troupe): number {
   const { middle, people, pets, avatar } = troupe;
   const setUpAt = troupe.time;
   const opening = new Map<Performer, Mark>([
     [avatar, [MARKS.firstChaser, LANE]],
-    [people[1]!, [-MARKS.dare, LANE]],
+    [people[1]!, [-MARKS.firstChaser, LANE]],
   ]);
-  leftToRight(pets).forEach((pet, rank) => opening.set(pet, [PETS.marks[rank]!, PETS.lane]));
+  if (pets[0]) opening.set(pets[0], [PET.clear + 6, PET.lane]);
   openWith(troupe, opening);
   people[1]!.until(setUpAt + BEAT.openMs, 'taunt');
 
   const touches: number[] = [];
-  let freeAt = setUpAt;
-  for (let heat = 0; heat < HEATS; heat++) {
-    const side = heat % 2 ? -1 : 1;
+  let way = -1;
+  HEATS.forEach((legs, heat) => {
     const turns = heat === 0 ? [1, 0] : [2 * heat, 2 * heat + 1];
-    const [runner, chaser] = turns.map((turn) => people[turn % people.length]) as [
-      Performer,
-      Performer,
-    ];
-    if (heat > 0) for (const one of [runner, chaser]) standBy(troupe, one, side, freeAt, LANE);
-    touches.push(chase(troupe, chaser, runner, -side));
-    chaser.go(middle + side * MARKS.dare, LANE, 'flee').faceTowards(runner.x);
-    chaser.play('taunt', BEAT.dareMs);
-    chase(troupe, runner, chaser, side);
-    freeAt = chaser.time - BEAT.cueMs;
-    if (heat < HEATS - 1) for (const one of [runner, chaser]) runOff(troupe, one, side);
-  }
+    let [runner, chaser] = turns.map((turn) => people[turn % people.length]) as Pair;
+    const pet = pets[heat % pets.length];
+    if (heat > 0) {
+      const cueAt = touches.at(-1)! + BEAT.touchMs - BEAT.cueMs;
+      for (const one of [runner, chaser]) standBy(troupe, one, -way, cueAt, LANE);
+    }
+    for (let leg = 1; leg <= legs; leg++) {
+      const touchAt = chase(troupe, chaser, runner, way);
+      touches.push(touchAt);
+      if (pet && leg % 2) tagAlong(troupe, pet, way, touchAt);
+      if (leg === legs) break;
+      way = -way;
+      [runner, chaser] = [chaser, runner];
+      runner.go(middle + way * MARKS.dare, LANE, 'flee').faceTowards(chaser.x);
+      runner.play('taunt', BEAT.dareMs);
+      if (!pet || isInWings(troupe, pet)) continue;
+      pet.go(middle + way * PET.clear, PET.lane, 'chase').faceTowards(middle);
+      runOff(troupe, pet.until(runner.time, 'playBow'), way);
+    }
+    if (heat === HEATS.length - 1) return;
+    for (const one of [runner, chaser]) runOff(troupe, one, way);
+    if (pet && !isInWings(troupe, pet))
+      runOff(troupe, pet.until(touches.at(-1)! + BEAT.touchMs), way);
+  });
   reunite(troupe);
   haze(troupe, [setUpAt, troupe.time + 300]);
   return touches[0]! + BEAT.touchMs / 2;

@@ -1,7 +1,6 @@
 // A game needs room, so a large party plays in turns and waits out of view in between.
-import { isHuman } from '../chapter/company';
 import { LANES, type Mark } from '../chapter/formations';
-import { paceOf, WINGS, type Gait, type Performer } from '../chapter/Performer';
+import { paceOf, WINGS, type Performer } from '../chapter/Performer';
 import { leftToRight, row, type Troupe } from './Troupe';
 
 /** -1 for the left, and 1 for the right. */
@@ -13,12 +12,11 @@ const FILE_MS = 130;
 const REUNION = { lane: 105, spacing: 20, petsAt: 42, cheerMs: 200 };
 
 const wingOf = ({ width }: Troupe, side: Side): number => (side < 0 ? WINGS : width - WINGS);
-const isInWings = ({ width }: Troupe, { x }: Performer): boolean =>
+export const isInWings = ({ width }: Troupe, { x }: Performer): boolean =>
   x <= WINGS || x >= width - WINGS;
-const sprintOf = ({ role }: Performer): Gait => (isHuman(role) ? 'chase' : 'run');
 
 export function runOff(troupe: Troupe, one: Performer, side: Side): Performer {
-  return one.go(wingOf(troupe, side), one.y, sprintOf(one));
+  return one.go(wingOf(troupe, side), one.y, 'chase');
 }
 
 /** Has someone ready in a wing at `time`, or as soon after it as they can be. */
@@ -42,7 +40,7 @@ export function openWith(troupe: Troupe, players: ReadonlyMap<Performer, Mark>):
     const mark = players.get(one);
     one.until(from + file.indexOf(one) * FILE_MS);
     if (!mark) runOff(troupe, one, -1);
-    else one.go(troupe.middle + mark[0], mark[1], sprintOf(one)).faceTowards(troupe.middle);
+    else one.go(troupe.middle + mark[0], mark[1], 'chase').faceTowards(troupe.middle);
   }
 }
 
@@ -61,7 +59,7 @@ export class Post {
     const [x, y] = this.mark;
     const freeAt = this.holder ? runOff(troupe, this.holder.until(time), Math.sign(x)).time : time;
     this.holder = standBy(troupe, next, Math.sign(x), freeAt, y);
-    return next.go(troupe.middle + x, y, sprintOf(next));
+    return next.go(troupe.middle + x, y, 'chase');
   }
 }
 
@@ -81,12 +79,13 @@ export function reunite(troupe: Troupe): void {
   for (const one of present) one.until(from);
   away.forEach((one, rank) => comeBack(one, -1, rank, lane));
   onTheRight.forEach((one, rank) => comeBack(one, 1, rank, lane));
-  if (line.length > present.length)
-    line.forEach((one, rank) => one.go(...marks[rank]!, 'run').faceTowards(middle));
+  const isAnyoneAway = line.length > present.length;
+  if (isAnyoneAway) line.forEach((one, rank) => one.go(...marks[rank]!, 'run').faceTowards(middle));
   pets.forEach((pet, rank) => {
     const side = rank ? -1 : 1;
     if (isInWings(troupe, pet))
       comeBack(pet, side, 0, LANES.front + 2).go(middle + side * petsAt, pet.y, 'run');
+    else if (isAnyoneAway) pet.go(pet.x, LANES.front + 1, 'run');
   });
   const end = troupe.time + cheerMs;
   for (const one of people) one.until(end, 'hooray');

@@ -36,15 +36,18 @@ const WALK = TROT.map((paw, frame): Gait => {
   return { fore: [paw, opposite], hind: [opposite, paw], dip: frame % 2 ? [-1, -1] : [0, 0] };
 });
 
+const GALLOP = [
+  bound([5, 0], [-4, 3], [-1, 0]),
+  bound([2, 0], [-3, 3], [-2, 1]),
+  bound([-3, 0], [3, 0], [0, 0]),
+  bound([6, 3], [-4, 0], [0, -1]),
+];
+
 const GAITS: Record<Exclude<PetPose, 'sit' | 'paw' | 'beg' | 'sleep' | Trick>, Gait[]> = {
   walk: WALK,
   stride: WALK,
-  run: [
-    bound([5, 0], [-4, 3], [-1, 0]),
-    bound([2, 0], [-3, 3], [-2, 1]),
-    bound([-3, 0], [3, 0], [0, 0]),
-    bound([6, 3], [-4, 0], [0, -1]),
-  ],
+  run: GALLOP,
+  chase: GALLOP,
   playBow: [bound([6, 0], [0, 0], [-2, 4]), bound([6, 0], [-1, 0], [-1, 4])],
   pounce: [
     bound([3, 0], [0, 0], [0, 3]),

@@ -6,6 +6,7 @@ export type PetPose =
   | 'walk'
   | 'stride'
   | 'run'
+  | 'chase'
   | 'sit'
   | 'paw'
   | 'beg'
@@ -21,6 +22,7 @@ export const PET_POSES: Record<PetPose, PoseTiming> = {
   walk: { frames: 4, frameMs: 125, pixelsPerFrame: 2 },
   stride: { frames: 4, frameMs: 80, pixelsPerFrame: 2 },
   run: { frames: 4, frameMs: 70, pixelsPerFrame: 3 },
+  chase: { frames: 4, frameMs: 42, pixelsPerFrame: 4 },
   sit: { frames: 4, frameMs: 250, pixelsPerFrame: 0 },
   paw: { frames: 2, frameMs: 200, pixelsPerFrame: 0 },
   beg: { frames: 2, frameMs: 220, pixelsPerFrame: 0 },

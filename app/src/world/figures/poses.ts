@@ -24,7 +24,7 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   stride: [80, 2],
   trudge: [125, 2],
   run: [70, 3],
-  chase: [48, 4],
+  chase: [42, 4],
   onMarks: [150],
   flee: [56, 4],
   conga: [125, 2],
