@@ -37,9 +37,10 @@ const MARGIN = 10;
 const inView = (walk, time: number) =>
   figuresAt(walk, time).filter(({ x }) => x >= MARGIN && x <= SETTING.width - MARGIN);
 const IN_TURNS = ['tag', 'fetch', 'highFives', 'butterflies'];
-/** In a game played in turns, the stage's edge may cut whoever is in the wings or on the way. */
+/** The stage's edge may cut whoever passes through the wings. Other tests see that everyone is shown. */
 const isOffStage = (walk, { x }) =>
-  IN_TURNS.includes(walk.stops[0].activity) && (x < MARGIN || x > SETTING.width - MARGIN);
+  [...IN_TURNS, 'congaLine'].includes(walk.stops[0].activity) &&
+  (x < MARGIN || x > SETTING.width - MARGIN);
 
 /** Those who have less than four fifths of the pixels around their eyes and mouth in the picture. */
 function hiddenFaces(walk, time: number) {

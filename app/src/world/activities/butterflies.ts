@@ -10,8 +10,8 @@ import { DEPTH, leftToRight, type Troupe } from './Troupe';
 import { openWith, Post, reunite } from './wings';
 
 const LANE = 114;
-const SWAT = { from: 9, ms: 1800 };
-const POUNCE = { from: 21, crouchMs: 700, height: 14, length: 14 };
+const SWAT = { from: 9, ms: 1700 };
+const POUNCE = { from: 21, crouchMs: 920, height: 14, length: 14 };
 const SETTLE = { flightMs: 600, restMs: 2900 };
 /** From a seated pet's feet to the tip of its nose. */
 const NOSE: Mark = [12, -12];
@@ -122,8 +122,7 @@ export function butterflies(troupe: Troupe): number {
   const nose = { x: host.x + way * NOSE[0], y: LANE + NOSE[1] };
   flight.push({ at: landedAt, ...nose }, { at: end - 300, ...nose });
   flight.push({ at: end + 300, x: middle, y: LANE - 50 });
-  for (const pet of hunters)
-    pet.faceTowards(middle).until(end, pet === host ? 'marvel' : 'playBow');
+  for (const pet of hunters) pet.faceTowards(middle).until(end, pet === host ? 'marvel' : 'beg');
   posts.forEach(({ holder }, rank) =>
     holder?.until(landedAt + 900, 'pointUp').until(end, rank ? 'hooray' : 'giggle'),
   );

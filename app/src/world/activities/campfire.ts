@@ -102,7 +102,12 @@ export function campfireNap(troupe: Troupe): number {
   });
   // Only over the farthest sleeper, who has nobody behind.
   const { x, y, clips } = sitters.reduce((far, one) => (one.y <= far.y ? one : far));
-  troupe.flash(SNORES, [clips.at(-1)!.from + 200, end], x + 6, y - 31);
+  troupe.flash(
+    SNORES,
+    [clips.at(-1)!.from + 200, end],
+    x + Math.sign(troupe.middle - x) * 8,
+    y - 29,
+  );
 
   dusk(troupe, span);
   if (isWild || isIndoors) troupe.set(BIG_TENT, span, [-39, 94], DEPTH.floor);

@@ -10,7 +10,7 @@ const LANE = 108;
 /** From the middle, on the thrower's side. */
 const MARKS = { thrower: 46, home: 21, takeOff: 5 };
 const BEAT = { aimMs: 880, hurlMs: 500, fussMs: 380 };
-const THROWS = { fewest: 4, height: 40 };
+const THROWS = { fewest: 4, height: 33 };
 /** The ball is met `catchStep` steps into the leap. */
 const LEAP = { height: 15, length: 26, catchStep: 4 };
 const HAND: Mark = [15, -20];

@@ -6,20 +6,20 @@ import { mirroredProp } from '../props/propArt';
 import { hang } from './leaps';
 import { haze } from './sidelines';
 import type { Troupe } from './Troupe';
-import { isInWings, openWith, reunite, runOff, standBy, type Side } from './wings';
+import { isInWings, openWith, reunite, runOff, standBy, wingOf, type Side } from './wings';
 
 /** The touches in each pair's turn. They get fewer, so that the game quickens. */
 const HEATS = [3, 2, 1];
 const LANE = 110;
 /** From the middle: where the runner is caught, dares the chaser, and where the first chaser starts. */
-const MARKS = { caught: 36, dare: 6, firstChaser: 18 };
+const MARKS = { caught: 37, dare: 6, firstChaser: 18 };
 /** A pet keeps to the chaser's heels, pulls up behind the touch, and backs away from the next chase. */
-const PET = { lane: 113, heels: 20, clear: 40 };
+const PET = { lane: 113, heels: 24, clear: 40 };
 /** Between the two at the touch. */
-const TOUCH = 25;
+const TOUCH = 27;
 const BEAT = { openMs: 1250, dareMs: 200, touchMs: 950, tapMs: 50, cueMs: 200 };
 const HOP = 7;
-const FINGERTIPS: Mark = [15, -10];
+const FINGERTIPS: Mark = [16, -10];
 const OVERHEAD: Mark = [10, -36];
 
 type Pair = [Performer, Performer];
@@ -53,8 +53,9 @@ function chase(troupe: Troupe, chaser: Performer, runner: Performer, way: Side):
 /** Brings a pet up behind a chase towards `way`, from the wings unless it is on the stage. */
 function tagAlong(troupe: Troupe, pet: Performer, way: Side, touchAt: number): void {
   const x = troupe.middle - way * PET.heels;
-  if (isInWings(troupe, pet)) standBy(troupe, pet, -way, pet.time, PET.lane);
-  pet.until(touchAt - Math.abs(x - pet.x) / paceOf('chase'), 'playBow');
+  const setOutAt = (fromX: number): number => touchAt - Math.abs(x - fromX) / paceOf('chase');
+  if (isInWings(troupe, pet)) standBy(troupe, pet, -way, setOutAt(wingOf(troupe, -way)), PET.lane);
+  else pet.until(setOutAt(pet.x), 'playBow');
   pet.go(x, PET.lane, 'chase').until(touchAt + BEAT.touchMs, 'rear');
 }
 

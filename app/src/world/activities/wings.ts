@@ -11,7 +11,7 @@ const BACKSTAGE_MS = 60;
 const FILE_MS = 130;
 const REUNION = { lane: 105, spacing: 20, petsAt: 42, cheerMs: 200 };
 
-const wingOf = ({ width }: Troupe, side: Side): number => (side < 0 ? WINGS : width - WINGS);
+export const wingOf = ({ width }: Troupe, side: Side): number => (side < 0 ? WINGS : width - WINGS);
 export const isInWings = ({ width }: Troupe, { x }: Performer): boolean =>
   x <= WINGS || x >= width - WINGS;
 

@@ -85,8 +85,6 @@ const TEMPOS: Record<PersonPose, [frameMs: number, pixelsPerFrame?: number]> = {
   lowFive: [300],
   pointUp: [350],
   giggle: [160],
-  sitPoint: [350],
-  sitClap: [180],
   toastMallow: [600],
   munch: [350],
   cocoa: [700],

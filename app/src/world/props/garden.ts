@@ -34,7 +34,7 @@ function butterflyOf(colour: Colour, frameMs: number): PropArt {
 
 /** The one that the pets chase, in a pink that shows against every coat and ground. */
 export const QUARRY = butterflyOf(0xff48a8, 90);
-export const BYSTANDERS = [butterflyOf(0xffd020, 80), butterflyOf(0xff9020, 95)];
+export const BYSTANDERS = [butterflyOf(0xffd020, 80), butterflyOf(0xa8e4ff, 95)];
 
 const DAISY = rowsOf('.pPP. ppyPP ppypp .ppp.');
 const CUP = rowsOf('p.P.P ppPPP pppPP .ppP.');

@@ -1,14 +1,11 @@
 // Games, and an evening on a log by the fire.
 import type { Face } from '../faces';
-import { ASTRIDE, NEAR_ON_HIP, posed, SITTING, STANDING, type Arm, type Stance } from './stance';
+import { ASTRIDE, NEAR_ON_HIP, posed, STANDING, type Arm, type Stance } from './stance';
 
 const BEATS = [0, 1];
 const KICKED_BACK: Stance['legs'] = [[11, 34, 7, 33, 'toeDown'], ASTRIDE[1]];
 const KNEE_UP: Stance['legs'] = [ASTRIDE[0], [20, 32, 21, 34]];
 const ON_THE_KNEE: Arm = [9, 28, 13, 30];
-
-const onTheGround = (arm: Arm, face: Face, headDip = 0): Stance =>
-  posed([SITTING.arms[0], arm], SITTING.legs, face, { dip: 6, lean: -2, seated: true, headDip });
 
 const onALog = (arms: Stance['arms'], face: Face, rest: Partial<Stance> = {}): Stance =>
   posed(
@@ -129,16 +126,6 @@ export const PLAYING = {
       { dip: beat, headLean: -beat },
     ),
   ),
-  sitPoint: BEATS.map((beat) => onTheGround([24, 26, 27, 24 - beat, 'finger'], 'glad')),
-  sitClap: BEATS.map((beat): Stance => ({
-    ...SITTING,
-    face: 'whoop',
-    farArmInFront: true,
-    arms: [
-      [12, 29, 16 + 3 * beat, 28, 'open'],
-      [23, 28, 24 - 3 * beat, 27, 'open'],
-    ],
-  })),
   toastMallow: (['glad', 'glad', 'keen', 'calm'] as const).map((face) =>
     onALog([ON_THE_KNEE, [21, 28, 23, 27]], face),
   ),
