@@ -122,7 +122,8 @@ export function butterflies(troupe: Troupe): number {
   const nose = { x: host.x + way * NOSE[0], y: LANE + NOSE[1] };
   flight.push({ at: landedAt, ...nose }, { at: end - 300, ...nose });
   flight.push({ at: end + 300, x: middle, y: LANE - 50 });
-  for (const pet of hunters) pet.faceTowards(middle).until(end, pet === host ? 'marvel' : 'beg');
+  for (const pet of hunters)
+    pet.faceTowards(middle).until(end, pet === host ? 'marvel' : 'playBow');
   posts.forEach(({ holder }, rank) =>
     holder?.until(landedAt + 900, 'pointUp').until(end, rank ? 'hooray' : 'giggle'),
   );

@@ -10,10 +10,10 @@ import { openWith, Post, reunite } from './wings';
 /** Two figures this far apart meet palm to palm, with a line of light between their hands. */
 const REACH = 29;
 const TURNS = 7;
-const BEAT = { windUpMs: 350, slapMs: 1150, joyMs: 150 };
+const BEAT = { windUpMs: 400, slapMs: 1150 };
 const HOP = { grown: 5, child: 12 };
 /** The sign of each kind of five, and the row above the ground at which it begins. */
-const SIGNS = { high: { art: SLAP, lift: 30 + HOP.grown }, low: { art: TOUCH_STAR, lift: 9 } };
+const SIGNS = { high: { art: SLAP, lift: 30 + HOP.grown }, low: { art: TOUCH_STAR, lift: 14 } };
 const LANE = 110;
 /** From the middle, for the right and the left of the two who stay there. */
 const CENTRE = [14, 14 - REACH];
@@ -36,7 +36,7 @@ function five(troupe: Troupe, pair: Pair, slapAt: number): void {
   }
   const { art, lift } = SIGNS[height];
   const keys = [{ at: slapAt, x, y: LANE - lift }];
-  troupe.move(art, [slapAt + 60, slapAt + BEAT.slapMs], keys, LANE - 1);
+  troupe.move(art, [slapAt, slapAt + BEAT.slapMs], keys, LANE - 1);
 }
 
 /** The avatar and a friend jump in the middle. Between their jumps, each turns to a guest from the wings. */
@@ -70,11 +70,12 @@ export function highFives(troupe: Troupe): number {
     });
     const pairs = isMiddles ? [centre] : outer;
     const slapAt = Math.max(from, ...pairs.flat().map(({ time }) => time)) + BEAT.windUpMs;
-    from = slapAt + BEAT.slapMs + BEAT.joyMs;
+    from = slapAt + BEAT.slapMs;
     for (const pair of pairs) five(troupe, pair, slapAt);
     for (const one of new Set([...centre, ...outer.flat()])) {
       if (one.time <= slapAt + BEAT.slapMs / 2) one.faceTowards(middle);
-      if (isHuman(one.role)) one.until(slapAt, 'clap').until(from, 'hooray');
+      if (isHuman(one.role))
+        one.until(slapAt, 'clap').until(from, one.x < middle ? 'hooray' : 'cheer');
       else one.until(from, 'playBow');
     }
   }

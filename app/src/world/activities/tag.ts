@@ -14,7 +14,7 @@ const LANE = 110;
 /** From the middle: where the runner is caught, dares the chaser, and where the first chaser starts. */
 const MARKS = { caught: 37, dare: 6, firstChaser: 18 };
 /** A pet keeps to the chaser's heels, pulls up behind the touch, and backs away from the next chase. */
-const PET = { lane: 113, heels: 24, clear: 40 };
+const PET = { lane: 113, heels: 20, clear: 40 };
 /** Between the two at the touch. */
 const TOUCH = 27;
 const BEAT = { openMs: 1250, dareMs: 200, touchMs: 950, tapMs: 50, cueMs: 200 };
