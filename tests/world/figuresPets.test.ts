@@ -38,6 +38,7 @@ test.each(POSES)('every shape and coat looks different in the %s', (pose) => {
 
 test('pets keep pace with people', () => {
   const speed = ({ pixelsPerFrame, frameMs }: PoseTiming) => (pixelsPerFrame * 1000) / frameMs;
-  expect([PERSON_POSES.walk, PERSON_POSES.conga, PET_POSES.walk].map(speed)).toEqual([16, 16, 16]);
+  expect([PERSON_POSES.walk, PET_POSES.walk].map(speed)).toEqual([16, 16]);
+  expect([PERSON_POSES.conga, PET_POSES.stride].map(speed)).toEqual([25, 25]);
   expect(speed(PET_POSES.run)).toBe(speed(PERSON_POSES.run));
 });

@@ -1,19 +1,23 @@
-import { isBaby } from '../chapter/company';
-import { line } from '../chapter/formations';
-import { paceOf, type Performer } from '../chapter/Performer';
+import { isBaby, isHuman } from '../chapter/company';
+import { LANES } from '../chapter/formations';
+import { lastToFinish, paceOf, WINGS, type Performer } from '../chapter/Performer';
 import { GLOOM, TICKER_TAPE } from '../props/carnival';
-import { DECK, LANTERN_HALOS, LANTERNS } from '../props/lanternDeck';
+import { deck, LANTERN_HALOS, LANTERNS } from '../props/lanternDeck';
 import { dusk } from './sidelines';
-import { DEPTH, type Troupe } from './Troupe';
+import { DEPTH, leftToRight, type Troupe } from './Troupe';
 
-const CONGA = { steps: 6, kickMs: 600, turnMs: 200, bars: 5, hop: 3 };
-/** The room for the line's middle to move in is what its dancers leave of this. */
-const FLOOR_WIDTH = 96;
+const SPACING = 22;
+const LANE = 103;
+const HOP = 2;
+const FILE_MS = 130;
+/** How near the side of the stage the leader stops. */
+const MARGIN = 17;
+/** A line that fits crosses the stage once. */
+const CROSSING = { bars: 4, steps: 10, kicks: 3, kickMs: 500 };
+/** A longer one goes out on the right and comes round again, `gap` behind its own tail. */
+const LAP = { runUp: 29, steps: 24, kicks: 1, kickMs: 440, gap: 40, closedUp: 20 };
+const FINALE = { jumpMs: 560, jumps: 3, height: 6, cheerMs: 550 };
 const [POLES_FOOT, DECK_FOOT] = [95, 119];
-const FINALE = { jumps: 3, apartMs: 280, height: 6 };
-const BEND = 9;
-const PETS = { row: 115, spacing: 24 };
-const STEPS_MS = CONGA.steps / paceOf('conga');
 /** What the leader, who has the maraca, and the others do. */
 const MOVES = {
   step: ['congaLead', 'conga'],
@@ -21,84 +25,114 @@ const MOVES = {
   flick: ['congaLeadFlick', 'congaFlick'],
 } as const;
 
-/** A few steps, and then everyone kicks together. `file` begins with the leader. */
-function danceBar(file: Performer[], pets: Performer[], way: number, bar: number): void {
-  const distance = way * CONGA.steps;
+/** Each is a little nearer than the one ahead, so that hands lie over shoulders. */
+function lineUp(file: readonly Performer[], headX: number): void {
+  const xOf = (rank: number): number => headX - rank * SPACING;
+  const people = file.filter(({ role }) => isHuman(role));
   file.forEach((dancer, rank) => {
-    const part = Math.min(rank, 1);
-    dancer.play(MOVES.step[part]!, STEPS_MS, dancer.x + distance);
-    const hop = isBaby(dancer.role) ? 0 : CONGA.hop;
-    dancer.leap(MOVES[bar % 3 === 1 ? 'flick' : 'kick'][part]!, CONGA.kickMs, hop);
+    // The tail sets off first, so that nobody turns round into a neighbour.
+    if (xOf(rank) < dancer.x) dancer.play('idle', (people.length - 1 - rank) * FILE_MS);
+    dancer.go(Math.max(xOf(rank), WINGS), isHuman(dancer.role) ? LANE + rank : dancer.y, 'run');
+    if (xOf(rank) <= WINGS) dancer.appear(dancer.time, xOf(rank), LANE + rank);
   });
-  // In front of the line, a pet on its hind legs would hide the dancers.
-  for (const pet of pets)
-    pet
-      .go(pet.x + distance, pet.y, 'conga')
-      .play(pet.y < PETS.row ? 'rear' : 'playBow', CONGA.kickMs);
+  const placedAt = lastToFinish(people);
+  file.forEach((dancer, rank) =>
+    dancer
+      .until(placedAt)
+      .go(dancer.x, LANE + rank, 'run')
+      .face('right'),
+  );
 }
 
-/** Across the stage and back, under paper lanterns. */
-export function congaLine(troupe: Troupe): number {
-  const { people, pets } = troupe;
-  const setUpAt = troupe.time;
-  const spacing = people.length > 5 ? 18 : people.length > 4 ? 20 : 22;
-  const length = (people.length - 1) * spacing;
-  const petsLength = pets.length * PETS.spacing;
-  // Pets join the end of the line where it leaves room, and otherwise make their own in front.
-  const petsJoin = length + petsLength + 2 * CONGA.steps <= FLOOR_WIDTH;
-  const whole = length + (petsJoin ? petsLength : 0);
-  const barsAcross = Math.min(3, Math.floor((FLOOR_WIDTH - whole) / CONGA.steps));
-  const headX = Math.round((whole - barsAcross * CONGA.steps) / 2);
-  const lane = petsJoin ? 105 : 96;
-  // A long line bends round the pets, which parts its heads and legs.
-  const bend = people.length > 4 ? BEND : 0;
-  const rowOf = (rank: number): number =>
-    lane + rank + Math.round(bend * ((2 * rank) / (people.length - 1) - 1) ** 2);
-  troupe.fanOut();
-  const dancers = troupe.send(
-    people,
-    line(people.length, [headX, lane], spacing).map(([x], rank) => [x, rowOf(rank)]),
-  );
-  const firstPetX = petsJoin
-    ? headX - length - PETS.spacing
-    : (petsLength - PETS.spacing - barsAcross * CONGA.steps) / 2;
-  troupe.send(pets, line(pets.length, [firstPetX, PETS.row], PETS.spacing));
-  if (petsJoin) for (const pet of pets) pet.go(pet.x, lane + people.length);
-  const start = troupe.time;
-
-  for (let bar = 0, way = 1; bar < CONGA.bars; way = -way) {
-    const file = way > 0 ? [...dancers].reverse() : dancers;
-    const from = troupe.time + CONGA.turnMs;
-    for (const one of troupe.everyone) one.face(way > 0 ? 'right' : 'left');
-    // On turning round, the line steps so that each pair of hands is over the back ahead.
-    file.forEach((dancer, rank) =>
-      dancer.play(
-        rank ? 'congaFlick' : 'congaLeadFlick',
-        from - dancer.time,
-        dancer.x,
-        rowOf(rank),
-      ),
-    );
-    for (const pet of pets) pet.until(from, 'playBow');
-    for (let step = 0; step < barsAcross; step++) danceBar(file, pets, way, bar++);
+function kick(dancer: Performer, rank: number, move: 'kick' | 'flick', ms: number): void {
+  if (!isHuman(dancer.role)) dancer.play('rear', ms);
+  else {
+    const pose = MOVES[move][Math.min(rank, 1)]!;
+    dancer.leap(pose, ms, isBaby(dancer.role) ? 0 : HOP);
   }
+}
 
-  const finaleAt = troupe.time;
-  dancers.forEach((dancer, rank) => {
-    dancer.play('cheer', (rank % 2) * FINALE.apartMs);
-    for (let jump = 0; jump < FINALE.jumps; jump++)
-      dancer.leap('starJump', 2 * FINALE.apartMs, FINALE.height);
+function stepTo(dancer: Performer, rank: number, x: number): void {
+  if (!isHuman(dancer.role)) dancer.go(x, dancer.y, 'conga');
+  else dancer.play(MOVES.step[Math.min(rank, 1)]!, (x - dancer.x) / paceOf('conga'), x);
+}
+
+/** Ends a lap with everyone in view: the people close up, and the pets come round in front. */
+function closeUp(
+  { people, middle, width }: Troupe,
+  file: readonly Performer[],
+  headX: number,
+): void {
+  file.forEach((dancer, rank) => {
+    if (isHuman(dancer.role)) {
+      const x = headX - rank * LAP.closedUp;
+      if (dancer.x > x) {
+        stepTo(dancer, rank, width - WINGS);
+        const dueAt = file[rank - 1]!.time - (x - WINGS) / paceOf('conga');
+        dancer.appear(Math.max(dancer.time, dueAt) + FILE_MS, WINGS, dancer.y);
+      }
+      return stepTo(dancer, rank, x);
+    }
+    if (dancer.x < WINGS) dancer.appear(dancer.time, width - WINGS, dancer.y);
+    dancer.go(dancer.x, LANES.front + 2, 'run');
+    dancer.go(middle + (1 + people.length - rank) * (SPACING + 6), dancer.y, 'run');
   });
-  const end = troupe.time;
-  for (const dancer of dancers) dancer.until(end, 'cheer');
-  for (const pet of pets) pet.until(end, 'rear');
+}
+
+function jumpForJoy(dancer: Performer, rank: number): void {
+  if (!isHuman(dancer.role)) return;
+  dancer.play('cheer', ((rank % 2) * FINALE.jumpMs) / 2);
+  for (let jump = 0; jump < FINALE.jumps; jump++)
+    dancer.leap('surge', FINALE.jumpMs, isBaby(dancer.role) ? 0 : FINALE.height);
+}
+
+/** A few steps and a kick, over and over, under paper lanterns, with the pets at the tail. */
+export function congaLine(troupe: Troupe): number {
+  const { people, pets, width, middle } = troupe;
+  const setUpAt = troupe.time;
+  const file = [people, pets].flatMap((kind) => leftToRight(kind).reverse());
+  const length = (file.length - 1) * SPACING;
+  const lastX = Math.min(width - MARGIN, middle + length / 2 + CROSSING.steps * 2);
+  const fits = length <= width - 2 * MARGIN + 8;
+  const { steps, kicks, kickMs } = fits ? CROSSING : LAP;
+  const round = Math.max(length + LAP.gap, width - 2 * WINGS + steps);
+  const bars = fits ? CROSSING.bars : Math.floor(round / steps);
+  lineUp(file, lastX - (fits ? steps * bars : LAP.runUp));
+  const start = troupe.time;
+  file.forEach((dancer, rank) => kick(dancer, rank, 'flick', start - dancer.time));
+
+  for (let bar = 0; bar < bars; bar++) {
+    file.forEach((dancer, rank) => {
+      stepTo(dancer, rank, dancer.x + steps);
+      if (dancer.x >= width - WINGS)
+        dancer.appear(dancer.time + kicks * kickMs, dancer.x - round, dancer.y);
+      else
+        for (let beat = 0; beat < kicks; beat++)
+          kick(dancer, rank, (bar + beat) % 3 === 2 ? 'flick' : 'kick', kickMs);
+    });
+  }
+  const finaleAt = troupe.time;
+  if (fits) file.forEach(jumpForJoy);
+  else closeUp(troupe, file, lastX);
+  const end = troupe.time + FINALE.cheerMs;
+  for (const one of file) one.until(end, isHuman(one.role) ? 'cheer' : 'beg');
 
   const span = [setUpAt, end + 300] as const;
   dusk(troupe, span);
-  troupe.set(GLOOM, span, [0, DECK_FOOT], DEPTH.screen);
-  troupe.set(DECK, span, [0, DECK_FOOT], DEPTH.floor);
+  troupe.set(
+    GLOOM[troupe.ground === 'paving' ? 'built' : 'open'],
+    span,
+    [0, DECK_FOOT],
+    DEPTH.screen,
+  );
+  troupe.set(deck(width), span, [0, DECK_FOOT], DEPTH.floor);
   for (const art of [LANTERN_HALOS, LANTERNS])
     troupe.set(art, span, [0, POLES_FOOT], DEPTH.backdrop);
   troupe.set(TICKER_TAPE, [finaleAt - 300, span[1]], [0, 88], DEPTH.backdrop);
-  return start + CONGA.turnMs + STEPS_MS + CONGA.kickMs * 0.6;
+  // A line that fits is shown at its first kick with all of it in view.
+  const shownBar = fits
+    ? Math.min(bars, Math.max(2, bars - Math.floor((lastX - length - MARGIN) / steps)))
+    : 1;
+  const barMs = steps / paceOf('conga') + kicks * kickMs;
+  return start + barMs * shownBar - kickMs * (kicks - 0.6);
 }

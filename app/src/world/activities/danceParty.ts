@@ -11,11 +11,12 @@ const { BEAT_MS } = art;
 const BAR_MS = 4 * BEAT_MS;
 const SOLO = { turns: 6, turnMs: 150, ms: 6 * BEAT_MS };
 const ARCH_FOOT = 94;
+const PODIUM_HEIGHT = 11;
 const PET_ROW = 114;
 /** By the number of dancers. With more than these, the pets get up on the speakers. */
 const PET_XS = [[], [28, -28], [42, -42], [47, -47]];
-const PET_MOVES = { floor: ['rear', 'playBow', 'rear', 'roll'], speaker: ['rear', 'paw'] } as const;
-const SPEAKERS = { x: 51, below: 56, outside: 63, foot: ARCH_FOOT + 2, top: ARCH_FOOT - 21 };
+const PET_MOVES = { floor: ['rear', 'playBow', 'rear', 'roll'], speaker: ['beg', 'paw'] } as const;
+const SPEAKERS = { x: 47, below: 56, outside: 63, foot: ARCH_FOOT + 2, top: ARCH_FOOT - 21 };
 
 /** By the number of dancers. Those at the back show between those in front. */
 // prettier-ignore
@@ -23,10 +24,10 @@ const FLOOR_MARKS: Mark[][] = [
   [],
   [[0, 108]],
   [[-15, 106], [15, 106]],
-  [[-29, 101], [0, 110], [29, 101]],
+  [[-26, 101], [0, 110], [26, 101]],
   [[-39, 113], [-14, 103], [14, 103], [39, 113]],
   [[-40, 114], [-20, 97], [0, 113], [20, 97], [40, 114]],
-  [[-47, 114], [-29, 96], [-12, 113], [12, 113], [29, 96], [47, 114]],
+  [[-45, 115], [-22, 86], [-15, 115], [15, 115], [22, 86], [45, 115]],
 ];
 
 /** A leap to a mark, in front of the dancers. */
@@ -121,7 +122,7 @@ export function danceParty(troupe: Troupe): number {
 
   const span = [setUpAt, end + 300] as const;
   dusk(troupe, span);
-  troupe.set(art.ARCH_SHADE, span, [0, ARCH_FOOT], DEPTH.screen);
+  troupe.set(art.CURTAIN, span, [0, ARCH_FOOT], DEPTH.screen);
   troupe.set(art.DANCE_FLOOR, span, [0, 119], DEPTH.floor);
   for (const sweep of [[setUpAt, soloFrom + 300] as const, [soloTo - 300, span[1]] as const])
     troupe.set(art.SWEEPING_BEAMS, sweep, [0, ARCH_FOOT + art.BEAMS_REACH], DEPTH.floor);
@@ -129,6 +130,8 @@ export function danceParty(troupe: Troupe): number {
   troupe.set(art.MIRROR_BALL, span, [0, 62], DEPTH.backdrop + 1);
   for (const side of [-1, 1])
     troupe.set(art.SPEAKER, span, [side * SPEAKERS.x, SPEAKERS.foot], DEPTH.backdrop + 1);
+  for (const [x, y] of FLOOR_MARKS[people.length]!)
+    if (y < ARCH_FOOT) troupe.set(art.PODIUM, span, [x, y + PODIUM_HEIGHT], DEPTH.backdrop + 1);
   troupe.set(TICKER_TAPE, [finaleAt - BEAT_MS, end], [0, 84], DEPTH.floor);
   return start + BEAT_MS / 2;
 }

@@ -3,21 +3,29 @@ import { lastToFinish, type Performer } from '../chapter/Performer';
 import type { Pose } from '../chapter/plan';
 import { BUILDS } from '../figures/builds';
 import { STAGE } from '../places/place';
-import { GLOOM } from '../props/carnival';
-import { BULB_FLASH, COUNTDOWN, FILM_TINT, FLASH_BEAM, snapshot, TRIPOD } from '../props/photo';
+import {
+  BULB_FLASH,
+  COUNTDOWN,
+  FILM_TINT,
+  FLASH_RAYS,
+  FLASH_WASH,
+  RAYS_OFFSET,
+  snapshot,
+  TRIPOD,
+} from '../props/photo';
 import type { Key } from '../render/timeline';
 import { haze } from './sidelines';
 import { DEPTH, row, type Troupe } from './Troupe';
 
 const BEATS = { count: 550, flash: 650, print: 2300, hop: 90, fade: 150 };
-const ROWS = { standing: 91, seated: 107, only: 104, mostInOne: 3, spacing: 22 };
-const CAMERA = { x: 51, foot: 115, bulb: 30 };
+const ROWS = { standing: 89, seated: 108, only: 104, mostInOne: 3, spacing: 23 };
+const CAMERA = { x: 52, foot: 117, bulb: 30 };
 /** The sitters keep to the left of this, to give the camera room. */
-const LAST_PLACE = 26;
+const LAST_PLACE = { besideCamera: 26, behindCamera: 30 };
 /** How far the print extends past the outermost sitter, and at most from the middle. */
 const PRINT = { margin: 21, reach: 58 };
 /** From the middle of a back row of three or four, best first. */
-const FRONT_PLACES: Record<number, number[]> = { 3: [-11, 11, -33, 33], 4: [-22, 22, 0, 43] };
+const FRONT_PLACES: Record<number, number[]> = { 3: [-12, 12, -34, 29], 4: [-21, 23, 1, -40] };
 const JUMP = 7;
 
 interface Shot {
@@ -35,7 +43,7 @@ const SHOTS: Shot[] = [
     pets: 'sit',
     isJump: false,
   },
-  { standing: ['starJump', 'skip'], seated: ['sitWhoop', 'sitPeace'], pets: 'rear', isJump: true },
+  { standing: ['starJump', 'surge'], seated: ['sitPeace', 'sitLaugh'], pets: 'beg', isJump: true },
 ];
 
 const statureOf = ({ role }: Performer): number =>
@@ -60,7 +68,12 @@ function arrange(troupe: Troupe): Sitting {
   const [tall, small] = [byHeight.slice(0, atBack), byHeight.slice(atBack)];
   const hasTwoRows = people.length + pets.length > 4 || small.length > 0;
   const across = hasTwoRows ? tall.length : tall.length + pets.length;
-  const centre = Math.min(0, LAST_PLACE - ((across - 1) * spacing) / 2);
+  const centre = Math.min(
+    0,
+    Math.round(
+      LAST_PLACE[hasTwoRows ? 'behindCamera' : 'besideCamera'] - ((across - 1) * spacing) / 2,
+    ),
+  );
   const places = row(across, spacing, hasTwoRows ? ROWS.standing : ROWS.only, centre);
 
   if (hasTwoRows) {
@@ -128,8 +141,13 @@ function shoot(
     troupe.flash(digit, [at, at + BEATS.count], cameraX + 1, bulbY - 3);
   });
   troupe.flash(BULB_FLASH, [flashAt, printAt], cameraX - 1, bulbY + 11);
-  troupe.move(GLOOM, [flashAt, printAt], stay(middle, STAGE.height - 1), DEPTH.screen);
-  troupe.move(FLASH_BEAM, [flashAt, printAt], stay(cameraX - 61, STAGE.height - 1), DEPTH.screen);
+  troupe.move(FLASH_WASH, [flashAt, printAt], stay(middle, STAGE.height - 1), DEPTH.screen);
+  troupe.move(
+    FLASH_RAYS,
+    [flashAt, printAt],
+    stay(cameraX - RAYS_OFFSET, STAGE.height - 1),
+    DEPTH.screen,
+  );
   const { above, around, border } = snapshot(width, shot.isJump ? -1 : 1);
   const onPrint = stay(middle, STAGE.height - 1);
   troupe.move(FILM_TINT, [printAt, end], onPrint, DEPTH.veil, BEATS.fade);

@@ -1,25 +1,29 @@
 import type { Mark } from '../chapter/formations';
-import type { Performer } from '../chapter/Performer';
+import { lastToFinish, type Performer } from '../chapter/Performer';
 import type { Span } from '../chapter/plan';
+import { BUILDS, shoulderDrop } from '../figures/builds';
 import { STARTLE } from '../props/effects';
-import { ANTS, BASKET, blanket, LAWN, LONG_SANDWICH, PARASOL, SPREAD } from '../props/picnic';
+import { ANTS, BASKET, blanket, garden, LONG_SANDWICH, PARASOL, SPREAD } from '../props/picnic';
 import type { Key } from '../render/timeline';
 import { haze } from './sidelines';
-import { DEPTH, type Troupe } from './Troupe';
+import { DEPTH, leftToRight, type Troupe } from './Troupe';
 
 const BEATS = { course: 1700, toast: 1900, gasp: 1700, laugh: 1900 };
 const MENU = ['nibble', 'lick'] as const;
 const FRONT = 114;
 const POUNCE = { ms: 400, height: 5 };
-const JAWS = { ahead: 14, up: 6 };
+const JAWS = { ahead: 14, up: 8 };
 /** Further from the middle than this, a raised glass would hide a neighbour. */
 const TOAST_REACH = 25;
+/** Its pole goes down between two diners. */
+const PARASOL_AT: Mark = [-22, 94];
+const SEATED_HEIGHT = 22;
 const LAP_MS = 600;
 
 interface Layout {
   seats: Mark[];
   width: number;
-  basket?: Mark;
+  basket: Mark;
   /** The sandwich, the pet that is after it, and the other pet, along the front. */
   front: [prize: number, thief: number, other: number];
 }
@@ -27,13 +31,16 @@ interface Layout {
 /** By the number of people. They sit in an arc, and leave the front to the food and the thief. */
 // prettier-ignore
 const LAYOUTS: Layout[] = [
-  { seats: [[-10, 102]], width: 88, basket: [16, 102], front: [4, 30, -30] },
-  { seats: [[-13, 101], [13, 101]], width: 100, basket: [-34, 104], front: [6, 33, -30] },
-  { seats: [[-36, 104], [-13, 100], [13, 100]], width: 108, basket: [37, 99], front: [6, 29, -34] },
-  { seats: [[-36, 104], [-13, 100], [13, 100], [36, 104]], width: 114, front: [8, 36, -34] },
-  { seats: [[-45, 106], [-23, 100], [0, 98], [23, 100], [45, 106]], width: 120, front: [4, 29, -30] },
-  { seats: [[-49, 108], [-31, 100], [-12, 97], [12, 97], [31, 100], [49, 108]], width: 124, front: [3, 27, -27] },
+  { seats: [[-10, 102]], width: 88, basket: [18, 100], front: [4, 30, -30] },
+  { seats: [[-16, 100], [16, 100]], width: 104, basket: [-37, 102], front: [6, 33, -30] },
+  { seats: [[-42, 101], [-16, 97], [16, 97]], width: 114, basket: [38, 99], front: [6, 33, -30] },
+  { seats: [[-42, 101], [-16, 96], [16, 96], [42, 101]], width: 118, basket: [0, 99], front: [4, 32, -28] },
+  { seats: [[-49, 114], [-43, 95], [-16, 94], [16, 94], [43, 100]], width: 122, basket: [0, 98], front: [4, 30, -24] },
+  { seats: [[-49, 116], [-43, 95], [-16, 94], [16, 94], [43, 95], [49, 116]], width: 124, basket: [0, 98], front: [2, 27, -25] },
 ];
+
+const crownOf = ({ role }: Performer): number =>
+  SEATED_HEIGHT - (role.species === 'human' ? shoulderDrop({}, BUILDS[role.age ?? 'grown']) : 0);
 
 /** A pet pounces on the sandwich at `x`, makes off with it, and parades it. */
 function snatch(troupe: Troupe, thief: Performer, x: number, [at, end]: Span): void {
@@ -72,7 +79,18 @@ export function picnic(troupe: Troupe): number {
   const laidAt = troupe.time;
   const layout = LAYOUTS[people.length - 1]!;
   troupe.fanOut();
-  const diners = troupe.send(people, layout.seats);
+  // The corners share their columns with the back row, so the two part before they go along.
+  const diners = leftToRight(people);
+  if (people.length > 4)
+    diners.forEach((one, seat) => one.go(one.x, layout.seats[seat]![1], 'run'));
+  const partedAt = lastToFinish(diners);
+  diners.forEach((one, seat) => {
+    const [x, y] = layout.seats[seat]!;
+    one
+      .until(partedAt)
+      .go(middle + x, y, 'run')
+      .faceTowards(middle);
+  });
   const [prize, ...lairs] = layout.front;
   troupe.seatPets(lairs);
   for (const pet of pets) pet.go(pet.x, FRONT);
@@ -96,7 +114,7 @@ export function picnic(troupe: Troupe): number {
       secondsAt,
       Math.abs(diner.x - middle) < TOAST_REACH ? 'sitToast' : 'sitSip',
     );
-    course(1, theftAt + seat * 40).until(laughAt + seat * 60, 'sitGasp');
+    course(1, theftAt - POUNCE.ms / 2).until(laughAt + seat * 60, 'sitGasp');
     diner.until(end, seat % 3 === 1 ? 'sitWhoop' : 'sitLaugh');
   });
   for (const pet of pets) pet.until(toastAt).until(secondsAt, 'beg');
@@ -109,20 +127,15 @@ export function picnic(troupe: Troupe): number {
 
   const span = [laidAt, end + 300] as const;
   haze(troupe, span);
-  if (ground === 'paving') troupe.set(LAWN, span, [0, 119], DEPTH.screen);
+  if (ground === 'paving') troupe.set(garden(troupe.width), span, [0, 119], DEPTH.screen);
   troupe.set(blanket(layout.width), span, [0, 117], DEPTH.floor);
-  if (people.length < 5 && ground !== 'floor' && ground !== 'snow')
-    troupe.set(
-      PARASOL,
-      span,
-      [layout.seats[0]![0] + (people.length > 2 ? 15 : -7), 96],
-      DEPTH.backdrop,
-    );
+  if (ground !== 'floor' && ground !== 'snow')
+    troupe.set(PARASOL, span, PARASOL_AT, DEPTH.backdrop);
   const meal = [seatedAt - 300, span[1]] as const;
-  if (layout.basket) troupe.set(BASKET, meal, layout.basket);
-  troupe.set(SPREAD, meal, pets.length < 2 ? [lairs[1]! + 4, FRONT - 1] : [-5, FRONT - 9]);
+  troupe.set(BASKET, meal, layout.basket);
+  if (pets.length < 2) troupe.set(SPREAD, meal, [lairs[1]! + 2, FRONT - 1]);
   troupe.flash(LONG_SANDWICH, [seatedAt, theftAt], middle + prize, FRONT - 1);
   const witness = diners[Math.min(people.length - 1, (people.length + 1) >> 1)]!;
-  troupe.flash(STARTLE, [theftAt, laughAt], witness.x + 4, witness.y - 29);
+  troupe.flash(STARTLE, [theftAt, laughAt], witness.x + 9, witness.y - crownOf(witness));
   return toastAt + 700;
 }

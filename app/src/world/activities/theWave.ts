@@ -1,91 +1,104 @@
 import { isBaby, isHuman } from '../chapter/company';
-import type { Performer } from '../chapter/Performer';
-import { PERSON_POSES } from '../figures/poses';
-import {
-  bench,
-  benchShadow,
-  crestAt,
-  PASS_MS,
-  pennants,
-  SEAT_HEIGHT,
-  STRING,
-} from '../props/bench';
+import type { Mark } from '../chapter/formations';
+import { lastToFinish, type Performer } from '../chapter/Performer';
+import type { Pose } from '../chapter/plan';
+import { grandstand, SEAT_HEIGHT, STAND_FOOT, TEAM_FLAG, TIERS, topOf } from '../props/grandstand';
+import { mirroredProp } from '../props/propArt';
 import { haze } from './sidelines';
-import { DEPTH, row, type Troupe } from './Troupe';
+import { DEPTH, leftToRight, row, type Troupe } from './Troupe';
 
 const FADE_MS = 300;
-const PASSES = 4.5;
-/** How far off the ground each frame of a surge ends. */
-const RISE = [0, 5, 10, 13, 15, 13, 10, 5, 0, 0];
-const STEEPEST = 5;
-const STEP_MS = PERSON_POSES.surge.frameMs;
-const SURGE_MS = RISE.length * STEP_MS;
-const SEATS = { most: 5, row: 108, rowBehindPets: 101, petRow: 116 };
+const STEP_MS = 130;
+const PASS = { steps: 16, count: 4 };
+/** A pose and its height off the floor, by the number of steps to or from the crest. */
+const SWELL: [Pose, number][] = [
+  ['surge', SEAT_HEIGHT + 6],
+  ['surge', SEAT_HEIGHT + 5],
+  ['surge', SEAT_HEIGHT + 3],
+  ['reach', SEAT_HEIGHT],
+  ['rise', 3],
+];
+/** Sitters' feet dangle. */
+const AT_REST: [Pose, number] = ['poised', 2];
+const SEATS = { mostInRow: 5, spacing: 26, close: 22, stagger: 6, margin: 15 };
+const FLAGS = [
+  [mirroredProp(TEAM_FLAG), -1],
+  [TEAM_FLAG, 1],
+] as const;
 
-const standsToCheer = ({ role }: Performer): boolean => isHuman(role) && !isBaby(role);
-
-/** Rises with every crest until `end`, the first of which passes at `crest`. */
-function ride(fan: Performer, crest: number, end: number): void {
-  const [resting, rising] = isHuman(fan.role)
-    ? (['poised', 'surge'] as const)
-    : (['sit', fan.y === SEATS.petRow ? 'beg' : 'rear'] as const);
-  const { x, y } = fan;
-  const spring = isBaby(fan.role) ? 0 : y === SEATS.petRow ? 0.15 : isHuman(fan.role) ? 1 : 0.5;
-  for (let at = crest - SURGE_MS / 2; at < end; at += PASS_MS) {
-    RISE.forEach((rise, step) => {
-      const from = at + step * STEP_MS;
-      const stepsLeft = Math.floor((end - from) / STEP_MS) - 1;
-      if (from + 1 < fan.time || stepsLeft < 0) return;
-      // Whoever joins a crest late, or must land early, does so no faster than the others.
-      const height = Math.min(
-        Math.round(rise * spring),
-        y - fan.y + STEEPEST,
-        stepsLeft * STEEPEST,
-      );
-      fan
-        .until(from, resting)
-        .play(rising, STEP_MS, x, y - height, at)
-        .clips.at(-1)!.depth = y;
-    });
-  }
-  fan.until(end, resting);
+/** Pets and babies are too short to reach the floor, so they stay up on their seats. */
+function postureOf({ role }: Performer, stepsFromCrest: number, mayLeap: boolean): [Pose, number] {
+  const swell = SWELL[stepsFromCrest];
+  if (!isHuman(role)) return [swell ? 'rear' : 'sit', SEAT_HEIGHT];
+  if (isBaby(role)) return [swell?.[0] ?? 'poised', SEAT_HEIGHT];
+  if (!swell) return AT_REST;
+  return mayLeap || swell[1] <= SEAT_HEIGHT ? swell : ['reach', SEAT_HEIGHT];
 }
 
-/** One crest at a time runs along a bench, so that the row of heads takes the shape of a wave. */
-export function theWave(troupe: Troupe): number {
-  const { people, pets, everyone, middle } = troupe;
-  const origin = troupe.time;
-  // Pets have seats of their own while there are enough, and otherwise sit in front of the bench.
-  const seatedPets = everyone.length <= SEATS.most ? pets : [];
-  const count = people.length + seatedPets.length;
-  const y = seatedPets.length < pets.length ? SEATS.rowBehindPets : SEATS.row;
-  const spacing = count > 5 ? 19 : count > 4 ? 22 : 26;
-  const seats = row(count, spacing, y);
-  const width = count * spacing + 8;
+/** Rises with every crest, the first of which comes `crest` steps after `start`. */
+function ride(fan: Performer, start: number, crest: number, mayLeap: boolean): void {
+  const postures = Array.from({ length: PASS.count * PASS.steps }, (_, step) => {
+    const apart = Math.abs(step - crest) % PASS.steps;
+    return postureOf(fan, Math.min(apart, PASS.steps - apart), mayLeap);
+  });
+  fan.perch(start, ...postureOf(fan, PASS.steps, mayLeap));
+  postures.forEach((posture, step) => {
+    if (`${posture}` !== `${postures[step + 1]}`)
+      fan.perch(start + (step + 1) * STEP_MS, ...posture);
+  });
+}
 
-  const ends = [...seats];
+/** A large party takes two tiers, whose seats alternate. Pets have the ends of the front one. */
+function takeSeats(troupe: Troupe): Mark[] {
+  const { people, pets, everyone, middle } = troupe;
+  const above = everyone.length > SEATS.mostInRow ? (everyone.length + 1) >> 1 : 0;
+  const below = everyone.length - above;
+  const stagger = above === below ? SEATS.stagger : 0;
+  const back = row(above, SEATS.spacing, TIERS[1], stagger);
+  const front = row(below, below > 4 ? SEATS.close : SEATS.spacing, TIERS[0], -stagger);
+
   troupe.fanOut();
-  troupe.send(people, ends.splice(seatedPets.length >> 1, people.length));
-  troupe.send(
-    pets,
-    (seatedPets.length > 0 ? ends : row(pets.length, 2 * spacing, 0)).map(([x]) => [
-      x,
-      SEATS.petRow,
-    ]),
+  const ranked = leftToRight(people);
+  const climbers = back.map(
+    (_, seat) => ranked[Math.round((seat * (people.length - 1)) / (above - 1))]!,
   );
-  for (const fan of [...people, ...seatedPets]) {
-    if (!standsToCheer(fan)) fan.until(troupe.time).go(fan.x, y - SEAT_HEIGHT - 2);
+  const others = ranked.filter((one) => !climbers.includes(one));
+  for (const one of climbers) one.go(one.x, TIERS[1], 'chase');
+  const climbedAt = lastToFinish(people);
+  const ends = [...front];
+  const taken = [...back, ...ends.splice(pets.length >> 1, others.length)];
+  [...climbers, ...others].forEach((one, seat) => {
+    const [x, y] = taken[seat]!;
+    one
+      .until(climbedAt)
+      .go(middle + x, y, 'run')
+      .face('right');
+  });
+  const seatedAt = lastToFinish(others);
+  leftToRight(pets).forEach((pet, seat) => {
+    pet.go(middle + ends[seat]![0], pet.y, 'run').until(seatedAt);
+    pet.go(pet.x, TIERS[0], 'run').faceTowards(middle);
+  });
+  return [...back, ...front];
+}
+
+/** One crest at a time runs along the seats, so that each row of heads takes the shape of a wave. */
+export function theWave(troupe: Troupe): number {
+  const setUpAt = troupe.time;
+  const seats = takeSeats(troupe);
+  const reach = Math.max(...seats.map(([x]) => Math.abs(x))) + SEATS.margin;
+  const crestAt = (x: number): number => Math.round(PASS.steps * (0.5 + x / (2.2 * reach)));
+  const start = troupe.time;
+  for (const fan of troupe.everyone) {
+    // A leap in the front tier would hide the one behind.
+    const mayLeap = seats.every(([, y]) => y >= fan.y);
+    ride(fan, start, crestAt(fan.x - troupe.middle), mayLeap);
   }
 
-  const start = troupe.time;
-  const end = start + PASSES * PASS_MS;
-  const nextPass = origin + Math.ceil((start + SURGE_MS / 2 - origin) / PASS_MS) * PASS_MS;
-  for (const fan of everyone) ride(fan.face('right'), origin + crestAt(fan.x - middle, width), end);
-
-  const [span, foot] = [[origin, end + FADE_MS] as const, y];
+  const span = [setUpAt, troupe.time + FADE_MS] as const;
   haze(troupe, span);
-  troupe.set(benchShadow(width), span, [-1, foot + 1], DEPTH.floor);
-  troupe.set(pennants(width), span, [0, foot - STRING.foot], DEPTH.backdrop);
-  troupe.set(bench(width), span, [0, foot], DEPTH.backdrop);
-  return nextPass + crestAt(seats[count >> 1]![0], width);
+  for (const [art, side] of FLAGS)
+    troupe.set(art, span, [side * (reach - 4), topOf(seats)], DEPTH.floor);
+  troupe.set(grandstand(2 * reach, seats), span, [0, STAND_FOOT], DEPTH.backdrop);
+  return start + (crestAt(SEATS.spacing / 2) + 0.5) * STEP_MS;
 }

@@ -26,7 +26,7 @@ const UNTIMED: readonly Pose[] = [
 /** What a pet does at the same pace, where it has no such gait. */
 const PET_GAITS: Partial<Record<Gait, Gait>> = {
   trudge: 'walk',
-  conga: 'walk',
+  conga: 'stride',
 };
 /** Just out of sight, on the left. */
 export const WINGS = -18;

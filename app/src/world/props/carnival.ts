@@ -26,8 +26,10 @@ export const TICKER_TAPE: PropArt = {
     }),
 };
 
-/** Darkens the land, so that whatever is lit in front of it stands out. */
-export const GLOOM: PropArt = {
-  ...stillProp('gloom', () => new Pixels(1, 400).rect(0, 0, 1, 400, glow(0x1c1850))),
-  opacity: 0.36,
-};
+const gloomOf = (opacity: number): PropArt => ({
+  ...stillProp(`gloom ${opacity}`, () => new Pixels(1, 400).rect(0, 0, 1, 400, glow(0x1c1850))),
+  opacity,
+});
+
+/** Darkens the land, so that whatever is lit in front of it stands out. Lit signs need more. */
+export const GLOOM = { open: gloomOf(0.25), built: gloomOf(0.66) };

@@ -1,4 +1,4 @@
-// A lit floor under an arch of bulbs, through which the place still shows.
+// A lit floor under an arch of bulbs.
 import { outlined } from '../figures/ink';
 import { CLEAR, glow, mix } from '../pixels/colour';
 import { Pixels } from '../pixels/Pixels';
@@ -51,16 +51,16 @@ export const DANCE_FLOOR: PropArt = {
 const ARCH = { width: 117, height: 58 };
 /** From the middle of the arch, and down from its top. */
 const LAMPS = [
-  { x: -36, y: 12, colour: NEON.pink },
-  { x: 36, y: 12, colour: NEON.blue },
+  { x: -36, y: 9, colour: NEON.pink },
+  { x: 36, y: 9, colour: NEON.blue },
 ];
 
 /** A point on the arch, from its left foot at 0 to its right at 1. Its shoulders are squared. */
 function onArch(share: number): [x: number, y: number] {
   const [across, up] = [Math.cos(share * Math.PI), Math.sin(share * Math.PI)];
   return [
-    Math.round((ARCH.width >> 1) - Math.sign(across) * Math.abs(across) ** 0.72 * 55),
-    Math.round(ARCH.height - 3 - Math.abs(up) ** 0.72 * (ARCH.height - 6)),
+    Math.round((ARCH.width >> 1) - Math.sign(across) * Math.abs(across) ** 0.5 * 55),
+    Math.round(ARCH.height - 3 - Math.abs(up) ** 0.5 * (ARCH.height - 6)),
   ];
 }
 
@@ -90,19 +90,25 @@ const SPOTS = [
   [8, 31], [17, 14], [22, 39], [30, 24], [43, 33],
 ] as const;
 
-/** Deepens the evening inside the arch, where the mirror ball scatters its spots. */
-export const ARCH_SHADE: PropArt = {
-  ...stillProp('arch shade', () => {
-    const shade = new Pixels(ARCH.width, ARCH.height);
-    fill(shade, Array.from({ length: 41 }, (_, part) => onArch(part / 40)).flat(), glow(0x482890));
-    SPOTS.forEach(([x, y], spot) => {
-      const rows = spot % 2 ? ['.s.', 'sss', '.s.'] : ['ss', 'ss'];
-      shade.stamp((ARCH.width >> 1) + x, y, rows, { s: glow(0xd0c0ff) });
-    });
-    return shade;
-  }),
-  opacity: 0.9,
-};
+const VELVET = [0x38207c, 0x482890, 0x6038a8, 0x7c4cc0, 0x9464d4].map(glow);
+
+/** Brightest behind the dancers, so that dark hair shows, and spotted by the mirror ball. */
+export const CURTAIN = stillProp('curtain', () => {
+  const curtain = new Pixels(ARCH.width, ARCH.height);
+  fill(curtain, Array.from({ length: 81 }, (_, part) => onArch(part / 80)).flat(), 0);
+  curtain.cells.forEach((colour, offset) => {
+    if (colour === CLEAR) return;
+    const [x, y] = [offset % ARCH.width, Math.floor(offset / ARCH.width)];
+    const pleat = x % 9;
+    const light = Math.floor((y + 2 * Math.abs(pleat - 4.5)) / 15) - Number(pleat < 2) + 1;
+    curtain.cells[offset] = VELVET[Math.min(light, VELVET.length - 1 - Number(pleat < 2))]!;
+  });
+  SPOTS.forEach(([x, y], spot) => {
+    const rows = spot % 2 ? ['.s.', 'sss', '.s.'] : ['ss', 'ss'];
+    curtain.stamp((ARCH.width >> 1) + x, y, rows, { s: glow(0xd0c0ff) });
+  });
+  return curtain;
+});
 
 /** Its foot is this far below the arch's, out on the floor. */
 export const BEAMS_REACH = 16;
@@ -180,11 +186,19 @@ export const SPEAKER: PropArt = {
   name: 'speaker',
   frameMs: BEAT_MS / 2,
   paint: () =>
-    paintFrames(2, 15, 24, (frame, step) => {
+    paintFrames(2, 19, 24, (frame, step) => {
       const [cabinet, rim] = [0x4c4870, 0xb0b8d8];
-      frame.rect(1, 1, 13, 22, cabinet).rect(1, 1, 1, 22, mix(cabinet, INK, 0.5));
-      frame.rect(1, 1, 13, 1, rim).oval(7, 6, 2, 2, rim).dot(7, 6, INK);
-      frame.oval(7, 16, 4 + step, 4 + step, rim).oval(7, 16, 3 + step, 3 + step, INK);
-      frame.oval(7, 16, 1, 1, glow(FESTIVE[0]!));
+      frame.rect(1, 1, 17, 22, cabinet).rect(1, 1, 1, 22, mix(cabinet, INK, 0.5));
+      frame.rect(1, 1, 17, 2, rim).oval(9, 7, 2, 2, rim).dot(9, 7, INK);
+      frame.oval(9, 16, 4 + step, 4 + step, rim).oval(9, 16, 3 + step, 3 + step, INK);
+      frame.oval(9, 16, 1, 1, glow(FESTIVE[0]!));
     }).map(outlined),
 };
+
+/** Lifts a dancer at the back clear of the heads in front. */
+export const PODIUM = stillProp('podium', () => {
+  const podium = new Pixels(23, 15).rect(1, 1, 21, 4, TILES.lit[1]!).rect(1, 5, 21, 9, 0x35285c);
+  podium.rect(1, 5, 21, 1, NEON.pink);
+  for (let x = 3; x < 21; x += 5) podium.rect(x, 8, 2, 2, BULB);
+  return outlined(podium);
+});

@@ -83,22 +83,31 @@ export const BULB_FLASH: PropArt = {
   paint: () => [starburst(13), starburst(10)],
 };
 
-/** Wedges, each inside the last, by the rows at which they leave the picture's left edge. */
-const WEDGES = [
-  { top: 6, bottom: 140, colour: 0xffd060 },
-  { top: 12, bottom: 124, colour: 0xfff0b8 },
-  { top: 24, bottom: 92, colour: 0xfffbe8 },
-];
+const RAYS = { across: 118, up: 62, count: 22, core: 0.24, width: 134, height: 94 };
+/** From the middle of the rays' picture to the bulb. */
+export const RAYS_OFFSET = RAYS.across - RAYS.width / 2;
 
-/** Opens to the left from the bulb, which is on its right edge. */
-export const FLASH_BEAM: PropArt = {
-  ...stillProp('flash beam', () => {
-    const beam = new Pixels(120, 83);
-    for (const { top, bottom, colour } of WEDGES)
-      fill(beam, [120, 44, 120, 48, 0, bottom, 0, top], glow(colour));
-    return beam;
+/** Sheer, so that the place shows through the flash. */
+export const FLASH_RAYS: PropArt = {
+  ...stillProp('flash rays', () => {
+    const { across, up, count, core, width, height } = RAYS;
+    const rays = new Pixels(width, height);
+    for (let y = 0; y < height; y++) {
+      for (let x = 0; x < width; x++) {
+        const distance = Math.hypot((x - across) / across, (y - up) / up);
+        const spoke = Math.abs(Math.cos((Math.atan2(y - up, x - across) * count) / 2));
+        if (distance < core + (1 - core) * Math.min(1, 1.2 * spoke ** 3))
+          rays.dot(x, y, distance < core ? WHITE : glow(0xfff6c8));
+      }
+    }
+    return rays;
   }),
-  opacity: 0.9,
+  opacity: 0.7,
+};
+
+export const FLASH_WASH: PropArt = {
+  ...stillProp('flash wash', () => new Pixels(1, 400).rect(0, 0, 1, 400, WHITE)),
+  opacity: 0.3,
 };
 
 /** Its bottom row lies on the stage's. */

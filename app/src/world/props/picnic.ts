@@ -5,58 +5,56 @@ import { INK, stillProp, type PropArt } from './propArt';
 
 const GINGHAM = [0xfff6ea, 0xf8c4b4, 0xec8078];
 const [HEM, FOLD] = [0xe0585c, 0xa83c50];
+const COURSES = [2, 3, 3, 3, 4, 4, 5].flatMap((rows, course) => Array<number>(rows).fill(course));
 
-/** A checked cloth in perspective, with a hem. */
+/** A checked cloth in perspective, rumpled by the ground under it. */
 export function blanket(width: number): PropArt {
   return stillProp(`blanket ${width}`, () => {
-    const courses = [2, 2, 3, 3, 3, 4, 4].flatMap((rows, course) =>
-      Array<number>(rows).fill(course),
-    );
     const columns = 2 * Math.round(width / 14) + 1;
-    const cloth = new Pixels(width, courses.length + 5);
-    [0, ...courses, 0].forEach((course, y) => {
-      const inset = 1 + ((courses.length + 1 - y) >> 1);
+    const depth = COURSES.length + 1;
+    const cloth = new Pixels(width, depth + 5);
+    for (let y = 0; y <= depth; y++) {
+      const inset = Math.round((depth - y) * 0.3 + Math.sin(y / 4) * 0.6) + 1;
       const across = width - 2 * inset;
-      cloth.rect(inset, y + 1, across, 1, HEM);
-      if (y === 0 || y > courses.length) return;
-      for (let x = 2; x < across - 2; x++) {
+      for (let x = 0; x < across; x++) {
+        const isHem = y === 0 || y === depth || x < 2 || x >= across - 2;
         const column = Math.floor(((x - 1.5) * columns) / (across - 4));
-        cloth.dot(inset + x, y + 1, GINGHAM[(column % 2) + (course % 2)]!);
+        const row = y + 1 + Math.round(Math.sin((inset + x + y) / 11) * (0.3 + (0.6 * y) / depth));
+        cloth.rect(inset + x, row, 1, 3, FOLD);
+        cloth.rect(
+          inset + x,
+          row,
+          1,
+          2,
+          isHem ? HEM : GINGHAM[(column % 2) + (COURSES[y - 1]! % 2)]!,
+        );
       }
-    });
-    cloth.rect(1, courses.length + 3, width - 2, 1, FOLD);
-    return outlined(cloth);
+    }
+    return cloth;
   });
 }
 
-const TURF = { light: 0x9cd868, base: 0x6cb84c, shade: 0x48944c };
-const TUFT = rowsOf('..l.. l.b.l b.bsb sbbsb');
-const DAISY = rowsOf('.w. wyw .w.');
+const TURF = { light: 0x8ccc5c, base: 0x74bc50, shade: 0x509c4c };
+const HEDGE = { l: 0x6cb85c, b: 0x48945c, s: 0x347458, p: 0xffc0d0 };
+const LEAVES = rowsOf('.ll. lbbl .ss.');
+const GARDEN = { hedge: 14, lawn: 32, bush: 13 };
 
-/** A patch of grass, for where the ground is hard. */
-export const LAWN = stillProp('lawn', () => {
-  const [width, height] = [128, 33];
-  const lawn = new Pixels(width, height);
-  const colours = { l: TURF.light, b: TURF.base, s: TURF.shade, w: 0xfffaf0, y: 0xffd84d };
-  const topAt = (x: number): number =>
-    4 + Math.round(17 * Math.abs((2 * x) / (width - 1) - 1) ** 9);
-  for (let x = 0; x < width; x++) {
-    lawn.rect(x, topAt(x), 1, height, TURF.base).rect(x, topAt(x), 1, 2, TURF.light);
-    for (let y = topAt(x) + 6 + ((x * 5) % 7); x % 4 === 0 && y < height; y += 9)
-      lawn.rect(x, y, 1, 2, TURF.shade);
-    lawn.rect(x, height - 3 - Number(x % 5 < 2), 1, 4, TURF.shade);
-  }
-  for (let x = 1; x < width - 4; x += 5 + (x % 3)) lawn.stamp(x, topAt(x + 2) - 2, TUFT, colours);
-  for (const [x, y] of [
-    [9, 12],
-    [3, 21],
-    [14, 8],
-    [116, 10],
-    [121, 19],
-  ] as const)
-    lawn.stamp(x, y, DAISY, colours);
-  return lawn;
-});
+/** A mown lawn behind a hedge, from side to side of the stage, for where the ground is hard. */
+export const garden = (stageWidth: number): PropArt =>
+  stillProp(`garden ${stageWidth}`, () => {
+    const [width, { hedge, lawn, bush }] = [stageWidth + 2, GARDEN];
+    const picture = new Pixels(width, hedge + lawn).rect(0, hedge, width, lawn, TURF.base);
+    for (let y = hedge + 5, rows = 3; y < hedge + lawn; y += 2 * rows++)
+      picture.rect(0, y, width, rows, TURF.light);
+    picture.rect(0, hedge - 6, width, 6, HEDGE.s).rect(0, hedge, width, 2, TURF.shade);
+    for (let x = 2, rank = 0; x < width + bush; x += bush, rank++) {
+      const y = 5 + ((rank * 2) % 3);
+      picture.oval(x, y + 1, 8, 5, HEDGE.s).oval(x + 1, y - 1, 7, 4, HEDGE.l);
+      picture.oval(x, y, 7, 4, HEDGE.b).stamp(x - 4, y - 1, LEAVES, HEDGE);
+      picture.stamp(x + 1, y + 1, rank % 2 ? LEAVES : ['.p.', 'ppp', '.p.'], HEDGE);
+    }
+    return picture;
+  });
 
 const PALETTE = {
   l: 0xf0c27a,

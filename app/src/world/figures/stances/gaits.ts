@@ -90,11 +90,11 @@ const RUN = RUN_LEG.map((_, frame): Stance => ({
   sideOn: true,
 }));
 
-/** Bent forward, with both hands on the waist ahead. */
+/** Bent forward, with both hands on the shoulders ahead. */
 export const CONGA_HOLD: Omit<Stance, 'legs'> = {
   arms: [
-    [20, 28, 30, 27, 'open'],
-    [21, 27, 26, 27],
+    [21, 28, 30, 25, 'open'],
+    [21, 28, 26, 26],
   ],
   lean: -2,
   headLean: 1,

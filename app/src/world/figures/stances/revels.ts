@@ -44,8 +44,8 @@ const FLUNG_WIDE: Legs = [
   [21, 33, 24, 35, 'toeUp'],
 ];
 const ON_A_SEAT: Legs = [
-  [15, 34, 14, 37],
-  [20, 34, 19, 37],
+  [19, 33, 19, 36],
+  [23, 32, 24, 35],
 ];
 const HEEL_UP: Legs = [[10, 34, 6, 32, 'toeDown'], STANDING[1]];
 const KNEE_UP: Legs = [STANDING[0], [22, 31, 21, 34]];
@@ -54,10 +54,10 @@ const ON_KNEE: Arm = [8, 27, 8, 30];
 
 /** Held out, brought to an open mouth, bitten and enjoyed. `x` and `y` are the wrist at the bite. */
 const meal = (food: Hand, x: number, y: number): Stance[] => [
-  seated([ON_KNEE, [22, 29, 22, y + 1, food]], 'glad'),
-  seated([ON_KNEE, [22, 29, x + 1, y, food]], 'squeal'),
-  seated([ON_KNEE, [22, 29, x, y, food]], 'blink', { headDip: 1 }),
-  seated([ON_KNEE, [22, 29, 22, y + 2, food]], 'laugh'),
+  seated([ON_KNEE, [24, 27, 25, 23, food]], 'glad', { headLean: -1 }),
+  seated([ON_KNEE, [24, 27, 25, 22, food]], 'squeal', { headLean: -1 }),
+  seated([ON_KNEE, [23, 28, x, y, food]], 'blink', { headDip: 1 }),
+  seated([ON_KNEE, [24, 27, 25, 24, food]], 'laugh', { headLean: -1 }),
 ];
 
 const ON_WAIST: Arm = [11, 27, 15, 29];
@@ -68,8 +68,8 @@ const SHAKES: Arms[] = [
 const KICKS = [0, 1].map((beat): Stance => ({
   ...CONGA_HOLD,
   legs: [
-    [18, 34, 22, 35 - beat, 'toeUp'],
-    [12, 34, 11, 37],
+    [17, 34, 21, 36 - beat, 'toeUp'],
+    [11, 34, 10, 37],
   ],
   headLean: 0,
   face: 'whoop',
@@ -88,13 +88,6 @@ const leading = (step: Stance, beat: number): Stance => ({
   arms: SHAKES[beat % 2]!,
   farArmInFront: true,
 });
-
-const SURGE = [
-  posed(both([8, 28, 7, 29], 'open'), CROUCHED, 'glad', { dip: 3 }),
-  posed(both([6, 26, 5, 21], 'palm'), CROUCHED, 'squeal', { dip: 1 }),
-  posed(both([6, 21, 4, 14], 'palm'), TIPTOE, 'squeal'),
-  posed(both([6, 19, 4, 10], 'palm'), [HEEL_UP[0], TIPTOE[1]], 'whoop', { dip: -1 }),
-];
 
 export const REVELS = {
   disco: [
@@ -180,10 +173,22 @@ export const REVELS = {
   congaLeadKick: KICKS.map((kick, beat) => leading(kick, 1 - beat)),
   congaLeadFlick: FLICKS.map((flick, beat) => leading(flick, 1 - beat)),
 
-  poised: [0, 1].map((headDip) =>
-    posed(both([8, 27, 8, 30]), ON_A_SEAT, 'glad', { dip: 2, headDip, seated: true }),
+  poised: [1, 0].map((headDip) =>
+    posed(
+      [
+        [9, 28, 13, 28],
+        [21, 27, 24, 27],
+      ],
+      ON_A_SEAT,
+      'glad',
+      { dip: 2, headDip, lean: -2, seated: true, farArmInFront: false },
+    ),
   ),
-  surge: [0, 1, 2, 2, 3, 3, 2, 2, 1, 0].map((step) => SURGE[step]!),
+  rise: held(
+    posed(both([6, 26, 5, 22], 'open'), ON_A_SEAT, 'squeal', { dip: 1, lean: -1, seated: true }),
+  ),
+  reach: held(posed(both([6, 20, 4, 12], 'open'), ASTRIDE, 'squeal')),
+  surge: held(posed(both([6, 19, 5, 10], 'open'), [HEEL_UP[0], TIPTOE[1]], 'whoop', { dip: -1 })),
 
   flex: held(posed(both([5, 26, 4, 21]), WIDE, 'wink')),
   thumbsUp: held(posed([NEAR_ON_HIP, [23, 28, 26, 26, 'thumbUp']], ASTRIDE, 'wink')),
@@ -200,13 +205,15 @@ export const REVELS = {
   sitPeace: held(seated([ON_KNEE, [24, 27, 26, 23, 'peace']], 'wink')),
   sitWhoop: held(seated(both([6, 22, 4, 16], 'open'), 'whoop')),
 
-  nibble: meal('sandwich', 20, 27),
-  lick: meal('cone', 22, 28),
+  nibble: meal('sandwich', 22, 26),
+  lick: meal('cone', 23, 27),
   sitToast: [
-    seated([ON_KNEE, [23, 24, 24, 18, 'lemonade']], 'squeal', { headLean: -2 }),
-    seated([ON_KNEE, [24, 22, 24, 15, 'lemonade']], 'whoop', { headLean: -2 }),
+    seated([ON_KNEE, [25, 24, 26, 18, 'lemonade']], 'squeal', { headLean: -2 }),
+    seated([ON_KNEE, [25, 22, 27, 15, 'lemonade']], 'whoop', { headLean: -2 }),
   ],
-  sitSip: [29, 28].map((y) => seated([ON_KNEE, [22, 29, 24, y, 'lemonade']], 'whoop')),
+  sitSip: [23, 21].map((y) =>
+    seated([ON_KNEE, [25, 26, 26, y, 'lemonade']], 'whoop', { headLean: -1 }),
+  ),
   sitGasp: [0, 1].map((beat) => seated(both([7, 27, 6, 23 - beat], 'open'), 'gasp')),
   sitLaugh: [0, 1].map((headDip) =>
     seated(
