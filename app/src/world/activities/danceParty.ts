@@ -59,7 +59,7 @@ function solo(troupe: Troupe, star: Performer): Span {
   for (let turn = 0; turn < SOLO.turns; turn++) turnRound(star).play('twirl', SOLO.turnMs);
   star.leap('starJump', BEAT_MS, jumpOf(star)).until(to, 'splits');
   troupe.people.forEach((fan, rank) => {
-    if (fan !== star) fan.faceTowards(star.x).until(to, rank % 2 ? 'lowFive' : 'clap');
+    if (fan !== star) fan.faceTowards(star.x).until(to, rank % 2 ? 'cheer' : 'clap');
   });
   const beams = art.spotlights(star.x - troupe.middle, star.y - ARCH_FOOT);
   const keys = [{ at: from, x: troupe.middle, y: ARCH_FOOT + art.BEAMS_REACH + 8 }];

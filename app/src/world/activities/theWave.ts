@@ -2,7 +2,16 @@ import { isBaby, isHuman } from '../chapter/company';
 import type { Mark } from '../chapter/formations';
 import { lastToFinish, type Performer } from '../chapter/Performer';
 import type { Pose } from '../chapter/plan';
-import { grandstand, SEAT_HEIGHT, STAND_FOOT, TEAM_FLAG, TIERS, topOf } from '../props/grandstand';
+import { STAGE } from '../places/place';
+import {
+  GLARE,
+  grandstand,
+  SEAT_HEIGHT,
+  STAND_FOOT,
+  TEAM_FLAG,
+  TIERS,
+  topOf,
+} from '../props/grandstand';
 import { mirroredProp } from '../props/propArt';
 import { haze } from './sidelines';
 import { DEPTH, leftToRight, row, type Troupe } from './Troupe';
@@ -97,6 +106,7 @@ export function theWave(troupe: Troupe): number {
 
   const span = [setUpAt, troupe.time + FADE_MS] as const;
   haze(troupe, span);
+  for (const sheet of GLARE) troupe.set(sheet, span, [0, STAGE.height - 1], DEPTH.veil);
   for (const [art, side] of FLAGS)
     troupe.set(art, span, [side * (reach - 4), topOf(seats)], DEPTH.floor);
   troupe.set(grandstand(2 * reach, seats), span, [0, STAND_FOOT], DEPTH.backdrop);

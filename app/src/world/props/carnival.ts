@@ -32,4 +32,4 @@ const gloomOf = (opacity: number): PropArt => ({
 });
 
 /** Darkens the land, so that whatever is lit in front of it stands out. Lit signs need more. */
-export const GLOOM = { open: gloomOf(0.25), built: gloomOf(0.66) };
+export const GLOOM = { open: gloomOf(0.25), built: gloomOf(0.52) };

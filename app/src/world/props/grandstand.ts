@@ -59,6 +59,13 @@ export function grandstand(width: number, seats: readonly Mark[]): PropArt {
   });
 }
 
+/** Pales the land behind the raised hands, in sheets that stop short of the sky's words. */
+export const GLARE = [100, 92, 84].map((height): PropArt => ({
+  ...stillProp(`glare ${height}`, () => new Pixels(1, height).rect(0, 0, 1, height, 0xe4f2ff)),
+  opacity: 0.11,
+  nightOpacity: 0.02,
+}));
+
 const FLAG = { width: 9, height: 18, stripes: 'yyyrryyy' };
 
 /** Its pole is in the middle column, and it flies to the right. */
