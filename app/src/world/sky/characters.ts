@@ -18,7 +18,7 @@ export interface SkyCharacter {
   blush: Colour;
   /** The clouds that drift, from the highest down. */
   clouds: readonly CloudKind[];
-  /** Those that lie behind the land. They keep low under a pale landmark, and under the sun. */
+  /** Those behind the land, until night. They keep low under a pale landmark, and under the sun. */
   far: readonly FarCloud[];
   /** How many stars show, from 0 to 1. */
   stars: number;
@@ -40,7 +40,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 1,
     crowded: true,
     byDay: ['maresTails', 'sunburst', 'maresTails', 'longClouds'],
-    byNight: [['milkyWay'], ['milkyWay', 'meteors'], ['milkyWay'], ['orion', 'galaxy']],
+    byNight: [['comet'], ['milkyWay', 'meteors'], ['milkyWay'], ['orion', 'galaxy']],
   },
   grassland: {
     blush: 0xd8a8d0,
@@ -49,7 +49,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 1,
     crowded: true,
     byDay: ['cloudStreets', 'woolpack', 'cloudStreets', 'longClouds'],
-    byNight: [['galaxy', 'cross'], ['galaxy'], ['cloudStreets'], ['meteors']],
+    byNight: [['galaxy', 'cross'], ['milkyWay'], ['scorpion'], ['meteors']],
   },
   city: {
     blush: 0xc0a8e0,
@@ -71,7 +71,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
   beach: {
     blush: 0x88c8ec,
     clouds: ['heap', 'puff'],
-    far: [['heap', 36, 60, 92, 66], ['heap', 142, 60, 62, 36], ['bank', 214, 60, 90, 18]],
+    far: [['heap', 146, 60, 76, 48], ['bank', 84, 60, 60, 16], ['bank', 214, 60, 90, 18]],
     stars: 0.9,
     rainbows: true,
     byDay: ['sunburst', 'sunburst', 'beams', 'sunburst'],
@@ -83,7 +83,7 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['band', 130, 20, 54, 15], ['bank', 90, 70, 150, 26], ['bank', 220, 70, 130, 22]],
     stars: 1,
     byDay: ['beams', 'sunburst', 'beams', 'halo'],
-    byNight: [['halo'], ['milkyWay'], ['comet'], ['aurora']],
+    byNight: [['halo'], ['milkyWay'], ['comet'], ['greenAurora']],
   },
   forest: {
     blush: 0x88d0e0,
@@ -91,17 +91,17 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['bank', 110, 52, 150, 42], ['bank', 236, 52, 130, 28]],
     stars: 0.8,
     byDay: ['beams', 'beams', 'beams', 'halo'],
-    byNight: [['beams', 'plough'], ['beams', 'scorpion'], ['beams', 'comet'], ['aurora']],
+    byNight: [['beams', 'plough'], ['beams', 'scorpion'], ['beams', 'comet'], ['halo', 'orion']],
   },
   countryside: {
     blush: 0xa8b8ec,
     clouds: ['heap', 'heap', 'flat'],
-    far: [['heap', 66, 66, 150, 66], ['heap', 226, 66, 100, 44]],
+    far: [['bank', 60, 68, 150, 18], ['heap', 214, 66, 110, 50], ['flat', 136, 18, 44, 12]],
     stars: 0.9,
     rainbows: true,
     crowded: true,
     byDay: ['woolpack', 'woolpack', 'glory', 'billows'],
-    byNight: [['woolpack'], ['milkyWay'], ['woolpack'], ['halo']],
+    byNight: [['woolpack'], ['milkyWay'], ['meteors'], ['halo']],
   },
   office: {
     blush: 0xa8b8dc,
@@ -135,13 +135,13 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     far: [['puff', 128, 26, 44, 19], ['puff', 228, 28, 36, 15], ['bank', 140, 62, 150, 24]],
     stars: 0.6,
     rainbows: true,
-    byDay: ['kite', 'kite', 'kite', 'beams'],
+    byDay: ['contrail', 'sunburst', 'maresTails', 'beams'],
     byNight: [['plough'], ['meteors'], ['comet'], ['orion']],
   },
   cityPark: {
     blush: 0xf0a0d8,
     clouds: ['puff', 'heap', 'puff'],
-    far: [['heap', 122, 62, 104, 60], ['puff', 6, 20, 42, 17], ['bank', 220, 62, 100, 20]],
+    far: [['heap', 166, 62, 84, 36], ['puff', 6, 20, 42, 17], ['bank', 220, 62, 100, 20]],
     stars: 0.4,
     rainbows: true,
     byDay: ['balloons', 'balloons', 'sunburst', 'balloons'],
@@ -154,6 +154,6 @@ export const SKY_CHARACTERS: Record<PlaceId, SkyCharacter> = {
     stars: 1,
     crowded: true,
     byDay: ['longClouds', 'billows', 'longClouds', 'maresTails'],
-    byNight: [['aurora', 'plough'], ['aurora', 'meteors'], ['aurora'], ['aurora', 'orion']],
+    byNight: [['violetAurora'], ['greenAurora'], ['fieryAurora'], ['icyAurora']],
   },
 };

@@ -140,10 +140,11 @@ function wedge(length: number, reach: number, spread: number): Pixels {
   const picture = new Pixels(length * 2 + 1, spread * 2 + 1);
   for (let out = 2; out < reach; out++) {
     const [share, half] = [out / reach, 1.5 + (out / reach) * (spread - 1)];
+    const tip = Math.min(1, Math.sqrt((1 - share) * 5));
     for (let tone = BEAM.length - 1; tone >= 0; tone--) {
       const spare = tone + 1 - share * (BEAM.length - 0.6);
       if (spare <= 0) break;
-      const width = Math.floor(half * Math.min(1, 0.25 + spare * 0.62));
+      const width = Math.floor(half * Math.min(tip, 0.25 + spare * 0.62));
       picture.rect(length - out, spread - width, 1, width * 2 + 1, BEAM[tone]!);
     }
   }
@@ -162,7 +163,7 @@ export function beam(x: number, y: number, length: number): Mover {
       if (!night) return [];
       const [long, short] = [wedge(length, length, spread), wedge(length, length * 0.45, spread)];
       const [longBack, shortBack] = [long.mirrored(), short.mirrored()];
-      return [long, short, shortBack, longBack, longBack, shortBack, short, long];
+      return [longBack, shortBack, short, long, long, short, shortBack, longBack];
     },
   };
 }

@@ -57,7 +57,8 @@ const POPPIES = [
 
 /** For a few weeks of spring, flowers lie over the sand in drifts: lilac, pink, and gold nearest. */
 export function superbloom(tile: Tile, [top, bottom]: Span): void {
-  if (tile.season !== 'spring') return;
+  // They close at dusk.
+  if (tile.season !== 'spring' || tile.night) return;
   const random = seededRandom(top);
   const depth = Math.round((bottom - top) / 3);
   const leaves = mix(SCRUB.spring.base, SCRUB.spring.light, 0.4);

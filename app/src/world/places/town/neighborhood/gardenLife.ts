@@ -1,33 +1,18 @@
 // What the neighbours have out, in the letters of `streetPaints`.
+import { seededRandom } from '@core/random';
 import type { Season } from '@core/seasons';
-import type { Palette, Pixels } from '../../../pixels/Pixels';
-import { inked } from '../../gardens/props';
+import { starlit } from '../../../pixels/light';
+import type { Palette } from '../../../pixels/Pixels';
+import { inked, setDown } from '../../gardens/props';
 import type { Mover } from '../../place';
-import { carve } from '../../terrain/carving';
+import { carve, outlined } from '../../terrain/carving';
 import { paintFrames, rowsOf, sprite } from '../../terrain/drawing';
-import { LAMP } from '../../terrain/lights';
+import { under } from '../../terrain/lights';
+import { MAPLE } from '../../terrain/seasonal';
+import { shadeOval } from '../../terrain/shapes';
+import { foliage } from '../../terrain/trees';
+import type { Tile } from '../../Tile';
 import { streetPaints } from './paints';
-
-export const CAR = `
-  38,18
-  m 8,8 11,2 14,0 24,0 27,2 30,8
-  w/ 14,0 23,0 26,2
-  F 11,7 13,2 18,2 18,7
-  F 20,7 20,2 25,2 28,7
-  f/ 14,5 16,3
-  f/ 22,5 24,3
-  r 0,15 1,10 5,7 31,7 36,9 38,15
-  R/ 5,7 30,7 34,8
-  R/ 3,9 35,9
-  q# 0,13 38,2 19,8 1,5
-  w# 21,10 2,1
-  Q@ 8,13 5,4 29,13 5,4
-  k@ 8,14 3,3 29,14 3,3
-  m@ 8,14 1,1 29,14 1,1
-  N# 8,14 1,1 29,14 1,1
-  y# 35,10 2,2
-  a# 1,10 1,2
-  m# 0,14 3,1 35,14 3,1`;
 
 const WASHING = `
   31,26
@@ -79,32 +64,17 @@ const SELLER = `
   .BBBwBBB..
   sBBBBBBBss`;
 
-const LEAF_HEAP = `
-  30,22
-  q@ 5,20 5,2 9,17 5,4 15,17 8,5 22,18 5,4 26,20 3,2
-  r# 3,14 2,2 26,14 2,2
-  a# 5,12 2,2 23,12 3,2
-  r+ 5,18 9,12 20,12 26,16 28,20 20,21 16,19 10,20
-  a+ 12,15 14,12 20,12 26,16 22,18 18,16
-  y# 21,14 2,1 23,16 2,1 17,17 2,1
-  a# 8,17 2,1 13,19 2,1 24,19 2,1 5,19 2,1
-  y# 7,15 2,2 11,17 3,1 25,17 2,1
-  Q# 3,20 3,1 9,21 3,1 17,21 2,1`;
-
 const DOG = `
-  .......ya......
-  ....OOOaarO....
-  .ddOOOOwOOOOdd.
-  dddOOOOwOOOOddd
-  dddOkOwwwOkOddd
-  dddOkOwwwOkOddd
-  dddOOwkkkwOOddd
-  ddd.wwwkwww.ddd
-  .d..wkwwwkw..d.
-  ....mwkpkwm....
-  ....ommpmmO....
-  .wwwooBBBOOwww.
-  .wmw.......wmw.`;
+  ....ya.....
+  ..OOaarOO..
+  ddOOOwOOOdd
+  ddOkOwOkOdd
+  ddOOwwwOOdd
+  ddOwwkwwOdd
+  .d.wwwww.d.
+  ...OwpwO...
+  ..OBBpBBO..
+  .wwO...Oww.`;
 
 const SNOWMAN = `
   29,29
@@ -119,33 +89,41 @@ const SNOWMAN = `
   q# 9,15 4,1 10,20 3,1
   a# 15,11 4,1 15,12 2,1`;
 
-/** On the lawn between the houses: washing, lemonade, a dog in a heap of leaves, a snowman. */
-export function onTheLawn(season: Season, night: boolean): Pixels {
-  const paints = streetPaints(night);
-  const drawing = { spring: WASHING, summer: STALL, autumn: LEAF_HEAP, winter: SNOWMAN }[season];
-  const picture = carve(drawing, paints);
-  if (season === 'summer' && !night) picture.stamp(5, 10, rowsOf(SELLER), paints);
-  if (season === 'autumn')
-    picture.draw(7, 2, sprite(DOG, { ...paints, d: paints.o!, O: 0xf0b868 }));
-  if (season === 'summer' && night)
-    picture.stamp(8, 7, rowsOf('..k.. ..k.. .kkk. .gGg. .gGg. .kkk.'), paints);
-  return picture;
+function dogInLeaves(tile: Tile, x: number, foot: number): void {
+  const paints = streetPaints(tile.night);
+  const heap = (across: number, up: number, radius: number): void =>
+    void foliage(tile, seededRandom(across), x + across, foot - up, radius, up, MAPLE);
+  shadeOval(tile, [x + 13, foot, 15, 2]);
+  heap(15, 7, 11);
+  tile.draw(x + 9, foot - 19, outlined(sprite(DOG, { ...paints, d: paints.o!, O: 0xf0b868 })));
+  heap(7, 3, 7);
+  heap(22, 3, 7);
+  heap(14, 4, 8);
 }
 
-/** Beside the front steps. */
-export const BY_THE_STEPS: Partial<Record<Season, string>> = {
-  autumn: `
-    .....uv....
-    ..AAauaaa..
-    .AAaaaaaaa.
-    AAajaaajaaa
-    AAjjjajjjaa
-    AAaaaaaaaaa
-    AAjajjjajaa
-    .AAjjajjAa.
-    ..AAAAAAA..`,
-  winter: '.yy.yy. ...y... qrryrRR qrryrRR yyyyyyy qrryrrR qqqyqqq',
-};
+/** On the lawn between the houses: washing, lemonade, a dog in a heap of leaves, a snowman. */
+export function onTheLawn(tile: Tile, x: number, foot: number): void {
+  const { season, night } = tile;
+  // Only the snowman stays out after dark.
+  if (night && season !== 'winter') return;
+  if (season === 'autumn') return dogInLeaves(tile, x, foot);
+  const paints = streetPaints(night);
+  const picture = carve({ spring: WASHING, summer: STALL, winter: SNOWMAN }[season], paints);
+  if (season === 'summer') picture.stamp(5, 10, rowsOf(SELLER), paints);
+  setDown(tile, x, foot, under(starlit, night, picture));
+}
+
+/** Beside the front steps in autumn. */
+export const PUMPKIN = `
+  .....uv....
+  ..AAauaaa..
+  .AAaaaaaaa.
+  AAajaaajaaa
+  AAjjjajjjaa
+  AAaaaaaaaaa
+  AAjajjjajaa
+  .AAjjajjAa.
+  ..AAAAAAA..`;
 
 const CHILD_ON_A_SWING = `
   ...AAAaa...
@@ -170,21 +148,7 @@ const DRESSES: Partial<Record<Season, Palette>> = {
   autumn: { I: 0xa870d0, i: 0x7848a0 },
 };
 
-const OWL = `
-  .O.......O.
-  .oOOOOOOOO.
-  .owwwOwwwO.
-  .wEkwwwkEw.
-  .wEEwawEEw.
-  .owwwawwwO.
-  dooOOOOOOOo
-  doowwwwwOOo
-  doowOwOwOOo
-  .dowwwwwOo.
-  ..dwwwwwo..
-  ...a...a...`;
-
-/** It hangs `length` rows from `x`, `y`. By night and in winter an owl has the seat. */
+/** It hangs `length` rows from `x`, `y`. By night and in winter it is empty. */
 export function swing(x: number, y: number, length: number): Mover {
   return {
     x: x - 10,
@@ -194,20 +158,15 @@ export function swing(x: number, y: number, length: number): Mover {
     frames: (night, season) => {
       const paints = streetPaints(night);
       const isChild = !night && season !== 'winter';
-      const sitter = inked(
-        sprite(isChild ? CHILD_ON_A_SWING : OWL, {
-          ...paints,
-          ...DRESSES[season],
-          E: night ? LAMP : paints.y!,
-        }),
-      );
+      const child = inked(sprite(CHILD_ON_A_SWING, { ...paints, ...DRESSES[season] }));
       return paintFrames(4, 21, length + 5, (frame, step) => {
-        const out = [0, 1, 0, -1][step]! * (isChild ? 3 : 1);
-        for (const rope of [4, 16]) frame.line(rope, 0, rope + out, length, paints.d!);
+        const out = [0, 1, 0, -1][step]! * (isChild ? 2 : 1);
+        for (const rope of [4, 16])
+          frame.line(rope, 0, rope + out, length, night ? paints.O! : paints.d!);
         frame
-          .rect(2 + out, length - 1, 17, 3, paints.d!)
-          .rect(3 + out, length - 1, 15, 2, paints.r!);
-        frame.draw(4 + out, length - (isChild ? 12 : 13), sitter);
+          .rect(3 + out, length - 1, 15, 3, paints.d!)
+          .rect(4 + out, length - 1, 13, 2, paints.O!);
+        if (isChild) frame.draw(4 + out, length - 12, child);
       });
     },
   };
