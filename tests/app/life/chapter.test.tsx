@@ -60,7 +60,7 @@ function expectWithinLimits(name, counts) {
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 /** The places with the most views and the most bitmaps. `PLACES=all` counts every one. */
-const HEAVIEST = ['sportsField', 'countryside', 'office'];
+const HEAVIEST = ['sportsField', 'forest', 'office'];
 
 it.each(process.env.PLACES === 'all' ? PLACES : HEAVIEST)(
   'keeps to 1,200 native views and 60 MB of bitmaps with eight walkers by night in the %s',
@@ -87,7 +87,10 @@ const AT_DUSK = ['Dance party', 'Conga line', 'Campfire nap'];
 it.each(
   process.env.PLACES === 'all'
     ? PLACES.flatMap((place) => AT_DUSK.map((activity) => [activity, place]))
-    : [['Dance party', 'beach']],
+    : [
+        ['Dance party', 'beach'],
+        ['Dance party', 'office'],
+      ],
 )('keeps to those limits through a %s at noon in the %s', async (activity, place) => {
   await openMyLife({ place, hour: 12, memories: [['01-05', { body: 'Written on 01-05.' }]] });
   await pass(3000);

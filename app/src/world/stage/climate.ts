@@ -1,6 +1,7 @@
 // The land and sky of a walk, as its seasons turn and its weather comes and goes.
 import { seasonOf, type Hemisphere, type Season } from '@core/seasons';
 import type { Walk } from '../chapter/plan';
+import { STAGE } from '../places/place';
 import { groundXAt } from '../render/camera';
 import type { Cutout, Film } from '../render/film';
 import { fallAt, landOf, type Land, type Surroundings } from './land';
@@ -61,7 +62,11 @@ export function climateFilm(
     skyFilm ??= landIn(turn.season).skyFilm;
     const air = [...beamsAt(groundX), ...(spell ? weatherAt(spell, fallDepth, time, groundX) : [])];
     if (!before || share >= 1) return skyFilm(time).concat(inSeason(turn.season), air);
-    const leaving = faded(inSeason(before.season), 3 - 3 * share);
+    // A phone has no room for two textures of a wall that fills the screen.
+    const leaving = faded(inSeason(before.season), 3 - 3 * share).map((cutout) => ({
+      ...cutout,
+      glanced: cutout.pixels.height > STAGE.height,
+    }));
     return skyFilm(time).concat(leaving, faded(inSeason(turn.season), 1.5 * share, 1), air);
   };
 }

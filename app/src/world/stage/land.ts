@@ -6,7 +6,7 @@ import type { SkyState } from '@core/sky';
 import { Pixels } from '../pixels/Pixels';
 import { STAGE, STRIP, TILE_WIDTH } from '../places/place';
 import { BEAM_OPACITY, sceneryOf, type PaintedMover, type SceneSize } from '../places/scenery';
-import { frameOf, type Cutout, type Film, type Size } from '../render/film';
+import { frameOf, serialOf, type Cutout, type Film, type Size } from '../render/film';
 import { moonRoad } from '../sky/moonRoad';
 import { seasonalFall, type Fall } from '../weather/falls';
 import { DEPTHS } from './depths';
@@ -43,6 +43,16 @@ const roads = new RecentlyUsed<{ road: ReturnType<typeof moonRoad> }>(8);
 export const washOf = (colour: number, height = 1): Pixels =>
   colours.obtain(`${colour} ${height}`, () => new Pixels(1, height).rect(0, 0, 1, height, colour));
 
+const lowered = new RecentlyUsed<Pixels>(8);
+
+/** Without the rows above the scene, of which a phone would keep a texture too. */
+const within = (height: number, tile: Pixels): Pixels =>
+  tile.height <= height
+    ? tile
+    : lowered.obtain(`${serialOf(tile)} ${height}`, () =>
+        tile.crop(0, tile.height - height, tile.width, height),
+      );
+
 /** Each copy of a mover that is in view, since it repeats with its tile. */
 function moverAt(
   mover: PaintedMover,
@@ -73,9 +83,11 @@ export function landOf(surroundings: Surroundings, size: SceneSize, season: Seas
     return road ? { ...road, id: `${season} moon road ${index}`, y: top + road.y, depth } : [];
   });
 
+  const tiles = layers.map(({ tile }) => within(height, tile));
   const at: Land['at'] = (time, groundX) => {
     const cutouts = backdrop.concat(still);
-    layers.forEach(({ tile, speed, movers }, index) => {
+    layers.forEach(({ speed, movers }, index) => {
+      const tile = tiles[index]!;
       const id = `${season} ${index}`;
       const [shift, depth] = [0 - Math.floor(groundX * speed), depthOf(index)];
       cutouts.push({

@@ -13,7 +13,6 @@ import { ICE, mirror } from '../../terrain/water';
 import type { Tile } from '../../Tile';
 import { skyscrapers } from '../skyline';
 import { lampPost } from '../street';
-import { fireworks } from './fireworks';
 import { FERRY, harbourColours, SMALL_FERRY, SMALL_YACHT, TUG, YACHT } from './harbour';
 import { farHeadland, lighthousePoint, mainland, nearHeadland } from './headlands';
 import { edgeBeam, mooring, paintQuay, planks } from './quay';
@@ -172,7 +171,6 @@ export const bridge: Place = {
     {
       speed: 0.125,
       paint: (tile, _night, random) => paintFarShore(tile, random, 60, 9),
-      movers: [fireworks(44, 2)],
       passersBy: overhead(14, ['airliner', 'helicopter', 'geese']).map((flier) => ({
         ...flier,
         x: 18,
