@@ -28,8 +28,7 @@ export function moonRoad(
       const length = Math.max(1, Math.round(between(random, 2, 7) - Math.abs(out) * 0.4));
       const left = Math.round((WIDTH - length) / 2 + out);
       pixels.rect(left - 1, y, length + 2, 1, glow(0x5f7cc0));
-      if (y % 2 === 0)
-        pixels.rect(left, y, length, 1, glow(nearness < 0.4 ? 0xfbf0c4 : 0xc9d6f5));
+      if (y % 2 === 0) pixels.rect(left, y, length, 1, glow(nearness < 0.4 ? 0xfbf0c4 : 0xc9d6f5));
     }
   }
   return { pixels, x: moon.x - (WIDTH >> 1), y: top };
