@@ -40,6 +40,8 @@ export function QuickLook({ editor: { form, wear } }: { editor: PersonEditor }):
   const species = speciesOf(form.kind);
   const look = form.looks.human;
   const pictured = useDeferredValue(look);
+  // They lie at the foot of the screen, so they can follow the rest of the form by a frame.
+  const showsSkins = useDeferredValue(true, false);
   if (species !== 'human')
     return <PetLookPicker species={species} look={form.looks[species]} onChange={wear} />;
   return (
@@ -53,7 +55,7 @@ export function QuickLook({ editor: { form, wear } }: { editor: PersonEditor }):
         onChoose={(id) => wear(withHead(look, HEADS[id]))}
         columns={6}
       />
-      <PartChoices tab="skin" look={look} onChange={wear} />
+      {showsSkins && <PartChoices tab="skin" look={look} onChange={wear} />}
     </>
   );
 }
