@@ -1,7 +1,7 @@
 import { allAtOnce } from '../allAtOnce';
 import { yearOf } from '../days';
 import { compareMemories } from '../memories';
-import type { Person } from '../records';
+import type { Memory, Person } from '../records';
 import { gistOf } from './gist';
 import { prepareLexicons } from './lexicon';
 import { mayBeTold } from './mayBeTold';
@@ -47,25 +47,35 @@ function comingsAndGoings(
 export function* readYear(sources: StorySources): Generator<void, YearStory> {
   const { year, people, elsewhere = [] } = sources;
   yield* prepareLexicons();
-  const usage = new Usage();
-  const told: ToldMemory[] = [];
+  // One kind of work at a time over the whole year keeps its code and tables at hand.
+  const own: Memory[] = [];
   const parsed: Sentence[][] = [];
   for (const memory of [...sources.memories].sort(compareMemories)) {
     yield;
     if (yearOf(memory.date) !== year || !mayBeTold(memory, people)) continue;
-    const text = textOf(memory);
-    const sentences = parse(text);
-    const { motif, tone, isEvent, carrying = 0 } = gistOfMemory(memory, sentences);
-    const who = namedIn(memory, people, sentences).map(({ id }) => id);
-    const sentence = quotationOf(text, sentences[carrying]);
-    told.push({ memory, who, motif, tone, isEvent, sentence, weight: 0 });
-    parsed.push(sentences);
+    own.push(memory);
+    parsed.push(parse(textOf(memory)));
+  }
+
+  const usage = new Usage();
+  for (const sentences of parsed) {
+    yield;
     usage.add(sentences);
   }
   for (const memory of elsewhere) {
     yield;
     if (yearOf(memory.date) !== year && mayBeTold(memory, people))
       usage.addElsewhere(numbersIn(textOf(memory)));
+  }
+
+  const told: ToldMemory[] = [];
+  for (const [place, memory] of own.entries()) {
+    yield;
+    const sentences = parsed[place]!;
+    const { motif, tone, isEvent, carrying = 0 } = gistOfMemory(memory, sentences);
+    const who = namedIn(memory, people, sentences).map(({ id }) => id);
+    const sentence = quotationOf(textOf(memory), sentences[carrying]);
+    told.push({ memory, who, motif, tone, isEvent, sentence, weight: 0 });
   }
 
   const motifs = counterOf(told.map(({ motif }) => motif));
